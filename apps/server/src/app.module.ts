@@ -1,0 +1,31 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
+import { RequestValidationPipe } from './common/validation/request-validation.pipe.js';
+import { ConfigModule } from './config/config.module.js';
+import type { ServerConfig } from './config/server-config.js';
+import { DatabaseModule } from './database/database.module.js';
+import { AuthModule } from './modules/auth/auth.module.js';
+import { HealthModule } from './modules/health/health.module.js';
+import { StorageModule } from './storage/storage.module.js';
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    DatabaseModule,
+    StorageModule,
+    // Features, in the order of the API documentation.
+    HealthModule,
+    AuthModule,
+  ],
+  providers: [
+    { provide: APP_FILTER, useClass: ApiExceptionFilter },
+    { provide: APP_PIPE, useClass: RequestValidationPipe },
+  ],
+})
+export class AppModule {
+  static register(getConfig: () => ServerConfig): DynamicModule {
+    return { module: AppModule, imports: [ConfigModule.register(getConfig)] };
+  }
+}

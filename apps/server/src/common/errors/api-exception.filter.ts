@@ -1,0 +1,51 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpException,
+  Logger,
+} from '@nestjs/common';
+import type { Response } from 'express';
+import type { ApiErrorBody } from './api-error.dto.js';
+import { ApiException } from './api-exception.js';
+
+/** Nest throws HttpException; Express and its body parser throw errors with a `status`. */
+function getFrameworkStatus(error: unknown): number {
+  if (error instanceof HttpException) return error.getStatus();
+  if (error instanceof Error && 'status' in error && typeof error.status === 'number') {
+    return error.status;
+  }
+  return 500;
+}
+
+function toErrorBody(error: unknown): ApiErrorBody {
+  if (error instanceof ApiException) return error.body;
+
+  const statusCode = getFrameworkStatus(error);
+  if (statusCode === 404) return ApiException.notFound().body;
+  if (statusCode === 413) {
+    return { statusCode, code: 'payload_too_large', message: 'This is too large to send.' };
+  }
+  if (statusCode >= 400 && statusCode < 500) {
+    return { statusCode, code: 'bad_request', message: 'The request could not be read.' };
+  }
+  return { statusCode: 500, code: 'internal_error', message: 'Something went wrong. Try again.' };
+}
+
+@Catch()
+export class ApiExceptionFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ApiExceptionFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    const body = toErrorBody(error);
+    if (body.code === 'internal_error') this.logger.error(error);
+
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (body.details?.retryAfterSec) response.setHeader('Retry-After', body.details.retryAfterSec);
+    response.status(body.statusCode).json(body);
+  }
+}

@@ -1,0 +1,76 @@
+import { applyDecorators } from '@nestjs/common';
+import { ApiProperty } from '@nestjs/swagger';
+import { Transform } from 'class-transformer';
+import { IsIn, IsString, IsUUID, Length, ValidateIf } from 'class-validator';
+
+// Each decorator declares a request field once, for validation and for the OpenAPI document.
+
+interface FieldOptions {
+  optional?: boolean;
+  nullable?: boolean;
+}
+
+interface TextFieldOptions extends FieldOptions {
+  /** The subject of the user-facing error, such as "The title". */
+  label: string;
+  minLength?: number;
+  maxLength: number;
+}
+
+export function TransformString(transform: (value: string) => string): PropertyDecorator {
+  return Transform(({ value }: { value: unknown }) =>
+    typeof value === 'string' ? transform(value) : value,
+  );
+}
+
+/** Unlike IsOptional, this accepts null only when `nullable` is set. */
+export function ValidateIfPresent({ optional, nullable }: FieldOptions): PropertyDecorator {
+  return ValidateIf(
+    (_request, value) => !(optional && value === undefined) && !(nullable && value === null),
+  );
+}
+
+/** Text with surrounding whitespace removed. `minLength` defaults to 1. */
+export function TextField({ label, minLength = 1, maxLength, ...options }: TextFieldOptions) {
+  const range = minLength > 0 ? `${minLength} to ${maxLength}` : `at most ${maxLength}`;
+  const message = `${label} must have ${range} characters.`;
+  return applyDecorators(
+    ApiProperty({
+      type: String,
+      minLength,
+      maxLength,
+      required: !options.optional,
+      nullable: options.nullable,
+    }),
+    ValidateIfPresent(options),
+    // jsonb refuses the lone surrogate that remains when an input cuts an emoji in half.
+    TransformString((value) => value.trim().toWellFormed()),
+    IsString({ message }),
+    Length(minLength, maxLength, { message }),
+  );
+}
+
+export function UuidField(options: FieldOptions = {}) {
+  return applyDecorators(
+    ApiProperty({
+      type: String,
+      format: 'uuid',
+      required: !options.optional,
+      nullable: options.nullable,
+    }),
+    ValidateIfPresent(options),
+    TransformString((value) => value.toLowerCase()),
+    IsUUID(),
+  );
+}
+
+export function EnumField(
+  values: readonly string[],
+  { enumName, message, ...options }: FieldOptions & { enumName: string; message?: string },
+) {
+  return applyDecorators(
+    ApiProperty({ enum: [...values], enumName, required: !options.optional }),
+    ValidateIfPresent(options),
+    IsIn(values, { message }),
+  );
+}

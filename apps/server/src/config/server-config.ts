@@ -1,0 +1,65 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+
+/** The validated environment. Abstract so that it can serve as its own injection token. */
+export abstract class ServerConfig {
+  abstract readonly databaseUrl: string;
+  abstract readonly host: string;
+  abstract readonly port: number;
+  abstract readonly storageDirectory: string;
+  abstract readonly corsOrigins: string[];
+  abstract readonly logLevel: (typeof LOG_LEVELS)[number];
+  abstract readonly trustedProxyCount: number;
+}
+
+const databaseSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must be a URL such as postgres://user:password@host:5432/database',
+  }),
+});
+
+const environmentSchema = databaseSchema.extend({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  STORAGE_DIRECTORY: z.string({ error: 'must be the path of the directory that stores files' }),
+  CORS_ORIGINS: z
+    .string()
+    .default('')
+    .transform((value) => value.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin))),
+  LOG_LEVEL: z.enum(LOG_LEVELS).default('info'),
+  TRUST_PROXY: z.coerce
+    .number({ error: 'must be the number of reverse proxies in front of the server' })
+    .int()
+    .min(0)
+    .default(0),
+});
+
+function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = schema.safeParse(Object.fromEntries(nonEmptyVariables));
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
+  throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+}
+
+export function loadDatabaseUrl(environment = process.env): string {
+  return parseEnvironment(databaseSchema, environment).DATABASE_URL;
+}
+
+export function loadConfig(environment = process.env): ServerConfig {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    storageDirectory: resolve(variables.STORAGE_DIRECTORY),
+    corsOrigins: variables.CORS_ORIGINS,
+    logLevel: variables.LOG_LEVEL,
+    trustedProxyCount: variables.TRUST_PROXY,
+  };
+}

@@ -1,0 +1,6 @@
+import { timestamp } from 'drizzle-orm/pg-core';
+
+// PostgreSQL keeps microseconds by default, which a JavaScript Date cannot round-trip.
+export function timestampColumn() {
+  return timestamp({ withTimezone: true, precision: 3 });
+}

@@ -1,0 +1,58 @@
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { ApiException } from '../../common/errors/api-exception.js';
+import type { Transaction } from '../../database/database.js';
+import { AttemptsRepository } from './attempts.repository.js';
+
+export interface AttemptLimit {
+  name: string;
+  maxCount: number;
+  windowSec: number;
+  /** Replaces the default 429 rate_limited. */
+  createError?: () => ApiException;
+}
+
+function createRateLimitedError(retryAfterSec: number): ApiException {
+  const minuteCount = Math.ceil(retryAfterSec / 60);
+  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+  return new ApiException(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
+    retryAfterSec,
+  });
+}
+
+function getCounterKey(limit: AttemptLimit, subject: string): string {
+  return `${limit.name}:${subject}`;
+}
+
+/** Fixed-window rate limits, counted in PostgreSQL so that they hold across instances. */
+@Injectable()
+export class AttemptsService {
+  constructor(private readonly repository: AttemptsRepository) {}
+
+  /** Call before the guarded work, so that concurrent attempts cannot exceed the limit. */
+  async consume(
+    limit: AttemptLimit,
+    subject: string,
+    { cost = 1, transaction }: { cost?: number; transaction?: Transaction } = {},
+  ): Promise<void> {
+    const key = getCounterKey(limit, subject);
+    const counter = await this.repository.increment(key, cost, limit.windowSec, transaction);
+    if (counter.count > limit.maxCount) {
+      throw limit.createError?.() ?? createRateLimitedError(counter.remainingSec);
+    }
+  }
+
+  /** Takes back one attempt, for limits that count only failures. */
+  async refund(limit: AttemptLimit, subject: string): Promise<void> {
+    await this.repository.decrement(getCounterKey(limit, subject));
+  }
+
+  async reset(limit: AttemptLimit, subject: string): Promise<void> {
+    await this.repository.delete(getCounterKey(limit, subject));
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  async deleteExpiredCounters(): Promise<void> {
+    await this.repository.deleteExpired();
+  }
+}

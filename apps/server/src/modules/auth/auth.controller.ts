@@ -1,0 +1,47 @@
+import { Body, Controller, Get, HttpCode, Ip, Post } from '@nestjs/common';
+import { ApiCreatedResponse, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
+import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
+import { AuthService } from './auth.service.js';
+import { SignInRequest, SignUpRequest } from './dto/auth-requests.dto.js';
+import { AuthSession, Profile } from './dto/profile.dto.js';
+import { SessionsService } from './sessions.service.js';
+
+@Controller('auth')
+export class AuthController {
+  constructor(
+    private readonly auth: AuthService,
+    private readonly sessions: SessionsService,
+  ) {}
+
+  @Public()
+  @Post('signup')
+  @ApiCreatedResponse({ type: AuthSession })
+  @ApiErrors({ 409: ['email_taken'], 429: ['rate_limited'] })
+  signUp(@Body() request: SignUpRequest, @Ip() ipAddress: string): Promise<AuthSession> {
+    return this.auth.signUp(request, ipAddress);
+  }
+
+  @Public()
+  @Post('signin')
+  @HttpCode(200)
+  @ApiOkResponse({ type: AuthSession })
+  @ApiErrors({ 401: ['invalid_credentials'], 429: ['rate_limited'] })
+  signIn(@Body() request: SignInRequest, @Ip() ipAddress: string): Promise<AuthSession> {
+    return this.auth.signIn(request, ipAddress);
+  }
+
+  @Post('signout')
+  @HttpCode(204)
+  @ApiNoContentResponse()
+  signOut(@CurrentUser() user: AuthenticatedUser): Promise<void> {
+    return this.sessions.revokeSession(user.sessionId);
+  }
+
+  @Get('me')
+  @ApiOkResponse({ type: Profile })
+  getProfile(@CurrentUser() user: AuthenticatedUser): Promise<Profile> {
+    return this.auth.getProfile(user.id);
+  }
+}

@@ -1,0 +1,29 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { type ProfileRow, profiles } from './auth.schema.js';
+
+@Injectable()
+export class ProfilesRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Resolves to undefined when the email already has a profile. */
+  async insert(values: typeof profiles.$inferInsert): Promise<ProfileRow | undefined> {
+    const [profile] = await this.database
+      .insert(profiles)
+      .values(values)
+      .onConflictDoNothing({ target: profiles.email })
+      .returning();
+    return profile;
+  }
+
+  async findByEmail(email: string): Promise<ProfileRow | undefined> {
+    const [profile] = await this.database.select().from(profiles).where(eq(profiles.email, email));
+    return profile;
+  }
+
+  async findById(id: string): Promise<ProfileRow | undefined> {
+    const [profile] = await this.database.select().from(profiles).where(eq(profiles.id, id));
+    return profile;
+  }
+}

@@ -1,0 +1,99 @@
+import {
+  doublePrecision,
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { timestampColumn } from '../../database/columns.js';
+import { profiles } from '../auth/auth.schema.js';
+import type { ExtraMedia, OutlineEntry } from './dto/catalog-book.dto.js';
+
+export const EXTRA_KINDS = ['listen', 'watch', 'play'] as const;
+export const extraKindEnum = pgEnum('extra_kind', EXTRA_KINDS);
+
+// Every key below names a row of `files` whose catalogBookId is the book's ID.
+
+export const catalogBooks = pgTable('catalog_books', {
+  id: uuid().primaryKey().defaultRandom(),
+  title: text().notNull(),
+  subtitle: text(),
+  subject: text().notNull(),
+  grade: integer().notNull(),
+  language: text().notNull(),
+  coverKey: uuid().notNull(),
+  pageCount: integer().notNull(),
+  outline: jsonb().$type<OutlineEntry[]>().notNull(),
+  createdAt: timestampColumn().notNull().defaultNow(),
+});
+
+function catalogBookIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => catalogBooks.id, { onDelete: 'cascade' });
+}
+
+export const catalogPages = pgTable(
+  'catalog_pages',
+  {
+    catalogBookId: catalogBookIdColumn(),
+    index: integer().notNull(),
+    label: text().notNull(),
+    width: doublePrecision().notNull(),
+    height: doublePrecision().notNull(),
+    imageKey: uuid().notNull(),
+    zoomImageKey: uuid().notNull(),
+    thumbnailKey: uuid().notNull(),
+    sizeBytes: integer().notNull(),
+    text: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.catalogBookId, table.index] })],
+);
+
+export const catalogExtras = pgTable(
+  'catalog_extras',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    catalogBookId: catalogBookIdColumn(),
+    /** The extra's index in book.json, which orders the extras of one page. */
+    sortIndex: integer().notNull(),
+    pageIndex: integer().notNull(),
+    kind: extraKindEnum().notNull(),
+    title: text().notNull(),
+    markerPosition: doublePrecision(),
+    media: jsonb().$type<ExtraMedia[]>().notNull(),
+    gamePackageKey: uuid(),
+    sizeBytes: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [index().on(table.catalogBookId)],
+);
+
+export const bookCodes = pgTable('book_codes', {
+  /** In upper case, without separators. */
+  code: text().primaryKey(),
+  catalogBookId: catalogBookIdColumn(),
+  redeemedBy: uuid().references(() => profiles.id),
+  createdAt: timestampColumn().notNull().defaultNow(),
+});
+
+export const bookLicences = pgTable(
+  'book_licences',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    catalogBookId: catalogBookIdColumn(),
+    addedAt: timestampColumn().notNull().defaultNow(),
+  },
+  (table) => [unique('book_licences_owner_book_unique').on(table.ownerId, table.catalogBookId)],
+);
+
+export type CatalogBookRow = typeof catalogBooks.$inferSelect;
+export type BookLicenceRow = typeof bookLicences.$inferSelect;

@@ -1,0 +1,26 @@
+import type { Readable } from 'node:stream';
+
+/** Inclusive byte offsets. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Immutable objects under UUID keys. A write is durable, and all or nothing, once it resolves. */
+export abstract class FileStorage {
+  abstract write(key: string, content: Readable | Uint8Array): Promise<void>;
+
+  /** Stores one part of a multipart upload, replacing any earlier part with that index. */
+  abstract writePart(key: string, partIndex: number, content: Readable): Promise<void>;
+
+  /** Writes the object from parts 0 to partCount - 1, which remain until `deleteParts`. */
+  abstract joinParts(key: string, partCount: number): Promise<void>;
+
+  abstract deleteParts(key: string): Promise<void>;
+
+  /** Rejects before any byte is streamed when the object does not exist. */
+  abstract read(key: string, range?: ByteRange): Promise<Readable>;
+
+  /** Deletes the object and its parts. A missing key is not an error. */
+  abstract delete(key: string): Promise<void>;
+}

@@ -1,0 +1,71 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { INestApplication } from '@nestjs/common';
+import supertest from 'supertest';
+import { afterAll, beforeAll, inject } from 'vitest';
+import { createLogger } from '../../src/common/logging/logger.js';
+import { loadConfig, type ServerConfig } from '../../src/config/server-config.js';
+import { createApp } from '../../src/create-app.js';
+import { Database } from '../../src/database/database.js';
+import { FileStorage } from '../../src/storage/file-storage.js';
+import { createTestDatabase } from './test-database.js';
+
+/** The real application on a loopback port, with a database and a directory of its own. */
+export class TestServer {
+  app!: INestApplication;
+  config!: ServerConfig;
+  url!: string;
+  dropDatabase!: () => Promise<void>;
+  readonly logLines: string[] = [];
+
+  get database() {
+    return this.app.get<Database>(Database);
+  }
+
+  get storage() {
+    return this.app.get(FileStorage);
+  }
+
+  /** A supertest agent, authenticated as `user` when one is given. */
+  request(user?: { token: string }) {
+    const agent = supertest.agent(this.url);
+    return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
+  }
+
+  async start() {
+    const database = await createTestDatabase(inject('templateDatabaseName'));
+    this.dropDatabase = database.drop;
+    this.config = loadConfig({
+      DATABASE_URL: database.url,
+      STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'deskleaf-test-')),
+    });
+    await this.listen();
+  }
+
+  async restart() {
+    await this.app.close();
+    await this.listen();
+  }
+
+  async stop() {
+    await this.app.close();
+    await this.dropDatabase();
+    await rm(this.config.storageDirectory, { recursive: true });
+  }
+
+  private async listen() {
+    const logger = createLogger(this.config, { write: (line) => this.logLines.push(line) });
+    this.app = await createApp(this.config, logger);
+    await this.app.listen(0, '127.0.0.1');
+    this.url = await this.app.getUrl();
+  }
+}
+
+/** Starts a server before the tests of the enclosing file or suite, and stops it after them. */
+export function useTestServer() {
+  const server = new TestServer();
+  beforeAll(() => server.start());
+  afterAll(() => server.stop());
+  return server;
+}
