@@ -24,6 +24,14 @@ export const LIMITS = {
   uploadChunkBytes: 5 * MEBIBYTE,
   uploadExpiryDays: 7,
 
+  bookManifestMaxBytes: MEBIBYTE,
+  bookPdfMaxBytes: 500 * MEBIBYTE,
+  bookMaxPages: 2000,
+  bookCodeMaxCount: 100_000,
+  gamePackageMaxBytes: 10 * MEBIBYTE,
+  gameMaxEntryCount: 500,
+  gameMaxUnpackedBytes: 20 * MEBIBYTE,
+
   jsonBodyMaxBytes: 256 * 1024,
   jsonMaxDepth: 16,
 

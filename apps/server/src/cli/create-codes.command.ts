@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { LIMITS } from '../common/limits.js';
+import { parseFields } from '../modules/book-import/book-manifest.js';
+import { runWithService } from './run-with-service.js';
+
+const argumentsSchema = z.object({
+  count: z.coerce
+    .number({ error: `must be an integer from 1 to ${LIMITS.bookCodeMaxCount}` })
+    .int()
+    .min(1)
+    .max(LIMITS.bookCodeMaxCount),
+});
+
+export async function runCreateCodes(bookId: string, countText: string): Promise<void> {
+  const { count } = parseFields(argumentsSchema, { count: countText });
+  const codes = await runWithService((service) => service.createCodes(bookId.trim(), count));
+  console.log(codes.join('\n'));
+}

@@ -1,0 +1,166 @@
+import { openPdfDocument, type Pdfium } from '../../../pdf/pdfium.js';
+import type { OutlineEntry } from '../../catalog/dto/catalog-book.dto.js';
+
+const FPDF_ANNOT = 0x01;
+/** Makes PDFium write RGBA instead of BGRA. */
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const OPAQUE_WHITE = 0xffffffff;
+const BYTES_PER_PIXEL = 4;
+
+export interface PdfSummary {
+  pageCount: number;
+  title: string;
+  language: string;
+  outline: OutlineEntry[];
+}
+
+export interface RgbaBitmap {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** PostgreSQL rejects NUL and lone surrogates. PDFium marks a line-end hyphen as U+FFFE. */
+function cleanText(text: string): string {
+  return text
+    .replace(/\t/g, ' ')
+    .replace(/\r\n?/g, '\n')
+    .replace(/(?!\n)[\p{Cc}\p{Cs}\uFFFE]/gu, '')
+    .normalize()
+    .trim();
+}
+
+/** The PDFium calls of a book import. They block, so only a worker thread makes them. */
+export class PdfDocument {
+  private readonly handle: number;
+
+  constructor(
+    private readonly pdfium: Pdfium,
+    content: Uint8Array,
+  ) {
+    this.handle = openPdfDocument(pdfium, content);
+  }
+
+  readSummary(): PdfSummary {
+    const { pdfium, handle } = this;
+    return {
+      pageCount: pdfium.FPDF_GetPageCount(handle),
+      title: this.readString((...buffer) => pdfium.FPDF_GetMetaText(handle, 'Title', ...buffer)),
+      language: this.readString((...buffer) => pdfium.EPDFCatalog_GetLanguage(handle, ...buffer)),
+      outline: this.readOutline(0, 0, new Set()),
+    };
+  }
+
+  /** `screenPixels` and `zoomPixels` are the long sides of the two bitmaps. */
+  readPage(pageIndex: number, screenPixels: number, zoomPixels: number) {
+    const { pdfium, handle } = this;
+    const page = pdfium.FPDF_LoadPage(handle, pageIndex);
+    if (!page) throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
+    try {
+      const label = this.readString((...buffer) =>
+        pdfium.FPDF_GetPageLabel(handle, pageIndex, ...buffer),
+      );
+      return {
+        ...this.getPageSize(page),
+        label: label || String(pageIndex + 1),
+        text: this.readText(page),
+        screenBitmap: this.renderBitmap(page, screenPixels),
+        zoomBitmap: this.renderBitmap(page, zoomPixels),
+      };
+    } finally {
+      pdfium.FPDF_ClosePage(page);
+    }
+  }
+
+  private getPageSize(page: number) {
+    return {
+      width: this.pdfium.FPDF_GetPageWidthF(page),
+      height: this.pdfium.FPDF_GetPageHeightF(page),
+    };
+  }
+
+  private renderBitmap(page: number, longSidePixels: number): RgbaBitmap {
+    const { pdfium } = this;
+    const pageSize = this.getPageSize(page);
+    const scale = longSidePixels / Math.max(pageSize.width, pageSize.height);
+    const width = Math.max(1, Math.round(pageSize.width * scale));
+    const height = Math.max(1, Math.round(pageSize.height * scale));
+    const bitmap = pdfium.FPDFBitmap_Create(width, height, 1);
+    if (!bitmap) throw new Error(`FPDFBitmap_Create failed for ${width} by ${height} pixels`);
+    pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    pdfium.FPDF_RenderPageBitmap(
+      bitmap,
+      page,
+      0,
+      0,
+      width,
+      height,
+      0,
+      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
+    );
+    const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
+    const pixels = pdfium.pdfium.HEAPU8.slice(pointer, pointer + width * height * BYTES_PER_PIXEL);
+    pdfium.FPDFBitmap_Destroy(bitmap);
+    return { pixels, width, height };
+  }
+
+  private readText(page: number): string {
+    const { pdfium } = this;
+    const textPage = pdfium.FPDFText_LoadPage(page);
+    const characterCount = Math.max(0, pdfium.FPDFText_CountChars(textPage));
+    const text = this.readUtf16(
+      (characterCount + 1) * 2,
+      (pointer) => 2 * pdfium.FPDFText_GetText(textPage, 0, characterCount, pointer),
+    );
+    pdfium.FPDFText_ClosePage(textPage);
+    return text;
+  }
+
+  /** `visitedBookmarks` ends the walk in a damaged outline that links back to itself. */
+  private readOutline(
+    parent: number,
+    depth: number,
+    visitedBookmarks: Set<number>,
+  ): OutlineEntry[] {
+    const { pdfium, handle } = this;
+    const entries: OutlineEntry[] = [];
+    let bookmark = pdfium.FPDFBookmark_GetFirstChild(handle, parent);
+    while (bookmark && !visitedBookmarks.has(bookmark)) {
+      visitedBookmarks.add(bookmark);
+      const title = this.readString((...buffer) =>
+        pdfium.FPDFBookmark_GetTitle(bookmark, ...buffer),
+      );
+      const children = this.readOutline(bookmark, depth + 1, visitedBookmarks);
+      const targetIndex = pdfium.FPDFDest_GetDestPageIndex(
+        handle,
+        pdfium.FPDFBookmark_GetDest(handle, bookmark),
+      );
+      // A heading without a destination opens at its first child.
+      const pageIndex = targetIndex >= 0 ? targetIndex : children[0]?.pageIndex;
+      if (title && pageIndex !== undefined && pageIndex < pdfium.FPDF_GetPageCount(handle)) {
+        entries.push({ title, pageIndex, depth });
+      }
+      entries.push(...children);
+      bookmark = pdfium.FPDFBookmark_GetNextSibling(handle, bookmark);
+    }
+    return entries;
+  }
+
+  /** PDFium's string getters return the byte length that they need when given no buffer. */
+  private readString(getString: (pointer: number, byteLength: number) => number): string {
+    const byteLength = getString(0, 0);
+    return this.readUtf16(byteLength, (pointer) => getString(pointer, byteLength));
+  }
+
+  /** `fillBuffer` returns the number of bytes that it wrote. */
+  private readUtf16(capacityBytes: number, fillBuffer: (pointer: number) => number): string {
+    const runtime = this.pdfium.pdfium;
+    const pointer = runtime.wasmExports.malloc(capacityBytes);
+    const byteLength = fillBuffer(pointer);
+    const text = Buffer.from(runtime.HEAPU8.subarray(pointer, pointer + byteLength)).toString(
+      'utf16le',
+    );
+    runtime.wasmExports.free(pointer);
+    return cleanText(text);
+  }
+}
