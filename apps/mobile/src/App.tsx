@@ -1,0 +1,53 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { CrashFallback } from './components/CrashFallback';
+import { AuthNavigator } from './navigation/AuthNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { PlatformAdapters } from './platform/adapters';
+import { AccountProvider } from './providers/AccountProvider';
+import { PlatformProviders } from './providers/PlatformProviders';
+import { QueryProvider } from './providers/QueryProvider';
+import { usePreferencesStore } from './stores/preferencesStore';
+import { restoreSession, useSessionStore } from './stores/sessionStore';
+import { fontAssets } from './theme/fontAssets';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Reads only the device, so the app starts without a network. A failed step keeps its default. */
+async function prepareApp({ secureStore }: PlatformAdapters): Promise<void> {
+  await Promise.allSettled([
+    loadFonts(fontAssets),
+    usePreferencesStore.persist.rehydrate(),
+    restoreSession(secureStore),
+  ]);
+  SplashScreen.hide();
+}
+
+export function App({ adapters }: { adapters: PlatformAdapters }) {
+  const [isReady, setIsReady] = useState(false);
+  const session = useSessionStore((state) => state.session);
+
+  useEffect(() => {
+    void prepareApp(adapters).then(() => setIsReady(true));
+  }, [adapters]);
+
+  if (!isReady) return null;
+  return (
+    <PlatformProviders adapters={adapters}>
+      <ErrorBoundary FallbackComponent={CrashFallback}>
+        {session ? (
+          <AccountProvider key={session.token} session={session}>
+            <RootNavigator />
+          </AccountProvider>
+        ) : (
+          <QueryProvider>
+            <AuthNavigator />
+          </QueryProvider>
+        )}
+      </ErrorBoundary>
+    </PlatformProviders>
+  );
+}

@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '../hooks/useBackButton';
+import { useLayout } from '../hooks/useLayout';
+import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { OverlayLayer } from './overlay/OverlayLayer';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Gives the children a tall, non-scrolling area for a list that scrolls by itself. */
+  hasOwnList?: boolean;
+}
+
+/** A modal panel, open while mounted: a bottom sheet on phones and a centred dialog on tablets. */
+export function Sheet(props: SheetProps) {
+  return (
+    <OverlayLayer>
+      <SheetPanel {...props} />
+    </OverlayLayer>
+  );
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  hasOwnList = false,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
+  useBackButton(onClose);
+
+  const panelStyle = [
+    styles.panel,
+    isCompact ? { paddingBottom: insets.bottom } : styles.dialog,
+    hasOwnList && styles.tallPanel,
+    { marginTop: insets.top + spacing.md },
+  ];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={isCompact ? styles.bottomAligned : styles.centered}
+    >
+      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        entering={FadeInDown.duration(MOTION_DURATION_MS)}
+        style={panelStyle}
+        onAccessibilityEscape={onClose}
+      >
+        {isCompact && <View style={styles.handle} />}
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle && (
+              <Text variant="detail" color="mutedText">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+        </View>
+        {hasOwnList ? (
+          <View style={[styles.content, styles.listArea]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bottomAligned: { flex: 1, justifyContent: 'flex-end' },
+  centered: { flex: 1, justifyContent: 'center', alignItems: 'center' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.background,
+  },
+  dialog: {
+    maxWidth: 520,
+    marginBottom: spacing.lg,
+    padding: spacing.sm,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  tallPanel: { height: 640 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  titles: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  listArea: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, radii, spacing } from '../theme';
+
+/** A grey block in the shape of content that is still loading. */
+export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  return <View style={[styles.block, style]} />;
+}
+
+export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
+  const styles = useStyles();
+  return (
+    <View role="progressbar" aria-label="Loading" style={styles.rows}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Skeleton key={index} style={styles.row} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  block: { borderRadius: radii.lg, backgroundColor: colors.surface },
+  rows: { gap: spacing.gap },
+  row: { height: 68 },
+}));

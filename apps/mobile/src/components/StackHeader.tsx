@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StackHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** False in a detail pane, which sits beside its list and has nowhere to go back to. */
+  hasBackButton?: boolean;
+  /** Controls shown after the title. */
+  children?: ReactNode;
+}
+
+/** The bar of a screen that is pushed over the tabs. */
+export function StackHeader({
+  title,
+  subtitle,
+  leading,
+  hasBackButton = true,
+  children,
+}: StackHeaderProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, !hasBackButton && styles.paneHeader]}>
+      {hasBackButton && (
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      )}
+      {leading}
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="detail" color="mutedText" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    padding: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  paneHeader: { gap: spacing.gap, paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  titles: { flex: 1 },
+}));

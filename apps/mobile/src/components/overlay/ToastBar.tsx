@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissToast, useOverlayStore } from '../../stores/overlayStore';
+import { createStyles, radii, spacing } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+// Clears the tab bar and the Reader's page strip.
+const BOTTOM_OFFSET = 96;
+
+export function ToastBar() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useOverlayStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View role="status" style={styles.toast}>
+        <Text variant="detail" color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="primaryTint">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  anchor: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.text,
+  },
+  message: { flexShrink: 1, paddingVertical: 14 },
+  action: { alignItems: 'center', justifyContent: 'center' },
+}));

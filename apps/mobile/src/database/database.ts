@@ -1,0 +1,105 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+
+import { migrateDatabase } from './migrate';
+import migrations from './migrations/statements.json';
+
+/** What repositories take: the database or one of its transactions. */
+export type Queryable = Pick<
+  SqliteRemoteDatabase,
+  'select' | 'selectDistinct' | 'insert' | 'update' | 'delete' | 'run' | 'values' | '$count'
+>;
+
+type ChangeListener = (tableNames: ReadonlySet<string>) => void;
+
+export interface Database extends Queryable {
+  /** Runs `work` atomically. Inside it, use only `transaction`: the database waits for it to end. */
+  runTransaction<Result>(work: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+  /** Reports the tables that each committed write names. Foreign-key cascades are not reported. */
+  subscribe(listener: ChangeListener): () => void;
+  /** Closes the database after the statements that are already waiting. */
+  close(): Promise<void>;
+}
+
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
+
+function createQueryable(execute: RemoteCallback): Queryable {
+  return drizzle(execute, { casing: 'snake_case' });
+}
+
+function createExecutor(
+  connection: SQLiteDatabase,
+  writtenTableNames: Set<string>,
+): RemoteCallback {
+  return async (sql, parameters: SQLiteBindValue[], method) => {
+    const statement = await connection.prepareAsync(sql);
+    try {
+      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
+      const rows = await result.getAllAsync();
+      const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+      if (tableName) writtenTableNames.add(tableName);
+      // For `get`, Drizzle expects the single row, or undefined, in `rows`.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    } finally {
+      await statement.finalizeAsync();
+    }
+  };
+}
+
+function wrapConnection(connection: SQLiteDatabase): Database {
+  // One connection serves everything, so a lone statement must not run inside another's transaction.
+  const mutex = new Mutex();
+  const listeners = new Set<ChangeListener>();
+
+  async function runExclusive<Result>(work: (execute: RemoteCallback) => Promise<Result>) {
+    const writtenTableNames = new Set<string>();
+    const result = await mutex.runExclusive(() =>
+      work(createExecutor(connection, writtenTableNames)),
+    );
+    if (writtenTableNames.size > 0) listeners.forEach((listener) => listener(writtenTableNames));
+    return result;
+  }
+
+  async function commitWork<Result>(work: () => Promise<Result>): Promise<Result> {
+    await connection.execAsync('BEGIN');
+    try {
+      const result = await work();
+      await connection.execAsync('COMMIT');
+      return result;
+    } catch (error) {
+      // SQLite has already rolled back after some errors, such as a full disk.
+      await connection.execAsync('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  const queryable = createQueryable((...statement) =>
+    runExclusive((execute) => execute(...statement)),
+  );
+  return Object.assign(queryable, {
+    runTransaction: <Result>(work: (transaction: Queryable) => Promise<Result>) =>
+      runExclusive((execute) => commitWork(() => work(createQueryable(execute)))),
+    subscribe(listener: ChangeListener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.closeAsync()),
+  });
+}
+
+export async function openDatabase(fileName: string): Promise<Database> {
+  const connection = await openDatabaseAsync(fileName, { useNewConnection: true });
+  try {
+    // FULL flushes every commit, so a stroke survives a power loss right after pen-up.
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    // Drizzle alters a table by rebuilding it, which would cascade deletes under foreign keys.
+    await connection.execAsync('PRAGMA foreign_keys = OFF');
+    await migrateDatabase(connection, migrations);
+    await connection.execAsync('PRAGMA foreign_keys = ON');
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  return wrapConnection(connection);
+}

@@ -1,0 +1,21 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+/** Applies each migration after `PRAGMA user_version`, one transaction per migration. */
+export async function migrateDatabase(
+  connection: SQLiteDatabase,
+  migrations: string[][],
+): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const currentVersion = row?.user_version ?? 0;
+  if (currentVersion > migrations.length) {
+    throw new Error(
+      `Database user_version ${currentVersion} is newer than the supported ${migrations.length}`,
+    );
+  }
+  for (const [index, statements] of migrations.entries()) {
+    if (index < currentVersion) continue;
+    await connection.execAsync(
+      ['BEGIN;', ...statements, `PRAGMA user_version = ${index + 1};`, 'COMMIT;'].join('\n'),
+    );
+  }
+}

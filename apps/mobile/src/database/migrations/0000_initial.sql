@@ -1,0 +1,71 @@
+CREATE TABLE `book_contents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`content` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `books` (
+	`id` text PRIMARY KEY NOT NULL,
+	`licence_id` text NOT NULL,
+	`subtitle` text,
+	`subject` text NOT NULL,
+	`grade` integer NOT NULL,
+	`language` text NOT NULL,
+	`cover_key` text NOT NULL,
+	`page_count` integer NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `collections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tab` text NOT NULL,
+	`name` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `handouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_key` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`page_count` integer NOT NULL,
+	`page_sizes` text,
+	`upload_state` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `library_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`title` text NOT NULL,
+	`collection_id` text,
+	`created_at` integer NOT NULL,
+	`deleted_at` integer,
+	FOREIGN KEY (`collection_id`) REFERENCES `collections`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `library_items_type_index` ON `library_items` (`type`,`created_at`);--> statement-breakpoint
+CREATE TABLE `media_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`file_key` text NOT NULL,
+	`extension` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`duration_sec` real NOT NULL,
+	`shared` integer NOT NULL,
+	`upload_state` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `notebooks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`paper` text NOT NULL,
+	`page_count` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `reading_positions` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`page_index` integer NOT NULL,
+	`opened_at` integer NOT NULL
+);

@@ -1,0 +1,97 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+// Timestamps are epoch milliseconds from the device clock; they order lists and decide nothing else.
+
+export type LibraryItemType = 'book' | 'notebook' | 'handout' | 'media';
+export type Paper = 'ruled' | 'squared';
+export type UploadState = 'local' | 'uploading' | 'synced' | 'failed';
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+export const collections = sqliteTable('collections', {
+  id: text().primaryKey(),
+  tab: text().$type<'books' | 'notebooks' | 'handouts'>().notNull(),
+  name: text().notNull(),
+  createdAt: integer().notNull(),
+});
+
+/** What every shelf item has. The table of its `type` holds the rest under the same ID. */
+export const libraryItems = sqliteTable(
+  'library_items',
+  {
+    id: text().primaryKey(),
+    type: text().$type<LibraryItemType>().notNull(),
+    title: text().notNull(),
+    collectionId: text().references(() => collections.id, { onDelete: 'set null' }),
+    createdAt: integer().notNull(),
+    /** Set on a deleted item and on a hidden book. */
+    deletedAt: integer(),
+  },
+  (table) => [index('library_items_type_index').on(table.type, table.createdAt)],
+);
+
+function createItemIdColumn() {
+  return text()
+    .primaryKey()
+    .references(() => libraryItems.id, { onDelete: 'cascade' });
+}
+
+/** A licensed book. Its ID is the catalogue book's ID. */
+export const books = sqliteTable('books', {
+  id: createItemIdColumn(),
+  licenceId: text().notNull(),
+  subtitle: text(),
+  subject: text().notNull(),
+  grade: integer().notNull(),
+  language: text().notNull(),
+  coverKey: text().notNull(),
+  pageCount: integer().notNull(),
+});
+
+/** Kept apart from `books` so that listing the shelf never reads a book's page list. */
+export const bookContents = sqliteTable('book_contents', {
+  id: createItemIdColumn(),
+  content: text({ mode: 'json' })
+    .$type<Pick<Schemas['CatalogBook'], 'pages' | 'outline' | 'extras'>>()
+    .notNull(),
+});
+
+export const notebooks = sqliteTable('notebooks', {
+  id: createItemIdColumn(),
+  paper: text().$type<Paper>().notNull(),
+  pageCount: integer().notNull(),
+  updatedAt: integer().notNull(),
+});
+
+export const handouts = sqliteTable('handouts', {
+  id: createItemIdColumn(),
+  fileKey: text().notNull(),
+  sizeBytes: integer().notNull(),
+  pageCount: integer().notNull(),
+  /** From the server after upload; until then the PDF view reports each page's size. */
+  pageSizes: text({ mode: 'json' }).$type<PageSize[]>(),
+  uploadState: text().$type<UploadState>().notNull(),
+});
+
+export const mediaItems = sqliteTable('media_items', {
+  id: createItemIdColumn(),
+  kind: text().$type<'audio' | 'video'>().notNull(),
+  fileKey: text().notNull(),
+  /** Without the dot. iOS selects a decoder by the file name's extension. */
+  extension: text().notNull(),
+  sizeBytes: integer().notNull(),
+  durationSec: real().notNull(),
+  shared: integer({ mode: 'boolean' }).notNull(),
+  uploadState: text().$type<UploadState>().notNull(),
+});
+
+/** `itemId` is a library item or a received attachment. */
+export const readingPositions = sqliteTable('reading_positions', {
+  itemId: text().primaryKey(),
+  pageIndex: integer().notNull(),
+  openedAt: integer().notNull(),
+});

@@ -1,0 +1,21 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { Account } from '../services/account';
+
+export const CurrentAccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+  const account = use(CurrentAccountContext);
+  if (!account) throw new Error('useAccount was called outside AccountProvider');
+  return account;
+}
+
+export function useProfile(): Schemas['Profile'] {
+  return useAccount().session.profile;
+}
+
+export function useIsOnline(): boolean {
+  return useStore(useAccount().connectivity, (state) => state.isOnline);
+}

@@ -1,0 +1,117 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
+import { CountBadge } from '../components/CountBadge';
+import { Icon } from '../components/Icon';
+import { Logo } from '../components/Logo';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStyles, radii, spacing } from '../theme';
+import type { TabRoutes } from './routes';
+
+const RAIL_WIDTH = 96;
+
+const TAB_ICONS = {
+  Desk: 'home',
+  Library: 'library',
+  Classroom: 'people',
+  Agenda: 'calendar',
+  Profile: 'person',
+} as const satisfies Record<keyof TabRoutes, string>;
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  isRail,
+}: BottomTabBarProps & { isRail: boolean }) {
+  const styles = useStyles();
+  const barStyle = isRail
+    ? [
+        styles.rail,
+        { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top },
+      ]
+    : [styles.bottomBar, { paddingBottom: insets.bottom }];
+  return (
+    <View style={barStyle}>
+      {isRail && (
+        <View style={styles.logo}>
+          <Logo size={44} />
+        </View>
+      )}
+      <View role="tablist" style={!isRail && styles.bottomTabs}>
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          return (
+            <TabButton
+              key={route.key}
+              label={options?.title ?? route.name}
+              icon={TAB_ICONS[route.name as keyof TabRoutes]}
+              badgeCount={Number(options?.tabBarBadge ?? 0)}
+              isSelected={index === state.index}
+              isRail={isRail}
+              onPress={() => navigation.navigate(route.name, route.params)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+interface TabButtonProps {
+  label: string;
+  icon: (typeof TAB_ICONS)[keyof TabRoutes];
+  badgeCount: number;
+  isSelected: boolean;
+  isRail: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ label, icon, badgeCount, isSelected, isRail, onPress }: TabButtonProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'mutedText';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+      aria-selected={isSelected}
+      style={[styles.tab, !isRail && styles.bottomTab]}
+      onPress={onPress}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      </View>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  bottomBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  logo: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.md },
+  bottomTabs: { flexDirection: 'row' },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  bottomTab: { flex: 1 },
+  indicator: {
+    width: 56,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryTint },
+  badge: { position: 'absolute', top: -4, left: 34, flexDirection: 'row' },
+}));

@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useProfile } from '../hooks/useAccount';
+import { useLayout } from '../hooks/useLayout';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
+import { ClassroomScreen } from '../screens/classroom/ClassroomScreen';
+import { DeskScreen } from '../screens/desk/DeskScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  const { isWide } = useLayout();
+  const { role } = useProfile();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} isRail={isWide} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Desk" component={DeskScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Classroom" component={ClassroomScreen} />
+      <Tabs.Screen
+        name="Agenda"
+        component={AgendaScreen}
+        options={{ title: role === 'teacher' ? 'Agenda' : 'Diary' }}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+};
+
+export type LibraryTab = 'books' | 'notebooks' | 'handouts' | 'media';
+
+export type TabRoutes = {
+  Desk: undefined;
+
+  Library: { tab?: LibraryTab } | undefined;
+
+  Classroom: undefined;
+
+  Agenda: undefined;
+
+  Profile: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Library
+
+  // Reader
+  Reader: {
+    itemType: 'book' | 'notebook' | 'handout' | 'attachment';
+    itemId: string;
+    /** Defaults to the page that was open last. */
+    pageIndex?: number;
+  };
+
+  // Extras
+
+  // Classes
+
+  // Messages
+
+  // Agenda
+
+  // Profile
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+export function useRootNavigation() {
+  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { CurrentAccountContext } from '../hooks/useAccount';
+import { useAdapters } from '../hooks/useAdapters';
+import { openAccount, type Account } from '../services/account';
+import type { Session } from '../services/session';
+import { expireSession, signOut } from '../stores/sessionStore';
+import { QueryProvider } from './QueryProvider';
+
+/** Opens the session's database and services, and closes them when it unmounts. */
+export function AccountProvider({ session, children }: { session: Session; children: ReactNode }) {
+  const adapters = useAdapters();
+  const [account, setAccount] = useState<Account | 'opening' | 'failed'>('opening');
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    const onSessionExpired = () => void expireSession(adapters.secureStore, session);
+    const opening = openAccount({ session, adapters, onSessionExpired }).catch((error: unknown) => {
+      console.error('Opening the account failed', error);
+      return 'failed' as const;
+    });
+    void opening.then(setAccount);
+    return () => void opening.then((result) => (result === 'failed' ? undefined : result.close()));
+  }, [adapters, session, attemptCount]);
+
+  if (account === 'opening') return null;
+  if (account === 'failed') {
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title="Your library did not open"
+          hint="Nothing was deleted. Check that this device has free space and the latest Deskleaf."
+        >
+          <Button label="Retry" icon="refresh" onPress={() => setAttemptCount(attemptCount + 1)} />
+          <Button
+            label="Sign out"
+            variant="link"
+            onPress={() => void signOut(adapters.secureStore, session)}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <CurrentAccountContext value={account}>
+      <QueryProvider database={account.database}>{children}</QueryProvider>
+    </CurrentAccountContext>
+  );
+}

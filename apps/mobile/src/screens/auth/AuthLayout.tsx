@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FormScrollView } from '../../components/FormScrollView';
+import { Icon } from '../../components/Icon';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../hooks/useLayout';
+import { createStyles, spacing } from '../../theme';
+import { ServerAddressSheet } from './ServerAddressSheet';
+import { useServerUrl } from './useServerUrl';
+import { WelcomePanel } from './WelcomePanel';
+
+interface AuthLayoutProps {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+  /** The way to the other authentication screen. */
+  alternative: { question: string; label: string; onPress: () => void };
+}
+
+export function AuthLayout({ title, subtitle, children, alternative }: AuthLayoutProps) {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const serverUrl = useServerUrl();
+  const [isEditingServer, setIsEditingServer] = useState(false);
+  return (
+    <View style={styles.panes}>
+      {isWide && <WelcomePanel />}
+      <Screen>
+        <FormScrollView isVerticallyCentered>
+          <View style={styles.form}>
+            <Logo size={56} />
+            <View>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <Text variant="detail" color="mutedText">
+                {subtitle}
+              </Text>
+            </View>
+            {children}
+            <View>
+              <Touchable
+                aria-label={`${alternative.question} ${alternative.label}`}
+                style={styles.link}
+                onPress={alternative.onPress}
+              >
+                <Text variant="detail" color="mutedText" align="center">
+                  {alternative.question}{' '}
+                  <Text variant="label" color="primary">
+                    {alternative.label}
+                  </Text>
+                </Text>
+              </Touchable>
+              <Touchable style={styles.link} onPress={() => setIsEditingServer(true)}>
+                <Icon name="business-outline" size={16} color="mutedText" />
+                <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.server}>
+                  School server: {serverUrl ? new URL(serverUrl).host : 'not set'}
+                </Text>
+                <Text variant="captionStrong" color="primary">
+                  Change
+                </Text>
+              </Touchable>
+            </View>
+          </View>
+        </FormScrollView>
+      </Screen>
+      {isEditingServer && <ServerAddressSheet onClose={() => setIsEditingServer(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  form: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  server: { flexShrink: 1 },
+}));

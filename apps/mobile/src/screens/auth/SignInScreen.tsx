@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormPasswordField } from '../../components/FormPasswordField';
+import type { AuthRoutes } from '../../navigation/routes';
+import { signIn } from '../../services/session';
+import { useSessionStore } from '../../stores/sessionStore';
+import { currentPasswordField, emailField } from '../../utils/accountFields';
+import { AuthLayout } from './AuthLayout';
+import { EmailField } from './EmailField';
+import { useAuthenticate } from './useAuthenticate';
+
+const signInSchema = z.object({ email: emailField, password: currentPasswordField });
+
+export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignIn'>) {
+  const expiredEmail = useSessionStore((state) => state.expiredEmail);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+  });
+  const authenticate = useAuthenticate(signIn);
+  const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
+
+  return (
+    <AuthLayout
+      title="Welcome to Deskleaf"
+      subtitle="Sign in to open your desk."
+      alternative={{
+        question: 'New here?',
+        label: 'Create an account',
+        onPress: () => navigation.navigate('SignUp'),
+      }}
+    >
+      {expiredEmail && (
+        <Banner
+          tone="primary"
+          icon="key-outline"
+          message="You were signed out. Enter your password to carry on: your work is safe."
+        />
+      )}
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <ErrorBanner error={authenticate.error} />
+      <Button label="Sign in" isLoading={authenticate.isPending} onPress={submit} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,93 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormPasswordField } from '../../components/FormPasswordField';
+import { FormTextField } from '../../components/FormTextField';
+import { OptionCards } from '../../components/OptionCards';
+import { Text } from '../../components/Text';
+import type { AuthRoutes } from '../../navigation/routes';
+import { signUp } from '../../services/session';
+import { spacing } from '../../theme';
+import { displayNameField, emailField, newPasswordField } from '../../utils/accountFields';
+import { AuthLayout } from './AuthLayout';
+import { EmailField } from './EmailField';
+import { useAuthenticate } from './useAuthenticate';
+
+const ROLE_OPTIONS = [
+  { value: 'student', label: 'Student', icon: 'school' },
+  { value: 'teacher', label: 'Teacher', icon: 'easel' },
+] as const;
+
+const signUpSchema = z.object({
+  role: z.enum(['student', 'teacher']),
+  displayName: displayNameField,
+  email: emailField,
+  password: newPasswordField,
+});
+
+export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignUp'>) {
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { role: 'student' as const, displayName: '', email: '', password: '' },
+  });
+  const { field: role } = useController({ control, name: 'role' });
+  const authenticate = useAuthenticate(signUp);
+  const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
+
+  return (
+    <AuthLayout
+      title="Create your account"
+      subtitle="Your books, notebooks and class in one place."
+      alternative={{
+        question: 'Already have an account?',
+        label: 'Sign in',
+        onPress: () => navigation.popTo('SignIn'),
+      }}
+    >
+      <View style={styles.role}>
+        <OptionCards
+          label="I am a"
+          options={ROLE_OPTIONS}
+          value={role.value}
+          onChange={role.onChange}
+        />
+        <Text variant="caption" color="mutedText">
+          You can’t change this later.
+        </Text>
+      </View>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label="Password"
+        placeholder={`At least ${LIMITS.passwordMinLength} characters`}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <ErrorBanner error={authenticate.error} />
+      <Button label="Create account" isLoading={authenticate.isPending} onPress={submit} />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  role: { gap: spacing.sm },
+});

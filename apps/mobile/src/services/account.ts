@@ -1,0 +1,24 @@
+import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
+import { monitorConnectivity } from './connectivity';
+
+/** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
+function startServices(context: AccountContext) {
+  monitorConnectivity(context.connectivity, context.api, context.signal);
+  return {};
+}
+
+export type Account = AccountContext &
+  ReturnType<typeof startServices> & { close(): Promise<void> };
+
+export async function openAccount(options: AccountOptions): Promise<Account> {
+  const abortController = new AbortController();
+  const context = await createAccountContext(options, abortController.signal);
+  return {
+    ...context,
+    ...startServices(context),
+    close() {
+      abortController.abort();
+      return context.database.close();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type { ApiClient } from '@deskleaf/api-client';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import { getBackoffDelayMs } from './backoff';
+import { isServerHealthy } from './serverAddress';
+
+/** `isOnline` means that the API answered the latest request, whatever the device reports. */
+export type ConnectivityStore = StoreApi<{ isOnline: boolean }>;
+
+const MAX_PROBE_DELAY_MS = 10_000;
+
+export function createConnectivityStore(): ConnectivityStore {
+  return createStore(() => ({ isOnline: true as boolean }));
+}
+
+/** Calls `listener` each time the API becomes reachable again, until `signal` aborts. */
+export function subscribeToReconnect(
+  connectivity: ConnectivityStore,
+  signal: AbortSignal,
+  listener: () => void,
+): void {
+  const unsubscribe = connectivity.subscribe((state, previousState) => {
+    if (state.isOnline && !previousState.isOnline) listener();
+  });
+  signal.addEventListener('abort', unsubscribe);
+}
+
+/** Calls `listener` each time the app returns to the foreground, until `signal` aborts. */
+export function subscribeToForeground(signal: AbortSignal, listener: () => void): void {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') listener();
+  });
+  signal.addEventListener('abort', () => subscription.remove());
+}
+
+/**
+ * Probes `/health` when the network changes, in the foreground, and repeatedly while offline.
+ * `api` writes each outcome to `connectivity`.
+ */
+export function monitorConnectivity(
+  connectivity: ConnectivityStore,
+  api: ApiClient,
+  signal: AbortSignal,
+): void {
+  let failureCount = 0;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function probeServer(): void {
+    void isServerHealthy(api).then(scheduleProbe);
+  }
+
+  function scheduleProbe(): void {
+    clearTimeout(probeTimer);
+    failureCount = connectivity.getState().isOnline ? 0 : failureCount + 1;
+    if (failureCount === 0 || signal.aborted) return;
+    probeTimer = setTimeout(
+      probeServer,
+      Math.min(MAX_PROBE_DELAY_MS, getBackoffDelayMs(failureCount)),
+    );
+  }
+
+  // NetInfo's own probe calls a public host that school networks may block.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribeFromNetwork = NetInfo.addEventListener(probeServer);
+  const unsubscribeFromStore = connectivity.subscribe((state, previousState) => {
+    if (state.isOnline !== previousState.isOnline) scheduleProbe();
+  });
+  subscribeToForeground(signal, probeServer);
+  signal.addEventListener('abort', () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromStore();
+    clearTimeout(probeTimer);
+  });
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OverlayState {
+  /** The content of open sheets by ID, bottom to top. */
+  layers: Record<string, ReactNode>;
+  toast: Toast | null;
+  confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({
+  layers: {},
+  toast: null,
+  confirmation: null,
+}));
+
+export function setLayer(layerId: string, content: ReactNode): void {
+  useOverlayStore.setState(({ layers }) => ({ layers: { ...layers, [layerId]: content } }));
+}
+
+export function removeLayer(layerId: string): void {
+  useOverlayStore.setState(({ layers }) => ({
+    layers: Object.fromEntries(Object.entries(layers).filter(([id]) => id !== layerId)),
+  }));
+}
+
+export function showToast(toast: Toast): void {
+  useOverlayStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useOverlayStore.setState({ toast: null });
+}
+
+/** Asks the user to confirm an action; resolves to false when they cancel. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  resolveConfirmation(false);
+  return new Promise((resolve) =>
+    useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
+  );
+}
+
+export function resolveConfirmation(isConfirmed: boolean): void {
+  useOverlayStore.getState().confirmation?.resolve(isConfirmed);
+  useOverlayStore.setState({ confirmation: null });
+}

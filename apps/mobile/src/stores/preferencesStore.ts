@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type Appearance = 'system' | 'light' | 'dark';
+export type LibraryViewMode = 'grid' | 'list';
+
+/** Settings of the device, shared by everyone who signs in on it. Nothing personal belongs here. */
+interface Preferences {
+  appearance: Appearance;
+  libraryViewMode: LibraryViewMode;
+  /** `null` selects the build's default address. */
+  serverUrl: string | null;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  libraryViewMode: 'grid',
+  serverUrl: null,
+};
+
+export const usePreferencesStore = create<Preferences>()(
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'deskleaf.preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes);
+}

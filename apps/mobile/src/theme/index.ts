@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './themeContext';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,28 @@
+const BYTE_UNITS = ['KB', 'MB', 'GB'];
+
+/** Formats a size in binary units, the same units as the server's limits. */
+export function formatBytes(byteCount: number): string {
+  let value = byteCount / 1024;
+  let unitIndex = 0;
+  while (value >= 1024 && unitIndex < BYTE_UNITS.length - 1) {
+    value /= 1024;
+    unitIndex += 1;
+  }
+  const rounded = unitIndex === 0 ? Math.ceil(value) : Number(value.toFixed(1));
+  return `${rounded} ${BYTE_UNITS[unitIndex]}`;
+}
+
+/** Formats a duration as `m:ss`, or `h:mm:ss` from one hour. */
+export function formatDuration(durationSec: number): string {
+  const totalSeconds = Math.round(durationSec);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

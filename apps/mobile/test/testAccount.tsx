@@ -1,0 +1,78 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { render } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import type { ReactNode } from 'react';
+
+import { CurrentAccountContext } from '../src/hooks/useAccount';
+import { NavigationRoot } from '../src/navigation/NavigationRoot';
+import { PlatformProviders } from '../src/providers/PlatformProviders';
+import { QueryProvider } from '../src/providers/QueryProvider';
+import { openAccount, type Account } from '../src/services/account';
+import {
+  createAccountContext,
+  type AccountContext,
+  type AccountOptions,
+} from '../src/services/accountContext';
+import type { Session } from '../src/services/session';
+import { createTestAdapters } from './createTestAdapters';
+import { FAKE_SERVER_URL } from './fakeServer';
+
+const cleanups: (() => unknown)[] = [];
+
+afterEach(() => {
+  for (const cleanup of cleanups.splice(0)) cleanup();
+});
+
+export function createTestSession(profile: Partial<Schemas['Profile']> = {}): Session {
+  return {
+    token: randomUUID(),
+    serverUrl: FAKE_SERVER_URL,
+    profile: {
+      id: randomUUID(),
+      authUserId: randomUUID(),
+      displayName: 'Sample Student',
+      email: 'student@school.example',
+      role: 'student',
+      createdAt: '2027-01-01T00:00:00.000Z',
+      ...profile,
+    },
+  };
+}
+
+function withDefaults(options: Partial<AccountOptions>): AccountOptions {
+  return {
+    session: createTestSession(),
+    adapters: createTestAdapters(),
+    onSessionExpired: jest.fn(),
+    ...options,
+  };
+}
+
+/** An account's database and clients without its services, to test one service alone. */
+export async function createTestContext(
+  options: Partial<AccountOptions> = {},
+): Promise<AccountContext & { abort(): void }> {
+  const abortController = new AbortController();
+  const abort = () => abortController.abort();
+  cleanups.push(abort);
+  return { ...(await createAccountContext(withDefaults(options), abortController.signal)), abort };
+}
+
+/** An account with every service running. Pass the same `session` and `adapters` to restart it. */
+export async function createTestAccount(options: Partial<AccountOptions> = {}): Promise<Account> {
+  const account = await openAccount(withDefaults(options));
+  cleanups.push(() => account.close().catch(() => undefined));
+  return account;
+}
+
+export function renderWithAccount(account: Account, element: ReactNode) {
+  return render(
+    <PlatformProviders adapters={account.adapters}>
+      <CurrentAccountContext value={account}>
+        <QueryProvider database={account.database}>
+          <NavigationRoot>{element}</NavigationRoot>
+        </QueryProvider>
+      </CurrentAccountContext>
+    </PlatformProviders>,
+  );
+}

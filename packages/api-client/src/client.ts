@@ -1,0 +1,65 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError, isErrorBody, NetworkError } from './errors';
+import type { paths } from './generated/schema';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+const GATEWAY_STATUS_CODES = [502, 503, 504];
+
+export type ApiClient = Client<paths>;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  token?: string;
+  /** Covers the whole exchange, including the response body. */
+  timeoutMs?: number;
+  /** Aborts every request of this client. */
+  signal?: AbortSignal;
+  onReachabilityChange?: (isReachable: boolean) => void;
+  onUnauthenticated?: () => void;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { baseUrl, token, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+
+  async function sendRequest(request: Request): Promise<Response> {
+    const signals = [request.signal, options.signal, AbortSignal.timeout(timeoutMs)];
+    const signal = AbortSignal.any(signals.filter((candidate) => candidate !== undefined));
+    try {
+      const response = await fetch(request, { signal });
+      options.onReachabilityChange?.(!GATEWAY_STATUS_CODES.includes(response.status));
+      if (response.status === 401) options.onUnauthenticated?.();
+      return response;
+    } catch (error) {
+      if (!request.signal.aborted) options.onReachabilityChange?.(false);
+      throw error;
+    }
+  }
+
+  return createClient<paths>({
+    baseUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    fetch: sendRequest,
+  });
+}
+
+interface ApiResult {
+  data?: unknown;
+  error?: unknown;
+  response: Response;
+}
+
+/** Awaits a client call and returns its body and response. Throws `ApiError` or `NetworkError`. */
+export async function unwrapResponse<Result extends ApiResult>(call: Promise<Result>) {
+  const { data, error, response } = await call.catch((cause: unknown) => {
+    throw new NetworkError('The request did not complete', { cause });
+  });
+  if (response.ok) return { data: data as NonNullable<Result['data']>, response };
+  if (isErrorBody(error)) throw new ApiError(error);
+  throw new NetworkError(`Status ${response.status} from ${response.url} has no API error body`);
+}
+
+/** Awaits a client call and returns its body. Throws `ApiError` or `NetworkError`. */
+export async function unwrap<Result extends ApiResult>(call: Promise<Result>) {
+  return (await unwrapResponse(call)).data;
+}

@@ -1,0 +1,39 @@
+import type { components } from './generated/schema';
+
+type ErrorBody = components['schemas']['ApiErrorBody'];
+
+/** The server refused the request. `message` is written for the app's users. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly statusCode: number;
+  readonly code: ErrorBody['code'];
+  readonly details: ErrorBody['details'];
+
+  constructor(body: ErrorBody) {
+    super(body.message);
+    this.statusCode = body.statusCode;
+    this.code = body.code;
+    this.details = body.details;
+  }
+}
+
+/** No answer came from the API: no connection, a timeout, or a page from a proxy or portal. */
+export class NetworkError extends Error {
+  override name = 'NetworkError';
+}
+
+export function isErrorBody(body: unknown): body is ErrorBody {
+  return (
+    typeof body === 'object' &&
+    body !== null &&
+    'statusCode' in body &&
+    'code' in body &&
+    'message' in body
+  );
+}
+
+/** Whether repeating the same request later can succeed. */
+export function isTransientError(error: unknown): boolean {
+  if (error instanceof ApiError) return error.statusCode === 429 || error.statusCode >= 500;
+  return error instanceof NetworkError;
+}
