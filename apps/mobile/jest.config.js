@@ -1,0 +1,39 @@
+// These packages publish only ES modules or TypeScript, which Jest has to transform.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages'],
+    testEnvironment: '<rootDir>/test/setup/environment.js',
+    resolver: '<rootDir>/test/setup/resolver.js',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup',
+      '<rootDir>/test/setup/nativeModules.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/resetDevice.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first render of a test file also loads and transforms React Native's lazy modules.
+  testTimeout: 60_000,
+};

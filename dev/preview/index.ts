@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitAsset from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
+
+import { startFileServer } from './adapters/browserFileStore';
+
+async function startPreview(): Promise<void> {
+  await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitAsset }), startFileServer()]);
+  // Skia reads the CanvasKit global when its module is evaluated, so the app is imported after it.
+  const { PreviewApp } = await import('./PreviewApp');
+  registerRootComponent(PreviewApp);
+}
+
+void startPreview();
