@@ -98,6 +98,16 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_one_owner" CHECK (num_nonnulls("files"."owner_id", "files"."catalog_book_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "library_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"file_key" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "library_items_file_key_unique" UNIQUE("file_key")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_redeemed_by_profiles_id_fk" FOREIGN KEY ("redeemed_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -107,8 +117,11 @@ ALTER TABLE "catalog_extras" ADD CONSTRAINT "catalog_extras_catalog_book_id_cata
 ALTER TABLE "catalog_pages" ADD CONSTRAINT "catalog_pages_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_items" ADD CONSTRAINT "library_items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_items" ADD CONSTRAINT "library_items_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "catalog_extras_catalog_book_id_index" ON "catalog_extras" USING btree ("catalog_book_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_catalog_book_id_index" ON "files" USING btree ("catalog_book_id");--> statement-breakpoint
-CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;
+CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "library_items_owner_id_index" ON "library_items" USING btree ("owner_id");

@@ -7,7 +7,10 @@ import { ConfigModule } from './config/config.module.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DatabaseModule } from './database/database.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
+import { CatalogModule } from './modules/catalog/catalog.module.js';
+import { FilesModule } from './modules/files/files.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { LibraryModule } from './modules/library/library.module.js';
 import { StorageModule } from './storage/storage.module.js';
 
 @Module({
@@ -18,6 +21,9 @@ import { StorageModule } from './storage/storage.module.js';
     // Features, in the order of the API documentation.
     HealthModule,
     AuthModule,
+    CatalogModule,
+    FilesModule,
+    LibraryModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },

@@ -1,6 +1,8 @@
+import type { IncomingMessage } from 'node:http';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
+import type { Request } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
@@ -10,6 +12,13 @@ import type { ServerConfig } from './config/server-config.js';
 import { createOpenApiDocument } from './openapi/create-document.js';
 
 const CORS_PREFLIGHT_MAX_AGE_SEC = 7200;
+// Node's default of five minutes is too short for one upload chunk on a crowded school network.
+const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
+
+/** An upload chunk stays a stream even when its Content-Type is application/json. */
+function hasJsonBody(request: IncomingMessage): boolean {
+  return !/^\/files\//i.test((request as Request).path);
+}
 
 export async function createApp(
   config: ServerConfig,
@@ -36,7 +45,8 @@ export async function createApp(
     exposedHeaders: ['Content-Range', 'Retry-After'],
     maxAge: CORS_PREFLIGHT_MAX_AGE_SEC,
   });
-  app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes });
+  app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes, type: hasJsonBody });
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
 
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app));
   return app;

@@ -23,6 +23,8 @@ export const LIMITS = {
   dailyUploadMaxFiles: 2000,
   uploadChunkBytes: 5 * MEBIBYTE,
   uploadExpiryDays: 7,
+  fileInspectionTimeoutSec: 30,
+  fileInspectionMaxMemoryBytes: 512 * MEBIBYTE,
 
   bookManifestMaxBytes: MEBIBYTE,
   bookPdfMaxBytes: 500 * MEBIBYTE,

@@ -15,7 +15,7 @@ export class PdfOpenError extends Error {
   }
 }
 
-/** PDFium is synchronous, so the server calls it only from worker threads. */
+/** PDFium is synchronous, so never call it on the thread that serves requests. */
 export async function loadPdfium(): Promise<Pdfium> {
   const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
   const pdfium = await init({ wasmBinary: new Uint8Array(await readFile(wasmPath)).buffer });
@@ -23,7 +23,7 @@ export async function loadPdfium(): Promise<Pdfium> {
   return pdfium;
 }
 
-/** Returns a document handle. Its memory is released when the worker thread ends. */
+/** Returns a document handle. Its memory is released when the thread ends. */
 export function openPdfDocument(pdfium: Pdfium, content: Uint8Array): number {
   const contentPointer = pdfium.pdfium.wasmExports.malloc(content.length);
   pdfium.pdfium.HEAPU8.set(content, contentPointer);

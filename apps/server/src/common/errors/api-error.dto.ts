@@ -21,8 +21,8 @@ export class ApiErrorDetails {
   @ApiPropertyOptional({ type: 'integer', description: 'With quota_exceeded.' })
   usedBytes?: number;
 
-  @ApiPropertyOptional({ format: 'uuid', description: 'With file_missing.' })
-  fileKey?: string;
+  @ApiPropertyOptional({ type: [String], description: 'With file_missing: the keys to upload.' })
+  fileKeys?: string[];
 }
 
 export class ApiErrorBody {

@@ -9,6 +9,8 @@ import type { Response } from 'express';
 import type { ApiErrorBody } from './api-error.dto.js';
 import { ApiException } from './api-exception.js';
 
+const DISCONNECT_CODES = ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 /** Nest throws HttpException; Express and its body parser throw errors with a `status`. */
 function getFrameworkStatus(error: unknown): number {
   if (error instanceof HttpException) return error.getStatus();
@@ -32,12 +34,20 @@ function toErrorBody(error: unknown): ApiErrorBody {
   return { statusCode: 500, code: 'internal_error', message: 'Something went wrong. Try again.' };
 }
 
+/** Cut uploads and abandoned downloads are routine on school networks. */
+function isClientDisconnect(error: unknown, response: Response): boolean {
+  const { code = '' } = Object(error) as NodeJS.ErrnoException;
+  return response.destroyed && DISCONNECT_CODES.includes(code);
+}
+
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiExceptionFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
+    if (isClientDisconnect(error, response)) return;
+
     const body = toErrorBody(error);
     if (body.code === 'internal_error') this.logger.error(error);
 

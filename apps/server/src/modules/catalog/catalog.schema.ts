@@ -97,3 +97,4 @@ export const bookLicences = pgTable(
 
 export type CatalogBookRow = typeof catalogBooks.$inferSelect;
 export type BookLicenceRow = typeof bookLicences.$inferSelect;
+export type CatalogExtraRow = typeof catalogExtras.$inferSelect;

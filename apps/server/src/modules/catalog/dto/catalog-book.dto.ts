@@ -1,5 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { type CatalogBookRow, EXTRA_KINDS } from '../catalog.schema.js';
+import { type CatalogExtraRow, EXTRA_KINDS } from '../catalog.schema.js';
 
 const EXTRA_MEDIA_KINDS = ['audio', 'image', 'video'] as const;
 
@@ -132,8 +132,26 @@ export class CatalogBook extends BookSummary {
   extras!: Extra[];
 }
 
-export function toBookSummary(row: Omit<CatalogBookRow, 'outline'>): BookSummary {
+export type BookSummaryRow = Omit<BookSummary, 'coverUrl'>;
+
+export function toBookSummary(row: BookSummaryRow): BookSummary {
   const { id, title, subtitle, subject, grade, language, coverKey, pageCount } = row;
   const coverUrl = `/files/${coverKey}`;
   return { id, title, subtitle, subject, grade, language, coverKey, coverUrl, pageCount };
+}
+
+export function toExtra(row: CatalogExtraRow): Extra {
+  const { id, pageIndex, kind, title, markerPosition, gamePackageKey, sizeBytes, media } = row;
+  const mediaKeys = media.map((item) => item.key);
+  return {
+    id,
+    pageIndex,
+    kind,
+    title,
+    markerPosition,
+    mediaKeys,
+    gamePackageKey,
+    sizeBytes,
+    media,
+  };
 }

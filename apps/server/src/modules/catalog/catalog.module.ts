@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { AttemptsModule } from '../attempts/attempts.module.js';
+import { BooksRepository } from './books.repository.js';
+import { BooksService } from './books.service.js';
+import { CatalogController } from './catalog.controller.js';
+import { LicencesRepository } from './licences.repository.js';
+import { LicencesService } from './licences.service.js';
+
+@Module({
+  imports: [AttemptsModule],
+  controllers: [CatalogController],
+  providers: [BooksRepository, BooksService, LicencesRepository, LicencesService],
+  exports: [LicencesService],
+})
+export class CatalogModule {}

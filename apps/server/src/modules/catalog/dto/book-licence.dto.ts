@@ -1,0 +1,43 @@
+import { ApiProperty } from '@nestjs/swagger';
+import { IsString } from 'class-validator';
+import type { BookLicenceRow } from '../catalog.schema.js';
+import { BookSummary, type BookSummaryRow, toBookSummary } from './catalog-book.dto.js';
+
+export class RedeemCodeRequest {
+  @ApiProperty({ description: 'Letter case, spaces and dashes are ignored.' })
+  @IsString({ message: 'Enter the code from your book.' })
+  code!: string;
+}
+
+export class BookLicence {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ format: 'uuid' })
+  ownerId!: string;
+
+  @ApiProperty({ format: 'uuid' })
+  catalogBookId!: string;
+
+  @ApiProperty({ type: String, format: 'uuid', nullable: true })
+  collectionId!: string | null;
+
+  @ApiProperty()
+  hidden!: boolean;
+
+  @ApiProperty()
+  addedAt!: Date;
+
+  @ApiProperty()
+  book!: BookSummary;
+}
+
+export interface LicensedBookRow {
+  licence: BookLicenceRow;
+  book: BookSummaryRow;
+}
+
+export function toBookLicence({ licence, book }: LicensedBookRow): BookLicence {
+  // Collections and hiding are kept on the device.
+  return { ...licence, collectionId: null, hidden: false, book: toBookSummary(book) };
+}

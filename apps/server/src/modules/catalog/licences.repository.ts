@@ -1,0 +1,53 @@
+import { Injectable } from '@nestjs/common';
+import { desc, eq } from 'drizzle-orm';
+import { Database, type Transaction } from '../../database/database.js';
+import { bookCodes, type BookLicenceRow, bookLicences, catalogBooks } from './catalog.schema.js';
+import type { LicensedBookRow } from './dto/book-licence.dto.js';
+
+const { id, title, subtitle, subject, grade, language, coverKey, pageCount } = catalogBooks;
+const bookSummaryColumns = { id, title, subtitle, subject, grade, language, coverKey, pageCount };
+
+@Injectable()
+export class LicencesRepository {
+  constructor(private readonly database: Database) {}
+
+  findByOwner(ownerId: string): Promise<LicensedBookRow[]> {
+    return this.database
+      .select({ licence: bookLicences, book: bookSummaryColumns })
+      .from(bookLicences)
+      .innerJoin(catalogBooks, eq(catalogBooks.id, bookLicences.catalogBookId))
+      .where(eq(bookLicences.ownerId, ownerId))
+      .orderBy(desc(bookLicences.addedAt));
+  }
+
+  async lockCode(transaction: Transaction, code: string) {
+    const [bookCode] = await transaction
+      .select({ redeemedBy: bookCodes.redeemedBy, book: bookSummaryColumns })
+      .from(bookCodes)
+      .innerJoin(catalogBooks, eq(catalogBooks.id, bookCodes.catalogBookId))
+      .where(eq(bookCodes.code, code))
+      .for('update', { of: bookCodes });
+    return bookCode;
+  }
+
+  async markCodeRedeemed(transaction: Transaction, code: string, ownerId: string): Promise<void> {
+    await transaction
+      .update(bookCodes)
+      .set({ redeemedBy: ownerId })
+      .where(eq(bookCodes.code, code));
+  }
+
+  /** Resolves to undefined when the owner already holds a licence for the book. */
+  async insert(
+    transaction: Transaction,
+    ownerId: string,
+    catalogBookId: string,
+  ): Promise<BookLicenceRow | undefined> {
+    const [licence] = await transaction
+      .insert(bookLicences)
+      .values({ ownerId, catalogBookId })
+      .onConflictDoNothing()
+      .returning();
+    return licence;
+  }
+}

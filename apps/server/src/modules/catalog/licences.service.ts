@@ -1,0 +1,61 @@
+import { Injectable } from '@nestjs/common';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+import { normalizeCode } from '../../common/normalize-code.js';
+import { Database, type Transaction } from '../../database/database.js';
+import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import { type BookLicence, toBookLicence } from './dto/book-licence.dto.js';
+import { LicencesRepository } from './licences.repository.js';
+
+const REDEEM_LIMIT: AttemptLimit = {
+  name: 'redeem',
+  maxCount: LIMITS.redeemMaxAttempts,
+  windowSec: LIMITS.attemptWindowSec,
+};
+
+@Injectable()
+export class LicencesService {
+  constructor(
+    private readonly database: Database,
+    private readonly licences: LicencesRepository,
+    private readonly attempts: AttemptsService,
+  ) {}
+
+  async getLicences(ownerId: string): Promise<BookLicence[]> {
+    return (await this.licences.findByOwner(ownerId)).map(toBookLicence);
+  }
+
+  async redeemCode(ownerId: string, typedCode: string): Promise<BookLicence> {
+    await this.attempts.consume(REDEEM_LIMIT, ownerId);
+    const licence = await this.database.transaction((transaction) =>
+      this.exchangeCode(transaction, ownerId, normalizeCode(typedCode)),
+    );
+    await this.attempts.refund(REDEEM_LIMIT, ownerId);
+    return licence;
+  }
+
+  private async exchangeCode(
+    transaction: Transaction,
+    ownerId: string,
+    code: string,
+  ): Promise<BookLicence> {
+    const bookCode = await this.licences.lockCode(transaction, code);
+    if (!bookCode) {
+      throw new ApiException(
+        422,
+        'invalid_code',
+        'This code is not valid. Check it and try again.',
+      );
+    }
+    if (bookCode.redeemedBy) throw new ApiException(409, 'code_already_used', 'Code already used');
+
+    const { book } = bookCode;
+    const licence = await this.licences.insert(transaction, ownerId, book.id);
+    if (!licence) {
+      const message = 'You already have this book, so the code has not been used.';
+      throw new ApiException(409, 'book_already_owned', message, { catalogBookId: book.id });
+    }
+    await this.licences.markCodeRedeemed(transaction, code, ownerId);
+    return toBookLicence({ licence, book });
+  }
+}

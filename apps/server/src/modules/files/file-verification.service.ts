@@ -1,0 +1,37 @@
+import { Injectable } from '@nestjs/common';
+import { FileStorage } from '../../storage/file-storage.js';
+import { FileCleanupService } from './file-cleanup.service.js';
+import { createFileMissingError, createRefusalError } from './file-errors.js';
+import { FilesRepository } from './files.repository.js';
+import type { FileRow, UploadKind } from './files.schema.js';
+import { inspectFile } from './inspection/inspect-file.js';
+
+@Injectable()
+export class FileVerificationService {
+  constructor(
+    private readonly files: FilesRepository,
+    private readonly storage: FileStorage,
+    private readonly cleanup: FileCleanupService,
+  ) {}
+
+  /**
+   * Returns the owner's complete upload with its metadata, and discards one whose content is
+   * refused. The first call for a file can take seconds, so make it outside a transaction.
+   */
+  async getVerifiedFile(ownerId: string, key: string, kinds: UploadKind[]): Promise<FileRow> {
+    const file = await this.files.find(key);
+    if (file?.ownerId !== ownerId || file.receivedBytes !== null) {
+      throw createFileMissingError([key]);
+    }
+    if (!kinds.some((kind) => kind === file.kind)) throw createRefusalError('unreadable');
+    if (file.mimeType) return file;
+
+    const result = await inspectFile(this.storage, file);
+    if ('refusal' in result) {
+      await this.cleanup.discardUpload(ownerId, key);
+      throw createRefusalError(result.refusal);
+    }
+    await this.files.setMetadata(key, result.metadata);
+    return { ...file, ...result.metadata };
+  }
+}

@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { AttemptsModule } from '../attempts/attempts.module.js';
+import { DownloadsController } from './downloads.controller.js';
+import { FileAccessRepository } from './file-access.repository.js';
+import { FileCleanupService } from './file-cleanup.service.js';
+import { FileVerificationService } from './file-verification.service.js';
+import { FilesRepository } from './files.repository.js';
+import { QuotaService } from './quota.service.js';
+import { UploadsController } from './uploads.controller.js';
+import { UploadsService } from './uploads.service.js';
+
+@Module({
+  imports: [AttemptsModule],
+  controllers: [UploadsController, DownloadsController],
+  providers: [
+    FileAccessRepository,
+    FileCleanupService,
+    FileVerificationService,
+    FilesRepository,
+    QuotaService,
+    UploadsService,
+  ],
+  exports: [FileVerificationService, QuotaService],
+})
+export class FilesModule {}

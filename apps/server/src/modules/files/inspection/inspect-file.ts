@@ -1,0 +1,73 @@
+import { execFile, type ExecFileException } from 'node:child_process';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import pLimit from 'p-limit';
+import { LIMITS } from '../../../common/limits.js';
+import type { FileStorage } from '../../../storage/file-storage.js';
+import type { FileRow } from '../files.schema.js';
+import type { InspectionResult } from './inspection-result.js';
+
+const WASM_PAGE_BYTES = 64 * 1024;
+
+// Names dist/ explicitly so that it also resolves when tests import this module from src/.
+const INSPECTOR_PATH = fileURLToPath(
+  new URL('../../../../dist/modules/files/inspection/inspector-main.js', import.meta.url),
+);
+
+// A process, because the resourceLimits of a worker thread do not bound WebAssembly memory.
+const INSPECTOR_FLAGS = [
+  `--wasm-max-mem-pages=${LIMITS.fileInspectionMaxMemoryBytes / WASM_PAGE_BYTES}`,
+  `--max-old-space-size=${LIMITS.fileInspectionMaxMemoryBytes / 1024 ** 2}`,
+];
+
+const limitConcurrency = pLimit(2);
+
+function hasExceededLimit(error: ExecFileException): boolean {
+  // `killed` is set by the timeout; V8 aborts when its heap is full.
+  return Boolean(error.killed) || error.signal === 'SIGABRT';
+}
+
+export function runInspector(
+  content: Readable,
+  { kind, sizeBytes }: Pick<FileRow, 'kind' | 'sizeBytes'>,
+  timeoutMs = LIMITS.fileInspectionTimeoutSec * 1000,
+): Promise<InspectionResult> {
+  return new Promise((resolve, reject) => {
+    const inspector = execFile(
+      process.execPath,
+      [...INSPECTOR_FLAGS, INSPECTOR_PATH, kind, String(sizeBytes)],
+      { timeout: timeoutMs, killSignal: 'SIGKILL', env: {} },
+      (error, stdout) => {
+        content.destroy();
+        if (!error) resolve(JSON.parse(stdout) as InspectionResult);
+        else if (hasExceededLimit(error)) resolve({ refusal: 'unreadable' });
+        else reject(new Error(`The inspector failed: ${error.message}`));
+      },
+    );
+    // A storage failure is the server's, and must not be reported as an unreadable file.
+    content.on('error', (error) => {
+      reject(error);
+      inspector.kill();
+    });
+    // The inspector closes stdin as soon as it has its result, which gives EPIPE here.
+    content.pipe(inspector.stdin!).on('error', () => content.destroy());
+  });
+}
+
+async function inspectSnapshot(content: Readable): Promise<InspectionResult> {
+  const json = await text(content);
+  try {
+    JSON.parse(json);
+  } catch {
+    return { refusal: 'unreadable' };
+  }
+  return {
+    metadata: { mimeType: 'application/json', extension: 'json', pages: null, durationSec: null },
+  };
+}
+
+export async function inspectFile(storage: FileStorage, file: FileRow): Promise<InspectionResult> {
+  if (file.kind === 'annotationSnapshot') return inspectSnapshot(await storage.read(file.key));
+  return limitConcurrency(async () => runInspector(await storage.read(file.key), file));
+}

@@ -1,0 +1,30 @@
+import { ApiPropertyOptional } from '@nestjs/swagger';
+import { IsNumber, IsOptional, Max, Min } from 'class-validator';
+import { LIMITS } from '../../../common/limits.js';
+import { TextField, UuidField } from '../../../common/validation/field.decorators.js';
+
+export class RenameItemRequest {
+  @TextField({ label: 'The title', maxLength: LIMITS.titleMaxLength })
+  title!: string;
+}
+
+export class CreateHandoutRequest extends RenameItemRequest {
+  @UuidField()
+  id!: string;
+
+  @UuidField()
+  fileKey!: string;
+}
+
+export class CreateMediaItemRequest extends CreateHandoutRequest {
+  @ApiPropertyOptional({
+    minimum: 0,
+    maximum: LIMITS.mediaMaxDurationSec,
+    description: 'Used only when the file does not state its duration.',
+  })
+  @IsOptional()
+  @Max(LIMITS.mediaMaxDurationSec)
+  @Min(0)
+  @IsNumber()
+  durationSec?: number;
+}
