@@ -1,0 +1,149 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { PassThrough } from 'node:stream';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { LIMITS } from '../src/common/limits.js';
+import { FileVerificationService } from '../src/modules/files/file-verification.service.js';
+import type { UploadKind } from '../src/modules/files/files.schema.js';
+import { runInspector } from '../src/modules/files/inspection/inspect-file.js';
+import { createUser, type TestUser } from './support/factories.js';
+import { useTestServer } from './support/test-server.js';
+import {
+  createBlankPdf,
+  createCroppedRotatedPdf,
+  createEncryptedPdf,
+  createLiveWebm,
+  createSilentWav,
+} from './support/upload-fixtures.js';
+import { getUsedBytes, uploadFile } from './support/uploads.js';
+
+const server = useTestServer();
+const UNREADABLE = {
+  statusCode: 422,
+  code: 'file_unreadable',
+  message: 'This file cannot be opened',
+};
+let user: TestUser;
+
+beforeEach(async () => {
+  user = await createUser(server);
+});
+
+async function importFile(content: Buffer, kind: UploadKind = 'handout', fields = {}) {
+  const fileKey = await uploadFile(server, user, content, kind);
+  const response = await server
+    .request(user)
+    .post(kind === 'handout' ? '/handouts' : '/media')
+    .send({ id: randomUUID(), title: 'Title', fileKey, ...fields });
+  return response.body;
+}
+
+describe('handouts', () => {
+  it('reports page sizes after crop and rotation', async () => {
+    const portrait = { width: 300, height: 500 };
+    const landscape = { width: 500, height: 300 };
+
+    const handout = await importFile(await createCroppedRotatedPdf());
+
+    expect(handout).toMatchObject({
+      pageCount: 4,
+      pages: [portrait, landscape, portrait, landscape],
+    });
+  });
+
+  it('opens a PDF that has only an owner password', async () => {
+    expect(await importFile(await createEncryptedPdf(''))).toMatchObject({ pageCount: 1 });
+  });
+
+  it('names the cause for a PDF with a user password', async () => {
+    expect(await importFile(await createEncryptedPdf('secret'))).toMatchObject({
+      statusCode: 422,
+      code: 'pdf_password_protected',
+      message: expect.stringContaining('password'),
+    });
+  });
+
+  it('refuses a truncated PDF', async () => {
+    expect(await importFile((await createBlankPdf()).subarray(0, 100))).toEqual(UNREADABLE);
+  });
+
+  it('refuses a PDF with too many pages', async () => {
+    const body = await importFile(await createBlankPdf(LIMITS.handoutMaxPages + 1));
+
+    expect(body.message).toBe('This PDF has too many pages. The limit is 2,000.');
+  });
+
+  it('releases the quota of a refused file', async () => {
+    await importFile(createSilentWav(1));
+
+    expect(await getUsedBytes(server, user)).toBe(0);
+  });
+});
+
+describe('media', () => {
+  it("takes the type and duration from the content, not from the client's claim", async () => {
+    const item = await importFile(createSilentWav(6), 'audio', { durationSec: 99 });
+
+    expect(item).toMatchObject({
+      kind: 'audio',
+      mimeType: 'audio/wav',
+      durationSec: 6,
+      shared: true,
+    });
+  });
+
+  it("uses the client's duration for a recording that states none", async () => {
+    const item = await importFile(createLiveWebm('audio'), 'audio', { durationSec: 4.4 });
+
+    expect(item).toMatchObject({ mimeType: 'audio/webm', extension: 'webm', durationSec: 4 });
+  });
+
+  it('accepts a video without an audio track', async () => {
+    const item = await importFile(createLiveWebm('video'), 'video');
+
+    expect(item).toMatchObject({ kind: 'video', mimeType: 'video/webm' });
+  });
+
+  it('refuses audio without an audio track', async () => {
+    expect(await importFile(createLiveWebm('video'), 'audio')).toEqual(UNREADABLE);
+  });
+
+  it('refuses a large file that is not media', async () => {
+    const content = Buffer.concat([await createBlankPdf(), randomBytes(1_000_000)]);
+
+    expect(await importFile(content, 'video')).toEqual(UNREADABLE);
+  });
+});
+
+describe('annotation snapshots', () => {
+  async function verifySnapshot(text: string) {
+    const key = await uploadFile(server, user, Buffer.from(text), 'annotationSnapshot');
+    return server.app
+      .get(FileVerificationService)
+      .getVerifiedFile(user.id, key, ['annotationSnapshot']);
+  }
+
+  it('accepts JSON', async () => {
+    expect(await verifySnapshot('{"pages":[]}')).toMatchObject({ mimeType: 'application/json' });
+  });
+
+  it('refuses other content', async () => {
+    await expect(verifySnapshot('<html>')).rejects.toMatchObject({ body: UNREADABLE });
+  });
+});
+
+describe('the inspector process', () => {
+  const file = { kind: 'handout', sizeBytes: 10 } as const;
+
+  it('is ended by the timeout', async () => {
+    expect(await runInspector(new PassThrough(), file, 200)).toEqual({ refusal: 'unreadable' });
+  });
+
+  it('reports a storage failure as an error instead of a refusal', async () => {
+    const content = new PassThrough();
+
+    const result = runInspector(content, file);
+    content.destroy(new Error('EIO'));
+
+    await expect(result).rejects.toThrow('EIO');
+  });
+});
