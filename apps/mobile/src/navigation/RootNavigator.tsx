@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -16,6 +17,8 @@ export function RootNavigator() {
         {/* Library */}
 
         {/* Reader */}
+        {/* The iOS back swipe would take over strokes and page turns that move to the right. */}
+        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
 
         {/* Extras */}
 

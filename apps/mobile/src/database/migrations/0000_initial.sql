@@ -1,3 +1,17 @@
+CREATE TABLE `annotation_tombstones` (
+	`annotation_id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `annotations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`page_index` integer NOT NULL,
+	`z_index` integer NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `annotations_page_index` ON `annotations` (`item_id`,`page_index`,`z_index`);--> statement-breakpoint
 CREATE TABLE `book_contents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL,

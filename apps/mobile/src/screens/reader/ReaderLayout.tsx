@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme';
+
+interface ReaderLayoutProps {
+  topBar: ReactNode;
+  bottomBar: ReactNode;
+  /** Docked to the right of the page; it sets its own width. */
+  sidePanel?: ReactNode;
+  children: ReactNode;
+}
+
+export function ReaderLayout({ topBar, bottomBar, sidePanel, children }: ReaderLayoutProps) {
+  const styles = useStyles();
+  return (
+    <>
+      {topBar}
+      <View style={styles.body}>
+        <View style={styles.pageArea}>{children}</View>
+        {sidePanel}
+      </View>
+      {bottomBar}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  body: { flex: 1, flexDirection: 'row' },
+  pageArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+}));

@@ -1,0 +1,23 @@
+import type { Annotation } from '../../../database/schema/annotations';
+import type { PageSize, Paper } from '../../../database/schema/library';
+import type { RootRoutes } from '../../../navigation/routes';
+import type { Account } from '../../../services/account';
+
+export type ReaderItemType = RootRoutes['Reader']['itemType'];
+
+/** What is drawn under the annotations. */
+export type PageSource =
+  | { kind: 'book'; bookId: string }
+  | { kind: 'paper'; paper: Paper }
+  | { kind: 'pdf'; uri: string; pageSizes: PageSize[] | null };
+
+export interface ReaderDocument {
+  title: string;
+  pageCount: number;
+  source: PageSource;
+  /** Somebody else's annotations, shown read-only under the user's own. */
+  baseAnnotations?: Annotation[];
+}
+
+/** Rejects with a `UserError` or a `NetworkError` when the item cannot be opened. */
+export type ReaderDocumentLoader = (account: Account, itemId: string) => Promise<ReaderDocument>;
