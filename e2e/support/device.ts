@@ -1,0 +1,91 @@
+import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+
+import type { Credentials } from '../../dev/stack/api';
+import { type ApiProxy, startApiProxy } from './apiProxy';
+import { getStack } from './stack';
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
+};
+
+const OFFLINE_KEY = 'e2e.offline';
+
+/** One phone or tablet: a browser profile with its own databases, files and network connection. */
+export class Device {
+  readonly pageErrors: Error[] = [];
+
+  constructor(
+    readonly page: Page,
+    /** `proxy.disconnect()` makes the server unreachable while the device reports a network. */
+    readonly proxy: ApiProxy,
+  ) {
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+  }
+
+  /** Ends the app without warning and opens it again. Device data and `page` stay valid. */
+  async restart(): Promise<void> {
+    await this.page.goto('about:blank');
+    await this.page.goto(getStack().previewUrl);
+    await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
+  }
+
+  /** Turns the network off until `goOnline`, across restarts. */
+  async goOffline(): Promise<void> {
+    this.proxy.disconnect();
+    await this.reportNetworkState(false);
+  }
+
+  async goOnline(): Promise<void> {
+    this.proxy.reconnect();
+    await this.reportNetworkState(true);
+  }
+
+  /** Signs in on the sign-in screen and waits for the tabs. */
+  async signIn({ email, password }: Credentials): Promise<void> {
+    await this.page.getByLabel('Email', { exact: true }).fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await expect(this.page.getByRole('tab', { name: 'Desk' })).toBeVisible();
+  }
+
+  async openTab(name: 'Desk' | 'Library' | 'Classroom' | 'Diary' | 'Agenda' | 'Profile') {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async close(): Promise<void> {
+    await this.page.context().close();
+    this.proxy.close();
+  }
+
+  // Playwright's offline mode would also block the app's own code, which a phone has installed.
+  private async reportNetworkState(isOnline: boolean): Promise<void> {
+    await this.page.evaluate(
+      ([key, value]) => {
+        localStorage.setItem(key, value);
+        // NetInfo reads navigator.onLine again on this event.
+        (Reflect.get(navigator, 'connection') as EventTarget).dispatchEvent(new Event('change'));
+      },
+      [OFFLINE_KEY, String(!isOnline)] as const,
+    );
+  }
+}
+
+export async function installDevice(browser: Browser, options: BrowserContextOptions) {
+  const { apiUrl, previewUrl } = getStack();
+  const proxy = await startApiProxy(apiUrl);
+  const preferences = JSON.stringify({ state: { serverUrl: proxy.url }, version: 0 });
+  const localStorageItems = [{ name: 'deskleaf.preferences', value: preferences }];
+  const context = await browser.newContext({
+    storageState: {
+      cookies: [],
+      origins: [{ origin: previewUrl, localStorage: localStorageItems }],
+    },
+    ...options,
+  });
+  await context.addInitScript((key) => {
+    Object.defineProperty(navigator, 'onLine', { get: () => localStorage.getItem(key) !== 'true' });
+  }, OFFLINE_KEY);
+  return new Device(await context.newPage(), proxy);
+}

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const paths = EXECUTABLE_NAMES.flatMap((name) => directories.map((path) => join(path, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? paths.find((path) => existsSync(path));
+  if (executablePath) return executablePath;
+  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+}

@@ -1,0 +1,83 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Browser, CDPSession, Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { VIEWPORTS } from './device';
+
+type Size = keyof typeof VIEWPORTS;
+
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
+const SETTLE_INTERVAL_MS = 200;
+const MAX_SETTLE_ATTEMPTS = 5;
+const SAFE_AREA_INSETS = {
+  phone: { top: 47, bottom: 34 },
+  tablet: { top: 24, bottom: 20 },
+  landscape: { top: 24, bottom: 20 },
+};
+
+function selectValues<Value extends string>(variableName: string, values: Value[]): Value[] {
+  const selection = process.env[variableName]?.split(',') ?? values;
+  const unknownValue = selection.find((value) => !values.includes(value as Value));
+  if (unknownValue === undefined) return selection as Value[];
+  throw new Error(`${variableName} contains "${unknownValue}"; expected ${values.join(', ')}`);
+}
+
+/** Returns a screenshot once two in a row are equal, or the last one of an endless animation. */
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
+  let previousImage: Buffer = Buffer.alloc(0);
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const image = await page.screenshot();
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  return previousImage;
+}
+
+async function writeContactSheet(browser: Browser, rows: Buffer[][], path: string): Promise<void> {
+  const toTag = (image: Buffer) => `<img src="data:image/png;base64,${image.toString('base64')}">`;
+  // With a single size, the colour schemes fit side by side.
+  const layoutRows = rows[0]?.length === 1 ? [rows.flat()] : rows;
+  const page = await browser.newPage({ deviceScaleFactor: 1 });
+  await page.setContent(`
+    <style>
+      body { width: max-content; margin: 0; padding: 10px; background: #8a93a3 }
+      div { display: flex }
+      img { height: ${VIEWPORTS.phone.height}px; margin: 10px }
+    </style>
+    ${layoutRows.map((row) => `<div>${row.map(toTag).join('')}</div>`).join('')}`);
+  await page.locator('body').screenshot({ path });
+  await page.close();
+}
+
+async function emulateSize(page: Page, session: CDPSession, size: Size): Promise<void> {
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS[size] });
+  await page.setViewportSize(VIEWPORTS[size]);
+}
+
+/** Writes screenshots/<name>/<size>-<scheme>.png, and all of them in screenshots/<name>.png. */
+export async function captureScreenshots(browser: Browser, page: Page, name: string) {
+  const sizes = selectValues('SIZES', Object.keys(VIEWPORTS) as Size[]);
+  const schemes = selectValues('SCHEMES', ['light', 'dark']);
+  const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
+  const session = await page.context().newCDPSession(page);
+  await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
+
+  const rows = schemes.map((): Buffer[] => []);
+  for (const size of sizes) {
+    await emulateSize(page, session, size);
+    for (const [rowIndex, colorScheme] of schemes.entries()) {
+      await page.emulateMedia({ colorScheme });
+      const image = await takeSettledScreenshot(page);
+      await writeFile(join(OUTPUT_DIRECTORY, name, `${size}-${colorScheme}.png`), image);
+      rows[rowIndex]?.push(image);
+    }
+  }
+
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+  await page.setViewportSize(initialViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await writeContactSheet(browser, rows, join(OUTPUT_DIRECTORY, `${name}.png`));
+}
