@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../src/platform/adapters';
+import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
 
@@ -6,6 +7,8 @@ import { createMemorySecureStore } from './adapters/memorySecureStore';
 export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
   return {
     files: createMemoryFileStore(),
+    createAudioPlayer: createFakeAudioPlayerFactory(),
+    VideoView: FakeVideoView,
     secureStore: createMemorySecureStore(),
     ...overrides,
   } satisfies PlatformAdapters;

@@ -1,11 +1,15 @@
 import type { PlatformAdapters } from '@deskleaf/mobile/src/platform/adapters';
 
+import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { browserFileStore } from './browserFileStore';
 import { browserSecureStore } from './browserSecureStore';
+import { BrowserVideoView } from './BrowserVideoView';
 
 export function createPreviewAdapters(): PlatformAdapters {
   return {
     files: browserFileStore,
+    createAudioPlayer: createBrowserAudioPlayer,
+    VideoView: BrowserVideoView,
     secureStore: browserSecureStore,
   };
 }

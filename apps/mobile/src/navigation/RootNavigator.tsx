@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { VideoScreen } from '../screens/extras/VideoScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
@@ -21,6 +22,9 @@ export function RootNavigator() {
         <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
 
         {/* Extras */}
+        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+          <Stack.Screen name="Video" component={VideoScreen} />
+        </Stack.Group>
 
         {/* Classes */}
 

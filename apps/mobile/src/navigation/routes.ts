@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { MediaFile } from '../services/playback/mediaFile';
+
 export type AuthRoutes = {
   SignIn: undefined;
   SignUp: undefined;
@@ -37,6 +39,7 @@ export type RootRoutes = {
   };
 
   // Extras
+  Video: { title: string; file: MediaFile };
 
   // Classes
 

@@ -1,8 +1,13 @@
+import type { ComponentType } from 'react';
+
 import type { FileStore } from './fileStore';
+import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
 import type { SecureStore } from './secureStore';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
 export interface PlatformAdapters {
   files: FileStore;
+  createAudioPlayer: (options: AudioPlayerOptions) => AudioPlayer;
+  VideoView: ComponentType<VideoViewProps>;
   secureStore: SecureStore;
 }

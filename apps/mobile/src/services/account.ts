@@ -1,11 +1,13 @@
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
 import { createAnnotationWriter } from './annotations/annotationWriter';
 import { monitorConnectivity } from './connectivity';
+import { PlaybackService } from './playback/playbackService';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
   return {
+    playback: new PlaybackService(context),
     annotationWriter: createAnnotationWriter(context),
   };
 }

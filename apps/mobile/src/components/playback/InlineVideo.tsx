@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { MediaFile } from '../../services/playback/mediaFile';
+import { createStyles, radii, spacing } from '../../theme';
+import { formatDuration } from '../../utils/format';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { VideoPlayer } from './VideoPlayer';
+
+interface InlineVideoProps {
+  title: string;
+  file: MediaFile;
+  durationSec?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A 16:9 video for a list or a message. It holds no decoder and loads nothing until pressed. */
+export function InlineVideo({ title, file, durationSec, style }: InlineVideoProps) {
+  const styles = useStyles();
+  // A recycled list cell receives another file, which must not start by itself.
+  const [startedPath, setStartedPath] = useState<string | null>(null);
+  if (startedPath !== null && startedPath !== file.path) setStartedPath(null);
+  return (
+    <View style={[styles.frame, style]}>
+      {startedPath === file.path ? (
+        <VideoPlayer title={title} file={file} hasFullScreenButton />
+      ) : (
+        <Touchable
+          aria-label={`Play ${title}`}
+          style={styles.poster}
+          onPress={() => setStartedPath(file.path)}
+        >
+          <Icon name="play-circle" size={60} color="watch" />
+          {durationSec !== undefined && (
+            <Text variant="captionStrong" color="watch" style={styles.duration}>
+              {formatDuration(durationSec)}
+            </Text>
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.watchTint,
+  },
+  poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  duration: { position: 'absolute', right: spacing.gap, bottom: spacing.sm },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTrackPlayback } from '../../hooks/usePlayback';
+import type { AudioTrack } from '../../stores/playbackStore';
+import { spacing } from '../../theme';
+import { formatDuration } from '../../utils/format';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+
+/** A track's title over its progress, or over the reason why it does not play. */
+export function TrackProgress({ track }: { track: AudioTrack }) {
+  const positionSec = useTrackPlayback(track.id, (state) => state.positionSec);
+  const errorMessage = useTrackPlayback(track.id, (state) => state.errorMessage);
+  const durationSec =
+    useTrackPlayback(track.id, (state) => state.durationSec) || (track.durationSec ?? 0);
+  const elapsedText = positionSec > 0 ? `${formatDuration(positionSec)} / ` : '';
+  return (
+    <View style={styles.container}>
+      <View style={styles.titleRow}>
+        <Text variant="label" numberOfLines={1} style={styles.title}>
+          {track.title}
+        </Text>
+        {durationSec > 0 && (
+          <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.time}>
+            {elapsedText + formatDuration(durationSec)}
+          </Text>
+        )}
+      </View>
+      {errorMessage ? (
+        <Text role="alert" variant="caption" color="error" numberOfLines={2}>
+          {errorMessage}
+        </Text>
+      ) : (
+        <ProgressBar
+          label={`Progress of ${track.title}`}
+          fraction={durationSec > 0 ? positionSec / durationSec : 0}
+          tone="listen"
+          style={styles.bar}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+  bar: { marginTop: 6, marginBottom: spacing.xs },
+});

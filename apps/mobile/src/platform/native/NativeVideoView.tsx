@@ -1,0 +1,42 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { VideoViewProps } from '../mediaPlayers';
+
+export function NativeVideoView({
+  ref,
+  source,
+  label,
+  hasFullScreenButton,
+  onLoad,
+  onPlay,
+  onError,
+}: VideoViewProps) {
+  const player = useVideoPlayer(source, (createdPlayer) => createdPlayer.play());
+
+  useImperativeHandle(ref, () => ({ pause: () => player.pause() }), [player]);
+  useEventListener(player, 'playingChange', ({ isPlaying }) => isPlaying && onPlay());
+  useEventListener(player, 'statusChange', ({ status, error }) => {
+    if (status === 'readyToPlay') onLoad();
+    if (status === 'error') onError(new Error(error?.message));
+  });
+
+  return (
+    <VideoView
+      aria-label={label}
+      player={player}
+      nativeControls
+      contentFit="contain"
+      fullscreenOptions={{ enable: hasFullScreenButton }}
+      // An Android SurfaceView ignores rounded corners and screen transitions.
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { flex: 1 },
+});

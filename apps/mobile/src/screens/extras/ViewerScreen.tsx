@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { spacing, ThemeContext, themes } from '../../theme';
+
+interface ViewerScreenProps {
+  title: string;
+  /** Shown at the end of the bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The full-screen frame of a gallery, video or game. It is dark in both themes. */
+export function ViewerScreen({ title, actions, children }: ViewerScreenProps) {
+  const navigation = useNavigation();
+  return (
+    <ThemeContext value={themes.dark}>
+      <SafeAreaView style={styles.screen}>
+        <StatusBar style="light" />
+        <View style={styles.bar}>
+          <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
+          <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        <View style={styles.fill}>{children}</View>
+      </SafeAreaView>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: 'black' },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { NetworkError } from '@deskleaf/api-client';
+
+import type { MediaSource } from '../../platform/mediaPlayers';
+import { UserError } from '../../utils/userError';
+import type { AccountContext } from '../accountContext';
+
+/** Plays from `path` when that file exists, and otherwise streams `fileKey` from the server. */
+export interface MediaFile {
+  path: string;
+  fileKey?: string;
+}
+
+export async function resolveMediaSource(
+  { adapters, session, connectivity }: AccountContext,
+  { path, fileKey }: MediaFile,
+): Promise<MediaSource> {
+  if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
+  if (!fileKey) throw new UserError('This file is not on this device.');
+  if (!connectivity.getState().isOnline) {
+    throw new NetworkError(`fileKey ${fileKey} cannot be streamed while offline`);
+  }
+  return {
+    uri: `${session.serverUrl}/files/${fileKey}`,
+    headers: { Authorization: `Bearer ${session.token}` },
+  };
+}
+
+/** Players report a lost connection and a damaged file alike, so the source decides the message. */
+export function createPlaybackError(source: MediaSource, cause: unknown): UserError {
+  const message = source.headers
+    ? 'This could not be played. Check your connection and try again.'
+    : 'This file cannot be played.';
+  return new UserError(message, { cause });
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { MediaFile } from '../services/playback/mediaFile';
+
+export interface AudioTrack {
+  id: string;
+  title: string;
+  subtitle?: string;
+  /** Shown until the player has read the file. */
+  durationSec?: number;
+  file: MediaFile;
+}
+
+export interface PlaybackState {
+  track: AudioTrack | null;
+  isPlaying: boolean;
+  isBuffering: boolean;
+  positionSec: number;
+  durationSec: number;
+  rate: number;
+  errorMessage: string | null;
+}
+
+export const IDLE_PLAYBACK_STATE: PlaybackState = {
+  track: null,
+  isPlaying: false,
+  isBuffering: false,
+  positionSec: 0,
+  durationSec: 0,
+  rate: 1,
+  errorMessage: null,
+};
+
+/** Each account has its own store, so the next user of the device never sees the last track. */
+export function createPlaybackStore(): StoreApi<PlaybackState> {
+  return createStore(() => IDLE_PLAYBACK_STATE);
+}
