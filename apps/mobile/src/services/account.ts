@@ -1,13 +1,17 @@
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
 import { createAnnotationWriter } from './annotations/annotationWriter';
+import { BookDownloads } from './books/bookDownloads';
+import { mirrorLicences } from './books/licences';
 import { monitorConnectivity } from './connectivity';
 import { PlaybackService } from './playback/playbackService';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
+  mirrorLicences(context);
   return {
     playback: new PlaybackService(context),
+    bookDownloads: new BookDownloads(context),
     annotationWriter: createAnnotationWriter(context),
   };
 }

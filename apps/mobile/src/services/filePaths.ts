@@ -17,3 +17,16 @@ export function getAccountFilePath(
 ): string {
   return `${directoryPath}/files/${fileKey}.${extension}`;
 }
+
+/** Covers are outside the book's directory, so they stay when its download is removed. */
+export function getBookCoverPath(coverKey: string): string {
+  return `publisher/covers/${coverKey}.webp`;
+}
+
+/** A handout's first page or a video's first frame. */
+export function getPreviewImagePath(
+  context: Pick<AccountContext, 'directoryPath'>,
+  fileKey: string,
+): string {
+  return getAccountFilePath(context, fileKey, 'preview.jpg');
+}

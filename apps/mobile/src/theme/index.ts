@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './coverColors';
 export * from './themeContext';
 export * from './tokens';
 export * from './typography';

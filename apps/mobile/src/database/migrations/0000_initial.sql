@@ -27,6 +27,7 @@ CREATE TABLE `books` (
 	`language` text NOT NULL,
 	`cover_key` text NOT NULL,
 	`page_count` integer NOT NULL,
+	`is_download_pending` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -50,6 +50,8 @@ export const books = sqliteTable('books', {
   language: text().notNull(),
   coverKey: text().notNull(),
   pageCount: integer().notNull(),
+  /** True from the request for a download until it completes, so that a restart resumes it. */
+  isDownloadPending: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 /** Kept apart from `books` so that listing the shelf never reads a book's page list. */

@@ -1,0 +1,124 @@
+import { and, count, desc, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+
+import type { Queryable } from './database';
+import {
+  books,
+  handouts,
+  libraryItems,
+  mediaItems,
+  notebooks,
+  readingPositions,
+  type LibraryItemType,
+} from './schema/library';
+
+const DETAIL_TABLES = { book: books, notebook: notebooks, handout: handouts, media: mediaItems };
+
+/** Every table that a `LibraryItem` is read from, for `useLocalQuery`. */
+export const LIBRARY_TABLES = [libraryItems, readingPositions, ...Object.values(DETAIL_TABLES)];
+
+type ItemsByType = {
+  [Type in LibraryItemType]: typeof libraryItems.$inferSelect &
+    (typeof DETAIL_TABLES)[Type]['$inferSelect'] & {
+      type: Type;
+      /** The reading position. Both are `null` until the item is first opened. */
+      pageIndex: number | null;
+      openedAt: number | null;
+    };
+};
+
+export type LibraryItem<Type extends LibraryItemType = LibraryItemType> = ItemsByType[Type];
+
+/** An item that opens in the Reader. */
+export type ReadableItem = LibraryItem<'book' | 'notebook' | 'handout'>;
+
+interface ItemQuery {
+  condition?: SQL;
+  order?: SQL;
+  limit?: number;
+}
+
+const isOnShelf = isNull(libraryItems.deletedAt);
+
+async function selectItems<Type extends LibraryItemType>(
+  database: Queryable,
+  type: Type,
+  { condition, order = desc(libraryItems.createdAt), limit = -1 }: ItemQuery,
+): Promise<LibraryItem<Type>[]> {
+  const detailTable: (typeof DETAIL_TABLES)[LibraryItemType] = DETAIL_TABLES[type];
+  const rows: unknown[] = await database
+    .select({
+      ...getTableColumns(detailTable),
+      ...getTableColumns(libraryItems),
+      pageIndex: readingPositions.pageIndex,
+      openedAt: readingPositions.openedAt,
+    })
+    .from(libraryItems)
+    .innerJoin(detailTable, eq(detailTable.id, libraryItems.id))
+    .leftJoin(readingPositions, eq(readingPositions.itemId, libraryItems.id))
+    .where(and(eq(libraryItems.type, type), condition))
+    .orderBy(order)
+    .limit(limit);
+  // Drizzle cannot infer the columns of a table that is selected by a type parameter.
+  return rows as LibraryItem<Type>[];
+}
+
+/** Returns the items that are neither deleted nor hidden, newest first. */
+export function listItems<Type extends LibraryItemType>(
+  database: Queryable,
+  type: Type,
+  limit?: number,
+) {
+  return selectItems(database, type, { condition: isOnShelf, limit });
+}
+
+/** Returns deleted items or hidden books, the most recently removed first. */
+export function listDeletedItems<Type extends LibraryItemType>(database: Queryable, type: Type) {
+  const { deletedAt } = libraryItems;
+  return selectItems(database, type, { condition: isNotNull(deletedAt), order: desc(deletedAt) });
+}
+
+/** Also finds a deleted item or a hidden book. */
+export async function findItem<Type extends LibraryItemType>(
+  database: Queryable,
+  type: Type,
+  itemId: string,
+): Promise<LibraryItem<Type> | null> {
+  const [item] = await selectItems(database, type, { condition: eq(libraryItems.id, itemId) });
+  return item ?? null;
+}
+
+/** Returns the most recently opened items, followed by the newest unopened ones. */
+export async function listRecentItems(database: Queryable, limit: number): Promise<ReadableItem[]> {
+  const query = { condition: isOnShelf, order: desc(readingPositions.openedAt), limit };
+  const types = ['book', 'notebook', 'handout'] as const;
+  const itemLists = await Promise.all(types.map((type) => selectItems(database, type, query)));
+  return itemLists
+    .flat()
+    .sort((a, b) => (b.openedAt ?? 0) - (a.openedAt ?? 0) || b.createdAt - a.createdAt)
+    .slice(0, limit);
+}
+
+export async function countItemsByType(
+  database: Queryable,
+): Promise<Partial<Record<LibraryItemType, number>>> {
+  const rows = await database
+    .select({ type: libraryItems.type, itemCount: count() })
+    .from(libraryItems)
+    .where(isOnShelf)
+    .groupBy(libraryItems.type);
+  return Object.fromEntries(rows.map(({ type, itemCount }) => [type, itemCount]));
+}
+
+export async function updateItem(
+  database: Queryable,
+  itemId: string,
+  changes: Partial<Pick<LibraryItem, 'title' | 'collectionId' | 'deletedAt'>>,
+): Promise<void> {
+  await database.update(libraryItems).set(changes).where(eq(libraryItems.id, itemId));
+}
+
+/** Removes the item's rows for good. Its annotations and files are the caller's to remove. */
+export async function deleteItemRows(database: Queryable, itemId: string): Promise<void> {
+  await database.delete(readingPositions).where(eq(readingPositions.itemId, itemId));
+  await database.delete(libraryItems).where(eq(libraryItems.id, itemId));
+}

@@ -1,0 +1,19 @@
+import type { Queryable } from './database';
+import type { LibraryItem } from './libraryRepository';
+import { libraryItems, notebooks } from './schema/library';
+
+export type NewNotebook = Pick<
+  LibraryItem<'notebook'>,
+  'id' | 'title' | 'paper' | 'pageCount' | 'collectionId'
+>;
+
+export async function insertNotebook(
+  transaction: Queryable,
+  { id, title, collectionId, paper, pageCount }: NewNotebook,
+): Promise<void> {
+  const createdAt = Date.now();
+  await transaction
+    .insert(libraryItems)
+    .values({ id, type: 'notebook', title, collectionId, createdAt });
+  await transaction.insert(notebooks).values({ id, paper, pageCount, updatedAt: createdAt });
+}

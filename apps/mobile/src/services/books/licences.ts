@@ -1,0 +1,62 @@
+import { ApiError, isTransientError, unwrap, type Schemas } from '@deskleaf/api-client';
+
+import { insertNewLicences } from '../../database/bookRepository';
+import { updateItem } from '../../database/libraryRepository';
+import type { AccountContext } from '../accountContext';
+import { getBackoffDelayMs } from '../backoff';
+import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import type { BookDownloads } from './bookDownloads';
+
+type LicenceContext = Pick<AccountContext, 'api' | 'database'>;
+
+async function refreshLicences({ api, database }: LicenceContext): Promise<void> {
+  const { books } = await unwrap(api.GET('/library'));
+  await database.runTransaction((transaction) => insertNewLicences(transaction, books));
+}
+
+/** Copies the server's licences to the device now, on reconnect and in the foreground. */
+export function mirrorLicences(context: AccountContext): void {
+  const { connectivity, signal } = context;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function startRefresh(failureCount = 0): void {
+    refreshLicences(context).catch((error: unknown) => {
+      // While offline, the reconnect is the retry.
+      if (signal.aborted || !isTransientError(error) || !connectivity.getState().isOnline) return;
+      clearTimeout(retryTimer);
+      const retry = () => startRefresh(failureCount + 1);
+      retryTimer = setTimeout(retry, getBackoffDelayMs(failureCount + 1));
+    });
+  }
+
+  subscribeToReconnect(connectivity, signal, startRefresh);
+  subscribeToForeground(signal, startRefresh);
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  startRefresh();
+}
+
+/** A 409 can mean that the user owns a book which this device has hidden or has not heard of. */
+async function revealOwnedBook(context: LicenceContext, conflict: ApiError): Promise<void> {
+  await refreshLicences(context).catch(() => undefined);
+  const bookId = conflict.details?.catalogBookId;
+  if (typeof bookId === 'string') await updateItem(context.database, bookId, { deletedAt: null });
+}
+
+/** Exchanges `code` for a licence, puts the book on the shelf and starts its download. */
+export async function redeemCode(
+  account: LicenceContext & { bookDownloads: BookDownloads },
+  code: string,
+): Promise<Schemas['BookSummary']> {
+  try {
+    const licence = await unwrap(account.api.POST('/codes/redeem', { body: { code } }));
+    await account.database.runTransaction((transaction) =>
+      insertNewLicences(transaction, [licence]),
+    );
+    await account.bookDownloads.startDownload(licence.book.id);
+    return licence.book;
+  } catch (error) {
+    if (error instanceof ApiError && error.statusCode === 409)
+      await revealOwnedBook(account, error);
+    throw error;
+  }
+}
