@@ -58,6 +58,9 @@ body {
 [data-location='mountain'] .cloud {
   fill: #94a3b8;
 }
+main {
+  min-height: 270px;
+}
 #round {
   color: #047857;
   font-size: 13px;

@@ -70,6 +70,7 @@ function finishRound() {
   getElement('stars').setAttribute('aria-label', `${starCount} of 3 stars`);
   getElement('next').textContent = isLastRound ? 'Play again' : 'Next round';
   getElement('stars').hidden = getElement('next').hidden = false;
+  getElement('cards').replaceChildren();
 }
 
 function selectCard(card, step) {
