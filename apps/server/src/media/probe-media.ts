@@ -8,6 +8,8 @@ export interface MediaProbe {
   hasAudio: boolean;
   hasVideo: boolean;
   durationSec: number | null;
+  /** Of the audio and video tracks, as music-metadata names them. */
+  codecNames: string[];
 }
 
 // file-type reads only the container's signature, which says "video" for an audio recording.
@@ -35,5 +37,8 @@ export async function probeMedia(content: Readable, sizeBytes: number): Promise<
   const { mime, ext } = audioType ?? stream.fileType;
   // `format.duration` is that of the first audio track, which can be shorter than the video.
   const durationSec = format.containerDuration ?? format.duration ?? null;
-  return { mimeType: mime, extension: ext, hasAudio, hasVideo, durationSec };
+  const codecNames = format.trackInfo
+    .filter((track) => track.audio ?? track.video)
+    .map((track) => track.codecName ?? 'unknown');
+  return { mimeType: mime, extension: ext, hasAudio, hasVideo, durationSec, codecNames };
 }

@@ -1,9 +1,11 @@
+import { createReadStream } from 'node:fs';
 import { fileTypeFromFile } from 'file-type';
-import { type IFormat, parseFile } from 'music-metadata';
 import sharp from 'sharp';
 import { LIMITS } from '../../common/limits.js';
+import { probeMedia } from '../../media/probe-media.js';
 import type { ExtraMedia } from '../catalog/dto/catalog-book.dto.js';
 import { checkFileSize } from './book-paths.js';
+import { assertPlayableProfile } from './h264-profile.js';
 import { InputError, rejectAsFault } from './input-error.js';
 
 export const PICTURE_MAX_PIXELS = 2560;
@@ -17,7 +19,6 @@ const PLAYABLE_CODECS: Record<string, RegExp> = {
   wav: /^PCM$/,
   m4a: /AAC$/,
   mp4: /AAC$|^<avc1>$/,
-  m4v: /AAC$|^<avc1>$/,
 };
 
 /** Verified content that is ready to store: its bytes, or the path of a file to copy. */
@@ -47,13 +48,6 @@ export async function convertPicture(
   return createWebpAsset(content);
 }
 
-function getContentType(extension: string, { hasVideo }: IFormat) {
-  if (hasVideo) return { kind: 'video', extension: 'mp4', mimeType: 'video/mp4' } as const;
-  if (extension === 'mp3') return { kind: 'audio', extension, mimeType: 'audio/mpeg' } as const;
-  if (extension === 'wav') return { kind: 'audio', extension, mimeType: 'audio/wav' } as const;
-  return { kind: 'audio', extension: 'm4a', mimeType: 'audio/mp4' } as const;
-}
-
 export async function readMediaAsset(path: string): Promise<MediaAsset> {
   const sizeBytes = await checkFileSize(path, LIMITS.mediaMaxBytes);
   const extension = (await fileTypeFromFile(path))?.ext ?? 'unrecognised';
@@ -69,20 +63,23 @@ export async function readMediaAsset(path: string): Promise<MediaAsset> {
   if (!playableCodecs) {
     throw new InputError([`has ${extension} content; expected ${SUPPORTED_FORMATS}`]);
   }
-  const { format } = await parseFile(path, { duration: true, skipCovers: true }).catch(
-    rejectAsFault('is damaged'),
-  );
-  const duration = format.containerDuration ?? format.duration;
-  if (!duration) throw new InputError(['is damaged or empty: it has no duration']);
+  const stream = createReadStream(path);
+  const probe = await probeMedia(stream, sizeBytes)
+    .catch(rejectAsFault('is damaged'))
+    .finally(() => stream.destroy());
+  if (!probe.durationSec) throw new InputError(['is damaged or empty: it has no duration']);
 
-  const unplayableTrack = format.trackInfo.find(
-    (track) => (track.audio ?? track.video) && !playableCodecs.test(track.codecName ?? ''),
-  );
-  if (unplayableTrack) {
-    throw new InputError([
-      `uses codec ${unplayableTrack.codecName}; expected ${SUPPORTED_FORMATS}`,
-    ]);
+  const unplayableCodec = probe.codecNames.find((name) => !playableCodecs.test(name));
+  if (unplayableCodec) {
+    throw new InputError([`uses codec ${unplayableCodec}; expected ${SUPPORTED_FORMATS}`]);
   }
-  const durationSec = Math.max(1, Math.round(duration));
-  return { content: path, sizeBytes, durationSec, ...getContentType(extension, format) };
+  if (probe.hasVideo) await assertPlayableProfile(path, sizeBytes);
+  return {
+    content: path,
+    kind: probe.hasVideo ? 'video' : 'audio',
+    mimeType: probe.mimeType,
+    extension: probe.extension,
+    sizeBytes,
+    durationSec: Math.max(1, Math.round(probe.durationSec)),
+  };
 }

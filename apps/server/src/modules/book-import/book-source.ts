@@ -22,7 +22,7 @@ import { inspectPdf } from './pdf/pdf-workers.js';
 
 const MANIFEST_FILE_NAME = 'book.json';
 // Authoring tools put these in the title of a document that has none.
-const PLACEHOLDER_TITLE = /^untitled\b|\.(docx?|odt|indd|qxd|dvi|tex|pdf)$/i;
+const PLACEHOLDER_TITLE = /^(untitled\b|Microsoft \w+ - )|\.(docx?|odt|indd|qxd|dvi|tex|pdf)$/i;
 
 export interface SourceExtra {
   pageIndex: number;
