@@ -1,6 +1,10 @@
 CREATE TYPE "public"."role" AS ENUM('teacher', 'student');--> statement-breakpoint
 CREATE TYPE "public"."extra_kind" AS ENUM('listen', 'watch', 'play');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."file_kind" AS ENUM('handout', 'audio', 'video', 'annotationSnapshot', 'bookAsset', 'gamePackage');--> statement-breakpoint
+CREATE TYPE "public"."attachment_type" AS ENUM('notebook', 'handout', 'audio', 'video');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('message', 'studentLeft');--> statement-breakpoint
+CREATE TYPE "public"."audience_type" AS ENUM('class', 'group', 'student');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" bigint NOT NULL,
@@ -81,6 +85,26 @@ CREATE TABLE "catalog_pages" (
 	CONSTRAINT "catalog_pages_catalog_book_id_index_pk" PRIMARY KEY("catalog_book_id","index")
 );
 --> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"school_year" text NOT NULL,
+	"join_code" text NOT NULL,
+	"joining_open" boolean DEFAULT true NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "classes_join_code_unique" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"class_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"status" "membership_status" DEFAULT 'active' NOT NULL,
+	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "memberships_class_id_student_id_pk" PRIMARY KEY("class_id","student_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"kind" "file_kind" NOT NULL,
@@ -98,6 +122,34 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_one_owner" CHECK (num_nonnulls("files"."owner_id", "files"."catalog_book_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"class_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"focus_note" text,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "homework" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"due_date" date NOT NULL,
+	"is_study_plan" boolean NOT NULL,
+	"steps" jsonb NOT NULL,
+	"progress_changed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "homework_progress" (
+	"message_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"done" boolean NOT NULL,
+	"completed_step_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "homework_progress_message_id_student_id_pk" PRIMARY KEY("message_id","student_id")
+);
+--> statement-breakpoint
 CREATE TABLE "library_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -108,6 +160,54 @@ CREATE TABLE "library_items" (
 	CONSTRAINT "library_items_file_key_unique" UNIQUE("file_key")
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"type" "attachment_type" NOT NULL,
+	"item_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"file_key" uuid,
+	"snapshot_key" uuid,
+	"paper" text,
+	"page_count" integer
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"kind" "message_kind" DEFAULT 'message' NOT NULL,
+	"text" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deliverable_until" timestamp (3) with time zone,
+	"removed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_teacher" boolean NOT NULL,
+	"periods" "tstzmultirange" DEFAULT '{(,)}' NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"progress_changed_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"class_id" uuid NOT NULL,
+	"audience_type" "audience_type" NOT NULL,
+	"audience_id" uuid NOT NULL,
+	"replies_enabled" boolean DEFAULT true NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"clock_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "threads_audience" UNIQUE("class_id","audience_id","audience_type")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_redeemed_by_profiles_id_fk" FOREIGN KEY ("redeemed_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -115,13 +215,39 @@ ALTER TABLE "book_licences" ADD CONSTRAINT "book_licences_owner_id_profiles_id_f
 ALTER TABLE "book_licences" ADD CONSTRAINT "book_licences_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_extras" ADD CONSTRAINT "catalog_extras_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catalog_pages" ADD CONSTRAINT "catalog_pages_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_teacher_id_profiles_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework" ADD CONSTRAINT "homework_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework" ADD CONSTRAINT "homework_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework_progress" ADD CONSTRAINT "homework_progress_message_id_homework_message_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."homework"("message_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework_progress" ADD CONSTRAINT "homework_progress_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "library_items" ADD CONSTRAINT "library_items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "library_items" ADD CONSTRAINT "library_items_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_snapshot_key_files_key_fk" FOREIGN KEY ("snapshot_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "catalog_extras_catalog_book_id_index" ON "catalog_extras" USING btree ("catalog_book_id");--> statement-breakpoint
+CREATE INDEX "classes_teacher_id_index" ON "classes" USING btree ("teacher_id");--> statement-breakpoint
+CREATE INDEX "memberships_student_id_index" ON "memberships" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_catalog_book_id_index" ON "files" USING btree ("catalog_book_id");--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at") WHERE "files"."expires_at" is not null;--> statement-breakpoint
-CREATE INDEX "library_items_owner_id_index" ON "library_items" USING btree ("owner_id");
+CREATE INDEX "groups_class_id_index" ON "groups" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "homework_thread_id_due_date_index" ON "homework" USING btree ("thread_id","due_date");--> statement-breakpoint
+CREATE INDEX "library_items_owner_id_index" ON "library_items" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attachments_message_id_position_index" ON "attachments" USING btree ("message_id","position");--> statement-breakpoint
+CREATE INDEX "attachments_file_key_index" ON "attachments" USING btree ("file_key") WHERE "attachments"."file_key" is not null;--> statement-breakpoint
+CREATE INDEX "attachments_snapshot_key_index" ON "attachments" USING btree ("snapshot_key") WHERE "attachments"."snapshot_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_sent_at_index" ON "messages" USING btree ("thread_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_updated_at_index" ON "messages" USING btree ("thread_id","updated_at");--> statement-breakpoint
+CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");

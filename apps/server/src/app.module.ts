@@ -6,11 +6,18 @@ import { RequestValidationPipe } from './common/validation/request-validation.pi
 import { ConfigModule } from './config/config.module.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DatabaseModule } from './database/database.module.js';
+import { AgendaModule } from './modules/agenda/agenda.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { CatalogModule } from './modules/catalog/catalog.module.js';
+import { ClassesModule } from './modules/classes/classes.module.js';
 import { FilesModule } from './modules/files/files.module.js';
+import { GroupsModule } from './modules/groups/groups.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { HomeworkModule } from './modules/homework/homework.module.js';
 import { LibraryModule } from './modules/library/library.module.js';
+import { MessagesModule } from './modules/messages/messages.module.js';
+import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { ThreadsModule } from './modules/threads/threads.module.js';
 import { StorageModule } from './storage/storage.module.js';
 
 @Module({
@@ -24,6 +31,13 @@ import { StorageModule } from './storage/storage.module.js';
     CatalogModule,
     FilesModule,
     LibraryModule,
+    ClassesModule,
+    GroupsModule,
+    ThreadsModule,
+    MessagesModule,
+    HomeworkModule,
+    AgendaModule,
+    RealtimeModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },

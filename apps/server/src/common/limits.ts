@@ -13,6 +13,25 @@ export const LIMITS = {
   collectionNameMaxLength: 40,
   notebookMaxPages: 200,
 
+  classNameMaxLength: 60,
+  schoolYearMaxLength: 20,
+  joinCodeLength: 6,
+  classMaxStudents: 300,
+  classMaxGroups: 50,
+  groupNameMaxLength: 60,
+  focusNoteMaxLength: 500,
+  messageMaxLength: 2000,
+  messageMaxAttachments: 5,
+  messagePageDefaultSize: 50,
+  messagePageMaxSize: 200,
+  homeworkTitleMaxLength: 100,
+  studyPlanMaxSteps: 20,
+  studyStepMaxLength: 200,
+  offlineHomeworkMaxAgeDays: 7,
+  agendaMaxDays: 366,
+  socketMaxFrameBytes: 1024,
+  socketMaxBufferedBytes: 64 * 1024,
+
   handoutMaxBytes: 50 * MEBIBYTE,
   handoutMaxPages: 2000,
   mediaMaxBytes: 500 * MEBIBYTE,
@@ -40,6 +59,7 @@ export const LIMITS = {
   attemptWindowSec: 15 * 60,
   signInMaxAttempts: 10,
   redeemMaxAttempts: 20,
+  joinMaxAttempts: 10,
   // A whole school shares one IP address.
   authMaxAttemptsPerIp: 10_000,
 } as const;

@@ -43,6 +43,12 @@ export class TestServer {
     await this.listen();
   }
 
+  /** Starts a second instance on the database and directory of `server`. */
+  async startBeside(server: TestServer) {
+    this.config = server.config;
+    await this.listen();
+  }
+
   async restart() {
     await this.app.close();
     await this.listen();

@@ -25,6 +25,19 @@ export const ERROR_CODES = [
   'offset_mismatch',
   'file_unreadable',
   'pdf_password_protected',
+
+  'join_code_invalid',
+  'joining_closed',
+  'removed_from_class',
+  'class_full',
+  'class_archived',
+  'student_not_in_class',
+  'too_many_groups',
+  'private_thread',
+  'thread_archived',
+  'replies_disabled',
+  'empty_message',
+  'due_date_past',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

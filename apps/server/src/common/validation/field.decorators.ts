@@ -1,7 +1,17 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
-import { IsIn, IsString, IsUUID, Length, ValidateIf } from 'class-validator';
+import {
+  IsBoolean,
+  IsIn,
+  IsInt,
+  IsString,
+  IsUUID,
+  Length,
+  Max,
+  Min,
+  ValidateIf,
+} from 'class-validator';
 
 // Each decorator declares a request field once, for validation and for the OpenAPI document.
 
@@ -72,5 +82,24 @@ export function EnumField(
     ApiProperty({ enum: [...values], enumName, required: !options.optional }),
     ValidateIfPresent(options),
     IsIn(values, { message }),
+  );
+}
+
+export function BooleanField(options: { optional?: boolean } = {}) {
+  return applyDecorators(
+    ApiProperty({ type: Boolean, required: !options.optional }),
+    ValidateIfPresent(options),
+    IsBoolean(),
+  );
+}
+
+export function IntegerField(options: { minimum: number; maximum: number; optional?: boolean }) {
+  const { minimum, maximum, optional } = options;
+  return applyDecorators(
+    ApiProperty({ type: 'integer', minimum, maximum, required: !optional }),
+    ValidateIfPresent(options),
+    IsInt(),
+    Min(minimum),
+    Max(maximum),
   );
 }

@@ -12,5 +12,6 @@ import { MediaController } from './media.controller.js';
   imports: [CatalogModule, FilesModule],
   controllers: [LibraryController, HandoutsController, MediaController],
   providers: [LibraryItemsRepository, LibraryItemsService, LibraryService],
+  exports: [LibraryItemsRepository],
 })
 export class LibraryModule {}

@@ -1,0 +1,123 @@
+import { Injectable } from '@nestjs/common';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+import { Database, type Transaction } from '../../database/database.js';
+import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import { MessagesRepository } from '../messages/messages.repository.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
+import { assertEditableClass, createClassNotFoundError } from './class-access.js';
+import { ClassesRepository } from './classes.repository.js';
+import type { ClassRow } from './classes.schema.js';
+import { MembershipsRepository } from './memberships.repository.js';
+
+const JOIN_LIMIT: AttemptLimit = {
+  name: 'join-class',
+  maxCount: LIMITS.joinMaxAttempts,
+  windowSec: LIMITS.attemptWindowSec,
+};
+
+@Injectable()
+export class MembershipsService {
+  constructor(
+    private readonly database: Database,
+    private readonly classes: ClassesRepository,
+    private readonly memberships: MembershipsRepository,
+    private readonly threadMembers: ThreadMembersRepository,
+    private readonly messages: MessagesRepository,
+    private readonly attempts: AttemptsService,
+    private readonly realtime: RealtimePublisher,
+  ) {}
+
+  /** Returns the class ID. */
+  async joinClass(studentId: string, joinCode: string): Promise<string> {
+    await this.attempts.consume(JOIN_LIMIT, studentId);
+
+    const { id: classId, teacherId } = await this.database.transaction(async (transaction) => {
+      const row = await this.classes.lockByJoinCode(transaction, joinCode);
+      if (!row) {
+        const message = 'No class has this code. Check it with your teacher.';
+        throw new ApiException(422, 'join_code_invalid', message);
+      }
+      const status = await this.memberships.findStatus(transaction, row.id, studentId);
+      if (status === 'removed') {
+        const message = 'Ask your teacher to let you join this class again.';
+        throw new ApiException(403, 'removed_from_class', message);
+      }
+      if (!status) await this.addStudent(transaction, row, studentId);
+      return row;
+    });
+
+    await this.attempts.refund(JOIN_LIMIT, studentId);
+    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
+    return classId;
+  }
+
+  async leaveClass(studentId: string, classId: string): Promise<void> {
+    const { teacherId, ...notice } = await this.database.transaction(async (transaction) => {
+      const row = await this.classes.lockById(transaction, classId);
+      if (!row) throw createClassNotFoundError();
+      const threadId = await this.leaveThreads(transaction, classId, studentId);
+      await this.memberships.delete(transaction, classId, studentId);
+      const messageId = await this.messages.insertLeaveNotice(transaction, threadId, studentId);
+      return { teacherId: row.teacherId, threadId, messageId };
+    });
+    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
+    await this.realtime.publish([teacherId, studentId], 'message.new', { classId, ...notice });
+  }
+
+  async removeStudent(teacherId: string, classId: string, studentId: string): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      await this.leaveThreads(transaction, classId, studentId);
+      await this.memberships.markRemoved(transaction, classId, studentId);
+    });
+    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
+  }
+
+  async allowRejoin(teacherId: string, classId: string, studentId: string): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      if ((await this.memberships.findStatus(transaction, classId, studentId)) === 'removed') {
+        await this.memberships.delete(transaction, classId, studentId);
+      }
+    });
+    await this.realtime.publish([teacherId], 'class.updated', { classId });
+  }
+
+  private async addStudent(
+    transaction: Transaction,
+    { id: classId, teacherId, archived, joiningOpen }: ClassRow,
+    studentId: string,
+  ): Promise<void> {
+    if (archived || !joiningOpen) {
+      const message = 'This class is not open to new students. Ask your teacher.';
+      throw new ApiException(403, 'joining_closed', message);
+    }
+    const studentIds = await this.memberships.findActiveStudentIds(transaction, classId);
+    if (studentIds.length >= LIMITS.classMaxStudents) {
+      throw new ApiException(409, 'class_full', 'This class is full. Ask your teacher.');
+    }
+
+    await this.memberships.insert(transaction, classId, studentId);
+    const openThread = (audienceType: 'class' | 'student', audienceId: string) =>
+      this.threadMembers.openThread(transaction, { classId, audienceType, audienceId }, teacherId);
+    await openThread('student', studentId);
+    const classThreadId = await openThread('class', classId);
+    await this.threadMembers.addStudents(transaction, classThreadId, [studentId]);
+  }
+
+  /** Returns the ID of the private thread, which stays as a read-only thread. */
+  private async leaveThreads(
+    transaction: Transaction,
+    classId: string,
+    studentId: string,
+  ): Promise<string> {
+    if ((await this.memberships.findStatus(transaction, classId, studentId)) !== 'active') {
+      throw createClassNotFoundError();
+    }
+    await this.threadMembers.removeFromSharedThreads(transaction, classId, studentId);
+    const audience = { classId, audienceType: 'student', audienceId: studentId } as const;
+    return this.threadMembers.archiveThread(transaction, audience);
+  }
+}

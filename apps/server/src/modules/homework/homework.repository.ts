@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, sql } from 'drizzle-orm';
+import { Pool } from 'pg';
+import { Database } from '../../database/database.js';
+import type { Message } from '../messages/dto/message.dto.js';
+import { defineMessageQuery, VISIBLE_ASSIGNEES } from '../messages/message-query.sql.js';
+import { toMessages } from '../messages/message.mapper.js';
+import { messages } from '../messages/messages.schema.js';
+import { advanceThreadClock } from '../threads/thread-clock.js';
+import { threadMembers } from '../threads/threads.schema.js';
+import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
+import { homework, type HomeworkContent, homeworkProgress } from './homework.schema.js';
+
+export interface HomeworkCorrection extends Partial<HomeworkContent> {
+  text?: string;
+  deliverableUntil?: Date;
+}
+
+const selectOpenHomework = defineMessageQuery<[afterId: string | null, limit: number]>(
+  'select_open_homework',
+  {
+    final: `
+      join classes class on class.id = thread.class_id
+      where homework.message_id is not null and ($2::uuid is null or message.id > $2)
+        and not (message.removed or thread.archived or class.archived)
+        and (
+          message.deliverable_until > now()
+          or exists (select from ${VISIBLE_ASSIGNEES} and progress.done is not true)
+        )
+      order by message.id limit $3`,
+  },
+);
+
+@Injectable()
+export class HomeworkRepository {
+  constructor(
+    private readonly pool: Pool,
+    private readonly database: Database,
+  ) {}
+
+  async findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
+    return toMessages(await selectOpenHomework(this.pool, viewerId, afterId, limit), viewerId);
+  }
+
+  async applyCorrection(
+    { id: messageId, threadId }: Message,
+    { text, deliverableUntil, ...content }: HomeworkCorrection,
+  ): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      const updatedAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
+      // An earlier due date must not hide the correction from a student who has the homework.
+      const laterDeliverableUntil =
+        deliverableUntil && sql`greatest(${messages.deliverableUntil}, ${deliverableUntil})`;
+      await transaction
+        .update(messages)
+        .set({ text, updatedAt, deliverableUntil: laterDeliverableUntil })
+        .where(eq(messages.id, messageId));
+      // Drizzle rejects an empty update, so the ID is always set.
+      await transaction
+        .update(homework)
+        .set({ ...content, messageId })
+        .where(eq(homework.messageId, messageId));
+    });
+  }
+
+  async saveProgress(
+    { id: messageId, threadId }: Message,
+    studentId: string,
+    { done, completedStepIds }: HomeworkProgressRequest,
+  ): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      const changedAt = await advanceThreadClock(transaction, threadId);
+      const progress = { done, completedStepIds, changedAt };
+      await transaction
+        .insert(homeworkProgress)
+        .values({ messageId, studentId, ...progress })
+        .onConflictDoUpdate({
+          target: [homeworkProgress.messageId, homeworkProgress.studentId],
+          set: progress,
+        });
+      await transaction
+        .update(homework)
+        .set({ progressChangedAt: changedAt })
+        .where(eq(homework.messageId, messageId));
+      await transaction
+        .update(threadMembers)
+        .set({ progressChangedAt: changedAt })
+        .where(and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, studentId)));
+    });
+  }
+}

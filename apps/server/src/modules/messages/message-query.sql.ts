@@ -1,0 +1,94 @@
+import { definePreparedQuery } from '../../database/prepared-query.js';
+import { canSeeContent, isInAudience } from '../threads/audience.sql.js';
+import type { MessageRow } from './message.mapper.js';
+
+// In these fragments `member` is the caller's row of thread_members.
+
+/** A student's value ignores classmates' progress, so catch-up does not reveal it. */
+export const CHANGED_AT = `greatest(
+  message.updated_at,
+  case when member.is_teacher then homework.progress_changed_at else own_progress.changed_at end
+)`;
+
+function hasRead(member: string): string {
+  return `(${member}.read_at >= message.sent_at or ${member}.user_id = message.sender_id)`;
+}
+
+const READ_BY = `
+  case
+    when member.is_teacher then (
+      select json_agg(reader.user_id) from thread_members reader
+      where ${isInAudience('reader')} and ${hasRead('reader')}
+    )
+    when ${hasRead('member')} then json_build_array(member.user_id)
+  end`;
+
+const ATTACHMENTS = `(
+  select json_agg(json_build_object(
+    'id', attachment.id, 'type', attachment.type, 'itemId', attachment.item_id,
+    'title', attachment.title, 'fileKey', attachment.file_key,
+    'snapshotKey', attachment.snapshot_key, 'paper', attachment.paper,
+    'pageCount', coalesce(attachment.page_count, jsonb_array_length(file.pages)),
+    'pageSizes', file.pages, 'durationSec', file.duration_sec, 'sizeBytes', file.size_bytes,
+    'mimeType', file.mime_type, 'extension', file.extension
+  ) order by attachment.position)
+  from attachments attachment left join files file on file.key = attachment.file_key
+  where attachment.message_id = message.id
+)`;
+
+/** The students in the homework's audience that the caller may know about, with their progress. */
+export const VISIBLE_ASSIGNEES = `
+  thread_members assignee
+  left join homework_progress progress
+    on progress.message_id = message.id and progress.student_id = assignee.user_id
+  where ${isInAudience('assignee')} and not assignee.is_teacher
+    and (member.is_teacher or assignee.user_id = member.user_id)`;
+
+const HOMEWORK = `(
+  select json_build_object(
+    'title', homework.title, 'dueDate', homework.due_date,
+    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps,
+    'assignedTo', json_agg(assignee.user_id),
+    'doneBy', json_agg(assignee.user_id) filter (where progress.done),
+    'stepProgress', json_agg(json_build_object(
+      'studentId', assignee.user_id, 'completedStepIds', progress.completed_step_ids
+    )) filter (where progress.completed_step_ids <> '{}')
+  )
+  from ${VISIBLE_ASSIGNEES}
+)`;
+
+interface MessageQueryClauses {
+  /** Narrows each thread's messages before the joins: a condition, then any ordering and limit. */
+  perThread?: string;
+  /** The end of the statement. It can refer to `member`, `thread`, `message` and `homework`. */
+  final: string;
+}
+
+/** Every read of messages is defined here, so it applies the audience and privacy rules. */
+export function defineMessageQuery<Values extends unknown[]>(
+  name: string,
+  { perThread = 'true', final }: MessageQueryClauses,
+) {
+  return definePreparedQuery<MessageRow, [viewerId: string, ...Values]>(
+    name,
+    `select message.id, message.thread_id as "threadId", thread.class_id as "classId",
+       thread.audience_type as "audienceType", thread.audience_id as "audienceId",
+       message.sender_id as "senderId", message.kind, message.removed,
+       (select display_name from profiles where id = message.sender_id) as "senderName",
+       message.sent_at as "sentAt", message.updated_at as "updatedAt", ${CHANGED_AT} as "changedAt",
+       ${READ_BY} as "readBy",
+       case when ${canSeeContent('member')} then message.text else '' end as text,
+       case when ${canSeeContent('member')} then ${ATTACHMENTS} end as attachments,
+       case when ${canSeeContent('member')} and homework.message_id is not null
+         then ${HOMEWORK} end as homework
+     from thread_members member
+     join threads thread on thread.id = member.thread_id and member.user_id = $1
+     cross join lateral (
+       select * from messages message where ${isInAudience('member')} and ${perThread}
+     ) message
+     left join homework on homework.message_id = message.id and homework.thread_id = thread.id
+     left join homework_progress own_progress
+       on own_progress.message_id = homework.message_id and own_progress.student_id = $1
+     ${final}`,
+  );
+}

@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { FilesModule } from '../files/files.module.js';
+import { LibraryModule } from '../library/library.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { ThreadsModule } from '../threads/threads.module.js';
+import { AttachmentsService } from './attachments.service.js';
+import { MessagesController } from './messages.controller.js';
+import { MessagesRepository } from './messages.repository.js';
+import { MessagesService } from './messages.service.js';
+
+@Module({
+  imports: [FilesModule, LibraryModule, RealtimeModule, ThreadsModule],
+  controllers: [MessagesController],
+  providers: [MessagesService, AttachmentsService, MessagesRepository],
+  exports: [MessagesService, MessagesRepository],
+})
+export class MessagesModule {}

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Pool } from 'pg';
+import { Database, type Transaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
+import type { HomeworkContent } from '../homework/homework.schema.js';
+import { isInAudience } from '../threads/audience.sql.js';
+import { advanceThreadClock, NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
+import type { Message } from './dto/message.dto.js';
+import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
+import { toMessages } from './message.mapper.js';
+import { messages, type NewAttachment } from './messages.schema.js';
+
+const LEAVE_NOTICE_TEXT = 'Left the class';
+
+export interface NewMessage {
+  id: string;
+  threadId: string;
+  senderId: string;
+  text: string;
+  attachments: NewAttachment[];
+  homework?: HomeworkContent & { deliverableUntil: Date };
+}
+
+// One statement, so the thread's lock is never held across a round trip to the application.
+const insertMessage = definePreparedQuery<
+  object,
+  [id: string, threadId: string, senderId: string, text: string, ...json: (string | null)[]]
+>(
+  'insert_message',
+  `with thread as (
+     update threads set clock_at = ${NEXT_CLOCK_SQL}, updated_at = ${NEXT_CLOCK_SQL}
+     where id = $2 returning clock_at
+   ), inserted_attachments as (
+     insert into attachments
+       (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count)
+     select $1, * from json_to_recordset($5) as attachment(
+       position int, type attachment_type, "itemId" uuid, title text,
+       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int
+     )
+   ), inserted_homework as (
+     insert into homework (message_id, thread_id, title, due_date, is_study_plan, steps)
+     select $1, $2, * from json_to_record($6)
+       as content(title text, "dueDate" date, "isStudyPlan" boolean, steps jsonb)
+     where $6 is not null
+   )
+   insert into messages (id, thread_id, sender_id, text, sent_at, updated_at, deliverable_until)
+   select $1, $2, $3, $4, clock_at, clock_at, ($6 ->> 'deliverableUntil')::timestamptz from thread`,
+);
+
+const selectSenderId = definePreparedQuery<{ senderId: string }, [messageId: string]>(
+  'select_message_sender_id',
+  'select sender_id as "senderId" from messages where id = $1',
+);
+
+const selectRecipientIds = definePreparedQuery<{ userIds: string[] | null }, [messageId: string]>(
+  'select_message_recipient_ids',
+  `select json_agg(member.user_id) as "userIds"
+   from messages message join thread_members member on ${isInAudience('member')}
+   where message.id = $1`,
+);
+
+const selectById = defineMessageQuery<[messageId: string]>('select_message', {
+  final: 'where message.id = $2',
+});
+
+const selectNewest = defineMessageQuery<[threadId: string, before: Date | null, limit: number]>(
+  'select_newest_messages',
+  {
+    perThread: `sent_at < coalesce($3::timestamptz, 'infinity') order by sent_at desc limit $4`,
+    final: 'where thread.id = $2 order by message.sent_at desc',
+  },
+);
+
+const selectChanged = defineMessageQuery<[threadId: string, since: Date, limit: number]>(
+  'select_changed_messages',
+  {
+    perThread: `id = any(array(
+      select id from messages where thread_id = $2 and updated_at > $3
+      union all
+      select message_id from homework where thread_id = $2 and progress_changed_at > $3
+    ))`,
+    final: `where thread.id = $2 and ${CHANGED_AT} > $3 order by "changedAt" limit $4`,
+  },
+);
+
+@Injectable()
+export class MessagesRepository {
+  constructor(
+    private readonly pool: Pool,
+    private readonly database: Database,
+  ) {}
+
+  async insert({ id, threadId, senderId, text, attachments, homework }: NewMessage): Promise<void> {
+    const attachmentsJson = JSON.stringify(attachments);
+    const homeworkJson = homework ? JSON.stringify(homework) : null;
+    await insertMessage(this.pool, id, threadId, senderId, text, attachmentsJson, homeworkJson);
+  }
+
+  /** Returns the notice's message ID. */
+  async insertLeaveNotice(
+    transaction: Transaction,
+    threadId: string,
+    studentId: string,
+  ): Promise<string> {
+    const id = randomUUID();
+    const sentAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
+    await transaction.insert(messages).values({
+      id,
+      threadId,
+      senderId: studentId,
+      kind: 'studentLeft',
+      text: LEAVE_NOTICE_TEXT,
+      sentAt,
+      updatedAt: sentAt,
+    });
+    return id;
+  }
+
+  async markRemoved({ id, threadId }: Message): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      const updatedAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
+      await transaction
+        .update(messages)
+        .set({ removed: true, updatedAt })
+        .where(eq(messages.id, id));
+    });
+  }
+
+  async findSenderId(messageId: string): Promise<string | undefined> {
+    const [row] = await selectSenderId(this.pool, messageId);
+    return row?.senderId;
+  }
+
+  async findRecipientIds(messageId: string): Promise<string[]> {
+    const [row] = await selectRecipientIds(this.pool, messageId);
+    return row?.userIds ?? [];
+  }
+
+  async findById(viewerId: string, messageId: string): Promise<Message | undefined> {
+    return toMessages(await selectById(this.pool, viewerId, messageId), viewerId)[0];
+  }
+
+  /** Newest first. */
+  async findNewest(
+    viewerId: string,
+    threadId: string,
+    before: Date | null,
+    limit: number,
+  ): Promise<Message[]> {
+    return toMessages(await selectNewest(this.pool, viewerId, threadId, before, limit), viewerId);
+  }
+
+  async findChanged(
+    viewerId: string,
+    threadId: string,
+    since: Date,
+    limit: number,
+  ): Promise<Message[]> {
+    return toMessages(await selectChanged(this.pool, viewerId, threadId, since, limit), viewerId);
+  }
+}

@@ -1,0 +1,78 @@
+import { isNotNull } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { timestampColumn } from '../../database/columns.js';
+import { profiles } from '../auth/auth.schema.js';
+import { files } from '../files/files.schema.js';
+import { threads } from '../threads/threads.schema.js';
+
+export const MESSAGE_KINDS = ['message', 'studentLeft'] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+export const ATTACHMENT_TYPES = ['notebook', 'handout', 'audio', 'video'] as const;
+export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
+
+export const PAPERS = ['ruled', 'squared'] as const;
+export type Paper = (typeof PAPERS)[number];
+
+export const messageKindEnum = pgEnum('message_kind', MESSAGE_KINDS);
+export const attachmentTypeEnum = pgEnum('attachment_type', ATTACHMENT_TYPES);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: uuid().primaryKey(),
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id),
+    senderId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    kind: messageKindEnum().notNull().default('message'),
+    text: text().notNull(),
+    sentAt: timestampColumn().notNull(),
+    updatedAt: timestampColumn().notNull(),
+    /** Set for homework: students who join before this instant also receive the message. */
+    deliverableUntil: timestampColumn(),
+    removed: boolean().notNull().default(false),
+  },
+  (table) => [
+    uniqueIndex().on(table.threadId, table.sentAt),
+    uniqueIndex().on(table.threadId, table.updatedAt),
+  ],
+);
+
+/** A frozen copy: it refers to immutable files and never to the sender's library item. */
+export const attachments = pgTable(
+  'attachments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id),
+    position: integer().notNull(),
+    type: attachmentTypeEnum().notNull(),
+    itemId: uuid().notNull(),
+    title: text().notNull(),
+    fileKey: uuid().references(() => files.key),
+    snapshotKey: uuid().references(() => files.key),
+    /** Notebooks only, like pageCount. The other types are described by their file. */
+    paper: text().$type<Paper>(),
+    pageCount: integer(),
+  },
+  (table) => [
+    uniqueIndex().on(table.messageId, table.position),
+    index().on(table.fileKey).where(isNotNull(table.fileKey)),
+    index().on(table.snapshotKey).where(isNotNull(table.snapshotKey)),
+  ],
+);
+
+export type NewAttachment = Omit<typeof attachments.$inferInsert, 'id' | 'messageId'>;

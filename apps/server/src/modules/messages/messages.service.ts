@@ -1,0 +1,106 @@
+import { Injectable } from '@nestjs/common';
+import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+import { isForeignKeyViolation, isUniqueViolation } from '../../database/database-errors.js';
+import { createHomework } from '../homework/homework-rules.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { ThreadsService } from '../threads/threads.service.js';
+import { AttachmentsService } from './attachments.service.js';
+import type { MessagePageQuery, SendMessageRequest } from './dto/message-requests.dto.js';
+import { type Message, type MessagePage, toMessagePage } from './dto/message.dto.js';
+import { MessagesRepository, type NewMessage } from './messages.repository.js';
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly messages: MessagesRepository,
+    private readonly threads: ThreadsService,
+    private readonly attachments: AttachmentsService,
+    private readonly realtime: RealtimePublisher,
+  ) {}
+
+  async sendMessage(sender: AuthenticatedUser, request: SendMessageRequest): Promise<Message> {
+    // A retry is answered before any check: the due date may have passed since the first attempt.
+    const storedSenderId = await this.messages.findSenderId(request.id);
+    if (storedSenderId === sender.id) return this.getMessage(sender.id, request.id);
+    if (storedSenderId) throw ApiException.idConflict();
+
+    const newMessage = await this.createNewMessage(sender, request);
+    try {
+      await this.messages.insert(newMessage);
+    } catch (error) {
+      // A concurrent retry stored the message, or a file expired. Repeating the checks tells which.
+      const hasLostRace = isUniqueViolation(error) || isForeignKeyViolation(error);
+      if (hasLostRace) return this.sendMessage(sender, request);
+      throw error;
+    }
+
+    await this.publishChange('message.new', { ...newMessage, classId: request.classId });
+    return this.getMessage(sender.id, request.id);
+  }
+
+  async getMessage(viewerId: string, messageId: string): Promise<Message> {
+    const message = await this.messages.findById(viewerId, messageId);
+    if (!message) throw ApiException.notFound('This message is not available.');
+    return message;
+  }
+
+  async listMessages(
+    viewerId: string,
+    threadId: string,
+    { since, before, limit = LIMITS.messagePageDefaultSize }: MessagePageQuery,
+  ): Promise<MessagePage> {
+    if (since && before) {
+      throw ApiException.invalidFields({ before: 'before cannot be combined with since' });
+    }
+    await this.threads.getReadableThread(viewerId, threadId);
+
+    if (since) {
+      const changed = await this.messages.findChanged(viewerId, threadId, since, limit + 1);
+      return toMessagePage(changed, limit);
+    }
+    const newest = await this.messages.findNewest(viewerId, threadId, before ?? null, limit + 1);
+    const { items, hasMore } = toMessagePage(newest, limit);
+    return { items: items.reverse(), hasMore };
+  }
+
+  async removeMessage(teacherId: string, messageId: string): Promise<void> {
+    const message = await this.getMessage(teacherId, messageId);
+    if (message.removed) return;
+    await this.threads.getWritableThread(teacherId, message.threadId);
+
+    await this.messages.markRemoved(message);
+    await this.publishChange('message.updated', message);
+  }
+
+  async publishChange(
+    event: 'message.new' | 'message.updated',
+    { id: messageId, classId, threadId }: Pick<Message, 'id' | 'classId' | 'threadId'>,
+  ): Promise<void> {
+    const recipientIds = await this.messages.findRecipientIds(messageId);
+    await this.realtime.publish(recipientIds, event, { classId, threadId, messageId });
+  }
+
+  private async createNewMessage(
+    sender: AuthenticatedUser,
+    request: SendMessageRequest,
+  ): Promise<NewMessage> {
+    const { id, text, attachments = [], homework } = request;
+    if (homework && sender.role !== 'teacher') {
+      throw ApiException.forbidden('Only teachers can set homework.');
+    }
+    const thread = await this.threads.getSendableThread(sender.id, request);
+    if (!text && !homework && attachments.length === 0) {
+      throw new ApiException(422, 'empty_message', 'Write a message or add an attachment.');
+    }
+    return {
+      id,
+      threadId: thread.id,
+      senderId: sender.id,
+      text,
+      homework: homework ? createHomework(homework) : undefined,
+      attachments: await this.attachments.verifyAttachments(sender.id, attachments),
+    };
+  }
+}

@@ -1,0 +1,68 @@
+import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import { WebSocketServer } from 'ws';
+import { LIMITS } from '../../common/limits.js';
+import { SessionsService } from '../auth/sessions.service.js';
+import { NotificationListener } from './notification-listener.js';
+import { SocketRegistry } from './socket-registry.js';
+
+function refuseUpgrade(stream: Duplex, statusCode: number): void {
+  const statusLine = `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`;
+  stream.end(`${statusLine}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
+}
+
+/**
+ * Serves /ws. Nest's gateway decorators run only after the handshake; authenticating before it
+ * guarantees that a client misses no event between its `open` and its catch-up.
+ */
+@Injectable()
+export class RealtimeGateway implements OnApplicationBootstrap {
+  private readonly logger = new Logger(RealtimeGateway.name);
+  private readonly server = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: LIMITS.socketMaxFrameBytes,
+  });
+
+  constructor(
+    private readonly adapterHost: HttpAdapterHost,
+    private readonly sessions: SessionsService,
+    private readonly listener: NotificationListener,
+    private readonly sockets: SocketRegistry,
+  ) {}
+
+  onApplicationBootstrap(): void {
+    const httpServer = this.adapterHost.httpAdapter.getHttpServer() as Server;
+    httpServer.on('upgrade', (request, stream, head) => {
+      stream.on('error', () => stream.destroy());
+      this.upgradeConnection(request, stream, head).catch((error) => {
+        this.logger.error(error);
+        stream.destroy();
+      });
+    });
+  }
+
+  private async upgradeConnection(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const [path, query] = (request.url ?? '').split('?');
+    if (path !== '/ws') return refuseUpgrade(stream, 404);
+
+    const token = new URLSearchParams(query).get('token') ?? '';
+    const user = await this.sessions.findUserByToken(token);
+    if (!user) return refuseUpgrade(stream, 401);
+    if (!this.listener.isListening) return refuseUpgrade(stream, 503);
+
+    this.server.handleUpgrade(request, stream, head, (socket) => {
+      // ws closes the socket itself after a protocol error, such as an oversized frame.
+      socket.on('error', (error) => this.logger.debug(error.message));
+      this.sockets.addSocket(socket, user);
+    });
+    // A revocation during the first lookup was relayed before the socket was registered.
+    if (!(await this.sessions.findUserByToken(token))) this.sockets.closeSession(user.sessionId);
+  }
+}

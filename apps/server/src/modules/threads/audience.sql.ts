@@ -1,0 +1,24 @@
+// SQL fragments. Each `member` parameter is an alias of thread_members, and the enclosing query
+// has the messages table under the alias `message`.
+
+export function isCurrentMember(member: string): string {
+  return `upper_inf(${member}.periods)`;
+}
+
+/**
+ * The audience rule, which governs threads, the agenda, files and events: a current member
+ * receives what was sent during their membership, and homework not yet due when they joined.
+ */
+export function isInAudience(member: string): string {
+  return `(
+    ${member}.thread_id = message.thread_id
+    and ${isCurrentMember(member)}
+    and ${member}.periods
+      && tstzrange(message.sent_at, greatest(message.sent_at, message.deliverable_until), '[]')
+  )`;
+}
+
+/** The content of a removed message is visible to the teacher alone. */
+export function canSeeContent(member: string): string {
+  return `(${member}.is_teacher or not message.removed)`;
+}

@@ -1,0 +1,87 @@
+import { ApiProperty } from '@nestjs/swagger';
+import { MESSAGE_KINDS, type MessageKind } from '../../messages/messages.schema.js';
+import { AUDIENCE_TYPES, type AudienceType } from '../threads.schema.js';
+
+export class MessagePreview {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ enum: MESSAGE_KINDS, enumName: 'MessageKind' })
+  kind!: MessageKind;
+
+  @ApiProperty({ format: 'uuid' })
+  senderId!: string;
+
+  @ApiProperty()
+  senderName!: string;
+
+  @ApiProperty({ description: 'The start of the text.' })
+  text!: string;
+
+  @ApiProperty()
+  sentAt!: Date;
+
+  @ApiProperty({ type: String, nullable: true })
+  homeworkTitle!: string | null;
+
+  @ApiProperty({ type: String, nullable: true, description: 'Of the first attachment.' })
+  attachmentTitle!: string | null;
+}
+
+export class ReadCursor {
+  @ApiProperty({ format: 'uuid' })
+  studentId!: string;
+
+  @ApiProperty()
+  joinedAt!: Date;
+
+  @ApiProperty({ type: Date, nullable: true })
+  readAt!: Date | null;
+}
+
+export class Thread {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ format: 'uuid' })
+  classId!: string;
+
+  @ApiProperty()
+  className!: string;
+
+  @ApiProperty({ enum: AUDIENCE_TYPES, enumName: 'AudienceType' })
+  audienceType!: AudienceType;
+
+  @ApiProperty({ format: 'uuid', description: 'The class, group or student ID.' })
+  audienceId!: string;
+
+  @ApiProperty({ description: 'The name of the class, the group or the other person.' })
+  title!: string;
+
+  @ApiProperty({ type: 'integer' })
+  unreadCount!: number;
+
+  @ApiProperty({ type: MessagePreview, nullable: true })
+  lastMessage!: MessagePreview | null;
+
+  @ApiProperty({ description: 'No message has a later changedAt for the caller.' })
+  updatedAt!: Date;
+
+  @ApiProperty({ description: 'Changes when the caller rejoins, which changes their history.' })
+  joinedAt!: Date;
+
+  @ApiProperty({ type: Date, nullable: true, description: "The caller's read cursor." })
+  readAt!: Date | null;
+
+  @ApiProperty()
+  repliesEnabled!: boolean;
+
+  @ApiProperty()
+  canSend!: boolean;
+
+  @ApiProperty({ description: 'Read-only. Homework in an archived thread is never overdue.' })
+  archived!: boolean;
+
+  @ApiProperty({ type: [ReadCursor], description: 'Empty for students.' })
+  readCursors!: ReadCursor[];
+}
