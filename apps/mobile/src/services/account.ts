@@ -4,6 +4,7 @@ import { BookDownloads } from './books/bookDownloads';
 import { mirrorLicences } from './books/licences';
 import { monitorConnectivity } from './connectivity';
 import { PlaybackService } from './playback/playbackService';
+import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {
@@ -12,6 +13,7 @@ function startServices(context: AccountContext) {
   return {
     playback: new PlaybackService(context),
     bookDownloads: new BookDownloads(context),
+    sendQueue: startAccountSendQueue(context),
     annotationWriter: createAnnotationWriter(context),
   };
 }

@@ -43,7 +43,7 @@ CREATE TABLE `handouts` (
 	`file_key` text NOT NULL,
 	`size_bytes` integer NOT NULL,
 	`page_count` integer NOT NULL,
-	`page_sizes` text,
+	`page_sizes` text NOT NULL,
 	`upload_state` text NOT NULL,
 	FOREIGN KEY (`id`) REFERENCES `library_items`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -84,3 +84,16 @@ CREATE TABLE `reading_positions` (
 	`page_index` integer NOT NULL,
 	`opened_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `send_queue_entries` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`lane` text NOT NULL,
+	`payload` text NOT NULL,
+	`files` text NOT NULL,
+	`failure` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `send_queue_entries_id_unique` ON `send_queue_entries` (`id`);

@@ -74,8 +74,8 @@ export const handouts = sqliteTable('handouts', {
   fileKey: text().notNull(),
   sizeBytes: integer().notNull(),
   pageCount: integer().notNull(),
-  /** From the server after upload; until then the PDF view reports each page's size. */
-  pageSizes: text({ mode: 'json' }).$type<PageSize[]>(),
+  /** In points, as displayed: after each page's crop box and rotation. */
+  pageSizes: text({ mode: 'json' }).$type<PageSize[]>().notNull(),
   uploadState: text().$type<UploadState>().notNull(),
 });
 

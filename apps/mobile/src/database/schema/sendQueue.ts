@@ -1,0 +1,30 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export interface QueuedFile {
+  key: string;
+  kind: 'handout' | 'audio' | 'video' | 'annotationSnapshot';
+  /** Relative to the document directory. A file that is not there must be on the server already. */
+  path: string;
+}
+
+export interface SendFailure {
+  /** `null` when the cause was on the device. */
+  code: Schemas['ErrorCode'] | null;
+  /** Written for the app's users. */
+  message: string;
+}
+
+export const sendQueueEntries = sqliteTable('send_queue_entries', {
+  /** Orders entries without the device clock, and is never reused. */
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  id: text().notNull().unique(),
+  kind: text().notNull(),
+  /** The entries of one lane are sent one at a time, in order. */
+  lane: text().notNull(),
+  payload: text({ mode: 'json' }).notNull(),
+  files: text({ mode: 'json' }).$type<QueuedFile[]>().notNull(),
+  /** `null` while the entry is pending. */
+  failure: text({ mode: 'json' }).$type<SendFailure>(),
+  createdAt: integer().notNull(),
+});

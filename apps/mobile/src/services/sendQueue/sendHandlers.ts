@@ -1,0 +1,4 @@
+import type { SendHandler } from './sendHandler';
+
+/** Every kind of queued write. */
+export const SEND_HANDLERS: SendHandler[] = [];
