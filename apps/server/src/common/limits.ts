@@ -42,7 +42,7 @@ export const LIMITS = {
   dailyUploadMaxFiles: 2000,
   uploadChunkBytes: 5 * MEBIBYTE,
   uploadExpiryDays: 7,
-  fileInspectionTimeoutSec: 30,
+  fileInspectionTimeoutSec: 60,
   fileInspectionMaxMemoryBytes: 512 * MEBIBYTE,
 
   bookManifestMaxBytes: MEBIBYTE,

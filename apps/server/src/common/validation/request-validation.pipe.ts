@@ -33,7 +33,7 @@ export class RequestValidationPipe extends ValidationPipe {
       transform: true,
       whitelist: true,
       stopAtFirstError: true,
-      exceptionFactory: (errors) =>
+      exceptionFactory: (errors: ValidationError[]) =>
         ApiException.invalidFields(Object.fromEntries(collectFieldMessages(errors))),
     });
   }

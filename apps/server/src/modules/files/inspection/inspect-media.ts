@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import { LIMITS } from '../../../common/limits.js';
-import { probeMedia } from '../../../media/probe-media.js';
+import { probeMedia } from './probe-media.js';
 import type { InspectionResult } from './inspection-result.js';
 
 /** Treats a duration that only a damaged header can give as unknown. */

@@ -20,15 +20,19 @@ const AUDIO_TYPE_BY_CONTAINER_TYPE: Record<string, { mime: string; ext: string }
   'video/3gpp': { mime: 'audio/3gpp', ext: '3gp' },
 };
 
+// A live WebM recording has no duration header, and timing its blocks takes about 0.2 s per MB.
+const WEBM_SCAN_MAX_BYTES = 10 * 1024 ** 2;
+
 /** Rejects when the content is not audio or video, or is truncated. */
 export async function probeMedia(content: Readable, sizeBytes: number): Promise<MediaProbe> {
   const stream = await fileTypeStream(content);
   if (!stream.fileType) throw new Error('The content has no known file signature');
 
+  const isScanTooSlow = stream.fileType.ext === 'webm' && sizeBytes > WEBM_SCAN_MAX_BYTES;
   const { format } = await parseStream(
     stream,
     { size: sizeBytes, mimeType: stream.fileType.mime },
-    { duration: true, skipCovers: true },
+    { duration: !isScanTooSlow, skipCovers: true },
   );
   const { hasAudio = false, hasVideo = false } = format;
   if (!hasAudio && !hasVideo) throw new Error('The content has no audio or video track');
