@@ -28,7 +28,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       const response = await fetch(request, { signal });
       options.onReachabilityChange?.(!GATEWAY_STATUS_CODES.includes(response.status));
-      if (response.status === 401) options.onUnauthenticated?.();
+      // A Wi-Fi portal or a proxy can answer 401 too, but not in JSON.
+      const isJson = response.headers.get('Content-Type')?.includes('application/json');
+      if (response.status === 401 && isJson) options.onUnauthenticated?.();
       return response;
     } catch (error) {
       if (!request.signal.aborted) options.onReachabilityChange?.(false);
