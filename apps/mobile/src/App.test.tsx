@@ -31,11 +31,17 @@ it('stores the session after sign-in', async () => {
   await submitSignIn(profile.email, 'correct password');
 
   await screen.findByRole('tab', { name: 'Desk' });
-  expect(await loadSession(adapters.secureStore)).toEqual({ token, profile, serverUrl: FAKE_SERVER_URL });
+  expect(await loadSession(adapters.secureStore)).toEqual({
+    token,
+    profile,
+    serverUrl: FAKE_SERVER_URL,
+  });
 });
 
 it('shows the message of a refused sign-in', async () => {
-  installFakeServer({ 'POST /auth/signin': () => createErrorResponse(401, 'invalid_credentials', 'Wrong password.') });
+  installFakeServer({
+    'POST /auth/signin': () => createErrorResponse(401, 'invalid_credentials', 'Wrong password.'),
+  });
   render(<App adapters={createTestAdapters()} />);
 
   await submitSignIn('student@school.example', 'wrong password');

@@ -56,7 +56,9 @@ it('finishes a waiting write before it closes', async () => {
   const database = await openDatabase('test.db');
 
   await Promise.all([
-    database.runTransaction((transaction) => transaction.insert(collections).values(createCollection('a'))),
+    database.runTransaction((transaction) =>
+      transaction.insert(collections).values(createCollection('a')),
+    ),
     database.close(),
   ]);
 

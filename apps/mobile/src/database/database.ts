@@ -25,7 +25,8 @@ export interface Database extends Queryable {
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
 
 function createQueryable(execute: RemoteCallback): Queryable {
-  return drizzle(execute, { casing: 'snake_case' });
+  // This driver reads `casing` only from its third argument.
+  return drizzle(execute, undefined, { casing: 'snake_case' });
 }
 
 function createExecutor(

@@ -11,7 +11,10 @@ it('applies only the migrations after the stored version', async () => {
 
   await migrateDatabase(connection, [CREATE_TABLE, ADD_COLUMN]);
 
-  expect(await connection.getFirstAsync('SELECT * FROM notes')).toEqual({ body: 'kept', color: null });
+  expect(await connection.getFirstAsync('SELECT * FROM notes')).toEqual({
+    body: 'kept',
+    color: null,
+  });
 });
 
 it('refuses a database written by a newer version', async () => {

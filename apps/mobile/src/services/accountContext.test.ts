@@ -8,7 +8,9 @@ import { getStorageId } from './accountContext';
 it('gives two accounts separate databases', async () => {
   const [first, second] = [await createTestContext(), await createTestContext()];
 
-  await first.database.insert(collections).values({ id: 'a', tab: 'books', name: 'Mine', createdAt: 1 });
+  await first.database
+    .insert(collections)
+    .values({ id: 'a', tab: 'books', name: 'Mine', createdAt: 1 });
 
   expect(await second.database.$count(collections)).toBe(0);
 });

@@ -31,7 +31,9 @@ it('resumes from the stored offset', async () => {
 
   await downloadFile(context, REQUEST);
 
-  expect(server.requests.map((request) => request.headers.get('Range'))).toEqual(['bytes=500-1049075']);
+  expect(server.requests.map((request) => request.headers.get('Range'))).toEqual([
+    'bytes=500-1049075',
+  ]);
   expect(await hasExpectedContent(files)).toBe(true);
 });
 

@@ -13,9 +13,12 @@ it.each([
   expect(parseServerUrl(input)).toBe(expected);
 });
 
-it.each(['', 'my school', 'ftp://school.example', 'student@school.example'])('rejects "%s"', (input) => {
-  expect(parseServerUrl(input)).toBeNull();
-});
+it.each(['', 'my school', 'ftp://school.example', 'student@school.example'])(
+  'rejects "%s"',
+  (input) => {
+    expect(parseServerUrl(input)).toBeNull();
+  },
+);
 
 it('defaults to the API port on the Metro host in a development build', () => {
   Constants.expoConfig.hostUri = 'laptop.example:8081';

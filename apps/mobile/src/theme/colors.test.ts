@@ -28,12 +28,16 @@ function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it.each(['light', 'dark'])('gives every text pair of the %s palette a contrast ratio of 4.5', (scheme) => {
-  const palette = palettes[scheme];
+it.each(['light', 'dark'])(
+  'gives every text pair of the %s palette a contrast ratio of 4.5',
+  (scheme) => {
+    const palette = palettes[scheme];
 
-  const lowContrastPairs = TEXT_PAIRS.filter(
-    ([foreground, background]) => getContrastRatio(palette[foreground], palette[background]) < 4.5,
-  );
+    const lowContrastPairs = TEXT_PAIRS.filter(
+      ([foreground, background]) =>
+        getContrastRatio(palette[foreground], palette[background]) < 4.5,
+    );
 
-  expect(lowContrastPairs).toEqual([]);
-});
+    expect(lowContrastPairs).toEqual([]);
+  },
+);
