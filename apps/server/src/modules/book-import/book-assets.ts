@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import { LIMITS } from '../../common/limits.js';
-import { probeMedia } from '../../media/probe-media.js';
+import { probeMedia } from '../files/inspection/probe-media.js';
 import type { ExtraMedia } from '../catalog/dto/catalog-book.dto.js';
 import { checkFileSize } from './book-paths.js';
 import { assertPlayableProfile } from './h264-profile.js';
