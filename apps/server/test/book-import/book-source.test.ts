@@ -62,6 +62,15 @@ describe('book.json', () => {
     expect((await readBookSource(directory)).details.title).toBe('Science 6');
   });
 
+  it('may capitalise the kind of an extra', async () => {
+    const directory = await createBookDirectory(
+      { extras: [createExtra('Listen', 'a.wav')] },
+      { 'a.wav': createSilentWav(1) },
+    );
+
+    expect((await readBookSource(directory)).extras[0]?.kind).toBe('listen');
+  });
+
   it('may use backslashes in a path', async () => {
     const directory = await createBookDirectory(
       { cover: 'art\\cover.png' },

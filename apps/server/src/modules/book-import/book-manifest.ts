@@ -56,11 +56,15 @@ const extraSchema = z.discriminatedUnion('kind', [
   z.strictObject({ ...extraFields, kind: z.literal('play'), game: pathSchema }),
 ]);
 
+const normalizedKindSchema = z
+  .looseObject({ kind: z.string().trim().toLowerCase() })
+  .transform((extra): unknown => extra);
+
 const manifestSchema = bookDetailsSchema.extend({
   version: z.literal(1),
   pdf: pathSchema,
   cover: pathSchema.nullish(),
-  extras: z.array(extraSchema).default([]),
+  extras: z.array(normalizedKindSchema.pipe(extraSchema)).default([]),
 });
 
 export type BookDetails = z.infer<typeof bookDetailsSchema>;
