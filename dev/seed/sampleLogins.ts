@@ -1,6 +1,6 @@
 const PASSWORD = 'deskleaf-demo';
 
-function createLogin<Role extends string>(mailbox: string, displayName: string, role: Role) {
+export function createLogin<Role extends string>(mailbox: string, displayName: string, role: Role) {
   return { email: `${mailbox}@school.example`, password: PASSWORD, displayName, role };
 }
 

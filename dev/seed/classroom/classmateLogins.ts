@@ -1,0 +1,30 @@
+import { createLogin } from '../sampleLogins';
+
+/** The students who fill the sample classes. The dev runner does not print these logins. */
+export const CLASSMATE_LOGINS = {
+  amir: createLogin('amir', 'Amir Haddad', 'student'),
+  anna: createLogin('anna', 'Anna Kowalska', 'student'),
+  bruno: createLogin('bruno', 'Bruno Costa', 'student'),
+  chiara: createLogin('chiara', 'Chiara Romano', 'student'),
+  daniel: createLogin('daniel', 'Daniel Okafor', 'student'),
+  elif: createLogin('elif', 'Elif Demir', 'student'),
+  emma: createLogin('emma', 'Emma Lindqvist', 'student'),
+  giulia: createLogin('giulia', 'Giulia Ferri', 'student'),
+  hugo: createLogin('hugo', 'Hugo Martin', 'student'),
+  ines: createLogin('ines', 'Inês Carvalho', 'student'),
+  ivan: createLogin('ivan', 'Ivan Petrov', 'student'),
+  jonas: createLogin('jonas', 'Jonas Weber', 'student'),
+  leila: createLogin('leila', 'Leila Mansour', 'student'),
+  marco: createLogin('marco', 'Marco Greco', 'student'),
+  nina: createLogin('nina', 'Nina Horvat', 'student'),
+  omar: createLogin('omar', 'Omar Said', 'student'),
+  priya: createLogin('priya', 'Priya Nair', 'student'),
+  tommaso: createLogin('tommaso', 'Tommaso Villa', 'student'),
+  zoe: createLogin('zoe', 'Zoe Papadaki', 'student'),
+  alice: createLogin('alice', 'Alice Fontana', 'student'),
+  david: createLogin('david', 'David Novak', 'student'),
+  hana: createLogin('hana', 'Hana Sato', 'student'),
+  karim: createLogin('karim', 'Karim Benali', 'student'),
+  marta: createLogin('marta', 'Marta Ruiz', 'student'),
+  oliver: createLogin('oliver', 'Oliver Hughes', 'student'),
+};

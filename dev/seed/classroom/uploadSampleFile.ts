@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { type Schemas, unwrap } from '@deskleaf/api-client';
+
+import type { Account } from '../../stack/api';
+import type { SampleFileName } from './sampleClasses';
+
+// The recording is spoken by eSpeak NG. The PDF is printed from the HTML file beside it.
+const SAMPLE_FILES = {
+  diagram: { type: 'handout', title: 'Water cycle diagram', fileName: 'water-cycle-diagram.pdf' },
+  spokenAnswer: { type: 'audio', title: 'Question 2', fileName: 'spoken-answer.mp3' },
+} as const;
+
+/** Adds the file to the owner's library, and returns it as an attachment. */
+export async function uploadSampleFile(
+  { api }: Account,
+  name: SampleFileName,
+): Promise<Schemas['AttachmentRequest']> {
+  const { type, title, fileName } = SAMPLE_FILES[name];
+  const bytes = await readFile(join(__dirname, 'files', fileName));
+  const item = { id: randomUUID(), title, fileKey: randomUUID() };
+
+  const header = { 'Content-Range': `bytes 0-${bytes.length - 1}/${bytes.length}` };
+  await unwrap(
+    api.PUT('/files/{key}', {
+      params: { path: { key: item.fileKey }, query: { kind: type }, header },
+      headers: { 'Content-Type': 'application/octet-stream' },
+      body: '',
+      bodySerializer: () => bytes,
+    }),
+  );
+  if (type === 'handout') await unwrap(api.POST('/handouts', { body: item }));
+  else await unwrap(api.POST('/media', { body: item }));
+  return { type, itemId: item.id, title, fileKey: item.fileKey };
+}
