@@ -5,9 +5,14 @@ import canvasKitAsset from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 
 import { startFileServer } from './adapters/browserFileStore';
+import { loadPdfium } from './adapters/pdfium';
 
 async function startPreview(): Promise<void> {
-  await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitAsset }), startFileServer()]);
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: () => canvasKitAsset }),
+    startFileServer(),
+    loadPdfium(),
+  ]);
   // Skia reads the CanvasKit global when its module is evaluated, so the app is imported after it.
   const { PreviewApp } = await import('./PreviewApp');
   registerRootComponent(PreviewApp);

@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '../src/platform/adapters';
 import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
+import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
 
@@ -9,6 +10,8 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     files: createMemoryFileStore(),
     createAudioPlayer: createFakeAudioPlayerFactory(),
     VideoView: FakeVideoView,
+    pdfInspector: createFakePdfInspector(),
+    PdfPageView: FakePdfPageView,
     secureStore: createMemorySecureStore(),
     ...overrides,
   } satisfies PlatformAdapters;

@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '@deskleaf/mobile/src/platform/adapters';
 
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { browserFileStore } from './browserFileStore';
+import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { browserSecureStore } from './browserSecureStore';
 import { BrowserVideoView } from './BrowserVideoView';
 
@@ -10,6 +11,8 @@ export function createPreviewAdapters(): PlatformAdapters {
     files: browserFileStore,
     createAudioPlayer: createBrowserAudioPlayer,
     VideoView: BrowserVideoView,
+    pdfInspector: browserPdfInspector,
+    PdfPageView: BrowserPdfPageView,
     secureStore: browserSecureStore,
   };
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { FileStore } from './fileStore';
 import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
+import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { SecureStore } from './secureStore';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
@@ -9,5 +10,7 @@ export interface PlatformAdapters {
   files: FileStore;
   createAudioPlayer: (options: AudioPlayerOptions) => AudioPlayer;
   VideoView: ComponentType<VideoViewProps>;
+  pdfInspector: PdfInspector;
+  PdfPageView: ComponentType<PdfPageViewProps>;
   secureStore: SecureStore;
 }

@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../adapters';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeFileStore } from './nativeFileStore';
+import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { nativeSecureStore } from './nativeSecureStore';
 import { NativeVideoView } from './NativeVideoView';
 
@@ -9,6 +10,8 @@ export function createNativeAdapters(): PlatformAdapters {
     files: nativeFileStore,
     createAudioPlayer: createNativeAudioPlayer,
     VideoView: NativeVideoView,
+    pdfInspector: nativePdfInspector,
+    PdfPageView: NativePdfPageView,
     secureStore: nativeSecureStore,
   };
 }
