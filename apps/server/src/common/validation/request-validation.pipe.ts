@@ -1,5 +1,9 @@
-import { type ArgumentMetadata, Injectable, ValidationPipe } from '@nestjs/common';
-import type { ValidationError } from 'class-validator';
+import {
+  type ArgumentMetadata,
+  Injectable,
+  type ValidationError,
+  ValidationPipe,
+} from '@nestjs/common';
 import { ApiException } from '../errors/api-exception.js';
 import { LIMITS } from '../limits.js';
 
@@ -33,7 +37,7 @@ export class RequestValidationPipe extends ValidationPipe {
       transform: true,
       whitelist: true,
       stopAtFirstError: true,
-      exceptionFactory: (errors: ValidationError[]) =>
+      exceptionFactory: (errors) =>
         ApiException.invalidFields(Object.fromEntries(collectFieldMessages(errors))),
     });
   }
