@@ -10,7 +10,7 @@ import { ToastBar } from './ToastBar';
  * present a modal or a system picker while another modal is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const layerEntries = Object.entries(useOverlayStore((state) => state.layers));
+  const hasLayers = useOverlayStore((state) => Object.keys(state.layers).length > 0);
 
   // A toast or a question must not outlive the account that caused it.
   useEffect(
@@ -23,23 +23,28 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View aria-hidden={layerEntries.length > 0} collapsable={false} style={styles.content}>
+      <View aria-hidden={hasLayers} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {layerEntries.map(([layerId, content], index) => (
-        <View
-          key={layerId}
-          aria-hidden={index < layerEntries.length - 1}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
-          {content}
-        </View>
-      ))}
+      <LayerStack />
       <ConfirmationSheet />
       <ToastBar />
     </>
   );
+}
+
+function LayerStack() {
+  const layerEntries = Object.entries(useOverlayStore((state) => state.layers));
+  return layerEntries.map(([layerId, content], index) => (
+    <View
+      key={layerId}
+      aria-hidden={index < layerEntries.length - 1}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    >
+      {content}
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
