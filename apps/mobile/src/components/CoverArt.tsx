@@ -16,6 +16,8 @@ const ROW_LINES = Array.from({ length: 13 }, (_, index) => `M0 ${(index + 1) * 1
 const COLUMN_LINES = Array.from({ length: 9 }, (_, index) => `M${(index + 1) * 12} 0v160`).join('');
 const PAPER_LINES: Record<Paper, string> = { ruled: ROW_LINES, squared: ROW_LINES + COLUMN_LINES };
 
+type Gradient = readonly [string, string];
+
 interface BookArtProps {
   title: string;
   subtitle?: string | null;
@@ -26,7 +28,10 @@ interface BookArtProps {
 export function BookArt({ title, subtitle, icon = 'book', width }: BookArtProps) {
   const scale = width / ART_WIDTH;
   return (
-    <LinearGradient colors={pickByText(coverColors.bookGradients, title)} style={styles.fill}>
+    <LinearGradient
+      colors={pickByText<Gradient>(coverColors.bookGradients, title)}
+      style={styles.fill}
+    >
       <View style={styles.bookDisc} />
       <View style={styles.spine} />
       {width >= MIN_LEGIBLE_WIDTH && (

@@ -4,11 +4,13 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type LibraryViewMode = 'grid' | 'list';
+export type LibrarySortOrder = 'added' | 'opened' | 'title';
 
 /** Settings of the device, shared by everyone who signs in on it. Nothing personal belongs here. */
 interface Preferences {
   appearance: Appearance;
   libraryViewMode: LibraryViewMode;
+  librarySortOrder: LibrarySortOrder;
   /** `null` selects the build's default address. */
   serverUrl: string | null;
 }
@@ -16,6 +18,7 @@ interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   libraryViewMode: 'grid',
+  librarySortOrder: 'added',
   serverUrl: null,
 };
 

@@ -1,10 +1,49 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useLayout } from '../../hooks/useLayout';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { spacing } from '../../theme';
+import { NewNotebookSheet } from '../library/forms/NewNotebookSheet';
+import { RedeemCodeSheet } from '../library/forms/RedeemCodeSheet';
+import { ContinueReading } from './ContinueReading';
+import { DeskHeader } from './DeskHeader';
+import { DeskTiles } from './DeskTiles';
+import { GettingStarted } from './GettingStarted';
 
 export function DeskScreen() {
+  const { screenPadding } = useLayout();
+  const openItem = useOpenItem();
+  const [openSheet, setOpenSheet] = useState<'redeem' | 'notebook' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const gettingStarted = (
+    <GettingStarted
+      onRedeemCode={() => setOpenSheet('redeem')}
+      onCreateNotebook={() => setOpenSheet('notebook')}
+    />
+  );
+
   return (
     <Screen>
-      <TabHeader title="Desk" />
+      <ScrollView>
+        <DeskHeader />
+        <View style={[styles.sections, { paddingHorizontal: screenPadding }]}>
+          <DeskTiles />
+          <ContinueReading emptyState={gettingStarted} />
+        </View>
+      </ScrollView>
+      {openSheet === 'redeem' && <RedeemCodeSheet onClose={closeSheet} />}
+      {openSheet === 'notebook' && (
+        <NewNotebookSheet
+          onCreated={({ id }) => openItem({ type: 'notebook', id })}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,10 +1,26 @@
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
-export function LibraryScreen() {
+import { Screen } from '../../components/Screen';
+import type { TabRoutes } from '../../navigation/routes';
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryTabBar } from './LibraryTabBar';
+import { Shelf } from './shelf/Shelf';
+import { useShelf } from './shelf/useShelf';
+import { useTabActions } from './useTabActions';
+
+export function LibraryScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Library'>) {
+  const shelf = useShelf(route.params?.tab ?? 'books');
+  const { actions, sheets } = useTabActions(shelf);
   return (
     <Screen>
-      <TabHeader title="Library" />
+      <LibraryHeader
+        actions={shelf.isEmpty ? [] : actions}
+        searchText={shelf.searchText}
+        onSearch={shelf.setSearchText}
+      />
+      <LibraryTabBar selectedTab={shelf.tab} onSelect={(tab) => navigation.setParams({ tab })} />
+      <Shelf shelf={shelf} actions={actions} />
+      {sheets}
     </Screen>
   );
 }

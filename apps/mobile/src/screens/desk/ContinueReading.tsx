@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/ErrorState';
+import { SectionHeader } from '../../components/SectionHeader';
+import { LIBRARY_TABLES, listRecentItems } from '../../database/libraryRepository';
+import { useCoverGrid } from '../../hooks/useCoverGrid';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { describePosition } from '../library/shelf/describeItem';
+import { ItemTile } from '../library/shelf/ItemTile';
+import { ShelfSkeleton } from '../library/shelf/ShelfList';
+
+const MAX_ITEM_COUNT = 10;
+// On a phone, narrower covers leave the edge of the next one visible, which shows that they scroll.
+const COMPACT_COVER_SCALE = 0.93;
+
+/** The most recently opened items or, while there is nothing to read, `emptyState`. */
+export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
+  const navigation = useRootNavigation();
+  const { isCompact, screenPadding } = useLayout();
+  const { grid, onLayout } = useCoverGrid();
+  const {
+    data: items,
+    error,
+    refetch,
+  } = useLocalQuery({
+    queryKey: ['recentItems'],
+    tables: LIBRARY_TABLES,
+    read: (database) => listRecentItems(database, MAX_ITEM_COUNT),
+  });
+  if (error)
+    return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
+  if (items?.length === 0) return emptyState;
+
+  const coverWidth = grid.coverWidth * (isCompact ? COMPACT_COVER_SCALE : 1);
+  const openLibrary = () => navigation.navigate('Tabs', { screen: 'Library' });
+  return (
+    <View>
+      <SectionHeader
+        title={items?.[0]?.openedAt === null ? 'Start reading' : 'Continue reading'}
+        action={<Button label="See all" variant="link" onPress={openLibrary} />}
+      />
+      <View testID="recent-items" style={{ marginHorizontal: -screenPadding }} onLayout={onLayout}>
+        {items && coverWidth > 0 ? (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={[
+              styles.covers,
+              { gap: grid.gap, paddingHorizontal: screenPadding },
+            ]}
+          >
+            {items.map((item) => (
+              <ItemTile
+                key={item.id}
+                item={item}
+                width={coverWidth}
+                caption={describePosition(item)}
+              />
+            ))}
+          </ScrollView>
+        ) : (
+          <ShelfSkeleton grid={grid} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  covers: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import { useEffect, useState } from 'react';
+
+import { TabHeader } from '../../components/TabHeader';
+import { useProfile } from '../../hooks/useAccount';
+import { getGreeting } from './greeting';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function DeskHeader() {
+  const profile = useProfile();
+  const [now, setNow] = useState(() => dayjs());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(dayjs()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <TabHeader overline={now.format('dddd D MMMM')} title={getGreeting(profile, now.hour())} />
+  );
+}

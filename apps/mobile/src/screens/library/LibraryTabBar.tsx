@@ -1,0 +1,58 @@
+import { ScrollView, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../hooks/useLayout';
+import type { LibraryTab } from '../../navigation/routes';
+import { createStyles, spacing } from '../../theme';
+import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';
+
+interface LibraryTabBarProps {
+  selectedTab: LibraryTab;
+  onSelect: (tab: LibraryTab) => void;
+}
+
+export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
+  const styles = useStyles();
+  const { isCompact, screenPadding } = useLayout();
+  return (
+    <View style={{ marginHorizontal: screenPadding }}>
+      <View style={styles.divider} />
+      <ScrollView
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={isCompact ? styles.spreadTabs : styles.tabs}
+      >
+        {LIBRARY_TAB_ORDER.map((tab) => (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={tab === selectedTab}
+            style={[styles.tab, tab === selectedTab && styles.selectedTab]}
+            onPress={() => onSelect(tab)}
+          >
+            <Text variant="bodyStrong" color={tab === selectedTab ? 'primary' : 'mutedText'}>
+              {LIBRARY_TABS[tab].label}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  divider: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: 1,
+    backgroundColor: colors.border,
+  },
+  tabs: { gap: spacing.xl },
+  spreadTabs: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+  tab: { justifyContent: 'center', borderBottomWidth: 2, borderColor: 'transparent' },
+  selectedTab: { borderColor: colors.primary },
+}));

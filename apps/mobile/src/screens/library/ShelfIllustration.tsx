@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CoverFrame } from '../../components/Cover';
+import { BookArt, HandoutArt, NotebookArt, PaperArt } from '../../components/CoverArt';
+import type { LibraryTab } from '../../navigation/routes';
+
+const FRONT_WIDTH = 84;
+const BACK_WIDTH = 78;
+
+const ILLUSTRATIONS: Record<LibraryTab, { back: ReactNode; front: ReactNode }> = {
+  books: {
+    back: <BookArt title="Maths" icon="calculator" width={BACK_WIDTH} />,
+    front: <BookArt title="Science" icon="leaf" width={FRONT_WIDTH} />,
+  },
+  notebooks: {
+    back: <PaperArt paper="ruled" />,
+    front: <NotebookArt id="" title="Notes" paper="squared" width={FRONT_WIDTH} />,
+  },
+  handouts: { back: <PaperArt paper="squared" />, front: <HandoutArt /> },
+  media: {
+    back: <BookArt title="Video" icon="videocam" width={BACK_WIDTH} />,
+    front: <BookArt title="Listen" icon="headset" width={FRONT_WIDTH} />,
+  },
+};
+
+/** Two overlapping covers that depict what a tab holds. */
+export function ShelfIllustration({ tab }: { tab: LibraryTab }) {
+  const { back, front } = ILLUSTRATIONS[tab];
+  return (
+    <View style={styles.canvas}>
+      <View style={styles.back}>
+        <CoverFrame width={BACK_WIDTH}>{back}</CoverFrame>
+      </View>
+      <View style={styles.front}>
+        <CoverFrame width={FRONT_WIDTH}>{front}</CoverFrame>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { width: 136, height: 124 },
+  back: { position: 'absolute', right: 4, top: 10, transform: [{ rotate: '10deg' }] },
+  front: { position: 'absolute', left: 8, top: 6, transform: [{ rotate: '-8deg' }] },
+});

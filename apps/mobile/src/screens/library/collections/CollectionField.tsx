@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { Text } from '../../../components/Text';
+import type { CollectionTab } from '../../../database/collectionRepository';
+import { spacing } from '../../../theme';
+import { CollectionChips } from './CollectionChips';
+import { CollectionNameSheet } from './CollectionNameSheet';
+import { useCollections } from './useCollections';
+
+interface CollectionFieldProps {
+  tab: CollectionTab;
+  collectionId: string | null;
+  onChange: (collectionId: string | null) => void;
+}
+
+/** A form's optional collection, which can be created on the spot. */
+export function CollectionField({ tab, collectionId, onChange }: CollectionFieldProps) {
+  const collections = useCollections(tab);
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <View>
+      <Text variant="label" color="mutedText">
+        Collection
+      </Text>
+      <View style={styles.chips}>
+        <CollectionChips
+          collections={collections}
+          nullLabel="None"
+          collectionId={collectionId}
+          onChange={onChange}
+        />
+        <Chip label="New collection" icon="add" onPress={() => setIsCreating(true)} />
+      </View>
+      {isCreating && (
+        <CollectionNameSheet
+          tab={tab}
+          onSaved={({ id }) => onChange(id)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import type { Collection, CollectionTab } from '../../../database/collectionRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { saveCollection } from '../../../services/collections';
+import { collectionNameField } from '../forms/libraryFields';
+import { NameSheet } from '../forms/NameSheet';
+
+interface CollectionNameSheetProps {
+  tab: CollectionTab;
+  /** The collection to rename. Without it, the sheet creates one. */
+  collection?: Collection;
+  onSaved?: (collection: Pick<Collection, 'id' | 'name'>) => void;
+  onClose: () => void;
+}
+
+export function CollectionNameSheet({
+  tab,
+  collection,
+  onSaved,
+  onClose,
+}: CollectionNameSheetProps) {
+  const { database } = useAccount();
+
+  async function saveName(name: string) {
+    const id = await saveCollection(database, { tab, name, id: collection?.id });
+    onSaved?.({ id, name });
+  }
+
+  return (
+    <NameSheet
+      title={collection ? 'Rename collection' : 'New collection'}
+      label="Collection name"
+      field={collectionNameField}
+      initialName={collection?.name}
+      submitLabel={collection ? 'Save' : 'Create collection'}
+      onSubmit={saveName}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import {
+  deleteCollection,
+  type Collection,
+  type CollectionTab,
+} from '../../../database/collectionRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { confirmAction } from '../../../stores/overlayStore';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { LIBRARY_TABS } from '../libraryTabs';
+import { CollectionNameSheet } from './CollectionNameSheet';
+import { useCollections } from './useCollections';
+
+export function CollectionsManagerSheet({
+  tab,
+  onClose,
+}: {
+  tab: CollectionTab;
+  onClose: () => void;
+}) {
+  const { database } = useAccount();
+  const collections = useCollections(tab);
+  const [form, setForm] = useState<{ collection?: Collection } | null>(null);
+  const remove = useAction(async ({ id, name }: Collection) => {
+    const isConfirmed = await confirmAction({
+      title: `Delete “${name}”?`,
+      message: `Its ${tab} stay in your library, under All.`,
+      confirmLabel: 'Delete collection',
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await database.runTransaction((transaction) => deleteCollection(transaction, id));
+  });
+
+  const footer = <Button label="New collection" icon="add" onPress={() => setForm({})} />;
+  return (
+    <>
+      <Sheet
+        title="Collections"
+        subtitle={LIBRARY_TABS[tab].label}
+        footer={footer}
+        onClose={onClose}
+      >
+        <View style={styles.rows}>
+          {collections.length === 0 && (
+            <EmptyState
+              icon="albums-outline"
+              title="No collections yet"
+              hint={`Group your ${tab} by subject, by term or however you like.`}
+            />
+          )}
+          {collections.map((collection) => (
+            <ListRow
+              key={collection.id}
+              title={collection.name}
+              subtitle={formatCount(collection.itemCount, LIBRARY_TABS[tab].itemType)}
+              leading={<IconTile tone="primary" icon="albums" />}
+              trailingAction={
+                <>
+                  <IconButton
+                    icon="create-outline"
+                    label={`Rename ${collection.name}`}
+                    color="primary"
+                    onPress={() => setForm({ collection })}
+                  />
+                  <IconButton
+                    icon="trash-outline"
+                    label={`Delete ${collection.name}`}
+                    color="error"
+                    onPress={() => remove.mutate(collection)}
+                  />
+                </>
+              }
+            />
+          ))}
+        </View>
+      </Sheet>
+      {form && <CollectionNameSheet tab={tab} {...form} onClose={() => setForm(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { Sheet } from '../../../components/Sheet';
+import { updateItem, type ReadableItem } from '../../../database/libraryRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { showToast } from '../../../stores/overlayStore';
+import { COLLECTION_TABS } from '../libraryTabs';
+import { CollectionNameSheet } from './CollectionNameSheet';
+import { useCollections } from './useCollections';
+
+const NO_COLLECTION = { id: null, name: 'No collection' };
+
+export function MoveToCollectionSheet({
+  item,
+  onClose,
+}: {
+  item: ReadableItem;
+  onClose: () => void;
+}) {
+  const { database } = useAccount();
+  const tab = COLLECTION_TABS[item.type];
+  const collections = useCollections(tab);
+  const [isCreating, setIsCreating] = useState(false);
+  const move = useAction(async ({ id, name }: { id: string | null; name: string }) => {
+    await updateItem(database, item.id, { collectionId: id });
+    if (id) showToast({ message: `Moved to ${name}` });
+    onClose();
+  });
+
+  const footer = (
+    <Button
+      label="New collection"
+      icon="add"
+      variant="tinted"
+      onPress={() => setIsCreating(true)}
+    />
+  );
+  return (
+    <>
+      <Sheet title="Move to collection" subtitle={item.title} footer={footer} onClose={onClose}>
+        <SettingsGroup>
+          {[NO_COLLECTION, ...collections].map((collection) => {
+            const isSelected = collection.id === item.collectionId;
+            return (
+              <SettingsRow
+                key={collection.id ?? ''}
+                role="radio"
+                aria-checked={isSelected}
+                icon={collection.id ? 'albums-outline' : 'remove-circle-outline'}
+                label={collection.name}
+                trailing={isSelected ? <Icon name="checkmark" color="primary" /> : null}
+                onPress={() => move.mutate(collection)}
+              />
+            );
+          })}
+        </SettingsGroup>
+      </Sheet>
+      {isCreating && (
+        <CollectionNameSheet tab={tab} onSaved={move.mutate} onClose={() => setIsCreating(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { getUserMessage } from '../../../utils/userError';
+
+interface NameSheetProps {
+  title: string;
+  label: string;
+  field: z.ZodString;
+  initialName?: string;
+  submitLabel?: string;
+  /** The sheet closes when this resolves. A rejection is shown beside the field. */
+  onSubmit: (name: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A form with one line of text: an item's title or a collection's name. */
+export function NameSheet({
+  title,
+  label,
+  field,
+  initialName = '',
+  submitLabel = 'Save',
+  onSubmit,
+  onClose,
+}: NameSheetProps) {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(z.object({ name: field })),
+    defaultValues: { name: initialName },
+  });
+  const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const submitForm = handleSubmit(({ name }) =>
+    onSubmit(name).then(onClose, (error) => setError('name', { message: getUserMessage(error) })),
+  );
+
+  return (
+    <Sheet title={title} onClose={requestClose}>
+      <FormTextField
+        autoFocus
+        selectTextOnFocus
+        control={control}
+        name="name"
+        label={label}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={() => submitForm()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,127 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { Cover, CoverFrame } from '../../../components/Cover';
+import { PaperArt } from '../../../components/CoverArt';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormTextField } from '../../../components/FormTextField';
+import { OptionCards } from '../../../components/OptionCards';
+import { Sheet } from '../../../components/Sheet';
+import { insertNotebook, type NewNotebook } from '../../../database/notebookRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { spacing } from '../../../theme';
+import { createId } from '../../../utils/createId';
+import { CollectionField } from '../collections/CollectionField';
+import { PAPER_LABELS } from '../shelf/describeItem';
+import { pageCountField, titleField } from './libraryFields';
+
+const PAPERS = ['ruled', 'squared'] as const;
+const DEFAULT_PAGE_COUNT = '20';
+
+const formSchema = z.object({
+  title: titleField,
+  paper: z.enum(PAPERS),
+  pageCount: pageCountField,
+  collectionId: z.string().nullable(),
+});
+
+const PAPER_OPTIONS = PAPERS.map((paper) => ({
+  value: paper,
+  label: PAPER_LABELS[paper],
+  preview: (
+    <CoverFrame width={54}>
+      <PaperArt paper={paper} />
+    </CoverFrame>
+  ),
+}));
+
+interface NewNotebookSheetProps {
+  initialCollectionId?: string | null;
+  onCreated?: (notebook: NewNotebook) => void;
+  onClose: () => void;
+}
+
+export function NewNotebookSheet({
+  initialCollectionId: collectionId = null,
+  onCreated,
+  onClose,
+}: NewNotebookSheetProps) {
+  const { database } = useAccount();
+  // The ID selects the cover's colour, so the preview needs it before the notebook exists.
+  const [id] = useState(createId);
+  const { control, handleSubmit, formState } = useForm<
+    z.input<typeof formSchema>,
+    unknown,
+    z.output<typeof formSchema>
+  >({
+    resolver: zodResolver(formSchema),
+    defaultValues: { title: '', paper: 'ruled', pageCount: DEFAULT_PAGE_COUNT, collectionId },
+  });
+  const [title, paper] = useWatch({ control, name: ['title', 'paper'] });
+  const create = useMutation({
+    mutationFn: (notebook: NewNotebook) =>
+      database.runTransaction((transaction) => insertNotebook(transaction, notebook)),
+    onSuccess(_result, notebook) {
+      onClose();
+      onCreated?.(notebook);
+    },
+  });
+  const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const submitForm = handleSubmit((values) => create.mutate({ ...values, id }));
+
+  const footer = (
+    <>
+      <ErrorBanner error={create.error} />
+      <Button label="Create notebook" isLoading={create.isPending} onPress={() => submitForm()} />
+    </>
+  );
+  return (
+    <Sheet title="New notebook" footer={footer} onClose={requestClose}>
+      <View style={styles.summary}>
+        <Cover item={{ type: 'notebook', id, title, paper }} width={120} />
+        <View style={styles.fields}>
+          <FormTextField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="Science notes"
+            returnKeyType="done"
+          />
+          <FormTextField
+            selectTextOnFocus
+            control={control}
+            name="pageCount"
+            label={`Pages (1–${LIMITS.notebookMaxPages})`}
+            inputMode="numeric"
+          />
+        </View>
+      </View>
+      <Controller
+        control={control}
+        name="paper"
+        render={({ field: { value, onChange } }) => (
+          <OptionCards label="Paper" options={PAPER_OPTIONS} value={value} onChange={onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="collectionId"
+        render={({ field: { value, onChange } }) => (
+          <CollectionField tab="notebooks" collectionId={value} onChange={onChange} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.md },
+  fields: { flex: 1, gap: spacing.gap },
+});

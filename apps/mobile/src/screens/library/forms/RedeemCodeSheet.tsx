@@ -1,0 +1,81 @@
+import { ApiError, LIMITS } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { redeemCode } from '../../../services/books/licences';
+import { showToast } from '../../../stores/overlayStore';
+import { fontFamilies } from '../../../theme';
+import { bookCodeField } from './libraryFields';
+
+const formSchema = z.object({ code: bookCodeField });
+
+function isCodeRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && [409, 422].includes(error.statusCode);
+}
+
+interface RedeemCodeSheetProps {
+  onRedeemed?: (bookId: string) => void;
+  onClose: () => void;
+}
+
+export function RedeemCodeSheet({ onRedeemed, onClose }: RedeemCodeSheetProps) {
+  const account = useAccount();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: '' },
+  });
+  const redeem = useMutation({
+    mutationFn: (code: string) => redeemCode(account, code),
+    onSuccess(book) {
+      showToast({ message: `${book.title} is in your library` });
+      onClose();
+      onRedeemed?.(book.id);
+    },
+    onError(error) {
+      if (isCodeRefusal(error)) setError('code', { message: error.message });
+    },
+  });
+  const requestClose = useDiscardGuard(formState.isDirty && !isCodeRefusal(redeem.error), onClose);
+  // The keyboard's return key stays active while the button is disabled.
+  const submitForm = handleSubmit(({ code }) => redeem.isPending || redeem.mutate(code));
+
+  return (
+    <Sheet
+      title="Redeem code"
+      subtitle="Look inside the cover of your textbook, or ask your school."
+      onClose={requestClose}
+    >
+      <FormTextField
+        autoFocus
+        control={control}
+        name="code"
+        label="Book code"
+        icon="ticket-outline"
+        placeholder="XXXX-XXXX-XXXX"
+        hint={`${LIMITS.bookCodeLength} letters and numbers. Dashes and spaces don’t matter.`}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="go"
+        style={styles.code}
+        onSubmitEditing={() => submitForm()}
+      />
+      {!isCodeRefusal(redeem.error) && <ErrorBanner error={redeem.error} />}
+      <Button label="Redeem" isLoading={redeem.isPending} onPress={() => submitForm()} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 52, fontFamily: fontFamilies.semibold, fontSize: 20, letterSpacing: 1.5 },
+});

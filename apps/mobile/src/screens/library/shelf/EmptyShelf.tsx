@@ -1,0 +1,44 @@
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import type { LibraryTab } from '../../../navigation/routes';
+import { LIBRARY_TABS } from '../libraryTabs';
+import { ShelfIllustration } from '../ShelfIllustration';
+import type { TabAction } from '../useTabActions';
+import { HiddenBooksButton } from './HiddenBooksButton';
+
+export function EmptyShelf({ tab, actions }: { tab: LibraryTab; actions: TabAction[] }) {
+  const { emptyTitle, emptyHint } = LIBRARY_TABS[tab];
+  return (
+    <EmptyState illustration={<ShelfIllustration tab={tab} />} title={emptyTitle} hint={emptyHint}>
+      {actions.map((action, index) => (
+        <Button key={action.label} variant={index === 0 ? 'primary' : 'tinted'} {...action} />
+      ))}
+      {tab === 'books' && <HiddenBooksButton />}
+    </EmptyState>
+  );
+}
+
+interface NoMatchesProps {
+  searchText: string;
+  onShowAll: () => void;
+}
+
+/** Shown when the tab has items but the search or the collection excludes them all. */
+export function NoMatches({ searchText, onShowAll }: NoMatchesProps) {
+  const content = searchText.trim()
+    ? ({
+        icon: 'search-outline',
+        title: 'No matches',
+        hint: `Nothing here matches “${searchText.trim()}”. Check the spelling or try another tab.`,
+      } as const)
+    : ({
+        icon: 'albums-outline',
+        title: 'This collection is empty',
+        hint: 'Under All, open an item’s options and choose “Move to collection”.',
+      } as const);
+  return (
+    <EmptyState {...content}>
+      <Button label="Show all" variant="tinted" onPress={onShowAll} />
+    </EmptyState>
+  );
+}

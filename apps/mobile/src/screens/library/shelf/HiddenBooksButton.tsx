@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Cover } from '../../../components/Cover';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { listDeletedItems, type LibraryItem } from '../../../database/libraryRepository';
+import { libraryItems } from '../../../database/schema/library';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { restoreItem } from '../../../services/libraryItems';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { describeItem } from './describeItem';
+import { ROW_COVER_WIDTH } from './ItemRow';
+
+/** Opens the list of hidden books. Renders nothing while there are none. */
+export function HiddenBooksButton() {
+  const { data: books = [] } = useLocalQuery({
+    queryKey: ['hiddenBooks'],
+    tables: [libraryItems],
+    read: (database) => listDeletedItems(database, 'book'),
+  });
+  return books.length > 0 && <HiddenBooks books={books} />;
+}
+
+function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
+  const account = useAccount();
+  const [isOpen, setIsOpen] = useState(false);
+  const restore = useAction((book: LibraryItem) => restoreItem(account, book));
+  return (
+    <>
+      <Button
+        label={formatCount(books.length, 'hidden book')}
+        icon="eye-off-outline"
+        variant="link"
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title="Hidden books"
+          subtitle="They are still yours, with all your notes."
+          onClose={() => setIsOpen(false)}
+        >
+          <View style={styles.rows}>
+            {books.map((book) => (
+              <ListRow
+                key={book.id}
+                title={book.title}
+                subtitle={describeItem(book)}
+                leading={<Cover item={book} width={ROW_COVER_WIDTH} />}
+                trailingAction={
+                  <Button
+                    label="Restore"
+                    aria-label={`Restore ${book.title}`}
+                    variant="link"
+                    style={styles.button}
+                    onPress={() => restore.mutate(book)}
+                  />
+                }
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.sm },
+  rows: { gap: spacing.sm },
+});

@@ -1,0 +1,84 @@
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import type { LibraryItem } from '../../../database/libraryRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { showErrorToast, useAction } from '../../../hooks/useAction';
+import { deleteItem, renameItem, restoreItem } from '../../../services/libraryItems';
+import { showToast } from '../../../stores/overlayStore';
+import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
+import { titleField } from '../forms/libraryFields';
+import { NameSheet } from '../forms/NameSheet';
+import { describeItem } from './describeItem';
+import { useDownloadMenuItems } from './useDownloadMenuItems';
+
+export type ItemDialog = { name: 'menu' | 'rename' | 'move'; item: LibraryItem };
+
+interface ItemDialogProps {
+  dialog: ItemDialog;
+  onChange: (dialog: ItemDialog | null) => void;
+}
+
+/** An item's menu, or the sheet that one of its entries opened. */
+export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
+  const account = useAccount();
+  const { name, item } = dialog;
+  const closeDialog = () => onChange(null);
+  if (name === 'rename') {
+    return (
+      <NameSheet
+        title="Rename"
+        label="Title"
+        field={titleField}
+        initialName={item.title}
+        onSubmit={(title) => renameItem(account, item, title)}
+        onClose={closeDialog}
+      />
+    );
+  }
+  if (name === 'move' && item.type !== 'media') {
+    return <MoveToCollectionSheet item={item} onClose={closeDialog} />;
+  }
+  return <ItemMenu dialog={dialog} onChange={onChange} />;
+}
+
+function useDeleteMenuItem(item: LibraryItem): MenuItem {
+  const account = useAccount();
+  const isBook = item.type === 'book';
+  const remove = useAction(async () => {
+    await deleteItem(account, item);
+    showToast({
+      message: `${isBook ? 'Hidden' : 'Deleted'}: ${item.title}`,
+      action: { label: 'Undo', onPress: () => restoreItem(account, item).catch(showErrorToast) },
+    });
+  });
+  return {
+    label: 'Delete',
+    icon: 'trash-outline',
+    description: isBook ? 'Hides it from your shelf. You keep the book.' : undefined,
+    isDestructive: true,
+    onPress: () => remove.mutate(),
+  };
+}
+
+function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
+  const downloadItems = useDownloadMenuItems(item.type === 'book' ? item.id : null);
+  const deleteMenuItem = useDeleteMenuItem(item);
+  const renameMenuItem: MenuItem = {
+    label: 'Rename',
+    icon: 'create-outline',
+    onPress: () => onChange({ name: 'rename', item }),
+  };
+  const moveMenuItem: MenuItem = {
+    label: 'Move to collection',
+    icon: 'albums-outline',
+    onPress: () => onChange({ name: 'move', item }),
+  };
+  const typeItems = item.type === 'media' ? [] : [moveMenuItem, ...downloadItems];
+  return (
+    <MenuSheet
+      title={item.title}
+      subtitle={describeItem(item)}
+      items={[renameMenuItem, ...typeItems, deleteMenuItem]}
+      onClose={() => onChange(null)}
+    />
+  );
+}

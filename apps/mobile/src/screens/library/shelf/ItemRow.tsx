@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Cover } from '../../../components/Cover';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import type { ReadableItem } from '../../../database/libraryRepository';
+import { useBookDownloadState } from '../../../hooks/useBookDownloads';
+import { useLayout } from '../../../hooks/useLayout';
+import { useOpenItem } from '../../../hooks/useOpenItem';
+import { spacing } from '../../../theme';
+import { describeDownload, describeItem, describePosition, listItemFacts } from './describeItem';
+import { ItemProgressBar } from './ItemProgressBar';
+
+export const ROW_COVER_WIDTH = 45;
+
+interface ItemRowProps {
+  item: ReadableItem;
+  /** Shown before the menu button, outside the pressable area. */
+  accessory?: ReactNode;
+  onOpenMenu: () => void;
+}
+
+export function ItemRow({ item, accessory, onOpenMenu }: ItemRowProps) {
+  const openItem = useOpenItem();
+  const { isCompact } = useLayout();
+  const download = useBookDownloadState(item.type === 'book' ? item.id : null);
+  const status = describeDownload(download);
+  const subtitle =
+    isCompact && status ? `${listItemFacts(item)[0]} · ${status.label}` : describeItem(item);
+  const trailing = isCompact ? (
+    status && <Icon name={status.icon} size={18} color={status.color} />
+  ) : (
+    <View style={styles.progress}>
+      <Text variant="detail" color={status?.color ?? 'mutedText'}>
+        {status?.label ?? describePosition(item)}
+      </Text>
+      <ItemProgressBar item={item} download={download} />
+    </View>
+  );
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={subtitle}
+      leading={<Cover item={item} width={ROW_COVER_WIDTH} />}
+      trailing={trailing}
+      trailingAction={
+        <>
+          {accessory}
+          <IconButton
+            icon="ellipsis-vertical"
+            label={`Options for ${item.title}`}
+            color="mutedText"
+            onPress={onOpenMenu}
+          />
+        </>
+      }
+      onPress={() => openItem(item)}
+      onLongPress={onOpenMenu}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: 170, gap: spacing.xs },
+});

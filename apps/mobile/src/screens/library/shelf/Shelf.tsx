@@ -1,0 +1,60 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '../../../components/ErrorState';
+import type { LibraryItem } from '../../../database/libraryRepository';
+import { useCoverGrid } from '../../../hooks/useCoverGrid';
+import { usePreferencesStore } from '../../../stores/preferencesStore';
+import type { TabAction } from '../useTabActions';
+import { EmptyShelf, NoMatches } from './EmptyShelf';
+import { ItemDialogSheet, type ItemDialog } from './ItemMenu';
+import { ShelfList, ShelfSkeleton } from './ShelfList';
+import { ShelfToolbar } from './ShelfToolbar';
+import type { ShelfState } from './useShelf';
+
+/** The content of one library tab, in each of its states. */
+export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabAction[] }) {
+  const { tab, items, collections, collectionId, searchText } = shelf;
+  const { grid, onLayout } = useCoverGrid();
+  const isGrid = usePreferencesStore((state) => state.libraryViewMode === 'grid');
+  const [dialog, setDialog] = useState<ItemDialog | null>(null);
+  const openMenu = useCallback((item: LibraryItem) => setDialog({ name: 'menu', item }), []);
+
+  function renderContent() {
+    if (shelf.error) {
+      return (
+        <ErrorState title="Your library did not load" error={shelf.error} onRetry={shelf.refetch} />
+      );
+    }
+    if (shelf.isEmpty) return <EmptyShelf tab={tab} actions={actions} />;
+    if (items?.length === 0)
+      return <NoMatches searchText={searchText} onShowAll={shelf.clearFilters} />;
+    if (!items || (isGrid && grid.coverWidth === 0))
+      return <ShelfSkeleton grid={isGrid ? grid : null} />;
+    // A new key returns the list to its top.
+    const listKey = [tab, collectionId, shelf.sortOrder].join();
+    return (
+      <ShelfList key={listKey} items={items} grid={isGrid ? grid : null} onOpenMenu={openMenu} />
+    );
+  }
+
+  return (
+    <View testID="shelf" style={styles.shelf} onLayout={onLayout}>
+      {!shelf.isEmpty && (
+        <ShelfToolbar
+          tab={tab}
+          itemCount={items?.length ?? 0}
+          collections={collections}
+          collectionId={collectionId}
+          onSelectCollection={shelf.selectCollection}
+        />
+      )}
+      {renderContent()}
+      {dialog && <ItemDialogSheet dialog={dialog} onChange={setDialog} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { flex: 1 },
+});

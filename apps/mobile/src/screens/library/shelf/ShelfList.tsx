@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { COVER_ASPECT_RATIO } from '../../../components/Cover';
+import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
+import type { LibraryItem } from '../../../database/libraryRepository';
+import type { CoverGrid } from '../../../hooks/useCoverGrid';
+import { useLayout } from '../../../hooks/useLayout';
+import { spacing } from '../../../theme';
+import { ShelfItem } from './ShelfItem';
+
+interface ShelfListProps {
+  items: LibraryItem[];
+  /** `null` shows a list. */
+  grid: CoverGrid | null;
+  onOpenMenu: (item: LibraryItem) => void;
+}
+
+export function ShelfList({ items, grid, onOpenMenu }: ShelfListProps) {
+  const { screenPadding } = useLayout();
+  const cellPadding = (grid?.gap ?? 0) / 2;
+  const cellStyle = { paddingHorizontal: cellPadding, paddingBottom: grid ? 20 : spacing.sm };
+  return (
+    <FlashList
+      key={grid?.columnCount}
+      data={items}
+      numColumns={grid?.columnCount ?? 1}
+      keyExtractor={(item) => item.id}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Anchoring would leave a new first item above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: screenPadding - cellPadding,
+        paddingVertical: spacing.xs,
+      }}
+      renderItem={({ item }) => (
+        <View style={cellStyle}>
+          <ShelfItem item={item} tileWidth={grid?.coverWidth ?? null} onOpenMenu={onOpenMenu} />
+        </View>
+      )}
+    />
+  );
+}
+
+export function ShelfSkeleton({ grid }: Pick<ShelfListProps, 'grid'>) {
+  const { screenPadding } = useLayout();
+  return (
+    <View style={{ paddingHorizontal: screenPadding, paddingVertical: spacing.xs }}>
+      {grid ? <CoverSkeletons grid={grid} /> : <SkeletonRows />}
+    </View>
+  );
+}
+
+function CoverSkeletons({ grid }: { grid: CoverGrid }) {
+  return (
+    <View role="progressbar" aria-label="Loading" style={[styles.row, { gap: grid.gap }]}>
+      {Array.from({ length: grid.columnCount }, (_, index) => (
+        <View key={index} style={styles.tile}>
+          <Skeleton style={styles.cover} />
+          <Skeleton style={styles.title} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  tile: { flex: 1, gap: spacing.md },
+  cover: { aspectRatio: COVER_ASPECT_RATIO },
+  title: { width: '70%', height: 14 },
+});

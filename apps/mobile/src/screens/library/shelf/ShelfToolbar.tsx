@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ChipRow } from '../../../components/ChipRow';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import type { Collection } from '../../../database/collectionRepository';
+import { useLayout } from '../../../hooks/useLayout';
+import type { LibraryTab } from '../../../navigation/routes';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { CollectionChips } from '../collections/CollectionChips';
+import { CollectionsManagerSheet } from '../collections/CollectionsManagerSheet';
+import { HiddenBooksButton } from './HiddenBooksButton';
+import { SortButton } from './SortButton';
+
+interface ShelfToolbarProps {
+  tab: LibraryTab;
+  itemCount: number;
+  collections: Collection[];
+  collectionId: string | null;
+  onSelectCollection: (collectionId: string | null) => void;
+}
+
+export function ShelfToolbar({
+  tab,
+  itemCount,
+  collections,
+  collectionId,
+  onSelectCollection,
+}: ShelfToolbarProps) {
+  const { isCompact, screenPadding } = useLayout();
+  const [isManaging, setIsManaging] = useState(false);
+  const hasCollections = tab !== 'media';
+  // On a phone, chips would push the labelled button out of view.
+  const isManageButtonPinned = isCompact && collections.length > 0;
+  const manageProps = {
+    label: 'Manage collections',
+    icon: 'albums-outline',
+    onPress: () => setIsManaging(true),
+  } as const;
+
+  return (
+    <View style={[styles.toolbar, { paddingRight: screenPadding }]}>
+      <View style={styles.chips}>
+        <ChipRow horizontalPadding={screenPadding}>
+          {hasCollections ? (
+            <CollectionChips
+              collections={collections}
+              nullLabel="All"
+              collectionId={collectionId}
+              onChange={onSelectCollection}
+            />
+          ) : (
+            <Text variant="detail" color="mutedText">
+              {formatCount(itemCount, 'item')}
+            </Text>
+          )}
+          {hasCollections && !isManageButtonPinned && (
+            <Button variant="link" style={styles.link} {...manageProps} />
+          )}
+          {tab === 'books' && <HiddenBooksButton />}
+        </ChipRow>
+      </View>
+      {isManageButtonPinned && <IconButton color="primary" {...manageProps} />}
+      <SortButton />
+      {hasCollections && isManaging && (
+        <CollectionsManagerSheet tab={tab} onClose={() => setIsManaging(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  chips: { flex: 1, marginRight: spacing.xs },
+  link: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import type { LibraryItem } from '../../../database/libraryRepository';
+import type { LibrarySortOrder } from '../../../stores/preferencesStore';
+import { createTextMatcher } from '../../../utils/searchText';
+
+export interface ShelfFilter {
+  searchText: string;
+  /** `null` selects all items. */
+  collectionId: string | null;
+  sortOrder: LibrarySortOrder;
+}
+
+const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+const COMPARATORS: Record<LibrarySortOrder, (a: LibraryItem, b: LibraryItem) => number> = {
+  added: (a, b) => b.createdAt - a.createdAt,
+  opened: (a, b) => (b.openedAt ?? 0) - (a.openedAt ?? 0) || b.createdAt - a.createdAt,
+  title: (a, b) => titleCollator.compare(a.title, b.title),
+};
+
+function getSearchableText(item: LibraryItem): string {
+  return item.type === 'book' ? `${item.title} ${item.subtitle ?? ''} ${item.subject}` : item.title;
+}
+
+export function filterAndSortItems(items: LibraryItem[], filter: ShelfFilter): LibraryItem[] {
+  const { searchText, collectionId, sortOrder } = filter;
+  const matchesSearch = createTextMatcher(searchText);
+  return items
+    .filter((item) => collectionId === null || item.collectionId === collectionId)
+    .filter((item) => searchText === '' || matchesSearch(getSearchableText(item)))
+    .sort(COMPARATORS[sortOrder]);
+}

@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { MenuItem } from '../../../components/MenuSheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { useBookDownloadState } from '../../../hooks/useBookDownloads';
+import { confirmAction, showToast } from '../../../stores/overlayStore';
+import { formatBytes } from '../../../utils/format';
+
+function useDownloadSizes(bookId: string | null) {
+  const { bookDownloads } = useAccount();
+  const { data: storedBytes } = useQuery({
+    queryKey: ['bookStoredBytes', bookId],
+    queryFn: () => (bookId ? bookDownloads.measureDownload(bookId) : 0),
+    gcTime: 0,
+  });
+  const { data: totalBytes } = useQuery({
+    queryKey: ['bookTotalBytes', bookId],
+    queryFn: async () => {
+      const pages = bookId ? (await bookDownloads.loadBookContent(bookId)).pages : [];
+      return pages.reduce((sum, page) => sum + page.sizeBytes, 0);
+    },
+  });
+  return { storedBytes, totalBytes };
+}
+
+/** Returns the menu items that start, retry, cancel or remove a book's download. */
+export function useDownloadMenuItems(bookId: string | null): MenuItem[] {
+  const { bookDownloads } = useAccount();
+  const status = useBookDownloadState(bookId)?.status;
+  const { storedBytes, totalBytes } = useDownloadSizes(bookId);
+  const start = useAction((id: string) => bookDownloads.startDownload(id));
+  const remove = useAction(async (id: string) => {
+    const isConfirmed = await confirmAction({
+      title: 'Remove this download?',
+      message:
+        'Your notes stay. Everyone who reads this book on this device will need a connection to get its pages again.',
+      confirmLabel: 'Remove download',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await bookDownloads.removeDownload(id);
+    showToast({ message: 'Download removed' });
+  });
+  if (bookId === null || status === undefined) return [];
+
+  const startItem: MenuItem = {
+    label: status === 'notDownloaded' ? 'Download' : 'Retry download',
+    icon: 'cloud-download-outline',
+    description: totalBytes ? `${formatBytes(totalBytes)} · Read it offline` : 'Read it offline',
+    onPress: () => start.mutate(bookId),
+  };
+  const removeItem: MenuItem = {
+    label: status === 'downloading' || status === 'waiting' ? 'Cancel download' : 'Remove download',
+    icon: 'close-circle-outline',
+    description: storedBytes ? `Frees ${formatBytes(storedBytes)} on this device` : undefined,
+    onPress: () => remove.mutate(bookId),
+  };
+  const canStart = ['notDownloaded', 'failed', 'deviceFull'].includes(status);
+  const canRemove = status !== 'notDownloaded' || !!storedBytes;
+  return [...(canStart ? [startItem] : []), ...(canRemove ? [removeItem] : [])];
+}

@@ -1,0 +1,55 @@
+import { useMemo, useState } from 'react';
+
+import { LIBRARY_TABLES, listItems } from '../../../database/libraryRepository';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import type { LibraryTab } from '../../../navigation/routes';
+import { usePreferencesStore } from '../../../stores/preferencesStore';
+import { useCollections } from '../collections/useCollections';
+import { LIBRARY_TABS } from '../libraryTabs';
+import { filterAndSortItems } from './shelfFilter';
+
+/** A tab's items, narrowed by the search text and the selected collection. */
+export function useShelf(tab: LibraryTab) {
+  const [searchText, setSearchText] = useState('');
+  const [selectedCollectionId, selectCollection] = useState<string | null>(null);
+  const sortOrder = usePreferencesStore((state) => state.librarySortOrder);
+  const collections = useCollections(tab === 'media' ? null : tab);
+  const { itemType } = LIBRARY_TABS[tab];
+  const {
+    data: allItems,
+    error,
+    refetch,
+  } = useLocalQuery({
+    queryKey: ['libraryItems', itemType],
+    tables: LIBRARY_TABLES,
+    read: (database) => listItems(database, itemType),
+  });
+
+  // A deleted collection, or one of another tab, selects "All".
+  const collectionId = collections.find(({ id }) => id === selectedCollectionId)?.id ?? null;
+  const items = useMemo(
+    () => allItems && filterAndSortItems(allItems, { searchText, collectionId, sortOrder }),
+    [allItems, searchText, collectionId, sortOrder],
+  );
+
+  return {
+    tab,
+    /** `undefined` while loading. */
+    items,
+    isEmpty: allItems?.length === 0,
+    error,
+    refetch,
+    collections,
+    collectionId,
+    selectCollection,
+    searchText,
+    setSearchText,
+    sortOrder,
+    clearFilters() {
+      setSearchText('');
+      selectCollection(null);
+    },
+  };
+}
+
+export type ShelfState = ReturnType<typeof useShelf>;

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import type { IconName } from '../../components/Icon';
+import type { LibraryTab } from '../../navigation/routes';
+import { NewNotebookSheet } from './forms/NewNotebookSheet';
+import { RedeemCodeSheet } from './forms/RedeemCodeSheet';
+import type { ShelfState } from './shelf/useShelf';
+
+export interface TabAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** Returns the ways to add an item to the shelf's tab, the main one first, and their sheets. */
+export function useTabActions(shelf: ShelfState) {
+  const [openSheet, setOpenSheet] = useState<'redeem' | 'notebook' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  /** Removes the filters that would hide a new item. */
+  function revealItem(collectionId: string | null): void {
+    shelf.clearFilters();
+    if (collectionId === shelf.collectionId) shelf.selectCollection(collectionId);
+  }
+
+  const actionsByTab: Record<LibraryTab, TabAction[]> = {
+    books: [{ label: 'Redeem code', icon: 'add', onPress: () => setOpenSheet('redeem') }],
+    notebooks: [{ label: 'New notebook', icon: 'add', onPress: () => setOpenSheet('notebook') }],
+    handouts: [],
+    media: [],
+  };
+  const sheets = (
+    <>
+      {openSheet === 'redeem' && (
+        <RedeemCodeSheet onRedeemed={() => revealItem(null)} onClose={closeSheet} />
+      )}
+      {openSheet === 'notebook' && (
+        <NewNotebookSheet
+          initialCollectionId={shelf.collectionId}
+          onCreated={({ collectionId }) => revealItem(collectionId)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+  return { actions: actionsByTab[shelf.tab], sheets };
+}
