@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
+import { loadSampleCatalog } from './seed/catalogCache';
 import { describeSchool } from './seed/describeSchool';
 import { importSampleBooks } from './seed/sampleBooks';
 import { seedSchool } from './seed/seedSchool';
@@ -43,12 +44,12 @@ async function prepareDatabase(settings: DevSettings, shouldReset: boolean): Pro
     await dropDatabase(settings.databaseUrl);
     await rm(settings.storageDirectory, { recursive: true, force: true });
   }
-  await createDatabaseIfMissing(settings.databaseUrl);
+  const isNewDatabase = await createDatabaseIfMissing(settings.databaseUrl);
   printLine('dev', 'Building the server and migrating the database...');
   await buildServer();
   await migrateDatabase(settings);
   printLine('dev', 'Importing missing sample books...');
-  await importSampleBooks(settings);
+  await (isNewDatabase ? loadSampleCatalog(settings) : importSampleBooks(settings));
 }
 
 async function startApi(settings: DevSettings, hasPhone: boolean): Promise<void> {

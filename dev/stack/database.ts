@@ -41,11 +41,13 @@ function queryServer(databaseUrl: string, statement: string, parameters?: unknow
   return queryRows(replaceDatabaseName(databaseUrl, 'postgres'), statement, parameters);
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+/** Returns whether the database was created. */
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<boolean> {
   const name = getDatabaseName(databaseUrl);
   const rows = await queryServer(databaseUrl, 'select from pg_database where datname = $1', [name]);
-  if (rows.length === 0)
-    await queryServer(databaseUrl, `create database ${escapeIdentifier(name)}`);
+  if (rows.length > 0) return false;
+  await queryServer(databaseUrl, `create database ${escapeIdentifier(name)}`);
+  return true;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

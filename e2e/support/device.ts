@@ -11,6 +11,8 @@ export const VIEWPORTS = {
 };
 
 const OFFLINE_KEY = 'e2e.offline';
+// With E2E_REUSE_DEV, the first launch also waits for Metro to bundle the app.
+const LAUNCH_TIMEOUT_MS = 100_000;
 
 /** One phone or tablet: a browser profile with its own databases, files and network connection. */
 export class Device {
@@ -28,7 +30,10 @@ export class Device {
   async restart(): Promise<void> {
     await this.page.goto('about:blank');
     await this.page.goto(getStack().previewUrl);
-    await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
+    await this.page
+      .locator('#root > *')
+      .first()
+      .waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
   }
 
   /** Turns the network off until `goOnline`, across restarts. */

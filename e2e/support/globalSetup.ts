@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import serveStatic from 'serve-static';
 
+import { loadSampleCatalog } from '../../dev/seed/catalogCache';
 import { seedSchool } from '../../dev/seed/seedSchool';
 import {
   createDatabaseIfMissing,
@@ -22,7 +23,6 @@ import {
   spawnServer,
 } from '../../dev/stack/server';
 import { loadDevSettings } from '../../dev/stack/settings';
-import { loadSampleCatalog } from './catalogCache';
 import { exportStack, type Stack } from './stack';
 
 const cleanups: (() => unknown)[] = [];

@@ -6,38 +6,31 @@ import { join } from 'node:path';
 
 import { escapeIdentifier } from 'pg';
 
-import { getBookIdsByTitle, importSampleBooks, listSampleBooks } from '../../dev/seed/sampleBooks';
-import { ensureUnusedCodes } from '../../dev/seed/seedLicences';
-import { queryRows } from '../../dev/stack/database';
-import { SERVER_DIRECTORY } from '../../dev/stack/paths';
-import type { ServerData } from '../../dev/stack/server';
+import { getBookIdsByTitle, importSampleBooks, listSampleBooks } from './sampleBooks';
+import { ensureUnusedCodes } from './seedLicences';
+import { queryRows } from '../stack/database';
+import { SERVER_DIRECTORY } from '../stack/paths';
+import type { ServerData } from '../stack/server';
 
 const SEED_CODE_COUNT = 10;
 
-// Everything that determines the result of an import. A change to any of it invalidates the cache.
-const IMPORTER_PATHS = [
-  'migrations',
-  'src/cli',
-  'src/media',
-  'src/modules/book-import',
-  'src/pdf',
-  'src/storage',
-];
+// The server code that determines the result of an import. A change to it invalidates the cache.
+const IMPORTER_FILE_PATTERN = /\/(book-import|pdf|storage)\/|\/(catalog|files)\.schema\.ts$/;
+
+async function listFiles(directory: string): Promise<string[]> {
+  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+  const files = entries.filter((entry) => entry.isFile());
+  return files.map((file) => join(file.parentPath, file.name)).sort();
+}
 
 async function computeCacheKey(): Promise<string> {
+  const serverPaths = await listFiles(join(SERVER_DIRECTORY, 'src'));
+  const bookPaths = await Promise.all(
+    listSampleBooks().map(({ directory }) => listFiles(directory)),
+  );
+  const importerPaths = serverPaths.filter((path) => IMPORTER_FILE_PATTERN.test(path));
   const hash = createHash('sha256');
-  hash.update(await readFile(join(SERVER_DIRECTORY, 'package-lock.json')));
-  const directories = [
-    ...IMPORTER_PATHS.map((path) => join(SERVER_DIRECTORY, path)),
-    ...listSampleBooks().map(({ directory }) => directory),
-  ];
-  for (const directory of directories) {
-    const entries = await readdir(directory, { recursive: true, withFileTypes: true });
-    const paths = entries
-      .filter((entry) => entry.isFile())
-      .map((file) => join(file.parentPath, file.name));
-    for (const path of paths.sort()) hash.update(await readFile(path));
-  }
+  for (const path of [...importerPaths, ...bookPaths.flat()]) hash.update(await readFile(path));
   return hash.digest('hex').slice(0, 16);
 }
 

@@ -1,0 +1,57 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from './stack/paths';
+import { EXPO_CLI_PATH, runScript } from './stack/processes';
+
+const PLATFORMS = ['ios', 'android'];
+const ENTRY_PATH = '/apps/mobile/index.ts';
+const TOOLING_PATH_PATTERN = /^\/(dev|e2e|benchmarks|apps\/mobile\/test)\//;
+
+/** Returns the paths of the bundle's modules and assets, each starting at the repository root. */
+async function listBundledPaths(outputDirectory: string, platform: string): Promise<string[]> {
+  const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
+  const mapNames = (await readdir(bundleDirectory)).filter((name) => name.endsWith('.map'));
+  const maps = await Promise.all(
+    mapNames.map((name) => readFile(join(bundleDirectory, name), 'utf8')),
+  );
+  return maps
+    .flatMap((json) => (JSON.parse(json) as { sources: string[] }).sources)
+    .map((path) => path.replace(`${ROOT_DIRECTORY}/`, '/'));
+}
+
+function assertNoTooling(platform: string, paths: string[]): void {
+  if (!paths.includes(ENTRY_PATH)) {
+    throw new Error(
+      `The ${platform} source map does not list ${ENTRY_PATH}, so it cannot be checked.`,
+    );
+  }
+  const toolingPaths = paths.filter((path) => TOOLING_PATH_PATTERN.test(path));
+  if (toolingPaths.length > 0) {
+    throw new Error(
+      `The ${platform} bundle contains development files: ${toolingPaths.join(', ')}`,
+    );
+  }
+  console.log(`${platform}: ${paths.length} modules, none from development tooling`);
+}
+
+async function checkPhoneBundle(): Promise<void> {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'deskleaf-bundle-'));
+  try {
+    // The Hermes compiler has no binary for Linux on Arm.
+    const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+    const platformOptions = PLATFORMS.map((platform) => `--platform=${platform}`);
+    await runScript([EXPO_CLI_PATH, 'export', ...platformOptions, ...options], MOBILE_DIRECTORY);
+    for (const platform of PLATFORMS) {
+      assertNoTooling(platform, await listBundledPaths(outputDirectory, platform));
+    }
+  } finally {
+    await rm(outputDirectory, { recursive: true, force: true });
+  }
+}
+
+checkPhoneBundle().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,108 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescriptEslint from 'typescript-eslint';
+
+const APP = 'apps/mobile/src';
+const TEST_FILES = ['**/*.{test,spec,capture,benchmark}.{ts,tsx}', 'apps/mobile/test/**'];
+
+// A layer imports only from itself and from the layers after it.
+const LAYERS = [
+  ['screens'],
+  ['components', 'providers'],
+  ['hooks', 'stores'],
+  ['services'],
+  ['database', 'platform'],
+  ['utils'],
+];
+
+const layerZones = LAYERS.slice(1).map((names, index) => ({
+  target: names.map((name) => `${APP}/${name}`),
+  from: LAYERS.slice(0, index + 1).flatMap((upper) => upper.map((name) => `${APP}/${name}`)),
+  message: 'Imports run one way: screens, hooks and stores, services, then database and platform.',
+}));
+
+const nativeAdapterZone = {
+  target: `${APP}/!(platform)/**`,
+  from: `${APP}/platform/native/**`,
+  message: 'Use the adapter that the entry point passes to App.',
+};
+
+const toolingZone = {
+  target: ['apps', 'packages'],
+  from: ['dev', 'e2e', 'benchmarks'],
+  message: 'Shipped code must not import development tooling.',
+};
+
+function restrictPaths(zones) {
+  return { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] };
+}
+
+export default defineConfig(
+  // The server has its own ESLint version and configuration.
+  globalIgnores([
+    'apps/server',
+    'apps/mobile/{android,ios}',
+    'packages/api-client/src/generated',
+    '**/{dist,coverage,.expo,.data,.cache,test-results}',
+  ]),
+  expoConfig,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      ...restrictPaths([toolingZone]),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(BinaryExpression[left.property.name=/OS$/] > Literal[value='web'], CallExpression[callee.object.name='Platform'] Property[key.name='web'])",
+          message: 'The app has no web branch. Pass a stand-in from dev/preview.',
+        },
+      ],
+      // TypeScript checks the same, and these rules parse every imported package to do it.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.config.ts', 'dev/sample-books/**'],
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+  {
+    files: [`${APP}/**`],
+    ignores: TEST_FILES,
+    rules: restrictPaths([...layerZones, nativeAdapterZone, toolingZone]),
+  },
+  {
+    // The factory of jest.mock() cannot use a static import.
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+);
