@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../src/platform/adapters';
+import { FakeGameView } from './adapters/FakeGameView';
 import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
@@ -12,6 +13,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     VideoView: FakeVideoView,
     pdfInspector: createFakePdfInspector(),
     PdfPageView: FakePdfPageView,
+    GameView: FakeGameView,
     secureStore: createMemorySecureStore(),
     ...overrides,
   } satisfies PlatformAdapters;

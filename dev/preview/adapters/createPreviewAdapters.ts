@@ -3,6 +3,7 @@ import type { PlatformAdapters } from '@deskleaf/mobile/src/platform/adapters';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { browserFileStore } from './browserFileStore';
 import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
+import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
 import { BrowserVideoView } from './BrowserVideoView';
 
@@ -13,6 +14,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     VideoView: BrowserVideoView,
     pdfInspector: browserPdfInspector,
     PdfPageView: BrowserPdfPageView,
+    GameView: BrowserGameView,
     secureStore: browserSecureStore,
   };
 }

@@ -5,12 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme';
+import { MiniPlayerSlot } from './playback/MiniPlayerSlot';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** False for a screen that places its own `MiniPlayerSlot`. */
+  hasMiniPlayerSlot?: boolean;
+}
 
 /** A screen's background, clear of the safe-area edges that the tab bar does not already cover. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ children, hasMiniPlayerSlot = true }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWide, screenPadding } = useLayout();
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
   const padding = {
     paddingTop: insets.top,
@@ -18,9 +25,15 @@ export function Screen({ children }: { children: ReactNode }) {
     paddingLeft: isInTabs && isWide ? 0 : insets.left,
     paddingBottom: isInTabs && !isWide ? 0 : insets.bottom,
   };
-  return <View style={[styles.screen, padding]}>{children}</View>;
+  return (
+    <View style={[styles.screen, padding]}>
+      <View style={styles.content}>{children}</View>
+      {hasMiniPlayerSlot && <MiniPlayerSlot horizontalMargin={screenPadding} />}
+    </View>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
 }));

@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { MiniPlayer } from '../components/playback/MiniPlayer';
+import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
+import { GameScreen } from '../screens/extras/game/GameScreen';
 import { VideoScreen } from '../screens/extras/VideoScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -24,6 +27,8 @@ export function RootNavigator() {
         {/* Extras */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="Video" component={VideoScreen} />
+          <Stack.Screen name="Gallery" component={GalleryScreen} />
+          <Stack.Screen name="Game" component={GameScreen} />
         </Stack.Group>
 
         {/* Classes */}
@@ -34,6 +39,7 @@ export function RootNavigator() {
 
         {/* Profile */}
       </Stack.Navigator>
+      <MiniPlayer />
     </NavigationRoot>
   );
 }

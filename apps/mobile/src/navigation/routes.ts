@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { BookExtra } from '../services/extras/extraFiles';
 import type { MediaFile } from '../services/playback/mediaFile';
 
 export type AuthRoutes = {
@@ -40,6 +41,8 @@ export type RootRoutes = {
 
   // Extras
   Video: { title: string; file: MediaFile };
+  Gallery: { extra: BookExtra };
+  Game: { extra: BookExtra };
 
   // Classes
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { FileStore } from './fileStore';
+import type { GameViewProps } from './gameView';
 import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { SecureStore } from './secureStore';
@@ -12,5 +13,6 @@ export interface PlatformAdapters {
   VideoView: ComponentType<VideoViewProps>;
   pdfInspector: PdfInspector;
   PdfPageView: ComponentType<PdfPageViewProps>;
+  GameView: ComponentType<GameViewProps>;
   secureStore: SecureStore;
 }

@@ -3,6 +3,7 @@ import { createAnnotationWriter } from './annotations/annotationWriter';
 import { BookDownloads } from './books/bookDownloads';
 import { mirrorLicences } from './books/licences';
 import { monitorConnectivity } from './connectivity';
+import { ExtraDownloads } from './extras/extraDownloads';
 import { PlaybackService } from './playback/playbackService';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 
@@ -12,6 +13,7 @@ function startServices(context: AccountContext) {
   mirrorLicences(context);
   return {
     playback: new PlaybackService(context),
+    extraDownloads: new ExtraDownloads(context),
     bookDownloads: new BookDownloads(context),
     sendQueue: startAccountSendQueue(context),
     annotationWriter: createAnnotationWriter(context),

@@ -8,6 +8,10 @@ jest.mock('expo-crypto', () => {
     randomUUID: () => crypto.randomUUID(),
     getRandomBytes: (byteCount: number) => new Uint8Array(crypto.randomBytes(byteCount)),
     getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm: string, text: string, { encoding = 'hex' } = {}) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
   };
 });
 

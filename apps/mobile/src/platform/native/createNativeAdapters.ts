@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../adapters';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeFileStore } from './nativeFileStore';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
+import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
 import { NativeVideoView } from './NativeVideoView';
 
@@ -12,6 +13,7 @@ export function createNativeAdapters(): PlatformAdapters {
     VideoView: NativeVideoView,
     pdfInspector: nativePdfInspector,
     PdfPageView: NativePdfPageView,
+    GameView: NativeGameView,
     secureStore: nativeSecureStore,
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { MenuItem } from '../../components/MenuSheet';
+import { useExtrasSlots } from '../extras/useExtrasSlots';
 import type { ReaderDocument } from './document/readerDocument';
 
 export interface ReaderSlotContext {
@@ -15,6 +16,8 @@ export interface ReaderSlotContext {
 export interface ReaderSlots {
   /** A column at the top right of the page. It keeps its size at every zoom. */
   pageMarkers?: ReactNode;
+  /** Between the page and the bottom bar, beside `sidePanel`. */
+  pageFooter?: ReactNode;
   /** The last control of the bottom bar. */
   bottomBarButton?: ReactNode;
   /** Docked to the right of the page; it sets its own width. */
@@ -26,6 +29,6 @@ export interface ReaderSlots {
   menuItems?: MenuItem[];
 }
 
-export function useReaderSlots(_context: ReaderSlotContext): ReaderSlots {
-  return {};
+export function useReaderSlots(context: ReaderSlotContext): ReaderSlots {
+  return useExtrasSlots(context);
 }

@@ -29,10 +29,11 @@ export class PlaybackService {
       this.releasePlayer();
       this.store.setState({ ...IDLE_PLAYBACK_STATE, durationSec: track.durationSec ?? 0 });
     }
-    this.focus.acquire(this.pause);
     this.store.setState({ track, isPlaying: true, errorMessage: null });
     if (this.player) this.player.play();
     else void this.loadTrack(track);
+    // Last, because a holder that takes the focus back pauses this track again.
+    this.focus.acquire(this.pause);
   }
 
   // A property, because its identity names this service as the holder of the focus.
@@ -94,8 +95,8 @@ export class PlaybackService {
     // Only a change counts: a status sent before the latest command arrived must not undo it.
     if (isPlaying !== this.wasPlayerPlaying) {
       this.wasPlayerPlaying = isPlaying;
-      if (isPlaying) this.focus.acquire(this.pause);
       this.store.setState({ isPlaying });
+      if (isPlaying) this.focus.acquire(this.pause);
     }
     this.store.setState({ isBuffering, ...(times.durationSec > 0 && times) });
     if (hasEnded) {

@@ -1,0 +1,32 @@
+import { act, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { installFakeServer } from '../../../test/fakeServer';
+import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import { AudioControl } from './AudioControl';
+
+function createTrack(id: string) {
+  return { id, title: id, durationSec: 60, file: { path: `${id}.mp3`, fileKey: id } };
+}
+
+it('renders only the current track again when the position changes', async () => {
+  installFakeServer();
+  const account = await createTestAccount();
+  const onOtherTrackRender = jest.fn();
+  renderWithAccount(
+    account,
+    <>
+      <AudioControl track={createTrack('Reading')} />
+      <Profiler id="song" onRender={onOtherTrackRender}>
+        <AudioControl track={createTrack('Song')} />
+      </Profiler>
+    </>,
+  );
+  await act(async () => account.playback.play(createTrack('Reading')));
+  onOtherTrackRender.mockClear();
+
+  act(() => account.playback.seekTo(12));
+
+  expect(screen.getByText('0:12 / 1:00')).toBeOnTheScreen();
+  expect(onOtherTrackRender).not.toHaveBeenCalled();
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import { formatBytes } from '../../utils/format';
+
+interface DownloadProgressProps {
+  receivedBytes: number;
+  totalBytes: number;
+  onCancel: () => void;
+}
+
+export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: DownloadProgressProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.progress}>
+        <Text variant="detail" color="mutedText">
+          Downloading {formatBytes(receivedBytes)} of {formatBytes(totalBytes)}
+        </Text>
+        <ProgressBar label="Download progress" fraction={receivedBytes / totalBytes} />
+      </View>
+      <Button label="Cancel" variant="neutral" onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progress: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+});

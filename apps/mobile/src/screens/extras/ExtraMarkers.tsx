@@ -1,0 +1,76 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useTrackPlayback } from '../../hooks/usePlayback';
+import type { BookExtra } from '../../services/extras/extraFiles';
+import { palettes, radii } from '../../theme';
+import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';
+
+// More would not fit beside a page on a phone. The list shows them all.
+const MAX_MARKER_COUNT = 6;
+const MARKER_SIZE = 34;
+
+interface ExtraMarkersProps {
+  extras: BookExtra[];
+  onOpen: (extra: BookExtra) => void;
+}
+
+function getPosition(extra: BookExtra | undefined): number {
+  return extra?.markerPosition ?? 0;
+}
+
+/** A column as tall as the page. Flexible gaps put markers near their positions without overlap. */
+export function ExtraMarkers({ extras, onOpen }: ExtraMarkersProps) {
+  const markedExtras = extras
+    .slice(0, MAX_MARKER_COUNT)
+    .sort((first, second) => getPosition(first) - getPosition(second));
+  return (
+    <View style={styles.column}>
+      {markedExtras.map((extra, index) => (
+        <Fragment key={extra.id}>
+          <Gap share={getPosition(extra) - getPosition(markedExtras[index - 1])} />
+          <Marker extra={extra} onPress={() => onOpen(extra)} />
+        </Fragment>
+      ))}
+      <Gap share={1 - getPosition(markedExtras.at(-1))} />
+    </View>
+  );
+}
+
+function Gap({ share }: { share: number }) {
+  return <View style={[styles.gap, { flexGrow: share }]} />;
+}
+
+function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
+  const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
+  const { icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
+  // A page is white in both themes.
+  const { [tone]: backgroundColor, onPrimary } = palettes.light;
+  return (
+    <Touchable
+      aria-label={`${isPlaying ? 'Pause' : EXTRA_KIND_TITLES[extra.kind]}: ${extra.title}`}
+      style={styles.target}
+      onPress={onPress}
+    >
+      <View style={[styles.marker, { backgroundColor }]}>
+        <Icon name={isPlaying ? 'pause' : icon} size={18} fixedColor={onPrimary} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, pointerEvents: 'box-none' },
+  gap: { pointerEvents: 'none' },
+  target: { alignItems: 'center', justifyContent: 'center' },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    boxShadow: '0 2px 6px rgba(17, 24, 39, 0.28)',
+  },
+});

@@ -1,0 +1,110 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { SwiperFlatList } from 'react-native-swiper-flatlist';
+
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { MAX_FORM_WIDTH, spacing } from '../../../theme';
+import { ViewerScreen } from '../ViewerScreen';
+import { GalleryPicture } from './GalleryPicture';
+
+export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
+  const { title, bookId, media: pictures } = route.params.extra;
+  const swiperRef = useRef<SwiperFlatList>(null);
+  const [area, setArea] = useState<LayoutRectangle | null>(null);
+  const [index, setIndex] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  function scrollToPicture(targetIndex: number): void {
+    setIsZoomed(false);
+    swiperRef.current?.scrollToIndex({ index: targetIndex });
+  }
+
+  const zoomButton = (
+    <IconButton
+      icon={isZoomed ? 'contract-outline' : 'expand-outline'}
+      label={isZoomed ? 'Zoom out' : 'Zoom in'}
+      onPress={() => setIsZoomed(!isZoomed)}
+    />
+  );
+  return (
+    <ViewerScreen title={title} actions={zoomButton}>
+      <View style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
+        {area && (
+          <SwiperFlatList
+            // Page offsets depend on the width, so a rotation starts a new list at `index`.
+            key={area.width}
+            ref={swiperRef}
+            index={index}
+            data={pictures}
+            windowSize={3}
+            disableGesture={isZoomed}
+            getItemLayout={(_data, itemIndex) => ({
+              index: itemIndex,
+              length: area.width,
+              offset: area.width * itemIndex,
+            })}
+            renderItem={({ item, index: itemIndex }) => (
+              <GalleryPicture
+                bookId={bookId}
+                picture={item}
+                size={area}
+                isZoomed={isZoomed && itemIndex === index}
+                onZoomChange={setIsZoomed}
+              />
+            )}
+            // `onChangeIndex` fires 200 ms late, which would show a picture with the wrong caption.
+            scrollEventThrottle={32}
+            onScroll={({ nativeEvent }) => {
+              const nearestIndex = Math.round(nativeEvent.contentOffset.x / area.width);
+              setIndex(Math.max(0, Math.min(nearestIndex, pictures.length - 1)));
+            }}
+          />
+        )}
+      </View>
+      <ScrollView style={styles.captionArea} contentContainerStyle={styles.caption}>
+        <Text aria-live="polite" align="center">
+          {pictures[index]?.caption}
+        </Text>
+      </ScrollView>
+      <View style={styles.pager}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous picture"
+          disabled={index === 0}
+          onPress={() => scrollToPicture(index - 1)}
+        />
+        <Text variant="label" color="mutedText" align="center" style={styles.counter}>
+          {index + 1} of {pictures.length}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next picture"
+          disabled={index === pictures.length - 1}
+          onPress={() => scrollToPicture(index + 1)}
+        />
+      </View>
+    </ViewerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  // A fixed height keeps the picture still while captions of different lengths pass.
+  captionArea: { flexGrow: 0, height: 76 },
+  caption: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    maxWidth: MAX_FORM_WIDTH,
+    paddingHorizontal: spacing.lg,
+  },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.sm,
+  },
+  counter: { minWidth: 96, fontVariant: ['tabular-nums'] },
+});

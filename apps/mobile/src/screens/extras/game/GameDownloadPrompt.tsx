@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { useAccount } from '../../../hooks/useAccount';
+import type { BookExtra } from '../../../services/extras/extraFiles';
+import { formatBytes } from '../../../utils/format';
+import { DownloadProgress } from '../DownloadProgress';
+import { useExtraDownload } from '../useExtraDownload';
+
+export function GameDownloadPrompt({ extra }: { extra: BookExtra }) {
+  const { extraDownloads } = useAccount();
+  const download = useExtraDownload(extra.id);
+  const { mutate, error } = useMutation({ mutationFn: () => extraDownloads.download(extra) });
+
+  if (error) return <ErrorState title="The game did not download" error={error} onRetry={mutate} />;
+  return (
+    <EmptyState
+      icon="game-controller"
+      tone="success"
+      title="Download this game?"
+      hint="Download it once, and it plays even without a connection."
+    >
+      {download?.status === 'downloading' ? (
+        <DownloadProgress
+          receivedBytes={download.receivedBytes}
+          totalBytes={extra.sizeBytes}
+          onCancel={() => extraDownloads.cancel(extra)}
+        />
+      ) : (
+        <Button
+          label={`Download and play · ${formatBytes(extra.sizeBytes)}`}
+          icon="cloud-download-outline"
+          onPress={() => mutate()}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { getMainFile, type BookExtra } from '../../../services/extras/extraFiles';
+import { loadGame } from '../../../services/games/loadGame';
+import { useTheme } from '../../../theme';
+
+/** A game cannot be paused from outside, so it takes the playback focus back until it closes. */
+function useExclusivePlaybackFocus(): void {
+  const { focus } = useAccount().playback;
+  useEffect(() => {
+    function acquireFocus(): () => void {
+      return focus.acquire(acquireFocus);
+    }
+    return acquireFocus();
+  }, [focus]);
+}
+
+export function GamePlayer({ extra }: { extra: BookExtra }) {
+  const { colors } = useTheme();
+  const { adapters, extraDownloads } = useAccount();
+  const [status, setStatus] = useState<'loading' | 'running' | 'stopped'>('loading');
+  const removeDownload = useAction(() => extraDownloads.remove(extra));
+  const { path } = getMainFile(extra);
+  const { data: html, error } = useQuery({
+    queryKey: ['gameDocument', path],
+    queryFn: () => loadGame(adapters.files, path),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  useExclusivePlaybackFocus();
+
+  if (error) {
+    return (
+      <ErrorState title="The game did not start" error={error} onRetry={removeDownload.mutate} />
+    );
+  }
+  if (status === 'stopped') {
+    return (
+      <EmptyState
+        icon="game-controller"
+        tone="warning"
+        title="The game stopped"
+        hint="This can happen when the device is short of memory."
+      >
+        <Button label="Start again" icon="refresh" onPress={() => setStatus('loading')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {html && (
+        <adapters.GameView
+          html={html}
+          label={extra.title}
+          onLoad={() => setStatus('running')}
+          onError={() => setStatus('stopped')}
+        />
+      )}
+      {status === 'loading' && (
+        <ActivityIndicator
+          aria-label="Loading game"
+          size="large"
+          color={colors.success}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
+  );
+}

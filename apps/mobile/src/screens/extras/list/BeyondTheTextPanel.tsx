@@ -1,0 +1,28 @@
+import { ScrollView, View } from 'react-native';
+
+import { MiniPlayerSlot } from '../../../components/playback/MiniPlayerSlot';
+import { createStyles, spacing } from '../../../theme';
+import { BEYOND_THE_TEXT } from '../extraFormats';
+import { ExtrasList, type ExtrasListProps } from './ExtrasList';
+
+const PANEL_WIDTH = 380;
+
+export function BeyondTheTextPanel(props: ExtrasListProps) {
+  const styles = useStyles();
+  return (
+    <View role="complementary" aria-label={BEYOND_THE_TEXT} style={styles.panel}>
+      <ExtrasList {...props} Scroller={ScrollView} />
+      <MiniPlayerSlot />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: {
+    width: PANEL_WIDTH,
+    paddingVertical: spacing.sm,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import type { BookExtra } from '../../../services/extras/extraFiles';
+import { formatBytes } from '../../../utils/format';
+import { DownloadProgress } from '../DownloadProgress';
+
+export function DownloadAllRow({ extras }: { extras: BookExtra[] }) {
+  const { extraDownloads } = useAccount();
+  const states = useStore(extraDownloads.store);
+  const downloadAll = useAction(() =>
+    Promise.all(extras.map((extra) => extraDownloads.download(extra))),
+  );
+
+  const requestedExtras = extras.filter(({ id }) => states[id]?.status !== 'notDownloaded');
+  const missingExtras = extras.filter(({ id }) => states[id]?.status !== 'downloaded');
+  if (missingExtras.length === 0) {
+    return <Banner tone="success" icon="checkmark-circle" message="All extras work offline." />;
+  }
+  if (extras.some(({ id }) => states[id]?.status === 'downloading')) {
+    return (
+      <DownloadProgress
+        receivedBytes={extras.reduce((sum, { id }) => sum + (states[id]?.receivedBytes ?? 0), 0)}
+        totalBytes={sumSizes(requestedExtras)}
+        onCancel={() => extras.forEach((extra) => extraDownloads.cancel(extra))}
+      />
+    );
+  }
+  return (
+    <Button
+      label={`Download all · ${formatBytes(sumSizes(missingExtras))}`}
+      icon="cloud-download-outline"
+      variant="tinted"
+      onPress={() => downloadAll.mutate()}
+    />
+  );
+}
+
+function sumSizes(extras: BookExtra[]): number {
+  return extras.reduce((sum, extra) => sum + extra.sizeBytes, 0);
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useTrackPlayback } from '../../../hooks/usePlayback';
+import type { BookExtra } from '../../../services/extras/extraFiles';
+import { spacing } from '../../../theme';
+import { formatBytes } from '../../../utils/format';
+import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '../extraFormats';
+import { DownloadButton } from './DownloadButton';
+
+interface ExtraRowProps {
+  extra: BookExtra;
+  onOpen: (extra: BookExtra) => void;
+}
+
+export function ExtraRow({ extra, onOpen }: ExtraRowProps) {
+  const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
+  const errorMessage = useTrackPlayback(extra.id, (state) => state.errorMessage);
+  const { label, icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
+  const details = [
+    label,
+    formatExtraLength(extra),
+    isPlaying ? 'Playing' : formatBytes(extra.sizeBytes),
+  ];
+  return (
+    <View style={{ gap: spacing.xs }}>
+      <ListRow
+        title={extra.title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        leading={<IconTile icon={isPlaying ? 'pause' : icon} tone={tone} />}
+        trailingAction={<DownloadButton extra={extra} />}
+        onPress={() => onOpen(extra)}
+      />
+      {errorMessage && (
+        <Text role="alert" variant="detail" color="error">
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { MiniPlayerSlot } from '../../components/playback/MiniPlayerSlot';
+import { useLayout } from '../../hooks/useLayout';
+import type { BookExtra } from '../../services/extras/extraFiles';
+import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
+import { BeyondTheTextButton } from './BeyondTheTextButton';
+import { ExtraMarkers } from './ExtraMarkers';
+import { BeyondTheTextPanel } from './list/BeyondTheTextPanel';
+import { BeyondTheTextSheet } from './list/BeyondTheTextSheet';
+import { useBookExtras } from './useBookExtras';
+import { useOpenExtra } from './useOpenExtra';
+
+/** Returns the parts of the Reader that show a book's extras and the mini player. */
+export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotContext): ReaderSlots {
+  const { isWide } = useLayout();
+  const book = useBookExtras(document.source.kind === 'book' ? document.source.bookId : null);
+  const openExtra = useOpenExtra(document.title);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!book?.extras.length) return { pageFooter: <MiniPlayerSlot /> };
+
+  function openListedExtra(extra: BookExtra): void {
+    // The sheet is drawn over every screen, so it would cover the one that opens.
+    if (!isWide && extra.kind !== 'listen') setIsOpen(false);
+    openExtra(extra);
+  }
+
+  const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
+  const listProps = {
+    book,
+    pageIndex,
+    onOpenExtra: openListedExtra,
+    onGoToPage: goToPage,
+    onClose: () => setIsOpen(false),
+  };
+  const isDocked = isOpen && isWide;
+  return {
+    pageMarkers: pageExtras.length > 0 && <ExtraMarkers extras={pageExtras} onOpen={openExtra} />,
+    bottomBarButton: (
+      <BeyondTheTextButton
+        hasPageExtras={pageExtras.length > 0}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+    ),
+    pageFooter: !isDocked && <MiniPlayerSlot />,
+    sidePanel: isDocked && <BeyondTheTextPanel {...listProps} />,
+    overlay: isOpen && !isWide && <BeyondTheTextSheet {...listProps} />,
+  };
+}

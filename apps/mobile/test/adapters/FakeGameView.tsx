@@ -1,0 +1,7 @@
+import { View } from 'react-native';
+
+import type { GameViewProps } from '../../src/platform/gameView';
+
+export function FakeGameView(props: GameViewProps) {
+  return <View testID="game" {...props} />;
+}
