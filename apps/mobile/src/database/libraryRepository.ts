@@ -1,6 +1,17 @@
-import { and, count, desc, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  lt,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Queryable } from './database';
+import { annotations, annotationTombstones } from './schema/annotations';
 import {
   books,
   handouts,
@@ -10,6 +21,8 @@ import {
   readingPositions,
   type LibraryItemType,
 } from './schema/library';
+
+const DELETED_ITEM_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 const DETAIL_TABLES = { book: books, notebook: notebooks, handout: handouts, media: mediaItems };
 
@@ -77,6 +90,15 @@ export function listDeletedItems<Type extends LibraryItemType>(database: Queryab
   return selectItems(database, type, { condition: isNotNull(deletedAt), order: desc(deletedAt) });
 }
 
+/** Returns the items that were deleted more than 30 days ago. A hidden book never expires. */
+export function listExpiredItems<Type extends Exclude<LibraryItemType, 'book'>>(
+  database: Queryable,
+  type: Type,
+) {
+  const condition = lt(libraryItems.deletedAt, Date.now() - DELETED_ITEM_RETENTION_MS);
+  return selectItems(database, type, { condition });
+}
+
 /** Also finds a deleted item or a hidden book. */
 export async function findItem<Type extends LibraryItemType>(
   database: Queryable,
@@ -117,8 +139,10 @@ export async function updateItem(
   await database.update(libraryItems).set(changes).where(eq(libraryItems.id, itemId));
 }
 
-/** Removes the item's rows for good. Its annotations and files are the caller's to remove. */
-export async function deleteItemRows(database: Queryable, itemId: string): Promise<void> {
-  await database.delete(readingPositions).where(eq(readingPositions.itemId, itemId));
-  await database.delete(libraryItems).where(eq(libraryItems.id, itemId));
+/** Removes the item and its annotations for good. Its files are the caller's to remove. */
+export async function purgeItemRows(transaction: Queryable, itemId: string): Promise<void> {
+  await transaction.delete(annotations).where(eq(annotations.itemId, itemId));
+  await transaction.delete(annotationTombstones).where(eq(annotationTombstones.itemId, itemId));
+  await transaction.delete(readingPositions).where(eq(readingPositions.itemId, itemId));
+  await transaction.delete(libraryItems).where(eq(libraryItems.id, itemId));
 }

@@ -3,6 +3,7 @@ import { createAnnotationWriter } from './annotations/annotationWriter';
 import { BookDownloads } from './books/bookDownloads';
 import { mirrorLicences } from './books/licences';
 import { monitorConnectivity } from './connectivity';
+import { purgeExpiredNotebooks } from './library/purgeNotebooks';
 import { ExtraDownloads } from './extras/extraDownloads';
 import { PlaybackService } from './playback/playbackService';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
@@ -11,6 +12,8 @@ import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
   mirrorLicences(context);
+  // A purge that fails runs again at the next start.
+  purgeExpiredNotebooks(context.database).catch(() => undefined);
   return {
     playback: new PlaybackService(context),
     extraDownloads: new ExtraDownloads(context),

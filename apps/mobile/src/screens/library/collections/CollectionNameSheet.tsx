@@ -1,6 +1,6 @@
 import type { Collection, CollectionTab } from '../../../database/collectionRepository';
 import { useAccount } from '../../../hooks/useAccount';
-import { saveCollection } from '../../../services/collections';
+import { saveCollection } from '../../../services/library/collections';
 import { collectionNameField } from '../forms/libraryFields';
 import { NameSheet } from '../forms/NameSheet';
 
