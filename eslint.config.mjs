@@ -104,5 +104,10 @@ export default defineConfig(
     files: TEST_FILES,
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    // This directory has its own packages, which are installed only to rebuild the books.
+    files: ['dev/sample-books/source/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
 );
