@@ -8,16 +8,26 @@ interface ReaderLayoutProps {
   bottomBar: ReactNode;
   /** Docked to the right of the page; it sets its own width. */
   sidePanel?: ReactNode;
+  pageFooter?: ReactNode;
   children: ReactNode;
 }
 
-export function ReaderLayout({ topBar, bottomBar, sidePanel, children }: ReaderLayoutProps) {
+export function ReaderLayout({
+  topBar,
+  bottomBar,
+  sidePanel,
+  pageFooter,
+  children,
+}: ReaderLayoutProps) {
   const styles = useStyles();
   return (
     <>
       {topBar}
       <View style={styles.body}>
-        <View style={styles.pageArea}>{children}</View>
+        <View style={styles.pageArea}>
+          {children}
+          {pageFooter}
+        </View>
         {sidePanel}
       </View>
       {bottomBar}

@@ -14,7 +14,7 @@ export interface ReaderSlotContext {
 
 /** Where other features appear in the Reader. */
 export interface ReaderSlots {
-  /** A column at the top right of the page. It keeps its size at every zoom. */
+  /** A column as tall as the page, at its right edge. It keeps its size at every zoom. */
   pageMarkers?: ReactNode;
   /** Between the page and the bottom bar, beside `sidePanel`. */
   pageFooter?: ReactNode;

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
+import { Sheet } from '../../../components/Sheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { showErrorToast } from '../../../hooks/useAction';
+import { findPageIndex } from '../document/pageLabels';
+import type { ReaderDocument } from '../document/readerDocument';
+import { usePageInfo } from '../document/usePageInfo';
+
+const formSchema = z.object({ page: z.string().trim().min(1, 'Enter a page number.') });
+
+interface JumpToPageSheetProps {
+  document: ReaderDocument;
+  goToPage: (pageIndex: number) => void;
+  onClose: () => void;
+}
+
+export function JumpToPageSheet({ document, goToPage, onClose }: JumpToPageSheetProps) {
+  const { database } = useAccount();
+  const firstLabel = usePageInfo(document, 0)?.label ?? '1';
+  const lastLabel = usePageInfo(document, document.pageCount - 1)?.label ?? document.pageCount;
+  const range = `Pages go from ${firstLabel} to ${lastLabel}.`;
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { page: '' },
+  });
+
+  async function jumpToPage({ page }: z.infer<typeof formSchema>): Promise<void> {
+    const pageIndex = await findPageIndex(database, document, page);
+    if (pageIndex === null) {
+      setError('page', { message: `There is no page ${page}. ${range}` });
+      return;
+    }
+    goToPage(pageIndex);
+    onClose();
+  }
+  const submitForm = () => void handleSubmit(jumpToPage)().catch(showErrorToast);
+
+  return (
+    <Sheet title="Go to page" footer={<Button label="Go" onPress={submitForm} />} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="page"
+        label="Page number"
+        hint={range}
+        // Printed labels can contain letters, such as "iv" or "A-3".
+        keyboardType={document.source.kind === 'book' ? 'numbers-and-punctuation' : 'number-pad'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        maxLength={30}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}

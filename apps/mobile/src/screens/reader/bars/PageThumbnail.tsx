@@ -1,0 +1,103 @@
+import { Image } from 'expo-image';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useBookFileUri } from '../../../hooks/useBookDownloads';
+import { createStyles, radii } from '../../../theme';
+import type { PageSource, ReaderDocument } from '../document/readerDocument';
+import { usePageInfo, type PageInfo } from '../document/usePageInfo';
+import { PAGE_COLOR, PAPER_LINE_COLOR, PaperBackground } from '../pages/PaperBackground';
+
+export const THUMBNAIL_CELL_WIDTH = 48;
+const PREVIEW_SIZE = { width: 36, height: 48 };
+
+function BookThumbnail({ bookId, fileKey }: { bookId: string; fileKey: string }) {
+  const uri = useBookFileUri(bookId, fileKey);
+  return (
+    uri && (
+      <Image
+        source={{ uri }}
+        recyclingKey={fileKey}
+        contentFit="contain"
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}
+
+function PagePreview({ source, info }: { source: PageSource; info: PageInfo | null }) {
+  switch (source.kind) {
+    case 'book':
+      return (
+        info?.bookPage && (
+          <BookThumbnail bookId={source.bookId} fileKey={info.bookPage.thumbnailKey} />
+        )
+      );
+    case 'paper':
+      return <PaperBackground paper={source.paper} {...PREVIEW_SIZE} isThumbnail />;
+    case 'pdf':
+      // Each native PDF view opens the whole file, which is too costly for a strip of them.
+      return <Icon name="reorder-four" size={28} fixedColor={PAPER_LINE_COLOR} />;
+  }
+}
+
+interface PageThumbnailProps {
+  document: ReaderDocument;
+  pageIndex: number;
+  isCurrent: boolean;
+  onPress: (pageIndex: number) => void;
+}
+
+export const PageThumbnail = memo(function PageThumbnail({
+  document,
+  pageIndex,
+  isCurrent,
+  onPress,
+}: PageThumbnailProps) {
+  const styles = useStyles();
+  const info = usePageInfo(document, pageIndex);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`Page ${info?.label ?? pageIndex + 1}`}
+      aria-selected={isCurrent}
+      style={styles.cell}
+      onPress={() => onPress(pageIndex)}
+    >
+      <View style={[styles.ring, isCurrent && styles.currentRing]}>
+        <View style={styles.preview}>
+          <PagePreview source={document.source} info={info} />
+        </View>
+      </View>
+      <Text
+        variant={isCurrent ? 'captionStrong' : 'caption'}
+        color={isCurrent ? 'primary' : 'mutedText'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {info?.label ?? ' '}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  cell: { width: THUMBNAIL_CELL_WIDTH, alignItems: 'center' },
+  ring: { borderRadius: radii.sm + 2, borderWidth: 2, borderColor: 'transparent' },
+  currentRing: { borderColor: colors.primary },
+  preview: {
+    width: PREVIEW_SIZE.width + 2,
+    height: PREVIEW_SIZE.height + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: PAGE_COLOR,
+  },
+}));

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { useLayout } from '../../../hooks/useLayout';
+import { createStyles, spacing } from '../../../theme';
+import type { ReaderSlotContext } from '../useReaderSlots';
+import { MAX_SCALE, MIN_SCALE } from '../viewport/geometry';
+import { JumpToPageSheet } from './JumpToPageSheet';
+import { PageStrip } from './PageStrip';
+
+const ZOOM_SCALES = [MIN_SCALE, 1.5, 2, 3, MAX_SCALE];
+/** Below this window height, such as on a phone on its side, the page needs the strip's space. */
+const STRIP_MIN_WINDOW_HEIGHT = 560;
+
+function formatScale(scale: number): string {
+  return `${Math.round(scale * 100)}%`;
+}
+
+interface ReaderBottomBarProps extends ReaderSlotContext {
+  scale: number;
+  setScale: (scale: number) => void;
+  /** The button at the trailing end. */
+  children: ReactNode;
+}
+
+export function ReaderBottomBar(props: ReaderBottomBarProps) {
+  const { document, pageIndex, pageLabel, goToPage, scale, setScale, children } = props;
+  const styles = useStyles();
+  const { isCompact, isWide } = useLayout();
+  const hasStrip = useWindowDimensions().height >= STRIP_MIN_WINDOW_HEIGHT;
+  const [openSheet, setOpenSheet] = useState<'jump' | 'zoom' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const progress = `${pageIndex + 1} / ${document.pageCount}`;
+  const strip = (
+    <View style={[styles.stripArea, !isCompact && styles.inlineStripArea]}>
+      <PageStrip document={document} pageIndex={pageIndex} goToPage={goToPage} />
+    </View>
+  );
+  return (
+    <View style={styles.bar}>
+      {hasStrip && isCompact && strip}
+      <View style={styles.row}>
+        <View style={[styles.controls, isWide && styles.side]}>
+          <IconButton
+            icon="chevron-back"
+            label="Previous page"
+            disabled={pageIndex === 0}
+            onPress={() => goToPage(pageIndex - 1)}
+          />
+          <Chip
+            label={pageLabel === String(pageIndex + 1) ? progress : `${pageLabel} (${progress})`}
+            aria-label={`Go to page. Now on page ${pageLabel}`}
+            aria-live="polite"
+            style={styles.shrinking}
+            onPress={() => setOpenSheet('jump')}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label="Next page"
+            disabled={pageIndex === document.pageCount - 1}
+            onPress={() => goToPage(pageIndex + 1)}
+          />
+          <Chip
+            label={formatScale(scale)}
+            aria-label={`Zoom, ${formatScale(scale)}`}
+            onPress={() => setOpenSheet('zoom')}
+          />
+        </View>
+        {hasStrip && !isCompact && strip}
+        <View style={[styles.trailing, isWide && styles.side]}>{children}</View>
+      </View>
+      {openSheet === 'jump' && (
+        <JumpToPageSheet document={document} goToPage={goToPage} onClose={closeSheet} />
+      )}
+      {openSheet === 'zoom' && (
+        <MenuSheet
+          title="Zoom"
+          subtitle="You can also pinch or double-tap the page."
+          items={ZOOM_SCALES.map((option) => ({
+            label: formatScale(option),
+            icon: option === MIN_SCALE ? 'scan-outline' : 'search-outline',
+            isSelected: formatScale(option) === formatScale(scale),
+            onPress: () => setScale(option),
+          }))}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { paddingTop: 6, paddingBottom: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.gap,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  controls: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  // Equal sides keep the strip centred and still while the page number changes its width.
+  side: { minWidth: 270 },
+  trailing: { alignItems: 'flex-end' },
+  stripArea: { flexDirection: 'row', justifyContent: 'center' },
+  inlineStripArea: { flex: 1 },
+}));

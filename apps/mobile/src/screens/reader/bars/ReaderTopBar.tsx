@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useAccount } from '../../../hooks/useAccount';
+import { useLayout } from '../../../hooks/useLayout';
+import { createStyles, spacing } from '../../../theme';
+import type { AnnotationEditor } from '../editing/annotationEditor';
+import type { Tool } from '../tools/tool';
+import { ToolPicker } from '../tools/ToolPicker';
+
+const SINGLE_ROW_MIN_WIDTH = 780;
+
+function SaveStatusText() {
+  const status = useStore(useAccount().annotationWriter.store, (state) => state.status);
+  // A save takes milliseconds, so announcing each one would make the text blink while writing.
+  return (
+    <View testID="save-status" aria-busy={status === 'saving'}>
+      <Text variant="caption" color={status === 'failed' ? 'error' : 'mutedText'} numberOfLines={1}>
+        {status === 'failed' ? 'Not saved' : 'Saved'}
+      </Text>
+    </View>
+  );
+}
+
+interface HistoryButtonProps {
+  editor: AnnotationEditor;
+  direction: 'undo' | 'redo';
+  /** Shows the page that changed, which may not be the current one. */
+  goToPage: (pageIndex: number) => void;
+}
+
+function HistoryButton({ editor, direction, goToPage }: HistoryButtonProps) {
+  const isEmpty = useStore(editor.store, ({ history }) => history[direction].length === 0);
+  return (
+    <IconButton
+      icon={`tool-${direction}`}
+      label={direction === 'undo' ? 'Undo' : 'Redo'}
+      disabled={isEmpty}
+      onPress={() => {
+        const pageIndex = editor.revertChange(direction);
+        if (pageIndex !== null) goToPage(pageIndex);
+      }}
+    />
+  );
+}
+
+interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
+  title: string;
+  tool: Tool;
+  onSelectTool: (tool: Tool) => void;
+  /** The buttons at the trailing end. */
+  children: ReactNode;
+}
+
+export function ReaderTopBar(props: ReaderTopBarProps) {
+  const { title, tool, editor, goToPage, onSelectTool, children } = props;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { windowWidth, isWide } = useLayout();
+  const isSingleRow = windowWidth >= SINGLE_ROW_MIN_WIDTH;
+  const toolPicker = (
+    <ToolPicker tool={tool} hasQuickColors={isSingleRow} onSelect={onSelectTool} />
+  );
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <View style={styles.leading}>
+          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+          <View style={styles.titles}>
+            <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+              {title}
+            </Text>
+            <SaveStatusText />
+          </View>
+        </View>
+        {isSingleRow && toolPicker}
+        <HistoryButton editor={editor} direction="undo" goToPage={goToPage} />
+        <HistoryButton editor={editor} direction="redo" goToPage={goToPage} />
+        <View style={[styles.trailing, isWide && styles.balancedTrailing]}>{children}</View>
+      </View>
+      {!isSingleRow && <View style={styles.toolRow}>{toolPicker}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { padding: spacing.sm, gap: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titles: { flex: 1, paddingRight: spacing.sm },
+  trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
+  balancedTrailing: { flex: 1 },
+  toolRow: { alignItems: 'center' },
+}));

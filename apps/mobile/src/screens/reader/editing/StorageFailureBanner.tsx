@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useAccount } from '../../../hooks/useAccount';
+import { spacing } from '../../../theme';
+import type { AnnotationEditor } from './annotationEditor';
+
+interface StorageFailureBannerProps {
+  editor: AnnotationEditor;
+  pageIndex: number;
+}
+
+/** Floats over the page, because moving the page would distort a stroke in progress. */
+export function StorageFailureBanner({ editor, pageIndex }: StorageFailureBannerProps) {
+  const { annotationWriter } = useAccount();
+  const hasSaveFailed = useStore(annotationWriter.store, ({ status }) => status === 'failed');
+  const hasLoadFailed = useStore(editor.store, ({ pages }) => pages.get(pageIndex)?.hasLoadFailed);
+  if (!hasSaveFailed && !hasLoadFailed) return null;
+  const retry = hasSaveFailed ? annotationWriter.flush : () => editor.loadPage(pageIndex);
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle"
+      message={
+        hasSaveFailed
+          ? 'Your latest writing is not saved yet. Keep Deskleaf open and check that this device has free space.'
+          : 'Your earlier writing on this page did not load.'
+      }
+      action={<Button label="Retry" variant="link" onPress={() => void retry()} />}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,136 @@
+import { createStore } from 'zustand';
+
+import { listPageAnnotations, type AnnotationChange } from '../../../database/annotationRepository';
+import type { Annotation, Note, Stroke } from '../../../database/schema/annotations';
+import type { Account } from '../../../services/account';
+import { createId } from '../../../utils/createId';
+import { createStrokeHitTest } from '../ink/strokeHitTest';
+import type { Point } from '../viewport/geometry';
+import { applyChange, EMPTY_HISTORY, recordChange, revertChange, type History } from './history';
+
+export interface PageAnnotations {
+  /** Somebody else's annotations, which cannot be edited. */
+  base: Annotation[];
+  own: Annotation[];
+  hasLoadFailed: boolean;
+}
+
+interface EditorState {
+  pages: ReadonlyMap<number, PageAnnotations>;
+  history: History;
+}
+
+export type AnnotationEditor = ReturnType<typeof createAnnotationEditor>;
+
+export function isNote(annotation: Annotation): annotation is Annotation<Note> {
+  return annotation.content.kind === 'note';
+}
+
+/** Holds the annotations of the open pages and the undo history of one open item. */
+export function createAnnotationEditor(
+  { database, annotationWriter }: Pick<Account, 'database' | 'annotationWriter'>,
+  itemId: string,
+  baseAnnotations: Annotation[] = [],
+) {
+  const store = createStore<EditorState>(() => ({ pages: new Map(), history: EMPTY_HISTORY }));
+  /** For each page that is being read, the changes that the read may have missed. */
+  const concurrentChangesByPage = new Map<number, AnnotationChange[]>();
+
+  function updatePage(pageIndex: number, changes: Partial<PageAnnotations>): void {
+    const { pages } = store.getState();
+    const page = pages.get(pageIndex);
+    if (page) store.setState({ pages: new Map(pages).set(pageIndex, { ...page, ...changes }) });
+  }
+
+  function getOwnAnnotations(pageIndex: number): Annotation[] {
+    return store.getState().pages.get(pageIndex)?.own ?? [];
+  }
+
+  async function loadPage(pageIndex: number): Promise<void> {
+    const changes = annotationWriter.listUnsavedChanges(itemId, pageIndex);
+    concurrentChangesByPage.set(pageIndex, changes);
+    const stored = await listPageAnnotations(database, itemId, pageIndex).catch(() => null);
+    if (concurrentChangesByPage.get(pageIndex) !== changes) return;
+    concurrentChangesByPage.delete(pageIndex);
+    if (stored) {
+      updatePage(pageIndex, { own: changes.reduce(applyChange, stored), hasLoadFailed: false });
+    } else {
+      updatePage(pageIndex, { hasLoadFailed: true });
+    }
+  }
+
+  function saveChange(change: AnnotationChange, history: History): void {
+    annotationWriter.saveChange(itemId, change);
+    concurrentChangesByPage.get(change.pageIndex)?.push(change);
+    store.setState({ history });
+    updatePage(change.pageIndex, { own: applyChange(getOwnAnnotations(change.pageIndex), change) });
+  }
+
+  function commitChange(change: AnnotationChange, groupKey?: string): void {
+    if (change.added.length + change.removed.length === 0) return;
+    saveChange(change, recordChange(store.getState().history, { ...change, groupKey }));
+  }
+
+  function createAnnotation<Content>(pageIndex: number, content: Content): Annotation<Content> {
+    const zIndex = (getOwnAnnotations(pageIndex).at(-1)?.zIndex ?? 0) + 1;
+    return { id: createId(), pageIndex, zIndex, content };
+  }
+
+  return {
+    store,
+    loadPage,
+
+    /** Loads these pages and releases all others. */
+    setOpenPages(pageIndexes: number[]): void {
+      const previousPages = store.getState().pages;
+      const pages = new Map(
+        pageIndexes.map((pageIndex) => [
+          pageIndex,
+          previousPages.get(pageIndex) ?? {
+            base: baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
+            own: [],
+            hasLoadFailed: false,
+          },
+        ]),
+      );
+      store.setState({ pages });
+      for (const pageIndex of pageIndexes) {
+        if (!previousPages.has(pageIndex)) void loadPage(pageIndex);
+      }
+    },
+
+    addStroke(pageIndex: number, stroke: Stroke): void {
+      commitChange({ pageIndex, added: [createAnnotation(pageIndex, stroke)], removed: [] });
+    },
+
+    eraseStrokes(pageIndex: number, path: Point[], radius: number, groupKey: string): void {
+      const isHit = createStrokeHitTest(path, radius);
+      const removed = getOwnAnnotations(pageIndex).filter(
+        ({ content }) => content.kind !== 'note' && isHit(content),
+      );
+      commitChange({ pageIndex, added: [], removed }, groupKey);
+    },
+
+    /** Adds, edits, moves or (with empty text) deletes a note. Returns the row that now holds it. */
+    saveNote(
+      pageIndex: number,
+      previous: Annotation<Note> | null,
+      note: Note,
+      groupKey?: string,
+    ): Annotation<Note> | null {
+      const saved = note.text === '' ? null : createAnnotation(pageIndex, note);
+      commitChange(
+        { pageIndex, added: saved ? [saved] : [], removed: previous ? [previous] : [] },
+        groupKey,
+      );
+      return saved;
+    },
+
+    /** Undoes or redoes one change and returns its page index, or `null` when there is none. */
+    revertChange(direction: keyof History): number | null {
+      const result = revertChange(store.getState().history, direction, createId);
+      if (result) saveChange(result.change, result.history);
+      return result?.change.pageIndex ?? null;
+    },
+  };
+}

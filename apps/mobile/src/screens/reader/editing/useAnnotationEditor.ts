@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import { markNotebookUpdated } from '../../../database/readerRepository';
+import type { Annotation } from '../../../database/schema/annotations';
+import { useAccount } from '../../../hooks/useAccount';
+import { showErrorToast } from '../../../hooks/useAction';
+import type { Account } from '../../../services/account';
+import { showToast } from '../../../stores/overlayStore';
+import { createAnnotationEditor, type AnnotationEditor } from './annotationEditor';
+import { EMPTY_HISTORY } from './history';
+
+async function finishEditing(account: Account, editor: AnnotationEditor, itemId: string) {
+  const { annotationWriter, database, signal } = account;
+  if (editor.store.getState().history === EMPTY_HISTORY) return;
+  const isSaved = await annotationWriter.flush();
+  if (signal.aborted) return;
+  // Once per visit: every write to `notebooks` makes the library's lists read their rows again.
+  if (isSaved) return markNotebookUpdated(database, itemId);
+  showToast({
+    message: 'Your latest writing is not saved yet. Deskleaf keeps trying while it is open.',
+    action: { label: 'Retry', onPress: () => finishEditing(account, editor, itemId) },
+  });
+}
+
+/** The editor lasts as long as the component, which must be keyed by `itemId`. */
+export function useAnnotationEditor(itemId: string, baseAnnotations?: Annotation[]) {
+  const account = useAccount();
+  const [editor] = useState(() => createAnnotationEditor(account, itemId, baseAnnotations));
+  useEffect(
+    () => () => void finishEditing(account, editor, itemId).catch(showErrorToast),
+    [account, editor, itemId],
+  );
+  return editor;
+}

@@ -1,0 +1,102 @@
+import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
+import { memo, useEffect, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { AnnotationEditor } from '../editing/annotationEditor';
+import { getPageRect, type PageLayout, type Size, type Zoom } from '../viewport/geometry';
+import type { Camera } from '../viewport/useCamera';
+import { createInkCache, type InkView } from './inkCache';
+import { recordInkFrame } from './inkFrame';
+import type { StrokeContext } from './strokeActions';
+
+/** Skia reads the current frame from the JavaScript thread at mount, so disposal trails behind. */
+const RETAINED_FRAME_COUNT = 4;
+
+/** Returns the pictures of the stored strokes by page index. It follows the editor without renders. */
+function useStoredInk(editor: AnnotationEditor, view: InkView) {
+  const pictures = useSharedValue<Record<number, SkPicture>>({});
+  const inkCache = useMemo(() => {
+    const replacePicture = (pageIndex: number, picture: SkPicture | null) => {
+      'worklet';
+      const nextPictures = { ...pictures.get() };
+      nextPictures[pageIndex]?.dispose();
+      delete nextPictures[pageIndex];
+      if (picture) nextPictures[pageIndex] = picture;
+      pictures.set(nextPictures);
+    };
+    return createInkCache((pageIndex, picture) => scheduleOnUI(replacePicture, pageIndex, picture));
+  }, [pictures]);
+
+  useEffect(() => {
+    inkCache.update(view, editor.store.getState().pages);
+    return editor.store.subscribe(({ pages }) => inkCache.update(view, pages));
+  }, [editor, inkCache, view]);
+  useEffect(() => inkCache.clear, [inkCache]);
+  return pictures;
+}
+
+const FrameCanvas = memo(function FrameCanvas({ frame }: { frame: DerivedValue<SkPicture> }) {
+  const retiredFrames = useSharedValue<SkPicture[]>([]);
+  useAnimatedReaction(
+    () => frame.get(),
+    (currentFrame, previousFrame) => {
+      if (!previousFrame || previousFrame === currentFrame) return;
+      const frames = retiredFrames.get();
+      frames.push(previousFrame);
+      if (frames.length > RETAINED_FRAME_COUNT) frames.shift()?.dispose();
+    },
+  );
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Picture picture={frame} />
+    </Canvas>
+  );
+});
+
+interface InkCanvasProps {
+  editor: AnnotationEditor;
+  strokes: StrokeContext;
+  camera: Camera;
+  pages: PageLayout[];
+  viewport: Size;
+  settledZoom: Zoom;
+}
+
+/** Draws all ink on one viewport-sized canvas, whose content follows the camera on the UI thread. */
+export function InkCanvas({
+  editor,
+  strokes,
+  camera,
+  pages,
+  viewport,
+  settledZoom,
+}: InkCanvasProps) {
+  const { scale: pixelRatio } = useWindowDimensions();
+  const view = useMemo(
+    () => ({ pages, viewport, zoom: settledZoom, pixelRatio }),
+    [pages, viewport, settledZoom, pixelRatio],
+  );
+  const storedInk = useStoredInk(editor, view);
+  const { zoom, position } = camera;
+  const { activeStroke, finishedStrokes } = strokes;
+
+  const frame = useDerivedValue(() => {
+    const active = activeStroke.get();
+    const liveStrokes = [...finishedStrokes.get(), ...(active ? [active] : [])];
+    const framePages = pages.map((page) => ({
+      rect: getPageRect(page, viewport, zoom.get(), position.get()),
+      storedInk: storedInk.get()[page.pageIndex],
+      liveStrokes: liveStrokes.filter((stroke) => stroke.pageIndex === page.pageIndex),
+    }));
+    return recordInkFrame(framePages, viewport, pixelRatio);
+  });
+
+  return <FrameCanvas frame={frame} />;
+}

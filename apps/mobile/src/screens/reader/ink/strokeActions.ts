@@ -1,0 +1,91 @@
+'worklet';
+
+// A worklet captures the functions that it calls when it is defined, so callees come first.
+
+import { clamp, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { MAX_PRESSURE } from '../../../database/schema/annotations';
+import { getDistance, type Point } from '../viewport/geometry';
+import type { LiveStroke } from './inkFrame';
+import type { StrokeStyle } from './strokeGeometry';
+
+const FINGER_PRESSURE = MAX_PRESSURE / 2;
+/** The weight of a new pressure reading against the previous sample's. */
+const PRESSURE_RESPONSE = 0.4;
+/** In page units: under half a point on a tablet at 100%. */
+const MIN_SAMPLE_DISTANCE = 6;
+
+export interface ActiveStroke extends LiveStroke {
+  /** Unique among the strokes of one Reader. */
+  sequence: number;
+  isStylus: boolean;
+  /** The pressure that the next sample moves towards. */
+  targetPressure: number;
+  /** How many samples of an eraser stroke were passed to `onErase`. */
+  erasedSampleCount: number;
+}
+
+/** The shared values are written on the UI thread; the callbacks run on the JavaScript thread. */
+export interface StrokeContext {
+  activeStroke: SharedValue<ActiveStroke | null>;
+  finishedStrokes: SharedValue<LiveStroke<StrokeStyle>[]>;
+  strokeCount: SharedValue<number>;
+  onFinishStroke: (stroke: LiveStroke<StrokeStyle>) => void;
+  onErase: (path: LiveStroke, sequence: number) => void;
+}
+
+export function startStroke(
+  context: StrokeContext,
+  stroke: Pick<ActiveStroke, 'pageIndex' | 'style' | 'isStylus'>,
+  { x, y }: Point,
+): void {
+  context.strokeCount.set(context.strokeCount.get() + 1);
+  context.activeStroke.set({
+    ...stroke,
+    sequence: context.strokeCount.get(),
+    samples: [{ x, y, pressure: FINGER_PRESSURE }],
+    targetPressure: FINGER_PRESSURE,
+    erasedSampleCount: 0,
+  });
+}
+
+/** `pressure` is between 0 and 1. It arrives in events of its own, apart from the positions. */
+export function setStylusPressure({ activeStroke }: StrokeContext, pressure: number | undefined) {
+  const stroke = activeStroke.get();
+  // A stylus without a pressure sensor reports 0, or NaN on iOS.
+  if (!stroke?.isStylus || !pressure) return;
+  stroke.targetPressure = Math.round(clamp(pressure, 0, 1) * MAX_PRESSURE);
+  if (stroke.samples.length > 2) return;
+  for (const sample of stroke.samples) sample.pressure = stroke.targetPressure;
+}
+
+function reportErasedPath({ onErase }: StrokeContext, stroke: ActiveStroke): void {
+  const { pageIndex, style, erasedSampleCount } = stroke;
+  const samples = stroke.samples.slice(Math.max(0, erasedSampleCount - 1));
+  stroke.erasedSampleCount = stroke.samples.length;
+  scheduleOnRN(onErase, { pageIndex, style, samples }, stroke.sequence);
+}
+
+export function extendStroke(context: StrokeContext, point: Point, isConfirmed: boolean): void {
+  const stroke = context.activeStroke.get();
+  const lastSample = stroke?.samples.at(-1);
+  if (!stroke || !lastSample || getDistance(lastSample, point) < MIN_SAMPLE_DISTANCE) return;
+  const pressureChange = (stroke.targetPressure - lastSample.pressure) * PRESSURE_RESPONSE;
+  const pressure = Math.round(lastSample.pressure + pressureChange);
+  stroke.samples.push({ x: point.x, y: point.y, pressure });
+  context.activeStroke.modify();
+  if (stroke.style.kind === 'eraser' && isConfirmed) reportErasedPath(context, stroke);
+}
+
+/** The stroke stays in `finishedStrokes` until its page's picture includes it, so it never blinks. */
+export function finishStroke(context: StrokeContext): void {
+  const stroke = context.activeStroke.get();
+  if (!stroke) return;
+  context.activeStroke.set(null);
+  const { pageIndex, style, samples } = stroke;
+  if (style.kind === 'eraser') return reportErasedPath(context, stroke);
+  const finishedStroke = { pageIndex, style, samples };
+  context.finishedStrokes.set([...context.finishedStrokes.get(), finishedStroke]);
+  scheduleOnRN(context.onFinishStroke, finishedStroke);
+}

@@ -1,0 +1,56 @@
+import { clamp } from 'react-native-reanimated';
+
+import type { Stroke } from '../../../database/schema/annotations';
+import { doRectsIntersect, getDistance, type Point, type Rect } from '../viewport/geometry';
+import { decodeSamples, getSampleBounds } from './strokeGeometry';
+
+type Segment = [Point, Point];
+
+const boundsByStroke = new WeakMap<Stroke, Rect>();
+
+export function getStrokeBounds(stroke: Stroke): Rect {
+  const bounds =
+    boundsByStroke.get(stroke) ?? getSampleBounds(decodeSamples(stroke.points), 2 * stroke.width);
+  boundsByStroke.set(stroke, bounds);
+  return bounds;
+}
+
+function listSegments(points: Point[]): Segment[] {
+  return points.map((point, index) => [points[index - 1] ?? point, point]);
+}
+
+function getDistanceToSegment(point: Point, [start, end]: Segment): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
+  const fraction = clamp(projection / (deltaX ** 2 + deltaY ** 2 || 1), 0, 1);
+  return getDistance(point, { x: start.x + deltaX * fraction, y: start.y + deltaY * fraction });
+}
+
+function areOnOppositeSides(points: Segment, [start, end]: Segment): boolean {
+  const getSide = ({ x, y }: Point) =>
+    (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  return getSide(points[0]) * getSide(points[1]) < 0;
+}
+
+function getSegmentDistance(first: Segment, second: Segment): number {
+  if (areOnOppositeSides(first, second) && areOnOppositeSides(second, first)) return 0;
+  return Math.min(
+    ...first.map((point) => getDistanceToSegment(point, second)),
+    ...second.map((point) => getDistanceToSegment(point, first)),
+  );
+}
+
+/** Returns a test for the strokes that a disc of `radius` touches as it moves along `path`. */
+export function createStrokeHitTest(path: Point[], radius: number): (stroke: Stroke) => boolean {
+  const pathBounds = getSampleBounds(path, radius);
+  const pathSegments = listSegments(path);
+  return (stroke) =>
+    doRectsIntersect(getStrokeBounds(stroke), pathBounds) &&
+    listSegments(decodeSamples(stroke.points)).some((strokeSegment) =>
+      pathSegments.some(
+        (pathSegment) =>
+          getSegmentDistance(strokeSegment, pathSegment) <= radius + stroke.width / 2,
+      ),
+    );
+}

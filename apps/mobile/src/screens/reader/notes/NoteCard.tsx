@@ -1,0 +1,90 @@
+import { StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { PAGE_WIDTH_UNITS, type Note } from '../../../database/schema/annotations';
+import { palettes } from '../../../theme';
+import type { Point, Size } from '../viewport/geometry';
+import { clampNotePosition, getNoteLimits, NOTE_METRICS } from './noteLayout';
+
+const NOTE_COLORS = { own: '#FEF3B8', readOnly: palettes.light.primaryTint };
+const DRAG_MIN_DISTANCE = 8;
+
+interface NoteCardProps {
+  note: Note;
+  /** The page's size on screen. */
+  page: Size;
+  isReadOnly: boolean;
+  /** False while a drawing tool is selected, so that strokes can cross the note. */
+  isTouchable: boolean;
+  onPress: () => void;
+  onMove: (position: Point) => void;
+}
+
+export function NoteCard({ note, page, isReadOnly, isTouchable, onPress, onMove }: NoteCardProps) {
+  const pointsPerUnit = page.width / PAGE_WIDTH_UNITS;
+  const position = clampNotePosition(note, page);
+  const { maxWidth, lineCount } = getNoteLimits(position, page);
+  const dragStart = useSharedValue({ x: 0, y: 0 });
+  const dragOffset = useSharedValue({ x: 0, y: 0 });
+
+  function dropNote(offset: Point): void {
+    const x = position.x + offset.x / pointsPerUnit;
+    const y = position.y + offset.y / pointsPerUnit;
+    onMove(clampNotePosition({ x, y }, page));
+  }
+
+  // Window coordinates, because platforms differ in how a transformed ancestor affects the others.
+  const drag = Gesture.Pan()
+    .enabled(!isReadOnly)
+    .minDistance(DRAG_MIN_DISTANCE)
+    .onBegin((event) => dragStart.set({ x: event.absoluteX, y: event.absoluteY }))
+    .onUpdate((event) => {
+      const { x, y } = dragStart.get();
+      dragOffset.set({ x: event.absoluteX - x, y: event.absoluteY - y });
+    })
+    .onEnd(() => scheduleOnRN(dropNote, dragOffset.get()));
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragOffset.get().x }, { translateY: dragOffset.get().y }],
+  }));
+
+  const frameStyle = {
+    left: position.x * pointsPerUnit,
+    top: position.y * pointsPerUnit,
+    maxWidth: maxWidth * pointsPerUnit,
+  };
+  const cardStyle = {
+    padding: NOTE_METRICS.padding * pointsPerUnit,
+    borderRadius: NOTE_METRICS.padding * pointsPerUnit,
+    backgroundColor: isReadOnly ? NOTE_COLORS.readOnly : NOTE_COLORS.own,
+  };
+  const textStyle = {
+    fontSize: NOTE_METRICS.fontSize * pointsPerUnit,
+    lineHeight: NOTE_METRICS.lineHeight * pointsPerUnit,
+  };
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[styles.frame, !isTouchable && styles.inert, frameStyle, dragStyle]}>
+        <Touchable
+          aria-label={`Note: ${note.text}`}
+          style={[styles.card, cardStyle]}
+          onPress={onPress}
+        >
+          <Text allowFontScaling={false} numberOfLines={lineCount} style={[styles.text, textStyle]}>
+            {note.text}
+          </Text>
+        </Touchable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute' },
+  inert: { pointerEvents: 'none' },
+  card: { justifyContent: 'center', boxShadow: '0 1px 4px rgba(17, 24, 39, 0.25)' },
+  text: { color: palettes.light.text },
+});

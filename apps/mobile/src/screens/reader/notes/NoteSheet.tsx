@@ -1,0 +1,106 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { NOTE_MAX_LENGTH, type Annotation, type Note } from '../../../database/schema/annotations';
+import { spacing } from '../../../theme';
+import { createId } from '../../../utils/createId';
+import type { AnnotationEditor } from '../editing/annotationEditor';
+
+const AUTOSAVE_DELAY_MS = 1000;
+
+export interface OpenNote {
+  pageIndex: number;
+  note: Note;
+  /** `null` for a new note. */
+  stored: Annotation<Note> | null;
+  isReadOnly: boolean;
+}
+
+interface NoteSheetProps {
+  editor: AnnotationEditor;
+  openNote: OpenNote;
+  onClose: () => void;
+}
+
+/** Saves after a pause in typing, when the app leaves the foreground, and at unmount. */
+function useNoteAutosave(editor: AnnotationEditor, openNote: OpenNote, text: string) {
+  const [groupKey] = useState(createId);
+  const storedRef = useRef(openNote.stored);
+  const latestTextRef = useRef(text);
+
+  function saveText(nextText: string): void {
+    latestTextRef.current = nextText;
+    const note = { ...openNote.note, text: nextText.trim() };
+    if (note.text === (storedRef.current?.content.text ?? '')) return;
+    storedRef.current = editor.saveNote(openNote.pageIndex, storedRef.current, note, groupKey);
+  }
+  const saveLatestText = useEffectEvent(() => saveText(latestTextRef.current));
+
+  useEffect(() => {
+    latestTextRef.current = text;
+    const timer = setTimeout(() => saveLatestText(), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveLatestText());
+    return () => {
+      subscription.remove();
+      saveLatestText();
+    };
+  }, []);
+  return saveText;
+}
+
+function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
+  const [text, setText] = useState(openNote.note.text);
+  const saveText = useNoteAutosave(editor, openNote, text);
+
+  function deleteNote(): void {
+    saveText('');
+    onClose();
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      {openNote.stored && (
+        <Button label="Delete" icon="trash-outline" variant="neutral" onPress={deleteNote} />
+      )}
+      <Button label="Done" style={styles.doneButton} onPress={onClose} />
+    </View>
+  );
+  return (
+    <Sheet title={openNote.stored ? 'Edit note' : 'New note'} footer={footer} onClose={onClose}>
+      <TextField
+        label="Note text"
+        isLabelHidden
+        placeholder="Write your note"
+        hint="Saved as you type. Drag a note on the page to move it."
+        value={text}
+        maxLength={NOTE_MAX_LENGTH}
+        multiline
+        autoFocus
+        style={styles.input}
+        onChangeText={setText}
+      />
+    </Sheet>
+  );
+}
+
+export function NoteSheet(props: NoteSheetProps) {
+  if (!props.openNote.isReadOnly) return <NoteEditorSheet {...props} />;
+  return (
+    <Sheet title="Note" subtitle="Sent with this copy" onClose={props.onClose}>
+      <Text selectable>{props.openNote.note.text}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { height: 132 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  doneButton: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { BookPage } from '../../../database/readerRepository';
+import { useIsOnline } from '../../../hooks/useAccount';
+import { useBookDownloadState, useBookFileUri } from '../../../hooks/useBookDownloads';
+import { PageMessage } from './PageMessage';
+
+// Downscaling to the view's size at 100% would discard the pixels that zooming needs.
+const IMAGE_PROPS = {
+  style: StyleSheet.absoluteFill,
+  contentFit: 'fill',
+  allowDownscaling: false,
+  cachePolicy: 'none',
+  accessible: false,
+} as const;
+
+const MISSING_TITLE = 'This page is not downloaded yet';
+
+function MissingPage({ bookId }: { bookId: string }) {
+  const isOnline = useIsOnline();
+  const status = useBookDownloadState(bookId)?.status;
+  if (!isOnline) {
+    const hint = 'You are offline. It will appear when you are connected again.';
+    return <PageMessage icon="cloud-offline-outline" title={MISSING_TITLE} hint={hint} />;
+  }
+  if (status === undefined || status === 'downloaded') return null;
+  if (status === 'downloading' || status === 'notDownloaded') {
+    return <PageMessage title="Downloading this page" />;
+  }
+  const hint = 'The download stopped. Check the book in My Library.';
+  return <PageMessage icon="alert-circle-outline" title={MISSING_TITLE} hint={hint} />;
+}
+
+function ZoomImage({ bookId, fileKey }: { bookId: string; fileKey: string }) {
+  const uri = useBookFileUri(bookId, fileKey);
+  return uri && <Image source={{ uri }} {...IMAGE_PROPS} />;
+}
+
+interface BookPageImageProps {
+  bookId: string;
+  page: BookPage;
+  isZoomed: boolean;
+}
+
+export function BookPageImage({ bookId, page, isZoomed }: BookPageImageProps) {
+  const uri = useBookFileUri(bookId, page.imageKey);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!uri) return <MissingPage bookId={bookId} />;
+  if (hasFailed) {
+    const hint = 'Remove the download in My Library, then open the book again.';
+    return <PageMessage icon="alert-circle-outline" title="This page did not open" hint={hint} />;
+  }
+  return (
+    <>
+      <Image source={{ uri }} onError={() => setHasFailed(true)} {...IMAGE_PROPS} />
+      {isZoomed && <ZoomImage bookId={bookId} fileKey={page.zoomImageKey} />}
+    </>
+  );
+}

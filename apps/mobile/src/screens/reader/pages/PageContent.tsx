@@ -1,0 +1,39 @@
+import type { PageSource } from '../document/readerDocument';
+import type { PageInfo } from '../document/usePageInfo';
+import { MIN_SCALE, type PageLayout } from '../viewport/geometry';
+import { BookPageImage } from './BookPageImage';
+import { PaperBackground } from './PaperBackground';
+import { PdfPage } from './PdfPage';
+import { SupersampledView } from './SupersampledView';
+
+interface PageContentProps {
+  source: PageSource;
+  info: PageInfo;
+  page: PageLayout;
+  /** The zoom at which the page came to rest. */
+  scale: number;
+}
+
+/** Everything of a page that lies under the annotations. */
+export function PageContent({ source, info: { bookPage }, page, scale }: PageContentProps) {
+  switch (source.kind) {
+    case 'book':
+      return (
+        bookPage && (
+          <BookPageImage bookId={source.bookId} page={bookPage} isZoomed={scale > MIN_SCALE} />
+        )
+      );
+    case 'pdf':
+      return <PdfPage uri={source.uri} page={page} scale={scale} />;
+    case 'paper':
+      return (
+        <SupersampledView size={page} factor={scale}>
+          <PaperBackground
+            paper={source.paper}
+            width={page.width * scale}
+            height={page.height * scale}
+          />
+        </SupersampledView>
+      );
+  }
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useAdapters } from '../../../hooks/useAdapters';
+import type { PageLayout } from '../viewport/geometry';
+import { PageMessage } from './PageMessage';
+import { SupersampledView } from './SupersampledView';
+
+/** Larger bitmaps exceed the texture limit of some Android tablets. */
+const MAX_RENDER_PIXELS = 4096;
+
+export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; scale: number }) {
+  const { PdfPageView } = useAdapters();
+  const { scale: pixelRatio } = useWindowDimensions();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <PageMessage icon="alert-circle-outline" title="This page did not open" />;
+  const maxFactor = MAX_RENDER_PIXELS / (Math.max(page.width, page.height) * pixelRatio);
+  // Whole steps keep small changes of zoom from rendering the page again.
+  const factor = Math.max(1, Math.min(Math.ceil(scale), maxFactor));
+  return (
+    <SupersampledView size={page} factor={factor}>
+      <PdfPageView
+        uri={uri}
+        pageIndex={page.pageIndex}
+        width={page.width * factor}
+        height={page.height * factor}
+        onError={() => setHasFailed(true)}
+      />
+    </SupersampledView>
+  );
+}

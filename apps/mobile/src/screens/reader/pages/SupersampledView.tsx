@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Size } from '../viewport/geometry';
+
+interface SupersampledViewProps {
+  size: Size;
+  factor: number;
+  children: ReactNode;
+}
+
+/**
+ * Lays its children out at `factor` times `size` and scales them back down. Under a zoom of the
+ * same factor they are drawn pixel for pixel, and a new factor never moves them.
+ */
+export function SupersampledView({ size, factor, children }: SupersampledViewProps) {
+  const width = size.width * factor;
+  const height = size.height * factor;
+  return (
+    <View style={[styles.view, { width, height, transform: [{ scale: 1 / factor }] }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { position: 'absolute', transformOrigin: 'top left', pointerEvents: 'box-none' },
+});

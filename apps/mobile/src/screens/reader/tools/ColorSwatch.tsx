@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, radii } from '../../../theme';
+
+interface ColorSwatchProps {
+  label: string;
+  color: string;
+  isSelected: boolean;
+  role?: 'radio' | 'button';
+  onPress: () => void;
+}
+
+export function ColorSwatch({
+  label,
+  color,
+  isSelected,
+  role = 'radio',
+  onPress,
+}: ColorSwatchProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'radio' ? isSelected : undefined}
+      style={styles.target}
+      onPress={onPress}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <View style={[styles.dot, { backgroundColor: color }]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  target: { alignItems: 'center', justifyContent: 'center' },
+  ring: { padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
+  selectedRing: { borderColor: colors.primary },
+  dot: {
+    width: 28,
+    height: 28,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

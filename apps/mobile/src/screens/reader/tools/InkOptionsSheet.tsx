@@ -1,0 +1,106 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { Sheet } from '../../../components/Sheet';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import {
+  INK_OPTIONS,
+  updateInkSettings,
+  updateToolSettings,
+  useReaderToolStore,
+  type InkSettings,
+  type InkTool,
+} from '../../../stores/readerToolStore';
+import { createStyles, radii, spacing } from '../../../theme';
+import { HIGHLIGHTER_OPACITY } from '../ink/strokeDrawing';
+import { PAGE_COLOR } from '../pages/PaperBackground';
+import { ColorSwatch } from './ColorSwatch';
+
+/** In page units. */
+const SAMPLE_VIEW_BOX = '0 0 1500 800';
+const SAMPLE_PATH = 'M300 480 C 500 160 640 260 750 400 S 1000 640 1200 320';
+
+function StrokeSample({ tool, color, width }: InkSettings & { tool: InkTool }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.sample}>
+      <Svg width="100%" height="100%" viewBox={SAMPLE_VIEW_BOX}>
+        <Path
+          d={SAMPLE_PATH}
+          fill="none"
+          stroke={color}
+          strokeWidth={width}
+          strokeLinecap="round"
+          strokeOpacity={tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+export function InkOptionsSheet({ tool, onClose }: { tool: InkTool; onClose: () => void }) {
+  const styles = useStyles();
+  const settings = useReaderToolStore();
+  const ink = settings[tool];
+  return (
+    <Sheet title={tool === 'pen' ? 'Pen' : 'Highlighter'} onClose={onClose}>
+      <View role="radiogroup" aria-label="Colour" style={styles.colors}>
+        {Object.entries(INK_OPTIONS[tool].colors).map(([name, color]) => (
+          <ColorSwatch
+            key={name}
+            label={name}
+            color={color}
+            isSelected={color === ink.color}
+            onPress={() => updateInkSettings(tool, { color })}
+          />
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Thickness" style={styles.widths}>
+        {Object.entries(INK_OPTIONS[tool].widths).map(([name, width]) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={width === ink.width}
+            style={[styles.width, width === ink.width && styles.selectedWidth]}
+            onPress={() => updateInkSettings(tool, { width })}
+          >
+            <StrokeSample tool={tool} color={ink.color} width={width} />
+            <Text variant="label" align="center" color={width === ink.width ? 'primary' : 'text'}>
+              {name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {settings.hasSeenStylus && (
+        <SettingsGroup>
+          <SwitchRow
+            icon="finger-print-outline"
+            label="Draw with a finger"
+            description="When off, only a stylus writes and fingers turn pages."
+            isOn={settings.allowsFingerDrawing}
+            onChange={(allowsFingerDrawing) => updateToolSettings({ allowsFingerDrawing })}
+          />
+        </SettingsGroup>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  colors: { flexDirection: 'row', justifyContent: 'space-between' },
+  widths: { flexDirection: 'row', gap: spacing.sm },
+  width: {
+    flex: 1,
+    gap: spacing.xs,
+    padding: 6,
+    borderRadius: radii.lg,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  selectedWidth: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  sample: { height: 52, borderRadius: radii.md, backgroundColor: PAGE_COLOR },
+}));

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import {
+  INK_OPTIONS,
+  updateInkSettings,
+  useReaderToolStore,
+  type InkTool,
+} from '../../../stores/readerToolStore';
+import { createStyles, spacing } from '../../../theme';
+import { ColorSwatch } from './ColorSwatch';
+import { InkOptionsSheet } from './InkOptionsSheet';
+import { isInkTool, type Tool } from './tool';
+
+const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
+  { tool: 'hand', label: 'Hand', icon: 'tool-hand' },
+  { tool: 'pen', label: 'Pen', icon: 'tool-pen' },
+  { tool: 'highlighter', label: 'Highlighter', icon: 'tool-highlighter' },
+  { tool: 'eraser', label: 'Eraser', icon: 'tool-eraser' },
+  { tool: 'note', label: 'Text note', icon: 'tool-note' },
+];
+const QUICK_COLOR_COUNT = 3;
+const OPTIONS_LABEL = 'Colour and thickness';
+
+/** Returns the first colours of the palette, the last one replaced by a selection beyond them. */
+function listQuickColors(inkTool: InkTool, selectedColor: string): [string, string][] {
+  const entries = Object.entries(INK_OPTIONS[inkTool].colors);
+  const selectedIndex = entries.findIndex(([, color]) => color === selectedColor);
+  const lastIndex = Math.max(selectedIndex, QUICK_COLOR_COUNT - 1);
+  return entries.filter((_, index) => index < QUICK_COLOR_COUNT - 1 || index === lastIndex);
+}
+
+interface ToolPickerProps {
+  tool: Tool;
+  hasQuickColors: boolean;
+  onSelect: (tool: Tool) => void;
+}
+
+export function ToolPicker({ tool, hasQuickColors, onSelect }: ToolPickerProps) {
+  const styles = useStyles();
+  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const inkTool = isInkTool(tool) ? tool : 'pen';
+  const selectedColor = useReaderToolStore((settings) => settings[inkTool].color);
+
+  function openOptions(): void {
+    onSelect(inkTool);
+    setIsOptionsOpen(true);
+  }
+
+  function selectColor(color: string): void {
+    onSelect(inkTool);
+    updateInkSettings(inkTool, { color });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label="Tool" style={styles.tools}>
+        {TOOLS.map((option) => (
+          <IconButton
+            key={option.tool}
+            role="radio"
+            aria-checked={option.tool === tool}
+            icon={option.icon}
+            label={option.label}
+            variant={option.tool === tool ? 'tinted' : 'plain'}
+            onPress={() =>
+              option.tool === tool && isInkTool(tool) ? openOptions() : onSelect(option.tool)
+            }
+          />
+        ))}
+      </View>
+      <View style={styles.divider} />
+      {hasQuickColors ? (
+        <>
+          {listQuickColors(inkTool, selectedColor).map(([name, color]) => (
+            <ColorSwatch
+              key={name}
+              label={`${name} ${inkTool}`}
+              color={color}
+              isSelected={color === selectedColor}
+              onPress={() => selectColor(color)}
+            />
+          ))}
+          <IconButton icon="options-outline" label={OPTIONS_LABEL} onPress={openOptions} />
+          <View style={styles.divider} />
+        </>
+      ) : (
+        <ColorSwatch
+          role="button"
+          label={OPTIONS_LABEL}
+          color={selectedColor}
+          isSelected
+          onPress={openOptions}
+        />
+      )}
+      {isOptionsOpen && <InkOptionsSheet tool={inkTool} onClose={() => setIsOptionsOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  tools: { flexDirection: 'row', gap: spacing.xs },
+  divider: { width: 1, height: 24, marginHorizontal: spacing.sm, backgroundColor: colors.border },
+}));

@@ -1,0 +1,183 @@
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { useReaderToolStore } from '../../../stores/readerToolStore';
+import type { ReaderDocument } from '../document/readerDocument';
+import { usePageInfo, type PageInfo } from '../document/usePageInfo';
+import type { AnnotationEditor } from '../editing/annotationEditor';
+import { InkCanvas } from '../ink/InkCanvas';
+import { useStrokeContext } from '../ink/useStrokeContext';
+import { clampNotePosition } from '../notes/noteLayout';
+import { NoteSheet, type OpenNote } from '../notes/NoteSheet';
+import { PageNotes } from '../notes/PageNotes';
+import { PageContent } from '../pages/PageContent';
+import { PageFrame } from '../pages/PageFrame';
+import { PageMarkers } from '../pages/PageMarkers';
+import { PAGE_COLOR } from '../pages/PaperBackground';
+import { isInkTool, type Tool } from '../tools/tool';
+import {
+  fitPage,
+  getPageZoom,
+  type PageLayout,
+  type Point,
+  type Size,
+  type Zoom,
+} from './geometry';
+import type { Camera } from './useCamera';
+import { usePageGesture } from './usePageGesture';
+
+interface PageViewportProps {
+  document: ReaderDocument;
+  editor: AnnotationEditor;
+  camera: Camera;
+  /** Its `pageIndex` is the current page. */
+  settledZoom: Zoom;
+  tool: Tool;
+  markers: ReactNode;
+}
+
+/** Returns the current page and its neighbours, which stay mounted so that a swipe reveals them. */
+function useOpenPages(document: ReaderDocument, pageIndex: number, viewport: Size) {
+  const previous = usePageInfo(document, pageIndex - 1);
+  const current = usePageInfo(document, pageIndex);
+  const next = usePageInfo(document, pageIndex + 1);
+  return useMemo(() => {
+    const openPages = [previous, current, next]
+      .filter((info) => info !== null)
+      .map((info) => ({
+        info,
+        page: { pageIndex: info.pageIndex, ...fitPage(info.size, viewport) },
+      }));
+    const pages = openPages.map(({ page }) => page);
+    return { openPages, pages, currentPage: pages.find((page) => page.pageIndex === pageIndex) };
+  }, [previous, current, next, pageIndex, viewport]);
+}
+
+function useDrawingTool(tool: Tool) {
+  const settings = useReaderToolStore((state) => (isInkTool(tool) ? state[tool] : null));
+  return useMemo(() => {
+    if (isInkTool(tool) && settings) return { kind: tool, ...settings };
+    return tool === 'eraser' ? tool : null;
+  }, [tool, settings]);
+}
+
+function describePage({ source }: ReaderDocument, { label }: PageInfo): string {
+  return source.kind === 'paper' ? `Page ${label}, ${source.paper} paper` : `Page ${label}`;
+}
+
+function createOpenNote(page: PageLayout, point: Point): OpenNote {
+  const note = { kind: 'note', text: '', ...clampNotePosition(point, page) } as const;
+  return { pageIndex: page.pageIndex, note, stored: null, isReadOnly: false };
+}
+
+function PageLayers(props: PageViewportProps & { viewport: Size }) {
+  const { document, editor, camera, settledZoom, tool, markers, viewport } = props;
+  const { pageCount } = document;
+  const { openPages, pages, currentPage } = useOpenPages(document, settledZoom.pageIndex, viewport);
+  const [openNote, setOpenNote] = useState<OpenNote | null>(null);
+  const strokes = useStrokeContext(editor);
+  const drawingTool = useDrawingTool(tool);
+  useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
+
+  const addNote = useCallback(
+    (point: Point) => currentPage && setOpenNote(createOpenNote(currentPage, point)),
+    [currentPage],
+  );
+  const onTap = tool === 'note' ? addNote : null;
+  const gesture = usePageGesture(
+    useMemo(
+      () =>
+        currentPage
+          ? { camera, page: currentPage, viewport, pageCount, strokes, drawingTool, onTap }
+          : null,
+      [camera, currentPage, viewport, pageCount, strokes, drawingTool, onTap],
+    ),
+  );
+
+  const getScale = (page: PageLayout) => getPageZoom(settledZoom, page.pageIndex).scale;
+  const frameProps = { viewport, camera };
+  return (
+    <>
+      {openPages.map(({ info, page }) => (
+        <PageFrame
+          key={page.pageIndex}
+          {...frameProps}
+          page={page}
+          role="group"
+          aria-label={describePage(document, info)}
+          aria-hidden={page !== currentPage}
+          style={styles.page}
+        >
+          <PageContent source={document.source} info={info} page={page} scale={getScale(page)} />
+        </PageFrame>
+      ))}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+        <InkCanvas
+          {...frameProps}
+          editor={editor}
+          strokes={strokes}
+          pages={pages}
+          settledZoom={settledZoom}
+        />
+      </View>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {pages.map((page) => (
+        <PageFrame
+          key={page.pageIndex}
+          {...frameProps}
+          page={page}
+          aria-hidden={page !== currentPage}
+          style={styles.transparentToTouch}
+        >
+          {(['base', 'own'] as const).map((layer) => (
+            <PageNotes
+              key={layer}
+              editor={editor}
+              layer={layer}
+              page={page}
+              isTouchable={!drawingTool}
+              scale={getScale(page)}
+              onOpen={setOpenNote}
+            />
+          ))}
+        </PageFrame>
+      ))}
+      {markers && currentPage && (
+        <PageMarkers {...frameProps} page={currentPage}>
+          {markers}
+        </PageMarkers>
+      )}
+      {openNote && (
+        <NoteSheet editor={editor} openNote={openNote} onClose={() => setOpenNote(null)} />
+      )}
+    </>
+  );
+}
+
+/** From the bottom: page content, ink, the gesture surface, text notes and markers. */
+export function PageViewport(props: PageViewportProps) {
+  const [viewport, setViewport] = useState<Size | null>(null);
+  return (
+    <View
+      testID="page-viewport"
+      style={styles.viewport}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0) {
+          setViewport({ width: layout.width, height: layout.height });
+        }
+      }}
+    >
+      {viewport && <PageLayers {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  page: { backgroundColor: PAGE_COLOR, boxShadow: '0 1px 10px rgba(17, 24, 39, 0.14)' },
+  inert: { pointerEvents: 'none' },
+  transparentToTouch: { pointerEvents: 'box-none' },
+});

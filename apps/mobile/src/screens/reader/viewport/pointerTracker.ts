@@ -1,0 +1,176 @@
+'worklet';
+
+// A worklet captures the functions that it calls when it is defined, so callees come first.
+
+import { getDistance, type Point } from './geometry';
+
+const TAP_MAX_DISTANCE = 10;
+const TAP_MAX_DURATION_MS = 400;
+const DOUBLE_TAP_MAX_DISTANCE = 40;
+const DOUBLE_TAP_MAX_DELAY_MS = 350;
+/** The second finger of a pinch lands within this time of the first. */
+const PINCH_MAX_DELAY_MS = 200;
+const PINCH_MIN_SPREAD_CHANGE = 20;
+
+export interface Pointer extends Point {
+  id: number;
+}
+
+export interface PointerInput {
+  pointers: Pointer[];
+  timeMs: number;
+}
+
+export interface PointerDownInput extends PointerInput {
+  isStylus: boolean;
+  /** Whether this kind of pointer draws with the selected tool. */
+  canDraw: boolean;
+}
+
+export type PointerAction =
+  | { type: 'startStroke'; point: Point; isStylus: boolean }
+  /** Until `isConfirmed`, the stroke may still turn out to be the first finger of a pinch. */
+  | { type: 'extendStroke'; point: Point; isConfirmed: boolean }
+  | { type: 'finishStroke' }
+  | { type: 'discardStroke' }
+  | { type: 'pan'; from: Point; to: Point }
+  | { type: 'pinch'; from: Point; to: Point; ratio: number }
+  | { type: 'release' }
+  | { type: 'tap' | 'doubleTap'; point: Point };
+
+/** Follows pointers by ID, so one pointer's position never enters another's stroke. */
+export interface PointerTracker {
+  mode: 'idle' | 'drawing' | 'navigating';
+  /** The drawing pointer, or the navigating ones. */
+  pointers: Pointer[];
+  isStylus: boolean;
+  startPoint: Point;
+  startTimeMs: number;
+  hasMoved: boolean;
+  startSpread: number;
+  isPinching: boolean;
+  lastTap: (Point & { timeMs: number }) | null;
+}
+
+export function createPointerTracker(): PointerTracker {
+  return {
+    mode: 'idle',
+    pointers: [],
+    isStylus: false,
+    startPoint: { x: 0, y: 0 },
+    startTimeMs: 0,
+    hasMoved: false,
+    startSpread: 0,
+    isPinching: false,
+    lastTap: null,
+  };
+}
+
+/** Returns the midpoint of the first two pointers and the distance between them. */
+function measurePointers([first, second]: Pointer[]): Point & { spread: number } {
+  if (!first || !second) return { x: first?.x ?? 0, y: first?.y ?? 0, spread: 0 };
+  const spread = getDistance(first, second);
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, spread };
+}
+
+function isStrokeConfirmed(tracker: PointerTracker, timeMs: number): boolean {
+  return (
+    tracker.isStylus || (tracker.hasMoved && timeMs - tracker.startTimeMs > PINCH_MAX_DELAY_MS)
+  );
+}
+
+/** Ends the gesture. A stylus stroke that the system interrupts is kept; a finger may be a palm. */
+export function endGesture(tracker: PointerTracker, timeMs: number): PointerAction[] {
+  const { mode } = tracker;
+  tracker.mode = 'idle';
+  tracker.pointers = [];
+  if (mode === 'navigating') return [{ type: 'release' }];
+  if (mode === 'idle') return [];
+  return [{ type: isStrokeConfirmed(tracker, timeMs) ? 'finishStroke' : 'discardStroke' }];
+}
+
+function startGesture(
+  tracker: PointerTracker,
+  pointer: Pointer,
+  { isStylus, canDraw, timeMs }: PointerDownInput,
+): PointerAction[] {
+  tracker.mode = canDraw ? 'drawing' : 'navigating';
+  tracker.pointers = [pointer];
+  tracker.isStylus = isStylus;
+  tracker.startPoint = pointer;
+  tracker.startTimeMs = timeMs;
+  tracker.hasMoved = false;
+  tracker.isPinching = false;
+  return canDraw ? [{ type: 'startStroke', point: pointer, isStylus }] : [];
+}
+
+function addPointer(
+  tracker: PointerTracker,
+  pointer: Pointer,
+  input: PointerDownInput,
+): PointerAction[] {
+  if (tracker.mode === 'idle') return startGesture(tracker, pointer, input);
+  const isDrawing = tracker.mode === 'drawing';
+  if (input.isStylus && input.canDraw && !tracker.isStylus) {
+    return [
+      { type: isDrawing ? 'discardStroke' : 'release' },
+      ...startGesture(tracker, pointer, input),
+    ];
+  }
+  if (isDrawing && isStrokeConfirmed(tracker, input.timeMs)) return [];
+  tracker.mode = 'navigating';
+  tracker.hasMoved = true;
+  tracker.pointers.push(pointer);
+  tracker.startSpread = measurePointers(tracker.pointers).spread;
+  return isDrawing ? [{ type: 'discardStroke' }] : [];
+}
+
+export function trackPointerDown(tracker: PointerTracker, input: PointerDownInput) {
+  return input.pointers.flatMap((pointer) => addPointer(tracker, pointer, input));
+}
+
+export function trackPointerMove(tracker: PointerTracker, input: PointerInput): PointerAction[] {
+  const from = measurePointers(tracker.pointers);
+  tracker.pointers = tracker.pointers.map(
+    (pointer) => input.pointers.find(({ id }) => id === pointer.id) ?? pointer,
+  );
+  const to = measurePointers(tracker.pointers);
+  if (getDistance(from, to) === 0 && from.spread === to.spread) return [];
+  if (getDistance(tracker.startPoint, to) > TAP_MAX_DISTANCE) tracker.hasMoved = true;
+
+  if (tracker.mode === 'drawing') {
+    const isConfirmed = isStrokeConfirmed(tracker, input.timeMs);
+    return [{ type: 'extendStroke', point: to, isConfirmed }];
+  }
+  if (from.spread > 0 && Math.abs(to.spread - tracker.startSpread) > PINCH_MIN_SPREAD_CHANGE) {
+    tracker.isPinching = true;
+  }
+  if (tracker.isPinching) {
+    return [{ type: 'pinch', from, to, ratio: from.spread > 0 ? to.spread / from.spread : 1 }];
+  }
+  return tracker.hasMoved ? [{ type: 'pan', from, to }] : [];
+}
+
+function trackTap(tracker: PointerTracker, timeMs: number): PointerAction {
+  const { lastTap, startPoint: point } = tracker;
+  const isDoubleTap =
+    lastTap !== null &&
+    tracker.startTimeMs - lastTap.timeMs < DOUBLE_TAP_MAX_DELAY_MS &&
+    getDistance(lastTap, point) < DOUBLE_TAP_MAX_DISTANCE;
+  tracker.lastTap = isDoubleTap ? null : { x: point.x, y: point.y, timeMs };
+  return { type: isDoubleTap ? 'doubleTap' : 'tap', point };
+}
+
+/** A pan stays in `navigating` mode until `endGesture`, whose event carries the velocity. */
+export function trackPointerUp(tracker: PointerTracker, input: PointerInput): PointerAction[] {
+  const pointerCount = tracker.pointers.length;
+  tracker.pointers = tracker.pointers.filter(
+    (pointer) => !input.pointers.some(({ id }) => id === pointer.id),
+  );
+  if (tracker.pointers.length > 0 || pointerCount === 0) return [];
+  const isDrawing = tracker.mode === 'drawing';
+  const isTap = !tracker.hasMoved && input.timeMs - tracker.startTimeMs < TAP_MAX_DURATION_MS;
+  if (!isDrawing && !isTap) return [];
+  tracker.mode = 'idle';
+  return [isDrawing ? { type: 'finishStroke' } : trackTap(tracker, input.timeMs)];
+}

@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { Gesture, PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { showToast } from '../../../stores/overlayStore';
+import { updateToolSettings, useReaderToolStore } from '../../../stores/readerToolStore';
+import { setStylusPressure } from '../ink/strokeActions';
+import { isPointOnPage, runPointerActions, type GestureContext } from './pointerActions';
+import {
+  createPointerTracker,
+  endGesture,
+  trackPointerDown,
+  trackPointerMove,
+  trackPointerUp,
+  type PointerTracker,
+} from './pointerTracker';
+
+const STYLUS = PointerType.STYLUS;
+
+function recordStylus(): void {
+  if (useReaderToolStore.getState().hasSeenStylus) return;
+  updateToolSettings({ hasSeenStylus: true });
+  showToast({ message: 'Stylus found. Fingers now turn pages and zoom.' });
+}
+
+function toPointerInput({ changedTouches }: GestureTouchEvent) {
+  'worklet';
+  return { pointers: changedTouches, timeMs: Date.now() };
+}
+
+/**
+ * One recogniser reports every pointer, so drawing, swiping and pinching never compete. It is a
+ * Pan because only that carries a stylus's pressure; positions come from its touch events,
+ * because its own position is the average of the stylus and a resting palm.
+ */
+function createPageGesture(
+  context: GestureContext,
+  tracker: SharedValue<PointerTracker>,
+  canFingerDraw: boolean,
+) {
+  return Gesture.Pan()
+    .withTestId('page-gesture')
+    .minDistance(0)
+    .onTouchesDown((event) => {
+      'worklet';
+      const isStylus = event.pointerType === STYLUS;
+      if (isStylus) scheduleOnRN(recordStylus);
+      // A finger beside the page navigates; a stylus may start its stroke there.
+      const isDrawingFinger =
+        canFingerDraw && event.changedTouches.every((touch) => isPointOnPage(context, touch));
+      const canDraw = context.drawingTool !== null && (isStylus || isDrawingFinger);
+      const input = { ...toPointerInput(event), isStylus, canDraw };
+      runPointerActions(context, trackPointerDown(tracker.get(), input));
+    })
+    .onTouchesMove((event) => {
+      'worklet';
+      runPointerActions(context, trackPointerMove(tracker.get(), toPointerInput(event)));
+    })
+    .onTouchesUp((event) => {
+      'worklet';
+      runPointerActions(context, trackPointerUp(tracker.get(), toPointerInput(event)));
+    })
+    .onTouchesCancelled(() => {
+      'worklet';
+      runPointerActions(context, endGesture(tracker.get(), Date.now()));
+    })
+    .onBegin((event) => {
+      'worklet';
+      setStylusPressure(context.strokes, event.stylusData?.pressure);
+    })
+    .onUpdate((event) => {
+      'worklet';
+      setStylusPressure(context.strokes, event.stylusData?.pressure);
+    })
+    .onFinalize(({ velocityX, velocityY }) => {
+      'worklet';
+      const velocity = tracker.get().isPinching ? undefined : { x: velocityX, y: velocityY };
+      runPointerActions(context, endGesture(tracker.get(), Date.now()), velocity);
+    });
+}
+
+/** `context` is `null` while the current page's size is unknown. */
+export function usePageGesture(context: GestureContext | null) {
+  const tracker = useSharedValue(createPointerTracker());
+  const canFingerDraw = useReaderToolStore(
+    (settings) => !settings.hasSeenStylus || settings.allowsFingerDrawing,
+  );
+  return useMemo(
+    () => (context ? createPageGesture(context, tracker, canFingerDraw) : Gesture.Pan()),
+    [context, tracker, canFingerDraw],
+  );
+}
