@@ -6,12 +6,13 @@ import { createTestAccount, renderWithAccount } from '../../../test/testAccount'
 import { AudioControl } from './AudioControl';
 
 function createTrack(id: string) {
-  return { id, title: id, durationSec: 60, file: { path: `${id}.mp3`, fileKey: id } };
+  return { id, title: id, durationSec: 60, file: { path: `${id}.mp3` } };
 }
 
 it('renders only the current track again when the position changes', async () => {
   installFakeServer();
   const account = await createTestAccount();
+  await account.adapters.files.write('Reading.mp3', 'audio');
   const onOtherTrackRender = jest.fn();
   renderWithAccount(
     account,

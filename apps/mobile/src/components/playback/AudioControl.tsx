@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../../services/playback/playbackStore';
 import { createStyles, radii, spacing } from '../../theme';
 import { PlayButton } from './PlayButton';
 import { TrackProgress } from './TrackProgress';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../../services/playback/playbackStore';
 import { createStyles, radii, spacing } from '../../theme';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useMiniPlayerStore } from '../../stores/miniPlayerStore';
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../../services/playback/playbackStore';
 import { createStyles, radii, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useTrackPlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../../services/playback/playbackStore';
 import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';

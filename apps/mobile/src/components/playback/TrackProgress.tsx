@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTrackPlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../../services/playback/playbackStore';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { ProgressBar } from '../ProgressBar';

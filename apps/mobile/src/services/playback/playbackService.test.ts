@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createFakeAudioPlayerFactory } from '../../../test/adapters/fakeMediaPlayers';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { createTestContext } from '../../../test/testAccount';
-import { IDLE_PLAYBACK_STATE } from '../../stores/playbackStore';
+import { IDLE_PLAYBACK_STATE } from './playbackStore';
 import { OFFLINE_MESSAGE } from '../../utils/userError';
 import { PlaybackService } from './playbackService';
 

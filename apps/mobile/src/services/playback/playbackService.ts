@@ -1,13 +1,9 @@
 import type { AudioPlayer, AudioPlayerStatus, MediaSource } from '../../platform/mediaPlayers';
-import {
-  createPlaybackStore,
-  IDLE_PLAYBACK_STATE,
-  type AudioTrack,
-} from '../../stores/playbackStore';
 import { getUserMessage } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
 import { createPlaybackError, resolveMediaSource } from './mediaFile';
 import { createPlaybackFocus } from './playbackFocus';
+import { createPlaybackStore, IDLE_PLAYBACK_STATE, type AudioTrack } from './playbackStore';
 
 /** The account's one audio player. It outlives screens and stops at sign-out. */
 export class PlaybackService {

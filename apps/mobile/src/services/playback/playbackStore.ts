@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { MediaFile } from '../services/playback/mediaFile';
+import type { MediaFile } from './mediaFile';
 
 export interface AudioTrack {
   id: string;
