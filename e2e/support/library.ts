@@ -9,7 +9,7 @@ interface NotebookOptions {
 
 export async function openLibraryTab(page: Page, name: LibraryTabName): Promise<void> {
   await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name, exact: true }).click();
 }
 
 /** Returns the tile or row that opens the item. */
