@@ -1,5 +1,10 @@
 import type { PlatformAdapters } from '../src/platform/adapters';
 import { FakeGameView } from './adapters/FakeGameView';
+import {
+  createFakeAudioRecorder,
+  createFakeFilePicker,
+  createFakeMediaProcessor,
+} from './adapters/fakeImportAdapters';
 import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
@@ -14,6 +19,9 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     pdfInspector: createFakePdfInspector(),
     PdfPageView: FakePdfPageView,
     GameView: FakeGameView,
+    audioRecorder: createFakeAudioRecorder(),
+    filePicker: createFakeFilePicker(),
+    mediaProcessor: createFakeMediaProcessor(),
     secureStore: createMemorySecureStore(),
     ...overrides,
   } satisfies PlatformAdapters;

@@ -1,7 +1,10 @@
 import type { PlatformAdapters } from '@deskleaf/mobile/src/platform/adapters';
 
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
+import { browserAudioRecorder } from './browserAudioRecorder';
+import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
+import { browserMediaProcessor } from './browserMediaProcessor';
 import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
@@ -15,6 +18,9 @@ export function createPreviewAdapters(): PlatformAdapters {
     pdfInspector: browserPdfInspector,
     PdfPageView: BrowserPdfPageView,
     GameView: BrowserGameView,
+    audioRecorder: browserAudioRecorder,
+    filePicker: browserFilePicker,
+    mediaProcessor: browserMediaProcessor,
     secureStore: browserSecureStore,
   };
 }

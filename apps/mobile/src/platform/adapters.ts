@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
+import type { AudioRecorder } from './audioRecorder';
+import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { GameViewProps } from './gameView';
 import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
+import type { MediaProcessor } from './mediaProcessor';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { SecureStore } from './secureStore';
 
@@ -14,5 +17,8 @@ export interface PlatformAdapters {
   pdfInspector: PdfInspector;
   PdfPageView: ComponentType<PdfPageViewProps>;
   GameView: ComponentType<GameViewProps>;
+  audioRecorder: AudioRecorder;
+  filePicker: FilePicker;
+  mediaProcessor: MediaProcessor;
   secureStore: SecureStore;
 }

@@ -5,6 +5,7 @@ import { mirrorLicences } from './books/licences';
 import { monitorConnectivity } from './connectivity';
 import { purgeExpiredNotebooks } from './library/purgeNotebooks';
 import { ExtraDownloads } from './extras/extraDownloads';
+import { startFileItemCleanup } from './library/fileItemCleanup';
 import { PlaybackService } from './playback/playbackService';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 
@@ -14,6 +15,7 @@ function startServices(context: AccountContext) {
   mirrorLicences(context);
   // A purge that fails runs again at the next start.
   purgeExpiredNotebooks(context.database).catch(() => undefined);
+  startFileItemCleanup(context);
   return {
     playback: new PlaybackService(context),
     extraDownloads: new ExtraDownloads(context),

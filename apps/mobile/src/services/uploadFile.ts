@@ -1,8 +1,10 @@
 import { ApiError, LIMITS, NetworkError, unwrap, type ApiClient } from '@deskleaf/api-client';
-import type { Semaphore } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 
 import type { QueuedFile } from '../database/schema/sendQueue';
 import type { FileStore } from '../platform/fileStore';
+
+const MAX_CONCURRENT_CHUNKS = 2;
 
 interface UploadContext {
   adapters: { files: FileStore };
@@ -11,8 +13,6 @@ interface UploadContext {
 
 export interface UploadRequest extends QueuedFile {
   sizeBytes: number;
-  /** Held for one chunk at a time, so uploads that share it take turns and memory stays bounded. */
-  semaphore: Semaphore;
   signal?: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
 }
@@ -48,6 +48,7 @@ async function sendChunk(
   offset: number,
 ): Promise<number> {
   const length = Math.min(LIMITS.uploadChunkBytes, request.sizeBytes - offset);
+  if (length === 0) return offset;
   const bytes = await context.adapters.files.readBytes(request.path, offset, length);
   try {
     return await putRange(context, request, `${offset}-${offset + length - 1}`, bytes);
@@ -59,16 +60,28 @@ async function sendChunk(
 }
 
 /**
- * Uploads the bytes that the server does not have yet. The first request carries none, so a file
- * over a limit or the quota is refused before any transfer, and a complete file costs one request.
+ * Returns an `uploadFile` function. Its calls take turns by chunk, so memory is bounded and a small
+ * file does not wait for a large one. Concurrent calls for one key share their chunks.
  */
-export async function uploadFile(context: UploadContext, request: UploadRequest): Promise<void> {
-  const { semaphore, sizeBytes, onProgress } = request;
-  let receivedBytes = await semaphore.runExclusive(() => putRange(context, request, '*'));
-  onProgress?.(receivedBytes);
-  while (receivedBytes < sizeBytes) {
-    const offset = receivedBytes;
-    receivedBytes = await semaphore.runExclusive(() => sendChunk(context, request, offset));
-    onProgress?.(receivedBytes);
-  }
+export function createFileUploader(context: UploadContext) {
+  const chunkSemaphore = new Semaphore(MAX_CONCURRENT_CHUNKS);
+  const uploadsByKey = new Map<string, { mutex: Mutex; receivedBytes: number }>();
+
+  return async function uploadFile(request: UploadRequest): Promise<void> {
+    const upload = uploadsByKey.get(request.key) ?? { mutex: new Mutex(), receivedBytes: 0 };
+    uploadsByKey.set(request.key, upload);
+
+    function advanceOffset(send: () => Promise<number>): Promise<void> {
+      return upload.mutex.runExclusive(async () => {
+        upload.receivedBytes = await chunkSemaphore.runExclusive(send);
+        request.onProgress?.(upload.receivedBytes);
+      });
+    }
+
+    // The first request has no body, so a file over a limit is refused before any transfer.
+    await advanceOffset(() => putRange(context, request, '*'));
+    while (upload.receivedBytes < request.sizeBytes) {
+      await advanceOffset(() => sendChunk(context, request, upload.receivedBytes));
+    }
+  };
 }

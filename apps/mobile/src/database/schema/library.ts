@@ -5,6 +5,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 export type LibraryItemType = 'book' | 'notebook' | 'handout' | 'media';
 export type Paper = 'ruled' | 'squared';
+/** `uploading` lasts from entering the send queue, even offline, until the server answers. */
 export type UploadState = 'local' | 'uploading' | 'synced' | 'failed';
 
 export interface PageSize {

@@ -1,6 +1,9 @@
 import type { PlatformAdapters } from '../adapters';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
+import { nativeAudioRecorder } from './nativeAudioRecorder';
+import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
+import { nativeMediaProcessor } from './nativeMediaProcessor';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
@@ -14,6 +17,9 @@ export function createNativeAdapters(): PlatformAdapters {
     pdfInspector: nativePdfInspector,
     PdfPageView: NativePdfPageView,
     GameView: NativeGameView,
+    audioRecorder: nativeAudioRecorder,
+    filePicker: nativeFilePicker,
+    mediaProcessor: nativeMediaProcessor,
     secureStore: nativeSecureStore,
   };
 }

@@ -1,3 +1,6 @@
+import type { FileItem } from '../../database/fileItemRepository';
+import type { LibraryItem } from '../../database/libraryRepository';
+import type { AudioTrack } from '../../stores/playbackStore';
 import type { AccountContext } from '../accountContext';
 import { downloadFile } from '../downloadFile';
 import { getAccountFilePath } from '../filePaths';
@@ -7,6 +10,23 @@ export function getHandoutPath(
   fileKey: string,
 ): string {
   return getAccountFilePath(context, fileKey, 'pdf');
+}
+
+export function getItemFilePath(
+  context: Pick<AccountContext, 'directoryPath'>,
+  item: FileItem,
+): string {
+  return item.type === 'handout'
+    ? getHandoutPath(context, item.fileKey)
+    : getAccountFilePath(context, item.fileKey, item.extension);
+}
+
+export function getAudioTrack(
+  context: Pick<AccountContext, 'directoryPath'>,
+  item: LibraryItem<'media'>,
+): AudioTrack {
+  const { id, title, durationSec, fileKey } = item;
+  return { id, title, durationSec, file: { path: getItemFilePath(context, item), fileKey } };
 }
 
 /** Returns the URI of a handout's PDF file, downloading the file when it is not on the device. */

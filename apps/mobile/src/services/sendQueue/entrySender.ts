@@ -9,11 +9,10 @@ import {
   type QueueEntry,
 } from '../../database/sendQueueRepository';
 import { getUserMessage } from '../../utils/userError';
-import { uploadFile } from '../uploadFile';
+import { createFileUploader } from '../uploadFile';
 import type { SendContext, SendHandler } from './sendHandler';
 
-// Chunks and requests have separate limits, so uploads never delay a plain request.
-const MAX_CONCURRENT_CHUNKS = 2;
+// Uploads have their own limit, so they never delay a plain request.
 const MAX_CONCURRENT_REQUESTS = 4;
 
 export interface SendAttempt {
@@ -28,7 +27,7 @@ export function isUnauthenticatedError(error: unknown): boolean {
 
 export function createEntrySender(context: SendContext, handlers: SendHandler[]) {
   const { database, adapters } = context;
-  const chunkSemaphore = new Semaphore(MAX_CONCURRENT_CHUNKS);
+  const uploadFile = createFileUploader(context);
   const requestSemaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
 
   async function uploadFiles({ entry, signal, onProgress }: SendAttempt): Promise<void> {
@@ -38,11 +37,10 @@ export function createEntrySender(context: SendContext, handlers: SendHandler[])
     for (const [fileIndex, file] of entry.files.entries()) {
       const sizeBytes = sizes[fileIndex];
       if (!sizeBytes) continue;
-      await uploadFile(context, {
+      await uploadFile({
         ...file,
         sizeBytes,
         signal,
-        semaphore: chunkSemaphore,
         onProgress: (receivedBytes) => onProgress((completedBytes + receivedBytes) / totalBytes),
       });
       completedBytes += sizeBytes;

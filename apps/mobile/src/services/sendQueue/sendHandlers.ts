@@ -1,4 +1,5 @@
+import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
 import type { SendHandler } from './sendHandler';
 
 /** Every kind of queued write. */
-export const SEND_HANDLERS: SendHandler[] = [];
+export const SEND_HANDLERS: SendHandler[] = [saveItemHandler, deleteItemHandler];

@@ -1,0 +1,68 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { updateItem, type LibraryItem } from '../../database/libraryRepository';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { getAudioTrack } from '../../services/library/itemFiles';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { AudioControl } from '../playback/AudioControl';
+import { TextField } from '../TextField';
+
+interface RecordingReviewProps {
+  item: LibraryItem<'media'>;
+  submitLabel: string;
+  onSubmit: (item: LibraryItem<'media'>) => void;
+  onRecordAgain: () => void;
+}
+
+export function RecordingReview({ item, submitLabel, ...actions }: RecordingReviewProps) {
+  const account = useAccount();
+  const [typedTitle, setTypedTitle] = useState('');
+  const title = typedTitle.trim() || item.title;
+  useEffect(() => () => account.playback.stop(item.id), [account, item.id]);
+
+  const submit = useAction(async () => {
+    await updateItem(account.database, item.id, { title });
+    actions.onSubmit({ ...item, title });
+  });
+  const recordAgain = useAction(async () => {
+    await updateItem(account.database, item.id, { deletedAt: Date.now() });
+    actions.onRecordAgain();
+  });
+
+  return (
+    <>
+      <AudioControl track={getAudioTrack(account, { ...item, title })} />
+      <TextField
+        label="Title"
+        placeholder={item.title}
+        value={typedTitle}
+        maxLength={LIMITS.titleMaxLength}
+        returnKeyType="done"
+        onChangeText={setTypedTitle}
+      />
+      <View style={styles.buttons}>
+        <Button
+          label="Record again"
+          variant="neutral"
+          style={styles.button}
+          onPress={() => recordAgain.mutate()}
+        />
+        <Button
+          label={submitLabel}
+          isLoading={submit.isPending}
+          style={styles.button}
+          onPress={() => submit.mutate()}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { RecordAudioSheet } from '../../../components/recording/RecordAudioSheet';
+import { ImportSheet } from './ImportSheet';
+import { useImportBatch } from './useImportBatch';
+
+/** The ways to add a handout or media to the library. The caller renders `sheets`. */
+export function useImportActions() {
+  const { batch, startImport, closeBatch } = useImportBatch();
+  const [openSheet, setOpenSheet] = useState<'mediaSources' | 'recorder' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const mediaSources: MenuItem[] = [
+    { label: 'Record audio', icon: 'mic-outline', onPress: () => setOpenSheet('recorder') },
+    {
+      label: 'Audio from files',
+      icon: 'musical-notes-outline',
+      onPress: () => startImport('audio'),
+    },
+    { label: 'Video from gallery', icon: 'videocam-outline', onPress: () => startImport('video') },
+  ];
+
+  return {
+    importHandouts: (collectionId: string | null) => void startImport('handout', collectionId),
+    importMedia: () => setOpenSheet('mediaSources'),
+    sheets: (
+      <>
+        {openSheet === 'mediaSources' && (
+          <MenuSheet title="Import media" items={mediaSources} onClose={closeSheet} />
+        )}
+        {openSheet === 'recorder' && <RecordAudioSheet onClose={closeSheet} />}
+        {batch && <ImportSheet batch={batch} onClose={closeBatch} />}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+
+import { useAccount } from '../../../hooks/useAccount';
+import type { ImportKind, PickedFile } from '../../../platform/filePicker';
+import { importFile } from '../../../services/imports/importFile';
+import { getUsedBytes } from '../../../services/imports/importLimits';
+import { showToast } from '../../../stores/overlayStore';
+import { formatCount } from '../../../utils/format';
+
+export type FileStatus =
+  | { phase: 'waiting' | 'copying' | 'imported' }
+  | { phase: 'compressing'; fraction: number }
+  | { phase: 'refused'; error: unknown };
+
+export interface ImportBatch {
+  kind: ImportKind;
+  files: { file: PickedFile; status: FileStatus }[];
+  /** Set when the picker itself failed. */
+  error?: unknown;
+}
+
+/** Picks files and imports them one at a time. `batch` stays set while a refusal is to be read. */
+export function useImportBatch() {
+  const account = useAccount();
+  const [batch, setBatch] = useState<ImportBatch | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
+
+  async function importFiles(
+    kind: ImportKind,
+    files: PickedFile[],
+    collectionId: string | null,
+    signal: AbortSignal,
+  ): Promise<number> {
+    let entries: ImportBatch['files'] = files.map((file) => ({
+      file,
+      status: { phase: 'waiting' },
+    }));
+    function setStatus(file: PickedFile, status: FileStatus) {
+      entries = entries.map((entry) => (entry.file === file ? { file, status } : entry));
+      if (!signal.aborted) setBatch({ kind, files: entries });
+    }
+
+    setBatch({ kind, files: entries });
+    let usedBytes = await getUsedBytes(account);
+    for (const file of files) {
+      setStatus(file, { phase: 'copying' });
+      const onCompressionProgress = (fraction: number) =>
+        setStatus(file, { phase: 'compressing', fraction });
+      try {
+        const request = { kind, file, collectionId, usedBytes, signal, onCompressionProgress };
+        const item = await importFile(account, request);
+        if (item.type === 'handout') usedBytes += item.sizeBytes;
+        setStatus(file, { phase: 'imported' });
+      } catch (error) {
+        setStatus(file, { phase: 'refused', error });
+      }
+    }
+    return entries.filter(({ status }) => status.phase === 'imported').length;
+  }
+
+  async function startImport(kind: ImportKind, collectionId: string | null = null) {
+    if (abortControllerRef.current) return;
+    const abortController = new AbortController();
+    abortControllerRef.current = abortController;
+    const signal = AbortSignal.any([abortController.signal, account.signal]);
+    try {
+      const files = await account.adapters.filePicker.pickFiles(kind);
+      if (files.length === 0) return;
+      const importedCount = await importFiles(kind, files, collectionId, signal);
+      if (importedCount < files.length || signal.aborted) return;
+      setBatch(null);
+      showToast({ message: `Imported ${formatCount(importedCount, 'file')}` });
+    } catch (error) {
+      if (!signal.aborted) setBatch({ kind, files: [], error });
+    } finally {
+      if (abortControllerRef.current === abortController) abortControllerRef.current = null;
+    }
+  }
+
+  /** Cancels the files that are not imported yet. */
+  function closeBatch() {
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = null;
+    setBatch(null);
+  }
+
+  return { batch, startImport, closeBatch };
+}
