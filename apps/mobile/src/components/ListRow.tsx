@@ -9,6 +9,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** A further line below the subtitle. */
+  footer?: ReactNode;
   leading?: ReactNode;
   /** Information inside the pressable area, such as a time or a chevron. */
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  footer,
   leading,
   trailing,
   leadingAction,
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {footer}
       </View>
       {trailing}
     </>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { spacing } from '../theme';
+import { breakpoints, spacing } from '../theme';
 import { useLayout } from './useLayout';
 
 const COLUMN_COUNTS = [
@@ -15,6 +15,12 @@ export function getColumnCount(windowWidth: number): number {
   return COLUMN_COUNTS.find((step) => windowWidth >= step.minWindowWidth)?.columnCount ?? 3;
 }
 
+/** Media tiles are wide enough for a video to play in them. */
+export function getMediaColumnCount(windowWidth: number): number {
+  if (windowWidth < breakpoints.medium) return 1;
+  return windowWidth < breakpoints.wide ? 2 : 3;
+}
+
 export interface CoverGrid {
   columnCount: number;
   gap: number;
@@ -23,10 +29,10 @@ export interface CoverGrid {
 }
 
 /** Sizes covers for the view that gets `onLayout`, inside the screen's horizontal padding. */
-export function useCoverGrid() {
+export function useCoverGrid(countColumns = getColumnCount) {
   const { windowWidth, isCompact, screenPadding } = useLayout();
   const [containerWidth, setContainerWidth] = useState(0);
-  const columnCount = getColumnCount(windowWidth);
+  const columnCount = countColumns(windowWidth);
   const gap = isCompact ? spacing.gap : spacing.md;
   const coversWidth = containerWidth - 2 * screenPadding - (columnCount - 1) * gap;
   const grid: CoverGrid = { columnCount, gap, coverWidth: Math.max(0, coversWidth / columnCount) };

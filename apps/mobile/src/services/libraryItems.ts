@@ -1,15 +1,24 @@
 import { updateItem, type LibraryItem } from '../database/libraryRepository';
 import type { Account } from './account';
+import { enqueueItemUpdate } from './library/itemUpdates';
+
+function changeItem(account: Account, itemId: string, changes: Parameters<typeof updateItem>[2]) {
+  return account.database.runTransaction(async (transaction) => {
+    await updateItem(transaction, itemId, changes);
+    await enqueueItemUpdate(transaction, account, itemId);
+  });
+}
 
 export async function renameItem(account: Account, item: LibraryItem, title: string) {
-  await updateItem(account.database, item.id, { title });
+  await changeItem(account, item.id, { title });
 }
 
 /** Hides a book, or removes any other item from the shelf until it is restored or purged. */
 export async function deleteItem(account: Account, item: LibraryItem): Promise<void> {
-  await updateItem(account.database, item.id, { deletedAt: Date.now() });
+  account.playback.stop(item.id);
+  await changeItem(account, item.id, { deletedAt: Date.now() });
 }
 
 export async function restoreItem(account: Account, item: LibraryItem): Promise<void> {
-  await updateItem(account.database, item.id, { deletedAt: null });
+  await changeItem(account, item.id, { deletedAt: null });
 }

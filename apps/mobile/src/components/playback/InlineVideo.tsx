@@ -1,8 +1,9 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MediaFile } from '../../services/playback/mediaFile';
-import { createStyles, radii, spacing } from '../../theme';
+import { coverColors, createStyles, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -13,11 +14,13 @@ interface InlineVideoProps {
   title: string;
   file: MediaFile;
   durationSec?: number;
+  /** An image of the video, shown until it plays. */
+  posterUri?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A 16:9 video for a list or a message. It holds no decoder and loads nothing until pressed. */
-export function InlineVideo({ title, file, durationSec, style }: InlineVideoProps) {
+export function InlineVideo({ title, file, durationSec, posterUri, style }: InlineVideoProps) {
   const styles = useStyles();
   // A recycled list cell receives another file, which must not start by itself.
   const [startedPath, setStartedPath] = useState<string | null>(null);
@@ -32,7 +35,20 @@ export function InlineVideo({ title, file, durationSec, style }: InlineVideoProp
           style={styles.poster}
           onPress={() => setStartedPath(file.path)}
         >
-          <Icon name="play-circle" size={60} color="watch" />
+          {posterUri ? (
+            <>
+              <Image
+                source={{ uri: posterUri }}
+                contentFit="cover"
+                style={StyleSheet.absoluteFill}
+              />
+              <View style={styles.posterBadge}>
+                <Icon name="play" size={26} fixedColor={coverColors.paper} />
+              </View>
+            </>
+          ) : (
+            <Icon name="play-circle" size={60} color="watch" />
+          )}
           {durationSec !== undefined && (
             <Text variant="captionStrong" color="watch" style={styles.duration}>
               {formatDuration(durationSec)}
@@ -52,5 +68,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.watchTint,
   },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  posterBadge: { padding: 13, borderRadius: radii.pill, backgroundColor: coverColors.scrim },
   duration: { position: 'absolute', right: spacing.gap, bottom: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import type { LibraryTab } from '../../navigation/routes';
 import { NewNotebookSheet } from './forms/NewNotebookSheet';
 import { RedeemCodeSheet } from './forms/RedeemCodeSheet';
+import { useImportActions } from './imports/useImportActions';
 import type { ShelfState } from './shelf/useShelf';
 
 export interface TabAction {
@@ -23,11 +24,18 @@ export function useTabActions(shelf: ShelfState) {
     if (collectionId === shelf.collectionId) shelf.selectCollection(collectionId);
   }
 
+  const imports = useImportActions(revealItem);
+
   const actionsByTab: Record<LibraryTab, TabAction[]> = {
     books: [{ label: 'Redeem code', icon: 'add', onPress: () => setOpenSheet('redeem') }],
     notebooks: [{ label: 'New notebook', icon: 'add', onPress: () => setOpenSheet('notebook') }],
-    handouts: [],
-    media: [],
+    handouts: [
+      { label: 'Import', icon: 'add', onPress: () => imports.importHandouts(shelf.collectionId) },
+    ],
+    media: [
+      { label: 'Import', icon: 'add', onPress: imports.importMedia },
+      { label: 'Record', icon: 'mic-outline', onPress: imports.recordAudio },
+    ],
   };
   const sheets = (
     <>
@@ -41,6 +49,7 @@ export function useTabActions(shelf: ShelfState) {
           onClose={closeSheet}
         />
       )}
+      {imports.sheets}
     </>
   );
   return { actions: actionsByTab[shelf.tab], sheets };

@@ -6,13 +6,12 @@ import { ImportSheet } from './ImportSheet';
 import { useImportBatch } from './useImportBatch';
 
 /** The ways to add a handout or media to the library. The caller renders `sheets`. */
-export function useImportActions() {
-  const { batch, startImport, closeBatch } = useImportBatch();
+export function useImportActions(onImported: (collectionId: string | null) => void) {
+  const { batch, startImport, closeBatch } = useImportBatch(onImported);
   const [openSheet, setOpenSheet] = useState<'mediaSources' | 'recorder' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const mediaSources: MenuItem[] = [
-    { label: 'Record audio', icon: 'mic-outline', onPress: () => setOpenSheet('recorder') },
     {
       label: 'Audio from files',
       icon: 'musical-notes-outline',
@@ -24,12 +23,15 @@ export function useImportActions() {
   return {
     importHandouts: (collectionId: string | null) => void startImport('handout', collectionId),
     importMedia: () => setOpenSheet('mediaSources'),
+    recordAudio: () => setOpenSheet('recorder'),
     sheets: (
       <>
         {openSheet === 'mediaSources' && (
           <MenuSheet title="Import media" items={mediaSources} onClose={closeSheet} />
         )}
-        {openSheet === 'recorder' && <RecordAudioSheet onClose={closeSheet} />}
+        {openSheet === 'recorder' && (
+          <RecordAudioSheet onRecorded={() => onImported(null)} onClose={closeSheet} />
+        )}
         {batch && <ImportSheet batch={batch} onClose={closeBatch} />}
       </>
     ),

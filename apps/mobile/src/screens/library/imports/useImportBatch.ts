@@ -20,7 +20,7 @@ export interface ImportBatch {
 }
 
 /** Picks files and imports them one at a time. `batch` stays set while a refusal is to be read. */
-export function useImportBatch() {
+export function useImportBatch(onImported: (collectionId: string | null) => void) {
   const account = useAccount();
   const [batch, setBatch] = useState<ImportBatch | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
@@ -67,6 +67,7 @@ export function useImportBatch() {
       const files = await account.adapters.filePicker.pickFiles(kind);
       if (files.length === 0) return;
       const importedCount = await importFiles(kind, files, collectionId, signal);
+      if (importedCount > 0) onImported(collectionId);
       if (importedCount < files.length || signal.aborted) return;
       setBatch(null);
       showToast({ message: `Imported ${formatCount(importedCount, 'file')}` });

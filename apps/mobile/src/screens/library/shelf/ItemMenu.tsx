@@ -7,6 +7,7 @@ import { showToast } from '../../../stores/overlayStore';
 import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
 import { titleField } from '../forms/libraryFields';
 import { NameSheet } from '../forms/NameSheet';
+import { useUploadAction } from '../imports/useUploadStatus';
 import { describeItem } from './describeItem';
 import { useDownloadMenuItems } from './useDownloadMenuItems';
 
@@ -62,6 +63,7 @@ function useDeleteMenuItem(item: LibraryItem): MenuItem {
 function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
   const downloadItems = useDownloadMenuItems(item.type === 'book' ? item.id : null);
   const deleteMenuItem = useDeleteMenuItem(item);
+  const upload = useUploadAction();
   const renameMenuItem: MenuItem = {
     label: 'Rename',
     icon: 'create-outline',
@@ -72,7 +74,18 @@ function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
     icon: 'albums-outline',
     onPress: () => onChange({ name: 'move', item }),
   };
-  const typeItems = item.type === 'media' ? [] : [moveMenuItem, ...downloadItems];
+  const shareMenuItems: MenuItem[] =
+    item.type === 'media' && item.uploadState === 'local'
+      ? [
+          {
+            label: 'Share to cloud',
+            icon: 'cloud-upload-outline',
+            description: 'Keeps a copy in your account. Only you can see it.',
+            onPress: () => upload.mutate(item),
+          },
+        ]
+      : [];
+  const typeItems = item.type === 'media' ? shareMenuItems : [moveMenuItem, ...downloadItems];
   return (
     <MenuSheet
       title={item.title}

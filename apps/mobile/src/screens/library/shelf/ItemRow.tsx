@@ -18,12 +18,13 @@ export const ROW_COVER_WIDTH = 45;
 
 interface ItemRowProps {
   item: ReadableItem;
+  footer?: ReactNode;
   /** Shown before the menu button, outside the pressable area. */
   accessory?: ReactNode;
   onOpenMenu: () => void;
 }
 
-export function ItemRow({ item, accessory, onOpenMenu }: ItemRowProps) {
+export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
   const openItem = useOpenItem();
   const { isCompact } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
@@ -44,6 +45,7 @@ export function ItemRow({ item, accessory, onOpenMenu }: ItemRowProps) {
     <ListRow
       title={item.title}
       subtitle={subtitle}
+      footer={footer}
       leading={<Cover item={item} width={ROW_COVER_WIDTH} />}
       trailing={trailing}
       trailingAction={

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import type { LibraryItem } from '../../../database/libraryRepository';
-import { useCoverGrid } from '../../../hooks/useCoverGrid';
+import { getColumnCount, getMediaColumnCount, useCoverGrid } from '../../../hooks/useCoverGrid';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import type { TabAction } from '../useTabActions';
 import { EmptyShelf, NoMatches } from './EmptyShelf';
@@ -15,7 +15,7 @@ import type { ShelfState } from './useShelf';
 /** The content of one library tab, in each of its states. */
 export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabAction[] }) {
   const { tab, items, collections, collectionId, searchText } = shelf;
-  const { grid, onLayout } = useCoverGrid();
+  const { grid, onLayout } = useCoverGrid(tab === 'media' ? getMediaColumnCount : getColumnCount);
   const isGrid = usePreferencesStore((state) => state.libraryViewMode === 'grid');
   const [dialog, setDialog] = useState<ItemDialog | null>(null);
   const openMenu = useCallback((item: LibraryItem) => setDialog({ name: 'menu', item }), []);

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
 import type { LibraryItem } from '../../../database/libraryRepository';
+import { UploadButton } from '../imports/UploadButton';
+import { UploadStatusLabel } from '../imports/UploadStatusLabel';
+import { MediaCard } from '../media/MediaCard';
 import { describeItem } from './describeItem';
 import { ItemRow } from './ItemRow';
 import { ItemTile } from './ItemTile';
@@ -17,12 +18,32 @@ interface ShelfItemProps {
 export const ShelfItem = memo(function ShelfItem({ item, tileWidth, onOpenMenu }: ShelfItemProps) {
   const openMenu = () => onOpenMenu(item);
   if (item.type === 'media') {
-    const menuButton = (
-      <IconButton icon="ellipsis-vertical" label={`Options for ${item.title}`} onPress={openMenu} />
-    );
-    return <ListRow title={item.title} subtitle={describeItem(item)} trailingAction={menuButton} />;
+    const layout = tileWidth === null ? 'row' : 'tile';
+    // The key keeps a recycled cell from showing the previous item's player.
+    return <MediaCard key={item.id} item={item} layout={layout} onOpenMenu={openMenu} />;
   }
-  if (tileWidth === null) return <ItemRow item={item} onOpenMenu={openMenu} />;
-  const caption = item.type === 'book' ? (item.subtitle ?? item.subject) : describeItem(item);
-  return <ItemTile item={item} width={tileWidth} caption={caption} onOpenMenu={openMenu} />;
+
+  const isHandout = item.type === 'handout';
+  const uploadStatus = isHandout && <UploadStatusLabel item={item} />;
+  const uploadButton = isHandout && <UploadButton item={item} hasLabel={tileWidth !== null} />;
+  if (tileWidth === null) {
+    return (
+      <ItemRow item={item} footer={uploadStatus} accessory={uploadButton} onOpenMenu={openMenu} />
+    );
+  }
+
+  return (
+    <ItemTile
+      item={item}
+      width={tileWidth}
+      caption={item.type === 'book' ? (item.subtitle ?? item.subject) : describeItem(item)}
+      footer={
+        <>
+          {uploadStatus}
+          {uploadButton}
+        </>
+      }
+      onOpenMenu={openMenu}
+    />
+  );
 });

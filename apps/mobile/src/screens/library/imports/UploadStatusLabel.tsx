@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import type { FileItem } from '../../../database/fileItemRepository';
+import { spacing } from '../../../theme';
+import { useUploadStatus } from './useUploadStatus';
+
+export function UploadStatusLabel({ item }: { item: FileItem }) {
+  const { label, icon, color, fraction } = useUploadStatus(item);
+  return (
+    <View style={styles.container}>
+      <View style={styles.line}>
+        <Icon name={icon} size={15} color={color} />
+        <Text variant="caption" color={color} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      {fraction !== undefined && (
+        <ProgressBar label={`Uploading ${item.title}`} fraction={fraction} style={styles.bar} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, paddingTop: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  label: { flexShrink: 1 },
+  bar: { maxWidth: 200 },
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton';
+import { InlineVideo } from '../../../components/playback/InlineVideo';
+import { PlayButton } from '../../../components/playback/PlayButton';
+import { VideoPlayer } from '../../../components/playback/VideoPlayer';
+import { Text } from '../../../components/Text';
+import type { LibraryItem } from '../../../database/libraryRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { getAudioTrack } from '../../../services/library/itemFiles';
+import { createStyles, radii, spacing } from '../../../theme';
+import { UploadButton } from '../imports/UploadButton';
+import { UploadStatusLabel } from '../imports/UploadStatusLabel';
+import { describeItem } from '../shelf/describeItem';
+import { AudioArtwork, useVideoProps, VideoThumbnailButton } from './MediaArtwork';
+
+interface MediaCardProps {
+  item: LibraryItem<'media'>;
+  layout: 'tile' | 'row';
+  onOpenMenu: () => void;
+}
+
+/** An audio or video item that plays in place. */
+export function MediaCard({ item, layout, onOpenMenu }: MediaCardProps) {
+  const styles = useStyles();
+  const track = getAudioTrack(useAccount(), item);
+  const video = useVideoProps(item);
+  const [isVideoOpen, setIsVideoOpen] = useState(false);
+  const isAudio = item.kind === 'audio';
+
+  return (
+    <View role="group" aria-label={item.title} style={styles.card}>
+      {layout === 'tile' && isAudio && <AudioArtwork track={track} />}
+      {layout === 'tile' && !isAudio && <InlineVideo {...video} style={styles.squareCorners} />}
+      <View style={styles.details}>
+        {layout === 'row' && (
+          <View style={styles.leading}>
+            {isAudio ? (
+              <PlayButton track={track} />
+            ) : (
+              <VideoThumbnailButton
+                {...video}
+                isOpen={isVideoOpen}
+                onPress={() => setIsVideoOpen(!isVideoOpen)}
+              />
+            )}
+          </View>
+        )}
+        <Pressable accessible={false} tabIndex={-1} style={styles.texts} onLongPress={onOpenMenu}>
+          <Text variant="bodyStrong" numberOfLines={layout === 'tile' ? 1 : 2}>
+            {item.title}
+          </Text>
+          <Text variant="detail" color="mutedText">
+            {describeItem(item)}
+          </Text>
+          <UploadStatusLabel item={item} />
+        </Pressable>
+        <UploadButton item={item} />
+        <IconButton
+          icon="ellipsis-vertical"
+          label={`Options for ${item.title}`}
+          color="mutedText"
+          onPress={onOpenMenu}
+        />
+      </View>
+      {isVideoOpen && (
+        <View style={styles.rowPlayer}>
+          <VideoPlayer title={video.title} file={video.file} hasFullScreenButton />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.surface },
+  squareCorners: { borderRadius: 0 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.gap,
+    paddingRight: spacing.xs,
+  },
+  leading: { marginRight: spacing.gap },
+  texts: { flex: 1 },
+  rowPlayer: { width: '100%', aspectRatio: 16 / 9, maxHeight: 380 },
+}));
