@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MiniPlayer } from '../components/playback/MiniPlayer';
+import { ThreadScreen } from '../screens/classroom/ThreadScreen';
 import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
 import { GameScreen } from '../screens/extras/game/GameScreen';
 import { VideoScreen } from '../screens/extras/VideoScreen';
@@ -32,6 +33,7 @@ export function RootNavigator() {
         </Stack.Group>
 
         {/* Classes */}
+        <Stack.Screen name="Thread" component={ThreadScreen} />
 
         {/* Messages */}
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useProfile } from '../hooks/useAccount';
+import { useUnreadCount } from '../hooks/useClassroom';
 import { useLayout } from '../hooks/useLayout';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { ClassroomScreen } from '../screens/classroom/ClassroomScreen';
@@ -15,6 +16,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator() {
   const { isWide } = useLayout();
   const { role } = useProfile();
+  const unreadCount = useUnreadCount();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
@@ -22,7 +24,11 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Desk" component={DeskScreen} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
-      <Tabs.Screen name="Classroom" component={ClassroomScreen} />
+      <Tabs.Screen
+        name="Classroom"
+        component={ClassroomScreen}
+        options={{ tabBarBadge: unreadCount }}
+      />
       <Tabs.Screen
         name="Agenda"
         component={AgendaScreen}

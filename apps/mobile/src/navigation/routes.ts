@@ -19,7 +19,8 @@ export type TabRoutes = {
 
   Library: { tab?: LibraryTab } | undefined;
 
-  Classroom: undefined;
+  /** `threadId` selects the thread and its class. */
+  Classroom: { classId?: string; threadId?: string } | undefined;
 
   Agenda: undefined;
 
@@ -45,6 +46,7 @@ export type RootRoutes = {
   Game: { extra: BookExtra };
 
   // Classes
+  Thread: { threadId: string };
 
   // Messages
 

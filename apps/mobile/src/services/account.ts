@@ -2,6 +2,8 @@ import { createAccountContext, type AccountContext, type AccountOptions } from '
 import { createAnnotationWriter } from './annotations/annotationWriter';
 import { BookDownloads } from './books/bookDownloads';
 import { mirrorLicences } from './books/licences';
+import { ClassroomSync } from './classroom/classroomSync';
+import { startRealtime } from './classroom/realtime';
 import { monitorConnectivity } from './connectivity';
 import { purgeExpiredNotebooks } from './library/purgeNotebooks';
 import { ExtraDownloads } from './extras/extraDownloads';
@@ -16,7 +18,10 @@ function startServices(context: AccountContext) {
   // A purge that fails runs again at the next start.
   purgeExpiredNotebooks(context.database).catch(() => undefined);
   startFileItemCleanup(context);
+  const classroomSync = new ClassroomSync(context);
+  startRealtime(context, classroomSync);
   return {
+    classroomSync,
     playback: new PlaybackService(context),
     extraDownloads: new ExtraDownloads(context),
     bookDownloads: new BookDownloads(context),

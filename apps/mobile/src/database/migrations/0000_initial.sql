@@ -12,6 +12,32 @@ CREATE TABLE `annotations` (
 );
 --> statement-breakpoint
 CREATE INDEX `annotations_page_index` ON `annotations` (`item_id`,`page_index`,`z_index`);--> statement-breakpoint
+CREATE TABLE `classes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`data` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`thread_id` text NOT NULL,
+	`sent_at` text NOT NULL,
+	`changed_at` text NOT NULL,
+	`due_date` text,
+	`data` text NOT NULL,
+	FOREIGN KEY (`thread_id`) REFERENCES `threads`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `messages_thread_sent_at` ON `messages` (`thread_id`,`sent_at`);--> statement-breakpoint
+CREATE INDEX `messages_sent_at` ON `messages` (`sent_at`);--> statement-breakpoint
+CREATE INDEX `messages_due_date` ON `messages` (`due_date`);--> statement-breakpoint
+CREATE TABLE `threads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`data` text NOT NULL,
+	`sync_cursor` text,
+	`history_cursor` text,
+	`is_homework_stale` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `book_contents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL,

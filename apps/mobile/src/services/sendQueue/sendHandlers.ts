@@ -1,5 +1,6 @@
+import { threadReadHandler } from '../classroom/threadReads';
 import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
 import type { SendHandler } from './sendHandler';
 
 /** Every kind of queued write. */
-export const SEND_HANDLERS: SendHandler[] = [saveItemHandler, deleteItemHandler];
+export const SEND_HANDLERS: SendHandler[] = [threadReadHandler, saveItemHandler, deleteItemHandler];

@@ -1,0 +1,28 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { notInArray } from 'drizzle-orm';
+
+import type { Queryable } from './database';
+import { classes } from './schema/classroom';
+
+export type ClassRoom = Schemas['ClassRoom'];
+
+/** Returns the classes by name, archived ones included. */
+export async function listClasses(database: Queryable): Promise<ClassRoom[]> {
+  const rows = await database.select().from(classes);
+  return rows
+    .map((row) => row.data)
+    .sort((first, second) => first.name.localeCompare(second.name, undefined, { numeric: true }));
+}
+
+export async function upsertClass(database: Queryable, data: ClassRoom): Promise<void> {
+  await database
+    .insert(classes)
+    .values({ id: data.id, data })
+    .onConflictDoUpdate({ target: classes.id, set: { data } });
+}
+
+export async function replaceClasses(transaction: Queryable, items: ClassRoom[]): Promise<void> {
+  const classIds = items.map(({ id }) => id);
+  await transaction.delete(classes).where(notInArray(classes.id, classIds));
+  for (const item of items) await upsertClass(transaction, item);
+}

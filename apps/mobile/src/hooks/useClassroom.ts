@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { listClasses } from '../database/classRepository';
+import { classes, threads } from '../database/schema/classroom';
+import { findThreadRow, listThreadRows, type Thread } from '../database/threadRepository';
+import { useAccount } from './useAccount';
+import { useLocalQuery } from './useLocalQuery';
+
+/** Every class by name, archived ones included. */
+export function useClasses() {
+  return useLocalQuery({ queryKey: ['classes'], tables: [classes], read: listClasses });
+}
+
+/** Returns `undefined` while loading, and `null` when the user is not in the class. */
+export function useClass(classId: string | undefined) {
+  const { data } = useClasses();
+  return data && (data.find(({ id }) => id === classId) ?? null);
+}
+
+export function useThreads() {
+  return useLocalQuery({
+    queryKey: ['threads'],
+    tables: [threads],
+    read: async (database) => (await listThreadRows(database)).map((row) => row.data),
+  });
+}
+
+/** `data` is `null` when the user cannot see the thread. */
+export function useThread(threadId: string) {
+  return useLocalQuery({
+    queryKey: ['thread', threadId],
+    tables: [threads],
+    read: async (database) => {
+      const row = await findThreadRow(database, threadId);
+      if (!row) return null;
+      const { data, syncCursor, historyCursor } = row;
+      return { ...data, isLoaded: syncCursor !== null, hasOlderMessages: historyCursor !== null };
+    },
+  });
+}
+
+export function sumUnreadCounts(items: Thread[]): number {
+  return items.reduce((sum, thread) => sum + thread.unreadCount, 0);
+}
+
+export function useUnreadCount(): number {
+  const { data } = useThreads();
+  return useMemo(() => sumUnreadCounts(data ?? []), [data]);
+}
+
+export function useClassroomSyncStatus() {
+  return useStore(useAccount().classroomSync.status);
+}

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import type { AccountContext } from '../accountContext';
+import { getBackoffDelayMs } from '../backoff';
+import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import type { ClassroomSync } from './classroomSync';
+
+const CONNECT_TIMEOUT_MS = 15_000;
+// The server sends a heartbeat every 25 s.
+const HEARTBEAT_TIMEOUT_MS = 60_000;
+const SESSION_ENDED_CLOSE_CODE = 4401;
+const CLASS_EVENTS = new Set(['class.updated', 'group.updated']);
+
+const frameSchema = z.object({ event: z.string() });
+
+function parseEventName(frame: unknown): string | null {
+  try {
+    return frameSchema.parse(JSON.parse(String(frame))).event;
+  } catch {
+    return null;
+  }
+}
+
+function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
+  return `${serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`;
+}
+
+/** Holds a WebSocket open until sign-out, and runs the catch-up whenever it may have missed or got news. */
+export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync, 'catchUp'>): void {
+  const { session, connectivity, signal } = context;
+  let socket: WebSocket | null = null;
+  // Times out the current socket or, while there is none, delays the next one.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function catchUpFully(): void {
+    void sync.catchUp({ includeClasses: true });
+  }
+
+  function closeSocket(): void {
+    clearTimeout(timer);
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
+  function stop(): void {
+    isStopped = true;
+    closeSocket();
+  }
+
+  function scheduleReconnect(): void {
+    closeSocket();
+    failureCount += 1;
+    setTimer(connect, getBackoffDelayMs(failureCount));
+    // On a network that blocks WebSockets, the failed attempts become polling.
+    if (failureCount > 1 && connectivity.getState().isOnline) catchUpFully();
+  }
+
+  function handleFrame(frame: unknown): void {
+    // Reset here and not on open, so a proxy that accepts and then drops sockets gets the backoff.
+    failureCount = 0;
+    setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+    const eventName = parseEventName(frame);
+    if (eventName === null || eventName === 'heartbeat') return;
+    void sync.catchUp({ includeClasses: CLASS_EVENTS.has(eventName) });
+  }
+
+  function handleClose(code: number | undefined): void {
+    if (code !== SESSION_ENDED_CLOSE_CODE) return scheduleReconnect();
+    stop();
+    // The API answers this request with 401, which ends the session in the app.
+    catchUpFully();
+  }
+
+  function connect(): void {
+    closeSocket();
+    socket = new WebSocket(getSocketUrl(session));
+    socket.onopen = () => {
+      setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+      catchUpFully();
+    };
+    socket.onmessage = (event) => handleFrame(event.data);
+    socket.onclose = (event) => handleClose(event.code);
+    setTimer(scheduleReconnect, CONNECT_TIMEOUT_MS);
+  }
+
+  // A socket that lived through a suspension or a network change can be dead and still look open.
+  function restart(): void {
+    if (isStopped) return;
+    failureCount = 0;
+    connect();
+    catchUpFully();
+  }
+
+  subscribeToReconnect(connectivity, signal, restart);
+  subscribeToForeground(signal, restart);
+  signal.addEventListener('abort', stop);
+  restart();
+}

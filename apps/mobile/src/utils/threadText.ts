@@ -1,0 +1,31 @@
+import type { Schemas } from '@deskleaf/api-client';
+import dayjs from 'dayjs';
+
+/** The title of a thread where its class is already named. */
+export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>): string {
+  return thread.audienceType === 'class' ? 'Whole class' : thread.title;
+}
+
+type PreviewContent = Pick<Schemas['MessagePreview'], 'text' | 'homeworkTitle' | 'attachmentTitle'>;
+
+export function describeMessage({ text, homeworkTitle, attachmentTitle }: PreviewContent): string {
+  if (homeworkTitle) return `Homework · ${homeworkTitle}`;
+  return text.replace(/\s+/g, ' ').trim() || `Attachment · ${attachmentTitle}`;
+}
+
+/** One line about a thread's newest message, which names the sender unless the thread does. */
+export function getThreadPreview(thread: Schemas['Thread'], userId: string): string {
+  const { lastMessage, audienceType } = thread;
+  if (!lastMessage) return 'No messages yet';
+  const description = describeMessage(lastMessage);
+  if (lastMessage.senderId === userId) return `You: ${description}`;
+  return audienceType === 'student' ? description : `${lastMessage.senderName}: ${description}`;
+}
+
+/** The time for today, the weekday for the past week, and the date before that. */
+export function formatRecentTime(instant: string, now = dayjs()): string {
+  const time = dayjs(instant);
+  if (time.isSame(now, 'day')) return time.format('H:mm');
+  if (time.isAfter(now.subtract(7, 'day'), 'day')) return time.format('ddd');
+  return time.format(time.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
