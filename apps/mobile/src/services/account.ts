@@ -1,5 +1,6 @@
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
 import { createAnnotationWriter } from './annotations/annotationWriter';
+import { startAttachmentStorage } from './attachments/attachmentStorage';
 import { BookDownloads } from './books/bookDownloads';
 import { mirrorLicences } from './books/licences';
 import { ClassroomSync } from './classroom/classroomSync';
@@ -8,6 +9,7 @@ import { monitorConnectivity } from './connectivity';
 import { purgeExpiredNotebooks } from './library/purgeNotebooks';
 import { ExtraDownloads } from './extras/extraDownloads';
 import { startFileItemCleanup } from './library/fileItemCleanup';
+import { DraftService } from './messages/draftService';
 import { PlaybackService } from './playback/playbackService';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 
@@ -20,13 +22,17 @@ function startServices(context: AccountContext) {
   startFileItemCleanup(context);
   const classroomSync = new ClassroomSync(context);
   startRealtime(context, classroomSync);
+  const playback = new PlaybackService(context);
+  startAttachmentStorage(context, playback);
+  const annotationWriter = createAnnotationWriter(context);
   return {
     classroomSync,
-    playback: new PlaybackService(context),
+    playback,
     extraDownloads: new ExtraDownloads(context),
     bookDownloads: new BookDownloads(context),
     sendQueue: startAccountSendQueue(context),
-    annotationWriter: createAnnotationWriter(context),
+    annotationWriter,
+    drafts: new DraftService({ ...context, annotationWriter }),
   };
 }
 

@@ -111,6 +111,18 @@ CREATE TABLE `reading_positions` (
 	`opened_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `drafts` (
+	`thread_id` text PRIMARY KEY NOT NULL,
+	`data` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stored_attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`message_id` text NOT NULL,
+	`sender_name` text NOT NULL,
+	`data` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `send_queue_entries` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -71,6 +71,7 @@ export function Reader({
   const topBar = (
     <ReaderTopBar
       title={document.title}
+      isReadOnly={document.isReadOnly}
       tool={tool}
       editor={editor}
       goToPage={goToPage}
@@ -103,7 +104,7 @@ export function Reader({
           editor={editor}
           camera={camera}
           settledZoom={settledZoom}
-          tool={tool}
+          tool={document.isReadOnly ? 'hand' : tool}
           markers={slots.pageMarkers}
         />
         {areBarsHidden && (

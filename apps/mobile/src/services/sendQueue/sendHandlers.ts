@@ -1,6 +1,12 @@
 import { threadReadHandler } from '../classroom/threadReads';
 import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
+import { messageHandler } from '../messages/messageHandler';
 import type { SendHandler } from './sendHandler';
 
 /** Every kind of queued write. */
-export const SEND_HANDLERS: SendHandler[] = [threadReadHandler, saveItemHandler, deleteItemHandler];
+export const SEND_HANDLERS: SendHandler[] = [
+  threadReadHandler,
+  messageHandler,
+  saveItemHandler,
+  deleteItemHandler,
+];

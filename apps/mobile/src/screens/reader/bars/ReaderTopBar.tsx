@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../../components/IconButton';
+import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLayout } from '../../../hooks/useLayout';
@@ -50,6 +51,7 @@ function HistoryButton({ editor, direction, goToPage }: HistoryButtonProps) {
 
 interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
   title: string;
+  isReadOnly?: boolean;
   tool: Tool;
   onSelectTool: (tool: Tool) => void;
   /** The buttons at the trailing end. */
@@ -57,12 +59,14 @@ interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
 }
 
 export function ReaderTopBar(props: ReaderTopBarProps) {
-  const { title, tool, editor, goToPage, onSelectTool, children } = props;
+  const { title, isReadOnly, tool, editor, goToPage, onSelectTool, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const { windowWidth, isWide } = useLayout();
   const isSingleRow = windowWidth >= SINGLE_ROW_MIN_WIDTH;
-  const toolPicker = (
+  const toolPicker = isReadOnly ? (
+    <Tag label="Read-only" tone="warning" />
+  ) : (
     <ToolPicker tool={tool} hasQuickColors={isSingleRow} onSelect={onSelectTool} />
   );
   return (

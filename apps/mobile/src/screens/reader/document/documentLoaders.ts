@@ -3,6 +3,7 @@ import { hasBookContent } from '../../../database/readerRepository';
 import type { Account } from '../../../services/account';
 import { ensureHandoutFile } from '../../../services/library/itemFiles';
 import { UserError } from '../../../utils/userError';
+import { loadAttachment } from './loadAttachment';
 import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './readerDocument';
 
 function requireItem<Item>(item: Item | null | undefined): Item {
@@ -28,10 +29,11 @@ const loadHandout: ReaderDocumentLoader = async (account, itemId) => {
   return { title, pageCount, source: { kind: 'pdf', uri, pageSizes } };
 };
 
-const DOCUMENT_LOADERS: Partial<Record<ReaderItemType, ReaderDocumentLoader>> = {
+const DOCUMENT_LOADERS: Record<ReaderItemType, ReaderDocumentLoader> = {
   book: loadBook,
   notebook: loadNotebook,
   handout: loadHandout,
+  attachment: loadAttachment,
 };
 
 export function loadReaderDocument(
@@ -39,5 +41,5 @@ export function loadReaderDocument(
   itemType: ReaderItemType,
   itemId: string,
 ): Promise<ReaderDocument> {
-  return requireItem(DOCUMENT_LOADERS[itemType])(account, itemId);
+  return DOCUMENT_LOADERS[itemType](account, itemId);
 }

@@ -17,6 +17,8 @@ export interface ReaderDocument {
   source: PageSource;
   /** Somebody else's annotations, shown read-only under the user's own. */
   baseAnnotations?: Annotation[];
+  /** True when the user's own annotations cannot be changed either. */
+  isReadOnly?: boolean;
 }
 
 /** Rejects with a `UserError` or a `NetworkError` when the item cannot be opened. */

@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Attachment } from '../../database/attachmentRepository';
+import { useAccount } from '../../hooks/useAccount';
+import { useTrackPlayback } from '../../hooks/usePlayback';
+import { useRootNavigation } from '../../navigation/routes';
+import type { Account } from '../../services/account';
+import { downloadAttachment, getContentFile } from '../../services/attachments/attachmentFiles';
+import { spacing } from '../../theme';
+import { AudioControl } from '../playback/AudioControl';
+import { AttachmentTile } from './AttachmentTile';
+
+interface AttachmentViewProps {
+  attachment: Attachment;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Playback streams meanwhile, and reports a failure by itself. */
+function storeForOffline(account: Account, attachmentId: string): void {
+  downloadAttachment(account, attachmentId).catch(() => undefined);
+}
+
+function AttachmentView({ attachment, style }: AttachmentViewProps) {
+  const account = useAccount();
+  const navigation = useRootNavigation();
+  const { id, type, title } = attachment;
+  const isPlaying = useTrackPlayback(id, (state) => state.isPlaying);
+  useEffect(() => {
+    if (isPlaying) storeForOffline(account, id);
+  }, [account, id, isPlaying]);
+
+  const contentFile = getContentFile(account, attachment);
+  if (!contentFile || type === 'handout') {
+    const openReader = () => navigation.navigate('Reader', { itemType: 'attachment', itemId: id });
+    return <AttachmentTile attachment={attachment} style={style} onPress={openReader} />;
+  }
+
+  const file = { path: contentFile.path, fileKey: contentFile.key };
+  if (type === 'audio') {
+    const durationSec = attachment.durationSec ?? undefined;
+    return <AudioControl track={{ id, title, durationSec, file }} style={style} />;
+  }
+  const openVideo = () => {
+    storeForOffline(account, id);
+    navigation.navigate('Video', { title, file });
+  };
+  return <AttachmentTile attachment={attachment} style={style} onPress={openVideo} />;
+}
+
+interface AttachmentListProps {
+  attachments: Attachment[];
+  itemStyle?: StyleProp<ViewStyle>;
+}
+
+/** A message's attachments. Each opens in the Reader or a player, and offline from then on. */
+export function AttachmentList({ attachments, itemStyle }: AttachmentListProps) {
+  if (attachments.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      {attachments.map((attachment) => (
+        <AttachmentView key={attachment.id} attachment={attachment} style={itemStyle} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

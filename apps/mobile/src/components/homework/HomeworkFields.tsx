@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { createId } from '../../utils/createId';
+import type { HomeworkErrors, HomeworkValues } from '../../utils/homeworkValues';
+import { SettingsGroup } from '../SettingsGroup';
+import { SwitchRow } from '../SwitchRow';
+import { TextField } from '../TextField';
+import { DueDateField } from './DueDateField';
+import { StepFields } from './StepFields';
+
+interface HomeworkFieldsProps {
+  values: HomeworkValues;
+  errors: HomeworkErrors;
+  onChange: (values: HomeworkValues) => void;
+}
+
+export function HomeworkFields({ values, errors, onChange }: HomeworkFieldsProps) {
+  function setStudyPlan(isStudyPlan: boolean) {
+    const steps = values.steps.length > 0 ? values.steps : [{ id: createId(), text: '' }];
+    onChange({ ...values, isStudyPlan, steps });
+  }
+
+  return (
+    <View style={styles.fields}>
+      <View style={styles.wrappingRow}>
+        <TextField
+          label="Homework title"
+          placeholder="What is it about?"
+          value={values.title}
+          error={errors.title}
+          containerStyle={styles.title}
+          onChangeText={(title) => onChange({ ...values, title })}
+        />
+        <DueDateField
+          value={values.dueDate}
+          error={errors.dueDate}
+          style={styles.dueDate}
+          onChange={(dueDate) => onChange({ ...values, dueDate })}
+        />
+      </View>
+      <SettingsGroup>
+        <SwitchRow
+          icon="list-outline"
+          label="Study plan"
+          description="Steps that students tick off"
+          isOn={values.isStudyPlan}
+          onChange={setStudyPlan}
+        />
+      </SettingsGroup>
+      {values.isStudyPlan && (
+        <StepFields
+          steps={values.steps}
+          error={errors.steps}
+          onChange={(steps) => onChange({ ...values, steps })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.gap },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  title: { flexGrow: 3, flexBasis: 240 },
+  dueDate: { flexGrow: 1, flexBasis: 240 },
+});

@@ -1,0 +1,83 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { createId } from '../../utils/createId';
+import type { HomeworkValues } from '../../utils/homeworkValues';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { TextField } from '../TextField';
+
+type Steps = HomeworkValues['steps'];
+
+interface StepFieldsProps {
+  steps: Steps;
+  error?: string;
+  onChange: (steps: Steps) => void;
+}
+
+export function StepFields({ steps, error, onChange }: StepFieldsProps) {
+  const [addedStepId, setAddedStepId] = useState<string>();
+  const canAddStep = steps.length < LIMITS.studyPlanMaxSteps;
+
+  function insertStep(index: number) {
+    const id = createId();
+    setAddedStepId(id);
+    onChange([...steps.slice(0, index), { id, text: '' }, ...steps.slice(index)]);
+  }
+
+  return (
+    <View style={styles.steps}>
+      {steps.map(({ id, text }, index) => (
+        <View key={id} style={styles.step}>
+          <Text aria-hidden variant="label" color="mutedText" align="center" style={styles.number}>
+            {index + 1}
+          </Text>
+          <TextField
+            isLabelHidden
+            label={`Step ${index + 1}`}
+            placeholder="What should they do?"
+            value={text}
+            autoFocus={id === addedStepId}
+            returnKeyType="next"
+            submitBehavior="submit"
+            containerStyle={styles.input}
+            trailing={
+              <IconButton
+                icon="close"
+                label={`Remove step ${index + 1}`}
+                color="mutedText"
+                onPress={() => onChange(steps.filter((step) => step.id !== id))}
+              />
+            }
+            onChangeText={(newText) =>
+              onChange(steps.map((step) => (step.id === id ? { id, text: newText } : step)))
+            }
+            onSubmitEditing={() => canAddStep && text !== '' && insertStep(index + 1)}
+          />
+        </View>
+      ))}
+      <FieldError message={error} />
+      {canAddStep && (
+        <Button
+          variant="link"
+          icon="add"
+          label="Add step"
+          style={styles.addButton}
+          onPress={() => insertStep(steps.length)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: spacing.sm },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  number: { minWidth: 20 },
+  input: { flex: 1 },
+  addButton: { alignSelf: 'flex-start' },
+});

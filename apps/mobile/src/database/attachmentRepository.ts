@@ -1,0 +1,85 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { and, eq, exists, isNull, not, or, sql } from 'drizzle-orm';
+
+import type { Queryable } from './database';
+import { listMessages, type Message } from './messageRepository';
+import { annotations } from './schema/annotations';
+import { messages } from './schema/classroom';
+import { handouts, mediaItems } from './schema/library';
+import { storedAttachments } from './schema/messaging';
+
+export type Attachment = Schemas['Attachment'];
+export type StoredAttachment = typeof storedAttachments.$inferSelect;
+
+export async function storeAttachments(database: Queryable, message: Message): Promise<void> {
+  if (message.attachments.length === 0) return;
+  const { id: messageId, senderName } = message;
+  const rows = message.attachments.map((data) => ({ id: data.id, messageId, senderName, data }));
+  await database.insert(storedAttachments).values(rows).onConflictDoNothing();
+}
+
+/** Returns an attachment, and records that its files are about to be stored. */
+export async function claimAttachment(
+  transaction: Queryable,
+  id: string,
+): Promise<Attachment | null> {
+  const [row] = await transaction
+    .select()
+    .from(storedAttachments)
+    .where(eq(storedAttachments.id, id));
+  if (row) return row.data;
+  const candidates = await listMessages(transaction, sql`instr(${messages.data}, ${id}) > 0`);
+  for (const message of candidates) {
+    const attachment = message.attachments.find((candidate) => candidate.id === id);
+    if (!attachment) continue;
+    await storeAttachments(transaction, message);
+    return attachment;
+  }
+  return null;
+}
+
+export function listStoredAttachments(database: Queryable): Promise<StoredAttachment[]> {
+  return database.select().from(storedAttachments);
+}
+
+function selectWithMessages(database: Queryable) {
+  return database
+    .select({ attachment: storedAttachments })
+    .from(storedAttachments)
+    .leftJoin(messages, eq(messages.id, storedAttachments.messageId));
+}
+
+function isAnnotated(database: Queryable) {
+  return exists(
+    database.select().from(annotations).where(eq(annotations.itemId, storedAttachments.id)),
+  );
+}
+
+/** Returns the copies that the user annotated and whose messages are no longer on the device. */
+export async function listKeptAttachments(database: Queryable): Promise<StoredAttachment[]> {
+  const rows = await selectWithMessages(database).where(
+    and(isNull(messages.id), isAnnotated(database)),
+  );
+  return rows.map((row) => row.attachment);
+}
+
+/** Returns the attachments of removed messages, and the unannotated ones of purged messages. */
+export async function listRevokedAttachments(database: Queryable): Promise<StoredAttachment[]> {
+  const isTombstone = sql`json_array_length(${messages.data}, '$.attachments') = 0`;
+  const rows = await selectWithMessages(database).where(
+    or(isTombstone, and(isNull(messages.id), not(isAnnotated(database)))),
+  );
+  return rows.map((row) => row.attachment);
+}
+
+export async function deleteStoredAttachment(database: Queryable, id: string): Promise<void> {
+  await database.delete(storedAttachments).where(eq(storedAttachments.id, id));
+}
+
+export async function listLibraryFileKeys(database: Queryable): Promise<string[]> {
+  const rows = [
+    ...(await database.select({ fileKey: handouts.fileKey }).from(handouts)),
+    ...(await database.select({ fileKey: mediaItems.fileKey }).from(mediaItems)),
+  ];
+  return rows.map((row) => row.fileKey);
+}

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+
+import type { Queryable } from './database';
+import { drafts, type Draft } from './schema/messaging';
+
+export async function getDraftsByThreadId(database: Queryable): Promise<Record<string, Draft>> {
+  const rows = await database.select().from(drafts);
+  return Object.fromEntries(rows.map(({ threadId, data }) => [threadId, data]));
+}
+
+/** Stores a thread's draft, or deletes it when `data` is `undefined`. */
+export async function saveDraft(database: Queryable, threadId: string, data: Draft | undefined) {
+  if (!data) {
+    await database.delete(drafts).where(eq(drafts.threadId, threadId));
+    return;
+  }
+  await database
+    .insert(drafts)
+    .values({ threadId, data })
+    .onConflictDoUpdate({ target: drafts.threadId, set: { data } });
+}

@@ -1,0 +1,70 @@
+import { findItem, type LibraryItem } from '../../database/libraryRepository';
+import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
+import { createId } from '../../utils/createId';
+import { UserError } from '../../utils/userError';
+import type { AccountContext } from '../accountContext';
+import { createAnnotationSnapshot } from '../annotations/annotationSnapshot';
+import { getSnapshotPath } from './attachmentFiles';
+
+export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;
+
+export interface FreezeContext extends AccountContext {
+  annotationWriter: { flush(): Promise<boolean> };
+}
+
+function getItemContent(item: AttachableItem): AttachmentContent {
+  return {
+    type: item.type === 'media' ? item.kind : item.type,
+    itemId: item.id,
+    title: item.title,
+    fileKey: item.type === 'notebook' ? null : item.fileKey,
+    snapshotKey: null,
+    pageCount: item.type === 'media' ? null : item.pageCount,
+    paper: item.type === 'notebook' ? item.paper : null,
+    durationSec: item.type === 'media' ? item.durationSec : null,
+    extension: item.type === 'media' ? item.extension : null,
+  };
+}
+
+/** A handout starts without its annotations, because they may be an answer key. */
+export function createDraftAttachment(item: AttachableItem): DraftAttachment {
+  return { ...getItemContent(item), selection: { includesAnnotations: item.type === 'notebook' } };
+}
+
+/** Writes an item's annotations to a new file. Returns its key, or `null` when there are none. */
+export async function writeSnapshot(
+  context: FreezeContext,
+  itemId: string,
+): Promise<string | null> {
+  if (!(await context.annotationWriter.flush())) {
+    throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
+  }
+  const snapshot = await createAnnotationSnapshot(context.database, itemId);
+  if (snapshot === null) return null;
+  const snapshotKey = createId();
+  await context.adapters.files.write(getSnapshotPath(context, snapshotKey), snapshot);
+  return snapshotKey;
+}
+
+async function freezeAttachment(
+  context: FreezeContext,
+  { selection, ...content }: DraftAttachment,
+): Promise<AttachmentContent> {
+  if (!selection) return content;
+  const { type, itemId, title } = content;
+  const itemType = type === 'audio' || type === 'video' ? 'media' : type;
+  const item = await findItem(context.database, itemType, itemId);
+  if (!item || item.deletedAt !== null) {
+    throw new UserError(`“${title}” is no longer in your library. Remove it, then send again.`);
+  }
+  const snapshotKey = selection.includesAnnotations ? await writeSnapshot(context, itemId) : null;
+  return { ...getItemContent(item), snapshotKey };
+}
+
+/** Fixes the attachments' content as it is now. Call it outside a transaction. */
+export function freezeAttachments(
+  context: FreezeContext,
+  attachments: DraftAttachment[],
+): Promise<AttachmentContent[]> {
+  return Promise.all(attachments.map((attachment) => freezeAttachment(context, attachment)));
+}

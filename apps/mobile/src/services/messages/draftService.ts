@@ -1,0 +1,102 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { Queryable } from '../../database/database';
+import { getDraftsByThreadId, saveDraft } from '../../database/draftRepository';
+import type { Draft } from '../../database/schema/messaging';
+import { discardQueueEntry } from '../../database/sendQueueRepository';
+import { getHomeworkValues } from '../../utils/homeworkValues';
+import type { FreezeContext } from '../attachments/freezeAttachments';
+import type { MessageAudience, OutgoingMessage } from './messageHandler';
+import { enqueueMessage, prepareMessage } from './sendMessage';
+
+export const EMPTY_DRAFT: Draft = { text: '', attachments: [], isHomework: false, homework: null };
+
+export function hasDraftContent({ text, attachments, isHomework }: Draft): boolean {
+  return text.trim() !== '' || attachments.length > 0 || isHomework;
+}
+
+/** Combines two drafts without losing the text or the attachments of either. */
+function mergeDrafts(first: Draft, second: Draft): Draft {
+  const { isHomework, homework } = first.isHomework ? first : second;
+  const firstItemIds = first.attachments.map(({ itemId }) => itemId);
+  const addedAttachments = second.attachments.filter(
+    ({ itemId }) => !firstItemIds.includes(itemId),
+  );
+  return {
+    text: [first.text, second.text].filter(Boolean).join('\n'),
+    attachments: [...first.attachments, ...addedAttachments],
+    isHomework,
+    homework,
+  };
+}
+
+/** The account's drafts. The store changes at once, as a text input needs, and SQLite follows. */
+export class DraftService {
+  /** Drafts by thread ID. */
+  readonly store = createStore<Record<string, Draft | undefined>>(() => ({}));
+  /** Keeps sends in the order of their calls, and a draft stored until its send is. */
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly context: FreezeContext) {
+    this.mutex
+      .runExclusive(async () => {
+        const storedDrafts = await getDraftsByThreadId(context.database);
+        this.store.setState((newerDrafts) => ({ ...storedDrafts, ...newerDrafts }));
+      })
+      .catch((error: unknown) => {
+        if (!context.signal.aborted) console.error('Reading the drafts failed', error);
+      });
+  }
+
+  getDraft(threadId: string): Draft {
+    return this.store.getState()[threadId] ?? EMPTY_DRAFT;
+  }
+
+  updateDraft(threadId: string, changes: Partial<Draft>): Promise<void> {
+    this.setDraft(threadId, { ...this.getDraft(threadId), ...changes });
+    return this.mutex.runExclusive(() => this.persistDraft(this.context.database, threadId));
+  }
+
+  /** Moves the draft into the send queue. When that fails, the draft comes back. */
+  async sendDraft(thread: MessageAudience): Promise<void> {
+    const draft = this.getDraft(thread.id);
+    if (!hasDraftContent(draft)) return;
+    this.setDraft(thread.id, undefined);
+    const homework = draft.isHomework ? draft.homework : null;
+    await this.mutex.runExclusive(async () => {
+      try {
+        const message = await prepareMessage(this.context, { ...draft, thread, homework });
+        await this.context.database.runTransaction(async (transaction) => {
+          await enqueueMessage(transaction, message);
+          await this.persistDraft(transaction, thread.id);
+        });
+      } catch (error) {
+        this.setDraft(thread.id, mergeDrafts(draft, this.getDraft(thread.id)));
+        throw error;
+      }
+    });
+  }
+
+  /** Moves a refused message from the send queue into a thread's draft. */
+  async restoreMessage(message: OutgoingMessage, threadId: string): Promise<void> {
+    const { text, attachments } = message;
+    const homework = message.homework && getHomeworkValues(message.homework);
+    const restored = { text, attachments, homework, isHomework: homework !== null };
+    this.setDraft(threadId, mergeDrafts(restored, this.getDraft(threadId)));
+    await this.mutex.runExclusive(() =>
+      this.context.database.runTransaction(async (transaction) => {
+        await this.persistDraft(transaction, threadId);
+        await discardQueueEntry(transaction, message.id);
+      }),
+    );
+  }
+
+  private setDraft(threadId: string, draft: Draft | undefined): void {
+    this.store.setState({ [threadId]: draft });
+  }
+
+  private persistDraft(database: Queryable, threadId: string): Promise<void> {
+    return saveDraft(database, threadId, this.store.getState()[threadId]);
+  }
+}
