@@ -72,7 +72,7 @@ export function NotebookArt({ id, title, paper, width }: NotebookArtProps) {
   const fontSize = (title.length > 12 ? 15 : 19) * scale;
   return (
     <View style={[styles.fill, { backgroundColor: pickByText(coverColors.notebooks, id) }]}>
-      <PaperLines paper={paper} color={coverColors.pattern} />
+      <PaperLines paper={paper} color={coverColors.pattern} strokeWidth={0.9} />
       <View style={styles.spine} />
       <View style={[styles.label, { borderRadius: 5 * scale, padding: 4 * scale }]}>
         {width >= MIN_LEGIBLE_WIDTH && (
@@ -92,15 +92,23 @@ export function NotebookArt({ id, title, paper, width }: NotebookArtProps) {
 export function PaperArt({ paper }: { paper: Paper }) {
   return (
     <View style={[styles.fill, styles.paper]}>
-      <PaperLines paper={paper} color={coverColors.paperLine} />
+      <PaperLines paper={paper} color={coverColors.paperLine} strokeWidth={1.6} />
     </View>
   );
 }
 
-function PaperLines({ paper, color }: { paper: Paper; color: string }) {
+function PaperLines({
+  paper,
+  color,
+  strokeWidth,
+}: {
+  paper: Paper;
+  color: string;
+  strokeWidth: number;
+}) {
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      <Path d={PAPER_LINES[paper]} stroke={color} strokeWidth={0.9} />
+      <Path d={PAPER_LINES[paper]} stroke={color} strokeWidth={strokeWidth} />
     </Svg>
   );
 }

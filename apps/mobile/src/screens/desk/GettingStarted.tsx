@@ -23,7 +23,7 @@ export function GettingStarted({ onRedeemCode, onCreateNotebook }: GettingStarte
           Set up your desk
         </Text>
         <Text color="mutedText" align={align}>
-          Add a textbook with its code, or start a notebook. What you open will wait for you here.
+          Add a textbook with its code, or start a notebook to write in.
         </Text>
         <View style={[styles.actions, !isCompact && styles.wideActions]}>
           <Button label="Redeem code" icon="ticket-outline" onPress={onRedeemCode} />

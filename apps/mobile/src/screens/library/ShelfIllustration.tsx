@@ -10,7 +10,7 @@ const BACK_WIDTH = 78;
 
 const ILLUSTRATIONS: Record<LibraryTab, { back: ReactNode; front: ReactNode }> = {
   books: {
-    back: <BookArt title="Maths" icon="calculator" width={BACK_WIDTH} />,
+    back: <BookArt title="" icon="calculator" width={BACK_WIDTH} />,
     front: <BookArt title="Science" icon="leaf" width={FRONT_WIDTH} />,
   },
   notebooks: {
@@ -19,7 +19,7 @@ const ILLUSTRATIONS: Record<LibraryTab, { back: ReactNode; front: ReactNode }> =
   },
   handouts: { back: <PaperArt paper="squared" />, front: <HandoutArt /> },
   media: {
-    back: <BookArt title="Video" icon="videocam" width={BACK_WIDTH} />,
+    back: <BookArt title="" icon="videocam" width={BACK_WIDTH} />,
     front: <BookArt title="Listen" icon="headset" width={FRONT_WIDTH} />,
   },
 };

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../../../test/fakeServer';
+import { installBookServer } from '../../../../test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
+import { RedeemCodeSheet } from './RedeemCodeSheet';
+
+async function submitCode(code: string) {
+  renderWithAccount(await createTestAccount(), <RedeemCodeSheet onClose={jest.fn()} />);
+  fireEvent.changeText(await screen.findByLabelText('Book code'), code);
+  fireEvent.press(screen.getByRole('button', { name: 'Redeem' }));
+}
+
+it.each([
+  [422, 'invalid_code', 'This code is not valid.'],
+  [409, 'code_already_used', 'Code already used'],
+  [409, 'book_already_owned', 'You already have this book.'],
+  [429, 'too_many_attempts', 'Too many attempts.'],
+])('shows the refusal %i %s', async (statusCode, code, message) => {
+  installBookServer([]).routes['POST /codes/redeem'] = () =>
+    createErrorResponse(statusCode, code, message);
+
+  await submitCode('ABCD-EFGH-JKMN');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('says that the device is offline and keeps the code', async () => {
+  installBookServer([]).isOnline = false;
+
+  await submitCode('ABCD-EFGH-JKMN');
+
+  expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Book code')).toHaveDisplayValue('ABCD-EFGH-JKMN');
+});
