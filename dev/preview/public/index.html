@@ -22,6 +22,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MiniPlayer } from '../components/playback/MiniPlayer';
+import { KeptItemsScreen } from '../screens/classroom/kept/KeptItemsScreen';
 import { ThreadScreen } from '../screens/classroom/ThreadScreen';
 import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
 import { GameScreen } from '../screens/extras/game/GameScreen';
@@ -36,6 +37,7 @@ export function RootNavigator() {
         <Stack.Screen name="Thread" component={ThreadScreen} />
 
         {/* Messages */}
+        <Stack.Screen name="KeptItems" component={KeptItemsScreen} />
 
         {/* Agenda */}
 

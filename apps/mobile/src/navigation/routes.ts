@@ -49,6 +49,7 @@ export type RootRoutes = {
   Thread: { threadId: string };
 
   // Messages
+  KeptItems: undefined;
 
   // Agenda
 

@@ -1,12 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
-import { useThread } from '../../../hooks/useClassroom';
+import { useAccount, useIsOnline, useProfile } from '../../../hooks/useAccount';
+import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
+import { spacing } from '../../../theme';
+import { KeptItemsRow } from '../kept/KeptItemsRow';
+import { describeRecipients } from './audienceText';
+import { Composer } from './composer/Composer';
+import { ReadOnlyNotice } from './composer/ReadOnlyNotice';
+import { MessageList } from './messages/MessageList';
+import { ThreadHeader } from './ThreadHeader';
+import { useThreadContent, type ThreadContent } from './useThreadContent';
 
 interface ThreadPaneProps {
   threadId: string;
   hasBackButton: boolean;
 }
 
-export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
-  const { data: thread } = useThread(threadId);
-  return <StackHeader title={thread?.title ?? ''} hasBackButton={hasBackButton} />;
+function LoadingMessages() {
+  return (
+    <View style={styles.loading}>
+      <SkeletonRows />
+    </View>
+  );
 }
+
+function ThreadBody({ content }: { content: ThreadContent }) {
+  const { classroomSync } = useAccount();
+  const { role } = useProfile();
+  const { error } = useClassroomSyncStatus();
+  const { thread, syncCursor, messages, queueEntries } = content;
+  if (syncCursor === null && queueEntries.length === 0) {
+    if (!error) return <LoadingMessages />;
+    const retry = () => classroomSync.catchUp();
+    return <ErrorState title="The messages did not load" error={error} onRetry={retry} />;
+  }
+  if (messages.length + queueEntries.length > 0) return <MessageList content={content} />;
+  const hint = thread.canSend
+    ? `Write the first one. ${describeRecipients(thread, role === 'teacher')} will see it.`
+    : 'Nothing has been sent here.';
+  return <EmptyState icon="chatbubbles-outline" title="No messages yet" hint={hint} />;
+}
+
+export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
+  const { data: content, error, refetch } = useThreadContent(threadId);
+  const isOnline = useIsOnline();
+  if (!content) {
+    return (
+      <View style={styles.pane}>
+        {hasBackButton && <StackHeader title="" />}
+        {error && <ErrorState title="The messages did not load" error={error} onRetry={refetch} />}
+        {content === null && (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="This conversation is closed"
+            hint="You are no longer in this class or group."
+          >
+            <KeptItemsRow style={styles.keptItems} />
+          </EmptyState>
+        )}
+      </View>
+    );
+  }
+  const { thread } = content;
+  const offlineMessage = thread.canSend
+    ? 'You are offline. Messages will be sent when you reconnect.'
+    : 'You are offline. New messages will appear when you reconnect.';
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.pane}>
+      <ThreadHeader thread={thread} hasBackButton={hasBackButton} />
+      {!isOnline && (
+        <Banner isFullWidth tone="warning" icon="cloud-offline-outline" message={offlineMessage} />
+      )}
+      <View style={styles.body}>
+        <ThreadBody content={content} />
+      </View>
+      {thread.canSend ? <Composer thread={thread} /> : <ReadOnlyNotice thread={thread} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden' },
+  loading: { flex: 1, justifyContent: 'flex-end', padding: spacing.md },
+  keptItems: { width: 300 },
+});

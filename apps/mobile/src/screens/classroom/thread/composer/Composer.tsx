@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { Chip } from '../../../../components/Chip';
+import { FieldError } from '../../../../components/FieldError';
+import { HomeworkFields } from '../../../../components/homework/HomeworkFields';
+import { IconButton } from '../../../../components/IconButton';
+import { TextField } from '../../../../components/TextField';
+import type { Thread } from '../../../../database/threadRepository';
+import { useAccount, useProfile } from '../../../../hooks/useAccount';
+import { showErrorToast } from '../../../../hooks/useAction';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useToday } from '../../../../hooks/useToday';
+import { createStyles, spacing } from '../../../../theme';
+import { createEmptyHomework } from '../../../../utils/homeworkValues';
+import { AttachmentPicker } from '../../attachments/AttachmentPicker';
+import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
+import { RecipientsLine } from './RecipientsLine';
+import { useDraft } from './useDraft';
+import { validateDraft } from './validateDraft';
+
+export function Composer({ thread }: { thread: Thread }) {
+  const styles = useStyles();
+  const { drafts } = useAccount();
+  const { isCompact } = useLayout();
+  const isTeacher = useProfile().role === 'teacher';
+  const { draft, updateDraft } = useDraft(thread.id);
+  const [isPicking, setIsPicking] = useState(false);
+  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const { limitError, homeworkErrors, isSendEnabled } = validateDraft(draft, useToday());
+  const { text, attachments, isHomework, homework } = draft;
+
+  function sendDraft() {
+    const isComplete = Object.keys(homeworkErrors).length === 0;
+    setHasTriedToSend(!isComplete);
+    if (isComplete) drafts.sendDraft(thread).catch(showErrorToast);
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  const homeworkToggle = isTeacher && (
+    <Chip
+      role="switch"
+      icon="clipboard-outline"
+      label="Homework"
+      isSelected={isHomework}
+      onPress={() =>
+        updateDraft({ isHomework: !isHomework, homework: homework ?? createEmptyHomework() })
+      }
+    />
+  );
+  return (
+    <View style={[styles.composer, !isCompact && styles.wideComposer]}>
+      {(isHomework || attachments.length > 0) && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.details}
+          contentContainerStyle={styles.detailsContent}
+        >
+          {isHomework && homework && (
+            <HomeworkFields
+              values={homework}
+              errors={hasTriedToSend ? homeworkErrors : { dueDate: homeworkErrors.dueDate }}
+              onChange={(values) => updateDraft({ homework: values })}
+            />
+          )}
+          <DraftAttachmentList
+            attachments={attachments}
+            onChange={(changed) => updateDraft({ attachments: changed })}
+          />
+        </ScrollView>
+      )}
+      <FieldError message={limitError} />
+      <View style={styles.recipientsRow}>
+        <RecipientsLine thread={thread} text={text} />
+        {isCompact && homeworkToggle}
+      </View>
+      <View style={styles.inputRow}>
+        <IconButton icon="attach" label="Attach" style={styles.button} onPress={openPicker} />
+        <TextField
+          multiline
+          isLabelHidden
+          label="Message"
+          placeholder={isHomework ? 'Instructions (optional)' : 'Write a message'}
+          value={text}
+          containerStyle={styles.field}
+          style={styles.input}
+          onChangeText={(newText) => updateDraft({ text: newText })}
+        />
+        {!isCompact && homeworkToggle}
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          disabled={!isSendEnabled}
+          style={styles.button}
+          onPress={sendDraft}
+        />
+      </View>
+      {isPicking && (
+        <AttachmentPicker
+          attachments={attachments}
+          onChange={(changed) => updateDraft({ attachments: changed })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  composer: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  wideComposer: { paddingHorizontal: spacing.md, paddingBottom: spacing.gap },
+  details: { flexGrow: 0 },
+  detailsContent: { gap: spacing.gap, padding: spacing.xs },
+  recipientsRow: { flexDirection: 'row', alignItems: 'center' },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  button: { width: 48, height: 48 },
+  field: { flex: 1 },
+  input: { maxHeight: 140 },
+}));

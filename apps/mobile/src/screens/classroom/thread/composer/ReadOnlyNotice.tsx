@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { Button } from '../../../../components/Button';
+import { Text } from '../../../../components/Text';
+import type { Thread } from '../../../../database/threadRepository';
+import { useClass, useThreads } from '../../../../hooks/useClassroom';
+import { useOpenThread } from '../../../../hooks/useOpenThread';
+import { createStyles, spacing } from '../../../../theme';
+import { Notice } from '../messages/Separators';
+import { useDraft } from './useDraft';
+
+function getArchiveReason({ audienceType }: Thread, isClassArchived: boolean): string {
+  if (isClassArchived) return 'This class is archived, so its messages are read-only.';
+  if (audienceType === 'group') return 'This group was deleted, so its messages are read-only.';
+  return 'This conversation has ended, so its messages are read-only.';
+}
+
+/** Stands in for the composer where the user cannot write. */
+export function ReadOnlyNotice({ thread }: { thread: Thread }) {
+  const styles = useStyles();
+  const openThread = useOpenThread();
+  const isClassArchived = useClass(thread.classId)?.archived ?? false;
+  const { draft } = useDraft(thread.id);
+  const privateThread = useThreads().data?.find(
+    ({ classId, audienceType, canSend }) =>
+      classId === thread.classId && audienceType === 'student' && canSend,
+  );
+  const reason = thread.archived
+    ? getArchiveReason(thread, isClassArchived)
+    : 'Your teacher has turned off replies here.';
+  return (
+    <View style={styles.notice}>
+      <Notice icon="lock-closed-outline" text={reason} />
+      {draft.text !== '' && (
+        <Text selectable variant="detail" align="center" numberOfLines={4}>
+          Your draft is kept: {draft.text}
+        </Text>
+      )}
+      {!thread.archived && privateThread && (
+        <Button
+          variant="link"
+          label={`Write to ${privateThread.title} privately`}
+          onPress={() => openThread(privateThread.id)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  notice: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

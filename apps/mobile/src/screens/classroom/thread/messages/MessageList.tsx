@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../../components/Button';
+import { useAccount, useProfile } from '../../../../hooks/useAccount';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useToday } from '../../../../hooks/useToday';
+import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
+import { radii, spacing } from '../../../../theme';
+import { formatCount } from '../../../../utils/format';
+import type { ThreadContent } from '../useThreadContent';
+import { MessageSheet } from './MessageSheet';
+import { QueuedMessage } from './QueuedMessage';
+import { SentMessage } from './SentMessage';
+import { DaySeparator, UnreadDivider } from './Separators';
+import { createThreadRows, type ThreadRow } from './threadRows';
+import { useEditRefusedMessage } from './useEditRefusedMessage';
+import { useListPosition } from './useListPosition';
+import { useMarkRead } from './useMarkRead';
+
+const CHAT_POSITIONING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageList({ content }: { content: ThreadContent }) {
+  const { thread, messages, queueEntries, historyCursor } = content;
+  const { classroomSync } = useAccount();
+  const userId = useProfile().id;
+  const today = useToday();
+  const { isCompact } = useLayout();
+  const [openedThread] = useState(thread);
+  const [menuMessageId, setMenuMessageId] = useState<string>();
+  const rows = useMemo(
+    () => createThreadRows({ messages, queueEntries, userId, openedThread }),
+    [messages, queueEntries, userId, openedThread],
+  );
+  const { listRef, position, scrollToEnd, onLoad, onScroll } = useListPosition(
+    rows,
+    queueEntries.at(-1)?.sequence ?? 0,
+  );
+  useMarkRead(content, position === 'end');
+  const editRefused = useEditRefusedMessage();
+  const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
+
+  function loadOlderMessages() {
+    if (historyCursor !== null && !history.isPending) history.mutate();
+  }
+
+  function editMessage(message: OutgoingMessage) {
+    editRefused.mutate({ message, threadId: thread.id });
+  }
+
+  function renderRow({ item: row }: { item: ThreadRow }) {
+    switch (row.type) {
+      case 'day':
+        return <DaySeparator date={row.date} today={today} />;
+      case 'unreadDivider':
+        return <UnreadDivider />;
+      case 'message':
+        return <SentMessage message={row.message} thread={thread} onOpenMenu={setMenuMessageId} />;
+      case 'outgoing':
+        return (
+          <QueuedMessage entry={row.entry} onEdit={thread.canSend ? editMessage : undefined} />
+        );
+    }
+  }
+
+  const historyButton = historyCursor !== null && (
+    <Button
+      variant="link"
+      label={history.isError ? 'Earlier messages did not load. Retry' : 'Earlier messages'}
+      isLoading={history.isPending}
+      onPress={loadOlderMessages}
+    />
+  );
+  const menuMessage = messages.find(({ id }) => id === menuMessageId);
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={CHAT_POSITIONING}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isCompact ? styles.compactContent : styles.content}
+        ListHeaderComponent={historyButton || null}
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={1}
+        onLoad={onLoad}
+        onScroll={onScroll}
+      />
+      {position === 'history' && (
+        <Button
+          icon="arrow-down"
+          variant={thread.unreadCount > 0 ? 'primary' : 'tinted'}
+          label={thread.unreadCount > 0 ? formatCount(thread.unreadCount, 'new message') : 'Latest'}
+          style={styles.latestButton}
+          onPress={scrollToEnd}
+        />
+      )}
+      {menuMessage && (
+        <MessageSheet
+          message={menuMessage}
+          thread={thread}
+          onClose={() => setMenuMessageId(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  compactContent: { paddingHorizontal: spacing.gap, paddingBottom: spacing.sm },
+  latestButton: {
+    position: 'absolute',
+    bottom: spacing.gap,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,116 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentTile } from '../../../../components/attachments/AttachmentTile';
+import { Chip } from '../../../../components/Chip';
+import { ProgressBar } from '../../../../components/ProgressBar';
+import {
+  discardQueueEntry,
+  retryQueueEntry,
+  type QueueEntry,
+} from '../../../../database/sendQueueRepository';
+import { useAccount, useIsOnline } from '../../../../hooks/useAccount';
+import { useAction } from '../../../../hooks/useAction';
+import { useUploadProgress } from '../../../../hooks/useUploadProgress';
+import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
+import { confirmAction } from '../../../../stores/overlayStore';
+import { spacing, useTheme } from '../../../../theme';
+import { HomeworkSummary } from './HomeworkSummary';
+import { MessageBubble } from './MessageBubble';
+import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard this message?',
+  message: 'It has not been sent. Its attachments stay in your library.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
+
+interface QueuedMessageProps {
+  entry: QueueEntry<OutgoingMessage>;
+  /** Absent when the user has nowhere to send the message. */
+  onEdit?: (message: OutgoingMessage) => void;
+}
+
+function useDiscardEntry(entryId: string): () => void {
+  const { database } = useAccount();
+  const { mutate } = useAction(async () => {
+    if (await confirmAction(DISCARD_CONFIRMATION)) await discardQueueEntry(database, entryId);
+  });
+  return () => mutate();
+}
+
+function PendingStatus({ entryId }: { entryId: string }) {
+  const isOnline = useIsOnline();
+  const fraction = useUploadProgress(entryId);
+  const discardEntry = useDiscardEntry(entryId);
+  if (!isOnline) return <MessageStatus icon="time-outline" text="Waiting for connection" />;
+  if (fraction === undefined || fraction === 1) {
+    return <MessageStatus icon="time-outline" text="Sending…" />;
+  }
+  return (
+    <View style={styles.row}>
+      <ProgressBar label="Upload" fraction={fraction} style={styles.progress} />
+      <MessageStatus text={`Uploading ${Math.round(fraction * 100)}%`} />
+      <Chip label="Cancel" onPress={discardEntry} />
+    </View>
+  );
+}
+
+function FailureActions({ entry, onEdit }: QueuedMessageProps) {
+  const { database } = useAccount();
+  const retry = useAction(() => retryQueueEntry(database, entry.id));
+  const discardEntry = useDiscardEntry(entry.id);
+  return (
+    <View style={styles.row}>
+      {onEdit && <Chip icon="create-outline" label="Edit" onPress={() => onEdit(entry.payload)} />}
+      <Chip icon="refresh" label="Retry" onPress={() => retry.mutate()} />
+      <Chip icon="trash-outline" label="Discard" onPress={discardEntry} />
+    </View>
+  );
+}
+
+/** A message that the server has not accepted: on its way, or refused. */
+export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
+  const { colors } = useTheme();
+  const { failure, payload } = entry;
+  const { text, homework } = payload;
+  const tileStyle = !homework && !failure && { backgroundColor: colors.background };
+  const tiles = payload.attachments.map((attachment, index) => (
+    <AttachmentTile key={index} attachment={attachment} style={tileStyle} />
+  ));
+  const reason =
+    failure?.code === 'not_found' ? 'You are no longer in that conversation.' : failure?.message;
+  const footer = failure ? (
+    <>
+      <MessageStatus icon="alert-circle" color="error" text={`Not sent. ${reason}`} />
+      <FailureActions entry={entry} onEdit={onEdit} />
+    </>
+  ) : (
+    <PendingStatus entryId={entry.id} />
+  );
+  return (
+    <MessageLayout contentType={getContentType(payload)} footer={footer}>
+      {homework ? (
+        <HomeworkSummary homework={homework} text={text}>
+          {tiles}
+        </HomeworkSummary>
+      ) : (
+        <MessageBubble variant={failure ? 'muted' : 'own'} text={text}>
+          {tiles}
+        </MessageBubble>
+      )}
+    </MessageLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  progress: { width: 120 },
+});

@@ -1,0 +1,91 @@
+import { memo } from 'react';
+
+import { AttachmentList } from '../../../../components/attachments/AttachmentList';
+import type { Message } from '../../../../database/messageRepository';
+import type { Thread } from '../../../../database/threadRepository';
+import { useProfile } from '../../../../hooks/useAccount';
+import { useTheme } from '../../../../theme';
+import { formatTime } from '../../../../utils/calendarDates';
+import { HomeworkSummary } from './HomeworkSummary';
+import { MessageBubble } from './MessageBubble';
+import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
+import { describeReadReceipts } from './readReceipts';
+import { Notice } from './Separators';
+
+interface SentMessageProps {
+  message: Message;
+  thread: Thread;
+  onOpenMenu: (messageId: string) => void;
+}
+
+function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }) {
+  const { colors } = useTheme();
+  const { text, homework, attachments, removed, senderName, sentAt } = message;
+  if (homework) {
+    return (
+      <HomeworkSummary homework={homework} text={text}>
+        <AttachmentList attachments={attachments} />
+      </HomeworkSummary>
+    );
+  }
+  const variant = isOwn ? 'own' : 'received';
+  return (
+    <MessageBubble
+      variant={removed ? 'muted' : variant}
+      heading={isOwn ? undefined : `${senderName} · ${formatTime(sentAt)}`}
+      text={text}
+    >
+      <AttachmentList
+        attachments={attachments}
+        itemStyle={!removed && { backgroundColor: colors.background }}
+      />
+    </MessageBubble>
+  );
+}
+
+function getStatusText(message: Message, thread: Thread, isOwn: boolean): string {
+  const { homework, senderName, sentAt, updatedAt } = message;
+  return [
+    !isOwn && homework && senderName,
+    (isOwn || homework) && formatTime(sentAt),
+    updatedAt !== sentAt && 'Edited',
+    isOwn && describeReadReceipts(message, thread),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
+  const { message, thread, onOpenMenu } = props;
+  const profile = useProfile();
+  const isTeacher = profile.role === 'teacher';
+  const isOwn = message.senderId === profile.id;
+  const { id, kind, removed, senderName, sentAt } = message;
+  if (kind === 'studentLeft') {
+    return <Notice icon="exit-outline" text={`${isOwn ? 'You' : senderName} left the class`} />;
+  }
+  if (removed && !isTeacher) {
+    return <Notice icon="remove-circle-outline" text="Your teacher removed a message" />;
+  }
+
+  const statusText = getStatusText(message, thread, isOwn);
+  const footer = removed ? (
+    <MessageStatus icon="eye-off-outline" color="error" text="Removed. Only you can see it." />
+  ) : (
+    statusText !== '' && <MessageStatus text={statusText} />
+  );
+  const menu = {
+    label: `Options for the message from ${senderName} at ${formatTime(sentAt)}`,
+    open: () => onOpenMenu(id),
+  };
+  return (
+    <MessageLayout
+      senderName={isOwn ? undefined : senderName}
+      contentType={getContentType(message)}
+      menu={isTeacher && !removed ? menu : undefined}
+      footer={footer}
+    >
+      <MessageContent message={message} isOwn={isOwn} />
+    </MessageLayout>
+  );
+});

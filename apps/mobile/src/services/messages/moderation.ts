@@ -1,0 +1,19 @@
+import { unwrap } from '@deskleaf/api-client';
+
+import type { Account } from '../account';
+
+// These need the network: a teacher must know at once whether students can still see a message.
+
+export async function removeMessage({ api, classroomSync }: Account, id: string): Promise<void> {
+  await unwrap(api.DELETE('/messages/{id}', { params: { path: { id } } }));
+  await classroomSync.catchUp();
+}
+
+export async function setRepliesEnabled(
+  { api, classroomSync }: Account,
+  id: string,
+  repliesEnabled: boolean,
+): Promise<void> {
+  await unwrap(api.PATCH('/threads/{id}', { params: { path: { id } }, body: { repliesEnabled } }));
+  await classroomSync.catchUp();
+}
