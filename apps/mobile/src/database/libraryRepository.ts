@@ -76,12 +76,8 @@ async function selectItems<Type extends LibraryItemType>(
 }
 
 /** Returns the items that are neither deleted nor hidden, newest first. */
-export function listItems<Type extends LibraryItemType>(
-  database: Queryable,
-  type: Type,
-  limit?: number,
-) {
-  return selectItems(database, type, { condition: isOnShelf, limit });
+export function listItems<Type extends LibraryItemType>(database: Queryable, type: Type) {
+  return selectItems(database, type, { condition: isOnShelf });
 }
 
 /** Returns deleted items or hidden books, the most recently removed first. */

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, createBookCode, expect, test } from './support';
+import { chooseItemOption, getShelfItem, openLibraryTab, submitBookCode } from './support/library';
+
+const TITLE = 'Science 6';
+// The subtitle replaces the download's status once every page is on the device.
+const DOWNLOADED_LABEL = `${TITLE}, Our living planet`;
+
+/** Lets `fileCount` file requests through and drops the rest, as failing Wi-Fi does. */
+async function limitFileRequests(page: Page, fileCount: number): Promise<void> {
+  let requestCount = 0;
+  await page.context().route('**/files/*', (route) => {
+    requestCount += 1;
+    return requestCount <= fileCount ? route.continue() : route.abort();
+  });
+}
+
+async function expectPageImage(page: Page, pageLabel: string): Promise<void> {
+  const image = page.getByRole('group', { name: `Page ${pageLabel}`, exact: true }).locator('img');
+  await expect(image).toHaveJSProperty('naturalHeight', 1600);
+}
+
+test('resumes an interrupted download after a restart and then opens offline', async ({
+  device,
+  page,
+}) => {
+  await device.signIn(await createAccount('student'));
+  await openLibraryTab(page, 'Books');
+  await limitFileRequests(page, 4);
+  await submitBookCode(page, await createBookCode(TITLE));
+  await expect(getShelfItem(page, TITLE)).toContainText('Waiting for connection');
+
+  await device.goOffline();
+  await page.context().unrouteAll();
+  await device.restart();
+  await openLibraryTab(page, 'Books');
+  await expect(getShelfItem(page, TITLE)).toContainText('Waiting for connection');
+  await device.goOnline();
+  await expect(getShelfItem(page, TITLE)).toHaveAccessibleName(DOWNLOADED_LABEL, {
+    timeout: 60_000,
+  });
+
+  await device.goOffline();
+  await device.restart();
+  await openLibraryTab(page, 'Books');
+  await getShelfItem(page, TITLE).click();
+  await page.getByRole('tab', { name: 'Page 5', exact: true }).click();
+  await expectPageImage(page, '5');
+});
+
+test('shows the first page of a book whose download is incomplete', async ({ device, page }) => {
+  await device.signIn(await createAccount('student', { books: [TITLE] }));
+  await openLibraryTab(page, 'Books');
+  await expect(getShelfItem(page, TITLE)).toContainText('Not downloaded');
+  await limitFileRequests(page, 4);
+
+  await getShelfItem(page, TITLE).click();
+
+  await expectPageImage(page, '1');
+});
+
+test('removes a download and shows the size that it frees', async ({ device, page }) => {
+  await device.signIn(await createAccount('student', { books: [TITLE] }));
+  await openLibraryTab(page, 'Books');
+  await chooseItemOption(page, TITLE, 'Download');
+  await expect(getShelfItem(page, TITLE)).toHaveAccessibleName(DOWNLOADED_LABEL, {
+    timeout: 60_000,
+  });
+
+  await page.getByRole('button', { name: `Options for ${TITLE}` }).click();
+  await page.getByText(/^Frees [\d.]+ MB/).click();
+  await page.getByRole('button', { name: 'Remove download', exact: true }).click();
+
+  await expect(getShelfItem(page, TITLE)).toContainText('Not downloaded');
+});
