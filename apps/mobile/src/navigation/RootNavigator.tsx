@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MiniPlayer } from '../components/playback/MiniPlayer';
+import { MessageDetailScreen } from '../screens/agenda/detail/MessageDetailScreen';
 import { KeptItemsScreen } from '../screens/classroom/kept/KeptItemsScreen';
 import { ThreadScreen } from '../screens/classroom/ThreadScreen';
 import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         <Stack.Screen name="KeptItems" component={KeptItemsScreen} />
 
         {/* Agenda */}
+        <Stack.Screen name="MessageDetail" component={MessageDetailScreen} />
 
         {/* Profile */}
       </Stack.Navigator>

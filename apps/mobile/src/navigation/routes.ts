@@ -52,6 +52,7 @@ export type RootRoutes = {
   KeptItems: undefined;
 
   // Agenda
+  MessageDetail: { messageId: string };
 
   // Profile
 };

@@ -29,3 +29,12 @@ export function formatRecentTime(instant: string, now = dayjs()): string {
   if (time.isAfter(now.subtract(7, 'day'), 'day')) return time.format('ddd');
   return time.format(time.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
 }
+
+/** Names a thread's audience and its class, for lists that mix classes. */
+export function getAudienceLabel(
+  thread: Pick<Schemas['Thread'], 'audienceType' | 'title' | 'className'>,
+): string {
+  return thread.audienceType === 'class'
+    ? thread.className
+    : `${thread.title} · ${thread.className}`;
+}

@@ -7,6 +7,7 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 import { spacing } from '../../theme';
 import { NewNotebookSheet } from '../library/forms/NewNotebookSheet';
 import { RedeemCodeSheet } from '../library/forms/RedeemCodeSheet';
+import { ClassroomSections } from './ClassroomSections';
 import { ContinueReading } from './ContinueReading';
 import { DeskHeader } from './DeskHeader';
 import { DeskTiles } from './DeskTiles';
@@ -31,6 +32,7 @@ export function DeskScreen() {
         <View style={[styles.sections, { paddingHorizontal: screenPadding }]}>
           <DeskTiles />
           <ContinueReading emptyState={gettingStarted} />
+          <ClassroomSections />
         </View>
       </ScrollView>
       {openSheet === 'redeem' && <RedeemCodeSheet onClose={closeSheet} />}

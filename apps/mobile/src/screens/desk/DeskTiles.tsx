@@ -7,10 +7,14 @@ import { ListRow } from '../../components/ListRow';
 import { countItemsByType } from '../../database/libraryRepository';
 import { libraryItems } from '../../database/schema/library';
 import { useProfile } from '../../hooks/useAccount';
+import { useOpenHomework } from '../../hooks/useAgenda';
+import { useClasses, useUnreadCount } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing, type Tone } from '../../theme';
+import { addDays } from '../../utils/calendarDates';
 import { formatCount } from '../../utils/format';
 
 const ITEM_NOUNS = [
@@ -32,10 +36,35 @@ function useLibrarySummary(): string {
   return parts.slice(0, 2).join(' · ') || 'Books and notebooks';
 }
 
+function useClassroomSummary(isTeacher: boolean): string {
+  const unreadCount = useUnreadCount();
+  const hasNoClass = useClasses().data?.length === 0;
+  if (unreadCount > 0) return formatCount(unreadCount, 'unread message');
+  if (hasNoClass) return isTeacher ? 'Create a class' : 'Join your class';
+  return 'No unread messages';
+}
+
+function useHomeworkSummary(isTeacher: boolean): string {
+  const today = useToday();
+  const { overdue, dueSoon } = useOpenHomework();
+  const countDueOn = (dueDate: string) => dueSoon.filter(({ date }) => date === dueDate).length;
+  const counts = [
+    { label: 'due today', count: countDueOn(today) },
+    { label: 'due tomorrow', count: countDueOn(addDays(today, 1)) },
+    { label: 'overdue', count: isTeacher ? 0 : overdue.length },
+    { label: 'due this week', count: dueSoon.length },
+  ];
+  const mostUrgent = counts.find(({ count }) => count > 0);
+  return mostUrgent ? `${mostUrgent.count} ${mostUrgent.label}` : 'Nothing due';
+}
+
 export function DeskTiles() {
   const { isCompact } = useLayout();
   const isTeacher = useProfile().role === 'teacher';
   const librarySummary = useLibrarySummary();
+  const classroomSummary = useClassroomSummary(isTeacher);
+  const homeworkSummary = useHomeworkSummary(isTeacher);
+  const unreadCount = useUnreadCount();
   return (
     <View style={isCompact ? styles.column : styles.row}>
       <DeskTile
@@ -48,14 +77,15 @@ export function DeskTiles() {
       <DeskTile
         screen="Classroom"
         title="Classroom"
-        subtitle="Classes and messages"
+        subtitle={classroomSummary}
+        badgeCount={unreadCount}
         icon="people"
         tone="watch"
       />
       <DeskTile
         screen="Agenda"
         title={isTeacher ? 'Agenda' : 'Diary'}
-        subtitle="Homework by date"
+        subtitle={homeworkSummary}
         icon="calendar"
         tone="success"
       />

@@ -1,4 +1,5 @@
 import { threadReadHandler } from '../classroom/threadReads';
+import { homeworkProgressHandler } from '../homework/homeworkProgress';
 import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
 import { messageHandler } from '../messages/messageHandler';
 import type { SendHandler } from './sendHandler';
@@ -7,6 +8,7 @@ import type { SendHandler } from './sendHandler';
 export const SEND_HANDLERS: SendHandler[] = [
   threadReadHandler,
   messageHandler,
+  homeworkProgressHandler,
   saveItemHandler,
   deleteItemHandler,
 ];

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Thread } from '../../database/threadRepository';
+import { useAccount } from '../../hooks/useAccount';
+import { showErrorToast, useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useToday';
+import { setHomeworkDone } from '../../services/homework/homeworkProgress';
+import { showToast } from '../../stores/overlayStore';
+import {
+  formatDoneCount,
+  formatStepCount,
+  getHomeworkStatus,
+  type HomeworkMessage,
+} from '../../utils/homeworkStatus';
+import { getAudienceLabel } from '../../utils/threadText';
+import { CheckMark } from '../CheckMark';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { Tag } from '../Tag';
+import { Touchable } from '../Touchable';
+
+interface HomeworkRowProps {
+  message: HomeworkMessage;
+  thread: Thread;
+  /** Shown while the homework is open, in lists that are not already under its date. */
+  dueDateTag?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: HomeworkRowProps) {
+  const { homework } = message;
+  const isTeacher = useAccount().session.profile.role === 'teacher';
+  const status = getHomeworkStatus(homework, { today: useToday(), isArchived: thread.archived });
+  const studentProgress =
+    homework.isStudyPlan && formatStepCount(homework.completedStepIds, homework);
+  const details = [
+    isTeacher ? formatDoneCount(homework) : studentProgress,
+    getAudienceLabel(thread),
+  ];
+  const canTick = !isTeacher && !thread.archived;
+  return (
+    <ListRow
+      title={homework.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={!canTick && <IconTile icon="clipboard" tone="primary" />}
+      leadingAction={canTick && <DoneCheckbox message={message} isDone={status === 'done'} />}
+      trailing={
+        <>
+          {message.attachments.length > 0 && <Icon name="attach" size={20} color="mutedText" />}
+          {status === 'done' && <Tag tone="success" label="Done" />}
+          {status === 'overdue' && <Tag tone="error" label="Overdue" />}
+          {status === 'open' && dueDateTag}
+        </>
+      }
+      style={style}
+      onPress={onPress}
+    />
+  );
+}
+
+function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: boolean }) {
+  const { database } = useAccount();
+  const { title } = message.homework;
+  const toggleDone = useAction(async () => {
+    await setHomeworkDone(database, message.id, !isDone);
+    if (isDone) return;
+    // The row can leave its list now, and its hooks with it.
+    const undo = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
+    showToast({ message: `“${title}” is done`, action: { label: 'Undo', onPress: undo } });
+  });
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Done: ${title}`}
+      aria-checked={isDone}
+      style={styles.checkbox}
+      onPress={() => toggleDone.mutate()}
+    >
+      <CheckMark isChecked={isDone} tone="success" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { alignItems: 'center', justifyContent: 'center' },
+});

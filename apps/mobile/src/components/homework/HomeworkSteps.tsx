@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { toggleHomeworkStep } from '../../services/homework/homeworkProgress';
+import { createStyles, radii, spacing } from '../../theme';
+import type { Homework } from '../../utils/homeworkStatus';
+import { CheckMark } from '../CheckMark';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** A study plan's steps: checkboxes when `canTick`, else a numbered list. */
+export function HomeworkSteps({ homework, canTick }: { homework: Homework; canTick: boolean }) {
+  const styles = useStyles();
+  const { database } = useAccount();
+  const toggleStep = useAction((stepId: string) =>
+    toggleHomeworkStep(database, homework.messageId, stepId),
+  );
+  if (homework.stepIds.length === 0) return null;
+  return (
+    <View>
+      {homework.stepIds.map((stepId, index) => {
+        const isChecked = homework.completedStepIds.includes(stepId);
+        const text = (
+          <Text color={isChecked ? 'mutedText' : 'text'} style={styles.text}>
+            {homework.steps[index]}
+          </Text>
+        );
+        return canTick ? (
+          <Touchable
+            key={stepId}
+            role="checkbox"
+            aria-checked={isChecked}
+            style={styles.step}
+            onPress={() => toggleStep.mutate(stepId)}
+          >
+            <CheckMark isChecked={isChecked} tone="success" />
+            {text}
+          </Touchable>
+        ) : (
+          <View key={stepId} style={styles.step}>
+            <View style={styles.number}>
+              <Text variant="captionStrong">{index + 1}</Text>
+            </View>
+            {text}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: 6 },
+  text: { flex: 1 },
+  number: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

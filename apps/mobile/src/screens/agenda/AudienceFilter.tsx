@@ -1,0 +1,60 @@
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import type { Message } from '../../database/messageRepository';
+import { useClasses } from '../../hooks/useClassroom';
+
+export interface AudienceSelection {
+  classId?: string;
+  groupId?: string;
+}
+
+export function matchesAudience(
+  message: Message,
+  { classId, groupId }: AudienceSelection,
+): boolean {
+  if (groupId) return message.audienceId === groupId;
+  return !classId || message.classId === classId;
+}
+
+interface AudienceFilterProps {
+  selection: AudienceSelection;
+  onChange: (selection: AudienceSelection) => void;
+}
+
+/** The teacher's classes and, below them, the groups of the selected class. */
+export function AudienceFilter({ selection: { classId, groupId }, onChange }: AudienceFilterProps) {
+  const classes = (useClasses().data ?? []).filter(
+    ({ id, archived }) => !archived || id === classId,
+  );
+  const groups = classes.find(({ id }) => id === classId)?.groups ?? [];
+  if (classes.length === 0) return null;
+  return (
+    <>
+      <ChipRow>
+        <Chip label="All classes" isSelected={!classId} onPress={() => onChange({})} />
+        {classes.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={id === classId}
+            onPress={() => onChange({ classId: id })}
+          />
+        ))}
+      </ChipRow>
+      {groups.length > 0 && (
+        <ChipRow>
+          <Chip label="Everyone" isSelected={!groupId} onPress={() => onChange({ classId })} />
+          {groups.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon="people"
+              isSelected={id === groupId}
+              onPress={() => onChange({ classId, groupId: id })}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}

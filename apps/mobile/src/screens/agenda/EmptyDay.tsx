@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { useProfile } from '../../hooks/useAccount';
+import { useClasses } from '../../hooks/useClassroom';
+import { useRootNavigation } from '../../navigation/routes';
+import { createStyles, radii, spacing } from '../../theme';
+
+const HINTS = {
+  teacher: {
+    withClass: 'Homework that you set in Classroom appears on its due date.',
+    withoutClass: 'Create a class to start setting homework.',
+  },
+  student: {
+    withClass: 'No homework or messages. Days with a dot have some.',
+    withoutClass: 'Join your class to see its homework and messages here.',
+  },
+};
+
+export function EmptyDay() {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const { role } = useProfile();
+  const hasClass = useClasses().data?.length !== 0;
+  return (
+    <View style={styles.card}>
+      <IconTile icon="sunny" tone="warning" />
+      <Text variant="bodyStrong">Nothing on this day</Text>
+      <Text variant="detail" color="mutedText" align="center">
+        {HINTS[role][hasClass ? 'withClass' : 'withoutClass']}
+      </Text>
+      {(role === 'teacher' || !hasClass) && (
+        <Button
+          label="Go to Classroom"
+          variant="link"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Classroom' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,40 @@
+import type { DayMarks } from '../../components/MonthCalendar';
+import type { AgendaEntry } from '../../services/homework/agendaEntries';
+import type { Tone } from '../../theme';
+import { formatCount } from '../../utils/format';
+import { getHomeworkStatus, type HomeworkStatus } from '../../utils/homeworkStatus';
+
+type MarkKind = HomeworkStatus | 'message';
+
+const MARKS: { kind: MarkKind; tone: Tone; describe: (count: number) => string }[] = [
+  { kind: 'overdue', tone: 'error', describe: (count) => `${count} overdue` },
+  { kind: 'open', tone: 'primary', describe: (count) => `${count} due` },
+  { kind: 'done', tone: 'success', describe: (count) => `${count} done` },
+  { kind: 'message', tone: 'watch', describe: (count) => formatCount(count, 'message') },
+];
+
+function getMarkKind({ message, thread }: AgendaEntry, today: string): MarkKind {
+  return message.homework
+    ? getHomeworkStatus(message.homework, { today, isArchived: thread.archived })
+    : 'message';
+}
+
+function createDayMarks(kinds: MarkKind[]): DayMarks {
+  const marks = MARKS.map((mark) => ({
+    ...mark,
+    count: kinds.filter((kind) => kind === mark.kind).length,
+  })).filter(({ count }) => count > 0);
+  return {
+    tones: marks.map(({ tone }) => tone),
+    label: marks.map(({ describe, count }) => describe(count)).join(', '),
+  };
+}
+
+/** Returns one dot for each kind of entry that a day has. */
+export function getMarksByDate(entries: AgendaEntry[], today: string): Record<string, DayMarks> {
+  const kindsByDate: Record<string, MarkKind[]> = {};
+  for (const entry of entries) (kindsByDate[entry.date] ??= []).push(getMarkKind(entry, today));
+  return Object.fromEntries(
+    Object.entries(kindsByDate).map(([date, kinds]) => [date, createDayMarks(kinds)]),
+  );
+}

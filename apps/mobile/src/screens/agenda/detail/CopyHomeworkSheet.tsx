@@ -1,0 +1,112 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { CheckMark } from '../../../components/CheckMark';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { DueDateField } from '../../../components/homework/DueDateField';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { ThreadAvatar } from '../../../components/ThreadAvatar';
+import { useAccount } from '../../../hooks/useAccount';
+import { useThreads } from '../../../hooks/useClassroom';
+import { useToday } from '../../../hooks/useToday';
+import { copyHomework } from '../../../services/homework/homeworkChanges';
+import { showToast } from '../../../stores/overlayStore';
+import { spacing } from '../../../theme';
+import { addDays } from '../../../utils/calendarDates';
+import { formatCount } from '../../../utils/format';
+import type { HomeworkMessage } from '../../../utils/homeworkStatus';
+import { createDueDateSchema } from '../../../utils/homeworkValues';
+
+export function CopyHomeworkSheet({
+  message,
+  onClose,
+}: {
+  message: HomeworkMessage;
+  onClose: () => void;
+}) {
+  const account = useAccount();
+  const today = useToday();
+  // A class is selected while it has a due date here.
+  const [dueDatesByThreadId, setDueDatesByThreadId] = useState<Record<string, string | undefined>>(
+    {},
+  );
+  const classThreads = (useThreads().data ?? []).filter(
+    (thread) =>
+      thread.audienceType === 'class' && !thread.archived && thread.classId !== message.classId,
+  );
+  const copies = classThreads.flatMap((thread) => {
+    const dueDate = dueDatesByThreadId[thread.id];
+    return dueDate ? { thread, dueDate } : [];
+  });
+  const defaultDueDate =
+    message.homework.dueDate >= today ? message.homework.dueDate : addDays(today, 1);
+  const getDateError = (date: string) =>
+    createDueDateSchema({ today }).safeParse(date).error?.issues[0]?.message;
+  const setDueDate = (threadId: string, date?: string) =>
+    setDueDatesByThreadId({ ...dueDatesByThreadId, [threadId]: date });
+  const send = useMutation({
+    mutationFn: () => copyHomework(account, message, copies),
+    onSuccess: () => {
+      onClose();
+      showToast({ message: `Sending to ${formatCount(copies.length, 'class', 'classes')}` });
+    },
+  });
+
+  const footer = (
+    <>
+      <ErrorBanner error={send.error} />
+      <Button
+        label="Send copies"
+        disabled={copies.length === 0 || copies.some(({ dueDate }) => getDateError(dueDate))}
+        isLoading={send.isPending}
+        onPress={() => send.mutate()}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Copy to other classes"
+      subtitle={message.homework.title}
+      footer={classThreads.length > 0 && footer}
+      onClose={onClose}
+    >
+      {classThreads.length === 0 && (
+        <Text color="mutedText">
+          You have no other class. Create one in Classroom, then copy this to it.
+        </Text>
+      )}
+      {classThreads.map((thread) => {
+        const dueDate = dueDatesByThreadId[thread.id];
+        return (
+          <View key={thread.id} style={styles.classFields}>
+            <ListRow
+              role="checkbox"
+              aria-checked={!!dueDate}
+              title={thread.className}
+              subtitle="Whole class"
+              leading={<ThreadAvatar thread={thread} />}
+              trailing={<CheckMark isChecked={!!dueDate} />}
+              onPress={() => setDueDate(thread.id, dueDate ? undefined : defaultDueDate)}
+            />
+            {dueDate && (
+              <DueDateField
+                label={`Due date for ${thread.className}`}
+                value={dueDate}
+                error={getDateError(dueDate)}
+                onChange={(date) => setDueDate(thread.id, date)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  classFields: { gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { HomeworkFields } from '../../../components/homework/HomeworkFields';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { useAccount } from '../../../hooks/useAccount';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useToday } from '../../../hooks/useToday';
+import { correctHomework } from '../../../services/homework/homeworkChanges';
+import type { HomeworkMessage } from '../../../utils/homeworkStatus';
+import { getHomeworkErrors, getHomeworkValues } from '../../../utils/homeworkValues';
+
+export function EditHomeworkSheet({
+  message,
+  onClose,
+}: {
+  message: HomeworkMessage;
+  onClose: () => void;
+}) {
+  const account = useAccount();
+  const [initialValues] = useState(() => ({
+    homework: getHomeworkValues(message.homework),
+    text: message.text,
+  }));
+  const [values, setValues] = useState(initialValues);
+  const errors = getHomeworkErrors(values.homework, {
+    today: useToday(),
+    originalDueDate: message.homework.dueDate,
+  });
+  const save = useMutation({
+    mutationFn: () => correctHomework(account, message.id, values),
+    onSuccess: onClose,
+  });
+  const closeWithGuard = useDiscardGuard(values !== initialValues, onClose);
+  return (
+    <Sheet
+      title="Edit homework"
+      subtitle="Students keep the steps that they have ticked."
+      onClose={closeWithGuard}
+      footer={
+        <>
+          <ErrorBanner error={save.error} />
+          <Button
+            label="Save changes"
+            disabled={Object.keys(errors).length > 0}
+            isLoading={save.isPending}
+            onPress={() => save.mutate()}
+          />
+        </>
+      }
+    >
+      <HomeworkFields
+        values={values.homework}
+        errors={errors}
+        onChange={(homework) => setValues({ ...values, homework })}
+      />
+      <TextField
+        multiline
+        label="Instructions"
+        value={values.text}
+        onChangeText={(text) => setValues({ ...values, text })}
+      />
+    </Sheet>
+  );
+}

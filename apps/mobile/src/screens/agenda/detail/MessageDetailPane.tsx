@@ -1,0 +1,110 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentList } from '../../../components/attachments/AttachmentList';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { HomeworkContent } from '../../../components/homework/HomeworkContent';
+import { IconButton } from '../../../components/IconButton';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { StackHeader } from '../../../components/StackHeader';
+import { Text } from '../../../components/Text';
+import { ThreadAvatar } from '../../../components/ThreadAvatar';
+import { useProfile } from '../../../hooks/useAccount';
+import { useAgendaEntry } from '../../../hooks/useAgenda';
+import { useOpenThread } from '../../../hooks/useOpenThread';
+import type { AgendaEntry } from '../../../services/homework/agendaEntries';
+import { spacing } from '../../../theme';
+import { formatDay, formatTime, getCalendarDate } from '../../../utils/calendarDates';
+import { isHomeworkMessage } from '../../../utils/homeworkStatus';
+import { getAudienceLabel } from '../../../utils/threadText';
+import { DoneControl } from './DoneControl';
+import { StudentProgressList } from './StudentProgressList';
+import { TeacherActions } from './TeacherActions';
+
+export function MessageDetailPane({
+  messageId,
+  hasBackButton,
+}: {
+  messageId: string;
+  hasBackButton: boolean;
+}) {
+  const openThread = useOpenThread();
+  const { data: entry, error, refetch } = useAgendaEntry(messageId);
+
+  if (!entry) {
+    return (
+      <>
+        {hasBackButton && <StackHeader title="Details" />}
+        {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+        {entry === null && (
+          <EmptyState
+            icon="document-outline"
+            title="No longer here"
+            hint="It was withdrawn, or you are no longer in its class or group."
+          />
+        )}
+        {entry === undefined && !error && (
+          <View style={styles.skeleton}>
+            <SkeletonRows rowCount={3} />
+          </View>
+        )}
+      </>
+    );
+  }
+
+  const { message, thread } = entry;
+  return (
+    <>
+      <StackHeader
+        title={getAudienceLabel(thread)}
+        subtitle={`${message.senderName} · ${formatDay(getCalendarDate(message.sentAt))}, ${formatTime(message.sentAt)}`}
+        leading={!hasBackButton && <ThreadAvatar thread={thread} />}
+        hasBackButton={hasBackButton}
+      >
+        <IconButton
+          icon="chatbubbles-outline"
+          label="Open conversation"
+          onPress={() => openThread(thread.id)}
+        />
+      </StackHeader>
+      <FormScrollView>
+        <EntryBody entry={entry} />
+      </FormScrollView>
+    </>
+  );
+}
+
+function EntryBody({ entry: { message, thread } }: { entry: AgendaEntry }) {
+  const openThread = useOpenThread();
+  const isTeacher = useProfile().role === 'teacher';
+  if (!isHomeworkMessage(message)) {
+    return (
+      <>
+        {message.text !== '' && <Text selectable>{message.text}</Text>}
+        {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
+        {thread.canSend && (
+          <Button
+            label="Reply"
+            icon="arrow-undo"
+            variant="tinted"
+            onPress={() => openThread(thread.id)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <HomeworkContent message={message} isArchived={thread.archived} titleVariant="title" />
+      {isTeacher && <TeacherActions message={message} isArchived={thread.archived} />}
+      {isTeacher && <StudentProgressList message={message} />}
+      {!isTeacher && !thread.archived && <DoneControl homework={message.homework} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { padding: spacing.lg },
+});

@@ -1,0 +1,57 @@
+import { unwrap } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { confirmAction } from '../../../stores/overlayStore';
+import { spacing } from '../../../theme';
+import type { HomeworkMessage } from '../../../utils/homeworkStatus';
+import { CopyHomeworkSheet } from './CopyHomeworkSheet';
+import { EditHomeworkSheet } from './EditHomeworkSheet';
+
+export function TeacherActions({
+  message,
+  isArchived,
+}: {
+  message: HomeworkMessage;
+  isArchived: boolean;
+}) {
+  const { api, classroomSync } = useAccount();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'copy' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const withdraw = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Withdraw this homework?',
+      message: 'It leaves your students’ diaries. You can still see it in the conversation.',
+      confirmLabel: 'Withdraw',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await unwrap(api.DELETE('/messages/{id}', { params: { path: { id: message.id } } }));
+    await classroomSync.catchUp();
+  });
+  return (
+    <View style={styles.actions}>
+      {!isArchived && (
+        <Chip label="Edit" icon="create-outline" onPress={() => setOpenSheet('edit')} />
+      )}
+      <Chip label="Copy to classes" icon="copy-outline" onPress={() => setOpenSheet('copy')} />
+      {!isArchived && (
+        <Chip
+          label="Withdraw"
+          icon="close-circle-outline"
+          disabled={withdraw.isPending}
+          onPress={() => withdraw.mutate()}
+        />
+      )}
+      {openSheet === 'edit' && <EditHomeworkSheet message={message} onClose={closeSheet} />}
+      {openSheet === 'copy' && <CopyHomeworkSheet message={message} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,120 @@
+import dayjs from 'dayjs';
+import { StyleSheet, View } from 'react-native';
+
+import { CountBadge } from '../../components/CountBadge';
+import { HomeworkRow } from '../../components/homework/HomeworkRow';
+import { ListRow } from '../../components/ListRow';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { ThreadAvatar } from '../../components/ThreadAvatar';
+import { useProfile } from '../../hooks/useAccount';
+import { useOpenHomework } from '../../hooks/useAgenda';
+import { useClasses, useThreads } from '../../hooks/useClassroom';
+import { useLayout } from '../../hooks/useLayout';
+import { useOpenThread } from '../../hooks/useOpenThread';
+import { useToday } from '../../hooks/useToday';
+import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { addDays, formatDay } from '../../utils/calendarDates';
+import { isHomeworkMessage } from '../../utils/homeworkStatus';
+import { formatRecentTime, getAudienceLabel, getThreadPreview } from '../../utils/threadText';
+import { DeskSection } from './DeskSection';
+
+const MAX_ROW_COUNT = 4;
+// Old homework must not push tomorrow's off the Desk.
+const MAX_OVERDUE_ROW_COUNT = 2;
+
+export function ClassroomSections() {
+  const { isCompact } = useLayout();
+  const hasClass = !!useClasses().data?.length;
+  if (!hasClass) return null;
+  return (
+    <View style={isCompact ? styles.column : styles.row}>
+      <DueSoon />
+      <NewMessages />
+    </View>
+  );
+}
+
+function DueDateTag({ dueDate }: { dueDate: string }) {
+  const today = useToday();
+  return dueDate <= addDays(today, 1) ? (
+    <Tag tone="warning" label={formatDay(dueDate, today)} />
+  ) : (
+    <Tag tone="primary" label={dayjs(dueDate).format('ddd D')} />
+  );
+}
+
+function DueSoon() {
+  const navigation = useRootNavigation();
+  const isTeacher = useProfile().role === 'teacher';
+  const { overdue, dueSoon } = useOpenHomework();
+  const entries = [...(isTeacher ? [] : overdue.slice(-MAX_OVERDUE_ROW_COUNT)), ...dueSoon];
+  return (
+    <DeskSection
+      title="Due soon"
+      tab="Agenda"
+      emptyTitle="Nothing due"
+      emptyHint="The next seven days are clear"
+    >
+      {entries
+        .slice(0, MAX_ROW_COUNT)
+        .map(
+          ({ date, message, thread }) =>
+            isHomeworkMessage(message) && (
+              <HomeworkRow
+                key={message.id}
+                message={message}
+                thread={thread}
+                dueDateTag={<DueDateTag dueDate={date} />}
+                onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}
+              />
+            ),
+        )}
+    </DeskSection>
+  );
+}
+
+function NewMessages() {
+  const openThread = useOpenThread();
+  const userId = useProfile().id;
+  const unreadThreads = (useThreads().data ?? [])
+    .flatMap((thread) =>
+      thread.unreadCount > 0 && thread.lastMessage
+        ? { thread, sentAt: thread.lastMessage.sentAt }
+        : [],
+    )
+    .sort((first, second) => second.sentAt.localeCompare(first.sentAt));
+  return (
+    <DeskSection
+      title="New messages"
+      tab="Classroom"
+      emptyTitle="All caught up"
+      emptyHint="You have read every message"
+    >
+      {unreadThreads.slice(0, MAX_ROW_COUNT).map(({ thread, sentAt }) => (
+        <ListRow
+          key={thread.id}
+          title={getAudienceLabel(thread)}
+          subtitle={getThreadPreview(thread, userId)}
+          leading={<ThreadAvatar thread={thread} />}
+          trailing={
+            <View style={styles.status}>
+              <Text variant="caption" color="mutedText">
+                {formatRecentTime(sentAt)}
+              </Text>
+              <CountBadge count={thread.unreadCount} />
+            </View>
+          }
+          onPress={() => openThread(thread.id)}
+        />
+      ))}
+    </DeskSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  status: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,81 @@
+import dayjs from 'dayjs';
+import { and, between, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
+
+import type { Queryable } from '../../database/database';
+import { listMessages, type Message } from '../../database/messageRepository';
+import { messages } from '../../database/schema/classroom';
+import { listThreadRows, type Thread } from '../../database/threadRepository';
+import { getCalendarDate } from '../../utils/calendarDates';
+import { isHomeworkDone } from '../../utils/homeworkStatus';
+import { applyPendingProgress, readPendingProgress } from './homeworkProgress';
+
+export interface AgendaEntry {
+  /** The due date of homework, or the day on which a message was sent. */
+  date: string;
+  message: Message;
+  thread: Thread;
+}
+
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
+  return (
+    first.date.localeCompare(second.date) ||
+    first.message.sentAt.localeCompare(second.message.sentAt)
+  );
+}
+
+async function listEntries(
+  database: Queryable,
+  condition: SQL | undefined,
+): Promise<AgendaEntry[]> {
+  const threadsById = new Map((await listThreadRows(database)).map((row) => [row.id, row.data]));
+  const pendingProgress = await readPendingProgress(database);
+  const entries = (await listMessages(database, condition)).flatMap((message) => {
+    const thread = threadsById.get(message.threadId);
+    if (!thread || message.removed || message.kind !== 'message') return [];
+    const homework = message.homework && applyPendingProgress(message.homework, pendingProgress);
+    const date = homework?.dueDate ?? getCalendarDate(message.sentAt);
+    return { date, message: { ...message, homework }, thread };
+  });
+  return entries.sort(compareEntries);
+}
+
+/** Returns the homework and messages of an inclusive range, by date and then by time. */
+export function listAgendaEntries(
+  database: Queryable,
+  { startDate, endDate }: DateRange,
+): Promise<AgendaEntry[]> {
+  const startInstant = dayjs(startDate).toISOString();
+  const endInstant = dayjs(endDate).endOf('day').toISOString();
+  return listEntries(
+    database,
+    or(
+      between(messages.dueDate, startDate, endDate),
+      and(isNull(messages.dueDate), between(messages.sentAt, startInstant, endInstant)),
+    ),
+  );
+}
+
+/** Returns the homework that is due by `endDate` and is neither done nor archived. */
+export async function listOpenHomework(
+  database: Queryable,
+  endDate: string,
+): Promise<AgendaEntry[]> {
+  const entries = await listEntries(database, lte(messages.dueDate, endDate));
+  return entries.filter(
+    ({ message: { homework }, thread }) =>
+      homework && !isHomeworkDone(homework) && !thread.archived,
+  );
+}
+
+export async function findAgendaEntry(
+  database: Queryable,
+  messageId: string,
+): Promise<AgendaEntry | null> {
+  const [entry] = await listEntries(database, eq(messages.id, messageId));
+  return entry ?? null;
+}
