@@ -64,3 +64,26 @@ export function createMessage(fields: Partial<Schemas['Message']> = {}): Schemas
     ...fields,
   };
 }
+
+export function createHomeworkMessage(
+  homework: Partial<Schemas['Homework']> = {},
+  fields: Partial<Schemas['Message']> = {},
+) {
+  const message = createMessage(fields);
+  return {
+    ...message,
+    homework: {
+      messageId: message.id,
+      title: 'Fractions',
+      dueDate: '2027-01-12',
+      isStudyPlan: false,
+      steps: [],
+      stepIds: [],
+      assignedTo: ['student-1'],
+      doneBy: [],
+      completedStepIds: [],
+      stepProgress: [],
+      ...homework,
+    },
+  };
+}

@@ -1,10 +1,10 @@
-import { unwrap } from '@deskleaf/api-client';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
+import { removeMessage } from '../../../services/messages/moderation';
 import { confirmAction } from '../../../stores/overlayStore';
 import { spacing } from '../../../theme';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
@@ -18,7 +18,7 @@ export function TeacherActions({
   message: HomeworkMessage;
   isArchived: boolean;
 }) {
-  const { api, classroomSync } = useAccount();
+  const account = useAccount();
   const [openSheet, setOpenSheet] = useState<'edit' | 'copy' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const withdraw = useAction(async () => {
@@ -28,9 +28,7 @@ export function TeacherActions({
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await unwrap(api.DELETE('/messages/{id}', { params: { path: { id: message.id } } }));
-    await classroomSync.catchUp();
+    if (isConfirmed) await removeMessage(account, message.id);
   });
   return (
     <View style={styles.actions}>

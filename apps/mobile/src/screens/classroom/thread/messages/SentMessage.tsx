@@ -1,11 +1,13 @@
 import { memo } from 'react';
 
 import { AttachmentList } from '../../../../components/attachments/AttachmentList';
+import { HomeworkCard } from '../../../../components/homework/HomeworkCard';
 import type { Message } from '../../../../database/messageRepository';
 import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
 import { useTheme } from '../../../../theme';
 import { formatTime } from '../../../../utils/calendarDates';
+import { isHomeworkMessage } from '../../../../utils/homeworkStatus';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
@@ -21,6 +23,7 @@ interface SentMessageProps {
 function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }) {
   const { colors } = useTheme();
   const { text, homework, attachments, removed, senderName, sentAt } = message;
+  if (isHomeworkMessage(message) && !removed) return <HomeworkCard message={message} />;
   if (homework) {
     return (
       <HomeworkSummary homework={homework} text={text}>
