@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import { attempt, memoize } from 'es-toolkit';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -12,7 +13,8 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 export function getStartOfDay(date: string, timeZone: string): Date {
-  return dayjs.tz(date, timeZone).toDate();
+  // dayjs caches a formatter for each spelling of a zone.
+  return dayjs.tz(date, timeZone.toLowerCase()).toDate();
 }
 
 /** The first instant of the following day. */
@@ -20,13 +22,23 @@ export function getEndOfDay(date: string, timeZone: string): Date {
   return getStartOfDay(addDays(date, 1), timeZone);
 }
 
-/** Returns a function from an instant to its calendar date in `timeZone`. */
-export function createDateFormatter(timeZone: string): (instant: Date) => string {
-  // The sv-SE locale writes dates as YYYY-MM-DD.
-  const formatter = new Intl.DateTimeFormat('sv-SE', { timeZone });
-  return (instant) => formatter.format(instant);
+// Creating a formatter takes longer than a database query. The sv-SE locale writes YYYY-MM-DD.
+const getDateFormatter = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+  // Time zone names ignore letter case, so this key bounds the cache by the number of zones.
+  { getCacheKey: (timeZone) => timeZone.toLowerCase() },
+);
+
+export function isTimeZone(value: unknown): boolean {
+  if (typeof value !== 'string') return false;
+  const [error] = attempt(() => getDateFormatter(value));
+  return error === null;
+}
+
+export function toCalendarDate(instant: Date, timeZone: string): string {
+  return getDateFormatter(timeZone).format(instant);
 }
 
 export function getToday(timeZone: string): string {
-  return createDateFormatter(timeZone)(new Date());
+  return toCalendarDate(new Date(), timeZone);
 }

@@ -41,7 +41,7 @@ it('orders by date and then by time', async () => {
   ]);
 });
 
-it.each(['Europe/Rome', 'America/Los_Angeles', 'Pacific/Auckland'])(
+it.each(['Europe/Rome', 'America/Los_Angeles', 'Pacific/Auckland', 'UTC'])(
   'keeps the due date in %s',
   async (timeZone) => {
     const dueDate = getDateInDays(2);

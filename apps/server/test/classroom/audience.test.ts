@@ -24,6 +24,14 @@ describe('a student who joins late', () => {
     expect(await room.getThread(student)).toMatchObject({ unreadCount: 1 });
   });
 
+  it('receives no tombstone of withdrawn homework', async () => {
+    await room.removeMessage(await room.sendHomework());
+
+    const student = await room.addStudent();
+
+    expect((await room.getPage(student)).items).toEqual([]);
+  });
+
   it('is not assigned homework that was already due', async () => {
     const message = await room.sendHomework();
     await room.moveDueDateToYesterday(message);

@@ -83,6 +83,20 @@ describe('progress', () => {
     expect(homework?.assignedTo).toContain(room.classmate.id);
   });
 
+  it('omits the progress of a student who was removed', async () => {
+    const { message } = await sendStartedStudyPlan();
+    await room.requestProgress(room.member, message).expect(200);
+
+    await room.endMembership(room.teacher, room.member);
+
+    const { homework } = await room.getMessage(room.teacher, message);
+    expect(homework).toMatchObject({
+      assignedTo: [room.classmate.id],
+      doneBy: [],
+      stepProgress: [],
+    });
+  });
+
   it('can be set back to not done', async () => {
     const message = await room.sendHomework();
     await room.requestProgress(room.member, message).expect(200);

@@ -211,6 +211,22 @@ describe('removing', () => {
     });
   });
 
+  it('works in the thread of a deleted group', async () => {
+    const message = await room.sendMessage(room.member, room.groupAudience);
+    await server.request(room.teacher).delete(`/groups/${room.group.id}`).expect(204);
+
+    await room.removeMessage(message);
+
+    expect(await room.getMessage(room.member, message)).toMatchObject({ removed: true });
+  });
+
+  it('is refused in an archived class', async () => {
+    const { id } = await room.sendMessage(room.member);
+    await room.requestUpdate({ archived: true }).expect(200);
+
+    expect((await server.request(room.teacher).delete(`/messages/${id}`)).status).toBe(409);
+  });
+
   it('drops the message from the preview and the unread count', async () => {
     await room.removeMessage(await room.sendMessage(room.classmate));
 

@@ -1,8 +1,9 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
-import { IsDate, IsString, IsTimeZone, ValidateBy } from 'class-validator';
+import { IsDate, ValidateBy } from 'class-validator';
 import { z } from 'zod';
+import { isTimeZone } from '../calendar-dates.js';
 import { ValidateIfPresent } from './field.decorators.js';
 
 const calendarDateSchema = z.iso.date().regex(/^2\d{3}/);
@@ -38,7 +39,9 @@ export function InstantField(options: { optional?: boolean; description?: string
 export function TimeZoneField() {
   return applyDecorators(
     ApiProperty({ type: String, example: 'Europe/Rome' }),
-    IsString(),
-    IsTimeZone(),
+    ValidateBy(
+      { name: 'isTimeZone', validator: { validate: isTimeZone } },
+      { message: '$property must be an IANA time zone' },
+    ),
   );
 }

@@ -16,12 +16,14 @@ const selectAgendaMessages = defineMessageQuery<
     groupId: string | null,
   ]
 >('select_agenda_messages', {
-  perThread: `kind = 'message' and not removed and id = any(array(
-    select message_id from homework where thread_id = thread.id and due_date between $2 and $3
+  source: `(
+    select messages.* from homework join messages on messages.id = homework.message_id
+    where homework.thread_id = thread.id and due_date between $2 and $3
     union all
-    select id from messages
+    select * from messages
     where thread_id = thread.id and sent_at >= $4 and sent_at < $5 and deliverable_until is null
-  ))`,
+  )`,
+  perThread: `kind = 'message' and not removed`,
   final: `
     where ($6::uuid is null or thread.class_id = $6) and ($7::uuid is null or thread.audience_id = $7)
     order by message.sent_at, message.id`,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { sortBy } from 'es-toolkit';
-import { addDays, createDateFormatter } from '../../common/calendar-dates.js';
+import { addDays, toCalendarDate } from '../../common/calendar-dates.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { ThreadsRepository } from '../threads/threads.repository.js';
@@ -26,9 +26,8 @@ export class AgendaService {
     assertValidRange(query);
     await this.assertFilterAccess(viewerId, query);
 
-    const formatDate = createDateFormatter(query.timeZone);
     const items = (await this.agenda.findMessages(viewerId, query)).map((message) => ({
-      date: message.homework?.dueDate ?? formatDate(message.sentAt),
+      date: message.homework?.dueDate ?? toCalendarDate(message.sentAt, query.timeZone),
       message,
     }));
     return { items: sortBy(items, ['date']) };

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray } from 'drizzle-orm';
-import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
+import { Database, type Transaction } from '../../database/database.js';
 import { profiles } from '../auth/auth.schema.js';
 import { memberships, type MembershipStatus } from './classes.schema.js';
 
@@ -37,8 +37,8 @@ export class MembershipsRepository {
       .orderBy(profiles.displayName, profiles.id);
   }
 
-  async findActiveStudentIds(executor: QueryExecutor, classId: string): Promise<string[]> {
-    const rows = await executor
+  async findActiveStudentIds(transaction: Transaction, classId: string): Promise<string[]> {
+    const rows = await transaction
       .select({ studentId: memberships.studentId })
       .from(memberships)
       .where(and(eq(memberships.classId, classId), eq(memberships.status, 'active')));

@@ -3,7 +3,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { Database } from '../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
-import { defineMessageQuery, VISIBLE_ASSIGNEES } from '../messages/message-query.sql.js';
+import {
+  ASSIGNEE_IDS,
+  defineMessageQuery,
+  VISIBLE_PROGRESS,
+} from '../messages/message-query.sql.js';
 import { toMessages } from '../messages/message.mapper.js';
 import { messages } from '../messages/messages.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
@@ -25,7 +29,7 @@ const selectOpenHomework = defineMessageQuery<[afterId: string | null, limit: nu
         and not (message.removed or thread.archived or class.archived)
         and (
           message.deliverable_until > now()
-          or exists (select from ${VISIBLE_ASSIGNEES} and progress.done is not true)
+          or not ${ASSIGNEE_IDS} <@ array(select student_id from ${VISIBLE_PROGRESS} and done)
         )
       order by message.id limit $3`,
   },

@@ -36,29 +36,35 @@ const ATTACHMENTS = `(
   where attachment.message_id = message.id
 )`;
 
-/** The students in the homework's audience that the caller may know about, with their progress. */
-export const VISIBLE_ASSIGNEES = `
-  thread_members assignee
-  left join homework_progress progress
-    on progress.message_id = message.id and progress.student_id = assignee.user_id
-  where ${isInAudience('assignee')} and not assignee.is_teacher
-    and (member.is_teacher or assignee.user_id = member.user_id)`;
+/** The students in the homework's audience that the caller may know about. */
+export const ASSIGNEE_IDS = `
+  case when member.is_teacher then array(
+    select assignee.user_id from thread_members assignee
+    where ${isInAudience('assignee')} and not assignee.is_teacher
+  ) else array[member.user_id] end`;
+
+/** For the teacher, this includes students who have since left the audience. */
+export const VISIBLE_PROGRESS = `
+  homework_progress progress
+  where progress.message_id = message.id
+    and (member.is_teacher or progress.student_id = member.user_id)`;
 
 const HOMEWORK = `(
   select json_build_object(
     'title', homework.title, 'dueDate', homework.due_date,
-    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps,
-    'assignedTo', json_agg(assignee.user_id),
-    'doneBy', json_agg(assignee.user_id) filter (where progress.done),
+    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps, 'assignedTo', ${ASSIGNEE_IDS},
+    'doneBy', json_agg(progress.student_id) filter (where progress.done),
     'stepProgress', json_agg(json_build_object(
-      'studentId', assignee.user_id, 'completedStepIds', progress.completed_step_ids
+      'studentId', progress.student_id, 'completedStepIds', progress.completed_step_ids
     )) filter (where progress.completed_step_ids <> '{}')
   )
-  from ${VISIBLE_ASSIGNEES}
+  from ${VISIBLE_PROGRESS}
 )`;
 
 interface MessageQueryClauses {
-  /** Narrows each thread's messages before the joins: a condition, then any ordering and limit. */
+  /** A relation with the columns of messages. It can refer to `thread`. */
+  source?: string;
+  /** Conditions, ordering and a limit that apply within each thread, before the other joins. */
   perThread?: string;
   /** The end of the statement. It can refer to `member`, `thread`, `message` and `homework`. */
   final: string;
@@ -67,7 +73,7 @@ interface MessageQueryClauses {
 /** Every read of messages is defined here, so it applies the audience and privacy rules. */
 export function defineMessageQuery<Values extends unknown[]>(
   name: string,
-  { perThread = 'true', final }: MessageQueryClauses,
+  { source = 'messages', perThread = 'true', final }: MessageQueryClauses,
 ) {
   return definePreparedQuery<MessageRow, [viewerId: string, ...Values]>(
     name,
@@ -84,7 +90,7 @@ export function defineMessageQuery<Values extends unknown[]>(
      from thread_members member
      join threads thread on thread.id = member.thread_id and member.user_id = $1
      cross join lateral (
-       select * from messages message where ${isInAudience('member')} and ${perThread}
+       select * from ${source} message where ${isInAudience('member')} and ${perThread}
      ) message
      left join homework on homework.message_id = message.id and homework.thread_id = thread.id
      left join homework_progress own_progress

@@ -5,7 +5,7 @@ import type { Message } from './dto/message.dto.js';
 
 // An aggregate of no rows is null.
 interface HomeworkRow extends HomeworkContent {
-  assignedTo: string[] | null;
+  assignedTo: string[];
   doneBy: string[] | null;
   stepProgress: StepProgress[] | null;
 }
@@ -18,13 +18,17 @@ export interface MessageRow extends Omit<Message, 'attachments' | 'homework' | '
 
 function toHomework(row: HomeworkRow, messageId: string, viewerId: string): Homework {
   const stepIds = row.steps.map((step) => step.id);
+  const assigneeIds = new Set(row.assignedTo);
   // A correction can delete a step that students have ticked.
   const stepProgress = (row.stepProgress ?? [])
     .map(({ studentId, completedStepIds }) => ({
       studentId,
       completedStepIds: stepIds.filter((id) => completedStepIds.includes(id)),
     }))
-    .filter((progress) => progress.completedStepIds.length > 0);
+    .filter(
+      ({ studentId, completedStepIds }) =>
+        assigneeIds.has(studentId) && completedStepIds.length > 0,
+    );
   const ownProgress = stepProgress.find((progress) => progress.studentId === viewerId);
   return {
     messageId,
@@ -33,8 +37,8 @@ function toHomework(row: HomeworkRow, messageId: string, viewerId: string): Home
     isStudyPlan: row.isStudyPlan,
     steps: row.steps.map((step) => step.text),
     stepIds,
-    assignedTo: row.assignedTo ?? [],
-    doneBy: row.doneBy ?? [],
+    assignedTo: row.assignedTo,
+    doneBy: (row.doneBy ?? []).filter((studentId) => assigneeIds.has(studentId)),
     completedStepIds: ownProgress?.completedStepIds ?? [],
     stepProgress,
   };

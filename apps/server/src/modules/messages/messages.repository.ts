@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { Database, type Transaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
@@ -118,12 +118,16 @@ export class MessagesRepository {
     return id;
   }
 
-  async markRemoved({ id, threadId }: Message): Promise<void> {
+  async markRemoved({ id, threadId, homework }: Message): Promise<void> {
     await this.database.transaction(async (transaction) => {
       const updatedAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
+      // A student who joins after a withdrawal has no use for its tombstone.
+      const deliverableUntil = homework
+        ? sql`least(${messages.deliverableUntil}, ${updatedAt})`
+        : undefined;
       await transaction
         .update(messages)
-        .set({ removed: true, updatedAt })
+        .set({ removed: true, updatedAt, deliverableUntil })
         .where(eq(messages.id, id));
     });
   }

@@ -68,7 +68,7 @@ export class MessagesService {
   async removeMessage(teacherId: string, messageId: string): Promise<void> {
     const message = await this.getMessage(teacherId, messageId);
     if (message.removed) return;
-    await this.threads.getWritableThread(teacherId, message.threadId);
+    await this.threads.assertCanModerate(teacherId, message.threadId);
 
     await this.messages.markRemoved(message);
     await this.publishChange('message.updated', message);

@@ -13,8 +13,11 @@ export function isInAudience(member: string): string {
   return `(
     ${member}.thread_id = message.thread_id
     and ${isCurrentMember(member)}
-    and ${member}.periods
-      && tstzrange(message.sent_at, greatest(message.sent_at, message.deliverable_until), '[]')
+    and case
+      when message.deliverable_until is null then ${member}.periods @> message.sent_at
+      else ${member}.periods
+        && tstzrange(message.sent_at, greatest(message.sent_at, message.deliverable_until), '[]')
+    end
   )`;
 }
 

@@ -14,6 +14,7 @@ export interface ThreadAccess extends Audience {
   id: string;
   teacherId: string;
   archived: boolean;
+  isClassArchived: boolean;
   repliesEnabled: boolean;
   canSend: boolean;
 }
@@ -91,7 +92,8 @@ const selectThreads = definePreparedQuery<ThreadRow, [userId: string]>(
 );
 
 const SELECT_ACCESS = `
-  select ${ACCESS_COLUMNS}, class.teacher_id as "teacherId" from ${CURRENT_THREADS}`;
+  select ${ACCESS_COLUMNS}, class.teacher_id as "teacherId", class.archived as "isClassArchived"
+  from ${CURRENT_THREADS}`;
 
 const selectAccessById = definePreparedQuery<ThreadAccess, [userId: string, threadId: string]>(
   'select_thread_access_by_id',

@@ -74,6 +74,12 @@ export class ThreadsService {
     return thread;
   }
 
+  /** The teacher can still moderate the archived thread of a deleted group or a former student. */
+  async assertCanModerate(teacherId: string, threadId: string): Promise<void> {
+    const thread = await this.getReadableThread(teacherId, threadId);
+    if (thread.isClassArchived) assertNotArchived(thread);
+  }
+
   async getSendableThread(userId: string, audience: Audience): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessByAudience(userId, audience);
     if (!thread) throw ApiException.notFound(NOT_FOUND_MESSAGE);
