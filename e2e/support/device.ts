@@ -90,7 +90,10 @@ export async function installDevice(browser: Browser, options: BrowserContextOpt
     ...options,
   });
   await context.addInitScript((key) => {
-    Object.defineProperty(navigator, 'onLine', { get: () => localStorage.getItem(key) !== 'true' });
+    Object.defineProperty(navigator, 'onLine', {
+      configurable: true,
+      get: () => localStorage.getItem(key) !== 'true',
+    });
   }, OFFLINE_KEY);
   return new Device(await context.newPage(), proxy);
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useId, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CurrentAccountContext } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
@@ -26,7 +27,9 @@ function ReservedSpace({ horizontalMargin = spacing.md }: MiniPlayerSlotProps) {
   const slotId = useId();
   const viewRef = useRef<View>(null);
   const isFocused = useIsFocused();
+  // A change of the window or of its insets moves the slot, so both have to render it again.
   const { fontScale } = useWindowDimensions();
+  useSafeAreaInsets();
 
   function reportFrame(): void {
     if (!isFocused) return;

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTrackPlayback } from '../../hooks/usePlayback';
 import type { AudioTrack } from '../../services/playback/playbackStore';
-import { spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
 /** A track's title over its progress, or over the reason why it does not play. */
 export function TrackProgress({ track }: { track: AudioTrack }) {
+  const styles = useStyles();
   const positionSec = useTrackPlayback(track.id, (state) => state.positionSec);
   const errorMessage = useTrackPlayback(track.id, (state) => state.errorMessage);
   const durationSec =
@@ -42,10 +43,10 @@ export function TrackProgress({ track }: { track: AudioTrack }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
-  bar: { marginTop: 6, marginBottom: spacing.xs },
-});
+  bar: { marginTop: 6, marginBottom: spacing.xs, backgroundColor: `${colors.listen}33` },
+}));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../hooks/useLayout';
 import { useTrackPlayback } from '../../hooks/usePlayback';
 import type { BookExtra } from '../../services/extras/extraFiles';
 import { palettes, radii } from '../../theme';
@@ -10,7 +11,6 @@ import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats
 
 // More would not fit beside a page on a phone. The list shows them all.
 const MAX_MARKER_COUNT = 6;
-const MARKER_SIZE = 34;
 
 interface ExtraMarkersProps {
   extras: BookExtra[];
@@ -46,6 +46,8 @@ function Gap({ share }: { share: number }) {
 function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
   const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
   const { icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
+  // A small page has a narrow margin, and the marker must not cover the text.
+  const size = useLayout().isCompact ? 28 : 34;
   // A page is white in both themes.
   const { [tone]: backgroundColor, onPrimary } = palettes.light;
   return (
@@ -54,8 +56,8 @@ function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
       style={styles.target}
       onPress={onPress}
     >
-      <View style={[styles.marker, { backgroundColor }]}>
-        <Icon name={isPlaying ? 'pause' : icon} size={18} fixedColor={onPrimary} />
+      <View style={[styles.marker, { width: size, height: size, backgroundColor }]}>
+        <Icon name={isPlaying ? 'pause' : icon} size={size / 2 + 1} fixedColor={onPrimary} />
       </View>
     </Touchable>
   );
@@ -64,10 +66,8 @@ function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
 const styles = StyleSheet.create({
   column: { flexGrow: 1, pointerEvents: 'box-none' },
   gap: { pointerEvents: 'none' },
-  target: { alignItems: 'center', justifyContent: 'center' },
+  target: { alignItems: 'flex-end', justifyContent: 'center' },
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

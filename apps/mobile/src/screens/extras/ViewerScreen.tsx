@@ -36,7 +36,7 @@ export function ViewerScreen({ title, actions, children }: ViewerScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: 'black' },
+  screen: { flex: 1, backgroundColor: themes.dark.colors.background },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   fill: { flex: 1 },
 });

@@ -7,6 +7,9 @@ import { showErrorToast } from '../../hooks/useAction';
 import type { Account } from '../../services/account';
 import type { BookExtra } from '../../services/extras/extraFiles';
 
+// Deeper outline entries name parts of a page, such as an exercise.
+const LESSON_DEPTH = 1;
+
 export interface BookExtras {
   /** In page order. */
   extras: BookExtra[];
@@ -24,7 +27,8 @@ async function loadBookExtras(account: Account, bookId: string): Promise<BookExt
       .sort((first, second) => first.pageIndex - second.pageIndex),
     getPageLabel: (pageIndex) => pages[pageIndex]?.label ?? String(pageIndex + 1),
     getSectionTitle: (pageIndex) =>
-      outline.filter((entry) => entry.pageIndex <= pageIndex).pop()?.title,
+      outline.filter((entry) => entry.pageIndex <= pageIndex && entry.depth <= LESSON_DEPTH).pop()
+        ?.title,
   };
 }
 

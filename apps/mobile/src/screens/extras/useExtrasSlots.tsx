@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { MiniPlayerSlot } from '../../components/playback/MiniPlayerSlot';
 import { useLayout } from '../../hooks/useLayout';
-import type { BookExtra } from '../../services/extras/extraFiles';
 import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
 import { BeyondTheTextButton } from './BeyondTheTextButton';
 import { ExtraMarkers } from './ExtraMarkers';
@@ -19,17 +18,11 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
   const [isOpen, setIsOpen] = useState(false);
   if (!book?.extras.length) return { pageFooter: <MiniPlayerSlot /> };
 
-  function openListedExtra(extra: BookExtra): void {
-    // The sheet is drawn over every screen, so it would cover the one that opens.
-    if (!isWide && extra.kind !== 'listen') setIsOpen(false);
-    openExtra(extra);
-  }
-
   const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
   const listProps = {
     book,
     pageIndex,
-    onOpenExtra: openListedExtra,
+    onOpenExtra: openExtra,
     onGoToPage: goToPage,
     onClose: () => setIsOpen(false),
   };

@@ -38,7 +38,7 @@ async function createPolicy(scripts: string[]): Promise<string> {
     'media-src data: blob:',
     'font-src data:',
     "form-action 'none'",
-    "base-uri 'none'",
+    'base-uri about:',
   ].join('; ');
 }
 

@@ -1,4 +1,10 @@
-import { defaultTreeAdapter as tree, parse, serialize, type DefaultTreeAdapterTypes } from 'parse5';
+import {
+  defaultTreeAdapter as tree,
+  html,
+  parse,
+  serialize,
+  type DefaultTreeAdapterTypes,
+} from 'parse5';
 
 import { GameAssets, INDEX_NAME, isPackageUrl, resolveEntryName } from './gameAssets';
 import { guardScript, type InlinedGame } from './gameSandbox';
@@ -88,6 +94,13 @@ function moveDeferredScripts(elements: Element[]): void {
   }
 }
 
+/** Without a base, a link to `#level` resolves against the host document and unloads the game. */
+function addBaseUrl(elements: Element[]): void {
+  const base = tree.createElement('base', html.NS.HTML, [{ name: 'href', value: 'about:srcdoc' }]);
+  const head = elements.find(({ tagName }) => tagName === 'head');
+  if (head) tree.appendChild(head, base);
+}
+
 /** Combines a package into one document that refers to no other file. */
 export function inlineGame(files: GameFiles): InlinedGame {
   const assets = new GameAssets(files);
@@ -96,5 +109,6 @@ export function inlineGame(files: GameFiles): InlinedGame {
   const scripts: string[] = [];
   moveDeferredScripts(elements);
   for (const element of elements) inlineElement(element, assets, scripts);
+  addBaseUrl(elements);
   return { html: serialize(document), scripts };
 }

@@ -4,12 +4,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { getMainFile, type BookExtra } from '../../../services/extras/extraFiles';
 import { loadGame } from '../../../services/games/loadGame';
 import { useTheme } from '../../../theme';
+import { getUserMessage } from '../../../utils/userError';
 
 /** A game cannot be paused from outside, so it takes the playback focus back until it closes. */
 function useExclusivePlaybackFocus(): void {
@@ -38,7 +38,14 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
 
   if (error) {
     return (
-      <ErrorState title="The game did not start" error={error} onRetry={removeDownload.mutate} />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title="The game did not start"
+        hint={getUserMessage(error)}
+      >
+        <Button label="Remove download" onPress={() => removeDownload.mutate()} />
+      </EmptyState>
     );
   }
   if (status === 'stopped') {

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { MiniPlayerSlot } from '../../../components/playback/MiniPlayerSlot';
 import { createStyles, spacing } from '../../../theme';
@@ -11,7 +11,7 @@ export function BeyondTheTextPanel(props: ExtrasListProps) {
   const styles = useStyles();
   return (
     <View role="complementary" aria-label={BEYOND_THE_TEXT} style={styles.panel}>
-      <ExtrasList {...props} Scroller={ScrollView} />
+      <ExtrasList {...props} List={FlatList} />
       <MiniPlayerSlot />
     </View>
   );

@@ -1,8 +1,9 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
+  BottomSheetFlatList,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,15 +14,19 @@ import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from
 import { BEYOND_THE_TEXT } from '../extraFormats';
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 
-const SHEET_HEIGHT = 600;
+const SHEET_HEIGHT = 540;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
-/** Open while mounted. */
-export function BeyondTheTextSheet({ onClose, ...listProps }: ExtrasListProps) {
+/** The sheet is drawn over every screen, so it hides while an extra's screen is open. */
+export function BeyondTheTextSheet(props: ExtrasListProps) {
+  return useIsFocused() && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -54,7 +59,7 @@ export function BeyondTheTextSheet({ onClose, ...listProps }: ExtrasListProps) {
         >
           <ExtrasList
             {...listProps}
-            Scroller={BottomSheetScrollView}
+            List={BottomSheetFlatList}
             bottomInset={insets.bottom}
             onClose={() => sheetRef.current?.close()}
           />
@@ -65,7 +70,12 @@ export function BeyondTheTextSheet({ onClose, ...listProps }: ExtrasListProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  background: { borderRadius: radii.xl, backgroundColor: colors.background },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.background,
+  },
   handleArea: { paddingTop: spacing.sm, paddingBottom: 0 },
   handle: { width: 36, height: 4, backgroundColor: colors.border },
 }));

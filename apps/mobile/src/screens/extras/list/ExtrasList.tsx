@@ -1,6 +1,5 @@
-import type { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useState, type ComponentType } from 'react';
+import { StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -10,10 +9,11 @@ import { Text } from '../../../components/Text';
 import type { BookExtra } from '../../../services/extras/extraFiles';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
-import { BEYOND_THE_TEXT, EXTRA_KIND_TITLES } from '../extraFormats';
+import { BEYOND_THE_TEXT } from '../extraFormats';
 import type { BookExtras } from '../useBookExtras';
 import { DownloadAllRow } from './DownloadAllRow';
 import { ExtraRow } from './ExtraRow';
+import { formatPageTitle, groupByKind, groupByPage, type ExtrasSection } from './extrasSections';
 
 export interface ExtrasListProps {
   book: BookExtras;
@@ -24,27 +24,18 @@ export interface ExtrasListProps {
 }
 
 interface ContainerProps {
-  Scroller: typeof ScrollView | typeof BottomSheetScrollView;
+  /** The sheet needs its own list, which shares gestures with it. */
+  List: ComponentType<FlatListProps<ExtrasSection>>;
   bottomInset?: number;
 }
 
-function formatPageTitle(book: BookExtras, pageIndex: number): string {
-  const parts = [`Page ${book.getPageLabel(pageIndex)}`, book.getSectionTitle(pageIndex)];
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** The content of the sheet and of the docked panel. */
-export function ExtrasList({
-  Scroller,
-  bottomInset = 0,
-  ...props
-}: ExtrasListProps & ContainerProps) {
+export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps & ContainerProps) {
   const { book, pageIndex, onClose } = props;
-  const [scope, setScope] = useState<'page' | 'book'>('page');
-  const subtitle =
-    scope === 'page'
-      ? formatPageTitle(book, pageIndex)
-      : `${formatCount(book.extras.length, 'extra')} in this book`;
+  const [isWholeBook, setIsWholeBook] = useState(false);
+  const subtitle = isWholeBook
+    ? `${formatCount(book.extras.length, 'extra')} in this book`
+    : formatPageTitle(book, pageIndex);
   return (
     <>
       <View style={styles.header}>
@@ -59,37 +50,50 @@ export function ExtrasList({
         <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
       </View>
       <View role="radiogroup" style={styles.scopes}>
-        <Chip label="This page" isSelected={scope === 'page'} onPress={() => setScope('page')} />
-        <Chip label="Whole book" isSelected={scope === 'book'} onPress={() => setScope('book')} />
+        <Chip label="This page" isSelected={!isWholeBook} onPress={() => setIsWholeBook(false)} />
+        <Chip label="Whole book" isSelected={isWholeBook} onPress={() => setIsWholeBook(true)} />
       </View>
-      <Scroller
-        key={scope}
+      <List
+        key={String(isWholeBook)}
+        data={isWholeBook ? groupByPage(book) : groupByKind(book, pageIndex)}
+        keyExtractor={({ extras }) => extras.map(({ id }) => id).join()}
+        renderItem={({ item }) => <Section {...props} section={item} />}
+        ListHeaderComponent={isWholeBook ? <DownloadAllRow extras={book.extras} /> : null}
+        ListEmptyComponent={<NoPageExtras {...props} />}
         contentContainerStyle={[styles.content, { paddingBottom: spacing.md + bottomInset }]}
-      >
-        {scope === 'page' ? <PageSections {...props} /> : <BookSections {...props} />}
-      </Scroller>
+      />
     </>
   );
 }
 
-function PageSections(props: ExtrasListProps) {
-  const { book, pageIndex, onOpenExtra } = props;
-  const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
-  if (pageExtras.length === 0) return <NoPageExtras {...props} />;
-  return Object.entries(EXTRA_KIND_TITLES).map(([kind, title]) => {
-    const extras = pageExtras.filter((extra) => extra.kind === kind);
-    if (extras.length === 0) return null;
-    return (
-      <View key={kind} role="group" aria-label={title} style={styles.section}>
-        <Text role="heading" variant="label" color="mutedText">
+function Section({
+  section,
+  book,
+  onOpenExtra,
+  onGoToPage,
+}: ExtrasListProps & { section: ExtrasSection }) {
+  const { title, extras, linkedPageIndex } = section;
+  return (
+    <View role="group" aria-label={title} style={styles.section}>
+      <View style={styles.sectionHeader}>
+        <Text role="heading" variant="label" color="mutedText" style={styles.fill}>
           {title}
         </Text>
-        {extras.map((extra) => (
-          <ExtraRow key={extra.id} extra={extra} onOpen={onOpenExtra} />
-        ))}
+        {linkedPageIndex !== undefined && (
+          <Button
+            label="Go to page"
+            aria-label={`Go to page ${book.getPageLabel(linkedPageIndex)}`}
+            variant="link"
+            style={styles.pageLink}
+            onPress={() => onGoToPage(linkedPageIndex)}
+          />
+        )}
       </View>
-    );
-  });
+      {extras.map((extra) => (
+        <ExtraRow key={extra.id} extra={extra} onOpen={onOpenExtra} />
+      ))}
+    </View>
+  );
 }
 
 function NoPageExtras({ book, pageIndex, onGoToPage }: ExtrasListProps) {
@@ -114,35 +118,6 @@ function NoPageExtras({ book, pageIndex, onGoToPage }: ExtrasListProps) {
   );
 }
 
-function BookSections({ book, onOpenExtra, onGoToPage }: ExtrasListProps) {
-  const pageIndexes = [...new Set(book.extras.map((extra) => extra.pageIndex))];
-  return (
-    <>
-      <DownloadAllRow extras={book.extras} />
-      {pageIndexes.map((pageIndex) => (
-        <View key={pageIndex} style={styles.section}>
-          <View style={styles.pageHeader}>
-            <Text role="heading" variant="label" color="mutedText" style={styles.fill}>
-              {formatPageTitle(book, pageIndex)}
-            </Text>
-            <Button
-              label="Go to page"
-              aria-label={`Go to page ${book.getPageLabel(pageIndex)}`}
-              variant="link"
-              onPress={() => onGoToPage(pageIndex)}
-            />
-          </View>
-          {book.extras
-            .filter((extra) => extra.pageIndex === pageIndex)
-            .map((extra) => (
-              <ExtraRow key={extra.id} extra={extra} onOpen={onOpenExtra} />
-            ))}
-        </View>
-      ))}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
@@ -154,11 +129,7 @@ const styles = StyleSheet.create({
   scopes: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   content: { gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   section: { gap: spacing.sm },
-  pageHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
+  sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  pageLink: { marginVertical: -spacing.sm },
   empty: { alignItems: 'center', gap: spacing.gap, padding: spacing.lg, paddingTop: spacing.xxl },
 });

@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support';
+import {
+  expectPlaybackToAdvance,
+  getButton,
+  getGameFrame,
+  openBook,
+  openWaterCyclePage,
+  readPlayer,
+  turnToPage,
+} from './support/extras';
+
+const READING = 'Listen: The journey of a raindrop';
+const GALLERY = 'Watch: Ten kinds of cloud';
+const VIDEO = 'Watch: Make it rain in a jar';
+const GAME = 'Play: Order the water cycle';
+const GAME_ROUNDS = [
+  ['Drip rises', 'A cloud forms', 'Rain falls', 'A river runs'],
+  ['Evaporation', 'Condensation', 'Precipitation', 'Collection'],
+  ['Snow falls', 'Snow melts', 'The river meets', 'Sea water evaporates'],
+];
+
+function getPicture(page: Page, captionStart: string) {
+  return page.locator(`img[alt^="${captionStart}"]`);
+}
+
+test.beforeEach(({ device }) => openWaterCyclePage(device));
+
+test.describe('audio', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, READING).click();
+    await expectPlaybackToAdvance(page, 'audio');
+  });
+
+  test('seeks with the seek bar', async ({ page }) => {
+    await getButton(page, /^Open audio player/).click();
+
+    await page.getByRole('slider', { name: 'Position' }).click();
+
+    await expect.poll(() => readPlayer(page, 'audio')).toHaveProperty('isPaused', false);
+    expect((await readPlayer(page, 'audio')).positionSec).toBeGreaterThan(25);
+  });
+
+  test('changes speed', async ({ page }) => {
+    await getButton(page, 'Speed 1×').click();
+
+    expect(await readPlayer(page, 'audio')).toMatchObject({ rate: 1.25, isPaused: false });
+  });
+
+  test('keeps playing above the tabs after the Reader closes', async ({ page }) => {
+    await getButton(page, 'Back').click();
+
+    await expectPlaybackToAdvance(page, 'audio');
+    const player = await page.getByRole('region', { name: 'Mini player' }).boundingBox();
+    const tab = await page.getByRole('tab', { name: 'Desk' }).boundingBox();
+    expect(tab!.y - (player!.y + player!.height)).toBeCloseTo(9, 0);
+  });
+
+  test('pauses when a video starts', async ({ page }) => {
+    await getButton(page, VIDEO).click();
+
+    await expectPlaybackToAdvance(page, 'video');
+    expect(await readPlayer(page, 'audio')).toMatchObject({ isPaused: true });
+  });
+});
+
+test('shows the next caption after a swipe in the gallery', async ({ page }) => {
+  await getButton(page, GALLERY).click();
+  await getPicture(page, 'Cumulus.').hover();
+
+  await page.mouse.wheel(300, 0);
+
+  await expect(page.getByText('2 of 10')).toBeVisible();
+  await expect(page.getByText(/^Cumulonimbus\./)).toBeVisible();
+  await expect(getPicture(page, 'Cumulonimbus.')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('zooms a picture with a double tap', async ({ page }) => {
+  await getButton(page, GALLERY).click();
+  const picture = getPicture(page, 'Cumulus.');
+
+  await picture.dblclick({ delay: 30 });
+
+  await expect.poll(async () => (await picture.boundingBox())?.width).toBeCloseTo(390 * 2.5, 0);
+});
+
+test('downloads a game, plays it to its end and returns to the page', async ({ page }) => {
+  await getButton(page, GAME).click();
+  await getButton(page, /^Download and play/).click();
+  const game = getGameFrame(page);
+
+  for (const [roundIndex, cardLabels] of GAME_ROUNDS.entries()) {
+    if (roundIndex > 0) await game.getByRole('button', { name: 'Next round' }).click();
+    for (const name of cardLabels) await game.getByRole('button', { name }).click();
+  }
+
+  await expect(game.getByText('You collected 9 of 9 stars.')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, GAME)).toBeVisible();
+});
+
+test.describe('offline', () => {
+  test('refuses a game download at once', async ({ device, page }) => {
+    await device.goOffline();
+    await getButton(page, GAME).click();
+
+    await getButton(page, /^Download and play/).click();
+
+    await expect(page.getByText('You are offline. Check your connection')).toBeVisible();
+  });
+
+  test('explains why a reading that is not downloaded does not play', async ({ device, page }) => {
+    await device.goOffline();
+
+    await getButton(page, READING).click();
+
+    await expect(page.getByRole('region', { name: 'Mini player' })).toContainText(
+      'Check your connection',
+    );
+  });
+
+  test('opens every kind of downloaded extra after a restart', async ({ device, page }) => {
+    await getButton(page, 'Beyond the text').click();
+    await page.getByRole('radio', { name: 'Whole book' }).click();
+    await getButton(page, /^Download all/).click();
+    await expect(page.getByText('All extras work offline.')).toBeVisible();
+    await device.goOffline();
+    await device.restart();
+    await openBook(device, 'Science 6');
+    await turnToPage(page, '4');
+
+    await getButton(page, READING).click();
+    await expectPlaybackToAdvance(page, 'audio');
+    await getButton(page, VIDEO).click();
+    await expectPlaybackToAdvance(page, 'video');
+    await getButton(page, 'Close').click();
+    await getButton(page, GALLERY).click();
+    await expect(getPicture(page, 'Cumulus.')).not.toHaveJSProperty('naturalWidth', 0);
+    await getButton(page, 'Close').click();
+    await getButton(page, GAME).click();
+    await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+  });
+});

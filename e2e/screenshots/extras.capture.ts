@@ -1,0 +1,75 @@
+import { expect, test } from '../support';
+import {
+  expectPlaybackToAdvance,
+  getButton,
+  getGameFrame,
+  openWaterCyclePage,
+  turnToPage,
+} from '../support/extras';
+
+test.beforeEach(({ device }) => openWaterCyclePage(device));
+
+test('lists', async ({ page, capture }) => {
+  await getButton(page, 'Beyond the text').click();
+  await getButton(page, 'Download Ten kinds of cloud').click();
+  await getButton(page, /^The journey of a raindrop/).click();
+  await expectPlaybackToAdvance(page, 'audio');
+  await capture('extras-page');
+
+  await page.getByRole('radio', { name: 'Whole book' }).click();
+  await page.route('**/files/*', () => undefined);
+  await getButton(page, /^Download all/).click();
+  await capture('extras-whole-book');
+});
+
+test('page without extras', async ({ page, capture }) => {
+  await turnToPage(page, '3');
+  await getButton(page, 'Beyond the text').click();
+  await capture('extras-empty');
+});
+
+test('audio', async ({ page, capture }) => {
+  await getButton(page, 'Listen: The journey of a raindrop').click();
+  await expectPlaybackToAdvance(page, 'audio');
+  await getButton(page, 'Pause The journey of a raindrop').click();
+  await getButton(page, /^Open audio player/).click();
+  await getButton(page, 'Forward 10 seconds').click();
+  await capture('audio-player');
+
+  await getButton(page, 'Close').click();
+  await capture('mini-player-reader');
+
+  await getButton(page, 'Back').click();
+  await capture('mini-player-library');
+});
+
+test('viewers', async ({ page, capture }) => {
+  await getButton(page, 'Watch: Ten kinds of cloud').click();
+  await getButton(page, 'Next picture').click();
+  await expect(page.locator('img[alt^="Cumulonimbus"]')).toBeInViewport({ ratio: 0.99 });
+  await capture('gallery');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Watch: Make it rain in a jar').click();
+  await expectPlaybackToAdvance(page, 'video');
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
+  await capture('video');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Play: Order the water cycle').click();
+  await capture('game-download');
+
+  await getButton(page, /^Download and play/).click();
+  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+  await capture('game');
+});
+
+test('offline', async ({ device, page, capture }) => {
+  await device.goOffline();
+  await getButton(page, 'Listen: The journey of a raindrop').click();
+  await capture('mini-player-offline');
+
+  await getButton(page, 'Play: Order the water cycle').click();
+  await getButton(page, /^Download and play/).click();
+  await capture('game-offline');
+});

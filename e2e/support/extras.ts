@@ -1,0 +1,50 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createAccount } from './accounts';
+import type { Device } from './device';
+
+/** Signs in as a new student who owns the book, and opens it. */
+export async function openOwnedBook(device: Device, title: string): Promise<void> {
+  await device.signIn(await createAccount('student', { books: [title] }));
+  await openBook(device, title);
+}
+
+export async function openBook(device: Device, title: string): Promise<void> {
+  await device.openTab('Library');
+  await device.page.getByRole('button', { name: new RegExp(`^${title},`) }).click();
+  await expect(device.page.getByRole('button', { name: 'Beyond the text' })).toBeVisible();
+}
+
+export async function turnToPage(page: Page, label: string): Promise<void> {
+  await page.getByRole('tab', { name: `Page ${label}`, exact: true }).click();
+}
+
+/** Opens page 4 of Science 6, which has a reading, a gallery, a video and a game. */
+export async function openWaterCyclePage(device: Device): Promise<void> {
+  await openOwnedBook(device, 'Science 6');
+  await turnToPage(device.page, '4');
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Returns the game's own document, which is a frame of the host document in the game view. */
+export function getGameFrame(page: Page) {
+  return page.frameLocator('iframe').frameLocator('iframe');
+}
+
+export function readPlayer(page: Page, tagName: 'audio' | 'video') {
+  return page.locator(tagName).evaluate((element: HTMLMediaElement) => ({
+    positionSec: element.currentTime,
+    isPaused: element.paused,
+    rate: element.playbackRate,
+  }));
+}
+
+/** Asserts that the media element's own position moves on by a second. */
+export async function expectPlaybackToAdvance(page: Page, tagName: 'audio' | 'video') {
+  const readPosition = async () => (await readPlayer(page, tagName)).positionSec;
+  const startSec = await readPosition();
+  await expect.poll(readPosition).toBeGreaterThan(startSec + 1);
+}
