@@ -9,6 +9,7 @@ import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMedi
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
+import { FakeQrScannerView } from './adapters/FakeQrScannerView';
 
 /** Returns the adapters of an empty device. */
 export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
@@ -22,6 +23,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     audioRecorder: createFakeAudioRecorder(),
     filePicker: createFakeFilePicker(),
     mediaProcessor: createFakeMediaProcessor(),
+    QrScannerView: FakeQrScannerView,
     secureStore: createMemorySecureStore(),
     ...overrides,
   } satisfies PlatformAdapters;

@@ -9,6 +9,7 @@ import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
 import { BrowserVideoView } from './BrowserVideoView';
+import { SimulatedQrScannerView } from './SimulatedQrScannerView';
 
 export function createPreviewAdapters(): PlatformAdapters {
   return {
@@ -21,6 +22,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     audioRecorder: browserAudioRecorder,
     filePicker: browserFilePicker,
     mediaProcessor: browserMediaProcessor,
+    QrScannerView: SimulatedQrScannerView,
     secureStore: browserSecureStore,
   };
 }

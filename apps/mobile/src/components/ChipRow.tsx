@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
@@ -7,11 +7,13 @@ interface ChipRowProps {
   children: ReactNode;
   /** Padding inside the scrolled content, so chips can scroll to the screen's edge. */
   horizontalPadding?: number;
+  ref?: Ref<ScrollView>;
 }
 
-export function ChipRow({ children, horizontalPadding = 0 }: ChipRowProps) {
+export function ChipRow({ children, horizontalPadding = 0, ref }: ChipRowProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

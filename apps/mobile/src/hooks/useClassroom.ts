@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { listClasses } from '../database/classRepository';
 import { classes, threads } from '../database/schema/classroom';
-import { findThreadRow, listThreadRows, type Thread } from '../database/threadRepository';
+import { findThreadRow, listThreadRows } from '../database/threadRepository';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -40,8 +40,8 @@ export function useThread(threadId: string) {
   });
 }
 
-export function sumUnreadCounts(items: Thread[]): number {
-  return items.reduce((sum, thread) => sum + thread.unreadCount, 0);
+export function sumUnreadCounts(items: { unreadCount: number }[]): number {
+  return items.reduce((sum, item) => sum + item.unreadCount, 0);
 }
 
 export function useUnreadCount(): number {

@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MiniPlayer } from '../components/playback/MiniPlayer';
 import { MessageDetailScreen } from '../screens/agenda/detail/MessageDetailScreen';
 import { KeptItemsScreen } from '../screens/classroom/kept/KeptItemsScreen';
+import { ClassDetailScreen } from '../screens/classroom/detail/ClassDetailScreen';
+import { GroupFormScreen } from '../screens/classroom/groups/GroupFormScreen';
+import { JoinCodeScreen } from '../screens/classroom/join/JoinCodeScreen';
 import { ThreadScreen } from '../screens/classroom/ThreadScreen';
 import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
 import { GameScreen } from '../screens/extras/game/GameScreen';
@@ -36,6 +39,14 @@ export function RootNavigator() {
 
         {/* Classes */}
         <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+        <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+        {/* A back swipe would uncover messages on the projector. */}
+        <Stack.Screen
+          name="JoinCode"
+          component={JoinCodeScreen}
+          options={{ gestureEnabled: false }}
+        />
 
         {/* Messages */}
         <Stack.Screen name="KeptItems" component={KeptItemsScreen} />

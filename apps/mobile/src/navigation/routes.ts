@@ -47,6 +47,10 @@ export type RootRoutes = {
 
   // Classes
   Thread: { threadId: string };
+  ClassDetail: { classId: string };
+  /** Without `groupId`, the form creates a group. */
+  GroupForm: { classId: string; groupId?: string };
+  JoinCode: { classId: string };
 
   // Messages
   KeptItems: undefined;

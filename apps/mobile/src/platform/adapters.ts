@@ -7,6 +7,7 @@ import type { GameViewProps } from './gameView';
 import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
 import type { MediaProcessor } from './mediaProcessor';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
+import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
@@ -20,5 +21,6 @@ export interface PlatformAdapters {
   audioRecorder: AudioRecorder;
   filePicker: FilePicker;
   mediaProcessor: MediaProcessor;
+  QrScannerView: ComponentType<QrScannerViewProps>;
   secureStore: SecureStore;
 }

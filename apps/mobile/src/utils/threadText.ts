@@ -38,3 +38,7 @@ export function getAudienceLabel(
     ? thread.className
     : `${thread.title} · ${thread.className}`;
 }
+
+export function appendUnreadCount(label: string, unreadCount: number): string {
+  return unreadCount > 0 ? `${label}, ${unreadCount} unread` : label;
+}

@@ -8,6 +8,7 @@ import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
 import { NativeVideoView } from './NativeVideoView';
+import { NativeQrScannerView } from './NativeQrScannerView';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
@@ -20,6 +21,7 @@ export function createNativeAdapters(): PlatformAdapters {
     audioRecorder: nativeAudioRecorder,
     filePicker: nativeFilePicker,
     mediaProcessor: nativeMediaProcessor,
+    QrScannerView: NativeQrScannerView,
     secureStore: nativeSecureStore,
   };
 }

@@ -1,10 +1,130 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useProfile } from '../../hooks/useAccount';
+import { useLayout } from '../../hooks/useLayout';
+import { useRootNavigation, type TabRoutes } from '../../navigation/routes';
+import { createStyles, spacing } from '../../theme';
+import { ClassFormSheet } from './ClassFormSheet';
+import { ClassroomIllustration } from './ClassroomIllustration';
+import { JoinClassSheet } from './join/JoinClassSheet';
+import { ClassChips } from './list/ClassChips';
+import { selectClassEntry, useClassEntries } from './list/classEntries';
+import { ClassThreads } from './list/ClassThreads';
+import { NoClasses } from './list/NoClasses';
+import { SyncBanner } from './list/SyncBanner';
+import { ThreadPane } from './thread/ThreadPane';
 
-export function ClassroomScreen() {
+const LIST_PANE_WIDTH = 360;
+
+export function ClassroomScreen({
+  route: { params = {} },
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Classroom'>) {
+  const styles = useStyles();
+  const rootNavigation = useRootNavigation();
+  const { isWide, screenPadding } = useLayout();
+  const isTeacher = useProfile().role === 'teacher';
+  const [isAddingClass, setIsAddingClass] = useState(false);
+  const { entries, error } = useClassEntries();
+  const entry = selectClassEntry(entries ?? [], params);
+  const isSplit = isWide && !!entry;
+  const padding = isSplit ? spacing.lg : screenPadding;
+  const openThread = entry?.threads.find(({ id }) => isSplit && id === params.threadId);
+  const addLabel = isTeacher ? 'New class' : 'Join class';
+  const AddClassSheet = isTeacher ? ClassFormSheet : JoinClassSheet;
+
+  function selectClass(classId: string): void {
+    navigation.setParams({ classId, threadId: undefined });
+  }
+
+  function selectThread(threadId: string): void {
+    if (isSplit) navigation.setParams({ classId: entry.id, threadId });
+    else rootNavigation.navigate('Thread', { threadId });
+  }
+
   return (
     <Screen>
-      <TabHeader title="Classroom" />
+      <View style={styles.panes}>
+        <View style={isSplit ? styles.listPane : styles.fill}>
+          <TabHeader title="Classroom" horizontalPadding={padding}>
+            {entry?.classRoom && (
+              <IconButton
+                icon={isTeacher ? 'settings-outline' : 'information-circle-outline'}
+                label={isTeacher ? 'Manage class' : 'Class info'}
+                onPress={() => rootNavigation.navigate('ClassDetail', { classId: entry.id })}
+              />
+            )}
+            {entry && (
+              <IconButton
+                icon="add"
+                label={addLabel}
+                variant="tinted"
+                onPress={() => setIsAddingClass(true)}
+              />
+            )}
+          </TabHeader>
+          {!!entries?.length && (
+            <ClassChips
+              entries={entries}
+              selectedId={entry?.id}
+              horizontalPadding={padding}
+              onSelect={selectClass}
+            />
+          )}
+          {entry ? (
+            <>
+              {/* An open thread has an offline banner of its own. */}
+              {!openThread && <SyncBanner horizontalMargin={padding} />}
+              <ClassThreads
+                key={entry.id}
+                entry={entry}
+                selectedThreadId={openThread?.id}
+                horizontalPadding={padding}
+                onSelectThread={selectThread}
+              />
+            </>
+          ) : (
+            <NoClasses
+              entries={entries}
+              readError={error}
+              addLabel={addLabel}
+              onAddClass={() => setIsAddingClass(true)}
+            />
+          )}
+        </View>
+        {isSplit && (
+          <View style={styles.fill}>
+            <DetailPane threadId={openThread?.id} />
+          </View>
+        )}
+      </View>
+      {isAddingClass && (
+        <AddClassSheet onSaved={selectClass} onClose={() => setIsAddingClass(false)} />
+      )}
     </Screen>
   );
 }
+
+// No thread opens by itself: that would mark it read, and show it to whoever sees the tablet.
+function DetailPane({ threadId }: { threadId: string | undefined }) {
+  if (threadId) return <ThreadPane key={threadId} threadId={threadId} hasBackButton={false} />;
+  return (
+    <EmptyState
+      illustration={<ClassroomIllustration />}
+      title="Choose a conversation"
+      hint="Its messages, homework and attachments open here."
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
+  fill: { flex: 1 },
+}));

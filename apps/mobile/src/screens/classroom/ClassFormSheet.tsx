@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormTextField } from '../../components/FormTextField';
+import { Sheet } from '../../components/Sheet';
+import type { ClassRoom } from '../../database/classRepository';
+import { useAccount } from '../../hooks/useAccount';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { createClass, updateClass } from '../../services/classroom/classManagement';
+import { classSchema, getDefaultSchoolYear } from './classFields';
+import { OfflineBanner } from './OfflineBanner';
+
+interface ClassFormSheetProps {
+  /** The class to rename. Without it, the form creates one. */
+  classRoom?: ClassRoom;
+  onSaved?: (classId: string) => void;
+  onClose: () => void;
+}
+
+export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetProps) {
+  const account = useAccount();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(classSchema),
+    defaultValues: {
+      name: classRoom?.name ?? '',
+      schoolYear: classRoom?.schoolYear ?? getDefaultSchoolYear(),
+    },
+  });
+  const save = useMutation({
+    mutationFn: (values: z.output<typeof classSchema>) =>
+      classRoom ? updateClass(account, classRoom.id, values) : createClass(account, values),
+    onSuccess({ id }) {
+      onClose();
+      onSaved?.(id);
+    },
+  });
+  const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const submitForm = handleSubmit((values) => save.isPending || save.mutate(values));
+
+  return (
+    <Sheet title={classRoom ? 'Rename class' : 'New class'} onClose={requestClose}>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label="Class name"
+        placeholder="For example, Science 6B"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('schoolYear')}
+      />
+      <FormTextField
+        control={control}
+        name="schoolYear"
+        label="School year"
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {save.error ? <ErrorBanner error={save.error} /> : <OfflineBanner />}
+      <Button
+        label={classRoom ? 'Save' : 'Create class'}
+        isLoading={save.isPending}
+        onPress={() => submitForm()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import type { ClassRoom } from '../../../database/classRepository';
+import { useLayout } from '../../../hooks/useLayout';
+import { createStyles, spacing } from '../../../theme';
+import { JoinCodeCard } from '../join/JoinCodeCard';
+import { OfflineBanner } from '../OfflineBanner';
+import { ClassSettings } from './ClassSettings';
+import { GroupList } from './GroupList';
+import { Roster } from './Roster';
+
+const SETTINGS_PANE_WIDTH = 420;
+
+type Section = 'students' | 'groups' | 'settings';
+
+/** The teacher's view of a class. A wide window shows the settings beside the lists. */
+export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
+  const styles = useStyles();
+  const { isWide, screenPadding } = useLayout();
+  const [chosenSection, setChosenSection] = useState<Section>('students');
+  const section = isWide && chosenSection === 'settings' ? 'students' : chosenSection;
+
+  function renderChip(value: Section, label: string) {
+    return (
+      <Chip label={label} isSelected={value === section} onPress={() => setChosenSection(value)} />
+    );
+  }
+
+  return (
+    <View style={styles.panes}>
+      {isWide && (
+        <View style={styles.settingsPane}>
+          <ScrollView contentContainerStyle={styles.settingsContent}>
+            <ClassStatus classRoom={classRoom} />
+            <ClassSettings classRoom={classRoom} />
+          </ScrollView>
+        </View>
+      )}
+      <View style={styles.listPane}>
+        {!isWide && (
+          <View style={[styles.status, { paddingHorizontal: screenPadding }]}>
+            <ClassStatus classRoom={classRoom} />
+          </View>
+        )}
+        <ChipRow horizontalPadding={screenPadding}>
+          {renderChip('students', `Students · ${classRoom.students.length}`)}
+          {renderChip('groups', `Groups · ${classRoom.groups.length}`)}
+          {!isWide && renderChip('settings', 'Settings')}
+        </ChipRow>
+        {section === 'students' && <Roster classRoom={classRoom} />}
+        {section === 'groups' && <GroupList classRoom={classRoom} />}
+        {section === 'settings' && (
+          <ScrollView
+            contentContainerStyle={[styles.settingsSection, { paddingHorizontal: screenPadding }]}
+          >
+            <ClassSettings classRoom={classRoom} />
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function ClassStatus({ classRoom }: { classRoom: ClassRoom }) {
+  return (
+    <>
+      <OfflineBanner />
+      {classRoom.archived ? (
+        <Banner
+          tone="primary"
+          icon="archive-outline"
+          message="This class is archived. Unarchive it to make changes."
+        />
+      ) : (
+        <JoinCodeCard classRoom={classRoom} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  settingsPane: { width: SETTINGS_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
+  settingsContent: { gap: spacing.md, padding: spacing.lg },
+  settingsSection: { gap: spacing.md, paddingBottom: spacing.lg },
+  listPane: { flex: 1, gap: spacing.sm, paddingTop: spacing.md },
+  status: { gap: spacing.sm },
+}));

@@ -1,0 +1,84 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { useState } from 'react';
+
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { SwitchRow } from '../../../components/SwitchRow';
+import type { ClassRoom } from '../../../database/classRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { resetJoinCode, updateClass } from '../../../services/classroom/classManagement';
+import { ClassFormSheet } from '../ClassFormSheet';
+import { useConfirmedAction } from '../useConfirmedAction';
+
+const RESET_CONFIRMATION = {
+  title: 'Reset the join code?',
+  message: 'The current code stops working. Students who have already joined stay in the class.',
+  confirmLabel: 'Reset code',
+};
+
+const ARCHIVE_CONFIRMATION = {
+  title: 'Archive this class?',
+  message:
+    'Everyone can still read its messages, but nobody can write or join. You can unarchive it later.',
+  confirmLabel: 'Archive',
+};
+
+export function ClassSettings({ classRoom }: { classRoom: ClassRoom }) {
+  const account = useAccount();
+  const { id } = classRoom;
+  const [isRenaming, setIsRenaming] = useState(false);
+  const update = useAction((changes: Schemas['UpdateClassRequest']) =>
+    updateClass(account, id, changes),
+  );
+  const confirmed = useConfirmedAction();
+  const isBusy = update.isPending || confirmed.isPending;
+
+  if (classRoom.archived) {
+    return (
+      <SettingsGroup>
+        <SettingsRow
+          icon="arrow-undo-outline"
+          label="Unarchive class"
+          disabled={isBusy}
+          onPress={() => update.mutate({ archived: false })}
+        />
+      </SettingsGroup>
+    );
+  }
+  return (
+    <>
+      <SettingsGroup caption="Joining" footnote="Close joining once everyone is in the class.">
+        <SwitchRow
+          icon="enter-outline"
+          label="Students can join"
+          isOn={classRoom.joiningOpen ?? false}
+          disabled={isBusy}
+          onChange={(joiningOpen) => update.mutate({ joiningOpen })}
+        />
+        <SettingsRow
+          icon="refresh-outline"
+          label="Reset join code"
+          disabled={isBusy}
+          onPress={() => confirmed.run(RESET_CONFIRMATION, () => resetJoinCode(account, id))}
+        />
+      </SettingsGroup>
+      <SettingsGroup caption="Class">
+        <SettingsRow
+          icon="create-outline"
+          label="Rename class"
+          onPress={() => setIsRenaming(true)}
+        />
+        <SettingsRow
+          icon="archive-outline"
+          label="Archive class"
+          disabled={isBusy}
+          onPress={() =>
+            confirmed.run(ARCHIVE_CONFIRMATION, () => updateClass(account, id, { archived: true }))
+          }
+        />
+      </SettingsGroup>
+      {isRenaming && <ClassFormSheet classRoom={classRoom} onClose={() => setIsRenaming(false)} />}
+    </>
+  );
+}

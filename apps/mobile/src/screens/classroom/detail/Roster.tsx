@@ -1,0 +1,93 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { SearchField } from '../../../components/SearchField';
+import type { ClassRoom } from '../../../database/classRepository';
+import { useLayout } from '../../../hooks/useLayout';
+import { useRootNavigation } from '../../../navigation/routes';
+import { spacing } from '../../../theme';
+import { createTextMatcher } from '../../../utils/searchText';
+import { ClassroomIllustration } from '../ClassroomIllustration';
+import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
+import { RemovedStudents } from './RemovedStudents';
+import { StudentMenu } from './StudentMenu';
+
+export function Roster({ classRoom }: { classRoom: ClassRoom }) {
+  const navigation = useRootNavigation();
+  const { screenPadding } = useLayout();
+  const [searchText, setSearchText] = useState('');
+  const [menuStudent, setMenuStudent] = useState<Schemas['ClassStudent'] | null>(null);
+  const { id: classId, students, removedStudents = [], archived } = classRoom;
+  const matchesSearch = createTextMatcher(searchText);
+
+  if (students.length + removedStudents.length === 0 && !archived) {
+    return (
+      <EmptyState
+        illustration={<ClassroomIllustration />}
+        title="No students yet"
+        hint="Students appear here as soon as they type or scan the join code."
+      >
+        <Button
+          label="Show join code"
+          icon="qr-code-outline"
+          onPress={() => navigation.navigate('JoinCode', { classId })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        {...SEARCHABLE_LIST_PROPS}
+        data={students.filter(({ displayName, email }) => matchesSearch(`${displayName} ${email}`))}
+        contentContainerStyle={{ paddingHorizontal: screenPadding, paddingBottom: spacing.md }}
+        renderItem={({ item: student }) => (
+          <ListRow
+            title={student.displayName}
+            subtitle={student.email}
+            leading={<Avatar name={student.displayName} />}
+            trailingAction={
+              !archived && (
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  label={`Options for ${student.displayName}`}
+                  color="mutedText"
+                  onPress={() => setMenuStudent(student)}
+                />
+              )
+            }
+            style={styles.row}
+          />
+        )}
+        ListHeaderComponent={
+          students.length >= MIN_ROW_COUNT_FOR_SEARCH || searchText !== '' ? (
+            <SearchField
+              label="Find a student"
+              value={searchText}
+              containerStyle={styles.row}
+              onChangeText={setSearchText}
+            />
+          ) : null
+        }
+        ListEmptyComponent={<ListHint searchText={searchText} emptyText="No students." />}
+        ListFooterComponent={
+          archived ? null : <RemovedStudents classId={classId} students={removedStudents} />
+        }
+      />
+      {menuStudent && (
+        <StudentMenu classId={classId} student={menuStudent} onClose={() => setMenuStudent(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import type { Schemas } from '@deskleaf/api-client';
+import dayjs from 'dayjs';
+
+import { MenuSheet } from '../../../components/MenuSheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { removeStudent } from '../../../services/classroom/classManagement';
+import { showToast } from '../../../stores/overlayStore';
+import { useConfirmedAction } from '../useConfirmedAction';
+import { useOpenPrivateThread } from './useOpenPrivateThread';
+
+interface StudentMenuProps {
+  classId: string;
+  student: Schemas['ClassStudent'];
+  onClose: () => void;
+}
+
+export function StudentMenu({ classId, student, onClose }: StudentMenuProps) {
+  const account = useAccount();
+  const openPrivateThread = useOpenPrivateThread(classId);
+  const removal = useConfirmedAction();
+  const { id, displayName, joinedAt } = student;
+
+  function confirmRemoval(): void {
+    const confirmation = {
+      title: `Remove ${displayName}?`,
+      message:
+        'They lose the class and group messages, and cannot join again until you allow it. Your private messages stay.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    };
+    removal.run(confirmation, async () => {
+      await removeStudent(account, classId, id);
+      showToast({ message: `${displayName} was removed` });
+    });
+  }
+
+  return (
+    <MenuSheet
+      title={displayName}
+      subtitle={`Joined on ${dayjs(joinedAt).format('D MMMM YYYY')}`}
+      items={[
+        {
+          label: 'Send a message',
+          icon: 'chatbubble-outline',
+          onPress: () => openPrivateThread(id),
+        },
+        {
+          label: 'Remove from class',
+          icon: 'person-remove-outline',
+          isDestructive: true,
+          onPress: confirmRemoval,
+        },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

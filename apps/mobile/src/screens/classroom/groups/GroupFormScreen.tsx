@@ -1,0 +1,133 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FieldError } from '../../../components/FieldError';
+import { FormTextField } from '../../../components/FormTextField';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { Text } from '../../../components/Text';
+import type { ClassRoom } from '../../../database/classRepository';
+import { useClass } from '../../../hooks/useClassroom';
+import { useLayout } from '../../../hooks/useLayout';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { createStyles, spacing } from '../../../theme';
+import { MissingClassScreen } from '../MissingClassScreen';
+import { OfflineBanner } from '../OfflineBanner';
+import { StudentSelector } from './StudentSelector';
+import { useGroupForm, type GroupValues } from './useGroupForm';
+
+const FIELDS_PANE_WIDTH = 420;
+
+export function GroupFormScreen({ route }: RootScreenProps<'GroupForm'>) {
+  const { classId, groupId } = route.params;
+  const classRoom = useClass(classId);
+  const storedGroup = classRoom?.groups.find(({ id }) => id === groupId);
+  // Deleting the group must not unmount the form before it has left the screen.
+  const [group, setGroup] = useState(storedGroup);
+  if (storedGroup && !group) setGroup(storedGroup);
+  if (!classRoom || (groupId && !group))
+    return <MissingClassScreen isLoading={classRoom === undefined} />;
+  return <GroupForm classRoom={classRoom} group={group} />;
+}
+
+function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas['Group'] }) {
+  const styles = useStyles();
+  const { isWide, screenPadding } = useLayout();
+  const { control, error, isPending, submitForm, confirmDeletion } = useGroupForm(classRoom, group);
+  const { field: selection, fieldState } = useController({ control, name: 'studentIds' });
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen>
+        <StackHeader title={group ? 'Edit group' : 'New group'} subtitle={classRoom.name}>
+          {group && (
+            <IconButton
+              icon="trash-outline"
+              label="Delete group"
+              color="error"
+              disabled={isPending}
+              onPress={() => void confirmDeletion(group)}
+            />
+          )}
+        </StackHeader>
+        <View style={styles.panes}>
+          {isWide && (
+            <View style={styles.fieldsPane}>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+                <GroupFields control={control} />
+              </ScrollView>
+            </View>
+          )}
+          <View style={styles.fill}>
+            <StudentSelector
+              students={classRoom.students}
+              selectedIds={selection.value}
+              header={!isWide && <GroupFields control={control} />}
+              onChange={selection.onChange}
+            />
+          </View>
+        </View>
+        <View style={[styles.footer, { paddingHorizontal: screenPadding }]}>
+          {error ? <ErrorBanner error={error} /> : <OfflineBanner />}
+          <FieldError message={fieldState.error?.message} />
+          <View style={styles.footerRow}>
+            <Text color="mutedText" aria-live="polite" style={styles.fill}>
+              {selection.value.length} of {classRoom.students.length} selected
+            </Text>
+            <Button
+              label={group ? 'Save group' : 'Create group'}
+              isLoading={isPending}
+              onPress={() => submitForm()}
+            />
+          </View>
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function GroupFields({ control }: { control: Control<GroupValues> }) {
+  const styles = useStyles();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Group name"
+        placeholder="For example, Explorers"
+        hint="Its members see this name. Their classmates do not."
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="focusNote"
+        label="Focus note (optional)"
+        placeholder="Skills or study plan"
+        hint="Only you can see this note. It never reaches a student."
+        style={styles.note}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  fieldsPane: { width: FIELDS_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
+  fields: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  note: { minHeight: 88, maxHeight: 160 },
+  footer: {
+    gap: spacing.sm,
+    paddingVertical: spacing.gap,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  footerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+}));

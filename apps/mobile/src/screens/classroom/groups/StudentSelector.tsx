@@ -1,0 +1,81 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { CheckMark } from '../../../components/CheckMark';
+import { ListRow } from '../../../components/ListRow';
+import { SearchField } from '../../../components/SearchField';
+import { useLayout } from '../../../hooks/useLayout';
+import { spacing } from '../../../theme';
+import { createTextMatcher } from '../../../utils/searchText';
+import { ListHint, SEARCHABLE_LIST_PROPS } from '../searchableList';
+
+interface StudentSelectorProps {
+  students: Schemas['ClassStudent'][];
+  selectedIds: string[];
+  /** Scrolls with the list, above the search field. */
+  header: ReactNode;
+  onChange: (selectedIds: string[]) => void;
+}
+
+export function StudentSelector({ students, selectedIds, header, onChange }: StudentSelectorProps) {
+  const { screenPadding } = useLayout();
+  const [searchText, setSearchText] = useState('');
+  const matchesSearch = createTextMatcher(searchText);
+
+  function renderStudent({ item: { id, displayName, email } }: { item: Schemas['ClassStudent'] }) {
+    const isSelected = selectedIds.includes(id);
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        variant="plain"
+        title={displayName}
+        subtitle={email}
+        leading={<Avatar name={displayName} size={40} />}
+        trailing={<CheckMark isChecked={isSelected} />}
+        onPress={() =>
+          onChange(isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id])
+        }
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      {...SEARCHABLE_LIST_PROPS}
+      data={students.filter(({ displayName }) => matchesSearch(displayName))}
+      contentContainerStyle={{ paddingHorizontal: screenPadding - spacing.gap }}
+      renderItem={renderStudent}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SearchField
+            label="Students"
+            placeholder="Find a student"
+            isLabelHidden={false}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <ListHint
+          searchText={searchText}
+          emptyText="Students appear here once they join the class."
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gap,
+    paddingBottom: spacing.xs,
+  },
+});

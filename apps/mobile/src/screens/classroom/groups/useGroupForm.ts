@@ -1,0 +1,71 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import type { ClassRoom } from '../../../database/classRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useRootNavigation } from '../../../navigation/routes';
+import { createGroup, deleteGroup, updateGroup } from '../../../services/classroom/classManagement';
+import { confirmAction, showToast } from '../../../stores/overlayStore';
+import { groupSchema } from '../classFields';
+
+export type GroupValues = z.output<typeof groupSchema>;
+
+/** Creates a group, or edits or deletes `group`, and then leaves the screen. */
+export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | undefined) {
+  const account = useAccount();
+  const navigation = useRootNavigation();
+  const { control, handleSubmit, formState } = useForm<GroupValues>({
+    resolver: zodResolver(groupSchema),
+    defaultValues: {
+      name: group?.name ?? '',
+      focusNote: group?.focusNote ?? '',
+      studentIds: group?.studentIds ?? [],
+    },
+  });
+  const request = useMutation({ mutationFn: (send: () => Promise<void>) => send() });
+  const { isSuccess } = request;
+
+  usePreventRemove(formState.isDirty && !isSuccess, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  // Leaves only after the render that lifts the guard above.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  async function saveGroup({ name, focusNote, studentIds }: GroupValues): Promise<void> {
+    // A selected student may have left the class while the form was open.
+    const memberIds = classRoom.students
+      .map(({ id }) => id)
+      .filter((id) => studentIds.includes(id));
+    const body = { name, focusNote: focusNote || null, studentIds: memberIds };
+    if (group) await updateGroup(account, group.id, body);
+    else await createGroup(account, { ...body, classId: classRoom.id });
+    showToast({ message: `${name} was saved` });
+  }
+
+  async function confirmDeletion({ id, name }: Schemas['Group']): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${name}?`,
+      message: 'Its students stay in the class. Its messages can still be read, but not answered.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) request.mutate(() => deleteGroup(account, id));
+  }
+
+  return {
+    control,
+    error: request.error,
+    isPending: request.isPending,
+    submitForm: handleSubmit((values) => request.mutate(() => saveGroup(values))),
+    confirmDeletion,
+  };
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { SearchField } from '../../../components/SearchField';
+import { useProfile } from '../../../hooks/useAccount';
+import { useRootNavigation } from '../../../navigation/routes';
+import { spacing } from '../../../theme';
+import { JoinCodeCard } from '../join/JoinCodeCard';
+import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
+import type { ClassEntry } from './classEntries';
+import { createThreadListItems, type ThreadListItem } from './threadListItems';
+import { ThreadRow } from './ThreadRow';
+import { ThreadSectionHeader } from './ThreadSectionHeader';
+import { useSendStates } from './useSendStates';
+
+interface ClassThreadsProps {
+  entry: ClassEntry;
+  selectedThreadId: string | undefined;
+  horizontalPadding: number;
+  onSelectThread: (threadId: string) => void;
+}
+
+export function ClassThreads({
+  entry,
+  selectedThreadId,
+  horizontalPadding,
+  onSelectThread,
+}: ClassThreadsProps) {
+  const navigation = useRootNavigation();
+  const { role } = useProfile();
+  const sendStates = useSendStates();
+  const [searchText, setSearchText] = useState('');
+  const items = useMemo(
+    () => createThreadListItems(entry, role, searchText),
+    [entry, role, searchText],
+  );
+  const { classRoom, isPast } = entry;
+  const canManage = role === 'teacher' && !isPast;
+  // A row's highlight extends past the margin, so that its content lines up with the title.
+  const inset = { paddingHorizontal: horizontalPadding - spacing.gap };
+
+  function renderItem({ item }: { item: ThreadListItem }) {
+    if (item.type === 'thread') {
+      return (
+        <ThreadRow
+          thread={item.thread}
+          sendState={sendStates?.[item.id]}
+          isSelected={item.id === selectedThreadId}
+          onSelect={onSelectThread}
+        />
+      );
+    }
+    const action = item.id === 'groups' && canManage && (
+      <Button
+        label="New group"
+        variant="link"
+        onPress={() => navigation.navigate('GroupForm', { classId: entry.id })}
+      />
+    );
+    return <ThreadSectionHeader section={item.id} isEmpty={item.isEmpty} action={action} />;
+  }
+
+  return (
+    <>
+      <FlashList
+        {...SEARCHABLE_LIST_PROPS}
+        data={items}
+        getItemType={(item) => item.type}
+        contentContainerStyle={{ ...inset, paddingBottom: spacing.sm }}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {isPast && <PastClassBanner isArchived={!!classRoom} />}
+            {(entry.threads.length >= MIN_ROW_COUNT_FOR_SEARCH || searchText !== '') && (
+              <SearchField
+                label="Find a student or group"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={<ListHint searchText={searchText} emptyText="No conversations." />}
+      />
+      {canManage && classRoom && (
+        <View style={[styles.footer, { paddingHorizontal: horizontalPadding }]}>
+          <JoinCodeCard classRoom={classRoom} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function PastClassBanner({ isArchived }: { isArchived: boolean }) {
+  const message = isArchived
+    ? 'This class is archived. You can read its messages, but not send new ones.'
+    : 'You are no longer in this class. You can still read your messages with the teacher.';
+  return <Banner tone="primary" icon="archive-outline" message={message} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.gap, paddingVertical: spacing.xs },
+  footer: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
+});

@@ -1,0 +1,27 @@
+import { NetworkError } from '@deskleaf/api-client';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useAccount, useIsOnline } from '../../../hooks/useAccount';
+import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
+import { spacing } from '../../../theme';
+import { OfflineBanner } from '../OfflineBanner';
+
+/** Says why the list may be out of date. */
+export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {
+  const { classroomSync } = useAccount();
+  const isOnline = useIsOnline();
+  const { error } = useClassroomSyncStatus();
+  const style = { marginHorizontal: horizontalMargin, marginTop: spacing.sm };
+  if (!isOnline || !error || error instanceof NetworkError)
+    return <OfflineBanner message="You are offline. Showing saved messages." style={style} />;
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle-outline"
+      message="New messages could not be loaded."
+      action={<Button label="Retry" variant="link" onPress={() => void classroomSync.catchUp()} />}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+
+import { CountBadge } from '../../../components/CountBadge';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { ThreadAvatar } from '../../../components/ThreadAvatar';
+import { Touchable } from '../../../components/Touchable';
+import type { Thread } from '../../../database/threadRepository';
+import { useProfile } from '../../../hooks/useAccount';
+import { createStyles, radii, spacing } from '../../../theme';
+import {
+  appendUnreadCount,
+  formatRecentTime,
+  getThreadPreview,
+  getThreadTitle,
+} from '../../../utils/threadText';
+import type { SendState } from './useSendStates';
+
+const SEND_STATES = {
+  waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },
+  failed: { icon: 'alert-circle', color: 'error', label: 'not sent' },
+} as const;
+
+interface ThreadRowProps {
+  thread: Thread;
+  sendState: SendState | undefined;
+  isSelected: boolean;
+  onSelect: (threadId: string) => void;
+}
+
+export function ThreadRow({ thread, sendState, isSelected, onSelect }: ThreadRowProps) {
+  const styles = useStyles();
+  const { id: userId } = useProfile();
+  const { lastMessage, unreadCount } = thread;
+  const title = getThreadTitle(thread);
+  const preview = getThreadPreview(thread, userId);
+  const time = lastMessage && formatRecentTime(lastMessage.sentAt);
+  const sendStatus = sendState && SEND_STATES[sendState];
+  const isUnread = unreadCount > 0;
+  const labelParts = [appendUnreadCount(title, unreadCount), sendStatus?.label, preview, time];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      style={[styles.row, isSelected && styles.selectedRow]}
+      onPress={() => onSelect(thread.id)}
+    >
+      <ThreadAvatar thread={thread} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          <Text
+            variant={isUnread ? 'captionStrong' : 'caption'}
+            color={isUnread ? 'primary' : 'mutedText'}
+          >
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="detail"
+            color={isUnread ? 'text' : 'mutedText'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </Text>
+          {sendStatus && <Icon name={sendStatus.icon} size={18} color={sendStatus.color} />}
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 10,
+    borderRadius: radii.lg,
+  },
+  selectedRow: { backgroundColor: colors.surface },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import type { SectionName } from './threadListItems';
+
+const SECTIONS: Record<SectionName, { title: string; emptyHint?: string }> = {
+  groups: { title: 'Groups', emptyHint: 'Give some students their own messages and homework.' },
+  students: { title: 'Students', emptyHint: 'Nobody has joined yet. Show them the join code.' },
+  teacher: { title: 'Your teacher' },
+  past: { title: 'Past conversations' },
+};
+
+interface ThreadSectionHeaderProps {
+  section: SectionName;
+  isEmpty: boolean;
+  action: ReactNode;
+}
+
+export function ThreadSectionHeader({ section, isEmpty, action }: ThreadSectionHeaderProps) {
+  const { title, emptyHint } = SECTIONS[section];
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="label" color="mutedText" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {isEmpty && (
+        <Text variant="detail" color="mutedText" style={styles.hint}>
+          {emptyHint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.gap },
+  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  title: { flex: 1 },
+  hint: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+
+import type { ClassRoom } from '../../../database/classRepository';
+import type { Thread } from '../../../database/threadRepository';
+import { sumUnreadCounts, useClasses, useThreads } from '../../../hooks/useClassroom';
+
+export interface ClassEntry {
+  id: string;
+  name: string;
+  /** `null` for a class that the student has left, of which only the private thread remains. */
+  classRoom: ClassRoom | null;
+  threads: Thread[];
+  unreadCount: number;
+  /** Archived or left. */
+  isPast: boolean;
+}
+
+export function createClassEntries(classes: ClassRoom[], allThreads: Thread[]): ClassEntry[] {
+  const visibleThreads = allThreads.filter((thread) => !thread.archived || thread.lastMessage);
+  const namesById = new Map([
+    ...classes.map(({ id, name }) => [id, name] as const),
+    ...visibleThreads.map(({ classId, className }) => [classId, className] as const),
+  ]);
+  return [...namesById].map(([id, threadClassName]) => {
+    const classRoom = classes.find((candidate) => candidate.id === id) ?? null;
+    const threads = visibleThreads.filter((thread) => thread.classId === id);
+    return {
+      id,
+      name: classRoom?.name ?? threadClassName,
+      classRoom,
+      threads,
+      unreadCount: sumUnreadCounts(threads),
+      isPast: classRoom?.archived ?? true,
+    };
+  });
+}
+
+/** Returns the thread's class, else the chosen class, else the first current one. */
+export function selectClassEntry(
+  entries: ClassEntry[],
+  { classId, threadId }: { classId?: string; threadId?: string },
+): ClassEntry | undefined {
+  return (
+    entries.find(({ threads }) => threads.some(({ id }) => id === threadId)) ??
+    entries.find(({ id }) => id === classId) ??
+    entries.find(({ isPast }) => !isPast)
+  );
+}
+
+export function useClassEntries() {
+  const classes = useClasses();
+  const threads = useThreads();
+  const entries = useMemo(
+    () => classes.data && threads.data && createClassEntries(classes.data, threads.data),
+    [classes.data, threads.data],
+  );
+  return { entries, error: classes.error ?? threads.error };
+}

@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import type { QrScannerViewProps } from '../../src/platform/qrScanner';
+
+/** Tests drive it with `fireEvent(screen.getByTestId('qr-scanner'), 'scan', text)`. */
+export function FakeQrScannerView(props: QrScannerViewProps) {
+  return <View testID="qr-scanner" {...props} />;
+}
