@@ -31,12 +31,7 @@ export function useThread(threadId: string) {
   return useLocalQuery({
     queryKey: ['thread', threadId],
     tables: [threads],
-    read: async (database) => {
-      const row = await findThreadRow(database, threadId);
-      if (!row) return null;
-      const { data, syncCursor, historyCursor } = row;
-      return { ...data, isLoaded: syncCursor !== null, hasOlderMessages: historyCursor !== null };
-    },
+    read: async (database) => (await findThreadRow(database, threadId))?.data ?? null,
   });
 }
 

@@ -1,6 +1,6 @@
 import type { FileItem } from '../../database/fileItemRepository';
 import type { LibraryItem } from '../../database/libraryRepository';
-import type { AudioTrack } from '../../stores/playbackStore';
+import type { AudioTrack } from '../playback/playbackStore';
 import type { AccountContext } from '../accountContext';
 import { downloadFile } from '../downloadFile';
 import { getAccountFilePath } from '../filePaths';

@@ -9,12 +9,13 @@ import { useProfile } from '../../../hooks/useAccount';
 import { useRootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import { JoinCodeCard } from '../join/JoinCodeCard';
+import { KeptItemsRow } from '../kept/KeptItemsRow';
 import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
 import type { ClassEntry } from './classEntries';
 import { createThreadListItems, type ThreadListItem } from './threadListItems';
 import { ThreadRow } from './ThreadRow';
 import { ThreadSectionHeader } from './ThreadSectionHeader';
-import { useSendStates } from './useSendStates';
+import { useUnsentMessages } from './useUnsentMessages';
 
 interface ClassThreadsProps {
   entry: ClassEntry;
@@ -31,7 +32,7 @@ export function ClassThreads({
 }: ClassThreadsProps) {
   const navigation = useRootNavigation();
   const { role } = useProfile();
-  const sendStates = useSendStates();
+  const unsentByThreadId = useUnsentMessages();
   const [searchText, setSearchText] = useState('');
   const items = useMemo(
     () => createThreadListItems(entry, role, searchText),
@@ -47,7 +48,7 @@ export function ClassThreads({
       return (
         <ThreadRow
           thread={item.thread}
-          sendState={sendStates?.[item.id]}
+          unsent={unsentByThreadId?.[item.id]}
           isSelected={item.id === selectedThreadId}
           onSelect={onSelectThread}
         />
@@ -83,6 +84,7 @@ export function ClassThreads({
             )}
           </View>
         }
+        ListFooterComponent={<KeptItemsRow style={styles.keptItems} />}
         ListEmptyComponent={<ListHint searchText={searchText} emptyText="No conversations." />}
       />
       {canManage && classRoom && (
@@ -103,5 +105,6 @@ function PastClassBanner({ isArchived }: { isArchived: boolean }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.gap, paddingVertical: spacing.xs },
+  keptItems: { margin: spacing.gap },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
 });

@@ -9,6 +9,7 @@ import { useAccount, useProfile } from '../../../hooks/useAccount';
 import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
 import { useLayout } from '../../../hooks/useLayout';
 import { ClassroomIllustration } from '../ClassroomIllustration';
+import { KeptItemsRow } from '../kept/KeptItemsRow';
 import type { ClassEntry } from './classEntries';
 
 const TEXTS = {
@@ -40,9 +41,13 @@ export function NoClasses({ entries, readError, addLabel, onAddClass }: NoClasse
 
   if (entries && (hasSynced || entries.length > 0)) {
     return (
-      <EmptyState illustration={<ClassroomIllustration />} {...TEXTS[role]}>
-        <Button label={addLabel} icon="add" onPress={onAddClass} />
-      </EmptyState>
+      <>
+        {' '}
+        <EmptyState illustration={<ClassroomIllustration />} {...TEXTS[role]}>
+          <Button label={addLabel} icon="add" onPress={onAddClass} />
+        </EmptyState>
+        <KeptItemsRow style={{ margin: screenPadding }} />
+      </>
     );
   }
   const error = readError ?? (entries && syncError);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { CountBadge } from '../../../components/CountBadge';
 import { Icon } from '../../../components/Icon';
@@ -6,7 +7,8 @@ import { Text } from '../../../components/Text';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { Touchable } from '../../../components/Touchable';
 import type { Thread } from '../../../database/threadRepository';
-import { useProfile } from '../../../hooks/useAccount';
+import { useAccount, useProfile } from '../../../hooks/useAccount';
+import { hasDraftContent } from '../../../services/messages/draftService';
 import { createStyles, radii, spacing } from '../../../theme';
 import {
   appendUnreadCount,
@@ -14,7 +16,7 @@ import {
   getThreadPreview,
   getThreadTitle,
 } from '../../../utils/threadText';
-import type { SendState } from './useSendStates';
+import type { UnsentSummary } from './useUnsentMessages';
 
 const SEND_STATES = {
   waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },
@@ -23,21 +25,35 @@ const SEND_STATES = {
 
 interface ThreadRowProps {
   thread: Thread;
-  sendState: SendState | undefined;
+  unsent: UnsentSummary | undefined;
   isSelected: boolean;
   onSelect: (threadId: string) => void;
 }
 
-export function ThreadRow({ thread, sendState, isSelected, onSelect }: ThreadRowProps) {
+function useHasDraft({ id, canSend }: Thread): boolean {
+  return useStore(
+    useAccount().drafts.store,
+    ({ [id]: draft }) => canSend && !!draft && hasDraftContent(draft),
+  );
+}
+
+export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowProps) {
   const styles = useStyles();
   const { id: userId } = useProfile();
   const { lastMessage, unreadCount } = thread;
   const title = getThreadTitle(thread);
-  const preview = getThreadPreview(thread, userId);
+  const preview = unsent ? `You: ${unsent.description}` : getThreadPreview(thread, userId);
+  const hasDraft = useHasDraft(thread) && !isSelected;
   const time = lastMessage && formatRecentTime(lastMessage.sentAt);
-  const sendStatus = sendState && SEND_STATES[sendState];
+  const sendStatus = unsent && SEND_STATES[unsent.state];
   const isUnread = unreadCount > 0;
-  const labelParts = [appendUnreadCount(title, unreadCount), sendStatus?.label, preview, time];
+  const labelParts = [
+    appendUnreadCount(title, unreadCount),
+    sendStatus?.label,
+    hasDraft && 'draft',
+    preview,
+    time,
+  ];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
@@ -67,6 +83,11 @@ export function ThreadRow({ thread, sendState, isSelected, onSelect }: ThreadRow
           >
             {preview}
           </Text>
+          {hasDraft && (
+            <Text variant="captionStrong" color="warning">
+              Draft
+            </Text>
+          )}
           {sendStatus && <Icon name={sendStatus.icon} size={18} color={sendStatus.color} />}
           <CountBadge count={unreadCount} />
         </View>

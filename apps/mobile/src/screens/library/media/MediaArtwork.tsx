@@ -11,7 +11,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useTrackPlayback } from '../../../hooks/usePlayback';
 import { getPreviewImagePath } from '../../../services/filePaths';
 import { getItemFilePath } from '../../../services/library/itemFiles';
-import type { AudioTrack } from '../../../stores/playbackStore';
+import type { AudioTrack } from '../../../services/playback/playbackStore';
 import { coverColors, createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
 
 const BAR_COUNT = 28;
