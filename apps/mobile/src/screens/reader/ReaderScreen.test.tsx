@@ -1,0 +1,149 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
+
+import { installFakeServer } from '../../../test/fakeServer';
+import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import { listPageAnnotations, saveAnnotationChange } from '../../database/annotationRepository';
+import { insertBookContent, insertNewLicences } from '../../database/bookRepository';
+import { insertNotebook } from '../../database/notebookRepository';
+import { saveReadingPosition } from '../../database/readingPositionRepository';
+import { ReaderScreen } from './ReaderScreen';
+
+const NOTE = { kind: 'note', x: 100, y: 100, text: 'First draft' };
+
+async function createNotebookAccount(pageCount = 10) {
+  installFakeServer();
+  const account = await createTestAccount();
+  await insertNotebook(account.database, { id: 'item', title: 'Maths', paper: 'ruled', pageCount });
+  const added = [{ id: 'note', pageIndex: 0, zIndex: 1, content: NOTE }];
+  await saveAnnotationChange(account.database, 'item', { added, removed: [] });
+  return account;
+}
+
+async function createOfflineBookAccount(labels) {
+  installFakeServer().isOnline = false;
+  const account = await createTestAccount();
+  const details = { subject: 'Logic', grade: 6, language: 'en', coverKey: 'cover' };
+  const book = { id: 'item', title: 'Logic', pageCount: labels.length, ...details };
+  const pages = labels.map((label, index) => ({
+    index,
+    label,
+    width: 450,
+    height: 600,
+    sizeBytes: 1,
+    imageKey: `screen-${index}`,
+    zoomImageKey: `zoom-${index}`,
+    thumbnailKey: `thumbnail-${index}`,
+  }));
+  await insertNewLicences(account.database, [{ id: 'licence', addedAt: '2027-01-01', book }]);
+  await insertBookContent(account.database, 'item', { pages, outline: [], extras: [] });
+  return account;
+}
+
+async function openReader(account, itemType = 'notebook') {
+  renderWithAccount(account, <ReaderScreen route={{ params: { itemType, itemId: 'item' } }} />);
+  const layout = { width: 400, height: 600 };
+  fireEvent(await screen.findByTestId('page-viewport'), 'layout', { nativeEvent: { layout } });
+}
+
+async function editNote(text) {
+  fireEvent.press(screen.getByLabelText('Hand'));
+  fireEvent.press(await screen.findByLabelText('Note: First draft'));
+  fireEvent.changeText(screen.getByLabelText('Note text'), text);
+}
+
+async function submitPageLabel(label) {
+  fireEvent.press(screen.getByLabelText(/^Go to page/));
+  fireEvent.changeText(screen.getByLabelText('Page number'), label);
+  await act(async () => fireEvent.press(screen.getByLabelText('Go')));
+}
+
+async function listNoteTexts({ database }) {
+  return (await listPageAnnotations(database, 'item', 0)).map(({ content }) => content.text);
+}
+
+it('reopens at the last page', async () => {
+  const account = await createNotebookAccount();
+  await saveReadingPosition(account.database, 'item', 6);
+
+  await openReader(account);
+
+  expect(screen.getByLabelText('Page 7, ruled paper')).toBeTruthy();
+});
+
+it('adds a notebook page and shows it', async () => {
+  await openReader(await createNotebookAccount(10));
+
+  fireEvent.press(screen.getByLabelText('Add page'));
+
+  expect(await screen.findByText('11 / 11')).toBeTruthy();
+});
+
+it('refuses page 201', async () => {
+  await openReader(await createNotebookAccount(200));
+
+  fireEvent.press(screen.getByLabelText('Add page'));
+
+  expect(await screen.findByText(/holds up to 200 pages/)).toBeTruthy();
+});
+
+it.each([
+  [' II ', 'ii (2 / 4)'],
+  ['p. 02', '2 (4 / 4)'],
+])('jumps to the printed label that %j names', async (input, expectedPosition) => {
+  await openReader(await createOfflineBookAccount(['i', 'ii', '1', '2']), 'book');
+
+  await submitPageLabel(input);
+
+  expect(await screen.findByText(expectedPosition)).toBeTruthy();
+});
+
+it.each(['0', '11', '2.5', 'x'])('names the range when page %j does not exist', async (input) => {
+  await openReader(await createNotebookAccount(10));
+
+  await submitPageLabel(input);
+
+  expect(screen.getByText(`There is no page ${input}. Pages go from 1 to 10.`)).toBeTruthy();
+});
+
+it('says that a page is not downloaded while offline', async () => {
+  await openReader(await createOfflineBookAccount(['1']), 'book');
+
+  expect(await screen.findByText(/You are offline. It will appear/)).toBeTruthy();
+});
+
+it('saves typed text when the Reader closes with the note still open', async () => {
+  const account = await createNotebookAccount();
+  await openReader(account);
+  await editNote('Second draft');
+
+  screen.unmount();
+
+  await waitFor(async () => expect(await listNoteTexts(account)).toEqual(['Second draft']));
+});
+
+it('restores a deleted note on undo', async () => {
+  await openReader(await createNotebookAccount());
+  await editNote('First draft');
+  fireEvent.press(screen.getByLabelText('Delete'));
+  expect(screen.queryByLabelText('Note: First draft')).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Undo'));
+
+  expect(await screen.findByLabelText('Note: First draft')).toBeTruthy();
+});
+
+it('shows a failed save until Retry succeeds', async () => {
+  const account = await createNotebookAccount();
+  await openReader(account);
+  await editNote('Second draft');
+  await account.database.run(sql`PRAGMA query_only = true`);
+  fireEvent.press(screen.getByLabelText('Done'));
+  await screen.findByText(/not saved yet/);
+  await account.database.run(sql`PRAGMA query_only = false`);
+
+  fireEvent.press(screen.getByLabelText('Retry'));
+
+  expect(await screen.findByText('Saved')).toBeTruthy();
+  expect(await listNoteTexts(account)).toEqual(['Second draft']);
+});

@@ -1,0 +1,114 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { createLine, moveFingers, moveStylus, type Point } from './pointers';
+
+// Unless stated otherwise, a point is a pair of fractions of the page's width and height.
+
+type ToolName = 'Hand' | 'Pen' | 'Highlighter' | 'Eraser' | 'Text note';
+type Color = [red: number, green: number, blue: number];
+
+export const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
+const COLOR_TOLERANCE = 60;
+const PROBE_SIZE = 12;
+
+/** Returns the page that the Reader shows. */
+export function getCurrentPage(page: Page): Locator {
+  return page.getByRole('group', { name: /^Page / });
+}
+
+/** Returns the page's rectangle in the window once it has stopped moving. */
+export async function getPageBox(page: Page) {
+  const element = await getCurrentPage(page).elementHandle();
+  await element?.waitForElementState('stable');
+  const box = await element?.boundingBox();
+  await element?.dispose();
+  if (!box) throw new Error('The Reader shows no page');
+  return box;
+}
+
+export async function convertToWindow(page: Page, points: Point[]): Promise<Point[]> {
+  const box = await getPageBox(page);
+  return points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
+}
+
+export async function expectPage(page: Page, label: string): Promise<void> {
+  await expect(getCurrentPage(page)).toHaveAccessibleName(new RegExp(`^Page ${label}(,|$)`));
+}
+
+export async function jumpToPage(page: Page, label: string): Promise<void> {
+  await page.getByRole('button', { name: 'Go to page' }).click();
+  await page.getByLabel('Page number').fill(label);
+  await page.getByRole('button', { name: 'Go', exact: true }).click();
+  await expectPage(page, label);
+}
+
+export async function selectTool(page: Page, name: ToolName): Promise<void> {
+  const tool = page.getByRole('radio', { name, exact: true });
+  if (!(await tool.isChecked())) await tool.click();
+}
+
+export async function selectZoom(page: Page, percent: number): Promise<void> {
+  await page.getByRole('button', { name: /^Zoom/ }).click();
+  await page.getByRole('radio', { name: `${percent}%` }).click();
+  await expect(page.getByRole('button', { name: `Zoom, ${percent}%` })).toBeVisible();
+}
+
+export async function waitUntilSaved(page: Page): Promise<void> {
+  await expect(page.getByTestId('save-status')).toHaveAttribute('aria-busy', 'false');
+  await expect(page.getByTestId('save-status')).toHaveText('Saved');
+}
+
+export async function drawWithStylus(page: Page, path: Point[], pressure?: number): Promise<void> {
+  await moveStylus(page, await convertToWindow(page, path), pressure);
+}
+
+export async function drawWithFinger(page: Page, path: Point[]): Promise<void> {
+  await moveFingers(page, await convertToWindow(page, path));
+}
+
+export function swipeToNextPage(page: Page): Promise<void> {
+  return drawWithFinger(page, createLine({ x: 0.8, y: 0.5 }, { x: 0.1, y: 0.5 }));
+}
+
+export async function addNote(page: Page, point: Point, text: string): Promise<void> {
+  await selectTool(page, 'Text note');
+  await drawWithFinger(page, [point]);
+  await page.getByLabel('Note text').fill(text);
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
+/** Returns the pixels of a small square around `point`, as the screen shows them. */
+export async function readPixels(page: Page, point: Point, size = PROBE_SIZE): Promise<Color[]> {
+  const [{ x, y } = point] = await convertToWindow(page, [point]);
+  const clip = { x: x - size / 2, y: y - size / 2, width: size, height: size };
+  const png = await page.screenshot({ clip });
+  return page.evaluate(
+    async (bytes) => {
+      const bitmap = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
+      context?.drawImage(bitmap, 0, 0);
+      const channels = [...(context?.getImageData(0, 0, bitmap.width, bitmap.height).data ?? [])];
+      const pixelCount = channels.length / 4;
+      return Array.from(
+        { length: pixelCount },
+        (_, i) => channels.slice(4 * i, 4 * i + 3) as Color,
+      );
+    },
+    [...png],
+  );
+}
+
+export async function countInkPixels(page: Page, point: Point, color = PEN_BLUE): Promise<number> {
+  const pixels = await readPixels(page, point);
+  const isInk = (pixel: Color) =>
+    pixel.every((channel, index) => Math.abs(channel - (color[index] ?? 0)) < COLOR_TOLERANCE);
+  return pixels.filter(isInk).length;
+}
+
+export async function expectInk(page: Page, point: Point, color = PEN_BLUE): Promise<void> {
+  await expect.poll(() => countInkPixels(page, point, color)).toBeGreaterThan(0);
+}
+
+export async function expectNoInk(page: Page, point: Point, color = PEN_BLUE): Promise<void> {
+  await expect.poll(() => countInkPixels(page, point, color)).toBe(0);
+}
