@@ -104,4 +104,5 @@ it('shows an unsaved stroke after the Reader is opened again', async () => {
   reopenedEditor.setOpenPages([0]);
 
   await waitFor(() => expect(reopenedEditor.store.getState().pages.get(0).own).toHaveLength(1));
+  await setReadOnly(false);
 });

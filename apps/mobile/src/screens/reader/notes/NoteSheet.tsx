@@ -93,7 +93,7 @@ function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
 export function NoteSheet(props: NoteSheetProps) {
   if (!props.openNote.isReadOnly) return <NoteEditorSheet {...props} />;
   return (
-    <Sheet title="Note" subtitle="Sent with this copy" onClose={props.onClose}>
+    <Sheet title="Note" subtitle="Read-only" onClose={props.onClose}>
       <Text selectable>{props.openNote.note.text}</Text>
     </Sheet>
   );

@@ -13,12 +13,20 @@ interface PageNotesProps {
   page: PageLayout;
   scale: number;
   isTouchable: boolean;
+  isReadOnly: boolean;
   onOpen: (note: OpenNote) => void;
 }
 
-export function PageNotes({ editor, layer, page, scale, isTouchable, onOpen }: PageNotesProps) {
+export function PageNotes({
+  editor,
+  layer,
+  page,
+  scale,
+  isTouchable,
+  isReadOnly,
+  onOpen,
+}: PageNotesProps) {
   const { pageIndex } = page;
-  const isReadOnly = layer === 'base';
   const notes = useStore(
     editor.store,
     useShallow(({ pages }) => pages.get(pageIndex)?.[layer].filter(isNote) ?? []),

@@ -23,13 +23,16 @@ export function PageMarkers({ page, viewport, camera, children }: PageMarkersPro
     return { transform: [{ translateX }] };
   });
   const bounds = { top: (viewport.height - page.height) / 2, height: page.height };
-  return <Animated.View style={[styles.markers, bounds, transformStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.markers, bounds, transformStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
   markers: {
     position: 'absolute',
     right: spacing.xs,
-    pointerEvents: 'box-none',
   },
 });

@@ -130,7 +130,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           {...frameProps}
           page={page}
           aria-hidden={page !== currentPage}
-          style={styles.transparentToTouch}
+          pointerEvents="box-none"
         >
           {(['base', 'own'] as const).map((layer) => (
             <PageNotes
@@ -139,6 +139,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
               layer={layer}
               page={page}
               isTouchable={!drawingTool}
+              isReadOnly={layer === 'base' || document.isReadOnly === true}
               scale={getScale(page)}
               onOpen={setOpenNote}
             />
@@ -179,5 +180,4 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   page: { backgroundColor: PAGE_COLOR, boxShadow: '0 1px 10px rgba(17, 24, 39, 0.14)' },
   inert: { pointerEvents: 'none' },
-  transparentToTouch: { pointerEvents: 'box-none' },
 });

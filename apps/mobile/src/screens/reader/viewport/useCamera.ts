@@ -19,6 +19,11 @@ export function useCamera(initialPageIndex: number) {
   const position = useSharedValue(initialPageIndex);
   const zoom = useSharedValue(getPageZoom(null, initialPageIndex));
 
+  const selectPage = useCallback((targetIndex: number) => {
+    setPageIndex(targetIndex);
+    setLastZoom((current) => (current?.pageIndex === targetIndex ? current : null));
+  }, []);
+
   const camera = useMemo(() => {
     const animateZoom = (target: Zoom) => {
       'worklet';
@@ -41,17 +46,17 @@ export function useCamera(initialPageIndex: number) {
     const turnPage = (targetIndex: number) => {
       'worklet';
       showPage(targetIndex);
-      scheduleOnRN(setPageIndex, targetIndex);
+      scheduleOnRN(selectPage, targetIndex);
     };
     return { position, zoom, animateZoom, showPage, turnPage };
-  }, [position, zoom]);
+  }, [position, zoom, selectPage]);
 
   const goToPage = useCallback(
     (targetIndex: number) => {
-      setPageIndex(targetIndex);
+      selectPage(targetIndex);
       scheduleOnUI(camera.showPage, targetIndex);
     },
-    [camera],
+    [camera, selectPage],
   );
 
   const settledZoom = useMemo(() => getPageZoom(lastZoom, pageIndex), [lastZoom, pageIndex]);
