@@ -1,6 +1,6 @@
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
-/** Formats a size in binary units, the same units as the server's limits. */
+/** Formats a size in binary units, the same units as the server's limits: 3 KB, 2.5 MB, 1.95 GB. */
 export function formatBytes(byteCount: number): string {
   let value = byteCount / 1024;
   let unitIndex = 0;
@@ -8,7 +8,7 @@ export function formatBytes(byteCount: number): string {
     value /= 1024;
     unitIndex += 1;
   }
-  const rounded = unitIndex === 0 ? Math.ceil(value) : Number(value.toFixed(1));
+  const rounded = unitIndex === 0 ? Math.ceil(value) : Number(value.toFixed(unitIndex));
   return `${rounded} ${BYTE_UNITS[unitIndex]}`;
 }
 

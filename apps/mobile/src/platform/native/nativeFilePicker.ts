@@ -32,7 +32,10 @@ export const nativeFilePicker: FilePicker = {
     // Android's document picker returns the user's own file as a content:// URI. Every file:// URI
     // is a copy in the app's temporary directories.
     if (!uri.startsWith('file://')) return;
-    const file = new File(uri);
-    if (file.exists) file.delete();
+    try {
+      new File(uri).delete();
+    } catch {
+      // The system empties temporary directories by itself, so this must not fail an import.
+    }
   },
 };

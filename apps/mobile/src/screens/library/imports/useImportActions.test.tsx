@@ -1,0 +1,49 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestAdapters } from '../../../../test/createTestAdapters';
+import { installFakeUploadServer } from '../../../../test/fakeUploadServer';
+import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
+import { Button } from '../../../components/Button';
+import { useImportActions } from './useImportActions';
+
+function ImportButton() {
+  const { importHandouts, sheets } = useImportActions(() => undefined);
+  return (
+    <>
+      <Button label="Import" onPress={() => importHandouts(null)} />
+      {sheets}
+    </>
+  );
+}
+
+async function pressImport(adapters: ReturnType<typeof createTestAdapters>) {
+  renderWithAccount(await createTestAccount({ adapters }), <ImportButton />);
+  const button = await screen.findByRole('button', { name: 'Import' });
+  await act(async () => fireEvent.press(button));
+}
+
+it('explains a denied file permission and offers the settings', async () => {
+  installFakeUploadServer();
+  const adapters = createTestAdapters();
+  const denial = Object.assign(new Error('Denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  jest.mocked(adapters.filePicker.pickFiles).mockRejectedValue(denial);
+
+  await pressImport(adapters);
+
+  expect(await screen.findByText(/needs access to the files that you choose/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+});
+
+it('counts the earlier files of a batch toward the quota', async () => {
+  const usedBytes = 2 * 1024 ** 3 - 10;
+  installFakeUploadServer().routes['GET /library'] = () => ({ books: [], usedBytes });
+  const adapters = createTestAdapters();
+  const uri = adapters.files.addExternalFile('a.pdf', 'content');
+  const files = ['a.pdf', 'b.pdf'].map((name) => ({ uri, name, sizeBytes: 7 }));
+  jest.mocked(adapters.filePicker.pickFiles).mockResolvedValue(files);
+
+  await pressImport(adapters);
+
+  expect(await screen.findByText(/You have used 2 GB of 2 GB/)).toBeTruthy();
+  expect(screen.getByText('1 of 2 files imported')).toBeTruthy();
+});

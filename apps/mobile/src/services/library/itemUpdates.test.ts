@@ -1,0 +1,115 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createTestAdapters } from '../../../test/createTestAdapters';
+import { createErrorResponse } from '../../../test/fakeServer';
+import { installFakeUploadServer } from '../../../test/fakeUploadServer';
+import { createTestAccount } from '../../../test/testAccount';
+import { findFileItem } from '../../database/fileItemRepository';
+import { sendQueueEntries } from '../../database/schema/sendQueue';
+import { importFile } from '../imports/importFile';
+import { deleteItem, renameItem, restoreItem } from '../libraryItems';
+import { getItemFilePath } from './itemFiles';
+import { enqueueItemUpload } from './itemUpdates';
+
+let server: ReturnType<typeof installFakeUploadServer>;
+beforeEach(() => {
+  server = installFakeUploadServer();
+});
+
+async function setUpItem(kind: 'handout' | 'audio' = 'handout') {
+  const adapters = createTestAdapters();
+  const account = await createTestAccount({ adapters });
+  const item = await importFile(account, {
+    kind,
+    file: { uri: adapters.files.addExternalFile('a', 'content'), name: 'First', sizeBytes: 7 },
+    collectionId: null,
+    usedBytes: 0,
+    signal: account.signal,
+    onCompressionProgress: jest.fn(),
+  });
+  const readItem = () => findFileItem(account.database, item.id);
+  const waitForEmptyQueue = () =>
+    waitFor(async () => expect(await account.database.$count(sendQueueEntries)).toBe(0));
+  return { account, item, readItem, waitForEmptyQueue };
+}
+
+it('uploads an imported handout and marks it synced', async () => {
+  const { item, readItem, waitForEmptyQueue } = await setUpItem();
+
+  await waitForEmptyQueue();
+
+  expect(server.filesByKey.get(item.fileKey)?.toString()).toBe('content');
+  expect(await readItem()).toMatchObject({ uploadState: 'synced' });
+});
+
+it('uploads an offline import as soon as any request reaches the API', async () => {
+  server.isOnline = false;
+  const { account, waitForEmptyQueue } = await setUpItem();
+  await waitFor(() => expect(account.connectivity.getState().isOnline).toBe(false));
+
+  server.isOnline = true;
+  await account.api.GET('/health');
+
+  await waitForEmptyQueue();
+  expect(server.itemsById.size).toBe(1);
+});
+
+it('keeps the item and its file when the upload is refused', async () => {
+  server.routes['PUT /files/:key'] = () => createErrorResponse(413, 'quota_exceeded');
+  const { account, item, readItem } = await setUpItem();
+
+  await waitFor(async () => expect(await readItem()).toMatchObject({ uploadState: 'failed' }));
+
+  expect(await account.adapters.files.getSize(getItemFilePath(account, item))).toBe(7);
+});
+
+it('sends a new title', async () => {
+  const { account, item, waitForEmptyQueue } = await setUpItem();
+  await waitForEmptyQueue();
+
+  await renameItem(account, item, 'Second');
+
+  await waitForEmptyQueue();
+  expect(server.itemsById.get(item.id)?.title).toBe('Second');
+});
+
+it('releases the item and its file on the server when it is deleted', async () => {
+  const { account, item, waitForEmptyQueue } = await setUpItem();
+  await waitForEmptyQueue();
+
+  await deleteItem(account, item);
+
+  await waitForEmptyQueue();
+  expect([server.itemsById.size, server.filesByKey.size]).toEqual([0, 0]);
+});
+
+it('uploads the item again when its deletion is undone', async () => {
+  const { account, item, waitForEmptyQueue } = await setUpItem();
+  await deleteItem(account, item);
+  await waitForEmptyQueue();
+
+  await restoreItem(account, item);
+
+  await waitForEmptyQueue();
+  expect([server.itemsById.size, server.filesByKey.size]).toEqual([1, 1]);
+});
+
+it('does not upload unshared media when it is renamed', async () => {
+  const { account, item, waitForEmptyQueue } = await setUpItem('audio');
+
+  await renameItem(account, item, 'Second');
+
+  await waitForEmptyQueue();
+  expect(server.filesByKey.size).toBe(0);
+});
+
+it('marks media as shared after "Share to cloud"', async () => {
+  const { account, item, readItem, waitForEmptyQueue } = await setUpItem('audio');
+
+  await account.database.runTransaction((transaction) =>
+    enqueueItemUpload(transaction, account, item),
+  );
+
+  await waitForEmptyQueue();
+  expect(await readItem()).toMatchObject({ shared: true, uploadState: 'synced' });
+});
