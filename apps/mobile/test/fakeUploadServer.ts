@@ -37,6 +37,8 @@ export function installFakeUploadServer() {
     'PUT /files/:key': putFile,
     'DELETE /files/:key': (request) => void filesByKey.delete(getLastSegment(request)),
     'GET /library': () => ({ books: [], usedBytes: 0 }),
+    'GET /classes': () => [],
+    'GET /threads': () => [],
     'POST /handouts': createItem,
     'POST /media': createItem,
     'PATCH /handouts/:id': renameItem,
