@@ -11,6 +11,8 @@ test.beforeEach(({ device }) => openWaterCyclePage(device));
 
 test('lists', async ({ page, capture }) => {
   await getButton(page, 'Beyond the text').click();
+  // A click on a row that is still sliding in would scroll the sheet's container.
+  await expect(getButton(page, /^Order the water cycle/)).toBeInViewport({ ratio: 1 });
   await getButton(page, 'Download Ten kinds of cloud').click();
   await getButton(page, /^The journey of a raindrop/).click();
   await expectPlaybackToAdvance(page, 'audio');

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createAccount } from './accounts';
 import type { Device } from './device';
+import { getShelfItem } from './library';
 
 /** Signs in as a new student who owns the book, and opens it. */
 export async function openOwnedBook(device: Device, title: string): Promise<void> {
@@ -11,7 +12,7 @@ export async function openOwnedBook(device: Device, title: string): Promise<void
 
 export async function openBook(device: Device, title: string): Promise<void> {
   await device.openTab('Library');
-  await device.page.getByRole('button', { name: new RegExp(`^${title},`) }).click();
+  await getShelfItem(device.page, title).click();
   await expect(device.page.getByRole('button', { name: 'Beyond the text' })).toBeVisible();
 }
 

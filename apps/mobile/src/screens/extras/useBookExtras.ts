@@ -1,3 +1,4 @@
+import type { Schemas } from '@deskleaf/api-client';
 import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -6,9 +7,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { showErrorToast } from '../../hooks/useAction';
 import type { Account } from '../../services/account';
 import type { BookExtra } from '../../services/extras/extraFiles';
-
-// Deeper outline entries name parts of a page, such as an exercise.
-const LESSON_DEPTH = 1;
 
 export interface BookExtras {
   /** In page order. */
@@ -19,6 +17,14 @@ export interface BookExtras {
   getSectionTitle: (pageIndex: number) => string | undefined;
 }
 
+/** Returns the first entry that starts on the page, or else the chapter that contains it. */
+function findSection(outline: Schemas['OutlineEntry'][], pageIndex: number) {
+  return (
+    outline.find((entry) => entry.pageIndex === pageIndex) ??
+    outline.filter((entry) => entry.depth === 0 && entry.pageIndex < pageIndex).pop()
+  );
+}
+
 async function loadBookExtras(account: Account, bookId: string): Promise<BookExtras> {
   const { extras, pages, outline } = await account.bookDownloads.loadBookContent(bookId);
   return {
@@ -26,9 +32,7 @@ async function loadBookExtras(account: Account, bookId: string): Promise<BookExt
       .map((extra) => ({ ...extra, bookId }))
       .sort((first, second) => first.pageIndex - second.pageIndex),
     getPageLabel: (pageIndex) => pages[pageIndex]?.label ?? String(pageIndex + 1),
-    getSectionTitle: (pageIndex) =>
-      outline.filter((entry) => entry.pageIndex <= pageIndex && entry.depth <= LESSON_DEPTH).pop()
-        ?.title,
+    getSectionTitle: (pageIndex) => findSection(outline, pageIndex)?.title,
   };
 }
 

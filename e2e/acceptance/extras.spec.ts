@@ -6,7 +6,7 @@ import {
   turnToPage,
 } from '../support/extras';
 
-test('6. a listen extra on page 4 keeps playing on page 5', async ({ device, page }) => {
+test('keeps playing a listen extra of page 4 on page 5', async ({ device, page }) => {
   await openWaterCyclePage(device);
   await getButton(page, 'Beyond the text').click();
 
