@@ -4,10 +4,10 @@ import { createStore } from 'zustand/vanilla';
 import type { Queryable } from '../../database/database';
 import { getDraftsByThreadId, saveDraft } from '../../database/draftRepository';
 import type { Draft } from '../../database/schema/messaging';
-import { discardQueueEntry } from '../../database/sendQueueRepository';
+import { discardQueueEntry, listQueueEntries } from '../../database/sendQueueRepository';
 import { getHomeworkValues } from '../../utils/homeworkValues';
 import type { FreezeContext } from '../attachments/freezeAttachments';
-import type { MessageAudience, OutgoingMessage } from './messageHandler';
+import { messageHandler, type MessageAudience, type OutgoingMessage } from './messageHandler';
 import { enqueueMessage, prepareMessage } from './sendMessage';
 
 export const EMPTY_DRAFT: Draft = { text: '', attachments: [], isHomework: false, homework: null };
@@ -54,8 +54,9 @@ export class DraftService {
   }
 
   updateDraft(threadId: string, changes: Partial<Draft>): Promise<void> {
-    this.setDraft(threadId, { ...this.getDraft(threadId), ...changes });
-    return this.mutex.runExclusive(() => this.persistDraft(this.context.database, threadId));
+    const draft = { ...this.getDraft(threadId), ...changes };
+    this.setDraft(threadId, draft);
+    return this.mutex.runExclusive(() => saveDraft(this.context.database, threadId, draft));
   }
 
   /** Moves the draft into the send queue. When that fails, the draft comes back. */
@@ -63,33 +64,38 @@ export class DraftService {
     const draft = this.getDraft(thread.id);
     if (!hasDraftContent(draft)) return;
     this.setDraft(thread.id, undefined);
-    const homework = draft.isHomework ? draft.homework : null;
-    await this.mutex.runExclusive(async () => {
-      try {
-        const message = await prepareMessage(this.context, { ...draft, thread, homework });
-        await this.context.database.runTransaction(async (transaction) => {
-          await enqueueMessage(transaction, message);
-          await this.persistDraft(transaction, thread.id);
-        });
-      } catch (error) {
-        this.setDraft(thread.id, mergeDrafts(draft, this.getDraft(thread.id)));
-        throw error;
-      }
-    });
+    try {
+      await this.mutex.runExclusive(() => this.enqueueDraft(thread, draft));
+    } catch (error) {
+      await this.updateDraft(thread.id, mergeDrafts(draft, this.getDraft(thread.id)));
+      throw error;
+    }
   }
 
   /** Moves a refused message from the send queue into a thread's draft. */
-  async restoreMessage(message: OutgoingMessage, threadId: string): Promise<void> {
-    const { text, attachments } = message;
+  restoreMessage(message: OutgoingMessage, threadId: string): Promise<void> {
+    const { id, text, attachments } = message;
     const homework = message.homework && getHomeworkValues(message.homework);
     const restored = { text, attachments, homework, isHomework: homework !== null };
-    this.setDraft(threadId, mergeDrafts(restored, this.getDraft(threadId)));
-    await this.mutex.runExclusive(() =>
+    return this.mutex.runExclusive(() =>
       this.context.database.runTransaction(async (transaction) => {
+        const entries = await listQueueEntries(transaction, messageHandler);
+        // An earlier press has already restored, retried or discarded it.
+        if (!entries.some((entry) => entry.id === id && entry.failure)) return;
+        this.setDraft(threadId, mergeDrafts(restored, this.getDraft(threadId)));
         await this.persistDraft(transaction, threadId);
-        await discardQueueEntry(transaction, message.id);
+        await discardQueueEntry(transaction, id);
       }),
     );
+  }
+
+  private async enqueueDraft(thread: MessageAudience, draft: Draft): Promise<void> {
+    const homework = draft.isHomework ? draft.homework : null;
+    const message = await prepareMessage(this.context, { ...draft, thread, homework });
+    await this.context.database.runTransaction(async (transaction) => {
+      await enqueueMessage(transaction, message);
+      await this.persistDraft(transaction, thread.id);
+    });
   }
 
   private setDraft(threadId: string, draft: Draft | undefined): void {

@@ -42,7 +42,6 @@ export function NoClasses({ entries, readError, addLabel, onAddClass }: NoClasse
   if (entries && (hasSynced || entries.length > 0)) {
     return (
       <>
-        {' '}
         <EmptyState illustration={<ClassroomIllustration />} {...TEXTS[role]}>
           <Button label={addLabel} icon="add" onPress={onAddClass} />
         </EmptyState>

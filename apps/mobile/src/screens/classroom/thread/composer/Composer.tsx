@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Chip } from '../../../../components/Chip';
@@ -25,6 +25,7 @@ export function Composer({ thread }: { thread: Thread }) {
   const { isCompact } = useLayout();
   const isTeacher = useProfile().role === 'teacher';
   const { draft, updateDraft } = useDraft(thread.id);
+  const detailsRef = useRef<ScrollView>(null);
   const [isPicking, setIsPicking] = useState(false);
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
   const { limitError, homeworkErrors, isSendEnabled } = validateDraft(draft, useToday());
@@ -34,6 +35,7 @@ export function Composer({ thread }: { thread: Thread }) {
     const isComplete = Object.keys(homeworkErrors).length === 0;
     setHasTriedToSend(!isComplete);
     if (isComplete) drafts.sendDraft(thread).catch(showErrorToast);
+    else detailsRef.current?.scrollTo({ y: 0 });
   }
 
   function openPicker() {
@@ -47,6 +49,7 @@ export function Composer({ thread }: { thread: Thread }) {
       icon="clipboard-outline"
       label="Homework"
       isSelected={isHomework}
+      style={!isCompact && styles.toggle}
       onPress={() =>
         updateDraft({ isHomework: !isHomework, homework: homework ?? createEmptyHomework() })
       }
@@ -56,6 +59,7 @@ export function Composer({ thread }: { thread: Thread }) {
     <View style={[styles.composer, !isCompact && styles.wideComposer]}>
       {(isHomework || attachments.length > 0) && (
         <ScrollView
+          ref={detailsRef}
           keyboardShouldPersistTaps="handled"
           style={styles.details}
           contentContainerStyle={styles.detailsContent}
@@ -125,6 +129,7 @@ const useStyles = createStyles((colors) => ({
   recipientsRow: { flexDirection: 'row', alignItems: 'center' },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   button: { width: 48, height: 48 },
+  toggle: { minHeight: 48 },
   field: { flex: 1 },
   input: { maxHeight: 140 },
 }));

@@ -19,7 +19,6 @@ export function MessageBubble({ variant, heading, text, children }: MessageBubbl
     <View style={[styles.bubble, styles[variant]]}>
       {(heading || text !== '') && (
         <View style={styles.texts}>
-          {' '}
           {heading && (
             <Text variant="captionStrong" color="mutedText">
               {heading}

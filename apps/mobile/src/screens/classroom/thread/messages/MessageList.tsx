@@ -34,9 +34,10 @@ export function MessageList({ content }: { content: ThreadContent }) {
   const { isCompact } = useLayout();
   const [openedThread] = useState(thread);
   const [menuMessageId, setMenuMessageId] = useState<string>();
+  const hasOlderMessages = historyCursor !== null;
   const rows = useMemo(
-    () => createThreadRows({ messages, queueEntries, userId, openedThread }),
-    [messages, queueEntries, userId, openedThread],
+    () => createThreadRows({ messages, queueEntries, userId, openedThread, hasOlderMessages }),
+    [messages, queueEntries, userId, openedThread, hasOlderMessages],
   );
   const { listRef, position, scrollToEnd, onLoad, onScroll } = useListPosition(
     rows,
@@ -47,7 +48,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
   const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
 
   function loadOlderMessages() {
-    if (historyCursor !== null && !history.isPending) history.mutate();
+    if (hasOlderMessages && !history.isPending) history.mutate();
   }
 
   function editMessage(message: OutgoingMessage) {
@@ -69,7 +70,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
     }
   }
 
-  const historyButton = historyCursor !== null && (
+  const historyButton = hasOlderMessages && (
     <Button
       variant="link"
       label={history.isError ? 'Earlier messages did not load. Retry' : 'Earlier messages'}

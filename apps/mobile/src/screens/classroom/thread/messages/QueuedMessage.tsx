@@ -12,8 +12,8 @@ import { useAccount, useIsOnline } from '../../../../hooks/useAccount';
 import { useAction } from '../../../../hooks/useAction';
 import { useUploadProgress } from '../../../../hooks/useUploadProgress';
 import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
-import { confirmAction } from '../../../../stores/overlayStore';
 import { spacing, useTheme } from '../../../../theme';
+import { useConfirmedAction } from '../../useConfirmedAction';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
@@ -34,10 +34,8 @@ interface QueuedMessageProps {
 
 function useDiscardEntry(entryId: string): () => void {
   const { database } = useAccount();
-  const { mutate } = useAction(async () => {
-    if (await confirmAction(DISCARD_CONFIRMATION)) await discardQueueEntry(database, entryId);
-  });
-  return () => mutate();
+  const { run } = useConfirmedAction();
+  return () => run(DISCARD_CONFIRMATION, () => discardQueueEntry(database, entryId));
 }
 
 function PendingStatus({ entryId }: { entryId: string }) {

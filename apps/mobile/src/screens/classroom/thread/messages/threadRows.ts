@@ -15,6 +15,7 @@ interface ThreadRowsInput {
   messages: Message[];
   queueEntries: QueueEntry<OutgoingMessage>[];
   userId: string;
+  hasOlderMessages: boolean;
   /** The thread as it was when it was opened. The divider stays where that puts it. */
   openedThread: Pick<Thread, 'readAt' | 'updatedAt'>;
 }
@@ -30,7 +31,9 @@ function findFirstUnread({ messages, userId, openedThread }: ThreadRowsInput) {
 /** Lists the sent messages and then the queued ones, with a separator where the day changes. */
 export function createThreadRows(input: ThreadRowsInput): ThreadRow[] {
   const rows: ThreadRow[] = [];
-  let currentDate = '';
+  // The list holds its position by its first row, and a separator would stay above an older page.
+  const oldestSentAt = input.hasOlderMessages ? input.messages[0]?.sentAt : undefined;
+  let currentDate = oldestSentAt ? getCalendarDate(oldestSentAt) : '';
   function addDaySeparator(instant: string | number) {
     const date = getCalendarDate(instant);
     if (date <= currentDate) return;

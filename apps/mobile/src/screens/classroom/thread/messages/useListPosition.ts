@@ -6,6 +6,16 @@ import type { ThreadRow } from './threadRows';
 
 const END_THRESHOLD = 120;
 
+function getPosition(distanceToEnd: number) {
+  return distanceToEnd < END_THRESHOLD ? 'end' : 'history';
+}
+
+/** Returns how much content is below the window when the row at `index` is at its top. */
+function getDistanceToEnd(list: FlashListRef<ThreadRow>, index: number): number {
+  const rowOffset = list.getLayout(index)?.y ?? 0;
+  return list.getChildContainerDimensions().height - rowOffset - list.getWindowSize().height;
+}
+
 /** Opens the list at its first unread message, and follows what the user sends. */
 export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
@@ -20,17 +30,18 @@ export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) 
   }, [newestQueueSequence]);
 
   function onLoad() {
+    const list = listRef.current;
+    if (!list) return;
     const index = rows.findIndex(({ type }) => type === 'unreadDivider');
-    const isDividerHidden = index >= 0 && index < (listRef.current?.getFirstVisibleIndex() ?? 0);
-    setPosition(isDividerHidden ? 'history' : 'end');
-    if (isDividerHidden) void listRef.current?.scrollToIndex({ index, animated: false });
+    const distanceToEnd = index < 0 ? 0 : getDistanceToEnd(list, index);
+    setPosition(getPosition(distanceToEnd));
+    if (distanceToEnd > 0) void list.scrollToIndex({ index, animated: false });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     if (position === 'loading') return;
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setPosition(distanceToEnd < END_THRESHOLD ? 'end' : 'history');
+    setPosition(getPosition(contentSize.height - contentOffset.y - layoutMeasurement.height));
   }
 
   return { listRef, position, scrollToEnd, onLoad, onScroll };
