@@ -10,7 +10,7 @@ export const coverColors = {
   outline: 'rgba(17, 24, 39, 0.1)',
   highlight: 'rgba(255, 255, 255, 0.16)',
   pattern: 'rgba(255, 255, 255, 0.32)',
-  scrim: 'rgba(17, 24, 39, 0.62)',
+  scrim: 'rgba(17, 24, 39, 0.78)',
   notebooks: ['#F59E0B', '#0EA5A4', '#EF5A6F', '#3B82F6', '#8B5CF6', '#22A861', '#F97316'],
   bookGradients: [
     ['#047857', '#10B981'],

@@ -11,6 +11,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { restoreItem } from '../../../services/libraryItems';
+import { dismissToast } from '../../../stores/overlayStore';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { describeItem } from './describeItem';
@@ -37,7 +38,11 @@ function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
         icon="eye-off-outline"
         variant="link"
         style={styles.button}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          // The Undo toast of the book that was just hidden would cover the sheet.
+          dismissToast();
+          setIsOpen(true);
+        }}
       />
       {isOpen && (
         <Sheet

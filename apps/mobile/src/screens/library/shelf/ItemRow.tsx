@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Cover } from '../../../components/Cover';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -11,7 +10,7 @@ import { useBookDownloadState } from '../../../hooks/useBookDownloads';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenItem } from '../../../hooks/useOpenItem';
 import { spacing } from '../../../theme';
-import { describeDownload, describeItem, describePosition, listItemFacts } from './describeItem';
+import { describeDownload, describeItem, describePosition } from './describeItem';
 import { ItemProgressBar } from './ItemProgressBar';
 
 export const ROW_COVER_WIDTH = 45;
@@ -29,23 +28,22 @@ export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
   const { isCompact } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
   const status = describeDownload(download);
-  const subtitle =
-    isCompact && status ? `${listItemFacts(item)[0]} · ${status.label}` : describeItem(item);
-  const trailing = isCompact ? (
-    status && <Icon name={status.icon} size={18} color={status.color} />
-  ) : (
+  const statusText = (
+    <Text variant="detail" color={status?.color ?? 'mutedText'}>
+      {status?.label ?? describePosition(item)}
+    </Text>
+  );
+  const trailing = !isCompact && (
     <View style={styles.progress}>
-      <Text variant="detail" color={status?.color ?? 'mutedText'}>
-        {status?.label ?? describePosition(item)}
-      </Text>
+      {statusText}
       <ItemProgressBar item={item} download={download} />
     </View>
   );
   return (
     <ListRow
       title={item.title}
-      subtitle={subtitle}
-      footer={footer}
+      subtitle={describeItem(item)}
+      footer={isCompact && status ? statusText : footer}
       leading={<Cover item={item} width={ROW_COVER_WIDTH} />}
       trailing={trailing}
       trailingAction={

@@ -5,8 +5,7 @@ import { formatBytes, formatCount, formatDuration } from '../../../utils/format'
 
 export const PAPER_LABELS: Record<Paper, string> = { ruled: 'Ruled', squared: 'Squared' };
 
-/** Returns the facts that follow an item's title, the most telling first. */
-export function listItemFacts(item: LibraryItem): [string, ...string[]] {
+function listItemFacts(item: LibraryItem): string[] {
   switch (item.type) {
     case 'book':
       // A book that was imported from a bare PDF has grade 0.
