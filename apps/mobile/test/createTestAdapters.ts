@@ -25,6 +25,8 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     mediaProcessor: createFakeMediaProcessor(),
     QrScannerView: FakeQrScannerView,
     secureStore: createMemorySecureStore(),
+    shareFile: jest.fn(async () => undefined),
+    deviceName: 'Test tablet',
     ...overrides,
   } satisfies PlatformAdapters;
 }

@@ -8,6 +8,7 @@ import { browserMediaProcessor } from './browserMediaProcessor';
 import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
+import { shareBrowserFile } from './browserSharing';
 import { BrowserVideoView } from './BrowserVideoView';
 import { SimulatedQrScannerView } from './SimulatedQrScannerView';
 
@@ -24,5 +25,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     mediaProcessor: browserMediaProcessor,
     QrScannerView: SimulatedQrScannerView,
     secureStore: browserSecureStore,
+    shareFile: shareBrowserFile,
+    deviceName: 'Browser preview',
   };
 }

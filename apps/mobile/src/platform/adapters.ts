@@ -9,6 +9,7 @@ import type { MediaProcessor } from './mediaProcessor';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
+import type { ShareFile } from './sharing';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
 export interface PlatformAdapters {
@@ -23,4 +24,7 @@ export interface PlatformAdapters {
   mediaProcessor: MediaProcessor;
   QrScannerView: ComponentType<QrScannerViewProps>;
   secureStore: SecureStore;
+  shareFile: ShareFile;
+  /** The model, such as "iPad Air", which identifies the session in the list of signed-in devices. */
+  deviceName: string;
 }

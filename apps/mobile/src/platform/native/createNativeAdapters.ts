@@ -1,3 +1,5 @@
+import { modelName } from 'expo-device';
+
 import type { PlatformAdapters } from '../adapters';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeAudioRecorder } from './nativeAudioRecorder';
@@ -7,6 +9,7 @@ import { nativeMediaProcessor } from './nativeMediaProcessor';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
+import { shareNativeFile } from './nativeSharing';
 import { NativeVideoView } from './NativeVideoView';
 import { NativeQrScannerView } from './NativeQrScannerView';
 
@@ -23,5 +26,7 @@ export function createNativeAdapters(): PlatformAdapters {
     mediaProcessor: nativeMediaProcessor,
     QrScannerView: NativeQrScannerView,
     secureStore: nativeSecureStore,
+    shareFile: shareNativeFile,
+    deviceName: modelName ?? '',
   };
 }
