@@ -13,12 +13,19 @@ interface PageStripProps {
   goToPage: (pageIndex: number) => void;
 }
 
-export function PageStrip({ document, pageIndex, goToPage }: PageStripProps) {
+function ThumbnailList({
+  document,
+  pageIndex,
+  goToPage,
+  width,
+}: PageStripProps & { width: number }) {
   const { pageCount } = document;
   const listRef = useRef<FlashListRef<number>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [width, setWidth] = useState(0);
-  const [initialIndex] = useState(pageIndex);
+  // FlashList puts its initial index at the leading edge, also after `onLoad`.
+  const [initialIndex] = useState(() =>
+    Math.max(0, pageIndex - Math.floor(width / THUMBNAIL_CELL_WIDTH / 2)),
+  );
   const pageIndexes = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index),
     [pageCount],
@@ -30,31 +37,38 @@ export function PageStrip({ document, pageIndex, goToPage }: PageStripProps) {
   }, [isLoaded, pageIndex, width]);
 
   return (
+    <FlashList
+      ref={listRef}
+      horizontal
+      data={pageIndexes}
+      extraData={pageIndex}
+      initialScrollIndex={initialIndex}
+      drawDistance={2 * THUMBNAIL_CELL_WIDTH}
+      showsHorizontalScrollIndicator={false}
+      keyExtractor={String}
+      renderItem={({ item }) => (
+        <PageThumbnail
+          document={document}
+          pageIndex={item}
+          isCurrent={item === pageIndex}
+          onPress={goToPage}
+        />
+      )}
+      onLoad={() => setIsLoaded(true)}
+    />
+  );
+}
+
+export function PageStrip(props: PageStripProps) {
+  const [width, setWidth] = useState(0);
+  return (
     <View
       role="tablist"
       aria-label="Pages"
-      style={[styles.strip, { maxWidth: pageCount * THUMBNAIL_CELL_WIDTH }]}
+      style={[styles.strip, { maxWidth: props.document.pageCount * THUMBNAIL_CELL_WIDTH }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <FlashList
-        ref={listRef}
-        horizontal
-        data={pageIndexes}
-        extraData={pageIndex}
-        initialScrollIndex={initialIndex}
-        drawDistance={2 * THUMBNAIL_CELL_WIDTH}
-        showsHorizontalScrollIndicator={false}
-        keyExtractor={String}
-        renderItem={({ item }) => (
-          <PageThumbnail
-            document={document}
-            pageIndex={item}
-            isCurrent={item === pageIndex}
-            onPress={goToPage}
-          />
-        )}
-        onLoad={() => setIsLoaded(true)}
-      />
+      {width > 0 && <ThumbnailList {...props} width={width} />}
     </View>
   );
 }

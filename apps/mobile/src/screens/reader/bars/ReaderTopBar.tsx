@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,8 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useLayout } from '../../../hooks/useLayout';
 import { createStyles, spacing } from '../../../theme';
 import type { AnnotationEditor } from '../editing/annotationEditor';
-import type { Tool } from '../tools/tool';
+import { InkOptionsSheet } from '../tools/InkOptionsSheet';
+import { isInkTool, type Tool } from '../tools/tool';
 import { ToolPicker } from '../tools/ToolPicker';
 
 const SINGLE_ROW_MIN_WIDTH = 780;
@@ -63,11 +64,17 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { windowWidth, isWide } = useLayout();
+  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   const isSingleRow = windowWidth >= SINGLE_ROW_MIN_WIDTH;
   const toolPicker = isReadOnly ? (
     <Tag label="Read-only" tone="warning" />
   ) : (
-    <ToolPicker tool={tool} hasQuickColors={isSingleRow} onSelect={onSelectTool} />
+    <ToolPicker
+      tool={tool}
+      hasQuickColors={isSingleRow}
+      onSelect={onSelectTool}
+      onOpenOptions={() => setIsOptionsOpen(true)}
+    />
   );
   return (
     <View style={styles.bar}>
@@ -87,6 +94,9 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
         <View style={[styles.trailing, isWide && styles.balancedTrailing]}>{children}</View>
       </View>
       {!isSingleRow && <View style={styles.toolRow}>{toolPicker}</View>}
+      {isOptionsOpen && isInkTool(tool) && (
+        <InkOptionsSheet tool={tool} onClose={() => setIsOptionsOpen(false)} />
+      )}
     </View>
   );
 }

@@ -21,15 +21,19 @@ const MISSING_TITLE = 'This page is not downloaded yet';
 function MissingPage({ bookId }: { bookId: string }) {
   const isOnline = useIsOnline();
   const status = useBookDownloadState(bookId)?.status;
+  // Until the book's files have been listed, the page may well be on the device.
+  if (status === undefined || status === 'downloaded') return null;
   if (!isOnline) {
     const hint = 'You are offline. It will appear when you are connected again.';
     return <PageMessage icon="cloud-offline-outline" title={MISSING_TITLE} hint={hint} />;
   }
-  if (status === undefined || status === 'downloaded') return null;
-  if (status === 'downloading' || status === 'notDownloaded') {
+  if (status !== 'failed' && status !== 'deviceFull') {
     return <PageMessage title="Downloading this page" />;
   }
-  const hint = 'The download stopped. Check the book in My Library.';
+  const hint =
+    status === 'failed'
+      ? 'The download failed. Open the book again to retry.'
+      : 'This device is full. Free some space to continue the download.';
   return <PageMessage icon="alert-circle-outline" title={MISSING_TITLE} hint={hint} />;
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '../../../components/Icon';
@@ -11,7 +10,6 @@ import {
 } from '../../../stores/readerToolStore';
 import { createStyles, spacing } from '../../../theme';
 import { ColorSwatch } from './ColorSwatch';
-import { InkOptionsSheet } from './InkOptionsSheet';
 import { isInkTool, type Tool } from './tool';
 
 const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
@@ -36,17 +34,17 @@ interface ToolPickerProps {
   tool: Tool;
   hasQuickColors: boolean;
   onSelect: (tool: Tool) => void;
+  onOpenOptions: () => void;
 }
 
-export function ToolPicker({ tool, hasQuickColors, onSelect }: ToolPickerProps) {
+export function ToolPicker({ tool, hasQuickColors, onSelect, onOpenOptions }: ToolPickerProps) {
   const styles = useStyles();
-  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   const inkTool = isInkTool(tool) ? tool : 'pen';
   const selectedColor = useReaderToolStore((settings) => settings[inkTool].color);
 
   function openOptions(): void {
     onSelect(inkTool);
-    setIsOptionsOpen(true);
+    onOpenOptions();
   }
 
   function selectColor(color: string): void {
@@ -95,7 +93,6 @@ export function ToolPicker({ tool, hasQuickColors, onSelect }: ToolPickerProps) 
           onPress={openOptions}
         />
       )}
-      {isOptionsOpen && <InkOptionsSheet tool={inkTool} onClose={() => setIsOptionsOpen(false)} />}
     </View>
   );
 }

@@ -55,7 +55,9 @@ export function fitPage(pageSize: Size, viewport: Size): Size {
     Math.max(1, viewport.width - 2 * PAGE_MARGIN) / pageSize.width,
     Math.max(1, viewport.height - 2 * PAGE_MARGIN) / pageSize.height,
   );
-  return { width: pageSize.width * scale, height: pageSize.height * scale };
+  // Whole points, here and in `clampOffset`, keep a page at rest from being resampled.
+  const width = Math.max(1, Math.floor(pageSize.width * scale));
+  return { width, height: (width * pageSize.height) / pageSize.width };
 }
 
 /** Returns `zoom` when it belongs to the page, and otherwise 100%. */
@@ -68,7 +70,7 @@ export function getPageZoom(zoom: Zoom | null, pageIndex: number): Zoom {
 function clampOffset(offset: number, length: number, viewportLength: number): number {
   const minOffset = viewportLength - length - PAGE_MARGIN;
   return minOffset >= PAGE_MARGIN
-    ? (viewportLength - length) / 2
+    ? Math.round((viewportLength - length) / 2)
     : clamp(offset, minOffset, PAGE_MARGIN);
 }
 
