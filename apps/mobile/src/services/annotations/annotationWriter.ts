@@ -38,7 +38,8 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
       failureCount = 0;
     } catch {
       failureCount += 1;
-      if (!signal.aborted) retryTimer = setTimeout(flush, getBackoffDelayMs(failureCount));
+      if (!signal.aborted)
+        retryTimer = setTimeout(() => void flush(), getBackoffDelayMs(failureCount));
     }
     store.setState({ status: failureCount === 0 ? 'saved' : 'failed' });
     return failureCount === 0;
@@ -49,7 +50,7 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
     return mutex.runExclusive(drainEntries);
   }
 
-  subscribeToForeground(signal, flush);
+  subscribeToForeground(signal, () => void flush());
   signal.addEventListener('abort', () => {
     clearTimeout(retryTimer);
     // The database closes after the statements that are already waiting, so this bypasses `mutex`.

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, radii } from '../../../theme';
+import { PAGE_COLOR } from '../pages/PaperBackground';
 
 interface ColorSwatchProps {
   label: string;
@@ -36,13 +37,14 @@ export function ColorSwatch({
 
 const useStyles = createStyles((colors) => ({
   target: { alignItems: 'center', justifyContent: 'center' },
-  ring: { padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
+  ring: { padding: 1, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
   dot: {
-    width: 28,
-    height: 28,
+    width: 30,
+    height: 30,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    // Sets black ink apart from the dark theme's background.
+    borderWidth: 1.5,
+    borderColor: PAGE_COLOR,
   },
 }));

@@ -40,7 +40,6 @@ function createPageGesture(
   canFingerDraw: boolean,
 ) {
   return Gesture.Pan()
-    .withTestId('page-gesture')
     .minDistance(0)
     .onTouchesDown((event) => {
       'worklet';
