@@ -53,7 +53,7 @@ export class ClassroomSync {
     return this.pendingRun;
   }
 
-  /** Stores the result of a class change where no older response can overwrite it, then catches up. */
+  /** Stores a class change between runs, so no older response overwrites it, and catches up. */
   async applyClassChange(store: (transaction: Queryable) => Promise<void>): Promise<void> {
     await this.mutex.runExclusive(() => this.context.database.runTransaction(store));
     await this.catchUp({ includeClasses: true });

@@ -25,7 +25,7 @@ function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
   return `${serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`;
 }
 
-/** Holds a WebSocket open until sign-out, and runs the catch-up whenever it may have missed or got news. */
+/** Holds a WebSocket open until sign-out, and runs the catch-up on each connection and event. */
 export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync, 'catchUp'>): void {
   const { session, connectivity, signal } = context;
   let socket: WebSocket | null = null;

@@ -34,7 +34,11 @@ async function mergeReadState(
     readAt,
     userId,
   });
-  return { ...fetched, readAt, unreadCount };
+  // The newest message counts before it is stored, so the thread never looks read by mistake.
+  const { lastMessage } = fetched;
+  const isNewestUnread =
+    !!lastMessage && lastMessage.sentAt > readAt && lastMessage.senderId !== userId;
+  return { ...fetched, readAt, unreadCount: Math.max(unreadCount, Number(isNewestUnread)) };
 }
 
 async function mergeThread(
