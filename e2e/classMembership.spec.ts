@@ -25,7 +25,7 @@ test('a removed student rejoins only after the teacher allows it', async ({ crea
   await getButton(teacherPage, 'Options for Ada Sample').click();
   await getButton(teacherPage, 'Remove from class').click();
   await getButton(teacherPage, 'Remove').click();
-  await expect(studentPage.getByText('Join your class')).toBeVisible();
+  await expect(studentPage.getByRole('heading', { name: 'Join your class' })).toBeVisible();
   await getButton(studentPage, 'Join class').click();
   await submitJoinCode(studentPage, joinCode);
   await expect(studentPage.getByRole('dialog').getByRole('alert')).toContainText(/removed/i);

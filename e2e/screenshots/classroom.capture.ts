@@ -91,7 +91,7 @@ test('student threads', async ({ device, page, capture }) => {
 
 test('joining', async ({ device, page, capture }) => {
   await openClassroom(device, await createAccount('student'));
-  await expect(page.getByText('Join your class')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Join your class' })).toBeVisible();
   await capture('classroom-empty-student');
 
   await getButton(page, 'Join class').click();

@@ -114,6 +114,17 @@ it('reconnects without delay when the API is reachable again', async () => {
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
+it('restarts at most every 5 s while reachability keeps changing', async () => {
+  const { context, catchUp } = await openSocket();
+
+  for (const isOnline of [false, true, false, true, false, true])
+    context.connectivity.setState({ isOnline });
+  expect(catchUp).toHaveBeenCalledTimes(1);
+  jest.advanceTimersByTime(5000);
+
+  expect(catchUp).toHaveBeenCalledTimes(2);
+});
+
 it('replaces the socket in the foreground', async () => {
   const { socket } = await openSocket();
   const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;

@@ -8,6 +8,8 @@ import type { ClassroomSync } from './classroomSync';
 const CONNECT_TIMEOUT_MS = 15_000;
 // The server sends a heartbeat every 25 s.
 const HEARTBEAT_TIMEOUT_MS = 60_000;
+// When one route fails and another answers, each restart would cause the next reconnect.
+const MIN_RESTART_INTERVAL_MS = 5000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const CLASS_EVENTS = new Set(['class.updated', 'group.updated']);
 
@@ -19,6 +21,26 @@ function parseEventName(frame: unknown): string | null {
   } catch {
     return null;
   }
+}
+
+/** Calls `callback` at once, then at most once per interval until `signal` aborts. */
+function createThrottle(callback: () => void, intervalMs: number, signal: AbortSignal): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isRequested = false;
+
+  function runIfRequested(): void {
+    timer = undefined;
+    if (!isRequested) return;
+    isRequested = false;
+    timer = setTimeout(runIfRequested, intervalMs);
+    callback();
+  }
+
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return () => {
+    isRequested = true;
+    if (timer === undefined) runIfRequested();
+  };
 }
 
 function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
@@ -100,7 +122,11 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
     catchUpFully();
   }
 
-  subscribeToReconnect(connectivity, signal, restart);
+  subscribeToReconnect(
+    connectivity,
+    signal,
+    createThrottle(restart, MIN_RESTART_INTERVAL_MS, signal),
+  );
   subscribeToForeground(signal, restart);
   signal.addEventListener('abort', stop);
   restart();

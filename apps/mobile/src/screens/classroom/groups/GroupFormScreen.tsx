@@ -36,6 +36,11 @@ export function GroupFormScreen({ route }: RootScreenProps<'GroupForm'>) {
   return <GroupForm classRoom={classRoom} group={group} />;
 }
 
+function listMembersFirst({ students }: ClassRoom, group: Schemas['Group'] | undefined) {
+  const isMember = ({ id }: Schemas['ClassStudent']) => group?.studentIds.includes(id);
+  return [...students.filter(isMember), ...students.filter((student) => !isMember(student))];
+}
+
 function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas['Group'] }) {
   const styles = useStyles();
   const { isWide, screenPadding } = useLayout();
@@ -65,7 +70,7 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
           )}
           <View style={styles.fill}>
             <StudentSelector
-              students={classRoom.students}
+              students={listMembersFirst(classRoom, group)}
               selectedIds={selection.value}
               header={!isWide && <GroupFields control={control} />}
               onChange={selection.onChange}

@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
@@ -23,7 +23,14 @@ interface StudentSelectorProps {
 export function StudentSelector({ students, selectedIds, header, onChange }: StudentSelectorProps) {
   const { screenPadding } = useLayout();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<Schemas['ClassStudent']>>(null);
+  const [searchFieldOffset, setSearchFieldOffset] = useState(0);
   const matchesSearch = createTextMatcher(searchText);
+
+  // On a phone, the fields above the search and the keyboard leave no room for its results.
+  function scrollToSearchField(): void {
+    listRef.current?.scrollToOffset({ offset: searchFieldOffset, animated: true });
+  }
 
   function renderStudent({ item: { id, displayName, email } }: { item: Schemas['ClassStudent'] }) {
     const isSelected = selectedIds.includes(id);
@@ -45,6 +52,7 @@ export function StudentSelector({ students, selectedIds, header, onChange }: Stu
 
   return (
     <FlashList
+      ref={listRef}
       {...SEARCHABLE_LIST_PROPS}
       data={students.filter(({ displayName }) => matchesSearch(displayName))}
       contentContainerStyle={{ paddingHorizontal: screenPadding - spacing.gap }}
@@ -52,13 +60,16 @@ export function StudentSelector({ students, selectedIds, header, onChange }: Stu
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <SearchField
-            label="Students"
-            placeholder="Find a student"
-            isLabelHidden={false}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <View onLayout={({ nativeEvent }) => setSearchFieldOffset(nativeEvent.layout.y)}>
+            <SearchField
+              label="Students"
+              placeholder="Find a student"
+              isLabelHidden={false}
+              value={searchText}
+              onChangeText={setSearchText}
+              onFocus={scrollToSearchField}
+            />
+          </View>
         </View>
       }
       ListEmptyComponent={
