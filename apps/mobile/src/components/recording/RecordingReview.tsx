@@ -24,6 +24,10 @@ export function RecordingReview({ item, submitLabel, ...actions }: RecordingRevi
   const title = typedTitle.trim() || item.title;
   useEffect(() => () => account.playback.stop(item.id), [account, item.id]);
 
+  // Each edit is stored, so closing the sheet loses no typed title.
+  const saveTitle = useAction((text: string) =>
+    updateItem(account.database, item.id, { title: text.trim() || item.title }),
+  );
   const submit = useAction(async () => {
     await updateItem(account.database, item.id, { title });
     actions.onSubmit({ ...item, title });
@@ -42,7 +46,10 @@ export function RecordingReview({ item, submitLabel, ...actions }: RecordingRevi
         value={typedTitle}
         maxLength={LIMITS.titleMaxLength}
         returnKeyType="done"
-        onChangeText={setTypedTitle}
+        onChangeText={(text) => {
+          setTypedTitle(text);
+          saveTitle.mutate(text);
+        }}
       />
       <View style={styles.buttons}>
         <Button

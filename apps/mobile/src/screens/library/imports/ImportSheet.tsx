@@ -94,7 +94,13 @@ export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: (
     <Sheet
       title={KINDS[batch.kind].title}
       subtitle={statuses.length > 1 ? summary : undefined}
-      footer={<Button label={isRunning ? 'Cancel' : 'Done'} variant="neutral" onPress={onClose} />}
+      footer={
+        <Button
+          label={isRunning ? 'Cancel' : 'Done'}
+          variant={isRunning ? 'neutral' : 'primary'}
+          onPress={onClose}
+        />
+      }
       onClose={() => void requestClose()}
     >
       {isAccessDenied ? (

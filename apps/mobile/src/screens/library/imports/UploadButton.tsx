@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -38,7 +39,7 @@ export function UploadButton({ item, hasLabel = false }: UploadButtonProps) {
   return (
     <>
       {hasLabel ? (
-        <Button variant="link" style={{ alignSelf: 'flex-start' }} {...button} />
+        <Button variant="link" style={styles.link} {...button} />
       ) : (
         <IconButton color="primary" {...button} />
       )}
@@ -68,3 +69,7 @@ function UploadFailureSheet({ item, onClose }: { item: FileItem; onClose: () => 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+});
