@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Schemas, unwrap } from '@deskleaf/api-client';
+import { expect, type Page } from '@playwright/test';
+import dayjs from 'dayjs';
+
+import type { Account } from '../../dev/stack/api';
+
+export function getDateFromToday(dayCount: number): string {
+  return dayjs().add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Sets homework for a whole class through the API. It is due tomorrow unless `fields` say otherwise. */
+export function postHomework(
+  teacher: Account,
+  classId: string,
+  fields: Partial<Schemas['HomeworkRequest']> & { title: string },
+) {
+  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const homework = {
+    dueDate: getDateFromToday(1),
+    isStudyPlan: !!fields.steps,
+    steps: [],
+    timeZone,
+    ...fields,
+  };
+  const audience = { classId, audienceType: 'class', audienceId: classId } as const;
+  const body = { id: randomUUID(), ...audience, text: '', attachments: [], homework };
+  return unwrap(teacher.api.POST('/messages', { body }));
+}
+
+/** Opens the Agenda or the Diary on `date`, which is in the shown month or the next. */
+export async function openCalendarDay(page: Page, date = getDateFromToday(1)): Promise<void> {
+  await page.getByRole('tab', { name: /^(Agenda|Diary)$/ }).click();
+  const nextMonthButton = page.getByRole('button', { name: 'Next month' });
+  await expect(nextMonthButton).toBeVisible();
+  const day = page.getByRole('radio', { name: dayjs(date).format('dddd D MMMM YYYY') });
+  if (await day.isHidden()) await nextMonthButton.click();
+  await day.click();
+}
+
+export function getHomeworkRow(page: Page, title: string) {
+  return page.getByRole('button', { name: new RegExp(`^${title}`) });
+}
