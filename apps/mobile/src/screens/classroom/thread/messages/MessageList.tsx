@@ -39,7 +39,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
     () => createThreadRows({ messages, queueEntries, userId, openedThread, hasOlderMessages }),
     [messages, queueEntries, userId, openedThread, hasOlderMessages],
   );
-  const { listRef, position, scrollToEnd, onLoad, onScroll } = useListPosition(
+  const { position, scrollToEnd, listProps } = useListPosition(
     rows,
     queueEntries.at(-1)?.sequence ?? 0,
   );
@@ -82,8 +82,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
   return (
     <View style={styles.container}>
       <FlashList
-        ref={listRef}
-        testID="message-list"
+        {...listProps}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
@@ -95,8 +94,6 @@ export function MessageList({ content }: { content: ThreadContent }) {
         ListHeaderComponent={historyButton || null}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onLoad={onLoad}
-        onScroll={onScroll}
       />
       {position === 'history' && (
         <Button

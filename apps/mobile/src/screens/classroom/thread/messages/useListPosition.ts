@@ -20,6 +20,8 @@ function getDistanceToEnd(list: FlashListRef<ThreadRow>, index: number): number 
 export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [position, setPosition] = useState<'loading' | 'end' | 'history'>('loading');
+  const [dividerIndex] = useState(() => rows.findIndex(({ type }) => type === 'unreadDivider'));
+  const initialScrollIndex = dividerIndex < 0 ? undefined : dividerIndex;
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
 
   const followedSequence = useRef(newestQueueSequence);
@@ -31,11 +33,8 @@ export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) 
 
   function onLoad() {
     const list = listRef.current;
-    if (!list) return;
-    const index = rows.findIndex(({ type }) => type === 'unreadDivider');
-    const distanceToEnd = index < 0 ? 0 : getDistanceToEnd(list, index);
-    setPosition(getPosition(distanceToEnd));
-    if (distanceToEnd > 0) void list.scrollToIndex({ index, animated: false });
+    const opensAtDivider = list && initialScrollIndex !== undefined;
+    setPosition(opensAtDivider ? getPosition(getDistanceToEnd(list, initialScrollIndex)) : 'end');
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -44,5 +43,9 @@ export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) 
     setPosition(getPosition(contentSize.height - contentOffset.y - layoutMeasurement.height));
   }
 
-  return { listRef, position, scrollToEnd, onLoad, onScroll };
+  return {
+    position,
+    scrollToEnd,
+    listProps: { ref: listRef, initialScrollIndex, onLoad, onScroll },
+  };
 }
