@@ -141,3 +141,17 @@ test('a game has no WebRTC, even in a frame that it creates', async ({ page }) =
 
   await expect(getOutput(page)).toHaveText('Result: undefined,undefined');
 });
+
+test('a game cannot read a file that the user picks', async ({ page }) => {
+  await runInGame(
+    page,
+    `const input = document.body.appendChild(document.createElement('input'));
+    input.type = 'file';
+    new Promise((resolve) => (input.onchange = () => resolve([typeof input.files, typeof FormData])))`,
+  );
+
+  const file = { name: 'private.txt', mimeType: 'text/plain', buffer: Buffer.from('private') };
+  await getGameFrame(page).locator('input').setInputFiles(file);
+
+  await expect(getOutput(page)).toHaveText('Result: undefined,undefined');
+});

@@ -6,21 +6,32 @@ export interface InlinedGame {
   scripts: string[];
 }
 
-// No policy directive covers WebRTC. The guard names no global, because a script's own
-// declarations are hoisted above it and could shadow one.
-const WEBRTC_GUARD =
-  "(()=>{}).constructor('delete this.RTCPeerConnection;delete this.webkitRTCPeerConnection')();";
+// No policy directive covers WebRTC, or reading a file that the user picks, drops or pastes.
+const REMOVED_PROPERTIES = [
+  'RTCPeerConnection',
+  'webkitRTCPeerConnection',
+  'FormData',
+  'HTMLInputElement?.prototype.files',
+  'HTMLInputElement?.prototype.webkitEntries',
+  'DataTransfer?.prototype.files',
+  'DataTransfer?.prototype.items',
+];
+
+// The guard names no global, because a script's own declarations are hoisted above it and could
+// shadow one.
+const DELETE_STATEMENTS = REMOVED_PROPERTIES.map((path) => `delete this.${path}`).join(';');
+const GUARD = `(()=>{}).constructor('${DELETE_STATEMENTS}')();`;
 
 const STRICT_DIRECTIVE = /^(?:\s|\/\/.*\n|\/\*[^*]*\*+(?:[^/*][^*]*\*+)*\/)*(['"])use strict\1/;
 
 /**
- * Makes a script remove WebRTC before it runs. The policy allows only guarded scripts, so a frame
- * that the game creates, which has new globals, cannot use WebRTC either.
+ * Makes a script remove `REMOVED_PROPERTIES` before it runs. The policy allows only guarded scripts, so a frame
+ * that the game creates, which has new globals, cannot use them either.
  */
 export function guardScript(source: string): string {
   // A directive takes effect only as the first statement.
   const directive = STRICT_DIRECTIVE.test(source) ? "'use strict';" : '';
-  return directive + WEBRTC_GUARD + source;
+  return directive + GUARD + source;
 }
 
 async function createHashSource(script: string): Promise<string> {
