@@ -84,21 +84,22 @@ function DayCell({ date }: { date?: DateData }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={label.filter(Boolean).join(', ')}
-      style={styles.day}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
       onPress={() => calendar.onSelectDate(dateString)}
     >
-      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
-        <Text
-          variant={isSelected || isToday ? 'bodyStrong' : 'body'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {day}
-        </Text>
-      </View>
+      <Text
+        variant={isSelected || isToday ? 'bodyStrong' : 'body'}
+        color={isSelected ? 'onPrimary' : unselectedColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {day}
+      </Text>
       <View style={styles.dots}>
         {marks?.tones.map((tone, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: colors[tone] }]} />
+          <View
+            key={index}
+            style={[styles.dot, { backgroundColor: colors[isSelected ? 'onPrimary' : tone] }]}
+          />
         ))}
       </View>
     </Touchable>
@@ -129,13 +130,12 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: spacing.xs },
   weekday: { flex: 1, paddingVertical: spacing.sm },
-  day: { alignItems: 'center', gap: 2, paddingBottom: 2 },
-  number: {
-    width: 36,
-    height: 36,
+  day: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    marginVertical: 1,
+    paddingTop: 2,
+    borderRadius: radii.lg,
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },

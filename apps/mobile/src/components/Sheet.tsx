@@ -129,6 +129,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     padding: spacing.sm,
     paddingLeft: spacing.md,
+    paddingBottom: spacing.gap,
   },
   titles: { flex: 1 },
   scroller: { flexGrow: 0 },

@@ -28,7 +28,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       </View>
       <LayerStack />
       <ConfirmationSheet />
-      <ToastBar />
+      <ToastBar isSheetOpen={hasLayers} />
     </>
   );
 }

@@ -9,10 +9,10 @@ import { Touchable } from '../Touchable';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
-// Clears the tab bar and the Reader's page strip.
-const BOTTOM_OFFSET = 96;
+// Clears the tab bar or the Reader's page strip, and the mini player above them.
+const BOTTOM_OFFSET = 160;
 
-export function ToastBar() {
+export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
@@ -26,8 +26,11 @@ export function ToastBar() {
 
   if (!toast) return null;
   const { message, action } = toast;
+  const position = isSheetOpen
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.anchor, position]}>
       <View role="status" style={styles.toast}>
         <Text variant="detail" color="background" style={styles.message}>
           {message}

@@ -111,10 +111,12 @@ function DeskTile({ screen, title, subtitle, icon, tone, badgeCount = 0 }: DeskT
       subtitle={subtitle}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
-        <>
-          <CountBadge count={badgeCount} />
-          {(isCompact || isWide) && <Icon name="chevron-forward" size={18} color="mutedText" />}
-        </>
+        (isCompact || isWide) && (
+          <>
+            <CountBadge count={badgeCount} />
+            <Icon name="chevron-forward" size={18} color="mutedText" />
+          </>
+        )
       }
       style={!isCompact && styles.tileInRow}
       onPress={() => navigation.navigate('Tabs', { screen })}
