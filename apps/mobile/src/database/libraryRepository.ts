@@ -21,6 +21,7 @@ import {
   readingPositions,
   type LibraryItemType,
 } from './schema/library';
+import { bookmarks, pageTexts } from './schema/study';
 
 const DELETED_ITEM_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -140,5 +141,7 @@ export async function purgeItemRows(transaction: Queryable, itemId: string): Pro
   await transaction.delete(annotations).where(eq(annotations.itemId, itemId));
   await transaction.delete(annotationTombstones).where(eq(annotationTombstones.itemId, itemId));
   await transaction.delete(readingPositions).where(eq(readingPositions.itemId, itemId));
+  await transaction.delete(bookmarks).where(eq(bookmarks.itemId, itemId));
+  await transaction.delete(pageTexts).where(eq(pageTexts.itemId, itemId));
   await transaction.delete(libraryItems).where(eq(libraryItems.id, itemId));
 }

@@ -2,6 +2,7 @@ import { createAccountContext, type AccountContext, type AccountOptions } from '
 import { createAnnotationWriter } from './annotations/annotationWriter';
 import { startAttachmentStorage } from './attachments/attachmentStorage';
 import { BookDownloads } from './books/bookDownloads';
+import { startBookTextDownloads } from './books/bookTexts';
 import { mirrorLicences } from './books/licences';
 import { ClassroomSync } from './classroom/classroomSync';
 import { startRealtime } from './classroom/realtime';
@@ -17,6 +18,7 @@ import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
   mirrorLicences(context);
+  startBookTextDownloads(context);
   // A purge that fails runs again at the next start.
   purgeExpiredNotebooks(context.database).catch(() => undefined);
   startFileItemCleanup(context);

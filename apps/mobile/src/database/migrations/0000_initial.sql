@@ -134,4 +134,18 @@ CREATE TABLE `send_queue_entries` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `send_queue_entries_id_unique` ON `send_queue_entries` (`id`);
+CREATE UNIQUE INDEX `send_queue_entries_id_unique` ON `send_queue_entries` (`id`);--> statement-breakpoint
+CREATE TABLE `bookmarks` (
+	`item_id` text NOT NULL,
+	`page_index` integer NOT NULL,
+	PRIMARY KEY(`item_id`, `page_index`)
+);
+--> statement-breakpoint
+CREATE TABLE `page_texts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`page_index` integer NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `page_texts_page_index` ON `page_texts` (`item_id`,`page_index`);

@@ -1,0 +1,71 @@
+import { isTransientError, unwrap } from '@deskleaf/api-client';
+import { Mutex } from 'async-mutex';
+import { getTableName } from 'drizzle-orm';
+
+import { listItems, type LibraryItem } from '../../database/libraryRepository';
+import { deletePageTexts, hasPageTexts, replacePageTexts } from '../../database/pageTextRepository';
+import { books, libraryItems } from '../../database/schema/library';
+import type { AccountContext } from '../accountContext';
+import { getBackoffDelayMs } from '../backoff';
+import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import { getBookDirectoryPath } from '../filePaths';
+
+const WATCHED_TABLE_NAMES = [books, libraryItems].map(getTableName);
+
+/** Stores the text of every page of the book, unless it is already stored. */
+export async function ensureBookText(
+  { api, database }: Pick<AccountContext, 'api' | 'database'>,
+  bookId: string,
+): Promise<void> {
+  if (await hasPageTexts(database, bookId)) return;
+  const { pages } = await unwrap(api.GET('/books/{id}/text', { params: { path: { id: bookId } } }));
+  await database.runTransaction((transaction) => replacePageTexts(transaction, bookId, pages));
+}
+
+async function reconcileBookText(context: AccountContext, book: LibraryItem<'book'>) {
+  // The files decide, because any account on the device can download or remove them.
+  const fileNames = await context.adapters.files.listFileNames(getBookDirectoryPath(book.id));
+  if (book.isDownloadPending || fileNames.length > 0) await ensureBookText(context, book.id);
+  else if (await hasPageTexts(context.database, book.id)) {
+    await deletePageTexts(context.database, book.id);
+  }
+}
+
+/** Keeps the text of exactly those books that are downloaded or being downloaded. */
+export function startBookTextDownloads(context: AccountContext): void {
+  const { connectivity, database, signal } = context;
+  const mutex = new Mutex();
+  let isRunQueued = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function reconcileBooks(): Promise<void> {
+    isRunQueued = false;
+    clearTimeout(retryTimer);
+    const errors: unknown[] = [];
+    for (const book of await listItems(database, 'book')) {
+      await reconcileBookText(context, book).catch((error: unknown) => errors.push(error));
+    }
+    failureCount = errors.some(isTransientError) ? failureCount + 1 : 0;
+    // While offline, the reconnect is the retry.
+    if (failureCount > 0 && connectivity.getState().isOnline && !signal.aborted) {
+      retryTimer = setTimeout(queueRun, getBackoffDelayMs(failureCount));
+    }
+  }
+
+  function queueRun(): void {
+    if (isRunQueued || signal.aborted) return;
+    isRunQueued = true;
+    mutex.runExclusive(reconcileBooks).catch((error: unknown) => {
+      if (!signal.aborted) console.error('Reconciling book texts failed', error);
+    });
+  }
+
+  database.subscribe((tableNames) => {
+    if (WATCHED_TABLE_NAMES.some((name) => tableNames.has(name))) queueRun();
+  });
+  subscribeToReconnect(connectivity, signal, queueRun);
+  subscribeToForeground(signal, queueRun);
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  queueRun();
+}
