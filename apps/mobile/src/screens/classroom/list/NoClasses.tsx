@@ -19,7 +19,7 @@ const TEXTS = {
   },
   student: {
     title: 'Join your class',
-    hint: 'Ask your teacher for the join code. Your messages and homework will appear here.',
+    hint: 'Ask your teacher for the join code. Messages and homework appear here.',
   },
 };
 
