@@ -92,6 +92,24 @@ test('a reply that is refused while replies are off can be edited once they are 
   await expect(page.getByTestId('message')).toHaveCount(0);
 });
 
+test('a refused reply can be sent privately instead', async ({ device, page }) => {
+  const { teacher, student, threadId } = await createClassWithStudent();
+  await device.signIn(student);
+  await openThread(page);
+  await device.goOffline();
+  await sendText(page, 'I was away on Friday');
+  const params = { path: { id: threadId } };
+  await unwrap(teacher.api.PATCH('/threads/{id}', { params, body: { repliesEnabled: false } }));
+  await device.goOnline();
+  await expect(getMessageInput(page)).toBeHidden();
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Test teacher' }).click();
+
+  await expect(page.getByText('Only Test teacher')).not.toHaveCount(0);
+  await expect(getMessageInput(page)).toHaveValue('I was away on Friday');
+});
+
 test('a message stays unread while its thread is not on the screen', async ({ device, page }) => {
   const { teacher, student, classId } = await createClassWithStudent();
   await postClassMessage(teacher, classId, { text: 'Good morning' });

@@ -28,6 +28,11 @@ export function formatDay(date: string, today = getToday()): string {
   return RELATIVE_DAY_NAMES[day.diff(today, 'day')] ?? day.format(pattern);
 }
 
+export function formatDueDate(dueDate: string, today = getToday()): string {
+  const relativeName = RELATIVE_DAY_NAMES[dayjs(dueDate).diff(today, 'day')];
+  return `Due ${relativeName?.toLowerCase() ?? formatDay(dueDate, today)}`;
+}
+
 export function formatTime(instant: ConfigType): string {
   return dayjs(instant).format('H:mm');
 }

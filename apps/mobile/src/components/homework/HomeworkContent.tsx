@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { formatDay } from '../../utils/calendarDates';
+import { formatDueDate } from '../../utils/calendarDates';
 import {
   formatDoneCount,
   getHomeworkStatus,
@@ -19,10 +19,6 @@ interface HomeworkContentProps {
   message: HomeworkMessage;
   isArchived: boolean;
   titleVariant: 'heading' | 'title';
-}
-
-function formatDueDate(dueDate: string, today: string): string {
-  return `Due ${formatDay(dueDate, today).replace(/^(Yesterday|Today|Tomorrow)$/, (name) => name.toLowerCase())}`;
 }
 
 /** What the teacher set, as shown both in a thread and on the homework's own screen. */

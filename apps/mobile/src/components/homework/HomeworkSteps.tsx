@@ -9,8 +9,13 @@ import { CheckMark } from '../CheckMark';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+interface HomeworkStepsProps {
+  homework: Pick<Homework, 'messageId' | 'steps' | 'stepIds' | 'completedStepIds'>;
+  canTick: boolean;
+}
+
 /** A study plan's steps: checkboxes when `canTick`, else a numbered list. */
-export function HomeworkSteps({ homework, canTick }: { homework: Homework; canTick: boolean }) {
+export function HomeworkSteps({ homework, canTick }: HomeworkStepsProps) {
   const styles = useStyles();
   const { database } = useAccount();
   const toggleStep = useAction((stepId: string) =>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { describeAttachment } from '../../../components/attachments/attachmentFormats';
@@ -6,38 +5,19 @@ import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { FormScrollView } from '../../../components/FormScrollView';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
-import type { Thread } from '../../../database/threadRepository';
-import { useThreads } from '../../../hooks/useClassroom';
-import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { RootScreenProps } from '../../../navigation/routes';
-import type { OutgoingMessage } from '../../../services/messages/messageHandler';
-import { getThreadTitle } from '../../../utils/threadText';
 import { QueuedMessage } from '../thread/messages/QueuedMessage';
-import { useEditRefusedMessage } from '../thread/messages/useEditRefusedMessage';
+import { useEditElsewhere } from './useEditElsewhere';
 import { useKeptItems } from './useKeptItems';
 
 export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
   const { data, error, refetch } = useKeptItems();
-  const writableThreads = useThreads().data?.filter(({ canSend }) => canSend) ?? [];
-  const [editedMessage, setEditedMessage] = useState<OutgoingMessage>();
-  const editRefused = useEditRefusedMessage();
-  const openThread = useOpenThread();
+  const { editMessage, sheet } = useEditElsewhere();
   const { unsentEntries = [], copies = [] } = data ?? {};
-
-  function createThreadOption(thread: Thread, message: OutgoingMessage): MenuItem {
-    const input = { message, threadId: thread.id };
-    return {
-      label: getThreadTitle(thread),
-      description: thread.className,
-      icon: thread.audienceType === 'student' ? 'lock-closed-outline' : 'people-outline',
-      onPress: () => editRefused.mutate(input, { onSuccess: () => openThread(thread.id) }),
-    };
-  }
 
   function renderContent() {
     if (error) return <ErrorState title="This did not load" error={error} onRetry={refetch} />;
@@ -53,10 +33,7 @@ export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
             <Text variant="captionStrong" color="mutedText" align="right">
               To {entry.payload.thread.title}
             </Text>
-            <QueuedMessage
-              entry={entry}
-              onEdit={writableThreads.length > 0 ? setEditedMessage : undefined}
-            />
+            <QueuedMessage entry={entry} onEdit={editMessage} />
           </View>
         ))}
         {copies.length > 0 && <SectionHeader title="Copies that you wrote on" />}
@@ -76,14 +53,7 @@ export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
     <Screen>
       <StackHeader title="Kept for you" subtitle="From conversations that have closed" />
       {renderContent()}
-      {editedMessage && (
-        <MenuSheet
-          title="Who is it for?"
-          subtitle="You can change it before you send it."
-          items={writableThreads.map((thread) => createThreadOption(thread, editedMessage))}
-          onClose={() => setEditedMessage(undefined)}
-        />
-      )}
+      {sheet}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Chip } from '../../../../components/Chip';
 import { FieldError } from '../../../../components/FieldError';
 import { HomeworkFields } from '../../../../components/homework/HomeworkFields';
 import { IconButton } from '../../../../components/IconButton';
+import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
 import type { Thread } from '../../../../database/threadRepository';
 import { useAccount, useProfile } from '../../../../hooks/useAccount';
@@ -28,7 +29,10 @@ export function Composer({ thread }: { thread: Thread }) {
   const detailsRef = useRef<ScrollView>(null);
   const [isPicking, setIsPicking] = useState(false);
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
-  const { limitError, homeworkErrors, isSendEnabled } = validateDraft(draft, useToday());
+  const { limitError, lengthHint, homeworkErrors, isSendEnabled } = validateDraft(
+    draft,
+    useToday(),
+  );
   const { text, attachments, isHomework, homework } = draft;
 
   function sendDraft() {
@@ -78,8 +82,13 @@ export function Composer({ thread }: { thread: Thread }) {
         </ScrollView>
       )}
       <FieldError message={limitError} />
+      {lengthHint && (
+        <Text variant="caption" color="mutedText" align="right">
+          {lengthHint}
+        </Text>
+      )}
       <View style={styles.recipientsRow}>
-        <RecipientsLine thread={thread} text={text} />
+        <RecipientsLine thread={thread} />
         {isCompact && homeworkToggle}
       </View>
       <View style={styles.inputRow}>

@@ -1,35 +1,29 @@
-import { LIMITS } from '@deskleaf/api-client';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
+import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme';
 import { describeRecipients } from '../audienceText';
-import { countCharacters } from './validateDraft';
 
-const COUNTER_MIN_LENGTH = LIMITS.messageMaxLength * 0.9;
-
-export function RecipientsLine({ thread, text }: { thread: Thread; text: string }) {
+export function RecipientsLine({ thread }: { thread: Thread }) {
   const isTeacher = useProfile().role === 'teacher';
+  const { isCompact } = useLayout();
   const isPrivate = thread.audienceType === 'student';
   const color = isPrivate ? 'success' : 'primary';
-  const characterCount = countCharacters(text);
   return (
     <View style={styles.line}>
       <Icon name={isPrivate ? 'lock-closed' : 'people'} size={16} color={color} />
       <Text variant="detail" color="mutedText" style={styles.recipients}>
+        {isCompact && 'To: '}
         <Text variant="label" color={color}>
           {describeRecipients(thread, isTeacher)}
-        </Text>{' '}
-        will see this{thread.repliesEnabled ? '' : '. Replies are off.'}
-      </Text>
-      {characterCount >= COUNTER_MIN_LENGTH && (
-        <Text variant="caption" color="mutedText">
-          {characterCount} / {LIMITS.messageMaxLength}
         </Text>
-      )}
+        {!isCompact && ' will see this'}
+        {thread.repliesEnabled ? '' : '. Replies are off.'}
+      </Text>
     </View>
   );
 }
@@ -40,7 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.gap,
+    paddingLeft: spacing.gap,
   },
   recipients: { flex: 1 },
 });

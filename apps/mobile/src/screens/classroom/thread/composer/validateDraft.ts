@@ -5,13 +5,21 @@ import { hasDraftContent } from '../../../../services/messages/draftService';
 import { formatCount } from '../../../../utils/format';
 import { getHomeworkErrors } from '../../../../utils/homeworkValues';
 
+const HINT_MAX_REMAINING_COUNT = 200;
+
 /** Counts code points after trimming, as the server does. */
-export function countCharacters(text: string): number {
-  return [...text.trim()].length;
+function countRemainingCharacters(text: string): number {
+  return LIMITS.messageMaxLength - [...text.trim()].length;
+}
+
+function getLengthHint(text: string): string | undefined {
+  const remainingCount = countRemainingCharacters(text);
+  if (remainingCount < 0 || remainingCount > HINT_MAX_REMAINING_COUNT) return undefined;
+  return `${formatCount(remainingCount, 'character')} left`;
 }
 
 function getLimitError({ text, attachments }: Draft): string | undefined {
-  const excessCount = countCharacters(text) - LIMITS.messageMaxLength;
+  const excessCount = -countRemainingCharacters(text);
   if (excessCount > 0) return `This message is ${formatCount(excessCount, 'character')} too long.`;
   if (attachments.length > LIMITS.messageMaxAttachments) {
     return `A message can have up to ${LIMITS.messageMaxAttachments} attachments.`;
@@ -24,6 +32,7 @@ export function validateDraft(draft: Draft, today: string) {
     draft.isHomework && draft.homework ? getHomeworkErrors(draft.homework, { today }) : {};
   return {
     limitError,
+    lengthHint: getLengthHint(draft.text),
     homeworkErrors,
     /** An empty title or step leaves Send enabled, so that pressing it points them out. */
     isSendEnabled: hasDraftContent(draft) && !limitError && !homeworkErrors.dueDate,

@@ -2,36 +2,34 @@ import type { Schemas } from '@deskleaf/api-client';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HomeworkSteps } from '../../../../components/homework/HomeworkSteps';
 import { Tag } from '../../../../components/Tag';
 import { Text } from '../../../../components/Text';
 import { createStyles, radii, spacing } from '../../../../theme';
-import { formatDay } from '../../../../utils/calendarDates';
+import { formatDueDate } from '../../../../utils/calendarDates';
 
 interface HomeworkSummaryProps {
-  homework: Pick<Schemas['Homework'], 'title' | 'dueDate' | 'isStudyPlan' | 'steps'>;
+  homework: Pick<Schemas['Homework'], 'title' | 'dueDate' | 'isStudyPlan' | 'steps' | 'stepIds'>;
+  messageId: string;
   text: string;
   /** The attachments. */
   children?: ReactNode;
 }
 
 /** Homework that nobody can work on, because it is not sent yet or has been withdrawn. */
-export function HomeworkSummary({ homework, text, children }: HomeworkSummaryProps) {
+export function HomeworkSummary({ homework, messageId, text, children }: HomeworkSummaryProps) {
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <View style={styles.header}>
         <Tag label={homework.isStudyPlan ? 'Study plan' : 'Homework'} tone="primary" />
         <Text variant="detail" color="mutedText">
-          Due: {formatDay(homework.dueDate)}
+          {formatDueDate(homework.dueDate)}
         </Text>
       </View>
       <Text variant="heading">{homework.title}</Text>
       {text !== '' && <Text selectable>{text}</Text>}
-      {homework.steps.map((step, index) => (
-        <Text key={index}>
-          {index + 1}. {step}
-        </Text>
-      ))}
+      <HomeworkSteps homework={{ ...homework, messageId, completedStepIds: [] }} canTick={false} />
       {children}
     </View>
   );
@@ -39,7 +37,7 @@ export function HomeworkSummary({ homework, text, children }: HomeworkSummaryPro
 
 const useStyles = createStyles((colors) => ({
   card: {
-    gap: spacing.sm,
+    gap: spacing.gap,
     padding: spacing.md,
     borderRadius: radii.xl,
     borderWidth: 1,

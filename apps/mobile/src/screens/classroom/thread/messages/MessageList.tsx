@@ -10,6 +10,7 @@ import { useToday } from '../../../../hooks/useToday';
 import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
 import { radii, spacing } from '../../../../theme';
 import { formatCount } from '../../../../utils/format';
+import { useEditElsewhere } from '../../kept/useEditElsewhere';
 import type { ThreadContent } from '../useThreadContent';
 import { MessageSheet } from './MessageSheet';
 import { QueuedMessage } from './QueuedMessage';
@@ -45,6 +46,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
   );
   useMarkRead(content, position === 'end');
   const editRefused = useEditRefusedMessage();
+  const elsewhere = useEditElsewhere();
   const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
 
   function loadOlderMessages() {
@@ -65,7 +67,10 @@ export function MessageList({ content }: { content: ThreadContent }) {
         return <SentMessage message={row.message} thread={thread} onOpenMenu={setMenuMessageId} />;
       case 'outgoing':
         return (
-          <QueuedMessage entry={row.entry} onEdit={thread.canSend ? editMessage : undefined} />
+          <QueuedMessage
+            entry={row.entry}
+            onEdit={thread.canSend ? editMessage : elsewhere.editMessage}
+          />
         );
     }
   }
@@ -104,6 +109,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
           onPress={scrollToEnd}
         />
       )}
+      {elsewhere.sheet}
       {menuMessage && (
         <MessageSheet
           message={menuMessage}

@@ -90,7 +90,7 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
   return (
     <MessageLayout contentType={getContentType(payload)} footer={footer}>
       {homework ? (
-        <HomeworkSummary homework={homework} text={text}>
+        <HomeworkSummary messageId={entry.id} homework={homework} text={text}>
           {tiles}
         </HomeworkSummary>
       ) : (

@@ -26,7 +26,7 @@ function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }
   if (isHomeworkMessage(message) && !removed) return <HomeworkCard message={message} />;
   if (homework) {
     return (
-      <HomeworkSummary homework={homework} text={text}>
+      <HomeworkSummary messageId={message.id} homework={homework} text={text}>
         <AttachmentList attachments={attachments} />
       </HomeworkSummary>
     );

@@ -10,10 +10,9 @@ function getPosition(distanceToEnd: number) {
   return distanceToEnd < END_THRESHOLD ? 'end' : 'history';
 }
 
-/** Returns how much content is below the window when the row at `index` is at its top. */
-function getDistanceToEnd(list: FlashListRef<ThreadRow>, index: number): number {
-  const rowOffset = list.getLayout(index)?.y ?? 0;
-  return list.getChildContainerDimensions().height - rowOffset - list.getWindowSize().height;
+/** Returns how much content is below the window when it is scrolled to `offset`. */
+function getDistanceToEnd(list: FlashListRef<ThreadRow>, offset: number): number {
+  return list.getChildContainerDimensions().height - offset - list.getWindowSize().height;
 }
 
 /** Opens the list at its first unread message, and follows what the user sends. */
@@ -33,8 +32,15 @@ export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) 
 
   function onLoad() {
     const list = listRef.current;
-    const opensAtDivider = list && initialScrollIndex !== undefined;
-    setPosition(opensAtDivider ? getPosition(getDistanceToEnd(list, initialScrollIndex)) : 'end');
+    const divider = initialScrollIndex === undefined ? null : list?.getLayout(initialScrollIndex);
+    setPosition(list && divider ? getPosition(getDistanceToEnd(list, divider.y)) : 'end');
+  }
+
+  // A resize can bring the end into view without a scroll event.
+  function onCommitLayoutEffect() {
+    const list = listRef.current;
+    if (position !== 'history' || !list) return;
+    setPosition(getPosition(getDistanceToEnd(list, list.getAbsoluteLastScrollOffset())));
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -46,6 +52,6 @@ export function useListPosition(rows: ThreadRow[], newestQueueSequence: number) 
   return {
     position,
     scrollToEnd,
-    listProps: { ref: listRef, initialScrollIndex, onLoad, onScroll },
+    listProps: { ref: listRef, initialScrollIndex, onLoad, onScroll, onCommitLayoutEffect },
   };
 }
