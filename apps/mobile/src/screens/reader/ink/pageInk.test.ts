@@ -54,6 +54,15 @@ it('does not rebuild stored paths when a stroke is added', () => {
   expect(makeBuilder).toHaveBeenCalledTimes(1);
 });
 
+it('draws an added stroke onto the cached pixels', () => {
+  const strokes = [createStroke(3000), createStroke(5000)];
+  const ink = createInk(strokes.slice(0, 1));
+
+  ink.setStrokes(strokes);
+
+  expect(countAlphaDifferences(renderPixels(ink), renderPixels(createInk(strokes)))).toBe(0);
+});
+
 it('removes only the erased stroke from the cached pixels', () => {
   const [erased, kept] = [createStroke(3000), createStroke(3100)];
   const ink = createInk([erased, kept]);

@@ -4,6 +4,7 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkSurface,
 } from '@shopify/react-native-skia';
 
 import type { Stroke } from '../../../database/schema/annotations';
@@ -17,7 +18,7 @@ interface Tile {
   /** In page units. */
   rect: Rect;
   /** `null` while no stroke reaches the tile. */
-  image: SkImage | null;
+  pixels: { surface: SkSurface; image: SkImage } | null;
 }
 
 export type StrokePainter = (canvas: SkCanvas, stroke: Stroke) => void;
@@ -40,7 +41,7 @@ function createTiles(area: Rect, tileUnits: number): Tile[] {
   return Array.from({ length: columnCount * rowCount }, (_, index) => {
     const x = area.x + (index % columnCount) * tileUnits;
     const y = area.y + Math.floor(index / columnCount) * tileUnits;
-    return { rect: { x, y, width: tileUnits, height: tileUnits }, image: null };
+    return { rect: { x, y, width: tileUnits, height: tileUnits }, pixels: null };
   });
 }
 
@@ -48,28 +49,35 @@ function filterStrokes(strokes: Stroke[], { rect }: Tile): Stroke[] {
   return strokes.filter((stroke) => doRectsIntersect(getStrokeBounds(stroke), rect));
 }
 
+function clearTile(tile: Tile): void {
+  tile.pixels?.image.dispose();
+  tile.pixels?.surface.dispose();
+  tile.pixels = null;
+}
+
 /** Strokes rasterised at one resolution over `area`, which must be aligned to tiles. */
 export function createTileLayer(area: Rect, pixelsPerUnit: number, paintStroke: StrokePainter) {
   const tiles = createTiles(area, TILE_PIXELS / pixelsPerUnit);
 
-  function renderImage({ rect }: Tile, background: SkImage | null, strokes: Stroke[]): SkImage {
+  function createSurface({ rect }: Tile): SkSurface {
     // A CPU surface, because a GPU image is valid only on the thread that created it.
     const surface = Skia.Surface.Make(TILE_PIXELS, TILE_PIXELS);
     if (!surface) throw new Error(`Surface.Make failed for a tile of ${TILE_PIXELS} pixels`);
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('transparent'));
-    if (background) canvas.drawImage(background, 0, 0);
     canvas.scale(pixelsPerUnit, pixelsPerUnit);
     canvas.translate(-rect.x, -rect.y);
-    for (const stroke of strokes) paintStroke(canvas, stroke);
-    const image = surface.makeImageSnapshot();
-    surface.dispose();
-    return image;
+    return surface;
   }
 
-  function replaceImage(tile: Tile, image: SkImage | null): void {
-    tile.image?.dispose();
-    tile.image = image;
+  function paintTile(tile: Tile, strokes: Stroke[]): void {
+    const tileStrokes = filterStrokes(strokes, tile);
+    if (tileStrokes.length === 0) return;
+    const surface = tile.pixels?.surface ?? createSurface(tile);
+    tile.pixels?.image.dispose();
+    const canvas = surface.getCanvas();
+    for (const stroke of tileStrokes) paintStroke(canvas, stroke);
+    tile.pixels = { surface, image: surface.makeImageSnapshot() };
   }
 
   return {
@@ -78,26 +86,23 @@ export function createTileLayer(area: Rect, pixelsPerUnit: number, paintStroke: 
 
     /** Draws `strokes` over the cached pixels, at a cost that ignores the strokes already there. */
     appendStrokes(strokes: Stroke[]): void {
-      for (const tile of tiles) {
-        const tileStrokes = filterStrokes(strokes, tile);
-        if (tileStrokes.length > 0) replaceImage(tile, renderImage(tile, tile.image, tileStrokes));
-      }
+      for (const tile of tiles) paintTile(tile, strokes);
     },
 
     /** Draws `strokes` afresh in the tiles that `changedStrokes` reach. */
     repaintStrokes(strokes: Stroke[], changedStrokes: Stroke[]): void {
       for (const tile of tiles) {
         if (filterStrokes(changedStrokes, tile).length === 0) continue;
-        const tileStrokes = filterStrokes(strokes, tile);
-        replaceImage(tile, tileStrokes.length > 0 ? renderImage(tile, null, tileStrokes) : null);
+        clearTile(tile);
+        paintTile(tile, strokes);
       }
     },
 
     draw(canvas: SkCanvas): void {
-      for (const { image, rect } of tiles) {
-        if (!image) continue;
+      for (const { pixels, rect } of tiles) {
+        if (!pixels) continue;
         canvas.drawImageRectOptions(
-          image,
+          pixels.image,
           TILE_SOURCE_RECT,
           rect,
           FilterMode.Linear,
@@ -107,7 +112,7 @@ export function createTileLayer(area: Rect, pixelsPerUnit: number, paintStroke: 
     },
 
     dispose(): void {
-      for (const tile of tiles) replaceImage(tile, null);
+      for (const tile of tiles) clearTile(tile);
     },
   };
 }
