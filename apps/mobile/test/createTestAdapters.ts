@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../src/platform/adapters';
+import { nativeSqlite } from '../src/platform/native/nativeSqlite';
 import { FakeGameView } from './adapters/FakeGameView';
 import {
   createFakeAudioRecorder,
@@ -15,6 +16,7 @@ import { FakeQrScannerView } from './adapters/FakeQrScannerView';
 export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
   return {
     files: createMemoryFileStore(),
+    sqlite: nativeSqlite,
     createAudioPlayer: createFakeAudioPlayerFactory(),
     VideoView: FakeVideoView,
     pdfInspector: createFakePdfInspector(),

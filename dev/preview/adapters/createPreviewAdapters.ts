@@ -9,12 +9,14 @@ import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
 import { shareBrowserFile } from './browserSharing';
+import { browserSqlite } from './browserSqlite';
 import { BrowserVideoView } from './BrowserVideoView';
 import { SimulatedQrScannerView } from './SimulatedQrScannerView';
 
 export function createPreviewAdapters(): PlatformAdapters {
   return {
     files: browserFileStore,
+    sqlite: browserSqlite,
     createAudioPlayer: createBrowserAudioPlayer,
     VideoView: BrowserVideoView,
     pdfInspector: browserPdfInspector,

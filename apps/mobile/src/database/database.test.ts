@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { nativeSqlite } from '../platform/native/nativeSqlite';
 import { openDatabase } from './database';
 import { collections } from './schema/library';
 
@@ -8,17 +9,17 @@ function createCollection(id) {
 }
 
 it('keeps rows after the database is closed and reopened', async () => {
-  const database = await openDatabase('test.db');
+  const database = await openDatabase(nativeSqlite, 'test.db');
   await database.insert(collections).values(createCollection('a'));
   await database.close();
 
-  const reopenedDatabase = await openDatabase('test.db');
+  const reopenedDatabase = await openDatabase(nativeSqlite, 'test.db');
 
   expect(await reopenedDatabase.select().from(collections)).toEqual([createCollection('a')]);
 });
 
 it('returns undefined from get when no row matches', async () => {
-  const database = await openDatabase('test.db');
+  const database = await openDatabase(nativeSqlite, 'test.db');
 
   const row = await database.select().from(collections).where(eq(collections.id, 'a')).get();
 
@@ -26,7 +27,7 @@ it('returns undefined from get when no row matches', async () => {
 });
 
 it('rolls back a failed transaction and keeps a concurrent write', async () => {
-  const database = await openDatabase('test.db');
+  const database = await openDatabase(nativeSqlite, 'test.db');
 
   await Promise.allSettled([
     database.runTransaction(async (transaction) => {
@@ -40,7 +41,7 @@ it('rolls back a failed transaction and keeps a concurrent write', async () => {
 });
 
 it('reports the written tables once per committed transaction', async () => {
-  const database = await openDatabase('test.db');
+  const database = await openDatabase(nativeSqlite, 'test.db');
   const listener = jest.fn();
   database.subscribe(listener);
 
@@ -53,7 +54,7 @@ it('reports the written tables once per committed transaction', async () => {
 });
 
 it('finishes a waiting write before it closes', async () => {
-  const database = await openDatabase('test.db');
+  const database = await openDatabase(nativeSqlite, 'test.db');
 
   await Promise.all([
     database.runTransaction((transaction) =>
@@ -62,5 +63,5 @@ it('finishes a waiting write before it closes', async () => {
     database.close(),
   ]);
 
-  expect(await (await openDatabase('test.db')).$count(collections)).toBe(1);
+  expect(await (await openDatabase(nativeSqlite, 'test.db')).$count(collections)).toBe(1);
 });

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
 
+import type { Sqlite, SqliteConnection, SqliteValue } from '../platform/sqlite';
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
+import { CREATE_SEARCH_INDEX_SCRIPT } from './searchIndex';
 
 /** What repositories take: the database or one of its transactions. */
 export type Queryable = Pick<
@@ -30,25 +31,19 @@ function createQueryable(execute: RemoteCallback): Queryable {
 }
 
 function createExecutor(
-  connection: SQLiteDatabase,
+  connection: SqliteConnection,
   writtenTableNames: Set<string>,
 ): RemoteCallback {
-  return async (sql, parameters: SQLiteBindValue[], method) => {
-    const statement = await connection.prepareAsync(sql);
-    try {
-      const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
-      const rows = await result.getAllAsync();
-      const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
-      if (tableName) writtenTableNames.add(tableName);
-      // For `get`, Drizzle expects the single row, or undefined, in `rows`.
-      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
-    } finally {
-      await statement.finalizeAsync();
-    }
+  return async (sql, parameters: SqliteValue[], method) => {
+    const rows = await connection.runStatement(sql, parameters);
+    const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+    if (tableName) writtenTableNames.add(tableName);
+    // For `get`, Drizzle expects the single row, or undefined, in `rows`.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   };
 }
 
-function wrapConnection(connection: SQLiteDatabase): Database {
+function wrapConnection(connection: SqliteConnection): Database {
   // One connection serves everything, so a lone statement must not run inside another's transaction.
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
@@ -63,14 +58,14 @@ function wrapConnection(connection: SQLiteDatabase): Database {
   }
 
   async function commitWork<Result>(work: () => Promise<Result>): Promise<Result> {
-    await connection.execAsync('BEGIN');
+    await connection.runScript('BEGIN');
     try {
       const result = await work();
-      await connection.execAsync('COMMIT');
+      await connection.runScript('COMMIT');
       return result;
     } catch (error) {
       // SQLite has already rolled back after some errors, such as a full disk.
-      await connection.execAsync('ROLLBACK').catch(() => undefined);
+      await connection.runScript('ROLLBACK').catch(() => undefined);
       throw error;
     }
   }
@@ -85,21 +80,25 @@ function wrapConnection(connection: SQLiteDatabase): Database {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => mutex.runExclusive(() => connection.closeAsync()),
+    close: () => mutex.runExclusive(() => connection.close()),
   });
 }
 
-export async function openDatabase(fileName: string): Promise<Database> {
-  const connection = await openDatabaseAsync(fileName, { useNewConnection: true });
+export async function openDatabase(
+  sqlite: Pick<Sqlite, 'openConnection'>,
+  fileName: string,
+): Promise<Database> {
+  const connection = await sqlite.openConnection(fileName);
   try {
     // FULL flushes every commit, so a stroke survives a power loss right after pen-up.
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
     // Drizzle alters a table by rebuilding it, which would cascade deletes under foreign keys.
-    await connection.execAsync('PRAGMA foreign_keys = OFF');
+    await connection.runScript('PRAGMA foreign_keys = OFF');
     await migrateDatabase(connection, migrations);
-    await connection.execAsync('PRAGMA foreign_keys = ON');
+    await connection.runScript(CREATE_SEARCH_INDEX_SCRIPT);
+    await connection.runScript('PRAGMA foreign_keys = ON');
   } catch (error) {
-    await connection.closeAsync();
+    await connection.close();
     throw error;
   }
   return wrapConnection(connection);

@@ -1,12 +1,12 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SqliteConnection } from '../platform/sqlite';
 
 /** Applies each migration after `PRAGMA user_version`, one transaction per migration. */
 export async function migrateDatabase(
-  connection: SQLiteDatabase,
+  connection: SqliteConnection,
   migrations: string[][],
 ): Promise<void> {
-  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  const currentVersion = row?.user_version ?? 0;
+  const [row] = await connection.runStatement('PRAGMA user_version', []);
+  const currentVersion = Number(row?.[0]);
   if (currentVersion > migrations.length) {
     throw new Error(
       `Database user_version ${currentVersion} is newer than the supported ${migrations.length}`,
@@ -14,7 +14,7 @@ export async function migrateDatabase(
   }
   for (const [index, statements] of migrations.entries()) {
     if (index < currentVersion) continue;
-    await connection.execAsync(
+    await connection.runScript(
       ['BEGIN;', ...statements, `PRAGMA user_version = ${index + 1};`, 'COMMIT;'].join('\n'),
     );
   }

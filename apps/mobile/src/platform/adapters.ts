@@ -10,10 +10,12 @@ import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
 import type { ShareFile } from './sharing';
+import type { Sqlite } from './sqlite';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
 export interface PlatformAdapters {
   files: FileStore;
+  sqlite: Sqlite;
   createAudioPlayer: (options: AudioPlayerOptions) => AudioPlayer;
   VideoView: ComponentType<VideoViewProps>;
   pdfInspector: PdfInspector;

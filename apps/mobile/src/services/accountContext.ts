@@ -54,7 +54,7 @@ export async function createAccountContext(
   return {
     session,
     adapters,
-    database: await openDatabase(`${storageId}.db`),
+    database: await openDatabase(adapters.sqlite, `${storageId}.db`),
     directoryPath: `accounts/${storageId}`,
     api: createApiClient(clientOptions),
     transferApi: createApiClient({ ...clientOptions, timeoutMs: TRANSFER_TIMEOUT_MS }),

@@ -1,22 +1,7 @@
-// The part of expo-sqlite that the app uses, on sql.js (SQLite compiled to WebAssembly).
+// The part of expo-sqlite that the app uses, on SQLite's own WebAssembly build.
 
-let enginePromise;
 const databasesByName = new Map();
 const openConnectionsByName = new Map();
-
-function loadEngine() {
-  enginePromise ??= require('sql.js')({
-    wasmBinary: require('node:fs').readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')),
-  });
-  return enginePromise;
-}
-
-function readRows(statement, parameters, readRow) {
-  const rows = [];
-  statement.bind(parameters);
-  while (statement.step()) rows.push(readRow(statement));
-  return rows;
-}
 
 function createConnection(name, database) {
   const connections = openConnectionsByName.get(name) ?? new Set();
@@ -33,21 +18,14 @@ function createConnection(name, database) {
       getDatabase().exec(sql);
     },
 
-    async getFirstAsync(sql, ...parameters) {
-      const statement = getDatabase().prepare(sql);
-      const rows = readRows(statement, parameters.flat(), () => statement.getAsObject());
-      statement.free();
-      return rows[0] ?? null;
-    },
-
     async prepareAsync(sql) {
-      const statement = getDatabase().prepare(sql);
       return {
-        async executeForRawResultAsync(...parameters) {
-          const rows = readRows(statement, parameters.flat(), () => statement.get());
-          return { changes: database.getRowsModified(), getAllAsync: async () => rows };
+        async executeForRawResultAsync(parameters) {
+          const bind = parameters.length > 0 ? parameters : undefined;
+          const rows = getDatabase().selectArrays(sql, bind);
+          return { getAllAsync: async () => rows };
         },
-        finalizeAsync: async () => void statement.free(),
+        finalizeAsync: async () => undefined,
       };
     },
 
@@ -63,8 +41,7 @@ function createConnection(name, database) {
 
 /** A database keeps its rows until the end of the test, however often it is closed and opened. */
 export async function openDatabaseAsync(name) {
-  const { Database } = await loadEngine();
-  if (!databasesByName.has(name)) databasesByName.set(name, new Database());
+  if (!databasesByName.has(name)) databasesByName.set(name, globalThis.createSqliteDatabase());
   return createConnection(name, databasesByName.get(name));
 }
 

@@ -10,12 +10,14 @@ import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
 import { shareNativeFile } from './nativeSharing';
+import { nativeSqlite } from './nativeSqlite';
 import { NativeVideoView } from './NativeVideoView';
 import { NativeQrScannerView } from './NativeQrScannerView';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
     files: nativeFileStore,
+    sqlite: nativeSqlite,
     createAudioPlayer: createNativeAudioPlayer,
     VideoView: NativeVideoView,
     pdfInspector: nativePdfInspector,
