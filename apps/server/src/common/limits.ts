@@ -34,6 +34,9 @@ export const LIMITS = {
 
   handoutMaxBytes: 50 * MEBIBYTE,
   handoutMaxPages: 2000,
+  handoutTextMaxBytes: 4 * MEBIBYTE,
+  handoutPageTextMaxBytes: 64 * 1024,
+  handoutTextTimeoutSec: 8,
   mediaMaxBytes: 500 * MEBIBYTE,
   mediaMaxDurationSec: 24 * 60 * 60,
   annotationSnapshotMaxBytes: 10 * MEBIBYTE,

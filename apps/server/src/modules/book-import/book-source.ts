@@ -17,7 +17,7 @@ import {
 import { checkFileSize, readBookPath, resolveExistingPath } from './book-paths.js';
 import { readGamePackage } from './game/game-package.js';
 import { collectFaults, InputError, locateFaults } from './input-error.js';
-import type { PdfSummary } from './pdf/pdf-document.js';
+import type { PdfSummary } from '../../pdf/pdf-document.js';
 import { inspectPdf } from './pdf/pdf-workers.js';
 
 const MANIFEST_FILE_NAME = 'book.json';

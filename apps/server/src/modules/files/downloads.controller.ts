@@ -1,5 +1,5 @@
 import { applyDecorators, Controller, Get, Req, Res } from '@nestjs/common';
-import { ApiHeader, ApiResponse } from '@nestjs/swagger';
+import { ApiHeader, ApiOkResponse, ApiResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
@@ -7,7 +7,9 @@ import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
 import { UuidParam } from '../../common/decorators/uuid-param.decorator.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { FileStorage } from '../../storage/file-storage.js';
+import { FileText } from './dto/file-text.dto.js';
 import { FileAccessRepository } from './file-access.repository.js';
+import { FilesRepository } from './files.repository.js';
 import { sendFile } from './send-file.js';
 
 function ApiFileResponse(mimeType: string) {
@@ -24,6 +26,7 @@ function ApiFileResponse(mimeType: string) {
 export class DownloadsController {
   constructor(
     private readonly access: FileAccessRepository,
+    private readonly files: FilesRepository,
     private readonly storage: FileStorage,
   ) {}
 
@@ -38,6 +41,19 @@ export class DownloadsController {
     const file = await this.access.findReadableFile(user.id, key);
     if (!file) throw ApiException.notFound();
     await sendFile(this.storage, file, request, response);
+  }
+
+  @Get('files/:key/text')
+  @ApiOkResponse({ type: FileText })
+  @ApiErrors({ 404: ['not_found'] })
+  async getFileText(
+    @CurrentUser() user: AuthenticatedUser,
+    @UuidParam('key') key: string,
+  ): Promise<FileText> {
+    const file = await this.access.findReadableFile(user.id, key);
+    const text = file && (await this.files.findText(key));
+    if (!text) throw ApiException.notFound();
+    return text;
   }
 
   @Get('games/:key.zip')

@@ -31,6 +31,8 @@ export class FileVerificationService {
       await this.cleanup.discardUpload(ownerId, key);
       throw createRefusalError(result.refusal);
     }
+    // The text is stored first, so that a verified handout always has it.
+    if (result.text) await this.files.insertText(key, result.text);
     await this.files.setMetadata(key, result.metadata);
     return { ...file, ...result.metadata };
   }

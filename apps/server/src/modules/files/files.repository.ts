@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { type FileRow, files } from './files.schema.js';
+import type { FileText } from './dto/file-text.dto.js';
+import { type FileRow, files, fileTexts } from './files.schema.js';
 import type { FileMetadata } from './inspection/inspection-result.js';
 
 function getTimeAfter(dayCount: number) {
@@ -75,6 +76,21 @@ export class FilesRepository {
       .update(files)
       .set(metadata)
       .where(and(eq(files.key, key), isNull(files.mimeType)));
+  }
+
+  async insertText(fileKey: string, text: FileText): Promise<void> {
+    await this.database
+      .insert(fileTexts)
+      .values({ fileKey, ...text })
+      .onConflictDoNothing();
+  }
+
+  async findText(fileKey: string): Promise<FileText | undefined> {
+    const [text] = await this.database
+      .select({ language: fileTexts.language, pages: fileTexts.pages })
+      .from(fileTexts)
+      .where(eq(fileTexts.fileKey, fileKey));
+    return text;
   }
 
   async retain(transaction: Transaction, key: string, durationSec: number | null): Promise<void> {

@@ -14,6 +14,7 @@ import {
 import { timestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { catalogBooks } from '../catalog/catalog.schema.js';
+import type { PageText } from '../catalog/dto/book-text.dto.js';
 import type { PageSize } from './dto/page-size.dto.js';
 
 export const UPLOAD_KINDS = ['handout', 'audio', 'video', 'annotationSnapshot'] as const;
@@ -52,5 +53,14 @@ export const files = pgTable(
     index().on(table.expiresAt).where(isNotNull(table.expiresAt)),
   ],
 );
+
+/** A handout's extracted text. Kept apart from `files` so that other queries never read it. */
+export const fileTexts = pgTable('file_texts', {
+  fileKey: uuid()
+    .primaryKey()
+    .references(() => files.key, { onDelete: 'cascade' }),
+  language: text(),
+  pages: jsonb().$type<PageText[]>().notNull(),
+});
 
 export type FileRow = typeof files.$inferSelect;

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { LIMITS } from '../../../common/limits.js';
 import { assertWithinLimit, InputError, rejectAsFault } from '../input-error.js';
-import type { PdfSummary } from './pdf-document.js';
+import type { PdfSummary } from '../../../pdf/pdf-document.js';
 import type { InspectionResult, RenderedPage } from './pdf.worker.js';
 
 // Resolves to the compiled worker from both src/ and dist/.

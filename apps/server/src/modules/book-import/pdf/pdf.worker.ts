@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { workerData } from 'piscina';
 import sharp from 'sharp';
 import { loadPdfium, PdfOpenError } from '../../../pdf/pdfium.js';
-import { PdfDocument, type PdfSummary, type RgbaBitmap } from './pdf-document.js';
+import { PdfDocument, type PdfSummary, type RgbaBitmap } from '../../../pdf/pdf-document.js';
 
 // Long sides in pixels. 4096 is the largest texture that every supported device can draw.
 const THUMBNAIL_PIXELS = 320;

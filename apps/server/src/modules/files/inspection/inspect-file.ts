@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import { LIMITS } from '../../../common/limits.js';
 import type { FileStorage } from '../../../storage/file-storage.js';
 import type { FileRow } from '../files.schema.js';
-import type { InspectionResult } from './inspection-result.js';
+import type { InspectionResult, TextRecord } from './inspection-result.js';
 
 const WASM_PAGE_BYTES = 64 * 1024;
 
@@ -21,11 +21,27 @@ const INSPECTOR_FLAGS = [
   `--max-old-space-size=${LIMITS.fileInspectionMaxMemoryBytes / 1024 ** 2}`,
 ];
 
+// JSON escapes at most double the text; the rest is for the result and the page indexes.
+const MAX_OUTPUT_BYTES = 3 * LIMITS.handoutTextMaxBytes;
+
 const limitConcurrency = pLimit(2);
 
 function hasExceededLimit(error: ExecFileException): boolean {
   // `killed` is set by the timeout; V8 aborts when its heap is full.
   return Boolean(error.killed) || error.signal === 'SIGABRT';
+}
+
+/** Returns `null` when the inspector wrote no result. An unterminated last line is ignored. */
+export function parseInspectorOutput(stdout: string): InspectionResult | null {
+  const [resultLine, ...recordLines] = stdout.split('\n').slice(0, -1);
+  if (!resultLine) return null;
+  const result = JSON.parse(resultLine) as InspectionResult;
+  if ('refusal' in result || !result.metadata.pages) return result;
+
+  const records = recordLines.map((line) => JSON.parse(line) as TextRecord);
+  const language = records.find((record) => 'language' in record)?.language ?? null;
+  const pages = records.filter((record) => 'page' in record).map((record) => record.page);
+  return { ...result, text: { language, pages } };
 }
 
 export function runInspector(
@@ -37,12 +53,13 @@ export function runInspector(
     const inspector = execFile(
       process.execPath,
       [...INSPECTOR_FLAGS, INSPECTOR_PATH, kind, String(sizeBytes)],
-      { timeout: timeoutMs, killSignal: 'SIGKILL', env: {} },
+      { timeout: timeoutMs, killSignal: 'SIGKILL', env: {}, maxBuffer: MAX_OUTPUT_BYTES },
       (error, stdout) => {
         content.destroy();
-        if (!error) resolve(JSON.parse(stdout) as InspectionResult);
-        else if (hasExceededLimit(error)) resolve({ refusal: 'unreadable' });
-        else reject(new Error(`The inspector failed: ${error.message}`));
+        const result = parseInspectorOutput(stdout);
+        if (result) resolve(result);
+        else if (error && hasExceededLimit(error)) resolve({ refusal: 'unreadable' });
+        else reject(new Error(`The inspector failed: ${error?.message ?? 'no output'}`));
       },
     );
     // A storage failure is the server's, and must not be reported as an unreadable file.

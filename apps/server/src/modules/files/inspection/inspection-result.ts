@@ -1,3 +1,5 @@
+import type { PageText } from '../../catalog/dto/book-text.dto.js';
+import type { FileText } from '../dto/file-text.dto.js';
 import type { FileRow } from '../files.schema.js';
 
 export type FileMetadata = Pick<FileRow, 'pages' | 'durationSec'> & {
@@ -7,4 +9,8 @@ export type FileMetadata = Pick<FileRow, 'pages' | 'durationSec'> & {
 
 export type InspectionRefusal = 'unreadable' | 'passwordRequired' | 'tooManyPages';
 
-export type InspectionResult = { metadata: FileMetadata } | { refusal: InspectionRefusal };
+/** One line of the inspector's output after its result. */
+export type TextRecord = { language: string } | { page: PageText };
+
+export type InspectionResult =
+  { metadata: FileMetadata; text?: FileText } | { refusal: InspectionRefusal };

@@ -1,5 +1,5 @@
-import { openPdfDocument, type Pdfium } from '../../../pdf/pdfium.js';
-import type { OutlineEntry } from '../../catalog/dto/catalog-book.dto.js';
+import type { OutlineEntry } from '../modules/catalog/dto/catalog-book.dto.js';
+import { openPdfDocument, type Pdfium } from './pdfium.js';
 
 const FPDF_ANNOT = 0x01;
 /** Makes PDFium write RGBA instead of BGRA. */
@@ -30,9 +30,9 @@ function cleanText(text: string): string {
     .trim();
 }
 
-/** The PDFium calls of a book import. They block, so only a worker thread makes them. */
+/** PDFium's calls block, so only a worker thread or the inspector process makes them. */
 export class PdfDocument {
-  private readonly handle: number;
+  readonly handle: number;
 
   constructor(
     private readonly pdfium: Pdfium,
@@ -46,16 +46,29 @@ export class PdfDocument {
     return {
       pageCount: pdfium.FPDF_GetPageCount(handle),
       title: this.readString((...buffer) => pdfium.FPDF_GetMetaText(handle, 'Title', ...buffer)),
-      language: this.readString((...buffer) => pdfium.EPDFCatalog_GetLanguage(handle, ...buffer)),
+      language: this.readLanguage(),
       outline: this.readOutline(0, 0, new Set()),
     };
+  }
+
+  readLanguage(): string {
+    const { pdfium, handle } = this;
+    return this.readString((...buffer) => pdfium.EPDFCatalog_GetLanguage(handle, ...buffer));
+  }
+
+  readPageText(pageIndex: number): string {
+    const page = this.loadPage(pageIndex);
+    try {
+      return this.readText(page);
+    } finally {
+      this.pdfium.FPDF_ClosePage(page);
+    }
   }
 
   /** `screenPixels` and `zoomPixels` are the long sides of the two bitmaps. */
   readPage(pageIndex: number, screenPixels: number, zoomPixels: number) {
     const { pdfium, handle } = this;
-    const page = pdfium.FPDF_LoadPage(handle, pageIndex);
-    if (!page) throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
+    const page = this.loadPage(pageIndex);
     try {
       const label = this.readString((...buffer) =>
         pdfium.FPDF_GetPageLabel(handle, pageIndex, ...buffer),
@@ -70,6 +83,12 @@ export class PdfDocument {
     } finally {
       pdfium.FPDF_ClosePage(page);
     }
+  }
+
+  private loadPage(pageIndex: number): number {
+    const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
+    if (!page) throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
+    return page;
   }
 
   private getPageSize(page: number) {
