@@ -8,6 +8,7 @@ import {
 } from './adapters/fakeImportAdapters';
 import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
+import { createFakeSpeech } from './adapters/fakeSpeech';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
 import { FakeQrScannerView } from './adapters/FakeQrScannerView';
@@ -19,6 +20,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     sqlite: nativeSqlite,
     createAudioPlayer: createFakeAudioPlayerFactory(),
     VideoView: FakeVideoView,
+    speech: createFakeSpeech(),
     pdfInspector: createFakePdfInspector(),
     PdfPageView: FakePdfPageView,
     GameView: FakeGameView,

@@ -10,6 +10,7 @@ import { BrowserGameView } from './BrowserGameView';
 import { browserSecureStore } from './browserSecureStore';
 import { shareBrowserFile } from './browserSharing';
 import { browserSqlite } from './browserSqlite';
+import { browserSpeech } from './browserSpeech';
 import { BrowserVideoView } from './BrowserVideoView';
 import { SimulatedQrScannerView } from './SimulatedQrScannerView';
 
@@ -19,6 +20,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     sqlite: browserSqlite,
     createAudioPlayer: createBrowserAudioPlayer,
     VideoView: BrowserVideoView,
+    speech: browserSpeech,
     pdfInspector: browserPdfInspector,
     PdfPageView: BrowserPdfPageView,
     GameView: BrowserGameView,

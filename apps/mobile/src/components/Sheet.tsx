@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
 import { useLayout } from '../hooks/useLayout';
+import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { OverlayLayer } from './overlay/OverlayLayer';
@@ -42,6 +43,7 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+  const titleRef = useScreenReaderFocus();
   useBackButton(onClose);
 
   const panelStyle = [
@@ -68,7 +70,7 @@ function SheetPanel({
         {isCompact && <View style={styles.handle} />}
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text role="heading" variant="heading" numberOfLines={3}>
+            <Text ref={titleRef} role="heading" variant="heading" numberOfLines={3}>
               {title}
             </Text>
             {subtitle && (

@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, textVariants, useTheme, type ColorName, type TextVariant } from '../theme';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

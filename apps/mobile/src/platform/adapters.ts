@@ -10,6 +10,7 @@ import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
 import type { ShareFile } from './sharing';
+import type { Speech } from './speech';
 import type { Sqlite } from './sqlite';
 
 /** Everything that only a device can provide. The entry point passes an implementation to `App`. */
@@ -18,6 +19,7 @@ export interface PlatformAdapters {
   sqlite: Sqlite;
   createAudioPlayer: (options: AudioPlayerOptions) => AudioPlayer;
   VideoView: ComponentType<VideoViewProps>;
+  speech: Speech;
   pdfInspector: PdfInspector;
   PdfPageView: ComponentType<PdfPageViewProps>;
   GameView: ComponentType<GameViewProps>;

@@ -12,6 +12,7 @@ import { ExtraDownloads } from './extras/extraDownloads';
 import { startFileItemCleanup } from './library/fileItemCleanup';
 import { DraftService } from './messages/draftService';
 import { PlaybackService } from './playback/playbackService';
+import { startHandoutTextDownloads } from './reading/handoutTexts';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
@@ -26,6 +27,7 @@ function startServices(context: AccountContext) {
   startRealtime(context, classroomSync);
   const playback = new PlaybackService(context);
   startAttachmentStorage(context, playback);
+  startHandoutTextDownloads(context);
   const annotationWriter = createAnnotationWriter(context);
   return {
     classroomSync,

@@ -1,4 +1,5 @@
 import { palettes } from './colors';
+import { readingThemes } from './readingThemes';
 
 const TONES = ['primary', 'error', 'success', 'warning', 'listen', 'watch'] as const;
 
@@ -41,3 +42,16 @@ it.each(['light', 'dark'])(
     expect(lowContrastPairs).toEqual([]);
   },
 );
+
+it.each(['light', 'sepia', 'dark'])('gives the %s text view a contrast ratio of 4.5', (name) => {
+  const { colors, highlight } = readingThemes[name];
+
+  const ratios = [
+    getContrastRatio(colors.text, colors.background),
+    getContrastRatio(colors.text, highlight),
+    getContrastRatio(colors.mutedText, colors.background),
+    getContrastRatio(colors.listen, colors.listenTint),
+  ];
+
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+});

@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './coverColors';
+export * from './readingThemes';
 export * from './themeContext';
 export * from './tokens';
 export * from './typography';

@@ -6,6 +6,7 @@ export const fontFamilies = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  legible: 'AtkinsonHyperlegible_400Regular',
   handwriting: 'Caveat_600SemiBold',
 } as const;
 

@@ -123,6 +123,20 @@ CREATE TABLE `stored_attachments` (
 	`data` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `handout_texts` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`language` text
+);
+--> statement-breakpoint
+CREATE TABLE `reading_preferences` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`font_size` integer NOT NULL,
+	`line_spacing` real NOT NULL,
+	`font` text NOT NULL,
+	`background` text,
+	`speech_rate` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `send_queue_entries` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -11,7 +11,7 @@ export const bookmarks = sqliteTable(
   (table) => [primaryKey({ columns: [table.itemId, table.pageIndex] })],
 );
 
-/** An item has a row for every page or none. A page without text has an empty `text`. */
+/** A page without text has an empty `text`; one that the server could not extract has no row. */
 export const pageTexts = sqliteTable(
   'page_texts',
   {

@@ -11,6 +11,7 @@ import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
 import { shareNativeFile } from './nativeSharing';
 import { nativeSqlite } from './nativeSqlite';
+import { nativeSpeech } from './nativeSpeech';
 import { NativeVideoView } from './NativeVideoView';
 import { NativeQrScannerView } from './NativeQrScannerView';
 
@@ -20,6 +21,7 @@ export function createNativeAdapters(): PlatformAdapters {
     sqlite: nativeSqlite,
     createAudioPlayer: createNativeAudioPlayer,
     VideoView: NativeVideoView,
+    speech: nativeSpeech,
     pdfInspector: nativePdfInspector,
     PdfPageView: NativePdfPageView,
     GameView: NativeGameView,

@@ -4,6 +4,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
+import { ReadingSettingsRow } from '../reading/ReadingSettingsRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic', icon: 'contrast-outline' },
@@ -42,6 +43,7 @@ export function PreferencesGroup() {
   return (
     <SettingsGroup caption="Preferences">
       <AppearanceRow />
+      <ReadingSettingsRow />
     </SettingsGroup>
   );
 }

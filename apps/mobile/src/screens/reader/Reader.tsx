@@ -60,7 +60,7 @@ export function Reader({
   useReadingPosition(itemId, document, pageIndex);
 
   const pageLabel = usePageInfo(document, pageIndex)?.label ?? String(pageIndex + 1);
-  const slotContext = { document, pageIndex, pageLabel, goToPage };
+  const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage };
   const slots = useReaderSlots(slotContext);
 
   async function showAddedPage(addedPageIndex: number): Promise<void> {
@@ -106,6 +106,7 @@ export function Reader({
           settledZoom={settledZoom}
           tool={document.isReadOnly ? 'hand' : tool}
           markers={slots.pageMarkers}
+          pageText={slots.pageText}
         />
         {areBarsHidden && (
           <IconButton

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import type { MenuItem } from '../../components/MenuSheet';
 import { useExtrasSlots } from '../extras/useExtrasSlots';
-import type { ReaderDocument } from './document/readerDocument';
+import { useReadingSlots } from '../reading/useReadingSlots';
+import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 
 export interface ReaderSlotContext {
+  itemType: ReaderItemType;
+  itemId: string;
   document: ReaderDocument;
   pageIndex: number;
   /** The printed label, or else the page number. */
@@ -16,6 +19,8 @@ export interface ReaderSlotContext {
 export interface ReaderSlots {
   /** A column as tall as the page, at its right edge. It keeps its size at every zoom. */
   pageMarkers?: ReactNode;
+  /** Inside the current page, for screen readers. */
+  pageText?: ReactNode;
   /** Between the page and the bottom bar, beside `sidePanel`. */
   pageFooter?: ReactNode;
   /** The last control of the bottom bar. */
@@ -29,6 +34,17 @@ export interface ReaderSlots {
   menuItems?: MenuItem[];
 }
 
+function joinSlots(features: ReaderSlots[], name: 'topBarButtons' | 'overlay'): ReactNode {
+  return features.map((slots, index) => <Fragment key={index}>{slots[name]}</Fragment>);
+}
+
+/** Features share the top bar, the menu and the overlay. Every other slot has one owner. */
 export function useReaderSlots(context: ReaderSlotContext): ReaderSlots {
-  return useExtrasSlots(context);
+  const features = [useReadingSlots(context), useExtrasSlots(context)];
+  return {
+    ...features.reduce((merged, slots) => ({ ...merged, ...slots })),
+    topBarButtons: joinSlots(features, 'topBarButtons'),
+    overlay: joinSlots(features, 'overlay'),
+    menuItems: features.flatMap((slots) => slots.menuItems ?? []),
+  };
 }

@@ -1,5 +1,4 @@
 import { isTransientError } from '@deskleaf/api-client';
-import { Mutex } from 'async-mutex';
 import { getTableName, isNotNull } from 'drizzle-orm';
 
 import { listMessages } from '../../database/messageRepository';
@@ -7,6 +6,7 @@ import { messages } from '../../database/schema/classroom';
 import { listThreadRows } from '../../database/threadRepository';
 import type { AccountContext } from '../accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import { createTrigger } from '../createTrigger';
 import type { PlaybackService } from '../playback/playbackService';
 import { removeRevokedAttachments, removeUnusedSnapshots } from './attachmentCleanup';
 import { downloadAttachment } from './attachmentFiles';
@@ -34,24 +34,6 @@ async function prefetchAttachments(context: AccountContext, storedIds: Set<strin
       if (isTransientError(error) || context.signal.aborted) return;
     }
   }
-}
-
-/** Returns a trigger for `task`. Triggers that arrive during a run share the next run. */
-function createTrigger({ signal }: AccountContext, task: () => Promise<void>): () => void {
-  const mutex = new Mutex();
-  let isScheduled = false;
-  return () => {
-    if (isScheduled) return;
-    isScheduled = true;
-    mutex
-      .runExclusive(() => {
-        isScheduled = false;
-        return task();
-      })
-      .catch((error: unknown) => {
-        if (!signal.aborted) console.error('Updating the stored attachments failed', error);
-      });
-  };
 }
 
 /** Fetches the attachments of pending homework, and removes those the user has lost access to. */

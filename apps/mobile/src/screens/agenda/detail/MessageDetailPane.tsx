@@ -7,6 +7,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { HomeworkContent } from '../../../components/homework/HomeworkContent';
 import { IconButton } from '../../../components/IconButton';
+import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
@@ -63,6 +64,7 @@ export function MessageDetailPane({
         leading={!hasBackButton && <ThreadAvatar thread={thread} />}
         hasBackButton={hasBackButton}
       >
+        <ReadAloudButton message={message} />
         <IconButton
           icon="chatbubbles-outline"
           label="Open conversation"

@@ -35,6 +35,7 @@ interface PageViewportProps {
   settledZoom: Zoom;
   tool: Tool;
   markers: ReactNode;
+  pageText: ReactNode;
 }
 
 /** Returns the current page and its neighbours, which stay mounted so that a swipe reveals them. */
@@ -110,6 +111,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           style={styles.page}
         >
           <PageContent source={document.source} info={info} page={page} scale={getScale(page)} />
+          {page === currentPage && props.pageText}
         </PageFrame>
       ))}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>

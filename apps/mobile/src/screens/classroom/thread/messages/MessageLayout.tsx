@@ -20,13 +20,15 @@ interface MessageLayoutProps {
   senderName?: string;
   contentType: keyof typeof CONTENT_WIDTHS;
   menu?: { label: string; open: () => void };
+  /** A button beside the message, before the menu button. */
+  accessory?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Puts a message on its sender's side, with its menu button beside it and its status below. */
 export function MessageLayout(props: MessageLayoutProps) {
-  const { senderName, contentType, menu, footer, children } = props;
+  const { senderName, contentType, menu, accessory, footer, children } = props;
   const isOwn = senderName === undefined;
   return (
     <View testID="message" style={styles.message}>
@@ -44,16 +46,17 @@ export function MessageLayout(props: MessageLayoutProps) {
         >
           {children}
         </Pressable>
-        {menu ? (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={menu.label}
-            color="mutedText"
-            onPress={menu.open}
-          />
-        ) : (
-          <View style={styles.gutter} />
-        )}
+        <View style={styles.gutter}>
+          {accessory}
+          {menu && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={menu.label}
+              color="mutedText"
+              onPress={menu.open}
+            />
+          )}
+        </View>
       </View>
       {footer && <View style={isOwn ? styles.ownFooter : styles.receivedFooter}>{footer}</View>}
     </View>
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
   message: { gap: spacing.xs, paddingVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center' },
   ownRow: { flexDirection: 'row-reverse' },
-  gutter: { width: spacing.lg },
+  gutter: { flexDirection: 'row', minWidth: spacing.lg },
   avatar: { alignSelf: 'flex-end', marginRight: spacing.sm },
   content: { flexShrink: 1, maxWidth: 520 },
   ownFooter: { alignItems: 'flex-end', gap: spacing.xs },

@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { AttachmentList } from '../../../../components/attachments/AttachmentList';
 import { HomeworkCard } from '../../../../components/homework/HomeworkCard';
+import { ReadAloudButton } from '../../../../components/ReadAloudButton';
 import type { Message } from '../../../../database/messageRepository';
 import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
@@ -86,6 +87,7 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
       senderName={isOwn ? undefined : senderName}
       contentType={getContentType(message)}
       menu={isTeacher && !removed ? menu : undefined}
+      accessory={!isOwn && !removed && <ReadAloudButton message={message} />}
       footer={footer}
     >
       <MessageContent message={message} isOwn={isOwn} />

@@ -1,0 +1,102 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { OverlayLayer } from '../../components/overlay/OverlayLayer';
+import { Text } from '../../components/Text';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useReadingPreferences } from '../../hooks/useReadingPreferences';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
+import type { TextSource } from '../../services/reading/loadPageText';
+import { readingThemes, spacing, ThemeContext } from '../../theme';
+import type { ReaderSlotContext } from '../reader/useReaderSlots';
+import { ReadingSettingsSheet } from './ReadingSettingsSheet';
+import { ReflowedPage } from './ReflowedPage';
+import { TextViewControls } from './TextViewControls';
+import { usePageSpeech } from './usePageSpeech';
+import { MISSING_TEXT_MESSAGES, usePageText } from './usePageText';
+
+interface TextViewProps extends ReaderSlotContext {
+  source: TextSource;
+  startsReading: boolean;
+  onClose: () => void;
+}
+
+/** Covers the Reader and shares its current page. */
+export function TextView(props: TextViewProps) {
+  const theme = readingThemes[useReadingPreferences().background];
+  return (
+    <OverlayLayer>
+      <ThemeContext value={theme}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <TextViewPanel {...props} theme={theme} />
+      </ThemeContext>
+    </OverlayLayer>
+  );
+}
+
+function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['light'] }) {
+  const { document, pageIndex, source, startsReading, theme, onClose } = props;
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const { data: pageText, error, refetch } = usePageText(source, pageIndex);
+  const speech = usePageSpeech(props, pageText, startsReading);
+  const titleRef = useScreenReaderFocus();
+  useBackButton(onClose);
+
+  function renderPage() {
+    if (pageText?.missingReason) {
+      return <EmptyState tone="listen" {...MISSING_TEXT_MESSAGES[pageText.missingReason]} />;
+    }
+    if (pageText) {
+      const { language } = pageText;
+      return (
+        <ReflowedPage
+          key={pageIndex}
+          speech={speech}
+          language={language}
+          highlight={theme.highlight}
+        />
+      );
+    }
+    if (error) return <ErrorState title="The text did not load" error={error} onRetry={refetch} />;
+    return (
+      <ActivityIndicator aria-label="Loading" color={theme.colors.mutedText} style={styles.fill} />
+    );
+  }
+
+  const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return (
+    <View
+      role="dialog"
+      aria-label="Text view"
+      style={[styles.fill, insets, { backgroundColor: theme.colors.background }]}
+      onAccessibilityEscape={onClose}
+    >
+      <View style={[styles.header, { borderColor: theme.colors.border }]}>
+        <IconButton icon="chevron-down" label="Close text view" onPress={onClose} />
+        <View style={styles.fill}>
+          <Text ref={titleRef} role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
+            {document.title}
+          </Text>
+          <Text variant="caption" color="mutedText" align="center">
+            Text view
+          </Text>
+        </View>
+        <IconButton icon="text" label="Reading settings" onPress={() => setIsSettingsOpen(true)} />
+      </View>
+      <View style={styles.fill}>{renderPage()}</View>
+      <TextViewControls {...props} speech={speech} />
+      {isSettingsOpen && <ReadingSettingsSheet onClose={() => setIsSettingsOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, borderBottomWidth: 1 },
+});

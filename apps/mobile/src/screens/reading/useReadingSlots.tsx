@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import type { MenuItem } from '../../components/MenuSheet';
+import { useLayout } from '../../hooks/useLayout';
+import type { TextSource } from '../../services/reading/loadPageText';
+import type { PageSource } from '../reader/document/readerDocument';
+import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
+import { AccessiblePageText } from './AccessiblePageText';
+import { TextView } from './TextView';
+
+function getTextSource(source: PageSource, itemId: string): TextSource | null {
+  if (source.kind === 'book') return { kind: 'book', itemId: source.bookId };
+  return source.kind === 'pdf' ? { kind: 'handout', itemId } : null;
+}
+
+/** iOS ignores the `aria-live` that announces a page turn on Android. */
+function usePageAnnouncement(pageLabel: string): void {
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`Page ${pageLabel}`);
+  }, [pageLabel]);
+}
+
+/** Returns the parts of the Reader for the text view, read aloud and screen readers. */
+export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
+  const { isWide } = useLayout();
+  const [mode, setMode] = useState<'text' | 'speech' | null>(null);
+  usePageAnnouncement(context.pageLabel);
+  const source = getTextSource(context.document.source, context.itemId);
+  if (!source) return {};
+
+  const textViewItem: MenuItem = {
+    label: 'Text view',
+    icon: 'text-outline',
+    onPress: () => setMode('text'),
+  };
+  return {
+    pageText: <AccessiblePageText source={source} pageIndex={context.pageIndex} />,
+    topBarButtons: isWide && <IconButton {...textViewItem} />,
+    menuItems: [
+      textViewItem,
+      { label: 'Read aloud', icon: 'volume-medium-outline', onPress: () => setMode('speech') },
+    ],
+    overlay: mode && (
+      <TextView
+        {...context}
+        source={source}
+        startsReading={mode === 'speech'}
+        onClose={() => setMode(null)}
+      />
+    ),
+  };
+}

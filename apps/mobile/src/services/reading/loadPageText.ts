@@ -1,0 +1,50 @@
+import { findHandoutText, listHandoutFiles } from '../../database/handoutTextRepository';
+import { findItem } from '../../database/libraryRepository';
+import { findPageText } from '../../database/pageTextRepository';
+import { reflowText } from '../../utils/reflowText';
+import type { AccountContext } from '../accountContext';
+import { ensureBookText } from '../books/bookTexts';
+import { downloadHandoutText } from './handoutTexts';
+
+export interface TextSource {
+  kind: 'book' | 'handout';
+  itemId: string;
+}
+
+/** `noText` is a scanned or blank page; `notExtracted` is one beyond the server's limits. */
+export type MissingTextReason = 'noText' | 'notUploaded' | 'notExtracted';
+
+export interface PageText {
+  paragraphs: string[];
+  language: string | null;
+  /** Set when `paragraphs` is empty. */
+  missingReason?: MissingTextReason;
+}
+
+function createMissingText(missingReason: MissingTextReason): PageText {
+  return { paragraphs: [], language: null, missingReason };
+}
+
+/** Downloads the item's text unless it is stored. Rejects when that download fails. */
+export async function loadPageText(
+  context: AccountContext,
+  { kind, itemId }: TextSource,
+  pageIndex: number,
+): Promise<PageText> {
+  const { database } = context;
+  if (kind === 'book') await ensureBookText(context, itemId);
+  else if (!(await findHandoutText(database, itemId))) {
+    const file = (await listHandoutFiles(database)).find((other) => other.itemId === itemId);
+    if (!file?.isUploaded) return createMissingText(file ? 'notUploaded' : 'notExtracted');
+    await downloadHandoutText(context, file);
+  }
+
+  const text = await findPageText(database, itemId, pageIndex);
+  if (text === null) return createMissingText('notExtracted');
+  const paragraphs = reflowText(text);
+  if (paragraphs.length === 0) return createMissingText('noText');
+  const item = await (kind === 'book'
+    ? findItem(database, 'book', itemId)
+    : findHandoutText(database, itemId));
+  return { paragraphs, language: item?.language ?? null };
+}
