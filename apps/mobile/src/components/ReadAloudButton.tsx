@@ -3,15 +3,14 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { Message } from '../database/messageRepository';
 import { useSpeech } from '../hooks/useSpeech';
-import { useToday } from '../hooks/useToday';
 import { formatDueDate } from '../utils/calendarDates';
 import { splitSentences } from '../utils/splitSentences';
 import { IconButton } from './IconButton';
 
-function getSpokenText({ homework, text }: Message, today: string): string {
+function getSpokenText({ homework, text }: Message): string {
   if (!homework) return text.trim();
   const steps = homework.steps.map((step, index) => `${index + 1}. ${step}`);
-  return [homework.title, formatDueDate(homework.dueDate, today), text, ...steps].join('\n');
+  return [homework.title, formatDueDate(homework.dueDate), text, ...steps].join('\n');
 }
 
 /** Speaks while it is mounted and its screen is focused. */
@@ -28,7 +27,7 @@ export function ReadAloudButton({ message }: { message: Message }) {
   const [spokenMessageId, setSpokenMessageId] = useState<string | null>(null);
   const stopSpeaking = useCallback(() => setSpokenMessageId(null), []);
   const isSpeaking = spokenMessageId === message.id;
-  const text = getSpokenText(message, useToday());
+  const text = getSpokenText(message);
   if (text === '') return null;
   return (
     <>
