@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
-import type { Request } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
@@ -18,6 +18,12 @@ const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
 /** An upload chunk stays a stream even when its Content-Type is application/json. */
 function hasJsonBody(request: IncomingMessage): boolean {
   return !/^\/files\//i.test((request as Request).path);
+}
+
+/** iOS and Android keep responses in one disk cache, which the accounts of a device would share. */
+function forbidCaching(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
 }
 
 export async function createApp(
@@ -40,6 +46,7 @@ export async function createApp(
   app.use(createRequestLogger(logger));
   // Without this directive removed, Swagger UI cannot load over plain HTTP on a local network.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(forbidCaching);
   app.enableCors({
     origin: config.corsOrigins,
     exposedHeaders: ['Content-Range', 'Retry-After'],

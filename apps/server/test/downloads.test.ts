@@ -43,11 +43,10 @@ describe.each(['page', 'game', 'handout'] as const)('downloading a %s', (name) =
 });
 
 describe('GET /files/:key', () => {
-  it('allows only private caching, per token', async () => {
+  it('keeps the file out of the HTTP cache of a shared device', async () => {
     const { headers } = await download(owner, paths.page);
 
-    expect(headers['cache-control']).toMatch(/^private,/);
-    expect(headers.vary).toContain('Authorization');
+    expect(headers['cache-control']).toBe('no-store');
   });
 
   it('answers HEAD with the type and length', async () => {

@@ -22,6 +22,12 @@ describe('requests', () => {
     expect(publicRoutes).toEqual(['/health', '/auth/signup', '/auth/signin']);
   });
 
+  it('keeps a JSON response out of the HTTP cache of a shared device', async () => {
+    const { headers } = await server.request(await createUser(server)).get('/library');
+
+    expect(headers['cache-control']).toBe('no-store');
+  });
+
   it.each([
     ['malformed JSON', '{"code":', 400, 'bad_request'],
     ['no body', '', 422, 'validation_failed'],

@@ -23,9 +23,6 @@ function setFileHeaders(response: Response, file: ReadableFile, range?: ByteRang
   response.setHeader('Content-Length', range ? range.end - range.start + 1 : file.sizeBytes);
   response.setHeader('Accept-Ranges', 'bytes');
   response.setHeader('ETag', `"${file.key}"`);
-  response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
-  // The accounts of a shared tablet share its HTTP cache.
-  response.vary('Authorization');
   if (range) {
     response.status(206);
     response.setHeader('Content-Range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
