@@ -1,3 +1,4 @@
+import { nativeFileStore } from './nativeFileStore';
 import { nativeSecureStore } from './nativeSecureStore';
 
 const mockKeychain = new Map();
@@ -7,6 +8,12 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   getValueWithKeyAsync: async (key) => mockKeychain.get(key)?.value ?? null,
   setValueWithKeyAsync: async (value, key, options) => mockKeychain.set(key, { value, options }),
   deleteValueWithKeyAsync: async (key) => mockKeychain.delete(key),
+}));
+
+jest.mock('./nativeFileStore', () => ({
+  nativeFileStore: jest
+    .requireActual('../../../test/adapters/memoryFileStore')
+    .createMemoryFileStore(),
 }));
 
 beforeEach(() => mockKeychain.clear());
@@ -21,6 +28,14 @@ it('returns null after the key is removed', async () => {
   await nativeSecureStore.setItem('session', 'token');
 
   await nativeSecureStore.removeItem('session');
+
+  expect(await nativeSecureStore.getItem('session')).toBeNull();
+});
+
+it('ignores a value that an earlier installation left in the Keychain', async () => {
+  await nativeSecureStore.setItem('session', 'token');
+
+  await nativeFileStore.remove('secure-store');
 
   expect(await nativeSecureStore.getItem('session')).toBeNull();
 });
