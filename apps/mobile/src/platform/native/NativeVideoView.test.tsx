@@ -8,9 +8,9 @@ import { NativeVideoView } from './NativeVideoView';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
-function renderVideo() {
+function renderVideo(status = 'loading') {
   const emitter = new EventEmitter<Record<string, (event: object) => void>>();
-  const player = Object.assign(emitter, { play: jest.fn(), pause: jest.fn() });
+  const player = Object.assign(emitter, { status, play: jest.fn(), pause: jest.fn() });
   (useVideoPlayer as jest.Mock).mockImplementation((_source, setUp) => {
     setUp(player);
     return player;
@@ -40,6 +40,12 @@ it('reports a start but not a pause', () => {
   player.emit('playingChange', { isPlaying: false });
 
   expect(onPlay).toHaveBeenCalledTimes(1);
+});
+
+it('reports a load that finished before it mounted', () => {
+  const { onLoad } = renderVideo('readyToPlay');
+
+  expect(onLoad).toHaveBeenCalledTimes(1);
 });
 
 it('reports an error status', () => {

@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useImperativeHandle } from 'react';
+import { useVideoPlayer, VideoView, type StatusChangeEventPayload } from 'expo-video';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoViewProps } from '../mediaPlayers';
@@ -18,10 +18,16 @@ export function NativeVideoView({
 
   useImperativeHandle(ref, () => ({ pause: () => player.pause() }), [player]);
   useEventListener(player, 'playingChange', ({ isPlaying }) => isPlaying && onPlay());
-  useEventListener(player, 'statusChange', ({ status, error }) => {
+
+  function reportStatus({ status, error }: StatusChangeEventPayload): void {
     if (status === 'readyToPlay') onLoad();
     if (status === 'error') onError(new Error(error?.message));
-  });
+  }
+
+  useEventListener(player, 'statusChange', reportStatus);
+  // The player starts during render, so a local file can load before the listener exists.
+  const reportInitialStatus = useEffectEvent(() => reportStatus({ status: player.status }));
+  useEffect(() => reportInitialStatus(), []);
 
   return (
     <VideoView
