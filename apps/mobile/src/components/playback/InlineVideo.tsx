@@ -39,6 +39,7 @@ export function InlineVideo({ title, file, durationSec, posterUri, style }: Inli
             <>
               <Image
                 source={{ uri: posterUri }}
+                cachePolicy="memory"
                 contentFit="cover"
                 style={StyleSheet.absoluteFill}
               />

@@ -42,6 +42,7 @@ export function GalleryPicture({ bookId, picture, ...zoomProps }: GalleryPicture
             accessible
             accessibilityLabel={picture.caption ?? 'Picture'}
             source={{ uri }}
+            cachePolicy="none"
             contentFit="contain"
             // The full resolution is needed once the picture is zoomed.
             allowDownscaling={false}

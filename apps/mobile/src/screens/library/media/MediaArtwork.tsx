@@ -76,7 +76,12 @@ export function VideoThumbnailButton(props: VideoThumbnailButtonProps) {
       style={styles.thumbnail}
       onPress={onPress}
     >
-      <Image source={{ uri: posterUri }} contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri: posterUri }}
+        cachePolicy="memory"
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.thumbnailBadge}>
         <Icon name={isOpen ? 'close' : 'play'} size={14} fixedColor={coverColors.paper} />
       </View>
