@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking } from 'react-native';
 
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { installFakeServer } from '../../../test/fakeServer';
@@ -7,6 +8,8 @@ import { createTestAccount, renderWithAccount } from '../../../test/testAccount'
 import { listItems } from '../../database/libraryRepository';
 import { PermissionDeniedError } from '../../platform/permissions';
 import { RecordAudioSheet } from './RecordAudioSheet';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 async function renderSheet() {
   installFakeServer();
@@ -65,4 +68,24 @@ it('stops and discards a running recording when it unmounts', async () => {
   screen.unmount();
 
   await waitFor(() => expect(filePicker.releaseTemporaryFile).toHaveBeenCalledWith(uri));
+});
+
+it('keeps the screen awake while it records', async () => {
+  await renderSheet();
+  jest.mocked(useKeepAwake).mockClear();
+
+  await pressButton('Start recording');
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it('saves a running recording when the app enters the background', async () => {
+  const { account } = await renderSheet();
+  await pressButton('Start recording');
+  const [, reportAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  await act(async () => reportAppState('background'));
+
+  await screen.findByLabelText('Title');
+  expect(await listItems(account.database, 'media')).toHaveLength(1);
 });

@@ -3,6 +3,7 @@ import { isPermissionError } from '../../platform/permissions';
 import { confirmAction, showToast } from '../../stores/overlayStore';
 import { Button } from '../Button';
 import { ErrorBanner } from '../ErrorBanner';
+import { KeepAwake } from '../KeepAwake';
 import { PermissionBanner } from '../PermissionBanner';
 import { Sheet } from '../Sheet';
 import { RecordingPanel } from './RecordingPanel';
@@ -74,6 +75,7 @@ export function RecordAudioSheet({ submitLabel, onRecorded, onClose }: RecordAud
         <ErrorBanner error={error} />
       )}
       {renderContent()}
+      {state.phase === 'recording' && <KeepAwake />}
     </Sheet>
   );
 }

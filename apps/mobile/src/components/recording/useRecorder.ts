@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { LibraryItem } from '../../database/libraryRepository';
 import { useAccount } from '../../hooks/useAccount';
@@ -102,6 +103,10 @@ export function useRecorder() {
   useEffect(() => {
     if (!recording) return;
     const releaseFocus = account.playback.focus.acquire(() => finishRecording());
+    // The system can end a background app, and a recording that was never stopped is unreadable.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') finishRecording();
+    });
     const timer = setInterval(() => {
       const { durationSec, level } = recording.getStatus();
       setMeter(({ levels }) => ({ durationSec, levels: [...levels.slice(1), level] }));
@@ -109,6 +114,7 @@ export function useRecorder() {
     }, STATUS_INTERVAL_MS);
     return () => {
       clearInterval(timer);
+      subscription.remove();
       releaseFocus();
     };
   }, [account, recording]);

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { KeepAwake } from '../../../components/KeepAwake';
 import { PermissionBanner } from '../../../components/PermissionBanner';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/Sheet';
@@ -115,6 +116,7 @@ export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: (
           ))}
         </View>
       )}
+      {isRunning && <KeepAwake />}
     </Sheet>
   );
 }
