@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.deskleaf.mobile';
 
@@ -8,6 +9,22 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
 const CAMERA_PERMISSION = 'Deskleaf uses the camera only to scan the QR code of your class.';
 const MICROPHONE_PERMISSION = 'Deskleaf uses the microphone only while you record audio.';
+
+// Google Play infers these from the permissions, and hides the app from devices that lack one.
+const OPTIONAL_ANDROID_FEATURES = [
+  'android.hardware.camera',
+  'android.hardware.camera.autofocus',
+  'android.hardware.microphone',
+];
+
+function withOptionalAndroidFeatures(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (modConfig) => {
+    modConfig.modResults.manifest['uses-feature'] = OPTIONAL_ANDROID_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' },
+    }));
+    return modConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Deskleaf',
@@ -33,7 +50,14 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these. The system's pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
@@ -75,4 +99,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withOptionalAndroidFeatures(config);
