@@ -19,10 +19,10 @@ export const browserPdfInspector: PdfInspector = {
     }
   },
 
-  async renderCover(uri, longSidePixels) {
+  async renderPage(uri, pageIndex, longSidePixels) {
     const canvas = document.createElement('canvas');
     const bounds = { width: longSidePixels, height: longSidePixels };
-    await readPdf(uri, (pdf) => drawPage(pdf, 0, bounds, canvas));
+    await readPdf(uri, (pdf) => drawPage(pdf, pageIndex, bounds, canvas));
     return canvas.toDataURL('image/jpeg');
   },
 };

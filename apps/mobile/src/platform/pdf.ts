@@ -17,6 +17,6 @@ export type PdfInspection =
 export interface PdfInspector {
   /** Page sizes are in points, after each page's crop box and rotation. */
   inspect(uri: string): Promise<PdfInspection>;
-  /** Renders the first page to a temporary JPEG file and returns its URI. */
-  renderCover(uri: string, longSidePixels: number): Promise<string>;
+  /** Renders a page to a temporary JPEG file and returns its URI. */
+  renderPage(uri: string, pageIndex: number, longSidePixels: number): Promise<string>;
 }

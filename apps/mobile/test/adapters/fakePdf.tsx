@@ -11,7 +11,7 @@ export function FakePdfPageView({ pageIndex, width, height, onLoad }: PdfPageVie
 
 const A4_INSPECTION: PdfInspection = { status: 'opened', pageSizes: [{ width: 595, height: 842 }] };
 
-/** Gives `inspection` for every file. The cover is the file itself. */
+/** Gives `inspection` for every file. A rendered page is the file itself. */
 export function createFakePdfInspector(inspection: PdfInspection = A4_INSPECTION): PdfInspector {
-  return { inspect: async () => inspection, renderCover: async (uri) => uri };
+  return { inspect: async () => inspection, renderPage: async (uri) => uri };
 }

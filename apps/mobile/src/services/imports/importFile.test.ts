@@ -117,7 +117,7 @@ describe('handouts', () => {
 
   it('imports a PDF whose cover does not render', async () => {
     const { pdfInspector, runImport } = await setUpImport();
-    jest.spyOn(pdfInspector, 'renderCover').mockRejectedValue(new Error('out of memory'));
+    jest.spyOn(pdfInspector, 'renderPage').mockRejectedValue(new Error('out of memory'));
 
     await expect(runImport()).resolves.toMatchObject({ pageCount: 1 });
   });

@@ -53,7 +53,8 @@ function importHandout(context: AccountContext, request: ImportRequest) {
       const pageSizes = await readPageSizes(context, uri);
       return { ...base, type: 'handout', pageSizes, pageCount: pageSizes.length };
     },
-    renderPreview: (uri) => context.adapters.pdfInspector.renderCover(uri, COVER_LONG_SIDE_PIXELS),
+    renderPreview: (uri) =>
+      context.adapters.pdfInspector.renderPage(uri, 0, COVER_LONG_SIDE_PIXELS),
   });
 }
 

@@ -2,14 +2,14 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useBookFileUri } from '../../../hooks/useBookDownloads';
 import { createStyles, radii } from '../../../theme';
 import type { PageSource, ReaderDocument } from '../document/readerDocument';
 import { usePageInfo, type PageInfo } from '../document/usePageInfo';
-import { PAGE_COLOR, PAPER_LINE_COLOR, PaperBackground } from '../pages/PaperBackground';
+import { PAGE_COLOR, PaperBackground } from '../pages/PaperBackground';
+import { PdfThumbnail } from './PdfThumbnail';
 
 export const THUMBNAIL_CELL_WIDTH = 48;
 const PREVIEW_SIZE = { width: 36, height: 48 };
@@ -40,8 +40,10 @@ function PagePreview({ source, info }: { source: PageSource; info: PageInfo | nu
     case 'paper':
       return <PaperBackground paper={source.paper} {...PREVIEW_SIZE} isThumbnail />;
     case 'pdf':
-      // Each native PDF view opens the whole file, which is too costly for a strip of them.
-      return <Icon name="reorder-four" size={28} fixedColor={PAPER_LINE_COLOR} />;
+      // The key keeps a recycled cell from showing the previous page's image.
+      return (
+        info && <PdfThumbnail key={info.pageIndex} uri={source.uri} pageIndex={info.pageIndex} />
+      );
   }
 }
 
