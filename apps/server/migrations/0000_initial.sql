@@ -1,3 +1,4 @@
+CREATE TYPE "public"."code_channel" AS ENUM('email', 'school');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('teacher', 'student');--> statement-breakpoint
 CREATE TYPE "public"."extra_kind" AS ENUM('listen', 'watch', 'play');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
@@ -15,9 +16,10 @@ CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_user_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
-	"password_hash" text NOT NULL,
+	"password_hash" text,
 	"display_name" text NOT NULL,
 	"role" "role" NOT NULL,
+	"is_from_roster" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "profiles_email_unique" UNIQUE("email")
 );
@@ -26,8 +28,18 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
 	"profile_id" uuid NOT NULL,
+	"device_name" text DEFAULT '' NOT NULL,
+	"last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"profile_id" uuid NOT NULL,
+	"channel" "code_channel" NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_profile_id_channel_pk" PRIMARY KEY("profile_id","channel")
 );
 --> statement-breakpoint
 CREATE TABLE "book_codes" (
@@ -93,6 +105,7 @@ CREATE TABLE "classes" (
 	"join_code" text NOT NULL,
 	"joining_open" boolean DEFAULT true NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
+	"roster_key" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "classes_join_code_unique" UNIQUE("join_code")
 );
@@ -101,6 +114,7 @@ CREATE TABLE "memberships" (
 	"class_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
 	"status" "membership_status" DEFAULT 'active' NOT NULL,
+	"is_from_roster" boolean DEFAULT false NOT NULL,
 	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "memberships_class_id_student_id_pk" PRIMARY KEY("class_id","student_id")
 );
@@ -215,6 +229,7 @@ CREATE TABLE "threads" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_catalog_book_id_catalog_books_id_fk" FOREIGN KEY ("catalog_book_id") REFERENCES "public"."catalog_books"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_codes" ADD CONSTRAINT "book_codes_redeemed_by_profiles_id_fk" FOREIGN KEY ("redeemed_by") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "book_licences" ADD CONSTRAINT "book_licences_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +258,7 @@ ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_code_hash_index" ON "sign_in_codes" USING btree ("code_hash");--> statement-breakpoint
 CREATE INDEX "catalog_extras_catalog_book_id_index" ON "catalog_extras" USING btree ("catalog_book_id");--> statement-breakpoint
 CREATE INDEX "classes_teacher_id_index" ON "classes" USING btree ("teacher_id");--> statement-breakpoint
 CREATE INDEX "memberships_student_id_index" ON "memberships" USING btree ("student_id");--> statement-breakpoint

@@ -6,6 +6,7 @@ import { RequestValidationPipe } from './common/validation/request-validation.pi
 import { ConfigModule } from './config/config.module.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DatabaseModule } from './database/database.module.js';
+import { AccountModule } from './modules/account/account.module.js';
 import { AgendaModule } from './modules/agenda/agenda.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { CatalogModule } from './modules/catalog/catalog.module.js';
@@ -28,6 +29,7 @@ import { StorageModule } from './storage/storage.module.js';
     // Features, in the order of the API documentation.
     HealthModule,
     AuthModule,
+    AccountModule,
     CatalogModule,
     FilesModule,
     LibraryModule,

@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { exitWithError } from '../common/exit-with-error.js';
 import { runCreateCodes } from './create-codes.command.js';
+import { runCreateResetCode } from './create-reset-code.command.js';
 import { runImportBook } from './import-book.command.js';
+import { runImportRoster } from './import-roster.command.js';
 
-const program = new Command('npm run cli --').description("Manages the publisher's catalogue.");
+const program = new Command('npm run cli --').description('Manages books and accounts.');
 
 program
   .command('import-book')
@@ -22,5 +24,20 @@ program
   .argument('<bookId>', 'the ID that import-book printed')
   .argument('<count>', 'the number of codes')
   .action(runCreateCodes);
+
+program
+  .command('import-roster')
+  .description('create accounts, classes and licences, and print sign-in codes as CSV')
+  .argument('<csv>', 'one row per student and class')
+  .option('--dry-run', 'check the file and report the changes without storing them')
+  .option('--include-existing', 'also enrol accounts that people created in the app')
+  .option('--new-codes', 'replace the codes of listed people who have not signed in yet')
+  .action(runImportRoster);
+
+program
+  .command('create-reset-code')
+  .description('print a single-use code that sets a new password')
+  .argument('<email>', "the account's email address")
+  .action(runCreateResetCode);
 
 await program.parseAsync().catch(exitWithError);

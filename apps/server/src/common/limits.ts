@@ -8,6 +8,13 @@ export const LIMITS = {
   passwordMaxBytes: 72,
   displayNameMaxLength: 60,
   emailMaxLength: 254,
+  deviceNameMaxLength: 60,
+  sessionIdleExpiryDays: 180,
+  signInCodeLength: 12,
+  emailedCodeExpiryMin: 30,
+  resetCodeExpiryHours: 24,
+  rosterCodeExpiryDays: 30,
+  rosterMaxBytes: 10 * MEBIBYTE,
   bookCodeLength: 12,
   titleMaxLength: 60,
   collectionNameMaxLength: 40,
@@ -61,6 +68,9 @@ export const LIMITS = {
 
   attemptWindowSec: 15 * 60,
   signInMaxAttempts: 10,
+  resetEmailMaxAttempts: 3,
+  teacherCodeMaxAttemptsPerIp: 50,
+  exportMaxAttempts: 5,
   redeemMaxAttempts: 20,
   joinMaxAttempts: 10,
   // A whole school shares one IP address.

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { normalizeCode } from '../common/normalize-code.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
@@ -12,6 +13,9 @@ export abstract class ServerConfig {
   abstract readonly corsOrigins: string[];
   abstract readonly logLevel: (typeof LOG_LEVELS)[number];
   abstract readonly trustedProxyCount: number;
+  abstract readonly mail?: { smtpUrl: string; from: string };
+  /** Normalized like a typed code. */
+  abstract readonly teacherSignUpCode?: string;
 }
 
 const databaseSchema = z.object({
@@ -36,6 +40,15 @@ const environmentSchema = databaseSchema.extend({
     .int()
     .min(0)
     .default(0),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', { error: 'must be an email address' }).optional(),
+  TEACHER_SIGNUP_CODE: z
+    .string()
+    .overwrite(normalizeCode)
+    .min(8, 'must have at least 8 characters besides spaces and dashes')
+    .optional(),
 });
 
 function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
@@ -45,6 +58,12 @@ function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEn
 
   const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
   throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+}
+
+function getMailConfig(smtpUrl?: string, from?: string): ServerConfig['mail'] {
+  if (!smtpUrl) return undefined;
+  if (!from) throw new Error('Invalid configuration. MAIL_FROM: is required with SMTP_URL');
+  return { smtpUrl, from };
 }
 
 export function loadDatabaseUrl(environment = process.env): string {
@@ -61,5 +80,7 @@ export function loadConfig(environment = process.env): ServerConfig {
     corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUST_PROXY,
+    mail: getMailConfig(variables.SMTP_URL, variables.MAIL_FROM),
+    teacherSignUpCode: variables.TEACHER_SIGNUP_CODE,
   };
 }

@@ -1,12 +1,11 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { catalogBooks, catalogPages } from '../../src/modules/catalog/catalog.schema.js';
+import { createCliRunner } from '../support/cli.js';
 import { createUser } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';
 import {
@@ -16,24 +15,8 @@ import {
 } from '../support/upload-fixtures.js';
 import { createBookDirectory, createPng, createTextbookPdf } from './book-fixtures.js';
 
-const CLI_PATH = fileURLToPath(new URL('../../dist/cli/main.js', import.meta.url));
 const server = useTestServer();
-
-function runCli(cliArguments: string[], signal?: AbortSignal) {
-  const env = {
-    DATABASE_URL: server.config.databaseUrl,
-    STORAGE_DIRECTORY: server.config.storageDirectory,
-  };
-  return new Promise<{ exitCode: number | null; stdout: string; stderr: string }>((resolve) => {
-    const child = execFile(
-      process.execPath,
-      [CLI_PATH, ...cliArguments],
-      { env },
-      (_, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
-    );
-    signal?.addEventListener('abort', () => child.kill('SIGINT'));
-  });
-}
+const runCli = createCliRunner(server);
 
 /** Imports a book and fetches it as a student who has redeemed one of its codes. */
 async function importAndRedeem(...importArguments: string[]) {

@@ -81,6 +81,8 @@ const ROUTES: [statuses: number[], route: string, body?: object][] = [
   [[204, 404, 204, 403, 403, 401], 'DELETE /classes/:class/students/:member'],
   [[404, 404, 403, 403, 404, 401], 'DELETE /classes/:class/students/:removed'],
   [[204, 404, 403, 403, 403, 401], 'DELETE /classes/:class/removed-students/:removed'],
+  [[403, 404, 403, 403, 403, 401], 'POST /classes/:class/students/:member/reset-code'],
+  [[404, 404, 403, 403, 403, 401], 'POST /classes/:class/students/:removed/reset-code'],
   [[201, 404, 403, 403, 403, 401], 'POST /groups', NEW_GROUP],
   [[200, 404, 403, 403, 403, 401], 'PATCH /groups/:group', { name: 'Inventors' }],
   [[204, 404, 403, 403, 403, 401], 'DELETE /groups/:group'],

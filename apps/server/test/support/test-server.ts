@@ -33,12 +33,13 @@ export class TestServer {
     return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
   }
 
-  async start() {
+  async start(environment: NodeJS.ProcessEnv = {}) {
     const database = await createTestDatabase(inject('templateDatabaseName'));
     this.dropDatabase = database.drop;
     this.config = loadConfig({
       DATABASE_URL: database.url,
       STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'deskleaf-test-')),
+      ...environment,
     });
     await this.listen();
   }
@@ -69,9 +70,9 @@ export class TestServer {
 }
 
 /** Starts a server before the tests of the enclosing file or suite, and stops it after them. */
-export function useTestServer() {
+export function useTestServer(getEnvironment?: () => NodeJS.ProcessEnv) {
   const server = new TestServer();
-  beforeAll(() => server.start());
+  beforeAll(() => server.start(getEnvironment?.()));
   afterAll(() => server.stop());
   return server;
 }

@@ -13,6 +13,9 @@ export const ERROR_CODES = [
 
   'invalid_credentials',
   'email_taken',
+  'wrong_password',
+  'sign_in_code_invalid',
+  'teacher_code_invalid',
 
   'invalid_code',
   'code_already_used',

@@ -1,10 +1,11 @@
-import { Body, Controller, Get, HttpCode, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Ip, Patch, Post } from '@nestjs/common';
 import { ApiCreatedResponse, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
 import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
 import { AuthService } from './auth.service.js';
-import { SignInRequest, SignUpRequest } from './dto/auth-requests.dto.js';
+import { SignInRequest, SignUpRequest, UpdateProfileRequest } from './dto/auth-requests.dto.js';
+import { AuthOptions } from './dto/auth-options.dto.js';
 import { AuthSession, Profile } from './dto/profile.dto.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -16,9 +17,16 @@ export class AuthController {
   ) {}
 
   @Public()
+  @Get('options')
+  @ApiOkResponse({ type: AuthOptions })
+  getOptions(): AuthOptions {
+    return this.auth.getOptions();
+  }
+
+  @Public()
   @Post('signup')
   @ApiCreatedResponse({ type: AuthSession })
-  @ApiErrors({ 409: ['email_taken'], 429: ['rate_limited'] })
+  @ApiErrors({ 403: ['teacher_code_invalid'], 409: ['email_taken'], 429: ['rate_limited'] })
   signUp(@Body() request: SignUpRequest, @Ip() ipAddress: string): Promise<AuthSession> {
     return this.auth.signUp(request, ipAddress);
   }
@@ -36,12 +44,21 @@ export class AuthController {
   @HttpCode(204)
   @ApiNoContentResponse()
   signOut(@CurrentUser() user: AuthenticatedUser): Promise<void> {
-    return this.sessions.revokeSession(user.sessionId);
+    return this.sessions.revokeSession(user.id, user.sessionId);
   }
 
   @Get('me')
   @ApiOkResponse({ type: Profile })
   getProfile(@CurrentUser() user: AuthenticatedUser): Promise<Profile> {
     return this.auth.getProfile(user.id);
+  }
+
+  @Patch('me')
+  @ApiOkResponse({ type: Profile })
+  updateProfile(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body() request: UpdateProfileRequest,
+  ): Promise<Profile> {
+    return this.auth.updateProfile(user.id, request);
   }
 }

@@ -1,23 +1,32 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AttemptsModule } from '../attempts/attempts.module.js';
+import { MailModule } from '../mail/mail.module.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
+import { CredentialsController } from './credentials.controller.js';
+import { CredentialsService } from './credentials.service.js';
 import { ProfilesRepository } from './profiles.repository.js';
+import { ResetEmailService } from './reset-email.service.js';
+import { SessionsController } from './sessions.controller.js';
 import { SessionsRepository } from './sessions.repository.js';
 import { SessionsService } from './sessions.service.js';
+import { SignInCodesRepository } from './sign-in-codes.repository.js';
 
 @Module({
-  imports: [AttemptsModule],
-  controllers: [AuthController],
+  imports: [AttemptsModule, MailModule],
+  controllers: [AuthController, CredentialsController, SessionsController],
   providers: [
     AuthService,
+    CredentialsService,
     ProfilesRepository,
+    ResetEmailService,
     SessionsRepository,
     SessionsService,
+    SignInCodesRepository,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
-  exports: [SessionsService],
+  exports: [CredentialsService, ProfilesRepository, SessionsService, SignInCodesRepository],
 })
 export class AuthModule {}

@@ -1,4 +1,4 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../common/authenticated-user.js';
 import { timestampColumn } from '../../database/columns.js';
 
@@ -9,9 +9,12 @@ export const profiles = pgTable('profiles', {
   authUserId: uuid().notNull().defaultRandom(),
   /** Trimmed and in lower case. */
   email: text().notNull().unique(),
-  passwordHash: text().notNull(),
+  /** Null before an imported account's first sign-in, and after deletion. */
+  passwordHash: text(),
   displayName: text().notNull(),
   role: roleEnum().notNull(),
+  /** A roster import created the account or confirmed its owner. Sign-up does not verify emails. */
+  isFromRoster: boolean().notNull().default(false),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
 
@@ -23,9 +26,32 @@ export const sessions = pgTable(
     profileId: uuid()
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
+    deviceName: text().notNull().default(''),
+    lastUsedAt: timestampColumn().notNull().defaultNow(),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.profileId)],
 );
 
+/** Anyone can request an email, so an emailed code must not replace one that the school issued. */
+export const codeChannelEnum = pgEnum('code_channel', ['email', 'school']);
+
+/** Single-use codes that set a password, at the first sign-in or as a reset. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    channel: codeChannelEnum().notNull(),
+    codeHash: text().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.profileId, table.channel] }),
+    index().on(table.codeHash),
+  ],
+);
+
+export type CodeChannel = (typeof codeChannelEnum.enumValues)[number];
 export type ProfileRow = typeof profiles.$inferSelect;

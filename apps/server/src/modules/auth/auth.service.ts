@@ -1,55 +1,63 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
-import { LIMITS } from '../../common/limits.js';
-import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
-import type { ProfileRow } from './auth.schema.js';
-import type { SignInRequest, SignUpRequest } from './dto/auth-requests.dto.js';
+import { ServerConfig } from '../../config/server-config.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
+import { IP_ADDRESS_LIMIT, SIGN_IN_LIMIT, TEACHER_CODE_LIMIT } from './auth-limits.js';
+import type { AuthOptions } from './dto/auth-options.dto.js';
+import type {
+  SignInRequest,
+  SignUpRequest,
+  UpdateProfileRequest,
+} from './dto/auth-requests.dto.js';
 import { type AuthSession, type Profile, toProfile } from './dto/profile.dto.js';
+import { hashSecret } from './hash-secret.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { SessionsService } from './sessions.service.js';
 
-const SIGN_IN_LIMIT: AttemptLimit = {
-  name: 'sign-in',
-  maxCount: LIMITS.signInMaxAttempts,
-  windowSec: LIMITS.attemptWindowSec,
-};
-
-const IP_ADDRESS_LIMIT: AttemptLimit = {
-  name: 'auth-ip',
-  maxCount: LIMITS.authMaxAttemptsPerIp,
-  windowSec: LIMITS.attemptWindowSec,
-};
-
 @Injectable()
 export class AuthService {
   constructor(
+    private readonly config: ServerConfig,
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
   ) {}
 
-  async signUp({ password, ...fields }: SignUpRequest, ipAddress: string): Promise<AuthSession> {
-    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
+  getOptions(): AuthOptions {
+    return {
+      requiresTeacherCode: this.config.teacherSignUpCode !== undefined,
+      sendsResetEmail: this.config.mail !== undefined,
+    };
+  }
 
-    const passwordHash = await hashPassword(password);
-    const profile = await this.profiles.insert({ ...fields, passwordHash });
+  async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
+    const { email, displayName, role } = request;
+    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
+    if (role === 'teacher') await this.assertTeacherCode(request.teacherCode ?? '', ipAddress);
+
+    const passwordHash = await hashPassword(request.password);
+    const profile = await this.profiles.insert({ email, displayName, role, passwordHash });
     if (!profile) {
       throw new ApiException(409, 'email_taken', 'An account with this email already exists.');
     }
-    return this.createSession(profile);
+    return this.sessions.createSession(profile, request.deviceName);
   }
 
-  async signIn({ email, password }: SignInRequest, ipAddress: string): Promise<AuthSession> {
+  async signIn(
+    { email, password, deviceName }: SignInRequest,
+    ipAddress: string,
+  ): Promise<AuthSession> {
     await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
     await this.attempts.consume(SIGN_IN_LIMIT, email);
 
     const profile = await this.profiles.findByEmail(email);
-    if (!profile || !(await verifyPassword(password, profile.passwordHash))) {
+    const isCorrect = await verifyPassword(password, profile?.passwordHash);
+    if (!profile || !isCorrect) {
       throw new ApiException(401, 'invalid_credentials', 'The email or password is not correct.');
     }
     await this.attempts.reset(SIGN_IN_LIMIT, email);
-    return this.createSession(profile);
+    return this.sessions.createSession(profile, deviceName);
   }
 
   async getProfile(profileId: string): Promise<Profile> {
@@ -58,7 +66,20 @@ export class AuthService {
     return toProfile(profile);
   }
 
-  private async createSession(profile: ProfileRow): Promise<AuthSession> {
-    return { token: await this.sessions.issueToken(profile.id), profile: toProfile(profile) };
+  async updateProfile(profileId: string, { displayName }: UpdateProfileRequest): Promise<Profile> {
+    return toProfile(await this.profiles.update(profileId, { displayName }));
+  }
+
+  private async assertTeacherCode(code: string, ipAddress: string): Promise<void> {
+    const expectedCode = this.config.teacherSignUpCode;
+    if (!expectedCode) return;
+
+    await this.attempts.consume(TEACHER_CODE_LIMIT, ipAddress);
+    // Comparing hashes keeps the duration from revealing a matching prefix.
+    if (hashSecret(code) !== hashSecret(expectedCode)) {
+      const message = 'Enter the teacher code that your school gave you.';
+      throw new ApiException(403, 'teacher_code_invalid', message);
+    }
+    await this.attempts.refund(TEACHER_CODE_LIMIT, ipAddress);
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 
@@ -10,6 +11,13 @@ export function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
 }
 
-export function verifyPassword(password: string, passwordHash: string): Promise<boolean> {
-  return limitConcurrency(() => bcrypt.compare(password, passwordHash));
+let unmatchableHash: Promise<string> | undefined;
+
+/** Takes as long without `passwordHash`, so the duration does not reveal whether an account exists. */
+export async function verifyPassword(
+  password: string,
+  passwordHash: string | null | undefined,
+): Promise<boolean> {
+  const hash = passwordHash ?? (await (unmatchableHash ??= hashPassword(randomUUID())));
+  return limitConcurrency(() => bcrypt.compare(password, hash));
 }

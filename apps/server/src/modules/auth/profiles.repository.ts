@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { Database } from '../../database/database.js';
+import { Database, type QueryExecutor } from '../../database/database.js';
 import { type ProfileRow, profiles } from './auth.schema.js';
 
 @Injectable()
@@ -15,6 +15,19 @@ export class ProfilesRepository {
       .onConflictDoNothing({ target: profiles.email })
       .returning();
     return profile;
+  }
+
+  async update(
+    id: string,
+    changes: Partial<ProfileRow>,
+    executor: QueryExecutor = this.database,
+  ): Promise<ProfileRow> {
+    const [profile] = await executor
+      .update(profiles)
+      .set(changes)
+      .where(eq(profiles.id, id))
+      .returning();
+    return profile!;
   }
 
   async findByEmail(email: string): Promise<ProfileRow | undefined> {

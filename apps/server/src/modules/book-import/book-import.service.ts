@@ -1,5 +1,6 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { isUUID } from 'class-validator';
+import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import type { FileStorage } from '../../storage/file-storage.js';
 import type { ExtraMedia } from '../catalog/dto/catalog-book.dto.js';
@@ -11,18 +12,9 @@ import { InputError } from './input-error.js';
 import { renderPages } from './pdf/pdf-workers.js';
 import type { RenderedPage } from './pdf/pdf.worker.js';
 
-/** Without 0, O, 1, I and L, which are confused in print. */
-const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
 export interface ImportOptions {
   signal: AbortSignal;
   onPageStored: () => void;
-}
-
-function generateCode(): string {
-  return Array.from({ length: LIMITS.bookCodeLength }, () =>
-    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
-  ).join('');
 }
 
 async function storePage(
@@ -114,7 +106,7 @@ export class BookImportService {
     if (!isUUID(bookId) || !(await this.repository.hasBook(bookId))) {
       throw new InputError([`bookId: no book has the ID ${JSON.stringify(bookId)}`]);
     }
-    const codes = Array.from({ length: count }, generateCode);
+    const codes = Array.from({ length: count }, () => generateCode(LIMITS.bookCodeLength));
     await this.repository.insertCodes(bookId, codes);
     return codes;
   }

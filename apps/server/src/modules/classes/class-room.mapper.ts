@@ -3,7 +3,7 @@ import type { ClassRow } from './classes.schema.js';
 import type { ClassRoom } from './dto/class-room.dto.js';
 import type { RosterRow } from './memberships.repository.js';
 
-export interface ClassDetails extends ClassRow {
+export interface ClassDetails extends Omit<ClassRow, 'rosterKey'> {
   teacherName: string;
   roster: RosterRow[];
   groups: Group[];
@@ -13,7 +13,13 @@ function toTeacherView({ roster, ...details }: ClassDetails): ClassRoom {
   const listStudents = (status: RosterRow['status']) =>
     roster
       .filter((row) => row.status === status)
-      .map(({ id, displayName, joinedAt, email }) => ({ id, displayName, joinedAt, email }));
+      .map(({ id, displayName, joinedAt, email, isFromRoster }) => ({
+        id,
+        displayName,
+        joinedAt,
+        email,
+        isFromRoster,
+      }));
   return { ...details, students: listStudents('active'), removedStudents: listStudents('removed') };
 }
 

@@ -20,6 +20,6 @@ import { MembershipsService } from './memberships.service.js';
     MembershipsRepository,
     GroupsRepository,
   ],
-  exports: [ClassesRepository, MembershipsRepository, GroupsRepository],
+  exports: [ClassesRepository, MembershipsRepository, MembershipsService, GroupsRepository],
 })
 export class ClassesModule {}

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { profiles } from '../auth/auth.schema.js';
@@ -29,9 +30,12 @@ export class ClassesRepository {
   findVisible(
     user: AuthenticatedUser,
     classId?: string,
-  ): Promise<(ClassRow & { teacherName: string })[]> {
+  ): Promise<(Omit<ClassRow, 'rosterKey'> & { teacherName: string })[]> {
     return this.database
-      .select({ ...getTableColumns(classes), teacherName: profiles.displayName })
+      .select({
+        ...omit(getTableColumns(classes), ['rosterKey']),
+        teacherName: profiles.displayName,
+      })
       .from(classes)
       .innerJoin(profiles, eq(profiles.id, classes.teacherId))
       .where(and(this.isVisibleTo(user), classId ? eq(classes.id, classId) : undefined))
@@ -40,6 +44,20 @@ export class ClassesRepository {
 
   lockById(transaction: Transaction, classId: string): Promise<ClassRow | undefined> {
     return this.lockWhere(transaction, eq(classes.id, classId));
+  }
+
+  /** Locks the classes that the user teaches or has a membership in, in a fixed order. */
+  lockByUser(transaction: Transaction, userId: string): Promise<ClassRow[]> {
+    const memberClassIds = transaction
+      .select({ classId: memberships.classId })
+      .from(memberships)
+      .where(eq(memberships.studentId, userId));
+    return transaction
+      .select()
+      .from(classes)
+      .where(or(eq(classes.teacherId, userId), inArray(classes.id, memberClassIds)))
+      .orderBy(classes.id)
+      .for('no key update');
   }
 
   lockByJoinCode(transaction: Transaction, joinCode: string): Promise<ClassRow | undefined> {

@@ -14,6 +14,8 @@ export const classes = pgTable(
     joinCode: text().notNull().unique('classes_join_code_unique'),
     joiningOpen: boolean().notNull().default(true),
     archived: boolean().notNull().default(false),
+    /** Identifies the class in later roster imports, even after its teacher renames it. */
+    rosterKey: text(),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.teacherId)],
@@ -32,6 +34,8 @@ export const memberships = pgTable(
       .notNull()
       .references(() => profiles.id),
     status: membershipStatusEnum().notNull().default('active'),
+    /** A roster import enrolled the student, so the teacher may issue password reset codes. */
+    isFromRoster: boolean().notNull().default(false),
     joinedAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [

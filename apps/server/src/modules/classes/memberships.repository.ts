@@ -8,6 +8,7 @@ export interface RosterRow {
   classId: string;
   status: MembershipStatus;
   joinedAt: Date;
+  isFromRoster: boolean;
   id: string;
   displayName: string;
   email: string;
@@ -27,6 +28,7 @@ export class MembershipsRepository {
         classId: memberships.classId,
         status: memberships.status,
         joinedAt: memberships.joinedAt,
+        isFromRoster: memberships.isFromRoster,
         id: profiles.id,
         displayName: profiles.displayName,
         email: profiles.email,
@@ -45,16 +47,20 @@ export class MembershipsRepository {
     return rows.map((row) => row.studentId);
   }
 
+  async find(transaction: Transaction, classId: string, studentId: string) {
+    const [row] = await transaction
+      .select()
+      .from(memberships)
+      .where(isMembership(classId, studentId));
+    return row;
+  }
+
   async findStatus(
     transaction: Transaction,
     classId: string,
     studentId: string,
   ): Promise<MembershipStatus | undefined> {
-    const [row] = await transaction
-      .select({ status: memberships.status })
-      .from(memberships)
-      .where(isMembership(classId, studentId));
-    return row?.status;
+    return (await this.find(transaction, classId, studentId))?.status;
   }
 
   async insert(transaction: Transaction, classId: string, studentId: string): Promise<void> {

@@ -85,6 +85,18 @@ export class MembershipsService {
     await this.realtime.publish([teacherId], 'class.updated', { classId });
   }
 
+  /** Ends any membership without a notice. The caller holds the class's lock. */
+  async eraseMembership(
+    transaction: Transaction,
+    classId: string,
+    studentId: string,
+  ): Promise<void> {
+    if ((await this.memberships.findStatus(transaction, classId, studentId)) === 'active') {
+      await this.leaveThreads(transaction, classId, studentId);
+    }
+    await this.memberships.delete(transaction, classId, studentId);
+  }
+
   private async addStudent(
     transaction: Transaction,
     { id: classId, teacherId, archived, joiningOpen }: ClassRow,

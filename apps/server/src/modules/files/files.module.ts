@@ -20,6 +20,6 @@ import { UploadsService } from './uploads.service.js';
     QuotaService,
     UploadsService,
   ],
-  exports: [FileVerificationService, QuotaService],
+  exports: [FileCleanupService, FileVerificationService, QuotaService],
 })
 export class FilesModule {}

@@ -18,22 +18,33 @@ export class ThreadMembersRepository {
     audience: Audience,
     teacherId: string,
   ): Promise<string> {
-    const [thread] = await transaction
+    const [threadId] = await this.openThreads(transaction, [audience], teacherId);
+    return threadId!;
+  }
+
+  async openThreads(
+    transaction: Transaction,
+    audiences: Audience[],
+    teacherId: string,
+  ): Promise<string[]> {
+    const rows = await transaction
       .insert(threads)
-      .values(audience)
+      .values(audiences)
       .onConflictDoUpdate({
         target: [threads.classId, threads.audienceId, threads.audienceType],
         set: { archived: false },
       })
       .returning();
-    const { id: threadId, clockAt: joinedAt } = thread!;
 
-    const members = [{ threadId, joinedAt, userId: teacherId, isTeacher: true }];
-    if (audience.audienceType === 'student') {
-      members.push({ threadId, joinedAt, userId: audience.audienceId, isTeacher: false });
-    }
+    const members = rows.flatMap(
+      ({ id: threadId, clockAt: joinedAt, audienceType, audienceId }) => {
+        const teacher = { threadId, joinedAt, userId: teacherId, isTeacher: true };
+        const student = { threadId, joinedAt, userId: audienceId, isTeacher: false };
+        return audienceType === 'student' ? [teacher, student] : [teacher];
+      },
+    );
     await transaction.insert(threadMembers).values(members).onConflictDoNothing();
-    return threadId;
+    return rows.map((row) => row.id);
   }
 
   /** Returns the thread's ID. */

@@ -1,12 +1,14 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
-import { IsEmail, MinLength, ValidateBy } from 'class-validator';
+import { IsEmail, IsString, MinLength, ValidateBy } from 'class-validator';
 import { type Role, ROLES } from '../../../common/authenticated-user.js';
 import { LIMITS } from '../../../common/limits.js';
+import { normalizeCode } from '../../../common/normalize-code.js';
 import {
   EnumField,
   TextField,
   TransformString,
+  ValidateIfPresent,
 } from '../../../common/validation/field.decorators.js';
 
 function EmailField() {
@@ -36,27 +38,85 @@ function PasswordField(minLength: number, message: string) {
   );
 }
 
-export class SignInRequest {
+function CurrentPasswordField() {
+  return PasswordField(1, 'Enter your password.');
+}
+
+function NewPasswordField() {
+  const minLength = LIMITS.passwordMinLength;
+  return PasswordField(minLength, `Use at least ${minLength} characters for your password.`);
+}
+
+function DisplayNameField() {
+  return TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength });
+}
+
+function CodeField({ optional = false } = {}) {
+  const description = 'Letter case, spaces and dashes are ignored.';
+  return applyDecorators(
+    ApiProperty({ type: String, required: !optional, description }),
+    ValidateIfPresent({ optional }),
+    TransformString(normalizeCode),
+    IsString({ message: 'Enter the code.' }),
+  );
+}
+
+export class ResetEmailRequest {
+  @EmailField()
+  email!: string;
+}
+
+class SessionRequest {
   @EmailField()
   email!: string;
 
-  @PasswordField(1, 'Enter your password.')
+  @TextField({
+    label: 'The device name',
+    minLength: 0,
+    maxLength: LIMITS.deviceNameMaxLength,
+    optional: true,
+  })
+  deviceName?: string;
+}
+
+export class SignInRequest extends SessionRequest {
+  @CurrentPasswordField()
   password!: string;
 }
 
-export class SignUpRequest {
-  @EmailField()
-  email!: string;
-
-  @PasswordField(
-    LIMITS.passwordMinLength,
-    `Use at least ${LIMITS.passwordMinLength} characters for your password.`,
-  )
+export class SignUpRequest extends SessionRequest {
+  @NewPasswordField()
   password!: string;
 
-  @TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength })
+  @DisplayNameField()
   displayName!: string;
 
   @EnumField(ROLES, { enumName: 'Role', message: 'Choose teacher or student.' })
   role!: Role;
+
+  @CodeField({ optional: true })
+  teacherCode?: string;
+}
+
+export class CodeSignInRequest extends SessionRequest {
+  @CodeField()
+  code!: string;
+
+  @NewPasswordField()
+  newPassword!: string;
+}
+
+export class UpdateProfileRequest {
+  @DisplayNameField()
+  displayName!: string;
+}
+
+export class ConfirmPasswordRequest {
+  @CurrentPasswordField()
+  currentPassword!: string;
+}
+
+export class ChangePasswordRequest extends ConfirmPasswordRequest {
+  @NewPasswordField()
+  newPassword!: string;
 }

@@ -13,6 +13,9 @@ export class ClassStudent {
 
   @ApiPropertyOptional({ format: 'email', description: 'Teacher only.' })
   email?: string;
+
+  @ApiPropertyOptional({ description: 'Teacher only. Whether a reset code can be issued.' })
+  isFromRoster?: boolean;
 }
 
 export class ClassRoom {

@@ -1,0 +1,32 @@
+import { stringify } from 'csv-stringify/sync';
+import { SignInCodesRepository } from '../modules/auth/sign-in-codes.repository.js';
+import { RealtimePublisher } from '../modules/realtime/realtime.publisher.js';
+import { readRosterFile } from '../modules/roster/roster-file.js';
+import {
+  type RosterImportOptions,
+  RosterImportService,
+} from '../modules/roster/roster-import.service.js';
+import { ThreadMembersRepository } from '../modules/threads/thread-members.repository.js';
+import { runWithDatabase } from './run-with-database.js';
+
+const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];
+
+export async function runImportRoster(path: string, options: RosterImportOptions): Promise<void> {
+  const rows = await readRosterFile(path);
+  const { counts, codeRows } = await runWithDatabase((database, pool) =>
+    new RosterImportService(
+      database,
+      new ThreadMembersRepository(database),
+      new SignInCodesRepository(database),
+      new RealtimePublisher(pool),
+    ).importRoster(rows, options),
+  );
+
+  const summary = Object.entries(counts).map(([name, count]) => `${name}: ${count}`);
+  console.error(`${options.dryRun ? 'Dry run. Would add' : 'Added'} ${summary.join(', ')}.`);
+  if (options.dryRun) return;
+  // Without a byte order mark, Excel misreads accented names.
+  const csvOptions = { columns: CODE_COLUMNS, header: true, bom: true, escape_formulas: true };
+  // Quotes keep a name whole in a spreadsheet that also splits cells at semicolons.
+  process.stdout.write(stringify(codeRows, { ...csvOptions, quoted_match: /[;\t]/ }));
+}

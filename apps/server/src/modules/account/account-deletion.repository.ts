@@ -1,0 +1,79 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Transaction } from '../../database/database.js';
+import { bookLicences } from '../catalog/catalog.schema.js';
+import { classes } from '../classes/classes.schema.js';
+import { files } from '../files/files.schema.js';
+import { groups } from '../groups/groups.schema.js';
+import { homeworkProgress } from '../homework/homework.schema.js';
+import { libraryItems } from '../library/library.schema.js';
+import { attachments, messages } from '../messages/messages.schema.js';
+import { advanceThreadClock } from '../threads/thread-clock.js';
+import { threadMembers, threads } from '../threads/threads.schema.js';
+
+/** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */
+@Injectable()
+export class AccountDeletionRepository {
+  /** Returns the keys of the user's files, all of which have now expired. */
+  async deleteLibrary(transaction: Transaction, userId: string): Promise<string[]> {
+    await transaction.delete(bookLicences).where(eq(bookLicences.ownerId, userId));
+    await transaction.delete(libraryItems).where(eq(libraryItems.ownerId, userId));
+    const rows = await transaction
+      .update(files)
+      .set({ countsTowardQuota: false, expiresAt: sql`now()` })
+      .where(eq(files.ownerId, userId))
+      .returning({ key: files.key });
+    return rows.map((row) => row.key);
+  }
+
+  async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
+    await this.eraseMessages(transaction, eq(messages.senderId, studentId));
+    await transaction.delete(homeworkProgress).where(eq(homeworkProgress.studentId, studentId));
+    await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
+  }
+
+  /** Also erases what only the teacher could see: focus notes and withdrawn messages. */
+  async archiveClasses(transaction: Transaction, teacherId: string): Promise<void> {
+    const isOwnClass = eq(classes.teacherId, teacherId);
+    const classIds = transaction.select({ id: classes.id }).from(classes).where(isOwnClass);
+    await transaction.update(classes).set({ archived: true, joiningOpen: false }).where(isOwnClass);
+    await transaction
+      .update(groups)
+      .set({ focusNote: null })
+      .where(inArray(groups.classId, classIds));
+    await this.eraseMessages(
+      transaction,
+      and(eq(messages.senderId, teacherId), eq(messages.removed, true))!,
+    );
+  }
+
+  /** Leaves empty tombstones, each with its own new updatedAt, which catch-up pages by. */
+  private async eraseMessages(transaction: Transaction, condition: SQL): Promise<void> {
+    const messageIds = transaction.select({ id: messages.id }).from(messages).where(condition);
+    await transaction.delete(attachments).where(inArray(attachments.messageId, messageIds));
+
+    const threadRows = await transaction
+      .selectDistinct({ threadId: messages.threadId })
+      .from(messages)
+      .where(condition)
+      .orderBy(messages.threadId);
+    for (const { threadId } of threadRows) {
+      const startAt = await advanceThreadClock(transaction, threadId);
+      await transaction.execute(sql`
+        with erased as (
+          update ${messages} set removed = true, text = '', updated_at = numbered.updated_at
+          from (
+            select id,
+              ${startAt}::timestamptz + row_number() over () * interval '1 millisecond' as updated_at
+            from ${messages} where thread_id = ${threadId} and ${condition}
+          ) numbered
+          where messages.id = numbered.id
+          returning numbered.updated_at
+        )
+        update ${threads} set (clock_at, updated_at) = (
+          select max(erased.updated_at), max(erased.updated_at) from erased
+        )
+        where id = ${threadId}`);
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import { Injectable, Logger } from '@nestjs/common';
+import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { Database, type Transaction } from '../../database/database.js';
+import { CredentialsService } from '../auth/credentials.service.js';
+import { ProfilesRepository } from '../auth/profiles.repository.js';
+import { ClassesRepository } from '../classes/classes.repository.js';
+import { MembershipsRepository } from '../classes/memberships.repository.js';
+import { MembershipsService } from '../classes/memberships.service.js';
+import { FileCleanupService } from '../files/file-cleanup.service.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { AccountDeletionRepository } from './account-deletion.repository.js';
+
+const ANONYMOUS_NAMES = { student: 'Former student', teacher: 'Former teacher' };
+
+interface ClassChange {
+  classId: string;
+  recipientIds: string[];
+}
+
+@Injectable()
+export class AccountDeletionService {
+  private readonly logger = new Logger(AccountDeletionService.name);
+
+  constructor(
+    private readonly database: Database,
+    private readonly repository: AccountDeletionRepository,
+    private readonly credentials: CredentialsService,
+    private readonly profiles: ProfilesRepository,
+    private readonly classes: ClassesRepository,
+    private readonly membershipRows: MembershipsRepository,
+    private readonly memberships: MembershipsService,
+    private readonly fileCleanup: FileCleanupService,
+    private readonly realtime: RealtimePublisher,
+  ) {}
+
+  async deleteAccount(user: AuthenticatedUser, password: string): Promise<void> {
+    await this.credentials.assertPassword(user.id, password);
+
+    const { classChanges, fileKeys } = await this.database.transaction(async (transaction) => {
+      const classChanges = await this.leaveClasses(transaction, user);
+      const fileKeys = await this.repository.deleteLibrary(transaction, user.id);
+      await this.anonymizeProfile(transaction, user);
+      return { classChanges, fileKeys };
+    });
+
+    for (const { classId, recipientIds } of classChanges) {
+      await this.realtime.publish(recipientIds, 'class.updated', { classId });
+    }
+    // Files that students received stay. The hourly cleanup repeats any deletion that fails here.
+    for (const key of fileKeys) {
+      await this.fileCleanup.discardUpload(user.id, key).catch((error) => this.logger.error(error));
+    }
+  }
+
+  private async leaveClasses(
+    transaction: Transaction,
+    { id: userId, role }: AuthenticatedUser,
+  ): Promise<ClassChange[]> {
+    const changes: ClassChange[] = [];
+    for (const { id: classId, teacherId } of await this.classes.lockByUser(transaction, userId)) {
+      if (role === 'student') await this.memberships.eraseMembership(transaction, classId, userId);
+      const studentIds = await this.membershipRows.findActiveStudentIds(transaction, classId);
+      changes.push({ classId, recipientIds: [teacherId, ...studentIds] });
+    }
+    if (role === 'student') await this.repository.deleteStudentActivity(transaction, userId);
+    else await this.repository.archiveClasses(transaction, userId);
+    return changes;
+  }
+
+  /** The row stays for the messages and book codes that refer to it. Its email is not an address. */
+  private async anonymizeProfile(
+    transaction: Transaction,
+    { id, role }: AuthenticatedUser,
+  ): Promise<void> {
+    await this.credentials.replaceCredentials(transaction, id, null);
+    const changes = { email: `deleted:${id}`, displayName: ANONYMOUS_NAMES[role] };
+    await this.profiles.update(id, changes, transaction);
+  }
+}

@@ -1,0 +1,96 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
+import { classes, memberships } from '../classes/classes.schema.js';
+import { files } from '../files/files.schema.js';
+import { homework, homeworkProgress } from '../homework/homework.schema.js';
+import { libraryItems } from '../library/library.schema.js';
+import { attachments, messages } from '../messages/messages.schema.js';
+import { threads } from '../threads/threads.schema.js';
+
+/** Each query lists its columns, so a new column or another person's data is left out by default. */
+@Injectable()
+export class AccountExportRepository {
+  constructor(private readonly database: Database) {}
+
+  findBooks(userId: string) {
+    return this.database
+      .select({ id: catalogBooks.id, title: catalogBooks.title, addedAt: bookLicences.addedAt })
+      .from(bookLicences)
+      .innerJoin(catalogBooks, eq(catalogBooks.id, bookLicences.catalogBookId))
+      .where(eq(bookLicences.ownerId, userId));
+  }
+
+  findClasses(userId: string) {
+    const { id, name, schoolYear, archived } = classes;
+    const joinedClassIds = this.database
+      .select({ classId: memberships.classId })
+      .from(memberships)
+      .where(and(eq(memberships.studentId, userId), eq(memberships.status, 'active')));
+    return this.database
+      .select({ id, name, schoolYear, archived })
+      .from(classes)
+      .where(or(eq(classes.teacherId, userId), inArray(id, joinedClassIds)));
+  }
+
+  findSentMessages(userId: string) {
+    const { id, text, sentAt, removed } = messages;
+    const { title, dueDate, steps } = homework;
+    const attachmentList = sql<object[]>`(
+      select coalesce(json_agg(json_build_object(
+        'type', type, 'title', title, 'fileKey', file_key, 'snapshotKey', snapshot_key
+      ) order by position), '[]')
+      from ${attachments} where message_id = ${id}
+    )`;
+    return this.database
+      .select({
+        id,
+        className: classes.name,
+        audienceType: threads.audienceType,
+        sentAt,
+        text,
+        removed,
+        attachments: attachmentList,
+        homework: { title, dueDate, steps },
+      })
+      .from(messages)
+      .innerJoin(threads, eq(threads.id, messages.threadId))
+      .innerJoin(classes, eq(classes.id, threads.classId))
+      .leftJoin(homework, eq(homework.messageId, id))
+      .where(and(eq(messages.senderId, userId), eq(messages.kind, 'message')))
+      .orderBy(sentAt);
+  }
+
+  findHomeworkProgress(userId: string) {
+    const { done, completedStepIds, changedAt } = homeworkProgress;
+    return this.database
+      .select({
+        title: homework.title,
+        dueDate: homework.dueDate,
+        done,
+        completedStepIds,
+        changedAt,
+      })
+      .from(homeworkProgress)
+      .innerJoin(homework, eq(homework.messageId, homeworkProgress.messageId))
+      .where(eq(homeworkProgress.studentId, userId));
+  }
+
+  findFiles(userId: string) {
+    const { key, kind, extension, sizeBytes, createdAt } = files;
+    return this.database
+      .select({
+        key,
+        kind,
+        extension,
+        sizeBytes,
+        createdAt,
+        itemId: libraryItems.id,
+        title: libraryItems.title,
+      })
+      .from(files)
+      .leftJoin(libraryItems, eq(libraryItems.fileKey, key))
+      .where(and(eq(files.ownerId, userId), isNull(files.receivedBytes)));
+  }
+}

@@ -1,0 +1,26 @@
+import { Module } from '@nestjs/common';
+import { AttemptsModule } from '../attempts/attempts.module.js';
+import { AuthModule } from '../auth/auth.module.js';
+import { ClassesModule } from '../classes/classes.module.js';
+import { FilesModule } from '../files/files.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
+import { AccountDeletionRepository } from './account-deletion.repository.js';
+import { AccountDeletionService } from './account-deletion.service.js';
+import { AccountExportRepository } from './account-export.repository.js';
+import { AccountExportService } from './account-export.service.js';
+import { AccountController } from './account.controller.js';
+import { StudentResetController } from './student-reset.controller.js';
+import { StudentResetService } from './student-reset.service.js';
+
+@Module({
+  imports: [AttemptsModule, AuthModule, ClassesModule, FilesModule, RealtimeModule],
+  controllers: [AccountController, StudentResetController],
+  providers: [
+    AccountDeletionRepository,
+    AccountDeletionService,
+    AccountExportRepository,
+    AccountExportService,
+    StudentResetService,
+  ],
+})
+export class AccountModule {}

@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { Database } from '../../database/database.js';
+import type { SignInCode } from '../auth/dto/sign-in-code.dto.js';
+import { SignInCodesRepository } from '../auth/sign-in-codes.repository.js';
+import { assertEditableClass } from '../classes/class-access.js';
+import { ClassesRepository } from '../classes/classes.repository.js';
+import { MembershipsRepository } from '../classes/memberships.repository.js';
+
+@Injectable()
+export class StudentResetService {
+  constructor(
+    private readonly database: Database,
+    private readonly classes: ClassesRepository,
+    private readonly memberships: MembershipsRepository,
+    private readonly codes: SignInCodesRepository,
+  ) {}
+
+  /** A code opens the whole account, and any teacher can get a student to enter a join code. */
+  issueCode(teacherId: string, classId: string, studentId: string): Promise<SignInCode> {
+    return this.database.transaction(async (transaction) => {
+      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      const membership = await this.memberships.find(transaction, classId, studentId);
+      if (membership?.status !== 'active') {
+        throw ApiException.notFound('This student is not in the class.');
+      }
+      if (!membership.isFromRoster) {
+        throw ApiException.forbidden(
+          'This student joined with a code. Ask your school for a reset code.',
+        );
+      }
+      return this.codes.issueCode(studentId, 'reset', transaction);
+    });
+  }
+}

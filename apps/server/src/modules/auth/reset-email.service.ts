@@ -1,0 +1,56 @@
+import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
+import { MailService } from '../mail/mail.service.js';
+import { IP_ADDRESS_LIMIT, RESET_EMAIL_LIMIT } from './auth-limits.js';
+import { ProfilesRepository } from './profiles.repository.js';
+import { SignInCodesRepository } from './sign-in-codes.repository.js';
+
+// The text omits the display name, which whoever signed up with this address chose.
+function createEmailText(code: string): string {
+  return [
+    'Enter this code in Deskleaf to choose a new password:',
+    code,
+    `It works once, within ${LIMITS.emailedCodeExpiryMin} minutes.`,
+    'If you did not ask for it, ignore this email. Your password stays the same.',
+  ].join('\n\n');
+}
+
+@Injectable()
+export class ResetEmailService implements OnModuleDestroy {
+  private readonly logger = new Logger(ResetEmailService.name);
+  private readonly pendingDeliveries = new Set<Promise<void>>();
+
+  constructor(
+    private readonly profiles: ProfilesRepository,
+    private readonly codes: SignInCodesRepository,
+    private readonly attempts: AttemptsService,
+    private readonly mail: MailService,
+  ) {}
+
+  /** Resolves before the account is looked up, so no outcome or duration reveals that it exists. */
+  async requestEmail(email: string, ipAddress: string): Promise<void> {
+    if (!this.mail.isConfigured) {
+      throw ApiException.forbidden('Your school does not send codes by email. Ask it for one.');
+    }
+    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.consume(RESET_EMAIL_LIMIT, email);
+
+    const delivery = this.deliverCode(email)
+      .catch((error) => this.logger.error(error))
+      .finally(() => this.pendingDeliveries.delete(delivery));
+    this.pendingDeliveries.add(delivery);
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await Promise.all(this.pendingDeliveries);
+  }
+
+  private async deliverCode(email: string): Promise<void> {
+    const profile = await this.profiles.findByEmail(email);
+    if (!profile) return;
+    const { code } = await this.codes.issueCode(profile.id, 'email');
+    await this.mail.sendText(email, 'Your Deskleaf code', createEmailText(code));
+  }
+}

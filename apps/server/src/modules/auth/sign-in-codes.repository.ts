@@ -1,0 +1,78 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import { generateCode } from '../../common/generate-code.js';
+import { LIMITS } from '../../common/limits.js';
+import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
+import { type CodeChannel, profiles, signInCodes } from './auth.schema.js';
+import type { SignInCode } from './dto/sign-in-code.dto.js';
+import { hashSecret } from './hash-secret.js';
+
+const CODE_KINDS = {
+  email: { channel: 'email', expiryMin: LIMITS.emailedCodeExpiryMin },
+  reset: { channel: 'school', expiryMin: LIMITS.resetCodeExpiryHours * 60 },
+  roster: { channel: 'school', expiryMin: LIMITS.rosterCodeExpiryDays * 24 * 60 },
+} satisfies Record<string, { channel: CodeChannel; expiryMin: number }>;
+
+const isUnexpired = gt(signInCodes.expiresAt, sql`now()`);
+
+@Injectable()
+export class SignInCodesRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Replaces the account's earlier code of the same channel. Only the hash is stored. */
+  async issueCode(
+    profileId: string,
+    kind: keyof typeof CODE_KINDS,
+    executor: QueryExecutor = this.database,
+  ): Promise<SignInCode> {
+    const { channel, expiryMin } = CODE_KINDS[kind];
+    const code = generateCode(LIMITS.signInCodeLength);
+    const values = {
+      codeHash: hashSecret(code),
+      expiresAt: sql`now() + make_interval(mins => ${expiryMin})`,
+    };
+    const [row] = await executor
+      .insert(signInCodes)
+      .values({ profileId, channel, ...values })
+      .onConflictDoUpdate({ target: [signInCodes.profileId, signInCodes.channel], set: values })
+      .returning({ expiresAt: signInCodes.expiresAt });
+    const characterGroups = chunk([...code], 4).map((characters) => characters.join(''));
+    return { code: characterGroups.join('-'), expiresAt: row!.expiresAt };
+  }
+
+  /** Deletes a matching, unexpired code and returns its profile ID. `code` is normalized. */
+  async consumeCode(
+    transaction: Transaction,
+    email: string,
+    code: string,
+  ): Promise<string | undefined> {
+    const profileIds = transaction
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(eq(profiles.email, email));
+    const [row] = await transaction
+      .delete(signInCodes)
+      .where(
+        and(
+          eq(signInCodes.codeHash, hashSecret(code)),
+          inArray(signInCodes.profileId, profileIds),
+          isUnexpired,
+        ),
+      )
+      .returning({ profileId: signInCodes.profileId });
+    return row?.profileId;
+  }
+
+  async findSchoolCodeHolderIds(transaction: Transaction): Promise<Set<string>> {
+    const rows = await transaction
+      .select({ profileId: signInCodes.profileId })
+      .from(signInCodes)
+      .where(and(eq(signInCodes.channel, 'school'), isUnexpired));
+    return new Set(rows.map((row) => row.profileId));
+  }
+
+  async deleteByProfile(transaction: Transaction, profileId: string): Promise<void> {
+    await transaction.delete(signInCodes).where(eq(signInCodes.profileId, profileId));
+  }
+}

@@ -1,0 +1,183 @@
+import { TransactionRollbackError } from 'drizzle-orm';
+import { LIMITS } from '../../common/limits.js';
+import type { Database, Transaction } from '../../database/database.js';
+import type { ProfileRow } from '../auth/auth.schema.js';
+import type { SignInCodesRepository } from '../auth/sign-in-codes.repository.js';
+import type { ClassRow } from '../classes/classes.schema.js';
+import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import type { ThreadMembersRepository } from '../threads/thread-members.repository.js';
+import {
+  createRosterPlan,
+  getClassKey,
+  type PlannedClass,
+  type PlannedPerson,
+} from './roster-plan.js';
+import { assertNoFaults, type RosterRow } from './roster-row.js';
+import { RosterRepository } from './roster.repository.js';
+
+export interface RosterImportOptions {
+  dryRun?: boolean;
+  includeExisting?: boolean;
+  newCodes?: boolean;
+}
+
+interface RosterImportResult {
+  counts: Record<'accounts' | 'classes' | 'memberships' | 'licences' | 'codes', number>;
+  codeRows: Record<'name' | 'email' | 'role' | 'classes' | 'code' | 'expires', string>[];
+  classChanges: { classId: string; recipientIds: string[] }[];
+}
+
+interface ImportRun {
+  transaction: Transaction;
+  repository: RosterRepository;
+  options: RosterImportOptions;
+  result: RosterImportResult;
+  profilesByEmail: Map<string, ProfileRow>;
+}
+
+/** Sign-up does not verify emails, so an account that predates the roster could be an impostor's. */
+function findAccountFaults(
+  person: PlannedPerson,
+  { profilesByEmail, options }: ImportRun,
+): string[] {
+  const { role, isFromRoster, displayName } = profilesByEmail.get(person.email)!;
+  const subject = `${person.firstRow.locateCell(`${person.role}Email`)}: ${person.email}`;
+  if (role !== person.role) return [`${subject} belongs to a ${role} account`];
+  if (isFromRoster || options.includeExisting) return [];
+  return [
+    `${subject} signed up in the app as ${JSON.stringify(displayName)}. If that is the right person, add --include-existing`,
+  ];
+}
+
+export class RosterImportService {
+  constructor(
+    private readonly database: Database,
+    private readonly threadMembers: ThreadMembersRepository,
+    private readonly codes: SignInCodesRepository,
+    private readonly realtime: RealtimePublisher,
+  ) {}
+
+  /** All or nothing. A dry run performs the same writes and rolls them back. */
+  async importRoster(rows: RosterRow[], options: RosterImportOptions): Promise<RosterImportResult> {
+    const counts = { accounts: 0, classes: 0, memberships: 0, licences: 0, codes: 0 };
+    const result: RosterImportResult = { counts, codeRows: [], classChanges: [] };
+    try {
+      await this.database.transaction(async (transaction) => {
+        const repository = new RosterRepository(transaction);
+        await this.storeRows(rows, {
+          transaction,
+          repository,
+          options,
+          result,
+          profilesByEmail: new Map(),
+        });
+        if (options.dryRun) transaction.rollback();
+      });
+    } catch (error) {
+      if (error instanceof TransactionRollbackError) return result;
+      throw error;
+    }
+    for (const { classId, recipientIds } of result.classChanges) {
+      await this.realtime.publish(recipientIds, 'class.updated', { classId });
+    }
+    return result;
+  }
+
+  private async storeRows(rows: RosterRow[], run: ImportRun): Promise<void> {
+    await run.repository.lockImports();
+    const plan = createRosterPlan(rows, await run.repository.findBooks());
+    const people = [...plan.people.values()];
+    await this.storePeople(people, run);
+    await this.issueCodes(people, run);
+    for (const plannedClass of plan.classes.values()) {
+      await this.enrolStudents(await this.ensureClass(plannedClass, run), plannedClass, run);
+    }
+  }
+
+  private async storePeople(people: PlannedPerson[], run: ImportRun): Promise<void> {
+    const { repository, profilesByEmail, result } = run;
+    const emails = people.map(({ email }) => email);
+    result.counts.accounts = await repository.insertProfiles(people);
+    for (const profile of await repository.findProfiles(emails))
+      profilesByEmail.set(profile.email, profile);
+    assertNoFaults(people.flatMap((person) => findAccountFaults(person, run)));
+    await repository.confirmProfiles(emails);
+
+    const licences = people.flatMap(({ email, bookIds }) =>
+      [...bookIds].map((catalogBookId) => ({
+        ownerId: profilesByEmail.get(email)!.id,
+        catalogBookId,
+      })),
+    );
+    result.counts.licences = await repository.insertLicences(licences);
+  }
+
+  /** Skips holders of a valid code, so repeating an import does not invalidate printed codes. */
+  private async issueCodes(people: PlannedPerson[], run: ImportRun): Promise<void> {
+    const { transaction, profilesByEmail, options, result } = run;
+    const holderIds = await this.codes.findSchoolCodeHolderIds(transaction);
+    for (const { email, role, classNames } of people) {
+      const { id, displayName: name, passwordHash } = profilesByEmail.get(email)!;
+      if (passwordHash !== null || (holderIds.has(id) && !options.newCodes)) continue;
+      const { code, expiresAt } = await this.codes.issueCode(id, 'roster', transaction);
+      const classes = [...classNames].join(' | ');
+      result.codeRows.push({
+        name,
+        email,
+        role,
+        classes,
+        code,
+        expires: expiresAt.toISOString().slice(0, 10),
+      });
+    }
+    result.counts.codes = result.codeRows.length;
+  }
+
+  private async ensureClass({ firstRow }: PlannedClass, run: ImportRun): Promise<ClassRow> {
+    const { className: name, schoolYear, teacherEmail } = firstRow;
+    const teacherId = run.profilesByEmail.get(teacherEmail)!.id;
+    const rosterKey = getClassKey(name, schoolYear);
+    const ownClasses = await run.repository.lockClasses(teacherId);
+    const existingClass =
+      ownClasses.find((row) => row.rosterKey === rosterKey) ??
+      ownClasses.find((row) => getClassKey(row.name, row.schoolYear) === rosterKey);
+    if (existingClass) return existingClass;
+
+    run.result.counts.classes += 1;
+    return run.repository.insertClass({ teacherId, name, schoolYear, rosterKey });
+  }
+
+  private async enrolStudents(
+    classRow: ClassRow,
+    { firstRow, studentEmails }: PlannedClass,
+    run: ImportRun,
+  ): Promise<void> {
+    const { transaction, repository, result } = run;
+    const { id: classId, teacherId } = classRow;
+    const studentIds = [...studentEmails].map((email) => run.profilesByEmail.get(email)!.id);
+    const memberships = await repository.findMemberships(classId);
+    const newIds = studentIds.filter((id) => !memberships.some((row) => row.studentId === id));
+    const studentCount =
+      newIds.length + memberships.filter((row) => row.status === 'active').length;
+
+    const subject = `${firstRow.locateCell('className')}: ${JSON.stringify(classRow.name)}`;
+    if (studentCount > LIMITS.classMaxStudents) {
+      assertNoFaults([
+        `${subject} would have ${studentCount} students, over the limit of ${LIMITS.classMaxStudents}`,
+      ]);
+    }
+    if (classRow.archived && newIds.length > 0) assertNoFaults([`${subject} is archived`]);
+
+    await repository.upsertMemberships(classId, studentIds);
+    if (newIds.length === 0) return;
+    const privateAudiences = newIds.map(
+      (audienceId) => ({ classId, audienceType: 'student', audienceId }) as const,
+    );
+    await this.threadMembers.openThreads(transaction, privateAudiences, teacherId);
+    const classAudience = { classId, audienceType: 'class', audienceId: classId } as const;
+    const threadId = await this.threadMembers.openThread(transaction, classAudience, teacherId);
+    await this.threadMembers.addStudents(transaction, threadId, newIds);
+    result.counts.memberships += newIds.length;
+    result.classChanges.push({ classId, recipientIds: [teacherId, ...newIds] });
+  }
+}

@@ -1,0 +1,105 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { PgInsertValue } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
+import type { Transaction } from '../../database/database.js';
+import { type ProfileRow, profiles } from '../auth/auth.schema.js';
+import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
+import { classes, type ClassRow, memberships } from '../classes/classes.schema.js';
+import { generateJoinCode } from '../classes/join-code.js';
+import type { PlannedPerson } from './roster-plan.js';
+
+// A statement takes at most 65,535 parameters.
+const INSERT_BATCH_SIZE = 2000;
+
+/** The statements of one import, all in one transaction. */
+export class RosterRepository {
+  constructor(private readonly transaction: Transaction) {}
+
+  async lockImports(): Promise<void> {
+    await this.transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended('roster-import', 0))`,
+    );
+  }
+
+  findBooks() {
+    return this.transaction
+      .select({ id: catalogBooks.id, title: catalogBooks.title })
+      .from(catalogBooks);
+  }
+
+  /** Returns the number of new accounts. An existing account keeps its name and password. */
+  async insertProfiles(people: PlannedPerson[]): Promise<number> {
+    const values = people.map(({ email, displayName, role }) => ({
+      email,
+      displayName,
+      role,
+      isFromRoster: true,
+    }));
+    return this.insertNewRows(profiles, values);
+  }
+
+  findProfiles(emails: string[]): Promise<ProfileRow[]> {
+    return this.transaction
+      .select()
+      .from(profiles)
+      .where(sql`${profiles.email} = any(${sql.param(emails)})`);
+  }
+
+  async confirmProfiles(emails: string[]): Promise<void> {
+    await this.transaction
+      .update(profiles)
+      .set({ isFromRoster: true })
+      .where(
+        and(sql`${profiles.email} = any(${sql.param(emails)})`, eq(profiles.isFromRoster, false)),
+      );
+  }
+
+  insertLicences(values: { ownerId: string; catalogBookId: string }[]): Promise<number> {
+    return this.insertNewRows(bookLicences, values);
+  }
+
+  lockClasses(teacherId: string): Promise<ClassRow[]> {
+    return this.transaction
+      .select()
+      .from(classes)
+      .where(eq(classes.teacherId, teacherId))
+      .orderBy(classes.id)
+      .for('no key update');
+  }
+
+  async insertClass(values: Omit<typeof classes.$inferInsert, 'joinCode'>): Promise<ClassRow> {
+    const [row] = await this.transaction
+      .insert(classes)
+      .values({ ...values, joinCode: generateJoinCode() })
+      .onConflictDoNothing({ target: classes.joinCode })
+      .returning();
+    return row ?? this.insertClass(values);
+  }
+
+  findMemberships(classId: string) {
+    return this.transaction.select().from(memberships).where(eq(memberships.classId, classId));
+  }
+
+  /** Keeps the status of an existing membership, so a student whom the teacher removed stays out. */
+  async upsertMemberships(classId: string, studentIds: string[]): Promise<void> {
+    await this.transaction
+      .insert(memberships)
+      .values(studentIds.map((studentId) => ({ classId, studentId, isFromRoster: true })))
+      .onConflictDoUpdate({
+        target: [memberships.classId, memberships.studentId],
+        set: { isFromRoster: true },
+      });
+  }
+
+  private async insertNewRows<Table extends typeof profiles | typeof bookLicences>(
+    table: Table,
+    values: PgInsertValue<Table>[],
+  ): Promise<number> {
+    let insertedCount = 0;
+    for (const batch of chunk(values, INSERT_BATCH_SIZE)) {
+      const { rowCount } = await this.transaction.insert(table).values(batch).onConflictDoNothing();
+      insertedCount += rowCount ?? 0;
+    }
+    return insertedCount;
+  }
+}

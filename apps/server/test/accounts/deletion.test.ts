@@ -1,0 +1,171 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { PASSWORD, requestSignIn, setPassword } from '../support/accounts.js';
+import { createLicensedBook } from '../support/catalog-factories.js';
+import { buildAttachment, useTestClassroom } from '../support/classroom.js';
+import { createFile, type TestUser } from '../support/factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { openSocket } from '../support/test-socket.js';
+
+const server = useTestServer();
+const room = useTestClassroom(server);
+
+async function deleteAccount(user: TestUser, currentPassword = PASSWORD, expectedStatus = 204) {
+  await setPassword(server, user);
+  await server
+    .request(user)
+    .post('/account/deletion')
+    .send({ currentPassword })
+    .expect(expectedStatus);
+}
+
+async function sendFile(sender: TestUser, fields: object = {}) {
+  const { key } = await createFile(server, { ownerId: sender.id });
+  await room.sendMessage(sender, { attachments: [buildAttachment({ fileKey: key })], ...fields });
+  return key;
+}
+
+/** Searches every row of every table, so a table that deletion overlooks is reported. */
+async function findTablesContaining(text: string) {
+  const tables = await server.database.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by name`,
+  );
+  const names = [];
+  for (const { name } of tables.rows) {
+    const { rowCount } = await server.database.execute(
+      sql`select from ${sql.identifier(name)} record where strpos(record::text, ${text}) > 0`,
+    );
+    if (rowCount) names.push(name);
+  }
+  return names;
+}
+
+it('deletes nothing after a wrong password', async () => {
+  await deleteAccount(room.member, 'wrong', 403);
+
+  await server.request(room.member).get('/auth/me').expect(200);
+});
+
+it('revokes the sessions and the password', async () => {
+  await deleteAccount(room.member);
+
+  await server.request(room.member).get('/auth/me').expect(401);
+  await requestSignIn(server, room.member.email).expect(401);
+});
+
+it('frees the email for a new account', async () => {
+  await deleteAccount(room.member);
+
+  const fields = {
+    email: room.member.email,
+    password: PASSWORD,
+    displayName: 'Sofia',
+    role: 'student',
+  };
+  await server.request().post('/auth/signup').send(fields).expect(201);
+});
+
+describe('a student', () => {
+  it('leaves no name, email or text in any table', async () => {
+    const student = await room.addStudent('Zuleika');
+    await room.sendMessage(student, { text: 'My secret' });
+
+    await deleteAccount(student);
+
+    for (const text of ['Zuleika', student.email, 'My secret']) {
+      expect(await findTablesContaining(text)).toEqual([]);
+    }
+  });
+
+  it('leaves their ID only in the anonymous profile, tombstones and the private thread', async () => {
+    await createLicensedBook(server, room.member.id);
+    await room.requestProgress(room.member, await room.sendHomework()).expect(200);
+    await sendFile(room.member);
+
+    await deleteAccount(room.member);
+
+    expect(await findTablesContaining(room.member.id)).toEqual(['messages', 'profiles', 'threads']);
+  });
+
+  it('has their attached files deleted from storage', async () => {
+    const key = await sendFile(room.member, room.getPrivateAudience(room.member));
+
+    await deleteAccount(room.member);
+
+    await expect(server.storage.read(key)).rejects.toThrow('ENOENT');
+  });
+
+  it.each(['teacher', 'classmate'] as const)(
+    "has each message removed by the %s's catch-up",
+    async (viewer) => {
+      await room.sendMessage(room.member);
+      const { updatedAt } = await room.sendMessage(room.member);
+
+      await deleteAccount(room.member);
+
+      const firstPage = await room.getPage(room[viewer], { since: updatedAt, limit: 1 });
+      const secondPage = await room.getPage(room[viewer], { since: firstPage.items[0]!.changedAt });
+      const tombstone = { removed: true, text: '', senderName: 'Former student' };
+      expect([...firstPage.items, ...secondPage.items]).toMatchObject([tombstone, tombstone]);
+      expect((await room.getThread(room[viewer])).updatedAt).toEqual(
+        secondPage.items[0]!.changedAt,
+      );
+    },
+  );
+
+  it('disappears from the roster and the group', async () => {
+    await deleteAccount(room.member);
+
+    expect(await room.getClass(room.teacher)).toMatchObject({
+      students: [{ id: room.classmate.id }],
+      removedStudents: [],
+      groups: [{ studentIds: [] }],
+    });
+  });
+
+  it('is announced to connected classmates', async () => {
+    const { drainFrames } = await openSocket(server, room.classmate);
+    await drainFrames();
+
+    await deleteAccount(room.member);
+
+    expect(await drainFrames()).toEqual([{ event: 'class.updated', data: { classId: room.id } }]);
+  });
+});
+
+describe('a teacher', () => {
+  it('has their classes archived', async () => {
+    await deleteAccount(room.teacher);
+
+    expect(await room.getClass(room.member)).toMatchObject({
+      archived: true,
+      teacherName: 'Former teacher',
+    });
+  });
+
+  it('leaves students the messages and files that they received', async () => {
+    const key = await sendFile(room.teacher, { text: 'Read this' });
+
+    await deleteAccount(room.teacher);
+
+    expect(await room.listTexts(room.member)).toEqual(['Read this']);
+    await server.request(room.member).get(`/files/${key}`).expect(200);
+  });
+
+  it('has unsent files deleted from storage', async () => {
+    const { key } = await createFile(server, { ownerId: room.teacher.id });
+
+    await deleteAccount(room.teacher);
+
+    await expect(server.storage.read(key)).rejects.toThrow('ENOENT');
+  });
+
+  it('has focus notes and withdrawn messages erased', async () => {
+    await room.requestGroupUpdate({ focusNote: 'Confidential' }).expect(200);
+    await room.removeMessage(await room.sendMessage(room.teacher, { text: 'Confidential' }));
+
+    await deleteAccount(room.teacher);
+
+    expect(await findTablesContaining('Confidential')).toEqual([]);
+  });
+});

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import JSZip from 'jszip';
+import { expect, it } from 'vitest';
+import { LIMITS } from '../../src/common/limits.js';
+import { libraryItems } from '../../src/modules/library/library.schema.js';
+import { buildAttachment, useTestClassroom } from '../support/classroom.js';
+import { createFile, type TestUser } from '../support/factories.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const room = useTestClassroom(server);
+
+function requestExport(user: TestUser) {
+  return server.request(user).get('/account/export').responseType('blob');
+}
+
+/** Returns each entry's text by its path. */
+async function readExport(user: TestUser): Promise<Record<string, string>> {
+  const zip = await JSZip.loadAsync((await requestExport(user).expect(200)).body);
+  const entries = Object.values(zip.files).map(async (entry) => [
+    entry.name,
+    await entry.async('text'),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+it('contains the profile, classes, sent messages and homework progress', async () => {
+  const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+  await room.sendMessage(room.member, {
+    text: 'My answer',
+    attachments: [buildAttachment({ fileKey })],
+  });
+  await room.requestProgress(room.member, await room.sendHomework());
+
+  const entries = await readExport(room.member);
+
+  const readJson = (path: string) => JSON.parse(entries[path]!);
+  expect(readJson('profile.json')).toMatchObject({ email: room.member.email });
+  expect(readJson('classes.json')).toMatchObject([{ name: 'Science' }]);
+  expect(readJson('messages.json')).toMatchObject([
+    { text: 'My answer', attachments: [{ fileKey }] },
+  ]);
+  expect(readJson('homework-progress.json')).toMatchObject([
+    { title: 'The water cycle', done: true },
+  ]);
+});
+
+it('contains each file under a name that stays inside files/', async () => {
+  const ownerId = room.member.id;
+  const { key } = await createFile(server, { ownerId }, Buffer.from('PDF content'));
+  await server.database
+    .insert(libraryItems)
+    .values({ id: randomUUID(), ownerId, fileKey: key, title: '../Città: 1' });
+
+  const entries = await readExport(room.member);
+
+  expect(entries[`files/_Città_ 1 ${key}.pdf`]).toBe('PDF content');
+});
+
+it.each(['teacher', 'member'] as const)(
+  "gives the %s no secret and nobody else's data",
+  async (actor) => {
+    const file = await createFile(server, { ownerId: room.classmate.id });
+    await room.sendMessage(room.classmate, {
+      text: 'From Luca',
+      attachments: [buildAttachment({ fileKey: file.key })],
+    });
+
+    const content = JSON.stringify(await readExport(room[actor]));
+
+    const { id, email } = room.classmate;
+    for (const text of [
+      id,
+      email,
+      'Luca',
+      file.key,
+      'Reading support',
+      'Hash',
+      room[actor].authUserId,
+    ]) {
+      expect(content).not.toContain(text);
+    }
+  },
+);
+
+it('fails the download when a file cannot be read', async () => {
+  const { key } = await createFile(server, { ownerId: room.member.id });
+  await server.storage.delete(key);
+
+  await expect(requestExport(room.member)).rejects.toThrow(/aborted|socket hang up/i);
+});
+
+it('returns 429 after too many exports', async () => {
+  for (let count = 0; count < LIMITS.exportMaxAttempts; count++) await requestExport(room.member);
+
+  await requestExport(room.member).expect(429);
+});

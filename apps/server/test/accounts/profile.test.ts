@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { LIMITS } from '../../src/common/limits.js';
+import { sessions } from '../../src/modules/auth/auth.schema.js';
+import {
+  createUserWithPassword,
+  NEW_PASSWORD,
+  PASSWORD,
+  requestSignIn,
+} from '../support/accounts.js';
+import { createUser, type TestUser } from '../support/factories.js';
+import { useTestServer } from '../support/test-server.js';
+import { openSocket } from '../support/test-socket.js';
+
+const server = useTestServer(() => ({ TEACHER_SIGNUP_CODE: 'Staff-Room-27' }));
+
+function changePassword(user: TestUser, currentPassword: string) {
+  return server
+    .request(user)
+    .post('/auth/password')
+    .send({ currentPassword, newPassword: NEW_PASSWORD });
+}
+
+async function signInTablet(user: TestUser) {
+  const { body } = await requestSignIn(server, user.email, { deviceName: 'iPad Air' }).expect(200);
+  const [device] = (await server.request(body).get('/auth/sessions')).body;
+  return { id: user.id, token: body.token, sessionId: device.id };
+}
+
+async function setIdleDays(user: TestUser, dayCount: number) {
+  const lastUsedAt = sql`now() - make_interval(days => ${dayCount})`;
+  await server.database.update(sessions).set({ lastUsedAt }).where(eq(sessions.profileId, user.id));
+}
+
+it('changes the display name and nothing else', async () => {
+  const user = await createUser(server);
+
+  await server.request(user).patch('/auth/me').send({ displayName: ' Sofia B ', role: 'teacher' });
+
+  const { body } = await server.request(user).get('/auth/me');
+  expect(body).toMatchObject({ displayName: 'Sofia B', role: 'student' });
+});
+
+describe('POST /auth/password', () => {
+  it('replaces the password', async () => {
+    const user = await createUserWithPassword(server);
+
+    await changePassword(user, PASSWORD).expect(204);
+
+    await requestSignIn(server, user.email).expect(401);
+    await requestSignIn(server, user.email, { password: NEW_PASSWORD }).expect(200);
+  });
+
+  it('revokes the other sessions only', async () => {
+    const user = await createUserWithPassword(server);
+    const tablet = await signInTablet(user);
+
+    await changePassword(user, PASSWORD);
+
+    await server.request(tablet).get('/auth/me').expect(401);
+    await server.request(user).get('/auth/me').expect(200);
+  });
+
+  it('returns 403 for a wrong current password', async () => {
+    const { body } = await changePassword(await createUserWithPassword(server), 'wrong');
+
+    expect(body).toMatchObject({ statusCode: 403, code: 'wrong_password' });
+  });
+
+  it('returns 429 after too many wrong passwords', async () => {
+    const user = await createUserWithPassword(server);
+    for (let count = 0; count < LIMITS.signInMaxAttempts; count++)
+      await changePassword(user, 'wrong');
+
+    await changePassword(user, PASSWORD).expect(429);
+  });
+});
+
+describe('sessions', () => {
+  it('lists the current device first', async () => {
+    const user = await createUserWithPassword(server);
+    await signInTablet(user);
+
+    const { body } = await server.request(user).get('/auth/sessions');
+
+    expect(body).toMatchObject([{ isCurrent: true }, { isCurrent: false, deviceName: 'iPad Air' }]);
+  });
+
+  it('revokes another device and closes its socket', async () => {
+    const user = await createUserWithPassword(server);
+    const tablet = await signInTablet(user);
+    const { socket, closeCode } = await openSocket(server, tablet);
+
+    await server.request(user).delete(`/auth/sessions/${tablet.sessionId}`).expect(204);
+
+    await closeCode;
+    expect(socket.readyState).toBe(socket.CLOSED);
+    await server.request(tablet).get('/auth/me').expect(401);
+  });
+
+  it("does not revoke another account's session", async () => {
+    const tablet = await signInTablet(await createUserWithPassword(server));
+
+    await server.request(await createUser(server)).delete(`/auth/sessions/${tablet.sessionId}`);
+
+    await server.request(tablet).get('/auth/me').expect(200);
+  });
+
+  it('records a use', async () => {
+    const user = await createUser(server);
+    await setIdleDays(user, 100);
+
+    const { body } = await server.request(user).get('/auth/sessions');
+
+    expect(Date.now() - Date.parse(body[0].lastUsedAt)).toBeLessThan(60 * 60 * 1000);
+  });
+
+  it('expires an idle session', async () => {
+    const user = await createUser(server);
+    await setIdleDays(user, LIMITS.sessionIdleExpiryDays + 1);
+
+    await server.request(user).get('/auth/me').expect(401);
+  });
+});
+
+describe('TEACHER_SIGNUP_CODE', () => {
+  it('is announced without its value', async () => {
+    const { body } = await server.request().get('/auth/options');
+
+    expect(body).toEqual({ requiresTeacherCode: true, sendsResetEmail: false });
+  });
+
+  it.each([
+    ['teacher', undefined, 403],
+    ['teacher', 'Staff-Room-26', 403],
+    ['teacher', ' staff room 27', 201],
+    ['student', undefined, 201],
+  ])('answers a %s with the code %j with %i', async (role, teacherCode, expectedStatus) => {
+    const fields = {
+      email: `${randomUUID()}@example.com`,
+      password: PASSWORD,
+      displayName: 'Alex',
+    };
+
+    const response = await server
+      .request()
+      .post('/auth/signup')
+      .send({ ...fields, role, teacherCode });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});

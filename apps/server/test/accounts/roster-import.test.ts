@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { parse } from 'csv-parse/sync';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { LIMITS } from '../../src/common/limits.js';
+import { profiles } from '../../src/modules/auth/auth.schema.js';
+import { requestCodeSignIn, requestSignIn } from '../support/accounts.js';
+import { createBook } from '../support/catalog-factories.js';
+import { createCliRunner } from '../support/cli.js';
+import { createUser } from '../support/factories.js';
+import { ROSTER_HEADER, writeRosterFile } from '../support/roster.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const runCli = createCliRunner(server);
+
+let domain: string;
+beforeEach(() => void (domain = `${randomUUID()}.example`));
+
+function buildRow(student: string, { teacher = 'neri', books = '', name = student } = {}) {
+  return `${name},${student}@${domain},6B,2026/27,${teacher},${teacher}@${domain},${books}`;
+}
+
+async function importRoster(rows: string[], ...options: string[]) {
+  const path = await writeRosterFile([ROSTER_HEADER, ...rows].join('\n'));
+  const result = await runCli(['import-roster', path, ...options]);
+  const codeRows = parse<Record<string, string>>(result.stdout, { bom: true, columns: true });
+
+  function requestFirstSignIn(user: string) {
+    const email = `${user}@${domain}`;
+    return requestCodeSignIn(server, email, codeRows.find((row) => row.email === email)!.code!);
+  }
+
+  async function signIn(user: string) {
+    const { token, profile } = (await requestFirstSignIn(user).expect(200)).body;
+    const client = server.request({ token });
+    return { id: profile.id, client, classRoom: (await client.get('/classes')).body[0] };
+  }
+
+  return { ...result, codeRows, requestFirstSignIn, signIn };
+}
+
+it('gives a student an account, a class with its threads, and books', async () => {
+  const book = await createBook(server);
+
+  const { signIn } = await importRoster([buildRow('zoe', { books: book.id })]);
+
+  const { client, classRoom } = await signIn('zoe');
+  expect(classRoom).toMatchObject({ name: '6B', teacherName: 'neri' });
+  expect((await client.get('/threads')).body).toMatchObject([
+    { audienceType: 'class', canSend: true },
+    { audienceType: 'student', canSend: true },
+  ]);
+  await client.get(`/books/${book.id}`).expect(200);
+});
+
+it('accepts no password before the first sign-in', async () => {
+  await importRoster([buildRow('zoe')]);
+
+  await requestSignIn(server, `zoe@${domain}`).expect(401);
+});
+
+it('prints a name that looks like a formula as text', async () => {
+  const { codeRows } = await importRoster([buildRow('zoe', { name: '=1+1' })]);
+
+  expect(codeRows.map((row) => row.name)).toEqual(['neri', "'=1+1"]);
+});
+
+it('reports the changes of a dry run and stores none', async () => {
+  const profileCount = await server.database.$count(profiles);
+
+  const { stdout, stderr } = await importRoster([buildRow('zoe'), buildRow('ada')], '--dry-run');
+
+  expect(stderr).toBe(
+    'Dry run. Would add accounts: 3, classes: 1, memberships: 2, licences: 0, codes: 3.\n',
+  );
+  expect(stdout).toBe('');
+  expect(await server.database.$count(profiles)).toBe(profileCount);
+});
+
+it('stores nothing when the last class is over the limit', async () => {
+  const profileCount = await server.database.$count(profiles);
+  const rows = Array.from({ length: LIMITS.classMaxStudents + 1 }, (_, index) =>
+    buildRow(`student${index}`, { teacher: 'bruni' }),
+  );
+
+  const { exitCode, stderr } = await importRoster([buildRow('zoe'), ...rows]);
+
+  expect(exitCode).toBe(1);
+  expect(stderr).toContain('row 3, column "Class": "6B" would have 301 students');
+  expect(await server.database.$count(profiles)).toBe(profileCount);
+});
+
+describe('a repeated import', () => {
+  it('adds only the new rows and keeps printed codes', async () => {
+    const first = await importRoster([buildRow('zoe')]);
+
+    const { stderr } = await importRoster([buildRow('zoe'), buildRow('ada')]);
+
+    expect(stderr).toBe('Added accounts: 1, classes: 0, memberships: 1, licences: 0, codes: 1.\n');
+    await first.requestFirstSignIn('zoe').expect(200);
+  });
+
+  it("keeps the teacher's renaming and removals", async () => {
+    const { client, classRoom } = await (await importRoster([buildRow('zoe')])).signIn('neri');
+    await client.patch(`/classes/${classRoom.id}`).send({ name: 'Owls' }).expect(200);
+    await client
+      .delete(`/classes/${classRoom.id}/students/${classRoom.students[0].id}`)
+      .expect(204);
+
+    await importRoster([buildRow('zoe')]);
+
+    expect((await client.get('/classes')).body).toMatchObject([{ name: 'Owls', students: [] }]);
+  });
+
+  it('replaces unused codes with --new-codes', async () => {
+    const first = await importRoster([buildRow('zoe')]);
+    await first.signIn('neri');
+
+    const { codeRows } = await importRoster([buildRow('zoe')], '--new-codes');
+
+    expect(codeRows).toMatchObject([{ name: 'zoe' }]);
+    await first.requestFirstSignIn('zoe').expect(422);
+  });
+});
+
+describe('an account from sign-up', () => {
+  it('is refused by default', async () => {
+    await createUser(server, { email: `neri@${domain}`, role: 'teacher' });
+
+    const { stderr } = await importRoster([buildRow('zoe')]);
+
+    expect(stderr).toContain(`row 2, column "Teacher email": neri@${domain} signed up in the app`);
+  });
+
+  it('is enrolled without a code with --include-existing', async () => {
+    const teacher = await createUser(server, { email: `neri@${domain}`, role: 'teacher' });
+
+    const { codeRows } = await importRoster([buildRow('zoe')], '--include-existing');
+
+    expect(codeRows).toMatchObject([{ name: 'zoe' }]);
+    expect((await server.request(teacher).get('/classes')).body).toHaveLength(1);
+  });
+
+  it('is refused when its role differs', async () => {
+    await createUser(server, { email: `neri@${domain}`, role: 'student' });
+
+    const { stderr } = await importRoster([buildRow('zoe')], '--include-existing');
+
+    expect(stderr).toContain('belongs to a student account');
+  });
+});
+
+describe("a teacher's reset code", () => {
+  async function importTwoClasses() {
+    const { signIn } = await importRoster([buildRow('zoe'), buildRow('ada', { teacher: 'bruni' })]);
+    const [teacher, ownStudent, otherStudent] = await Promise.all([
+      signIn('neri'),
+      signIn('zoe'),
+      signIn('ada'),
+    ]);
+    const requestCode = ({ id }: { id: string }) =>
+      teacher.client.post(`/classes/${teacher.classRoom.id}/students/${id}/reset-code`);
+    return { teacher, ownStudent, otherStudent, requestCode };
+  }
+
+  it('works for a student whom the roster enrolled in the class', async () => {
+    const { ownStudent, requestCode } = await importTwoClasses();
+
+    const { body } = await requestCode(ownStudent).expect(201);
+
+    await requestCodeSignIn(server, `zoe@${domain}`, body.code).expect(200);
+  });
+
+  it('is refused for a roster student who joined the class by code', async () => {
+    const { teacher, otherStudent, requestCode } = await importTwoClasses();
+    await otherStudent.client
+      .post('/classes/join')
+      .send({ joinCode: teacher.classRoom.joinCode })
+      .expect(200);
+
+    await requestCode(otherStudent).expect(403);
+  });
+
+  it('is refused after the student has been removed', async () => {
+    const { teacher, ownStudent, requestCode } = await importTwoClasses();
+    await teacher.client
+      .delete(`/classes/${teacher.classRoom.id}/students/${ownStudent.id}`)
+      .expect(204);
+
+    await requestCode(ownStudent).expect(404);
+  });
+});

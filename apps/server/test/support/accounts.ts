@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { profiles } from '../../src/modules/auth/auth.schema.js';
+import { hashPassword } from '../../src/modules/auth/passwords.js';
+import { createUser, type TestUser } from './factories.js';
+import type { TestServer } from './test-server.js';
+
+export const PASSWORD = 'first password';
+export const NEW_PASSWORD = 'second password';
+
+export async function setPassword(server: TestServer, user: TestUser) {
+  const passwordHash = await hashPassword(PASSWORD);
+  await server.database.update(profiles).set({ passwordHash }).where(eq(profiles.id, user.id));
+}
+
+export async function createUserWithPassword(server: TestServer) {
+  return createUser(server, { passwordHash: await hashPassword(PASSWORD) });
+}
+
+export function requestSignIn(server: TestServer, email: string, fields: object = {}) {
+  return server
+    .request()
+    .post('/auth/signin')
+    .send({ email, password: PASSWORD, ...fields });
+}
+
+export function requestCodeSignIn(server: TestServer, email: string, code: string) {
+  return server
+    .request()
+    .post('/auth/code-signin')
+    .send({ email, code, newPassword: NEW_PASSWORD });
+}
