@@ -17,11 +17,11 @@ import { fontAssets } from './theme/fontAssets';
 void SplashScreen.preventAutoHideAsync();
 
 /** Reads only the device, so the app starts without a network. A failed step keeps its default. */
-async function prepareApp({ secureStore }: PlatformAdapters): Promise<void> {
+async function prepareApp(adapters: PlatformAdapters): Promise<void> {
   await Promise.allSettled([
     loadFonts(fontAssets),
     usePreferencesStore.persist.rehydrate(),
-    restoreSession(secureStore),
+    restoreSession(adapters),
   ]);
   SplashScreen.hide();
 }

@@ -9,7 +9,7 @@ import { useTestServer } from './support/test-server.js';
 describe('requests', () => {
   const server = useTestServer();
 
-  it('requires a session on every route except health, sign-up and sign-in', async () => {
+  it('requires a session on every route except health and the ways to sign in', async () => {
     const publicRoutes = [];
     for (const [path, operations] of Object.entries(createOpenApiDocument(server.app).paths)) {
       for (const method of Object.keys(operations)) {
@@ -19,7 +19,14 @@ describe('requests', () => {
       }
     }
 
-    expect(publicRoutes).toEqual(['/health', '/auth/signup', '/auth/signin']);
+    expect(publicRoutes).toEqual([
+      '/health',
+      '/auth/options',
+      '/auth/signup',
+      '/auth/signin',
+      '/auth/reset-email',
+      '/auth/code-signin',
+    ]);
   });
 
   it('keeps a JSON response out of the HTTP cache of a shared device', async () => {

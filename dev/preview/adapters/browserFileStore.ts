@@ -72,6 +72,20 @@ export const browserFileStore: FileStore = {
     await writeParts(path, [await response.blob()]);
   },
 
+  async download(url, path, { headers, signal, onProgress }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`Status ${response.status} from url "${url}"`);
+    const blob = await response.blob();
+    onProgress(blob.size);
+    await writeParts(path, [blob]);
+  },
+
+  async getDirectorySize(directoryPath) {
+    const paths = await listDescendants(directoryPath);
+    const blobs = await Promise.all(paths.map((path) => findBlob(`${directoryPath}/${path}`)));
+    return blobs.reduce((sum, blob) => sum + (blob?.size ?? 0), 0);
+  },
+
   async move(sourcePath, destinationPath) {
     await writeParts(destinationPath, [await readBlob(sourcePath)]);
     await (await cachePromise).delete(getUri(sourcePath));

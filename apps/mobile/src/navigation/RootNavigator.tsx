@@ -10,6 +10,10 @@ import { ThreadScreen } from '../screens/classroom/ThreadScreen';
 import { GalleryScreen } from '../screens/extras/gallery/GalleryScreen';
 import { GameScreen } from '../screens/extras/game/GameScreen';
 import { VideoScreen } from '../screens/extras/VideoScreen';
+import { DeleteAccountScreen } from '../screens/profile/account/DeleteAccountScreen';
+import { DevicesScreen } from '../screens/profile/account/DevicesScreen';
+import { LicencesScreen } from '../screens/profile/licences/LicencesScreen';
+import { StorageScreen } from '../screens/profile/storage/StorageScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
@@ -55,6 +59,10 @@ export function RootNavigator() {
         <Stack.Screen name="MessageDetail" component={MessageDetailScreen} />
 
         {/* Profile */}
+        <Stack.Screen name="Storage" component={StorageScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
       <MiniPlayer />
     </NavigationRoot>

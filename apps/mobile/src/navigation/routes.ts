@@ -10,6 +10,8 @@ import type { MediaFile } from '../services/playback/mediaFile';
 export type AuthRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  CodeSignIn: { email: string; purpose: 'firstSignIn' | 'emailReset' | 'schoolReset' };
 };
 
 export type LibraryTab = 'books' | 'notebooks' | 'handouts' | 'media';
@@ -59,6 +61,10 @@ export type RootRoutes = {
   MessageDetail: { messageId: string };
 
   // Profile
+  Storage: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  Licences: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
+import { removeDataExport } from './accountData/dataExport';
 import { createAnnotationWriter } from './annotations/annotationWriter';
 import { startAttachmentStorage } from './attachments/attachmentStorage';
 import { BookDownloads } from './books/bookDownloads';
@@ -23,6 +24,7 @@ function startServices(context: AccountContext) {
   // A purge that fails runs again at the next start.
   purgeExpiredNotebooks(context.database).catch(() => undefined);
   startFileItemCleanup(context);
+  removeDataExport(context).catch(() => undefined);
   const classroomSync = new ClassroomSync(context);
   startRealtime(context, classroomSync);
   const playback = new PlaybackService(context);
@@ -46,12 +48,13 @@ export type Account = AccountContext &
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const abortController = new AbortController();
   const context = await createAccountContext(options, abortController.signal);
+  let closing: Promise<void> | undefined;
   return {
     ...context,
     ...startServices(context),
     close() {
       abortController.abort();
-      return context.database.close();
+      return (closing ??= context.database.close());
     },
   };
 }

@@ -38,11 +38,15 @@ export function getStorageId({ profile }: Session): string {
   return v5(profile.authUserId, profile.id);
 }
 
+export function getStoragePaths(storageId: string) {
+  return { databaseName: `${storageId}.db`, directoryPath: `accounts/${storageId}` };
+}
+
 export async function createAccountContext(
   { session, adapters, onSessionExpired }: AccountOptions,
   signal: AbortSignal,
 ): Promise<AccountContext> {
-  const storageId = getStorageId(session);
+  const { databaseName, directoryPath } = getStoragePaths(getStorageId(session));
   const connectivity = createConnectivityStore();
   const clientOptions = {
     baseUrl: session.serverUrl,
@@ -54,8 +58,8 @@ export async function createAccountContext(
   return {
     session,
     adapters,
-    database: await openDatabase(adapters.sqlite, `${storageId}.db`),
-    directoryPath: `accounts/${storageId}`,
+    database: await openDatabase(adapters.sqlite, databaseName),
+    directoryPath,
     api: createApiClient(clientOptions),
     transferApi: createApiClient({ ...clientOptions, timeoutMs: TRANSFER_TIMEOUT_MS }),
     connectivity,

@@ -3,6 +3,8 @@ import { createApiClient, unwrap, type Schemas } from '@deskleaf/api-client';
 import type { SecureStore } from '../platform/secureStore';
 
 const SESSION_KEY = 'deskleaf.session';
+// The server deletes the account's files before it answers.
+const DELETION_TIMEOUT_MS = 120_000;
 
 /** A token is only ever sent to the server that issued it. */
 export interface Session extends Readonly<Schemas['AuthSession']> {
@@ -32,6 +34,32 @@ export async function signUp(serverUrl: string, body: Schemas['SignUpRequest']):
   return { ...(await unwrap(api.POST('/auth/signup', { body }))), serverUrl };
 }
 
+export async function signInWithCode(
+  serverUrl: string,
+  body: Schemas['CodeSignInRequest'],
+): Promise<Session> {
+  const api = createApiClient({ baseUrl: serverUrl });
+  return { ...(await unwrap(api.POST('/auth/code-signin', { body }))), serverUrl };
+}
+
+export async function requestResetEmail(serverUrl: string, email: string): Promise<void> {
+  const api = createApiClient({ baseUrl: serverUrl });
+  await unwrap(api.POST('/auth/reset-email', { body: { email } }));
+}
+
+export function fetchAuthOptions(serverUrl: string): Promise<Schemas['AuthOptions']> {
+  return unwrap(createApiClient({ baseUrl: serverUrl }).GET('/auth/options'));
+}
+
 export async function revokeSession({ serverUrl, token }: Session): Promise<void> {
   await unwrap(createApiClient({ baseUrl: serverUrl, token }).POST('/auth/signout'));
+}
+
+/** Has its own client: deletion ends the session, which would abort a request of the account's. */
+export async function deleteAccount(
+  { serverUrl, token }: Session,
+  currentPassword: string,
+): Promise<void> {
+  const api = createApiClient({ baseUrl: serverUrl, token, timeoutMs: DELETION_TIMEOUT_MS });
+  await unwrap(api.POST('/account/deletion', { body: { currentPassword } }));
 }

@@ -1,6 +1,15 @@
+import type { Schemas } from '@deskleaf/api-client';
+import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
+import type { PlatformAdapters } from '../platform/adapters';
 import type { SecureStore } from '../platform/secureStore';
+import type { Account } from '../services/account';
+import {
+  cancelDataRemoval,
+  runScheduledDataRemoval,
+  scheduleDataRemoval,
+} from '../services/accountData/dataRemoval';
 import {
   loadSession,
   removeSession,
@@ -9,33 +18,94 @@ import {
   type Session,
 } from '../services/session';
 
+export type RemovalOutcome = 'dataRemoved' | 'accountDeleted' | 'removalFailed';
+
 interface SessionState {
   session: Session | null;
   /** The email of a session that the server ended, so that its owner can sign in again. */
   expiredEmail: string | null;
+  removalOutcome: RemovalOutcome | null;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, expiredEmail: null }));
+const SIGNED_OUT: SessionState = { session: null, expiredEmail: null, removalOutcome: null };
 
-export async function restoreSession(secureStore: SecureStore): Promise<void> {
-  useSessionStore.setState({ session: await loadSession(secureStore), expiredEmail: null });
+export const useSessionStore = create<SessionState>(() => SIGNED_OUT);
+
+// A late write must not store a session again after sign-out, or remove the next user's.
+const storageMutex = new Mutex();
+
+/** Runs `change` unless `session` has ended by its turn. */
+function changeSession(session: Session, change: () => Promise<void>): Promise<void> {
+  return storageMutex.runExclusive(async () => {
+    if (useSessionStore.getState().session?.token === session.token) await change();
+  });
 }
 
-export async function startSession(secureStore: SecureStore, session: Session): Promise<void> {
-  await saveSession(secureStore, session);
-  useSessionStore.setState({ session, expiredEmail: null });
-}
-
-/** Works offline. The account's data stays on the device for its owner's next sign-in. */
-export async function signOut(secureStore: SecureStore, session: Session): Promise<void> {
-  await removeSession(secureStore);
-  useSessionStore.setState({ session: null, expiredEmail: null });
+function revokeInBackground(session: Session): void {
   // The device held the only copy of the token, so a failed revocation exposes nothing.
   revokeSession(session).catch(() => undefined);
 }
 
-export async function expireSession(secureStore: SecureStore, session: Session): Promise<void> {
-  if (useSessionStore.getState().session?.token !== session.token) return;
-  useSessionStore.setState({ session: null, expiredEmail: session.profile.email });
-  await removeSession(secureStore);
+async function finishDataRemoval(adapters: PlatformAdapters): Promise<boolean> {
+  try {
+    await runScheduledDataRemoval(adapters);
+    return true;
+  } catch (error) {
+    console.error('Removing account data failed', error);
+    return false;
+  }
+}
+
+export async function restoreSession(adapters: PlatformAdapters): Promise<void> {
+  await finishDataRemoval(adapters);
+  useSessionStore.setState({ ...SIGNED_OUT, session: await loadSession(adapters.secureStore) });
+}
+
+export function startSession(secureStore: SecureStore, session: Session): Promise<void> {
+  return storageMutex.runExclusive(async () => {
+    await cancelDataRemoval(secureStore);
+    await saveSession(secureStore, session);
+    useSessionStore.setState({ ...SIGNED_OUT, session });
+  });
+}
+
+/** Stores the profile for the next start. Replacing the open session would restart its services. */
+export function storeProfile(
+  secureStore: SecureStore,
+  session: Session,
+  profile: Schemas['Profile'],
+): Promise<void> {
+  return changeSession(session, () => saveSession(secureStore, { ...session, profile }));
+}
+
+/** Works offline. The account's data stays on the device for its owner's next sign-in. */
+export function signOut(secureStore: SecureStore, session: Session): Promise<void> {
+  return changeSession(session, async () => {
+    await removeSession(secureStore);
+    useSessionStore.setState(SIGNED_OUT);
+    revokeInBackground(session);
+  });
+}
+
+export function expireSession(secureStore: SecureStore, session: Session): Promise<void> {
+  return changeSession(session, async () => {
+    useSessionStore.setState({ ...SIGNED_OUT, expiredEmail: session.profile.email });
+    await removeSession(secureStore);
+  });
+}
+
+/** Also runs after the session has expired, as it does while its account is being deleted. */
+export function signOutAndRemoveData(
+  account: Account,
+  outcome: Exclude<RemovalOutcome, 'removalFailed'>,
+): Promise<void> {
+  const { adapters, session } = account;
+  return storageMutex.runExclusive(async () => {
+    await scheduleDataRemoval(adapters.secureStore, session);
+    useSessionStore.setState(SIGNED_OUT);
+    revokeInBackground(session);
+    await account.close();
+    const isRemoved = await finishDataRemoval(adapters);
+    useSessionStore.setState({ removalOutcome: isRemoved ? outcome : 'removalFailed' });
+  });
 }

@@ -51,6 +51,17 @@ export function createMemoryFileStore(): MemoryFileStore {
       filesByUri.set(getUri(path), readUri(sourceUri));
     },
 
+    async download(url, path, { headers, signal }) {
+      const response = await fetch(new Request(url, { headers }), { signal });
+      if (!response.ok) throw new Error(`Status ${response.status} from url "${url}"`);
+      filesByUri.set(getUri(path), new Uint8Array(await response.arrayBuffer()));
+    },
+
+    async getDirectorySize(path) {
+      const sizes = listDescendants(path).map((name) => readUri(getUri(`${path}/${name}`)).length);
+      return sizes.reduce((sum, size) => sum + size, 0);
+    },
+
     async move(sourcePath, destinationPath) {
       filesByUri.set(getUri(destinationPath), readUri(getUri(sourcePath)));
       filesByUri.delete(getUri(sourcePath));

@@ -77,14 +77,19 @@ describe('a student', () => {
     }
   });
 
-  it('leaves their ID only in the anonymous profile, tombstones and the private thread', async () => {
+  it('leaves their ID only in expiring counters and anonymous rows', async () => {
     await createLicensedBook(server, room.member.id);
     await room.requestProgress(room.member, await room.sendHomework()).expect(200);
     await sendFile(room.member);
 
     await deleteAccount(room.member);
 
-    expect(await findTablesContaining(room.member.id)).toEqual(['messages', 'profiles', 'threads']);
+    expect(await findTablesContaining(room.member.id)).toEqual([
+      'attempt_counters',
+      'messages',
+      'profiles',
+      'threads',
+    ]);
   });
 
   it('has their attached files deleted from storage', async () => {

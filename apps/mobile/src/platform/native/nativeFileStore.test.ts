@@ -88,3 +88,21 @@ it('opens stored files after the document directory moves', async () => {
   expect(files.getUri('book/page.webp')).toBe('file:///mock/updated/book/page.webp');
   expect(await files.readText('book/page.webp')).toBe('page');
 });
+
+it('downloads natively with the given headers, replacing an earlier file', async () => {
+  const download = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(undefined);
+  const options = { headers: { Authorization: 'Bearer a' }, signal: new AbortController().signal };
+
+  await files.download('https://school.example/a', 'a/b.zip', {
+    ...options,
+    onProgress: jest.fn(),
+  });
+
+  const [url, destination, nativeOptions] = download.mock.calls[0];
+  expect([url, destination.uri]).toEqual(['https://school.example/a', files.getUri('a/b.zip')]);
+  expect(nativeOptions).toMatchObject({ ...options, idempotent: true });
+});
+
+it('returns 0 as the size of a missing directory', async () => {
+  expect(await files.getDirectorySize('missing')).toBe(0);
+});

@@ -51,6 +51,15 @@ export const nativeFileStore: FileStore = {
     await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
   },
 
+  async download(url, path, { headers, signal, onProgress }) {
+    await File.downloadFileAsync(url, prepareDestination(path), {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  },
+
   async move(sourcePath, destinationPath) {
     await getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true });
   },
@@ -59,6 +68,11 @@ export const nativeFileStore: FileStore = {
     const file = getFile(path);
     const entry = file.exists ? file : new Directory(Paths.document, path);
     if (entry.exists) entry.delete();
+  },
+
+  async getDirectorySize(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? (directory.size ?? 0) : 0;
   },
 
   getAvailableBytes: async () => Paths.availableDiskSpace,

@@ -1,25 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormPasswordField } from '../../components/FormPasswordField';
 import type { AuthRoutes } from '../../navigation/routes';
 import { signIn } from '../../services/session';
 import { useSessionStore } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
 import { currentPasswordField, emailField } from '../../utils/accountFields';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { SignOutNotice } from './SignOutNotice';
 import { useAuthenticate } from './useAuthenticate';
 
 const signInSchema = z.object({ email: emailField, password: currentPasswordField });
 
 export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignIn'>) {
   const expiredEmail = useSessionStore((state) => state.expiredEmail);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
@@ -36,13 +38,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         onPress: () => navigation.navigate('SignUp'),
       }}
     >
-      {expiredEmail && (
-        <Banner
-          tone="primary"
-          icon="key-outline"
-          message="You were signed out. Enter your password to carry on: your work is safe."
-        />
-      )}
+      <SignOutNotice />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <FormPasswordField
         control={control}
@@ -52,8 +48,25 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <Button
+        label="Forgot your password?"
+        variant="link"
+        style={styles.forgotLink}
+        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+      />
       <ErrorBanner error={authenticate.error} />
       <Button label="Sign in" isLoading={authenticate.isPending} onPress={submit} />
+      <Button
+        label="First time? Use your school code"
+        variant="tinted"
+        onPress={() =>
+          navigation.navigate('CodeSignIn', { email: getValues('email'), purpose: 'firstSignIn' })
+        }
+      />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotLink: { alignSelf: 'flex-end', marginVertical: -spacing.gap },
+});

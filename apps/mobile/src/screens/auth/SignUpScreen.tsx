@@ -1,4 +1,4 @@
-import { LIMITS } from '@deskleaf/api-client';
+import { ApiError, LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useController, useForm } from 'react-hook-form';
@@ -18,6 +18,7 @@ import { displayNameField, emailField, newPasswordField } from '../../utils/acco
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthenticate } from './useAuthenticate';
+import { useAuthOptions } from './useAuthOptions';
 
 const ROLE_OPTIONS = [
   { value: 'student', label: 'Student', icon: 'school' },
@@ -29,15 +30,28 @@ const signUpSchema = z.object({
   displayName: displayNameField,
   email: emailField,
   password: newPasswordField,
+  teacherCode: z.string(),
 });
 
 export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignUp'>) {
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { role: 'student' as const, displayName: '', email: '', password: '' },
+    defaultValues: {
+      role: 'student' as const,
+      displayName: '',
+      email: '',
+      password: '',
+      teacherCode: '',
+    },
   });
   const { field: role } = useController({ control, name: 'role' });
   const authenticate = useAuthenticate(signUp);
+  const { data: options } = useAuthOptions();
+  // The refusal covers a form that was opened offline, when the options could not be fetched.
+  const isCodeRefused =
+    authenticate.error instanceof ApiError && authenticate.error.code === 'teacher_code_invalid';
+  const needsTeacherCode =
+    role.value === 'teacher' && (options?.requiresTeacherCode || isCodeRefused);
   const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
 
   return (
@@ -61,6 +75,21 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
           You can’t change this later.
         </Text>
       </View>
+      {needsTeacherCode && (
+        <FormTextField
+          control={control}
+          name="teacherCode"
+          label="Teacher code"
+          icon="key-outline"
+          hint="Your school gives this code to its teachers."
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('displayName')}
+        />
+      )}
       <FormTextField
         control={control}
         name="displayName"

@@ -2,13 +2,13 @@ import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
 
 import { TabHeader } from '../../components/TabHeader';
-import { useProfile } from '../../hooks/useAccount';
+import { useCurrentProfile } from '../../hooks/useCurrentProfile';
 import { getGreeting } from './greeting';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
 export function DeskHeader() {
-  const profile = useProfile();
+  const profile = useCurrentProfile();
   const [now, setNow] = useState(() => dayjs());
   useEffect(() => {
     const timer = setInterval(() => setNow(dayjs()), CLOCK_INTERVAL_MS);

@@ -1,58 +1,39 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
 import { TabHeader } from '../../components/TabHeader';
-import { Tag } from '../../components/Tag';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
-import { confirmAction } from '../../stores/overlayStore';
-import { signOut } from '../../stores/sessionStore';
-import { MAX_FORM_WIDTH, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { AboutGroup } from './AboutGroup';
+import { AccountGroup } from './AccountGroup';
+import { DataGroup } from './DataGroup';
 import { PreferencesGroup } from './PreferencesGroup';
+import { ProfileCard } from './ProfileCard';
 import { StorageGroup } from './StorageGroup';
 
+const TWO_COLUMN_MIN_WIDTH = 760;
+
 export function ProfileScreen() {
-  const { session, adapters } = useAccount();
-  const { profile } = session;
-  const { screenPadding } = useLayout();
-
-  const confirmSignOut = useAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Sign out?',
-      message: 'Your work stays on this device, hidden from others, until you sign in again.',
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) await signOut(adapters.secureStore, session);
-  });
-
+  const { screenPadding, windowWidth } = useLayout();
+  const hasTwoColumns = windowWidth >= TWO_COLUMN_MIN_WIDTH;
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <Screen>
       <TabHeader title="Profile" />
-      <ScrollView contentContainerStyle={{ paddingHorizontal: screenPadding }}>
-        <View style={styles.column}>
-          <ListRow
-            title={profile.displayName}
-            subtitle={profile.email}
-            leading={<Avatar name={profile.displayName} size={56} />}
-            trailing={
-              <Tag tone="primary" label={profile.role === 'teacher' ? 'Teacher' : 'Student'} />
-            }
-          />
-          <PreferencesGroup />
-          <StorageGroup />
-          <SettingsGroup>
-            <SettingsRow
-              isDestructive
-              icon="log-out-outline"
-              label="Sign out"
-              onPress={() => confirmSignOut.mutate()}
-            />
-          </SettingsGroup>
+      <ScrollView
+        contentContainerStyle={[styles.content, styles.stack, { paddingHorizontal: screenPadding }]}
+      >
+        <ProfileCard />
+        <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+          <View style={columnStyle}>
+            <PreferencesGroup />
+            <StorageGroup />
+          </View>
+          <View style={columnStyle}>
+            <AccountGroup />
+            <DataGroup />
+            <AboutGroup />
+          </View>
         </View>
       </ScrollView>
     </Screen>
@@ -60,5 +41,8 @@ export function ProfileScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: MAX_FORM_WIDTH, gap: spacing.lg, paddingVertical: spacing.md },
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  stack: { gap: spacing.lg },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -1,15 +1,16 @@
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useAccount } from '../../hooks/useAccount';
+import { useRootNavigation } from '../../navigation/routes';
 
 export function StorageGroup() {
-  const { session } = useAccount();
+  const navigation = useRootNavigation();
   return (
     <SettingsGroup caption="Backup and storage">
       <SettingsRow
-        icon="business-outline"
-        label="School server"
-        value={new URL(session.serverUrl).host}
+        icon="pie-chart-outline"
+        label="Storage"
+        description="See what takes up space, and free some"
+        onPress={() => navigation.navigate('Storage')}
       />
     </SettingsGroup>
   );

@@ -17,6 +17,7 @@ import { createTextMatcher } from '../../../utils/searchText';
 import { ClassroomIllustration } from '../ClassroomIllustration';
 import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
 import { RemovedStudents } from './RemovedStudents';
+import { ResetCodeSheet } from './ResetCodeSheet';
 import { StudentMenu } from './StudentMenu';
 
 export function Roster({ classRoom }: { classRoom: ClassRoom }) {
@@ -24,6 +25,7 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
   const { screenPadding } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [menuStudent, setMenuStudent] = useState<Schemas['ClassStudent'] | null>(null);
+  const [resetStudent, setResetStudent] = useState<Schemas['ClassStudent'] | null>(null);
   const { id: classId, students, removedStudents = [], archived } = classRoom;
   const matchesSearch = createTextMatcher(searchText);
 
@@ -82,7 +84,19 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
         }
       />
       {menuStudent && (
-        <StudentMenu classId={classId} student={menuStudent} onClose={() => setMenuStudent(null)} />
+        <StudentMenu
+          classId={classId}
+          student={menuStudent}
+          onIssueResetCode={() => setResetStudent(menuStudent)}
+          onClose={() => setMenuStudent(null)}
+        />
+      )}
+      {resetStudent && (
+        <ResetCodeSheet
+          classId={classId}
+          student={resetStudent}
+          onClose={() => setResetStudent(null)}
+        />
       )}
     </>
   );

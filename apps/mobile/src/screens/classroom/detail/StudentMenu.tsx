@@ -1,7 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import dayjs from 'dayjs';
 
-import { MenuSheet } from '../../../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { removeStudent } from '../../../services/classroom/classManagement';
 import { showToast } from '../../../stores/overlayStore';
@@ -11,10 +11,11 @@ import { useOpenPrivateThread } from './useOpenPrivateThread';
 interface StudentMenuProps {
   classId: string;
   student: Schemas['ClassStudent'];
+  onIssueResetCode: () => void;
   onClose: () => void;
 }
 
-export function StudentMenu({ classId, student, onClose }: StudentMenuProps) {
+export function StudentMenu({ classId, student, onIssueResetCode, onClose }: StudentMenuProps) {
   const account = useAccount();
   const openPrivateThread = useOpenPrivateThread(classId);
   const removal = useConfirmedAction();
@@ -34,6 +35,12 @@ export function StudentMenu({ classId, student, onClose }: StudentMenuProps) {
     });
   }
 
+  const resetItem: MenuItem = {
+    label: 'Reset password',
+    icon: 'key-outline',
+    onPress: onIssueResetCode,
+  };
+
   return (
     <MenuSheet
       title={displayName}
@@ -44,6 +51,7 @@ export function StudentMenu({ classId, student, onClose }: StudentMenuProps) {
           icon: 'chatbubble-outline',
           onPress: () => openPrivateThread(id),
         },
+        ...(student.isFromRoster ? [resetItem] : []),
         {
           label: 'Remove from class',
           icon: 'person-remove-outline',

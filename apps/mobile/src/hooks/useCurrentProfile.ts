@@ -1,0 +1,34 @@
+import { unwrap, type Schemas } from '@deskleaf/api-client';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Account } from '../services/account';
+import { storeProfile } from '../stores/sessionStore';
+import { useAccount } from './useAccount';
+
+const PROFILE_QUERY_KEY = ['profile'];
+
+async function keepProfile({ adapters, session }: Account, profile: Schemas['Profile']) {
+  await storeProfile(adapters.secureStore, session, profile);
+  return profile;
+}
+
+/** Unlike the session's profile, this follows changes of the name, on this device or another. */
+export function useCurrentProfile(): Schemas['Profile'] {
+  const account = useAccount();
+  return useQuery({
+    queryKey: PROFILE_QUERY_KEY,
+    queryFn: async () => keepProfile(account, await unwrap(account.api.GET('/auth/me'))),
+    initialData: account.session.profile,
+    gcTime: Infinity,
+  }).data;
+}
+
+export function useUpdateProfile() {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: Schemas['UpdateProfileRequest']) =>
+      keepProfile(account, await unwrap(account.api.PATCH('/auth/me', { body }))),
+    onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
+  });
+}

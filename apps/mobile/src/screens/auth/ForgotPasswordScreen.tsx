@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { SkeletonRows } from '../../components/Skeleton';
+import type { AuthRoutes } from '../../navigation/routes';
+import { requestResetEmail } from '../../services/session';
+import { emailField } from '../../utils/accountFields';
+import { AuthLayout } from './AuthLayout';
+import { EmailField } from './EmailField';
+import { useAuthOptions } from './useAuthOptions';
+import { requireServerUrl, useServerUrl } from './useServerUrl';
+
+const formSchema = z.object({ email: emailField });
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<AuthRoutes, 'ForgotPassword'>) {
+  const serverUrl = useServerUrl();
+  const { data: options, error, isPending, refetch } = useAuthOptions();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: route.params,
+  });
+  const request = useMutation({
+    mutationFn: (email: string) => requestResetEmail(requireServerUrl(serverUrl), email),
+    onSuccess: (_result, email) =>
+      navigation.navigate('CodeSignIn', { email, purpose: 'emailReset' }),
+  });
+  const submit = () => void handleSubmit(({ email }) => request.mutate(email))();
+
+  return (
+    <AuthLayout
+      title="Forgot your password?"
+      subtitle="A code lets you choose a new one. Your work stays as it is."
+      alternative={{
+        question: 'Remembered it?',
+        label: 'Sign in',
+        onPress: () => navigation.popTo('SignIn'),
+      }}
+    >
+      {isPending && <SkeletonRows rowCount={2} />}
+      {error && (
+        <>
+          <ErrorBanner error={error} />
+          <Button label="Retry" icon="refresh" onPress={() => void refetch()} />
+        </>
+      )}
+      {options?.sendsResetEmail === true && (
+        <>
+          <EmailField
+            control={control}
+            name="email"
+            hint="Can’t open your email? Ask your teacher or the school office for a code."
+            returnKeyType="send"
+            onSubmitEditing={submit}
+          />
+          <ErrorBanner error={request.error} />
+          <Button label="Send me a code" isLoading={request.isPending} onPress={submit} />
+        </>
+      )}
+      {options?.sendsResetEmail === false && (
+        <Banner
+          tone="primary"
+          icon="school-outline"
+          message="Your school doesn’t send codes by email. Ask your teacher or the school office for one."
+        />
+      )}
+      <Button
+        label="I have a code"
+        variant={options?.sendsResetEmail === false ? 'primary' : 'tinted'}
+        onPress={() =>
+          navigation.navigate('CodeSignIn', { email: getValues('email'), purpose: 'schoolReset' })
+        }
+      />
+    </AuthLayout>
+  );
+}

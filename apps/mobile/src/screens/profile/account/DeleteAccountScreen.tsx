@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormPasswordField } from '../../../components/FormPasswordField';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { Screen } from '../../../components/Screen';
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { StackHeader } from '../../../components/StackHeader';
+import { useAccount } from '../../../hooks/useAccount';
+import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
+import { deleteAccount } from '../../../services/session';
+import { confirmAction } from '../../../stores/overlayStore';
+import { signOutAndRemoveData } from '../../../stores/sessionStore';
+import { currentPasswordField } from '../../../utils/accountFields';
+import { ExportSheet } from './ExportSheet';
+
+const CLASS_EFFECTS = {
+  student: {
+    label: 'Your messages are removed',
+    description: 'You leave your classes. Your homework and what you sent disappear for everyone.',
+  },
+  teacher: {
+    label: 'Your classes are archived',
+    description: 'Students keep the messages, homework and files that they received.',
+  },
+};
+
+const formSchema = z.object({ currentPassword: currentPasswordField });
+
+export function DeleteAccountScreen() {
+  const account = useAccount();
+  const [isExporting, setIsExporting] = useState(false);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { currentPassword: '' },
+  });
+  const deletion = useMutation({
+    mutationFn: async (currentPassword: string) => {
+      await deleteAccount(account.session, currentPassword);
+      await signOutAndRemoveData(account, 'accountDeleted');
+    },
+  });
+  const formError = useFieldRefusal(deletion.error, 'wrong_password', 'currentPassword', setError);
+
+  async function confirmDeletion({ currentPassword }: z.output<typeof formSchema>) {
+    const isConfirmed = await confirmAction({
+      title: 'Delete your account for good?',
+      message: 'Nobody can bring it back, not even your school.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(currentPassword);
+  }
+  const submit = () => void handleSubmit(confirmDeletion)();
+
+  return (
+    <Screen>
+      <StackHeader title="Delete my account" subtitle={account.session.profile.email} />
+      <FormScrollView>
+        <SettingsGroup caption="What happens">
+          <SettingsRow
+            icon="library-outline"
+            label="Your library is deleted"
+            description="Notebooks, handouts, recordings and books. Book codes can’t be used again."
+          />
+          <SettingsRow icon="people-outline" {...CLASS_EFFECTS[account.session.profile.role]} />
+          <SettingsRow
+            icon="tablet-portrait-outline"
+            label="This device forgets you"
+            description="Other devices are only signed out, so remove your data from them first."
+          />
+        </SettingsGroup>
+        <Button
+          label="Export my data first"
+          icon="download-outline"
+          variant="tinted"
+          onPress={() => setIsExporting(true)}
+        />
+        <FormPasswordField
+          control={control}
+          name="currentPassword"
+          label="Your password"
+          autoComplete="current-password"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <ErrorBanner error={formError} />
+        <Button
+          label="Delete my account"
+          variant="destructive"
+          isLoading={deletion.isPending}
+          onPress={submit}
+        />
+      </FormScrollView>
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { unwrap, type Schemas } from '@deskleaf/api-client';
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/ErrorState';
+import { FormScrollView } from '../../../components/FormScrollView';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { StackHeader } from '../../../components/StackHeader';
+import { Text } from '../../../components/Text';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { confirmAction, showToast } from '../../../stores/overlayStore';
+import { spacing } from '../../../theme';
+
+function DeviceRow({
+  device,
+  onSignedOut,
+}: {
+  device: Schemas['SignedInDevice'];
+  onSignedOut: () => Promise<unknown>;
+}) {
+  const { api } = useAccount();
+  const { id, isCurrent, createdAt, lastUsedAt } = device;
+  const name = device.deviceName || 'Unnamed device';
+  const signOutDevice = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: `Sign out of ${name}?`,
+      message: 'It asks for your password as soon as it is online. No work is lost.',
+      confirmLabel: 'Sign out',
+    });
+    if (!isConfirmed) return;
+    await unwrap(api.DELETE('/auth/sessions/{id}', { params: { path: { id } } }));
+    showToast({ message: `Signed out of ${name}` });
+    await onSignedOut();
+  });
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={isCurrent ? 'This device' : `Last used ${dayjs(lastUsedAt).format('D MMM YYYY')}`}
+      leading={<IconTile icon="tablet-portrait" tone={isCurrent ? 'success' : 'primary'} />}
+      footer={
+        <Text variant="caption" color="mutedText">
+          Since {dayjs(createdAt).format('D MMM YYYY, H:mm')}
+        </Text>
+      }
+      trailingAction={
+        !isCurrent && (
+          <Button
+            label="Sign out"
+            aria-label={`Sign out of ${name}`}
+            variant="link"
+            disabled={signOutDevice.isPending}
+            style={styles.action}
+            onPress={() => signOutDevice.mutate()}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function DevicesScreen() {
+  const { api } = useAccount();
+  const {
+    data: devices,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ['devices'], queryFn: () => unwrap(api.GET('/auth/sessions')) });
+  return (
+    <Screen>
+      <StackHeader title="Signed-in devices" />
+      {error ? (
+        <ErrorState title="Your devices did not load" error={error} onRetry={refetch} />
+      ) : (
+        <FormScrollView>
+          {devices ? (
+            <SettingsGroup footnote="Don’t know a device? Change your password: that signs out all the others.">
+              {devices.map((device) => (
+                <DeviceRow key={device.id} device={device} onSignedOut={refetch} />
+              ))}
+            </SettingsGroup>
+          ) : (
+            <SkeletonRows rowCount={2} />
+          )}
+        </FormScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { marginRight: spacing.gap },
+});

@@ -1,0 +1,84 @@
+import { LIMITS, unwrap } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '../../../components/Button';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormPasswordField } from '../../../components/FormPasswordField';
+import { Sheet } from '../../../components/Sheet';
+import { useAccount } from '../../../hooks/useAccount';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
+import { showToast } from '../../../stores/overlayStore';
+import { currentPasswordField, newPasswordField } from '../../../utils/accountFields';
+
+const formSchema = z
+  .object({
+    currentPassword: currentPasswordField,
+    newPassword: newPasswordField,
+    repeatedPassword: z.string(),
+  })
+  .refine((values) => values.repeatedPassword === values.newPassword, {
+    path: ['repeatedPassword'],
+    error: 'The two new passwords are not the same.',
+  });
+
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const { api } = useAccount();
+  const { control, handleSubmit, formState, setFocus, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+  });
+  const change = useMutation({
+    mutationFn: ({ repeatedPassword, ...body }: z.output<typeof formSchema>) =>
+      unwrap(api.POST('/auth/password', { body })),
+    onSuccess: () => {
+      onClose();
+      showToast({ message: 'Password changed' });
+    },
+  });
+  const formError = useFieldRefusal(change.error, 'wrong_password', 'currentPassword', setError);
+  const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const submit = () => void handleSubmit((values) => change.mutate(values))();
+
+  return (
+    <Sheet
+      title="Change password"
+      subtitle="Your other devices will ask for the new one."
+      onClose={requestClose}
+    >
+      <FormPasswordField
+        autoFocus
+        control={control}
+        name="currentPassword"
+        label="Current password"
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <FormPasswordField
+        control={control}
+        name="newPassword"
+        label="New password"
+        placeholder={`At least ${LIMITS.passwordMinLength} characters`}
+        autoComplete="new-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('repeatedPassword')}
+      />
+      <FormPasswordField
+        control={control}
+        name="repeatedPassword"
+        label="New password again"
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <ErrorBanner error={formError} />
+      <Button label="Save" isLoading={change.isPending} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { FileDownloadOptions } from '../../platform/fileStore';
+import { UserError } from '../../utils/userError';
+import type { AccountContext } from '../accountContext';
+import { assertSpaceAvailable } from '../downloadFile';
+import { fetchServerStorage } from './storageUsage';
+
+function getArchivePath({ directoryPath }: AccountContext): string {
+  return `${directoryPath}/Deskleaf data.zip`;
+}
+
+/** Called at the next start, because the app that receives the archive can read it much later. */
+export function removeDataExport(context: AccountContext): Promise<void> {
+  return context.adapters.files.remove(getArchivePath(context));
+}
+
+export async function downloadDataExport(
+  context: AccountContext,
+  { signal, onProgress }: Omit<FileDownloadOptions, 'headers'>,
+): Promise<void> {
+  const { serverUrl, token } = context.session;
+  await removeDataExport(context);
+  await assertSpaceAvailable(context, (await fetchServerStorage(context)).usedBytes);
+  try {
+    await context.adapters.files.download(`${serverUrl}/account/export`, getArchivePath(context), {
+      headers: { Authorization: `Bearer ${token}` },
+      signal: AbortSignal.any([signal, context.signal]),
+      onProgress,
+    });
+  } catch (cause) {
+    await removeDataExport(context);
+    throw new UserError('The download did not finish. Try again in a few minutes.', { cause });
+  }
+}
+
+export function shareDataExport(context: AccountContext): Promise<void> {
+  const { files, shareFile } = context.adapters;
+  const uri = files.getUri(getArchivePath(context));
+  return shareFile({ uri, mimeType: 'application/zip', title: 'My Deskleaf data' });
+}

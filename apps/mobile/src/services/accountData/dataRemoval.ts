@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+
+import type { PlatformAdapters } from '../../platform/adapters';
+import type { SecureStore } from '../../platform/secureStore';
+import { getStorageId, getStoragePaths } from '../accountContext';
+import { removeSession, type Session } from '../session';
+
+const SCHEDULED_REMOVAL_KEY = 'deskleaf.scheduledRemoval';
+
+/** Records the removal first, so that the next start completes one that was interrupted. */
+export function scheduleDataRemoval(secureStore: SecureStore, session: Session): Promise<void> {
+  return secureStore.setItem(SCHEDULED_REMOVAL_KEY, getStorageId(session));
+}
+
+/** Call before a sign-in: a removal that ran later would delete the new session's work. */
+export function cancelDataRemoval(secureStore: SecureStore): Promise<void> {
+  return secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
+}
+
+/** The account must be closed. Publishers' files stay, since every account shares them. */
+export async function runScheduledDataRemoval({
+  secureStore,
+  files,
+  sqlite,
+}: PlatformAdapters): Promise<void> {
+  const storageId = await secureStore.getItem(SCHEDULED_REMOVAL_KEY);
+  if (!storageId) return;
+
+  const { databaseName, directoryPath } = getStoragePaths(storageId);
+  await removeSession(secureStore);
+  await sqlite.deleteDatabase(databaseName);
+  await files.remove(directoryPath);
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await cancelDataRemoval(secureStore);
+}
