@@ -59,7 +59,7 @@ test('a removed message stays visible to the teacher alone', async ({
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 
   await expect(getMessage(page, 'The answer is 42')).toContainText('Only you can see it');
-  await expect(studentDevice.page.getByText('Your teacher removed a message')).toBeVisible();
+  await expect(studentDevice.page.getByText('A message was removed')).toBeVisible();
   await expect(studentDevice.page.getByText('The answer is 42')).toHaveCount(0);
 });
 

@@ -30,7 +30,7 @@ export async function migrateDatabase(data: ServerData): Promise<void> {
   await runScript(['dist/database/migrate.js'], SERVER_DIRECTORY, getEnvironment(data));
 }
 
-async function runCli(data: ServerData, commandLine: string[]): Promise<string[]> {
+export async function runCli(data: ServerData, commandLine: string[]): Promise<string[]> {
   const environment = getEnvironment(data);
   const output = await runScript(
     ['dist/cli/main.js', ...commandLine],

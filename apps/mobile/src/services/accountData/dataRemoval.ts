@@ -28,6 +28,9 @@ export async function runScheduledDataRemoval({
 
   const { databaseName, directoryPath } = getStoragePaths(storageId);
   await removeSession(secureStore);
+  // A missing database cannot be deleted, and closing also removes a crashed run's write-ahead log.
+  const connection = await sqlite.openConnection(databaseName);
+  await connection.runScript('PRAGMA journal_mode = DELETE').finally(() => connection.close());
   await sqlite.deleteDatabase(databaseName);
   await files.remove(directoryPath);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

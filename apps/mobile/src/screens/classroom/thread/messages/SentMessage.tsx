@@ -68,8 +68,10 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
   if (kind === 'studentLeft') {
     return <Notice icon="exit-outline" text={`${isOwn ? 'You' : senderName} left the class`} />;
   }
-  if (removed && !isTeacher) {
-    return <Notice icon="remove-circle-outline" text="Your teacher removed a message" />;
+  // The messages of a deleted account have no content, even for the teacher.
+  const hasContent = message.text !== '' || message.attachments.length > 0 || !!message.homework;
+  if (removed && !(isTeacher && hasContent)) {
+    return <Notice icon="remove-circle-outline" text="A message was removed" />;
   }
 
   const statusText = getStatusText(message, thread, isOwn);

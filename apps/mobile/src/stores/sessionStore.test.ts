@@ -1,0 +1,90 @@
+import { Image } from 'expo-image';
+
+import { createTestAdapters } from '../../test/createTestAdapters';
+import { installFakeServer } from '../../test/fakeServer';
+import { createTestAccount, createTestContext, createTestSession } from '../../test/testAccount';
+import { collections } from '../database/schema/library';
+import { scheduleDataRemoval } from '../services/accountData/dataRemoval';
+import { loadSession } from '../services/session';
+import {
+  restoreSession,
+  signOut,
+  signOutAndRemoveData,
+  startSession,
+  storeProfile,
+  useSessionStore,
+} from './sessionStore';
+
+jest.mock('expo-image', () => ({
+  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+}));
+
+beforeEach(() => void (installFakeServer().isOnline = false));
+
+async function signInWithData(adapters = createTestAdapters()) {
+  const session = createTestSession();
+  await startSession(adapters.secureStore, session);
+  const account = await createTestAccount({ session, adapters });
+  await account.database
+    .insert(collections)
+    .values({ id: 'a', tab: 'books', name: 'Science', createdAt: 0 });
+  await adapters.files.write(`${account.directoryPath}/files/a.pdf`, 'content');
+  return account;
+}
+
+async function countStoredData({ session, adapters }) {
+  const { database, directoryPath } = await createTestContext({ session, adapters });
+  const fileNames = await adapters.files.listFileNames(`${directoryPath}/files`);
+  return { rowCount: await database.$count(collections), fileCount: fileNames.length };
+}
+
+it('removes the session, database, files and image caches', async () => {
+  const account = await signInWithData();
+
+  await signOutAndRemoveData(account, 'dataRemoved');
+
+  expect(await loadSession(account.adapters.secureStore)).toBeNull();
+  expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(useSessionStore.getState().removalOutcome).toBe('dataRemoved');
+});
+
+it("keeps another account's data", async () => {
+  const otherAccount = await signInWithData();
+
+  await signOutAndRemoveData(await signInWithData(otherAccount.adapters), 'dataRemoved');
+
+  expect(await countStoredData(otherAccount)).toEqual({ rowCount: 1, fileCount: 1 });
+});
+
+it('completes an interrupted removal at the next start', async () => {
+  const account = await signInWithData();
+  await scheduleDataRemoval(account.adapters.secureStore, account.session);
+  await account.close();
+
+  await restoreSession(account.adapters);
+
+  expect(useSessionStore.getState().session).toBeNull();
+  expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+});
+
+it('drops an unfinished removal when its owner signs in again', async () => {
+  const account = await signInWithData();
+  await scheduleDataRemoval(account.adapters.secureStore, account.session);
+
+  await startSession(account.adapters.secureStore, account.session);
+  await restoreSession(account.adapters);
+
+  expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+});
+
+it('stores no session for a profile that arrives during sign-out', async () => {
+  const { adapters, session } = await signInWithData();
+
+  await Promise.all([
+    signOut(adapters.secureStore, session),
+    storeProfile(adapters.secureStore, session, session.profile),
+  ]);
+
+  expect(await loadSession(adapters.secureStore)).toBeNull();
+});

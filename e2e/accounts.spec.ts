@@ -1,0 +1,166 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { createAccount, expect, test, unwrap } from './support';
+import {
+  createResetCode,
+  importStudent,
+  NEW_PASSWORD,
+  submitSignInCode,
+} from './support/accountCodes';
+import { getButton, getThreadRow } from './support/classes';
+import { createNotebook, getShelfItem, openLibraryTab } from './support/library';
+import {
+  createClassWithStudent,
+  getMessage,
+  listMessageTexts,
+  openThread,
+  postClassMessage,
+  sendText,
+} from './support/messages';
+
+async function confirmDialog(page: Page, label: string) {
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+function readLocalStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test('no token, data, cache or queued send crosses accounts on one device', async ({
+  device,
+  page,
+}) => {
+  const { teacher, student, classId, threadId } = await createClassWithStudent();
+  const nextStudent = await createAccount('student');
+  await postClassMessage(teacher, classId, { text: 'Welcome', attachments: [] });
+  const tokens: (string | undefined)[] = [];
+  page.on('request', (request) => tokens.push(request.headers().authorization?.split(' ')[1]));
+
+  await device.signIn(student);
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Private diary');
+  await openThread(page);
+  await expect(getMessage(page, 'Welcome')).toBeVisible();
+  await device.goOffline();
+  await sendText(page, 'Sent later');
+  await expect(getMessage(page, 'Sent later')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await device.openTab('Profile');
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText(/Not sent yet: 1 message/)).toBeVisible();
+  await confirmDialog(page, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  const firstToken = tokens.find(Boolean);
+  expect(await readLocalStorage(page)).not.toContain(firstToken);
+
+  await test.step('the next user sees and sends nothing of the first', async () => {
+    await device.goOnline();
+    tokens.length = 0;
+    await device.signIn(nextStudent);
+    await openLibraryTab(page, 'Notebooks');
+    await expect(page.getByText('No notebooks yet')).toBeVisible();
+    await device.openTab('Classroom');
+    await expect(getButton(page, 'Join class').first()).toBeVisible();
+    await device.openTab('Profile');
+    await expect(page.getByText(nextStudent.email)).toBeVisible();
+    await getButton(page, 'Sign out').click();
+    await confirmDialog(page, 'Sign out');
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+
+    expect(tokens).not.toContain(firstToken);
+    expect(await listMessageTexts(teacher, threadId)).toEqual(['Welcome']);
+  });
+
+  await test.step('a relaunch signs nobody in', async () => {
+    await device.restart();
+    await expect(page.getByLabel('Email', { exact: true })).toHaveValue('');
+  });
+
+  await test.step('the queued send leaves when its owner returns', async () => {
+    await device.signIn(student);
+    await expect.poll(() => listMessageTexts(teacher, threadId)).toEqual(['Welcome', 'Sent later']);
+    await openLibraryTab(page, 'Notebooks');
+    await expect(getShelfItem(page, 'Private diary')).toBeVisible();
+  });
+});
+
+test('a remote sign-out asks for the password and loses no queued send', async ({
+  device,
+  page,
+}) => {
+  const { teacher, student, threadId } = await createClassWithStudent();
+  await device.signIn(student);
+  await openThread(page);
+  await device.goOffline();
+  await sendText(page, 'Still here');
+  await expect(getMessage(page, 'Still here')).toBeVisible();
+
+  const [, { id }] = await unwrap(student.api.GET('/auth/sessions'));
+  await unwrap(student.api.DELETE('/auth/sessions/{id}', { params: { path: { id } } }));
+  await device.goOnline();
+
+  await expect(page.getByLabel('Email', { exact: true })).toHaveValue(student.email);
+  await device.signIn(student);
+  await expect.poll(() => listMessageTexts(teacher, threadId)).toEqual(['Still here']);
+});
+
+test('a code from the CLI resets a forgotten password', async ({ page }) => {
+  const { email, api } = await createAccount('student');
+  await getButton(page, 'Forgot your password?').click();
+  await expect(page.getByText(/doesn’t send codes by email/)).toBeVisible();
+  await getButton(page, 'I have a code').click();
+
+  await submitSignInCode(page, { email, code: (await createResetCode(email)).toLowerCase() });
+
+  await expect(page.getByRole('tab', { name: 'Desk' })).toBeVisible();
+  const { response } = await api.POST('/auth/signin', { body: { email, password: NEW_PASSWORD } });
+  expect(response.status).toBe(200);
+});
+
+test('a roster code signs a student in to their class', async ({ device, page }) => {
+  const login = await importStudent((await createAccount('teacher')).email);
+  await getButton(page, 'First time? Use your school code').click();
+
+  await submitSignInCode(page, login);
+
+  await device.openTab('Classroom');
+  await expect(getThreadRow(page, 'Whole class')).toBeVisible();
+});
+
+test('the exported archive is saved as a ZIP file', async ({ device, page }) => {
+  await device.signIn(await createAccount('student'));
+  await device.openTab('Profile');
+  await getButton(page, 'Export my data').click();
+  await getButton(page, 'Create the file').click();
+
+  const downloading = page.waitForEvent('download');
+  await getButton(page, 'Save or share').click();
+
+  expect(await readFile(await (await downloading).path(), 'latin1')).toMatch(/^PK.*profile\.json/s);
+});
+
+test("deleting an account removes its messages from the teacher's device", async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  await postClassMessage(student, classId, { text: 'My answer', attachments: [] });
+  const teacherDevice = await createDevice();
+  await teacherDevice.signIn(teacher);
+  await openThread(teacherDevice.page);
+  await expect(getMessage(teacherDevice.page, 'My answer')).toBeVisible();
+
+  await device.signIn(student);
+  await device.openTab('Profile');
+  await getButton(page, 'Delete my account').click();
+  await page.getByLabel('Your password').fill(student.password);
+  await getButton(page, 'Delete my account').click();
+  await confirmDialog(page, 'Delete');
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(teacherDevice.page.getByText('A message was removed')).toBeVisible();
+  await expect(teacherDevice.page.getByText('My answer')).toHaveCount(0);
+});
