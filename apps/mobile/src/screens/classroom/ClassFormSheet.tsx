@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -11,6 +12,7 @@ import type { ClassRoom } from '../../database/classRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { createClass, updateClass } from '../../services/classroom/classManagement';
+import { createId } from '../../utils/createId';
 import { classSchema, getDefaultSchoolYear } from './classFields';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -23,6 +25,8 @@ interface ClassFormSheetProps {
 
 export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetProps) {
   const account = useAccount();
+  // One ID for every attempt, so that saving again after a lost response creates no second class.
+  const [newClassId] = useState(createId);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(classSchema),
     defaultValues: {
@@ -32,7 +36,9 @@ export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetPr
   });
   const save = useMutation({
     mutationFn: (values: z.output<typeof classSchema>) =>
-      classRoom ? updateClass(account, classRoom.id, values) : createClass(account, values),
+      classRoom
+        ? updateClass(account, classRoom.id, values)
+        : createClass(account, { ...values, id: newClassId }),
     onSuccess({ id }) {
       onClose();
       onSaved?.(id);

@@ -30,6 +30,7 @@ export class ClassesController {
   @Post()
   @RequireRole('teacher')
   @ApiCreatedResponse({ type: ClassRoom })
+  @ApiErrors({ 409: ['id_conflict', 'class_archived'] })
   createClass(
     @CurrentUser() user: AuthenticatedUser,
     @Body() request: CreateClassRequest,

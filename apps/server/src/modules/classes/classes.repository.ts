@@ -10,9 +10,22 @@ import { classes, type ClassRow, memberships } from './classes.schema.js';
 export class ClassesRepository {
   constructor(private readonly database: Database) {}
 
-  async insert(transaction: Transaction, values: typeof classes.$inferInsert): Promise<ClassRow> {
-    const [row] = await transaction.insert(classes).values(values).returning();
-    return row!;
+  /** Resolves to undefined when the ID belongs to another teacher's class. */
+  async upsert(
+    transaction: Transaction,
+    values: typeof classes.$inferInsert,
+  ): Promise<ClassRow | undefined> {
+    const { name, schoolYear, teacherId } = values;
+    const [row] = await transaction
+      .insert(classes)
+      .values(values)
+      .onConflictDoUpdate({
+        target: classes.id,
+        set: { name, schoolYear },
+        setWhere: eq(classes.teacherId, teacherId),
+      })
+      .returning();
+    return row;
   }
 
   async update(

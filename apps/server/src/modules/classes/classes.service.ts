@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { ApiException } from '../../common/errors/api-exception.js';
 import { isUniqueViolation } from '../../database/database-errors.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { GroupsRepository } from '../groups/groups.repository.js';
@@ -47,7 +48,10 @@ export class ClassesService {
   async createClass(teacher: AuthenticatedUser, request: CreateClassRequest): Promise<ClassRoom> {
     const teacherId = teacher.id;
     const classId = await this.runWithUnusedJoinCode(async (transaction, joinCode) => {
-      const { id } = await this.classes.insert(transaction, { ...request, teacherId, joinCode });
+      const row = await this.classes.upsert(transaction, { ...request, teacherId, joinCode });
+      if (!row) throw ApiException.idConflict();
+      assertEditableClass(row, teacherId);
+      const { id } = row;
       const audience = { classId: id, audienceType: 'class', audienceId: id } as const;
       await this.threadMembers.openThread(transaction, audience, teacherId);
       return id;

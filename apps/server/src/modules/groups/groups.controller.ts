@@ -17,7 +17,7 @@ export class GroupsController {
   @Post()
   @ApiCreatedResponse({ type: Group })
   @ApiErrors({
-    409: ['class_archived', 'too_many_groups'],
+    409: ['class_archived', 'too_many_groups', 'id_conflict'],
     422: ['validation_failed', 'student_not_in_class'],
   })
   createGroup(

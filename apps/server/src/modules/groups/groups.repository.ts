@@ -26,7 +26,14 @@ function selectGroups(executor: QueryExecutor, condition: SQL): Promise<Group[]>
       studentIds: STUDENT_IDS,
     })
     .from(groups)
-    .innerJoin(threads, and(eq(threads.classId, groups.classId), eq(threads.audienceId, groups.id)))
+    .innerJoin(
+      threads,
+      and(
+        eq(threads.classId, groups.classId),
+        eq(threads.audienceId, groups.id),
+        eq(threads.audienceType, 'group'),
+      ),
+    )
     .where(and(condition, not(groups.deleted)))
     .orderBy(groups.name, groups.id);
 }
@@ -49,10 +56,19 @@ export class GroupsRepository {
     return transaction.$count(groups, and(eq(groups.classId, classId), not(groups.deleted)));
   }
 
-  /** Returns the group's ID. */
-  async insert(transaction: Transaction, values: GroupValues): Promise<string> {
-    const [row] = await transaction.insert(groups).values(values).returning({ id: groups.id });
-    return row!.id;
+  /** Returns the group's ID, or undefined when it belongs to a deleted group or another class. */
+  async upsert(transaction: Transaction, values: GroupValues): Promise<string | undefined> {
+    const { classId, name, focusNote } = values;
+    const [row] = await transaction
+      .insert(groups)
+      .values(values)
+      .onConflictDoUpdate({
+        target: groups.id,
+        set: { name, focusNote },
+        setWhere: and(eq(groups.classId, classId), not(groups.deleted)),
+      })
+      .returning({ id: groups.id });
+    return row?.id;
   }
 
   async update(

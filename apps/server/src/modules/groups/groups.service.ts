@@ -25,21 +25,23 @@ export class GroupsService {
 
   async createGroup(teacherId: string, request: CreateGroupRequest): Promise<Group> {
     const { classId, name, focusNote, studentIds } = request;
-    const group = await this.database.transaction(async (transaction) => {
+    const { previous, updated } = await this.database.transaction(async (transaction) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
-      if ((await this.groups.countInClass(transaction, classId)) >= LIMITS.classMaxGroups) {
+      const values = { id: request.id, classId, name, focusNote: focusNote || null };
+      const id = await this.groups.upsert(transaction, values);
+      if (!id) throw ApiException.idConflict();
+      if ((await this.groups.countInClass(transaction, classId)) > LIMITS.classMaxGroups) {
         const message = `A class can have at most ${LIMITS.classMaxGroups} groups.`;
         throw new ApiException(409, 'too_many_groups', message);
       }
 
-      const values = { classId, name, focusNote: focusNote || null };
-      const id = await this.groups.insert(transaction, values);
       const audience = { classId, audienceType: 'group', audienceId: id } as const;
       await this.threadMembers.openThread(transaction, audience, teacherId);
-      return this.setStudents(transaction, await this.getGroup(transaction, id), studentIds);
+      const previous = await this.getGroup(transaction, id);
+      return { previous, updated: await this.setStudents(transaction, previous, studentIds) };
     });
-    await this.publishChange(teacherId, group);
-    return group;
+    await this.publishChange(teacherId, updated, previous.studentIds);
+    return updated;
   }
 
   async updateGroup(

@@ -2,7 +2,7 @@ import type { Schemas } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -12,6 +12,7 @@ import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createGroup, deleteGroup, updateGroup } from '../../../services/classroom/classManagement';
 import { confirmAction, showToast } from '../../../stores/overlayStore';
+import { createId } from '../../../utils/createId';
 import { groupSchema } from '../classFields';
 
 export type GroupValues = z.output<typeof groupSchema>;
@@ -20,6 +21,8 @@ export type GroupValues = z.output<typeof groupSchema>;
 export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | undefined) {
   const account = useAccount();
   const navigation = useRootNavigation();
+  // One ID for every attempt, so that saving again after a lost response creates no second group.
+  const [newGroupId] = useState(createId);
   const { control, handleSubmit, formState } = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
     defaultValues: {
@@ -47,7 +50,7 @@ export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | und
       .filter((id) => studentIds.includes(id));
     const body = { name, focusNote: focusNote || null, studentIds: memberIds };
     if (group) await updateGroup(account, group.id, body);
-    else await createGroup(account, { ...body, classId: classRoom.id });
+    else await createGroup(account, { ...body, id: newGroupId, classId: classRoom.id });
     showToast({ message: `${name} was saved` });
   }
 

@@ -1,4 +1,4 @@
-import { ApiProperty, PartialType } from '@nestjs/swagger';
+import { ApiProperty, OmitType, PartialType } from '@nestjs/swagger';
 import { IsString } from 'class-validator';
 import { LIMITS } from '../../../common/limits.js';
 import { normalizeCode } from '../../../common/normalize-code.js';
@@ -6,9 +6,14 @@ import {
   BooleanField,
   TextField,
   TransformString,
+  UuidField,
 } from '../../../common/validation/field.decorators.js';
 
 export class CreateClassRequest {
+  /** Repeating an ID updates the class that it created. */
+  @UuidField({ optional: true })
+  id?: string;
+
   @TextField({ label: 'The class name', maxLength: LIMITS.classNameMaxLength })
   name!: string;
 
@@ -16,7 +21,7 @@ export class CreateClassRequest {
   schoolYear!: string;
 }
 
-export class UpdateClassRequest extends PartialType(CreateClassRequest, {
+export class UpdateClassRequest extends PartialType(OmitType(CreateClassRequest, ['id']), {
   skipNullProperties: false,
 }) {
   @BooleanField({ optional: true })

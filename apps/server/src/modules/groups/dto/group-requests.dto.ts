@@ -4,6 +4,10 @@ import { TextField, UuidField } from '../../../common/validation/field.decorator
 import { UuidListField } from '../../../common/validation/list-field.decorators.js';
 
 export class CreateGroupRequest {
+  /** Repeating an ID updates the group that it created. */
+  @UuidField({ optional: true })
+  id?: string;
+
   @UuidField()
   classId!: string;
 
@@ -23,6 +27,9 @@ export class CreateGroupRequest {
   focusNote?: string | null;
 }
 
-export class UpdateGroupRequest extends PartialType(OmitType(CreateGroupRequest, ['classId']), {
-  skipNullProperties: false,
-}) {}
+export class UpdateGroupRequest extends PartialType(
+  OmitType(CreateGroupRequest, ['id', 'classId']),
+  {
+    skipNullProperties: false,
+  },
+) {}
