@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { useTestClassroom } from '../support/classroom.js';
+import { getDateInDays, useTestClassroom } from '../support/classroom.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -82,4 +82,15 @@ describe('a change of group members', () => {
 
     expect((await server.request(room.classmate).get(`/messages/${id}`)).status).toBe(404);
   });
+});
+
+it('withholds homework from a student who joins after its corrected due date', async () => {
+  const message = await room.sendHomework({ dueDate: getDateInDays(10) });
+  const yesterday = getDateInDays(-1);
+  await room.requestCorrection(message, { dueDate: yesterday, createdDate: yesterday }).expect(200);
+
+  const lateStudent = await room.addStudent();
+
+  expect(await room.listTexts(lateStudent)).toEqual([]);
+  expect(await room.listTexts(room.member)).toEqual(['Hello']);
 });

@@ -52,12 +52,13 @@ export class HomeworkRepository {
   ): Promise<void> {
     await this.database.transaction(async (transaction) => {
       const updatedAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
-      // An earlier due date must not hide the correction from a student who has the homework.
-      const laterDeliverableUntil =
-        deliverableUntil && sql`greatest(${messages.deliverableUntil}, ${deliverableUntil})`;
+      // An earlier due date must not take the homework from a student who has already joined.
+      const newDeliverableUntil =
+        deliverableUntil &&
+        sql`greatest(least(${messages.deliverableUntil}, ${updatedAt}), ${deliverableUntil})`;
       await transaction
         .update(messages)
-        .set({ text, updatedAt, deliverableUntil: laterDeliverableUntil })
+        .set({ text, updatedAt, deliverableUntil: newDeliverableUntil })
         .where(eq(messages.id, messageId));
       // Drizzle rejects an empty update, so the ID is always set.
       await transaction
