@@ -11,7 +11,12 @@ import { createTestAccount, createTestContext } from '../../../test/testAccount'
 import { upsertMessages } from '../../database/messageRepository';
 import { threads } from '../../database/schema/classroom';
 import { findAgendaEntry, listAgendaEntries } from './agendaEntries';
-import { readPendingProgress, setHomeworkDone, toggleHomeworkStep } from './homeworkProgress';
+import {
+  homeworkProgressHandler,
+  readPendingProgress,
+  setHomeworkDone,
+  toggleHomeworkStep,
+} from './homeworkProgress';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 const STUDY_PLAN = { isStudyPlan: true, steps: ['Read', 'Draw'], stepIds: ['read', 'draw'] };
@@ -62,6 +67,20 @@ describe('listAgendaEntries', () => {
 });
 
 describe('homework progress', () => {
+  it('keeps a correction that arrived before the response to a progress change', async () => {
+    const message = createHomeworkMessage({ dueDate: '2027-01-20' });
+    const database = await storeMessages(await createTestContext(), [message]);
+    const progress = { messageId: message.id, done: true, completedStepIds: [] };
+    const response = { ...message.homework, dueDate: '2027-01-12', doneBy: ['student-1'] };
+
+    await homeworkProgressHandler.onSent(database, progress, response);
+
+    expect(await readHomework(database, message.id)).toMatchObject({
+      dueDate: '2027-01-20',
+      doneBy: ['student-1'],
+    });
+  });
+
   it('keeps both of two simultaneous ticks', async () => {
     const message = createHomeworkMessage(STUDY_PLAN);
     const database = await storeMessages(await createTestContext(), [message]);

@@ -27,9 +27,12 @@ export const homeworkProgressHandler: SendHandler<HomeworkProgress, Homework> = 
   kind: 'homeworkProgress',
   send: ({ messageId, ...body }, { api }) =>
     unwrap(api.PATCH('/homework/{id}/done', { params: { path: { id: messageId } }, body })),
-  async onSent(transaction, { messageId }, homework) {
+  async onSent(transaction, { messageId }, { doneBy, completedStepIds, stepProgress }) {
     const message = await findMessage(transaction, messageId);
-    if (message?.homework) await upsertMessages(transaction, [{ ...message, homework }]);
+    if (!message?.homework) return;
+    // The rest of the response can be older than a correction that the catch-up has stored.
+    const homework = { ...message.homework, doneBy, completedStepIds, stepProgress };
+    await upsertMessages(transaction, [{ ...message, homework }]);
   },
   // A refusal means that the homework was withdrawn or archived, so a retry cannot succeed.
   onFailed: (transaction, { messageId }) => discardQueueEntry(transaction, getEntryId(messageId)),
