@@ -29,6 +29,8 @@ export const LIMITS = {
   focusNoteMaxLength: 500,
   messageMaxLength: 2000,
   messageMaxAttachments: 5,
+  studentMaxMessagesPerMinute: 1200,
+  teacherMaxMessagesPerMinute: 60_000,
   messagePageDefaultSize: 50,
   messagePageMaxSize: 200,
   homeworkTitleMaxLength: 100,
@@ -36,6 +38,7 @@ export const LIMITS = {
   studyStepMaxLength: 200,
   offlineHomeworkMaxAgeDays: 7,
   agendaMaxDays: 366,
+  accountMaxSockets: 100,
   socketMaxFrameBytes: 1024,
   socketMaxBufferedBytes: 64 * 1024,
 

@@ -24,14 +24,25 @@ describe('events', () => {
     expect(await drainFrames()).toEqual([{ event: 'message.new', data }]);
   });
 
-  it('does not announce a retry', async () => {
+  it('announces a retry as an update, in case the first event was lost', async () => {
     const { id } = await room.sendMessage(room.teacher);
     const { drainFrames } = await openSocket(server, room.member);
     await drainFrames();
 
     await room.sendMessage(room.teacher, { id });
 
-    expect(await drainFrames()).toEqual([]);
+    expect(await drainFrames()).toMatchObject([{ event: 'message.updated' }]);
+  });
+
+  it('announces a repeated removal, in case the first event was lost', async () => {
+    const message = await room.sendMessage(room.teacher);
+    await room.removeMessage(message);
+    const { drainFrames } = await openSocket(server, room.member);
+    await drainFrames();
+
+    await room.removeMessage(message);
+
+    expect(await drainFrames()).toMatchObject([{ event: 'message.updated' }]);
   });
 
   it('reaches an audience too large for one notification', async () => {
@@ -71,6 +82,13 @@ describe('two instances', () => {
 describe('connections', () => {
   it('refuses an unknown token with 401', async () => {
     await expect(openSocket(server, { id: '', token: 'unknown' })).rejects.toThrow('401');
+  });
+
+  it("refuses a socket beyond the account's limit with 429", async () => {
+    for (let count = 0; count < LIMITS.accountMaxSockets; count++)
+      await openSocket(server, room.member);
+
+    await expect(openSocket(server, room.member)).rejects.toThrow('429');
   });
 
   it("keeps the user's other session connected at sign-out", async () => {

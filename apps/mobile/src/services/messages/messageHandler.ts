@@ -5,6 +5,7 @@ import type { Queryable } from '../../database/database';
 import { findItem } from '../../database/libraryRepository';
 import { upsertMessages, type Message } from '../../database/messageRepository';
 import type { AttachmentContent } from '../../database/schema/messaging';
+import { discardQueueEntry } from '../../database/sendQueueRepository';
 import type { Thread } from '../../database/threadRepository';
 import { enqueueItemUpload } from '../library/itemUpdates';
 import type { SendHandler } from '../sendQueue/sendHandler';
@@ -60,5 +61,9 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
     await upsertMessages(transaction, [message]);
     await storeAttachments(transaction, message);
     await shareMediaItems(transaction, outgoing);
+  },
+
+  async onFailed(transaction, { id }, failure) {
+    if (failure.code === 'already_sent') await discardQueueEntry(transaction, id);
   },
 };

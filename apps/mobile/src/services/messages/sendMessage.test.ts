@@ -6,6 +6,7 @@ import {
   addTextNote,
   installFakeMessageServer,
 } from '../../../test/fakeMessageServer';
+import { createErrorResponse } from '../../../test/fakeServer';
 import { addNotebook } from '../../../test/libraryFixtures';
 import { createTestAccount } from '../../../test/testAccount';
 import { findItem } from '../../database/libraryRepository';
@@ -42,6 +43,17 @@ async function setUp(threads = [createThread()]) {
 }
 
 describe('sendMessage', () => {
+  it('offers no second send of a message that arrived before its sender left', async () => {
+    const { server, account } = await setUp();
+    server.routes['POST /messages'] = () => createErrorResponse(404, 'already_sent');
+
+    await send(account, {});
+
+    await waitFor(async () =>
+      expect(await listQueueEntries(account.database, messageHandler)).toEqual([]),
+    );
+  });
+
   it('leaves one message when the response is dropped after the commit', async () => {
     const { server, account } = await setUp();
     const route = jest.fn(server.postMessage).mockImplementationOnce(async (request) => {

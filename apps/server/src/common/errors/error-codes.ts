@@ -40,6 +40,7 @@ export const ERROR_CODES = [
   'thread_archived',
   'replies_disabled',
   'empty_message',
+  'already_sent',
   'due_date_past',
 ] as const;
 

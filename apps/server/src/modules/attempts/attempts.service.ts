@@ -12,7 +12,7 @@ export interface AttemptLimit {
   createError?: () => ApiException;
 }
 
-function createRateLimitedError(retryAfterSec: number): ApiException {
+export function createRateLimitedError(retryAfterSec: number): ApiException {
   const minuteCount = Math.ceil(retryAfterSec / 60);
   const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
   return new ApiException(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {

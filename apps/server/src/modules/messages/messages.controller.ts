@@ -28,8 +28,10 @@ export class MessagesController {
   @ApiCreatedResponse({ type: Message, description: 'Repeating an ID returns the same message.' })
   @ApiErrors({
     403: ['forbidden', 'replies_disabled'],
+    404: ['not_found', 'already_sent'],
     409: ['id_conflict', 'thread_archived'],
     422: ['validation_failed', 'empty_message', 'due_date_past', 'file_missing', 'file_unreadable'],
+    429: ['rate_limited'],
   })
   sendMessage(
     @CurrentUser() user: AuthenticatedUser,

@@ -7,11 +7,12 @@ import { AttachmentsService } from './attachments.service.js';
 import { MessagesController } from './messages.controller.js';
 import { MessagesRepository } from './messages.repository.js';
 import { MessagesService } from './messages.service.js';
+import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Module({
   imports: [FilesModule, LibraryModule, RealtimeModule, ThreadsModule],
   controllers: [MessagesController],
-  providers: [MessagesService, AttachmentsService, MessagesRepository],
+  providers: [MessagesService, AttachmentsService, MessagesRepository, SendRateLimiter],
   exports: [MessagesService, MessagesRepository],
 })
 export class MessagesModule {}

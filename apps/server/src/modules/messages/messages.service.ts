@@ -10,6 +10,7 @@ import { AttachmentsService } from './attachments.service.js';
 import type { MessagePageQuery, SendMessageRequest } from './dto/message-requests.dto.js';
 import { type Message, type MessagePage, toMessagePage } from './dto/message.dto.js';
 import { MessagesRepository, type NewMessage } from './messages.repository.js';
+import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Injectable()
 export class MessagesService {
@@ -18,12 +19,15 @@ export class MessagesService {
     private readonly threads: ThreadsService,
     private readonly attachments: AttachmentsService,
     private readonly realtime: RealtimePublisher,
+    private readonly rateLimiter: SendRateLimiter,
   ) {}
 
   async sendMessage(sender: AuthenticatedUser, request: SendMessageRequest): Promise<Message> {
+    this.rateLimiter.consumeSend(sender);
+
     // A retry is answered before any check: the due date may have passed since the first attempt.
     const storedSenderId = await this.messages.findSenderId(request.id);
-    if (storedSenderId === sender.id) return this.getMessage(sender.id, request.id);
+    if (storedSenderId === sender.id) return this.answerRetry(sender.id, request.id);
     if (storedSenderId) throw ApiException.idConflict();
 
     const newMessage = await this.createNewMessage(sender, request);
@@ -37,7 +41,7 @@ export class MessagesService {
     }
 
     await this.publishChange('message.new', { ...newMessage, classId: request.classId });
-    return this.getMessage(sender.id, request.id);
+    return this.getSentMessage(sender.id, request.id);
   }
 
   async getMessage(viewerId: string, messageId: string): Promise<Message> {
@@ -67,10 +71,10 @@ export class MessagesService {
 
   async removeMessage(teacherId: string, messageId: string): Promise<void> {
     const message = await this.getMessage(teacherId, messageId);
-    if (message.removed) return;
-    await this.threads.assertCanModerate(teacherId, message.threadId);
-
-    await this.messages.markRemoved(message);
+    if (!message.removed) {
+      await this.threads.assertCanModerate(teacherId, message.threadId);
+      await this.messages.markRemoved(message);
+    }
     await this.publishChange('message.updated', message);
   }
 
@@ -80,6 +84,21 @@ export class MessagesService {
   ): Promise<void> {
     const recipientIds = await this.messages.findRecipientIds(messageId);
     await this.realtime.publish(recipientIds, event, { classId, threadId, messageId });
+  }
+
+  private async answerRetry(senderId: string, messageId: string): Promise<Message> {
+    const message = await this.getSentMessage(senderId, messageId);
+    // The first attempt may have ended between its commit and its event.
+    await this.publishChange('message.updated', message);
+    return message;
+  }
+
+  /** A sender who has left the audience cannot read the message, but must not send it again. */
+  private async getSentMessage(senderId: string, messageId: string): Promise<Message> {
+    const message = await this.messages.findById(senderId, messageId);
+    if (!message)
+      throw new ApiException(404, 'already_sent', 'This message has already been sent.');
+    return message;
   }
 
   private async createNewMessage(

@@ -56,6 +56,9 @@ export class RealtimeGateway implements OnApplicationBootstrap {
     const user = await this.sessions.findUserByToken(token);
     if (!user) return refuseUpgrade(stream, 401);
     if (!this.listener.isListening) return refuseUpgrade(stream, 503);
+    if (this.sockets.countSockets(user.id) >= LIMITS.accountMaxSockets) {
+      return refuseUpgrade(stream, 429);
+    }
 
     this.server.handleUpgrade(request, stream, head, (socket) => {
       // ws closes the socket itself after a protocol error, such as an oversized frame.

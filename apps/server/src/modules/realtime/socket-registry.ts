@@ -45,6 +45,10 @@ export class SocketRegistry {
     });
   }
 
+  countSockets(userId: string): number {
+    return this.connectionsByUserId.get(userId)?.size ?? 0;
+  }
+
   sendToUsers(userIds: string[], frame: string): void {
     for (const userId of userIds) {
       this.connectionsByUserId.get(userId)?.forEach(({ socket }) => sendFrame(socket, frame));
