@@ -63,10 +63,10 @@ export async function countUnreadMessages(
 }
 
 export function createMessagePreview(message: Message): Schemas['MessagePreview'] {
-  const { id, kind, senderId, senderName, text, sentAt } = message;
+  const { id, kind, senderId, senderName, text, sentAt, removed } = message;
   const homeworkTitle = message.homework?.title ?? null;
   const attachmentTitle = message.attachments[0]?.title ?? null;
-  return { id, kind, senderId, senderName, text, sentAt, homeworkTitle, attachmentTitle };
+  return { id, kind, senderId, senderName, text, sentAt, removed, homeworkTitle, attachmentTitle };
 }
 
 async function upsertThreadMessages(transaction: Queryable, items: Message[]): Promise<void> {

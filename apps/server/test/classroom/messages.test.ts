@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { LIMITS } from '../../src/common/limits.js';
+import { SendRateLimiter } from '../../src/modules/messages/send-rate-limiter.js';
 import { buildAttachment, buildHomework, useTestClassroom } from '../support/classroom.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -18,6 +20,15 @@ describe('sending', () => {
       updatedAt: message.sentAt,
       readBy: [room.member.id],
     });
+  });
+
+  it('answers already_sent to the retry of a sender who has left the group', async () => {
+    const { id } = await room.sendMessage(room.member, room.groupAudience);
+    await room.requestGroupUpdate({ studentIds: [] }).expect(200);
+
+    const retry = await room.requestSend(room.member, { id, ...room.groupAudience });
+
+    expect(retry.body).toMatchObject({ statusCode: 404, code: 'already_sent' });
   });
 
   it('stores one message when a send is retried after its response was dropped', async () => {
@@ -232,4 +243,37 @@ describe('removing', () => {
 
     expect(await room.getThread(room.member)).toMatchObject({ unreadCount: 0, lastMessage: null });
   });
+});
+
+describe('the rate limit', () => {
+  function exhaustLimit({ id }: { id: string }) {
+    const rateLimiter = server.app.get(SendRateLimiter);
+    for (let count = 0; count < LIMITS.studentMaxMessagesPerMinute; count++) {
+      rateLimiter.consumeSend({ id, role: 'student' });
+    }
+  }
+
+  it('refuses only the account that has reached it', async () => {
+    exhaustLimit(room.member);
+
+    const response = await room.requestSend(room.member);
+
+    expect(response.body).toMatchObject({ statusCode: 429, details: { retryAfterSec: 60 } });
+    expect((await room.requestSend(room.classmate)).status).toBe(201);
+  });
+
+  it('admits the account again in the next window', async () => {
+    exhaustLimit(room.member);
+
+    server.app.get(SendRateLimiter).resetCounts();
+
+    expect((await room.requestSend(room.member)).status).toBe(201);
+  });
+});
+
+it('previews a removed message for the teacher alone', async () => {
+  await room.removeMessage(await room.sendMessage(room.member));
+
+  expect((await room.getThread(room.teacher)).lastMessage).toMatchObject({ removed: true });
+  expect((await room.getThread(room.member)).lastMessage).toBeNull();
 });

@@ -15,7 +15,7 @@ export const threads = sqliteTable('threads', {
   syncCursor: text(),
   /** The `before` value of the next history page. `null` when there is no older page. */
   historyCursor: text(),
-  /** Set when the audience changes, which alters homework without moving its `changedAt`. */
+  /** Set until the open homework is fetched, which can be older than the newest page. */
   isHomeworkStale: integer({ mode: 'boolean' }).notNull(),
 });
 

@@ -115,14 +115,13 @@ describe('catch-up', () => {
   it('refreshes homework when a student joins its audience', async () => {
     const { server, sync, database } = await createSyncedDevice();
     const homework = { dueDate: '2027-01-12', assignedTo: [] };
-    const { id } = server.addMessage('', { homework });
+    const message = server.addMessage('', { homework });
     await sync.catchUp();
-    homework.assignedTo = ['student-1'];
-    server.state.threads[0].readCursors = [{ studentId: 'student-1', joinedAt: getInstant(9) }];
+    server.changeMessage(message, { homework: { ...homework, assignedTo: ['student-1'] } });
 
     await sync.catchUp();
 
-    expect((await findMessage(database, id)).homework.assignedTo).toEqual(['student-1']);
+    expect((await findMessage(database, message.id)).homework.assignedTo).toEqual(['student-1']);
   });
 });
 

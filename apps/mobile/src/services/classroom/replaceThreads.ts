@@ -14,13 +14,6 @@ function createThreadRow(data: Thread): ThreadRow {
   return { id: data.id, data, syncCursor, historyCursor: null, isHomeworkStale: true };
 }
 
-function getAudienceKey({ readCursors }: Thread): string {
-  return readCursors
-    .map(({ studentId, joinedAt }) => studentId + joinedAt)
-    .sort()
-    .join();
-}
-
 /** Keeps a read cursor that is still waiting in the send queue. */
 async function mergeReadState(
   transaction: Queryable,
@@ -37,7 +30,10 @@ async function mergeReadState(
   // The newest message counts before it is stored, so the thread never looks read by mistake.
   const { lastMessage } = fetched;
   const isNewestUnread =
-    !!lastMessage && lastMessage.sentAt > readAt && lastMessage.senderId !== userId;
+    !!lastMessage &&
+    !lastMessage.removed &&
+    lastMessage.sentAt > readAt &&
+    lastMessage.senderId !== userId;
   return { ...fetched, readAt, unreadCount: Math.max(unreadCount, Number(isNewestUnread)) };
 }
 
@@ -50,9 +46,7 @@ async function mergeThread(
   const data = await mergeReadState(transaction, userId, stored.data, fetched);
   // Each event refetches every thread, and most of them are unchanged.
   if (JSON.stringify(data) === JSON.stringify(stored.data)) return;
-  const isHomeworkStale =
-    stored.isHomeworkStale || getAudienceKey(stored.data) !== getAudienceKey(data);
-  await upsertThreadRow(transaction, { ...stored, data, isHomeworkStale });
+  await upsertThreadRow(transaction, { ...stored, data });
 }
 
 /** Makes the stored threads match the server's complete list. */

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { isCurrentMember, isInAudience } from './audience.sql.js';
+import { canSeeContent, isCurrentMember, isInAudience } from './audience.sql.js';
 import type { MessagePreview, ReadCursor, Thread } from './dto/thread.dto.js';
 import { type Audience, threads } from './threads.schema.js';
 
@@ -59,11 +59,12 @@ const LAST_MESSAGE = `(
     'id', message.id, 'kind', message.kind, 'senderId', message.sender_id,
     'senderName', (select display_name from profiles where id = message.sender_id),
     'text', left(message.text, ${PREVIEW_LENGTH}), 'sentAt', message.sent_at,
+    'removed', message.removed,
     'homeworkTitle', (select title from homework where message_id = message.id),
     'attachmentTitle', (select title from attachments where message_id = message.id and position = 0)
   )
   from messages message
-  where ${isInAudience('member')} and not message.removed
+  where ${isInAudience('member')} and ${canSeeContent('member')}
   order by message.sent_at desc limit 1
 )`;
 

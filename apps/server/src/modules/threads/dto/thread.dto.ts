@@ -21,6 +21,9 @@ export class MessagePreview {
   @ApiProperty()
   sentAt!: Date;
 
+  @ApiProperty({ description: 'Only the teacher receives the preview of a removed message.' })
+  removed!: boolean;
+
   @ApiProperty({ type: String, nullable: true })
   homeworkTitle!: string | null;
 

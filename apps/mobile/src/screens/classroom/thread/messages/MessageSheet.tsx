@@ -23,7 +23,8 @@ interface MessageSheetProps {
 /** The teacher's view of one message: who has read it, and its removal. */
 export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
   const account = useAccount();
-  const students = useClass(thread.classId)?.students ?? [];
+  const classRoom = useClass(thread.classId);
+  const students = classRoom?.students ?? [];
   const { recipientIds, readerIds } = getReadReceipts(message, thread);
   const recipients = students.filter(({ id }) => recipientIds.includes(id));
   const removal = useMutation({
@@ -49,7 +50,7 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
       onClose={onClose}
     >
       <ErrorBanner error={removal.error} />
-      {!thread.archived && (
+      {!classRoom?.archived && (
         <SettingsGroup>
           <SettingsRow
             isDestructive
