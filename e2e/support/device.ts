@@ -3,6 +3,7 @@ import { type Browser, type BrowserContextOptions, expect, type Page } from '@pl
 import type { Credentials } from '../../dev/stack/api';
 import { type ApiProxy, startApiProxy } from './apiProxy';
 import { getStack } from './stack';
+import { reportUnexpectedTextNodes } from './textNodes';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -95,5 +96,6 @@ export async function installDevice(browser: Browser, options: BrowserContextOpt
       get: () => localStorage.getItem(key) !== 'true',
     });
   }, OFFLINE_KEY);
+  await context.addInitScript(reportUnexpectedTextNodes);
   return new Device(await context.newPage(), proxy);
 }

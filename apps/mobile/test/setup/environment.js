@@ -1,5 +1,9 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const { setMaxListeners } = require('node:events');
+
+// Every service of an account listens to its one AbortSignal, and Node warns from 11 listeners.
+setMaxListeners(100);
 
 // Jest evaluates this module once per worker, so its test files share one compilation.
 const canvasKitPromise = initializeCanvasKit();
