@@ -23,6 +23,7 @@ function mapLines(transform: (cells: string[]) => string) {
 
 it.each([
   ['a byte order mark and CRLF', `\ufeff${CLEAN_CSV.replaceAll('\n', '\r\n')}`],
+  ['mixed line endings', `Roster\r\n${CLEAN_CSV}`],
   ['semicolons', CLEAN_CSV.replaceAll(',', ';')],
   ['quoted cells and semicolons', mapLines((cells) => `"${cells.join('";"')}"`)],
   ['tabs in UTF-16', Buffer.from(`\ufeff${CLEAN_CSV.replaceAll(',', '\t')}`, 'utf16le')],

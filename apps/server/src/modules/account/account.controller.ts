@@ -26,7 +26,7 @@ export class AccountController {
     @Res() response: Response,
   ): Promise<void> {
     const entries = await this.exporter.listEntries(user);
-    response.attachment('deskleaf-data.zip').setHeader('Cache-Control', 'no-store');
+    response.attachment('deskleaf-data.zip');
     await writeZip(entries, response);
   }
 

@@ -33,6 +33,7 @@ function parseRecords(content: Buffer, delimiter: string, isSample = false): str
   const records = parse(content, {
     bom: true,
     delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     ...(isSample && { to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true }),
