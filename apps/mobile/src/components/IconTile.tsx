@@ -6,6 +6,11 @@ import { Text } from './Text';
 
 type IconTileProps = { tone: Tone; size?: number } & ({ icon: IconName } | { initials: string });
 
+function getInitialsVariant(size: number) {
+  if (size < 44) return 'captionStrong';
+  return size < 64 ? 'bodyStrong' : 'title';
+}
+
 /** The tinted square that leads a row. */
 export function IconTile({ tone, size = 44, ...content }: IconTileProps) {
   const { colors } = useTheme();
@@ -17,11 +22,7 @@ export function IconTile({ tone, size = 44, ...content }: IconTileProps) {
       {'icon' in content ? (
         <Icon name={content.icon} size={size / 2} color={tone} />
       ) : (
-        <Text
-          variant={size < 44 ? 'captionStrong' : 'bodyStrong'}
-          color={tone}
-          allowFontScaling={false}
-        >
+        <Text variant={getInitialsVariant(size)} color={tone} allowFontScaling={false}>
           {content.initials}
         </Text>
       )}

@@ -17,7 +17,7 @@ export function describeMessage({ text, homeworkTitle, attachmentTitle }: Previe
 export function getThreadPreview(thread: Schemas['Thread'], userId: string): string {
   const { lastMessage, audienceType } = thread;
   if (!lastMessage) return 'No messages yet';
-  if (lastMessage.removed) return 'You removed a message';
+  if (lastMessage.removed) return 'A message was removed';
   const description = describeMessage(lastMessage);
   if (lastMessage.senderId === userId) return `You: ${description}`;
   return audienceType === 'student' ? description : `${lastMessage.senderName}: ${description}`;

@@ -44,7 +44,7 @@ function DeviceRow({
     <ListRow
       title={name}
       subtitle={isCurrent ? 'This device' : `Last used ${dayjs(lastUsedAt).format('D MMM YYYY')}`}
-      leading={<IconTile icon="tablet-portrait" tone={isCurrent ? 'success' : 'primary'} />}
+      leading={<IconTile icon="tablet-portrait-outline" tone={isCurrent ? 'success' : 'primary'} />}
       footer={
         <Text variant="caption" color="mutedText">
           Since {dayjs(createdAt).format('D MMM YYYY, H:mm')}
