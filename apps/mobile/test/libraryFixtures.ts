@@ -63,6 +63,7 @@ export function installBookServer(licences: Schemas['BookLicence'][]) {
       const licence = licences.find(({ book }) => book.id === getLastPathSegment(request));
       return licence && createCatalogBook(licence.book);
     },
+    'GET /books/:id/text': () => ({ pages: [{ index: 0, text: 'The water cycle' }] }),
     'GET /files/:key': async (request) => {
       const fileKey = getLastPathSegment(request);
       const response = await files.onFileRequest(fileKey);

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { annotations, annotationTombstones, type Annotation } from './schema/annotations';
@@ -54,4 +54,27 @@ export async function saveAnnotationChange(
       .values({ ...annotation, itemId })
       .onConflictDoNothing();
   }
+}
+
+export interface AnnotatedPage {
+  pageIndex: number;
+  strokeCount: number;
+  noteTexts: string[];
+}
+
+/** Summarises the item's pages without reading any stroke into JavaScript. */
+export function listAnnotatedPages(database: Queryable, itemId: string): Promise<AnnotatedPage[]> {
+  const { content, pageIndex, zIndex } = annotations;
+  const isNote = sql`${content} ->> 'kind' = 'note'`;
+  return database
+    .select({
+      pageIndex,
+      strokeCount: sql<number>`count(*) filter (where not ${isNote})`,
+      noteTexts: sql`json_group_array(${content} ->> 'text' order by ${zIndex})
+        filter (where ${isNote})`.mapWith((json: string) => JSON.parse(json) as string[]),
+    })
+    .from(annotations)
+    .where(eq(annotations.itemId, itemId))
+    .groupBy(pageIndex)
+    .orderBy(pageIndex);
 }

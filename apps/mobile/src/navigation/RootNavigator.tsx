@@ -15,6 +15,7 @@ import { DevicesScreen } from '../screens/profile/account/DevicesScreen';
 import { LicencesScreen } from '../screens/profile/licences/LicencesScreen';
 import { StorageScreen } from '../screens/profile/storage/StorageScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +30,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         {/* Library */}
+        <Stack.Screen name="Search" component={SearchScreen} />
 
         {/* Reader */}
         {/* The iOS back swipe would take over strokes and page turns that move to the right. */}

@@ -33,6 +33,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   // Library
+  Search: undefined;
 
   // Reader
   Reader: {

@@ -9,6 +9,7 @@ import { ClassroomSync } from './classroom/classroomSync';
 import { startRealtime } from './classroom/realtime';
 import { monitorConnectivity } from './connectivity';
 import { purgeExpiredNotebooks } from './library/purgeNotebooks';
+import { startExportCleanup } from './exportFiles';
 import { ExtraDownloads } from './extras/extraDownloads';
 import { startFileItemCleanup } from './library/fileItemCleanup';
 import { DraftService } from './messages/draftService';
@@ -20,7 +21,9 @@ import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
   mirrorLicences(context);
-  startBookTextDownloads(context);
+  const bookDownloads = new BookDownloads(context);
+  startBookTextDownloads({ ...context, bookDownloads });
+  startExportCleanup(context);
   // A purge that fails runs again at the next start.
   purgeExpiredNotebooks(context.database).catch(() => undefined);
   startFileItemCleanup(context);
@@ -35,7 +38,7 @@ function startServices(context: AccountContext) {
     classroomSync,
     playback,
     extraDownloads: new ExtraDownloads(context),
-    bookDownloads: new BookDownloads(context),
+    bookDownloads,
     sendQueue: startAccountSendQueue(context),
     annotationWriter,
     drafts: new DraftService({ ...context, annotationWriter }),

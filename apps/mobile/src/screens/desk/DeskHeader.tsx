@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentProfile } from '../../hooks/useCurrentProfile';
+import { SearchButton } from '../search/SearchButton';
 import { getGreeting } from './greeting';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -15,6 +16,8 @@ export function DeskHeader() {
     return () => clearInterval(timer);
   }, []);
   return (
-    <TabHeader overline={now.format('dddd D MMMM')} title={getGreeting(profile, now.hour())} />
+    <TabHeader overline={now.format('dddd D MMMM')} title={getGreeting(profile, now.hour())}>
+      <SearchButton />
+    </TabHeader>
   );
 }

@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import type { MenuItem } from '../../components/MenuSheet';
 import { useExtrasSlots } from '../extras/useExtrasSlots';
 import { useReadingSlots } from '../reading/useReadingSlots';
+import { useStudySlots } from '../study/useStudySlots';
 import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 
 export interface ReaderSlotContext {
@@ -40,7 +41,7 @@ function joinSlots(features: ReaderSlots[], name: 'topBarButtons' | 'overlay'): 
 
 /** Features share the top bar, the menu and the overlay. Every other slot has one owner. */
 export function useReaderSlots(context: ReaderSlotContext): ReaderSlots {
-  const features = [useReadingSlots(context), useExtrasSlots(context)];
+  const features = [useReadingSlots(context), useStudySlots(context), useExtrasSlots(context)];
   return {
     ...features.reduce((merged, slots) => ({ ...merged, ...slots })),
     topBarButtons: joinSlots(features, 'topBarButtons'),

@@ -4,11 +4,15 @@ import { getTableName } from 'drizzle-orm';
 
 import { listItems, type LibraryItem } from '../../database/libraryRepository';
 import { deletePageTexts, hasPageTexts, replacePageTexts } from '../../database/pageTextRepository';
+import { hasBookContent } from '../../database/readerRepository';
 import { books, libraryItems } from '../../database/schema/library';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
 import { getBookDirectoryPath } from '../filePaths';
+import type { BookDownloads } from './bookDownloads';
+
+type BookTextContext = AccountContext & { bookDownloads: BookDownloads };
 
 const WATCHED_TABLE_NAMES = [books, libraryItems].map(getTableName);
 
@@ -22,17 +26,22 @@ export async function ensureBookText(
   await database.runTransaction((transaction) => replacePageTexts(transaction, bookId, pages));
 }
 
-async function reconcileBookText(context: AccountContext, book: LibraryItem<'book'>) {
+async function reconcileBookText(context: BookTextContext, book: LibraryItem<'book'>) {
   // The files decide, because any account on the device can download or remove them.
   const fileNames = await context.adapters.files.listFileNames(getBookDirectoryPath(book.id));
-  if (book.isDownloadPending || fileNames.length > 0) await ensureBookText(context, book.id);
-  else if (await hasPageTexts(context.database, book.id)) {
+  if (book.isDownloadPending || fileNames.length > 0) {
+    // Without its page list, a search hit in the book could not open offline.
+    if (!(await hasBookContent(context.database, book.id))) {
+      await context.bookDownloads.loadBookContent(book.id);
+    }
+    await ensureBookText(context, book.id);
+  } else if (await hasPageTexts(context.database, book.id)) {
     await deletePageTexts(context.database, book.id);
   }
 }
 
 /** Keeps the text of exactly those books that are downloaded or being downloaded. */
-export function startBookTextDownloads(context: AccountContext): void {
+export function startBookTextDownloads(context: BookTextContext): void {
   const { connectivity, database, signal } = context;
   const mutex = new Mutex();
   let isRunQueued = false;

@@ -4,6 +4,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { showErrorToast, useAction } from '../../../hooks/useAction';
 import { deleteItem, renameItem, restoreItem } from '../../../services/libraryItems';
 import { showToast } from '../../../stores/overlayStore';
+import { useExportMenuItems } from '../../export/useExportMenuItems';
 import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
 import { titleField } from '../forms/libraryFields';
 import { NameSheet } from '../forms/NameSheet';
@@ -63,6 +64,7 @@ function useDeleteMenuItem(item: LibraryItem): MenuItem {
 function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
   const downloadItems = useDownloadMenuItems(item.type === 'book' ? item.id : null);
   const deleteMenuItem = useDeleteMenuItem(item);
+  const exportItems = useExportMenuItems(item);
   const upload = useUploadAction();
   const renameMenuItem: MenuItem = {
     label: 'Rename',
@@ -90,7 +92,7 @@ function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
     <MenuSheet
       title={item.title}
       subtitle={describeItem(item)}
-      items={[renameMenuItem, ...typeItems, deleteMenuItem]}
+      items={[renameMenuItem, ...typeItems, ...exportItems, deleteMenuItem]}
       onClose={() => onChange(null)}
     />
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { useAdapters } from '../../../hooks/useAdapters';
-import { PAPER_LINE_COLOR } from '../pages/PaperBackground';
+import { PAPER_LINE_COLOR } from '../pages/paperLines';
 
 const LONG_SIDE_PIXELS = 144;
 

@@ -8,9 +8,9 @@ import { Touchable } from '../../../components/Touchable';
 import { PAGE_WIDTH_UNITS, type Note } from '../../../database/schema/annotations';
 import { palettes } from '../../../theme';
 import type { Point, Size } from '../viewport/geometry';
-import { clampNotePosition, getNoteLimits, NOTE_METRICS } from './noteLayout';
+import { clampNotePosition, getNoteLimits, NOTE_COLOR, NOTE_METRICS } from './noteLayout';
 
-const NOTE_COLORS = { own: '#FEF3B8', readOnly: palettes.light.primaryTint };
+const NOTE_COLORS = { own: NOTE_COLOR, readOnly: palettes.light.primaryTint };
 const DRAG_MIN_DISTANCE = 8;
 
 interface NoteCardProps {

@@ -11,6 +11,7 @@ export const NOTE_METRICS = {
   minWidth: 2400,
   maxWidth: 4400,
 };
+export const NOTE_COLOR = '#FEF3B8';
 const MAX_LINE_COUNT = 10;
 
 /** Returns the nearest position at which a note still fits on the page. */

@@ -1,0 +1,22 @@
+import { findBookContent } from '../database/bookRepository';
+import type { Queryable } from '../database/database';
+import { bookContents } from '../database/schema/library';
+import { useLocalQuery } from './useLocalQuery';
+
+async function readBookIndex(database: Queryable, itemId: string) {
+  const content = await findBookContent(database, itemId);
+  return { outline: content?.outline ?? [], labels: content?.pages.map((page) => page.label) };
+}
+
+/** Returns an item's outline and page labels. Only a book has an outline and printed labels. */
+export function useBookIndex(itemId: string) {
+  const { data } = useLocalQuery({
+    queryKey: ['bookIndex', itemId],
+    tables: [bookContents],
+    read: (database) => readBookIndex(database, itemId),
+  });
+  return {
+    outline: data?.outline,
+    getPageLabel: (pageIndex: number) => data?.labels?.[pageIndex] ?? String(pageIndex + 1),
+  };
+}

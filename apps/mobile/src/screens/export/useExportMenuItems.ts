@@ -1,0 +1,33 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+
+import type { MenuItem } from '../../components/MenuSheet';
+import { useAccount } from '../../hooks/useAccount';
+import { showErrorToast } from '../../hooks/useAction';
+import { dismissToast, showToast } from '../../stores/overlayStore';
+import { exportItem, type ExportableType } from './exportItem';
+
+const MUTATION_KEY = ['exportItem'];
+
+/** Returns the "Export as PDF" entry for a notebook or a handout, and no entry for other types. */
+export function useExportMenuItems({ type, id }: { type: string; id: string }): MenuItem[] {
+  const account = useAccount();
+  const isExporting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: (exportableType: ExportableType) => exportItem(account, exportableType, id),
+    onSuccess: dismissToast,
+    onError: showErrorToast,
+  });
+  if (type !== 'notebook' && type !== 'handout') return [];
+  return [
+    {
+      label: 'Export as PDF',
+      icon: 'share-outline',
+      description: 'With your writing and notes',
+      onPress() {
+        showToast({ message: isExporting ? 'A PDF is still being prepared' : 'Preparing the PDF…' });
+        if (!isExporting) mutate(type);
+      },
+    },
+  ];
+}

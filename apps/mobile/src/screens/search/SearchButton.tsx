@@ -1,0 +1,41 @@
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../hooks/useLayout';
+import { useRootNavigation } from '../../navigation/routes';
+import { createStyles, radii, spacing } from '../../theme';
+import { SEARCH_LABEL } from './SearchScreen';
+
+/** Opens the search. It looks like a search field wherever there is room for one. */
+export function SearchButton() {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const { isCompact } = useLayout();
+  const openSearch = () => navigation.navigate('Search');
+  if (isCompact) {
+    return <IconButton icon="search-outline" label={SEARCH_LABEL} onPress={openSearch} />;
+  }
+  return (
+    <Touchable style={styles.field} onPress={openSearch}>
+      <Icon name="search-outline" size={20} color="mutedText" />
+      <Text color="mutedText" numberOfLines={1} style={styles.label}>
+        {SEARCH_LABEL}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '36%',
+    maxWidth: 320,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,85 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Cover } from '../../components/Cover';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonRows } from '../../components/Skeleton';
+import type { LibraryItem } from '../../database/libraryRepository';
+import { spacing } from '../../theme';
+import { describeItem } from '../library/shelf/describeItem';
+import { SearchHitRow } from './SearchHitRow';
+import { useSearchResults, type SearchResult } from './useSearchResults';
+
+const COVER_WIDTH = 44;
+
+function TitleRow({ item, onPress }: { item: LibraryItem; onPress: () => void }) {
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={describeItem(item)}
+      leading={
+        item.type === 'media' ? (
+          <IconTile icon="play" tone="listen" />
+        ) : (
+          <Cover item={item} width={COVER_WIDTH} />
+        )
+      }
+      trailing={<Icon name="chevron-forward" color="mutedText" />}
+      onPress={onPress}
+    />
+  );
+}
+
+interface SearchResultsProps {
+  /** Not blank. */
+  query: string;
+  /** Restricts the search to one item. */
+  itemId?: string;
+  onOpen: (result: SearchResult) => void;
+}
+
+export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
+  const { sections, error, refetch, showMore } = useSearchResults(query, itemId);
+  if (error) return <ErrorState title="The search failed" error={error} onRetry={refetch} />;
+  if (!sections) return <SkeletonRows />;
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing found"
+        hint="Try fewer words, or only the start of a word. Handwriting, scanned pages and books that are not downloaded are not searched."
+      />
+    );
+  }
+  return (
+    <SectionList
+      testID="search-results"
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          {'snippet' in item ? (
+            <SearchHitRow hit={item} showsItem={!itemId} onPress={() => onOpen(item)} />
+          ) : (
+            <TitleRow item={item} onPress={() => onOpen(item)} />
+          )}
+        </View>
+      )}
+      renderSectionFooter={({ section }) =>
+        section.hasMore ? <Button label="Show more" variant="link" onPress={showMore} /> : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+});

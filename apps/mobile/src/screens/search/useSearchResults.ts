@@ -1,0 +1,63 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Queryable } from '../../database/database';
+import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../database/libraryRepository';
+import {
+  SEARCH_TABLES,
+  searchNotes,
+  searchPages,
+  type SearchHit,
+  type SearchRequest,
+} from '../../database/searchRepository';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { createTextMatcher } from '../../utils/searchText';
+
+const RESULTS_PER_BATCH = 30;
+const ITEM_TYPES = ['book', 'notebook', 'handout', 'media'] as const;
+
+export type SearchResult = LibraryItem | SearchHit;
+
+export interface SearchSection {
+  title: string;
+  data: SearchResult[];
+  hasMore: boolean;
+}
+
+async function searchTitles(database: Queryable, { query }: SearchRequest) {
+  const isMatch = createTextMatcher(query);
+  const itemLists = await Promise.all(ITEM_TYPES.map((type) => listItems(database, type)));
+  return itemLists.flat().filter((item) => isMatch(item.title));
+}
+
+async function readSections(database: Queryable, request: SearchRequest): Promise<SearchSection[]> {
+  // One extra row tells whether there are more.
+  const extendedRequest = { ...request, limit: request.limit + 1 };
+  const resultsByTitle = {
+    Titles: request.itemId ? [] : await searchTitles(database, request),
+    'Your notes': await searchNotes(database, extendedRequest),
+    Pages: await searchPages(database, extendedRequest),
+  };
+  return Object.entries(resultsByTitle)
+    .filter(([, results]) => results.length > 0)
+    .map(([title, results]) => ({
+      title,
+      data: results.slice(0, request.limit),
+      hasMore: results.length > request.limit,
+    }));
+}
+
+export function useSearchResults(query: string, itemId?: string) {
+  const [expansion, setExpansion] = useState({ query, limit: RESULTS_PER_BATCH });
+  const limit = expansion.query === query ? expansion.limit : RESULTS_PER_BATCH;
+  const request = { query, itemId, limit };
+  const { data, error, refetch } = useLocalQuery({
+    queryKey: ['search', request],
+    tables: [...LIBRARY_TABLES, ...SEARCH_TABLES],
+    read: (database) => readSections(database, request),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const showMore = () => setExpansion({ query, limit: limit + RESULTS_PER_BATCH });
+  return { sections: data, error, refetch, showMore };
+}

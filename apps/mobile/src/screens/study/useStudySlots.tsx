@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import type { MenuItem } from '../../components/MenuSheet';
+import { useLayout } from '../../hooks/useLayout';
+import { useExportMenuItems } from '../export/useExportMenuItems';
+import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
+import { ItemSearchSheet } from '../search/ItemSearchSheet';
+import { BookmarkButton } from './BookmarkButton';
+import { StudySheet } from './StudySheet';
+
+const BAR_BUTTONS_MIN_WIDTH = 1000;
+
+/** Returns the parts of the Reader for search, contents, bookmarks, notes and export. */
+export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
+  const { itemType, itemId, document, pageIndex, goToPage } = context;
+  const hasRoomInBar = useLayout().windowWidth >= BAR_BUTTONS_MIN_WIDTH;
+  const [openSheet, setOpenSheet] = useState<'search' | 'study' | null>(null);
+  const [lastQuery, setLastQuery] = useState('');
+  const exportItems = useExportMenuItems({ type: itemType, id: itemId });
+  const closeSheet = () => setOpenSheet(null);
+
+  function openPage(selectedIndex: number, query = lastQuery): void {
+    setLastQuery(query);
+    closeSheet();
+    goToPage(selectedIndex);
+  }
+
+  const sheetActions: MenuItem[] = [
+    { label: 'Search', icon: 'search-outline', onPress: () => setOpenSheet('search') },
+    {
+      label: document.source.kind === 'book' ? 'Contents and notes' : 'Bookmarks and notes',
+      icon: 'list-outline',
+      onPress: () => setOpenSheet('study'),
+    },
+  ];
+  const sheetProps = { itemId, onOpenPage: openPage, onClose: closeSheet };
+  return {
+    topBarButtons: (
+      <>
+        {hasRoomInBar &&
+          sheetActions.map((action) => <IconButton key={action.label} {...action} />)}
+        <BookmarkButton itemId={itemId} pageIndex={pageIndex} />
+      </>
+    ),
+    menuItems: hasRoomInBar ? exportItems : [...sheetActions, ...exportItems],
+    overlay: (
+      <>
+        {openSheet === 'search' && (
+          <ItemSearchSheet {...sheetProps} title={document.title} initialQuery={lastQuery} />
+        )}
+        {openSheet === 'study' && (
+          <StudySheet {...sheetProps} document={document} pageIndex={pageIndex} />
+        )}
+      </>
+    ),
+  };
+}
