@@ -4,7 +4,11 @@ import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
-const TEST_FILES = ['**/*.{test,spec,capture,benchmark}.{ts,tsx}', 'apps/mobile/test/**'];
+const TEST_FILES = [
+  '**/*.{test,spec,capture,benchmark}.{ts,tsx}',
+  'apps/mobile/test/**',
+  'e2e/sync/**',
+];
 
 // A layer imports only from itself and from the layers after it.
 const LAYERS = [

@@ -48,7 +48,7 @@ export function installFakeClassroomServer() {
   }
 
   const server = installFakeServer({
-    'GET /library': () => ({ books: [] }),
+    'GET /library': () => ({ books: [], handouts: [], media: [] }),
     'GET /classes': () => state.classes,
     'GET /threads': () => state.threads.map(describeThread),
     'GET /homework': () => ({

@@ -2,6 +2,23 @@ export const FAKE_SERVER_URL = 'https://school.example';
 
 type RouteHandler = (request: Request) => unknown;
 
+/** Every account polls these. The sync routes accept each change and store nothing. */
+const DEFAULT_ROUTES: Record<string, RouteHandler> = {
+  'GET /health': () => ({ status: 'ok' }),
+  'POST /sync/push': async (request) => {
+    const { changes } = await request.json();
+    return { version: 0, serverTime: Date.now(), outcomes: changes.map(() => 'accepted') };
+  },
+  'POST /sync/pull': () => ({
+    version: 0,
+    serverTime: Date.now(),
+    cursor: 0,
+    hasMore: false,
+    records: [],
+    annotatedItems: [],
+  }),
+};
+
 export function createErrorResponse(
   statusCode: number,
   code: string,
@@ -35,10 +52,7 @@ export function installFakeServer(initialRoutes: Record<string, RouteHandler> = 
   const server = {
     isOnline: true,
     requests: [] as Request[],
-    routes: { 'GET /health': () => ({ status: 'ok' }), ...initialRoutes } as Record<
-      string,
-      RouteHandler
-    >,
+    routes: { ...DEFAULT_ROUTES, ...initialRoutes } as Record<string, RouteHandler>,
   };
   globalThis.fetch = async (input, init) => {
     const request = input as Request;

@@ -36,7 +36,7 @@ export function installFakeUploadServer() {
   const server = installFakeServer({
     'PUT /files/:key': putFile,
     'DELETE /files/:key': (request) => void filesByKey.delete(getLastSegment(request)),
-    'GET /library': () => ({ books: [], usedBytes: 0 }),
+    'GET /library': () => ({ books: [], handouts: [], media: [], usedBytes: 0 }),
     'GET /classes': () => [],
     'GET /threads': () => [],
     'POST /handouts': createItem,

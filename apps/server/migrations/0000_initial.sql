@@ -205,6 +205,34 @@ CREATE TABLE "messages" (
 	"removed" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sync_accounts" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"used_bytes" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_devices" (
+	"owner_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"seen_version" bigint NOT NULL,
+	CONSTRAINT "sync_devices_owner_id_device_id_pk" PRIMARY KEY("owner_id","device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"owner_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"id" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"stream" text NOT NULL,
+	"version" bigint NOT NULL,
+	"data" text,
+	"size_bytes" integer NOT NULL,
+	"device_id" text NOT NULL,
+	"purge_at" timestamp (3) with time zone,
+	"file_key" uuid,
+	CONSTRAINT "sync_records_owner_id_id_type_pk" PRIMARY KEY("owner_id","id","type")
+);
+--> statement-breakpoint
 CREATE TABLE "thread_members" (
 	"thread_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -254,6 +282,10 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_key_files_key_fk" FOR
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_snapshot_key_files_key_fk" FOREIGN KEY ("snapshot_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_accounts" ADD CONSTRAINT "sync_accounts_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_devices" ADD CONSTRAINT "sync_devices_owner_id_sync_accounts_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."sync_accounts"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_owner_id_sync_accounts_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."sync_accounts"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -273,4 +305,8 @@ CREATE INDEX "attachments_file_key_index" ON "attachments" USING btree ("file_ke
 CREATE INDEX "attachments_snapshot_key_index" ON "attachments" USING btree ("snapshot_key") WHERE "attachments"."snapshot_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sent_at_index" ON "messages" USING btree ("thread_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_updated_at_index" ON "messages" USING btree ("thread_id","updated_at");--> statement-breakpoint
+CREATE INDEX "sync_records_owner_id_stream_version_index" ON "sync_records" USING btree ("owner_id","stream","version");--> statement-breakpoint
+CREATE INDEX "sync_records_owner_id_item_id_version_index" ON "sync_records" USING btree ("owner_id","item_id","version");--> statement-breakpoint
+CREATE INDEX "sync_records_purge_at_index" ON "sync_records" USING btree ("purge_at") WHERE "sync_records"."purge_at" is not null;--> statement-breakpoint
+CREATE INDEX "sync_records_file_key_index" ON "sync_records" USING btree ("file_key") WHERE "sync_records"."file_key" is not null;--> statement-breakpoint
 CREATE INDEX "thread_members_user_id_index" ON "thread_members" USING btree ("user_id");

@@ -18,6 +18,7 @@ import { HomeworkModule } from './modules/homework/homework.module.js';
 import { LibraryModule } from './modules/library/library.module.js';
 import { MessagesModule } from './modules/messages/messages.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { SyncModule } from './modules/sync/sync.module.js';
 import { ThreadsModule } from './modules/threads/threads.module.js';
 import { StorageModule } from './storage/storage.module.js';
 
@@ -33,6 +34,7 @@ import { StorageModule } from './storage/storage.module.js';
     CatalogModule,
     FilesModule,
     LibraryModule,
+    SyncModule,
     ClassesModule,
     GroupsModule,
     ThreadsModule,

@@ -1,11 +1,13 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LibraryItem } from '../database/libraryRepository';
-import { useAccount } from '../hooks/useAccount';
+import { useAccount, useIsOnline } from '../hooks/useAccount';
 import { useBookCoverUri } from '../hooks/useBookDownloads';
 import { getPreviewImagePath } from '../services/filePaths';
+import { ensureHandoutCover } from '../services/library/handoutCovers';
 import { coverColors, createStyles, radii } from '../theme';
 import { BookArt, HandoutArt, NotebookArt } from './CoverArt';
 
@@ -13,7 +15,7 @@ export const COVER_ASPECT_RATIO = 3 / 4;
 
 type BookSource = Pick<LibraryItem<'book'>, 'type' | 'title' | 'subtitle' | 'coverKey'>;
 type NotebookSource = Pick<LibraryItem<'notebook'>, 'type' | 'id' | 'title' | 'paper'>;
-type HandoutSource = Pick<LibraryItem<'handout'>, 'type' | 'fileKey'>;
+type HandoutSource = Pick<LibraryItem<'handout'>, 'type' | 'fileKey' | 'sizeBytes' | 'openedAt'>;
 
 interface CoverProps<Source = BookSource | NotebookSource | HandoutSource> {
   item: Source;
@@ -26,7 +28,7 @@ export function Cover({ item, width }: CoverProps) {
     <CoverFrame width={width}>
       {item.type === 'book' && <BookCover item={item} width={width} />}
       {item.type === 'notebook' && <NotebookArt {...item} width={width} />}
-      {item.type === 'handout' && <HandoutCover item={item} />}
+      {item.type === 'handout' && <HandoutCover key={item.fileKey} item={item} />}
     </CoverFrame>
   );
 }
@@ -57,16 +59,26 @@ function BookCover({ item, width }: CoverProps<BookSource>) {
 
 function HandoutCover({ item }: { item: HandoutSource }) {
   const account = useAccount();
+  const isOnline = useIsOnline();
+  const [isMissing, setIsMissing] = useState(false);
+  const { data: isRendered = false } = useQuery({
+    // Opening a handout downloads it, so a missing cover is worth another attempt.
+    queryKey: ['handoutCover', item.fileKey, item.openedAt, isOnline],
+    queryFn: () => ensureHandoutCover(account, item),
+    enabled: isMissing,
+    placeholderData: keepPreviousData,
+  });
+  const uri = account.adapters.files.getUri(getPreviewImagePath(account, item.fileKey));
   return (
     <>
       <HandoutArt />
-      <CoverImage uri={account.adapters.files.getUri(getPreviewImagePath(account, item.fileKey))} />
+      {(!isMissing || isRendered) && <CoverImage uri={uri} onError={() => setIsMissing(true)} />}
     </>
   );
 }
 
 /** Stays transparent while it loads or when the file is missing, so the art below it shows. */
-function CoverImage({ uri }: { uri: string }) {
+function CoverImage({ uri, onError }: { uri: string; onError?: () => void }) {
   return (
     <Image
       source={{ uri }}
@@ -75,6 +87,7 @@ function CoverImage({ uri }: { uri: string }) {
       contentFit="cover"
       contentPosition="top"
       style={StyleSheet.absoluteFill}
+      onError={onError}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { Sqlite, SqliteConnection, SqliteValue } from '../platform/sqlite';
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
 import { CREATE_SEARCH_INDEX_SCRIPT } from './searchIndex';
+import { createTrackingTriggers } from './sync/trackedTables';
 
 /** What repositories take: the database or one of its transactions. */
 export type Queryable = Pick<
@@ -96,6 +97,7 @@ export async function openDatabase(
     await connection.runScript('PRAGMA foreign_keys = OFF');
     await migrateDatabase(connection, migrations);
     await connection.runScript(CREATE_SEARCH_INDEX_SCRIPT);
+    await connection.runScript(createTrackingTriggers());
     await connection.runScript('PRAGMA foreign_keys = ON');
   } catch (error) {
     await connection.close();

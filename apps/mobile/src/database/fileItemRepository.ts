@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, sum } from 'drizzle-orm';
+import { and, count, eq, isNull, ne, sum } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { findItem, type LibraryItem } from './libraryRepository';
@@ -52,4 +52,21 @@ export async function getCloudBytes(database: Queryable): Promise<number> {
     totalBytes += Number(row?.sizeBytes ?? 0);
   }
   return totalBytes;
+}
+
+/** Counts the handouts and media items on the shelf by upload state. */
+export async function countUploadStates(database: Queryable) {
+  const counts: Partial<Record<UploadState, number>> = {};
+  for (const table of Object.values(FILE_TABLES)) {
+    const rows = await database
+      .select({ uploadState: table.uploadState, itemCount: count() })
+      .from(table)
+      .innerJoin(libraryItems, eq(libraryItems.id, table.id))
+      .where(isNull(libraryItems.deletedAt))
+      .groupBy(table.uploadState);
+    for (const { uploadState, itemCount } of rows) {
+      counts[uploadState] = (counts[uploadState] ?? 0) + itemCount;
+    }
+  }
+  return counts;
 }

@@ -1,14 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  isNotNull,
-  isNull,
-  lt,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, isNull, ne, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { annotations, annotationTombstones } from './schema/annotations';
@@ -18,12 +8,11 @@ import {
   libraryItems,
   mediaItems,
   notebooks,
+  PURGE_REQUESTED,
   readingPositions,
   type LibraryItemType,
 } from './schema/library';
 import { bookmarks, pageTexts } from './schema/study';
-
-const DELETED_ITEM_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 const DETAIL_TABLES = { book: books, notebook: notebooks, handout: handouts, media: mediaItems };
 
@@ -84,16 +73,10 @@ export function listItems<Type extends LibraryItemType>(database: Queryable, typ
 /** Returns deleted items or hidden books, the most recently removed first. */
 export function listDeletedItems<Type extends LibraryItemType>(database: Queryable, type: Type) {
   const { deletedAt } = libraryItems;
-  return selectItems(database, type, { condition: isNotNull(deletedAt), order: desc(deletedAt) });
-}
-
-/** Returns the items that were deleted more than 30 days ago. A hidden book never expires. */
-export function listExpiredItems<Type extends Exclude<LibraryItemType, 'book'>>(
-  database: Queryable,
-  type: Type,
-) {
-  const condition = lt(libraryItems.deletedAt, Date.now() - DELETED_ITEM_RETENTION_MS);
-  return selectItems(database, type, { condition });
+  return selectItems(database, type, {
+    condition: ne(deletedAt, PURGE_REQUESTED),
+    order: desc(deletedAt),
+  });
 }
 
 /** Also finds a deleted item or a hidden book. */

@@ -14,6 +14,7 @@ import { DeleteAccountScreen } from '../screens/profile/account/DeleteAccountScr
 import { DevicesScreen } from '../screens/profile/account/DevicesScreen';
 import { LicencesScreen } from '../screens/profile/licences/LicencesScreen';
 import { StorageScreen } from '../screens/profile/storage/StorageScreen';
+import { RecentlyDeletedScreen } from '../screens/library/deleted/RecentlyDeletedScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -31,6 +32,7 @@ export function RootNavigator() {
 
         {/* Library */}
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
 
         {/* Reader */}
         {/* The iOS back swipe would take over strokes and page turns that move to the right. */}

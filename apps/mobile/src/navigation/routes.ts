@@ -34,6 +34,7 @@ export type RootRoutes = {
 
   // Library
   Search: undefined;
+  RecentlyDeleted: undefined;
 
   // Reader
   Reader: {

@@ -8,7 +8,6 @@ import { mirrorLicences } from './books/licences';
 import { ClassroomSync } from './classroom/classroomSync';
 import { startRealtime } from './classroom/realtime';
 import { monitorConnectivity } from './connectivity';
-import { purgeExpiredNotebooks } from './library/purgeNotebooks';
 import { startExportCleanup } from './exportFiles';
 import { ExtraDownloads } from './extras/extraDownloads';
 import { startFileItemCleanup } from './library/fileItemCleanup';
@@ -16,6 +15,7 @@ import { DraftService } from './messages/draftService';
 import { PlaybackService } from './playback/playbackService';
 import { startHandoutTextDownloads } from './reading/handoutTexts';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
+import { LibrarySync } from './sync/librarySync';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {
@@ -24,8 +24,6 @@ function startServices(context: AccountContext) {
   const bookDownloads = new BookDownloads(context);
   startBookTextDownloads({ ...context, bookDownloads });
   startExportCleanup(context);
-  // A purge that fails runs again at the next start.
-  purgeExpiredNotebooks(context.database).catch(() => undefined);
   startFileItemCleanup(context);
   removeDataExport(context).catch(() => undefined);
   const classroomSync = new ClassroomSync(context);
@@ -34,14 +32,16 @@ function startServices(context: AccountContext) {
   startAttachmentStorage(context, playback);
   startHandoutTextDownloads(context);
   const annotationWriter = createAnnotationWriter(context);
+  const librarySync = new LibrarySync(context);
   return {
+    librarySync,
     classroomSync,
     playback,
     extraDownloads: new ExtraDownloads(context),
     bookDownloads,
     sendQueue: startAccountSendQueue(context),
     annotationWriter,
-    drafts: new DraftService({ ...context, annotationWriter }),
+    drafts: new DraftService({ ...context, annotationWriter, librarySync }),
   };
 }
 

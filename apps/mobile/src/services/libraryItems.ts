@@ -1,5 +1,7 @@
 import { updateItem, type LibraryItem } from '../database/libraryRepository';
+import { requestPurge } from '../database/purgeRepository';
 import type { Account } from './account';
+import { removePurgedFiles } from './library/fileItemCleanup';
 import { enqueueItemUpdate } from './library/itemUpdates';
 
 function changeItem(account: Account, itemId: string, changes: Parameters<typeof updateItem>[2]) {
@@ -21,4 +23,12 @@ export async function deleteItem(account: Account, item: LibraryItem): Promise<v
 
 export async function restoreItem(account: Account, item: LibraryItem): Promise<void> {
   await changeItem(account, item.id, { deletedAt: null });
+}
+
+/** Removes items from Recently deleted for good, here and on every other device. */
+export async function purgeItems(account: Account, items: LibraryItem[]): Promise<void> {
+  await account.database.runTransaction(async (transaction) => {
+    for (const { id } of items) await requestPurge(transaction, id);
+  });
+  await removePurgedFiles(account);
 }

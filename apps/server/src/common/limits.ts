@@ -19,6 +19,14 @@ export const LIMITS = {
   titleMaxLength: 60,
   collectionNameMaxLength: 40,
   notebookMaxPages: 200,
+  noteMaxLength: 2000,
+  deletedItemRetentionDays: 30,
+
+  syncBatchMaxRecords: 500,
+  // One record, escaped and in its request, stays within jsonBodyMaxBytes.
+  syncRecordMaxBytes: 200 * 1024,
+  syncPageMaxBytes: 256 * 1024,
+  syncQuotaMarginBytes: 10 * MEBIBYTE,
 
   classNameMaxLength: 60,
   schoolYearMaxLength: 20,

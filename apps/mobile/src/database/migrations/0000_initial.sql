@@ -162,4 +162,36 @@ CREATE TABLE `page_texts` (
 	`text` text NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `page_texts_page_index` ON `page_texts` (`item_id`,`page_index`);
+CREATE UNIQUE INDEX `page_texts_page_index` ON `page_texts` (`item_id`,`page_index`);--> statement-breakpoint
+CREATE TABLE `incomplete_items` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `purged_files` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`file_key` text NOT NULL,
+	`extension` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_changes` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`field` text NOT NULL,
+	`base_version` integer NOT NULL,
+	`rejection` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_changes_record_index` ON `sync_changes` (`id`,`type`,`field`);--> statement-breakpoint
+CREATE INDEX `sync_changes_queue_index` ON `sync_changes` (`rejection`,`type`,`sequence`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`device_id` text DEFAULT (lower(hex(randomblob(16)))) NOT NULL,
+	`known_version` integer DEFAULT 0 NOT NULL,
+	`library_cursor` integer DEFAULT 0 NOT NULL,
+	`annotation_cursor` integer DEFAULT 0 NOT NULL,
+	`is_tracking_paused` integer DEFAULT false NOT NULL
+);

@@ -1,3 +1,4 @@
+import { LIMITS } from '@deskleaf/api-client';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
@@ -7,7 +8,7 @@ import { z } from 'zod';
  */
 export const PAGE_WIDTH_UNITS = 10_000;
 export const MAX_PRESSURE = 100;
-export const NOTE_MAX_LENGTH = 2000;
+export const NOTE_MAX_LENGTH = LIMITS.noteMaxLength;
 
 const coordinateSchema = z.int().min(-1_000_000).max(1_000_000);
 

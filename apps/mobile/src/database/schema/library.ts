@@ -8,6 +8,9 @@ export type Paper = 'ruled' | 'squared';
 /** `uploading` lasts from entering the send queue, even offline, until the server answers. */
 export type UploadState = 'local' | 'uploading' | 'synced' | 'failed';
 
+/** The `deletedAt` of an item that is deleted for good. Its rows stay until the server agrees. */
+export const PURGE_REQUESTED = 0;
+
 export interface PageSize {
   width: number;
   height: number;

@@ -23,6 +23,7 @@ export async function exportItem(account: Account, type: ExportableType, itemId:
   if (!(await annotationWriter.flush())) {
     throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
   }
+  await account.librarySync.ensureAnnotations(itemId);
   const bytes = await createAnnotatedPdf(await loadSource(account, item), (pageIndex) =>
     listPageAnnotations(database, itemId, pageIndex),
   );

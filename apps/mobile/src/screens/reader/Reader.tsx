@@ -14,6 +14,7 @@ import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 import { usePageInfo } from './document/usePageInfo';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
+import { useRemoteChanges } from './editing/useRemoteChanges';
 import { ReaderLayout } from './ReaderLayout';
 import type { Tool } from './tools/tool';
 import { useReaderSlots } from './useReaderSlots';
@@ -58,6 +59,7 @@ export function Reader({
   const [tool, setTool] = useState(() => getInitialTool(itemType));
   const [areBarsHidden, setAreBarsHidden] = useState(false);
   useReadingPosition(itemId, document, pageIndex);
+  useRemoteChanges({ itemType, itemId, pageCount: document.pageCount, editor, reloadDocument });
 
   const pageLabel = usePageInfo(document, pageIndex)?.label ?? String(pageIndex + 1);
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage };

@@ -10,6 +10,7 @@ export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;
 
 export interface FreezeContext extends AccountContext {
   annotationWriter: { flush(): Promise<boolean> };
+  librarySync: { ensureAnnotations(itemId: string): Promise<void> };
 }
 
 function getItemContent(item: AttachableItem): AttachmentContent {
@@ -39,6 +40,7 @@ export async function writeSnapshot(
   if (!(await context.annotationWriter.flush())) {
     throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
   }
+  await context.librarySync.ensureAnnotations(itemId);
   const snapshot = await createAnnotationSnapshot(context.database, itemId);
   if (snapshot === null) return null;
   const snapshotKey = createId();

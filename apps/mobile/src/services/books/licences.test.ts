@@ -46,7 +46,7 @@ describe('mirrorLicences', () => {
 describe('redeemCode', () => {
   it('adds the book and downloads it', async () => {
     const server = installBookServer([licence]);
-    server.routes['GET /library'] = () => ({ books: [] });
+    server.routes['GET /library'] = () => ({ books: [], handouts: [], media: [] });
     server.routes['POST /codes/redeem'] = () => licence;
     const account = await createTestAccount();
 

@@ -1,6 +1,7 @@
 import { ApiError, isTransientError, unwrap, type Schemas } from '@deskleaf/api-client';
 
 import { insertNewLicences } from '../../database/bookRepository';
+import { insertNewUploads } from '../../database/sync/itemRecords';
 import { updateItem } from '../../database/libraryRepository';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
@@ -10,11 +11,12 @@ import type { BookDownloads } from './bookDownloads';
 type LicenceContext = Pick<AccountContext, 'api' | 'database'>;
 
 async function refreshLicences({ api, database }: LicenceContext): Promise<void> {
-  const { books } = await unwrap(api.GET('/library'));
-  await database.runTransaction((transaction) => insertNewLicences(transaction, books));
+  const library = await unwrap(api.GET('/library'));
+  await database.runTransaction((transaction) => insertNewLicences(transaction, library.books));
+  await database.runTransaction((transaction) => insertNewUploads(transaction, library));
 }
 
-/** Copies the server's licences to the device now, on reconnect and in the foreground. */
+/** Copies the server's licences and uploads to the device now, on reconnect and in the foreground. */
 export function mirrorLicences(context: AccountContext): void {
   const { connectivity, signal } = context;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;

@@ -6,12 +6,11 @@ import type { RecordedAudio } from '../../platform/audioRecorder';
 import type { ImportKind, PickedFile } from '../../platform/filePicker';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
+import { COVER_LONG_SIDE_PIXELS } from '../library/handoutCovers';
 import { assertSpaceAvailable } from '../downloadFile';
 import { getExtension, getTitleFromFileName } from './fileNames';
 import { assertSizeAllowed, UnreadableFileError } from './importLimits';
 import { assertNotAborted, storeItem } from './storeItem';
-
-const COVER_LONG_SIDE_PIXELS = 640;
 
 export interface ImportRequest {
   kind: ImportKind;

@@ -39,7 +39,7 @@ async function copySource(context: AccountContext, source: ItemSource<unknown>, 
   return (await files.getSize(path)) ?? 0;
 }
 
-async function storePreview(context: AccountContext, previewUri: string, fileKey: string) {
+export async function storePreview(context: AccountContext, previewUri: string, fileKey: string) {
   const { files, filePicker } = context.adapters;
   await files.copyFromUri(previewUri, getPreviewImagePath(context, fileKey));
   filePicker.releaseTemporaryFile(previewUri);

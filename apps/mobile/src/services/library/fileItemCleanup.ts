@@ -1,26 +1,25 @@
-import { listExpiredItems, purgeItemRows } from '../../database/libraryRepository';
+import { findFileItem } from '../../database/fileItemRepository';
+import { deletePurgedFile, listPurgedFiles } from '../../database/purgeRepository';
+import { PURGE_REQUESTED } from '../../database/schema/library';
 import { getQueuedFileKeys } from '../../database/sendQueueRepository';
 import type { AccountContext } from '../accountContext';
 import { removeInterruptedImports, removeItemFiles } from '../imports/importJournal';
 
-/** An expired item stays while a queued message still has to upload its file. */
-export async function purgeExpiredFileItems(context: AccountContext): Promise<void> {
+/** A file stays while a queued message has to upload it, and when its item has come back. */
+export async function removePurgedFiles(context: AccountContext): Promise<void> {
   const { database } = context;
-  const expiredItems = await Promise.all([
-    listExpiredItems(database, 'handout'),
-    listExpiredItems(database, 'media'),
-  ]);
-  const queuedFileKeys = await getQueuedFileKeys(database);
-  for (const item of expiredItems.flat()) {
-    if (queuedFileKeys.has(item.fileKey)) continue;
-    await removeItemFiles(context, item.fileKey, item.type === 'handout' ? 'pdf' : item.extension);
-    await database.runTransaction((transaction) => purgeItemRows(transaction, item.id));
+  for (const { itemId, fileKey, extension } of await listPurgedFiles(database)) {
+    if ((await getQueuedFileKeys(database)).has(fileKey)) continue;
+    const item = await findFileItem(database, itemId);
+    const isPurged = !item || item.deletedAt === PURGE_REQUESTED;
+    if (isPurged) await removeItemFiles(context, fileKey, extension);
+    await deletePurgedFile(database, itemId);
   }
 }
 
 /** Runs at start-up, when no import is in progress. */
 export function startFileItemCleanup(context: AccountContext): void {
-  Promise.all([removeInterruptedImports(context), purgeExpiredFileItems(context)]).catch(
+  Promise.all([removeInterruptedImports(context), removePurgedFiles(context)]).catch(
     (error: unknown) => {
       if (!context.signal.aborted) console.error('Removing unused files failed', error);
     },

@@ -63,19 +63,26 @@ it('keeps the item and its file when the upload is refused', async () => {
   expect(await account.adapters.files.getSize(getItemFilePath(account, item))).toBe(7);
 });
 
-it('sends a new title', async () => {
+it('uploads an item under the title that it got while offline', async () => {
+  server.isOnline = false;
   const { account, item, waitForEmptyQueue } = await setUpItem();
-  await waitForEmptyQueue();
 
   await renameItem(account, item, 'Second');
+  server.isOnline = true;
+  await account.api.GET('/health');
 
   await waitForEmptyQueue();
   expect(server.itemsById.get(item.id)?.title).toBe('Second');
 });
 
-it('releases the item and its file on the server when it is deleted', async () => {
+it('releases an upload on the server when it is deleted before the response arrives', async () => {
+  const createItem = server.routes['POST /handouts']!;
+  server.routes['POST /handouts'] = async (request) => {
+    await createItem(request);
+    return createErrorResponse(500, 'internal_error');
+  };
   const { account, item, waitForEmptyQueue } = await setUpItem();
-  await waitForEmptyQueue();
+  await waitFor(() => expect(server.itemsById.size).toBe(1));
 
   await deleteItem(account, item);
 

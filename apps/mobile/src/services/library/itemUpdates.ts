@@ -28,8 +28,8 @@ export async function enqueueItemUpload(
 }
 
 /**
- * Sends a rename, a deletion or an undone deletion to the server. Call it after the change, in the
- * same transaction. It does nothing for an item that exists only on the device.
+ * Applies a rename, a deletion or an undone deletion to an unfinished upload. Call it after the
+ * change, in the same transaction. Library sync carries the changes of an uploaded item.
  */
 export async function enqueueItemUpdate(
   transaction: Queryable,
@@ -37,12 +37,10 @@ export async function enqueueItemUpdate(
   itemId: string,
 ): Promise<void> {
   const item = await findFileItem(transaction, itemId);
-  if (!item || item.uploadState === 'local') return;
+  if (!item || item.uploadState === 'local' || item.uploadState === 'synced') return;
   if (item.deletedAt === null) return enqueueItemUpload(transaction, context, item);
 
   const { id, type, fileKey } = item;
-  // An undone deletion must not show as synced before the server has the item again.
-  await setUploadState(transaction, item, 'uploading');
   await enqueueSend(transaction, deleteItemHandler, {
     id,
     lane: id,

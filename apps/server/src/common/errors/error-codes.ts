@@ -24,6 +24,7 @@ export const ERROR_CODES = [
   'file_missing',
   'file_too_large',
   'quota_exceeded',
+  'sync_cursor_unknown',
   'daily_upload_limit',
   'offset_mismatch',
   'file_unreadable',

@@ -20,6 +20,6 @@ import { UploadsService } from './uploads.service.js';
     QuotaService,
     UploadsService,
   ],
-  exports: [FileCleanupService, FileVerificationService, QuotaService],
+  exports: [FileCleanupService, FilesRepository, FileVerificationService, QuotaService],
 })
 export class FilesModule {}

@@ -3,6 +3,7 @@ import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import type { FileText } from './dto/file-text.dto.js';
 import { type FileRow, files, fileTexts } from './files.schema.js';
+import { syncAccounts } from '../sync/sync.schema.js';
 import type { FileMetadata } from './inspection/inspection-result.js';
 
 function getTimeAfter(dayCount: number) {
@@ -37,9 +38,15 @@ export class FilesRepository {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
   }
 
+  /** Returns the size of the owner's files and synced records that count toward the quota. */
   async getUsedBytes(ownerId: string, executor: QueryExecutor = this.database): Promise<number> {
+    const recordBytes = executor
+      .select({ usedBytes: syncAccounts.usedBytes })
+      .from(syncAccounts)
+      .where(eq(syncAccounts.ownerId, ownerId));
+    const usedBytes = sql`coalesce(sum(${files.sizeBytes}), 0) + coalesce(${recordBytes}, 0)`;
     const [row] = await executor
-      .select({ usedBytes: sql`coalesce(sum(${files.sizeBytes}), 0)`.mapWith(Number) })
+      .select({ usedBytes: usedBytes.mapWith(Number) })
       .from(files)
       .where(and(eq(files.ownerId, ownerId), eq(files.countsTowardQuota, true)));
     return row!.usedBytes;

@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { LicencesService } from '../catalog/licences.service.js';
 import { QuotaService } from '../files/quota.service.js';
+import { SyncRecordsRepository } from '../sync/sync-records.repository.js';
 import { type Library, toHandout, toMediaItem } from './dto/library.dto.js';
 import { LibraryItemsRepository } from './library-items.repository.js';
+import { createShelf } from './shelf.js';
 
 @Injectable()
 export class LibraryService {
@@ -10,20 +12,29 @@ export class LibraryService {
     private readonly licences: LicencesService,
     private readonly items: LibraryItemsRepository,
     private readonly quota: QuotaService,
+    private readonly records: SyncRecordsRepository,
   ) {}
 
   async getLibrary(ownerId: string): Promise<Library> {
-    const [books, items, usedBytes] = await Promise.all([
+    const [books, items, usedBytes, shelfRecords] = await Promise.all([
       this.licences.getLicences(ownerId),
       this.items.findByOwner(ownerId),
       this.quota.getUsedBytes(ownerId),
+      this.records.findShelfRecords(ownerId),
     ]);
+    const shelf = createShelf(ownerId, shelfRecords);
     return {
-      books,
-      notebooks: [],
-      handouts: items.filter(({ file }) => file.kind === 'handout').map(toHandout),
+      books: books.map((licence) => ({
+        ...licence,
+        collectionId: shelf.getCollectionId(licence.catalogBookId),
+        hidden: shelf.isHidden(licence.catalogBookId),
+      })),
+      notebooks: shelf.notebooks,
+      handouts: items
+        .filter(({ file }) => file.kind === 'handout')
+        .map((row) => ({ ...toHandout(row), collectionId: shelf.getCollectionId(row.item.id) })),
       media: items.filter(({ file }) => file.kind !== 'handout').map(toMediaItem),
-      collections: [],
+      collections: shelf.collections,
       usedBytes,
     };
   }

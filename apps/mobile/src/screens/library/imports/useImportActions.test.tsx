@@ -36,7 +36,12 @@ it('explains a denied file permission and offers the settings', async () => {
 
 it('counts the earlier files of a batch toward the quota', async () => {
   const usedBytes = 2 * 1024 ** 3 - 10;
-  installFakeUploadServer().routes['GET /library'] = () => ({ books: [], usedBytes });
+  installFakeUploadServer().routes['GET /library'] = () => ({
+    books: [],
+    handouts: [],
+    media: [],
+    usedBytes,
+  });
   const adapters = createTestAdapters();
   const uri = adapters.files.addExternalFile('a.pdf', 'content');
   const files = ['a.pdf', 'b.pdf'].map((name) => ({ uri, name, sizeBytes: 7 }));

@@ -12,6 +12,7 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { CollectionChips } from '../collections/CollectionChips';
 import { CollectionsManagerSheet } from '../collections/CollectionsManagerSheet';
+import { BackupButton } from './BackupButton';
 import { HiddenBooksButton } from './HiddenBooksButton';
 import { SortButton } from './SortButton';
 
@@ -64,6 +65,7 @@ export function ShelfToolbar({
         </ChipRow>
       </View>
       {isManageButtonPinned && <IconButton color="primary" {...manageProps} />}
+      <BackupButton />
       <SortButton />
       {hasCollections && isManaging && (
         <CollectionsManagerSheet tab={tab} onClose={() => setIsManaging(false)} />

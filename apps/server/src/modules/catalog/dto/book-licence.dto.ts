@@ -38,6 +38,6 @@ export interface LicensedBookRow {
 }
 
 export function toBookLicence({ licence, book }: LicensedBookRow): BookLicence {
-  // Collections and hiding are kept on the device.
+  // GET /library adds the synced collection and hidden state.
   return { ...licence, collectionId: null, hidden: false, book: toBookSummary(book) };
 }

@@ -1,6 +1,7 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { BookLicence } from '../../catalog/dto/book-licence.dto.js';
 import { PageSize } from '../../files/dto/page-size.dto.js';
+import { COLLECTION_TABS, PAPERS } from '../../sync/record-types.js';
 import type { ItemWithFile } from '../library-items.repository.js';
 
 export const MEDIA_KINDS = ['audio', 'video'] as const;
@@ -62,19 +63,49 @@ export class MediaItem extends UploadedItem {
   extension!: string;
 }
 
-const DEVICE_ONLY_LIST = {
-  type: 'array',
-  items: { type: 'object' },
-  maxItems: 0,
-  description: 'Empty: these are kept on the device.',
-} as const;
+export class Notebook {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ format: 'uuid' })
+  ownerId!: string;
+
+  @ApiProperty()
+  title!: string;
+
+  @ApiProperty({ enum: PAPERS })
+  paper!: (typeof PAPERS)[number];
+
+  @ApiProperty({ type: 'integer' })
+  pageCount!: number;
+
+  @ApiProperty({ type: String, format: 'uuid', nullable: true })
+  collectionId!: string | null;
+
+  @ApiProperty()
+  updatedAt!: Date;
+}
+
+export class Collection {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ format: 'uuid' })
+  ownerId!: string;
+
+  @ApiProperty({ enum: COLLECTION_TABS })
+  tab!: (typeof COLLECTION_TABS)[number];
+
+  @ApiProperty()
+  name!: string;
+}
 
 export class Library {
   @ApiProperty({ type: [BookLicence] })
   books!: BookLicence[];
 
-  @ApiProperty(DEVICE_ONLY_LIST)
-  notebooks!: never[];
+  @ApiProperty({ type: [Notebook] })
+  notebooks!: Notebook[];
 
   @ApiProperty({ type: [Handout] })
   handouts!: Handout[];
@@ -82,10 +113,10 @@ export class Library {
   @ApiProperty({ type: [MediaItem] })
   media!: MediaItem[];
 
-  @ApiProperty(DEVICE_ONLY_LIST)
-  collections!: never[];
+  @ApiProperty({ type: [Collection] })
+  collections!: Collection[];
 
-  @ApiProperty({ type: 'integer', description: 'Includes uploads in progress.' })
+  @ApiProperty({ type: 'integer', description: 'Includes synced records and uploads in progress.' })
   usedBytes!: number;
 }
 

@@ -1,0 +1,33 @@
+import { ActivityIndicator } from 'react-native';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { SettingsRow } from '../SettingsRow';
+import { useBackupStatus } from './useBackupStatus';
+
+/** Says whether the library is backed up. Pressing it syncs at once. */
+export function BackupStatusRow() {
+  const { librarySync } = useAccount();
+  const { colors } = useTheme();
+  const { label, description, icon } = useBackupStatus();
+  const sync = useAction(() => librarySync.syncNow());
+  return (
+    <SettingsRow
+      icon={icon}
+      label={label}
+      description={description}
+      accessibilityHint="Backs up now"
+      aria-busy={sync.isPending}
+      trailing={
+        sync.isPending ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          <Icon name="refresh" size={20} color="mutedText" />
+        )
+      }
+      onPress={() => sync.mutate()}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { describeBackup } from './describeBackup';
+
+type Facts = Parameters<typeof describeBackup>[0];
+
+const SYNCED: Facts = {
+  phase: 'idle',
+  pendingCount: 0,
+  rejections: [],
+  isOnline: true,
+  uploadCounts: {},
+};
+
+it.each<[Partial<Facts>, string]>([
+  [{}, 'Everything is backed up'],
+  [{ phase: 'starting' }, 'Checking your backup…'],
+  [{ pendingCount: 1 }, 'Backing up…'],
+  [{ uploadCounts: { uploading: 1 } }, 'Backing up…'],
+  [{ pendingCount: 1, isOnline: false }, 'Waiting for connection'],
+  [{ pendingCount: 1, phase: 'failed' }, 'Backup is delayed'],
+  [{ pendingCount: 1, rejections: ['quota_exceeded'] }, 'Your cloud storage is full'],
+  [{ pendingCount: 1, rejections: ['invalid'] }, 'Not everything is backed up'],
+  [{ uploadCounts: { failed: 1 } }, 'Not everything is backed up'],
+])('describes %j as "%s"', (facts, label) => {
+  expect(describeBackup({ ...SYNCED, ...facts }).label).toBe(label);
+});

@@ -1,0 +1,76 @@
+import type { UploadState } from '../../database/schema/library';
+import type { SyncStatus } from '../../services/sync/librarySync';
+import type { ColorName } from '../../theme';
+import { formatCount } from '../../utils/format';
+import type { IconName } from '../Icon';
+
+export interface BackupStatus {
+  label: string;
+  description: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+interface BackupFacts extends SyncStatus {
+  isOnline: boolean;
+  uploadCounts: Partial<Record<UploadState, number>>;
+}
+
+const WARNING = { icon: 'alert-circle-outline', color: 'warning' } as const;
+
+function describeWaiting({ isOnline, phase }: BackupFacts, waitingCount: number): BackupStatus {
+  const saved = `${formatCount(waitingCount, 'change')} saved on this device.`;
+  if (isOnline && phase !== 'failed') {
+    return {
+      label: 'Backing up…',
+      description: saved,
+      icon: 'cloud-upload-outline',
+      color: 'mutedText',
+    };
+  }
+  return {
+    label: isOnline ? 'Backup is delayed' : 'Waiting for connection',
+    description: `${saved} Deskleaf keeps trying.`,
+    icon: 'cloud-offline-outline',
+    color: 'warning',
+  };
+}
+
+export function describeBackup(facts: BackupFacts): BackupStatus {
+  const { phase, pendingCount, rejections, uploadCounts } = facts;
+  const { uploading = 0, failed = 0, local = 0 } = uploadCounts;
+  if (rejections.includes('quota_exceeded')) {
+    return {
+      ...WARNING,
+      label: 'Your cloud storage is full',
+      description:
+        'New writing stays on this device. Delete what you no longer need to back it up.',
+    };
+  }
+  if (failed > 0 || rejections.includes('invalid')) {
+    const description =
+      failed > 0
+        ? `${formatCount(failed, 'upload')} failed. Retry from Handouts or Media.`
+        : 'The server did not accept a change. It is still on this device.';
+    return { ...WARNING, label: 'Not everything is backed up', description };
+  }
+  if (pendingCount + uploading > 0) return describeWaiting(facts, pendingCount + uploading);
+  if (phase === 'starting') {
+    return {
+      label: 'Checking your backup…',
+      description: 'Looking for changes from your other devices.',
+      icon: 'cloud-outline',
+      color: 'mutedText',
+    };
+  }
+  const description =
+    local > 0
+      ? `Apart from ${formatCount(local, 'media item')} that you have not shared to the cloud.`
+      : 'Sign in on any device to get your library back.';
+  return {
+    label: 'Everything is backed up',
+    description,
+    icon: 'cloud-done-outline',
+    color: 'mutedText',
+  };
+}

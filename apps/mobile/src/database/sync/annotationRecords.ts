@@ -1,0 +1,92 @@
+import { inArray } from 'drizzle-orm';
+
+import type { Queryable } from '../database';
+import { annotations, annotationTombstones, type Annotation } from '../schema/annotations';
+import { hasUnsentWork, resendItem } from './changeRepository';
+import type { RecordAdapter, SyncRecord } from './recordAdapter';
+
+const ERASED = { isErased: true };
+const ERASED_DATA = JSON.stringify(ERASED);
+
+function getIds(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+async function listErasedIds(database: Queryable, ids: string[]): Promise<string[]> {
+  const { annotationId } = annotationTombstones;
+  return getIds(
+    await database
+      .select({ id: annotationId })
+      .from(annotationTombstones)
+      .where(inArray(annotationId, ids)),
+  );
+}
+
+/** Returns the `itemId` of each deleted row. */
+export async function deleteAnnotations(database: Queryable, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const rows = await database
+    .delete(annotations)
+    .where(inArray(annotations.id, ids))
+    .returning({ itemId: annotations.itemId });
+  return rows.map(({ itemId }) => itemId);
+}
+
+async function applyAdditions(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
+  const erasedIds = new Set(await listErasedIds(transaction, getIds(records)));
+  const newRows = records.flatMap(({ id, itemId, data }) =>
+    data && !erasedIds.has(id) ? [{ ...(JSON.parse(data) as Annotation), id, itemId }] : [],
+  );
+  if (newRows.length === 0) return [];
+  const insertedRows = await transaction
+    .insert(annotations)
+    .values(newRows)
+    .onConflictDoNothing()
+    .returning({ itemId: annotations.itemId });
+  return insertedRows.map(({ itemId }) => itemId);
+}
+
+async function applyErasures(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
+  if (records.length === 0) return [];
+  await transaction
+    .insert(annotationTombstones)
+    .values(records.map(({ id, itemId }) => ({ annotationId: id, itemId })))
+    .onConflictDoNothing();
+  return deleteAnnotations(transaction, getIds(records));
+}
+
+/** Removes the annotations of purged items, except where this device has unsent work. */
+async function applyPurges(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
+  const keptItemIds = new Set<string>();
+  for (const itemId of new Set(records.map((record) => record.itemId))) {
+    if (!(await hasUnsentWork(transaction, itemId))) continue;
+    await resendItem(transaction, itemId);
+    keptItemIds.add(itemId);
+  }
+  return deleteAnnotations(
+    transaction,
+    getIds(records.filter(({ itemId }) => !keptItemIds.has(itemId))),
+  );
+}
+
+export const annotationAdapter: RecordAdapter = {
+  async read(database, ids) {
+    const rows = await database.select().from(annotations).where(inArray(annotations.id, ids));
+    const dataById = new Map<string, object>(
+      rows.map(({ id, pageIndex, zIndex, content }) => [id, { pageIndex, zIndex, content }]),
+    );
+    for (const id of await listErasedIds(database, ids)) dataById.set(id, ERASED);
+    return dataById;
+  },
+
+  async apply(transaction, records) {
+    const additions = records.filter(({ data }) => data !== null && data !== ERASED_DATA);
+    const erasures = records.filter(({ data }) => data === ERASED_DATA);
+    const purges = records.filter(({ data }) => data === null);
+    return [
+      ...(await applyAdditions(transaction, additions)),
+      ...(await applyErasures(transaction, erasures)),
+      ...(await applyPurges(transaction, purges)),
+    ];
+  },
+};

@@ -1,0 +1,32 @@
+import { deleteCollection } from '../collectionRepository';
+import { collections, readingPositions } from '../schema/library';
+import { bookmarks } from '../schema/study';
+import type { RecordType } from '../schema/sync';
+import { annotationAdapter } from './annotationRecords';
+import { itemAdapter } from './itemRecords';
+import { createRowAdapter, type RecordAdapter } from './recordAdapter';
+
+const collectionRows = createRowAdapter(collections, { id: collections.id });
+
+const collectionAdapter: RecordAdapter = {
+  read: collectionRows.read,
+  async apply(transaction, records) {
+    for (const record of records) {
+      if (record.data === null) await deleteCollection(transaction, record.id);
+      else await collectionRows.apply(transaction, [record]);
+    }
+    return [];
+  },
+};
+
+/** Records are sent and stored in this order, so that each follows what it refers to. */
+export const RECORD_ADAPTERS = new Map<RecordType, RecordAdapter>([
+  ['collection', collectionAdapter],
+  ['item', itemAdapter],
+  ['readingPosition', createRowAdapter(readingPositions, { itemId: readingPositions.itemId })],
+  [
+    'bookmark',
+    createRowAdapter(bookmarks, { itemId: bookmarks.itemId, pageIndex: bookmarks.pageIndex }),
+  ],
+  ['annotation', annotationAdapter],
+]);

@@ -1,0 +1,76 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+
+import { Button } from '../../../components/Button';
+import { Cover } from '../../../components/Cover';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import type { LibraryItem } from '../../../database/libraryRepository';
+import { DAY_MS, RETENTION_MS } from '../../../database/purgeRepository';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { describeItem } from '../shelf/describeItem';
+import { ROW_COVER_WIDTH } from '../shelf/ItemRow';
+
+const WARNING_DAY_COUNT = 3;
+
+interface DeletedItemRowProps {
+  item: LibraryItem;
+  onRestore: () => void;
+  onPurge: () => void;
+}
+
+export function DeletedItemRow({ item, onRestore, onPurge }: DeletedItemRowProps) {
+  const [now] = useState(Date.now);
+  const remainingMs = (item.deletedAt ?? now) + RETENTION_MS - now;
+  const dayCount = clamp(Math.ceil(remainingMs / DAY_MS), 1, LIMITS.deletedItemRetentionDays);
+  const leading =
+    item.type === 'media' ? (
+      <IconTile
+        tone="primary"
+        size={ROW_COVER_WIDTH}
+        icon={item.kind === 'audio' ? 'mic-outline' : 'videocam-outline'}
+      />
+    ) : (
+      <Cover item={item} width={ROW_COVER_WIDTH} />
+    );
+  return (
+    <ListRow
+      title={item.title}
+      subtitle={describeItem(item)}
+      leading={leading}
+      style={styles.row}
+      footer={
+        <Text variant="captionStrong" color={dayCount <= WARNING_DAY_COUNT ? 'error' : 'mutedText'}>
+          {formatCount(dayCount, 'day')} left
+        </Text>
+      }
+      trailingAction={
+        <>
+          <Button
+            label="Restore"
+            aria-label={`Restore ${item.title}`}
+            variant="link"
+            style={styles.restoreButton}
+            onPress={onRestore}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${item.title} for good`}
+            color="mutedText"
+            onPress={onPurge}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.sm },
+  restoreButton: { paddingHorizontal: spacing.sm },
+});

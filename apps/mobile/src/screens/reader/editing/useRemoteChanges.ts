@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { findItem } from '../../../database/libraryRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { showErrorToast } from '../../../hooks/useAction';
+import { useRootNavigation } from '../../../navigation/routes';
+import { showToast } from '../../../stores/overlayStore';
+import type { ReaderItemType } from '../document/readerDocument';
+import type { AnnotationEditor } from './annotationEditor';
+
+interface OpenItem {
+  itemType: ReaderItemType;
+  itemId: string;
+  pageCount: number;
+  editor: AnnotationEditor;
+  reloadDocument: () => Promise<unknown>;
+}
+
+/** Fetches the item's missing annotations first, and shows what other devices change in it. */
+export function useRemoteChanges({
+  itemType,
+  itemId,
+  pageCount,
+  editor,
+  reloadDocument,
+}: OpenItem) {
+  const { database, librarySync } = useAccount();
+  const navigation = useRootNavigation();
+
+  const showChanges = useEffectEvent(async () => {
+    for (const pageIndex of editor.store.getState().pages.keys()) void editor.loadPage(pageIndex);
+    if (itemType === 'attachment') return;
+    const item = await findItem(database, itemType, itemId);
+    if (!item) {
+      // Strokes drawn from here on would have no item to belong to.
+      showToast({ message: 'This was deleted for good on another device.' });
+      navigation.popToTop();
+    } else if (item.pageCount !== pageCount) {
+      await reloadDocument();
+    }
+  });
+
+  useEffect(() => {
+    librarySync.ensureAnnotations(itemId).catch(showErrorToast);
+    return librarySync.subscribeToItem(itemId, () => void showChanges().catch(showErrorToast));
+  }, [librarySync, itemId]);
+}

@@ -1,0 +1,149 @@
+import { ApiError, isTransientError } from '@deskleaf/api-client';
+import { Mutex } from 'async-mutex';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand';
+
+import type { Rejection } from '../../database/schema/sync';
+import { clearRejections, countChanges } from '../../database/sync/changeRepository';
+import { TRACKED_TABLES } from '../../database/sync/trackedTables';
+import { UserError } from '../../utils/userError';
+import type { AccountContext } from '../accountContext';
+import { getBackoffDelayMs } from '../backoff';
+import { subscribeToReconnect } from '../connectivity';
+import { removePurgedFiles } from '../library/fileItemCleanup';
+import { LibraryReplica } from './libraryReplica';
+
+// Strokes that follow each other closely share one request.
+const PUSH_DELAY_MS = 2000;
+const POLL_INTERVAL_MS = 20_000;
+
+export interface SyncStatus {
+  /** `starting` lasts until the first run ends. `failed` means that the latest run did not finish. */
+  phase: 'starting' | 'idle' | 'failed';
+  /** The changed records that the server does not have, refused ones included. */
+  pendingCount: number;
+  rejections: Rejection[];
+}
+
+type ItemListener = (itemIds: Set<string>) => void;
+
+/** Runs the library's sync after local changes, on reconnect, and periodically in the foreground. */
+export class LibrarySync {
+  readonly store = createStore<SyncStatus>(() => ({
+    phase: 'starting',
+    pendingCount: 0,
+    rejections: [],
+  }));
+
+  private readonly replica: LibraryReplica;
+  private readonly itemListeners = new Set<ItemListener>();
+  private readonly runMutex = new Mutex();
+  private queuedRun: Promise<void> | undefined;
+  private pushTimer: ReturnType<typeof setTimeout> | undefined;
+  private pollTimer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+
+  constructor(private readonly context: AccountContext) {
+    const { database, connectivity, signal } = context;
+    this.replica = new LibraryReplica(context, (itemIds) =>
+      this.itemListeners.forEach((listener) => listener(itemIds)),
+    );
+    const unsubscribe = database.subscribe((tableNames) => {
+      if (TRACKED_TABLES.some(({ name }) => tableNames.has(name))) this.schedulePush();
+    });
+    // Leaving the app syncs too, because the system may soon suspend it.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void this.syncNow();
+      else if (appState === 'background') void this.queueRun();
+    });
+    subscribeToReconnect(connectivity, signal, () => void this.queueRun());
+    signal.addEventListener('abort', () => {
+      unsubscribe();
+      appStateSubscription.remove();
+      clearTimeout(this.pushTimer);
+      clearTimeout(this.pollTimer);
+    });
+    void this.syncNow();
+  }
+
+  /** Syncs at once, and offers refused changes again. It never rejects: `store` has the result. */
+  async syncNow(): Promise<void> {
+    await clearRejections(this.context.database).catch((error) => this.reportError(error));
+    await this.queueRun();
+  }
+
+  /** Counts the changed records that the server does not have, and updates `store`. */
+  async countPendingChanges(): Promise<number> {
+    const groups = await countChanges(this.context.database);
+    const pendingCount = groups.reduce((total, group) => total + group.recordCount, 0);
+    const rejections = groups.flatMap(({ rejection }) => rejection ?? []);
+    this.store.setState({ pendingCount, rejections });
+    return pendingCount;
+  }
+
+  /** Fetches the item's missing annotations. It throws a `UserError` when some stay missing. */
+  async ensureAnnotations(itemId: string): Promise<void> {
+    try {
+      await this.replica.fetchAnnotations(itemId);
+    } catch (cause) {
+      throw new UserError(
+        'Some of the writing in this is not on this device yet. Check your connection.',
+        { cause },
+      );
+    }
+  }
+
+  /** Calls `listener` when another device has changed the item or its annotations. */
+  subscribeToItem(itemId: string, listener: () => void): () => void {
+    const itemListener: ItemListener = (itemIds) => itemIds.has(itemId) && listener();
+    this.itemListeners.add(itemListener);
+    return () => void this.itemListeners.delete(itemListener);
+  }
+
+  private schedulePush(): void {
+    if (this.pushTimer !== undefined || this.context.signal.aborted) return;
+    this.countPendingChanges().catch((error) => this.reportError(error));
+    this.pushTimer = setTimeout(() => {
+      this.pushTimer = undefined;
+      // After a failure, the backoff or the reconnect starts the next run.
+      if (this.failureCount === 0) void this.queueRun();
+    }, PUSH_DELAY_MS);
+  }
+
+  /** Calls that arrive during a run share the next one. */
+  private queueRun(): Promise<void> {
+    this.queuedRun ??= this.runMutex.runExclusive(() => {
+      this.queuedRun = undefined;
+      return this.runSync();
+    });
+    return this.queuedRun;
+  }
+
+  private async runSync(): Promise<void> {
+    const { signal } = this.context;
+    if (signal.aborted) return;
+    clearTimeout(this.pollTimer);
+    try {
+      await this.replica.synchronize();
+      await removePurgedFiles(this.context);
+      this.failureCount = 0;
+    } catch (error) {
+      this.failureCount += 1;
+      this.reportError(error);
+    }
+    await this.countPendingChanges().catch((error) => this.reportError(error));
+    this.store.setState({ phase: this.failureCount === 0 ? 'idle' : 'failed' });
+    if (signal.aborted) return;
+    const delayMs =
+      this.failureCount === 0 ? POLL_INTERVAL_MS : getBackoffDelayMs(this.failureCount);
+    this.pollTimer = setTimeout(() => {
+      if (AppState.currentState !== 'background') void this.queueRun();
+    }, delayMs);
+  }
+
+  private reportError(error: unknown): void {
+    const isSessionExpired = error instanceof ApiError && error.statusCode === 401;
+    if (this.context.signal.aborted || isTransientError(error) || isSessionExpired) return;
+    console.error('Library sync failed', error);
+  }
+}

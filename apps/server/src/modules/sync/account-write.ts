@@ -1,0 +1,62 @@
+import { LIMITS } from '../../common/limits.js';
+import type { Transaction } from '../../database/database.js';
+import type { ValidChange } from './record-types.js';
+import type { SyncAccountRow } from './sync-accounts.repository.js';
+import type { SyncRecordRow } from './sync.schema.js';
+
+/** Charged for a record's key and index entries, so that tiny records are not free. */
+const RECORD_OVERHEAD_BYTES = 100;
+
+export function getRecordBytes(data: string | null): number {
+  return RECORD_OVERHEAD_BYTES + Buffer.byteLength(data ?? '');
+}
+
+/** One transaction that holds an account's lock. It allocates versions and counts bytes. */
+export class AccountWrite {
+  constructor(
+    readonly transaction: Transaction,
+    readonly account: SyncAccountRow,
+    readonly deviceId: string,
+    private freeBytes: number,
+  ) {}
+
+  get ownerId(): string {
+    return this.account.ownerId;
+  }
+
+  /**
+   * Counts the added bytes, or returns false when they exceed the quota. The library stream has a
+   * margin, so a full account can still rename, move and create items.
+   */
+  reserveBytes({ recordBytes = 0, fileBytes = 0, hasMargin = false }): boolean {
+    const addedBytes = recordBytes + fileBytes;
+    const marginBytes = hasMargin ? LIMITS.syncQuotaMarginBytes : 0;
+    if (addedBytes > 0 && addedBytes > this.freeBytes + marginBytes) return false;
+    this.freeBytes -= addedBytes;
+    this.account.usedBytes += recordBytes;
+    return true;
+  }
+
+  /** Returns the record under the account's next version. */
+  createRow({
+    type,
+    id,
+    itemId,
+    data,
+  }: Pick<ValidChange, 'type' | 'id' | 'itemId' | 'data'>): SyncRecordRow {
+    this.account.version += 1;
+    return {
+      ownerId: this.ownerId,
+      type,
+      id,
+      itemId,
+      stream: type === 'annotation' ? 'annotations' : 'library',
+      version: this.account.version,
+      data,
+      sizeBytes: getRecordBytes(data),
+      deviceId: this.deviceId,
+      purgeAt: null,
+      fileKey: null,
+    };
+  }
+}

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.js';
+import type { SyncChange } from './dto/sync.dto.js';
+
+export const SYNC_STREAMS = ['library', 'annotations'] as const;
+export type SyncStream = (typeof SYNC_STREAMS)[number];
+
+export const PAPERS = ['ruled', 'squared'] as const;
+export const COLLECTION_TABS = ['books', 'notebooks', 'handouts'] as const;
+
+/** The data of an erased annotation. Unlike null, it is final. */
+export const ERASED_DATA = JSON.stringify({ isErased: true });
+
+const MAX_DATE_MS = 8.64e15;
+const BOOK_TITLE_MAX_LENGTH = 1000;
+
+const idSchema = z.uuid().lowercase();
+const timestampSchema = z.int().min(-MAX_DATE_MS).max(MAX_DATE_MS);
+const coordinateSchema = z.int().min(-1_000_000).max(1_000_000);
+const pageIndexSchema = z.int().min(0).max(LIMITS.bookMaxPages);
+
+/** `maxLength` counts code points, as the validators of the other routes do. */
+function createNameSchema(maxLength: number) {
+  return z.string().regex(new RegExp(`^[^\\0]{1,${maxLength}}$`, 'u'));
+}
+
+const itemBaseSchema = z.object({
+  title: createNameSchema(LIMITS.titleMaxLength),
+  collectionId: idSchema.nullable(),
+  createdAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+});
+
+const fileItemSchema = itemBaseSchema.extend({ fileKey: idSchema, sizeBytes: z.int().min(0) });
+
+const itemSchema = z.discriminatedUnion('type', [
+  itemBaseSchema.extend({
+    type: z.literal('book'),
+    title: createNameSchema(BOOK_TITLE_MAX_LENGTH),
+  }),
+  itemBaseSchema.extend({
+    type: z.literal('notebook'),
+    paper: z.enum(PAPERS),
+    pageCount: z.int().min(1).max(LIMITS.notebookMaxPages),
+    updatedAt: timestampSchema,
+  }),
+  fileItemSchema.extend({
+    type: z.literal('handout'),
+    pageCount: z.int().min(1).max(LIMITS.handoutMaxPages),
+    pageSizes: z.array(z.object({ width: z.number().positive(), height: z.number().positive() })),
+  }),
+  fileItemSchema.extend({
+    type: z.literal('media'),
+    kind: z.enum(['audio', 'video']),
+    // Devices build a file path from it.
+    extension: z.string().regex(/^[a-z0-9]{1,10}$/i),
+    durationSec: z.number().min(0),
+  }),
+]);
+
+const strokeSchema = z.object({
+  kind: z.enum(['pen', 'highlighter']),
+  color: z.string().regex(/^#[0-9A-F]{6}$/i),
+  width: z.int().min(1).max(1000),
+  points: z
+    .array(coordinateSchema)
+    .min(3)
+    .refine((points) => points.length % 3 === 0),
+});
+
+const noteSchema = z.object({
+  kind: z.literal('note'),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  text: z.string().max(LIMITS.noteMaxLength),
+});
+
+const annotationSchema = z.union([
+  z.object({ isErased: z.literal(true) }),
+  z.object({
+    pageIndex: pageIndexSchema,
+    zIndex: z.int().min(0),
+    content: z.discriminatedUnion('kind', [strokeSchema, noteSchema]),
+  }),
+]);
+
+const collectionSchema = z.object({
+  tab: z.enum(COLLECTION_TABS),
+  name: createNameSchema(LIMITS.collectionNameMaxLength),
+  createdAt: timestampSchema,
+});
+
+/** A new synced table needs one line here. Its records then merge by order of arrival. */
+const DATA_SCHEMAS = {
+  item: itemSchema.nullable(),
+  collection: collectionSchema.nullable(),
+  annotation: annotationSchema,
+  readingPosition: z.object({ pageIndex: pageIndexSchema, openedAt: timestampSchema }).nullable(),
+  bookmark: z.object({}).nullable(),
+};
+
+export type RecordType = keyof typeof DATA_SCHEMAS;
+export type ItemData = z.infer<typeof itemSchema>;
+export type CollectionData = z.infer<typeof collectionSchema>;
+
+/** A change whose `data` has passed its type's schema. */
+export type ValidChange = SyncChange & { type: RecordType };
+
+function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(DATA_SCHEMAS, type);
+}
+
+/** An annotation has an ID of its own, and a bookmark's is `<itemId>:<pageIndex>`. */
+function hasValidIds({ type, id, itemId }: SyncChange): boolean {
+  if (!idSchema.safeParse(itemId).success) return false;
+  if (type === 'annotation') return idSchema.safeParse(id).success;
+  if (type === 'bookmark') return new RegExp(`^${itemId}:(0|[1-9]\\d{0,3})$`).test(id);
+  return id === itemId;
+}
+
+/** Returns the change with its data in canonical form, or undefined when it is invalid. */
+export function validateChange(change: SyncChange): ValidChange | undefined {
+  const { type } = change;
+  const json = change.data ?? 'null';
+  if (!isRecordType(type) || !hasValidIds(change)) return undefined;
+  if (Buffer.byteLength(json) > LIMITS.syncRecordMaxBytes) return undefined;
+  try {
+    const data = DATA_SCHEMAS[type].parse(JSON.parse(json));
+    return { ...change, type, data: data && JSON.stringify(data) };
+  } catch {
+    return undefined;
+  }
+}
+
+export function parseItemData(data: string | null | undefined): ItemData | null {
+  return data ? (JSON.parse(data) as ItemData) : null;
+}

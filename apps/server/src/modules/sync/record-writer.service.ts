@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import { type AccountWrite, getRecordBytes } from './account-write.js';
+import type { SyncOutcome } from './dto/sync.dto.js';
+import { isRecordDeleted, ItemWriterService } from './item-writer.service.js';
+import { ERASED_DATA, parseItemData, type ValidChange } from './record-types.js';
+import { SyncRecordsRepository } from './sync-records.repository.js';
+import type { SyncRecordRow } from './sync.schema.js';
+
+function getKey({ type, id }: Pick<ValidChange, 'type' | 'id'>): string {
+  return `${type}/${id}`;
+}
+
+function isNewAnnotation(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
+  return change.type === 'annotation' && change.data !== ERASED_DATA && !stored?.data;
+}
+
+/** An annotation is immutable, so only its erasure changes a stored one. */
+function isRedundant(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
+  if (change.type !== 'annotation' || !stored?.data) return false;
+  return stored.data === ERASED_DATA || change.data !== ERASED_DATA;
+}
+
+/** The last change to arrive wins, unless its collection was deleted or its item purged. */
+function mergeData(change: ValidChange, stored: SyncRecordRow | undefined, isPurged: boolean) {
+  if (change.type === 'collection' && stored?.data === null) return null;
+  return isPurged && change.type !== 'annotation' ? null : change.data;
+}
+
+/** Writes every type of record except items. */
+@Injectable()
+export class RecordWriterService {
+  constructor(
+    private readonly records: SyncRecordsRepository,
+    private readonly itemWriter: ItemWriterService,
+  ) {}
+
+  /** Applies changes that share one `itemId`, and returns their outcomes in order. */
+  async applyChanges(write: AccountWrite, itemId: string, changes: ValidChange[]) {
+    const ids = [itemId, ...changes.map(({ id }) => id)];
+    const storedRows = await this.records.findByIds(write.transaction, write.ownerId, ids);
+    const rowsByKey = new Map(storedRows.map((row) => [getKey(row), row]));
+    const item = rowsByKey.get(getKey({ type: 'item', id: itemId }));
+    const isPurged = item?.data === null;
+    const isWrittenIn = changes.some((change) =>
+      isNewAnnotation(change, rowsByKey.get(getKey(change))),
+    );
+    const itemOutcome = isWrittenIn ? await this.restoreItem(write, item) : undefined;
+    const isCounted = !isRecordDeleted(item) || itemOutcome === 'accepted';
+
+    const changedRowsByKey = new Map<string, SyncRecordRow>();
+    const outcomes = changes.map((change): SyncOutcome => {
+      const key = getKey(change);
+      const stored = changedRowsByKey.get(key) ?? rowsByKey.get(key);
+      if (stored && stored.itemId !== itemId) return 'invalid';
+      if (isRedundant(change, stored)) return 'accepted';
+      if (itemOutcome && itemOutcome !== 'accepted' && isNewAnnotation(change, stored)) {
+        return itemOutcome;
+      }
+      const data = mergeData(change, stored, isPurged);
+      const recordBytes = isCounted ? getRecordBytes(data) - (stored?.sizeBytes ?? 0) : 0;
+      const hasMargin = change.type !== 'annotation';
+      if (!write.reserveBytes({ recordBytes, hasMargin })) return 'quota_exceeded';
+      changedRowsByKey.set(key, write.createRow({ ...change, data }));
+      return 'accepted';
+    });
+    await this.records.upsert(write.transaction, [...changedRowsByKey.values()]);
+    return outcomes;
+  }
+
+  /** Writing undoes another device's deletion. Resolves to undefined when there is none to undo. */
+  private async restoreItem(
+    write: AccountWrite,
+    stored: SyncRecordRow | undefined,
+  ): Promise<SyncOutcome | undefined> {
+    if (!stored || !isRecordDeleted(stored)) return undefined;
+    const item = parseItemData(stored.data);
+    if (!item) return 'item_purged';
+    if (stored.deviceId === write.deviceId) return undefined;
+    const next = { ...item, deletedAt: null };
+    return this.itemWriter.writeItem(write, { itemId: stored.itemId, stored, next });
+  }
+}

@@ -1,0 +1,188 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, inArray, isNotNull, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { LIMITS } from '../../common/limits.js';
+import { Database, type Transaction } from '../../database/database.js';
+import type { AnnotatedItem, SyncRecord } from './dto/sync.dto.js';
+import { ERASED_DATA, SYNC_STREAMS, type SyncStream } from './record-types.js';
+import { type SyncRecordRow, syncRecords } from './sync.schema.js';
+
+/** The versions above `cursor`, up to and including `version`. */
+export interface VersionRange {
+  ownerId: string;
+  cursor: number;
+  version: number;
+}
+
+type ItemKey = Pick<SyncRecordRow, 'ownerId' | 'itemId'>;
+
+const hasContent = and(isNotNull(syncRecords.data), ne(syncRecords.data, ERASED_DATA));
+
+function isInRange({ ownerId, cursor, version }: VersionRange, stream: SyncStream) {
+  return and(
+    eq(syncRecords.ownerId, ownerId),
+    eq(syncRecords.stream, stream),
+    gt(syncRecords.version, cursor),
+    lte(syncRecords.version, version),
+  );
+}
+
+function isChildOf({ ownerId, itemId }: ItemKey): SQL | undefined {
+  return and(
+    eq(syncRecords.ownerId, ownerId),
+    eq(syncRecords.itemId, itemId),
+    ne(syncRecords.type, 'item'),
+  );
+}
+
+@Injectable()
+export class SyncRecordsRepository {
+  constructor(private readonly database: Database) {}
+
+  findByIds(transaction: Transaction, ownerId: string, ids: string[]): Promise<SyncRecordRow[]> {
+    return transaction
+      .select()
+      .from(syncRecords)
+      .where(and(eq(syncRecords.ownerId, ownerId), inArray(syncRecords.id, ids)));
+  }
+
+  async findItem(transaction: Transaction, { ownerId, itemId }: ItemKey) {
+    return (await this.findByIds(transaction, ownerId, [itemId])).find(
+      (row) => row.type === 'item',
+    );
+  }
+
+  async upsert(transaction: Transaction, rows: SyncRecordRow[]): Promise<void> {
+    if (rows.length === 0) return;
+    await transaction
+      .insert(syncRecords)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [syncRecords.ownerId, syncRecords.id, syncRecords.type],
+        set: {
+          version: sql`excluded.version`,
+          data: sql`excluded.data`,
+          sizeBytes: sql`excluded.size_bytes`,
+          deviceId: sql`excluded.device_id`,
+          purgeAt: sql`excluded.purge_at`,
+          fileKey: sql`excluded.file_key`,
+        },
+      });
+  }
+
+  async getChildBytes(transaction: Transaction, item: ItemKey): Promise<number> {
+    const [row] = await transaction
+      .select({ sizeBytes: sql`coalesce(sum(${syncRecords.sizeBytes}), 0)`.mapWith(Number) })
+      .from(syncRecords)
+      .where(isChildOf(item));
+    return row!.sizeBytes;
+  }
+
+  /** Whether a device other than `deviceId` added an annotation to the item after `baseVersion`. */
+  async hasConcurrentAnnotation(
+    transaction: Transaction,
+    item: ItemKey & { deviceId: string; baseVersion: number },
+  ): Promise<boolean> {
+    const rows = await transaction
+      .select({ id: syncRecords.id })
+      .from(syncRecords)
+      .where(
+        and(
+          isChildOf(item),
+          gt(syncRecords.version, item.baseVersion),
+          eq(syncRecords.type, 'annotation'),
+          ne(syncRecords.deviceId, item.deviceId),
+          hasContent,
+        ),
+      )
+      .limit(1);
+    return rows.length > 0;
+  }
+
+  /** Removes the data of the item's records, numbers them after `version` and returns their count. */
+  async clearChildren(transaction: Transaction, item: ItemKey, version: number): Promise<number> {
+    const { rowCount } = await transaction.execute(sql`
+      update ${syncRecords} as target
+      set data = null, size_bytes = 0, version = ${version}::bigint + child.row_index
+      from (
+        select id, type, row_number() over () as row_index
+        from ${syncRecords} where ${and(isChildOf(item), hasContent)}
+      ) as child
+      where target.owner_id = ${item.ownerId} and target.id = child.id and target.type = child.type`);
+    return rowCount ?? 0;
+  }
+
+  /** Returns the oldest records of the range that fit in one page, and whether more follow. */
+  async findPage(range: VersionRange, stream: SyncStream, itemId?: string) {
+    const { type, id, data, version, sizeBytes } = syncRecords;
+    const totalBytes = sql`sum(${sizeBytes}) over (order by ${version} rows unbounded preceding)`;
+    const fitsInPage = sql<boolean>`${totalBytes} <= ${LIMITS.syncPageMaxBytes}`;
+    const rows = await this.database
+      .select({
+        type,
+        id,
+        itemId: syncRecords.itemId,
+        version,
+        fitsInPage,
+        data: sql<string | null>`case when ${fitsInPage} then ${data} end`,
+      })
+      .from(syncRecords)
+      .where(and(isInRange(range, stream), itemId ? eq(syncRecords.itemId, itemId) : undefined))
+      .orderBy(version)
+      .limit(LIMITS.syncBatchMaxRecords + 1);
+
+    const pageRows = rows.slice(0, LIMITS.syncBatchMaxRecords).filter((row) => row.fitsInPage);
+    const hasMore = pageRows.length < rows.length;
+    const records = pageRows.map((row): SyncRecord => ({
+      type: row.type,
+      id: row.id,
+      itemId: row.itemId,
+      data: row.data,
+    }));
+    return { records, hasMore, cursor: hasMore ? pageRows.at(-1)!.version : range.version };
+  }
+
+  findAnnotatedItems(range: VersionRange, excludedDeviceId: string): Promise<AnnotatedItem[]> {
+    const { itemId, version, deviceId, data } = syncRecords;
+    return this.database
+      .select({ itemId, version: sql`max(${version})`.mapWith(Number) })
+      .from(syncRecords)
+      .where(and(isInRange(range, 'annotations'), ne(deviceId, excludedDeviceId), isNotNull(data)))
+      .groupBy(itemId);
+  }
+
+  findShelfRecords(ownerId: string) {
+    const { type, id, data, stream } = syncRecords;
+    return this.database
+      .select({ type, id, data })
+      .from(syncRecords)
+      .where(
+        and(
+          eq(syncRecords.ownerId, ownerId),
+          eq(stream, 'library'),
+          inArray(type, ['item', 'collection']),
+          isNotNull(data),
+        ),
+      );
+  }
+
+  findExpiredItems(): Promise<ItemKey[]> {
+    return this.database
+      .select({ ownerId: syncRecords.ownerId, itemId: syncRecords.itemId })
+      .from(syncRecords)
+      .where(lte(syncRecords.purgeAt, new Date()));
+  }
+
+  /** Yields every record that has content, one page in memory at a time. */
+  async *streamRecords(ownerId: string) {
+    for (const stream of SYNC_STREAMS) {
+      const range = { ownerId, cursor: 0, version: Number.MAX_SAFE_INTEGER };
+      while (range.cursor < range.version) {
+        const page = await this.findPage(range, stream);
+        range.cursor = page.cursor;
+        for (const { data, ...record } of page.records) {
+          if (data && data !== ERASED_DATA) yield { ...record, data: JSON.parse(data) as object };
+        }
+      }
+    }
+  }
+}

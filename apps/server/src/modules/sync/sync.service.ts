@@ -1,0 +1,122 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { groupBy, partition } from 'es-toolkit';
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+import { Database } from '../../database/database.js';
+import { FilesRepository } from '../files/files.repository.js';
+import { AccountWrite } from './account-write.js';
+import type {
+  SyncOutcome,
+  SyncPullRequest,
+  SyncPullResponse,
+  SyncPushRequest,
+  SyncPushResponse,
+  SyncRequest,
+} from './dto/sync.dto.js';
+import { ItemWriterService } from './item-writer.service.js';
+import { type ValidChange, validateChange } from './record-types.js';
+import { RecordWriterService } from './record-writer.service.js';
+import { SyncAccountsRepository } from './sync-accounts.repository.js';
+import { SyncRecordsRepository } from './sync-records.repository.js';
+
+const SERVER_DEVICE_ID = 'server';
+
+function createUnknownCursorError(): ApiException {
+  return new ApiException(409, 'sync_cursor_unknown', 'Your library needs to be backed up again.');
+}
+
+@Injectable()
+export class SyncService {
+  private readonly logger = new Logger(SyncService.name);
+
+  constructor(
+    private readonly database: Database,
+    private readonly accounts: SyncAccountsRepository,
+    private readonly records: SyncRecordsRepository,
+    private readonly itemWriter: ItemWriterService,
+    private readonly recordWriter: RecordWriterService,
+    private readonly files: FilesRepository,
+  ) {}
+
+  async pushChanges(ownerId: string, request: SyncPushRequest): Promise<SyncPushResponse> {
+    const { deviceId } = request;
+    await this.getVerifiedVersions(ownerId, request);
+    const changes = request.changes.map(validateChange);
+    return this.runWrite(ownerId, deviceId, async (write) => {
+      const validChanges = changes.filter((change) => change !== undefined);
+      const outcomesByChange = await this.applyChanges(write, validChanges);
+      const { version } = write.account;
+      const device = { ownerId, deviceId, seenVersion: version };
+      await this.accounts.raiseSeenVersion(device, write.transaction);
+      const outcomes = changes.map(
+        (change) => (change && outcomesByChange.get(change)) ?? 'invalid',
+      );
+      return { version, serverTime: Date.now(), outcomes };
+    });
+  }
+
+  async pullRecords(ownerId: string, request: SyncPullRequest): Promise<SyncPullResponse> {
+    const { deviceId, stream, cursor, itemId } = request;
+    const { version, seenVersion } = await this.getVerifiedVersions(ownerId, request);
+    if (cursor > version) throw createUnknownCursorError();
+    if (version > seenVersion) {
+      await this.accounts.raiseSeenVersion({ ownerId, deviceId, seenVersion: version });
+    }
+
+    const response = { version, serverTime: Date.now(), annotatedItems: [] };
+    if (cursor === version) return { ...response, records: [], cursor, hasMore: false };
+    const page = await this.records.findPage({ ownerId, cursor, version }, stream, itemId);
+    if (stream === 'annotations') return { ...response, ...page };
+    const pageRange = { ownerId, cursor, version: page.cursor };
+    const annotatedItems = await this.records.findAnnotatedItems(pageRange, deviceId);
+    return { ...response, ...page, annotatedItems };
+  }
+
+  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
+  async purgeExpiredItems(): Promise<void> {
+    for (const item of await this.records.findExpiredItems()) {
+      await this.runWrite(item.ownerId, SERVER_DEVICE_ID, async (write) => {
+        // A device may have restored the item before this transaction took the lock.
+        const stored = await this.records.findItem(write.transaction, item);
+        if (!stored?.purgeAt || stored.purgeAt > new Date()) return;
+        await this.itemWriter.writeItem(write, { itemId: item.itemId, stored, next: null });
+      }).catch((error) => this.logger.error(error));
+    }
+  }
+
+  private async getVerifiedVersions(ownerId: string, { deviceId, knownVersion }: SyncRequest) {
+    const versions = await this.accounts.getVersions(ownerId, deviceId);
+    if (knownVersion > versions.seenVersion) throw createUnknownCursorError();
+    return versions;
+  }
+
+  private runWrite<Result>(
+    ownerId: string,
+    deviceId: string,
+    work: (write: AccountWrite) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.transaction(async (transaction) => {
+      const account = await this.accounts.lock(transaction, ownerId);
+      const usedBytes = await this.files.getUsedBytes(ownerId, transaction);
+      const freeBytes = LIMITS.storageQuotaBytes - usedBytes;
+      const result = await work(new AccountWrite(transaction, account, deviceId, freeBytes));
+      await this.accounts.update(transaction, account);
+      return result;
+    });
+  }
+
+  /** Items go first, because their state decides what happens to their other records. */
+  private async applyChanges(write: AccountWrite, changes: ValidChange[]) {
+    const outcomesByChange = new Map<ValidChange, SyncOutcome>();
+    const [itemChanges, otherChanges] = partition(changes, ({ type }) => type === 'item');
+    for (const change of itemChanges) {
+      outcomesByChange.set(change, await this.itemWriter.applyChange(write, change));
+    }
+    for (const [itemId, group] of Object.entries(groupBy(otherChanges, ({ itemId }) => itemId))) {
+      const outcomes = await this.recordWriter.applyChanges(write, itemId, group);
+      group.forEach((change, index) => outcomesByChange.set(change, outcomes[index]!));
+    }
+    return outcomesByChange;
+  }
+}

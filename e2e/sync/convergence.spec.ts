@@ -1,0 +1,235 @@
+import { randomUUID } from 'node:crypto';
+
+import { NetworkError } from '@deskleaf/api-client';
+import { expect, test } from '@playwright/test';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+
+import { addBookmark, removeBookmark } from '../../apps/mobile/src/database/bookmarkRepository';
+import {
+  deleteCollection,
+  insertCollection,
+  listCollections,
+  renameCollection,
+} from '../../apps/mobile/src/database/collectionRepository';
+import {
+  listDeletedItems,
+  listItems,
+  updateItem,
+} from '../../apps/mobile/src/database/libraryRepository';
+import { appendNotebookPage } from '../../apps/mobile/src/database/readerRepository';
+import { saveReadingPosition } from '../../apps/mobile/src/database/readingPositionRepository';
+import { annotations } from '../../apps/mobile/src/database/schema/annotations';
+import { TRACKED_TABLES } from '../../apps/mobile/src/database/sync/trackedTables';
+import { createAccount } from '../support/accounts';
+import { backUpServer } from './serverBackup';
+import { SyncDevice, synchronizeAll } from './syncDevice';
+
+const SEED = Number(process.env.SYNC_SEED ?? 2027);
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 15);
+
+/** What the devices must hold in the end. */
+interface Model {
+  ownerId: string;
+  /** Neither erased, nor drawn before their notebook was deleted for good. */
+  notebookIdsByStrokeId: Map<string, string>;
+  erasedIds: Set<string>;
+  restoreServer: () => Promise<void>;
+}
+
+interface Step {
+  device: SyncDevice;
+  model: Model;
+  choice: number;
+}
+
+function selectElement(elements, choice: number) {
+  return elements[choice % elements.length];
+}
+
+function withNotebook(edit, listNotebooks = listItems) {
+  return async (step: Step) => {
+    const notebooks = await listNotebooks(step.device.database, 'notebook');
+    if (notebooks.length > 0) await edit(selectElement(notebooks, step.choice).id, step);
+  };
+}
+
+function withCollection(edit) {
+  return async (step: Step) => {
+    const collections = await listCollections(step.device.database, 'notebooks');
+    if (collections.length > 0) await edit(selectElement(collections, step.choice).id, step);
+  };
+}
+
+const drawStroke = withNotebook(async (id, { device, model }) => {
+  model.notebookIdsByStrokeId.set(await device.drawStroke(id), id);
+});
+
+function loseConnection(): never {
+  throw new Error('Simulated connection loss');
+}
+
+/** Syncs once, and calls `onEvent` at one of the first requests or responses. */
+function syncWithHook(hookName: 'onRequest' | 'onResponse', onEvent: (step: Step) => unknown) {
+  return async (step: Step) => {
+    let remainingCount = step.choice % 3;
+    step.device.network = { [hookName]: () => remainingCount-- === 0 && onEvent(step) };
+    await step.device.synchronize().catch((error) => {
+      if (!(error instanceof NetworkError)) throw error;
+    });
+    step.device.network = {};
+  };
+}
+
+const ACTIONS: Record<string, [weight: number, run: (step: Step) => unknown]> = {
+  drawStroke: [10, drawStroke],
+  eraseStroke: [
+    3,
+    withNotebook(async (id, { device, model, choice }) => {
+      const rows = await device.database.select().from(annotations);
+      const stroke = selectElement(
+        rows.filter(({ itemId }) => itemId === id),
+        choice,
+      );
+      if (!stroke) return;
+      await device.saveAnnotations(id, [], [stroke]);
+      model.notebookIdsByStrokeId.delete(stroke.id);
+      model.erasedIds.add(stroke.id);
+    }),
+  ],
+  createNotebook: [1, ({ device }) => device.createNotebook()],
+  addPage: [2, withNotebook((id, { device }) => appendNotebookPage(device.database, id))],
+  turnPage: [
+    2,
+    withNotebook((id, step) => saveReadingPosition(step.device.database, id, step.choice)),
+  ],
+  addBookmark: [
+    2,
+    withNotebook((id, step) => addBookmark(step.device.database, id, step.choice % 3)),
+  ],
+  removeBookmark: [
+    1,
+    withNotebook((id, step) => removeBookmark(step.device.database, id, step.choice % 3)),
+  ],
+  rename: [
+    2,
+    withNotebook((id, step) =>
+      updateItem(step.device.database, id, { title: `Title ${step.choice}` }),
+    ),
+  ],
+  deleteNotebook: [
+    2,
+    withNotebook((id, { device, choice }) => device.deleteItem(id, 1 + choice * 1e11)),
+  ],
+  restoreNotebook: [
+    2,
+    withNotebook(
+      (id, { device }) => updateItem(device.database, id, { deletedAt: null }),
+      listDeletedItems,
+    ),
+  ],
+  purgeNotebook: [
+    1,
+    withNotebook(async (id, { device, model }) => {
+      await device.purgeItem(id);
+      for (const [strokeId, notebookId] of model.notebookIdsByStrokeId) {
+        if (notebookId === id) model.notebookIdsByStrokeId.delete(strokeId);
+      }
+      // Erasures that were not sent yet go with the notebook.
+      model.erasedIds.clear();
+    }),
+  ],
+  createCollection: [
+    1,
+    ({ device }) =>
+      insertCollection(device.database, {
+        id: randomUUID(),
+        tab: 'notebooks',
+        name: 'Term',
+        createdAt: 1,
+      }),
+  ],
+  renameCollection: [
+    1,
+    withCollection((id, step) => renameCollection(step.device.database, id, `Term ${step.choice}`)),
+  ],
+  deleteCollection: [1, withCollection((id, { device }) => deleteCollection(device.database, id))],
+  moveNotebook: [
+    2,
+    withCollection((collectionId, step) =>
+      withNotebook((id) => updateItem(step.device.database, id, { collectionId }))(step),
+    ),
+  ],
+  openNotebook: [
+    2,
+    withNotebook((id, { device }) =>
+      device.replica
+        .fetchAnnotations(id)
+        .catch((error) => expect(error.code).toBe('sync_cursor_unknown')),
+    ),
+  ],
+  synchronize: [7, ({ device }) => device.synchronize()],
+  disconnect: [3, syncWithHook('onRequest', loseConnection)],
+  dropResponse: [4, syncWithHook('onResponse', loseConnection)],
+  drawDuringRequest: [3, syncWithHook('onResponse', drawStroke)],
+  restart: [2, ({ device }) => device.restart()],
+  backUpServer: [1, async ({ model }) => (model.restoreServer = await backUpServer(model.ownerId))],
+  restoreServer: [1, ({ model }) => model.restoreServer()],
+};
+
+const stepArbitrary = fc.record({
+  action: fc.oneof(
+    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
+      weight,
+      arbitrary: fc.constant(name),
+    })),
+  ),
+  deviceIndex: fc.nat(2),
+  choice: fc.nat(30),
+});
+
+/** Tombstones are left out: a device drops those of a purged item. */
+async function readTables({ database }: SyncDevice) {
+  const tableNames = TRACKED_TABLES.map(({ name }) => name).filter(
+    (name) => name !== 'annotation_tombstones',
+  );
+  return Promise.all(
+    tableNames.map((name) => database.values(sql.raw(`select * from ${name} order by 1, 2`))),
+  );
+}
+
+async function runScenario(account, steps) {
+  const ownerId = account.profile.id;
+  const restoreServer = await backUpServer(ownerId);
+  const model = { ownerId, notebookIdsByStrokeId: new Map(), erasedIds: new Set(), restoreServer };
+  const devices = await Promise.all([0, 1, 2].map(() => SyncDevice.open(account)));
+  await devices[0].createNotebook();
+  await devices[0].createNotebook();
+  for (const device of devices) await device.synchronize();
+
+  for (const { action, deviceIndex, choice } of steps) {
+    await ACTIONS[action][1]({ device: devices[deviceIndex], model, choice });
+  }
+  await synchronizeAll(...devices);
+  const newDevice = await SyncDevice.open(account);
+  for (const device of [...devices, newDevice]) await device.synchronize();
+
+  const expectedTables = await readTables(newDevice);
+  for (const device of devices) {
+    expect(await device.countChanges()).toBe(0);
+    expect(await readTables(device)).toEqual(expectedTables);
+  }
+  const strokeIds = await newDevice.getStrokeIds();
+  expect([...model.notebookIdsByStrokeId.keys()].filter((id) => !strokeIds.has(id))).toEqual([]);
+  expect([...model.erasedIds].filter((id) => strokeIds.has(id))).toEqual([]);
+}
+
+test('three devices converge with no lost stroke under random edits and faults', async () => {
+  test.setTimeout(RUN_COUNT * 10_000);
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
+    async (steps) => runScenario(await createAccount('student'), steps),
+  );
+
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+});

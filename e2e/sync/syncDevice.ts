@@ -1,0 +1,97 @@
+// The app's own sync code and repositories on SQLite, without a screen, against the real server.
+import { randomUUID } from 'node:crypto';
+
+import { createApiClient } from '@deskleaf/api-client';
+
+import { saveAnnotationChange } from '../../apps/mobile/src/database/annotationRepository';
+import { updateItem } from '../../apps/mobile/src/database/libraryRepository';
+import { insertNotebook } from '../../apps/mobile/src/database/notebookRepository';
+import { requestPurge } from '../../apps/mobile/src/database/purgeRepository';
+import { annotations } from '../../apps/mobile/src/database/schema/annotations';
+import { syncChanges } from '../../apps/mobile/src/database/schema/sync';
+import { findAnyItem } from '../../apps/mobile/src/database/sync/itemRecords';
+import { LibraryReplica } from '../../apps/mobile/src/services/sync/libraryReplica';
+import { createMemoryDatabase } from '../support/memoryDatabase';
+import { getStack } from '../support/stack';
+
+export function createStroke(pointCount = 20, pageIndex = 0) {
+  const points = Array.from({ length: pointCount }, () => [12, -7, 1]).flat();
+  const content = { kind: 'pen', color: '#1D4ED8', width: 20, points };
+  return { id: randomUUID(), pageIndex, zIndex: 1, content };
+}
+
+export class SyncDevice {
+  private openDatabase;
+  /** Either hook can throw, which loses the request or its response. */
+  network: { onRequest?(request: Request): unknown; onResponse?(request: Request): unknown } = {};
+  api;
+  database;
+  replica: LibraryReplica;
+
+  static async open(account: { token: string }): Promise<SyncDevice> {
+    const device = new SyncDevice();
+    device.openDatabase = await createMemoryDatabase();
+    device.api = createApiClient({ baseUrl: getStack().apiUrl, token: account.token });
+    device.api.use({
+      onRequest: async ({ request }) => void (await device.network.onRequest?.(request)),
+      onResponse: async ({ request }) => void (await device.network.onResponse?.(request)),
+    });
+    await device.restart();
+    return device;
+  }
+
+  async restart() {
+    await this.database?.close();
+    this.database = await this.openDatabase();
+    const context = { database: this.database, api: this.api, directoryPath: 'account' };
+    this.replica = new LibraryReplica(context, () => undefined);
+  }
+
+  synchronize() {
+    return this.replica.synchronize();
+  }
+
+  async createNotebook(values = {}) {
+    const notebook = { id: randomUUID(), title: 'Notes', paper: 'ruled', pageCount: 2, ...values };
+    await this.database.runTransaction((transaction) => insertNotebook(transaction, notebook));
+    return notebook.id;
+  }
+
+  saveAnnotations(itemId: string, added, removed = []) {
+    return this.database.runTransaction((transaction) =>
+      saveAnnotationChange(transaction, itemId, { pageIndex: 0, added, removed }),
+    );
+  }
+
+  async drawStroke(itemId: string, stroke = createStroke()) {
+    await this.saveAnnotations(itemId, [stroke]);
+    return stroke.id;
+  }
+
+  deleteItem(itemId: string, deletedAt = Date.now()) {
+    return updateItem(this.database, itemId, { deletedAt });
+  }
+
+  async purgeItem(itemId: string) {
+    await this.deleteItem(itemId);
+    await this.database.runTransaction((transaction) => requestPurge(transaction, itemId));
+  }
+
+  findItem(itemId: string) {
+    return findAnyItem(this.database, itemId);
+  }
+
+  async getStrokeIds(): Promise<Set<string>> {
+    const rows = await this.database.select({ id: annotations.id }).from(annotations);
+    return new Set(rows.map(({ id }) => id));
+  }
+
+  countChanges(): Promise<number> {
+    return this.database.$count(syncChanges);
+  }
+}
+
+/** Syncs the devices in turn, twice, so that each one has what the others sent. */
+export async function synchronizeAll(...devices: SyncDevice[]) {
+  for (const device of [...devices, ...devices]) await device.synchronize();
+}
