@@ -18,6 +18,10 @@ export async function ensureHandoutCover(
   const isDownloaded = (await files.getSize(getHandoutPath(context, fileKey))) !== null;
   if (!isDownloaded && sizeBytes > COVER_DOWNLOAD_MAX_BYTES) return false;
   const uri = await ensureHandoutFile(context, fileKey);
-  await storePreview(context, await pdfInspector.renderPage(uri, 0, COVER_LONG_SIDE_PIXELS), fileKey);
+  await storePreview(
+    context,
+    await pdfInspector.renderPage(uri, 0, COVER_LONG_SIDE_PIXELS),
+    fileKey,
+  );
   return true;
 }

@@ -53,6 +53,18 @@ it('counts an offline change as pending', async () => {
   expect(sync.store.getState()).toMatchObject({ phase: 'failed', pendingCount: 1 });
 });
 
+it('sends an offline change after a reconnect', async () => {
+  const { context, sync } = await setUpSync();
+  server.isOnline = false;
+  await addNotebook(context.database);
+  await sync.syncNow();
+
+  server.isOnline = true;
+  await context.api.GET('/health');
+
+  await waitFor(() => expect(sync.store.getState().pendingCount).toBe(0), { timeout: 20_000 });
+});
+
 it('sends nothing about media that was not shared', async () => {
   await setUpDeletedRecording(Date.now());
 

@@ -15,6 +15,7 @@ import { LibraryReplica } from './libraryReplica';
 
 // Strokes that follow each other closely share one request.
 const PUSH_DELAY_MS = 2000;
+const RECONNECT_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 20_000;
 
 export interface SyncStatus {
@@ -56,7 +57,10 @@ export class LibrarySync {
       if (appState === 'active') void this.syncNow();
       else if (appState === 'background') void this.queueRun();
     });
-    subscribeToReconnect(connectivity, signal, () => void this.queueRun());
+    // Without the delay, one failing route and one working route would retrigger each other at once.
+    subscribeToReconnect(connectivity, signal, () => {
+      if (this.failureCount > 0) this.scheduleRun(RECONNECT_DELAY_MS);
+    });
     signal.addEventListener('abort', () => {
       unsubscribe();
       appStateSubscription.remove();
@@ -134,8 +138,13 @@ export class LibrarySync {
     await this.countPendingChanges().catch((error) => this.reportError(error));
     this.store.setState({ phase: this.failureCount === 0 ? 'idle' : 'failed' });
     if (signal.aborted) return;
-    const delayMs =
-      this.failureCount === 0 ? POLL_INTERVAL_MS : getBackoffDelayMs(this.failureCount);
+    this.scheduleRun(
+      this.failureCount === 0 ? POLL_INTERVAL_MS : getBackoffDelayMs(this.failureCount),
+    );
+  }
+
+  private scheduleRun(delayMs: number): void {
+    clearTimeout(this.pollTimer);
     this.pollTimer = setTimeout(() => {
       if (AppState.currentState !== 'background') void this.queueRun();
     }, delayMs);
