@@ -4,6 +4,7 @@ import { PASSWORD, requestSignIn, setPassword } from '../support/accounts.js';
 import { createLicensedBook } from '../support/catalog-factories.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
 import { createFile, type TestUser } from '../support/factories.js';
+import { pushCollection } from '../support/sync-records.js';
 import { useTestServer } from '../support/test-server.js';
 import { openSocket } from '../support/test-socket.js';
 
@@ -81,6 +82,7 @@ describe('a student', () => {
     await createLicensedBook(server, room.member.id);
     await room.requestProgress(room.member, await room.sendHomework()).expect(200);
     await sendFile(room.member);
+    await pushCollection(server, room.member, 'Term');
 
     await deleteAccount(room.member);
 

@@ -5,6 +5,7 @@ import { LIMITS } from '../../src/common/limits.js';
 import { libraryItems } from '../../src/modules/library/library.schema.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
 import { createFile, type TestUser } from '../support/factories.js';
+import { pushCollection } from '../support/sync-records.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -43,6 +44,18 @@ it('contains the profile, classes, sent messages and homework progress', async (
   expect(readJson('homework-progress.json')).toMatchObject([
     { title: 'The water cycle', done: true },
   ]);
+});
+
+it('contains the synced library of its owner only', async () => {
+  await pushCollection(server, room.member, 'Mine');
+  await pushCollection(server, room.classmate, 'Theirs');
+
+  const entries = await readExport(room.member);
+
+  expect(JSON.parse(entries['library.jsonl']!)).toMatchObject({
+    type: 'collection',
+    data: { name: 'Mine' },
+  });
 });
 
 it('contains each file under a name that stays inside files/', async () => {

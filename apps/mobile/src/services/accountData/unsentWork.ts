@@ -4,6 +4,8 @@ import type { Account } from '../account';
 import { hasDraftContent } from '../messages/draftService';
 import { messageHandler } from '../messages/messageHandler';
 
+const SYNC_TIMEOUT_MS = 2000;
+
 export interface UnsentWork {
   messageCount: number;
   /** Other changes that leave by themselves once the server can be reached. */
@@ -12,14 +14,23 @@ export interface UnsentWork {
   localFileCount: number;
 }
 
+/** Returns the number of library changes that remain after a short attempt to send them. */
+async function sendLibraryChanges({ annotationWriter, librarySync }: Account): Promise<number> {
+  await annotationWriter.flush();
+  if ((await librarySync.countPendingChanges()) === 0) return 0;
+  const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
+  await Promise.race([librarySync.syncNow(), timeout]);
+  return librarySync.countPendingChanges();
+}
+
 export async function countUnsentWork(account: Account): Promise<UnsentWork> {
-  await account.annotationWriter.flush();
+  const libraryChangeCount = await sendLibraryChanges(account);
   const queuedKinds = await listQueuedKinds(account.database);
   const messageCount = queuedKinds.filter((kind) => kind === messageHandler.kind).length;
   const drafts = Object.values(account.drafts.store.getState());
   return {
     messageCount,
-    changeCount: queuedKinds.length - messageCount,
+    changeCount: queuedKinds.length - messageCount + libraryChangeCount,
     draftCount: drafts.filter((draft) => draft && hasDraftContent(draft)).length,
     localFileCount: await countLocalOnlyFiles(account.database),
   };

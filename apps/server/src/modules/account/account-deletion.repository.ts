@@ -8,6 +8,7 @@ import { groups } from '../groups/groups.schema.js';
 import { homeworkProgress } from '../homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
 import { attachments, messages } from '../messages/messages.schema.js';
+import { syncAccounts } from '../sync/sync.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers, threads } from '../threads/threads.schema.js';
 
@@ -16,6 +17,7 @@ import { threadMembers, threads } from '../threads/threads.schema.js';
 export class AccountDeletionRepository {
   /** Returns the keys of the user's files, all of which have now expired. */
   async deleteLibrary(transaction: Transaction, userId: string): Promise<string[]> {
+    await transaction.delete(syncAccounts).where(eq(syncAccounts.ownerId, userId));
     await transaction.delete(bookLicences).where(eq(bookLicences.ownerId, userId));
     await transaction.delete(libraryItems).where(eq(libraryItems.ownerId, userId));
     const rows = await transaction

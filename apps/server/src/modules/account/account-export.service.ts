@@ -6,6 +6,7 @@ import { FileStorage } from '../../storage/file-storage.js';
 import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
 import { ProfilesRepository } from '../auth/profiles.repository.js';
 import { SessionsService } from '../auth/sessions.service.js';
+import { SyncRecordsRepository } from '../sync/sync-records.repository.js';
 import { AccountExportRepository } from './account-export.repository.js';
 import type { ZipEntry } from './write-zip.js';
 
@@ -34,12 +35,20 @@ function createJsonEntry(path: string, readValue: () => unknown): ZipEntry {
   return { path, isCompressible: true, open };
 }
 
+function createJsonLinesEntry(path: string, readValues: () => AsyncIterable<unknown>): ZipEntry {
+  async function* generateLines() {
+    for await (const value of readValues()) yield `${JSON.stringify(value)}\n`;
+  }
+  return { path, isCompressible: true, open: () => Readable.from(generateLines()) };
+}
+
 @Injectable()
 export class AccountExportService {
   constructor(
     private readonly repository: AccountExportRepository,
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsService,
+    private readonly syncRecords: SyncRecordsRepository,
     private readonly attempts: AttemptsService,
     private readonly storage: FileStorage,
   ) {}
@@ -55,6 +64,7 @@ export class AccountExportService {
       createJsonEntry('classes.json', () => repository.findClasses(user.id)),
       createJsonEntry('messages.json', () => repository.findSentMessages(user.id)),
       createJsonEntry('homework-progress.json', () => repository.findHomeworkProgress(user.id)),
+      createJsonLinesEntry('library.jsonl', () => this.syncRecords.streamRecords(user.id)),
       createJsonEntry('files.json', () => files),
       ...files.map(({ path, key }) => ({
         path,

@@ -4,6 +4,7 @@ import { AuthModule } from '../auth/auth.module.js';
 import { ClassesModule } from '../classes/classes.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
+import { SyncModule } from '../sync/sync.module.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { AccountExportRepository } from './account-export.repository.js';
@@ -13,7 +14,7 @@ import { StudentResetController } from './student-reset.controller.js';
 import { StudentResetService } from './student-reset.service.js';
 
 @Module({
-  imports: [AttemptsModule, AuthModule, ClassesModule, FilesModule, RealtimeModule],
+  imports: [AttemptsModule, AuthModule, ClassesModule, FilesModule, RealtimeModule, SyncModule],
   controllers: [AccountController, StudentResetController],
   providers: [
     AccountDeletionRepository,

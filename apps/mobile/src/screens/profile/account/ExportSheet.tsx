@@ -22,6 +22,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const download = useMutation({
     mutationFn: async () => {
       setReceivedBytes(0);
+      await account.librarySync.syncNow();
       const omittedText = describeUnsentWork(await countUnsentWork(account));
       await downloadDataExport(account, {
         signal: abortController.signal,
