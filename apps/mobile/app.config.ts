@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest } from 'expo/config-plugins';
+import { withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.deskleaf.mobile';
 
@@ -22,6 +22,14 @@ function withOptionalAndroidFeatures(baseConfig: ExpoConfig): ExpoConfig {
     modConfig.modResults.manifest['uses-feature'] = OPTIONAL_ANDROID_FEATURES.map((name) => ({
       $: { 'android:name': name, 'android:required': 'false' },
     }));
+    return modConfig;
+  });
+}
+
+/** Prebuild applies expo-notifications' plugin, which adds it. Reminders are local. */
+function withoutPushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
     return modConfig;
   });
 }
@@ -57,6 +65,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -99,4 +108,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOptionalAndroidFeatures(config);
+export default withoutPushEntitlement(withOptionalAndroidFeatures(config));

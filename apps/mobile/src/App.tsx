@@ -10,6 +10,7 @@ import type { PlatformAdapters } from './platform/adapters';
 import { AccountProvider } from './providers/AccountProvider';
 import { PlatformProviders } from './providers/PlatformProviders';
 import { QueryProvider } from './providers/QueryProvider';
+import { clearReminders } from './services/reminders/homeworkReminders';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/sessionStore';
 import { fontAssets } from './theme/fontAssets';
@@ -33,6 +34,12 @@ export function App({ adapters }: { adapters: PlatformAdapters }) {
   useEffect(() => {
     void prepareApp(adapters).then(() => setIsReady(true));
   }, [adapters]);
+
+  const isSignedOut = isReady && !session;
+  useEffect(() => {
+    // A failure is repeated at the next start, and the next account replaces the reminders.
+    if (isSignedOut) clearReminders(adapters.notifications).catch(() => undefined);
+  }, [adapters, isSignedOut]);
 
   if (!isReady) return null;
   return (

@@ -56,6 +56,7 @@ export function createMessage(fields: Partial<Schemas['Message']> = {}): Schemas
     text: 'Good morning',
     attachments: [],
     homework: null,
+    submission: null,
     sentAt,
     updatedAt: sentAt,
     changedAt: sentAt,

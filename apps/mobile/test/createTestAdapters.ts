@@ -10,6 +10,7 @@ import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMedi
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
 import { createFakeSpeech } from './adapters/fakeSpeech';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
+import { createMemoryNotifications } from './adapters/memoryNotifications';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
 import { FakeQrScannerView } from './adapters/FakeQrScannerView';
 
@@ -26,6 +27,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     GameView: FakeGameView,
     audioRecorder: createFakeAudioRecorder(),
     filePicker: createFakeFilePicker(),
+    notifications: createMemoryNotifications(),
     mediaProcessor: createFakeMediaProcessor(),
     QrScannerView: FakeQrScannerView,
     secureStore: createMemorySecureStore(),

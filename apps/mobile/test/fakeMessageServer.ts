@@ -18,6 +18,7 @@ export function createAttachment(fields: Partial<Schemas['Attachment']> = {}) {
     fileKey: randomUUID(),
     snapshotKey: null,
     pageCount: 1,
+    firstPageIndex: null,
     pageSizes: [{ width: 595, height: 842 }],
     paper: null,
     durationSec: null,

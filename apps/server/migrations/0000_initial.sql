@@ -3,8 +3,8 @@ CREATE TYPE "public"."role" AS ENUM('teacher', 'student');--> statement-breakpoi
 CREATE TYPE "public"."extra_kind" AS ENUM('listen', 'watch', 'play');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."file_kind" AS ENUM('handout', 'audio', 'video', 'annotationSnapshot', 'bookAsset', 'gamePackage');--> statement-breakpoint
-CREATE TYPE "public"."attachment_type" AS ENUM('notebook', 'handout', 'audio', 'video');--> statement-breakpoint
-CREATE TYPE "public"."message_kind" AS ENUM('message', 'studentLeft');--> statement-breakpoint
+CREATE TYPE "public"."attachment_type" AS ENUM('notebook', 'handout', 'audio', 'video', 'book');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('message', 'studentLeft', 'submission', 'return');--> statement-breakpoint
 CREATE TYPE "public"."audience_type" AS ENUM('class', 'group', 'student');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key" text PRIMARY KEY NOT NULL,
@@ -190,7 +190,8 @@ CREATE TABLE "attachments" (
 	"file_key" uuid,
 	"snapshot_key" uuid,
 	"paper" text,
-	"page_count" integer
+	"page_count" integer,
+	"first_page_index" integer
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -203,6 +204,14 @@ CREATE TABLE "messages" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deliverable_until" timestamp (3) with time zone,
 	"removed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submission_messages" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"homework_id" uuid NOT NULL,
+	"homework_title" text NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sync_accounts" (
@@ -282,6 +291,9 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_key_files_key_fk" FOR
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_snapshot_key_files_key_fk" FOREIGN KEY ("snapshot_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submission_messages" ADD CONSTRAINT "submission_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submission_messages" ADD CONSTRAINT "submission_messages_submission_id_messages_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submission_messages" ADD CONSTRAINT "submission_messages_homework_id_homework_message_id_fk" FOREIGN KEY ("homework_id") REFERENCES "public"."homework"("message_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_accounts" ADD CONSTRAINT "sync_accounts_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_devices" ADD CONSTRAINT "sync_devices_owner_id_sync_accounts_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."sync_accounts"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_owner_id_sync_accounts_owner_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."sync_accounts"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +317,7 @@ CREATE INDEX "attachments_file_key_index" ON "attachments" USING btree ("file_ke
 CREATE INDEX "attachments_snapshot_key_index" ON "attachments" USING btree ("snapshot_key") WHERE "attachments"."snapshot_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sent_at_index" ON "messages" USING btree ("thread_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_updated_at_index" ON "messages" USING btree ("thread_id","updated_at");--> statement-breakpoint
+CREATE INDEX "submission_messages_homework_id_index" ON "submission_messages" USING btree ("homework_id");--> statement-breakpoint
 CREATE INDEX "sync_records_owner_id_stream_version_index" ON "sync_records" USING btree ("owner_id","stream","version");--> statement-breakpoint
 CREATE INDEX "sync_records_owner_id_item_id_version_index" ON "sync_records" USING btree ("owner_id","item_id","version");--> statement-breakpoint
 CREATE INDEX "sync_records_purge_at_index" ON "sync_records" USING btree ("purge_at") WHERE "sync_records"."purge_at" is not null;--> statement-breakpoint

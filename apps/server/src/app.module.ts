@@ -18,6 +18,7 @@ import { HomeworkModule } from './modules/homework/homework.module.js';
 import { LibraryModule } from './modules/library/library.module.js';
 import { MessagesModule } from './modules/messages/messages.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { SubmissionsModule } from './modules/submissions/submissions.module.js';
 import { SyncModule } from './modules/sync/sync.module.js';
 import { ThreadsModule } from './modules/threads/threads.module.js';
 import { StorageModule } from './storage/storage.module.js';
@@ -40,6 +41,7 @@ import { StorageModule } from './storage/storage.module.js';
     ThreadsModule,
     MessagesModule,
     HomeworkModule,
+    SubmissionsModule,
     AgendaModule,
     RealtimeModule,
   ],

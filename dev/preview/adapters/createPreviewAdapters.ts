@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '@deskleaf/mobile/src/platform/adapters';
 
+import { createMemoryNotifications } from '../../../apps/mobile/test/adapters/memoryNotifications';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { browserAudioRecorder } from './browserAudioRecorder';
 import { browserFilePicker } from './browserFilePicker';
@@ -26,6 +27,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     GameView: BrowserGameView,
     audioRecorder: browserAudioRecorder,
     filePicker: browserFilePicker,
+    notifications: createMemoryNotifications(),
     mediaProcessor: browserMediaProcessor,
     QrScannerView: SimulatedQrScannerView,
     secureStore: browserSecureStore,

@@ -6,6 +6,7 @@ import { seedAccounts } from '../seedAccounts';
 import type { SeedContext } from '../seedContext';
 import { CLASSMATE_LOGINS } from './classmateLogins';
 import { SAMPLE_CLASSES, type SampleClass } from './sampleClasses';
+import { seedSubmissions } from './seedSubmissions';
 import { type ClassroomSeedContext, seedThread } from './seedThread';
 
 const CLASS_AGE_DAYS = 15;
@@ -63,4 +64,5 @@ export async function seedClassroom({ apiUrl, databaseUrl, accounts }: SeedConte
   const classmates = await seedAccounts(apiUrl, databaseUrl, CLASSMATE_LOGINS);
   const people = { ...classmates, ...accounts };
   for (const sample of SAMPLE_CLASSES) await seedClass({ databaseUrl, people }, sample);
+  await seedSubmissions(people);
 }

@@ -13,25 +13,34 @@ const SAMPLE_FILES = {
   spokenAnswer: { type: 'audio', title: 'Question 2', fileName: 'spoken-answer.mp3' },
 } as const;
 
-/** Adds the file to the owner's library, and returns it as an attachment. */
-export async function uploadSampleFile(
+/** Returns the new file's key. */
+export async function uploadBytes(
   { api }: Account,
-  name: SampleFileName,
-): Promise<Schemas['AttachmentRequest']> {
-  const { type, title, fileName } = SAMPLE_FILES[name];
-  const bytes = await readFile(join(__dirname, 'files', fileName));
-  const item = { id: randomUUID(), title, fileKey: randomUUID() };
-
+  kind: 'handout' | 'audio' | 'annotationSnapshot',
+  bytes: Buffer,
+): Promise<string> {
+  const key = randomUUID();
   const header = { 'Content-Range': `bytes 0-${bytes.length - 1}/${bytes.length}` };
   await unwrap(
     api.PUT('/files/{key}', {
-      params: { path: { key: item.fileKey }, query: { kind: type }, header },
+      params: { path: { key }, query: { kind }, header },
       headers: { 'Content-Type': 'application/octet-stream' },
       body: '',
       bodySerializer: () => bytes,
     }),
   );
-  if (type === 'handout') await unwrap(api.POST('/handouts', { body: item }));
-  else await unwrap(api.POST('/media', { body: item }));
+  return key;
+}
+
+/** Adds the file to the owner's library, and returns it as an attachment. */
+export async function uploadSampleFile(
+  owner: Account,
+  name: SampleFileName,
+): Promise<Schemas['AttachmentRequest']> {
+  const { type, title, fileName } = SAMPLE_FILES[name];
+  const bytes = await readFile(join(__dirname, 'files', fileName));
+  const item = { id: randomUUID(), title, fileKey: await uploadBytes(owner, type, bytes) };
+  if (type === 'handout') await unwrap(owner.api.POST('/handouts', { body: item }));
+  else await unwrap(owner.api.POST('/media', { body: item }));
   return { type, itemId: item.id, title, fileKey: item.fileKey };
 }

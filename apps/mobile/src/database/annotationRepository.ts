@@ -31,6 +31,17 @@ export function listItemAnnotations(database: Queryable, itemId: string) {
   return selectAnnotations(database, eq(annotations.itemId, itemId));
 }
 
+export async function listAnnotatedPageIndexes(
+  database: Queryable,
+  itemId: string,
+): Promise<number[]> {
+  const rows = await database
+    .selectDistinct({ pageIndex: annotations.pageIndex })
+    .from(annotations)
+    .where(eq(annotations.itemId, itemId));
+  return rows.map((row) => row.pageIndex);
+}
+
 export async function hasAnnotations(database: Queryable, itemId: string): Promise<boolean> {
   return (await database.$count(annotations, eq(annotations.itemId, itemId))) > 0;
 }

@@ -28,14 +28,20 @@ export async function claimAttachment(
     .from(storedAttachments)
     .where(eq(storedAttachments.id, id));
   if (row) return row.data;
-  const candidates = await listMessages(transaction, sql`instr(${messages.data}, ${id}) > 0`);
-  for (const message of candidates) {
-    const attachment = message.attachments.find((candidate) => candidate.id === id);
-    if (!attachment) continue;
-    await storeAttachments(transaction, message);
-    return attachment;
-  }
-  return null;
+  const message = await findAttachmentMessage(transaction, id);
+  if (message) await storeAttachments(transaction, message);
+  return message?.attachments.find((attachment) => attachment.id === id) ?? null;
+}
+
+export async function findAttachmentMessage(
+  database: Queryable,
+  attachmentId: string,
+): Promise<Message | undefined> {
+  const candidates = await listMessages(
+    database,
+    sql`instr(${messages.data}, ${attachmentId}) > 0`,
+  );
+  return candidates.find(({ attachments }) => attachments.some(({ id }) => id === attachmentId));
 }
 
 export function listStoredAttachments(database: Queryable): Promise<StoredAttachment[]> {

@@ -59,7 +59,9 @@ export async function countUnreadMessages(
     database,
     and(eq(messages.threadId, threadId), gt(messages.sentAt, readAt)),
   );
-  return newerMessages.filter(({ removed, senderId }) => !removed && senderId !== userId).length;
+  return newerMessages.filter(
+    ({ removed, senderId, kind }) => !removed && senderId !== userId && kind !== 'submission',
+  ).length;
 }
 
 export function createMessagePreview(message: Message): Schemas['MessagePreview'] {
@@ -73,7 +75,8 @@ async function upsertThreadMessages(transaction: Queryable, items: Message[]): P
   const rows = items.map((data) => {
     const { id, threadId, sentAt, changedAt } = data;
     const dueDate = data.removed ? null : (data.homework?.dueDate ?? null);
-    return { id, threadId, sentAt, changedAt, dueDate, data };
+    const submissionHomeworkId = data.removed ? null : (data.submission?.homeworkId ?? null);
+    return { id, threadId, sentAt, changedAt, dueDate, submissionHomeworkId, data };
   });
   await transaction
     .insert(messages)
@@ -83,6 +86,7 @@ async function upsertThreadMessages(transaction: Queryable, items: Message[]): P
       set: {
         changedAt: sql`excluded.changed_at`,
         dueDate: sql`excluded.due_date`,
+        submissionHomeworkId: sql`excluded.submission_homework_id`,
         data: sql`excluded.data`,
       },
       setWhere: sql`excluded.changed_at >= ${messages.changedAt}`,

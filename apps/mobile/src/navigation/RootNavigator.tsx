@@ -17,6 +17,8 @@ import { StorageScreen } from '../screens/profile/storage/StorageScreen';
 import { RecentlyDeletedScreen } from '../screens/library/deleted/RecentlyDeletedScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { SubmissionScreen } from '../screens/submissions/SubmissionScreen';
+import { ToCorrectScreen } from '../screens/submissions/ToCorrectScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -61,6 +63,8 @@ export function RootNavigator() {
 
         {/* Agenda */}
         <Stack.Screen name="MessageDetail" component={MessageDetailScreen} />
+        <Stack.Screen name="Submission" component={SubmissionScreen} />
+        <Stack.Screen name="ToCorrect" component={ToCorrectScreen} />
 
         {/* Profile */}
         <Stack.Screen name="Storage" component={StorageScreen} />

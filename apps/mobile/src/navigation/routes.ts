@@ -61,6 +61,8 @@ export type RootRoutes = {
 
   // Agenda
   MessageDetail: { messageId: string };
+  Submission: { homeworkId: string; submissionId: string };
+  ToCorrect: undefined;
 
   // Profile
   Storage: undefined;

@@ -6,6 +6,7 @@ import type { FileStore } from './fileStore';
 import type { GameViewProps } from './gameView';
 import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPlayers';
 import type { MediaProcessor } from './mediaProcessor';
+import type { LocalNotifications } from './notifications';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
@@ -25,6 +26,7 @@ export interface PlatformAdapters {
   GameView: ComponentType<GameViewProps>;
   audioRecorder: AudioRecorder;
   filePicker: FilePicker;
+  notifications: LocalNotifications;
   mediaProcessor: MediaProcessor;
   QrScannerView: ComponentType<QrScannerViewProps>;
   secureStore: SecureStore;

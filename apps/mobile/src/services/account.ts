@@ -14,6 +14,7 @@ import { startFileItemCleanup } from './library/fileItemCleanup';
 import { DraftService } from './messages/draftService';
 import { PlaybackService } from './playback/playbackService';
 import { startHandoutTextDownloads } from './reading/handoutTexts';
+import { startHomeworkReminders } from './reminders/homeworkReminders';
 import { startAccountSendQueue } from './sendQueue/accountSendQueue';
 import { LibrarySync } from './sync/librarySync';
 
@@ -31,6 +32,7 @@ function startServices(context: AccountContext) {
   const playback = new PlaybackService(context);
   startAttachmentStorage(context, playback);
   startHandoutTextDownloads(context);
+  startHomeworkReminders(context);
   const annotationWriter = createAnnotationWriter(context);
   const librarySync = new LibrarySync(context);
   return {

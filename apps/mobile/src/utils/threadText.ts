@@ -6,11 +6,34 @@ export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 
   return thread.audienceType === 'class' ? 'Whole class' : thread.title;
 }
 
-type PreviewContent = Pick<Schemas['MessagePreview'], 'text' | 'homeworkTitle' | 'attachmentTitle'>;
+type PreviewContent = Pick<
+  Schemas['MessagePreview'],
+  'text' | 'homeworkTitle' | 'attachmentTitle'
+> &
+  Partial<Pick<Schemas['MessagePreview'], 'kind'>>;
 
-export function describeMessage({ text, homeworkTitle, attachmentTitle }: PreviewContent): string {
+export function describeMessage({
+  kind,
+  text,
+  homeworkTitle,
+  attachmentTitle,
+}: PreviewContent): string {
+  if (kind === 'submission') return `Handed in · ${attachmentTitle}`;
+  if (kind === 'return') return 'Returned work';
   if (homeworkTitle) return `Homework · ${homeworkTitle}`;
   return text.replace(/\s+/g, ' ').trim() || `Attachment · ${attachmentTitle}`;
+}
+
+/** A bubble's text. A submission or a return starts by naming its homework. */
+export function getBubbleText({
+  kind,
+  text,
+  submission,
+}: Pick<Schemas['Message'], 'kind' | 'text'> & {
+  submission?: Schemas['Submission'] | null;
+}): string {
+  if (!submission) return text;
+  return `${kind === 'return' ? 'Returned' : 'Handed in'}: ${submission.homeworkTitle}\n${text}`.trim();
 }
 
 /** One line about a thread's newest message, which names the sender unless the thread does. */

@@ -176,3 +176,16 @@ describe('a teacher', () => {
     expect(await findTablesContaining('Confidential')).toEqual([]);
   });
 });
+
+it("erases the returned copy of a deleted student's work", async () => {
+  const { key } = await createFile(server, { ownerId: room.member.id });
+  const attachments = [buildAttachment({ fileKey: key })];
+  const submission = await room.submitHomework(room.member, await room.sendHomework(), {
+    attachments,
+  });
+  await room.requestReturn(submission, { attachments }).expect(201);
+
+  await deleteAccount(room.member);
+
+  expect(await findTablesContaining(key)).not.toContain('attachments');
+});

@@ -30,6 +30,10 @@ async function setUpScenario() {
   const snapshot = await createFile(server, { ownerId: teacher.id, kind: 'annotationSnapshot' });
   const attachments = [buildAttachment({ fileKey: file.key, snapshotKey: snapshot.key })];
   const groupHomework = await room.sendHomework({}, { ...room.groupAudience, attachments });
+  const work = await createFile(server, { ownerId: member.id });
+  const submission = await room.submitHomework(member, groupHomework, {
+    attachments: [buildAttachment({ fileKey: work.key })],
+  });
   await room.endMembership(teacher, removed);
 
   values = {
@@ -42,6 +46,8 @@ async function setUpScenario() {
     privateThread: (await room.getThread(teacher, member.id)).id,
     homework: groupHomework.id,
     sentAt: groupHomework.sentAt,
+    submission: submission.id,
+    work: work.key,
     file: file.key,
     snapshot: snapshot.key,
     joinCode: room.classRoom.joinCode,
@@ -67,6 +73,12 @@ function buildMessage(audienceType: string, audienceId: string) {
 }
 
 const AGENDA = `/agenda?startDate=${getDateInDays(0)}&endDate=${getDateInDays(2)}&timeZone=${TIME_ZONE}`;
+const NEW_SUBMISSION = {
+  id: ':newId',
+  submittedAt: ':sentAt',
+  attachments: [buildAttachment({ fileKey: ':file' })],
+};
+const NEW_RETURN = { id: ':newId', text: 'Well done' };
 const NEW_GROUP = { classId: ':class', name: 'Inventors', studentIds: [':member'] };
 
 // The statuses are in the order of ACTORS. A word after the path only labels the row.
@@ -102,6 +114,11 @@ const ROUTES: [statuses: number[], route: string, body?: object][] = [
   [[200, 200, 200, 200, 200, 401], 'GET /homework'],
   [[200, 404, 403, 403, 403, 401], 'PATCH /homework/:homework', { timeZone: TIME_ZONE, title: 'Rain' }],
   [[403, 403, 200, 404, 404, 401], 'PATCH /homework/:homework/done', { done: true }],
+  [[403, 403, 201, 404, 404, 401], 'POST /homework/:homework/submissions', NEW_SUBMISSION],
+  [[200, 404, 200, 404, 404, 401], 'GET /homework/:homework/submissions'],
+  [[201, 404, 403, 403, 403, 401], 'POST /submissions/:submission/return', NEW_RETURN],
+  [[200, 404, 200, 404, 404, 401], 'GET /messages/:submission'],
+  [[200, 404, 200, 404, 404, 401], 'GET /files/:work'],
   [[200, 200, 200, 200, 200, 401], `GET ${AGENDA}`],
   [[200, 404, 200, 200, 404, 401], `GET ${AGENDA}&classId=:class`],
   [[200, 404, 200, 404, 404, 401], `GET ${AGENDA}&groupId=:group`],
@@ -115,6 +132,8 @@ const EVENTS: [event: string, recipients: Actor[], caller: Actor, route: string,
   ['message.new', ['teacher', 'member'], 'member', 'POST /messages group', buildMessage('group', ':group')],
   ['message.new', ['teacher', 'member'], 'teacher', 'POST /messages member', buildMessage('student', ':member')],
   ['message.new', ['teacher', 'member'], 'member', 'DELETE /classes/:class/students/:member'],
+  ['message.new', ['teacher', 'member'], 'member', 'POST /homework/:homework/submissions', NEW_SUBMISSION],
+  ['message.new', ['teacher', 'member'], 'teacher', 'POST /submissions/:submission/return', NEW_RETURN],
   ['message.updated', ['teacher', 'member'], 'teacher', 'DELETE /messages/:homework'],
   ['message.updated', ['teacher', 'member'], 'teacher', 'PATCH /homework/:homework', { timeZone: TIME_ZONE, title: 'Rain' }],
   ['message.read', ['teacher', 'member'], 'member', 'POST /threads/:groupThread/read', { sentAt: ':sentAt' }],
@@ -136,7 +155,9 @@ it('has a row for every classroom route in the OpenAPI document', () => {
   );
 
   const documentedRoutes = Object.entries(createOpenApiDocument(server.app).paths)
-    .filter(([path]) => /^\/(classes|groups|threads|messages|homework|agenda)/.test(path))
+    .filter(([path]) =>
+      /^\/(classes|groups|threads|messages|homework|submissions|agenda)/.test(path),
+    )
     .flatMap(([path, operations]) =>
       Object.keys(operations).map(
         (name) => `${name.toUpperCase()} ${path.replace(/{\w+}/g, '{}')}`,

@@ -113,6 +113,22 @@ export class TestClassroom {
     return this.server.request(student).patch(`/homework/${id}/done`).send(progress);
   }
 
+  /** Submits a notebook, unless `fields` has other attachments. */
+  requestSubmission(student: TestUser, { id }: Message, fields: object = {}) {
+    const attachments = [buildAttachment({ type: 'notebook', paper: 'ruled', pageCount: 1 })];
+    const request = { id: randomUUID(), submittedAt: new Date(), attachments, ...fields };
+    return this.server.request(student).post(`/homework/${id}/submissions`).send(request);
+  }
+
+  async submitHomework(student: TestUser, message: Message, fields: object = {}): Promise<Message> {
+    return (await this.requestSubmission(student, message, fields).expect(201)).body;
+  }
+
+  requestReturn({ id }: Message, fields: object = {}) {
+    const request = { id: randomUUID(), text: 'Well done', ...fields };
+    return this.server.request(this.teacher).post(`/submissions/${id}/return`).send(request);
+  }
+
   requestCorrection({ id }: Message, changes: object) {
     const request = { timeZone: TIME_ZONE, ...changes };
     return this.server.request(this.teacher).patch(`/homework/${id}`).send(request);

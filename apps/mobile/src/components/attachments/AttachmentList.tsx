@@ -10,9 +10,11 @@ import { downloadAttachment, getContentFile } from '../../services/attachments/a
 import { spacing } from '../../theme';
 import { AudioControl } from '../playback/AudioControl';
 import { AttachmentTile } from './AttachmentTile';
+import { useOpenAttachment } from './useOpenAttachment';
 
 interface AttachmentViewProps {
   attachment: Attachment;
+  caption?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,10 +23,11 @@ function storeForOffline(account: Account, attachmentId: string): void {
   downloadAttachment(account, attachmentId).catch(() => undefined);
 }
 
-function AttachmentView({ attachment, style }: AttachmentViewProps) {
+function AttachmentView({ attachment, caption, style }: AttachmentViewProps) {
   const account = useAccount();
   const navigation = useRootNavigation();
   const { id, type, title } = attachment;
+  const { openAttachment, redeemSheet } = useOpenAttachment(attachment);
   const isPlaying = useTrackPlayback(id, (state) => state.isPlaying);
   useEffect(() => {
     if (isPlaying) storeForOffline(account, id);
@@ -32,8 +35,17 @@ function AttachmentView({ attachment, style }: AttachmentViewProps) {
 
   const contentFile = getContentFile(account, attachment);
   if (!contentFile || type === 'handout') {
-    const openReader = () => navigation.navigate('Reader', { itemType: 'attachment', itemId: id });
-    return <AttachmentTile attachment={attachment} style={style} onPress={openReader} />;
+    return (
+      <>
+        <AttachmentTile
+          attachment={attachment}
+          caption={caption}
+          style={style}
+          onPress={openAttachment}
+        />
+        {redeemSheet}
+      </>
+    );
   }
 
   const file = { path: contentFile.path, fileKey: contentFile.key };
@@ -50,16 +62,23 @@ function AttachmentView({ attachment, style }: AttachmentViewProps) {
 
 interface AttachmentListProps {
   attachments: Attachment[];
+  /** Replaces the description under each title. */
+  caption?: string;
   itemStyle?: StyleProp<ViewStyle>;
 }
 
 /** A message's attachments. Each opens in the Reader or a player, and offline from then on. */
-export function AttachmentList({ attachments, itemStyle }: AttachmentListProps) {
+export function AttachmentList({ attachments, caption, itemStyle }: AttachmentListProps) {
   if (attachments.length === 0) return null;
   return (
     <View style={styles.list}>
       {attachments.map((attachment) => (
-        <AttachmentView key={attachment.id} attachment={attachment} style={itemStyle} />
+        <AttachmentView
+          key={attachment.id}
+          attachment={attachment}
+          caption={caption}
+          style={itemStyle}
+        />
       ))}
     </View>
   );

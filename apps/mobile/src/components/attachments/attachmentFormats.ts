@@ -6,6 +6,7 @@ import type { IconName } from '../Icon';
 export const ATTACHMENT_FORMATS = {
   notebook: { name: 'Notebook', icon: 'journal', tone: 'primary' },
   handout: { name: 'Handout', icon: 'document-text', tone: 'error' },
+  book: { name: 'Book', icon: 'book', tone: 'success' },
   audio: { name: 'Audio', icon: 'musical-notes', tone: 'listen' },
   video: { name: 'Video', icon: 'play', tone: 'watch' },
 } satisfies Record<AttachmentContent['type'], { name: string; icon: IconName; tone: Tone }>;

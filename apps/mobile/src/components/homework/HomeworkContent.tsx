@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProfile } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { formatDueDate } from '../../utils/calendarDates';
 import {
   formatDoneCount,
   getHomeworkStatus,
@@ -13,34 +13,30 @@ import { AttachmentList } from '../attachments/AttachmentList';
 import { ProgressBar } from '../ProgressBar';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { HomeworkLayout, type HomeworkLayoutProps } from './HomeworkLayout';
 import { HomeworkSteps } from './HomeworkSteps';
+
+const STATUS_TAGS = {
+  overdue: { tone: 'error', label: 'Overdue' },
+  done: { tone: 'success', label: 'Done' },
+} as const;
 
 interface HomeworkContentProps {
   message: HomeworkMessage;
   isArchived: boolean;
-  titleVariant: 'heading' | 'title';
+  variant: HomeworkLayoutProps['variant'];
+  children?: ReactNode;
 }
 
 /** What the teacher set, as shown both in a thread and on the homework's own screen. */
-export function HomeworkContent({ message, isArchived, titleVariant }: HomeworkContentProps) {
+export function HomeworkContent({ message, isArchived, variant, children }: HomeworkContentProps) {
   const { homework } = message;
   const today = useToday();
   const isTeacher = useProfile().role === 'teacher';
   const status = getHomeworkStatus(homework, { today, isArchived });
+  const statusTag = !isTeacher && status !== 'open' && <Tag {...STATUS_TAGS[status]} />;
   return (
-    <View style={styles.content}>
-      <View style={styles.tags}>
-        <Tag tone="primary" label={homework.isStudyPlan ? 'Study plan' : 'Homework'} />
-        {!isTeacher && status === 'overdue' && <Tag tone="error" label="Overdue" />}
-        {!isTeacher && status === 'done' && <Tag tone="success" label="Done" />}
-        <Text variant="detail" color="mutedText" align="right" style={styles.dueDate}>
-          {formatDueDate(homework.dueDate, today)}
-        </Text>
-      </View>
-      <Text role="heading" variant={titleVariant}>
-        {homework.title}
-      </Text>
-      {message.text !== '' && <Text selectable>{message.text}</Text>}
+    <HomeworkLayout homework={homework} text={message.text} variant={variant} statusTag={statusTag}>
       <HomeworkSteps homework={homework} canTick={!isTeacher && !isArchived} />
       {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
       {isTeacher && !message.removed && (
@@ -55,14 +51,12 @@ export function HomeworkContent({ message, isArchived, titleVariant }: HomeworkC
           </Text>
         </View>
       )}
-    </View>
+      {children}
+    </HomeworkLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  dueDate: { flexGrow: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   progressBar: { flex: 1 },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { Attachment } from '../../database/attachmentRepository';
 import type { Thread } from '../../database/threadRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { showErrorToast, useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
+import { isBookLink } from '../../services/attachments/attachmentFiles';
 import { setHomeworkDone } from '../../services/homework/homeworkProgress';
 import { showToast } from '../../stores/overlayStore';
 import {
@@ -14,8 +16,10 @@ import {
   type HomeworkMessage,
 } from '../../utils/homeworkStatus';
 import { getAudienceLabel } from '../../utils/threadText';
+import { useOpenAttachment } from '../attachments/useOpenAttachment';
 import { CheckMark } from '../CheckMark';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';
@@ -40,6 +44,7 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
     isTeacher ? formatDoneCount(homework) : studentProgress,
     getAudienceLabel(thread),
   ];
+  const bookLink = message.attachments.find(isBookLink);
   const canTick = !isTeacher && !thread.archived;
   return (
     <ListRow
@@ -49,15 +54,33 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
       leadingAction={canTick && <DoneCheckbox message={message} isDone={status === 'done'} />}
       trailing={
         <>
-          {message.attachments.length > 0 && <Icon name="attach" size={20} color="mutedText" />}
+          {message.attachments.length > 0 && !bookLink && (
+            <Icon name="attach" size={20} color="mutedText" />
+          )}
           {status === 'done' && <Tag tone="success" label="Done" />}
           {status === 'overdue' && <Tag tone="error" label="Overdue" />}
           {status === 'open' && dueDateTag}
         </>
       }
+      trailingAction={bookLink && <BookLinkButton attachment={bookLink} />}
       style={style}
       onPress={onPress}
     />
+  );
+}
+
+function BookLinkButton({ attachment }: { attachment: Attachment }) {
+  const { openAttachment, redeemSheet } = useOpenAttachment(attachment);
+  return (
+    <>
+      <IconButton
+        icon="book"
+        label={`Open ${attachment.title}`}
+        variant="tinted"
+        onPress={openAttachment}
+      />
+      {redeemSheet}
+    </>
   );
 }
 

@@ -23,6 +23,7 @@ CREATE TABLE `messages` (
 	`sent_at` text NOT NULL,
 	`changed_at` text NOT NULL,
 	`due_date` text,
+	`submission_homework_id` text,
 	`data` text NOT NULL,
 	FOREIGN KEY (`thread_id`) REFERENCES `threads`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -30,6 +31,7 @@ CREATE TABLE `messages` (
 CREATE INDEX `messages_thread_sent_at` ON `messages` (`thread_id`,`sent_at`);--> statement-breakpoint
 CREATE INDEX `messages_sent_at` ON `messages` (`sent_at`);--> statement-breakpoint
 CREATE INDEX `messages_due_date` ON `messages` (`due_date`);--> statement-breakpoint
+CREATE INDEX `messages_submission` ON `messages` (`submission_homework_id`,`thread_id`);--> statement-breakpoint
 CREATE TABLE `threads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`data` text NOT NULL,
@@ -135,6 +137,11 @@ CREATE TABLE `reading_preferences` (
 	`font` text NOT NULL,
 	`background` text,
 	`speech_rate` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reminder_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_enabled` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `send_queue_entries` (

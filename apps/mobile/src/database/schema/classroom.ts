@@ -30,11 +30,14 @@ export const messages = sqliteTable(
     changedAt: text().notNull(),
     /** `null` unless the message is homework that has not been withdrawn. */
     dueDate: text(),
+    /** `null` unless the message is a submission or a return that has not been removed. */
+    submissionHomeworkId: text(),
     data: text({ mode: 'json' }).$type<Schemas['Message']>().notNull(),
   },
   (table) => [
     index('messages_thread_sent_at').on(table.threadId, table.sentAt),
     index('messages_sent_at').on(table.sentAt),
     index('messages_due_date').on(table.dueDate),
+    index('messages_submission').on(table.submissionHomeworkId, table.threadId),
   ],
 );

@@ -6,6 +6,7 @@ import { nativeAudioRecorder } from './nativeAudioRecorder';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeMediaProcessor } from './nativeMediaProcessor';
+import { createNativeNotifications } from './nativeNotifications';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
 import { nativeSecureStore } from './nativeSecureStore';
@@ -27,6 +28,7 @@ export function createNativeAdapters(): PlatformAdapters {
     GameView: NativeGameView,
     audioRecorder: nativeAudioRecorder,
     filePicker: nativeFilePicker,
+    notifications: createNativeNotifications(),
     mediaProcessor: nativeMediaProcessor,
     QrScannerView: NativeQrScannerView,
     secureStore: nativeSecureStore,

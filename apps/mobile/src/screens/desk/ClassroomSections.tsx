@@ -12,12 +12,14 @@ import { useOpenHomework } from '../../hooks/useAgenda';
 import { useClasses, useThreads } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenThread } from '../../hooks/useOpenThread';
+import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
 import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { addDays, formatDay } from '../../utils/calendarDates';
 import { isHomeworkMessage } from '../../utils/homeworkStatus';
 import { formatRecentTime, getAudienceLabel, getThreadPreview } from '../../utils/threadText';
+import { ToCorrectRow } from '../submissions/ToCorrectScreen';
 import { DeskSection } from './DeskSection';
 
 const MAX_ROW_COUNT = 4;
@@ -27,12 +29,39 @@ const MAX_OVERDUE_ROW_COUNT = 2;
 export function ClassroomSections() {
   const { isCompact } = useLayout();
   const hasClass = !!useClasses().data?.length;
+  const isTeacher = useProfile().role === 'teacher';
+  const rowStyle = isCompact ? styles.column : styles.row;
   if (!hasClass) return null;
   return (
-    <View style={isCompact ? styles.column : styles.row}>
-      <DueSoon />
-      <NewMessages />
-    </View>
+    <>
+      {isTeacher && (
+        <View style={rowStyle}>
+          <ToCorrect />
+        </View>
+      )}
+      <View style={rowStyle}>
+        <DueSoon />
+        <NewMessages />
+      </View>
+    </>
+  );
+}
+
+function ToCorrect() {
+  const navigation = useRootNavigation();
+  const { data: submissions } = useSubmissionsToCorrect();
+  if (!submissions) return null;
+  return (
+    <DeskSection
+      title={submissions.length > 0 ? `To correct · ${submissions.length}` : 'To correct'}
+      emptyTitle="Nothing waiting"
+      emptyHint="Work that students hand in appears here"
+      onSeeAll={() => navigation.navigate('ToCorrect')}
+    >
+      {submissions.slice(0, MAX_ROW_COUNT).map((submission) => (
+        <ToCorrectRow key={submission.id} submission={submission} />
+      ))}
+    </DeskSection>
   );
 }
 
@@ -53,7 +82,7 @@ function DueSoon() {
   return (
     <DeskSection
       title="Due soon"
-      tab="Agenda"
+      onSeeAll={() => navigation.navigate('Tabs', { screen: 'Agenda' })}
       emptyTitle="Nothing due"
       emptyHint="The next seven days are clear"
     >
@@ -76,6 +105,7 @@ function DueSoon() {
 }
 
 function NewMessages() {
+  const navigation = useRootNavigation();
   const openThread = useOpenThread();
   const userId = useProfile().id;
   const unreadThreads = (useThreads().data ?? [])
@@ -88,7 +118,7 @@ function NewMessages() {
   return (
     <DeskSection
       title="New messages"
-      tab="Classroom"
+      onSeeAll={() => navigation.navigate('Tabs', { screen: 'Classroom' })}
       emptyTitle="All caught up"
       emptyHint="You have read every message"
     >

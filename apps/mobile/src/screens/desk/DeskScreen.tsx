@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { RedeemCodeSheet } from '../../components/RedeemCodeSheet';
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { spacing } from '../../theme';
 import { NewNotebookSheet } from '../library/forms/NewNotebookSheet';
-import { RedeemCodeSheet } from '../library/forms/RedeemCodeSheet';
 import { ClassroomSections } from './ClassroomSections';
 import { ContinueReading } from './ContinueReading';
 import { DeskHeader } from './DeskHeader';

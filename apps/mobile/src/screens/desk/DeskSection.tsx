@@ -6,20 +6,23 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useLayout } from '../../hooks/useLayout';
-import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
 interface DeskSectionProps {
   title: string;
-  /** The tab that "See all" opens. */
-  tab: 'Classroom' | 'Agenda';
   emptyTitle: string;
   emptyHint: string;
   children: ReactNode;
+  onSeeAll: () => void;
 }
 
-export function DeskSection({ title, tab, emptyTitle, emptyHint, children }: DeskSectionProps) {
-  const navigation = useRootNavigation();
+export function DeskSection({
+  title,
+  emptyTitle,
+  emptyHint,
+  children,
+  onSeeAll,
+}: DeskSectionProps) {
   const { isCompact } = useLayout();
   return (
     <View style={!isCompact && styles.column}>
@@ -30,7 +33,7 @@ export function DeskSection({ title, tab, emptyTitle, emptyHint, children }: Des
             label="See all"
             aria-label={`See all: ${title}`}
             variant="link"
-            onPress={() => navigation.navigate('Tabs', { screen: tab })}
+            onPress={onSeeAll}
           />
         }
       />

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { MenuSheet } from '../../components/MenuSheet';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
+import { useProfile } from '../../hooks/useAccount';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { ReadingSettingsRow } from '../reading/ReadingSettingsRow';
+import { RemindersRow } from './RemindersRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic', icon: 'contrast-outline' },
@@ -40,10 +42,12 @@ function AppearanceRow() {
 }
 
 export function PreferencesGroup() {
+  const isStudent = useProfile().role === 'student';
   return (
     <SettingsGroup caption="Preferences">
       <AppearanceRow />
       <ReadingSettingsRow />
+      {isStudent && <RemindersRow />}
     </SettingsGroup>
   );
 }

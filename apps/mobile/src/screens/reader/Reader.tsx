@@ -6,6 +6,7 @@ import { saveReadingPosition } from '../../database/readingPositionRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { useReaderToolStore } from '../../stores/readerToolStore';
 import { spacing } from '../../theme';
+import { HomeworkBar } from '../submissions/reader/HomeworkBar';
 import { AddPageButton } from './bars/AddPageButton';
 import { ReaderBottomBar } from './bars/ReaderBottomBar';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';
@@ -96,7 +97,14 @@ export function Reader({
   return (
     <>
       <ReaderLayout
-        topBar={!areBarsHidden && topBar}
+        topBar={
+          !areBarsHidden && (
+            <>
+              {topBar}
+              <HomeworkBar itemType={itemType} itemId={itemId} pageIndex={pageIndex} />
+            </>
+          )
+        }
         bottomBar={!areBarsHidden && bottomBar}
         sidePanel={slots.sidePanel}
         pageFooter={slots.pageFooter}

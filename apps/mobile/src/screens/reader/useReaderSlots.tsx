@@ -4,6 +4,7 @@ import type { MenuItem } from '../../components/MenuSheet';
 import { useExtrasSlots } from '../extras/useExtrasSlots';
 import { useReadingSlots } from '../reading/useReadingSlots';
 import { useStudySlots } from '../study/useStudySlots';
+import { useHomeworkSlots } from '../submissions/reader/useHomeworkSlots';
 import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 
 export interface ReaderSlotContext {
@@ -41,7 +42,12 @@ function joinSlots(features: ReaderSlots[], name: 'topBarButtons' | 'overlay'): 
 
 /** Features share the top bar, the menu and the overlay. Every other slot has one owner. */
 export function useReaderSlots(context: ReaderSlotContext): ReaderSlots {
-  const features = [useReadingSlots(context), useStudySlots(context), useExtrasSlots(context)];
+  const features = [
+    useHomeworkSlots(context),
+    useReadingSlots(context),
+    useStudySlots(context),
+    useExtrasSlots(context),
+  ];
   return {
     ...features.reduce((merged, slots) => ({ ...merged, ...slots })),
     topBarButtons: joinSlots(features, 'topBarButtons'),

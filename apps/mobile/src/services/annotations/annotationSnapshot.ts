@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { listItemAnnotations } from '../../database/annotationRepository';
 import type { Queryable } from '../../database/database';
 import { annotationSchema, type Annotation } from '../../database/schema/annotations';
+import { isInPageRange, type PageRange } from '../../utils/bookPages';
 import { UserError } from '../../utils/userError';
 
 const SNAPSHOT_VERSION = 1;
@@ -11,12 +12,22 @@ const SNAPSHOT_VERSION = 1;
 const headerSchema = z.object({ version: z.int().min(1) });
 const snapshotSchema = z.object({ annotations: z.array(annotationSchema) });
 
+export interface SnapshotOptions {
+  /** Leaves out the annotations of all other pages. */
+  pageRange?: PageRange;
+  /** Somebody else's annotations, which go under the item's own. */
+  baseAnnotations?: Annotation[];
+}
+
 /** Returns the item's annotations as the text of a snapshot file, or `null` when it has none. */
 export async function createAnnotationSnapshot(
   database: Queryable,
   itemId: string,
+  { pageRange, baseAnnotations = [] }: SnapshotOptions = {},
 ): Promise<string | null> {
-  const annotations = await listItemAnnotations(database, itemId);
+  const annotations = [...baseAnnotations, ...(await listItemAnnotations(database, itemId))].filter(
+    ({ pageIndex }) => !pageRange || isInPageRange(pageRange, pageIndex),
+  );
   if (annotations.length === 0) return null;
   const snapshot = JSON.stringify({ version: SNAPSHOT_VERSION, annotations });
   if (new TextEncoder().encode(snapshot).length > LIMITS.annotationSnapshotMaxBytes) {

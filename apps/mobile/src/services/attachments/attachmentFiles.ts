@@ -1,8 +1,10 @@
 import { claimAttachment, type Attachment } from '../../database/attachmentRepository';
+import type { Annotation } from '../../database/schema/annotations';
 import type { AttachmentContent } from '../../database/schema/messaging';
 import type { QueuedFile } from '../../database/schema/sendQueue';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
+import { parseAnnotationSnapshot } from '../annotations/annotationSnapshot';
 import { downloadFile } from '../downloadFile';
 import { getAccountFilePath } from '../filePaths';
 import { getHandoutPath } from '../library/itemFiles';
@@ -17,12 +19,28 @@ export function getSnapshotPath(context: PathContext, snapshotKey: string): stri
   return `${getSnapshotDirectoryPath(context)}/${snapshotKey}`;
 }
 
+/** Linked pages open the user's own book. Pages that carry writing open as a copy of their own. */
+export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
+  return type === 'book' && snapshotKey === null;
+}
+
+/** Returns the sender's annotations of a downloaded attachment. */
+export async function readSnapshot(
+  context: AccountContext,
+  { snapshotKey }: AttachmentContent,
+): Promise<Annotation[]> {
+  if (!snapshotKey) return [];
+  return parseAnnotationSnapshot(
+    await context.adapters.files.readText(getSnapshotPath(context, snapshotKey)),
+  );
+}
+
 /** Returns the PDF, audio or video file. It has the path of the library item with the same key. */
 export function getContentFile(
   context: PathContext,
   { type, fileKey, extension }: AttachmentContent,
 ): QueuedFile | null {
-  if (type === 'notebook' || !fileKey) return null;
+  if (type === 'notebook' || type === 'book' || !fileKey) return null;
   const path =
     type === 'handout'
       ? getHandoutPath(context, fileKey)

@@ -3,7 +3,7 @@ import type { AttachmentContent, DraftAttachment } from '../../database/schema/m
 import { createId } from '../../utils/createId';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
-import { createAnnotationSnapshot } from '../annotations/annotationSnapshot';
+import { createAnnotationSnapshot, type SnapshotOptions } from '../annotations/annotationSnapshot';
 import { getSnapshotPath } from './attachmentFiles';
 
 export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;
@@ -21,6 +21,7 @@ function getItemContent(item: AttachableItem): AttachmentContent {
     fileKey: item.type === 'notebook' ? null : item.fileKey,
     snapshotKey: null,
     pageCount: item.type === 'media' ? null : item.pageCount,
+    firstPageIndex: null,
     paper: item.type === 'notebook' ? item.paper : null,
     durationSec: item.type === 'media' ? item.durationSec : null,
     extension: item.type === 'media' ? item.extension : null,
@@ -32,16 +33,22 @@ export function createDraftAttachment(item: AttachableItem): DraftAttachment {
   return { ...getItemContent(item), selection: { includesAnnotations: item.type === 'notebook' } };
 }
 
-/** Writes an item's annotations to a new file. Returns its key, or `null` when there are none. */
-export async function writeSnapshot(
-  context: FreezeContext,
-  itemId: string,
-): Promise<string | null> {
+/** Waits until all of an item's annotations are in the database. */
+export async function waitForAnnotations(context: FreezeContext, itemId: string): Promise<void> {
   if (!(await context.annotationWriter.flush())) {
     throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
   }
   await context.librarySync.ensureAnnotations(itemId);
-  const snapshot = await createAnnotationSnapshot(context.database, itemId);
+}
+
+/** Writes an item's annotations to a new file. Returns its key, or `null` when there are none. */
+export async function writeSnapshot(
+  context: FreezeContext,
+  itemId: string,
+  options?: SnapshotOptions,
+): Promise<string | null> {
+  await waitForAnnotations(context, itemId);
+  const snapshot = await createAnnotationSnapshot(context.database, itemId, options);
   if (snapshot === null) return null;
   const snapshotKey = createId();
   await context.adapters.files.write(getSnapshotPath(context, snapshotKey), snapshot);
@@ -52,8 +59,8 @@ async function freezeAttachment(
   context: FreezeContext,
   { selection, ...content }: DraftAttachment,
 ): Promise<AttachmentContent> {
-  if (!selection) return content;
   const { type, itemId, title } = content;
+  if (!selection || type === 'book') return content;
   const itemType = type === 'audio' || type === 'video' ? 'media' : type;
   const item = await findItem(context.database, itemType, itemId);
   if (!item || item.deletedAt !== null) {

@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
-import { and, between, eq, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/database';
 import { listMessages, type Message } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
 import { listThreadRows, type Thread } from '../../database/threadRepository';
 import { getCalendarDate } from '../../utils/calendarDates';
-import { isHomeworkDone } from '../../utils/homeworkStatus';
+import {
+  isHomeworkDone,
+  isHomeworkMessage,
+  type HomeworkMessage,
+} from '../../utils/homeworkStatus';
 import { applyPendingProgress, readPendingProgress } from './homeworkProgress';
 
 export interface AgendaEntry {
@@ -70,6 +74,18 @@ export async function listOpenHomework(
     ({ message: { homework }, thread }) =>
       homework && !isHomeworkDone(homework) && !thread.archived,
   );
+}
+
+/** Returns the homework that is not done or not yet due, outside archived threads. */
+export async function listCurrentHomework(
+  database: Queryable,
+  today: string,
+): Promise<HomeworkMessage[]> {
+  return (await listEntries(database, isNotNull(messages.dueDate)))
+    .filter(({ thread }) => !thread.archived)
+    .map(({ message }) => message)
+    .filter(isHomeworkMessage)
+    .filter(({ homework }) => homework.dueDate >= today || !isHomeworkDone(homework));
 }
 
 export async function findAgendaEntry(

@@ -59,25 +59,33 @@ export function applyPendingProgress(
 
 type ProgressChange = (homework: Homework) => Partial<HomeworkProgress>;
 
+export async function enqueueProgress(
+  transaction: Queryable,
+  messageId: string,
+  getChange: ProgressChange,
+): Promise<void> {
+  const storedHomework = (await findMessage(transaction, messageId))?.homework;
+  if (!storedHomework) return;
+  const homework = applyPendingProgress(storedHomework, await readPendingProgress(transaction));
+  const { completedStepIds } = homework;
+  const payload = {
+    messageId,
+    done: isHomeworkDone(homework),
+    completedStepIds,
+    ...getChange(homework),
+  };
+  const id = getEntryId(messageId);
+  await enqueueSend(transaction, homeworkProgressHandler, { id, lane: id, payload });
+}
+
 function changeProgress(
   database: Database,
   messageId: string,
   getChange: ProgressChange,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const storedHomework = (await findMessage(transaction, messageId))?.homework;
-    if (!storedHomework) return;
-    const homework = applyPendingProgress(storedHomework, await readPendingProgress(transaction));
-    const { completedStepIds } = homework;
-    const payload = {
-      messageId,
-      done: isHomeworkDone(homework),
-      completedStepIds,
-      ...getChange(homework),
-    };
-    const id = getEntryId(messageId);
-    await enqueueSend(transaction, homeworkProgressHandler, { id, lane: id, payload });
-  });
+  return database.runTransaction((transaction) =>
+    enqueueProgress(transaction, messageId, getChange),
+  );
 }
 
 export function setHomeworkDone(

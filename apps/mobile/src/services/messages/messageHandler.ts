@@ -1,4 +1,4 @@
-import { NetworkError, unwrap, type Schemas } from '@deskleaf/api-client';
+import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 
 import { storeAttachments } from '../../database/attachmentRepository';
 import type { Queryable } from '../../database/database';
@@ -7,6 +7,7 @@ import { upsertMessages, type Message } from '../../database/messageRepository';
 import type { AttachmentContent } from '../../database/schema/messaging';
 import { discardQueueEntry } from '../../database/sendQueueRepository';
 import type { Thread } from '../../database/threadRepository';
+import { enqueueProgress } from '../homework/homeworkProgress';
 import { enqueueItemUpload } from '../library/itemUpdates';
 import type { SendHandler } from '../sendQueue/sendHandler';
 
@@ -22,14 +23,44 @@ export interface OutgoingMessage {
   text: string;
   attachments: AttachmentContent[];
   homework: Required<Schemas['HomeworkRequest']> | null;
+  /** Set for a submission, whose `id` is this message's, and for its return. */
+  submission?: Schemas['Submission'];
+  /** Files of the homework or the submission, which are on the server under another owner. */
+  receivedFileKeys?: string[];
   /** The account's directory, which holds the attachments' files. */
   directoryPath: string;
 }
 
 export function createAttachmentRequest(content: AttachmentContent): Schemas['AttachmentRequest'] {
-  const { type, itemId, title, fileKey, snapshotKey, paper, pageCount } = content;
+  const { type, itemId, title, fileKey, snapshotKey, paper, pageCount, firstPageIndex } = content;
   const notebookFields = paper && pageCount ? { paper, pageCount } : {};
-  return { type, itemId, title, fileKey, snapshotKey, ...notebookFields };
+  const bookFields =
+    type === 'book' && pageCount ? { firstPageIndex: firstPageIndex ?? 0, pageCount } : {};
+  return { type, itemId, title, fileKey, snapshotKey, ...notebookFields, ...bookFields };
+}
+
+export function getOutgoingKind({ id, submission }: OutgoingMessage): Message['kind'] {
+  if (!submission) return 'message';
+  return submission.id === id ? 'submission' : 'return';
+}
+
+function postMessage(api: ApiClient, outgoing: OutgoingMessage): Promise<Message> {
+  const { id, thread, text, homework, submission } = outgoing;
+  const attachments = outgoing.attachments.map(createAttachmentRequest);
+  if (!submission) {
+    const { classId, audienceType, audienceId } = thread;
+    const body = { id, classId, audienceType, audienceId, text, homework, attachments };
+    return unwrap(api.POST('/messages', { body }));
+  }
+  if (getOutgoingKind(outgoing) === 'return') {
+    const params = { path: { id: submission.id } };
+    return unwrap(
+      api.POST('/submissions/{id}/return', { params, body: { id, text, attachments } }),
+    );
+  }
+  const params = { path: { id: submission.homeworkId } };
+  const body = { id, attachments, submittedAt: submission.submittedAt };
+  return unwrap(api.POST('/homework/{id}/submissions', { params, body }));
 }
 
 async function shareMediaItems(transaction: Queryable, message: OutgoingMessage): Promise<void> {
@@ -44,14 +75,9 @@ async function shareMediaItems(transaction: Queryable, message: OutgoingMessage)
 export const messageHandler: SendHandler<OutgoingMessage, Message> = {
   kind: 'message',
 
-  async send({ id, thread, text, attachments, homework }, { api }) {
-    const { classId, audienceType, audienceId } = thread;
-    const body = { id, classId, audienceType, audienceId, text, homework };
-    const message = await unwrap(
-      api.POST('/messages', {
-        body: { ...body, attachments: attachments.map(createAttachmentRequest) },
-      }),
-    );
+  async send(outgoing, { api }) {
+    const { id } = outgoing;
+    const message = await postMessage(api, outgoing);
     // A Wi-Fi portal can answer 200 with a body of its own.
     if (message?.id !== id) throw new NetworkError(`The response is not the message with id ${id}`);
     return message;
@@ -63,7 +89,11 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
     await shareMediaItems(transaction, outgoing);
   },
 
-  async onFailed(transaction, { id }, failure) {
-    if (failure.code === 'already_sent') await discardQueueEntry(transaction, id);
+  async onFailed(transaction, { id, submission }, failure) {
+    if (failure.code === 'already_sent') return discardQueueEntry(transaction, id);
+    // Refused work must not leave its homework marked done, where the student would not look again.
+    if (submission?.id === id) {
+      await enqueueProgress(transaction, submission.homeworkId, () => ({ done: false }));
+    }
   },
 };

@@ -36,7 +36,9 @@ export function enqueueMessage(transaction: Queryable, message: OutgoingMessage)
     id: message.id,
     lane: message.thread.id,
     payload: message,
-    files: message.attachments.flatMap((attachment) => listAttachmentFiles(message, attachment)),
+    files: message.attachments
+      .flatMap((attachment) => listAttachmentFiles(message, attachment))
+      .filter(({ key }) => !message.receivedFileKeys?.includes(key)),
   });
 }
 

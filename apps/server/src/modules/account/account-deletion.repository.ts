@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import { bookLicences } from '../catalog/catalog.schema.js';
 import { classes } from '../classes/classes.schema.js';
@@ -29,7 +29,13 @@ export class AccountDeletionRepository {
   }
 
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
-    await this.eraseMessages(transaction, eq(messages.senderId, studentId));
+    // A return holds a copy of the student's work.
+    const privateThreadIds = transaction
+      .select({ id: threads.id })
+      .from(threads)
+      .where(eq(threads.audienceId, studentId));
+    const isReturn = and(eq(messages.kind, 'return'), inArray(messages.threadId, privateThreadIds));
+    await this.eraseMessages(transaction, or(eq(messages.senderId, studentId), isReturn)!);
     await transaction.delete(homeworkProgress).where(eq(homeworkProgress.studentId, studentId));
     await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
   }

@@ -10,6 +10,6 @@ import { LicencesService } from './licences.service.js';
   imports: [AttemptsModule],
   controllers: [CatalogController],
   providers: [BooksRepository, BooksService, LicencesRepository, LicencesService],
-  exports: [LicencesService],
+  exports: [BooksRepository, LicencesService],
 })
 export class CatalogModule {}

@@ -18,7 +18,10 @@ export class HomeworkController {
   constructor(private readonly homework: HomeworkService) {}
 
   @Get()
-  @ApiOkResponse({ type: MessagePage, description: 'Not yet due or not done, ordered by ID.' })
+  @ApiOkResponse({
+    type: MessagePage,
+    description: 'Homework not yet due or not done, and submissions that await a return, by ID.',
+  })
   @ApiErrors({ 422: ['validation_failed'] })
   listOpenHomework(
     @CurrentUser() user: AuthenticatedUser,

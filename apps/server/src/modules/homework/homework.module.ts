@@ -10,5 +10,6 @@ import { HomeworkService } from './homework.service.js';
   imports: [MessagesModule, RealtimeModule, ThreadsModule],
   controllers: [HomeworkController],
   providers: [HomeworkService, HomeworkRepository],
+  exports: [HomeworkService],
 })
 export class HomeworkModule {}

@@ -10,6 +10,7 @@ import {
 } from '../messages/message-query.sql.js';
 import { toMessages } from '../messages/message.mapper.js';
 import { messages } from '../messages/messages.schema.js';
+import { AWAITS_RETURN } from '../submissions/submission.sql.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers } from '../threads/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
@@ -25,11 +26,14 @@ const selectOpenHomework = defineMessageQuery<[afterId: string | null, limit: nu
   {
     final: `
       join classes class on class.id = thread.class_id
-      where homework.message_id is not null and ($2::uuid is null or message.id > $2)
+      where ($2::uuid is null or message.id > $2)
         and not (message.removed or thread.archived or class.archived)
         and (
-          message.deliverable_until > now()
-          or not ${ASSIGNEE_IDS} <@ array(select student_id from ${VISIBLE_PROGRESS} and done)
+          homework.message_id is not null and (
+            message.deliverable_until > now()
+            or not ${ASSIGNEE_IDS} <@ array(select student_id from ${VISIBLE_PROGRESS} and done)
+          )
+          or ${AWAITS_RETURN}
         )
       order by message.id limit $3`,
   },

@@ -64,7 +64,7 @@ export class HomeworkService {
     return (await this.getHomeworkMessage(studentId, messageId)).homework;
   }
 
-  private async getHomeworkMessage(
+  async getHomeworkMessage(
     viewerId: string,
     messageId: string,
   ): Promise<Message & { homework: Homework }> {

@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
+import { BooksRepository } from '../catalog/books.repository.js';
 import { FileVerificationService } from '../files/file-verification.service.js';
 import { LibraryItemsRepository } from '../library/library-items.repository.js';
 import type { AttachmentRequest } from './dto/message-requests.dto.js';
+import type { Message } from './dto/message.dto.js';
 import type { NewAttachment } from './messages.schema.js';
 
 @Injectable()
@@ -10,16 +12,21 @@ export class AttachmentsService {
   constructor(
     private readonly files: FileVerificationService,
     private readonly libraryItems: LibraryItemsRepository,
+    private readonly books: BooksRepository,
   ) {}
 
-  /** Checks that every key is a complete upload of the sender, of the kind that its use needs. */
+  /**
+   * Checks that every key is a complete upload of the sender, of the kind that its use needs. The
+   * only exception is a file of `source`: the homework being submitted, or the work being returned.
+   */
   async verifyAttachments(
     senderId: string,
     requests: AttachmentRequest[],
+    source?: Message,
   ): Promise<NewAttachment[]> {
     const attachments: NewAttachment[] = [];
     for (const [position, request] of requests.entries()) {
-      attachments.push({ position, ...(await this.verifyAttachment(senderId, request)) });
+      attachments.push({ position, ...(await this.verifyAttachment(senderId, request, source)) });
     }
     return attachments;
   }
@@ -27,16 +34,40 @@ export class AttachmentsService {
   private async verifyAttachment(
     senderId: string,
     request: AttachmentRequest,
+    source?: Message,
   ): Promise<Omit<NewAttachment, 'position'>> {
     const { type, itemId, title, snapshotKey, paper, pageCount } = request;
     if (snapshotKey) {
       await this.files.getVerifiedFile(senderId, snapshotKey, ['annotationSnapshot']);
     }
     if (type === 'notebook') return { type, itemId, title, snapshotKey, paper, pageCount };
+    if (type === 'book') {
+      return {
+        type,
+        itemId,
+        title,
+        snapshotKey,
+        ...(await this.verifyPageRange(senderId, request)),
+      };
+    }
 
     const fileKey = request.fileKey ?? (await this.getItemFileKey(senderId, itemId));
-    await this.files.getVerifiedFile(senderId, fileKey, [type]);
+    const isSourceFile = source?.attachments.some(
+      (other) => other.fileKey === fileKey && other.type === type,
+    );
+    if (!isSourceFile) await this.files.getVerifiedFile(senderId, fileKey, [type]);
     return { type, itemId, title, snapshotKey, fileKey };
+  }
+
+  private async verifyPageRange(senderId: string, request: AttachmentRequest) {
+    const { itemId, firstPageIndex = 0, pageCount = 1 } = request;
+    const book = await this.books.findLicensedBook(senderId, itemId);
+    if (!book)
+      throw ApiException.invalidFields({ attachments: 'This book is not in your library.' });
+    if (firstPageIndex + pageCount > book.pageCount) {
+      throw ApiException.invalidFields({ attachments: 'These pages are not in the book.' });
+    }
+    return { firstPageIndex, pageCount };
   }
 
   private async getItemFileKey(senderId: string, itemId: string): Promise<string> {

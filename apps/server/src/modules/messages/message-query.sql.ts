@@ -1,4 +1,5 @@
 import { definePreparedQuery } from '../../database/prepared-query.js';
+import { SUBMISSION } from '../submissions/submission.sql.js';
 import { canSeeContent, isInAudience } from '../threads/audience.sql.js';
 import type { MessageRow } from './message.mapper.js';
 
@@ -29,6 +30,7 @@ const ATTACHMENTS = `(
     'title', attachment.title, 'fileKey', attachment.file_key,
     'snapshotKey', attachment.snapshot_key, 'paper', attachment.paper,
     'pageCount', coalesce(attachment.page_count, jsonb_array_length(file.pages)),
+    'firstPageIndex', attachment.first_page_index,
     'pageSizes', file.pages, 'durationSec', file.duration_sec, 'sizeBytes', file.size_bytes,
     'mimeType', file.mime_type, 'extension', file.extension
   ) order by attachment.position)
@@ -86,7 +88,9 @@ export function defineMessageQuery<Values extends unknown[]>(
        case when ${canSeeContent('member')} then message.text else '' end as text,
        case when ${canSeeContent('member')} then ${ATTACHMENTS} end as attachments,
        case when ${canSeeContent('member')} and homework.message_id is not null
-         then ${HOMEWORK} end as homework
+         then ${HOMEWORK} end as homework,
+       case when ${canSeeContent('member')} and message.kind <> 'message'
+         then ${SUBMISSION} end as submission
      from thread_members member
      join threads thread on thread.id = member.thread_id and member.user_id = $1
      cross join lateral (

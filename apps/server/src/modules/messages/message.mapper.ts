@@ -1,5 +1,6 @@
 import type { Homework, StepProgress } from '../homework/dto/homework.dto.js';
 import type { HomeworkContent } from '../homework/homework.schema.js';
+import type { Submission } from '../submissions/dto/submission.dto.js';
 import type { Attachment } from './dto/attachment.dto.js';
 import type { Message } from './dto/message.dto.js';
 
@@ -10,9 +11,13 @@ interface HomeworkRow extends HomeworkContent {
   stepProgress: StepProgress[] | null;
 }
 
-export interface MessageRow extends Omit<Message, 'attachments' | 'homework' | 'readBy'> {
+export interface MessageRow extends Omit<
+  Message,
+  'attachments' | 'homework' | 'submission' | 'readBy'
+> {
   attachments: Attachment[] | null;
   homework: HomeworkRow | null;
+  submission: (Omit<Submission, 'submittedAt'> & { submittedAt: string }) | null;
   readBy: string[] | null;
 }
 
@@ -49,6 +54,10 @@ export function toMessages(rows: MessageRow[], viewerId: string): Message[] {
     ...row,
     attachments: row.attachments ?? [],
     homework: row.homework && toHomework(row.homework, row.id, viewerId),
+    submission: row.submission && {
+      ...row.submission,
+      submittedAt: new Date(row.submission.submittedAt),
+    },
     readBy: row.readBy ?? [],
   }));
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CatalogModule } from '../catalog/catalog.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { LibraryModule } from '../library/library.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
@@ -10,9 +11,9 @@ import { MessagesService } from './messages.service.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Module({
-  imports: [FilesModule, LibraryModule, RealtimeModule, ThreadsModule],
+  imports: [CatalogModule, FilesModule, LibraryModule, RealtimeModule, ThreadsModule],
   controllers: [MessagesController],
   providers: [MessagesService, AttachmentsService, MessagesRepository, SendRateLimiter],
-  exports: [MessagesService, MessagesRepository],
+  exports: [MessagesService, AttachmentsService, MessagesRepository],
 })
 export class MessagesModule {}

@@ -5,12 +5,13 @@ import { Pool } from 'pg';
 import { Database, type Transaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { HomeworkContent } from '../homework/homework.schema.js';
+import type { Submission } from '../submissions/dto/submission.dto.js';
 import { isInAudience } from '../threads/audience.sql.js';
 import { advanceThreadClock, NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
 import type { Message } from './dto/message.dto.js';
 import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
 import { toMessages } from './message.mapper.js';
-import { messages, type NewAttachment } from './messages.schema.js';
+import { type MessageKind, messages, type NewAttachment } from './messages.schema.js';
 
 const LEAVE_NOTICE_TEXT = 'Left the class';
 
@@ -18,15 +19,24 @@ export interface NewMessage {
   id: string;
   threadId: string;
   senderId: string;
+  kind: MessageKind;
   text: string;
   attachments: NewAttachment[];
   homework?: HomeworkContent & { deliverableUntil: Date };
+  submission?: Submission;
 }
 
 // One statement, so the thread's lock is never held across a round trip to the application.
 const insertMessage = definePreparedQuery<
   object,
-  [id: string, threadId: string, senderId: string, text: string, ...json: (string | null)[]]
+  [
+    id: string,
+    threadId: string,
+    senderId: string,
+    text: string,
+    kind: MessageKind,
+    ...json: (string | null)[],
+  ]
 >(
   'insert_message',
   `with thread as (
@@ -34,19 +44,28 @@ const insertMessage = definePreparedQuery<
      where id = $2 returning clock_at
    ), inserted_attachments as (
      insert into attachments
-       (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count)
-     select $1, * from json_to_recordset($5) as attachment(
+       (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count,
+        first_page_index)
+     select $1, * from json_to_recordset($6) as attachment(
        position int, type attachment_type, "itemId" uuid, title text,
-       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int
+       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int, "firstPageIndex" int
      )
    ), inserted_homework as (
      insert into homework (message_id, thread_id, title, due_date, is_study_plan, steps)
-     select $1, $2, * from json_to_record($6)
+     select $1, $2, * from json_to_record($7)
        as content(title text, "dueDate" date, "isStudyPlan" boolean, steps jsonb)
-     where $6 is not null
+     where $7 is not null
+   ), inserted_submission as (
+     insert into submission_messages
+       (message_id, submission_id, homework_id, homework_title, submitted_at)
+     select $1, * from json_to_record($8)
+       as submission(id uuid, "homeworkId" uuid, "homeworkTitle" text, "submittedAt" timestamptz)
+     where $8 is not null
    )
-   insert into messages (id, thread_id, sender_id, text, sent_at, updated_at, deliverable_until)
-   select $1, $2, $3, $4, clock_at, clock_at, ($6 ->> 'deliverableUntil')::timestamptz from thread`,
+   insert into messages
+     (id, thread_id, sender_id, text, kind, sent_at, updated_at, deliverable_until)
+   select $1, $2, $3, $4, $5, clock_at, clock_at, ($7 ->> 'deliverableUntil')::timestamptz
+   from thread`,
 );
 
 const selectSenderId = definePreparedQuery<{ senderId: string }, [messageId: string]>(
@@ -92,10 +111,12 @@ export class MessagesRepository {
     private readonly database: Database,
   ) {}
 
-  async insert({ id, threadId, senderId, text, attachments, homework }: NewMessage): Promise<void> {
-    const attachmentsJson = JSON.stringify(attachments);
-    const homeworkJson = homework ? JSON.stringify(homework) : null;
-    await insertMessage(this.pool, id, threadId, senderId, text, attachmentsJson, homeworkJson);
+  async insert(message: NewMessage): Promise<void> {
+    const { id, threadId, senderId, text, kind, attachments, homework, submission } = message;
+    const json = [attachments, homework, submission].map((part) =>
+      part ? JSON.stringify(part) : null,
+    );
+    await insertMessage(this.pool, id, threadId, senderId, text, kind, ...json);
   }
 
   /** Returns the notice's message ID. */

@@ -14,10 +14,10 @@ import { profiles } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
 import { threads } from '../threads/threads.schema.js';
 
-export const MESSAGE_KINDS = ['message', 'studentLeft'] as const;
+export const MESSAGE_KINDS = ['message', 'studentLeft', 'submission', 'return'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-export const ATTACHMENT_TYPES = ['notebook', 'handout', 'audio', 'video'] as const;
+export const ATTACHMENT_TYPES = ['notebook', 'handout', 'audio', 'video', 'book'] as const;
 export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
 
 export const PAPERS = ['ruled', 'squared'] as const;
@@ -64,9 +64,12 @@ export const attachments = pgTable(
     title: text().notNull(),
     fileKey: uuid().references(() => files.key),
     snapshotKey: uuid().references(() => files.key),
-    /** Notebooks only, like pageCount. The other types are described by their file. */
+    /** Notebooks only. */
     paper: text().$type<Paper>(),
+    /** Notebooks and books. The other types are described by their file. */
     pageCount: integer(),
+    /** Books only. itemId is then the catalogue book, and none of its content is attached. */
+    firstPageIndex: integer(),
   },
   (table) => [
     uniqueIndex().on(table.messageId, table.position),

@@ -12,6 +12,8 @@ import { type Message, type MessagePage, toMessagePage } from './dto/message.dto
 import { MessagesRepository, type NewMessage } from './messages.repository.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
+export type PreparedMessage = Omit<NewMessage, 'id' | 'senderId'> & { classId: string };
+
 @Injectable()
 export class MessagesService {
   constructor(
@@ -22,26 +24,35 @@ export class MessagesService {
     private readonly rateLimiter: SendRateLimiter,
   ) {}
 
-  async sendMessage(sender: AuthenticatedUser, request: SendMessageRequest): Promise<Message> {
+  sendMessage(sender: AuthenticatedUser, request: SendMessageRequest): Promise<Message> {
+    return this.storeMessage(sender, request.id, () => this.prepareMessage(sender, request));
+  }
+
+  /** Stores and announces the result of `prepare`, unless `id` is already stored. */
+  async storeMessage(
+    sender: AuthenticatedUser,
+    id: string,
+    prepare: () => Promise<PreparedMessage>,
+  ): Promise<Message> {
     this.rateLimiter.consumeSend(sender);
 
     // A retry is answered before any check: the due date may have passed since the first attempt.
-    const storedSenderId = await this.messages.findSenderId(request.id);
-    if (storedSenderId === sender.id) return this.answerRetry(sender.id, request.id);
+    const storedSenderId = await this.messages.findSenderId(id);
+    if (storedSenderId === sender.id) return this.answerRetry(sender.id, id);
     if (storedSenderId) throw ApiException.idConflict();
 
-    const newMessage = await this.createNewMessage(sender, request);
+    const newMessage = { ...(await prepare()), id, senderId: sender.id };
     try {
       await this.messages.insert(newMessage);
     } catch (error) {
       // A concurrent retry stored the message, or a file expired. Repeating the checks tells which.
       const hasLostRace = isUniqueViolation(error) || isForeignKeyViolation(error);
-      if (hasLostRace) return this.sendMessage(sender, request);
+      if (hasLostRace) return this.storeMessage(sender, id, prepare);
       throw error;
     }
 
-    await this.publishChange('message.new', { ...newMessage, classId: request.classId });
-    return this.getSentMessage(sender.id, request.id);
+    await this.publishChange('message.new', newMessage);
+    return this.getSentMessage(sender.id, id);
   }
 
   async getMessage(viewerId: string, messageId: string): Promise<Message> {
@@ -101,11 +112,11 @@ export class MessagesService {
     return message;
   }
 
-  private async createNewMessage(
+  private async prepareMessage(
     sender: AuthenticatedUser,
     request: SendMessageRequest,
-  ): Promise<NewMessage> {
-    const { id, text, attachments = [], homework } = request;
+  ): Promise<PreparedMessage> {
+    const { classId, text, attachments = [], homework } = request;
     if (homework && sender.role !== 'teacher') {
       throw ApiException.forbidden('Only teachers can set homework.');
     }
@@ -114,9 +125,9 @@ export class MessagesService {
       throw new ApiException(422, 'empty_message', 'Write a message or add an attachment.');
     }
     return {
-      id,
+      classId,
       threadId: thread.id,
-      senderId: sender.id,
+      kind: 'message',
       text,
       homework: homework ? createHomework(homework) : undefined,
       attachments: await this.attachments.verifyAttachments(sender.id, attachments),

@@ -47,11 +47,13 @@ const TITLE = `
     )
   end`;
 
+// A submission waits in the teacher's list of work to correct instead.
 const UNREAD_COUNT = `(
   select count(*)::int from messages message
   where ${isInAudience('member')}
     and message.sent_at > coalesce(member.read_at, '-infinity')
     and message.sender_id <> member.user_id and not message.removed
+    and message.kind <> 'submission'
 )`;
 
 const LAST_MESSAGE = `(

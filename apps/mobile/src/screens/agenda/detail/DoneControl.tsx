@@ -16,7 +16,12 @@ export function DoneControl({ homework }: { homework: Homework }) {
       {isHomeworkDone(homework) ? (
         <Button label="Mark as not done" variant="neutral" onPress={() => setDone.mutate(false)} />
       ) : (
-        <Button label="Mark as done" icon="checkmark" onPress={() => setDone.mutate(true)} />
+        <Button
+          label="Mark as done"
+          icon="checkmark"
+          variant="tinted"
+          onPress={() => setDone.mutate(true)}
+        />
       )}
       {isPending && !isOnline && (
         <Banner

@@ -18,9 +18,10 @@ import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { AgendaEntry } from '../../../services/homework/agendaEntries';
 import { spacing } from '../../../theme';
 import { formatDay, formatTime, getCalendarDate } from '../../../utils/calendarDates';
-import { isHomeworkMessage } from '../../../utils/homeworkStatus';
+import { isHomeworkDone, isHomeworkMessage } from '../../../utils/homeworkStatus';
 import { getAudienceLabel } from '../../../utils/threadText';
-import { DoneControl } from './DoneControl';
+import { StudentWork } from '../../submissions/StudentWork';
+import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
 
@@ -99,10 +100,11 @@ function EntryBody({ entry: { message, thread } }: { entry: AgendaEntry }) {
   }
   return (
     <>
-      <HomeworkContent message={message} isArchived={thread.archived} titleVariant="title" />
+      <HomeworkContent message={message} isArchived={thread.archived} variant="page" />
       {isTeacher && <TeacherActions message={message} isArchived={thread.archived} />}
       {isTeacher && <StudentProgressList message={message} />}
-      {!isTeacher && !thread.archived && <DoneControl homework={message.homework} />}
+      {!isTeacher && <StudentWork message={message} isArchived={thread.archived} />}
+      {!isTeacher && !isHomeworkDone(message.homework) && <ReminderOffer />}
     </>
   );
 }

@@ -5,53 +5,84 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { useClass } from '../../../hooks/useClassroom';
+import { useSubmissions } from '../../../hooks/useSubmissions';
+import { useToday } from '../../../hooks/useToday';
+import { isReturned, type Submission } from '../../../services/submissions/submissionQueries';
 import {
   formatStepCount,
   type Homework,
   type HomeworkMessage,
 } from '../../../utils/homeworkStatus';
+import { SubmissionRow } from '../../submissions/SubmissionRow';
+import { formatSubmissionTimes } from '../../submissions/submissionText';
 
-/** Who has and who has not done the homework, for its teacher. */
+const AVATAR_SIZE = 32;
+const SECTIONS = ['Handed in', 'Missing', 'Not done', 'Done', 'Returned'] as const;
+
+interface StudentProgress {
+  student: Schemas['ClassStudent'];
+  submission: Submission | undefined;
+}
+
+function getSection(
+  { student, submission }: StudentProgress,
+  homework: Homework,
+  today: string,
+): (typeof SECTIONS)[number] {
+  if (submission) return isReturned(submission) ? 'Returned' : 'Handed in';
+  if (homework.doneBy.includes(student.id)) return 'Done';
+  return homework.dueDate < today ? 'Missing' : 'Not done';
+}
+
+/** Where each student of the homework's audience stands, for its teacher. */
 export function StudentProgressList({
-  message: { classId, homework },
+  message: { id, classId, homework },
 }: {
   message: HomeworkMessage;
 }) {
-  const students = (useClass(classId)?.students ?? []).filter(({ id }) =>
-    homework.assignedTo.includes(id),
-  );
-  const sections = [
-    { caption: 'Not done', students: students.filter(({ id }) => !homework.doneBy.includes(id)) },
-    { caption: 'Done', students: students.filter(({ id }) => homework.doneBy.includes(id)) },
-  ];
-  return sections
-    .filter((section) => section.students.length > 0)
-    .map((section) => (
-      <SettingsGroup
-        key={section.caption}
-        caption={`${section.caption} · ${section.students.length}`}
-      >
-        {section.students.map((student) => (
-          <StudentRow key={student.id} student={student} homework={homework} />
+  const today = useToday();
+  const students = useClass(classId)?.students ?? [];
+  const submissions = useSubmissions(id).data?.submissions;
+  if (!submissions) return null;
+
+  const rows = students
+    .map((student) => ({
+      student,
+      submission: submissions.find(
+        ({ studentId, isLatest }) => isLatest && studentId === student.id,
+      ),
+    }))
+    .filter(({ student, submission }) => submission ?? homework.assignedTo.includes(student.id));
+  return SECTIONS.map((section) => {
+    const sectionRows = rows.filter((row) => getSection(row, homework, today) === section);
+    if (sectionRows.length === 0) return null;
+    return (
+      <SettingsGroup key={section} caption={`${section} · ${sectionRows.length}`}>
+        {sectionRows.map((row) => (
+          <StudentRow key={row.student.id} {...row} homework={homework} />
         ))}
       </SettingsGroup>
-    ));
+    );
+  });
 }
 
-function StudentRow({
-  student,
-  homework,
-}: {
-  student: Schemas['ClassStudent'];
-  homework: Homework;
-}) {
+function StudentRow({ student, submission, homework }: StudentProgress & { homework: Homework }) {
+  if (submission) {
+    return (
+      <SubmissionRow
+        submission={submission}
+        subtitle={formatSubmissionTimes(submission)}
+        avatarSize={AVATAR_SIZE}
+      />
+    );
+  }
   const completedStepIds =
     homework.stepProgress.find(({ studentId }) => studentId === student.id)?.completedStepIds ?? [];
   return (
     <ListRow
       title={student.displayName}
       subtitle={homework.isStudyPlan ? formatStepCount(completedStepIds, homework) : undefined}
-      leading={<Avatar name={student.displayName} size={32} />}
+      leading={<Avatar name={student.displayName} size={AVATAR_SIZE} />}
       trailing={
         homework.doneBy.includes(student.id) && <Icon name="checkmark-circle" color="success" />
       }

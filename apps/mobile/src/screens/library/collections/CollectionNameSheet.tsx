@@ -1,7 +1,7 @@
 import type { Collection, CollectionTab } from '../../../database/collectionRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { saveCollection } from '../../../services/library/collections';
-import { collectionNameField } from '../forms/libraryFields';
+import { collectionNameField } from '../../../utils/libraryFields';
 import { NameSheet } from '../forms/NameSheet';
 
 interface CollectionNameSheetProps {

@@ -20,7 +20,7 @@ import { spacing } from '../../../theme';
 import { createId } from '../../../utils/createId';
 import { CollectionField } from '../collections/CollectionField';
 import { PAPER_LABELS } from '../shelf/describeItem';
-import { pageCountField, titleField } from './libraryFields';
+import { pageCountField, titleField } from '../../../utils/libraryFields';
 
 const PAPERS = ['ruled', 'squared'] as const;
 const DEFAULT_PAGE_COUNT = '20';

@@ -6,7 +6,7 @@ import { deleteItem, renameItem, restoreItem } from '../../../services/libraryIt
 import { showToast } from '../../../stores/overlayStore';
 import { useExportMenuItems } from '../../export/useExportMenuItems';
 import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
-import { titleField } from '../forms/libraryFields';
+import { titleField } from '../../../utils/libraryFields';
 import { NameSheet } from '../forms/NameSheet';
 import { useUploadAction } from '../imports/useUploadStatus';
 import { describeItem } from './describeItem';

@@ -1,21 +1,10 @@
 import { findItem } from '../../../database/libraryRepository';
-import { hasBookContent } from '../../../database/readerRepository';
 import type { Account } from '../../../services/account';
 import { ensureHandoutFile } from '../../../services/library/itemFiles';
-import { UserError } from '../../../utils/userError';
 import { loadAttachment } from './loadAttachment';
+import { loadBook } from './loadBook';
 import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './readerDocument';
-
-function requireItem<Item>(item: Item | null | undefined): Item {
-  if (!item) throw new UserError('It is no longer in your library.');
-  return item;
-}
-
-const loadBook: ReaderDocumentLoader = async ({ database, bookDownloads }, bookId) => {
-  const { title, pageCount } = requireItem(await findItem(database, 'book', bookId));
-  if (!(await hasBookContent(database, bookId))) await bookDownloads.loadBookContent(bookId);
-  return { title, pageCount, source: { kind: 'book', bookId } };
-};
+import { requireItem } from './requireItem';
 
 const loadNotebook: ReaderDocumentLoader = async ({ database }, itemId) => {
   const { title, pageCount, paper } = requireItem(await findItem(database, 'notebook', itemId));

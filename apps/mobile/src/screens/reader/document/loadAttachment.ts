@@ -1,24 +1,31 @@
-import { listKeptAttachments } from '../../../database/attachmentRepository';
-import { parseAnnotationSnapshot } from '../../../services/annotations/annotationSnapshot';
+import { listKeptAttachments, type Attachment } from '../../../database/attachmentRepository';
+import type { Account } from '../../../services/account';
 import {
   downloadAttachment,
   getContentFile,
-  getSnapshotPath,
+  readSnapshot,
 } from '../../../services/attachments/attachmentFiles';
+import { loadBook } from './loadBook';
 import type { PageSource, ReaderDocumentLoader } from './readerDocument';
 
-export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId) => {
-  const { files } = account.adapters;
-  const attachment = await downloadAttachment(account, attachmentId);
-  const { title, pageCount, pageSizes, paper, snapshotKey } = attachment;
+/** Book pages are not in the attachment: they come from the user's own copy. */
+async function loadPages(account: Account, attachment: Attachment) {
+  const { type, itemId, pageCount, pageSizes, paper } = attachment;
+  if (type === 'book') return loadBook(account, itemId);
   const pdfFile = getContentFile(account, attachment);
   const source: PageSource = pdfFile
-    ? { kind: 'pdf', uri: files.getUri(pdfFile.path), pageSizes }
+    ? { kind: 'pdf', uri: account.adapters.files.getUri(pdfFile.path), pageSizes }
     : { kind: 'paper', paper: paper ?? 'ruled' };
-  const baseAnnotations = snapshotKey
-    ? parseAnnotationSnapshot(await files.readText(getSnapshotPath(account, snapshotKey)))
-    : [];
+  return { pageCount: pageCount ?? 1, source };
+}
+
+export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId) => {
+  const attachment = await downloadAttachment(account, attachmentId);
   const keptAttachments = await listKeptAttachments(account.database);
-  const isReadOnly = keptAttachments.some(({ id }) => id === attachmentId);
-  return { title, pageCount: pageCount ?? 1, source, baseAnnotations, isReadOnly };
+  return {
+    ...(await loadPages(account, attachment)),
+    title: attachment.title,
+    baseAnnotations: await readSnapshot(account, attachment),
+    isReadOnly: keptAttachments.some(({ id }) => id === attachmentId),
+  };
 };

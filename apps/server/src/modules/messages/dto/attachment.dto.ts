@@ -24,6 +24,9 @@ export class Attachment {
   @ApiProperty({ type: 'integer', nullable: true })
   pageCount!: number | null;
 
+  @ApiProperty({ type: 'integer', nullable: true, description: 'Books only.' })
+  firstPageIndex!: number | null;
+
   @ApiProperty({ type: [PageSize], nullable: true, description: 'Handouts only.' })
   pageSizes!: PageSize[] | null;
 

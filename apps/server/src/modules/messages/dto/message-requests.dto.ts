@@ -35,6 +35,9 @@ export class AttachmentRequest {
 
   @IntegerField({ minimum: 1, maximum: LIMITS.notebookMaxPages, optional: true })
   pageCount?: number;
+
+  @IntegerField({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER, optional: true })
+  firstPageIndex?: number;
 }
 
 export class SendMessageRequest {

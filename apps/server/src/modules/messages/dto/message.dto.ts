@@ -1,5 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { Homework } from '../../homework/dto/homework.dto.js';
+import { Submission } from '../../submissions/dto/submission.dto.js';
 import { AUDIENCE_TYPES, type AudienceType } from '../../threads/threads.schema.js';
 import { MESSAGE_KINDS, type MessageKind } from '../messages.schema.js';
 import { Attachment } from './attachment.dto.js';
@@ -37,6 +38,9 @@ export class Message {
 
   @ApiProperty({ type: Homework, nullable: true })
   homework!: Homework | null;
+
+  @ApiProperty({ type: Submission, nullable: true, description: 'For a submission or a return.' })
+  submission!: Submission | null;
 
   @ApiProperty()
   sentAt!: Date;

@@ -18,12 +18,16 @@ function getLengthHint(text: string): string | undefined {
   return `${formatCount(remainingCount, 'character')} left`;
 }
 
-function getLimitError({ text, attachments }: Draft): string | undefined {
+export function getLengthError(text: string): string | undefined {
   const excessCount = -countRemainingCharacters(text);
   if (excessCount > 0) return `This message is ${formatCount(excessCount, 'character')} too long.`;
+}
+
+function getLimitError({ text, attachments }: Draft): string | undefined {
   if (attachments.length > LIMITS.messageMaxAttachments) {
     return `A message can have up to ${LIMITS.messageMaxAttachments} attachments.`;
   }
+  return getLengthError(text);
 }
 
 export function validateDraft(draft: Draft, today: string) {

@@ -11,8 +11,12 @@ import {
 import { useAccount, useIsOnline } from '../../../../hooks/useAccount';
 import { useAction } from '../../../../hooks/useAction';
 import { useUploadProgress } from '../../../../hooks/useUploadProgress';
-import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
+import {
+  getOutgoingKind,
+  type OutgoingMessage,
+} from '../../../../services/messages/messageHandler';
 import { spacing, useTheme } from '../../../../theme';
+import { getBubbleText } from '../../../../utils/threadText';
 import { useConfirmedAction } from '../../useConfirmedAction';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
@@ -61,7 +65,9 @@ function FailureActions({ entry, onEdit }: QueuedMessageProps) {
   const discardEntry = useDiscardEntry(entry.id);
   return (
     <View style={styles.row}>
-      {onEdit && <Chip icon="create-outline" label="Edit" onPress={() => onEdit(entry.payload)} />}
+      {onEdit && !entry.payload.submission && (
+        <Chip icon="create-outline" label="Edit" onPress={() => onEdit(entry.payload)} />
+      )}
       <Chip icon="refresh" label="Retry" onPress={() => retry.mutate()} />
       <Chip icon="trash-outline" label="Discard" onPress={discardEntry} />
     </View>
@@ -78,7 +84,9 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
     <AttachmentTile key={index} attachment={attachment} style={tileStyle} />
   ));
   const reason =
-    failure?.code === 'not_found' ? 'You are no longer in that conversation.' : failure?.message;
+    failure?.code === 'not_found' && !payload.submission
+      ? 'You are no longer in that conversation.'
+      : failure?.message;
   const footer = failure ? (
     <>
       <MessageStatus icon="alert-circle" color="error" text={`Not sent. ${reason}`} />
@@ -94,7 +102,10 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
           {tiles}
         </HomeworkSummary>
       ) : (
-        <MessageBubble variant={failure ? 'muted' : 'own'} text={text}>
+        <MessageBubble
+          variant={failure ? 'muted' : 'own'}
+          text={getBubbleText({ ...payload, kind: getOutgoingKind(payload) })}
+        >
           {tiles}
         </MessageBubble>
       )}

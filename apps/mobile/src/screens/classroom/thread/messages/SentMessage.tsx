@@ -9,6 +9,7 @@ import { useProfile } from '../../../../hooks/useAccount';
 import { useTheme } from '../../../../theme';
 import { formatTime } from '../../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../../utils/homeworkStatus';
+import { getBubbleText } from '../../../../utils/threadText';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
@@ -37,7 +38,7 @@ function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }
     <MessageBubble
       variant={removed ? 'muted' : variant}
       heading={isOwn ? undefined : `${senderName} · ${formatTime(sentAt)}`}
-      text={text}
+      text={getBubbleText(message)}
     >
       <AttachmentList
         attachments={attachments}

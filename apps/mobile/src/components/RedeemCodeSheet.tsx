@@ -5,16 +5,16 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { FormTextField } from '../../../components/FormTextField';
-import { Sheet } from '../../../components/Sheet';
-import { useAccount } from '../../../hooks/useAccount';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { redeemCode } from '../../../services/books/licences';
-import { showToast } from '../../../stores/overlayStore';
-import { fontFamilies } from '../../../theme';
-import { bookCodeField } from './libraryFields';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { FormTextField } from './FormTextField';
+import { Sheet } from './Sheet';
+import { useAccount } from '../hooks/useAccount';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { redeemCode } from '../services/books/licences';
+import { showToast } from '../stores/overlayStore';
+import { fontFamilies } from '../theme';
+import { bookCodeField } from '../utils/libraryFields';
 
 const formSchema = z.object({ code: bookCodeField });
 
@@ -23,11 +23,16 @@ function isCodeRefusal(error: unknown): error is ApiError {
 }
 
 interface RedeemCodeSheetProps {
+  subtitle?: string;
   onRedeemed?: (bookId: string) => void;
   onClose: () => void;
 }
 
-export function RedeemCodeSheet({ onRedeemed, onClose }: RedeemCodeSheetProps) {
+export function RedeemCodeSheet({
+  subtitle = 'Look inside the cover of your textbook, or ask your school.',
+  onRedeemed,
+  onClose,
+}: RedeemCodeSheetProps) {
   const account = useAccount();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -49,11 +54,7 @@ export function RedeemCodeSheet({ onRedeemed, onClose }: RedeemCodeSheetProps) {
   const submitForm = handleSubmit(({ code }) => redeem.isPending || redeem.mutate(code));
 
   return (
-    <Sheet
-      title="Redeem code"
-      subtitle="Look inside the cover of your textbook, or ask your school."
-      onClose={requestClose}
-    >
+    <Sheet title="Redeem code" subtitle={subtitle} onClose={requestClose}>
       <FormTextField
         autoFocus
         control={control}

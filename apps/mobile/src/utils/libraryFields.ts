@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { z } from 'zod';
 
-import { createCodeField, createNameField } from '../../../utils/formFields';
+import { createCodeField, createNameField } from './formFields';
 
 export const titleField = createNameField('title', LIMITS.titleMaxLength);
 

@@ -1,0 +1,39 @@
+import { Linking } from 'react-native';
+
+import { areRemindersEnabled, saveRemindersEnabled } from '../database/reminderRepository';
+import { reminderSettings } from '../database/schema/reminders';
+import { showToast } from '../stores/overlayStore';
+import { useAccount } from './useAccount';
+import { useAction } from './useAction';
+import { useIsForeground } from './useIsForeground';
+import { useLocalQuery } from './useLocalQuery';
+
+/** The student's choice combined with the device's permission, which turning them on requests. */
+export function useReminders() {
+  const { database, adapters } = useAccount();
+  const { data } = useLocalQuery({
+    // The permission can change in the system's settings.
+    queryKey: ['reminders', useIsForeground()],
+    tables: [reminderSettings],
+    read: async (queryable) => ({
+      isEnabled: await areRemindersEnabled(queryable),
+      permission: await adapters.notifications.getPermission(),
+    }),
+    gcTime: 0,
+  });
+  const setEnabled = useAction(async (isEnabled: boolean) => {
+    const permission = isEnabled ? await adapters.notifications.requestPermission() : null;
+    // After a refusal that can be repeated, staying enabled would offer reminders again.
+    await saveRemindersEnabled(database, isEnabled && permission !== 'undetermined');
+    if (permission !== 'denied') return;
+    showToast({
+      message: 'Allow notifications for Deskleaf to get reminders.',
+      action: { label: 'Open settings', onPress: () => Linking.openSettings() },
+    });
+  });
+  return {
+    isOn: !!data?.isEnabled && data.permission === 'granted',
+    shouldOffer: !!data?.isEnabled && data.permission === 'undetermined',
+    setEnabled: setEnabled.mutate,
+  };
+}

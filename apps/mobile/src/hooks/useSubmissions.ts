@@ -1,0 +1,52 @@
+import { unwrap } from '@deskleaf/api-client';
+import { useQuery } from '@tanstack/react-query';
+
+import { messages, threads } from '../database/schema/classroom';
+import { sendQueueEntries } from '../database/schema/sendQueue';
+import {
+  listQueuedEntries,
+  listSubmissions,
+  listSubmissionsToCorrect,
+} from '../services/submissions/submissionQueries';
+import { useAccount, useIsOnline } from './useAccount';
+import { useLocalQuery } from './useLocalQuery';
+
+const SUBMISSION_TABLES = [messages, threads, sendQueueEntries];
+
+/** Fetches submissions older than the threads' stored history. Later ones come by catch-up. */
+function useSubmissionsFetch(id: string): void {
+  const { api, classroomSync } = useAccount();
+  useQuery({
+    queryKey: ['submissionsFetch', id],
+    queryFn: async () => {
+      const params = { path: { id } };
+      await classroomSync.storeMessages(
+        await unwrap(api.GET('/homework/{id}/submissions', { params })),
+      );
+      return true;
+    },
+    enabled: useIsOnline(),
+    staleTime: Infinity,
+  });
+}
+
+/** A student's own submissions of the homework, or all of them for the teacher. */
+export function useSubmissions(homeworkId: string) {
+  useSubmissionsFetch(homeworkId);
+  return useLocalQuery({
+    queryKey: ['submissions', homeworkId],
+    tables: SUBMISSION_TABLES,
+    read: async (database) => ({
+      queuedEntries: await listQueuedEntries(database, homeworkId),
+      submissions: await listSubmissions(database, homeworkId),
+    }),
+  });
+}
+
+export function useSubmissionsToCorrect() {
+  return useLocalQuery({
+    queryKey: ['submissionsToCorrect'],
+    tables: SUBMISSION_TABLES,
+    read: listSubmissionsToCorrect,
+  });
+}

@@ -1,0 +1,10 @@
+import { findItem } from '../../../database/libraryRepository';
+import { hasBookContent } from '../../../database/readerRepository';
+import type { ReaderDocumentLoader } from './readerDocument';
+import { requireItem } from './requireItem';
+
+export const loadBook: ReaderDocumentLoader = async ({ database, bookDownloads }, bookId) => {
+  const { title, pageCount } = requireItem(await findItem(database, 'book', bookId));
+  if (!(await hasBookContent(database, bookId))) await bookDownloads.loadBookContent(bookId);
+  return { title, pageCount, source: { kind: 'book', bookId } };
+};

@@ -1,0 +1,6 @@
+import { UserError } from '../../../utils/userError';
+
+export function requireItem<Item>(item: Item | null | undefined): Item {
+  if (!item) throw new UserError('It is no longer in your library.');
+  return item;
+}

@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useAccount } from '../../hooks/useAccount';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { Submission } from '../../services/submissions/submissionQueries';
+import { returnSubmission } from '../../services/submissions/submissionSends';
+import { showToast } from '../../stores/overlayStore';
+import { getLengthError } from '../classroom/thread/composer/validateDraft';
+
+interface ReturnSheetProps {
+  submission: Submission;
+  onReturned?: () => void;
+  onClose: () => void;
+}
+
+export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProps) {
+  const account = useAccount();
+  const [comment, setComment] = useState('');
+  const error = getLengthError(comment);
+  const send = useMutation({
+    mutationFn: () => returnSubmission(account, submission, comment),
+    onSuccess: () => {
+      onClose();
+      showToast({ message: `Returning to ${submission.studentName}` });
+      onReturned?.();
+    },
+  });
+  const closeWithGuard = useDiscardGuard(comment.trim() !== '', onClose);
+  const footer = (
+    <>
+      <ErrorBanner error={send.error} />
+      <Button
+        label="Return"
+        icon="arrow-undo"
+        disabled={!!error}
+        isLoading={send.isPending}
+        onPress={() => send.mutate()}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={`Return to ${submission.studentName}`}
+      subtitle="What you wrote on the work goes with your comment."
+      footer={footer}
+      onClose={closeWithGuard}
+    >
+      <TextField
+        multiline
+        label="Comment"
+        placeholder="Optional"
+        value={comment}
+        error={error}
+        onChangeText={setComment}
+      />
+    </Sheet>
+  );
+}

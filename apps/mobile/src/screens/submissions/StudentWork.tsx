@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { Button } from '../../components/Button';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useSubmissions } from '../../hooks/useSubmissions';
+import { isHomeworkDone, type HomeworkMessage } from '../../utils/homeworkStatus';
+import { DoneControl } from '../agenda/detail/DoneControl';
+import { HandInSheet } from './HandInSheet';
+import { ReturnCard } from './ReturnCard';
+import { formatSubmissionTimes } from './submissionText';
+import { UnsentBanner } from './UnsentBanner';
+
+interface StudentWorkProps {
+  message: HomeworkMessage;
+  isArchived: boolean;
+}
+
+/** What the student has handed in and got back, and the controls to finish the homework. */
+export function StudentWork({ message, isArchived }: StudentWorkProps) {
+  const [isHandingIn, setIsHandingIn] = useState(false);
+  const { data } = useSubmissions(message.id);
+  if (!data) return null;
+
+  const queuedEntry = data.queuedEntries.at(-1);
+  const submission = data.submissions.at(-1);
+  const returnMessage = data.submissions.filter((item) => item.returnMessage).at(-1)?.returnMessage;
+  const hasHandedIn = !!(queuedEntry ?? submission);
+  return (
+    <>
+      {hasHandedIn && <SectionHeader title="Your work" />}
+      {queuedEntry && <UnsentBanner entry={queuedEntry} />}
+      {returnMessage && <ReturnCard message={returnMessage} />}
+      {submission && (
+        <>
+          <Text variant="detail" color="mutedText">
+            {formatSubmissionTimes(submission)}
+          </Text>
+          <AttachmentList attachments={submission.attachments} caption="As you handed it in" />
+        </>
+      )}
+      {!isArchived && (
+        <Button
+          label={hasHandedIn ? 'Hand in again' : 'Hand in'}
+          icon="paper-plane"
+          variant={hasHandedIn ? 'tinted' : 'primary'}
+          onPress={() => setIsHandingIn(true)}
+        />
+      )}
+      {!isArchived && !(hasHandedIn && isHomeworkDone(message.homework)) && (
+        <DoneControl homework={message.homework} />
+      )}
+      {isHandingIn && <HandInSheet message={message} onClose={() => setIsHandingIn(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { getReaderParams } from '../../components/attachments/useOpenAttachment';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Tag } from '../../components/Tag';
+import { useRootNavigation } from '../../navigation/routes';
+import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
+
+interface SubmissionRowProps {
+  submission: Submission;
+  subtitle: string;
+  avatarSize?: number;
+}
+
+/** Opens the work in the Reader, or on a screen of its own when it includes a recording. */
+export function SubmissionRow({ submission, subtitle, avatarSize = 40 }: SubmissionRowProps) {
+  const navigation = useRootNavigation();
+  const { id: submissionId, homeworkId, studentName, attachments, isLate } = submission;
+
+  function openSubmission() {
+    const [firstAttachment] = attachments;
+    if (firstAttachment && attachments.every(isPagedAttachment)) {
+      navigation.navigate('Reader', getReaderParams(firstAttachment));
+    } else {
+      navigation.navigate('Submission', { homeworkId, submissionId });
+    }
+  }
+
+  return (
+    <ListRow
+      title={studentName}
+      subtitle={subtitle}
+      leading={<Avatar name={studentName} size={avatarSize} />}
+      trailing={
+        <>
+          {isLate && <Tag tone="warning" label="Late" />}
+          <Icon name="chevron-forward" size={18} color="mutedText" />
+        </>
+      }
+      onPress={openSubmission}
+    />
+  );
+}

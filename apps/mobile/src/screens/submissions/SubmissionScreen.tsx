@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { FormScrollView } from '../../components/FormScrollView';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import type { QueueEntry } from '../../database/sendQueueRepository';
+import { useThread } from '../../hooks/useClassroom';
+import { useSubmissions } from '../../hooks/useSubmissions';
+import type { RootScreenProps } from '../../navigation/routes';
+import { isReturned, type Submission } from '../../services/submissions/submissionQueries';
+import { spacing } from '../../theme';
+import { ReturnCard } from './ReturnCard';
+import { ReturnSheet } from './ReturnSheet';
+import { formatSubmissionTimes } from './submissionText';
+import { UnsentBanner } from './UnsentBanner';
+
+function SubmissionBody({
+  submission,
+  queuedReturn,
+}: {
+  submission: Submission;
+  queuedReturn?: QueueEntry;
+}) {
+  const [isReturning, setIsReturning] = useState(false);
+  const canReturn = useThread(submission.threadId).data?.canSend;
+  return (
+    <FormScrollView>
+      <View style={styles.times}>
+        {submission.isLate && <Tag tone="warning" label="Late" />}
+        <Text variant="detail" color="mutedText">
+          {formatSubmissionTimes(submission)}
+        </Text>
+      </View>
+      {!submission.isLatest && (
+        <Banner tone="warning" icon="time-outline" message="A newer version has been handed in." />
+      )}
+      <AttachmentList attachments={submission.attachments} />
+      {submission.returnMessage && <ReturnCard message={submission.returnMessage} />}
+      {queuedReturn && <UnsentBanner entry={queuedReturn} />}
+      {canReturn && (
+        <Button
+          label={isReturned(submission) ? 'Return again' : 'Return'}
+          icon="arrow-undo"
+          variant={isReturned(submission) ? 'tinted' : 'primary'}
+          onPress={() => setIsReturning(true)}
+        />
+      )}
+      {isReturning && <ReturnSheet submission={submission} onClose={() => setIsReturning(false)} />}
+    </FormScrollView>
+  );
+}
+
+/** One student's work, for the teacher. */
+export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submission'>) {
+  const { data, error, refetch } = useSubmissions(params.homeworkId);
+  const submission = data?.submissions.find(({ id }) => id === params.submissionId);
+  const queuedReturn = data?.queuedEntries.find(
+    ({ payload }) => payload.submission?.id === params.submissionId,
+  );
+  return (
+    <Screen>
+      <StackHeader title={submission?.studentName ?? 'Work'} subtitle={submission?.homeworkTitle} />
+      {submission && <SubmissionBody submission={submission} queuedReturn={queuedReturn} />}
+      {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+      {data && !submission && (
+        <EmptyState icon="document-outline" title="No longer here" hint="This work was removed." />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { useAgendaEntry } from '../../../hooks/useAgenda';
+import { useSubmissions } from '../../../hooks/useSubmissions';
+import { useToday } from '../../../hooks/useToday';
+import { useRootNavigation } from '../../../navigation/routes';
+import { formatDueDate } from '../../../utils/calendarDates';
+import { isHomeworkMessage } from '../../../utils/homeworkStatus';
+import { HandInSheet } from '../HandInSheet';
+import { formatInstant } from '../submissionText';
+import { WorkBar } from './WorkBar';
+
+type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
+
+function describeState({ queuedEntries, submissions }: SubmissionState): string | null {
+  const queuedEntry = queuedEntries.at(-1);
+  if (queuedEntry)
+    return queuedEntry.failure ? `Not sent. ${queuedEntry.failure.message}` : 'Not sent yet';
+  const submission = submissions.at(-1);
+  if (!submission) return null;
+  if (!submission.returnMessage) return `Handed in ${formatInstant(submission.submittedAt)}`;
+  return submission.returnMessage.text ? `Returned: ${submission.returnMessage.text}` : 'Returned';
+}
+
+export function HandInBar({
+  homeworkId,
+  attachmentId,
+}: {
+  homeworkId: string;
+  attachmentId: string;
+}) {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const [isHandingIn, setIsHandingIn] = useState(false);
+  const entry = useAgendaEntry(homeworkId).data;
+  const state = useSubmissions(homeworkId).data;
+  if (!entry || !state || entry.thread.archived || !isHomeworkMessage(entry.message)) return null;
+
+  const { homework } = entry.message;
+  const status = describeState(state);
+  return (
+    <WorkBar
+      title={homework.title}
+      status={status ?? formatDueDate(homework.dueDate, today)}
+      leading={<IconTile icon="clipboard" tone="primary" />}
+      onOpenDetails={() => navigation.popTo('MessageDetail', { messageId: homeworkId })}
+    >
+      <Button
+        label={status ? 'Hand in again' : 'Hand in'}
+        variant={status ? 'tinted' : 'primary'}
+        onPress={() => setIsHandingIn(true)}
+      />
+      {isHandingIn && (
+        <HandInSheet
+          message={entry.message}
+          openAttachmentId={attachmentId}
+          onClose={() => setIsHandingIn(false)}
+        />
+      )}
+    </WorkBar>
+  );
+}

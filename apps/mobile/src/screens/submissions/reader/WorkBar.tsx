@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, spacing } from '../../../theme';
+
+interface WorkBarProps {
+  title: string;
+  status: string;
+  leading: ReactNode;
+  /** The controls at the trailing end. */
+  children: ReactNode;
+  onOpenDetails: () => void;
+}
+
+/** The strip under the Reader's toolbar while homework is open. */
+export function WorkBar({ title, status, leading, children, onOpenDetails }: WorkBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      {leading}
+      <Touchable style={styles.texts} onPress={onOpenDetails}>
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="mutedText" numberOfLines={2}>
+          {status}
+        </Text>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  texts: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,117 @@
+import { hasAnnotations } from '../../database/annotationRepository';
+import type { Attachment } from '../../database/attachmentRepository';
+import type { Queryable } from '../../database/database';
+import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
+import { discardQueueEntry } from '../../database/sendQueueRepository';
+import { listThreadRows, type Thread } from '../../database/threadRepository';
+import type { HomeworkMessage } from '../../utils/homeworkStatus';
+import { UserError } from '../../utils/userError';
+import { downloadAttachment, isBookLink, readSnapshot } from '../attachments/attachmentFiles';
+import {
+  waitForAnnotations,
+  freezeAttachments,
+  writeSnapshot,
+  type FreezeContext,
+} from '../attachments/freezeAttachments';
+import { enqueueProgress } from '../homework/homeworkProgress';
+import type { OutgoingMessage } from '../messages/messageHandler';
+import { enqueueMessage, prepareMessage } from '../messages/sendMessage';
+import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
+
+export interface SubmittedWork {
+  /** Attachments of the homework or of a return, which go with the student's writing on them. */
+  received: Attachment[];
+  /** Items of the student's own library. */
+  own: DraftAttachment[];
+}
+
+/** Returns the attachment with the user's writing over what it already shows. */
+async function freezeReceived(
+  context: FreezeContext,
+  attachment: Attachment,
+): Promise<AttachmentContent> {
+  if (isBookLink(attachment)) {
+    const snapshotKey = await writeSnapshot(context, attachment.itemId, { pageRange: attachment });
+    if (!snapshotKey) throw new UserError(`You have not written on “${attachment.title}” yet.`);
+    return { ...attachment, snapshotKey };
+  }
+  await downloadAttachment(context, attachment.id);
+  const baseAnnotations = await readSnapshot(context, attachment);
+  return {
+    ...attachment,
+    snapshotKey: await writeSnapshot(context, attachment.id, { baseAnnotations }),
+  };
+}
+
+async function getWritableThread(database: Queryable, isMatch: (thread: Thread) => boolean) {
+  const thread = (await listThreadRows(database)).map(({ data }) => data).find(isMatch);
+  if (!thread?.canSend) throw new UserError('This conversation is now read-only.');
+  return thread;
+}
+
+/** The new entry takes the place of refused ones for the same student and homework. */
+async function enqueueReplacing(
+  transaction: Queryable,
+  message: OutgoingMessage,
+  homeworkId: string,
+) {
+  for (const { id, lane, failure } of await listQueuedEntries(transaction, homeworkId)) {
+    if (failure && lane === message.thread.id) await discardQueueEntry(transaction, id);
+  }
+  await enqueueMessage(transaction, message);
+}
+
+function listFileKeys(attachments: AttachmentContent[]): string[] {
+  return attachments.flatMap(({ fileKey }) => fileKey ?? []);
+}
+
+/** Queues the work for the student's private thread, and marks the homework done. */
+export async function submitHomework(
+  context: FreezeContext,
+  { id: homeworkId, classId, homework }: HomeworkMessage,
+  { received, own }: SubmittedWork,
+): Promise<void> {
+  const submittedAt = new Date().toISOString();
+  const thread = await getWritableThread(
+    context.database,
+    (candidate) => candidate.classId === classId && candidate.audienceType === 'student',
+  );
+  const attachments = [
+    ...(await Promise.all(received.map((attachment) => freezeReceived(context, attachment)))),
+    ...(await freezeAttachments(context, own)),
+  ];
+  const message = await prepareMessage(context, { thread, text: '', attachments, homework: null });
+  const submission = { id: message.id, homeworkId, homeworkTitle: homework.title, submittedAt };
+  await context.database.runTransaction(async (transaction) => {
+    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(received) };
+    await enqueueReplacing(transaction, outgoing, homeworkId);
+    await enqueueProgress(transaction, homeworkId, () => ({ done: true }));
+  });
+}
+
+/** Queues the comment, with each attachment that the teacher has written on. */
+export async function returnSubmission(
+  context: FreezeContext,
+  { id, homeworkId, homeworkTitle, submittedAt, threadId, ...work }: Submission,
+  text: string,
+): Promise<void> {
+  const thread = await getWritableThread(
+    context.database,
+    (candidate) => candidate.id === threadId,
+  );
+  const attachments: AttachmentContent[] = [];
+  for (const attachment of work.attachments.filter(isPagedAttachment)) {
+    await waitForAnnotations(context, attachment.id);
+    if (await hasAnnotations(context.database, attachment.id)) {
+      attachments.push(await freezeReceived(context, attachment));
+    }
+  }
+  const outgoing = {
+    ...(await prepareMessage(context, { thread, text, attachments, homework: null })),
+    submission: { id, homeworkId, homeworkTitle, submittedAt },
+    receivedFileKeys: listFileKeys(attachments),
+  };
+  await context.database.runTransaction((transaction) =>
+    enqueueReplacing(transaction, outgoing, homeworkId),
+  );
+}

@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+
+import { uploadSampleFile } from '../dev/seed/classroom/uploadSampleFile';
+import { createAccount, createBookCode, expect, getBookId, test, unwrap } from './support';
+import { getDateFromToday, getHomeworkRow, openCalendarDay } from './support/agenda';
+import { createClassWithStudents, getButton } from './support/classes';
+import { getShelfItem, openLibraryTab } from './support/library';
+import {
+  createClassWithStudent,
+  openAttachment,
+  openThread,
+  postClassMessage,
+} from './support/messages';
+import { expectInk, expectNoInk, expectPage, jumpToPage } from './support/reader';
+import { drawLineAt, handIn, openSetHomeworkSheet, returnWork } from './support/submissions';
+
+const ANSWER_POINT = { x: 0.5, y: 0.3 };
+const CORRECTION_POINT = { x: 0.5, y: 0.6 };
+const PAGES_TITLE = 'Science 6, pages 4–5';
+const HOMEWORK = {
+  title: 'Rain',
+  dueDate: getDateFromToday(1),
+  isStudyPlan: false,
+  steps: [],
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+test('book pages go from the teacher through an offline hand-in and back with corrections', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  test.slow();
+  const teacher = await createAccount('teacher', { books: ['Science 6'] });
+  const student = await createAccount('student', { displayName: 'Ada', books: ['Science 6'] });
+  await createClassWithStudents(teacher, [student]);
+  const studentDevice = await createDevice();
+  const studentPage = studentDevice.page;
+
+  await test.step('the teacher sets pages 4 and 5', async () => {
+    await device.signIn(teacher);
+    await openLibraryTab(page, 'Books');
+    await getShelfItem(page, 'Science 6').click();
+    await jumpToPage(page, '4');
+    await openSetHomeworkSheet(page);
+    await page.getByLabel('To page', { exact: true }).fill('5');
+    await page.getByLabel('Homework title').fill('Rain');
+    await getButton(page, 'Set homework').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await getButton(page, 'Back').click();
+    await device.openTab('Desk');
+  });
+
+  await test.step('the student answers and hands in offline', async () => {
+    await studentDevice.signIn(student);
+    await openCalendarDay(studentPage);
+    await getButton(studentPage, `Open ${PAGES_TITLE}`).click();
+    await expectPage(studentPage, '4');
+    await studentDevice.goOffline();
+    await drawLineAt(studentPage, ANSWER_POINT);
+    await jumpToPage(studentPage, '6');
+    await drawLineAt(studentPage, ANSWER_POINT);
+    await jumpToPage(studentPage, '4');
+    await handIn(studentPage);
+    await expect(studentPage.getByText('Not sent yet')).toBeVisible();
+    await expect(page.getByText('Nothing waiting')).toBeVisible();
+    await studentDevice.goOnline();
+    await expect(studentPage.getByText('Not sent yet')).toBeHidden();
+  });
+
+  await test.step('the teacher sees only the linked pages, corrects and returns', async () => {
+    await getButton(page, /^Ada.*Rain/)
+      .first()
+      .click();
+    await expect(page.getByText(/Handed in .* received/)).toBeVisible();
+    await expectInk(page, ANSWER_POINT);
+    await drawLineAt(page, CORRECTION_POINT);
+    await jumpToPage(page, '6');
+    await expectNoInk(page, ANSWER_POINT);
+    await returnWork(page, 'Check the second arrow');
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('Nothing waiting')).toBeVisible();
+  });
+
+  await test.step('the student sees the corrections and hands in again', async () => {
+    await getButton(studentPage, /^Rain.*Returned: Check the second arrow/).click();
+    await getButton(studentPage, `Open ${PAGES_TITLE}, With corrections`).click();
+    await expectInk(studentPage, ANSWER_POINT);
+    await expectInk(studentPage, CORRECTION_POINT);
+    await drawLineAt(studentPage, { y: 0.8 });
+    await handIn(studentPage, 'Hand in again');
+    await expect(page.getByText('To correct · 1')).toBeVisible();
+  });
+});
+
+test('a classmate can reach neither the work nor its return', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  test.slow();
+  const teacher = await createAccount('teacher');
+  const [student, classmate] = [await createAccount('student'), await createAccount('student')];
+  const { id: classId } = await createClassWithStudents(teacher, [student, classmate]);
+  const attachments = [await uploadSampleFile(teacher, 'diagram')];
+  const homework = await postClassMessage(teacher, classId, {
+    text: '',
+    attachments,
+    homework: HOMEWORK,
+  });
+  const classmateDevice = await createDevice();
+  await classmateDevice.signIn(classmate);
+  await openThread(classmateDevice.page);
+
+  await device.signIn(student);
+  await getHomeworkRow(page, 'Rain').click();
+  await openAttachment(page, 'Water cycle diagram');
+  await drawLineAt(page, ANSWER_POINT);
+  await handIn(page);
+  await expect(getButton(page, /^Rain.*Handed in/)).toBeVisible();
+  const params = { path: { id: homework.id } };
+  const [submission] = await unwrap(teacher.api.GET('/homework/{id}/submissions', { params }));
+  const submissionParams = { path: { id: submission!.id } };
+  const body = { id: randomUUID(), text: 'Only for you' };
+  await unwrap(teacher.api.POST('/submissions/{id}/return', { params: submissionParams, body }));
+  await postClassMessage(teacher, classId, { text: 'For everyone' });
+
+  const { api } = classmate;
+  const results = await Promise.all([
+    api.GET('/messages/{id}', { params: submissionParams }),
+    api.GET('/messages/{id}', { params: { path: { id: body.id } } }),
+    api.GET('/threads/{id}/messages', { params: { path: { id: submission!.threadId } } }),
+    api.GET('/files/{key}', {
+      params: { path: { key: submission!.attachments[0]!.snapshotKey! } },
+    }),
+  ]);
+  expect(results.map(({ response }) => response.status)).toEqual([404, 404, 404, 404]);
+  expect(await unwrap(api.GET('/homework/{id}/submissions', { params }))).toEqual([]);
+  await expect(classmateDevice.page.getByText('For everyone').last()).toBeVisible();
+  await expect(classmateDevice.page.getByText(/Handed in|Returned|Only for you/)).toHaveCount(0);
+});
+
+test('a student without the book redeems a code and arrives at the page', async ({
+  device,
+  page,
+}) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  await unwrap(
+    teacher.api.POST('/codes/redeem', { body: { code: await createBookCode('Science 6') } }),
+  );
+  const itemId = await getBookId('Science 6');
+  const pages = {
+    type: 'book',
+    itemId,
+    title: PAGES_TITLE,
+    firstPageIndex: 3,
+    pageCount: 2,
+  } as const;
+  await postClassMessage(teacher, classId, { text: '', attachments: [pages], homework: HOMEWORK });
+  await device.signIn(student);
+
+  await getButton(page, `Open ${PAGES_TITLE}`).click();
+  const codeField = page.getByRole('dialog', { name: 'Redeem code' }).getByRole('textbox');
+  await codeField.fill(await createBookCode('Science 6'));
+  await codeField.press('Enter');
+
+  await expectPage(page, '4');
+});
