@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -26,6 +27,8 @@ function usePageAnnouncement(pageLabel: string): void {
 export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
   const { isWide } = useLayout();
   const [mode, setMode] = useState<'text' | 'speech' | null>(null);
+  // The text view is drawn over every screen, so it closes when another one opens.
+  useFocusEffect(useCallback(() => () => setMode(null), []));
   usePageAnnouncement(context.pageLabel);
   const source = getTextSource(context.document.source, context.itemId);
   if (!source) return {};

@@ -43,7 +43,7 @@ export async function readSentences(
   context: SpeechContext,
   { sentences, startIndex, onSentenceStart, ...options }: ReadingOptions,
 ): Promise<boolean> {
-  if (context.signal.aborted) return false;
+  if (context.signal.aborted || AppState.currentState === 'background') return false;
   const { speech } = context.adapters;
   const controller = createReadingController(context, options.signal);
   const { signal } = controller;

@@ -6,6 +6,7 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
 import type { BookExtra } from '../../../services/extras/extraFiles';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
@@ -33,6 +34,7 @@ interface ContainerProps {
 export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps & ContainerProps) {
   const { book, pageIndex, onClose } = props;
   const [isWholeBook, setIsWholeBook] = useState(false);
+  const titleRef = useScreenReaderFocus();
   const subtitle = isWholeBook
     ? `${formatCount(book.extras.length, 'extra')} in this book`
     : formatPageTitle(book, pageIndex);
@@ -40,7 +42,7 @@ export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps 
     <>
       <View style={styles.header}>
         <View style={styles.fill}>
-          <Text role="heading" variant="heading">
+          <Text ref={titleRef} role="heading" variant="heading">
             {BEYOND_THE_TEXT}
           </Text>
           <Text variant="detail" color="mutedText" numberOfLines={1}>

@@ -17,7 +17,8 @@ export function SupersampledView({ size, factor, children }: SupersampledViewPro
   const width = size.width * factor;
   const height = size.height * factor;
   return (
-    <View style={[styles.view, { width, height, transform: [{ scale: 1 / factor }] }]}>
+    // PDFKit would give a screen reader the page's text a second time.
+    <View aria-hidden style={[styles.view, { width, height, transform: [{ scale: 1 / factor }] }]}>
       {children}
     </View>
   );

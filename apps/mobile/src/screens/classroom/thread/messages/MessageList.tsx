@@ -20,6 +20,7 @@ import { createThreadRows, type ThreadRow } from './threadRows';
 import { useEditRefusedMessage } from './useEditRefusedMessage';
 import { useListPosition } from './useListPosition';
 import { useMarkRead } from './useMarkRead';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 
 const CHAT_POSITIONING = {
   startRenderingFromBottom: true,
@@ -45,6 +46,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
     queueEntries.at(-1)?.sequence ?? 0,
   );
   useMarkRead(content, position === 'end');
+  useMessageAnnouncements(messages.at(-1), userId);
   const editRefused = useEditRefusedMessage();
   const elsewhere = useEditElsewhere();
   const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
