@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: 1,
+  workers: '50%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -31,6 +31,12 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: Number(process.env.SCALE ?? 1) },
     },
-    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 600_000 },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks',
+      testMatch: '*.benchmark.ts',
+      timeout: 600_000,
+      workers: 1,
+    },
   ],
 });
