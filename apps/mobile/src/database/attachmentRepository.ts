@@ -89,3 +89,12 @@ export async function listLibraryFileKeys(database: Queryable): Promise<string[]
   ];
   return rows.map((row) => row.fileKey);
 }
+
+/** Returns the ID of the item that has the printed pages: the book for attached book pages. */
+export async function getPageSourceId(database: Queryable, itemId: string): Promise<string> {
+  const [row] = await database
+    .select({ data: storedAttachments.data })
+    .from(storedAttachments)
+    .where(eq(storedAttachments.id, itemId));
+  return row?.data.type === 'book' ? row.data.itemId : itemId;
+}

@@ -1,10 +1,11 @@
+import { getPageSourceId } from '../database/attachmentRepository';
 import { findBookContent } from '../database/bookRepository';
 import type { Queryable } from '../database/database';
 import { bookContents } from '../database/schema/library';
 import { useLocalQuery } from './useLocalQuery';
 
 async function readBookIndex(database: Queryable, itemId: string) {
-  const content = await findBookContent(database, itemId);
+  const content = await findBookContent(database, await getPageSourceId(database, itemId));
   return { outline: content?.outline ?? [], labels: content?.pages.map((page) => page.label) };
 }
 

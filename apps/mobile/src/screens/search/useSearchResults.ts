@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { getPageSourceId } from '../../database/attachmentRepository';
 import type { Queryable } from '../../database/database';
 import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../database/libraryRepository';
 import {
@@ -33,10 +34,11 @@ async function searchTitles(database: Queryable, { query }: SearchRequest) {
 async function readSections(database: Queryable, request: SearchRequest): Promise<SearchSection[]> {
   // One extra row tells whether there are more.
   const extendedRequest = { ...request, limit: request.limit + 1 };
+  const pageSourceId = request.itemId && (await getPageSourceId(database, request.itemId));
   const resultsByTitle = {
     Titles: request.itemId ? [] : await searchTitles(database, request),
     'Your notes': await searchNotes(database, extendedRequest),
-    Pages: await searchPages(database, extendedRequest),
+    Pages: await searchPages(database, { ...extendedRequest, itemId: pageSourceId }),
   };
   return Object.entries(resultsByTitle)
     .filter(([, results]) => results.length > 0)
