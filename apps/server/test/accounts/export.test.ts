@@ -46,6 +46,17 @@ it('contains the profile, classes, sent messages and homework progress', async (
   ]);
 });
 
+it('contains handed-in homework', async () => {
+  const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+  await room.submitHomework(room.member, await room.sendHomework(), {
+    attachments: [buildAttachment({ fileKey })],
+  });
+
+  const entries = await readExport(room.member);
+
+  expect(JSON.parse(entries['messages.json']!)).toMatchObject([{ attachments: [{ fileKey }] }]);
+});
+
 it('contains the synced library of its owner only', async () => {
   await pushCollection(server, room.member, 'Mine');
   await pushCollection(server, room.classmate, 'Theirs');

@@ -13,7 +13,6 @@ export function StorageGroup() {
       <SettingsRow
         icon="pie-chart-outline"
         label="Storage"
-        description="See what takes up space, and free some"
         onPress={() => navigation.navigate('Storage')}
       />
     </SettingsGroup>

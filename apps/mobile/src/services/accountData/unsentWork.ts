@@ -1,6 +1,7 @@
 import { countLocalOnlyFiles, listQueuedKinds } from '../../database/storageRepository';
 import { formatCount } from '../../utils/format';
 import type { Account } from '../account';
+import { threadReadHandler } from '../classroom/threadReads';
 import { hasDraftContent } from '../messages/draftService';
 import { messageHandler } from '../messages/messageHandler';
 
@@ -25,7 +26,10 @@ async function sendLibraryChanges({ annotationWriter, librarySync }: Account): P
 
 export async function countUnsentWork(account: Account): Promise<UnsentWork> {
   const libraryChangeCount = await sendLibraryChanges(account);
-  const queuedKinds = await listQueuedKinds(account.database);
+  // A read receipt is not the user's work.
+  const queuedKinds = (await listQueuedKinds(account.database)).filter(
+    (kind) => kind !== threadReadHandler.kind,
+  );
   const messageCount = queuedKinds.filter((kind) => kind === messageHandler.kind).length;
   const drafts = Object.values(account.drafts.store.getState());
   return {

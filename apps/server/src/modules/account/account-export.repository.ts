@@ -58,7 +58,7 @@ export class AccountExportRepository {
       .innerJoin(threads, eq(threads.id, messages.threadId))
       .innerJoin(classes, eq(classes.id, threads.classId))
       .leftJoin(homework, eq(homework.messageId, id))
-      .where(and(eq(messages.senderId, userId), eq(messages.kind, 'message')))
+      .where(and(eq(messages.senderId, userId), inArray(messages.kind, ['message', 'submission'])))
       .orderBy(sentAt);
   }
 
