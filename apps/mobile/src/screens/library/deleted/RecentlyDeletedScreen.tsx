@@ -92,7 +92,12 @@ export function RecentlyDeletedScreen() {
     <Screen>
       <StackHeader title="Recently deleted">
         {!!items?.length && (
-          <Button label="Delete all" variant="link" onPress={() => purge.mutate(items)} />
+          <Button
+            label="Delete all"
+            variant="link"
+            style={styles.purgeButton}
+            onPress={() => purge.mutate(items)}
+          />
         )}
       </StackHeader>
       {renderContent()}
@@ -103,4 +108,5 @@ export function RecentlyDeletedScreen() {
 const styles = StyleSheet.create({
   list: { width: '100%', maxWidth: 720, alignSelf: 'center', padding: spacing.md },
   hint: { marginBottom: spacing.md },
+  purgeButton: { paddingHorizontal: spacing.sm },
 });
