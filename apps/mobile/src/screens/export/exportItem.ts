@@ -1,32 +1,66 @@
 import { listPageAnnotations } from '../../database/annotationRepository';
-import { findItem, type LibraryItem } from '../../database/libraryRepository';
+import { findItem } from '../../database/libraryRepository';
+import type { Annotation } from '../../database/schema/annotations';
 import type { Account } from '../../services/account';
+import {
+  downloadAttachment,
+  getContentFile,
+  readSnapshot,
+} from '../../services/attachments/attachmentFiles';
+import { waitForAnnotations } from '../../services/attachments/freezeAttachments';
 import { writeExportFile } from '../../services/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '../../services/library/itemFiles';
 import { UserError } from '../../utils/userError';
 import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
 
-export type ExportableType = 'notebook' | 'handout';
+export type ExportableType = 'notebook' | 'handout' | 'attachment';
 
-async function loadSource(account: Account, item: LibraryItem<ExportableType>): Promise<PdfSource> {
-  if (item.type === 'notebook') return item;
-  await ensureHandoutFile(account, item.fileKey);
-  const path = getHandoutPath(account, item.fileKey);
-  return { bytes: await account.adapters.files.readBytes(path, 0, item.sizeBytes) };
+interface ExportContent {
+  title: string;
+  source: PdfSource;
+  /** The sender's annotations, which go under the user's own. */
+  baseAnnotations?: Annotation[];
 }
 
-/** Opens the share sheet with the item as a PDF file that includes the user's annotations. */
-export async function exportItem(account: Account, type: ExportableType, itemId: string) {
-  const { adapters, annotationWriter, database } = account;
-  const item = await findItem(database, type, itemId);
+async function loadLibraryContent(
+  account: Account,
+  type: 'notebook' | 'handout',
+  itemId: string,
+): Promise<ExportContent> {
+  const item = await findItem(account.database, type, itemId);
   if (!item) throw new UserError('It is no longer in your library.');
-  if (!(await annotationWriter.flush())) {
-    throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
-  }
-  await account.librarySync.ensureAnnotations(itemId);
-  const bytes = await createAnnotatedPdf(await loadSource(account, item), (pageIndex) =>
-    listPageAnnotations(database, itemId, pageIndex),
-  );
-  const uri = await writeExportFile(account, item.title, bytes);
-  await adapters.shareFile({ uri, mimeType: 'application/pdf', title: item.title });
+  if (item.type === 'notebook') return { title: item.title, source: item };
+  await ensureHandoutFile(account, item.fileKey);
+  const path = getHandoutPath(account, item.fileKey);
+  const bytes = await account.adapters.files.readBytes(path, 0, item.sizeBytes);
+  return { title: item.title, source: { bytes } };
+}
+
+async function loadAttachmentContent(account: Account, id: string): Promise<ExportContent> {
+  const attachment = await downloadAttachment(account, id);
+  const { type, title, paper, pageCount, sizeBytes } = attachment;
+  if (type === 'book') throw new UserError('Textbooks cannot be exported.');
+  const pdfFile = getContentFile(account, attachment);
+  const source: PdfSource = pdfFile
+    ? { bytes: await account.adapters.files.readBytes(pdfFile.path, 0, sizeBytes ?? 0) }
+    : { paper: paper ?? 'ruled', pageCount: pageCount ?? 1 };
+  return { title, source, baseAnnotations: await readSnapshot(account, attachment) };
+}
+
+/** Opens the share sheet with the item as a PDF file that includes its annotations. */
+export async function exportItem(account: Account, type: ExportableType, itemId: string) {
+  const {
+    title,
+    source,
+    baseAnnotations = [],
+  } = await (type === 'attachment'
+    ? loadAttachmentContent(account, itemId)
+    : loadLibraryContent(account, type, itemId));
+  await waitForAnnotations(account, itemId);
+  const bytes = await createAnnotatedPdf(source, async (pageIndex) => [
+    ...baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
+    ...(await listPageAnnotations(account.database, itemId, pageIndex)),
+  ]);
+  const uri = await writeExportFile(account, title, bytes);
+  await account.adapters.shareFile({ uri, mimeType: 'application/pdf', title });
 }

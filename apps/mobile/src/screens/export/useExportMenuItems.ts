@@ -8,7 +8,7 @@ import { exportItem, type ExportableType } from './exportItem';
 
 const MUTATION_KEY = ['exportItem'];
 
-/** Returns the "Export as PDF" entry for a notebook or a handout, and no entry for other types. */
+/** Returns the "Export as PDF" entry for a notebook, a handout or an attachment, and none for other types. */
 export function useExportMenuItems({ type, id }: { type: string; id: string }): MenuItem[] {
   const account = useAccount();
   const isExporting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
@@ -18,14 +18,16 @@ export function useExportMenuItems({ type, id }: { type: string; id: string }): 
     onSuccess: dismissToast,
     onError: showErrorToast,
   });
-  if (type !== 'notebook' && type !== 'handout') return [];
+  if (type !== 'notebook' && type !== 'handout' && type !== 'attachment') return [];
   return [
     {
       label: 'Export as PDF',
       icon: 'share-outline',
       description: 'With your writing and notes',
       onPress() {
-        showToast({ message: isExporting ? 'A PDF is still being prepared' : 'Preparing the PDF…' });
+        showToast({
+          message: isExporting ? 'A PDF is still being prepared' : 'Preparing the PDF…',
+        });
         if (!isExporting) mutate(type);
       },
     },

@@ -17,7 +17,9 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
   const hasRoomInBar = useLayout().windowWidth >= BAR_BUTTONS_MIN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'search' | 'study' | null>(null);
   const [lastQuery, setLastQuery] = useState('');
-  const exportItems = useExportMenuItems({ type: itemType, id: itemId });
+  // An attachment can be pages of a book.
+  const exportType = document.source.kind === 'book' ? 'book' : itemType;
+  const exportItems = useExportMenuItems({ type: exportType, id: itemId });
   const closeSheet = () => setOpenSheet(null);
 
   function openPage(selectedIndex: number, query = lastQuery): void {
