@@ -1,4 +1,8 @@
-import { listKeptAttachments, type Attachment } from '../../../database/attachmentRepository';
+import {
+  findAttachmentMessage,
+  listKeptAttachments,
+  type Attachment,
+} from '../../../database/attachmentRepository';
 import type { Account } from '../../../services/account';
 import {
   downloadAttachment,
@@ -19,6 +23,12 @@ async function loadPages(account: Account, attachment: Attachment) {
   return { pageCount: pageCount ?? 1, source };
 }
 
+/** No later submission or return includes writing on the sender's own copy of an earlier one. */
+async function isOwnSentWork({ database, session }: Account, attachmentId: string) {
+  const message = await findAttachmentMessage(database, attachmentId);
+  return !!message?.submission && message.senderId === session.profile.id;
+}
+
 export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId) => {
   const attachment = await downloadAttachment(account, attachmentId);
   const keptAttachments = await listKeptAttachments(account.database);
@@ -26,6 +36,8 @@ export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId
     ...(await loadPages(account, attachment)),
     title: attachment.title,
     baseAnnotations: await readSnapshot(account, attachment),
-    isReadOnly: keptAttachments.some(({ id }) => id === attachmentId),
+    isReadOnly:
+      keptAttachments.some(({ id }) => id === attachmentId) ||
+      (await isOwnSentWork(account, attachmentId)),
   };
 };
