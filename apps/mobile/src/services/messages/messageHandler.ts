@@ -1,9 +1,11 @@
 import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
+import { eq } from 'drizzle-orm';
 
 import { storeAttachments } from '../../database/attachmentRepository';
 import type { Queryable } from '../../database/database';
 import { findItem } from '../../database/libraryRepository';
-import { upsertMessages, type Message } from '../../database/messageRepository';
+import { listMessages, upsertMessages, type Message } from '../../database/messageRepository';
+import { messages } from '../../database/schema/classroom';
 import type { AttachmentContent } from '../../database/schema/messaging';
 import { discardQueueEntry } from '../../database/sendQueueRepository';
 import type { Thread } from '../../database/threadRepository';
@@ -72,6 +74,25 @@ async function shareMediaItems(transaction: Queryable, message: OutgoingMessage)
   }
 }
 
+/** Unsent work must not leave its homework marked done, where the student would not look again. */
+async function reopenHomework(transaction: Queryable, { id, submission }: OutgoingMessage) {
+  if (submission?.id !== id) return;
+  const { homeworkId } = submission;
+  const accepted = await listMessages(transaction, eq(messages.submissionHomeworkId, homeworkId));
+  if (accepted.length === 0) {
+    await enqueueProgress(transaction, homeworkId, () => ({ done: false }));
+  }
+}
+
+/** Removes a pending or refused message from the send queue. */
+export async function discardMessage(
+  transaction: Queryable,
+  outgoing: OutgoingMessage,
+): Promise<void> {
+  await discardQueueEntry(transaction, outgoing.id);
+  await reopenHomework(transaction, outgoing);
+}
+
 export const messageHandler: SendHandler<OutgoingMessage, Message> = {
   kind: 'message',
 
@@ -89,11 +110,8 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
     await shareMediaItems(transaction, outgoing);
   },
 
-  async onFailed(transaction, { id, submission }, failure) {
-    if (failure.code === 'already_sent') return discardQueueEntry(transaction, id);
-    // Refused work must not leave its homework marked done, where the student would not look again.
-    if (submission?.id === id) {
-      await enqueueProgress(transaction, submission.homeworkId, () => ({ done: false }));
-    }
+  async onFailed(transaction, outgoing, failure) {
+    if (failure.code === 'already_sent') return discardQueueEntry(transaction, outgoing.id);
+    await reopenHomework(transaction, outgoing);
   },
 };

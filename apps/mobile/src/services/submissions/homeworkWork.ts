@@ -1,11 +1,15 @@
+import { eq } from 'drizzle-orm';
+
 import { listAnnotatedPageIndexes } from '../../database/annotationRepository';
 import { findAttachmentMessage, type Attachment } from '../../database/attachmentRepository';
 import type { Queryable } from '../../database/database';
+import { listMessages } from '../../database/messageRepository';
+import { messages } from '../../database/schema/classroom';
 import { isInPageRange } from '../../utils/bookPages';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
 import { isBookLink } from '../attachments/attachmentFiles';
 import { listCurrentHomework } from '../homework/agendaEntries';
-import { isPagedAttachment, listSubmissions } from './submissionQueries';
+import { isPagedAttachment } from './submissionQueries';
 
 export interface WorkOption {
   attachment: Attachment;
@@ -25,24 +29,31 @@ async function hasWriting(database: Queryable, attachment: Attachment): Promise<
   return pageIndexes.some((pageIndex) => isInPageRange(attachment, pageIndex));
 }
 
-/** Returns the pages that came with the homework or its latest return, to write on and hand in. */
+/**
+ * Returns the pages to write on and hand in, newest first: those of the latest return, those of
+ * earlier returns that the student has written on, and those of the homework.
+ */
 export async function listWorkOptions(
   database: Queryable,
   message: HomeworkMessage,
 ): Promise<WorkOption[]> {
-  const returned = (await listSubmissions(database, message.id)).filter(
-    (item) => item.returnMessage,
-  );
-  const correctedCopies = returned.at(-1)?.returnMessage?.attachments ?? [];
-  return Promise.all(
-    [...correctedCopies, ...message.attachments]
-      .filter(isPagedAttachment)
-      .map(async (attachment) => ({
+  const returns = (await listMessages(database, eq(messages.submissionHomeworkId, message.id)))
+    .filter(({ kind }) => kind === 'return')
+    .reverse();
+  const options: WorkOption[] = [];
+  for (const source of [...returns, message]) {
+    const isCorrectedCopy = source !== message;
+    const isSuperseded = isCorrectedCopy && source !== returns[0];
+    for (const attachment of source.attachments.filter(isPagedAttachment)) {
+      const option = {
         attachment,
-        isCorrectedCopy: correctedCopies.includes(attachment),
+        isCorrectedCopy,
         hasWriting: await hasWriting(database, attachment),
-      })),
-  );
+      };
+      if (option.hasWriting || !isSuperseded) options.push(option);
+    }
+  }
+  return options;
 }
 
 /** Returns the homework that an open attachment belongs to, with the kind of its message. */

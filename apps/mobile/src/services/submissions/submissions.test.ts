@@ -14,7 +14,8 @@ import { threads } from '../../database/schema/classroom';
 import { listQueueEntries } from '../../database/sendQueueRepository';
 import { getContentFile, getSnapshotPath, readSnapshot } from '../attachments/attachmentFiles';
 import { readPendingProgress } from '../homework/homeworkProgress';
-import { messageHandler } from '../messages/messageHandler';
+import { discardMessage, messageHandler } from '../messages/messageHandler';
+import { listWorkOptions } from './homeworkWork';
 import { listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';
 
@@ -44,12 +45,13 @@ function createSubmission(second: number, { submittedAt = getInstant(second), ..
   });
 }
 
-function createReturn(second: number, { submission }) {
+function createReturn(second: number, { submission }, attachments = []) {
   return createMessage({
     kind: 'return',
     threadId: 'private',
     sentAt: getInstant(second),
     submission,
+    attachments,
   });
 }
 
@@ -76,8 +78,8 @@ async function readQueuedNotes(context) {
   return (await readSnapshot(context, payload.attachments[0])).map(({ content }) => content.text);
 }
 
-async function submitWorksheet() {
-  const context = await setUp();
+async function submitWorksheet(messages = []) {
+  const context = await setUp(messages);
   await addTextNote(context, WORKSHEET.id, 'Answer');
   await submitHomework(context, HOMEWORK, { received: [WORKSHEET], own: [] });
   const [entry] = await listQueueEntries(context.database, messageHandler);
@@ -113,6 +115,64 @@ describe('submitHomework', () => {
     await messageHandler.onFailed(database, entry.payload, { code: 'quota_exceeded', message: '' });
 
     expect((await readPendingProgress(database))[HOMEWORK.id].done).toBe(false);
+  });
+
+  it('keeps the homework done when earlier work was accepted', async () => {
+    const { database, entry } = await submitWorksheet([createSubmission(2)]);
+
+    await messageHandler.onFailed(database, entry.payload, { code: 'quota_exceeded', message: '' });
+
+    expect((await readPendingProgress(database))[HOMEWORK.id].done).toBe(true);
+  });
+
+  it('reopens the homework when the student cancels the upload', async () => {
+    const { database, entry } = await submitWorksheet();
+
+    await discardMessage(database, entry.payload);
+
+    expect(await listQueueEntries(database, messageHandler)).toEqual([]);
+    expect((await readPendingProgress(database))[HOMEWORK.id].done).toBe(false);
+  });
+});
+
+describe('listWorkOptions', () => {
+  const [first, second] = [createSubmission(2), createSubmission(4)];
+  const earlierCopy = { ...WORKSHEET, id: randomUUID() };
+  const laterCopy = { ...WORKSHEET, id: randomUUID() };
+
+  async function listCorrectedCopies({ database }) {
+    const options = await listWorkOptions(database, HOMEWORK);
+    return options.filter((option) => option.isCorrectedCopy).map((option) => option.attachment);
+  }
+
+  it.each([
+    ['a return with only a comment', createReturn(5, second), [earlierCopy]],
+    [
+      'a second return of the same work',
+      createReturn(5, first, [laterCopy]),
+      [laterCopy, earlierCopy],
+    ],
+  ])(
+    'keeps a corrected copy with writing after %s',
+    async (_description, laterReturn, expected) => {
+      const context = await setUp([
+        first,
+        createReturn(3, first, [earlierCopy]),
+        second,
+        laterReturn,
+      ]);
+      await addTextNote(context, earlierCopy.id, 'Second attempt');
+
+      expect(await listCorrectedCopies(context)).toEqual(expected);
+    },
+  );
+
+  it('omits an earlier corrected copy without writing', async () => {
+    const returns = [createReturn(3, first, [earlierCopy]), createReturn(5, second, [laterCopy])];
+
+    expect(await listCorrectedCopies(await setUp([first, second, ...returns]))).toEqual([
+      laterCopy,
+    ]);
   });
 });
 

@@ -3,15 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentTile } from '../../../../components/attachments/AttachmentTile';
 import { Chip } from '../../../../components/Chip';
 import { ProgressBar } from '../../../../components/ProgressBar';
-import {
-  discardQueueEntry,
-  retryQueueEntry,
-  type QueueEntry,
-} from '../../../../database/sendQueueRepository';
+import { retryQueueEntry, type QueueEntry } from '../../../../database/sendQueueRepository';
 import { useAccount, useIsOnline } from '../../../../hooks/useAccount';
 import { useAction } from '../../../../hooks/useAction';
 import { useUploadProgress } from '../../../../hooks/useUploadProgress';
 import {
+  discardMessage,
   getOutgoingKind,
   type OutgoingMessage,
 } from '../../../../services/messages/messageHandler';
@@ -36,16 +33,19 @@ interface QueuedMessageProps {
   onEdit?: (message: OutgoingMessage) => void;
 }
 
-function useDiscardEntry(entryId: string): () => void {
+function useDiscardEntry(message: OutgoingMessage): () => void {
   const { database } = useAccount();
   const { run } = useConfirmedAction();
-  return () => run(DISCARD_CONFIRMATION, () => discardQueueEntry(database, entryId));
+  return () =>
+    run(DISCARD_CONFIRMATION, () =>
+      database.runTransaction((transaction) => discardMessage(transaction, message)),
+    );
 }
 
-function PendingStatus({ entryId }: { entryId: string }) {
+function PendingStatus({ entry }: QueuedMessageProps) {
   const isOnline = useIsOnline();
-  const fraction = useUploadProgress(entryId);
-  const discardEntry = useDiscardEntry(entryId);
+  const fraction = useUploadProgress(entry.id);
+  const discardEntry = useDiscardEntry(entry.payload);
   if (!isOnline) return <MessageStatus icon="time-outline" text="Waiting for connection" />;
   if (fraction === undefined || fraction === 1) {
     return <MessageStatus icon="time-outline" text="Sending…" />;
@@ -62,7 +62,7 @@ function PendingStatus({ entryId }: { entryId: string }) {
 function FailureActions({ entry, onEdit }: QueuedMessageProps) {
   const { database } = useAccount();
   const retry = useAction(() => retryQueueEntry(database, entry.id));
-  const discardEntry = useDiscardEntry(entry.id);
+  const discardEntry = useDiscardEntry(entry.payload);
   return (
     <View style={styles.row}>
       {onEdit && !entry.payload.submission && (
@@ -93,7 +93,7 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
       <FailureActions entry={entry} onEdit={onEdit} />
     </>
   ) : (
-    <PendingStatus entryId={entry.id} />
+    <PendingStatus entry={entry} />
   );
   return (
     <MessageLayout contentType={getContentType(payload)} footer={footer}>
