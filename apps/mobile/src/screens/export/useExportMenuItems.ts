@@ -8,7 +8,7 @@ import { exportItem, type ExportableType } from './exportItem';
 
 const MUTATION_KEY = ['exportItem'];
 
-/** Returns the "Export as PDF" entry for a notebook, a handout or an attachment, and none for other types. */
+/** Returns the "Export as PDF" entry, which books and media do not have. */
 export function useExportMenuItems({ type, id }: { type: string; id: string }): MenuItem[] {
   const account = useAccount();
   const isExporting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
