@@ -4,7 +4,7 @@ import { uploadSampleFile } from '../dev/seed/classroom/uploadSampleFile';
 import { createAccount, createBookCode, expect, getBookId, test, unwrap } from './support';
 import { getDateFromToday, getHomeworkRow, openCalendarDay } from './support/agenda';
 import { createClassWithStudents, getButton } from './support/classes';
-import { getShelfItem, openLibraryTab } from './support/library';
+import { createNotebook, getShelfItem, openLibraryTab } from './support/library';
 import {
   createClassWithStudent,
   openAttachment,
@@ -165,4 +165,25 @@ test('a student without the book redeems a code and arrives at the page', async 
   await codeField.press('Enter');
 
   await expectPage(page, '4');
+});
+
+test("a notebook is handed in from the Reader's menu", async ({ device, page }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  const { id } = await postClassMessage(teacher, classId, { text: '', homework: HOMEWORK });
+  await device.signIn(student);
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Answers');
+  await getShelfItem(page, 'Answers').click();
+  await drawLineAt(page, ANSWER_POINT);
+
+  await getButton(page, 'More').click();
+  await page.getByRole('dialog').getByText('Hand in').click();
+  const sheet = page.getByRole('dialog', { name: 'Hand in' });
+  await sheet.getByRole('button', { name: /^Rain/ }).click();
+  await sheet.getByRole('button', { name: 'Hand in', exact: true }).click();
+
+  const params = { path: { id } };
+  await expect
+    .poll(() => unwrap(teacher.api.GET('/homework/{id}/submissions', { params })))
+    .toMatchObject([{ attachments: [{ title: 'Answers', snapshotKey: expect.any(String) }] }]);
 });

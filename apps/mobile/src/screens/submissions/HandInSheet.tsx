@@ -66,7 +66,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
       onClose();
       const { isOnline } = account.connectivity.getState();
       showToast({
-        message: isOnline ? 'Sending to your teacher' : 'It goes when you are back online',
+        message: isOnline ? 'Sending to your teacher' : 'Saved to send when you are online',
       });
     },
   });

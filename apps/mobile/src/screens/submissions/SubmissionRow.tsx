@@ -3,17 +3,19 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
 import { useRootNavigation } from '../../navigation/routes';
 import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
 
 interface SubmissionRowProps {
   submission: Submission;
-  subtitle: string;
+  /** Wraps, so that both of a submission's times stay readable on a phone. */
+  details: string;
   avatarSize?: number;
 }
 
 /** Opens the work in the Reader, or on a screen of its own when it includes a recording. */
-export function SubmissionRow({ submission, subtitle, avatarSize = 40 }: SubmissionRowProps) {
+export function SubmissionRow({ submission, details, avatarSize = 40 }: SubmissionRowProps) {
   const navigation = useRootNavigation();
   const { id: submissionId, homeworkId, studentName, attachments, isLate } = submission;
 
@@ -29,7 +31,11 @@ export function SubmissionRow({ submission, subtitle, avatarSize = 40 }: Submiss
   return (
     <ListRow
       title={studentName}
-      subtitle={subtitle}
+      footer={
+        <Text variant="detail" color="mutedText">
+          {details}
+        </Text>
+      }
       leading={<Avatar name={studentName} size={avatarSize} />}
       trailing={
         <>

@@ -16,7 +16,7 @@ import { SubmissionRow } from './SubmissionRow';
 export function ToCorrectRow({ submission }: { submission: Submission }) {
   const className = useThread(submission.threadId).data?.className;
   const details = [submission.homeworkTitle, className, formatRecentTime(submission.receivedAt)];
-  return <SubmissionRow submission={submission} subtitle={details.filter(Boolean).join(' · ')} />;
+  return <SubmissionRow submission={submission} details={details.filter(Boolean).join(' · ')} />;
 }
 
 export function ToCorrectScreen() {

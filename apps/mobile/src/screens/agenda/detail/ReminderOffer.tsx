@@ -10,7 +10,7 @@ export function ReminderOffer() {
   return (
     <ListRow
       title="Turn on reminders"
-      subtitle="The afternoon before homework is due"
+      subtitle="The day before it is due"
       leading={<IconTile icon="notifications" tone="warning" />}
       trailingAction={
         <IconButton

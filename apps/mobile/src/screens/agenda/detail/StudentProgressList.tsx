@@ -71,7 +71,7 @@ function StudentRow({ student, submission, homework }: StudentProgress & { homew
     return (
       <SubmissionRow
         submission={submission}
-        subtitle={formatSubmissionTimes(submission)}
+        details={formatSubmissionTimes(submission)}
         avatarSize={AVATAR_SIZE}
       />
     );

@@ -27,7 +27,9 @@ export function AudienceField({ threads, value, error, onChange }: AudienceField
     );
   return (
     <View>
-      <Text variant="label">For</Text>
+      <Text variant="label" color="mutedText">
+        For
+      </Text>
       <ChipRow>
         {threads
           .filter(({ audienceType }) => audienceType === 'class')

@@ -24,7 +24,7 @@ export function WorkBar({ title, status, leading, children, onOpenDetails }: Wor
         <Text variant="label" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="mutedText" numberOfLines={2}>
+        <Text variant="caption" color="mutedText" numberOfLines={3}>
           {status}
         </Text>
       </Touchable>
