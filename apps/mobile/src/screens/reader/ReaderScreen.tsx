@@ -11,6 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { RootRoutes, RootScreenProps } from '../../navigation/routes';
 import type { Account } from '../../services/account';
 import { useTheme } from '../../theme';
+import { useReaderHomework } from '../submissions/reader/useReaderHomework';
 import { loadReaderDocument } from './document/documentLoaders';
 import { Reader } from './Reader';
 import { ReaderLayout } from './ReaderLayout';
@@ -39,9 +40,10 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
     staleTime: Infinity,
     gcTime: 0,
   });
+  const isReady = !useReaderHomework(params.itemType, params.itemId).isPending && !!data;
   return (
-    <Screen hasMiniPlayerSlot={!data}>
-      {data ? (
+    <Screen hasMiniPlayerSlot={!isReady}>
+      {isReady ? (
         <Reader
           key={params.itemId}
           itemType={params.itemType}

@@ -10,7 +10,7 @@ import { ReturnSheet } from '../ReturnSheet';
 import { formatSubmissionTimes } from '../submissionText';
 import { isPagedAttachment, isReturned } from '../../../services/submissions/submissionQueries';
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
-import { WorkBar } from './WorkBar';
+import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 
 export function CorrectionBar({
   homeworkId,
@@ -21,12 +21,13 @@ export function CorrectionBar({
 }) {
   const navigation = useRootNavigation();
   const [isReturning, setIsReturning] = useState(false);
-  const submissions = useSubmissions(homeworkId).data?.submissions ?? [];
+  const submissions = useSubmissions(homeworkId).data?.submissions;
   const { current, previous, next, nextToCorrect, position } = getCorrectionSteps(
-    submissions,
+    submissions ?? [],
     attachmentId,
   );
   const canReturn = useThread(current?.submission.threadId ?? '').data?.canSend;
+  if (!submissions) return <WorkBarPlaceholder />;
   if (!current) return null;
 
   function openStep(step: CorrectionStep | undefined) {

@@ -10,7 +10,7 @@ import { formatDueDate } from '../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../utils/homeworkStatus';
 import { HandInSheet } from '../HandInSheet';
 import { formatInstant } from '../submissionText';
-import { WorkBar } from './WorkBar';
+import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 
@@ -36,7 +36,8 @@ export function HandInBar({
   const [isHandingIn, setIsHandingIn] = useState(false);
   const entry = useAgendaEntry(homeworkId).data;
   const state = useSubmissions(homeworkId).data;
-  if (!entry || !state || entry.thread.archived || !isHomeworkMessage(entry.message)) return null;
+  if (entry === undefined || !state) return <WorkBarPlaceholder />;
+  if (!entry || entry.thread.archived || !isHomeworkMessage(entry.message)) return null;
 
   const { homework } = entry.message;
   const status = describeState(state);

@@ -24,7 +24,7 @@ export function WorkBar({ title, status, leading, children, onOpenDetails }: Wor
         <Text variant="label" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="mutedText" numberOfLines={3}>
+        <Text variant="caption" color="mutedText" numberOfLines={2}>
           {status}
         </Text>
       </Touchable>
@@ -33,8 +33,14 @@ export function WorkBar({ title, status, leading, children, onOpenDetails }: Wor
   );
 }
 
+/** Holds the bar's height while its content loads, so that the page does not move. */
+export function WorkBarPlaceholder() {
+  return <View style={useStyles().bar} />;
+}
+
 const useStyles = createStyles((colors) => ({
   bar: {
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

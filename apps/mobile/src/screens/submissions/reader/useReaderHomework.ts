@@ -1,0 +1,18 @@
+import { messages, threads } from '../../../database/schema/classroom';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { findAttachmentHomework, listBookLinks } from '../../../services/submissions/homeworkWork';
+import { getToday } from '../../../utils/calendarDates';
+import type { ReaderItemType } from '../../reader/document/readerDocument';
+
+/** The Reader waits for this: a bar that appeared later would move the page under the pen. */
+export function useReaderHomework(itemType: ReaderItemType, itemId: string) {
+  return useLocalQuery({
+    queryKey: ['readerHomework', itemType, itemId],
+    tables: [messages, threads],
+    read: async (database) => ({
+      owner: itemType === 'attachment' ? await findAttachmentHomework(database, itemId) : null,
+      bookLinks: itemType === 'book' ? await listBookLinks(database, itemId, getToday()) : [],
+    }),
+    gcTime: 0,
+  });
+}
