@@ -18,7 +18,8 @@ export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; s
   // Whole steps keep small changes of zoom from rendering the page again.
   const factor = Math.max(1, Math.min(Math.ceil(scale), maxFactor));
   return (
-    <SupersampledView size={page} factor={factor}>
+    // PDFKit would give a screen reader the page's text a second time.
+    <SupersampledView aria-hidden size={page} factor={factor}>
       <PdfPageView
         uri={uri}
         pageIndex={page.pageIndex}

@@ -6,6 +6,7 @@ import type { Size } from '../viewport/geometry';
 interface SupersampledViewProps {
   size: Size;
   factor: number;
+  'aria-hidden'?: boolean;
   children: ReactNode;
 }
 
@@ -13,12 +14,19 @@ interface SupersampledViewProps {
  * Lays its children out at `factor` times `size` and scales them back down. Under a zoom of the
  * same factor they are drawn pixel for pixel, and a new factor never moves them.
  */
-export function SupersampledView({ size, factor, children }: SupersampledViewProps) {
+export function SupersampledView({
+  size,
+  factor,
+  'aria-hidden': isHidden,
+  children,
+}: SupersampledViewProps) {
   const width = size.width * factor;
   const height = size.height * factor;
   return (
-    // PDFKit would give a screen reader the page's text a second time.
-    <View aria-hidden style={[styles.view, { width, height, transform: [{ scale: 1 / factor }] }]}>
+    <View
+      aria-hidden={isHidden}
+      style={[styles.view, { width, height, transform: [{ scale: 1 / factor }] }]}
+    >
       {children}
     </View>
   );
