@@ -13,7 +13,11 @@ const MAX_INDENT_DEPTH = 4;
 /** The number of entries that show above the current one. */
 const LEADING_ENTRY_COUNT = 3;
 
-export function OutlineList({ itemId, pageIndex, onOpenPage }: PageListProps & { pageIndex: number }) {
+export function OutlineList({
+  itemId,
+  pageIndex,
+  onOpenPage,
+}: PageListProps & { pageIndex: number }) {
   const styles = useStyles();
   const { outline, getPageLabel } = useBookIndex(itemId);
   if (!outline) return <SkeletonRows />;
