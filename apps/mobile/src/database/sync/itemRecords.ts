@@ -64,6 +64,9 @@ async function saveItem(transaction: Queryable, pulled: ItemData): Promise<void>
 
 async function purgeItem(transaction: Queryable, itemId: string): Promise<void> {
   if (await hasUnsentWork(transaction, itemId)) return resendItem(transaction, itemId);
+  // This device has the only file, and the end of its upload sends the item again.
+  const stored = await findAnyItem(transaction, itemId);
+  if (stored?.deletedAt === null && isAwaitingUpload(stored)) return;
   await recordPurgedFile(transaction, itemId);
   await purgeItemRows(transaction, itemId);
   await deleteItemChanges(transaction, itemId);

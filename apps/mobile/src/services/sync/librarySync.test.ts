@@ -4,9 +4,11 @@ import { createTestAdapters } from '../../../test/createTestAdapters';
 import { installFakeServer } from '../../../test/fakeServer';
 import { addNotebook } from '../../../test/libraryFixtures';
 import { createTestAccount, createTestContext } from '../../../test/testAccount';
+import { findFileItem, setUploadState } from '../../database/fileItemRepository';
 import { listDeletedItems, updateItem } from '../../database/libraryRepository';
 import { DAY_MS } from '../../database/purgeRepository';
 import { incompleteItems } from '../../database/schema/sync';
+import { itemAdapter } from '../../database/sync/itemRecords';
 import { writeSnapshot } from '../attachments/freezeAttachments';
 import { importRecording } from '../imports/importFile';
 import { LibrarySync } from './librarySync';
@@ -101,4 +103,18 @@ it('refuses to attach a notebook offline while strokes are missing', async () =>
   await account.database.insert(incompleteItems).values({ itemId: id, version: 7 });
 
   await expect(writeSnapshot(account, id)).rejects.toThrow('not on this device yet');
+});
+
+it('keeps an item that is being uploaded again when its purge is pulled', async () => {
+  const { context, sync, files } = await setUpSync();
+  const uri = files.addExternalFile('recording.m4a', 'audio');
+  const item = await importRecording(context, { uri, extension: 'm4a', durationSec: 3 }, 'Reply');
+  await setUploadState(context.database, item, 'uploading');
+  await sync.syncNow();
+
+  await itemAdapter.apply(context.database, [
+    { type: 'item', id: item.id, itemId: item.id, data: null },
+  ]);
+
+  expect(await findFileItem(context.database, item.id)).toMatchObject({ deletedAt: null });
 });
