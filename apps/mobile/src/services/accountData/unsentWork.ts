@@ -8,6 +8,8 @@ import { messageHandler } from '../messages/messageHandler';
 const SYNC_TIMEOUT_MS = 2000;
 
 export interface UnsentWork {
+  /** Annotations that could not be written to the database. Closing the account loses them. */
+  hasUnsavedWriting: boolean;
   messageCount: number;
   /** Other changes that leave by themselves once the server can be reached. */
   changeCount: number;
@@ -16,8 +18,7 @@ export interface UnsentWork {
 }
 
 /** Returns the number of library changes that remain after a short attempt to send them. */
-async function sendLibraryChanges({ annotationWriter, librarySync }: Account): Promise<number> {
-  await annotationWriter.flush();
+async function sendLibraryChanges({ librarySync }: Account): Promise<number> {
   if ((await librarySync.countPendingChanges()) === 0) return 0;
   const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
   await Promise.race([librarySync.syncNow(), timeout]);
@@ -25,6 +26,7 @@ async function sendLibraryChanges({ annotationWriter, librarySync }: Account): P
 }
 
 export async function countUnsentWork(account: Account): Promise<UnsentWork> {
+  const hasUnsavedWriting = !(await account.annotationWriter.flush());
   const libraryChangeCount = await sendLibraryChanges(account);
   // A read receipt is not the user's work.
   const queuedKinds = (await listQueuedKinds(account.database)).filter(
@@ -33,6 +35,7 @@ export async function countUnsentWork(account: Account): Promise<UnsentWork> {
   const messageCount = queuedKinds.filter((kind) => kind === messageHandler.kind).length;
   const drafts = Object.values(account.drafts.store.getState());
   return {
+    hasUnsavedWriting,
     messageCount,
     changeCount: queuedKinds.length - messageCount + libraryChangeCount,
     draftCount: drafts.filter((draft) => draft && hasDraftContent(draft)).length,
@@ -42,8 +45,9 @@ export async function countUnsentWork(account: Account): Promise<UnsentWork> {
 
 /** Returns text such as "2 messages, 1 draft", or an empty string when every count is 0. */
 export function describeUnsentWork(work: Partial<UnsentWork>): string {
-  const { messageCount, changeCount, draftCount, localFileCount } = work;
+  const { hasUnsavedWriting, messageCount, changeCount, draftCount, localFileCount } = work;
   return [
+    hasUnsavedWriting && 'your latest writing',
     messageCount && formatCount(messageCount, 'message'),
     changeCount && formatCount(changeCount, 'recent change'),
     draftCount && formatCount(draftCount, 'draft'),
