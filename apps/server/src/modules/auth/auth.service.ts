@@ -13,7 +13,7 @@ import { type AuthSession, type Profile, toProfile } from './dto/profile.dto.js'
 import { hashSecret } from './hash-secret.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { ProfilesRepository } from './profiles.repository.js';
-import { SessionsService } from './sessions.service.js';
+import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 
 @Injectable()
 export class AuthService {
@@ -53,9 +53,7 @@ export class AuthService {
 
     const profile = await this.profiles.findByEmail(email);
     const isCorrect = await verifyPassword(password, profile?.passwordHash);
-    if (!profile || !isCorrect) {
-      throw new ApiException(401, 'invalid_credentials', 'The email or password is not correct.');
-    }
+    if (!profile || !isCorrect) throw createInvalidCredentialsError();
     await this.attempts.reset(SIGN_IN_LIMIT, email);
     return this.sessions.createSession(profile, deviceName);
   }

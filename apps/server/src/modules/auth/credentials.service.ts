@@ -42,9 +42,13 @@ export class CredentialsService {
   async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest): Promise<void> {
     await this.assertPassword(user.id, request.currentPassword);
     const passwordHash = await hashPassword(request.newPassword);
-    await this.database.transaction((transaction) =>
-      this.replaceCredentials(transaction, user.id, passwordHash, user.sessionId),
-    );
+    await this.database.transaction(async (transaction) => {
+      await this.replaceCredentials(transaction, user.id, passwordHash, user.sessionId);
+      // A reset can revoke this session while the passwords are hashed, and must not be undone.
+      if (!(await this.sessionRows.hasSession(transaction, user.sessionId))) {
+        throw ApiException.unauthenticated();
+      }
+    });
   }
 
   /** An unknown email, a wrong code and an expired code take the same steps to the same error. */
@@ -76,7 +80,9 @@ export class CredentialsService {
     keptSessionId?: string,
   ): Promise<ProfileRow> {
     await this.codes.deleteByProfile(transaction, profileId);
+    // The update waits for a concurrent sign-in, so the deletion after it includes that session.
+    const profile = await this.profiles.update(profileId, { passwordHash }, transaction);
     await this.sessionRows.deleteAll(transaction, profileId, keptSessionId);
-    return this.profiles.update(profileId, { passwordHash }, transaction);
+    return profile;
   }
 }

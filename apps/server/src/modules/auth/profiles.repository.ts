@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { Database, type QueryExecutor } from '../../database/database.js';
+import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from './auth.schema.js';
 
 @Injectable()
@@ -28,6 +28,16 @@ export class ProfilesRepository {
       .where(eq(profiles.id, id))
       .returning();
     return profile!;
+  }
+
+  /** Returns the current hash, and blocks a password change until the transaction ends. */
+  async lockPasswordHash(transaction: Transaction, id: string): Promise<string | null | undefined> {
+    const [profile] = await transaction
+      .select({ passwordHash: profiles.passwordHash })
+      .from(profiles)
+      .where(eq(profiles.id, id))
+      .for('share');
+    return profile?.passwordHash;
   }
 
   async findByEmail(email: string): Promise<ProfileRow | undefined> {

@@ -30,8 +30,15 @@ export class SessionsRepository {
       .prepare('user_by_token_hash');
   }
 
-  async insert(values: typeof sessions.$inferInsert): Promise<void> {
-    await this.database.insert(sessions).values(values);
+  async insert(
+    values: typeof sessions.$inferInsert,
+    executor: QueryExecutor = this.database,
+  ): Promise<void> {
+    await executor.insert(sessions).values(values);
+  }
+
+  async hasSession(transaction: Transaction, sessionId: string): Promise<boolean> {
+    return (await transaction.$count(sessions, eq(sessions.id, sessionId))) > 0;
   }
 
   /** Also records the use, at most once an hour, so that most requests write nothing. */
