@@ -88,6 +88,17 @@ describe('sync', () => {
     expect(outcomes).toEqual(['invalid', 'accepted']);
   });
 
+  it('refuses a stroke whose canonical form exceeds the record size', async () => {
+    const points = Array(45_000).fill('1e6').join();
+    const content = `{"kind":"pen","color":"#000000","width":1,"points":[${points}]}`;
+    const data = `{"pageIndex":0,"zIndex":1,"content":${content}}`;
+
+    const outcomes = await pushChanges([{ ...createNote(), data }]);
+
+    await requestPull().expect(200);
+    expect(outcomes).toEqual(['invalid']);
+  });
+
   it('stores a note with U+0000 and half an emoji unchanged', async () => {
     const note = createNote('a\0b\ud83d');
 

@@ -123,10 +123,12 @@ export function validateChange(change: SyncChange): ValidChange | undefined {
   const { type } = change;
   const json = change.data ?? 'null';
   if (!isRecordType(type) || !hasValidIds(change)) return undefined;
-  if (Buffer.byteLength(json) > LIMITS.syncRecordMaxBytes) return undefined;
   try {
-    const data = DATA_SCHEMAS[type].parse(JSON.parse(json));
-    return { ...change, type, data: data && JSON.stringify(data) };
+    const value = DATA_SCHEMAS[type].parse(JSON.parse(json));
+    const data = value && JSON.stringify(value);
+    // The canonical form can be the longer one (1e6 becomes 1000000), and must fit in a page.
+    if (Buffer.byteLength(data ?? '') > LIMITS.syncRecordMaxBytes) return undefined;
+    return { ...change, type, data };
   } catch {
     return undefined;
   }
