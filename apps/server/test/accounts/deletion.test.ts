@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { SyncService } from '../../src/modules/sync/sync.service.js';
 import { PASSWORD, requestSignIn, setPassword } from '../support/accounts.js';
 import { createLicensedBook } from '../support/catalog-factories.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
@@ -64,6 +65,16 @@ it('frees the email for a new account', async () => {
     role: 'student',
   };
   await server.request().post('/auth/signup').send(fields).expect(201);
+});
+
+it('stores nothing from a push that was authenticated before the deletion', async () => {
+  await deleteAccount(room.member);
+
+  const request = { deviceId: 'tablet', knownVersion: 0, changes: [] };
+  const push = server.app.get(SyncService).pushChanges(room.member.id, request);
+
+  await expect(push).rejects.toMatchObject({ body: { statusCode: 401 } });
+  expect(await findTablesContaining(room.member.id)).not.toContain('sync_accounts');
 });
 
 describe('a student', () => {
@@ -167,6 +178,14 @@ describe('a teacher', () => {
     await expect(server.storage.read(key)).rejects.toThrow('ENOENT');
   });
 
+  it('has the title of withdrawn homework erased', async () => {
+    await room.removeMessage(await room.sendHomework({ title: 'Misdirected' }));
+
+    await deleteAccount(room.teacher);
+
+    expect(await findTablesContaining('Misdirected')).toEqual([]);
+  });
+
   it('has focus notes and withdrawn messages erased', async () => {
     await room.requestGroupUpdate({ focusNote: 'Confidential' }).expect(200);
     await room.removeMessage(await room.sendMessage(room.teacher, { text: 'Confidential' }));
@@ -188,4 +207,21 @@ it("erases the returned copy of a deleted student's work", async () => {
   await deleteAccount(room.member);
 
   expect(await findTablesContaining(key)).not.toContain('attachments');
+});
+
+it("deletes the teacher's snapshot of a deleted student's returned work", async () => {
+  const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+  const submission = await room.submitHomework(room.member, await room.sendHomework(), {
+    attachments: [buildAttachment({ fileKey })],
+  });
+  const { key: snapshotKey } = await createFile(server, {
+    ownerId: room.teacher.id,
+    kind: 'annotationSnapshot',
+  });
+  const attachments = [buildAttachment({ fileKey, snapshotKey })];
+  await room.requestReturn(submission, { attachments }).expect(201);
+
+  await deleteAccount(room.member);
+
+  await expect(server.storage.read(snapshotKey)).rejects.toThrow('ENOENT');
 });

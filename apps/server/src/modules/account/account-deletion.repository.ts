@@ -5,36 +5,52 @@ import { bookLicences } from '../catalog/catalog.schema.js';
 import { classes } from '../classes/classes.schema.js';
 import { files } from '../files/files.schema.js';
 import { groups } from '../groups/groups.schema.js';
-import { homeworkProgress } from '../homework/homework.schema.js';
+import { homework, homeworkProgress } from '../homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
 import { attachments, messages } from '../messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers, threads } from '../threads/threads.schema.js';
 
+function isReturnTo(transaction: Transaction, studentId: string): SQL {
+  const privateThreadIds = transaction
+    .select({ id: threads.id })
+    .from(threads)
+    .where(eq(threads.audienceId, studentId));
+  return and(eq(messages.kind, 'return'), inArray(messages.threadId, privateThreadIds))!;
+}
+
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */
 @Injectable()
 export class AccountDeletionRepository {
-  /** Returns the keys of the user's files, all of which have now expired. */
-  async deleteLibrary(transaction: Transaction, userId: string): Promise<string[]> {
+  async deleteLibrary(transaction: Transaction, userId: string): Promise<void> {
     await transaction.delete(syncAccounts).where(eq(syncAccounts.ownerId, userId));
     await transaction.delete(bookLicences).where(eq(bookLicences.ownerId, userId));
     await transaction.delete(libraryItems).where(eq(libraryItems.ownerId, userId));
+  }
+
+  /** Lists the snapshots that teachers uploaded to return work, which include the student's ink. */
+  async findReturnSnapshotKeys(transaction: Transaction, studentId: string): Promise<string[]> {
     const rows = await transaction
+      .select({ key: attachments.snapshotKey })
+      .from(attachments)
+      .innerJoin(messages, eq(messages.id, attachments.messageId))
+      .where(isReturnTo(transaction, studentId));
+    return rows.flatMap(({ key }) => key ?? []);
+  }
+
+  /** Expires the user's files and those of `otherKeys`, and returns them. */
+  expireFiles(transaction: Transaction, userId: string, otherKeys: string[]) {
+    return transaction
       .update(files)
       .set({ countsTowardQuota: false, expiresAt: sql`now()` })
-      .where(eq(files.ownerId, userId))
-      .returning({ key: files.key });
-    return rows.map((row) => row.key);
+      .where(or(eq(files.ownerId, userId), inArray(files.key, otherKeys)))
+      .returning({ key: files.key, ownerId: files.ownerId });
   }
 
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
     // A return holds a copy of the student's work.
-    const privateThreadIds = transaction
-      .select({ id: threads.id })
-      .from(threads)
-      .where(eq(threads.audienceId, studentId));
-    const isReturn = and(eq(messages.kind, 'return'), inArray(messages.threadId, privateThreadIds));
+    const isReturn = isReturnTo(transaction, studentId);
     await this.eraseMessages(transaction, or(eq(messages.senderId, studentId), isReturn)!);
     await transaction.delete(homeworkProgress).where(eq(homeworkProgress.studentId, studentId));
     await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
@@ -59,6 +75,10 @@ export class AccountDeletionRepository {
   private async eraseMessages(transaction: Transaction, condition: SQL): Promise<void> {
     const messageIds = transaction.select({ id: messages.id }).from(messages).where(condition);
     await transaction.delete(attachments).where(inArray(attachments.messageId, messageIds));
+    await transaction
+      .update(homework)
+      .set({ title: '', steps: [] })
+      .where(inArray(homework.messageId, messageIds));
 
     const threadRows = await transaction
       .selectDistinct({ threadId: messages.threadId })

@@ -36,19 +36,23 @@ export class AccountDeletionService {
   async deleteAccount(user: AuthenticatedUser, password: string): Promise<void> {
     await this.credentials.assertPassword(user.id, password);
 
-    const { classChanges, fileKeys } = await this.database.transaction(async (transaction) => {
+    const { classChanges, expiredFiles } = await this.database.transaction(async (transaction) => {
+      const snapshotKeys = await this.repository.findReturnSnapshotKeys(transaction, user.id);
       const classChanges = await this.leaveClasses(transaction, user);
-      const fileKeys = await this.repository.deleteLibrary(transaction, user.id);
+      await this.repository.deleteLibrary(transaction, user.id);
+      const expiredFiles = await this.repository.expireFiles(transaction, user.id, snapshotKeys);
       await this.anonymizeProfile(transaction, user);
-      return { classChanges, fileKeys };
+      return { classChanges, expiredFiles };
     });
 
     for (const { classId, recipientIds } of classChanges) {
       await this.realtime.publish(recipientIds, 'class.updated', { classId });
     }
     // Files that students received stay. The hourly cleanup repeats any deletion that fails here.
-    for (const key of fileKeys) {
-      await this.fileCleanup.discardUpload(user.id, key).catch((error) => this.logger.error(error));
+    for (const { key, ownerId } of expiredFiles) {
+      await this.fileCleanup
+        .discardUpload(ownerId!, key)
+        .catch((error) => this.logger.error(error));
     }
   }
 

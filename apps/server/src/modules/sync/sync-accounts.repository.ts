@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
+import { sessions } from '../auth/auth.schema.js';
 import { syncAccounts, syncDevices } from './sync.schema.js';
 
 export type SyncAccountRow = typeof syncAccounts.$inferSelect;
@@ -20,6 +21,10 @@ export class SyncAccountsRepository {
       })
       .returning();
     return account!;
+  }
+
+  async hasSessions(transaction: Transaction, ownerId: string): Promise<boolean> {
+    return (await transaction.$count(sessions, eq(sessions.profileId, ownerId))) > 0;
   }
 
   async update(transaction: Transaction, { ownerId, ...values }: SyncAccountRow): Promise<void> {

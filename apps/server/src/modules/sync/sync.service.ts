@@ -98,6 +98,10 @@ export class SyncService {
   ): Promise<Result> {
     return this.database.transaction(async (transaction) => {
       const account = await this.accounts.lock(transaction, ownerId);
+      // A write that waited for the account's deletion has just created the row again.
+      if (account.version === 0 && !(await this.accounts.hasSessions(transaction, ownerId))) {
+        throw ApiException.unauthenticated();
+      }
       const usedBytes = await this.files.getUsedBytes(ownerId, transaction);
       const freeBytes = LIMITS.storageQuotaBytes - usedBytes;
       const result = await work(new AccountWrite(transaction, account, deviceId, freeBytes));
