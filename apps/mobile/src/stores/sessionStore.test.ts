@@ -51,6 +51,7 @@ it('removes the session, database, files and image caches', async () => {
 
 it("keeps another account's data", async () => {
   const otherAccount = await signInWithData();
+  await otherAccount.close();
 
   await signOutAndRemoveData(await signInWithData(otherAccount.adapters), 'dataRemoved');
 
@@ -71,11 +72,25 @@ it('completes an interrupted removal at the next start', async () => {
 it('drops an unfinished removal when its owner signs in again', async () => {
   const account = await signInWithData();
   await scheduleDataRemoval(account.adapters.secureStore, account.session);
+  await account.close();
 
   await startSession(account.adapters.secureStore, account.session);
   await restoreSession(account.adapters);
 
   expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+});
+
+it('completes an unfinished removal after another user has signed in', async () => {
+  const account = await signInWithData();
+  await scheduleDataRemoval(account.adapters.secureStore, account.session);
+  await account.close();
+  const nextSession = createTestSession();
+
+  await startSession(account.adapters.secureStore, nextSession);
+  await restoreSession(account.adapters);
+
+  expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+  expect(useSessionStore.getState().session).toEqual(nextSession);
 });
 
 it('stores no session for a profile that arrives during sign-out', async () => {

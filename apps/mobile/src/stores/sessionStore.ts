@@ -63,7 +63,7 @@ export async function restoreSession(adapters: PlatformAdapters): Promise<void> 
 
 export function startSession(secureStore: SecureStore, session: Session): Promise<void> {
   return storageMutex.runExclusive(async () => {
-    await cancelDataRemoval(secureStore);
+    await cancelDataRemoval(secureStore, session);
     await saveSession(secureStore, session);
     useSessionStore.setState({ ...SIGNED_OUT, session });
   });

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { PlatformAdapters } from '../../platform/adapters';
 import type { SecureStore } from '../../platform/secureStore';
 import { getStorageId, getStoragePaths } from '../accountContext';
-import { removeSession, type Session } from '../session';
+import { loadSession, removeSession, type Session } from '../session';
 
 const SCHEDULED_REMOVAL_KEY = 'deskleaf.scheduledRemoval';
 
@@ -12,9 +12,10 @@ export function scheduleDataRemoval(secureStore: SecureStore, session: Session):
   return secureStore.setItem(SCHEDULED_REMOVAL_KEY, getStorageId(session));
 }
 
-/** Call before a sign-in: a removal that ran later would delete the new session's work. */
-export function cancelDataRemoval(secureStore: SecureStore): Promise<void> {
-  return secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
+/** Call before a sign-in: a removal of the same account that ran later would delete its new work. */
+export async function cancelDataRemoval(secureStore: SecureStore, session: Session): Promise<void> {
+  const storageId = await secureStore.getItem(SCHEDULED_REMOVAL_KEY);
+  if (storageId === getStorageId(session)) await secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
 }
 
 /** The account must be closed. Publishers' files stay, since every account shares them. */
@@ -27,12 +28,13 @@ export async function runScheduledDataRemoval({
   if (!storageId) return;
 
   const { databaseName, directoryPath } = getStoragePaths(storageId);
-  await removeSession(secureStore);
+  const storedSession = await loadSession(secureStore);
+  if (storedSession && getStorageId(storedSession) === storageId) await removeSession(secureStore);
   // A missing database cannot be deleted, and closing also removes a crashed run's write-ahead log.
   const connection = await sqlite.openConnection(databaseName);
   await connection.runScript('PRAGMA journal_mode = DELETE').finally(() => connection.close());
   await sqlite.deleteDatabase(databaseName);
   await files.remove(directoryPath);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-  await cancelDataRemoval(secureStore);
+  await secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
 }
