@@ -11,10 +11,7 @@ import {
 
 test.use({ viewport: VIEWPORTS.tablet });
 
-test('acceptance check 2: a stroke on page 3 of a squared notebook survives a restart', async ({
-  device,
-  page,
-}) => {
+test('a stroke on page 3 of a squared notebook survives a restart', async ({ device, page }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');
   await createNotebook(page, 'Geometry', { paper: 'Squared', pageCount: 10 });
