@@ -31,7 +31,7 @@ export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
     : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <View style={[styles.anchor, position]}>
-      <View role="status" style={styles.toast}>
+      <View role="status" style={[styles.toast, !action && styles.passiveToast]}>
         <Text variant="detail" color="background" style={styles.message}>
           {message}
         </Text>
@@ -68,8 +68,13 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
+    // Sets the dark theme's pale toast apart from a white page.
+    borderWidth: 1,
+    borderColor: colors.background,
     backgroundColor: colors.text,
   },
+  // A stroke that starts on a toast must still reach the page.
+  passiveToast: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: 14 },
   action: { alignItems: 'center', justifyContent: 'center' },
 }));
