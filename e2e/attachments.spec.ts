@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 
 import { uploadSampleFile } from '../dev/seed/classroom/uploadSampleFile';
 import { expect, test } from './support';
+import { expectPlaybackToAdvance } from './support/extras';
+import { importMedia, SAMPLE_PATHS } from './support/imports';
 import { chooseItemOption, createNotebook, getShelfItem, openLibraryTab } from './support/library';
 import {
   attachItem,
@@ -112,4 +114,21 @@ test('a copy that the student annotated stays, read-only, after they leave the c
 
   await expectInk(page, LATER_POINT);
   await expect(page.getByText('Read-only', { exact: true })).toBeVisible();
+});
+
+test('an attached video plays for its recipient', async ({ device, page, createDevice }) => {
+  const { teacher, student } = await createClassWithStudent();
+  await device.signIn(teacher);
+  await openLibraryTab(page, 'Media');
+  await importMedia(page, 'video', SAMPLE_PATHS.video);
+  await openThread(page);
+  await attachItem(page, 'Media', 'rain-in-a-jar');
+  await sendText(page, 'Watch this');
+  const studentDevice = await createDevice();
+  await studentDevice.signIn(student);
+  await openThread(studentDevice.page);
+
+  await openAttachment(studentDevice.page, 'rain-in-a-jar');
+
+  await expectPlaybackToAdvance(studentDevice.page, 'video');
 });

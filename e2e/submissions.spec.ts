@@ -4,6 +4,7 @@ import { uploadSampleFile } from '../dev/seed/classroom/uploadSampleFile';
 import { createAccount, createBookCode, expect, getBookId, test, unwrap } from './support';
 import { getDateFromToday, getHomeworkRow, openCalendarDay } from './support/agenda';
 import { createClassWithStudents, getButton } from './support/classes';
+import { connectMicrophone, recordAudio } from './support/imports';
 import { createNotebook, getShelfItem, openLibraryTab } from './support/library';
 import {
   createClassWithStudent,
@@ -186,4 +187,22 @@ test("a notebook is handed in from the Reader's menu", async ({ device, page }) 
   await expect
     .poll(() => unwrap(teacher.api.GET('/homework/{id}/submissions', { params })))
     .toMatchObject([{ attachments: [{ title: 'Answers', snapshotKey: expect.any(String) }] }]);
+});
+
+test('a spoken answer is recorded and handed in', async ({ device, page }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  const { id } = await postClassMessage(teacher, classId, { text: '', homework: HOMEWORK });
+  await device.signIn(student);
+  await connectMicrophone(page);
+  await getHomeworkRow(page, 'Rain').click();
+
+  await getButton(page, 'Hand in').click();
+  await page.getByRole('button', { name: 'Record answer' }).click();
+  await recordAudio(page, 'My answer');
+  await getButton(page, 'Add').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Hand in', exact: true }).click();
+
+  await expect
+    .poll(() => unwrap(teacher.api.GET('/homework/{id}/submissions', { params: { path: { id } } })))
+    .toMatchObject([{ attachments: [{ type: 'audio', title: 'My answer' }] }]);
 });

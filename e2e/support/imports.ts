@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 const DEV_DIRECTORY = resolve(__dirname, '../../dev');
 
@@ -83,6 +83,14 @@ export async function connectMicrophone(page: Page): Promise<void> {
       return output.stream;
     };
   });
+}
+
+/** Records at least one second in the open recording sheet, and names the recording. */
+export async function recordAudio(page: Page, title: string): Promise<void> {
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await expect(page.getByRole('timer')).toHaveText(/^0:(?!00)\d\d$/);
+  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await page.getByLabel('Title', { exact: true }).fill(title);
 }
 
 export async function denyMicrophone(page: Page): Promise<void> {

@@ -90,3 +90,18 @@ it('asks for the password again when the server ends the session', async () => {
 
   expect(await screen.findByLabelText('Email')).toHaveDisplayValue('student@school.example');
 });
+
+it('leaves no reminder on a signed-out device', async () => {
+  const adapters = createTestAdapters();
+  await adapters.notifications.schedule({
+    id: 'a',
+    title: 'Fractions',
+    body: '',
+    date: new Date(),
+  });
+
+  render(<App adapters={adapters} />);
+
+  await screen.findByLabelText('Email');
+  await waitFor(() => expect(adapters.notifications.listNotifications()).toEqual([]));
+});
