@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormPasswordField } from '../../components/FormPasswordField';
 import { FormTextField } from '../../components/FormTextField';
+import { NewPasswordField } from '../../components/NewPasswordField';
 import { useFieldRefusal } from '../../hooks/useFieldRefusal';
 import type { AuthRoutes } from '../../navigation/routes';
 import { signInWithCode } from '../../services/session';
@@ -70,12 +70,10 @@ export function CodeSignInScreen({
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}
       />
-      <FormPasswordField
+      <NewPasswordField
         control={control}
         name="newPassword"
         label="New password"
-        placeholder={`At least ${LIMITS.passwordMinLength} characters`}
-        autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submit}
       />

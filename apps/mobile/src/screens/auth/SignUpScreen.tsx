@@ -1,4 +1,4 @@
-import { ApiError, LIMITS } from '@deskleaf/api-client';
+import { ApiError } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useController, useForm } from 'react-hook-form';
@@ -7,8 +7,8 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormPasswordField } from '../../components/FormPasswordField';
 import { FormTextField } from '../../components/FormTextField';
+import { NewPasswordField } from '../../components/NewPasswordField';
 import { OptionCards } from '../../components/OptionCards';
 import { Text } from '../../components/Text';
 import type { AuthRoutes } from '../../navigation/routes';
@@ -102,12 +102,10 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         onSubmitEditing={() => setFocus('email')}
       />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
-      <FormPasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label="Password"
-        placeholder={`At least ${LIMITS.passwordMinLength} characters`}
-        autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submit}
       />

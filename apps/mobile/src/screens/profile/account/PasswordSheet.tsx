@@ -1,4 +1,4 @@
-import { LIMITS, unwrap } from '@deskleaf/api-client';
+import { unwrap } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FormPasswordField } from '../../../components/FormPasswordField';
+import { NewPasswordField } from '../../../components/NewPasswordField';
 import { Sheet } from '../../../components/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -59,12 +60,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}
       />
-      <FormPasswordField
+      <NewPasswordField
         control={control}
         name="newPassword"
         label="New password"
-        placeholder={`At least ${LIMITS.passwordMinLength} characters`}
-        autoComplete="new-password"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('repeatedPassword')}
