@@ -15,24 +15,11 @@ import {
   postClassMessage,
   sendText,
 } from './support/messages';
-import { createLine } from './support/pointers';
-import {
-  drawWithStylus,
-  expectInk,
-  expectNoInk,
-  expectPage,
-  selectTool,
-  waitUntilSaved,
-} from './support/reader';
+import { expectInk, expectNoInk, expectPage } from './support/reader';
+import { drawLineAt } from './support/submissions';
 
 const SENT_POINT = { x: 0.5, y: 0.3 };
 const LATER_POINT = { x: 0.5, y: 0.6 };
-
-async function drawThrough(page: Page, { y }: { y: number }): Promise<void> {
-  await selectTool(page, 'Pen');
-  await drawWithStylus(page, createLine({ x: 0.2, y }, { x: 0.8, y }));
-  await waitUntilSaved(page);
-}
 
 function goBack(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Back' }).click();
@@ -48,7 +35,7 @@ test('a sent notebook keeps its strokes after the sender edits and deletes the o
   await openLibraryTab(page, 'Notebooks');
   await createNotebook(page, 'Fractions', { paper: 'Squared' });
   await getShelfItem(page, 'Fractions').click();
-  await drawThrough(page, SENT_POINT);
+  await drawLineAt(page, SENT_POINT);
   await goBack(page);
   await openThread(page);
   await device.goOffline();
@@ -59,7 +46,7 @@ test('a sent notebook keeps its strokes after the sender edits and deletes the o
 
   await openLibraryTab(page, 'Notebooks');
   await getShelfItem(page, 'Fractions').click();
-  await drawThrough(page, LATER_POINT);
+  await drawLineAt(page, LATER_POINT);
   await goBack(page);
   await chooseItemOption(page, 'Fractions', 'Delete');
   await expect(getShelfItem(page, 'Fractions')).toBeHidden();
@@ -103,7 +90,7 @@ test('a copy that the student annotated stays, read-only, after they leave the c
   await device.signIn(student);
   await openThread(page);
   await openAttachment(page, 'Water cycle diagram');
-  await drawThrough(page, LATER_POINT);
+  await drawLineAt(page, LATER_POINT);
   await goBack(page);
 
   const params = { path: { id: classId, studentId: student.profile.id } };
