@@ -3,6 +3,11 @@ import { type Browser, type BrowserContextOptions, expect, type Page } from '@pl
 import type { Credentials } from '../../dev/stack/api';
 import { type ApiProxy, startApiProxy } from './apiProxy';
 import { getStack } from './stack';
+import {
+  installStatementFaults,
+  STATEMENT_FAULT_KEY,
+  type StatementFault,
+} from './statementFaults';
 import { reportUnexpectedTextNodes } from './textNodes';
 
 export const VIEWPORTS = {
@@ -48,6 +53,31 @@ export class Device {
     await this.reportNetworkState(true);
   }
 
+  /** Makes the first matching SQL statement wait, and with it every later one, until `clearFaults`. */
+  async holdStatements(pattern: RegExp): Promise<void> {
+    await this.setStatementFault({ effect: 'hold', pattern: pattern.source });
+  }
+
+  /** Makes matching SQL statements fail until `clearFaults`. */
+  async failStatements(pattern: RegExp): Promise<void> {
+    await this.setStatementFault({ effect: 'fail', pattern: pattern.source });
+  }
+
+  /** Leaves matching API requests unanswered. After `clearFaults`, new ones reach the server. */
+  async holdRequests(urlPattern: RegExp): Promise<void> {
+    await this.page.route(urlPattern, () => undefined);
+  }
+
+  /** Answers matching API requests with status 500 until `clearFaults`. */
+  async failRequests(urlPattern: RegExp): Promise<void> {
+    await this.page.route(urlPattern, (route) => route.fulfill({ status: 500 }));
+  }
+
+  async clearFaults(): Promise<void> {
+    await this.setStatementFault(null);
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
   /** Signs in on the sign-in screen and waits for the tabs. */
   async signIn({ email, password }: Credentials): Promise<void> {
     await this.page.getByLabel('Email', { exact: true }).fill(email);
@@ -63,6 +93,13 @@ export class Device {
   async close(): Promise<void> {
     await this.page.context().close();
     this.proxy.close();
+  }
+
+  private async setStatementFault(fault: StatementFault | null): Promise<void> {
+    await this.page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+      STATEMENT_FAULT_KEY,
+      JSON.stringify(fault),
+    ] as const);
   }
 
   // Playwright's offline mode would also block the app's own code, which a phone has installed.
@@ -96,6 +133,7 @@ export async function installDevice(browser: Browser, options: BrowserContextOpt
       get: () => localStorage.getItem(key) !== 'true',
     });
   }, OFFLINE_KEY);
+  await context.addInitScript(installStatementFaults, STATEMENT_FAULT_KEY);
   await context.addInitScript(reportUnexpectedTextNodes);
   return new Device(await context.newPage(), proxy);
 }

@@ -1,16 +1,19 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Browser, CDPSession, Page } from '@playwright/test';
+import { type Browser, type CDPSession, expect, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { findAccessibilityViolations } from './accessibility';
 import { VIEWPORTS } from './device';
+import { setTextScale } from './textScale';
 
 type Size = keyof typeof VIEWPORTS;
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
 const SETTLE_INTERVAL_MS = 200;
 const MAX_SETTLE_ATTEMPTS = 5;
+const LARGE_TEXT_SCALE = 2;
 const SAFE_AREA_INSETS = {
   phone: { top: 47, bottom: 34 },
   tablet: { top: 24, bottom: 20 },
@@ -57,7 +60,17 @@ async function emulateSize(page: Page, session: CDPSession, size: Size): Promise
   await page.setViewportSize(VIEWPORTS[size]);
 }
 
-/** Writes screenshots/<name>/<size>-<scheme>.png, and all of them in screenshots/<name>.png. */
+async function takeLargeTextScreenshot(page: Page): Promise<Buffer> {
+  await setTextScale(page, LARGE_TEXT_SCALE);
+  const image = await takeSettledScreenshot(page);
+  await setTextScale(page, 1);
+  return image;
+}
+
+/**
+ * Writes screenshots/<name>/<size>-<scheme>.png, and all of them in screenshots/<name>.png.
+ * An accessibility violation in any of them fails the scenario, which still runs to its end.
+ */
 export async function captureScreenshots(browser: Browser, page: Page, name: string) {
   const sizes = selectValues('SIZES', Object.keys(VIEWPORTS) as Size[]);
   const schemes = selectValues('SCHEMES', ['light', 'dark']);
@@ -66,6 +79,7 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
 
   const rows = schemes.map((): Buffer[] => []);
+  const violations = new Set<string>();
   for (const size of sizes) {
     await emulateSize(page, session, size);
     for (const [rowIndex, colorScheme] of schemes.entries()) {
@@ -73,8 +87,11 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
       const image = await takeSettledScreenshot(page);
       await writeFile(join(OUTPUT_DIRECTORY, name, `${size}-${colorScheme}.png`), image);
       rows[rowIndex]?.push(image);
+      for (const violation of await findAccessibilityViolations(page)) violations.add(violation);
     }
+    if (size === 'phone') rows.at(-1)?.push(await takeLargeTextScreenshot(page));
   }
+  expect.soft([...violations], `accessibility violations in "${name}"`).toEqual([]);
 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
   await page.setViewportSize(initialViewport);
