@@ -79,6 +79,7 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
 
   const rows = schemes.map((): Buffer[] => []);
+  const largeTextImages: Buffer[] = [];
   const violations = new Set<string>();
   for (const size of sizes) {
     await emulateSize(page, session, size);
@@ -89,8 +90,9 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
       rows[rowIndex]?.push(image);
       for (const violation of await findAccessibilityViolations(page)) violations.add(violation);
     }
-    if (size === 'phone') rows.at(-1)?.push(await takeLargeTextScreenshot(page));
+    if (size === 'phone') largeTextImages.push(await takeLargeTextScreenshot(page));
   }
+  rows.at(-1)?.push(...largeTextImages);
   expect.soft([...violations], `accessibility violations in "${name}"`).toEqual([]);
 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
