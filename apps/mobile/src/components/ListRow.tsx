@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { createStyles, radii, spacing, type ColorName } from '../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,16 +35,17 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const bodyStyle = [styles.body, !!leadingAction && styles.bodyAfterAction];
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="detail" color="mutedText" numberOfLines={1}>
+          <Text variant="detail" color="mutedText" numberOfLines={hasLargeText ? 3 : 1}>
             {subtitle}
           </Text>
         )}

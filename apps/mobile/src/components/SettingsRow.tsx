@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,19 +26,21 @@ export function SettingsRow({
   trailing,
   ...touchableProps
 }: SettingsRowProps) {
+  const { hasLargeText } = useLayout();
   const hasChevron = trailing === undefined && !!touchableProps.onPress && !isDestructive;
   const content = (
     <>
       <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />
       <View style={styles.texts}>
         <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
+        {value && hasLargeText && <Text color="mutedText">{value}</Text>}
         {description && (
           <Text variant="detail" color="mutedText">
             {description}
           </Text>
         )}
       </View>
-      {value && (
+      {value && !hasLargeText && (
         <Text color="mutedText" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -1,10 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { createStyles, fontFamilies, MAX_FONT_SCALE, radii, spacing, useTheme } from '../theme';
-import { FieldError } from './FieldError';
+import { createStyles, fontFamilies, MAX_FONT_SCALE, spacing, useTheme } from '../theme';
+import { FieldLayout, useFieldBoxStyle } from './FieldLayout';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { IsCoveredContext } from './overlay/coveredContext';
+
+// A native input gives up the focus, and closes the keyboard, only when it is not editable.
+const COVERED_PROPS = { editable: false, tabIndex: -1 } as const;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -34,14 +37,16 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isCovered = use(IsCoveredContext);
+  const boxStyle = useFieldBoxStyle({ isFocused, isInvalid: !!error });
   return (
-    <View style={[styles.field, containerStyle]}>
-      {!isLabelHidden && (
-        <Text variant="label" color="mutedText">
-          {label}
-        </Text>
-      )}
-      <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+    <FieldLayout
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      error={error}
+      style={containerStyle}
+    >
+      <View style={[boxStyle, styles.box]}>
         {icon && <Icon name={icon} size={20} color="mutedText" />}
         <TextInput
           aria-label={label}
@@ -58,34 +63,16 @@ export function TextField({
             onBlur?.(event);
           }}
           {...inputProps}
+          {...(isCovered && COVERED_PROPS)}
         />
         {trailing}
       </View>
-      <FieldError message={error} />
-      {hint && !error && (
-        <Text variant="caption" color="mutedText">
-          {hint}
-        </Text>
-      )}
-    </View>
+    </FieldLayout>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.gap,
-    paddingRight: spacing.xs,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-  },
-  focusedBox: { borderColor: colors.primary },
-  invalidBox: { borderColor: colors.error },
+  box: { paddingRight: spacing.xs },
   input: {
     flex: 1,
     minWidth: 0,

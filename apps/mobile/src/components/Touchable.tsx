@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,13 +8,18 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../theme';
+import { IsCoveredContext } from './overlay/coveredContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// Android's ReactViewManager clears a view's focusability only through `accessible`.
+const COVERED_PROPS = { accessible: false, tabIndex: -1 } as const;
+
 /** The base of every control: a full-size touch target with pressed and disabled feedback. */
 export function Touchable({ style, role = 'button', disabled, ...props }: TouchableProps) {
+  const isCovered = use(IsCoveredContext);
   return (
     <Pressable
       role={role}
@@ -25,6 +31,7 @@ export function Touchable({ style, role = 'button', disabled, ...props }: Toucha
         disabled && styles.disabled,
       ]}
       {...props}
+      {...(isCovered && COVERED_PROPS)}
     />
   );
 }

@@ -4,6 +4,7 @@ export const radii = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FORM_WIDTH = 600;
+export const LARGE_FONT_SCALE = 1.4;
 export const MAX_FONT_SCALE = 2;
 export const MOTION_DURATION_MS = 250;
 

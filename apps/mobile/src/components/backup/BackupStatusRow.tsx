@@ -22,7 +22,7 @@ export function BackupStatusRow() {
       aria-busy={sync.isPending}
       trailing={
         sync.isPending ? (
-          <ActivityIndicator color={colors.primary} />
+          <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
           <Icon name="refresh" size={20} color="mutedText" />
         )

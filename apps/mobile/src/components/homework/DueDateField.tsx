@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
-import { createStyles, radii, spacing } from '../../theme';
 import { formatDay } from '../../utils/calendarDates';
-import { FieldError } from '../FieldError';
+import { FieldLayout, useFieldBoxStyle } from '../FieldLayout';
 import { Icon } from '../Icon';
 import { MonthCalendar } from '../MonthCalendar';
 import { Sheet } from '../Sheet';
@@ -26,27 +25,20 @@ export function DueDateField({
   onChange,
   style,
 }: DueDateFieldProps) {
-  const styles = useStyles();
+  const boxStyle = useFieldBoxStyle({ isInvalid: !!error });
   const [isPicking, setIsPicking] = useState(false);
   const dateText = formatDay(value, useToday());
   return (
-    <View style={[styles.field, style]}>
-      <Text variant="label" color="mutedText">
-        {label}
-      </Text>
+    <FieldLayout label={label} error={error} style={style}>
       <Touchable
         aria-label={`${label}: ${dateText}`}
-        style={[styles.box, !!error && styles.invalidBox]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPicking(true);
-        }}
+        style={boxStyle}
+        onPress={() => setIsPicking(true)}
       >
         <Icon name="calendar-outline" size={20} color={error ? 'error' : 'primary'} />
         <Text style={styles.date}>{dateText}</Text>
         <Icon name="chevron-down" size={18} color="mutedText" />
       </Touchable>
-      <FieldError message={error} />
       {isPicking && (
         <Sheet title={label} onClose={() => setIsPicking(false)}>
           <MonthCalendar
@@ -58,23 +50,10 @@ export function DueDateField({
           />
         </Sheet>
       )}
-    </View>
+    </FieldLayout>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 48,
-    paddingHorizontal: spacing.gap,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-  },
-  invalidBox: { borderColor: colors.error },
+const styles = StyleSheet.create({
   date: { flex: 1 },
-}));
+});

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { resolveConfirmation, useOverlayStore } from '../../stores/overlayStore';
-import { spacing } from '../../theme';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
@@ -13,25 +11,14 @@ export function ConfirmationSheet() {
   return (
     <Sheet title={confirmation.title} onClose={cancel}>
       <Text color="mutedText">{confirmation.message}</Text>
-      <View style={styles.actions}>
-        <Button
-          label={confirmation.cancelLabel ?? 'Cancel'}
-          variant="neutral"
-          style={styles.action}
-          onPress={cancel}
-        />
+      <ButtonRow>
+        <Button label={confirmation.cancelLabel ?? 'Cancel'} variant="neutral" onPress={cancel} />
         <Button
           label={confirmation.confirmLabel}
           variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-          style={styles.action}
           onPress={() => resolveConfirmation(true)}
         />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.gap },
-  action: { flex: 1 },
-});

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { dismissToast, resolveConfirmation, useOverlayStore } from '../../stores/overlayStore';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { IsCoveredContext } from './coveredContext';
 import { ToastBar } from './ToastBar';
 
 /**
@@ -23,9 +24,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View aria-hidden={hasLayers} collapsable={false} style={styles.content}>
+      <Layer isCovered={hasLayers} style={styles.content}>
         {children}
-      </View>
+      </Layer>
       <LayerStack />
       <ConfirmationSheet />
       <ToastBar isSheetOpen={hasLayers} />
@@ -36,15 +37,28 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 function LayerStack() {
   const layerEntries = Object.entries(useOverlayStore((state) => state.layers));
   return layerEntries.map(([layerId, content], index) => (
-    <View
+    <Layer
       key={layerId}
-      aria-hidden={index < layerEntries.length - 1}
-      collapsable={false}
+      isCovered={index < layerEntries.length - 1}
       style={StyleSheet.absoluteFill}
     >
       {content}
-    </View>
+    </Layer>
   ));
+}
+
+interface LayerProps {
+  isCovered: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function Layer({ isCovered, style, children }: LayerProps) {
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={style}>
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,7 @@ export function InlineVideo({ title, file, durationSec, posterUri, style }: Inli
           {posterUri ? (
             <>
               <Image
+                alt=""
                 source={{ uri: posterUri }}
                 cachePolicy="memory"
                 contentFit="cover"

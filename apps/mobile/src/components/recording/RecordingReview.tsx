@@ -1,13 +1,12 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { updateItem, type LibraryItem } from '../../database/libraryRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { getAudioTrack } from '../../services/library/itemFiles';
-import { spacing } from '../../theme';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { AudioControl } from '../playback/AudioControl';
 import { TextField } from '../TextField';
 
@@ -51,25 +50,10 @@ export function RecordingReview({ item, submitLabel, ...actions }: RecordingRevi
           saveTitle.mutate(text);
         }}
       />
-      <View style={styles.buttons}>
-        <Button
-          label="Record again"
-          variant="neutral"
-          style={styles.button}
-          onPress={() => recordAgain.mutate()}
-        />
-        <Button
-          label={submitLabel}
-          isLoading={submit.isPending}
-          style={styles.button}
-          onPress={() => submit.mutate()}
-        />
-      </View>
+      <ButtonRow>
+        <Button label="Record again" variant="neutral" onPress={() => recordAgain.mutate()} />
+        <Button label={submitLabel} isLoading={submit.isPending} onPress={() => submit.mutate()} />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

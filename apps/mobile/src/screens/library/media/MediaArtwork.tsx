@@ -77,6 +77,7 @@ export function VideoThumbnailButton(props: VideoThumbnailButtonProps) {
       onPress={onPress}
     >
       <Image
+        alt=""
         source={{ uri: posterUri }}
         cachePolicy="memory"
         contentFit="cover"
