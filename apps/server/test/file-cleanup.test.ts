@@ -25,7 +25,7 @@ async function runCleanupAfter(dayCount: number) {
 }
 
 async function isStored(key: string) {
-  const paths = await readdir(server.config.storageDirectory, { recursive: true });
+  const paths = await readdir(server.storageDirectory, { recursive: true });
   return paths.some((path) => path.includes(key));
 }
 

@@ -49,7 +49,7 @@ async function sendPartialChunk(upload: TestUpload, start: number, sentBytes: nu
 }
 
 function listParts(upload: TestUpload) {
-  return readdir(join(server.config.storageDirectory, 'parts', upload.key)).catch(() => []);
+  return readdir(join(server.storageDirectory, 'parts', upload.key)).catch(() => []);
 }
 
 describe('PUT /files/:key', () => {

@@ -76,6 +76,8 @@ export const LIMITS = {
 
   jsonBodyMaxBytes: 256 * 1024,
   jsonMaxDepth: 16,
+  // Node's default of five minutes is too short for one upload chunk on a crowded school network.
+  requestTimeoutMin: 15,
 
   attemptWindowSec: 15 * 60,
   signInMaxAttempts: 10,

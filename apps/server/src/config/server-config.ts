@@ -1,6 +1,7 @@
-import { resolve } from 'node:path';
 import { z } from 'zod';
 import { normalizeCode } from '../common/normalize-code.js';
+import { createConfigError, parseEnvironment } from './parse-environment.js';
+import { loadStorageConfig, type StorageConfig } from './storage-config.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
@@ -9,10 +10,11 @@ export abstract class ServerConfig {
   abstract readonly databaseUrl: string;
   abstract readonly host: string;
   abstract readonly port: number;
-  abstract readonly storageDirectory: string;
+  abstract readonly storage: StorageConfig;
   abstract readonly corsOrigins: string[];
   abstract readonly logLevel: (typeof LOG_LEVELS)[number];
   abstract readonly trustedProxyCount: number;
+  abstract readonly shutdownTimeoutSec: number;
   abstract readonly mail?: { smtpUrl: string; from: string };
   /** Normalized like a typed code. */
   abstract readonly teacherSignUpCode?: string;
@@ -28,7 +30,6 @@ const databaseSchema = z.object({
 const environmentSchema = databaseSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  STORAGE_DIRECTORY: z.string({ error: 'must be the path of the directory that stores files' }),
   CORS_ORIGINS: z
     .string()
     .default('')
@@ -40,6 +41,7 @@ const environmentSchema = databaseSchema.extend({
     .int()
     .min(0)
     .default(0),
+  SHUTDOWN_TIMEOUT_SEC: z.coerce.number().int().min(1).max(3600).default(25),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' })
     .optional(),
@@ -51,18 +53,9 @@ const environmentSchema = databaseSchema.extend({
     .optional(),
 });
 
-function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
-  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = schema.safeParse(Object.fromEntries(nonEmptyVariables));
-  if (result.success) return result.data;
-
-  const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
-  throw new Error(`Invalid configuration. ${problems.join('; ')}`);
-}
-
 function getMailConfig(smtpUrl?: string, from?: string): ServerConfig['mail'] {
   if (!smtpUrl) return undefined;
-  if (!from) throw new Error('Invalid configuration. MAIL_FROM: is required with SMTP_URL');
+  if (!from) throw createConfigError('MAIL_FROM: is required with SMTP_URL');
   return { smtpUrl, from };
 }
 
@@ -76,10 +69,11 @@ export function loadConfig(environment = process.env): ServerConfig {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
-    storageDirectory: resolve(variables.STORAGE_DIRECTORY),
+    storage: loadStorageConfig(environment),
     corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUST_PROXY,
+    shutdownTimeoutSec: variables.SHUTDOWN_TIMEOUT_SEC,
     mail: getMailConfig(variables.SMTP_URL, variables.MAIL_FROM),
     teacherSignUpCode: variables.TEACHER_SIGNUP_CODE,
   };

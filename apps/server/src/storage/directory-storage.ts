@@ -3,12 +3,8 @@ import { createReadStream } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { isUUID } from 'class-validator';
 import { type ByteRange, FileStorage } from './file-storage.js';
-
-function assertUuid(key: string): void {
-  if (!isUUID(key)) throw new Error(`key ${JSON.stringify(key)} is not a UUID`);
-}
+import { getObjectPath, getPartPath, getPartsPrefix } from './storage-paths.js';
 
 async function syncPath(path: string): Promise<void> {
   const handle = await open(path);
@@ -73,16 +69,14 @@ export class DirectoryStorage extends FileStorage {
   }
 
   private getObjectPath(key: string): string {
-    assertUuid(key);
-    return join(this.rootDirectory, 'objects', key.slice(0, 2), key);
+    return join(this.rootDirectory, getObjectPath(key));
   }
 
   private getPartsDirectory(key: string): string {
-    assertUuid(key);
-    return join(this.rootDirectory, 'parts', key);
+    return join(this.rootDirectory, getPartsPrefix(key));
   }
 
   private getPartPath(key: string, partIndex: number): string {
-    return join(this.getPartsDirectory(key), String(partIndex));
+    return join(this.rootDirectory, getPartPath(key, partIndex));
   }
 }

@@ -10,8 +10,13 @@ export interface ByteRange {
 export abstract class FileStorage {
   abstract write(key: string, content: Readable | Uint8Array): Promise<void>;
 
-  /** Stores one part of a multipart upload, replacing any earlier part with that index. */
-  abstract writePart(key: string, partIndex: number, content: Readable): Promise<void>;
+  /** Stores one part, replacing any with that index. All but the last have at least 5 MiB. */
+  abstract writePart(
+    key: string,
+    partIndex: number,
+    content: Readable,
+    sizeBytes: number,
+  ): Promise<void>;
 
   /** Writes the object from parts 0 to partCount - 1, which remain until `deleteParts`. */
   abstract joinParts(key: string, partCount: number): Promise<void>;

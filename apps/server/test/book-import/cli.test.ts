@@ -28,7 +28,7 @@ async function importAndRedeem(...importArguments: string[]) {
 }
 
 async function countStoredItems() {
-  const paths = await readdir(server.config.storageDirectory, { recursive: true });
+  const paths = await readdir(server.storageDirectory, { recursive: true });
   return {
     fileCount: paths.filter((path) => /[\da-f-]{36}/.test(path)).length,
     bookCount: await server.database.$count(catalogBooks),

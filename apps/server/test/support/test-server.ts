@@ -15,6 +15,9 @@ import { createTestDatabase } from './test-database.js';
 export class TestServer {
   app!: INestApplication;
   config!: ServerConfig;
+  /** The variables that start another process on the same data. */
+  environment!: NodeJS.ProcessEnv;
+  storageDirectory!: string;
   url!: string;
   dropDatabase!: () => Promise<void>;
   readonly logLines: string[] = [];
@@ -36,11 +39,13 @@ export class TestServer {
   async start(environment: NodeJS.ProcessEnv = {}) {
     const database = await createTestDatabase(inject('templateDatabaseName'));
     this.dropDatabase = database.drop;
-    this.config = loadConfig({
+    this.storageDirectory = await mkdtemp(join(tmpdir(), 'deskleaf-test-'));
+    this.environment = {
       DATABASE_URL: database.url,
-      STORAGE_DIRECTORY: await mkdtemp(join(tmpdir(), 'deskleaf-test-')),
+      STORAGE_DIRECTORY: this.storageDirectory,
       ...environment,
-    });
+    };
+    this.config = loadConfig(this.environment);
     await this.listen();
   }
 
@@ -58,7 +63,7 @@ export class TestServer {
   async stop() {
     await this.app.close();
     await this.dropDatabase();
-    await rm(this.config.storageDirectory, { recursive: true });
+    await rm(this.storageDirectory, { recursive: true });
   }
 
   private async listen() {

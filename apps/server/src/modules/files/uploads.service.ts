@@ -103,9 +103,13 @@ export class UploadsService {
   }
 
   /** Holds no lock or connection: a stalled request must not block its own retry. */
-  private async storeChunk(key: string, { start }: Chunk, content: Readable): Promise<void> {
+  private async storeChunk(
+    key: string,
+    { start, length }: Chunk,
+    content: Readable,
+  ): Promise<void> {
     try {
-      await this.storage.writePart(key, start / LIMITS.uploadChunkBytes, content);
+      await this.storage.writePart(key, start / LIMITS.uploadChunkBytes, content, length);
     } catch (error) {
       // A retry that completes the upload first deletes the parts during this write.
       const file = await this.files.find(key);

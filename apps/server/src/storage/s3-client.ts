@@ -1,0 +1,33 @@
+import { S3Client } from '@aws-sdk/client-s3';
+import { noop } from 'es-toolkit';
+import type { S3Config } from '../config/storage-config.js';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const RESPONSE_TIMEOUT_MS = 30_000;
+// A download holds its socket at the client's pace, so slow clients would exhaust a bounded pool.
+const AGENT_OPTIONS = { maxSockets: Infinity };
+
+/** Takes every setting from `config`, so the SDK never queries an instance metadata service. */
+export function createS3Client({ endpoint, region, credentials }: S3Config): S3Client {
+  return new S3Client({
+    endpoint,
+    region,
+    credentials,
+    defaultsMode: 'standard',
+    // Many S3-compatible stores lack bucket subdomains, trailing checksums or 100 Continue.
+    forcePathStyle: true,
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    expectContinueHeader: false,
+    // Without a logger, the SDK writes a warning to the console for every interrupted upload.
+    logger: { debug: noop, info: noop, warn: noop, error: noop },
+    requestHandler: {
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      // Ends at the response's headers, so it does not limit the duration of a download.
+      requestTimeout: RESPONSE_TIMEOUT_MS,
+      throwOnRequestTimeout: true,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
+  });
+}
