@@ -12,8 +12,8 @@ import type { ServerConfig } from './config/server-config.js';
 import { createOpenApiDocument } from './openapi/create-document.js';
 
 const CORS_PREFLIGHT_MAX_AGE_SEC = 7200;
-// Node's default of five minutes is too short for one upload chunk on a crowded school network.
-const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
+// Above a proxy's usual 60 s, so the proxy never sends a request on a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** An upload chunk stays a stream even when its Content-Type is application/json. */
 function hasJsonBody(request: IncomingMessage): boolean {
@@ -53,7 +53,8 @@ export async function createApp(
     maxAge: CORS_PREFLIGHT_MAX_AGE_SEC,
   });
   app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes, type: hasJsonBody });
-  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  app.getHttpServer().requestTimeout = LIMITS.requestTimeoutMin * 60_000;
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
 
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app));
   return app;

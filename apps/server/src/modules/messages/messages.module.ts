@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AttemptsModule } from '../attempts/attempts.module.js';
 import { CatalogModule } from '../catalog/catalog.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { LibraryModule } from '../library/library.module.js';
@@ -11,7 +12,14 @@ import { MessagesService } from './messages.service.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Module({
-  imports: [CatalogModule, FilesModule, LibraryModule, RealtimeModule, ThreadsModule],
+  imports: [
+    AttemptsModule,
+    CatalogModule,
+    FilesModule,
+    LibraryModule,
+    RealtimeModule,
+    ThreadsModule,
+  ],
   controllers: [MessagesController],
   providers: [MessagesService, AttachmentsService, MessagesRepository, SendRateLimiter],
   exports: [MessagesService, AttachmentsService, MessagesRepository],

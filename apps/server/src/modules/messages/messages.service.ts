@@ -34,7 +34,7 @@ export class MessagesService {
     id: string,
     prepare: () => Promise<PreparedMessage>,
   ): Promise<Message> {
-    this.rateLimiter.consumeSend(sender);
+    await this.rateLimiter.consumeSend(sender);
 
     // A retry is answered before any check: the due date may have passed since the first attempt.
     const storedSenderId = await this.messages.findSenderId(id);

@@ -1,28 +1,61 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
-import { createRateLimitedError } from '../attempts/attempts.service.js';
+import { AttemptsService, createRateLimitedError } from '../attempts/attempts.service.js';
 
 const WINDOW_SEC = 60;
+const BATCH_COUNT_PER_WINDOW = 60;
 const MAX_COUNTS = {
   student: LIMITS.studentMaxMessagesPerMinute,
   teacher: LIMITS.teacherMaxMessagesPerMinute,
 };
 
-/** Counts per instance, in memory: a counter in PostgreSQL would add a write to every send. */
+interface Batch {
+  remainingCount: number;
+  isGranted: Promise<boolean>;
+}
+
+/**
+ * Reserves sends from a counter in PostgreSQL in batches. A sender's first batch in a window is not
+ * reserved, so ordinary use costs no query, and each further instance admits one batch more.
+ */
 @Injectable()
 export class SendRateLimiter {
-  private readonly countsBySenderId = new Map<string, number>();
+  private readonly logger = new Logger(SendRateLimiter.name);
+  private readonly batchesBySenderId = new Map<string, Batch>();
 
-  consumeSend({ id, role }: Pick<AuthenticatedUser, 'id' | 'role'>): void {
-    const sendCount = (this.countsBySenderId.get(id) ?? 0) + 1;
-    if (sendCount > MAX_COUNTS[role]) throw createRateLimitedError(WINDOW_SEC);
-    this.countsBySenderId.set(id, sendCount);
+  constructor(private readonly attempts: AttemptsService) {}
+
+  async consumeSend({ id, role }: Pick<AuthenticatedUser, 'id' | 'role'>): Promise<void> {
+    const batchSize = MAX_COUNTS[role] / BATCH_COUNT_PER_WINDOW;
+    let batch = this.batchesBySenderId.get(id);
+    if (!batch?.remainingCount) {
+      const isGranted = batch
+        ? this.reserveBatch(id, batchSize, MAX_COUNTS[role] - batchSize)
+        : Promise.resolve(true);
+      batch = { remainingCount: batchSize, isGranted };
+      this.batchesBySenderId.set(id, batch);
+    }
+    batch.remainingCount -= 1;
+    if (!(await batch.isGranted)) throw createRateLimitedError(WINDOW_SEC);
   }
 
   @Interval(WINDOW_SEC * 1000)
-  resetCounts(): void {
-    this.countsBySenderId.clear();
+  clearBatches(): void {
+    this.batchesBySenderId.clear();
+  }
+
+  private async reserveBatch(senderId: string, cost: number, maxCount: number): Promise<boolean> {
+    const limit = { name: 'send', maxCount, windowSec: WINDOW_SEC };
+    try {
+      await this.attempts.consume(limit, senderId, { cost });
+    } catch (error) {
+      if (error instanceof ApiException) return false;
+      // Refusing the batch would block the sender after the database has recovered.
+      this.logger.error(error);
+    }
+    return true;
   }
 }

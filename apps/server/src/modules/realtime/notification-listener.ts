@@ -33,6 +33,7 @@ export class NotificationListener implements OnModuleInit, OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     clearTimeout(this.reconnectTimer);
+    this.sockets.closeAll();
     await this.stopListening();
   }
 
@@ -67,7 +68,6 @@ export class NotificationListener implements OnModuleInit, OnModuleDestroy {
     const { client } = this;
     this.client = undefined;
     this.isListening = false;
-    this.sockets.terminateAll();
     await client?.end();
   }
 
@@ -75,6 +75,7 @@ export class NotificationListener implements OnModuleInit, OnModuleDestroy {
     // One failure can be reported several times, and also after shutdown.
     if (failedClient !== this.client) return;
     this.logger.warn(`LISTEN connection failed: ${error.message}`);
+    this.sockets.terminateAll();
     void this.stopListening();
     this.reconnectTimer = setTimeout(() => void this.startListening(), RECONNECT_DELAY_MS).unref();
   }

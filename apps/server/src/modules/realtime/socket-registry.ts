@@ -8,6 +8,7 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 // JavaScript clients cannot observe protocol pings, so they watch for this frame instead.
 const HEARTBEAT_FRAME = JSON.stringify({ event: 'heartbeat', data: {} });
 const SESSION_ENDED_CLOSE_CODE = 4401;
+const GOING_AWAY_CLOSE_CODE = 1001;
 
 interface Connection {
   socket: WebSocket;
@@ -59,6 +60,10 @@ export class SocketRegistry {
     for (const connection of this.listConnections()) {
       if (connection.sessionId === sessionId) connection.socket.close(SESSION_ENDED_CLOSE_CODE);
     }
+  }
+
+  closeAll(): void {
+    for (const { socket } of this.listConnections()) socket.close(GOING_AWAY_CLOSE_CODE);
   }
 
   terminateAll(): void {
