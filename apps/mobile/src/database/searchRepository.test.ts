@@ -7,7 +7,7 @@ import { updateItem } from './libraryRepository';
 import { replacePageTexts } from './pageTextRepository';
 import { annotations } from './schema/annotations';
 import { storedAttachments } from './schema/messaging';
-import { searchNotes, searchPages } from './searchRepository';
+import { QUERY_MAX_LENGTH, searchNotes, searchPages } from './searchRepository';
 
 let database;
 
@@ -57,6 +57,27 @@ it.each([
   await addBook(['L’évaporation de l’eau de mer', 'Les nuages sont de l’eau']);
 
   expect(await findPageIndexes(query)).toEqual(expectedIndexes);
+});
+
+it.each([
+  ['θαλασσα', [0]],
+  ['ΘΑΛΑΣΣΑΣ νερο', [0]],
+  ['νέρο', [0]],
+  ['елка', [1]],
+  ['зелёная', [1]],
+])(
+  'finds %j on pages %j whatever its Greek or Cyrillic accents',
+  async (query, expectedIndexes) => {
+    await addBook(['Το νερό της θάλασσας', 'Зеленая ёлка']);
+
+    expect(await findPageIndexes(query)).toEqual(expectedIndexes);
+  },
+);
+
+it('accepts the longest query of letters that can have accents', async () => {
+  await addBook(['νερό']);
+
+  expect(await findPageIndexes('ι'.repeat(QUERY_MAX_LENGTH))).toEqual([]);
 });
 
 it.each(['', '"', '*', '(', 'text:x', 'NEAR(x y)', 'x OR water', '%', "';--", '\0', '\uD83D', '^'])(

@@ -1,6 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from './database';
+import { createMatchExpression } from './matchExpression';
 import { annotations } from './schema/annotations';
 import { libraryItems } from './schema/library';
 import { storedAttachments } from './schema/messaging';
@@ -31,12 +32,6 @@ export interface SearchHit {
 }
 
 type HitRow = [SearchHit['itemType'], string, string, number, string];
-
-/** Quotes each word, so that no typed character is FTS5 syntax. */
-function createMatchExpression(query: string): string {
-  const words = query.normalize('NFC').split(/[\s"\0]+/);
-  return words.map((word) => `"${word}"*`).join(' ');
-}
 
 function parseSnippet(snippet: string): SearchHit['snippet'] {
   return snippet
