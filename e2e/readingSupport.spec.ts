@@ -58,6 +58,19 @@ test('a book page is reflowed offline and shares its page with the Reader', asyn
   await expectPage(page, '5');
 });
 
+test("the text view shows the page's outline entries as headings", async ({ device, page }) => {
+  await device.signIn(await createAccount('student', { books: ['Science 6'] }));
+  await openWaterCyclePage(page);
+
+  const textView = await openTextView(page);
+
+  await expect(textView.getByRole('heading')).toHaveText([
+    'Science 6',
+    'The water cycle',
+    'Try it',
+  ]);
+});
+
 test('reading settings survive a restart and apply to the text view', async ({ device, page }) => {
   await device.signIn(await createAccount('student', { books: ['Science 6'] }));
   await device.openTab('Profile');

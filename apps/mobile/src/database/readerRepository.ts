@@ -38,6 +38,19 @@ export async function findBookPageByLabel(
   return (await selectBookPages(database, bookId, condition))[0];
 }
 
+/** Returns the titles of the outline entries that start on the page. Only a book has any. */
+export async function listOutlineTitles(
+  database: Queryable,
+  itemId: string,
+  pageIndex: number,
+): Promise<string[]> {
+  const rows = await database.values<[string]>(sql`
+    select entry.value ->> 'title'
+    from ${bookContents}, json_each(${bookContents.content}, '$.outline') as entry
+    where ${bookContents.id} = ${itemId} and entry.value ->> 'pageIndex' = ${pageIndex}`);
+  return rows.map(([title]) => title);
+}
+
 /** Returns the new page's index, or `null` when the notebook is full. */
 export async function appendNotebookPage(
   database: Queryable,

@@ -10,6 +10,8 @@ import { useAccount } from './useAccount';
 import { showErrorToast } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
 
+const HEADING_SCALE = 1.3;
+
 export function useReadingPreferences() {
   const { database } = useAccount();
   const { scheme } = useTheme();
@@ -26,6 +28,11 @@ export function useReadingPreferences() {
       fontFamily: font === 'legible' ? fontFamilies.legible : fontFamilies.regular,
       fontSize,
       lineHeight: Math.round(fontSize * lineSpacing),
+    },
+    headingStyle: {
+      fontFamily: font === 'legible' ? fontFamilies.legibleBold : fontFamilies.bold,
+      fontSize: Math.round(fontSize * HEADING_SCALE),
+      lineHeight: Math.round(fontSize * HEADING_SCALE * lineSpacing),
     },
     updatePreferences: (changes: Partial<ReadingPreferences>) =>
       void updateReadingPreferences(database, changes).catch(showErrorToast),

@@ -1,4 +1,5 @@
 import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyperlegible/400Regular';
+import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold';
 import { Caveat_600SemiBold } from '@expo-google-fonts/caveat/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
@@ -7,6 +8,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
 export const fontAssets = {
   AtkinsonHyperlegible_400Regular,
+  AtkinsonHyperlegible_700Bold,
   Caveat_600SemiBold,
   Inter_400Regular,
   Inter_500Medium,

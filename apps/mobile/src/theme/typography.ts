@@ -7,6 +7,7 @@ export const fontFamilies = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   legible: 'AtkinsonHyperlegible_400Regular',
+  legibleBold: 'AtkinsonHyperlegible_700Bold',
   handwriting: 'Caveat_600SemiBold',
 } as const;
 

@@ -35,3 +35,13 @@ it.each([
 ])('handles %s', (_name, pageText, expectedParagraphs) => {
   expect(reflowText(pageText)).toEqual(expectedParagraphs);
 });
+
+it('keeps an outline title apart from a full line before it', () => {
+  const lines = [
+    'A leaf is a tiny factory that makes food from',
+    'light, water and the carbon dioxide in the air.',
+    'Try it',
+  ];
+
+  expect(reflowText(lines.join('\n'), ['Try it']).at(-1)).toBe('Try it');
+});

@@ -1,3 +1,5 @@
+import { createTitleMatcher } from './pageHeadings';
+
 const MIN_WRAPPED_LENGTH = 20;
 /** A line that could have held the next word within this share of the column ends a paragraph. */
 const FULL_LINE_SHARE = 0.9;
@@ -52,13 +54,16 @@ function joinLines(paragraph: string, line: string): string {
 }
 
 /** Returns the paragraphs of a PDF page's text, which has one line per printed line. */
-export function reflowText(pageText: string): string[] {
+export function reflowText(pageText: string, outlineTitles: string[] = []): string[] {
+  const isTitle = createTitleMatcher(outlineTitles);
   const lines = pageText.split('\n').map(cleanLine);
   const columnLength = estimateColumnLength(lines);
   const paragraphs: string[] = [];
   lines.forEach((line, index) => {
     if (line === '') return;
-    const isContinued = isSameParagraph(lines[index - 1] ?? '', line, columnLength);
+    const previousLine = lines[index - 1] ?? '';
+    const isContinued =
+      ![previousLine, line].some(isTitle) && isSameParagraph(previousLine, line, columnLength);
     paragraphs.push(isContinued ? joinLines(paragraphs.pop() ?? '', line) : line);
   });
   return paragraphs.map((paragraph) => paragraph.replace(/\u00AD/g, ''));

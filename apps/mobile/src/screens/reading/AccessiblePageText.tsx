@@ -20,7 +20,7 @@ export function AccessiblePageText({ source, pageIndex }: AccessiblePageTextProp
         <View
           key={index}
           accessible
-          role="article"
+          role={data?.headingIndexes.includes(index) ? 'heading' : 'article'}
           aria-label={label}
           accessibilityLanguage={data?.language ?? undefined}
           style={styles.band}

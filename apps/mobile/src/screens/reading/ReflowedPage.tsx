@@ -25,7 +25,7 @@ function getPrecedingShare({ startIndex, sentences }: Paragraph, sentenceIndex: 
 
 export function ReflowedPage({ speech, language, highlight }: ReflowedPageProps) {
   const { paragraphs, sentenceIndex } = speech;
-  const { textStyle } = useReadingPreferences();
+  const { textStyle, headingStyle } = useReadingPreferences();
   const { fontSize, lineHeight } = textStyle;
   const { screenPadding } = useLayout();
   const isMotionReduced = useReducedMotion();
@@ -54,12 +54,13 @@ export function ReflowedPage({ speech, language, highlight }: ReflowedPageProps)
   return (
     <ScrollView ref={scrollRef} contentContainerStyle={{ padding: screenPadding + spacing.xs }}>
       <View ref={columnRef} collapsable={false} style={[styles.column, columnStyle]}>
-        {paragraphs.map(({ startIndex, sentences }, paragraphIndex) => (
+        {paragraphs.map(({ startIndex, sentences, isHeading }, paragraphIndex) => (
           <Text
             key={startIndex}
             ref={(node) => void (paragraphRefs.current[paragraphIndex] = node)}
             accessibilityLanguage={language ?? undefined}
-            style={textStyle}
+            role={isHeading ? 'heading' : undefined}
+            style={isHeading ? headingStyle : textStyle}
           >
             {sentences.map((sentence, offset) => {
               const isCurrent = startIndex + offset === sentenceIndex;

@@ -1,24 +1,27 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { OverlayLayer } from '../../components/overlay/OverlayLayer';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useReadingPreferences } from '../../hooks/useReadingPreferences';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import type { TextSource } from '../../services/reading/loadPageText';
-import { readingThemes, spacing, ThemeContext } from '../../theme';
+import { MAX_FORM_WIDTH, readingThemes, spacing, ThemeContext } from '../../theme';
 import type { ReaderSlotContext } from '../reader/useReaderSlots';
 import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 import { ReflowedPage } from './ReflowedPage';
 import { TextViewControls } from './TextViewControls';
 import { usePageSpeech } from './usePageSpeech';
 import { MISSING_TEXT_MESSAGES, usePageText } from './usePageText';
+
+const SKELETON_LINE_WIDTHS = ['50%', '100%', '96%', '100%', '70%'] as const;
 
 interface TextViewProps extends ReaderSlotContext {
   source: TextSource;
@@ -36,6 +39,16 @@ export function TextView(props: TextViewProps) {
         <TextViewPanel {...props} theme={theme} />
       </ThemeContext>
     </OverlayLayer>
+  );
+}
+
+function ParagraphSkeleton() {
+  return (
+    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {SKELETON_LINE_WIDTHS.map((width, index) => (
+        <Skeleton key={index} style={[styles.skeletonLine, { width }]} />
+      ))}
+    </View>
   );
 }
 
@@ -64,9 +77,7 @@ function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['l
       );
     }
     if (error) return <ErrorState title="The text did not load" error={error} onRetry={refetch} />;
-    return (
-      <ActivityIndicator aria-label="Loading" color={theme.colors.mutedText} style={styles.fill} />
-    );
+    return <ParagraphSkeleton />;
   }
 
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
@@ -98,5 +109,13 @@ function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['l
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  skeleton: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  skeletonLine: { height: 18 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, borderBottomWidth: 1 },
 });

@@ -10,14 +10,19 @@ export interface Paragraph {
   /** The index of its first sentence among the page's sentences. */
   startIndex: number;
   sentences: string[];
+  isHeading: boolean;
 }
 
 export type PageSpeech = ReturnType<typeof usePageSpeech>;
 
 function splitPage(pageText: PageText | undefined) {
   const sentences: string[] = [];
-  const paragraphs = (pageText?.paragraphs ?? []).map((text): Paragraph => {
-    const paragraph = { startIndex: sentences.length, sentences: splitSentences(text) };
+  const paragraphs = (pageText?.paragraphs ?? []).map((text, index): Paragraph => {
+    const paragraph = {
+      startIndex: sentences.length,
+      sentences: splitSentences(text),
+      isHeading: !!pageText?.headingIndexes.includes(index),
+    };
     sentences.push(...paragraph.sentences);
     return paragraph;
   });

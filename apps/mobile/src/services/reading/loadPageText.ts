@@ -1,6 +1,8 @@
 import { findHandoutText, listHandoutFiles } from '../../database/handoutTextRepository';
 import { findItem } from '../../database/libraryRepository';
 import { findPageText } from '../../database/pageTextRepository';
+import { listOutlineTitles } from '../../database/readerRepository';
+import { findHeadingIndexes } from '../../utils/pageHeadings';
 import { reflowText } from '../../utils/reflowText';
 import type { AccountContext } from '../accountContext';
 import { ensureBookText } from '../books/bookTexts';
@@ -16,13 +18,15 @@ export type MissingTextReason = 'noText' | 'notUploaded' | 'notExtracted';
 
 export interface PageText {
   paragraphs: string[];
+  /** Indexes into `paragraphs`. */
+  headingIndexes: number[];
   language: string | null;
   /** Set when `paragraphs` is empty. */
   missingReason?: MissingTextReason;
 }
 
 function createMissingText(missingReason: MissingTextReason): PageText {
-  return { paragraphs: [], language: null, missingReason };
+  return { paragraphs: [], headingIndexes: [], language: null, missingReason };
 }
 
 /** Downloads the item's text unless it is stored. Rejects when that download fails. */
@@ -41,10 +45,12 @@ export async function loadPageText(
 
   const text = await findPageText(database, itemId, pageIndex);
   if (text === null) return createMissingText('notExtracted');
-  const paragraphs = reflowText(text);
+  const outlineTitles = await listOutlineTitles(database, itemId, pageIndex);
+  const paragraphs = reflowText(text, outlineTitles);
   if (paragraphs.length === 0) return createMissingText('noText');
   const item = await (kind === 'book'
     ? findItem(database, 'book', itemId)
     : findHandoutText(database, itemId));
-  return { paragraphs, language: item?.language ?? null };
+  const headingIndexes = findHeadingIndexes(paragraphs, outlineTitles);
+  return { paragraphs, headingIndexes, language: item?.language ?? null };
 }
