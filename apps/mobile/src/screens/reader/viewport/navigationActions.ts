@@ -65,6 +65,12 @@ export function releasePage(context: PageContext, velocity: Point): void {
   camera.animateZoom(getMovedZoom(context, { x: 0, y: 0 }, projection, getScale(context)).zoom);
 }
 
+/** Not animated: a stroke starts in the same frame and must not be drawn on a moving page. */
+export function cancelSwipe({ camera, page }: PageContext): void {
+  camera.position.set(page.pageIndex);
+  camera.animateZoom(getPageZoom(camera.zoom.get(), page.pageIndex));
+}
+
 export function toggleZoom(context: PageContext, point: Point): void {
   const scale = getScale(context) > MIN_SCALE ? MIN_SCALE : DOUBLE_TAP_SCALE;
   context.camera.animateZoom(getMovedZoom(context, point, point, scale).zoom);

@@ -8,7 +8,14 @@ import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
 import { extendStroke, finishStroke, startStroke, type StrokeContext } from '../ink/strokeActions';
 import type { StrokeStyle } from '../ink/strokeGeometry';
 import { convertToPageUnits, getPageRect, type Point, type Rect } from './geometry';
-import { panPage, pinchPage, releasePage, toggleZoom, type PageContext } from './navigationActions';
+import {
+  cancelSwipe,
+  panPage,
+  pinchPage,
+  releasePage,
+  toggleZoom,
+  type PageContext,
+} from './navigationActions';
 import type { PointerAction } from './pointerTracker';
 
 /** In points on screen, so zooming in makes the eraser finer. */
@@ -71,6 +78,8 @@ function runAction(context: GestureContext, action: PointerAction, velocity: Poi
       return pinchPage(context, action.from, action.to, action.ratio);
     case 'release':
       return releasePage(context, velocity);
+    case 'cancelSwipe':
+      return cancelSwipe(context);
     case 'tap':
     case 'doubleTap':
       return handleTap(context, action.point, action.type === 'doubleTap');

@@ -76,6 +76,31 @@ it('lets a stylus replace the stroke that a palm started', () => {
   expect(listTypes()).toEqual(['startStroke', 'discardStroke', 'startStroke']);
 });
 
+it('cancels the swipe of a palm that landed before the stylus', () => {
+  const { press, move, listTypes } = createRecorder();
+
+  press(FINGER, 0, 400, 0);
+  move(0, 200, 100);
+  press(STYLUS, 1, 100, 200);
+
+  expect(listTypes()).toEqual(['pan', 'cancelSwipe', 'startStroke']);
+});
+
+it('ignores a palm that keeps resting between two stylus strokes', () => {
+  const { press, move, lift, actions, listTypes } = createRecorder();
+  press(FINGER, 0, 400, 0);
+  press(STYLUS, 1, 100, 200);
+  lift(1, 300);
+  actions.length = 0;
+
+  move(0, 200, 400);
+  press(STYLUS, 1, 120, 500);
+  lift(0, 550);
+  lift(1, 600);
+
+  expect(listTypes()).toEqual(['startStroke', 'finishStroke']);
+});
+
 it('keeps a stylus stroke that the system cancels', () => {
   const { press, cancel, listTypes } = createRecorder();
 

@@ -36,6 +36,8 @@ export type PointerAction =
   | { type: 'pan'; from: Point; to: Point }
   | { type: 'pinch'; from: Point; to: Point; ratio: number }
   | { type: 'release' }
+  /** The navigating pointers were a palm, so the page does not turn. */
+  | { type: 'cancelSwipe' }
   | { type: 'tap' | 'doubleTap'; point: Point };
 
 /** Follows pointers by ID, so one pointer's position never enters another's stroke. */
@@ -113,7 +115,7 @@ function addPointer(
   const isDrawing = tracker.mode === 'drawing';
   if (input.isStylus && input.canDraw && !tracker.isStylus) {
     return [
-      { type: isDrawing ? 'discardStroke' : 'release' },
+      { type: isDrawing ? 'discardStroke' : 'cancelSwipe' },
       ...startGesture(tracker, pointer, input),
     ];
   }
