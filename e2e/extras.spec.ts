@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, test, VIEWPORTS } from './support';
+import { getButton } from './support/classes';
 import {
   expectPlaybackToAdvance,
-  getButton,
   getGameFrame,
   openBook,
   openWaterCyclePage,
   readPlayer,
   turnToPage,
 } from './support/extras';
+import { expectPage } from './support/reader';
 
 const READING = 'Listen: The journey of a raindrop';
 const GALLERY = 'Watch: Ten kinds of cloud';
@@ -140,5 +141,26 @@ test.describe('offline', () => {
     await getButton(page, 'Close').click();
     await getButton(page, GAME).click();
     await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+  });
+});
+
+test.describe('the list of the whole book', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Beyond the text').click();
+    await expect(getButton(page, /^Order the water cycle/)).toBeInViewport({ ratio: 1 });
+    await page.getByRole('radio', { name: 'Whole book' }).click();
+  });
+
+  test('stays selected after a rotation', async ({ page }) => {
+    await page.setViewportSize(VIEWPORTS.landscape);
+
+    await expect(page.getByRole('complementary').getByText('5 extras in this book')).toBeVisible();
+  });
+
+  test('closes to show the page that it links to', async ({ page }) => {
+    await getButton(page, 'Go to page 9').click();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expectPage(page, '9');
   });
 });

@@ -5,7 +5,8 @@ import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { getButton, getGameFrame, openOwnedBook } from './support/extras';
+import { getButton } from './support/classes';
+import { getGameFrame, openOwnedBook } from './support/extras';
 import { importProbeBook } from './support/probeGame';
 
 const REQUEST_GRACE_MS = 1000;

@@ -33,6 +33,16 @@ test('the jump control goes by printed labels', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Go to page' })).toHaveText('3 (5 / 8)');
 });
 
+test('the page survives a kill right after a jump', async ({ device, page }) => {
+  await jumpToPage(page, '3');
+
+  await device.restart();
+  await openLibraryTab(page, 'Books');
+  await getShelfItem(page, 'History 6').click();
+
+  await expectPage(page, '3');
+});
+
 test('a double tap zooms in', async ({ page }) => {
   const tap = await convertToWindow(page, [{ x: 0.5, y: 0.5 }]);
 

@@ -12,7 +12,7 @@ import {
   openThread,
   postClassMessage,
 } from './support/messages';
-import { expectInk, expectNoInk, expectPage, jumpToPage } from './support/reader';
+import { expectInk, expectNoInk, expectPage, jumpToPage, PEN_RED } from './support/reader';
 import { drawLineAt, handIn, openSetHomeworkSheet, returnWork } from './support/submissions';
 
 const ANSWER_POINT = { x: 0.5, y: 0.3 };
@@ -87,7 +87,7 @@ test('book pages go from the teacher through an offline hand-in and back with co
     await getButton(studentPage, /^Rain.*Returned: Check the second arrow/).click();
     await getButton(studentPage, `Open ${PAGES_TITLE}, With corrections`).click();
     await expectInk(studentPage, ANSWER_POINT);
-    await expectInk(studentPage, CORRECTION_POINT);
+    await expectInk(studentPage, CORRECTION_POINT, PEN_RED);
     await drawLineAt(studentPage, { y: 0.8 });
     await handIn(studentPage, 'Hand in again');
     await expect(page.getByText('To correct · 1')).toBeVisible();

@@ -1,10 +1,6 @@
 import { expect, test } from '../support';
-import {
-  expectPlaybackToAdvance,
-  getButton,
-  openWaterCyclePage,
-  turnToPage,
-} from '../support/extras';
+import { getButton } from '../support/classes';
+import { expectPlaybackToAdvance, openWaterCyclePage, turnToPage } from '../support/extras';
 
 test('keeps playing a listen extra of page 4 on page 5', async ({ device, page }) => {
   await openWaterCyclePage(device);

@@ -26,10 +26,6 @@ export async function openWaterCyclePage(device: Device): Promise<void> {
   await turnToPage(device.page, '4');
 }
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Returns the game's own document, which is a frame of the host document in the game view. */
 export function getGameFrame(page: Page) {
   return page.frameLocator('iframe').frameLocator('iframe');

@@ -12,6 +12,8 @@ export interface InkSettings {
 
 /** Settings of the device, shared by everyone who signs in on it. */
 export interface ToolSettings extends Record<InkTool, InkSettings> {
+  /** Replaces `pen` on a student's submission, so that corrections stand out from the answers. */
+  correctionPen: InkSettings;
   hasSeenStylus: boolean;
   /** Applies once `hasSeenStylus` is set; until then fingers always draw. */
   allowsFingerDrawing: boolean;
@@ -48,6 +50,7 @@ const { pen, highlighter } = INK_OPTIONS;
 const DEFAULT_SETTINGS: ToolSettings = {
   pen: { color: pen.colors.Blue, width: pen.widths.Medium },
   highlighter: { color: highlighter.colors.Yellow, width: highlighter.widths.Medium },
+  correctionPen: { color: pen.colors.Red, width: pen.widths.Medium },
   hasSeenStylus: false,
   allowsFingerDrawing: false,
 };
@@ -63,6 +66,9 @@ export function updateToolSettings(changes: Partial<ToolSettings>): void {
   useReaderToolStore.setState(changes);
 }
 
-export function updateInkSettings(tool: InkTool, changes: Partial<InkSettings>): void {
-  useReaderToolStore.setState((settings) => ({ [tool]: { ...settings[tool], ...changes } }));
+export function updateInkSettings(
+  key: InkTool | 'correctionPen',
+  changes: Partial<InkSettings>,
+): void {
+  useReaderToolStore.setState((settings) => ({ [key]: { ...settings[key], ...changes } }));
 }

@@ -11,6 +11,7 @@ import { waitForAnnotations } from '../../services/attachments/freezeAttachments
 import { writeExportFile } from '../../services/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '../../services/library/itemFiles';
 import { UserError } from '../../utils/userError';
+import { requireItem } from '../reader/document/requireItem';
 import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
 
 export type ExportableType = 'notebook' | 'handout' | 'attachment';
@@ -27,8 +28,7 @@ async function loadLibraryContent(
   type: 'notebook' | 'handout',
   itemId: string,
 ): Promise<ExportContent> {
-  const item = await findItem(account.database, type, itemId);
-  if (!item) throw new UserError('It is no longer in your library.');
+  const item = requireItem(await findItem(account.database, type, itemId));
   if (item.type === 'notebook') return { title: item.title, source: item };
   await ensureHandoutFile(account, item.fileKey);
   const path = getHandoutPath(account, item.fileKey);

@@ -16,14 +16,29 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
   const book = useBookExtras(document.source.kind === 'book' ? document.source.bookId : null);
   const openExtra = useOpenExtra(document.title);
   const [isOpen, setIsOpen] = useState(false);
+  // Rotation swaps the sheet for the panel, so the scope cannot be their state.
+  const [isWholeBook, setIsWholeBook] = useState(false);
   if (!book?.extras.length) return { pageFooter: <MiniPlayerSlot /> };
+
+  function toggleList(): void {
+    if (!isOpen) setIsWholeBook(false);
+    setIsOpen(!isOpen);
+  }
+
+  function showPage(targetIndex: number): void {
+    goToPage(targetIndex);
+    // The sheet would cover the page without any sign that it has turned.
+    if (isWholeBook && !isWide) setIsOpen(false);
+  }
 
   const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
   const listProps = {
     book,
     pageIndex,
+    isWholeBook,
+    onScopeChange: setIsWholeBook,
     onOpenExtra: openExtra,
-    onGoToPage: goToPage,
+    onGoToPage: showPage,
     onClose: () => setIsOpen(false),
   };
   const isDocked = isOpen && isWide;
@@ -33,7 +48,7 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
       <BeyondTheTextButton
         hasPageExtras={pageExtras.length > 0}
         isOpen={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={toggleList}
       />
     ),
     pageFooter: !isDocked && <MiniPlayerSlot />,

@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
-import { saveReadingPosition } from '../../database/readingPositionRepository';
-import { useAccount } from '../../hooks/useAccount';
+import { showToast } from '../../stores/overlayStore';
 import { useReaderToolStore } from '../../stores/readerToolStore';
 import { spacing } from '../../theme';
 import { HomeworkBar } from '../submissions/reader/HomeworkBar';
@@ -16,9 +15,12 @@ import { usePageInfo } from './document/usePageInfo';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
 import { useRemoteChanges } from './editing/useRemoteChanges';
+import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { ReaderLayout } from './ReaderLayout';
 import type { Tool } from './tools/tool';
+import { useInks } from './tools/useInks';
 import { useReaderSlots } from './useReaderSlots';
+import { useReadingPosition } from './useReadingPosition';
 import { PageViewport } from './viewport/PageViewport';
 import { useCamera } from './viewport/useCamera';
 
@@ -27,6 +29,8 @@ interface ReaderProps {
   itemId: string;
   document: ReaderDocument;
   initialPageIndex: number;
+  /** True when a teacher has a student's submission open. */
+  isCorrecting: boolean;
   reloadDocument: () => Promise<unknown>;
 }
 
@@ -36,33 +40,27 @@ function getInitialTool(itemType: ReaderItemType): Tool {
   return itemType === 'notebook' || (hasSeenStylus && !allowsFingerDrawing) ? 'pen' : 'hand';
 }
 
-/** Remembers the page for the next visit and moves it to the front of a book's download. */
-function useReadingPosition(itemId: string, { source }: ReaderDocument, pageIndex: number): void {
-  const { database, bookDownloads } = useAccount();
-  const bookId = source.kind === 'book' ? source.bookId : null;
-  useEffect(() => {
-    if (bookId) bookDownloads.setCurrentPage(bookId, pageIndex);
-    saveReadingPosition(database, itemId, pageIndex).catch((error: unknown) =>
-      console.error(`Saving pageIndex ${pageIndex} failed`, error),
-    );
-  }, [database, bookDownloads, itemId, bookId, pageIndex]);
-}
-
 export function Reader({
   itemType,
   itemId,
   document,
   initialPageIndex,
+  isCorrecting,
   reloadDocument,
 }: ReaderProps) {
   const editor = useAnnotationEditor(itemId, document.baseAnnotations);
-  const { camera, pageIndex, settledZoom, goToPage, setScale } = useCamera(initialPageIndex);
+  const savePosition = useReadingPosition(itemId, document, initialPageIndex);
+  const { camera, pageIndex, settledZoom, goToPage, setScale } = useCamera(
+    initialPageIndex,
+    savePosition,
+  );
   const [tool, setTool] = useState(() => getInitialTool(itemType));
+  const inks = useInks(isCorrecting);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
-  useReadingPosition(itemId, document, pageIndex);
   useRemoteChanges({ itemType, itemId, pageCount: document.pageCount, editor, reloadDocument });
 
-  const pageLabel = usePageInfo(document, pageIndex)?.label ?? String(pageIndex + 1);
+  const pageInfo = usePageInfo(document, pageIndex);
+  const pageLabel = pageInfo?.label ?? String(pageIndex + 1);
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage };
   const slots = useReaderSlots(slotContext);
 
@@ -71,14 +69,20 @@ export function Reader({
     goToPage(addedPageIndex);
   }
 
+  function selectTool(selectedTool: Tool): void {
+    setTool(selectedTool);
+    if (selectedTool === 'note') showToast({ message: 'Tap the page to add a note.' });
+  }
+
   const topBar = (
     <ReaderTopBar
       title={document.title}
       isReadOnly={document.isReadOnly}
       tool={tool}
+      inks={inks}
       editor={editor}
       goToPage={goToPage}
-      onSelectTool={setTool}
+      onSelectTool={selectTool}
     >
       {slots.topBarButtons}
       <ReaderMenuButton
@@ -115,6 +119,7 @@ export function Reader({
           camera={camera}
           settledZoom={settledZoom}
           tool={document.isReadOnly ? 'hand' : tool}
+          inks={inks}
           markers={slots.pageMarkers}
           pageText={slots.pageText}
         />
@@ -127,7 +132,12 @@ export function Reader({
             onPress={() => setAreBarsHidden(false)}
           />
         )}
-        <StorageFailureBanner editor={editor} pageIndex={pageIndex} />
+        <View style={styles.banners}>
+          <StorageFailureBanner editor={editor} pageIndex={pageIndex} />
+          {document.source.kind === 'book' && pageInfo?.bookPage && (
+            <DownloadFailureBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
+          )}
+        </View>
       </ReaderLayout>
       {slots.overlay}
     </>
@@ -135,5 +145,13 @@ export function Reader({
 }
 
 const styles = StyleSheet.create({
+  banners: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   showBarsButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

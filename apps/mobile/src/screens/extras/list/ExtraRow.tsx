@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -25,7 +25,7 @@ export function ExtraRow({ extra, onOpen }: ExtraRowProps) {
     isPlaying ? 'Playing' : formatBytes(extra.sizeBytes),
   ];
   return (
-    <View style={{ gap: spacing.xs }}>
+    <View style={styles.row}>
       <ListRow
         title={extra.title}
         subtitle={details.filter(Boolean).join(' · ')}
@@ -41,3 +41,7 @@ export function ExtraRow({ extra, onOpen }: ExtraRowProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+});

@@ -1,4 +1,4 @@
-import { useState, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -19,6 +19,8 @@ import { formatPageTitle, groupByKind, groupByPage, type ExtrasSection } from '.
 export interface ExtrasListProps {
   book: BookExtras;
   pageIndex: number;
+  isWholeBook: boolean;
+  onScopeChange: (isWholeBook: boolean) => void;
   onOpenExtra: (extra: BookExtra) => void;
   onGoToPage: (pageIndex: number) => void;
   onClose: () => void;
@@ -32,8 +34,7 @@ interface ContainerProps {
 
 /** The content of the sheet and of the docked panel. */
 export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps & ContainerProps) {
-  const { book, pageIndex, onClose } = props;
-  const [isWholeBook, setIsWholeBook] = useState(false);
+  const { book, pageIndex, isWholeBook, onScopeChange, onClose } = props;
   const titleRef = useScreenReaderFocus();
   const subtitle = isWholeBook
     ? `${formatCount(book.extras.length, 'extra')} in this book`
@@ -52,8 +53,8 @@ export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps 
         <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
       </View>
       <View role="radiogroup" style={styles.scopes}>
-        <Chip label="This page" isSelected={!isWholeBook} onPress={() => setIsWholeBook(false)} />
-        <Chip label="Whole book" isSelected={isWholeBook} onPress={() => setIsWholeBook(true)} />
+        <Chip label="This page" isSelected={!isWholeBook} onPress={() => onScopeChange(false)} />
+        <Chip label="Whole book" isSelected={isWholeBook} onPress={() => onScopeChange(true)} />
       </View>
       <List
         key={String(isWholeBook)}

@@ -13,6 +13,7 @@ import type { AnnotationEditor } from '../editing/annotationEditor';
 import { InkOptionsSheet } from '../tools/InkOptionsSheet';
 import { isInkTool, type Tool } from '../tools/tool';
 import { ToolPicker } from '../tools/ToolPicker';
+import type { Inks } from '../tools/useInks';
 
 const SINGLE_ROW_MIN_WIDTH = 780;
 
@@ -54,13 +55,14 @@ interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
   title: string;
   isReadOnly?: boolean;
   tool: Tool;
+  inks: Inks;
   onSelectTool: (tool: Tool) => void;
   /** The buttons at the trailing end. */
   children: ReactNode;
 }
 
 export function ReaderTopBar(props: ReaderTopBarProps) {
-  const { title, isReadOnly, tool, editor, goToPage, onSelectTool, children } = props;
+  const { title, isReadOnly, tool, inks, editor, goToPage, onSelectTool, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const { windowWidth, isWide } = useLayout();
@@ -71,6 +73,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
   ) : (
     <ToolPicker
       tool={tool}
+      inks={inks}
       hasQuickColors={isSingleRow}
       onSelect={onSelectTool}
       onOpenOptions={() => setIsOptionsOpen(true)}
@@ -95,7 +98,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
       </View>
       {!isSingleRow && <View style={styles.toolRow}>{toolPicker}</View>}
       {isOptionsOpen && isInkTool(tool) && (
-        <InkOptionsSheet tool={tool} onClose={() => setIsOptionsOpen(false)} />
+        <InkOptionsSheet tool={tool} inks={inks} onClose={() => setIsOptionsOpen(false)} />
       )}
     </View>
   );

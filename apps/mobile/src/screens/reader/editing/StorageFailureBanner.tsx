@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useAccount } from '../../../hooks/useAccount';
-import { spacing } from '../../../theme';
 import type { AnnotationEditor } from './annotationEditor';
 
 interface StorageFailureBannerProps {
@@ -29,11 +27,6 @@ export function StorageFailureBanner({ editor, pageIndex }: StorageFailureBanner
           : 'Your earlier writing on this page did not load.'
       }
       action={<Button label="Retry" variant="link" onPress={() => void retry()} />}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
-});

@@ -30,11 +30,7 @@ function MissingPage({ bookId }: { bookId: string }) {
   if (status !== 'failed' && status !== 'deviceFull') {
     return <PageMessage title="Downloading this page" />;
   }
-  const hint =
-    status === 'failed'
-      ? 'The download failed. Open the book again to retry.'
-      : 'This device is full. Free some space to continue the download.';
-  return <PageMessage icon="alert-circle-outline" title={MISSING_TITLE} hint={hint} />;
+  return <PageMessage icon="cloud-download-outline" title={MISSING_TITLE} />;
 }
 
 function ZoomImage({ bookId, fileKey }: { bookId: string; fileKey: string }) {

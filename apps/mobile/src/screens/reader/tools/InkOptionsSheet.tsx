@@ -8,7 +8,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import {
   INK_OPTIONS,
-  updateInkSettings,
   updateToolSettings,
   useReaderToolStore,
   type InkSettings,
@@ -18,6 +17,7 @@ import { createStyles, radii, spacing } from '../../../theme';
 import { HIGHLIGHTER_OPACITY } from '../ink/strokeDrawing';
 import { PAGE_COLOR } from '../pages/PaperBackground';
 import { ColorSwatch } from './ColorSwatch';
+import type { Inks } from './useInks';
 
 /** In page units. */
 const SAMPLE_VIEW_BOX = '0 0 1500 800';
@@ -41,10 +41,16 @@ function StrokeSample({ tool, color, width }: InkSettings & { tool: InkTool }) {
   );
 }
 
-export function InkOptionsSheet({ tool, onClose }: { tool: InkTool; onClose: () => void }) {
+interface InkOptionsSheetProps {
+  tool: InkTool;
+  inks: Inks;
+  onClose: () => void;
+}
+
+export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
   const styles = useStyles();
   const settings = useReaderToolStore();
-  const ink = settings[tool];
+  const ink = inks[tool];
   return (
     <Sheet title={tool === 'pen' ? 'Pen' : 'Highlighter'} onClose={onClose}>
       <View role="radiogroup" aria-label="Colour" style={styles.colors}>
@@ -54,7 +60,7 @@ export function InkOptionsSheet({ tool, onClose }: { tool: InkTool; onClose: () 
             label={name}
             color={color}
             isSelected={color === ink.color}
-            onPress={() => updateInkSettings(tool, { color })}
+            onPress={() => inks.updateInk(tool, { color })}
           />
         ))}
       </View>
@@ -65,7 +71,7 @@ export function InkOptionsSheet({ tool, onClose }: { tool: InkTool; onClose: () 
             role="radio"
             aria-checked={width === ink.width}
             style={[styles.width, width === ink.width && styles.selectedWidth]}
-            onPress={() => updateInkSettings(tool, { width })}
+            onPress={() => inks.updateInk(tool, { width })}
           >
             <StrokeSample tool={tool} color={ink.color} width={width} />
             <Text variant="label" align="center" color={width === ink.width ? 'primary' : 'text'}>

@@ -2,15 +2,11 @@ import { View } from 'react-native';
 
 import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import {
-  INK_OPTIONS,
-  updateInkSettings,
-  useReaderToolStore,
-  type InkTool,
-} from '../../../stores/readerToolStore';
+import { INK_OPTIONS, type InkTool } from '../../../stores/readerToolStore';
 import { createStyles, spacing } from '../../../theme';
 import { ColorSwatch } from './ColorSwatch';
 import { isInkTool, type Tool } from './tool';
+import type { Inks } from './useInks';
 
 const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'hand', label: 'Hand', icon: 'tool-hand' },
@@ -32,15 +28,22 @@ function listQuickColors(inkTool: InkTool, selectedColor: string): [string, stri
 
 interface ToolPickerProps {
   tool: Tool;
+  inks: Inks;
   hasQuickColors: boolean;
   onSelect: (tool: Tool) => void;
   onOpenOptions: () => void;
 }
 
-export function ToolPicker({ tool, hasQuickColors, onSelect, onOpenOptions }: ToolPickerProps) {
+export function ToolPicker({
+  tool,
+  inks,
+  hasQuickColors,
+  onSelect,
+  onOpenOptions,
+}: ToolPickerProps) {
   const styles = useStyles();
   const inkTool = isInkTool(tool) ? tool : 'pen';
-  const selectedColor = useReaderToolStore((settings) => settings[inkTool].color);
+  const selectedColor = inks[inkTool].color;
 
   function openOptions(): void {
     onSelect(inkTool);
@@ -49,7 +52,7 @@ export function ToolPicker({ tool, hasQuickColors, onSelect, onOpenOptions }: To
 
   function selectColor(color: string): void {
     onSelect(inkTool);
-    updateInkSettings(inkTool, { color });
+    inks.updateInk(inkTool, { color });
   }
 
   return (

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useReaderToolStore } from '../../../stores/readerToolStore';
 import type { ReaderDocument } from '../document/readerDocument';
 import { usePageInfo, type PageInfo } from '../document/usePageInfo';
 import type { AnnotationEditor } from '../editing/annotationEditor';
@@ -16,6 +15,7 @@ import { PageFrame } from '../pages/PageFrame';
 import { PageMarkers } from '../pages/PageMarkers';
 import { PAGE_COLOR } from '../pages/PaperBackground';
 import { isInkTool, type Tool } from '../tools/tool';
+import type { Inks } from '../tools/useInks';
 import {
   fitPage,
   getPageZoom,
@@ -34,6 +34,7 @@ interface PageViewportProps {
   /** Its `pageIndex` is the current page. */
   settledZoom: Zoom;
   tool: Tool;
+  inks: Inks;
   markers: ReactNode;
   pageText: ReactNode;
 }
@@ -55,8 +56,8 @@ function useOpenPages(document: ReaderDocument, pageIndex: number, viewport: Siz
   }, [previous, current, next, pageIndex, viewport]);
 }
 
-function useDrawingTool(tool: Tool) {
-  const settings = useReaderToolStore((state) => (isInkTool(tool) ? state[tool] : null));
+function useDrawingTool(tool: Tool, inks: Inks) {
+  const settings = isInkTool(tool) ? inks[tool] : null;
   return useMemo(() => {
     if (isInkTool(tool) && settings) return { kind: tool, ...settings };
     return tool === 'eraser' ? tool : null;
@@ -78,7 +79,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { openPages, pages, currentPage } = useOpenPages(document, settledZoom.pageIndex, viewport);
   const [openNote, setOpenNote] = useState<OpenNote | null>(null);
   const strokes = useStrokeContext(editor);
-  const drawingTool = useDrawingTool(tool);
+  const drawingTool = useDrawingTool(tool, props.inks);
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
 
   const addNote = useCallback(

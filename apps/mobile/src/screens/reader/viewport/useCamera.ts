@@ -11,18 +11,23 @@ export type Camera = ReturnType<typeof useCamera>['camera'];
 
 /**
  * The page and zoom that the viewport shows. `camera` changes on the UI thread in every frame of a
- * gesture; `pageIndex` and `settledZoom` change once at its end.
+ * gesture; `pageIndex` and `settledZoom` change once at its end. `onSelectPage` runs before the
+ * page renders, so its database write is queued ahead of the new page's reads.
  */
-export function useCamera(initialPageIndex: number) {
+export function useCamera(initialPageIndex: number, onSelectPage: (pageIndex: number) => void) {
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
   const [lastZoom, setLastZoom] = useState<Zoom | null>(null);
   const position = useSharedValue(initialPageIndex);
   const zoom = useSharedValue(getPageZoom(null, initialPageIndex));
 
-  const selectPage = useCallback((targetIndex: number) => {
-    setPageIndex(targetIndex);
-    setLastZoom((current) => (current?.pageIndex === targetIndex ? current : null));
-  }, []);
+  const selectPage = useCallback(
+    (targetIndex: number) => {
+      onSelectPage(targetIndex);
+      setPageIndex(targetIndex);
+      setLastZoom((current) => (current?.pageIndex === targetIndex ? current : null));
+    },
+    [onSelectPage],
+  );
 
   const camera = useMemo(() => {
     const animateZoom = (target: Zoom) => {

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { Skeleton } from '../../components/Skeleton';
+import { radii, spacing } from '../../theme';
+import { PageMessage } from './pages/PageMessage';
+import { PAGE_COLOR } from './pages/PaperBackground';
+import { ReaderLayout } from './ReaderLayout';
+
+interface ReaderPlaceholderProps {
+  /** `null` while the item is opening. */
+  error: Error | null;
+  onRetry: () => unknown;
+}
+
+/** The Reader's frame, for an item that is opening or that did not open. */
+export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
+  const navigation = useNavigation();
+  const topBar = (
+    <View style={styles.bar}>
+      <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      {!error && <Skeleton style={styles.title} />}
+    </View>
+  );
+  if (error) {
+    return (
+      <>
+        {topBar}
+        <ErrorState title="This did not open" error={error} onRetry={onRetry} />
+      </>
+    );
+  }
+  return (
+    <ReaderLayout topBar={topBar} bottomBar={null}>
+      <View role="progressbar" aria-label="Opening" style={styles.pageArea}>
+        <View style={styles.page}>
+          <PageMessage title="Opening…" />
+        </View>
+      </View>
+    </ReaderLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  title: { width: 160, height: 20, borderRadius: radii.sm },
+  pageArea: { flex: 1, alignItems: 'center', padding: spacing.gap },
+  page: { flex: 1, aspectRatio: 3 / 4, maxWidth: '100%', backgroundColor: PAGE_COLOR },
+});

@@ -1,0 +1,29 @@
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import type { BookPage } from '../../../database/readerRepository';
+import { useAccount, useIsOnline } from '../../../hooks/useAccount';
+import { showErrorToast } from '../../../hooks/useAction';
+import { useBookDownloadState, useBookFileUri } from '../../../hooks/useBookDownloads';
+
+/** Offers Retry for a page that failed to download. The page itself takes no presses. */
+export function DownloadFailureBanner({ bookId, page }: { bookId: string; page: BookPage }) {
+  const { bookDownloads } = useAccount();
+  const isOnline = useIsOnline();
+  const status = useBookDownloadState(bookId)?.status;
+  const isStored = useBookFileUri(bookId, page.imageKey) !== null;
+  if (isStored || !isOnline || (status !== 'failed' && status !== 'deviceFull')) return null;
+
+  const retryDownload = () => void bookDownloads.startDownload(bookId).catch(showErrorToast);
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle"
+      message={
+        status === 'failed'
+          ? 'The download of this book stopped.'
+          : 'This device is full. Free some space to continue the download.'
+      }
+      action={<Button label="Retry" variant="link" onPress={retryDownload} />}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { createAccount, expect, test } from './support';
+import { getButton } from './support/classes';
+import { getShelfItem, openLibraryTab } from './support/library';
+import { getCurrentPage } from './support/reader';
+
+test('Retry downloads a page whose download failed', async ({ device, page }) => {
+  await page.route(/\/files\//, (route) => route.fulfill({ status: 404 }));
+  await device.signIn(await createAccount('student', { books: ['History 6'] }));
+  await openLibraryTab(page, 'Books');
+  await getShelfItem(page, 'History 6').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await device.clearFaults();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getCurrentPage(page).locator('img')).toBeVisible();
+});
