@@ -1,12 +1,24 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
+import { uploadBytes, uploadSampleFile } from '../../dev/seed/classroom/uploadSampleFile';
 import { createAccount, expect, test, VIEWPORTS } from '../support';
+import { openBook } from '../support/extras';
 import { createNotebook, getShelfItem, openLibraryTab } from '../support/library';
+import {
+  createClassWithStudent,
+  openAttachment,
+  openThread,
+  postClassMessage,
+} from '../support/messages';
 import { createLine, sendStylusEvent, type Point } from '../support/pointers';
 import {
   addNote,
   convertToWindow,
+  drawWithFinger,
   drawWithStylus,
+  expectPage,
   jumpToPage,
   selectTool,
   selectZoom,
@@ -95,12 +107,56 @@ test('notebook', async ({ device, page, capture }) => {
   await capture('reader-zoom-menu');
 });
 
-test('page that is not downloaded', async ({ device, page, capture }) => {
-  await page.context().route('**/files/*', (route) => route.abort());
-  await device.signIn(await createAccount('student', { books: ['History 6'] }));
-  await openLibraryTab(page, 'Books');
-  await getShelfItem(page, 'History 6').click();
-  await expect(page.getByRole('tab', { name: 'Page ii' })).toBeVisible();
-  await device.goOffline();
-  await capture('reader-page-offline');
+test('new notebook', async ({ device, page, capture }) => {
+  await device.signIn(await createAccount('student'));
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Spelling', { pageCount: 1 });
+  await getShelfItem(page, 'Spelling').click();
+  await expectPage(page, '1');
+  await capture('reader-ruled');
+
+  await page.getByRole('button', { name: 'More' }).click();
+  await capture('reader-notebook-menu');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await selectTool(page, 'Highlighter');
+  await page.getByRole('button', { name: 'Colour and thickness' }).click();
+  await capture('reader-highlighter-options');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await selectTool(page, 'Text note');
+  await drawWithFinger(page, [{ x: 0.3, y: 0.3 }]);
+  await expect(page.getByText('Tap the page')).toBeHidden();
+  await capture('reader-new-note');
+});
+
+test('received worksheet', async ({ device, page, capture }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  const content = {
+    kind: 'note',
+    x: 5600,
+    y: 1500,
+    text: 'Start at the sea and follow the arrows.',
+  };
+  const annotations = [{ id: randomUUID(), pageIndex: 0, zIndex: 1, content }];
+  const snapshot = Buffer.from(JSON.stringify({ version: 1, annotations }));
+  const attachment = {
+    ...(await uploadSampleFile(teacher, 'diagram')),
+    snapshotKey: await uploadBytes(teacher, 'annotationSnapshot', snapshot),
+  };
+  await postClassMessage(teacher, classId, { text: 'Fill this in', attachments: [attachment] });
+  await device.signIn(student);
+  await openThread(page);
+  await openAttachment(page, attachment.title);
+  const note = page.getByRole('button', { name: /^Note:/ });
+  await expect(note).toBeVisible();
+  await capture('reader-attachment');
+
+  await note.click();
+  await capture('reader-read-only-note');
+});
+
+test('menu of a teacher', async ({ device, page, capture }) => {
+  await device.signIn(await createAccount('teacher', { books: ['Maths 6'] }));
+  await openBook(device, 'Maths 6');
+  await page.getByRole('button', { name: 'More' }).click();
+  await capture('reader-teacher-menu');
 });
