@@ -1,4 +1,5 @@
 import { createAudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 import { createVideoThumbnail, Video } from 'react-native-compressor';
 
 import { nativeMediaProcessor } from './nativeMediaProcessor';
@@ -34,18 +35,37 @@ it('rejects audio that the player cannot load', async () => {
   );
 });
 
-it('cancels the compression when its signal aborts', async () => {
+function abortUnsettledCompression() {
   const abortController = new AbortController();
-  jest.mocked(Video.compress).mockImplementation(async (uri, options) => {
+  jest.mocked(Video.compress).mockImplementation((_uri, options) => {
     options?.getCancellationId?.('job');
-    abortController.abort();
-    return uri;
+    return new Promise(() => undefined);
   });
-
   const options = { signal: abortController.signal, onProgress: jest.fn() };
-  await nativeMediaProcessor.compressVideo('file:///a.mov', options);
+  const compression = nativeMediaProcessor.compressVideo('file:///a.mov', options);
+  abortController.abort();
+  return compression;
+}
+
+it('cancels the compression when its signal aborts', async () => {
+  await abortUnsettledCompression().catch(() => undefined);
 
   expect(Video.cancelCompression).toHaveBeenCalledWith('job');
+});
+
+it('rejects on abort although the library never settles', async () => {
+  await expect(abortUnsettledCompression()).rejects.toThrow('aborted');
+});
+
+it('keeps the original video after a rejected compression, on Android only', async () => {
+  jest.mocked(Video.compress).mockRejectedValue(new Error('Compression failed'));
+  const options = { signal: new AbortController().signal, onProgress: jest.fn() };
+
+  const outcome = await nativeMediaProcessor
+    .compressVideo('file:///a.mov', options)
+    .catch((error) => error.message);
+
+  expect(outcome).toBe(Platform.OS === 'android' ? 'file:///a.mov' : 'Compression failed');
 });
 
 it.each(['/cache/a.jpeg', 'file:///cache/a.jpeg'])(

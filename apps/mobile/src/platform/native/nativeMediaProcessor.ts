@@ -1,7 +1,8 @@
 import { createAudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 
-import type { MediaProcessor } from '../mediaProcessor';
+import type { CompressionOptions, MediaProcessor } from '../mediaProcessor';
 
 const MAX_VIDEO_SIDE_PIXELS = 1280;
 const AUDIO_LOAD_TIMEOUT_MS = 15_000;
@@ -24,24 +25,38 @@ function readAudioDurationSec(uri: string): Promise<number> {
   });
 }
 
-export const nativeMediaProcessor: MediaProcessor = {
-  async readDurationSec(uri, kind) {
-    return kind === 'audio' ? readAudioDurationSec(uri) : (await getVideoMetaData(uri)).duration;
-  },
-
-  async compressVideo(uri, { signal, onProgress }) {
+function runCompression(uri: string, { signal, onProgress }: CompressionOptions): Promise<string> {
+  return new Promise((resolve, reject) => {
     let cancellationId = '';
-    const cancelCompression = () => Video.cancelCompression(cancellationId);
+    // Android never settles a compression that is cancelled before or after its encoding loop.
+    function cancelCompression(): void {
+      Video.cancelCompression(cancellationId);
+      reject(new Error(`The compression of uri "${uri}" was aborted`));
+    }
     signal.addEventListener('abort', cancelCompression);
     const options = {
       maxSize: MAX_VIDEO_SIDE_PIXELS,
       progressDivider: 1,
       getCancellationId: (id: string) => (cancellationId = id),
     };
+    void Video.compress(uri, options, onProgress)
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', cancelCompression));
+  });
+}
+
+export const nativeMediaProcessor: MediaProcessor = {
+  async readDurationSec(uri, kind) {
+    return kind === 'audio' ? readAudioDurationSec(uri) : (await getVideoMetaData(uri)).duration;
+  },
+
+  async compressVideo(uri, options) {
     try {
-      return await Video.compress(uri, options, onProgress);
-    } finally {
-      signal.removeEventListener('abort', cancelCompression);
+      return await runCompression(uri, options);
+    } catch (error) {
+      // After a failed encoding iOS returns `uri` by itself, and it rejects only an unreadable file.
+      if (Platform.OS === 'android' && !options.signal.aborted) return uri;
+      throw error;
     }
   },
 
