@@ -29,7 +29,11 @@ export const browserAudioRecorder: AudioRecorder = {
     recorder.start();
 
     return {
-      getStatus: () => ({ durationSec: getDurationSec(), level: readPeakLevel(analyser) }),
+      getStatus: () => ({
+        durationSec: getDurationSec(),
+        level: readPeakLevel(analyser),
+        isInterrupted: recorder.state !== 'recording',
+      }),
       async stop() {
         const durationSec = getDurationSec();
         recorder.stop();

@@ -2,6 +2,8 @@ export interface RecordingStatus {
   durationSec: number;
   /** The input level, from 0 for silence to 1. */
   level: number;
+  /** The system has taken the microphone, for a call or an alarm, and may not return it. */
+  isInterrupted: boolean;
 }
 
 export interface RecordedAudio {

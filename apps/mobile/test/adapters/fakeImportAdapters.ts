@@ -20,7 +20,7 @@ export function createFakeMediaProcessor(): MediaProcessor {
 export function createFakeAudioRecorder(): AudioRecorder {
   return {
     start: async () => ({
-      getStatus: () => ({ durationSec: 3, level: 0.5 }),
+      getStatus: () => ({ durationSec: 3, level: 0.5, isInterrupted: false }),
       stop: async () => ({ uri: 'file:///cache/recording.m4a', extension: 'm4a', durationSec: 3 }),
     }),
   };

@@ -89,3 +89,17 @@ it('saves a running recording when the app enters the background', async () => {
   await screen.findByLabelText('Title');
   expect(await listItems(account.database, 'media')).toHaveLength(1);
 });
+
+it('saves a recording that a call interrupts', async () => {
+  const { account, audioRecorder } = await renderSheet();
+  const recording = await audioRecorder.start();
+  jest
+    .spyOn(recording, 'getStatus')
+    .mockReturnValue({ durationSec: 3, level: 0, isInterrupted: true });
+  jest.spyOn(audioRecorder, 'start').mockResolvedValue(recording);
+
+  await pressButton('Start recording');
+
+  await screen.findByLabelText('Title', {}, { timeout: 10_000 });
+  expect(await listItems(account.database, 'media')).toHaveLength(1);
+});

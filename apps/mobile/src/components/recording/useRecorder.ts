@@ -108,9 +108,9 @@ export function useRecorder() {
       if (appState === 'background') finishRecording();
     });
     const timer = setInterval(() => {
-      const { durationSec, level } = recording.getStatus();
+      const { durationSec, level, isInterrupted } = recording.getStatus();
       setMeter(({ levels }) => ({ durationSec, levels: [...levels.slice(1), level] }));
-      if (durationSec >= MAX_DURATION_SEC) finishRecording();
+      if (isInterrupted || durationSec >= MAX_DURATION_SEC) finishRecording();
     }, STATUS_INTERVAL_MS);
     return () => {
       clearInterval(timer);

@@ -9,6 +9,7 @@ jest.mock('expo-audio', () => ({
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     play: jest.fn(),
     pause: jest.fn(),
+    seekTo: jest.fn(async () => undefined),
     setActiveForLockScreen: jest.fn(),
     clearLockScreenControls: jest.fn(),
     remove: jest.fn(),
@@ -37,6 +38,7 @@ it('plays in the background with lock-screen controls', async () => {
 
   await waitFor(() => expect(nativePlayer.play).toHaveBeenCalled());
   expect(setAudioModeAsync).toHaveBeenCalledWith({
+    allowsRecording: false,
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix',
@@ -81,4 +83,12 @@ it('clears the lock screen and frees the player on release', () => {
 
   expect(nativePlayer.clearLockScreenControls).toHaveBeenCalled();
   expect(nativePlayer.release).toHaveBeenCalled();
+});
+
+it('seeks without tolerance', () => {
+  const { player, nativePlayer } = openPlayer();
+
+  player.seekTo(12);
+
+  expect(nativePlayer.seekTo).toHaveBeenCalledWith(12, 0, 0);
 });

@@ -1,15 +1,9 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioMode, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import type { AudioPlayer, AudioPlayerOptions, AudioPlayerStatus } from '../mediaPlayers';
+import { configureAudioSession } from './audioSession';
 
 const STATUS_INTERVAL_MS = 250;
-
-// The system shows lock-screen controls only for a session that does not mix with others.
-const PLAYBACK_MODE: Partial<AudioMode> = {
-  playsInSilentMode: true,
-  shouldPlayInBackground: true,
-  interruptionMode: 'doNotMix',
-};
 
 function toPlayerStatus(status: AudioStatus): AudioPlayerStatus {
   return {
@@ -35,8 +29,8 @@ export function createNativeAudioPlayer(options: AudioPlayerOptions): AudioPlaye
   let isPlayRequested = false;
 
   async function startPlayback(): Promise<void> {
-    // A recording changes the mode, which is global, so every start sets it again.
-    await setAudioModeAsync(PLAYBACK_MODE);
+    // A recording or a video changes the session, so every start configures it again.
+    await configureAudioSession({ allowsRecording: false });
     if (!isPlayRequested) return;
     // Android stops background playback after about three minutes without these controls.
     player.setActiveForLockScreen(
@@ -56,8 +50,8 @@ export function createNativeAudioPlayer(options: AudioPlayerOptions): AudioPlaye
       isPlayRequested = false;
       player.pause();
     },
-    // A seek rejects only when the player is released first.
-    seekTo: (positionSec) => void player.seekTo(positionSec).catch(() => undefined),
+    // iOS defaults to an unlimited tolerance. A seek rejects only when the player is released first.
+    seekTo: (positionSec) => void player.seekTo(positionSec, 0, 0).catch(() => undefined),
     setRate: (rate) => player.setPlaybackRate(rate),
     release() {
       isPlayRequested = false;

@@ -69,3 +69,22 @@ it('releases the microphone when preparing fails', async () => {
     expect.objectContaining({ allowsRecording: false }),
   );
 });
+
+it('reports a recording that the system paused as interrupted', async () => {
+  const recorder = mockRecorder();
+  const recording = await nativeAudioRecorder.start();
+
+  recorder.getStatus.mockReturnValue({ durationMillis: 2500, isRecording: false });
+
+  expect(recording.getStatus().isInterrupted).toBe(true);
+});
+
+it('keeps background playback enabled after a recording', async () => {
+  mockRecorder();
+
+  await (await nativeAudioRecorder.start()).stop();
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ shouldPlayInBackground: true, interruptionMode: 'doNotMix' }),
+  );
+});

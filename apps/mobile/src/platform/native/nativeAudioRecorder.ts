@@ -2,13 +2,13 @@ import {
   AudioModule,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type AudioRecorder as ExpoAudioRecorder,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import type { AudioRecorder, RecordingStatus } from '../audioRecorder';
 import { PermissionDeniedError } from '../permissions';
+import { configureAudioSession } from './audioSession';
 
 const SILENCE_DECIBELS = -50;
 
@@ -21,14 +21,14 @@ const SPEECH_OPTIONS = {
 };
 
 function readStatus(recorder: ExpoAudioRecorder): RecordingStatus {
-  const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+  const { durationMillis, isRecording, metering = SILENCE_DECIBELS } = recorder.getStatus();
   const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
-  return { durationSec: durationMillis / 1000, level };
+  return { durationSec: durationMillis / 1000, level, isInterrupted: !isRecording };
 }
 
 async function releaseRecorder(recorder: ExpoAudioRecorder): Promise<void> {
   recorder.release();
-  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+  await configureAudioSession({ allowsRecording: false });
 }
 
 export const nativeAudioRecorder: AudioRecorder = {
@@ -40,11 +40,7 @@ export const nativeAudioRecorder: AudioRecorder = {
     const platformOptions = Platform.OS === 'ios' ? SPEECH_OPTIONS.ios : SPEECH_OPTIONS.android;
     const recorder = new AudioModule.AudioRecorder({ ...SPEECH_OPTIONS, ...platformOptions });
     try {
-      await setAudioModeAsync({
-        allowsRecording: true,
-        playsInSilentMode: true,
-        interruptionMode: 'doNotMix',
-      });
+      await configureAudioSession({ allowsRecording: true });
       await recorder.prepareToRecordAsync();
       recorder.record();
     } catch (error) {

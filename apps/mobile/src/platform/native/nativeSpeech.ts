@@ -1,9 +1,9 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { Speech } from '../speech';
+import { configureAudioSession } from './audioSession';
 
 const KEEP_AWAKE_TAG = 'speech';
 
@@ -17,7 +17,7 @@ export const nativeSpeech: Speech = {
     signal.addEventListener('abort', () => void deactivateKeepAwake(KEEP_AWAKE_TAG));
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     // iOS speaks through the app's audio session, which the silent switch mutes by default.
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    await configureAudioSession({ allowsRecording: false });
     // Waits for Android's engine: `stop` does not cancel an utterance queued before it is ready.
     await getAvailableVoicesAsync();
   },
