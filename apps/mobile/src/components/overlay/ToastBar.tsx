@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useOverlayStore } from '../../stores/overlayStore';
@@ -16,6 +17,7 @@ export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
     if (!toast) return;
@@ -26,11 +28,12 @@ export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
 
   if (!toast) return null;
   const { message, action } = toast;
-  const position = isSheetOpen
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position =
+    isSheetOpen || isKeyboardVisible
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View style={[styles.anchor, position]}>
+    <View testID="toast-anchor" style={[styles.anchor, position]}>
       <View role="status" style={[styles.toast, !action && styles.passiveToast]}>
         <Text variant="detail" color="background" style={styles.message}>
           {message}
