@@ -3,6 +3,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
+import workletRule from './apps/mobile/lint/workletRule.js';
+
 const APP = 'apps/mobile/src';
 const TEST_FILES = [
   '**/*.{test,spec,capture,benchmark}.{ts,tsx}',
@@ -102,6 +104,12 @@ export default defineConfig(
     files: [`${APP}/**`],
     ignores: TEST_FILES,
     rules: restrictPaths([...layerZones, nativeAdapterZone, toolingZone]),
+  },
+  {
+    files: [`${APP}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    plugins: { deskleaf: { rules: { worklets: workletRule } } },
+    rules: { 'deskleaf/worklets': 'error' },
   },
   {
     // The factory of jest.mock() cannot use a static import.

@@ -32,8 +32,14 @@ function createProject(platform) {
   };
 }
 
+const TOOLING_PROJECT = {
+  displayName: 'tooling',
+  roots: ['<rootDir>/lint', '<rootDir>/plugins'],
+  transform: { '\\.ts$': 'babel-jest' },
+};
+
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [createProject('ios'), createProject('android'), TOOLING_PROJECT],
   // The first render of a test file also loads and transforms React Native's lazy modules.
   testTimeout: 60_000,
 };
