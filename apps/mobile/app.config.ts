@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.deskleaf.mobile';
 
@@ -10,29 +9,35 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const CAMERA_PERMISSION = 'Deskleaf uses the camera only to scan the QR code of your class.';
 const MICROPHONE_PERMISSION = 'Deskleaf uses the microphone only while you record audio.';
 
-// Google Play infers these from the permissions, and hides the app from devices that lack one.
-const OPTIONAL_ANDROID_FEATURES = [
-  'android.hardware.camera',
-  'android.hardware.camera.autofocus',
-  'android.hardware.microphone',
+// Libraries declare these for features that the app does not use.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from the ShortcutBadger library of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
-
-function withOptionalAndroidFeatures(baseConfig: ExpoConfig): ExpoConfig {
-  return withAndroidManifest(baseConfig, (modConfig) => {
-    modConfig.modResults.manifest['uses-feature'] = OPTIONAL_ANDROID_FEATURES.map((name) => ({
-      $: { 'android:name': name, 'android:required': 'false' },
-    }));
-    return modConfig;
-  });
-}
-
-/** Prebuild applies expo-notifications' plugin, which adds it. Reminders are local. */
-function withoutPushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
-  return withEntitlementsPlist(baseConfig, (modConfig) => {
-    delete modConfig.modResults['aps-environment'];
-    return modConfig;
-  });
-}
 
 const config: ExpoConfig = {
   name: 'Deskleaf',
@@ -45,6 +50,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -57,16 +63,9 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
-    // Libraries declare these. The system's pickers need no storage permission.
-    blockedPermissions: [
-      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
@@ -74,13 +73,16 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/withAndroidTablets.ts',
+    './plugins/withoutAndroidBackup.ts',
+    './plugins/withoutPushEntitlement.ts',
     [
       'expo-build-properties',
       { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
     ],
-    // Android 12 ignores allowBackup for device-to-device transfer. This plugin's extraction rules
-    // keep the databases, files and tokens out of it.
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // Without its own icon, Android draws a notification's icon as a blank disc.
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2F6FB5' }],
     [
       'expo-splash-screen',
       {
@@ -108,4 +110,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushEntitlement(withOptionalAndroidFeatures(config));
+export default config;

@@ -1,0 +1,176 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import plist from '@expo/plist';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+const APP_DIRECTORY = join(__dirname, '..');
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins'];
+const PREBUILD_TIMEOUT_MS = 600_000;
+
+const projectDirectory = mkdtempSync(join(tmpdir(), 'deskleaf-prebuild-'));
+const androidDirectory = join(projectDirectory, 'android/app/src/main');
+
+function runExpoScript(name: string, parameters: string[], cwd: string) {
+  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', APP_VARIANT: '' };
+  const script = require.resolve(`expo/bin/${name}`);
+  return execFileSync(process.execPath, [script, ...parameters], { cwd, env, encoding: 'utf8' });
+}
+
+function runAutolinking(command: string, platform: string) {
+  const parameters = [command, '--platform', platform, '--json'];
+  return JSON.parse(runExpoScript('autolinking', parameters, APP_DIRECTORY));
+}
+
+function readPlist(fileName: string) {
+  return plist.parse(readFileSync(join(projectDirectory, 'ios/Deskleaf', fileName), 'utf8'));
+}
+
+function readManifest(directory = androidDirectory) {
+  return AndroidConfig.Manifest.readAndroidManifestAsync(join(directory, 'AndroidManifest.xml'));
+}
+
+async function readApplication() {
+  return AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
+}
+
+/** Maven dependencies add their manifests only in a Gradle build, so they are not among these. */
+function listLibraryDirectories() {
+  const expoProjects = runAutolinking('resolve', 'android').modules.flatMap(
+    ({ projects }) => projects,
+  );
+  const otherProjects = Object.values(
+    runAutolinking('react-native-config', 'android').dependencies,
+  ).map(({ platforms }) => platforms.android);
+  return [...expoProjects, ...otherProjects]
+    .map(({ sourceDir }) => join(sourceDir, 'src/main'))
+    .filter((directory) => existsSync(join(directory, 'AndroidManifest.xml')));
+}
+
+async function listMergedPermissions() {
+  const directories = [androidDirectory, ...listLibraryDirectories()];
+  const manifests = await Promise.all(directories.map((directory) => readManifest(directory)));
+  const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const names = new Set(entries.map(({ $ }) => $['android:name']));
+  for (const { $ } of entries) if ($['tools:node'] === 'remove') names.delete($['android:name']);
+  return [...names].map((name) => name.replace('android.permission.', '')).sort();
+}
+
+beforeAll(() => {
+  for (const name of PREBUILD_INPUTS) {
+    cpSync(join(APP_DIRECTORY, name), join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(join(APP_DIRECTORY, '../../node_modules'), join(projectDirectory, 'node_modules'));
+  runExpoScript('cli', ['prebuild', '--no-install'], projectDirectory);
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+it.each(['android', 'apple'])('links the local PDF module on %s', (platform) => {
+  const { modules } = runAutolinking('resolve', platform);
+
+  expect(modules.map(({ packageName }) => packageName)).toContain('pdf-inspector');
+});
+
+describe('the Android project', () => {
+  it('requests only the expected permissions', async () => {
+    expect(await listMergedPermissions()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  it('refuses cleartext traffic', async () => {
+    expect((await readApplication()).$['android:usesCleartextTraffic']).toBe('false');
+  });
+
+  it('disables backups', async () => {
+    expect((await readApplication()).$['android:allowBackup']).toBe('false');
+  });
+
+  it('excludes every storage domain from a device transfer', async () => {
+    const resource = (await readApplication()).$['android:dataExtractionRules'].slice(1);
+
+    const rules = await XML.readXMLAsync({ path: join(androidDirectory, `res/${resource}.xml`) });
+
+    const [{ exclude }] = rules['data-extraction-rules']['device-transfer'];
+    const domains = exclude.map(({ $ }) => $.domain);
+    expect(domains).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
+  });
+
+  it('declares a service for background audio', async () => {
+    const { service } = await readApplication();
+
+    expect(service.map(({ $ }) => $['android:foregroundServiceType'])).toEqual(['mediaPlayback']);
+  });
+
+  it.each(['orientation', 'screenSize', 'smallestScreenSize', 'keyboard', 'navigation'])(
+    'keeps the activity when %s changes',
+    async (configChange) => {
+      const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
+
+      expect(activity.$['android:configChanges'].split('|')).toContain(configChange);
+    },
+  );
+
+  it('has a notification icon', () => {
+    expect(existsSync(join(androidDirectory, 'res/drawable-xhdpi/notification_icon.png'))).toBe(
+      true,
+    );
+  });
+
+  it('compiles the patched Expo modules instead of using their binaries', () => {
+    const { configuration } = runAutolinking('resolve', 'android');
+
+    expect(configuration.buildFromSource).toEqual(['expo-audio', 'expo-video']);
+  });
+});
+
+describe('the iOS project', () => {
+  it('has only the expected usage descriptions, each in its own words', () => {
+    const entries = Object.entries(readPlist('Info.plist'));
+
+    const descriptions = entries.filter(([key]) => key.endsWith('UsageDescription'));
+
+    const ownDescription = expect.stringMatching(/^Deskleaf /);
+    expect(Object.fromEntries(descriptions)).toEqual({
+      NSCameraUsageDescription: ownDescription,
+      NSLocalNetworkUsageDescription: ownDescription,
+      NSMicrophoneUsageDescription: ownDescription,
+      NSPhotoLibraryUsageDescription: ownDescription,
+    });
+  });
+
+  it('refuses cleartext traffic', () => {
+    expect(readPlist('Info.plist').NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: false,
+    });
+  });
+
+  it('runs only audio in the background', () => {
+    expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['audio']);
+  });
+
+  it('allows Split View, which needs all four iPad orientations', () => {
+    const infoPlist = readPlist('Info.plist');
+
+    expect(infoPlist.UIRequiresFullScreen).toBe(false);
+    expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+  });
+
+  it('has no entitlements', () => {
+    expect(readPlist('Deskleaf.entitlements')).toEqual({});
+  });
+});
