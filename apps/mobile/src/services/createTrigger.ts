@@ -7,7 +7,7 @@ export function createTrigger({ signal }: AccountContext, task: () => Promise<vo
   const mutex = new Mutex();
   let isScheduled = false;
   return () => {
-    if (isScheduled) return;
+    if (isScheduled || signal.aborted) return;
     isScheduled = true;
     mutex
       .runExclusive(() => {

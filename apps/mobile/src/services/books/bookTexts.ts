@@ -1,5 +1,4 @@
 import { isTransientError, unwrap } from '@deskleaf/api-client';
-import { Mutex } from 'async-mutex';
 import { getTableName } from 'drizzle-orm';
 
 import { listItems, type LibraryItem } from '../../database/libraryRepository';
@@ -9,6 +8,7 @@ import { books, libraryItems } from '../../database/schema/library';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import { createTrigger } from '../createTrigger';
 import { getBookDirectoryPath } from '../filePaths';
 import type { BookDownloads } from './bookDownloads';
 
@@ -43,13 +43,11 @@ async function reconcileBookText(context: BookTextContext, book: LibraryItem<'bo
 /** Keeps the text of exactly those books that are downloaded or being downloaded. */
 export function startBookTextDownloads(context: BookTextContext): void {
   const { connectivity, database, signal } = context;
-  const mutex = new Mutex();
-  let isRunQueued = false;
+  const queueRun = createTrigger(context, reconcileBooks);
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function reconcileBooks(): Promise<void> {
-    isRunQueued = false;
     clearTimeout(retryTimer);
     const errors: unknown[] = [];
     for (const book of await listItems(database, 'book')) {
@@ -60,14 +58,6 @@ export function startBookTextDownloads(context: BookTextContext): void {
     if (failureCount > 0 && connectivity.getState().isOnline && !signal.aborted) {
       retryTimer = setTimeout(queueRun, getBackoffDelayMs(failureCount));
     }
-  }
-
-  function queueRun(): void {
-    if (isRunQueued || signal.aborted) return;
-    isRunQueued = true;
-    mutex.runExclusive(reconcileBooks).catch((error: unknown) => {
-      if (!signal.aborted) console.error('Reconciling book texts failed', error);
-    });
   }
 
   database.subscribe((tableNames) => {
