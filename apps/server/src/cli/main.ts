@@ -2,10 +2,11 @@ import { Command } from 'commander';
 import { exitWithError } from '../common/exit-with-error.js';
 import { runCreateCodes } from './create-codes.command.js';
 import { runCreateResetCode } from './create-reset-code.command.js';
+import { runFinishRestore } from './finish-restore.command.js';
 import { runImportBook } from './import-book.command.js';
 import { runImportRoster } from './import-roster.command.js';
 
-const program = new Command('npm run cli --').description('Manages books and accounts.');
+const program = new Command('npm run cli --').description('Manages books, accounts and restores.');
 
 program
   .command('import-book')
@@ -39,5 +40,10 @@ program
   .description('print a single-use code that sets a new password')
   .argument('<email>', "the account's email address")
   .action(runCreateResetCode);
+
+program
+  .command('finish-restore')
+  .description('prepare a restored database for devices, and list the files that it lacks')
+  .action(runFinishRestore);
 
 await program.parseAsync().catch(exitWithError);

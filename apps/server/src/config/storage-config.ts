@@ -27,7 +27,7 @@ const s3Schema = z.object({
   S3_SECRET_ACCESS_KEY: requiredTextSchema,
 });
 
-function loadS3Config(environment: NodeJS.ProcessEnv): S3Config {
+export function loadS3Config(environment: NodeJS.ProcessEnv): S3Config {
   const variables = parseEnvironment(s3Schema, environment);
   return {
     endpoint: variables.S3_ENDPOINT,

@@ -2,11 +2,14 @@ import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { WebSocketServer } from 'ws';
+import { type ServerOptions, WebSocketServer } from 'ws';
 import { LIMITS } from '../../common/limits.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { NotificationListener } from './notification-listener.js';
 import { SocketRegistry } from './socket-registry.js';
+
+// A suspended device never answers a close frame, and its socket would delay a shutdown.
+const CLOSE_TIMEOUT_MS = 2000;
 
 function refuseUpgrade(stream: Duplex, statusCode: number): void {
   const statusLine = `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`;
@@ -20,11 +23,13 @@ function refuseUpgrade(stream: Duplex, statusCode: number): void {
 @Injectable()
 export class RealtimeGateway implements OnApplicationBootstrap {
   private readonly logger = new Logger(RealtimeGateway.name);
+  // @types/ws does not declare closeTimeout.
   private readonly server = new WebSocketServer({
     noServer: true,
     clientTracking: false,
+    closeTimeout: CLOSE_TIMEOUT_MS,
     maxPayload: LIMITS.socketMaxFrameBytes,
-  });
+  } as ServerOptions);
 
   constructor(
     private readonly adapterHost: HttpAdapterHost,

@@ -87,7 +87,8 @@ const UPDATED_AT = `
 const selectThreads = definePreparedQuery<ThreadRow, [userId: string]>(
   'select_threads',
   `select ${ACCESS_COLUMNS}, class.name as "className", ${TITLE} as title,
-     ${UPDATED_AT} as "updatedAt", member.joined_at as "joinedAt", member.read_at as "readAt",
+     ${UPDATED_AT} as "updatedAt", greatest(member.joined_at, thread.restored_at) as "joinedAt",
+     member.read_at as "readAt",
      ${UNREAD_COUNT} as "unreadCount", ${LAST_MESSAGE} as "lastMessage",
      ${READ_CURSORS} as "readCursors"
    from ${CURRENT_THREADS}

@@ -42,6 +42,8 @@ export const threads = pgTable(
     clockAt: timestampColumn().notNull().defaultNow(),
     /** When a message was last sent, corrected or removed. */
     updatedAt: timestampColumn().notNull().defaultNow(),
+    /** When the database was last restored from a backup. Members see it as a new joinedAt. */
+    restoredAt: timestampColumn(),
   },
   (table) => [unique('threads_audience').on(table.classId, table.audienceId, table.audienceType)],
 );

@@ -1,0 +1,32 @@
+import { gt, isNull, sql } from 'drizzle-orm';
+import type { Database } from '../../database/database.js';
+import { sessions } from '../auth/auth.schema.js';
+import { files } from '../files/files.schema.js';
+import { NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
+import { threads } from '../threads/threads.schema.js';
+
+export class RestoreRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Moves every member's `joinedAt`, so that devices replace their copy of each thread. */
+  async markThreadsRestored(): Promise<void> {
+    const nextClock = sql.raw(NEXT_CLOCK_SQL);
+    await this.database.update(threads).set({ clockAt: nextClock, restoredAt: nextClock });
+  }
+
+  async deleteSessions(): Promise<void> {
+    await this.database.delete(sessions);
+  }
+
+  async restartUploads(): Promise<void> {
+    await this.database.update(files).set({ receivedBytes: 0 }).where(gt(files.receivedBytes, 0));
+  }
+
+  async findCompleteFileKeys(): Promise<string[]> {
+    const rows = await this.database
+      .select({ key: files.key })
+      .from(files)
+      .where(isNull(files.receivedBytes));
+    return rows.map(({ key }) => key);
+  }
+}
