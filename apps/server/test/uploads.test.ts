@@ -1,6 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { request as createHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
@@ -25,29 +24,6 @@ function getSeededInteger(seed: string, max: number) {
   return createHash('sha256').update(seed).digest().readUInt32BE() % max;
 }
 
-/** Sends the first `sentBytes` of a chunk and leaves the request open. */
-async function sendPartialChunk(upload: TestUpload, start: number, sentBytes: number) {
-  const { bytes, contentRange } = upload.getChunk(start);
-  const request = createHttpRequest(server.url + upload.path, {
-    method: 'PUT',
-    agent: false,
-    headers: {
-      Authorization: `Bearer ${user.token}`,
-      'Content-Range': contentRange,
-      'Content-Length': bytes.length,
-    },
-  });
-  const closed = new Promise((resolve) => request.on('error', resolve).on('close', resolve));
-  await new Promise((resolve) => request.write(bytes.subarray(0, sentBytes), resolve));
-  return {
-    cut: () => (request.destroy(), closed),
-    finish: (rest: Buffer) =>
-      new Promise((resolve) =>
-        request.end(rest).on('response', (r) => resolve(r.resume().statusCode)),
-      ),
-  };
-}
-
 function listParts(upload: TestUpload) {
   return readdir(join(server.storageDirectory, 'parts', upload.key)).catch(() => []);
 }
@@ -69,7 +45,7 @@ describe('PUT /files/:key', () => {
 
     for (let chunkIndex = 0; chunkIndex < 10; chunkIndex++) {
       const sentBytes = getSeededInteger(`cut ${chunkIndex}`, CHUNK_BYTES);
-      await (await sendPartialChunk(upload, chunkIndex * CHUNK_BYTES, sentBytes)).cut();
+      await (await upload.sendPartialChunk(chunkIndex * CHUNK_BYTES, sentBytes)).cut();
       if (chunkIndex % 4 === 1) await server.restart();
       const { body } = await upload.queryProgress();
       await upload.sendChunk(body.receivedBytes).expect(200);
@@ -80,7 +56,7 @@ describe('PUT /files/:key', () => {
 
   it('accepts a retry while the first request is stalled', async () => {
     const upload = createUpload(1000);
-    const stalledRequest = await sendPartialChunk(upload, 0, 500);
+    const stalledRequest = await upload.sendPartialChunk(0, 500);
 
     const response = await upload.sendChunk(0);
     await stalledRequest.cut();
@@ -90,7 +66,7 @@ describe('PUT /files/:key', () => {
 
   it('keeps a complete file unchanged when a stalled request ends with other bytes', async () => {
     const upload = createUpload(1000);
-    const stalledRequest = await sendPartialChunk(upload, 0, 500);
+    const stalledRequest = await upload.sendPartialChunk(0, 500);
     await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
     await upload.sendChunk(0);
 
@@ -102,7 +78,7 @@ describe('PUT /files/:key', () => {
 
   it('removes the partial chunk of a cut request and logs no error', async () => {
     const upload = createUpload(1000);
-    const request = await sendPartialChunk(upload, 0, 500);
+    const request = await upload.sendPartialChunk(0, 500);
     await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
     server.logLines.length = 0;
 

@@ -50,8 +50,8 @@ export class TestServer {
   }
 
   /** Starts a second instance on the database and directory of `server`. */
-  async startBeside(server: TestServer) {
-    this.config = server.config;
+  async startBeside(server: TestServer, environment: NodeJS.ProcessEnv = {}) {
+    this.config = loadConfig({ ...server.environment, ...environment });
     await this.listen();
   }
 

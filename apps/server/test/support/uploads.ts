@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request as createHttpRequest } from 'node:http';
 import { LIMITS } from '../../src/common/limits.js';
 import type { UploadKind } from '../../src/modules/files/files.schema.js';
 import type { TestUser } from './factories.js';
@@ -39,6 +40,29 @@ export class TestUpload {
       .set('Content-Range', contentRange)
       .type('application/octet-stream')
       .send(bytes);
+  }
+
+  /** Sends the first `sentBytes` of a chunk and leaves the request open. */
+  async sendPartialChunk(start: number, sentBytes: number) {
+    const { bytes, contentRange } = this.getChunk(start);
+    const request = createHttpRequest(this.server.url + this.path, {
+      method: 'PUT',
+      agent: false,
+      headers: {
+        Authorization: `Bearer ${this.user.token}`,
+        'Content-Range': contentRange,
+        'Content-Length': bytes.length,
+      },
+    });
+    const closed = new Promise((resolve) => request.on('error', resolve).on('close', resolve));
+    await new Promise((resolve) => request.write(bytes.subarray(0, sentBytes), resolve));
+    return {
+      cut: () => (request.destroy(), closed),
+      finish: (rest: Buffer) =>
+        new Promise((resolve) =>
+          request.end(rest).on('response', (response) => resolve(response.resume().statusCode)),
+        ),
+    };
   }
 
   async download(): Promise<Buffer> {

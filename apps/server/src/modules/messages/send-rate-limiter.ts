@@ -29,13 +29,9 @@ export class SendRateLimiter {
   constructor(private readonly attempts: AttemptsService) {}
 
   async consumeSend({ id, role }: Pick<AuthenticatedUser, 'id' | 'role'>): Promise<void> {
-    const batchSize = MAX_COUNTS[role] / BATCH_COUNT_PER_WINDOW;
     let batch = this.batchesBySenderId.get(id);
     if (!batch?.remainingCount) {
-      const isGranted = batch
-        ? this.reserveBatch(id, batchSize, MAX_COUNTS[role] - batchSize)
-        : Promise.resolve(true);
-      batch = { remainingCount: batchSize, isGranted };
+      batch = this.createBatch(id, MAX_COUNTS[role], batch);
       this.batchesBySenderId.set(id, batch);
     }
     batch.remainingCount -= 1;
@@ -45,6 +41,15 @@ export class SendRateLimiter {
   @Interval(WINDOW_SEC * 1000)
   clearBatches(): void {
     this.batchesBySenderId.clear();
+  }
+
+  private createBatch(senderId: string, maxCount: number, previous?: Batch): Batch {
+    const size = maxCount / BATCH_COUNT_PER_WINDOW;
+    // One reservation at a time, so that a flood takes one connection and is refused in order.
+    const isGranted = previous?.isGranted.then(() =>
+      this.reserveBatch(senderId, size, maxCount - size),
+    );
+    return { remainingCount: size, isGranted: isGranted ?? Promise.resolve(true) };
   }
 
   private async reserveBatch(senderId: string, cost: number, maxCount: number): Promise<boolean> {

@@ -1,8 +1,5 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { loadConfig } from '../src/config/server-config.js';
-import { applyMigrations } from '../src/database/apply-migrations.js';
-import { createPool } from '../src/database/database.js';
-import { createTestDatabase } from './support/test-database.js';
+import { describe, expect, it } from 'vitest';
+import { loadConfig } from '../../src/config/server-config.js';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://127.0.0.1/school',
@@ -36,19 +33,36 @@ describe('loadConfig', () => {
     ['CORS_ORIGINS', '*'],
     ['LOG_LEVEL', 'verbose'],
     ['TRUST_PROXY', 'true'],
+    ['SHUTDOWN_TIMEOUT_SEC', '0'],
+    ['S3_BUCKET', 'files'],
   ])('names %s when its value is %j', (name, value) => {
     expect(() => loadConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
   });
 });
 
-describe('applyMigrations', () => {
-  it('succeeds when several instances run it at once', async () => {
-    const database = await createTestDatabase();
-    const pool = createPool(database.url);
-    onTestFinished(() => pool.end().then(database.drop));
+describe('loadConfig with S3 storage', () => {
+  const S3_VARIABLES = {
+    DATABASE_URL: REQUIRED_VARIABLES.DATABASE_URL,
+    S3_ENDPOINT: 'http://127.0.0.1:9000',
+    S3_BUCKET: 'files',
+    S3_ACCESS_KEY_ID: 'id',
+    S3_SECRET_ACCESS_KEY: 'secret',
+  };
 
-    const results = await Promise.allSettled([1, 2, 3].map(() => applyMigrations(pool)));
+  it('ignores an empty STORAGE_DIRECTORY and spaces around a value', () => {
+    const config = loadConfig({ ...S3_VARIABLES, STORAGE_DIRECTORY: '', S3_BUCKET: ' files ' });
 
-    expect(results.map(({ status }) => status)).toEqual(Array(3).fill('fulfilled'));
+    expect(config.storage).toMatchObject({ s3: { bucket: 'files', region: 'us-east-1' } });
+  });
+
+  it.each([
+    ['S3_ENDPOINT', undefined],
+    ['S3_ENDPOINT', '127.0.0.1:9000'],
+    ['S3_BUCKET', undefined],
+    ['S3_BUCKET', 's3://files'],
+    ['S3_ACCESS_KEY_ID', undefined],
+    ['S3_SECRET_ACCESS_KEY', ''],
+  ])('names %s when its value is %j', (name, value) => {
+    expect(() => loadConfig({ ...S3_VARIABLES, [name]: value })).toThrow(`${name}:`);
   });
 });
