@@ -96,3 +96,10 @@ it("treats a Wi-Fi portal's 200 as a lost connection", async () => {
 
   await expect(uploadFile(request)).rejects.toBeInstanceOf(NetworkError);
 });
+
+it('treats a 200 with an empty body as a lost connection', async () => {
+  const { uploadFile, request, server } = await setUpUpload(10);
+  server.routes['PUT /files/:key'] = () => new Response('');
+
+  await expect(uploadFile(request)).rejects.toBeInstanceOf(NetworkError);
+});

@@ -25,7 +25,7 @@ async function putRange(
   bytes?: Uint8Array,
 ): Promise<number> {
   const header = { 'Content-Range': `bytes ${range}/${sizeBytes}` };
-  const { receivedBytes } = await unwrap(
+  const progress = await unwrap(
     transferApi.PUT('/files/{key}', {
       params: { path: { key }, query: { kind }, header },
       headers: { 'Content-Type': 'application/octet-stream' },
@@ -35,7 +35,8 @@ async function putRange(
       signal,
     }),
   );
-  // A Wi-Fi portal can answer 200 with a body of its own.
+  // A Wi-Fi portal can answer 200 with its own body, and Android reports a cut body as empty.
+  const receivedBytes = progress?.receivedBytes;
   if (!Number.isInteger(receivedBytes)) {
     throw new NetworkError(`The response for key ${key} has receivedBytes ${receivedBytes}`);
   }

@@ -1,4 +1,4 @@
-import { unwrap, type ApiClient } from '@deskleaf/api-client';
+import { NetworkError, unwrap, type ApiClient } from '@deskleaf/api-client';
 
 import { setUploadState, type FileItem } from '../../database/fileItemRepository';
 import type { SendHandler } from '../sendQueue/sendHandler';
@@ -15,6 +15,8 @@ async function saveItem(api: ApiClient, { type, ...body }: ItemPayload): Promise
   const { id, title } = body;
   // Repeating the ID returns the stored item, which can have an earlier title.
   const storedItem = await unwrap(api.POST(ROUTES[type].collection, { body }));
+  // A Wi-Fi portal can answer 200 with its own body, and Android reports a cut body as empty.
+  if (storedItem?.id !== id) throw new NetworkError(`The response is not the item with id ${id}`);
   if (storedItem.title === title) return;
   await unwrap(api.PATCH(ROUTES[type].item, { params: { path: { id } }, body: { title } }));
 }

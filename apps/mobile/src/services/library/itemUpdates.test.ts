@@ -54,6 +54,17 @@ it('uploads an offline import as soon as any request reaches the API', async () 
   expect(server.itemsById.size).toBe(1);
 });
 
+it("creates the item again after a Wi-Fi portal's 200", async () => {
+  const createItem = jest.fn(server.routes['POST /handouts']).mockReturnValueOnce({ login: true });
+  server.routes['POST /handouts'] = createItem;
+  const { account, item } = await setUpItem();
+
+  await waitFor(() => {
+    account.sendQueue.drain();
+    expect(server.itemsById.has(item.id)).toBe(true);
+  });
+});
+
 it('keeps the item and its file when the upload is refused', async () => {
   server.routes['PUT /files/:key'] = () => createErrorResponse(413, 'quota_exceeded');
   const { account, item, readItem } = await setUpItem();
