@@ -8,7 +8,8 @@ import {
   type HomeworkValues,
 } from '../../utils/homeworkValues';
 import type { Account } from '../account';
-import { enqueueMessage, prepareMessage } from '../messages/sendMessage';
+import { enqueueMessage } from '../messages/messageHandler';
+import { prepareMessage } from '../messages/sendMessage';
 
 export async function correctHomework(
   { api, classroomSync }: Account,

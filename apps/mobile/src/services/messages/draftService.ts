@@ -7,8 +7,13 @@ import type { Draft } from '../../database/schema/messaging';
 import { discardQueueEntry, listQueueEntries } from '../../database/sendQueueRepository';
 import { getHomeworkValues } from '../../utils/homeworkValues';
 import type { FreezeContext } from '../attachments/freezeAttachments';
-import { messageHandler, type MessageAudience, type OutgoingMessage } from './messageHandler';
-import { enqueueMessage, prepareMessage } from './sendMessage';
+import {
+  enqueueMessage,
+  messageHandler,
+  type MessageAudience,
+  type OutgoingMessage,
+} from './messageHandler';
+import { prepareMessage } from './sendMessage';
 
 export const EMPTY_DRAFT: Draft = { text: '', attachments: [], isHomework: false, homework: null };
 

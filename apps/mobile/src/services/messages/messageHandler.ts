@@ -7,8 +7,9 @@ import { findItem } from '../../database/libraryRepository';
 import { listMessages, upsertMessages, type Message } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
 import type { AttachmentContent } from '../../database/schema/messaging';
-import { discardQueueEntry } from '../../database/sendQueueRepository';
+import { discardQueueEntry, enqueueSend } from '../../database/sendQueueRepository';
 import type { Thread } from '../../database/threadRepository';
+import { listAttachmentFiles } from '../attachments/attachmentFiles';
 import { enqueueProgress } from '../homework/homeworkProgress';
 import { enqueueItemUpload } from '../library/itemUpdates';
 import type { SendHandler } from '../sendQueue/sendHandler';
@@ -115,3 +116,14 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
     await reopenHomework(transaction, outgoing);
   },
 };
+
+export function enqueueMessage(transaction: Queryable, message: OutgoingMessage): Promise<void> {
+  return enqueueSend(transaction, messageHandler, {
+    id: message.id,
+    lane: message.thread.id,
+    payload: message,
+    files: message.attachments
+      .flatMap((attachment) => listAttachmentFiles(message, attachment))
+      .filter(({ key }) => !message.receivedFileKeys?.includes(key)),
+  });
+}

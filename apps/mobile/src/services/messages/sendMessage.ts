@@ -1,11 +1,8 @@
-import type { Queryable } from '../../database/database';
 import type { DraftAttachment } from '../../database/schema/messaging';
-import { enqueueSend } from '../../database/sendQueueRepository';
 import { createId } from '../../utils/createId';
 import { createHomeworkRequest, type HomeworkValues } from '../../utils/homeworkValues';
-import { listAttachmentFiles } from '../attachments/attachmentFiles';
 import { freezeAttachments, type FreezeContext } from '../attachments/freezeAttachments';
-import { messageHandler, type MessageAudience, type OutgoingMessage } from './messageHandler';
+import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {
   thread: MessageAudience;
@@ -29,17 +26,6 @@ export async function prepareMessage(
     homework: homework && createHomeworkRequest(homework),
     directoryPath: context.directoryPath,
   };
-}
-
-export function enqueueMessage(transaction: Queryable, message: OutgoingMessage): Promise<void> {
-  return enqueueSend(transaction, messageHandler, {
-    id: message.id,
-    lane: message.thread.id,
-    payload: message,
-    files: message.attachments
-      .flatMap((attachment) => listAttachmentFiles(message, attachment))
-      .filter(({ key }) => !message.receivedFileKeys?.includes(key)),
-  });
 }
 
 /** Resolves once the message is in the send queue, which delivers it when it can. */

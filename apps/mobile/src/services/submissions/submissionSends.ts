@@ -14,8 +14,8 @@ import {
   type FreezeContext,
 } from '../attachments/freezeAttachments';
 import { enqueueProgress } from '../homework/homeworkProgress';
-import type { OutgoingMessage } from '../messages/messageHandler';
-import { enqueueMessage, prepareMessage } from '../messages/sendMessage';
+import { enqueueMessage, type OutgoingMessage } from '../messages/messageHandler';
+import { prepareMessage } from '../messages/sendMessage';
 import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
 
 export interface SubmittedWork {
