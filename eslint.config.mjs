@@ -40,6 +40,15 @@ const toolingZone = {
   message: 'Shipped code must not import development tooling.',
 };
 
+// TypeScript's library and browsers have these, and Hermes cannot be relied on to.
+const hermesRestrictions = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes may not implement it.' }));
+
 function restrictPaths(zones) {
   return { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] };
 }
@@ -109,7 +118,10 @@ export default defineConfig(
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     plugins: { deskleaf: { rules: { worklets: workletRule } } },
-    rules: { 'deskleaf/worklets': 'error' },
+    rules: {
+      'deskleaf/worklets': 'error',
+      'no-restricted-properties': ['error', ...hermesRestrictions],
+    },
   },
   {
     // The factory of jest.mock() cannot use a static import.
