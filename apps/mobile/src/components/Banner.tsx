@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { radii, spacing, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ interface BannerProps {
 
 export function Banner({ message, tone, icon, isFullWidth = false, action, style }: BannerProps) {
   const { colors } = useTheme();
+  useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       role="alert"

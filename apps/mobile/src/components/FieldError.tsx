@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.row}>

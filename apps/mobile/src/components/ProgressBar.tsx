@@ -16,6 +16,7 @@ export function ProgressBar({ label, fraction, tone = 'primary', style }: Progre
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import type { MenuItem } from '../../components/MenuSheet';
 import { useLayout } from '../../hooks/useLayout';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import type { TextSource } from '../../services/reading/loadPageText';
 import type { PageSource } from '../reader/document/readerDocument';
 import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
@@ -16,20 +16,13 @@ function getTextSource(source: PageSource, itemId: string): TextSource | null {
   return source.kind === 'pdf' ? { kind: 'handout', itemId } : null;
 }
 
-/** iOS ignores the `aria-live` that announces a page turn on Android. */
-function usePageAnnouncement(pageLabel: string): void {
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`Page ${pageLabel}`);
-  }, [pageLabel]);
-}
-
 /** Returns the parts of the Reader for the text view, read aloud and screen readers. */
 export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
   const { isWide } = useLayout();
   const [mode, setMode] = useState<'text' | 'speech' | null>(null);
   // The text view is drawn over every screen, so it closes when another one opens.
   useFocusEffect(useCallback(() => () => setMode(null), []));
-  usePageAnnouncement(context.pageLabel);
+  useVoiceOverAnnouncement(`Page ${context.pageLabel}`);
   const source = getTextSource(context.document.source, context.itemId);
   if (!source) return {};
 
