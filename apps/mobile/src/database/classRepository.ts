@@ -1,6 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { notInArray } from 'drizzle-orm';
 
+import { compareNames } from '../utils/compare';
 import type { Queryable } from './database';
 import { classes } from './schema/classroom';
 
@@ -9,9 +10,7 @@ export type ClassRoom = Schemas['ClassRoom'];
 /** Returns the classes by name, archived ones included. */
 export async function listClasses(database: Queryable): Promise<ClassRoom[]> {
   const rows = await database.select().from(classes);
-  return rows
-    .map((row) => row.data)
-    .sort((first, second) => first.name.localeCompare(second.name, undefined, { numeric: true }));
+  return rows.map((row) => row.data).sort((first, second) => compareNames(first.name, second.name));
 }
 
 export async function upsertClass(database: Queryable, data: ClassRoom): Promise<void> {

@@ -6,6 +6,7 @@ import { replaceClasses } from '../../database/classRepository';
 import type { Queryable } from '../../database/database';
 import { upsertMessages, type Message } from '../../database/messageRepository';
 import { listThreadRows, type ThreadRow } from '../../database/threadRepository';
+import { compareIsoDates } from '../../utils/compare';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { catchUpThread, fetchOlderPage, fetchOpenHomework, isThreadBehind } from './messagePages';
@@ -131,7 +132,7 @@ export class ClassroomSync {
       if (errors.length > 0) return;
       await catchUpThread(this.context, row).catch((error: unknown) => errors.push(error));
     };
-    rows.sort((first, second) => second.data.updatedAt.localeCompare(first.data.updatedAt));
+    rows.sort((first, second) => compareIsoDates(second.data.updatedAt, first.data.updatedAt));
     await Promise.all(rows.map((row) => semaphore.runExclusive(() => fetchThread(row))));
     if (errors.length > 0) throw errors[0];
   }

@@ -6,6 +6,7 @@ import { listMessages, type Message } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
 import { listThreadRows, type Thread } from '../../database/threadRepository';
 import { getCalendarDate } from '../../utils/calendarDates';
+import { compareIsoDates } from '../../utils/compare';
 import {
   isHomeworkDone,
   isHomeworkMessage,
@@ -27,8 +28,8 @@ export interface DateRange {
 
 function compareEntries(first: AgendaEntry, second: AgendaEntry): number {
   return (
-    first.date.localeCompare(second.date) ||
-    first.message.sentAt.localeCompare(second.message.sentAt)
+    compareIsoDates(first.date, second.date) ||
+    compareIsoDates(first.message.sentAt, second.message.sentAt)
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 
 import type { Thread } from '../../../database/threadRepository';
+import { compareIsoDates, compareNames } from '../../../utils/compare';
 import { createTextMatcher } from '../../../utils/searchText';
 import { getThreadTitle } from '../../../utils/threadText';
 import type { ClassEntry } from './classEntries';
@@ -12,11 +13,11 @@ export type ThreadListItem =
   | { type: 'section'; id: SectionName; isEmpty: boolean };
 
 function compareTitles(first: Thread, second: Thread): number {
-  return first.title.localeCompare(second.title, undefined, { numeric: true });
+  return compareNames(first.title, second.title);
 }
 
 function compareRecency(first: Thread, second: Thread): number {
-  const order = (second.lastMessage?.sentAt ?? '').localeCompare(first.lastMessage?.sentAt ?? '');
+  const order = compareIsoDates(second.lastMessage?.sentAt ?? '', first.lastMessage?.sentAt ?? '');
   return order || compareTitles(first, second);
 }
 

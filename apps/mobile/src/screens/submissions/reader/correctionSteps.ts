@@ -4,6 +4,7 @@ import {
   isReturned,
   type Submission,
 } from '../../../services/submissions/submissionQueries';
+import { compareNames } from '../../../utils/compare';
 
 export interface CorrectionStep {
   submission: Submission;
@@ -16,7 +17,7 @@ export function getCorrectionSteps(submissions: Submission[], attachmentId: stri
     .filter(
       ({ isLatest, attachments }) => isLatest || attachments.some(({ id }) => id === attachmentId),
     )
-    .sort((first, second) => first.studentName.localeCompare(second.studentName))
+    .sort((first, second) => compareNames(first.studentName, second.studentName))
     .flatMap((submission) =>
       submission.attachments
         .filter(isPagedAttachment)
