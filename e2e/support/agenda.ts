@@ -15,6 +15,7 @@ export function postHomework(
   teacher: Account,
   classId: string,
   fields: Partial<Schemas['HomeworkRequest']> & { title: string },
+  attachments: Schemas['AttachmentRequest'][] = [],
 ) {
   const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const homework = {
@@ -25,7 +26,7 @@ export function postHomework(
     ...fields,
   };
   const audience = { classId, audienceType: 'class', audienceId: classId } as const;
-  const body = { id: randomUUID(), ...audience, text: '', attachments: [], homework };
+  const body = { id: randomUUID(), ...audience, text: '', attachments, homework };
   return unwrap(teacher.api.POST('/messages', { body }));
 }
 

@@ -50,7 +50,7 @@ export async function writeDeviceFile(name: string, content: Buffer | string): P
   return path;
 }
 
-async function chooseFiles(page: Page, buttonName: string, paths: string[]): Promise<void> {
+export async function chooseFiles(page: Page, buttonName: string, paths: string[]): Promise<void> {
   const chooserPromise = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   await (await chooserPromise).setFiles(paths);

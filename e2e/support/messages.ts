@@ -105,3 +105,12 @@ export async function composeHomework(page: Page, { title, dueInDays, steps = []
     await page.getByLabel(`Step ${index + 1}`, { exact: true }).fill(step);
   }
 }
+
+/** Links pages of a book while the attachment picker is open. */
+export async function linkPages(page: Page, bookTitle: string, [first, last]: [string, string]) {
+  await page.getByRole('radio', { name: 'Books', exact: true }).click();
+  await page.getByRole('checkbox', { name: bookTitle }).click();
+  await page.getByLabel('From page', { exact: true }).fill(first);
+  await page.getByLabel('To page', { exact: true }).fill(last);
+  await page.getByRole('button', { name: 'Attach pages', exact: true }).click();
+}

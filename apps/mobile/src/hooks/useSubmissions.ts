@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { messages, threads } from '../database/schema/classroom';
 import { sendQueueEntries } from '../database/schema/sendQueue';
 import {
+  findHandInStatus,
   listQueuedEntries,
   listSubmissions,
   listSubmissionsToCorrect,
@@ -41,6 +42,16 @@ export function useSubmissions(homeworkId: string) {
       submissions: await listSubmissions(database, homeworkId),
     }),
   });
+}
+
+/** Returns nothing for a teacher, and for a student who has not handed the homework in. */
+export function useHandInStatus(homeworkId: string) {
+  return useLocalQuery({
+    queryKey: ['handInStatus', homeworkId],
+    tables: SUBMISSION_TABLES,
+    read: (database) => findHandInStatus(database, homeworkId),
+    enabled: useAccount().session.profile.role === 'student',
+  }).data;
 }
 
 export function useSubmissionsToCorrect() {

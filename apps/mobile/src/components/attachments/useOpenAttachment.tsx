@@ -16,11 +16,16 @@ export function getReaderParams(attachment: Attachment): RootRoutes['Reader'] {
 }
 
 /** Opens pages in the Reader. Render `redeemSheet`: book pages need the user's own copy. */
-export function useOpenAttachment(attachment: Attachment) {
+export function useOpenAttachment(attachment: Attachment, onOpen?: () => void) {
   const { database } = useAccount();
   const navigation = useRootNavigation();
   const [isRedeeming, setIsRedeeming] = useState(false);
-  const openReader = () => navigation.navigate('Reader', getReaderParams(attachment));
+
+  function openReader() {
+    onOpen?.();
+    navigation.navigate('Reader', getReaderParams(attachment));
+  }
+
   const openBook = useAction(async () => {
     if (await findItem(database, 'book', attachment.itemId)) openReader();
     else setIsRedeeming(true);

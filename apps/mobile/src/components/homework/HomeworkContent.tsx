@@ -11,15 +11,10 @@ import {
 } from '../../utils/homeworkStatus';
 import { AttachmentList } from '../attachments/AttachmentList';
 import { ProgressBar } from '../ProgressBar';
-import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { HomeworkLayout, type HomeworkLayoutProps } from './HomeworkLayout';
+import { HomeworkStatusTag } from './HomeworkStatusTag';
 import { HomeworkSteps } from './HomeworkSteps';
-
-const STATUS_TAGS = {
-  overdue: { tone: 'error', label: 'Overdue' },
-  done: { tone: 'success', label: 'Done' },
-} as const;
 
 interface HomeworkContentProps {
   message: HomeworkMessage;
@@ -34,7 +29,7 @@ export function HomeworkContent({ message, isArchived, variant, children }: Home
   const today = useToday();
   const isTeacher = useProfile().role === 'teacher';
   const status = getHomeworkStatus(homework, { today, isArchived });
-  const statusTag = !isTeacher && status !== 'open' && <Tag {...STATUS_TAGS[status]} />;
+  const statusTag = !isTeacher && <HomeworkStatusTag homeworkId={message.id} status={status} />;
   return (
     <HomeworkLayout homework={homework} text={message.text} variant={variant} statusTag={statusTag}>
       <HomeworkSteps homework={homework} canTick={!isTeacher && !isArchived} />

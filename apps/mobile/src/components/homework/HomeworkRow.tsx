@@ -22,8 +22,8 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
+import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 interface HomeworkRowProps {
   message: HomeworkMessage;
@@ -57,9 +57,7 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
           {message.attachments.length > 0 && !bookLink && (
             <Icon name="attach" size={20} color="mutedText" />
           )}
-          {status === 'done' && <Tag tone="success" label="Done" />}
-          {status === 'overdue' && <Tag tone="error" label="Overdue" />}
-          {status === 'open' && dueDateTag}
+          <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
         </>
       }
       trailingAction={bookLink && <BookLinkButton attachment={bookLink} />}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useProfile } from '../../hooks/useAccount';
@@ -11,8 +11,11 @@ import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { createStyles, spacing } from '../../theme';
+import type { AudienceSelection } from './AudienceFilter';
 import { CalendarPane } from './CalendarPane';
 import { MessageDetailPane } from './detail/MessageDetailPane';
+import { SetHomeworkSheet } from './set/SetHomeworkSheet';
+import { UpcomingPane } from './UpcomingHomework';
 
 /** The teacher's Agenda and the student's Diary. */
 export function AgendaScreen() {
@@ -20,10 +23,13 @@ export function AgendaScreen() {
   const navigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
   const today = useToday();
-  const title = useProfile().role === 'teacher' ? 'Agenda' : 'Diary';
+  const isTeacher = useProfile().role === 'teacher';
   // `null` follows today, so a tablet left on overnight opens on the new day.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const [messageId, setMessageId] = useState<string>();
+  const [audience, setAudience] = useState<AudienceSelection>({});
+  const [isSettingHomework, setIsSettingHomework] = useState(false);
+  const selectedDate = pickedDate ?? today;
   const horizontalPadding = isWide ? spacing.lg : screenPadding;
 
   function selectDate(date: string) {
@@ -41,15 +47,26 @@ export function AgendaScreen() {
     <Screen>
       <View style={styles.panes}>
         <View style={isWide ? styles.sidePane : styles.mainPane}>
-          <TabHeader title={title} horizontalPadding={horizontalPadding}>
+          <TabHeader title={isTeacher ? 'Agenda' : 'Diary'} horizontalPadding={horizontalPadding}>
             <Chip label="Today" onPress={() => selectDate(today)} />
+            {isTeacher && (
+              <IconButton
+                icon="add"
+                label="New homework"
+                variant="tinted"
+                onPress={() => setIsSettingHomework(true)}
+              />
+            )}
           </TabHeader>
           <CalendarPane
-            selectedDate={pickedDate ?? today}
+            selectedDate={selectedDate}
+            audience={audience}
             selectedMessageId={isWide ? messageId : undefined}
             horizontalPadding={horizontalPadding}
             onSelectDate={selectDate}
+            onSelectAudience={setAudience}
             onOpenEntry={openEntry}
+            onSetHomework={() => setIsSettingHomework(true)}
           />
         </View>
         {isWide && (
@@ -57,16 +74,22 @@ export function AgendaScreen() {
             {messageId ? (
               <MessageDetailPane key={messageId} messageId={messageId} hasBackButton={false} />
             ) : (
-              <EmptyState
-                icon="calendar"
-                tone="success"
-                title="Pick something from the list"
-                hint="Homework and messages open here."
+              <UpcomingPane
+                selectedDate={selectedDate}
+                audience={audience}
+                onOpenEntry={openEntry}
               />
             )}
           </View>
         )}
       </View>
+      {isSettingHomework && (
+        <SetHomeworkSheet
+          audienceId={audience.groupId ?? audience.classId}
+          dueDate={selectedDate > today ? selectedDate : undefined}
+          onClose={() => setIsSettingHomework(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -10,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useIsOnline, useProfile } from '../../hooks/useAccount';
 import { useAgendaEntries, useAgendaFetch } from '../../hooks/useAgenda';
+import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import type { AgendaEntry, DateRange } from '../../services/homework/agendaEntries';
 import { spacing } from '../../theme';
@@ -19,13 +19,17 @@ import { AudienceFilter, matchesAudience, type AudienceSelection } from './Audie
 import { getMarksByDate } from './dayMarks';
 import { EmptyDay } from './EmptyDay';
 import { OverdueNotice } from './OverdueNotice';
+import { UpcomingList } from './UpcomingHomework';
 
 interface CalendarPaneProps {
   selectedDate: string;
+  audience: AudienceSelection;
   selectedMessageId: string | undefined;
   horizontalPadding: number;
   onSelectDate: (date: string) => void;
+  onSelectAudience: (audience: AudienceSelection) => void;
   onOpenEntry: (entry: AgendaEntry) => void;
+  onSetHomework: () => void;
 }
 
 function getMonthRange(date: string): DateRange {
@@ -36,18 +40,28 @@ function getMonthRange(date: string): DateRange {
   };
 }
 
+/** Returns "Tomorrow, 13 January" or "Friday 15 January". */
+function formatDayHeading(date: string, today: string): string {
+  const isNamedRelatively = Math.abs(dayjs(date).diff(today, 'day')) <= 1;
+  const dayName = formatDay(date, today);
+  return isNamedRelatively ? `${dayName}, ${dayjs(date).format('D MMMM')}` : dayName;
+}
+
 /** The month view, and the selected day's list below it. */
 export function CalendarPane({
   selectedDate,
+  audience,
   selectedMessageId,
   horizontalPadding,
   onSelectDate,
+  onSelectAudience,
   onOpenEntry,
+  onSetHomework,
 }: CalendarPaneProps) {
   const today = useToday();
   const isOnline = useIsOnline();
   const isTeacher = useProfile().role === 'teacher';
-  const [audience, setAudience] = useState<AudienceSelection>({});
+  const { isCompact, isWide } = useLayout();
   const monthRange = getMonthRange(selectedDate);
   const monthFetch = useAgendaFetch(monthRange);
   const storedEntries = useAgendaEntries(monthRange);
@@ -81,7 +95,7 @@ export function CalendarPane({
         />
       )}
       {isTeacher ? (
-        <AudienceFilter selection={audience} onChange={setAudience} />
+        <AudienceFilter selection={audience} onChange={onSelectAudience} />
       ) : (
         <OverdueNotice onOpenEntry={onOpenEntry} />
       )}
@@ -91,7 +105,7 @@ export function CalendarPane({
         onSelectDate={onSelectDate}
         onMonthChange={showMonth}
       />
-      <SectionHeader title={formatDay(selectedDate, today)} />
+      <SectionHeader title={formatDayHeading(selectedDate, today)} />
     </View>
   );
   return (
@@ -111,7 +125,12 @@ export function CalendarPane({
         storedEntries.isPending || monthFetch.isLoading ? (
           <SkeletonRows rowCount={2} />
         ) : (
-          <EmptyDay />
+          <EmptyDay onSetHomework={selectedDate > today ? onSetHomework : undefined} />
+        )
+      }
+      ListFooterComponent={
+        isCompact || isWide ? null : (
+          <UpcomingList selectedDate={selectedDate} audience={audience} onOpenEntry={onOpenEntry} />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}

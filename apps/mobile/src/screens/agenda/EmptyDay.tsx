@@ -10,7 +10,7 @@ import { createStyles, radii, spacing } from '../../theme';
 
 const HINTS = {
   teacher: {
-    withClass: 'Homework that you set in Classroom appears on its due date.',
+    withClass: 'Homework appears here on its due date.',
     withoutClass: 'Create a class to start setting homework.',
   },
   student: {
@@ -19,7 +19,8 @@ const HINTS = {
   },
 };
 
-export function EmptyDay() {
+/** `onSetHomework` is absent on a day that is too early for new homework. */
+export function EmptyDay({ onSetHomework }: { onSetHomework?: () => void }) {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { role } = useProfile();
@@ -31,7 +32,10 @@ export function EmptyDay() {
       <Text variant="detail" color="mutedText" align="center">
         {HINTS[role][hasClass ? 'withClass' : 'withoutClass']}
       </Text>
-      {(role === 'teacher' || !hasClass) && (
+      {role === 'teacher' && hasClass && onSetHomework && (
+        <Button label="Set homework for this day" variant="link" onPress={onSetHomework} />
+      )}
+      {!hasClass && (
         <Button
           label="Go to Classroom"
           variant="link"
@@ -46,6 +50,7 @@ const useStyles = createStyles((colors) => ({
   card: {
     alignItems: 'center',
     gap: spacing.xs,
+    marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,

@@ -1,10 +1,8 @@
-import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
-import { HomeworkRow } from '../../components/homework/HomeworkRow';
+import { DueHomeworkRow } from '../../components/homework/DueHomeworkRow';
 import { ListRow } from '../../components/ListRow';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { ThreadAvatar } from '../../components/ThreadAvatar';
 import { useProfile } from '../../hooks/useAccount';
@@ -13,11 +11,9 @@ import { useClasses, useThreads } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenThread } from '../../hooks/useOpenThread';
 import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
-import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { addDays, formatDay } from '../../utils/calendarDates';
-import { isHomeworkMessage } from '../../utils/homeworkStatus';
+import { compareIsoDates } from '../../utils/compare';
 import { formatRecentTime, getAudienceLabel, getThreadPreview } from '../../utils/threadText';
 import { ToCorrectRow } from '../submissions/ToCorrectScreen';
 import { DeskSection } from './DeskSection';
@@ -30,20 +26,16 @@ export function ClassroomSections() {
   const { isCompact } = useLayout();
   const hasClass = !!useClasses().data?.length;
   const isTeacher = useProfile().role === 'teacher';
-  const rowStyle = isCompact ? styles.column : styles.row;
   if (!hasClass) return null;
+  const columnStyle = [styles.column, !isCompact && styles.fill];
   return (
-    <>
-      {isTeacher && (
-        <View style={rowStyle}>
-          <ToCorrect />
-        </View>
-      )}
-      <View style={rowStyle}>
-        <DueSoon />
-        <NewMessages />
+    <View style={isCompact ? styles.column : styles.row}>
+      <View style={columnStyle}>
+        {isTeacher ? <ToCorrect /> : <DueSoon />}
+        {isTeacher && <NewMessages />}
       </View>
-    </>
+      <View style={columnStyle}>{isTeacher ? <DueSoon /> : <NewMessages />}</View>
+    </View>
   );
 }
 
@@ -65,15 +57,6 @@ function ToCorrect() {
   );
 }
 
-function DueDateTag({ dueDate }: { dueDate: string }) {
-  const today = useToday();
-  return dueDate <= addDays(today, 1) ? (
-    <Tag tone="warning" label={formatDay(dueDate, today)} />
-  ) : (
-    <Tag tone="primary" label={dayjs(dueDate).format('ddd D')} />
-  );
-}
-
 function DueSoon() {
   const navigation = useRootNavigation();
   const isTeacher = useProfile().role === 'teacher';
@@ -86,20 +69,13 @@ function DueSoon() {
       emptyTitle="Nothing due"
       emptyHint="The next seven days are clear"
     >
-      {entries
-        .slice(0, MAX_ROW_COUNT)
-        .map(
-          ({ date, message, thread }) =>
-            isHomeworkMessage(message) && (
-              <HomeworkRow
-                key={message.id}
-                message={message}
-                thread={thread}
-                dueDateTag={<DueDateTag dueDate={date} />}
-                onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}
-              />
-            ),
-        )}
+      {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
+        <DueHomeworkRow
+          key={entry.message.id}
+          entry={entry}
+          onPress={() => navigation.navigate('MessageDetail', { messageId: entry.message.id })}
+        />
+      ))}
     </DeskSection>
   );
 }
@@ -114,7 +90,7 @@ function NewMessages() {
         ? { thread, sentAt: thread.lastMessage.sentAt }
         : [],
     )
-    .sort((first, second) => second.sentAt.localeCompare(first.sentAt));
+    .sort((first, second) => compareIsoDates(second.sentAt, first.sentAt));
   return (
     <DeskSection
       title="New messages"
@@ -145,6 +121,7 @@ function NewMessages() {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
+  fill: { flex: 1 },
   row: { flexDirection: 'row', gap: spacing.lg },
   status: { alignItems: 'flex-end', gap: 2 },
 });

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 
 interface DeskSectionProps {
@@ -23,9 +22,8 @@ export function DeskSection({
   children,
   onSeeAll,
 }: DeskSectionProps) {
-  const { isCompact } = useLayout();
   return (
-    <View style={!isCompact && styles.column}>
+    <View>
       <SectionHeader
         title={title}
         action={
@@ -53,6 +51,5 @@ export function DeskSection({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
   rows: { gap: spacing.sm },
 });

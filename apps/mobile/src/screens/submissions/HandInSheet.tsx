@@ -3,29 +3,25 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ATTACHMENT_FORMATS,
-  describeAttachment,
-} from '../../components/attachments/attachmentFormats';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { CheckMark } from '../../components/CheckMark';
 import { Chip } from '../../components/Chip';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FieldError } from '../../components/FieldError';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { RecordAudioSheet } from '../../components/recording/RecordAudioSheet';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { DraftAttachment } from '../../database/schema/messaging';
 import { useAccount } from '../../hooks/useAccount';
 import { createDraftAttachment } from '../../services/attachments/freezeAttachments';
+import { isPagedAttachment } from '../../services/submissions/submissionQueries';
 import { submitHomework } from '../../services/submissions/submissionSends';
-import { showToast } from '../../stores/overlayStore';
 import { spacing } from '../../theme';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
 import { AttachmentPicker } from '../classroom/attachments/AttachmentPicker';
-import { useWorkSelection, type WorkRow } from './useWorkSelection';
+import { showSendingToast } from '../classroom/showSendingToast';
+import { useWorkSelection } from './useWorkSelection';
+import { BlankWorkRow, WorkCheckbox } from './WorkRows';
 
 interface HandInSheetProps {
   message: HomeworkMessage;
@@ -36,27 +32,11 @@ interface HandInSheetProps {
   onClose: () => void;
 }
 
-function WorkCheckbox({ row: { attachment, caption, isSelected, toggle } }: { row: WorkRow }) {
-  const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      title={attachment.title}
-      subtitle={caption ?? describeAttachment(attachment)}
-      leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<CheckMark isChecked={isSelected} />}
-      disabled={!toggle}
-      onPress={toggle}
-    />
-  );
-}
-
 export function HandInSheet({ message, openItem, openAttachmentId, onClose }: HandInSheetProps) {
   const account = useAccount();
   const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
   const showReview = () => setStep('review');
-  const { rows, work, setOwn, isLoading } = useWorkSelection(message, {
+  const { rows, blankRows, work, setOwn, status } = useWorkSelection(message, {
     openItem,
     openAttachmentId,
   });
@@ -64,10 +44,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
     mutationFn: () => submitHomework(account, message, work),
     onSuccess: () => {
       onClose();
-      const { isOnline } = account.connectivity.getState();
-      showToast({
-        message: isOnline ? 'Sending to your teacher' : 'Saved to send when you are online',
-      });
+      showSendingToast(account, 'your teacher');
     },
   });
 
@@ -95,7 +72,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
         label="Hand in"
         icon="paper-plane"
         disabled={itemCount === 0 || isOverLimit}
-        isLoading={submit.isPending}
+        isLoading={submit.isPending || status === 'pending'}
         onPress={() => submit.mutate()}
       />
     </>
@@ -107,12 +84,26 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
       footer={footer}
       onClose={onClose}
     >
-      {!isLoading && rows.length === 0 && (
+      {status === 'unavailable' && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="No connection. Writing that you did on another device may be missing here."
+        />
+      )}
+      {!message.attachments.some(isPagedAttachment) && rows.length === 0 && (
         <Text color="mutedText">Add the notebook that you worked in, or record your answer.</Text>
       )}
-      {rows.map((row) => (
-        <WorkCheckbox key={row.key} row={row} />
-      ))}
+      {rows.length + blankRows.length > 0 && (
+        <View style={styles.rows}>
+          {rows.map((row) => (
+            <WorkCheckbox key={row.key} row={row} />
+          ))}
+          {blankRows.map((row) => (
+            <BlankWorkRow key={row.attachment.id} {...row} onOpen={onClose} />
+          ))}
+        </View>
+      )}
       <View style={styles.sources}>
         <Chip icon="journal-outline" label="Add from library" onPress={() => setStep('pick')} />
         <Chip icon="mic-outline" label="Record answer" onPress={() => setStep('record')} />
@@ -122,5 +113,6 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
   sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { Submission } from '../../services/submissions/submissionQueries';
 import { returnSubmission } from '../../services/submissions/submissionSends';
-import { showToast } from '../../stores/overlayStore';
+import { showSendingToast } from '../classroom/showSendingToast';
 import { getLengthError } from '../classroom/thread/composer/validateDraft';
 
 interface ReturnSheetProps {
@@ -26,7 +26,7 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
     mutationFn: () => returnSubmission(account, submission, comment),
     onSuccess: () => {
       onClose();
-      showToast({ message: `Returning to ${submission.studentName}` });
+      showSendingToast(account, submission.studentName);
       onReturned?.();
     },
   });

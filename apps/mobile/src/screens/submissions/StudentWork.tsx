@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useSubmissions } from '../../hooks/useSubmissions';
+import { spacing } from '../../theme';
 import { isHomeworkDone, type HomeworkMessage } from '../../utils/homeworkStatus';
 import { DoneControl } from '../agenda/detail/DoneControl';
 import { HandInSheet } from './HandInSheet';
@@ -29,7 +31,7 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
   const hasHandedIn = !!(queuedEntry ?? submission);
   return (
     <>
-      {hasHandedIn && <SectionHeader title="Your work" />}
+      {(hasHandedIn || !isArchived) && <SectionHeader title="Your work" />}
       {queuedEntry && <UnsentBanner entry={queuedEntry} />}
       {returnMessage && <ReturnCard message={returnMessage} />}
       {submission && (
@@ -41,17 +43,25 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
         </>
       )}
       {!isArchived && (
-        <Button
-          label={hasHandedIn ? 'Hand in again' : 'Hand in'}
-          icon="paper-plane"
-          variant={hasHandedIn ? 'tinted' : 'primary'}
-          onPress={() => setIsHandingIn(true)}
-        />
-      )}
-      {!isArchived && !(hasHandedIn && isHomeworkDone(message.homework)) && (
-        <DoneControl homework={message.homework} />
+        <View style={styles.actions}>
+          <Button
+            label={hasHandedIn ? 'Hand in again' : 'Hand in'}
+            icon="paper-plane"
+            variant={hasHandedIn ? 'tinted' : 'primary'}
+            style={styles.action}
+            onPress={() => setIsHandingIn(true)}
+          />
+          {!(hasHandedIn && isHomeworkDone(message.homework)) && (
+            <DoneControl homework={message.homework} style={styles.action} />
+          )}
+        </View>
       )}
       {isHandingIn && <HandInSheet message={message} onClose={() => setIsHandingIn(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 240 },
+});

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { FormScrollView } from '../../components/FormScrollView';
 import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -70,6 +71,11 @@ export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submiss
       <StackHeader title={submission?.studentName ?? 'Work'} subtitle={submission?.homeworkTitle} />
       {submission && <SubmissionBody submission={submission} queuedReturn={queuedReturn} />}
       {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+      {!data && !error && (
+        <FormScrollView>
+          <SkeletonRows rowCount={2} />
+        </FormScrollView>
+      )}
       {data && !submission && (
         <EmptyState icon="document-outline" title="No longer here" hint="This work was removed." />
       )}

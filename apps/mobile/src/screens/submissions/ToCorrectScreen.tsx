@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { useThread } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
 import type { Submission } from '../../services/submissions/submissionQueries';
-import { spacing } from '../../theme';
+import { MAX_FORM_WIDTH, spacing } from '../../theme';
 import { formatRecentTime } from '../../utils/threadText';
 import { SubmissionRow } from './SubmissionRow';
 
@@ -19,32 +20,50 @@ export function ToCorrectRow({ submission }: { submission: Submission }) {
   return <SubmissionRow submission={submission} details={details.filter(Boolean).join(' · ')} />;
 }
 
-export function ToCorrectScreen() {
-  const { screenPadding } = useLayout();
+function ToCorrectList() {
+  const { windowWidth, screenPadding } = useLayout();
   const { data, error, refetch } = useSubmissionsToCorrect();
+  const padding = {
+    paddingVertical: screenPadding,
+    paddingHorizontal: Math.max(screenPadding, (windowWidth - MAX_FORM_WIDTH) / 2),
+  };
+  if (error) return <ErrorState title="The list did not load" error={error} onRetry={refetch} />;
+  if (!data) {
+    return (
+      <View style={padding}>
+        <SkeletonRows />
+      </View>
+    );
+  }
+  if (data.length === 0) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title="Nothing to correct"
+        hint="Work that students hand in appears here."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={padding}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <ToCorrectRow submission={item} />
+        </View>
+      )}
+    />
+  );
+}
+
+export function ToCorrectScreen() {
   return (
     <Screen>
       <StackHeader title="To correct" subtitle="Longest waiting first" />
-      {error && <ErrorState title="The list did not load" error={error} onRetry={refetch} />}
-      {data && (
-        <FlashList
-          data={data}
-          keyExtractor={({ id }) => id}
-          contentContainerStyle={{ padding: screenPadding }}
-          renderItem={({ item }) => (
-            <View style={styles.row}>
-              <ToCorrectRow submission={item} />
-            </View>
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon="checkmark-done"
-              title="Everything is returned"
-              hint="Work that students hand in appears here."
-            />
-          }
-        />
-      )}
+      <ToCorrectList />
     </Screen>
   );
 }

@@ -1,24 +1,41 @@
 import { useState } from 'react';
 
+import type { Attachment } from '../../database/attachmentRepository';
 import { annotations } from '../../database/schema/annotations';
 import { messages } from '../../database/schema/classroom';
 import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { listWorkOptions, type WorkOption } from '../../services/submissions/homeworkWork';
+import {
+  getAnnotatedItemId,
+  listWorkOptions,
+  type WorkOption,
+} from '../../services/submissions/homeworkWork';
 import type { SubmittedWork } from '../../services/submissions/submissionSends';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
+import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
+
+const NO_WRITING_CAPTIONS: Record<RefreshStatus, string> = {
+  pending: 'Looking for your writing…',
+  current: 'You have not written on it yet',
+  unavailable: 'No writing on this device',
+};
 
 export interface WorkRow {
   key: string;
   attachment: AttachmentContent;
   caption?: string;
   isSelected: boolean;
-  /** Absent when there is nothing on it to hand in. */
-  toggle?: () => void;
+  toggle: () => void;
 }
 
-function describeOption({ isCorrectedCopy, hasWriting }: WorkOption): string {
-  const writing = hasWriting ? 'With your writing' : 'You have not written on it yet';
+/** Received pages with nothing on them to hand in. */
+export interface BlankRow {
+  attachment: Attachment;
+  caption: string;
+}
+
+function describeOption({ isCorrectedCopy, hasWriting }: WorkOption, status: RefreshStatus) {
+  const writing = hasWriting ? 'With your writing' : NO_WRITING_CAPTIONS[status];
   return isCorrectedCopy ? `Corrected copy · ${writing}` : writing;
 }
 
@@ -44,26 +61,32 @@ export function useWorkSelection(
 ) {
   const [own, setOwn] = useState(openItem ? [openItem] : []);
   const [choicesById, setChoicesById] = useState<Record<string, boolean>>({});
-  const { data: options = [], isLoading } = useLocalQuery({
+  const { data, isFetching } = useLocalQuery({
     queryKey: ['workOptions', message.id],
     tables: [annotations, messages],
     read: (database) => listWorkOptions(database, message),
     gcTime: 0,
   });
-  const receivedRows = options.map((option) => {
-    const { attachment } = option;
-    const isSelected =
-      choicesById[attachment.id] ?? isSelectedByDefault(option, options, openAttachmentId);
-    const toggle = () => setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
-    const caption = describeOption(option);
-    return {
-      key: attachment.id,
-      attachment,
-      caption,
-      isSelected,
-      toggle: option.hasWriting ? toggle : undefined,
-    };
-  });
+  const options = data ?? [];
+  const refreshStatus = useAnnotationRefresh(
+    data?.map(({ attachment }) => getAnnotatedItemId(attachment)),
+  );
+  // The fetched annotations count only once the options have been read again.
+  const status = isFetching ? 'pending' : refreshStatus;
+
+  const blankRows: BlankRow[] = options
+    .filter(({ hasWriting }) => !hasWriting)
+    .map((option) => ({ attachment: option.attachment, caption: describeOption(option, status) }));
+  const receivedRows = options
+    .filter(({ hasWriting }) => hasWriting)
+    .map((option) => {
+      const { attachment } = option;
+      const isSelected =
+        choicesById[attachment.id] ?? isSelectedByDefault(option, options, openAttachmentId);
+      const toggle = () => setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
+      const caption = describeOption(option, status);
+      return { key: attachment.id, attachment, caption, isSelected, toggle };
+    });
   const ownRows = own.map((attachment) => ({
     key: attachment.itemId,
     attachment,
@@ -75,5 +98,5 @@ export function useWorkSelection(
     received: receivedRows.filter((row) => row.isSelected).map((row) => row.attachment),
     own: own.map(includeAnnotations),
   };
-  return { rows, work, setOwn, isLoading };
+  return { rows, blankRows, work, setOwn, status };
 }

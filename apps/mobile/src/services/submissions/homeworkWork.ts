@@ -22,11 +22,14 @@ interface BookLink {
   attachment: Attachment;
 }
 
+/** Returns the ID under which the user's own annotations of the attachment are stored. */
+export function getAnnotatedItemId(attachment: Attachment): string {
+  return isBookLink(attachment) ? attachment.itemId : attachment.id;
+}
+
 async function hasWriting(database: Queryable, attachment: Attachment): Promise<boolean> {
-  if (!isBookLink(attachment))
-    return (await listAnnotatedPageIndexes(database, attachment.id)).length > 0;
-  const pageIndexes = await listAnnotatedPageIndexes(database, attachment.itemId);
-  return pageIndexes.some((pageIndex) => isInPageRange(attachment, pageIndex));
+  const pageIndexes = await listAnnotatedPageIndexes(database, getAnnotatedItemId(attachment));
+  return pageIndexes.some((index) => !isBookLink(attachment) || isInPageRange(attachment, index));
 }
 
 /**

@@ -7,6 +7,7 @@ import { messages } from '../../database/schema/classroom';
 import { listQueueEntries, type QueueEntry } from '../../database/sendQueueRepository';
 import { listThreadRows } from '../../database/threadRepository';
 import { getCalendarDate } from '../../utils/calendarDates';
+import { compareIsoDates } from '../../utils/compare';
 import { messageHandler, type OutgoingMessage } from '../messages/messageHandler';
 
 export interface Submission {
@@ -84,6 +85,20 @@ export async function listSubmissions(
   });
 }
 
+export type HandInStatus = 'pending' | 'refused' | 'handedIn' | 'returned';
+
+/** Returns the state of the student's latest hand-in, or `null` without one. */
+export async function findHandInStatus(
+  database: Queryable,
+  homeworkId: string,
+): Promise<HandInStatus | null> {
+  const queuedEntry = (await listQueuedEntries(database, homeworkId)).at(-1);
+  if (queuedEntry) return queuedEntry.failure ? 'refused' : 'pending';
+  const submission = (await listSubmissions(database, homeworkId)).at(-1);
+  if (!submission) return null;
+  return submission.returnMessage ? 'returned' : 'handedIn';
+}
+
 /** Returns the work that the teacher can still return, the longest waiting first. */
 export async function listSubmissionsToCorrect(database: Queryable): Promise<Submission[]> {
   const awaiting = await listMessages(
@@ -101,5 +116,5 @@ export async function listSubmissionsToCorrect(database: Queryable): Promise<Sub
   }
   return submissions
     .filter((item) => item.isLatest && !isReturned(item) && writableIds.has(item.threadId))
-    .sort((first, second) => first.receivedAt.localeCompare(second.receivedAt));
+    .sort((first, second) => compareIsoDates(first.receivedAt, second.receivedAt));
 }

@@ -32,7 +32,6 @@ async function freezeReceived(
 ): Promise<AttachmentContent> {
   if (isBookLink(attachment)) {
     const snapshotKey = await writeSnapshot(context, attachment.itemId, { pageRange: attachment });
-    if (!snapshotKey) throw new UserError(`You have not written on “${attachment.title}” yet.`);
     return { ...attachment, snapshotKey };
   }
   await downloadAttachment(context, attachment.id);
@@ -65,25 +64,35 @@ function listFileKeys(attachments: AttachmentContent[]): string[] {
   return attachments.flatMap(({ fileKey }) => fileKey ?? []);
 }
 
+function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
+  if (!snapshotKey) throw new UserError(`You have not written on “${title}” yet.`);
+}
+
+/** The student's own handout or recording is work in itself. Other pages need writing on them. */
+async function freezeWork(context: FreezeContext, { received, own }: SubmittedWork) {
+  const receivedItems = await Promise.all(received.map((item) => freezeReceived(context, item)));
+  const ownItems = await freezeAttachments(context, own);
+  receivedItems.forEach(assertHasWriting);
+  ownItems.filter(({ type }) => type === 'notebook').forEach(assertHasWriting);
+  return [...receivedItems, ...ownItems];
+}
+
 /** Queues the work for the student's private thread, and marks the homework done. */
 export async function submitHomework(
   context: FreezeContext,
   { id: homeworkId, classId, homework }: HomeworkMessage,
-  { received, own }: SubmittedWork,
+  work: SubmittedWork,
 ): Promise<void> {
   const submittedAt = new Date().toISOString();
   const thread = await getWritableThread(
     context.database,
     (candidate) => candidate.classId === classId && candidate.audienceType === 'student',
   );
-  const attachments = [
-    ...(await Promise.all(received.map((attachment) => freezeReceived(context, attachment)))),
-    ...(await freezeAttachments(context, own)),
-  ];
+  const attachments = await freezeWork(context, work);
   const message = await prepareMessage(context, { thread, text: '', attachments, homework: null });
   const submission = { id: message.id, homeworkId, homeworkTitle: homework.title, submittedAt };
   await context.database.runTransaction(async (transaction) => {
-    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(received) };
+    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(work.received) };
     await enqueueReplacing(transaction, outgoing, homeworkId);
     await enqueueProgress(transaction, homeworkId, () => ({ done: true }));
   });

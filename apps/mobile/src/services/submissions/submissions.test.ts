@@ -16,7 +16,7 @@ import { getContentFile, getSnapshotPath, readSnapshot } from '../attachments/at
 import { readPendingProgress } from '../homework/homeworkProgress';
 import { discardMessage, messageHandler } from '../messages/messageHandler';
 import { listWorkOptions } from './homeworkWork';
-import { listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
+import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';
 
 const BOOK_PAGES = createAttachment({
@@ -101,6 +101,23 @@ describe('submitHomework', () => {
     const { entry } = await submitWorksheet();
 
     expect(entry).toMatchObject({ lane: 'private', files: [{ kind: 'annotationSnapshot' }] });
+  });
+
+  it.each([
+    ['a worksheet', WORKSHEET],
+    ['book pages', BOOK_PAGES],
+  ])('refuses %s without annotations', async (_description, attachment) => {
+    const submission = submitHomework(await setUp(), HOMEWORK, { received: [attachment], own: [] });
+
+    await expect(submission).rejects.toThrow('You have not written on');
+  });
+
+  it('refuses a notebook without annotations', async () => {
+    const notebook = createAttachment({ type: 'notebook', fileKey: null });
+
+    const submission = submitHomework(await setUp(), HOMEWORK, { received: [], own: [notebook] });
+
+    await expect(submission).rejects.toThrow('You have not written on');
   });
 
   it('marks the homework done', async () => {
@@ -211,6 +228,27 @@ describe('listSubmissionsToCorrect', () => {
     const { database } = await setUp(messages);
 
     expect((await listSubmissionsToCorrect(database)).map(({ id }) => id)).toEqual(expectedIds);
+  });
+});
+
+describe('findHandInStatus', () => {
+  const [first, second] = [createSubmission(2), createSubmission(4)];
+
+  it.each([
+    [null, 'no submission', []],
+    ['handedIn', 'a submission', [first]],
+    ['returned', 'a returned submission', [first, createReturn(3, first)]],
+    ['handedIn', 'a submission after a return', [first, createReturn(3, first), second]],
+  ])('returns %s for %s', async (expectedStatus, _description, messages) => {
+    const { database } = await setUp(messages);
+
+    expect(await findHandInStatus(database, HOMEWORK.id)).toBe(expectedStatus);
+  });
+
+  it('returns pending for a queued submission', async () => {
+    const { database } = await submitWorksheet();
+
+    expect(await findHandInStatus(database, HOMEWORK.id)).toBe('pending');
   });
 });
 

@@ -62,6 +62,11 @@ export class LibraryReplica {
     return (await findItemCursor(this.context.database, itemId)) !== null;
   }
 
+  /** Learns which items have changed, without fetching their annotations. */
+  fetchLibrary(): Promise<void> {
+    return this.stepMutex.runExclusive(() => this.pullLibrary());
+  }
+
   /** Fetches one item's missing annotations ahead of all others. */
   async fetchAnnotations(itemId: string): Promise<void> {
     if (!(await this.hasMissingAnnotations(itemId))) return;
@@ -76,7 +81,7 @@ export class LibraryReplica {
 
   private async exchangeRecords(): Promise<void> {
     await this.repeatStep(() => this.pushBatch());
-    await this.stepMutex.runExclusive(() => this.pullLibrary());
+    await this.fetchLibrary();
     await this.repeatStep(async () => {
       const { annotationCursor, libraryCursor } = await getSyncState(this.context.database);
       if (annotationCursor >= libraryCursor) return false;

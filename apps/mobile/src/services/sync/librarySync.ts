@@ -97,6 +97,12 @@ export class LibrarySync {
     }
   }
 
+  /** Fetches what other devices have written on the items, without waiting for the next run. */
+  async refreshAnnotations(itemIds: string[]): Promise<void> {
+    await this.replica.fetchLibrary();
+    for (const itemId of itemIds) await this.replica.fetchAnnotations(itemId);
+  }
+
   /** Calls `listener` when another device has changed the item or its annotations. */
   subscribeToItem(itemId: string, listener: () => void): () => void {
     const itemListener: ItemListener = (itemIds) => itemIds.has(itemId) && listener();

@@ -14,12 +14,12 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useThreads } from '../../../hooks/useClassroom';
 import { useToday } from '../../../hooks/useToday';
 import { copyHomework } from '../../../services/homework/homeworkChanges';
-import { showToast } from '../../../stores/overlayStore';
 import { spacing } from '../../../theme';
 import { addDays } from '../../../utils/calendarDates';
 import { formatCount } from '../../../utils/format';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
 import { createDueDateSchema } from '../../../utils/homeworkValues';
+import { showSendingToast } from '../../classroom/showSendingToast';
 
 export function CopyHomeworkSheet({
   message,
@@ -52,7 +52,7 @@ export function CopyHomeworkSheet({
     mutationFn: () => copyHomework(account, message, copies),
     onSuccess: () => {
       onClose();
-      showToast({ message: `Sending to ${formatCount(copies.length, 'class', 'classes')}` });
+      showSendingToast(account, formatCount(copies.length, 'class', 'classes'));
     },
   });
 

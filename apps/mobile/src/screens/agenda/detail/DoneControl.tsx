@@ -1,3 +1,5 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useAccount, useIsOnline } from '../../../hooks/useAccount';
@@ -6,28 +8,32 @@ import { usePendingProgress } from '../../../hooks/useAgenda';
 import { setHomeworkDone } from '../../../services/homework/homeworkProgress';
 import { isHomeworkDone, type Homework } from '../../../utils/homeworkStatus';
 
-export function DoneControl({ homework }: { homework: Homework }) {
+interface DoneControlProps {
+  homework: Homework;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DoneControl({ homework, style }: DoneControlProps) {
   const { database } = useAccount();
   const isOnline = useIsOnline();
   const isPending = homework.messageId in usePendingProgress();
-  const setDone = useAction((done: boolean) => setHomeworkDone(database, homework.messageId, done));
+  const isDone = isHomeworkDone(homework);
+  const toggleDone = useAction(() => setHomeworkDone(database, homework.messageId, !isDone));
   return (
     <>
-      {isHomeworkDone(homework) ? (
-        <Button label="Mark as not done" variant="neutral" onPress={() => setDone.mutate(false)} />
-      ) : (
-        <Button
-          label="Mark as done"
-          icon="checkmark"
-          variant="tinted"
-          onPress={() => setDone.mutate(true)}
-        />
-      )}
+      <Button
+        label={isDone ? 'Mark as not done' : 'Mark as done'}
+        icon={isDone ? undefined : 'checkmark'}
+        variant={isDone ? 'neutral' : 'tinted'}
+        style={style}
+        onPress={() => toggleDone.mutate()}
+      />
       {isPending && !isOnline && (
         <Banner
           tone="warning"
           icon="time-outline"
           message="Waiting for connection. Your teacher will see this when you are back online."
+          style={{ width: '100%' }}
         />
       )}
     </>

@@ -21,6 +21,7 @@ import { formatDay, formatTime, getCalendarDate } from '../../../utils/calendarD
 import { isHomeworkDone, isHomeworkMessage } from '../../../utils/homeworkStatus';
 import { getAudienceLabel } from '../../../utils/threadText';
 import { StudentWork } from '../../submissions/StudentWork';
+import { AskTeacherRow } from './AskTeacherRow';
 import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
@@ -104,11 +105,17 @@ function EntryBody({ entry: { message, thread } }: { entry: AgendaEntry }) {
       {isTeacher && <TeacherActions message={message} isArchived={thread.archived} />}
       {isTeacher && <StudentProgressList message={message} />}
       {!isTeacher && <StudentWork message={message} isArchived={thread.archived} />}
-      {!isTeacher && !isHomeworkDone(message.homework) && <ReminderOffer />}
+      {!isTeacher && (
+        <View style={styles.help}>
+          <AskTeacherRow classId={message.classId} />
+          {!isHomeworkDone(message.homework) && <ReminderOffer />}
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  help: { gap: spacing.sm, marginTop: spacing.sm },
   skeleton: { padding: spacing.lg },
 });

@@ -13,7 +13,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { SkeletonRows } from '../../../components/Skeleton';
-import { LIBRARY_TABLES, listItems } from '../../../database/libraryRepository';
+import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../../database/libraryRepository';
 import type { DraftAttachment } from '../../../database/schema/messaging';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import {
@@ -30,8 +30,9 @@ const EMPTY_STATES = {
   handout: {
     icon: 'document-text-outline',
     title: 'No handouts yet',
-    hint: 'Import a PDF in My Library.',
+    hint: 'Import a PDF, such as a worksheet, from this device.',
   },
+  book: { icon: 'book-outline', title: 'No books yet', hint: 'Redeem a code in My Library.' },
   media: {
     icon: 'musical-notes-outline',
     title: 'No audio or video yet',
@@ -39,36 +40,47 @@ const EMPTY_STATES = {
   },
 } as const;
 
+export type PickableItem = AttachableItem | LibraryItem<'book'>;
+
+function describeItem(item: PickableItem, attachment: DraftAttachment | undefined) {
+  if (item.type === 'book') {
+    return { ...ATTACHMENT_FORMATS.book, caption: attachment?.title ?? 'Choose pages' };
+  }
+  const content = createDraftAttachment(item);
+  return { ...ATTACHMENT_FORMATS[content.type], caption: describeAttachment(content) };
+}
+
 interface AttachableItemListProps {
-  type: AttachableItem['type'];
-  selectedItemIds: string[];
+  type: PickableItem['type'];
+  attachments: DraftAttachment[];
   /** When true, items can only be deselected. */
   isFull: boolean;
-  onToggle: (attachment: DraftAttachment) => void;
+  onToggle: (item: PickableItem) => void;
 }
 
 export function AttachableItemList(props: AttachableItemListProps) {
-  const { type, selectedItemIds, isFull, onToggle } = props;
+  const { type, attachments, isFull, onToggle } = props;
   const [query, setQuery] = useState('');
   const { data, error, refetch } = useLocalQuery({
     queryKey: ['attachableItems', type],
     tables: LIBRARY_TABLES,
-    read: async (database) => (await listItems(database, type)).map(createDraftAttachment),
+    read: (database): Promise<PickableItem[]> => listItems(database, type),
   });
   if (error)
     return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
   if (!data) return <SkeletonRows />;
   if (data.length === 0) return <EmptyState {...EMPTY_STATES[type]} />;
 
-  function renderRow({ item }: { item: DraftAttachment }) {
-    const isSelected = selectedItemIds.includes(item.itemId);
-    const { icon, tone } = ATTACHMENT_FORMATS[item.type];
+  function renderRow({ item }: { item: PickableItem }) {
+    const attachment = attachments.find(({ itemId }) => itemId === item.id);
+    const isSelected = !!attachment;
+    const { icon, tone, caption } = describeItem(item, attachment);
     return (
       <ListRow
         role="checkbox"
         aria-checked={isSelected}
         title={item.title}
-        subtitle={describeAttachment(item)}
+        subtitle={caption}
         leading={<IconTile icon={icon} tone={tone} />}
         trailing={<CheckMark isChecked={isSelected} />}
         disabled={isFull && !isSelected}
@@ -87,7 +99,7 @@ export function AttachableItemList(props: AttachableItemListProps) {
       <FlashList
         data={data.filter(({ title }) => matchesQuery(title))}
         renderItem={renderRow}
-        keyExtractor={({ itemId }) => itemId}
+        keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState icon="search-outline" title="Nothing found" hint="Try another word." />

@@ -7,55 +7,90 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { RecordAudioSheet } from '../../../components/recording/RecordAudioSheet';
 import { Sheet } from '../../../components/Sheet';
+import type { LibraryItem } from '../../../database/libraryRepository';
 import type { DraftAttachment } from '../../../database/schema/messaging';
+import { useProfile } from '../../../hooks/useAccount';
 import {
   createDraftAttachment,
   type AttachableItem,
 } from '../../../services/attachments/freezeAttachments';
 import { spacing } from '../../../theme';
-import { AttachableItemList } from './AttachableItemList';
+import { ImportSheet } from '../../library/imports/ImportSheet';
+import { useImportBatch } from '../../library/imports/useImportBatch';
+import { AttachableItemList, type PickableItem } from './AttachableItemList';
+import { BookPagesSheet } from './BookPagesSheet';
 
-const TABS = [
-  { type: 'notebook', label: 'Notebooks' },
-  { type: 'handout', label: 'Handouts' },
-  { type: 'media', label: 'Media' },
-] as const;
+const TAB_LABELS = { book: 'Books', notebook: 'Notebooks', handout: 'Handouts', media: 'Media' };
+const TABS_BY_ROLE = {
+  teacher: ['handout', 'book', 'notebook', 'media'],
+  student: ['notebook', 'handout', 'media'],
+} as const;
 
 interface AttachmentPickerProps {
   attachments: DraftAttachment[];
+  maxCount?: number;
   /** Called with each change, so closing the sheet in any way keeps the selection. */
   onChange: (attachments: DraftAttachment[]) => void;
   onClose: () => void;
 }
 
-/** Selects notebooks, handouts and media from the library, or records audio. */
-export function AttachmentPicker({ attachments, onChange, onClose }: AttachmentPickerProps) {
-  const [selectedType, setSelectedType] = useState<AttachableItem['type']>('notebook');
+/** Selects items from the library, imports a PDF or records audio. A teacher can link book pages. */
+export function AttachmentPicker(props: AttachmentPickerProps) {
+  const { attachments, maxCount = LIMITS.messageMaxAttachments, onChange, onClose } = props;
+  const tabs = TABS_BY_ROLE[useProfile().role];
+  const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
   const [isRecording, setIsRecording] = useState(false);
-  const isFull = attachments.length >= LIMITS.messageMaxAttachments;
+  const [linkedBook, setLinkedBook] = useState<LibraryItem<'book'> | null>(null);
+  const { batch, startImport, closeBatch } = useImportBatch((_collectionId, items) => {
+    setSelectedType('handout');
+    attachItems(items);
+  });
+  const isFull = attachments.length >= maxCount;
 
-  function toggleAttachment(attachment: DraftAttachment) {
-    const others = attachments.filter(({ itemId }) => itemId !== attachment.itemId);
-    onChange(others.length < attachments.length ? others : [...attachments, attachment]);
+  function attachItems(items: AttachableItem[]) {
+    onChange([...attachments, ...items.map(createDraftAttachment)].slice(0, maxCount));
   }
 
+  function toggleItem(item: PickableItem) {
+    const others = attachments.filter(({ itemId }) => itemId !== item.id);
+    if (others.length < attachments.length) onChange(others);
+    else if (item.type === 'book') setLinkedBook(item);
+    else attachItems([item]);
+  }
+
+  if (batch) return <ImportSheet batch={batch} onClose={closeBatch} />;
   if (isRecording) {
     return (
       <RecordAudioSheet
         submitLabel="Attach"
-        onRecorded={(item) => toggleAttachment(createDraftAttachment(item))}
+        onRecorded={(item) => attachItems([item])}
         onClose={onClose}
       />
     );
   }
+  if (linkedBook) {
+    return (
+      <BookPagesSheet
+        book={linkedBook}
+        onLinked={(attachment) => onChange([...attachments, attachment])}
+        onClose={() => setLinkedBook(null)}
+      />
+    );
+  }
+
+  const sourceButtonProps = { variant: 'tinted', disabled: isFull, style: styles.button } as const;
   const footer = (
     <View style={styles.footer}>
       <Button
-        variant="tinted"
+        {...sourceButtonProps}
+        icon="document-attach-outline"
+        label="Import PDF"
+        onPress={() => void startImport('handout')}
+      />
+      <Button
+        {...sourceButtonProps}
         icon="mic-outline"
         label="Record audio"
-        disabled={isFull}
-        style={styles.button}
         onPress={() => setIsRecording(true)}
       />
       <Button label="Done" style={styles.button} onPress={onClose} />
@@ -65,15 +100,15 @@ export function AttachmentPicker({ attachments, onChange, onClose }: AttachmentP
     <Sheet
       hasOwnList
       title="Attach"
-      subtitle={`${attachments.length} of ${LIMITS.messageMaxAttachments} chosen. You send a copy.`}
+      subtitle={`${attachments.length} of ${maxCount} chosen. You send a copy.`}
       footer={footer}
       onClose={onClose}
     >
       <ChipRow>
-        {TABS.map(({ type, label }) => (
+        {tabs.map((type) => (
           <Chip
             key={type}
-            label={label}
+            label={TAB_LABELS[type]}
             isSelected={type === selectedType}
             onPress={() => setSelectedType(type)}
           />
@@ -82,9 +117,9 @@ export function AttachmentPicker({ attachments, onChange, onClose }: AttachmentP
       <AttachableItemList
         key={selectedType}
         type={selectedType}
-        selectedItemIds={attachments.map(({ itemId }) => itemId)}
+        attachments={attachments}
         isFull={isFull}
-        onToggle={toggleAttachment}
+        onToggle={toggleItem}
       />
     </Sheet>
   );
@@ -92,5 +127,5 @@ export function AttachmentPicker({ attachments, onChange, onClose }: AttachmentP
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.gap },
 });

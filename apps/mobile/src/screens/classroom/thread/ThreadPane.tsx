@@ -53,8 +53,9 @@ export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
   if (!content) {
     return (
       <View style={styles.pane}>
-        {hasBackButton && <StackHeader title="" />}
+        {hasBackButton && <StackHeader title="Conversation" />}
         {error && <ErrorState title="The messages did not load" error={error} onRetry={refetch} />}
+        {content === undefined && !error && <LoadingMessages />}
         {content === null && (
           <EmptyState
             icon="lock-closed-outline"

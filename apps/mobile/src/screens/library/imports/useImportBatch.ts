@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import type { FileItem } from '../../../database/fileItemRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ImportKind, PickedFile } from '../../../platform/filePicker';
 import { importFile } from '../../../services/imports/importFile';
@@ -20,7 +21,9 @@ export interface ImportBatch {
 }
 
 /** Picks files and imports them one at a time. `batch` stays set while a refusal is to be read. */
-export function useImportBatch(onImported: (collectionId: string | null) => void) {
+export function useImportBatch(
+  onImported: (collectionId: string | null, items: FileItem[]) => void,
+) {
   const account = useAccount();
   const [batch, setBatch] = useState<ImportBatch | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
@@ -30,7 +33,7 @@ export function useImportBatch(onImported: (collectionId: string | null) => void
     files: PickedFile[],
     collectionId: string | null,
     signal: AbortSignal,
-  ): Promise<number> {
+  ): Promise<FileItem[]> {
     let entries: ImportBatch['files'] = files.map((file) => ({
       file,
       status: { phase: 'waiting' },
@@ -41,6 +44,7 @@ export function useImportBatch(onImported: (collectionId: string | null) => void
     }
 
     setBatch({ kind, files: entries });
+    const items: FileItem[] = [];
     let usedBytes = await getUsedBytes(account);
     for (const file of files) {
       setStatus(file, { phase: 'copying' });
@@ -50,12 +54,13 @@ export function useImportBatch(onImported: (collectionId: string | null) => void
         const request = { kind, file, collectionId, usedBytes, signal, onCompressionProgress };
         const item = await importFile(account, request);
         if (item.type === 'handout') usedBytes += item.sizeBytes;
+        items.push(item);
         setStatus(file, { phase: 'imported' });
       } catch (error) {
         setStatus(file, { phase: 'refused', error });
       }
     }
-    return entries.filter(({ status }) => status.phase === 'imported').length;
+    return items;
   }
 
   async function startImport(kind: ImportKind, collectionId: string | null = null) {
@@ -66,11 +71,11 @@ export function useImportBatch(onImported: (collectionId: string | null) => void
     try {
       const files = await account.adapters.filePicker.pickFiles(kind);
       if (files.length === 0) return;
-      const importedCount = await importFiles(kind, files, collectionId, signal);
-      if (importedCount > 0) onImported(collectionId);
-      if (importedCount < files.length || signal.aborted) return;
+      const items = await importFiles(kind, files, collectionId, signal);
+      if (items.length > 0) onImported(collectionId, items);
+      if (items.length < files.length || signal.aborted) return;
       setBatch(null);
-      showToast({ message: `Imported ${formatCount(importedCount, 'file')}` });
+      showToast({ message: `Imported ${formatCount(items.length, 'file')}` });
     } catch (error) {
       if (!signal.aborted) setBatch({ kind, files: [], error });
     } finally {

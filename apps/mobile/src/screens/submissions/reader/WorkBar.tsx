@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useLayout } from '../../../hooks/useLayout';
 import { createStyles, spacing } from '../../../theme';
 
 interface WorkBarProps {
@@ -17,10 +18,12 @@ interface WorkBarProps {
 /** The strip under the Reader's toolbar while homework is open. */
 export function WorkBar({ title, status, leading, children, onOpenDetails }: WorkBarProps) {
   const styles = useStyles();
+  const { isCompact, hasLargeText } = useLayout();
+  const isStacked = isCompact && hasLargeText;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isStacked && styles.stackedBar]}>
       {leading}
-      <Touchable style={styles.texts} onPress={onOpenDetails}>
+      <Touchable style={[styles.texts, isStacked && styles.stackedTexts]} onPress={onOpenDetails}>
         <Text variant="label" numberOfLines={1}>
           {title}
         </Text>
@@ -49,5 +52,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  stackedBar: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stackedTexts: { minWidth: '80%' },
   texts: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
 }));

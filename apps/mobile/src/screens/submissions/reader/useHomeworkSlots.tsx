@@ -1,17 +1,12 @@
 import { useState } from 'react';
 
 import { useProfile } from '../../../hooks/useAccount';
+import { SetHomeworkSheet } from '../../agenda/set/SetHomeworkSheet';
 import type { ReaderSlotContext, ReaderSlots } from '../../reader/useReaderSlots';
 import { HandInItemSheet } from './HandInItemSheet';
-import { SetHomeworkSheet } from './SetHomeworkSheet';
 
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */
-export function useHomeworkSlots({
-  itemType,
-  itemId,
-  document,
-  pageLabel,
-}: ReaderSlotContext): ReaderSlots {
+export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotContext): ReaderSlots {
   const isTeacher = useProfile().role === 'teacher';
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
@@ -20,12 +15,7 @@ export function useHomeworkSlots({
     return {
       menuItems: [{ label: 'Set as homework', icon: 'clipboard-outline', onPress: openSheet }],
       overlay: isOpen && (
-        <SetHomeworkSheet
-          bookId={itemId}
-          document={document}
-          pageLabel={pageLabel}
-          onClose={closeSheet}
-        />
+        <SetHomeworkSheet openPage={{ bookId: itemId, label: pageLabel }} onClose={closeSheet} />
       ),
     };
   }

@@ -15,6 +15,7 @@ import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
 import { describeReadReceipts } from './readReceipts';
 import { Notice } from './Separators';
+import { SubmissionLink } from './SubmissionLink';
 
 interface SentMessageProps {
   message: Message;
@@ -24,7 +25,7 @@ interface SentMessageProps {
 
 function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }) {
   const { colors } = useTheme();
-  const { text, homework, attachments, removed, senderName, sentAt } = message;
+  const { text, homework, attachments, submission, removed, senderName, sentAt } = message;
   if (isHomeworkMessage(message) && !removed) return <HomeworkCard message={message} />;
   if (homework) {
     return (
@@ -44,6 +45,7 @@ function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }
         attachments={attachments}
         itemStyle={!removed && { backgroundColor: colors.background }}
       />
+      {submission && !isOwn && !removed && <SubmissionLink submission={submission} />}
     </MessageBubble>
   );
 }

@@ -1,19 +1,26 @@
-import type { Queryable } from '../../../database/database';
 import { listBookPages } from '../../../database/readerRepository';
 import type { AttachmentContent } from '../../../database/schema/messaging';
+import type { Account } from '../../../services/account';
 import { formatBookPagesTitle } from '../../../utils/bookPages';
 import { UserError } from '../../../utils/userError';
+import { loadBook } from '../../reader/document/loadBook';
 import { findPageIndex } from '../../reader/document/pageLabels';
-import type { ReaderDocument } from '../../reader/document/readerDocument';
+
+export interface PageRangeValues {
+  firstLabel: string;
+  lastLabel: string;
+}
 
 /** Returns a link to the pages between two typed labels, in either order. A blank one is ignored. */
 export async function linkBookPages(
-  database: Queryable,
-  { bookId, document }: { bookId: string; document: ReaderDocument },
-  typedLabels: string[],
+  account: Account,
+  bookId: string,
+  { firstLabel, lastLabel }: PageRangeValues,
 ): Promise<AttachmentContent> {
+  const { database } = account;
+  const document = await loadBook(account, bookId);
   const pageIndexes: number[] = [];
-  for (const label of typedLabels.filter((typed) => typed.trim() !== '')) {
+  for (const label of [firstLabel, lastLabel].filter((typed) => typed.trim() !== '')) {
     const pageIndex = await findPageIndex(database, document, label);
     if (pageIndex === null) throw new UserError(`This book has no page “${label.trim()}”.`);
     pageIndexes.push(pageIndex);

@@ -1,0 +1,31 @@
+import dayjs from 'dayjs';
+
+import { useToday } from '../../hooks/useToday';
+import type { AgendaEntry } from '../../services/homework/agendaEntries';
+import { addDays, formatDay } from '../../utils/calendarDates';
+import { isHomeworkMessage } from '../../utils/homeworkStatus';
+import { Tag } from '../Tag';
+import { HomeworkRow } from './HomeworkRow';
+
+function DueDateTag({ dueDate }: { dueDate: string }) {
+  const today = useToday();
+  return dueDate <= addDays(today, 1) ? (
+    <Tag tone="warning" label={formatDay(dueDate, today)} />
+  ) : (
+    <Tag tone="primary" label={dayjs(dueDate).format('ddd D')} />
+  );
+}
+
+/** Homework in a list that spans several days. */
+export function DueHomeworkRow({ entry, onPress }: { entry: AgendaEntry; onPress: () => void }) {
+  const { date, message, thread } = entry;
+  if (!isHomeworkMessage(message)) return null;
+  return (
+    <HomeworkRow
+      message={message}
+      thread={thread}
+      dueDateTag={<DueDateTag dueDate={date} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { FormScrollView } from '../../components/FormScrollView';
+import { DueHomeworkRow } from '../../components/homework/DueHomeworkRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useOpenHomework } from '../../hooks/useAgenda';
+import type { AgendaEntry } from '../../services/homework/agendaEntries';
+import { spacing } from '../../theme';
+import { matchesAudience, type AudienceSelection } from './AudienceFilter';
+
+interface UpcomingProps {
+  /** Its homework is in the day's list, so it is left out here. */
+  selectedDate: string;
+  audience: AudienceSelection;
+  onOpenEntry: (entry: AgendaEntry) => void;
+}
+
+function useUpcomingEntries({ selectedDate, audience }: UpcomingProps): AgendaEntry[] {
+  return useOpenHomework().dueSoon.filter(
+    ({ date, message }) => date !== selectedDate && matchesAudience(message, audience),
+  );
+}
+
+/** The unfinished homework of the next seven days. Renders nothing when there is none. */
+export function UpcomingList(props: UpcomingProps) {
+  const entries = useUpcomingEntries(props);
+  if (entries.length === 0) return null;
+  return (
+    <View style={{ gap: spacing.sm }}>
+      <SectionHeader title="Also due this week" />
+      {entries.map((entry) => (
+        <DueHomeworkRow
+          key={entry.message.id}
+          entry={entry}
+          onPress={() => props.onOpenEntry(entry)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Fills a wide window's detail pane until an entry is opened. */
+export function UpcomingPane(props: UpcomingProps) {
+  if (useUpcomingEntries(props).length === 0) {
+    return (
+      <EmptyState
+        icon="calendar"
+        tone="success"
+        title="Pick something from the list"
+        hint="Homework and messages open here."
+      />
+    );
+  }
+  return (
+    <FormScrollView>
+      <UpcomingList {...props} />
+    </FormScrollView>
+  );
+}

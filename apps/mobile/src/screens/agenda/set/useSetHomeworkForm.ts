@@ -1,0 +1,77 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { DraftAttachment } from '../../../database/schema/messaging';
+import { useAccount } from '../../../hooks/useAccount';
+import { useThreads } from '../../../hooks/useClassroom';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useToday } from '../../../hooks/useToday';
+import { sendMessage } from '../../../services/messages/sendMessage';
+import { createEmptyHomework, getHomeworkErrors } from '../../../utils/homeworkValues';
+import { getAudienceLabel } from '../../../utils/threadText';
+import { linkBookPages } from '../../classroom/attachments/linkBookPages';
+import { showSendingToast } from '../../classroom/showSendingToast';
+import { getLengthError } from '../../classroom/thread/composer/validateDraft';
+
+export interface SetHomeworkOptions {
+  /** The page that is open in the Reader. The homework then links a range of that book. */
+  openPage?: { bookId: string; label: string };
+  /** The class or group that is selected at first. */
+  audienceId?: string;
+  dueDate?: string;
+  onClose: () => void;
+}
+
+function createInitialValues({ openPage, dueDate }: SetHomeworkOptions) {
+  const homework = createEmptyHomework();
+  const pageLabel = openPage?.label ?? '';
+  return {
+    threadId: '',
+    pageRange: { firstLabel: pageLabel, lastLabel: pageLabel },
+    homework: { ...homework, dueDate: dueDate ?? homework.dueDate },
+    text: '',
+    attachments: [] as DraftAttachment[],
+  };
+}
+
+export function useSetHomeworkForm(options: SetHomeworkOptions) {
+  const { openPage, audienceId, onClose } = options;
+  const account = useAccount();
+  const threads = useThreads().data?.filter(({ canSend }) => canSend);
+  const [initialValues] = useState(() => createInitialValues(options));
+  const [values, setValues] = useState(initialValues);
+  const classThreads = threads?.filter(({ audienceType }) => audienceType === 'class') ?? [];
+  const onlyClassThread = classThreads.length === 1 ? classThreads[0] : undefined;
+  const initialThread = audienceId
+    ? threads?.find((candidate) => candidate.audienceId === audienceId)
+    : onlyClassThread;
+  const thread = values.threadId
+    ? threads?.find(({ id }) => id === values.threadId)
+    : initialThread;
+  const homeworkErrors = getHomeworkErrors(values.homework, { today: useToday() });
+  const textError = getLengthError(values.text);
+
+  const send = useMutation({
+    mutationFn: async () => {
+      if (!thread || textError || Object.keys(homeworkErrors).length > 0) return;
+      const { text, homework, pageRange } = values;
+      const links = openPage ? [await linkBookPages(account, openPage.bookId, pageRange)] : [];
+      const attachments = [...links, ...values.attachments];
+      await sendMessage(account, { thread, text, attachments, homework });
+      onClose();
+      showSendingToast(account, getAudienceLabel(thread));
+    },
+  });
+
+  return {
+    values,
+    update: (changes: Partial<typeof values>) => setValues((old) => ({ ...old, ...changes })),
+    threads,
+    thread,
+    send,
+    textError,
+    homeworkErrors: send.isIdle ? { dueDate: homeworkErrors.dueDate } : homeworkErrors,
+    audienceError: send.isIdle || thread ? undefined : 'Choose a class.',
+    closeWithGuard: useDiscardGuard(values !== initialValues, onClose),
+  };
+}

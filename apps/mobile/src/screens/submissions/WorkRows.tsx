@@ -1,0 +1,47 @@
+import {
+  ATTACHMENT_FORMATS,
+  describeAttachment,
+} from '../../components/attachments/attachmentFormats';
+import { useOpenAttachment } from '../../components/attachments/useOpenAttachment';
+import { CheckMark } from '../../components/CheckMark';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import type { BlankRow, WorkRow } from './useWorkSelection';
+
+export function WorkCheckbox({
+  row: { attachment, caption, isSelected, toggle },
+}: {
+  row: WorkRow;
+}) {
+  const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={attachment.title}
+      subtitle={caption ?? describeAttachment(attachment)}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<CheckMark isChecked={isSelected} />}
+      onPress={toggle}
+    />
+  );
+}
+
+export function BlankWorkRow({ attachment, caption, onOpen }: BlankRow & { onOpen: () => void }) {
+  const { openAttachment, redeemSheet } = useOpenAttachment(attachment, onOpen);
+  const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
+  return (
+    <>
+      <ListRow
+        accessibilityHint="Opens it to write on"
+        title={attachment.title}
+        subtitle={caption}
+        leading={<IconTile icon={icon} tone={tone} />}
+        trailing={<Icon name="create-outline" color="primary" />}
+        onPress={openAttachment}
+      />
+      {redeemSheet}
+    </>
+  );
+}
