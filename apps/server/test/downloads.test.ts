@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { randomBytes } from 'node:crypto';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createLicensedBook } from './support/catalog-factories.js';
 import { createFile, createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
@@ -73,6 +74,49 @@ describe('GET /files/:key', () => {
 
     expect(response.status).toBe(416);
     expect(response.headers['content-range']).toBe('bytes */10');
+  });
+
+  it('returns every byte of a file that takes several reads', async () => {
+    const content = randomBytes(8 * 1024 ** 2 + 1);
+    const file = await createFile(server, { ownerId: owner.id }, content);
+
+    const response = await download(owner, `/files/${file.key}`);
+
+    expect(content.equals(response.body)).toBe(true);
+  });
+
+  it('returns 500 with an error body when the stored bytes are missing', async () => {
+    const file = await createFile(server, { ownerId: owner.id });
+    await server.storage.delete(file.key);
+
+    const response = await server.request(owner).get(`/files/${file.key}`);
+
+    expect(response.body).toMatchObject({ statusCode: 500, code: 'internal_error' });
+  });
+
+  it('cuts the connection when the stored bytes end early', async () => {
+    const file = await createFile(server, { ownerId: owner.id, sizeBytes: 20 });
+
+    await expect(download(owner, `/files/${file.key}`)).rejects.toThrow();
+  });
+
+  it('stops reading when the client disconnects', async () => {
+    const file = await createFile(server, { ownerId: owner.id }, Buffer.alloc(32 * 1024 ** 2));
+    const readChunks = server.storage.readChunks.bind(server.storage);
+    const onReadEnd = vi.fn();
+    vi.spyOn(server.storage, 'readChunks').mockImplementationOnce(async function* (key, range) {
+      try {
+        yield* readChunks(key, range);
+      } finally {
+        onReadEnd();
+      }
+    });
+    const headers = { Authorization: `Bearer ${owner.token}` };
+    const response = await fetch(`${server.url}/files/${file.key}`, { headers });
+
+    await response.body!.cancel();
+
+    await vi.waitFor(() => expect(onReadEnd).toHaveBeenCalled(), { timeout: 10_000 });
   });
 
   it('returns 404 for an incomplete upload', async () => {

@@ -6,6 +6,9 @@ import type { Readable } from 'node:stream';
 import { type ByteRange, FileStorage } from './file-storage.js';
 import { getObjectPath, getPartPath, getPartsPrefix } from './storage-paths.js';
 
+// Each download in progress holds one buffer of this size.
+const READ_BUFFER_BYTES = 512 * 1024;
+
 async function syncPath(path: string): Promise<void> {
   const handle = await open(path);
   await handle.sync().finally(() => handle.close());
@@ -36,6 +39,23 @@ export class DirectoryStorage extends FileStorage {
   async read(key: string, range?: ByteRange): Promise<Readable> {
     const handle = await open(this.getObjectPath(key));
     return handle.createReadStream(range);
+  }
+
+  /** Reuses one buffer: a new one for each chunk costs more in garbage collection than the read. */
+  override async *readChunks(key: string, { start, end }: ByteRange): AsyncIterable<Uint8Array> {
+    const buffer = Buffer.allocUnsafe(Math.min(READ_BUFFER_BYTES, end - start + 1));
+    const handle = await open(this.getObjectPath(key));
+    try {
+      for (let position = start; position <= end;) {
+        const length = Math.min(buffer.length, end - position + 1);
+        const { bytesRead } = await handle.read(buffer, 0, length, position);
+        if (bytesRead === 0) throw new Error(`key ${key} has no byte at position ${position}`);
+        position += bytesRead;
+        yield buffer.subarray(0, bytesRead);
+      }
+    } finally {
+      await handle.close();
+    }
   }
 
   async delete(key: string): Promise<void> {

@@ -26,6 +26,11 @@ export abstract class FileStorage {
   /** Rejects before any byte is streamed when the object does not exist. */
   abstract read(key: string, range?: ByteRange): Promise<Readable>;
 
+  /** Like `read`, but a chunk is valid only until the next one is requested. */
+  async *readChunks(key: string, range: ByteRange): AsyncIterable<Uint8Array> {
+    yield* await this.read(key, range);
+  }
+
   /** Deletes the object and its parts. A missing key is not an error. */
   abstract delete(key: string): Promise<void>;
 }

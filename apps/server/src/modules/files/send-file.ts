@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 import { ApiException } from '../../common/errors/api-exception.js';
 import type { ByteRange, FileStorage } from '../../storage/file-storage.js';
@@ -29,6 +28,19 @@ function setFileHeaders(response: Response, file: ReadableFile, range?: ByteRang
   }
 }
 
+/** Resolves to true once `chunk` may be overwritten, or to false when the client has gone. */
+function writeChunk(response: Response, chunk: Uint8Array): Promise<boolean> {
+  return new Promise((resolve) => {
+    // Node drops the callback of a write to a socket that is closing.
+    const handleClose = () => resolve(false);
+    response.once('close', handleClose);
+    response.write(chunk, (error) => {
+      response.off('close', handleClose);
+      resolve(!error);
+    });
+  });
+}
+
 export async function sendFile(
   storage: FileStorage,
   file: ReadableFile,
@@ -36,7 +48,16 @@ export async function sendFile(
   response: Response,
 ): Promise<void> {
   const range = getRequestedRange(request, response, file.sizeBytes);
-  const content = request.method === 'HEAD' ? [] : await storage.read(file.key, range);
-  setFileHeaders(response, file, range);
-  await pipeline(content, response);
+  if (request.method === 'HEAD') {
+    setFileHeaders(response, file, range);
+    response.end();
+    return;
+  }
+  const wholeFile = { start: 0, end: file.sizeBytes - 1 };
+  for await (const chunk of storage.readChunks(file.key, range ?? wholeFile)) {
+    // Until the first chunk is read, a storage failure can still be answered with an error body.
+    if (!response.headersSent) setFileHeaders(response, file, range);
+    if (!(await writeChunk(response, chunk))) return;
+  }
+  response.end();
 }
