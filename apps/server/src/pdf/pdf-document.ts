@@ -1,11 +1,6 @@
 import type { OutlineEntry } from '../modules/catalog/dto/catalog-book.dto.js';
+import { type BitmapCallback, getPageSize, withBitmap } from './page-bitmap.js';
 import { openPdfDocument, type Pdfium } from './pdfium.js';
-
-const FPDF_ANNOT = 0x01;
-/** Makes PDFium write RGBA instead of BGRA. */
-const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const OPAQUE_WHITE = 0xffffffff;
-const BYTES_PER_PIXEL = 4;
 
 export interface PdfSummary {
   pageCount: number;
@@ -14,10 +9,15 @@ export interface PdfSummary {
   outline: OutlineEntry[];
 }
 
-export interface RgbaBitmap {
-  pixels: Uint8Array;
+export interface PdfPage {
+  label: string;
   width: number;
   height: number;
+  text: string;
+  withBitmap: <Result>(
+    longSidePixels: number,
+    useBitmap: BitmapCallback<Result>,
+  ) => Promise<Result>;
 }
 
 /** PostgreSQL rejects NUL and lone surrogates. PDFium marks a line-end hyphen as U+FFFE. */
@@ -65,21 +65,24 @@ export class PdfDocument {
     }
   }
 
-  /** `screenPixels` and `zoomPixels` are the long sides of the two bitmaps. */
-  readPage(pageIndex: number, screenPixels: number, zoomPixels: number) {
+  /** Keeps the page parsed while `usePage` runs. */
+  async withPage<Result>(
+    pageIndex: number,
+    usePage: (page: PdfPage) => Promise<Result>,
+  ): Promise<Result> {
     const { pdfium, handle } = this;
     const page = this.loadPage(pageIndex);
     try {
       const label = this.readString((...buffer) =>
         pdfium.FPDF_GetPageLabel(handle, pageIndex, ...buffer),
       );
-      return {
-        ...this.getPageSize(page),
+      return await usePage({
+        ...getPageSize(pdfium, page),
         label: label || String(pageIndex + 1),
         text: this.readText(page),
-        screenBitmap: this.renderBitmap(page, screenPixels),
-        zoomBitmap: this.renderBitmap(page, zoomPixels),
-      };
+        withBitmap: (longSidePixels, useBitmap) =>
+          withBitmap(pdfium, page, longSidePixels, useBitmap),
+      });
     } finally {
       pdfium.FPDF_ClosePage(page);
     }
@@ -89,38 +92,6 @@ export class PdfDocument {
     const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
     if (!page) throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
     return page;
-  }
-
-  private getPageSize(page: number) {
-    return {
-      width: this.pdfium.FPDF_GetPageWidthF(page),
-      height: this.pdfium.FPDF_GetPageHeightF(page),
-    };
-  }
-
-  private renderBitmap(page: number, longSidePixels: number): RgbaBitmap {
-    const { pdfium } = this;
-    const pageSize = this.getPageSize(page);
-    const scale = longSidePixels / Math.max(pageSize.width, pageSize.height);
-    const width = Math.max(1, Math.round(pageSize.width * scale));
-    const height = Math.max(1, Math.round(pageSize.height * scale));
-    const bitmap = pdfium.FPDFBitmap_Create(width, height, 1);
-    if (!bitmap) throw new Error(`FPDFBitmap_Create failed for ${width} by ${height} pixels`);
-    pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-    pdfium.FPDF_RenderPageBitmap(
-      bitmap,
-      page,
-      0,
-      0,
-      width,
-      height,
-      0,
-      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
-    );
-    const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
-    const pixels = pdfium.pdfium.HEAPU8.slice(pointer, pointer + width * height * BYTES_PER_PIXEL);
-    pdfium.FPDFBitmap_Destroy(bitmap);
-    return { pixels, width, height };
   }
 
   private readText(page: number): string {

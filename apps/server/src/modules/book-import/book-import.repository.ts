@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { Database } from '../../database/database.js';
 import { bookCodes, catalogBooks, catalogExtras, catalogPages } from '../catalog/catalog.schema.js';
 import { files } from '../files/files.schema.js';
@@ -17,9 +18,7 @@ async function insertInBatches<Row>(
   rows: Row[],
   insertRows: (batch: Row[]) => Promise<unknown>,
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await insertRows(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await insertRows(batch);
 }
 
 export class BookImportRepository {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isUUID } from 'class-validator';
+import { sumBy } from 'es-toolkit';
 import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import type { FileStorage } from '../../storage/file-storage.js';
@@ -52,10 +53,7 @@ async function storeExtra(
     sortIndex,
     media,
     gamePackageKey: gamePackage && (await writer.writeFile(gamePackage, { kind: 'gamePackage' })),
-    sizeBytes: media.reduce(
-      (total, { sizeBytes }) => total + sizeBytes,
-      gamePackage?.sizeBytes ?? 0,
-    ),
+    sizeBytes: sumBy(media, ({ sizeBytes }) => sizeBytes) + (gamePackage?.sizeBytes ?? 0),
   };
 }
 

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { workerData } from 'piscina';
 import sharp from 'sharp';
+import type { RgbBitmap } from '../../../pdf/page-bitmap.js';
 import { loadPdfium, PdfOpenError } from '../../../pdf/pdfium.js';
-import { PdfDocument, type PdfSummary, type RgbaBitmap } from '../../../pdf/pdf-document.js';
+import { PdfDocument, type PdfSummary } from '../../../pdf/pdf-document.js';
 
 // Long sides in pixels. 4096 is the largest texture that every supported device can draw.
 const THUMBNAIL_PIXELS = 320;
@@ -21,6 +22,9 @@ export interface RenderedPage {
   zoomImage: Uint8Array;
 }
 
+// No image is processed twice, so the cache would only hold memory.
+sharp.cache(false);
+
 const pdfium = await loadPdfium();
 let document: PdfDocument | undefined;
 
@@ -30,12 +34,11 @@ async function getDocument(): Promise<PdfDocument> {
 }
 
 function encodeWebp(
-  { pixels, width, height }: RgbaBitmap,
+  { pixels, width, height }: RgbBitmap,
   longSidePixels: number,
   quality: number,
 ): Promise<Buffer> {
-  return sharp(pixels, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
+  return sharp(pixels, { raw: { width, height, channels: 3 } })
     .resize(longSidePixels, longSidePixels, { fit: 'inside' })
     .webp({ quality, effort: 2 })
     .toBuffer();
@@ -52,15 +55,14 @@ export async function inspectDocument(): Promise<InspectionResult> {
 }
 
 export async function renderPage(pageIndex: number): Promise<RenderedPage> {
-  const { screenBitmap, zoomBitmap, ...page } = (await getDocument()).readPage(
-    pageIndex,
-    SCREEN_PIXELS,
-    ZOOM_PIXELS,
-  );
-  return {
-    ...page,
-    thumbnail: await encodeWebp(screenBitmap, THUMBNAIL_PIXELS, 75),
-    image: await encodeWebp(screenBitmap, SCREEN_PIXELS, 85),
-    zoomImage: await encodeWebp(zoomBitmap, ZOOM_PIXELS, 75),
-  };
+  return (await getDocument()).withPage(pageIndex, async ({ withBitmap, ...page }) => {
+    const screenImages = await withBitmap(SCREEN_PIXELS, async (bitmap) => ({
+      thumbnail: await encodeWebp(bitmap, THUMBNAIL_PIXELS, 75),
+      image: await encodeWebp(bitmap, SCREEN_PIXELS, 85),
+    }));
+    const zoomImage = await withBitmap(ZOOM_PIXELS, (bitmap) =>
+      encodeWebp(bitmap, ZOOM_PIXELS, 75),
+    );
+    return { ...page, ...screenImages, zoomImage };
+  });
 }
