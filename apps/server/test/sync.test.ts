@@ -183,8 +183,8 @@ describe('sync', () => {
     await pushChanges([createChange('item', NOTEBOOK), createNote()]);
 
     const records = [];
-    for await (const record of server.app.get(SyncRecordsRepository).streamRecords(user.id)) {
-      records.push(record);
+    for await (const page of server.app.get(SyncRecordsRepository).streamPages(user.id)) {
+      records.push(...page);
     }
 
     expect(records).toMatchObject([{ data: NOTEBOOK }, { data: { content: { text: 'Revise' } } }]);

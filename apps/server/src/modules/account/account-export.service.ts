@@ -35,11 +35,15 @@ function createJsonEntry(path: string, readValue: () => unknown): ZipEntry {
   return { path, isCompressible: true, open };
 }
 
-function createJsonLinesEntry(path: string, readValues: () => AsyncIterable<unknown>): ZipEntry {
-  async function* generateLines() {
-    for await (const value of readValues()) yield `${JSON.stringify(value)}\n`;
+function createJsonLinesEntry(path: string, readPages: () => AsyncIterable<unknown[]>): ZipEntry {
+  // zlib visits the thread pool once for each chunk, so a chunk holds a page of lines.
+  async function* generateChunks() {
+    for await (const values of readPages()) {
+      yield values.map((value) => `${JSON.stringify(value)}\n`).join('');
+    }
   }
-  return { path, isCompressible: true, open: () => Readable.from(generateLines()) };
+  const open = () => Readable.from(generateChunks(), { objectMode: false });
+  return { path, isCompressible: true, open };
 }
 
 @Injectable()
@@ -64,7 +68,7 @@ export class AccountExportService {
       createJsonEntry('classes.json', () => repository.findClasses(user.id)),
       createJsonEntry('messages.json', () => repository.findSentMessages(user.id)),
       createJsonEntry('homework-progress.json', () => repository.findHomeworkProgress(user.id)),
-      createJsonLinesEntry('library.jsonl', () => this.syncRecords.streamRecords(user.id)),
+      createJsonLinesEntry('library.jsonl', () => this.syncRecords.streamPages(user.id)),
       createJsonEntry('files.json', () => files),
       ...files.map(({ path, key }) => ({
         path,

@@ -16,29 +16,46 @@ const CODE_KINDS = {
 
 const isUnexpired = gt(signInCodes.expiresAt, sql`now()`);
 
+function formatCode(code: string): string {
+  return chunk([...code], 4)
+    .map((characters) => characters.join(''))
+    .join('-');
+}
+
 @Injectable()
 export class SignInCodesRepository {
   constructor(private readonly database: Database) {}
 
-  /** Replaces the account's earlier code of the same channel. Only the hash is stored. */
   async issueCode(
     profileId: string,
     kind: keyof typeof CODE_KINDS,
     executor: QueryExecutor = this.database,
   ): Promise<SignInCode> {
+    const [code] = await this.issueCodes([profileId], kind, executor);
+    return code!;
+  }
+
+  /** Replaces each account's earlier code of the same channel. Only the hashes are stored. */
+  async issueCodes(
+    profileIds: string[],
+    kind: keyof typeof CODE_KINDS,
+    executor: QueryExecutor,
+  ): Promise<SignInCode[]> {
     const { channel, expiryMin } = CODE_KINDS[kind];
-    const code = generateCode(LIMITS.signInCodeLength);
-    const values = {
-      codeHash: hashSecret(code),
-      expiresAt: sql`now() + make_interval(mins => ${expiryMin})`,
-    };
-    const [row] = await executor
+    const codes = profileIds.map(() => generateCode(LIMITS.signInCodeLength));
+    const rows = await executor
       .insert(signInCodes)
-      .values({ profileId, channel, ...values })
-      .onConflictDoUpdate({ target: [signInCodes.profileId, signInCodes.channel], set: values })
+      .select(
+        sql`select profile_id, ${channel}, code_hash, now() + make_interval(mins => ${expiryMin})
+          from unnest(${sql.param(profileIds)}::uuid[], ${sql.param(codes.map(hashSecret))}::text[])
+            as code (profile_id, code_hash)`,
+      )
+      .onConflictDoUpdate({
+        target: [signInCodes.profileId, signInCodes.channel],
+        set: { codeHash: sql`excluded.code_hash`, expiresAt: sql`excluded.expires_at` },
+      })
       .returning({ expiresAt: signInCodes.expiresAt });
-    const characterGroups = chunk([...code], 4).map((characters) => characters.join(''));
-    return { code: characterGroups.join('-'), expiresAt: row!.expiresAt };
+    return codes.map((code) => ({ code: formatCode(code), expiresAt: rows[0]!.expiresAt }));
   }
 
   /** Deletes a matching, unexpired code and returns its profile ID. `code` is normalized. */

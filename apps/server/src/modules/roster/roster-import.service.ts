@@ -1,4 +1,5 @@
 import { TransactionRollbackError } from 'drizzle-orm';
+import { zip } from 'es-toolkit';
 import { LIMITS } from '../../common/limits.js';
 import type { Database, Transaction } from '../../database/database.js';
 import type { ProfileRow } from '../auth/auth.schema.js';
@@ -116,20 +117,20 @@ export class RosterImportService {
   private async issueCodes(people: PlannedPerson[], run: ImportRun): Promise<void> {
     const { transaction, profilesByEmail, options, result } = run;
     const holderIds = await this.codes.findSchoolCodeHolderIds(transaction);
-    for (const { email, role, classNames } of people) {
-      const { id, displayName: name, passwordHash } = profilesByEmail.get(email)!;
-      if (passwordHash !== null || (holderIds.has(id) && !options.newCodes)) continue;
-      const { code, expiresAt } = await this.codes.issueCode(id, 'roster', transaction);
-      const classes = [...classNames].join(' | ');
-      result.codeRows.push({
-        name,
-        email,
-        role,
-        classes,
-        code,
-        expires: expiresAt.toISOString().slice(0, 10),
-      });
-    }
+    const recipients = people
+      .map((person) => ({ person, profile: profilesByEmail.get(person.email)! }))
+      .filter(({ profile }) => profile.passwordHash === null)
+      .filter(({ profile }) => options.newCodes || !holderIds.has(profile.id));
+    const profileIds = recipients.map(({ profile }) => profile.id);
+    const codes = await this.codes.issueCodes(profileIds, 'roster', transaction);
+    result.codeRows = zip(recipients, codes).map(([{ person, profile }, { code, expiresAt }]) => ({
+      name: profile.displayName,
+      email: person.email,
+      role: person.role,
+      classes: [...person.classNames].join(' | '),
+      code,
+      expires: expiresAt.toISOString().slice(0, 10),
+    }));
     result.counts.codes = result.codeRows.length;
   }
 

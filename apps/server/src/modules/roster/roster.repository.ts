@@ -1,15 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { PgInsertValue } from 'drizzle-orm/pg-core';
-import { chunk } from 'es-toolkit';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { buildBulkInsert } from '../../database/bulk-insert.js';
 import type { Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from '../auth/auth.schema.js';
 import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
 import { classes, type ClassRow, memberships } from '../classes/classes.schema.js';
 import { generateJoinCode } from '../classes/join-code.js';
 import type { PlannedPerson } from './roster-plan.js';
-
-// A statement takes at most 65,535 parameters.
-const INSERT_BATCH_SIZE = 2000;
 
 /** The statements of one import, all in one transaction. */
 export class RosterRepository {
@@ -82,24 +79,20 @@ export class RosterRepository {
 
   /** Keeps the status of an existing membership, so a student whom the teacher removed stays out. */
   async upsertMemberships(classId: string, studentIds: string[]): Promise<void> {
-    await this.transaction
-      .insert(memberships)
-      .values(studentIds.map((studentId) => ({ classId, studentId, isFromRoster: true })))
-      .onConflictDoUpdate({
-        target: [memberships.classId, memberships.studentId],
-        set: { isFromRoster: true },
-      });
+    const rows = studentIds.map((studentId) => ({ classId, studentId, isFromRoster: true }));
+    await this.transaction.execute(sql`
+      ${buildBulkInsert(memberships, rows)}
+      on conflict (class_id, student_id) do update set is_from_roster = true`);
   }
 
-  private async insertNewRows<Table extends typeof profiles | typeof bookLicences>(
+  private async insertNewRows<Table extends PgTable>(
     table: Table,
-    values: PgInsertValue<Table>[],
+    rows: Table['$inferInsert'][],
   ): Promise<number> {
-    let insertedCount = 0;
-    for (const batch of chunk(values, INSERT_BATCH_SIZE)) {
-      const { rowCount } = await this.transaction.insert(table).values(batch).onConflictDoNothing();
-      insertedCount += rowCount ?? 0;
-    }
-    return insertedCount;
+    if (rows.length === 0) return 0;
+    const { rowCount } = await this.transaction.execute(
+      sql`${buildBulkInsert(table, rows)} on conflict do nothing`,
+    );
+    return rowCount ?? 0;
   }
 }

@@ -11,8 +11,20 @@ export function getRecordBytes(data: string | null): number {
   return RECORD_OVERHEAD_BYTES + Buffer.byteLength(data ?? '');
 }
 
-/** One transaction that holds an account's lock. It allocates versions and counts bytes. */
+type RecordKey = Pick<SyncRecordRow, 'type' | 'id'>;
+
+function formatKey({ type, id }: RecordKey): string {
+  return `${type}/${id}`;
+}
+
+/**
+ * One transaction that holds an account's lock. It allocates versions, counts bytes, and collects
+ * the changed records, so that one statement stores them all.
+ */
 export class AccountWrite {
+  private readonly storedRecords = new Map<string, SyncRecordRow>();
+  private readonly changedRecords = new Map<string, SyncRecordRow>();
+
   constructor(
     readonly transaction: Transaction,
     readonly account: SyncAccountRow,
@@ -22,6 +34,23 @@ export class AccountWrite {
 
   get ownerId(): string {
     return this.account.ownerId;
+  }
+
+  addStoredRecords(rows: SyncRecordRow[]): void {
+    for (const row of rows) this.storedRecords.set(formatKey(row), row);
+  }
+
+  /** Finds only what `addStoredRecords` or `saveRecord` was given. */
+  findRecord(key: RecordKey): SyncRecordRow | undefined {
+    return this.changedRecords.get(formatKey(key)) ?? this.storedRecords.get(formatKey(key));
+  }
+
+  saveRecord(row: SyncRecordRow): void {
+    this.changedRecords.set(formatKey(row), row);
+  }
+
+  listChangedRecords(): SyncRecordRow[] {
+    return [...this.changedRecords.values()];
   }
 
   /**

@@ -39,7 +39,7 @@ export class ItemWriterService {
   async applyChange(write: AccountWrite, change: ValidChange): Promise<SyncOutcome> {
     const { itemId, fields, baseVersion } = change;
     const { transaction, ownerId, deviceId } = write;
-    const stored = await this.records.findItem(transaction, { ownerId, itemId });
+    const stored = write.findRecord({ type: 'item', id: itemId });
     const previous = parseItemData(stored?.data);
     const incoming = parseItemData(change.data);
     if (previous && incoming && previous.type !== incoming.type) return 'invalid';
@@ -92,9 +92,12 @@ export class ItemWriterService {
     const data = next && JSON.stringify(next);
     const row = write.createRow({ type: 'item', id: itemId, itemId, data });
     const { deviceId } = stored && isRecordDeleted(stored) && isDeleted(next) ? stored : row;
-    await this.records.upsert(transaction, [
-      { ...row, deviceId, purgeAt: getPurgeTime(next), fileKey: (next && fileKey) ?? null },
-    ]);
+    write.saveRecord({
+      ...row,
+      deviceId,
+      purgeAt: getPurgeTime(next),
+      fileKey: (next && fileKey) ?? null,
+    });
     return 'accepted';
   }
 

@@ -3,12 +3,7 @@ import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { isRecordDeleted, ItemWriterService } from './item-writer.service.js';
 import { ERASED_DATA, parseItemData, type ValidChange } from './record-types.js';
-import { SyncRecordsRepository } from './sync-records.repository.js';
 import type { SyncRecordRow } from './sync.schema.js';
-
-function getKey({ type, id }: Pick<ValidChange, 'type' | 'id'>): string {
-  return `${type}/${id}`;
-}
 
 function isNewAnnotation(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
   return change.type === 'annotation' && change.data !== ERASED_DATA && !stored?.data;
@@ -29,28 +24,18 @@ function mergeData(change: ValidChange, stored: SyncRecordRow | undefined, isPur
 /** Writes every type of record except items. */
 @Injectable()
 export class RecordWriterService {
-  constructor(
-    private readonly records: SyncRecordsRepository,
-    private readonly itemWriter: ItemWriterService,
-  ) {}
+  constructor(private readonly itemWriter: ItemWriterService) {}
 
   /** Applies changes that share one `itemId`, and returns their outcomes in order. */
   async applyChanges(write: AccountWrite, itemId: string, changes: ValidChange[]) {
-    const ids = [itemId, ...changes.map(({ id }) => id)];
-    const storedRows = await this.records.findByIds(write.transaction, write.ownerId, ids);
-    const rowsByKey = new Map(storedRows.map((row) => [getKey(row), row]));
-    const item = rowsByKey.get(getKey({ type: 'item', id: itemId }));
+    const item = write.findRecord({ type: 'item', id: itemId });
     const isPurged = item?.data === null;
-    const isWrittenIn = changes.some((change) =>
-      isNewAnnotation(change, rowsByKey.get(getKey(change))),
-    );
+    const isWrittenIn = changes.some((change) => isNewAnnotation(change, write.findRecord(change)));
     const itemOutcome = isWrittenIn ? await this.restoreItem(write, item) : undefined;
     const isCounted = !isRecordDeleted(item) || itemOutcome === 'accepted';
 
-    const changedRowsByKey = new Map<string, SyncRecordRow>();
-    const outcomes = changes.map((change): SyncOutcome => {
-      const key = getKey(change);
-      const stored = changedRowsByKey.get(key) ?? rowsByKey.get(key);
+    return changes.map((change): SyncOutcome => {
+      const stored = write.findRecord(change);
       if (stored && stored.itemId !== itemId) return 'invalid';
       if (isRedundant(change, stored)) return 'accepted';
       if (itemOutcome && itemOutcome !== 'accepted' && isNewAnnotation(change, stored)) {
@@ -60,11 +45,9 @@ export class RecordWriterService {
       const recordBytes = isCounted ? getRecordBytes(data) - (stored?.sizeBytes ?? 0) : 0;
       const hasMargin = change.type !== 'annotation';
       if (!write.reserveBytes({ recordBytes, hasMargin })) return 'quota_exceeded';
-      changedRowsByKey.set(key, write.createRow({ ...change, data }));
+      write.saveRecord(write.createRow({ ...change, data }));
       return 'accepted';
     });
-    await this.records.upsert(write.transaction, [...changedRowsByKey.values()]);
-    return outcomes;
   }
 
   /** Writing undoes another device's deletion. Resolves to undefined when there is none to undo. */

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray, isNotNull, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { LIMITS } from '../../common/limits.js';
+import { buildBulkInsert } from '../../database/bulk-insert.js';
 import { Database, type Transaction } from '../../database/database.js';
 import type { AnnotatedItem, SyncRecord } from './dto/sync.dto.js';
 import { ERASED_DATA, SYNC_STREAMS, type SyncStream } from './record-types.js';
@@ -42,7 +43,9 @@ export class SyncRecordsRepository {
     return transaction
       .select()
       .from(syncRecords)
-      .where(and(eq(syncRecords.ownerId, ownerId), inArray(syncRecords.id, ids)));
+      .where(
+        and(eq(syncRecords.ownerId, ownerId), sql`${syncRecords.id} = any(${sql.param(ids)})`),
+      );
   }
 
   async findItem(transaction: Transaction, { ownerId, itemId }: ItemKey) {
@@ -53,20 +56,11 @@ export class SyncRecordsRepository {
 
   async upsert(transaction: Transaction, rows: SyncRecordRow[]): Promise<void> {
     if (rows.length === 0) return;
-    await transaction
-      .insert(syncRecords)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [syncRecords.ownerId, syncRecords.id, syncRecords.type],
-        set: {
-          version: sql`excluded.version`,
-          data: sql`excluded.data`,
-          sizeBytes: sql`excluded.size_bytes`,
-          deviceId: sql`excluded.device_id`,
-          purgeAt: sql`excluded.purge_at`,
-          fileKey: sql`excluded.file_key`,
-        },
-      });
+    await transaction.execute(sql`
+      ${buildBulkInsert(syncRecords, rows)}
+      on conflict (owner_id, id, type) do update set
+        version = excluded.version, data = excluded.data, size_bytes = excluded.size_bytes,
+        device_id = excluded.device_id, purge_at = excluded.purge_at, file_key = excluded.file_key`);
   }
 
   async getChildBytes(transaction: Transaction, item: ItemKey): Promise<number> {
@@ -172,16 +166,16 @@ export class SyncRecordsRepository {
       .where(lte(syncRecords.purgeAt, new Date()));
   }
 
-  /** Yields every record that has content, one page in memory at a time. */
-  async *streamRecords(ownerId: string) {
+  /** Yields the records that have content, one page at a time. */
+  async *streamPages(ownerId: string) {
     for (const stream of SYNC_STREAMS) {
       const range = { ownerId, cursor: 0, version: Number.MAX_SAFE_INTEGER };
       while (range.cursor < range.version) {
         const page = await this.findPage(range, stream);
         range.cursor = page.cursor;
-        for (const { data, ...record } of page.records) {
-          if (data && data !== ERASED_DATA) yield { ...record, data: JSON.parse(data) as object };
-        }
+        yield page.records.flatMap(({ data, ...record }) =>
+          data && data !== ERASED_DATA ? { ...record, data: JSON.parse(data) as object } : [],
+        );
       }
     }
   }

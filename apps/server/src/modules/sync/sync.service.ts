@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, partition, uniq } from 'es-toolkit';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
@@ -104,19 +104,31 @@ export class SyncService {
       }
       const usedBytes = await this.files.getUsedBytes(ownerId, transaction);
       const freeBytes = LIMITS.storageQuotaBytes - usedBytes;
-      const result = await work(new AccountWrite(transaction, account, deviceId, freeBytes));
+      const write = new AccountWrite(transaction, account, deviceId, freeBytes);
+      const result = await work(write);
+      await this.records.upsert(transaction, write.listChangedRecords());
       await this.accounts.update(transaction, account);
       return result;
     });
+  }
+
+  /** Loads the records of `changes` and of their items. */
+  private async loadRecords(write: AccountWrite, changes: ValidChange[]): Promise<void> {
+    if (changes.length === 0) return;
+    const ids = uniq(changes.flatMap(({ id, itemId }) => [id, itemId]));
+    write.addStoredRecords(await this.records.findByIds(write.transaction, write.ownerId, ids));
   }
 
   /** Items go first, because their state decides what happens to their other records. */
   private async applyChanges(write: AccountWrite, changes: ValidChange[]) {
     const outcomesByChange = new Map<ValidChange, SyncOutcome>();
     const [itemChanges, otherChanges] = partition(changes, ({ type }) => type === 'item');
+    await this.loadRecords(write, itemChanges);
     for (const change of itemChanges) {
       outcomesByChange.set(change, await this.itemWriter.applyChange(write, change));
     }
+    // Purging an item clears its other records, so those are loaded after the items are written.
+    await this.loadRecords(write, otherChanges);
     for (const [itemId, group] of Object.entries(groupBy(otherChanges, ({ itemId }) => itemId))) {
       const outcomes = await this.recordWriter.applyChanges(write, itemId, group);
       group.forEach((change, index) => outcomesByChange.set(change, outcomes[index]!));
