@@ -11,12 +11,13 @@ import { attachments, messages } from '../messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers, threads } from '../threads/threads.schema.js';
+import { isProgressOfStudent, isThreadOfUser } from './user-threads.sql.js';
 
 function isReturnTo(transaction: Transaction, studentId: string): SQL {
   const privateThreadIds = transaction
     .select({ id: threads.id })
     .from(threads)
-    .where(eq(threads.audienceId, studentId));
+    .where(and(isThreadOfUser(threads.id, studentId), eq(threads.audienceId, studentId)));
   return and(eq(messages.kind, 'return'), inArray(messages.threadId, privateThreadIds))!;
 }
 
@@ -51,8 +52,12 @@ export class AccountDeletionRepository {
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
     // A return holds a copy of the student's work.
     const isReturn = isReturnTo(transaction, studentId);
-    await this.eraseMessages(transaction, or(eq(messages.senderId, studentId), isReturn)!);
-    await transaction.delete(homeworkProgress).where(eq(homeworkProgress.studentId, studentId));
+    await this.eraseMessages(
+      transaction,
+      studentId,
+      or(eq(messages.senderId, studentId), isReturn)!,
+    );
+    await transaction.delete(homeworkProgress).where(isProgressOfStudent(studentId));
     await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
   }
 
@@ -67,12 +72,18 @@ export class AccountDeletionRepository {
       .where(inArray(groups.classId, classIds));
     await this.eraseMessages(
       transaction,
+      teacherId,
       and(eq(messages.senderId, teacherId), eq(messages.removed, true))!,
     );
   }
 
   /** Leaves empty tombstones, each with its own new updatedAt, which catch-up pages by. */
-  private async eraseMessages(transaction: Transaction, condition: SQL): Promise<void> {
+  private async eraseMessages(
+    transaction: Transaction,
+    userId: string,
+    isErased: SQL,
+  ): Promise<void> {
+    const condition = and(isThreadOfUser(messages.threadId, userId), isErased);
     const messageIds = transaction.select({ id: messages.id }).from(messages).where(condition);
     await transaction.delete(attachments).where(inArray(attachments.messageId, messageIds));
     await transaction
@@ -93,7 +104,7 @@ export class AccountDeletionRepository {
           from (
             select id,
               ${startAt}::timestamptz + row_number() over () * interval '1 millisecond' as updated_at
-            from ${messages} where thread_id = ${threadId} and ${condition}
+            from ${messages} where thread_id = ${threadId} and ${isErased}
           ) numbered
           where messages.id = numbered.id
           returning numbered.updated_at

@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import pLimit from 'p-limit';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { CredentialsService } from '../auth/credentials.service.js';
@@ -11,6 +12,7 @@ import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 
 const ANONYMOUS_NAMES = { student: 'Former student', teacher: 'Former teacher' };
+const FILE_DELETION_CONCURRENCY = 4;
 
 interface ClassChange {
   classId: string;
@@ -49,11 +51,14 @@ export class AccountDeletionService {
       await this.realtime.publish(recipientIds, 'class.updated', { classId });
     }
     // Files that students received stay. The hourly cleanup repeats any deletion that fails here.
-    for (const { key, ownerId } of expiredFiles) {
-      await this.fileCleanup
-        .discardUpload(ownerId!, key)
-        .catch((error) => this.logger.error(error));
-    }
+    const limitConcurrency = pLimit(FILE_DELETION_CONCURRENCY);
+    await Promise.all(
+      expiredFiles.map(({ key, ownerId }) =>
+        limitConcurrency(() => this.fileCleanup.discardUpload(ownerId!, key)).catch((error) =>
+          this.logger.error(error),
+        ),
+      ),
+    );
   }
 
   private async leaveClasses(

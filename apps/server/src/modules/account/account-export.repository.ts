@@ -8,6 +8,7 @@ import { homework, homeworkProgress } from '../homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
 import { attachments, messages } from '../messages/messages.schema.js';
 import { threads } from '../threads/threads.schema.js';
+import { isProgressOfStudent, isThreadOfUser } from './user-threads.sql.js';
 
 /** Each query lists its columns, so a new column or another person's data is left out by default. */
 @Injectable()
@@ -58,7 +59,13 @@ export class AccountExportRepository {
       .innerJoin(threads, eq(threads.id, messages.threadId))
       .innerJoin(classes, eq(classes.id, threads.classId))
       .leftJoin(homework, eq(homework.messageId, id))
-      .where(and(eq(messages.senderId, userId), inArray(messages.kind, ['message', 'submission'])))
+      .where(
+        and(
+          isThreadOfUser(messages.threadId, userId),
+          eq(messages.senderId, userId),
+          inArray(messages.kind, ['message', 'submission']),
+        ),
+      )
       .orderBy(sentAt);
   }
 
@@ -74,7 +81,7 @@ export class AccountExportRepository {
       })
       .from(homeworkProgress)
       .innerJoin(homework, eq(homework.messageId, homeworkProgress.messageId))
-      .where(eq(homeworkProgress.studentId, userId));
+      .where(isProgressOfStudent(userId));
   }
 
   findFiles(userId: string) {

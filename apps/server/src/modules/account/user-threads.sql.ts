@@ -1,0 +1,16 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { homework, homeworkProgress } from '../homework/homework.schema.js';
+import { threadMembers } from '../threads/threads.schema.js';
+
+// Messages and homework progress have no index by user, which would slow every write. A member's
+// row stays after they leave a thread, so the user's threads hold everything that they wrote.
+
+export function isThreadOfUser(threadId: SQLWrapper, userId: string): SQL {
+  return sql`${threadId} = any(array(select thread_id from ${threadMembers} where user_id = ${userId}))`;
+}
+
+export function isProgressOfStudent(studentId: string): SQL {
+  return sql`${homeworkProgress.studentId} = ${studentId} and ${homeworkProgress.messageId} in (
+    select message_id from ${homework} where ${isThreadOfUser(homework.threadId, studentId)}
+  )`;
+}
