@@ -2,9 +2,9 @@ import { createAccountContext, type AccountContext, type AccountOptions } from '
 import { removeDataExport } from './accountData/dataExport';
 import { createAnnotationWriter } from './annotations/annotationWriter';
 import { startAttachmentStorage } from './attachments/attachmentStorage';
-import { BookDownloads } from './books/bookDownloads';
 import { startBookTextDownloads } from './books/bookTexts';
 import { mirrorLicences } from './books/licences';
+import { startBookDownloads } from './books/startBookDownloads';
 import { ClassroomSync } from './classroom/classroomSync';
 import { startRealtime } from './classroom/realtime';
 import { monitorConnectivity } from './connectivity';
@@ -22,7 +22,7 @@ import { LibrarySync } from './sync/librarySync';
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
   mirrorLicences(context);
-  const bookDownloads = new BookDownloads(context);
+  const bookDownloads = startBookDownloads(context);
   startBookTextDownloads({ ...context, bookDownloads });
   startExportCleanup(context);
   startFileItemCleanup(context);

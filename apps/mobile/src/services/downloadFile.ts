@@ -1,6 +1,7 @@
 import { ApiError, NetworkError, unwrapResponse } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 
+import type { FileStore } from '../platform/fileStore';
 import { UserError } from '../utils/userError';
 import type { AccountContext } from './accountContext';
 
@@ -54,6 +55,7 @@ async function fetchChunk(
   if (Number(range?.[1]) !== offset || data.byteLength === 0) {
     throw new NetworkError(`Content-Range ${contentRange} has no bytes from offset ${offset}`);
   }
+  // Android resolves a cut body with the bytes so far, and the next request continues after them.
   return { bytes: new Uint8Array(data), totalBytes: Number(range?.[2]) };
 }
 
@@ -81,7 +83,13 @@ async function downloadMissingBytes(
   await files.move(partialPath, request.path);
 }
 
-const mutexesByPath = new Map<string, Mutex>();
+const mutexesByFileStore = new WeakMap<FileStore, Map<string, Mutex>>();
+
+function getMutexesByPath(files: FileStore): Map<string, Mutex> {
+  const mutexesByPath = mutexesByFileStore.get(files) ?? new Map<string, Mutex>();
+  mutexesByFileStore.set(files, mutexesByPath);
+  return mutexesByPath;
+}
 
 /**
  * Makes sure that the complete file is at `request.path`, resuming an interrupted download.
@@ -91,6 +99,7 @@ export async function downloadFile(
   context: DownloadContext,
   request: DownloadRequest,
 ): Promise<void> {
+  const mutexesByPath = getMutexesByPath(context.adapters.files);
   const mutex = mutexesByPath.get(request.path) ?? new Mutex();
   mutexesByPath.set(request.path, mutex);
   try {

@@ -12,8 +12,9 @@ import { createTestContext, createTestSession } from '../../../test/testAccount'
 import { listPendingDownloadIds } from '../../database/bookRepository';
 import type { AccountOptions } from '../accountContext';
 import { getBookCoverPath, getBookDirectoryPath, getBookFilePath } from '../filePaths';
-import { BookDownloads, type BookDownloadState } from './bookDownloads';
+import type { BookDownloadState } from './bookDownloads';
 import { MAX_CONCURRENT_DOWNLOADS } from './downloadQueue';
+import { startBookDownloads } from './startBookDownloads';
 
 const licence = createLicence({ pageCount: 3 });
 const bookId = licence.book.id;
@@ -28,7 +29,7 @@ beforeEach(() => {
 async function openDownloads(options: Partial<AccountOptions> = {}) {
   const context = await createTestContext(options);
   await addLicence(context.database, licence);
-  const downloads = new BookDownloads(context);
+  const downloads = startBookDownloads(context);
   return {
     context,
     downloads,
@@ -84,6 +85,31 @@ it('downloads a requested file before the queued ones', async () => {
   await waitForStatus('downloaded');
 
   expect(server.files.servedKeys[MAX_CONCURRENT_DOWNLOADS]).toBe('zoom-2');
+});
+
+it('downloads the current page before the covers that were requested earlier', async () => {
+  const { downloads, waitForStatus } = await openDownloads();
+  await downloads.loadBookContent(bookId);
+  const { releaseRequests, onFileRequest } = holdFileRequests();
+  for (const fileKey of ['cover-a', 'cover-b', 'cover-c']) {
+    downloads.requestFile({ bookId: null, fileKey, path: getBookCoverPath(fileKey) });
+  }
+  await waitFor(() => expect(onFileRequest).toHaveBeenCalledTimes(MAX_CONCURRENT_DOWNLOADS));
+
+  downloads.setCurrentPage(bookId, 1);
+  await waitForStatus('downloading');
+  releaseRequests();
+  await waitForStatus('downloaded');
+
+  expect(server.files.servedKeys[MAX_CONCURRENT_DOWNLOADS]).toBe('screen-1');
+});
+
+it('fetches the page list once for concurrent callers', async () => {
+  const { downloads } = await openDownloads();
+
+  await Promise.all([downloads.loadBookContent(bookId), downloads.loadBookContent(bookId)]);
+
+  expect(server.requests).toHaveLength(1);
 });
 
 it('has at most two requests in progress', async () => {

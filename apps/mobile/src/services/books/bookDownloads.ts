@@ -11,21 +11,35 @@ import {
 import type { AccountContext } from '../accountContext';
 import { getBookDirectoryPath } from '../filePaths';
 import {
-  FIRST_RANK,
   getPageFileRank,
   listPageFiles,
   ON_SCREEN_RANK,
   sumEstimatedBytes,
+  TEXT_RANK,
   type CurrentPage,
   type PageFile,
   type PublisherFile,
 } from './bookFiles';
-import { DownloadQueue, type DownloadTask, type PauseReason } from './downloadQueue';
+import { ensureBookText } from './bookTexts';
+import { DownloadQueue, URGENT_RANK, type DownloadTask, type PauseReason } from './downloadQueue';
 import { PublisherCache } from './publisherCache';
 
 export interface BookDownloadState {
   status: 'notDownloaded' | 'downloading' | 'downloaded' | 'failed' | PauseReason;
   percent: number;
+}
+
+async function ensureBookContent(
+  { api, database }: AccountContext,
+  bookId: string,
+): Promise<BookContent> {
+  const storedContent = await findBookContent(database, bookId);
+  if (storedContent) return storedContent;
+  const { pages, outline, extras } = await unwrap(
+    api.GET('/books/{id}', { params: { path: { id: bookId } } }),
+  );
+  await insertBookContent(database, bookId, { pages, outline, extras });
+  return { pages, outline, extras };
 }
 
 /** Downloads books in the background and reports what is on the device. */
@@ -38,6 +52,7 @@ export class BookDownloads {
   private readonly pageFilesByBookId = new Map<string, PageFile[]>();
   private readonly pendingBookIds = new Set<string>();
   private readonly requestCountsByPath = new Map<string, number>();
+  private readonly contentLoadsByBookId = new Map<string, Promise<BookContent>>();
   private currentPage: CurrentPage | null = null;
 
   constructor(private readonly context: AccountContext) {
@@ -47,15 +62,28 @@ export class BookDownloads {
   }
 
   /** Returns the book's pages, outline and extras. Only the first call needs the network. */
-  async loadBookContent(bookId: string): Promise<BookContent> {
-    const { api, database } = this.context;
-    const storedContent = await findBookContent(database, bookId);
-    if (storedContent) return storedContent;
-    const { pages, outline, extras } = await unwrap(
-      api.GET('/books/{id}', { params: { path: { id: bookId } } }),
-    );
-    await insertBookContent(database, bookId, { pages, outline, extras });
-    return { pages, outline, extras };
+  loadBookContent(bookId: string): Promise<BookContent> {
+    const load =
+      this.contentLoadsByBookId.get(bookId) ??
+      ensureBookContent(this.context, bookId).finally(() =>
+        this.contentLoadsByBookId.delete(bookId),
+      );
+    this.contentLoadsByBookId.set(bookId, load);
+    return load;
+  }
+
+  /** Queues the book's text, and its page list, without which a search hit cannot open offline. */
+  requestText(bookId: string): void {
+    const run = async (signal: AbortSignal) => {
+      await this.loadBookContent(bookId);
+      await ensureBookText(this.context, bookId, signal);
+    };
+    this.queue.addTasks([{ id: `text:${bookId}`, bookId, getRank: () => TEXT_RANK, run }]);
+  }
+
+  /** Retries at once after a lost connection or a full device. */
+  resume(): void {
+    this.queue.resume();
   }
 
   /** Starts the book's download, or moves `pageIndex` and its neighbours to the front. */
@@ -87,7 +115,7 @@ export class BookDownloads {
   }
 
   measureDownload(bookId: string): Promise<number> {
-    return this.cache.measureDirectory(getBookDirectoryPath(bookId));
+    return this.context.adapters.files.getDirectorySize(getBookDirectoryPath(bookId));
   }
 
   /** Derives the book's state from its files and puts it in `store`. */
@@ -118,8 +146,7 @@ export class BookDownloads {
     await this.cache.scanDirectory(file.path.slice(0, file.path.lastIndexOf('/')));
     if (this.cache.hasFile(file.path)) return this.publishStates([]);
     if (this.queue.hasTask(file.path)) return;
-    const rank = file.bookId === null ? FIRST_RANK : ON_SCREEN_RANK;
-    this.queue.addTasks([this.createFileTask(file, () => rank)]);
+    this.queue.addTasks([this.createFileTask(file, () => ON_SCREEN_RANK)]);
   }
 
   private async resumePendingDownloads(): Promise<void> {
@@ -160,7 +187,7 @@ export class BookDownloads {
       await this.registerPageFiles(bookId, await this.loadBookContent(bookId));
       if (!signal.aborted) this.queueBook(bookId);
     };
-    this.queue.addTasks([{ id: bookId, bookId, getRank: () => FIRST_RANK, run }]);
+    this.queue.addTasks([{ id: bookId, bookId, getRank: () => URGENT_RANK, run }]);
   }
 
   private getDownloadState(bookId: string): BookDownloadState {

@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import type { BookContent } from '../../database/bookRepository';
 import { getBookFilePath } from '../filePaths';
+import { URGENT_RANK } from './downloadQueue';
 
 /** A publisher's file that is cached on the device. */
 export interface PublisherFile {
@@ -31,9 +32,11 @@ const RESOLUTIONS = {
 
 const RANKS_PER_TIER = 2 * LIMITS.bookMaxPages;
 
-/** The rank of a cover and of a book's page list. */
-export const FIRST_RANK = 0;
+const PAGE_DISTANCE_BEFORE_TEXT = 3;
+
 export const ON_SCREEN_RANK = RANKS_PER_TIER;
+/** A book's text is as large as several page images, so the nearest of those go first. */
+export const TEXT_RANK = RESOLUTIONS.screen.tier * RANKS_PER_TIER + PAGE_DISTANCE_BEFORE_TEXT;
 
 export function listPageFiles(bookId: string, { pages }: BookContent): PageFile[] {
   return (['screen', 'thumbnail', 'zoom'] as const).flatMap((resolution) => {
@@ -62,7 +65,7 @@ export function getPageFileRank(
     file.bookId === currentPage?.bookId
       ? Math.abs(file.pageIndex - currentPage.pageIndex)
       : LIMITS.bookMaxPages + file.pageIndex;
-  if (distance === 0 && file.resolution === 'screen') return FIRST_RANK + 1;
+  if (distance === 0 && file.resolution === 'screen') return URGENT_RANK;
   if (isOnScreen) return ON_SCREEN_RANK + distance;
   return RESOLUTIONS[file.resolution].tier * RANKS_PER_TIER + distance;
 }

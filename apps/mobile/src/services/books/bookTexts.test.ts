@@ -6,8 +6,8 @@ import { createTestContext } from '../../../test/testAccount';
 import { findPageText } from '../../database/pageTextRepository';
 import { hasBookContent } from '../../database/readerRepository';
 import { getBookFilePath } from '../filePaths';
-import { BookDownloads } from './bookDownloads';
 import { startBookTextDownloads } from './bookTexts';
+import { startBookDownloads } from './startBookDownloads';
 
 const licence = createLicence();
 const bookId = licence.book.id;
@@ -21,7 +21,7 @@ beforeEach(() => {
 
 async function openDevice(options = {}) {
   const context = await createTestContext(options);
-  const bookDownloads = new BookDownloads(context);
+  const bookDownloads = startBookDownloads(context);
   startBookTextDownloads({ ...context, bookDownloads });
   await addLicence(context.database, licence);
   const expectText = (text) =>

@@ -2,11 +2,13 @@ import { isTransientError } from '@deskleaf/api-client';
 
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
 import { DeviceFullError } from '../downloadFile';
 
 // iOS opens 4 connections per host and Android 5; the rest stay free for messages and uploads.
 export const MAX_CONCURRENT_DOWNLOADS = 2;
+
+/** The rank of a task that the user is waiting for, which gets the whole bandwidth. */
+export const URGENT_RANK = 0;
 
 export interface DownloadTask {
   id: string;
@@ -17,28 +19,36 @@ export interface DownloadTask {
   run(signal: AbortSignal): Promise<void>;
 }
 
+interface Run {
+  task: DownloadTask;
+  controller: AbortController;
+  done: Promise<void>;
+}
+
+function isUrgent(task: DownloadTask): boolean {
+  return task.getRank() === URGENT_RANK;
+}
+
 export type PauseReason = 'waiting' | 'deviceFull';
 
 /**
- * Runs tasks by rank. A transient error or a full device pauses the queue and keeps the task;
- * any other error drops that task alone.
+ * Runs tasks by rank. An urgent task aborts the others, which run again after it. A transient error
+ * or a full device pauses the queue and keeps the task; any other error drops that task alone.
  */
 export class DownloadQueue {
   /** Why the latest attempt failed. It is cleared by a success, so a retry does not flicker. */
   pauseReason: PauseReason | null = null;
 
   private readonly tasks = new Map<string, DownloadTask>();
-  private readonly runs = new Map<string, { controller: AbortController; done: Promise<void> }>();
+  private readonly runs = new Map<string, Run>();
   private isPaused = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly context: Pick<AccountContext, 'connectivity' | 'signal'>,
+    private readonly context: Pick<AccountContext, 'signal'>,
     private readonly onChange: () => void,
   ) {
-    subscribeToReconnect(context.connectivity, context.signal, () => this.resume());
-    subscribeToForeground(context.signal, () => this.resume());
     context.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
   }
 
@@ -50,9 +60,13 @@ export class DownloadQueue {
     return [...this.tasks.values()].some((task) => task.bookId === bookId);
   }
 
-  /** A task replaces a queued one with the same ID. */
+  /** A task replaces a queued one with the same ID, and gives a running one its rank. */
   addTasks(tasks: DownloadTask[]): void {
-    for (const task of tasks) this.tasks.set(task.id, task);
+    for (const task of tasks) {
+      this.tasks.set(task.id, task);
+      const run = this.runs.get(task.id);
+      if (run) run.task = task;
+    }
     this.startTasks();
   }
 
@@ -83,12 +97,19 @@ export class DownloadQueue {
 
   private startTasks(): void {
     if (this.isPaused || this.context.signal.aborted) return;
-    while (this.runs.size < MAX_CONCURRENT_DOWNLOADS) {
-      const task = this.selectNextTask();
-      if (!task) return;
-      const controller = new AbortController();
-      this.runs.set(task.id, { controller, done: this.runTask(task, controller.signal) });
+    const task = this.selectNextTask();
+    if (!task) return;
+    const runs = [...this.runs.values()];
+    if (isUrgent(task)) {
+      for (const run of runs) if (!isUrgent(run.task)) run.controller.abort();
+    } else if (runs.some((run) => isUrgent(run.task))) {
+      return;
     }
+    if (this.runs.size >= MAX_CONCURRENT_DOWNLOADS) return;
+
+    const controller = new AbortController();
+    this.runs.set(task.id, { task, controller, done: this.runTask(task, controller.signal) });
+    this.startTasks();
   }
 
   private async runTask(task: DownloadTask, signal: AbortSignal): Promise<void> {

@@ -28,15 +28,6 @@ export class PublisherCache {
     this.storedPaths.add(path);
   }
 
-  async measureDirectory(directoryPath: string): Promise<number> {
-    const { files } = this.context.adapters;
-    const fileNames = await files.listFileNames(directoryPath);
-    const sizes = await Promise.all(
-      fileNames.map((fileName) => files.getSize(`${directoryPath}/${fileName}`)),
-    );
-    return sizes.reduce<number>((sum, size) => sum + (size ?? 0), 0);
-  }
-
   async removeDirectory(directoryPath: string): Promise<void> {
     for (const path of this.storedPaths) {
       if (path.startsWith(`${directoryPath}/`)) this.storedPaths.delete(path);
