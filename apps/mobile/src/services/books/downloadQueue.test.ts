@@ -32,6 +32,16 @@ it('aborts the running tasks for an urgent one', async () => {
   await expectRunning(['current page']);
 });
 
+it('aborts the other task when a running one becomes urgent', async () => {
+  const { addTask, expectRunning } = createQueue();
+  addTask('page-1', 1);
+  addTask('page-2', 2);
+
+  addTask('page-2', URGENT_RANK);
+
+  await expectRunning(['page-2']);
+});
+
 it('runs an aborted task again after the urgent one', async () => {
   const { addTask, finishTask, expectRunning } = createQueue();
   addTask('zoom-1', 1);

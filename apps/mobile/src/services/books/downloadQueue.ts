@@ -97,18 +97,18 @@ export class DownloadQueue {
 
   private startTasks(): void {
     if (this.isPaused || this.context.signal.aborted) return;
-    const task = this.selectNextTask();
-    if (!task) return;
+    const nextTask = this.selectNextTask();
     const runs = [...this.runs.values()];
-    if (isUrgent(task)) {
-      for (const run of runs) if (!isUrgent(run.task)) run.controller.abort();
-    } else if (runs.some((run) => isUrgent(run.task))) {
-      return;
+    const isPreempting = (nextTask && isUrgent(nextTask)) || runs.some((run) => isUrgent(run.task));
+    for (const run of runs) {
+      if (isPreempting && !isUrgent(run.task)) run.controller.abort();
     }
-    if (this.runs.size >= MAX_CONCURRENT_DOWNLOADS) return;
+    if (!nextTask || runs.length >= MAX_CONCURRENT_DOWNLOADS) return;
+    if (isPreempting && !isUrgent(nextTask)) return;
 
     const controller = new AbortController();
-    this.runs.set(task.id, { task, controller, done: this.runTask(task, controller.signal) });
+    const done = this.runTask(nextTask, controller.signal);
+    this.runs.set(nextTask.id, { task: nextTask, controller, done });
     this.startTasks();
   }
 
