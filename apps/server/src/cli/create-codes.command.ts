@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.js';
 import { parseFields } from '../modules/book-import/book-manifest.js';
-import { runWithService } from './run-with-service.js';
+import { runWithBookImportService } from './run-with-book-import-service.js';
 
 const argumentsSchema = z.object({
   count: z.coerce
@@ -13,6 +13,8 @@ const argumentsSchema = z.object({
 
 export async function runCreateCodes(bookId: string, countText: string): Promise<void> {
   const { count } = parseFields(argumentsSchema, { count: countText });
-  const codes = await runWithService((service) => service.createCodes(bookId.trim(), count));
+  const codes = await runWithBookImportService((service) =>
+    service.createCodes(bookId.trim(), count),
+  );
   console.log(codes.join('\n'));
 }

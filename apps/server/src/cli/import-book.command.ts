@@ -2,7 +2,7 @@ import { Presets, SingleBar } from 'cli-progress';
 import { z } from 'zod';
 import { bookDetailsSchema, parseFields } from '../modules/book-import/book-manifest.js';
 import { readBookSource } from '../modules/book-import/book-source.js';
-import { runWithService } from './run-with-service.js';
+import { runWithBookImportService } from './run-with-book-import-service.js';
 
 const optionsSchema = bookDetailsSchema
   .extend({
@@ -23,7 +23,7 @@ function createInterruptSignal(): AbortSignal {
 
 export async function runImportBook(path: string, options: unknown): Promise<void> {
   const overrides = parseFields(optionsSchema, options, '--');
-  const bookId = await runWithService(async (service) => {
+  const bookId = await runWithBookImportService(async (service) => {
     const source = await readBookSource(path);
     const signal = createInterruptSignal();
     const progressBar = new SingleBar(

@@ -55,9 +55,12 @@ export function runInspector(
       [...INSPECTOR_FLAGS, INSPECTOR_PATH, kind, String(sizeBytes)],
       { timeout: timeoutMs, killSignal: 'SIGKILL', env: {}, maxBuffer: MAX_OUTPUT_BYTES },
       (error, stdout) => {
+        const isAwaitingContent = !content.readableEnded && content.readableLength === 0;
         content.destroy();
         const result = parseInspectorOutput(stdout);
         if (result) resolve(result);
+        else if (error?.killed && isAwaitingContent)
+          reject(new Error(`The storage did not deliver the file within ${timeoutMs} ms`));
         else if (error && hasExceededLimit(error)) resolve({ refusal: 'unreadable' });
         else reject(new Error(`The inspector failed: ${error?.message ?? 'no output'}`));
       },

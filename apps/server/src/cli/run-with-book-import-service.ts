@@ -5,7 +5,7 @@ import { createStorage } from '../storage/storage.module.js';
 import { runWithDatabase } from './run-with-database.js';
 
 /** Connects to the configured database and storage for the duration of `action`. */
-export async function runWithService<T>(
+export async function runWithBookImportService<T>(
   action: (service: BookImportService) => Promise<T>,
 ): Promise<T> {
   const config = loadConfig();
