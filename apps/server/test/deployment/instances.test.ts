@@ -6,9 +6,12 @@ import { attemptCounters } from '../../src/modules/attempts/attempts.schema.js';
 import { FileCleanupService } from '../../src/modules/files/file-cleanup.service.js';
 import { files } from '../../src/modules/files/files.schema.js';
 import { SendRateLimiter } from '../../src/modules/messages/send-rate-limiter.js';
+import { syncRecords } from '../../src/modules/sync/sync.schema.js';
+import { SyncService } from '../../src/modules/sync/sync.service.js';
 import { requestSignIn } from '../support/accounts.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { createFile } from '../support/factories.js';
+import { pushDeletedNotebook } from '../support/sync-records.js';
 import { TestServer, useTestServer } from '../support/test-server.js';
 import { openSocket } from '../support/test-socket.js';
 import { TestUpload } from '../support/uploads.js';
@@ -85,6 +88,22 @@ it('deletes expired files without an error when both instances run the job', asy
 
   expect(await firstServer.database.$count(files, eq(files.ownerId, ownerId))).toBe(0);
   expect(servers.flatMap(({ logLines }) => logLines).join()).not.toContain('"level":50');
+});
+
+it('purges an expired item once when both instances run the job', async () => {
+  const ownerId = room.member.id;
+  await pushDeletedNotebook(firstServer, room.member);
+  await firstServer.database
+    .update(syncRecords)
+    .set({ purgeAt: new Date(0) })
+    .where(eq(syncRecords.ownerId, ownerId));
+
+  await Promise.all(servers.map(({ app }) => app.get(SyncService).purgeExpiredItems()));
+
+  const records = firstServer.database.select().from(syncRecords);
+  expect(await records.where(eq(syncRecords.ownerId, ownerId))).toMatchObject([
+    { data: null, version: 2 },
+  ]);
 });
 
 describe('the send limit', () => {

@@ -2,13 +2,33 @@ import { randomUUID } from 'node:crypto';
 import type { TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
 
-export async function pushCollection(server: TestServer, owner: TestUser, name: string) {
+async function pushRecord(server: TestServer, owner: TestUser, type: string, record: object) {
   const id = randomUUID();
-  const data = JSON.stringify({ tab: 'notebooks', name, createdAt: 1 });
-  const changes = [{ type: 'collection', id, itemId: id, data, fields: [], baseVersion: 0 }];
+  const data = JSON.stringify(record);
+  const changes = [{ type, id, itemId: id, data, fields: [], baseVersion: 0 }];
   await server
     .request(owner)
     .post('/sync/push')
     .send({ deviceId: randomUUID(), knownVersion: 0, changes })
     .expect(200);
+}
+
+export function pushCollection(server: TestServer, owner: TestUser, name: string) {
+  return pushRecord(server, owner, 'collection', { tab: 'notebooks', name, createdAt: 1 });
+}
+
+export function pushDeletedNotebook(server: TestServer, owner: TestUser) {
+  const notebook = {
+    type: 'notebook',
+    title: 'Notes',
+    paper: 'ruled',
+    pageCount: 1,
+    collectionId: null,
+  };
+  return pushRecord(server, owner, 'item', {
+    ...notebook,
+    createdAt: 1,
+    updatedAt: 1,
+    deletedAt: 1,
+  });
 }
