@@ -19,3 +19,29 @@ export function isForeignKeyViolation(error: unknown): boolean {
   // PostgreSQL 18 reports ON DELETE RESTRICT as 23001; earlier versions report 23503.
   return ['23503', '23001'].includes(getSqlState(error) ?? '');
 }
+
+// Connection exceptions, too many connections, and a server that is stopping or starting.
+const UNAVAILABLE_SQL_STATE_PATTERN = /^(0800.|53300|57P0[1-3])$/;
+// pg reports a lost connection and an exhausted pool without an error code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+const CONNECTION_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EAI_AGAIN',
+  'ENOTFOUND',
+];
+
+/** Whether PostgreSQL, or another service that the request needs, could not be reached. */
+export function isConnectionFailure(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  if (cause instanceof DatabaseError) return UNAVAILABLE_SQL_STATE_PATTERN.test(cause.code ?? '');
+  const { code = '', syscall, message = '' } = Object(cause) as Partial<NodeJS.ErrnoException>;
+  return (
+    syscall === 'connect' ||
+    CONNECTION_ERROR_CODES.includes(code) ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(message)
+  );
+}

@@ -24,8 +24,21 @@ export function createPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
+function createDrizzle(client: pg.Pool | pg.PoolClient): NodePgDatabase {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
 export function createDatabase(pool: pg.Pool): NodePgDatabase {
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = createDrizzle(pool);
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  // Drizzle never releases a client whose BEGIN fails, so PostgreSQL restarts would empty the pool.
+  database.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const clientDatabase = databasesByClient.get(client) ?? createDrizzle(client);
+    databasesByClient.set(client, clientDatabase);
+    return clientDatabase.transaction(work, config).finally(() => client.release());
+  };
+  return database;
 }
 
 export async function assertDatabaseReachable(pool: pg.Pool): Promise<void> {

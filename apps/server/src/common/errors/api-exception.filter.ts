@@ -6,6 +6,7 @@ import {
   Logger,
 } from '@nestjs/common';
 import type { Response } from 'express';
+import { isConnectionFailure } from '../../database/database-errors.js';
 import type { ApiErrorBody } from './api-error.dto.js';
 import { ApiException } from './api-exception.js';
 
@@ -22,6 +23,7 @@ function getFrameworkStatus(error: unknown): number {
 
 function toErrorBody(error: unknown): ApiErrorBody {
   if (error instanceof ApiException) return error.body;
+  if (isConnectionFailure(error)) return ApiException.serviceUnavailable().body;
 
   const statusCode = getFrameworkStatus(error);
   if (statusCode === 404) return ApiException.notFound().body;
@@ -49,7 +51,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
     if (isClientDisconnect(error, response)) return;
 
     const body = toErrorBody(error);
-    if (body.code === 'internal_error') this.logger.error(error);
+    if (body.statusCode >= 500 && !(error instanceof ApiException)) this.logger.error(error);
 
     if (response.headersSent) {
       response.destroy();

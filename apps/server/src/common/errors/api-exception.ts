@@ -28,6 +28,11 @@ export class ApiException extends Error {
     return new ApiException(409, 'id_conflict', 'This item could not be saved. Add it again.');
   }
 
+  /** Clients treat it as being offline, and retry. */
+  static serviceUnavailable(): ApiException {
+    return new ApiException(503, 'service_unavailable', 'The server is not available right now.');
+  }
+
   static invalidFields(fields: Record<string, string>): ApiException {
     const [message = 'Check what you entered.'] = Object.values(fields);
     return new ApiException(422, 'validation_failed', message, { fields });

@@ -21,7 +21,7 @@ export class HealthController {
   @ApiErrors({ 503: ['service_unavailable'] })
   async getHealth(): Promise<Health> {
     await assertDatabaseReachable(this.pool).catch(() => {
-      throw new ApiException(503, 'service_unavailable', 'The server is not available right now.');
+      throw ApiException.serviceUnavailable();
     });
     return { status: 'ok' };
   }
