@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
@@ -24,6 +24,13 @@ function hasJsonBody(request: IncomingMessage): boolean {
 function forbidCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
   next();
+}
+
+function limitConnections(httpServer: Server): void {
+  httpServer.requestTimeout = LIMITS.requestTimeoutMin * 60_000;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.timeout = LIMITS.connectionIdleTimeoutSec * 1000;
+  httpServer.maxConnections = LIMITS.instanceMaxConnections;
 }
 
 export async function createApp(
@@ -53,8 +60,7 @@ export async function createApp(
     maxAge: CORS_PREFLIGHT_MAX_AGE_SEC,
   });
   app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes, type: hasJsonBody });
-  app.getHttpServer().requestTimeout = LIMITS.requestTimeoutMin * 60_000;
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  limitConnections(app.getHttpServer());
 
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app));
   return app;

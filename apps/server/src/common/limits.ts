@@ -48,6 +48,7 @@ export const LIMITS = {
   agendaMaxDays: 366,
   accountMaxSockets: 100,
   socketMaxFrameBytes: 1024,
+  socketMaxFramesPerHeartbeat: 100,
   socketMaxBufferedBytes: 64 * 1024,
 
   handoutMaxBytes: 50 * MEBIBYTE,
@@ -78,6 +79,9 @@ export const LIMITS = {
   jsonMaxDepth: 16,
   // Node's default of five minutes is too short for one upload chunk on a crowded school network.
   requestTimeoutMin: 15,
+  // No shorter than the app's longest timeout, since a handler sends nothing while it works.
+  connectionIdleTimeoutSec: 180,
+  instanceMaxConnections: 20_000,
 
   attemptWindowSec: 15 * 60,
   signInMaxAttempts: 10,

@@ -10,6 +10,8 @@ import { SocketRegistry } from './socket-registry.js';
 
 // A suspended device never answers a close frame, and its socket would delay a shutdown.
 const CLOSE_TIMEOUT_MS = 2000;
+// Each buffered fragment keeps the 64 KB read buffer that it arrived in.
+const MAX_FRAGMENTS_PER_MESSAGE = 4;
 
 function refuseUpgrade(stream: Duplex, statusCode: number): void {
   const statusLine = `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`;
@@ -29,6 +31,7 @@ export class RealtimeGateway implements OnApplicationBootstrap {
     clientTracking: false,
     closeTimeout: CLOSE_TIMEOUT_MS,
     maxPayload: LIMITS.socketMaxFrameBytes,
+    maxFragments: MAX_FRAGMENTS_PER_MESSAGE,
   } as ServerOptions);
 
   constructor(

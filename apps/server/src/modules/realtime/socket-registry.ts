@@ -14,17 +14,26 @@ interface Connection {
   socket: WebSocket;
   sessionId: string;
   isAwaitingPong: boolean;
-}
-
-/** A terminated client reconnects and catches up, so dropping a slow reader loses nothing. */
-function terminateIfBacklogged(socket: WebSocket): void {
-  if (socket.bufferedAmount > LIMITS.socketMaxBufferedBytes) socket.terminate();
+  /** Since the last heartbeat. */
+  receivedFrameCount: number;
 }
 
 function sendFrame(socket: WebSocket, frame: string): void {
   if (socket.readyState !== socket.OPEN) return;
   socket.send(frame);
-  terminateIfBacklogged(socket);
+  // A terminated client reconnects and catches up, so dropping a slow reader loses nothing.
+  if (socket.bufferedAmount > LIMITS.socketMaxBufferedBytes) socket.terminate();
+}
+
+/** The app sends only pongs. The limit also bounds the pongs that ws queues in answer to pings. */
+function limitReceivedFrames(connection: Connection): void {
+  const countFrame = () => {
+    connection.receivedFrameCount += 1;
+    if (connection.receivedFrameCount > LIMITS.socketMaxFramesPerHeartbeat) {
+      connection.socket.terminate();
+    }
+  };
+  connection.socket.on('message', countFrame).on('ping', countFrame).on('pong', countFrame);
 }
 
 /** The open sockets of this instance. */
@@ -33,13 +42,17 @@ export class SocketRegistry {
   private readonly connectionsByUserId = new Map<string, Set<Connection>>();
 
   addSocket(socket: WebSocket, user: Pick<AuthenticatedUser, 'id' | 'sessionId'>): void {
-    const connection = { socket, sessionId: user.sessionId, isAwaitingPong: false };
+    const connection = {
+      socket,
+      sessionId: user.sessionId,
+      isAwaitingPong: false,
+      receivedFrameCount: 0,
+    };
     const connections = this.connectionsByUserId.get(user.id) ?? new Set();
     this.connectionsByUserId.set(user.id, connections.add(connection));
 
     socket.on('pong', () => (connection.isAwaitingPong = false));
-    // ws answers each ping, which also fills the buffer of a client that does not read.
-    socket.on('ping', () => terminateIfBacklogged(socket));
+    limitReceivedFrames(connection);
     socket.on('close', () => {
       connections.delete(connection);
       if (connections.size === 0) this.connectionsByUserId.delete(user.id);
@@ -77,6 +90,7 @@ export class SocketRegistry {
         connection.socket.terminate();
       } else {
         connection.isAwaitingPong = true;
+        connection.receivedFrameCount = 0;
         connection.socket.ping();
         sendFrame(connection.socket, HEARTBEAT_FRAME);
       }
