@@ -17,7 +17,9 @@ function addCommonResponses(operation: Operation): void {
   else operation.responses[401] ??= createErrorResponse('unauthenticated');
 
   if (operation.requestBody) operation.responses[422] ??= createErrorResponse('validation_failed');
-  operation.responses[500] = createErrorResponse('internal_error');
+  operation.responses.default = createErrorResponse(
+    'bad_request, validation_failed, not_found, payload_too_large, internal_error, service_unavailable',
+  );
 }
 
 export function createOpenApiDocument(app: INestApplication): OpenAPIObject {

@@ -12,6 +12,7 @@ import {
   Min,
   ValidateIf,
 } from 'class-validator';
+import { normalizeCode } from '../normalize-code.js';
 
 // Each decorator declares a request field once, for validation and for the OpenAPI document.
 
@@ -57,6 +58,17 @@ export function TextField({ label, minLength = 1, maxLength, ...options }: TextF
     TransformString((value) => value.trim().toWellFormed()),
     IsString({ message }),
     Length(minLength, maxLength, { message }),
+  );
+}
+
+/** A code that people type, in its normalized form. */
+export function CodeField({ optional = false, message = 'Enter the code.' } = {}) {
+  const description = 'Letter case, spaces and dashes are ignored.';
+  return applyDecorators(
+    ApiProperty({ type: String, required: !optional, description }),
+    ValidateIfPresent({ optional }),
+    TransformString(normalizeCode),
+    IsString({ message }),
   );
 }
 

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
-import { normalizeCode } from '../../common/normalize-code.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
 import { type BookLicence, toBookLicence } from './dto/book-licence.dto.js';
@@ -25,10 +24,10 @@ export class LicencesService {
     return (await this.licences.findByOwner(ownerId)).map(toBookLicence);
   }
 
-  async redeemCode(ownerId: string, typedCode: string): Promise<BookLicence> {
+  async redeemCode(ownerId: string, code: string): Promise<BookLicence> {
     await this.attempts.consume(REDEEM_LIMIT, ownerId);
     const licence = await this.database.transaction((transaction) =>
-      this.exchangeCode(transaction, ownerId, normalizeCode(typedCode)),
+      this.exchangeCode(transaction, ownerId, code),
     );
     await this.attempts.refund(REDEEM_LIMIT, ownerId);
     return licence;

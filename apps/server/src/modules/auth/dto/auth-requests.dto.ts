@@ -1,14 +1,13 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
-import { IsEmail, IsString, MinLength, ValidateBy } from 'class-validator';
+import { IsEmail, MinLength, ValidateBy } from 'class-validator';
 import { type Role, ROLES } from '../../../common/authenticated-user.js';
 import { LIMITS } from '../../../common/limits.js';
-import { normalizeCode } from '../../../common/normalize-code.js';
 import {
+  CodeField,
   EnumField,
   TextField,
   TransformString,
-  ValidateIfPresent,
 } from '../../../common/validation/field.decorators.js';
 
 function EmailField() {
@@ -49,16 +48,6 @@ function NewPasswordField() {
 
 function DisplayNameField() {
   return TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength });
-}
-
-function CodeField({ optional = false } = {}) {
-  const description = 'Letter case, spaces and dashes are ignored.';
-  return applyDecorators(
-    ApiProperty({ type: String, required: !optional, description }),
-    ValidateIfPresent({ optional }),
-    TransformString(normalizeCode),
-    IsString({ message: 'Enter the code.' }),
-  );
 }
 
 export class ResetEmailRequest {

@@ -1,11 +1,10 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { IsString } from 'class-validator';
+import { CodeField } from '../../../common/validation/field.decorators.js';
 import type { BookLicenceRow } from '../catalog.schema.js';
 import { BookSummary, type BookSummaryRow, toBookSummary } from './catalog-book.dto.js';
 
 export class RedeemCodeRequest {
-  @ApiProperty({ description: 'Letter case, spaces and dashes are ignored.' })
-  @IsString({ message: 'Enter the code from your book.' })
+  @CodeField({ message: 'Enter the code from your book.' })
   code!: string;
 }
 

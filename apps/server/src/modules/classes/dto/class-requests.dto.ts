@@ -1,11 +1,9 @@
-import { ApiProperty, OmitType, PartialType } from '@nestjs/swagger';
-import { IsString } from 'class-validator';
+import { OmitType, PartialType } from '@nestjs/swagger';
 import { LIMITS } from '../../../common/limits.js';
-import { normalizeCode } from '../../../common/normalize-code.js';
 import {
   BooleanField,
+  CodeField,
   TextField,
-  TransformString,
   UuidField,
 } from '../../../common/validation/field.decorators.js';
 
@@ -32,8 +30,6 @@ export class UpdateClassRequest extends PartialType(OmitType(CreateClassRequest,
 }
 
 export class JoinClassRequest {
-  @ApiProperty({ description: 'Letter case, spaces and dashes are ignored.' })
-  @TransformString(normalizeCode)
-  @IsString({ message: 'Enter the join code.' })
+  @CodeField({ message: 'Enter the join code.' })
   joinCode!: string;
 }

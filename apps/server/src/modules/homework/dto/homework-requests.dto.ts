@@ -22,7 +22,8 @@ export class HomeworkRequest {
   isStudyPlan!: boolean;
 
   @ApiProperty({
-    type: [String],
+    type: 'array',
+    items: { type: 'string', maxLength: LIMITS.studyStepMaxLength },
     maxItems: LIMITS.studyPlanMaxSteps,
     description: 'Blank steps are dropped.',
   })

@@ -1,7 +1,11 @@
 import { ApiPropertyOptional } from '@nestjs/swagger';
-import { IsNumber, IsOptional, Max, Min } from 'class-validator';
+import { IsNumber, Max, Min } from 'class-validator';
 import { LIMITS } from '../../../common/limits.js';
-import { TextField, UuidField } from '../../../common/validation/field.decorators.js';
+import {
+  TextField,
+  UuidField,
+  ValidateIfPresent,
+} from '../../../common/validation/field.decorators.js';
 
 export class RenameItemRequest {
   @TextField({ label: 'The title', maxLength: LIMITS.titleMaxLength })
@@ -22,7 +26,7 @@ export class CreateMediaItemRequest extends CreateHandoutRequest {
     maximum: LIMITS.mediaMaxDurationSec,
     description: 'Used only when the file does not state its duration.',
   })
-  @IsOptional()
+  @ValidateIfPresent({ optional: true })
   @Max(LIMITS.mediaMaxDurationSec)
   @Min(0)
   @IsNumber()
