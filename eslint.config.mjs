@@ -9,7 +9,7 @@ const APP = 'apps/mobile/src';
 const TEST_FILES = [
   '**/*.{test,spec,capture,benchmark}.{ts,tsx}',
   'apps/mobile/test/**',
-  'e2e/sync/**',
+  'e2e/{faults,sync}/**',
 ];
 
 // A layer imports only from itself and from the layers after it.
