@@ -18,6 +18,8 @@ RUN npm ci --omit=dev --no-audit --no-fund
 FROM ${NODE_IMAGE} AS runtime
 LABEL org.opencontainers.image.title="Deskleaf server"
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+# npm runs the CLI, and the home directory can be read-only.
+ENV npm_config_cache=/tmp/npm npm_config_update_notifier=false
 WORKDIR /app
 COPY apps/server/package.json ./
 COPY --from=dependencies /app/node_modules ./node_modules

@@ -64,7 +64,7 @@ services:
   cli:
     <<: *deskleaf
     profiles: [tools]
-    entrypoint: [node, dist/cli/main.js]
+    entrypoint: [npm, run, --silent, cli, --]
     healthcheck:
       disable: true
 

@@ -84,6 +84,20 @@ export function describeStorageContract(
     });
   });
 
+  describe('readChunks', () => {
+    it('yields a range that spans several chunks', async () => {
+      const content = randomBytes(PART_BYTES);
+      await storage.write(key, content);
+
+      const chunks = [];
+      for await (const chunk of storage.readChunks(key, { start: 1, end: PART_BYTES - 2 })) {
+        chunks.push(Buffer.from(chunk));
+      }
+
+      expect(Buffer.concat(chunks).equals(content.subarray(1, -1))).toBe(true);
+    });
+  });
+
   describe('parts', () => {
     it('joins them in the order of their indexes', async () => {
       const parts = [randomBytes(PART_BYTES), randomBytes(PART_BYTES), randomBytes(1)];
