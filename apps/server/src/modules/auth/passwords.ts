@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 
 const BCRYPT_COST = 10;
 
-// bcrypt runs in libuv's pool of four threads, which file reads also need.
-const limitConcurrency = pLimit(2);
+// Leaves other requests half of the cores, and half of the four threads in libuv's pool, which
+// bcrypt shares with file reads.
+const limitConcurrency = pLimit(availableParallelism() >= 4 ? 2 : 1);
 
 export function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
