@@ -15,6 +15,16 @@ describe('a student who joins late', () => {
     expect(await room.getThread(student)).toMatchObject({ unreadCount: 0, lastMessage: null });
   });
 
+  it('is a reader of only the messages sent after joining', async () => {
+    await room.sendMessage(room.teacher);
+    const student = await room.addStudent();
+    await room.markRead(student, await room.sendMessage(room.teacher));
+
+    const { items } = await room.getPage(room.teacher);
+
+    expect(items.map(({ readBy }) => readBy.includes(student.id))).toEqual([false, true]);
+  });
+
   it('receives homework that is not yet due, as unread', async () => {
     await room.sendHomework({}, { text: 'pending' });
 

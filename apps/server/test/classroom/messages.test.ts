@@ -176,7 +176,7 @@ describe('reading', () => {
 
   it('does not mark later messages read from a future timestamp', async () => {
     const { threadId } = await room.sendMessage(room.teacher);
-    await room.markRead(room.member, { threadId, sentAt: new Date('2999-01-01') });
+    await room.markRead(room.member, { threadId, sentAt: new Date('2999-01-01').toISOString() });
 
     await room.sendMessage(room.teacher);
 

@@ -3,7 +3,6 @@ import { Pool } from 'pg';
 import { getEndOfDay, getStartOfDay } from '../../common/calendar-dates.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery } from '../messages/message-query.sql.js';
-import { toMessages } from '../messages/message.mapper.js';
 import type { AgendaQuery } from './dto/agenda.dto.js';
 
 const selectAgendaMessages = defineMessageQuery<
@@ -34,9 +33,9 @@ export class AgendaRepository {
   constructor(private readonly pool: Pool) {}
 
   /** Homework due in the range and other messages sent in it, ordered by sentAt. */
-  async findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
+  findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
     const { startDate, endDate, timeZone, classId, groupId } = query;
-    const rows = await selectAgendaMessages(
+    return selectAgendaMessages(
       this.pool,
       viewerId,
       startDate,
@@ -46,6 +45,5 @@ export class AgendaRepository {
       classId ?? null,
       groupId ?? null,
     );
-    return toMessages(rows, viewerId);
   }
 }

@@ -27,7 +27,7 @@ export class AgendaService {
     await this.assertFilterAccess(viewerId, query);
 
     const items = (await this.agenda.findMessages(viewerId, query)).map((message) => ({
-      date: message.homework?.dueDate ?? toCalendarDate(message.sentAt, query.timeZone),
+      date: message.homework?.dueDate ?? toCalendarDate(new Date(message.sentAt), query.timeZone),
       message,
     }));
     return { items: sortBy(items, ['date']) };

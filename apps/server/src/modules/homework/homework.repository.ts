@@ -3,14 +3,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { Database } from '../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
-import {
-  ASSIGNEE_IDS,
-  defineMessageQuery,
-  VISIBLE_PROGRESS,
-} from '../messages/message-query.sql.js';
-import { toMessages } from '../messages/message.mapper.js';
+import { defineMessageQuery, VISIBLE_PROGRESS } from '../messages/message-query.sql.js';
 import { messages } from '../messages/messages.schema.js';
 import { AWAITS_RETURN } from '../submissions/submission.sql.js';
+import { canSeeActivity, isInAudience } from '../threads/audience.sql.js';
+import { IS_ARCHIVED } from '../threads/thread-access.sql.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers } from '../threads/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
@@ -21,13 +18,26 @@ export interface HomeworkCorrection extends Partial<HomeworkContent> {
   deliverableUntil?: Date;
 }
 
+const ASSIGNEE_IDS = `array(
+  select assignee.user_id from thread_members assignee
+  where ${isInAudience('assignee')} and not assignee.is_teacher
+    and ${canSeeActivity('member', 'assignee.user_id')}
+)`;
+
 const selectOpenHomework = defineMessageQuery<[afterId: string | null, limit: number]>(
   'select_open_homework',
   {
+    source: `(
+      select messages.* from homework join messages on messages.id = homework.message_id
+      where homework.thread_id = thread.id
+      union all
+      select * from messages
+      where thread.audience_type = 'student' and thread_id = thread.id and kind = 'submission'
+    )`,
     final: `
       join classes class on class.id = thread.class_id
       where ($2::uuid is null or message.id > $2)
-        and not (message.removed or thread.archived or class.archived)
+        and not (message.removed or ${IS_ARCHIVED})
         and (
           homework.message_id is not null and (
             message.deliverable_until > now()
@@ -46,8 +56,8 @@ export class HomeworkRepository {
     private readonly database: Database,
   ) {}
 
-  async findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
-    return toMessages(await selectOpenHomework(this.pool, viewerId, afterId, limit), viewerId);
+  findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
+    return selectOpenHomework(this.pool, viewerId, afterId, limit);
   }
 
   async applyCorrection(

@@ -1,7 +1,11 @@
+import type { Pool } from 'pg';
+import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { SUBMISSION } from '../submissions/submission.sql.js';
-import { canSeeContent, isInAudience } from '../threads/audience.sql.js';
-import type { MessageRow } from './message.mapper.js';
+import { canSeeActivity, canSeeContent, isInAudience } from '../threads/audience.sql.js';
+import type { Message } from './dto/message.dto.js';
+import { type MessageRow, toMessage } from './message.mapper.js';
+import { findVisibleMembers } from './visible-members.js';
 
 // In these fragments `member` is the caller's row of thread_members.
 
@@ -10,19 +14,6 @@ export const CHANGED_AT = `greatest(
   message.updated_at,
   case when member.is_teacher then homework.progress_changed_at else own_progress.changed_at end
 )`;
-
-function hasRead(member: string): string {
-  return `(${member}.read_at >= message.sent_at or ${member}.user_id = message.sender_id)`;
-}
-
-const READ_BY = `
-  case
-    when member.is_teacher then (
-      select json_agg(reader.user_id) from thread_members reader
-      where ${isInAudience('reader')} and ${hasRead('reader')}
-    )
-    when ${hasRead('member')} then json_build_array(member.user_id)
-  end`;
 
 const ATTACHMENTS = `(
   select json_agg(json_build_object(
@@ -38,23 +29,15 @@ const ATTACHMENTS = `(
   where attachment.message_id = message.id
 )`;
 
-/** The students in the homework's audience that the caller may know about. */
-export const ASSIGNEE_IDS = `
-  case when member.is_teacher then array(
-    select assignee.user_id from thread_members assignee
-    where ${isInAudience('assignee')} and not assignee.is_teacher
-  ) else array[member.user_id] end`;
-
 /** For the teacher, this includes students who have since left the audience. */
 export const VISIBLE_PROGRESS = `
   homework_progress progress
-  where progress.message_id = message.id
-    and (member.is_teacher or progress.student_id = member.user_id)`;
+  where progress.message_id = message.id and ${canSeeActivity('member', 'progress.student_id')}`;
 
 const HOMEWORK = `(
   select json_build_object(
     'title', homework.title, 'dueDate', homework.due_date,
-    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps, 'assignedTo', ${ASSIGNEE_IDS},
+    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps,
     'doneBy', json_agg(progress.student_id) filter (where progress.done),
     'stepProgress', json_agg(json_build_object(
       'studentId', progress.student_id, 'completedStepIds', progress.completed_step_ids
@@ -77,14 +60,15 @@ export function defineMessageQuery<Values extends unknown[]>(
   name: string,
   { source = 'messages', perThread = 'true', final }: MessageQueryClauses,
 ) {
-  return definePreparedQuery<MessageRow, [viewerId: string, ...Values]>(
+  const selectRows = definePreparedQuery<MessageRow, [viewerId: string, ...Values]>(
     name,
     `select message.id, message.thread_id as "threadId", thread.class_id as "classId",
        thread.audience_type as "audienceType", thread.audience_id as "audienceId",
        message.sender_id as "senderId", message.kind, message.removed,
        (select display_name from profiles where id = message.sender_id) as "senderName",
-       message.sent_at as "sentAt", message.updated_at as "updatedAt", ${CHANGED_AT} as "changedAt",
-       ${READ_BY} as "readBy",
+       ${formatIsoTimestamp('message.sent_at')} as "sentAt",
+       ${formatIsoTimestamp('message.updated_at')} as "updatedAt",
+       ${formatIsoTimestamp(CHANGED_AT)} as "changedAt",
        case when ${canSeeContent('member')} then message.text else '' end as text,
        case when ${canSeeContent('member')} then ${ATTACHMENTS} end as attachments,
        case when ${canSeeContent('member')} and homework.message_id is not null
@@ -101,4 +85,9 @@ export function defineMessageQuery<Values extends unknown[]>(
        on own_progress.message_id = homework.message_id and own_progress.student_id = $1
      ${final}`,
   );
+  return async (pool: Pool, viewerId: string, ...values: Values): Promise<Message[]> => {
+    const rows = await selectRows(pool, viewerId, ...values);
+    const membersByThreadId = await findVisibleMembers(pool, viewerId, rows);
+    return rows.map((row) => toMessage(row, membersByThreadId[row.threadId] ?? [], viewerId));
+  };
 }

@@ -1,29 +1,28 @@
 import type { Homework, StepProgress } from '../homework/dto/homework.dto.js';
 import type { HomeworkContent } from '../homework/homework.schema.js';
-import type { Submission } from '../submissions/dto/submission.dto.js';
 import type { Attachment } from './dto/attachment.dto.js';
 import type { Message } from './dto/message.dto.js';
+import type { VisibleMember } from './visible-members.js';
 
 // An aggregate of no rows is null.
 interface HomeworkRow extends HomeworkContent {
-  assignedTo: string[];
   doneBy: string[] | null;
   stepProgress: StepProgress[] | null;
 }
 
-export interface MessageRow extends Omit<
-  Message,
-  'attachments' | 'homework' | 'submission' | 'readBy'
-> {
+export interface MessageRow extends Omit<Message, 'attachments' | 'homework' | 'readBy'> {
   attachments: Attachment[] | null;
   homework: HomeworkRow | null;
-  submission: (Omit<Submission, 'submittedAt'> & { submittedAt: string }) | null;
-  readBy: string[] | null;
 }
 
-function toHomework(row: HomeworkRow, messageId: string, viewerId: string): Homework {
+function toHomework(
+  row: HomeworkRow,
+  messageId: string,
+  assignedTo: string[],
+  viewerId: string,
+): Homework {
   const stepIds = row.steps.map((step) => step.id);
-  const assigneeIds = new Set(row.assignedTo);
+  const assigneeIds = new Set(assignedTo);
   // A correction can delete a step that students have ticked.
   const stepProgress = (row.stepProgress ?? [])
     .map(({ studentId, completedStepIds }) => ({
@@ -42,22 +41,28 @@ function toHomework(row: HomeworkRow, messageId: string, viewerId: string): Home
     isStudyPlan: row.isStudyPlan,
     steps: row.steps.map((step) => step.text),
     stepIds,
-    assignedTo: row.assignedTo,
+    assignedTo,
     doneBy: (row.doneBy ?? []).filter((studentId) => assigneeIds.has(studentId)),
     completedStepIds: ownProgress?.completedStepIds ?? [],
     stepProgress,
   };
 }
 
-export function toMessages(rows: MessageRow[], viewerId: string): Message[] {
-  return rows.map((row) => ({
+function hasRead({ userId, readAt }: VisibleMember, { senderId, sentAt }: MessageRow): boolean {
+  return userId === senderId || (readAt !== null && readAt >= sentAt);
+}
+
+function toUserIds(members: VisibleMember[]): string[] {
+  return members.map((member) => member.userId);
+}
+
+export function toMessage(row: MessageRow, members: VisibleMember[], viewerId: string): Message {
+  const audience = members.filter((member) => !member.excludedMessageIds?.includes(row.id));
+  const students = audience.filter((member) => !member.isTeacher);
+  return {
     ...row,
     attachments: row.attachments ?? [],
-    homework: row.homework && toHomework(row.homework, row.id, viewerId),
-    submission: row.submission && {
-      ...row.submission,
-      submittedAt: new Date(row.submission.submittedAt),
-    },
-    readBy: row.readBy ?? [],
-  }));
+    homework: row.homework && toHomework(row.homework, row.id, toUserIds(students), viewerId),
+    readBy: toUserIds(audience.filter((member) => hasRead(member, row))),
+  };
 }

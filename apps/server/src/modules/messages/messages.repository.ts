@@ -7,10 +7,10 @@ import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { HomeworkContent } from '../homework/homework.schema.js';
 import type { Submission } from '../submissions/dto/submission.dto.js';
 import { isInAudience } from '../threads/audience.sql.js';
+import { CAN_SEND, CURRENT_THREADS } from '../threads/thread-access.sql.js';
 import { advanceThreadClock, NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
 import type { Message } from './dto/message.dto.js';
 import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
-import { toMessages } from './message.mapper.js';
 import { type MessageKind, messages, type NewAttachment } from './messages.schema.js';
 
 const LEAVE_NOTICE_TEXT = 'Left the class';
@@ -27,45 +27,51 @@ export interface NewMessage {
 }
 
 // One statement, so the thread's lock is never held across a round trip to the application.
+// Locking `member` too makes PostgreSQL evaluate CAN_SEND on the latest version of both rows.
 const insertMessage = definePreparedQuery<
   object,
   [
-    id: string,
-    threadId: string,
     senderId: string,
+    threadId: string,
+    id: string,
     text: string,
     kind: MessageKind,
     ...json: (string | null)[],
   ]
 >(
   'insert_message',
-  `with thread as (
+  `with sendable_thread as (
+     select thread.id from ${CURRENT_THREADS} where thread.id = $2 and ${CAN_SEND}
+     for no key update of thread, member
+   ), thread as (
      update threads set clock_at = ${NEXT_CLOCK_SQL}, updated_at = ${NEXT_CLOCK_SQL}
-     where id = $2 returning clock_at
+     where id = (select id from sendable_thread) returning clock_at
+   ), message as (
+     insert into messages
+       (id, thread_id, sender_id, text, kind, sent_at, updated_at, deliverable_until)
+     select $3, $2, $1, $4, $5, clock_at, clock_at, ($7::json ->> 'deliverableUntil')::timestamptz
+     from thread returning id
    ), inserted_attachments as (
      insert into attachments
        (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count,
         first_page_index)
-     select $1, * from json_to_recordset($6) as attachment(
+     select * from message, json_to_recordset($6) as attachment(
        position int, type attachment_type, "itemId" uuid, title text,
        "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int, "firstPageIndex" int
      )
    ), inserted_homework as (
-     insert into homework (message_id, thread_id, title, due_date, is_study_plan, steps)
-     select $1, $2, * from json_to_record($7)
+     insert into homework (thread_id, message_id, title, due_date, is_study_plan, steps)
+     select $2, * from message, json_to_record($7)
        as content(title text, "dueDate" date, "isStudyPlan" boolean, steps jsonb)
      where $7 is not null
    ), inserted_submission as (
      insert into submission_messages
        (message_id, submission_id, homework_id, homework_title, submitted_at)
-     select $1, * from json_to_record($8)
+     select * from message, json_to_record($8)
        as submission(id uuid, "homeworkId" uuid, "homeworkTitle" text, "submittedAt" timestamptz)
      where $8 is not null
    )
-   insert into messages
-     (id, thread_id, sender_id, text, kind, sent_at, updated_at, deliverable_until)
-   select $1, $2, $3, $4, $5, clock_at, clock_at, ($7 ->> 'deliverableUntil')::timestamptz
-   from thread`,
+   select from message`,
 );
 
 const selectSenderId = definePreparedQuery<{ senderId: string }, [messageId: string]>(
@@ -92,15 +98,17 @@ const selectNewest = defineMessageQuery<[threadId: string, before: Date | null, 
   },
 );
 
+// The subquery hides $3 from the planner, which would otherwise plan each execution again.
 const selectChanged = defineMessageQuery<[threadId: string, since: Date, limit: number]>(
   'select_changed_messages',
   {
-    perThread: `id = any(array(
-      select id from messages where thread_id = $2 and updated_at > $3
+    source: `(
+      select * from messages where thread_id = $2 and updated_at > (select $3::timestamptz)
       union all
-      select message_id from homework where thread_id = $2 and progress_changed_at > $3
-    ))`,
-    final: `where thread.id = $2 and ${CHANGED_AT} > $3 order by "changedAt" limit $4`,
+      select messages.* from homework join messages on messages.id = homework.message_id
+      where homework.thread_id = $2 and progress_changed_at > $3 and updated_at <= $3
+    )`,
+    final: `where thread.id = $2 and ${CHANGED_AT} > $3 order by ${CHANGED_AT} limit $4`,
   },
 );
 
@@ -111,12 +119,14 @@ export class MessagesRepository {
     private readonly database: Database,
   ) {}
 
-  async insert(message: NewMessage): Promise<void> {
+  /** Stores nothing and returns false if the sender can no longer send to the thread. */
+  async insert(message: NewMessage): Promise<boolean> {
     const { id, threadId, senderId, text, kind, attachments, homework, submission } = message;
     const json = [attachments, homework, submission].map((part) =>
       part ? JSON.stringify(part) : null,
     );
-    await insertMessage(this.pool, id, threadId, senderId, text, kind, ...json);
+    const rows = await insertMessage(this.pool, senderId, threadId, id, text, kind, ...json);
+    return rows.length > 0;
   }
 
   /** Returns the notice's message ID. */
@@ -164,25 +174,21 @@ export class MessagesRepository {
   }
 
   async findById(viewerId: string, messageId: string): Promise<Message | undefined> {
-    return toMessages(await selectById(this.pool, viewerId, messageId), viewerId)[0];
+    const [message] = await selectById(this.pool, viewerId, messageId);
+    return message;
   }
 
   /** Newest first. */
-  async findNewest(
+  findNewest(
     viewerId: string,
     threadId: string,
     before: Date | null,
     limit: number,
   ): Promise<Message[]> {
-    return toMessages(await selectNewest(this.pool, viewerId, threadId, before, limit), viewerId);
+    return selectNewest(this.pool, viewerId, threadId, before, limit);
   }
 
-  async findChanged(
-    viewerId: string,
-    threadId: string,
-    since: Date,
-    limit: number,
-  ): Promise<Message[]> {
-    return toMessages(await selectChanged(this.pool, viewerId, threadId, since, limit), viewerId);
+  findChanged(viewerId: string, threadId: string, since: Date, limit: number): Promise<Message[]> {
+    return selectChanged(this.pool, viewerId, threadId, since, limit);
   }
 }

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -47,6 +47,10 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex().on(table.threadId, table.sentAt),
     uniqueIndex().on(table.threadId, table.updatedAt),
+    // Lets an unread count skip the table.
+    index('messages_unread')
+      .on(table.threadId, table.sentAt, table.senderId, table.deliverableUntil)
+      .where(sql`not ${table.removed} and ${table.kind} <> 'submission'`),
   ],
 );
 

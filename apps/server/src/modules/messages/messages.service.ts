@@ -42,14 +42,13 @@ export class MessagesService {
     if (storedSenderId) throw ApiException.idConflict();
 
     const newMessage = { ...(await prepare()), id, senderId: sender.id };
-    try {
-      await this.messages.insert(newMessage);
-    } catch (error) {
-      // A concurrent retry stored the message, or a file expired. Repeating the checks tells which.
-      const hasLostRace = isUniqueViolation(error) || isForeignKeyViolation(error);
-      if (hasLostRace) return this.storeMessage(sender, id, prepare);
+    const isInserted = await this.messages.insert(newMessage).catch((error: unknown) => {
+      if (isUniqueViolation(error) || isForeignKeyViolation(error)) return false;
       throw error;
-    }
+    });
+    // A concurrent retry stored the message, a file expired, or the sender lost the right to send.
+    // Repeating the checks tells which.
+    if (!isInserted) return this.storeMessage(sender, id, prepare);
 
     await this.publishChange('message.new', newMessage);
     return this.getSentMessage(sender.id, id);
@@ -64,20 +63,15 @@ export class MessagesService {
   async listMessages(
     viewerId: string,
     threadId: string,
-    { since, before, limit = LIMITS.messagePageDefaultSize }: MessagePageQuery,
+    query: MessagePageQuery,
   ): Promise<MessagePage> {
-    if (since && before) {
+    if (query.since && query.before) {
       throw ApiException.invalidFields({ before: 'before cannot be combined with since' });
     }
-    await this.threads.getReadableThread(viewerId, threadId);
-
-    if (since) {
-      const changed = await this.messages.findChanged(viewerId, threadId, since, limit + 1);
-      return toMessagePage(changed, limit);
-    }
-    const newest = await this.messages.findNewest(viewerId, threadId, before ?? null, limit + 1);
-    const { items, hasMore } = toMessagePage(newest, limit);
-    return { items: items.reverse(), hasMore };
+    const page = await this.findPage(viewerId, threadId, query);
+    // The page's query applies the audience rule, so only an empty page can mean "no access".
+    if (page.items.length === 0) await this.threads.getReadableThread(viewerId, threadId);
+    return page;
   }
 
   async removeMessage(teacherId: string, messageId: string): Promise<void> {
@@ -95,6 +89,20 @@ export class MessagesService {
   ): Promise<void> {
     const recipientIds = await this.messages.findRecipientIds(messageId);
     await this.realtime.publish(recipientIds, event, { classId, threadId, messageId });
+  }
+
+  private async findPage(
+    viewerId: string,
+    threadId: string,
+    { since, before, limit = LIMITS.messagePageDefaultSize }: MessagePageQuery,
+  ): Promise<MessagePage> {
+    if (since) {
+      const changed = await this.messages.findChanged(viewerId, threadId, since, limit + 1);
+      return toMessagePage(changed, limit);
+    }
+    const newest = await this.messages.findNewest(viewerId, threadId, before ?? null, limit + 1);
+    const { items, hasMore } = toMessagePage(newest, limit);
+    return { items: items.reverse(), hasMore };
   }
 
   private async answerRetry(senderId: string, messageId: string): Promise<Message> {

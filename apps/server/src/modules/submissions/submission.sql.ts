@@ -1,9 +1,11 @@
+import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
+
 // SQL fragments. The enclosing query has the messages table under the alias `message`.
 
 export const SUBMISSION = `(
   select json_build_object(
     'id', submission_id, 'homeworkId', homework_id, 'homeworkTitle', homework_title,
-    'submittedAt', submitted_at
+    'submittedAt', ${formatIsoTimestamp('submitted_at')}
   )
   from submission_messages where message_id = message.id
 )`;

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { Pool } from 'pg';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery } from '../messages/message-query.sql.js';
-import { toMessages } from '../messages/message.mapper.js';
 
 const selectByHomework = defineMessageQuery<[homeworkId: string, classId: string]>(
   'select_submission_messages',
@@ -20,7 +19,7 @@ export class SubmissionsRepository {
   constructor(private readonly pool: Pool) {}
 
   /** The submissions and returns that the viewer can see, oldest first. */
-  async findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
-    return toMessages(await selectByHomework(this.pool, viewerId, id, classId), viewerId);
+  findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
+    return selectByHomework(this.pool, viewerId, id, classId);
   }
 }

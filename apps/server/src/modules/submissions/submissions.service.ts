@@ -63,6 +63,7 @@ export class SubmissionsService {
     if (attachments.length === 0) {
       throw new ApiException(422, 'empty_message', 'Choose the work to hand in.');
     }
+    const submittedAtMs = clamp(submittedAt.getTime(), Date.parse(sentAt), Date.now());
     return {
       classId,
       threadId: thread.id,
@@ -73,7 +74,7 @@ export class SubmissionsService {
         id,
         homeworkId,
         homeworkTitle: homework.title,
-        submittedAt: new Date(clamp(submittedAt.getTime(), sentAt.getTime(), Date.now())),
+        submittedAt: new Date(submittedAtMs).toISOString(),
       },
     };
   }

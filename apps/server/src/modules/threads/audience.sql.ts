@@ -8,20 +8,26 @@ export function isCurrentMember(member: string): string {
 /**
  * The audience rule, which governs threads, the agenda, files and events: a current member
  * receives what was sent during their membership, and homework not yet due when they joined.
+ * The current period starts at joined_at, so that comparison only avoids the slower range test.
  */
 export function isInAudience(member: string): string {
   return `(
     ${member}.thread_id = message.thread_id
     and ${isCurrentMember(member)}
-    and case
-      when message.deliverable_until is null then ${member}.periods @> message.sent_at
-      else ${member}.periods
+    and (
+      ${member}.joined_at <= message.sent_at
+      or ${member}.periods
         && tstzrange(message.sent_at, greatest(message.sent_at, message.deliverable_until), '[]')
-    end
+    )
   )`;
 }
 
 /** The content of a removed message is visible to the teacher alone. */
 export function canSeeContent(member: string): string {
   return `(${member}.is_teacher or not message.removed)`;
+}
+
+/** The teacher sees everyone's reading and progress, and a student only their own. */
+export function canSeeActivity(member: string, userId: string): string {
+  return `(${member}.is_teacher or ${userId} = ${member}.user_id)`;
 }

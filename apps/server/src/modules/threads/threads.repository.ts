@@ -2,9 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { Database } from '../../database/database.js';
+import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { canSeeContent, isCurrentMember, isInAudience } from './audience.sql.js';
-import type { MessagePreview, ReadCursor, Thread } from './dto/thread.dto.js';
+import type { Thread } from './dto/thread.dto.js';
+import { CAN_SEND, CURRENT_THREADS, IS_ARCHIVED } from './thread-access.sql.js';
 import { type Audience, threads } from './threads.schema.js';
 
 const PREVIEW_LENGTH = 140;
@@ -19,23 +21,10 @@ export interface ThreadAccess extends Audience {
   canSend: boolean;
 }
 
-export interface ThreadRow extends Omit<Thread, 'lastMessage' | 'readCursors'> {
-  lastMessage: (Omit<MessagePreview, 'sentAt'> & { sentAt: string }) | null;
-  readCursors: (Pick<ReadCursor, 'studentId'> & { joinedAt: string; readAt: string | null })[];
-}
-
 const ACCESS_COLUMNS = `
   thread.id, thread.class_id as "classId", thread.audience_type as "audienceType",
   thread.audience_id as "audienceId", thread.replies_enabled as "repliesEnabled",
-  thread.archived or class.archived as archived,
-  not (thread.archived or class.archived)
-    and (member.is_teacher or thread.replies_enabled) as "canSend"`;
-
-const CURRENT_THREADS = `
-  thread_members member
-  join threads thread on thread.id = member.thread_id
-    and member.user_id = $1 and ${isCurrentMember('member')}
-  join classes class on class.id = thread.class_id`;
+  ${IS_ARCHIVED} as archived, ${CAN_SEND} as "canSend"`;
 
 const TITLE = `
   case thread.audience_type
@@ -48,6 +37,7 @@ const TITLE = `
   end`;
 
 // A submission waits in the teacher's list of work to correct instead.
+// The index messages_unread has the same condition and every column that this query reads.
 const UNREAD_COUNT = `(
   select count(*)::int from messages message
   where ${isInAudience('member')}
@@ -60,8 +50,8 @@ const LAST_MESSAGE = `(
   select json_build_object(
     'id', message.id, 'kind', message.kind, 'senderId', message.sender_id,
     'senderName', (select display_name from profiles where id = message.sender_id),
-    'text', left(message.text, ${PREVIEW_LENGTH}), 'sentAt', message.sent_at,
-    'removed', message.removed,
+    'text', left(message.text, ${PREVIEW_LENGTH}), 'removed', message.removed,
+    'sentAt', ${formatIsoTimestamp('message.sent_at')},
     'homeworkTitle', (select title from homework where message_id = message.id),
     'attachmentTitle', (select title from attachments where message_id = message.id and position = 0)
   )
@@ -72,7 +62,8 @@ const LAST_MESSAGE = `(
 
 const READ_CURSORS = `(
   select coalesce(json_agg(json_build_object(
-    'studentId', student.user_id, 'joinedAt', student.joined_at, 'readAt', student.read_at
+    'studentId', student.user_id, 'joinedAt', ${formatIsoTimestamp('student.joined_at')},
+    'readAt', ${formatIsoTimestamp('student.read_at')}
   )), '[]')
   from thread_members student
   where member.is_teacher
@@ -84,11 +75,12 @@ const UPDATED_AT = `
   case when member.is_teacher then thread.clock_at
   else greatest(thread.updated_at, member.progress_changed_at) end`;
 
-const selectThreads = definePreparedQuery<ThreadRow, [userId: string]>(
+const selectThreads = definePreparedQuery<Thread, [userId: string]>(
   'select_threads',
   `select ${ACCESS_COLUMNS}, class.name as "className", ${TITLE} as title,
-     ${UPDATED_AT} as "updatedAt", greatest(member.joined_at, thread.restored_at) as "joinedAt",
-     member.read_at as "readAt",
+     ${formatIsoTimestamp(UPDATED_AT)} as "updatedAt",
+     ${formatIsoTimestamp('greatest(member.joined_at, thread.restored_at)')} as "joinedAt",
+     ${formatIsoTimestamp('member.read_at')} as "readAt",
      ${UNREAD_COUNT} as "unreadCount", ${LAST_MESSAGE} as "lastMessage",
      ${READ_CURSORS} as "readCursors"
    from ${CURRENT_THREADS}
@@ -133,7 +125,7 @@ export class ThreadsRepository {
     private readonly database: Database,
   ) {}
 
-  findAll(userId: string): Promise<ThreadRow[]> {
+  findAll(userId: string): Promise<Thread[]> {
     return selectThreads(this.pool, userId);
   }
 

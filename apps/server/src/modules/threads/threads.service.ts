@@ -3,22 +3,10 @@ import { ApiException } from '../../common/errors/api-exception.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import type { Thread } from './dto/thread.dto.js';
 import { ThreadMembersRepository } from './thread-members.repository.js';
-import { type ThreadAccess, type ThreadRow, ThreadsRepository } from './threads.repository.js';
+import { type ThreadAccess, ThreadsRepository } from './threads.repository.js';
 import type { Audience } from './threads.schema.js';
 
 const NOT_FOUND_MESSAGE = 'This conversation is not available.';
-
-function toThread({ lastMessage, readCursors, ...row }: ThreadRow): Thread {
-  return {
-    ...row,
-    lastMessage: lastMessage && { ...lastMessage, sentAt: new Date(lastMessage.sentAt) },
-    readCursors: readCursors.map(({ studentId, joinedAt, readAt }) => ({
-      studentId,
-      joinedAt: new Date(joinedAt),
-      readAt: readAt === null ? null : new Date(readAt),
-    })),
-  };
-}
 
 function assertNotArchived(thread: ThreadAccess): void {
   if (thread.archived) {
@@ -34,8 +22,8 @@ export class ThreadsService {
     private readonly realtime: RealtimePublisher,
   ) {}
 
-  async listThreads(userId: string): Promise<Thread[]> {
-    return (await this.threads.findAll(userId)).map(toThread);
+  listThreads(userId: string): Promise<Thread[]> {
+    return this.threads.findAll(userId);
   }
 
   async setRepliesEnabled(

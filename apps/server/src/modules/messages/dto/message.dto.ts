@@ -42,14 +42,20 @@ export class Message {
   @ApiProperty({ type: Submission, nullable: true, description: 'For a submission or a return.' })
   submission!: Submission | null;
 
-  @ApiProperty()
-  sentAt!: Date;
+  @ApiProperty({ format: 'date-time' })
+  sentAt!: string;
 
-  @ApiProperty({ description: 'Equal to sentAt until the message is corrected or removed.' })
-  updatedAt!: Date;
+  @ApiProperty({
+    format: 'date-time',
+    description: 'Equal to sentAt until the message is corrected or removed.',
+  })
+  updatedAt!: string;
 
-  @ApiProperty({ description: 'The later of updatedAt and the progress that the caller can see.' })
-  changedAt!: Date;
+  @ApiProperty({
+    format: 'date-time',
+    description: 'The later of updatedAt and the progress that the caller can see.',
+  })
+  changedAt!: string;
 
   @ApiProperty({ description: 'Students receive a removed message without its content.' })
   removed!: boolean;

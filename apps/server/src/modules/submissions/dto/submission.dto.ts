@@ -10,6 +10,9 @@ export class Submission {
   @ApiProperty()
   homeworkTitle!: string;
 
-  @ApiProperty({ description: "From the student's clock. The message's sentAt is the server's." })
-  submittedAt!: Date;
+  @ApiProperty({
+    format: 'date-time',
+    description: "From the student's clock. The message's sentAt is the server's.",
+  })
+  submittedAt!: string;
 }

@@ -18,8 +18,8 @@ export class MessagePreview {
   @ApiProperty({ description: 'The start of the text.' })
   text!: string;
 
-  @ApiProperty()
-  sentAt!: Date;
+  @ApiProperty({ format: 'date-time' })
+  sentAt!: string;
 
   @ApiProperty({ description: 'Only the teacher receives the preview of a removed message.' })
   removed!: boolean;
@@ -35,11 +35,11 @@ export class ReadCursor {
   @ApiProperty({ format: 'uuid' })
   studentId!: string;
 
-  @ApiProperty()
-  joinedAt!: Date;
+  @ApiProperty({ format: 'date-time' })
+  joinedAt!: string;
 
-  @ApiProperty({ type: Date, nullable: true })
-  readAt!: Date | null;
+  @ApiProperty({ type: String, format: 'date-time', nullable: true })
+  readAt!: string | null;
 }
 
 export class Thread {
@@ -67,14 +67,25 @@ export class Thread {
   @ApiProperty({ type: MessagePreview, nullable: true })
   lastMessage!: MessagePreview | null;
 
-  @ApiProperty({ description: 'No message has a later changedAt for the caller.' })
-  updatedAt!: Date;
+  @ApiProperty({
+    format: 'date-time',
+    description: 'No message has a later changedAt for the caller.',
+  })
+  updatedAt!: string;
 
-  @ApiProperty({ description: 'Changes when the caller rejoins, which changes their history.' })
-  joinedAt!: Date;
+  @ApiProperty({
+    format: 'date-time',
+    description: 'Changes when the caller rejoins, which changes their history.',
+  })
+  joinedAt!: string;
 
-  @ApiProperty({ type: Date, nullable: true, description: "The caller's read cursor." })
-  readAt!: Date | null;
+  @ApiProperty({
+    type: String,
+    format: 'date-time',
+    nullable: true,
+    description: "The caller's read cursor.",
+  })
+  readAt!: string | null;
 
   @ApiProperty()
   repliesEnabled!: boolean;

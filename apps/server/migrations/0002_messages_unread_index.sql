@@ -1,0 +1,1 @@
+CREATE INDEX "messages_unread" ON "messages" USING btree ("thread_id","sent_at","sender_id","deliverable_until") WHERE not "messages"."removed" and "messages"."kind" <> 'submission';

@@ -1,0 +1,61 @@
+import { eq, sql } from 'drizzle-orm';
+import { expect, it, vi } from 'vitest';
+import type { Transaction } from '../../src/database/database.js';
+import { ThreadMembersRepository } from '../../src/modules/threads/thread-members.repository.js';
+import { threads } from '../../src/modules/threads/threads.schema.js';
+import { useTestClassroom } from '../support/classroom.js';
+import { useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/test-socket.js';
+
+const server = useTestServer();
+const room = useTestClassroom(server);
+
+async function hasBlockedStatement() {
+  const { rows } = await server.database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rows.length > 0;
+}
+
+/** Commits `change` after the send has passed its checks and is waiting for the thread's lock. */
+async function sendDuring(change: (transaction: Transaction) => Promise<unknown>) {
+  const { pendingResponse } = await server.database.transaction(async (transaction) => {
+    await change(transaction);
+    const pendingResponse = room.requestSend(room.member).then((response) => response);
+    await vi.waitUntil(hasBlockedStatement, WAIT_OPTIONS);
+    return { pendingResponse };
+  });
+  return pendingResponse;
+}
+
+function removeFromClassThread(transaction: Transaction, studentId: string) {
+  const members = server.app.get(ThreadMembersRepository);
+  return members.removeStudents(transaction, room.classThreadId, [studentId]);
+}
+
+it("refuses a send that overlaps the sender's removal", async () => {
+  const { body } = await sendDuring((transaction) =>
+    removeFromClassThread(transaction, room.member.id),
+  );
+
+  expect(body).toMatchObject({ statusCode: 404, code: 'not_found' });
+  expect(await room.listTexts(room.teacher)).toEqual([]);
+});
+
+it('refuses a send that overlaps turning replies off', async () => {
+  const { body } = await sendDuring((transaction) =>
+    transaction
+      .update(threads)
+      .set({ repliesEnabled: false })
+      .where(eq(threads.id, room.classThreadId)),
+  );
+
+  expect(body).toMatchObject({ statusCode: 403, code: 'replies_disabled' });
+  expect(await room.listTexts(room.teacher)).toEqual([]);
+});
+
+it("accepts a send that overlaps a classmate's removal", async () => {
+  await sendDuring((transaction) => removeFromClassThread(transaction, room.classmate.id));
+
+  expect(await room.listTexts(room.teacher)).toEqual(['Hello']);
+});
