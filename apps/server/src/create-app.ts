@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
 import { LIMITS } from './common/limits.js';
 import { createNestLogger, createRequestLogger } from './common/logging/logger.js';
+import { serializePipelinedRequests } from './common/serialize-pipelined-requests.js';
 import type { ServerConfig } from './config/server-config.js';
 import { createOpenApiDocument } from './openapi/create-document.js';
 
@@ -50,6 +51,7 @@ export async function createApp(
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
 
+  app.use(serializePipelinedRequests);
   app.use(createRequestLogger(logger));
   // Without this directive removed, Swagger UI cannot load over plain HTTP on a local network.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));

@@ -81,6 +81,7 @@ export const LIMITS = {
   requestTimeoutMin: 15,
   // No shorter than the app's longest timeout, since a handler sends nothing while it works.
   connectionIdleTimeoutSec: 180,
+  connectionMaxPipelinedRequests: 16,
   instanceMaxConnections: 20_000,
 
   attemptWindowSec: 15 * 60,

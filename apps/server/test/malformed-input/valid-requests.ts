@@ -145,7 +145,11 @@ const CLASS_REQUESTS: RequestFactories = {
     await room.endMembership(teacher, student);
     return { user: teacher, path: { id: room.id, studentId: student.id } };
   },
-  createGroup: ({ teacher, student, room }) => {
+  createGroup: async ({ server, teacher, student, room }) => {
+    // Earlier requests would otherwise fill the class's limit of groups.
+    for (const { id } of (await room.getClass(teacher)).groups) {
+      await server.request(teacher).delete(`/groups/${id}`).expect(204);
+    }
     const group = { name: 'Readers', studentIds: [student.id], focusNote: 'Spelling' };
     return { user: teacher, body: { id: randomUUID(), classId: room.id, ...group } };
   },
