@@ -35,7 +35,7 @@ export class FileCleanupService {
 
   private async deleteIfExpired(key: string): Promise<void> {
     try {
-      // The uncommitted delete blocks a new upload under this key until the bytes are gone.
+      // The uncommitted delete blocks a new upload under this key until the bytes are deleted.
       await this.database.transaction(async (transaction) => {
         if (await this.files.deleteIfExpired(transaction, key)) await this.storage.delete(key);
       });

@@ -28,7 +28,7 @@ function setFileHeaders(response: Response, file: ReadableFile, range?: ByteRang
   }
 }
 
-/** Resolves to true once `chunk` may be overwritten, or to false when the client has gone. */
+/** Resolves to true once `chunk` may be overwritten, or to false when the client has disconnected. */
 function writeChunk(response: Response, chunk: Uint8Array): Promise<boolean> {
   return new Promise((resolve) => {
     // Node drops the callback of a write to a socket that is closing.
