@@ -204,3 +204,23 @@ test("deleting an account removes its messages from the teacher's device", async
   ).toBeVisible();
   await expect(teacherDevice.page.getByText('My answer')).toHaveCount(0);
 });
+
+test("removes the device's data when the response to a deletion is lost", async ({
+  device,
+  page,
+}) => {
+  const student = await createAccount('student');
+  await device.signIn(student);
+  await page.route('**/account/deletion', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await device.openTab('Profile');
+  await getButton(page, 'Delete my account').click();
+  await page.getByLabel('Your password').fill(student.password);
+  await getButton(page, 'Delete my account').click();
+  await confirmDialog(page, 'Delete');
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+});

@@ -17,7 +17,9 @@ export function AccountProvider({ session, children }: { session: Session; child
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    const onSessionExpired = () => void expireSession(adapters.secureStore, session);
+    function onSessionExpired(): void {
+      void opening.then((result) => (result === 'failed' ? undefined : expireSession(result)));
+    }
     const opening = openAccount({ session, adapters, onSessionExpired }).catch((error: unknown) => {
       console.error('Opening the account failed', error);
       return 'failed' as const;

@@ -63,3 +63,9 @@ export async function deleteAccount(
   const api = createApiClient({ baseUrl: serverUrl, token, timeoutMs: DELETION_TIMEOUT_MS });
   await unwrap(api.POST('/account/deletion', { body: { currentPassword } }));
 }
+
+export async function fetchIsAccountDeleted({ serverUrl, profile }: Session): Promise<boolean> {
+  const api = createApiClient({ baseUrl: serverUrl });
+  const params = { path: { profileId: profile.id } };
+  return (await unwrap(api.GET('/account/deletion/{profileId}', { params }))).isDeleted;
+}

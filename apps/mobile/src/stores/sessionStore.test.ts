@@ -7,6 +7,7 @@ import { collections } from '../database/schema/library';
 import { scheduleDataRemoval } from '../services/accountData/dataRemoval';
 import { loadSession } from '../services/session';
 import {
+  expireSession,
   restoreSession,
   signOut,
   signOutAndRemoveData,
@@ -32,7 +33,8 @@ async function signInWithData(adapters = createTestAdapters()) {
   return account;
 }
 
-async function countStoredData({ session, adapters }) {
+async function countStoredData({ session, adapters, close }) {
+  await close();
   const { database, directoryPath } = await createTestContext({ session, adapters });
   const fileNames = await adapters.files.listFileNames(`${directoryPath}/files`);
   return { rowCount: await database.$count(collections), fileCount: fileNames.length };
@@ -90,6 +92,48 @@ it('completes an unfinished removal after another user has signed in', async () 
   await restoreSession(account.adapters);
 
   expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+  expect(useSessionStore.getState().session).toEqual(nextSession);
+});
+
+describe('an expired session', () => {
+  function installDeletionStatus(isDeleted: boolean) {
+    installFakeServer({ 'GET /account/deletion/:profileId': () => ({ isDeleted }) });
+  }
+
+  it('removes the data of a deleted account', async () => {
+    const account = await signInWithData();
+    installDeletionStatus(true);
+
+    await expireSession(account);
+
+    expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+  });
+
+  it('keeps the data of an existing account', async () => {
+    const account = await signInWithData();
+    installDeletionStatus(false);
+
+    await expireSession(account);
+
+    expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+  });
+
+  it('keeps the data when the deletion status is unavailable', async () => {
+    const account = await signInWithData();
+
+    await expireSession(account);
+
+    expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+  });
+});
+
+it("keeps the next user's session when a deletion completes late", async () => {
+  const account = await signInWithData();
+  const nextSession = createTestSession();
+  await startSession(account.adapters.secureStore, nextSession);
+
+  await signOutAndRemoveData(account, 'accountDeleted');
+
   expect(useSessionStore.getState().session).toEqual(nextSession);
 });
 

@@ -11,6 +11,7 @@ import {
   scheduleDataRemoval,
 } from '../services/accountData/dataRemoval';
 import {
+  fetchIsAccountDeleted,
   loadSession,
   removeSession,
   revokeSession,
@@ -34,10 +35,14 @@ export const useSessionStore = create<SessionState>(() => SIGNED_OUT);
 // A late write must not store a session again after sign-out, or remove the next user's.
 const storageMutex = new Mutex();
 
+function isCurrentSession(session: Session): boolean {
+  return useSessionStore.getState().session?.token === session.token;
+}
+
 /** Runs `change` unless `session` has ended by its turn. */
 function changeSession(session: Session, change: () => Promise<void>): Promise<void> {
   return storageMutex.runExclusive(async () => {
-    if (useSessionStore.getState().session?.token === session.token) await change();
+    if (isCurrentSession(session)) await change();
   });
 }
 
@@ -87,14 +92,19 @@ export function signOut(secureStore: SecureStore, session: Session): Promise<voi
   });
 }
 
-export function expireSession(secureStore: SecureStore, session: Session): Promise<void> {
-  return changeSession(session, async () => {
+/** Handles a refused token. The data stays unless the server confirms that the account is deleted. */
+export async function expireSession(account: Account): Promise<void> {
+  const { adapters, session } = account;
+  if (!isCurrentSession(session)) return;
+  await changeSession(session, async () => {
     useSessionStore.setState({ ...SIGNED_OUT, expiredEmail: session.profile.email });
-    await removeSession(secureStore);
+    await removeSession(adapters.secureStore);
   });
+  const isDeleted = await fetchIsAccountDeleted(session).catch(() => false);
+  if (isDeleted) await signOutAndRemoveData(account, 'accountDeleted');
 }
 
-/** Also runs after the session has expired, as it does while its account is being deleted. */
+/** Also runs after the session has expired, when another user may already have signed in. */
 export function signOutAndRemoveData(
   account: Account,
   outcome: Exclude<RemovalOutcome, 'removalFailed'>,
@@ -102,10 +112,11 @@ export function signOutAndRemoveData(
   const { adapters, session } = account;
   return storageMutex.runExclusive(async () => {
     await scheduleDataRemoval(adapters.secureStore, session);
-    useSessionStore.setState(SIGNED_OUT);
+    if (isCurrentSession(session)) useSessionStore.setState(SIGNED_OUT);
     revokeInBackground(session);
     await account.close();
     const isRemoved = await finishDataRemoval(adapters);
-    useSessionStore.setState({ removalOutcome: isRemoved ? outcome : 'removalFailed' });
+    const removalOutcome = isRemoved ? outcome : 'removalFailed';
+    useSessionStore.setState({ expiredEmail: null, removalOutcome });
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { SyncService } from '../../src/modules/sync/sync.service.js';
@@ -53,6 +54,25 @@ it('revokes the sessions and the password', async () => {
 
   await server.request(room.member).get('/auth/me').expect(401);
   await requestSignIn(server, room.member.email).expect(401);
+});
+
+describe('GET /account/deletion/:profileId', () => {
+  const requestStatus = (profileId: string) =>
+    server.request().get(`/account/deletion/${profileId}`);
+
+  it('reports a deleted account without a token', async () => {
+    await deleteAccount(room.member);
+
+    await requestStatus(room.member.id).expect(200, { isDeleted: true });
+  });
+
+  it('does not report an existing account', async () => {
+    await requestStatus(room.member.id).expect(200, { isDeleted: false });
+  });
+
+  it('does not report a profile that a restored database lacks', async () => {
+    await requestStatus(randomUUID()).expect(200, { isDeleted: false });
+  });
 });
 
 it('frees the email for a new account', async () => {

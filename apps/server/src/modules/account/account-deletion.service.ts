@@ -10,9 +10,14 @@ import { MembershipsService } from '../classes/memberships.service.js';
 import { FileCleanupService } from '../files/file-cleanup.service.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
+import type { DeletionStatus } from './dto/deletion-status.dto.js';
 
 const ANONYMOUS_NAMES = { student: 'Former student', teacher: 'Former teacher' };
 const FILE_DELETION_CONCURRENCY = 4;
+
+function getAnonymousEmail(profileId: string): string {
+  return `deleted:${profileId}`;
+}
 
 interface ClassChange {
   classId: string;
@@ -61,6 +66,11 @@ export class AccountDeletionService {
     );
   }
 
+  async getDeletionStatus(profileId: string): Promise<DeletionStatus> {
+    const profile = await this.profiles.findById(profileId);
+    return { isDeleted: profile?.email === getAnonymousEmail(profileId) };
+  }
+
   private async leaveClasses(
     transaction: Transaction,
     { id: userId, role }: AuthenticatedUser,
@@ -82,7 +92,7 @@ export class AccountDeletionService {
     { id, role }: AuthenticatedUser,
   ): Promise<void> {
     await this.credentials.replaceCredentials(transaction, id, null);
-    const changes = { email: `deleted:${id}`, displayName: ANONYMOUS_NAMES[role] };
+    const changes = { email: getAnonymousEmail(id), displayName: ANONYMOUS_NAMES[role] };
     await this.profiles.update(id, changes, transaction);
   }
 }

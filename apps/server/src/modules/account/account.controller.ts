@@ -2,11 +2,13 @@ import { Body, Controller, Get, HttpCode, Post, Res } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
-import { CurrentUser } from '../../common/decorators/access.decorators.js';
+import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
 import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
+import { UuidParam } from '../../common/decorators/uuid-param.decorator.js';
 import { ConfirmPasswordRequest } from '../auth/dto/auth-requests.dto.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { AccountExportService } from './account-export.service.js';
+import { DeletionStatus } from './dto/deletion-status.dto.js';
 import { writeZip } from './write-zip.js';
 
 @Controller('account')
@@ -39,5 +41,13 @@ export class AccountController {
     @Body() request: ConfirmPasswordRequest,
   ): Promise<void> {
     return this.deletion.deleteAccount(user, request.currentPassword);
+  }
+
+  /** Public, because deletion revokes the token of every device that has to remove its data. */
+  @Public()
+  @Get('deletion/:profileId')
+  @ApiOkResponse({ type: DeletionStatus })
+  getDeletionStatus(@UuidParam('profileId') profileId: string): Promise<DeletionStatus> {
+    return this.deletion.getDeletionStatus(profileId);
   }
 }

@@ -72,8 +72,8 @@ export function DeleteAccountScreen() {
           <SettingsRow icon="people-outline" {...CLASS_EFFECTS[account.session.profile.role]} />
           <SettingsRow
             icon="tablet-portrait-outline"
-            label="This device forgets you"
-            description="Other devices are only signed out, so remove your data from them first."
+            label="Your devices forget you"
+            description="Your data leaves this device now, and your other signed-in devices when they are next online."
           />
         </SettingsGroup>
         <Button
