@@ -1,5 +1,5 @@
 import { createEncryptedPdf } from '../apps/server/test/support/upload-fixtures';
-import { createAccount, expect, test, unwrap, type Account } from './support';
+import { createAccount, expect, test, unwrap, type Account, VIEWPORTS } from './support';
 import {
   connectMicrophone,
   recordAudio,
@@ -105,6 +105,17 @@ test.describe('media', () => {
 
     const video = page.getByRole('group', { name: 'rain-in-a-jar' }).locator('video');
     await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
+  });
+
+  test('a video keeps its player when the device rotates', async ({ page }) => {
+    await importMedia(page, 'video', SAMPLE_PATHS.video);
+    await page.getByRole('button', { name: 'Play rain-in-a-jar' }).click();
+    const video = await page.locator('video').elementHandle();
+
+    await page.setViewportSize(VIEWPORTS.landscape);
+
+    await expect(page.getByRole('textbox', { name: 'Search' })).toBeVisible();
+    expect(await video?.evaluate((element) => element.isConnected)).toBe(true);
   });
 
   test('cancelling the compression adds nothing', async ({ device, page }) => {

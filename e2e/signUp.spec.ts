@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { createAccount, expect, test } from './support';
+import { createClassWithStudents, submitJoinCode } from './support/classes';
 
 async function submitSignUp(page: Page, role: 'Student' | 'Teacher', email: string) {
   await page.getByRole('button', { name: 'Create an account' }).click();
@@ -42,4 +43,24 @@ test('keeps the fields filled in when the server is unreachable', async ({ devic
 
   await expect(page.getByRole('alert')).toContainText('offline');
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue('offline@school.example');
+});
+
+test('lets a new teacher create a class from the Desk', async ({ device, page }) => {
+  await device.signIn(await createAccount('teacher'));
+
+  await page.getByRole('button', { name: 'New class' }).click();
+  await page.getByLabel('Class name').fill('Science 6B');
+  await page.getByRole('button', { name: 'Create class' }).click();
+
+  await expect(page.getByRole('button', { name: /^Whole class/ })).toBeVisible();
+});
+
+test('lets a new student join a class from the Desk', async ({ device, page }) => {
+  const { joinCode } = await createClassWithStudents(await createAccount('teacher'), []);
+  await device.signIn(await createAccount('student'));
+
+  await page.getByRole('button', { name: 'Join class' }).click();
+  await submitJoinCode(page, joinCode);
+
+  await expect(page.getByRole('button', { name: /^Whole class/ })).toBeVisible();
 });

@@ -16,5 +16,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
 });

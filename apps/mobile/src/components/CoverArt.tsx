@@ -92,7 +92,7 @@ export function NotebookArt({ id, title, paper, width }: NotebookArtProps) {
 export function PaperArt({ paper }: { paper: Paper }) {
   return (
     <View style={[styles.fill, styles.paper]}>
-      <PaperLines paper={paper} color={coverColors.paperLine} strokeWidth={1.6} />
+      <PaperLines paper={paper} color={coverColors.paperLine} strokeWidth={2.4} />
     </View>
   );
 }

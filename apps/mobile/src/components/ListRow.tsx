@@ -36,11 +36,15 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { hasLargeText } = useLayout();
-  const bodyStyle = [styles.body, !!leadingAction && styles.bodyAfterAction];
+  const bodyStyle = [
+    styles.body,
+    !!leadingAction && styles.bodyAfterAction,
+    hasLargeText && styles.wrappingBody,
+  ];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
@@ -55,7 +59,14 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, variant === 'card' && styles.card, style]}>
+    <View
+      style={[
+        styles.row,
+        variant === 'card' && styles.card,
+        hasLargeText && styles.wrappingRow,
+        style,
+      ]}
+    >
       {leadingAction && <View style={styles.action}>{leadingAction}</View>}
       {touchableProps.onPress ? (
         <Touchable style={bodyStyle} {...touchableProps}>
@@ -81,5 +92,9 @@ const useStyles = createStyles((colors) => ({
   },
   bodyAfterAction: { paddingLeft: 0 },
   texts: { flex: 1 },
+  // Large text keeps most of the width, and whatever does not fit beside it moves below it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingBody: { flexWrap: 'wrap', minWidth: '68%' },
+  wideTexts: { minWidth: '55%' },
   action: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
 }));

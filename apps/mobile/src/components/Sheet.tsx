@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { OverlayLayer } from './overlay/OverlayLayer';
+import { useDragToClose } from './overlay/useDragToClose';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -43,14 +45,13 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
-  const titleRef = useScreenReaderFocus();
+  const drag = useDragToClose(isCompact, onClose);
   useBackButton(onClose);
 
   const panelStyle = [
     styles.panel,
     isCompact ? { paddingBottom: insets.bottom } : styles.dialog,
     hasOwnList && styles.tallPanel,
-    { marginTop: insets.top + spacing.md },
   ];
   return (
     <KeyboardAvoidingView
@@ -60,41 +61,60 @@ function SheetPanel({
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </Animated.View>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        entering={FadeInDown.duration(MOTION_DURATION_MS)}
-        style={panelStyle}
-        onAccessibilityEscape={onClose}
-      >
-        {isCompact && <View style={styles.handle} />}
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text ref={titleRef} role="heading" variant="heading" numberOfLines={3}>
-              {title}
-            </Text>
-            {subtitle && (
-              <Text variant="detail" color="mutedText">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
-        </View>
-        {hasOwnList ? (
-          <View style={[styles.content, styles.listArea]}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.content}>{footer}</View>}
+      {/* The entering animation and the drag both set `transform`, so each has its own view. */}
+      <Animated.View style={[styles.frame, { marginTop: insets.top + spacing.md }, drag.style]}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          entering={FadeInDown.duration(MOTION_DURATION_MS)}
+          style={panelStyle}
+          onAccessibilityEscape={onClose}
+        >
+          <GestureDetector gesture={drag.gesture}>
+            <View collapsable={false}>
+              {isCompact && <View style={styles.handle} />}
+              <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+            </View>
+          </GestureDetector>
+          {hasOwnList ? (
+            <View style={[styles.content, styles.listArea]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
+  );
+}
+
+function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
+  const styles = useStyles();
+  const titleRef = useScreenReaderFocus();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text ref={titleRef} role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="detail" color="mutedText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+    </View>
   );
 }
 
@@ -102,6 +122,7 @@ const useStyles = createStyles((colors) => ({
   bottomAligned: { flex: 1, justifyContent: 'flex-end' },
   centered: { flex: 1, justifyContent: 'center', alignItems: 'center' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  frame: { flexShrink: 1, width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, spacing } from '../theme';
+import { useLayout } from '../hooks/useLayout';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -25,6 +26,7 @@ export function StackHeader({
   children,
 }: StackHeaderProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const navigation = useNavigation();
   return (
     <View style={[styles.header, !hasBackButton && styles.paneHeader]}>
@@ -33,11 +35,21 @@ export function StackHeader({
       )}
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={hasLargeText ? 2 : 1}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle && (
-          <Text variant="detail" color="mutedText" numberOfLines={1}>
+          <Text
+            variant="detail"
+            color="mutedText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

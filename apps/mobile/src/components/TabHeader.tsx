@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../hooks/useLayout';
-import { spacing } from '../theme';
+import { LARGE_FONT_SCALE, spacing } from '../theme';
 import { Text } from './Text';
 
 interface TabHeaderProps {
@@ -28,7 +28,12 @@ export function TabHeader({ title, overline, horizontalPadding, children }: TabH
             {overline}
           </Text>
         )}
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

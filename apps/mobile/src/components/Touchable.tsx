@@ -28,7 +28,7 @@ export function Touchable({ style, role = 'button', disabled, ...props }: Toucha
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
       {...(isCovered && COVERED_PROPS)}

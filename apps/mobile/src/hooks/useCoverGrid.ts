@@ -11,6 +11,8 @@ const COLUMN_COUNTS = [
   { minWindowWidth: 500, columnCount: 4 },
 ];
 
+const LARGE_TEXT_COLUMN_RATIO = 0.6;
+
 export function getColumnCount(windowWidth: number): number {
   return COLUMN_COUNTS.find((step) => windowWidth >= step.minWindowWidth)?.columnCount ?? 3;
 }
@@ -30,9 +32,11 @@ export interface CoverGrid {
 
 /** Sizes covers for the view that gets `onLayout`, inside the screen's horizontal padding. */
 export function useCoverGrid(countColumns = getColumnCount) {
-  const { windowWidth, isCompact, screenPadding } = useLayout();
+  const { windowWidth, isCompact, hasLargeText, screenPadding } = useLayout();
   const [containerWidth, setContainerWidth] = useState(0);
-  const columnCount = countColumns(windowWidth);
+  const columnCount = Math.ceil(
+    countColumns(windowWidth) * (hasLargeText ? LARGE_TEXT_COLUMN_RATIO : 1),
+  );
   const gap = isCompact ? spacing.gap : spacing.md;
   const coversWidth = containerWidth - 2 * screenPadding - (columnCount - 1) * gap;
   const grid: CoverGrid = { columnCount, gap, coverWidth: Math.max(0, coversWidth / columnCount) };

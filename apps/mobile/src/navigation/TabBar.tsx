@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
@@ -10,6 +10,8 @@ import { createStyles, radii, spacing } from '../theme';
 import type { TabRoutes } from './routes';
 
 const RAIL_WIDTH = 96;
+// A phone in landscape has room for the five tabs only.
+const MIN_HEIGHT_FOR_LOGO = 500;
 
 const TAB_ICONS = {
   Desk: 'home',
@@ -27,15 +29,19 @@ export function TabBar({
   isRail,
 }: BottomTabBarProps & { isRail: boolean }) {
   const styles = useStyles();
+  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO && isRail;
   const barStyle = isRail
     ? [
         styles.rail,
         { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top },
       ]
-    : [styles.bottomBar, { paddingBottom: insets.bottom }];
+    : [
+        styles.bottomBar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ];
   return (
     <View style={barStyle}>
-      {isRail && (
+      {hasLogo && (
         <View style={styles.logo}>
           <Logo size={44} />
         </View>

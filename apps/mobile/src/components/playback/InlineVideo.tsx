@@ -38,7 +38,7 @@ export function InlineVideo({ title, file, durationSec, posterUri, style }: Inli
           {posterUri ? (
             <>
               <Image
-                alt=""
+                accessibilityLabel=""
                 source={{ uri: posterUri }}
                 cachePolicy="memory"
                 contentFit="cover"

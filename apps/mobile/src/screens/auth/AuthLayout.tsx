@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormScrollView } from '../../components/FormScrollView';
 import { Icon } from '../../components/Icon';
@@ -8,10 +8,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
-import { createStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { useServerUrl } from './useServerUrl';
-import { WelcomePanel } from './WelcomePanel';
+import { WelcomeBanner, WelcomePanel } from './WelcomePanel';
+
+const MIN_HEIGHT_FOR_BANNER = 1000;
 
 interface AuthLayoutProps {
   title: string;
@@ -22,12 +24,14 @@ interface AuthLayoutProps {
 }
 
 export function AuthLayout({ title, subtitle, children, alternative }: AuthLayoutProps) {
-  const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isCompact, isWide } = useLayout();
+  const { height } = useWindowDimensions();
+  const hasBanner = !isCompact && !isWide && height >= MIN_HEIGHT_FOR_BANNER;
   const serverUrl = useServerUrl();
   const [isEditingServer, setIsEditingServer] = useState(false);
   return (
-    <View style={styles.panes}>
+    <View style={[styles.panes, isWide && styles.sideBySide]}>
+      {hasBanner && <WelcomeBanner />}
       {isWide && <WelcomePanel />}
       <Screen>
         <FormScrollView isVerticallyCentered>
@@ -73,8 +77,9 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
   );
 }
 
-const useStyles = createStyles(() => ({
-  panes: { flex: 1, flexDirection: 'row' },
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   form: {
     width: '100%',
     maxWidth: 440,
@@ -84,4 +89,4 @@ const useStyles = createStyles(() => ({
   },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   server: { flexShrink: 1 },
-}));
+});

@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { NewPasswordField } from '../../components/NewPasswordField';
 import { OptionCards } from '../../components/OptionCards';
 import { Text } from '../../components/Text';
+import { useFieldRefusal } from '../../hooks/useFieldRefusal';
 import type { AuthRoutes } from '../../navigation/routes';
 import { signUp } from '../../services/session';
 import { spacing } from '../../theme';
@@ -34,7 +35,7 @@ const signUpSchema = z.object({
 });
 
 export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignUp'>) {
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, setError } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: {
       role: 'student' as const,
@@ -52,6 +53,12 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
     authenticate.error instanceof ApiError && authenticate.error.code === 'teacher_code_invalid';
   const needsTeacherCode =
     role.value === 'teacher' && (options?.requiresTeacherCode || isCodeRefused);
+  const formError = useFieldRefusal(
+    authenticate.error,
+    'teacher_code_invalid',
+    'teacherCode',
+    setError,
+  );
   const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
 
   return (
@@ -109,7 +116,7 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <ErrorBanner error={authenticate.error} />
+      <ErrorBanner error={formError} />
       <Button label="Create account" isLoading={authenticate.isPending} onPress={submit} />
     </AuthLayout>
   );

@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { createStyles, spacing } from '../../theme';
+import { ShelfIllustration } from '../library/ShelfIllustration';
 
 const FEATURES = [
   {
@@ -27,13 +29,40 @@ const FEATURES = [
   },
 ] as const;
 
+const HEADLINE = 'The whole school bag, on one desk.';
+
+function SchoolBag() {
+  const styles = useStyles();
+  return (
+    <View style={styles.illustrations}>
+      <ShelfIllustration tab="books" />
+      <ShelfIllustration tab="notebooks" />
+    </View>
+  );
+}
+
+/** Fills the space above the form on a tablet in portrait. */
+export function WelcomeBanner() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.banner, { paddingTop: insets.top + spacing.xl }]}>
+      <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.bannerHeadline}>
+        {HEADLINE}
+      </Text>
+      <SchoolBag />
+    </View>
+  );
+}
+
 /** Fills the space beside the form on wide windows. */
 export function WelcomePanel() {
   const styles = useStyles();
   return (
-    <View style={styles.panel}>
+    <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <SchoolBag />
       <Text variant="display" style={styles.headline}>
-        The whole school bag, on one desk.
+        {HEADLINE}
       </Text>
       {FEATURES.map(({ icon, tone, title, subtitle }) => (
         <ListRow
@@ -44,18 +73,23 @@ export function WelcomePanel() {
           style={styles.feature}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  panel: {
-    width: '42%',
+  illustrations: { flexDirection: 'row', gap: spacing.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.gap,
-    padding: spacing.xxl,
+    gap: spacing.xl,
+    padding: spacing.xl,
     backgroundColor: colors.primaryTint,
   },
-  headline: { marginBottom: spacing.md },
+  bannerHeadline: { flexShrink: 1, maxWidth: 300 },
+  panel: { flexGrow: 0, width: '42%', backgroundColor: colors.primaryTint },
+  panelContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.gap, padding: spacing.xxl },
+  headline: { marginVertical: spacing.gap },
   feature: { backgroundColor: colors.background },
 }));

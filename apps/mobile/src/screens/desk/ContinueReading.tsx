@@ -42,7 +42,14 @@ export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
     <View>
       <SectionHeader
         title={items?.[0]?.openedAt === null ? 'Start reading' : 'Continue reading'}
-        action={<Button label="See all" variant="link" onPress={openLibrary} />}
+        action={
+          <Button
+            label="See all"
+            aria-label="See all: My Library"
+            variant="link"
+            onPress={openLibrary}
+          />
+        }
       />
       <View testID="recent-items" style={{ marginHorizontal: -screenPadding }} onLayout={onLayout}>
         {items && coverWidth > 0 ? (

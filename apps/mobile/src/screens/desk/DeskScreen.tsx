@@ -8,18 +8,19 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 import { spacing } from '../../theme';
 import { NewNotebookSheet } from '../library/forms/NewNotebookSheet';
 import { ClassroomSections } from './ClassroomSections';
+import { ClassSetupCard } from './ClassSetupCard';
 import { ContinueReading } from './ContinueReading';
 import { DeskHeader } from './DeskHeader';
 import { DeskTiles } from './DeskTiles';
-import { GettingStarted } from './GettingStarted';
+import { LibrarySetupCard } from './LibrarySetupCard';
 
 export function DeskScreen() {
   const { screenPadding } = useLayout();
   const openItem = useOpenItem();
   const [openSheet, setOpenSheet] = useState<'redeem' | 'notebook' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const gettingStarted = (
-    <GettingStarted
+  const librarySetupCard = (
+    <LibrarySetupCard
       onRedeemCode={() => setOpenSheet('redeem')}
       onCreateNotebook={() => setOpenSheet('notebook')}
     />
@@ -31,7 +32,8 @@ export function DeskScreen() {
         <DeskHeader />
         <View style={[styles.sections, { paddingHorizontal: screenPadding }]}>
           <DeskTiles />
-          <ContinueReading emptyState={gettingStarted} />
+          <ContinueReading emptyState={librarySetupCard} />
+          <ClassSetupCard />
           <ClassroomSections />
         </View>
       </ScrollView>

@@ -58,15 +58,20 @@ function useHomeworkSummary(isTeacher: boolean): string {
   return mostUrgent ? `${mostUrgent.count} ${mostUrgent.label}` : 'Nothing due';
 }
 
+function useIsStacked(): boolean {
+  const { isCompact, hasLargeText } = useLayout();
+  return isCompact || hasLargeText;
+}
+
 export function DeskTiles() {
-  const { isCompact } = useLayout();
+  const isStacked = useIsStacked();
   const isTeacher = useProfile().role === 'teacher';
   const librarySummary = useLibrarySummary();
   const classroomSummary = useClassroomSummary(isTeacher);
   const homeworkSummary = useHomeworkSummary(isTeacher);
   const unreadCount = useUnreadCount();
   return (
-    <View style={isCompact ? styles.column : styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       <DeskTile
         screen="Library"
         title="My Library"
@@ -104,21 +109,22 @@ interface DeskTileProps {
 
 function DeskTile({ screen, title, subtitle, icon, tone, badgeCount = 0 }: DeskTileProps) {
   const navigation = useRootNavigation();
-  const { isCompact, isWide } = useLayout();
+  const { isWide } = useLayout();
+  const isStacked = useIsStacked();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
-        (isCompact || isWide) && (
+        (isStacked || isWide) && (
           <>
             <CountBadge count={badgeCount} />
             <Icon name="chevron-forward" size={18} color="mutedText" />
           </>
         )
       }
-      style={!isCompact && styles.tileInRow}
+      style={!isStacked && styles.tileInRow}
       onPress={() => navigation.navigate('Tabs', { screen })}
     />
   );

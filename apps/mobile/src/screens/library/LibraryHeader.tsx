@@ -79,7 +79,7 @@ function ViewModeToggle() {
 }
 
 function ActionButtons({ actions }: Pick<LibraryHeaderProps, 'actions'>) {
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const [mainAction, ...otherActions] = actions;
   return (
     <>
@@ -87,7 +87,11 @@ function ActionButtons({ actions }: Pick<LibraryHeaderProps, 'actions'>) {
         <IconButton key={action.label} variant="tinted" {...action} />
       ))}
       {mainAction &&
-        (isCompact ? <IconButton variant="primary" {...mainAction} /> : <Button {...mainAction} />)}
+        (isCompact || hasLargeText ? (
+          <IconButton variant="primary" {...mainAction} />
+        ) : (
+          <Button {...mainAction} />
+        ))}
     </>
   );
 }

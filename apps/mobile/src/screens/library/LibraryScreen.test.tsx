@@ -158,3 +158,13 @@ it('re-renders only the tile of the book that is downloading', async () => {
     expect.objectContaining({ status: 'notDownloaded' }),
   );
 });
+
+it('offers Recently deleted after the last notebook is deleted', async () => {
+  await addNotebook(account.database, { title: 'Stories' });
+  await renderLibrary('notebooks');
+
+  await pressButton('Options for Stories');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Recently deleted' })).toBeOnTheScreen();
+});

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 
+import { NameSheet } from '../../components/NameSheet';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useCurrentProfile } from '../../hooks/useCurrentProfile';
+import { useCurrentProfile, useUpdateProfile } from '../../hooks/useCurrentProfile';
 import { useRootNavigation } from '../../navigation/routes';
-import { NameSheet } from './account/NameSheet';
+import { displayNameField } from '../../utils/accountFields';
 import { PasswordSheet } from './account/PasswordSheet';
 
 export function AccountGroup() {
   const navigation = useRootNavigation();
   const { displayName } = useCurrentProfile();
+  const updateProfile = useUpdateProfile();
   const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
@@ -32,7 +34,17 @@ export function AccountGroup() {
           onPress={() => navigation.navigate('Devices')}
         />
       </SettingsGroup>
-      {openSheet === 'name' && <NameSheet displayName={displayName} onClose={closeSheet} />}
+      {openSheet === 'name' && (
+        <NameSheet
+          title="Your name"
+          subtitle="Everyone in your classes sees it."
+          label="Name"
+          field={displayNameField}
+          initialName={displayName}
+          onSubmit={(name) => updateProfile.mutateAsync({ displayName: name })}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
     </>
   );

@@ -14,8 +14,8 @@ import { StorageGroup } from './StorageGroup';
 const TWO_COLUMN_MIN_WIDTH = 760;
 
 export function ProfileScreen() {
-  const { screenPadding, windowWidth } = useLayout();
-  const hasTwoColumns = windowWidth >= TWO_COLUMN_MIN_WIDTH;
+  const { screenPadding, windowWidth, hasLargeText } = useLayout();
+  const hasTwoColumns = windowWidth >= TWO_COLUMN_MIN_WIDTH && !hasLargeText;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <Screen>
@@ -28,11 +28,12 @@ export function ProfileScreen() {
           <View style={columnStyle}>
             <PreferencesGroup />
             <StorageGroup />
+            {hasTwoColumns && <AboutGroup />}
           </View>
           <View style={columnStyle}>
             <AccountGroup />
             <DataGroup />
-            <AboutGroup />
+            {!hasTwoColumns && <AboutGroup />}
           </View>
         </View>
       </ScrollView>

@@ -31,9 +31,9 @@ export function DeletedItemRow({ item, onRestore, onPurge }: DeletedItemRowProps
   const leading =
     item.type === 'media' ? (
       <IconTile
-        tone="primary"
+        tone={item.kind === 'audio' ? 'listen' : 'watch'}
         size={ROW_COVER_WIDTH}
-        icon={item.kind === 'audio' ? 'mic-outline' : 'videocam-outline'}
+        icon={item.kind === 'audio' ? 'musical-notes' : 'videocam'}
       />
     ) : (
       <Cover item={item} width={ROW_COVER_WIDTH} />

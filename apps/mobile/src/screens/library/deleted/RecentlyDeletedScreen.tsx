@@ -1,10 +1,11 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
+import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
 import type { Queryable } from '../../../database/database';
@@ -62,8 +63,14 @@ export function RecentlyDeletedScreen() {
   });
 
   function renderContent() {
-    if (error) return <ErrorState title="This did not load" error={error} onRetry={refetch} />;
-    if (!items) return null;
+    if (error)
+      return <ErrorState title="Your deleted items did not load" error={error} onRetry={refetch} />;
+    if (!items)
+      return (
+        <View style={styles.list}>
+          <SkeletonRows />
+        </View>
+      );
     if (items.length === 0) {
       return <EmptyState icon="trash-outline" title="Nothing deleted" hint={RETENTION_HINT} />;
     }

@@ -18,9 +18,9 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme';
 import { createId } from '../../../utils/createId';
+import { pageCountField, titleField } from '../../../utils/libraryFields';
 import { CollectionField } from '../collections/CollectionField';
 import { PAPER_LABELS } from '../shelf/describeItem';
-import { pageCountField, titleField } from '../../../utils/libraryFields';
 
 const PAPERS = ['ruled', 'squared'] as const;
 const DEFAULT_PAGE_COUNT = '20';
@@ -91,7 +91,7 @@ export function NewNotebookSheet({
             control={control}
             name="title"
             label="Title"
-            placeholder="Science notes"
+            placeholder="Name your notebook"
             returnKeyType="done"
           />
           <FormTextField

@@ -77,7 +77,7 @@ export function VideoThumbnailButton(props: VideoThumbnailButtonProps) {
       onPress={onPress}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: posterUri }}
         cachePolicy="memory"
         contentFit="cover"

@@ -19,10 +19,11 @@ interface MediaCardProps {
   item: LibraryItem<'media'>;
   layout: 'tile' | 'row';
   onOpenMenu: () => void;
+  onShowUploadFailure: () => void;
 }
 
 /** An audio or video item that plays in place. */
-export function MediaCard({ item, layout, onOpenMenu }: MediaCardProps) {
+export function MediaCard({ item, layout, onOpenMenu, onShowUploadFailure }: MediaCardProps) {
   const styles = useStyles();
   const track = getAudioTrack(useAccount(), item);
   const video = useVideoProps(item);
@@ -56,7 +57,7 @@ export function MediaCard({ item, layout, onOpenMenu }: MediaCardProps) {
           </Text>
           <UploadStatusLabel item={item} />
         </Pressable>
-        <UploadButton item={item} />
+        <UploadButton item={item} onShowFailure={onShowUploadFailure} />
         <IconButton
           icon="ellipsis-vertical"
           label={`Options for ${item.title}`}
@@ -84,5 +85,5 @@ const useStyles = createStyles((colors) => ({
   },
   leading: { marginRight: spacing.gap },
   texts: { flex: 1 },
-  rowPlayer: { width: '100%', aspectRatio: 16 / 9, maxHeight: 380 },
+  rowPlayer: { width: '100%', maxWidth: 680, aspectRatio: 16 / 9, alignSelf: 'center' },
 }));

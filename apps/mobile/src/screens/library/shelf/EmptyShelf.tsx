@@ -4,16 +4,18 @@ import type { LibraryTab } from '../../../navigation/routes';
 import { LIBRARY_TABS } from '../libraryTabs';
 import { ShelfIllustration } from '../ShelfIllustration';
 import type { TabAction } from '../useTabActions';
+import { FirstSyncNote, RecentlyDeletedLink } from './EmptyShelfNotes';
 import { HiddenBooksButton } from './HiddenBooksButton';
 
 export function EmptyShelf({ tab, actions }: { tab: LibraryTab; actions: TabAction[] }) {
-  const { emptyTitle, emptyHint } = LIBRARY_TABS[tab];
+  const { emptyTitle, emptyHint, itemType } = LIBRARY_TABS[tab];
   return (
     <EmptyState illustration={<ShelfIllustration tab={tab} />} title={emptyTitle} hint={emptyHint}>
       {actions.map((action, index) => (
         <Button key={action.label} variant={index === 0 ? 'primary' : 'tinted'} {...action} />
       ))}
-      {tab === 'books' && <HiddenBooksButton />}
+      {tab === 'books' ? <HiddenBooksButton /> : <RecentlyDeletedLink itemType={itemType} />}
+      <FirstSyncNote />
     </EmptyState>
   );
 }

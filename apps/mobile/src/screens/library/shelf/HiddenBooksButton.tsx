@@ -76,6 +76,6 @@ function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: spacing.sm },
+  button: { alignSelf: 'center', paddingHorizontal: spacing.sm },
   rows: { gap: spacing.sm },
 });

@@ -1,13 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
-import type { LibraryItem } from '../../../database/libraryRepository';
 import { getColumnCount, getMediaColumnCount, useCoverGrid } from '../../../hooks/useCoverGrid';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import type { TabAction } from '../useTabActions';
 import { EmptyShelf, NoMatches } from './EmptyShelf';
-import { ItemDialogSheet, type ItemDialog } from './ItemMenu';
+import { HiddenBooksButton } from './HiddenBooksButton';
+import { ItemDialogSheet, type ItemDialog } from './ItemDialogSheet';
 import { ShelfList, ShelfSkeleton } from './ShelfList';
 import { ShelfToolbar } from './ShelfToolbar';
 import type { ShelfState } from './useShelf';
@@ -18,7 +18,6 @@ export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabActio
   const { grid, onLayout } = useCoverGrid(tab === 'media' ? getMediaColumnCount : getColumnCount);
   const isGrid = usePreferencesStore((state) => state.libraryViewMode === 'grid');
   const [dialog, setDialog] = useState<ItemDialog | null>(null);
-  const openMenu = useCallback((item: LibraryItem) => setDialog({ name: 'menu', item }), []);
 
   function renderContent() {
     if (shelf.error) {
@@ -32,9 +31,15 @@ export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabActio
     if (!items || (isGrid && grid.coverWidth === 0))
       return <ShelfSkeleton grid={isGrid ? grid : null} />;
     // A new key returns the list to its top.
-    const listKey = [tab, collectionId, shelf.sortOrder].join();
+    const listKey = [tab, collectionId, shelf.sortOrder, isGrid].join();
     return (
-      <ShelfList key={listKey} items={items} grid={isGrid ? grid : null} onOpenMenu={openMenu} />
+      <ShelfList
+        key={listKey}
+        items={items}
+        grid={isGrid ? grid : null}
+        footer={tab === 'books' ? <HiddenBooksButton /> : null}
+        onOpenDialog={setDialog}
+      />
     );
   }
 

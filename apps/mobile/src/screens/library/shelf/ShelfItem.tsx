@@ -5,6 +5,7 @@ import { UploadButton } from '../imports/UploadButton';
 import { UploadStatusLabel } from '../imports/UploadStatusLabel';
 import { MediaCard } from '../media/MediaCard';
 import { describeItem } from './describeItem';
+import type { ItemDialog } from './ItemDialogSheet';
 import { ItemRow } from './ItemRow';
 import { ItemTile } from './ItemTile';
 
@@ -12,20 +13,35 @@ interface ShelfItemProps {
   item: LibraryItem;
   /** The width of a grid tile, or `null` for a list row. */
   tileWidth: number | null;
-  onOpenMenu: (item: LibraryItem) => void;
+  onOpenDialog: (dialog: ItemDialog) => void;
 }
 
-export const ShelfItem = memo(function ShelfItem({ item, tileWidth, onOpenMenu }: ShelfItemProps) {
-  const openMenu = () => onOpenMenu(item);
+export const ShelfItem = memo(function ShelfItem({
+  item,
+  tileWidth,
+  onOpenDialog,
+}: ShelfItemProps) {
+  const openMenu = () => onOpenDialog({ name: 'menu', item });
+  const showFailure = () => onOpenDialog({ name: 'uploadFailure', item });
   if (item.type === 'media') {
     const layout = tileWidth === null ? 'row' : 'tile';
     // The key keeps a recycled cell from showing the previous item's player.
-    return <MediaCard key={item.id} item={item} layout={layout} onOpenMenu={openMenu} />;
+    return (
+      <MediaCard
+        key={item.id}
+        item={item}
+        layout={layout}
+        onOpenMenu={openMenu}
+        onShowUploadFailure={showFailure}
+      />
+    );
   }
 
   const isHandout = item.type === 'handout';
   const uploadStatus = isHandout && <UploadStatusLabel item={item} />;
-  const uploadButton = isHandout && <UploadButton item={item} hasLabel={tileWidth !== null} />;
+  const uploadButton = isHandout && (
+    <UploadButton item={item} hasLabel={tileWidth !== null} onShowFailure={showFailure} />
+  );
   if (tileWidth === null) {
     return (
       <ItemRow item={item} footer={uploadStatus} accessory={uploadButton} onOpenMenu={openMenu} />

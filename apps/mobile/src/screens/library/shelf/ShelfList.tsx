@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COVER_ASPECT_RATIO } from '../../../components/Cover';
@@ -7,22 +8,23 @@ import type { LibraryItem } from '../../../database/libraryRepository';
 import type { CoverGrid } from '../../../hooks/useCoverGrid';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
+import type { ItemDialog } from './ItemDialogSheet';
 import { ShelfItem } from './ShelfItem';
 
 interface ShelfListProps {
   items: LibraryItem[];
   /** `null` shows a list. */
   grid: CoverGrid | null;
-  onOpenMenu: (item: LibraryItem) => void;
+  footer: ReactElement | null;
+  onOpenDialog: (dialog: ItemDialog) => void;
 }
 
-export function ShelfList({ items, grid, onOpenMenu }: ShelfListProps) {
+export function ShelfList({ items, grid, footer, onOpenDialog }: ShelfListProps) {
   const { screenPadding } = useLayout();
   const cellPadding = (grid?.gap ?? 0) / 2;
   const cellStyle = { paddingHorizontal: cellPadding, paddingBottom: grid ? 20 : spacing.sm };
   return (
     <FlashList
-      key={grid?.columnCount}
       data={items}
       numColumns={grid?.columnCount ?? 1}
       keyExtractor={(item) => item.id}
@@ -34,9 +36,10 @@ export function ShelfList({ items, grid, onOpenMenu }: ShelfListProps) {
         paddingHorizontal: screenPadding - cellPadding,
         paddingVertical: spacing.xs,
       }}
+      ListFooterComponent={footer}
       renderItem={({ item }) => (
         <View style={cellStyle}>
-          <ShelfItem item={item} tileWidth={grid?.coverWidth ?? null} onOpenMenu={onOpenMenu} />
+          <ShelfItem item={item} tileWidth={grid?.coverWidth ?? null} onOpenDialog={onOpenDialog} />
         </View>
       )}
     />

@@ -13,7 +13,6 @@ import { formatCount } from '../../../utils/format';
 import { CollectionChips } from '../collections/CollectionChips';
 import { CollectionsManagerSheet } from '../collections/CollectionsManagerSheet';
 import { BackupButton } from './BackupButton';
-import { HiddenBooksButton } from './HiddenBooksButton';
 import { SortButton } from './SortButton';
 
 interface ShelfToolbarProps {
@@ -31,11 +30,12 @@ export function ShelfToolbar({
   collectionId,
   onSelectCollection,
 }: ShelfToolbarProps) {
-  const { isCompact, screenPadding } = useLayout();
+  const { isWide, hasLargeText, screenPadding } = useLayout();
   const [isManaging, setIsManaging] = useState(false);
   const hasCollections = tab !== 'media';
-  // On a phone, chips would push the labelled button out of view.
-  const isManageButtonPinned = isCompact && collections.length > 0;
+  // In a narrow window, chips or large text would push the labelled button out of view.
+  const isManageButtonPinned =
+    hasCollections && !isWide && (collections.length > 0 || hasLargeText);
   const manageProps = {
     label: 'Manage collections',
     icon: 'albums-outline',
@@ -61,7 +61,6 @@ export function ShelfToolbar({
           {hasCollections && !isManageButtonPinned && (
             <Button variant="link" style={styles.link} {...manageProps} />
           )}
-          {tab === 'books' && <HiddenBooksButton />}
         </ChipRow>
       </View>
       {isManageButtonPinned && <IconButton color="primary" {...manageProps} />}

@@ -47,7 +47,7 @@ function DeviceRow({
       leading={<IconTile icon="tablet-portrait-outline" tone={isCurrent ? 'success' : 'primary'} />}
       footer={
         <Text variant="caption" color="mutedText">
-          Since {dayjs(createdAt).format('D MMM YYYY, H:mm')}
+          Signed in {dayjs(createdAt).format('D MMM YYYY, H:mm')}
         </Text>
       }
       trailingAction={

@@ -1,10 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Icon } from '../../../components/Icon';
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { SkeletonRows } from '../../../components/Skeleton';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import {
@@ -14,7 +12,10 @@ import {
 } from '../../../services/accountData/storageUsage';
 import { confirmAction, showToast } from '../../../stores/overlayStore';
 import { formatBytes } from '../../../utils/format';
+import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
+
+const CAPTION = 'On this device';
 
 export function DeviceStorage() {
   const account = useAccount();
@@ -49,12 +50,12 @@ export function DeviceStorage() {
     await refetch();
   });
 
-  if (error) return <ErrorBanner error={error} />;
-  if (!data) return <SkeletonRows rowCount={3} />;
+  if (error || !data)
+    return <StoragePlaceholder caption={CAPTION} error={error} onRetry={refetch} />;
 
   const removeIcon = <Icon name="trash-outline" size={20} color="mutedText" />;
   return (
-    <SettingsGroup caption="On this device">
+    <SettingsGroup caption={CAPTION}>
       <UsageSummary
         label="Device space used"
         usedBytes={data.usedBytes}

@@ -3,12 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { SkeletonRows } from '../../../components/Skeleton';
 import { useAccount } from '../../../hooks/useAccount';
 import { useRootNavigation, type LibraryTab } from '../../../navigation/routes';
 import { fetchServerStorage } from '../../../services/accountData/storageUsage';
 import { formatBytes } from '../../../utils/format';
-import { getUserMessage } from '../../../utils/userError';
+import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
 
 const CAPTION = 'On the school server';
@@ -23,20 +22,8 @@ export function ServerStorage() {
   const openLibrary = (tab: LibraryTab) =>
     navigation.popTo('Tabs', { screen: 'Library', params: { tab } });
 
-  if (error) {
-    return (
-      <SettingsGroup caption={CAPTION}>
-        <SettingsRow
-          icon="refresh"
-          label="Retry"
-          description={getUserMessage(error)}
-          trailing={null}
-          onPress={() => void refetch()}
-        />
-      </SettingsGroup>
-    );
-  }
-  if (!data) return <SkeletonRows rowCount={3} />;
+  if (error || !data)
+    return <StoragePlaceholder caption={CAPTION} error={error} onRetry={refetch} />;
 
   const { usedBytes, handoutBytes, mediaBytes } = data;
   return (

@@ -1,25 +1,26 @@
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { NameSheet } from '../../../components/NameSheet';
 import type { LibraryItem } from '../../../database/libraryRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { showErrorToast, useAction } from '../../../hooks/useAction';
 import { deleteItem, renameItem, restoreItem } from '../../../services/libraryItems';
 import { showToast } from '../../../stores/overlayStore';
+import { titleField } from '../../../utils/libraryFields';
 import { useExportMenuItems } from '../../export/useExportMenuItems';
 import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
-import { titleField } from '../../../utils/libraryFields';
-import { NameSheet } from '../forms/NameSheet';
+import { UploadFailureSheet } from '../imports/UploadFailureSheet';
 import { useUploadAction } from '../imports/useUploadStatus';
 import { describeItem } from './describeItem';
 import { useDownloadMenuItems } from './useDownloadMenuItems';
 
-export type ItemDialog = { name: 'menu' | 'rename' | 'move'; item: LibraryItem };
+export type ItemDialog = { name: 'menu' | 'rename' | 'move' | 'uploadFailure'; item: LibraryItem };
 
 interface ItemDialogProps {
   dialog: ItemDialog;
   onChange: (dialog: ItemDialog | null) => void;
 }
 
-/** An item's menu, or the sheet that one of its entries opened. */
+/** An item's menu or sheet. It is mounted outside the list, which recycles and unmounts its cells. */
 export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
   const account = useAccount();
   const { name, item } = dialog;
@@ -38,6 +39,9 @@ export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
   }
   if (name === 'move' && item.type !== 'media') {
     return <MoveToCollectionSheet item={item} onClose={closeDialog} />;
+  }
+  if (name === 'uploadFailure' && (item.type === 'handout' || item.type === 'media')) {
+    return <UploadFailureSheet item={item} onClose={closeDialog} />;
   }
   return <ItemMenu dialog={dialog} onChange={onChange} />;
 }

@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
-import { FormTextField } from '../../../components/FormTextField';
-import { Sheet } from '../../../components/Sheet';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { getUserMessage } from '../../../utils/userError';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
+import { Sheet } from './Sheet';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { getUserMessage } from '../utils/userError';
 
 interface NameSheetProps {
   title: string;
+  subtitle?: string;
   label: string;
   field: z.ZodString;
   initialName?: string;
@@ -19,9 +20,10 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** A form with one line of text: an item's title or a collection's name. */
+/** A form with one line of text: a title, or the name of a collection or a person. */
 export function NameSheet({
   title,
+  subtitle,
   label,
   field,
   initialName = '',
@@ -39,7 +41,7 @@ export function NameSheet({
   );
 
   return (
-    <Sheet title={title} onClose={requestClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={requestClose}>
       <FormTextField
         autoFocus
         selectTextOnFocus

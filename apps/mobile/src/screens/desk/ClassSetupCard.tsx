@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { useProfile } from '../../hooks/useAccount';
+import { useClasses } from '../../hooks/useClassroom';
+import { useRootNavigation } from '../../navigation/routes';
+import { createStyles, radii, spacing } from '../../theme';
+import { ClassFormSheet } from '../classroom/ClassFormSheet';
+import { JoinClassSheet } from '../classroom/join/JoinClassSheet';
+import { SetupCard } from './SetupCard';
+
+const STEPS = {
+  teacher: {
+    title: 'Bring your students in',
+    hint: 'Name your class and show them its code. Then you can send messages and set homework.',
+    label: 'New class',
+    FormSheet: ClassFormSheet,
+  },
+  student: {
+    title: 'Got a class code?',
+    hint: 'Enter the code from your teacher to get messages and homework here.',
+    label: 'Join class',
+    FormSheet: JoinClassSheet,
+  },
+};
+
+/** Shown while the user has no class. Its sheet outlives the card, which a new class removes. */
+export function ClassSetupCard() {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const { title, hint, label, FormSheet } = STEPS[useProfile().role];
+  const hasNoClass = useClasses().data?.length === 0;
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const illustration = (
+    <View style={styles.disc}>
+      <Icon name="people" size={60} color="watch" />
+    </View>
+  );
+  return (
+    <>
+      {hasNoClass && (
+        <SetupCard title={title} hint={hint} tone="watch" illustration={illustration}>
+          <Button label={label} icon="add" onPress={() => setIsFormOpen(true)} />
+        </SetupCard>
+      )}
+      {isFormOpen && (
+        <FormSheet
+          onSaved={(classId) =>
+            navigation.navigate('Tabs', { screen: 'Classroom', params: { classId } })
+          }
+          onClose={() => setIsFormOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  disc: {
+    width: 120,
+    height: 120,
+    marginHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+}));
