@@ -1,7 +1,12 @@
 import { createAccount, expect, test } from '../support';
 import { openBackupSheet, syncLibrary } from '../support/backup';
 import { importMedia, SAMPLE_PATHS } from '../support/imports';
-import { chooseItemOption, createNotebook, openLibraryTab } from '../support/library';
+import {
+  chooseItemOption,
+  createNotebook,
+  ITEM_LIST_STATEMENT,
+  openLibraryTab,
+} from '../support/library';
 
 const LONG_TITLE = 'Everything we found out about volcanoes on our trip to Etna';
 
@@ -14,7 +19,9 @@ test('backup and Recently deleted', async ({ device, page, capture }) => {
   await openLibraryTab(page, 'Notebooks');
   for (const title of ['Fractions', 'Spelling', LONG_TITLE]) await createNotebook(page, title);
   await syncLibrary(page);
-  await capture('backup-indicator');
+  await openBackupSheet(page);
+  await capture('backup-complete');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await device.goOffline();
   for (const title of ['Spelling', LONG_TITLE]) await chooseItemOption(page, title, 'Delete');
@@ -28,4 +35,17 @@ test('backup and Recently deleted', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'Delete for good', exact: true }).click();
   await expect(page.getByText('Nothing deleted')).toBeVisible();
   await capture('recently-deleted-empty');
+});
+
+test('Recently deleted while loading and failing', async ({ device, page, capture }) => {
+  await device.signIn(await createAccount('student'));
+  await device.openTab('Profile');
+  await expect(page.getByText('Everything is backed up')).toBeVisible();
+  await device.holdStatements(ITEM_LIST_STATEMENT);
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await capture('recently-deleted-loading');
+
+  await device.failStatements(ITEM_LIST_STATEMENT);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('recently-deleted-error');
 });

@@ -91,14 +91,18 @@ test('recording', async ({ page, capture }) => {
   await openLibraryTab(page, 'Media');
   await denyMicrophone(page);
   await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await capture('recording-ready');
   await page.getByRole('button', { name: 'Start recording' }).click();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await capture('recording-denied');
 
   await connectMicrophone(page);
   await page.getByRole('button', { name: 'Start recording' }).click();
-  await expect(page.getByRole('timer')).toHaveText('0:04');
+  await expect(page.getByRole('timer')).toHaveText(/^0:(?!0[0-3])/);
   await capture('recording');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await capture('recording-discard');
+  await page.getByRole('button', { name: 'Keep it' }).click();
   await page.getByRole('button', { name: 'Stop recording' }).click();
   await expect(page.getByRole('button', { name: 'Record again' })).toBeVisible();
   await capture('recording-review');

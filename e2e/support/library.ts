@@ -7,6 +7,10 @@ interface NotebookOptions {
   pageCount?: number;
 }
 
+/** Matches the SQL that lists the items of a shelf, of the Desk or of Recently deleted. */
+export const ITEM_LIST_STATEMENT =
+  /from "library_items" inner join .* "reading_positions".* order by/;
+
 export async function openLibraryTab(page: Page, name: LibraryTabName): Promise<void> {
   await page.getByRole('tab', { name: 'Library' }).click();
   await page.getByRole('tab', { name, exact: true }).click();
