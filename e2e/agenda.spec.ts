@@ -77,7 +77,7 @@ test('withdrawn homework leaves the agenda', async ({ device, page }) => {
   await getButton(page, 'Withdraw').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
 
-  await expect(page.getByText('No longer here')).toBeVisible();
+  await expect(page.getByText('The next seven days are clear')).toBeVisible();
 });
 
 for (const timezoneId of ['Europe/Rome', 'America/Los_Angeles', 'Pacific/Auckland']) {

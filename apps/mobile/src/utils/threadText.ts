@@ -33,7 +33,7 @@ export function getBubbleText({
   submission?: Schemas['Submission'] | null;
 }): string {
   if (!submission) return text;
-  return `${kind === 'return' ? 'Returned' : 'Handed in'}: ${submission.homeworkTitle}\n${text}`.trim();
+  return `${kind === 'return' ? 'Returned' : 'Handed in'}: ${submission.homeworkTitle}\n\n${text}`.trim();
 }
 
 /** One line about a thread's newest message, which names the sender unless the thread does. */

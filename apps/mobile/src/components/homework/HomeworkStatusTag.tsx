@@ -7,7 +7,7 @@ import { Tag } from '../Tag';
 const TAGS = {
   overdue: { tone: 'error', label: 'Overdue' },
   done: { tone: 'success', label: 'Done' },
-  pending: { tone: 'warning', label: 'To send' },
+  pending: { tone: 'warning', label: 'Sending' },
   refused: { tone: 'error', label: 'Not sent' },
   handedIn: { tone: 'success', label: 'Handed in' },
   returned: { tone: 'watch', label: 'Returned' },

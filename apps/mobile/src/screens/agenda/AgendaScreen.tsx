@@ -72,7 +72,12 @@ export function AgendaScreen() {
         {isWide && (
           <View style={styles.mainPane}>
             {messageId ? (
-              <MessageDetailPane key={messageId} messageId={messageId} hasBackButton={false} />
+              <MessageDetailPane
+                key={messageId}
+                messageId={messageId}
+                hasBackButton={false}
+                onWithdrawn={() => setMessageId(undefined)}
+              />
             ) : (
               <UpcomingPane
                 selectedDate={selectedDate}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -56,8 +57,13 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
         placeholder="Optional"
         value={comment}
         error={error}
+        style={styles.comment}
         onChangeText={setComment}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  comment: { minHeight: 96 },
+});

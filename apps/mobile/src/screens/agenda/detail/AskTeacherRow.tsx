@@ -14,7 +14,7 @@ export function AskTeacherRow({ classId }: { classId: string }) {
   return (
     <ListRow
       title="Ask your teacher"
-      subtitle={`Only ${thread.title} sees it`}
+      subtitle="In a private message"
       leading={<Avatar name={thread.title} />}
       trailing={<Icon name="chevron-forward" size={18} color="mutedText" />}
       onPress={() => openThread(thread.id)}

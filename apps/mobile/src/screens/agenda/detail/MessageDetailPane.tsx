@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '../../../components/attachments/AttachmentList';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { FormScrollView } from '../../../components/FormScrollView';
@@ -10,7 +8,6 @@ import { IconButton } from '../../../components/IconButton';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
-import { Text } from '../../../components/Text';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { useProfile } from '../../../hooks/useAccount';
 import { useAgendaEntry } from '../../../hooks/useAgenda';
@@ -22,17 +19,22 @@ import { isHomeworkDone, isHomeworkMessage } from '../../../utils/homeworkStatus
 import { getAudienceLabel } from '../../../utils/threadText';
 import { StudentWork } from '../../submissions/StudentWork';
 import { AskTeacherRow } from './AskTeacherRow';
+import { MessageDetail } from './MessageDetail';
 import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
 
+interface MessageDetailPaneProps {
+  messageId: string;
+  hasBackButton: boolean;
+  onWithdrawn: () => void;
+}
+
 export function MessageDetailPane({
   messageId,
   hasBackButton,
-}: {
-  messageId: string;
-  hasBackButton: boolean;
-}) {
+  onWithdrawn,
+}: MessageDetailPaneProps) {
   const openThread = useOpenThread();
   const { data: entry, error, refetch } = useAgendaEntry(messageId);
 
@@ -74,35 +76,22 @@ export function MessageDetailPane({
         />
       </StackHeader>
       <FormScrollView>
-        <EntryBody entry={entry} />
+        <EntryBody entry={entry} onWithdrawn={onWithdrawn} />
       </FormScrollView>
     </>
   );
 }
 
-function EntryBody({ entry: { message, thread } }: { entry: AgendaEntry }) {
-  const openThread = useOpenThread();
+function EntryBody({ entry, onWithdrawn }: { entry: AgendaEntry; onWithdrawn: () => void }) {
+  const { message, thread } = entry;
   const isTeacher = useProfile().role === 'teacher';
-  if (!isHomeworkMessage(message)) {
-    return (
-      <>
-        {message.text !== '' && <Text selectable>{message.text}</Text>}
-        {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
-        {thread.canSend && (
-          <Button
-            label="Reply"
-            icon="arrow-undo"
-            variant="tinted"
-            onPress={() => openThread(thread.id)}
-          />
-        )}
-      </>
-    );
-  }
+  if (!isHomeworkMessage(message)) return <MessageDetail entry={entry} />;
   return (
     <>
       <HomeworkContent message={message} isArchived={thread.archived} variant="page" />
-      {isTeacher && <TeacherActions message={message} isArchived={thread.archived} />}
+      {isTeacher && (
+        <TeacherActions message={message} isArchived={thread.archived} onWithdrawn={onWithdrawn} />
+      )}
       {isTeacher && <StudentProgressList message={message} />}
       {!isTeacher && <StudentWork message={message} isArchived={thread.archived} />}
       {!isTeacher && (

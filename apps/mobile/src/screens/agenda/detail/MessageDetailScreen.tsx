@@ -2,10 +2,14 @@ import { Screen } from '../../../components/Screen';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { MessageDetailPane } from './MessageDetailPane';
 
-export function MessageDetailScreen({ route }: RootScreenProps<'MessageDetail'>) {
+export function MessageDetailScreen({ route, navigation }: RootScreenProps<'MessageDetail'>) {
   return (
     <Screen>
-      <MessageDetailPane messageId={route.params.messageId} hasBackButton />
+      <MessageDetailPane
+        messageId={route.params.messageId}
+        hasBackButton
+        onWithdrawn={() => navigation.isFocused() && navigation.goBack()}
+      />
     </Screen>
   );
 }

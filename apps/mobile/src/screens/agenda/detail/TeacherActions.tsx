@@ -5,19 +5,19 @@ import { Chip } from '../../../components/Chip';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { removeMessage } from '../../../services/messages/moderation';
-import { confirmAction } from '../../../stores/overlayStore';
+import { confirmAction, showToast } from '../../../stores/overlayStore';
 import { spacing } from '../../../theme';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
 import { CopyHomeworkSheet } from './CopyHomeworkSheet';
 import { EditHomeworkSheet } from './EditHomeworkSheet';
 
-export function TeacherActions({
-  message,
-  isArchived,
-}: {
+interface TeacherActionsProps {
   message: HomeworkMessage;
   isArchived: boolean;
-}) {
+  onWithdrawn: () => void;
+}
+
+export function TeacherActions({ message, isArchived, onWithdrawn }: TeacherActionsProps) {
   const account = useAccount();
   const [openSheet, setOpenSheet] = useState<'edit' | 'copy' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -28,14 +28,22 @@ export function TeacherActions({
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });
-    if (isConfirmed) await removeMessage(account, message.id);
+    if (!isConfirmed) return;
+    await removeMessage(account, message.id);
+    showToast({ message: `“${message.homework.title}” was withdrawn` });
+    onWithdrawn();
   });
   return (
     <View style={styles.actions}>
       {!isArchived && (
         <Chip label="Edit" icon="create-outline" onPress={() => setOpenSheet('edit')} />
       )}
-      <Chip label="Copy to classes" icon="copy-outline" onPress={() => setOpenSheet('copy')} />
+      <Chip
+        label="Copy"
+        aria-label="Copy to classes"
+        icon="copy-outline"
+        onPress={() => setOpenSheet('copy')}
+      />
       {!isArchived && (
         <Chip
           label="Withdraw"

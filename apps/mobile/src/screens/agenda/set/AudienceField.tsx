@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/ChipRow';
 import { FieldError } from '../../../components/FieldError';
 import { Text } from '../../../components/Text';
 import type { Thread } from '../../../database/threadRepository';
+import { compareNames } from '../../../utils/compare';
 import { getThreadTitle } from '../../../utils/threadText';
 
 const AUDIENCE_ORDER = ['class', 'group', 'student'];
@@ -23,7 +24,8 @@ export function AudienceField({ threads, value, error, onChange }: AudienceField
     .filter(({ classId }) => classId === value?.classId)
     .sort(
       (first, second) =>
-        AUDIENCE_ORDER.indexOf(first.audienceType) - AUDIENCE_ORDER.indexOf(second.audienceType),
+        AUDIENCE_ORDER.indexOf(first.audienceType) - AUDIENCE_ORDER.indexOf(second.audienceType) ||
+        compareNames(first.title, second.title),
     );
   return (
     <View>
@@ -48,6 +50,7 @@ export function AudienceField({ threads, value, error, onChange }: AudienceField
             <Chip
               key={thread.id}
               label={getThreadTitle(thread)}
+              icon={thread.audienceType === 'group' ? 'people' : undefined}
               isSelected={thread.id === value.id}
               onPress={() => onChange(thread)}
             />

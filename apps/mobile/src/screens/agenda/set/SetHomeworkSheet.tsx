@@ -1,6 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -38,10 +37,15 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
   const { values, update, threads, send, ...form } = useSetHomeworkForm(props);
   const [isPicking, setIsPicking] = useState(false);
   if (threads?.length === 0) return <NoClassSheet onClose={onClose} />;
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPicking(true);
+  if (isPicking) {
+    return (
+      <AttachmentPicker
+        attachments={values.attachments}
+        maxCount={LIMITS.messageMaxAttachments - (openPage ? 1 : 0)}
+        onChange={(attachments) => update({ attachments })}
+        onClose={() => setIsPicking(false)}
+      />
+    );
   }
 
   const footer = (
@@ -56,57 +60,47 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
     </>
   );
   return (
-    <>
-      <Sheet
-        title="Set homework"
-        subtitle={openPage && 'Students open these pages in their own copy.'}
-        footer={footer}
-        onClose={form.closeWithGuard}
-      >
-        <AudienceField
-          threads={threads ?? []}
-          value={form.thread}
-          error={form.audienceError}
-          onChange={({ id }) => update({ threadId: id })}
-        />
-        {openPage && (
-          <PageRangeFields
-            values={values.pageRange}
-            onChange={(pageRange) => update({ pageRange })}
-          />
-        )}
-        <HomeworkFields
-          values={values.homework}
-          errors={form.homeworkErrors}
-          onChange={(homework) => update({ homework })}
-        />
-        <TextField
-          multiline
-          label="Instructions"
-          placeholder="Optional"
-          value={values.text}
-          error={form.textError}
-          onChangeText={(text) => update({ text })}
-        />
-        <DraftAttachmentList
-          attachments={values.attachments}
-          onChange={(attachments) => update({ attachments })}
-        />
-        <Button
-          label={openPage ? 'Attach a worksheet' : 'Attach pages or a worksheet'}
-          icon="attach"
-          variant="tinted"
-          onPress={openPicker}
-        />
-      </Sheet>
-      {isPicking && (
-        <AttachmentPicker
-          attachments={values.attachments}
-          maxCount={LIMITS.messageMaxAttachments - (openPage ? 1 : 0)}
-          onChange={(attachments) => update({ attachments })}
-          onClose={() => setIsPicking(false)}
+    <Sheet
+      title="Set homework"
+      subtitle={openPage && 'Students open these pages in their own copy.'}
+      footer={footer}
+      onClose={form.closeWithGuard}
+    >
+      <AudienceField
+        threads={threads ?? []}
+        value={form.thread}
+        error={form.audienceError}
+        onChange={({ id }) => update({ threadId: id })}
+      />
+      {openPage && (
+        <PageRangeFields
+          values={values.pageRange}
+          onChange={(pageRange) => update({ pageRange })}
         />
       )}
-    </>
+      <HomeworkFields
+        values={values.homework}
+        errors={form.homeworkErrors}
+        onChange={(homework) => update({ homework })}
+      />
+      <TextField
+        multiline
+        label="Instructions"
+        placeholder="Optional"
+        value={values.text}
+        error={form.textError}
+        onChangeText={(text) => update({ text })}
+      />
+      <DraftAttachmentList
+        attachments={values.attachments}
+        onChange={(attachments) => update({ attachments })}
+      />
+      <Button
+        label={openPage ? 'Attach a worksheet' : 'Attach pages or a worksheet'}
+        icon="attach"
+        variant="tinted"
+        onPress={() => setIsPicking(true)}
+      />
+    </Sheet>
   );
 }

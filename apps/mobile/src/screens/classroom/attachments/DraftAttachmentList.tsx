@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
   card: {
     flexGrow: 1,
     flexBasis: 280,
-    maxWidth: 400,
+    maxWidth: 480,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },

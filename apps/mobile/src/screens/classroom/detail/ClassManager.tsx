@@ -9,20 +9,21 @@ import { useLayout } from '../../../hooks/useLayout';
 import { createStyles, spacing } from '../../../theme';
 import { JoinCodeCard } from '../join/JoinCodeCard';
 import { OfflineBanner } from '../OfflineBanner';
+import { useSidePaneWidth } from '../useSidePaneWidth';
 import { ClassSettings } from './ClassSettings';
 import { GroupList } from './GroupList';
 import { Roster } from './Roster';
-
-const SETTINGS_PANE_WIDTH = 420;
 
 type Section = 'students' | 'groups' | 'settings';
 
 /** The teacher's view of a class. A wide window shows the settings beside the lists. */
 export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
   const styles = useStyles();
-  const { isWide, screenPadding } = useLayout();
+  const { screenPadding } = useLayout();
+  const sidePaneWidth = useSidePaneWidth();
+  const isSplit = sidePaneWidth !== null;
   const [chosenSection, setChosenSection] = useState<Section>('students');
-  const section = isWide && chosenSection === 'settings' ? 'students' : chosenSection;
+  const section = isSplit && chosenSection === 'settings' ? 'students' : chosenSection;
 
   function renderChip(value: Section, label: string) {
     return (
@@ -32,8 +33,8 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
 
   return (
     <View style={styles.panes}>
-      {isWide && (
-        <View style={styles.settingsPane}>
+      {isSplit && (
+        <View style={[styles.settingsPane, { width: sidePaneWidth }]}>
           <ScrollView contentContainerStyle={styles.settingsContent}>
             <ClassStatus classRoom={classRoom} />
             <ClassSettings classRoom={classRoom} />
@@ -41,7 +42,7 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
         </View>
       )}
       <View style={styles.listPane}>
-        {!isWide && (
+        {!isSplit && (
           <View style={[styles.status, { paddingHorizontal: screenPadding }]}>
             <ClassStatus classRoom={classRoom} />
           </View>
@@ -49,7 +50,7 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
         <ChipRow horizontalPadding={screenPadding}>
           {renderChip('students', `Students · ${classRoom.students.length}`)}
           {renderChip('groups', `Groups · ${classRoom.groups.length}`)}
-          {!isWide && renderChip('settings', 'Settings')}
+          {!isSplit && renderChip('settings', 'Settings')}
         </ChipRow>
         {section === 'students' && <Roster classRoom={classRoom} />}
         {section === 'groups' && <GroupList classRoom={classRoom} />}
@@ -84,7 +85,7 @@ function ClassStatus({ classRoom }: { classRoom: ClassRoom }) {
 
 const useStyles = createStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  settingsPane: { width: SETTINGS_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
+  settingsPane: { borderRightWidth: 1, borderColor: colors.border },
   settingsContent: { gap: spacing.md, padding: spacing.lg },
   settingsSection: { gap: spacing.md, paddingBottom: spacing.lg },
   listPane: { flex: 1, gap: spacing.sm, paddingTop: spacing.md },

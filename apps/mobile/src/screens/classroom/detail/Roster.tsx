@@ -4,24 +4,22 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import type { ClassRoom } from '../../../database/classRepository';
 import { useLayout } from '../../../hooks/useLayout';
-import { useRootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import { createTextMatcher } from '../../../utils/searchText';
 import { ClassroomIllustration } from '../ClassroomIllustration';
+import { ShowJoinCodeButton } from '../join/ShowJoinCodeButton';
 import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
 import { RemovedStudents } from './RemovedStudents';
 import { ResetCodeSheet } from './ResetCodeSheet';
 import { StudentMenu } from './StudentMenu';
 
 export function Roster({ classRoom }: { classRoom: ClassRoom }) {
-  const navigation = useRootNavigation();
   const { screenPadding } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [menuStudent, setMenuStudent] = useState<Schemas['ClassStudent'] | null>(null);
@@ -36,11 +34,7 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
         title="No students yet"
         hint="Students appear here as soon as they type or scan the join code."
       >
-        <Button
-          label="Show join code"
-          icon="qr-code-outline"
-          onPress={() => navigation.navigate('JoinCode', { classId })}
-        />
+        <ShowJoinCodeButton classId={classId} />
       </EmptyState>
     );
   }

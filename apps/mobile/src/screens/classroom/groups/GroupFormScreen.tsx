@@ -19,10 +19,9 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { createStyles, spacing } from '../../../theme';
 import { MissingClassScreen } from '../MissingClassScreen';
 import { OfflineBanner } from '../OfflineBanner';
+import { useSidePaneWidth } from '../useSidePaneWidth';
 import { StudentSelector } from './StudentSelector';
 import { useGroupForm, type GroupValues } from './useGroupForm';
-
-const FIELDS_PANE_WIDTH = 420;
 
 export function GroupFormScreen({ route }: RootScreenProps<'GroupForm'>) {
   const { classId, groupId } = route.params;
@@ -43,7 +42,9 @@ function listMembersFirst({ students }: ClassRoom, group: Schemas['Group'] | und
 
 function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas['Group'] }) {
   const styles = useStyles();
-  const { isWide, screenPadding } = useLayout();
+  const { screenPadding } = useLayout();
+  const sidePaneWidth = useSidePaneWidth();
+  const isSplit = sidePaneWidth !== null;
   const { control, error, isPending, submitForm, confirmDeletion } = useGroupForm(classRoom, group);
   const { field: selection, fieldState } = useController({ control, name: 'studentIds' });
   return (
@@ -61,8 +62,8 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
           )}
         </StackHeader>
         <View style={styles.panes}>
-          {isWide && (
-            <View style={styles.fieldsPane}>
+          {isSplit && (
+            <View style={[styles.fieldsPane, { width: sidePaneWidth }]}>
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
                 <GroupFields control={control} />
               </ScrollView>
@@ -72,7 +73,7 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
             <StudentSelector
               students={listMembersFirst(classRoom, group)}
               selectedIds={selection.value}
-              header={!isWide && <GroupFields control={control} />}
+              header={!isSplit && <GroupFields control={control} />}
               onChange={selection.onChange}
             />
           </View>
@@ -81,7 +82,7 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
           {error ? <ErrorBanner error={error} /> : <OfflineBanner />}
           <FieldError message={fieldState.error?.message} />
           <View style={styles.footerRow}>
-            <Text color="mutedText" aria-live="polite" style={styles.fill}>
+            <Text color="mutedText" aria-live="polite">
               {selection.value.length} of {classRoom.students.length} selected
             </Text>
             <Button
@@ -125,7 +126,7 @@ function GroupFields({ control }: { control: Control<GroupValues> }) {
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  fieldsPane: { width: FIELDS_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
+  fieldsPane: { borderRightWidth: 1, borderColor: colors.border },
   fields: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   note: { minHeight: 88, maxHeight: 160 },
   footer: {
@@ -134,5 +135,11 @@ const useStyles = createStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  footerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footerRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 }));

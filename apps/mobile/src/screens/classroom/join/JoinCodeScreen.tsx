@@ -41,6 +41,7 @@ export function JoinCodeScreen({ route, navigation }: RootScreenProps<'JoinCode'
       ) : (
         <EmptyState
           icon="lock-closed-outline"
+          tone="warning"
           title="Joining is closed"
           hint={`Nobody can join ${classRoom.name}, even with the code.`}
         >

@@ -6,13 +6,15 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
 import { useProfile } from '../../../hooks/useAccount';
+import { useLayout } from '../../../hooks/useLayout';
 import { useRootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import { JoinCodeCard } from '../join/JoinCodeCard';
+import { ShowJoinCodeButton } from '../join/ShowJoinCodeButton';
 import { KeptItemsRow } from '../kept/KeptItemsRow';
 import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
 import type { ClassEntry } from './classEntries';
-import { createThreadListItems, type ThreadListItem } from './threadListItems';
+import { createThreadListItems, type SectionName, type ThreadListItem } from './threadListItems';
 import { ThreadRow } from './ThreadRow';
 import { ThreadSectionHeader } from './ThreadSectionHeader';
 import { useUnsentMessages } from './useUnsentMessages';
@@ -32,6 +34,7 @@ export function ClassThreads({
 }: ClassThreadsProps) {
   const navigation = useRootNavigation();
   const { role } = useProfile();
+  const { hasLargeText } = useLayout();
   const unsentByThreadId = useUnsentMessages();
   const [searchText, setSearchText] = useState('');
   const items = useMemo(
@@ -42,6 +45,15 @@ export function ClassThreads({
   const canManage = role === 'teacher' && !isPast;
   // A row's highlight extends past the margin, so that its content lines up with the title.
   const inset = { paddingHorizontal: horizontalPadding - spacing.gap };
+
+  function renderSectionAction(section: SectionName, isEmpty: boolean) {
+    const classId = entry.id;
+    if (section === 'groups') {
+      const openForm = () => navigation.navigate('GroupForm', { classId });
+      return <Button label="New group" variant="link" onPress={openForm} />;
+    }
+    return isEmpty && <ShowJoinCodeButton classId={classId} variant="link" />;
+  }
 
   function renderItem({ item }: { item: ThreadListItem }) {
     if (item.type === 'thread') {
@@ -54,13 +66,7 @@ export function ClassThreads({
         />
       );
     }
-    const action = item.id === 'groups' && canManage && (
-      <Button
-        label="New group"
-        variant="link"
-        onPress={() => navigation.navigate('GroupForm', { classId: entry.id })}
-      />
-    );
+    const action = canManage && renderSectionAction(item.id, item.isEmpty);
     return <ThreadSectionHeader section={item.id} isEmpty={item.isEmpty} action={action} />;
   }
 
@@ -87,7 +93,8 @@ export function ClassThreads({
         ListFooterComponent={<KeptItemsRow style={styles.keptItems} />}
         ListEmptyComponent={<ListHint searchText={searchText} emptyText="No conversations." />}
       />
-      {canManage && classRoom && (
+      {/* With large text the card would leave the list no room. Manage class has it too. */}
+      {canManage && classRoom && !hasLargeText && (
         <View style={[styles.footer, { paddingHorizontal: horizontalPadding }]}>
           <JoinCodeCard classRoom={classRoom} />
         </View>

@@ -7,7 +7,10 @@ import type { SectionName } from './threadListItems';
 
 const SECTIONS: Record<SectionName, { title: string; emptyHint?: string }> = {
   groups: { title: 'Groups', emptyHint: 'Give some students their own messages and homework.' },
-  students: { title: 'Students', emptyHint: 'Nobody has joined yet. Show them the join code.' },
+  students: {
+    title: 'Students',
+    emptyHint: 'Nobody has joined yet. Students type or scan the code.',
+  },
   teacher: { title: 'Your teacher' },
   past: { title: 'Past conversations' },
 };
@@ -39,7 +42,12 @@ export function ThreadSectionHeader({ section, isEmpty, action }: ThreadSectionH
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gap },
-  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  title: { flexGrow: 1 },
   hint: { paddingBottom: spacing.sm },
 });

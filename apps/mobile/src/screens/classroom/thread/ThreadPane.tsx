@@ -13,6 +13,7 @@ import { KeptItemsRow } from '../kept/KeptItemsRow';
 import { describeRecipients } from './audienceText';
 import { Composer } from './composer/Composer';
 import { ReadOnlyNotice } from './composer/ReadOnlyNotice';
+import { useDraft } from './composer/useDraft';
 import { MessageList } from './messages/MessageList';
 import { ThreadHeader } from './ThreadHeader';
 import { useThreadContent, type ThreadContent } from './useThreadContent';
@@ -30,9 +31,18 @@ function LoadingMessages() {
   );
 }
 
+function EmptyThread({ thread }: Pick<ThreadContent, 'thread'>) {
+  const { role } = useProfile();
+  // The homework form would cut the illustration in half.
+  if (useDraft(thread.id).draft.isHomework && thread.canSend) return null;
+  const hint = thread.canSend
+    ? `Write the first one. ${describeRecipients(thread, role === 'teacher')} will see it.`
+    : 'Nothing has been sent here.';
+  return <EmptyState icon="chatbubbles-outline" title="No messages yet" hint={hint} />;
+}
+
 function ThreadBody({ content }: { content: ThreadContent }) {
   const { classroomSync } = useAccount();
-  const { role } = useProfile();
   const { error } = useClassroomSyncStatus();
   const { thread, syncCursor, messages, queueEntries } = content;
   if (syncCursor === null && queueEntries.length === 0) {
@@ -41,10 +51,7 @@ function ThreadBody({ content }: { content: ThreadContent }) {
     return <ErrorState title="The messages did not load" error={error} onRetry={retry} />;
   }
   if (messages.length + queueEntries.length > 0) return <MessageList content={content} />;
-  const hint = thread.canSend
-    ? `Write the first one. ${describeRecipients(thread, role === 'teacher')} will see it.`
-    : 'Nothing has been sent here.';
-  return <EmptyState icon="chatbubbles-outline" title="No messages yet" hint={hint} />;
+  return <EmptyThread thread={thread} />;
 }
 
 export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {

@@ -135,7 +135,7 @@ const useStyles = createStyles((colors) => ({
   wideComposer: { paddingHorizontal: spacing.md, paddingBottom: spacing.gap },
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.gap, padding: spacing.xs },
-  recipientsRow: { flexDirection: 'row', alignItems: 'center' },
+  recipientsRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   button: { width: 48, height: 48 },
   toggle: { minHeight: 48 },

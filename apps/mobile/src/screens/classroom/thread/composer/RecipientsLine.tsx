@@ -30,7 +30,8 @@ export function RecipientsLine({ thread }: { thread: Thread }) {
 
 const styles = StyleSheet.create({
   line: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
