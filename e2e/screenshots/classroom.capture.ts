@@ -1,12 +1,12 @@
 import { createAccount, expect, getSampleAccount, test, unwrap, VIEWPORTS } from '../support';
 import {
-  createClassWithStudents,
   getButton,
   getThreadRow,
   openClassroom,
   postMessage,
   submitJoinCode,
 } from '../support/classes';
+import { createLongNamedClass, LONG_STUDENT_NAME, LONG_TITLE } from '../support/longNames';
 
 test('teacher threads', async ({ createDevice, capture }) => {
   const device = await createDevice({ viewport: VIEWPORTS.landscape });
@@ -49,24 +49,49 @@ test('first class', async ({ device, page, capture }) => {
   await getButton(page, 'Create class').click();
   await expect(getThreadRow(page, 'Whole class')).toBeVisible();
   await capture('classroom-no-students');
+
+  await getButton(page, 'Manage class').click();
+  await capture('class-roster-empty');
+  await page.getByRole('radio', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Students can join' }).click();
+  await getButton(page, /^Joining is closed/).click();
+  await capture('class-joining-closed');
+  await getButton(page, 'Close').click();
+  await page.getByRole('radio', { name: /^Groups/ }).click();
+  await device.goOffline();
+  await capture('class-groups-empty-offline');
+  await getButton(page, 'New group').click();
+  await getButton(page, 'Create group').click();
+  await capture('group-form-errors');
+});
+
+test('loading and failing', async ({ device, page, capture }) => {
+  await device.holdRequests(/\/threads$/);
+  await openClassroom(device, await createAccount('student'));
+  await capture('classroom-loading');
+
+  await device.failRequests(/\/threads$/);
+  await device.restart();
+  await device.openTab('Classroom');
+  await expect(page.getByText('Your classes could not be loaded')).toBeVisible();
+  await capture('classroom-error');
 });
 
 test('long names, removal and archive', async ({ device, page, capture }) => {
-  const teacher = await createAccount('teacher');
-  const displayName = 'Maria Alessandra Konstantinopoulou-Featherstonehaugh';
-  const students = [
-    await createAccount('student', { displayName }),
-    await createAccount('student'),
-  ];
-  const name = 'Integrated Science and Technology for the Bilingual Year 6';
-  const { id } = await createClassWithStudents(teacher, students, name);
-  await postMessage(teacher, { classId: id, audienceType: 'class', audienceId: id, text: name });
+  const { teacher, student, classId: id } = await createLongNamedClass();
+  await postMessage(student, {
+    classId: id,
+    audienceType: 'class',
+    audienceId: id,
+    text: LONG_TITLE,
+  });
   await openClassroom(device, teacher);
   await getButton(page, 'Manage class').click();
-  await getButton(page, 'Options for Test student').click();
+  await getButton(page, `Options for ${LONG_STUDENT_NAME}`).click();
   await capture('class-student-menu');
 
   await getButton(page, 'Remove from class').click();
+  await capture('class-remove-confirmation');
   await getButton(page, 'Remove').click();
   await expect(page.getByText('Removed students')).toBeVisible();
   await capture('class-removed-student');
@@ -74,10 +99,15 @@ test('long names, removal and archive', async ({ device, page, capture }) => {
   await getButton(page, 'Back').click();
   const params = { path: { id } };
   await unwrap(teacher.api.PATCH('/classes/{id}', { params, body: { archived: true } }));
-  await getButton(page, 'Past classes').click();
+  await getButton(page, /^Past classes/).click();
   await capture('classroom-past-classes');
   await page.getByRole('dialog').getByRole('radio').click();
   await capture('classroom-archived');
+  await getThreadRow(page, 'Whole class').click();
+  await capture('thread-archived');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Manage class').click();
+  await capture('class-archived');
 });
 
 test('student threads', async ({ device, page, capture }) => {

@@ -1,8 +1,9 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import { expect, getSampleAccount, test, VIEWPORTS } from '../support';
+import { expect, getSampleAccount, test } from '../support';
 import { importHandouts, SAMPLE_PATHS } from '../support/imports';
 import { createNotebook, getShelfItem, openLibraryTab } from '../support/library';
+import { LONG_TITLE } from '../support/longNames';
 import {
   attachItem,
   composeHomework,
@@ -16,22 +17,6 @@ import {
   sendText,
 } from '../support/messages';
 import { addNote } from '../support/reader';
-
-const LONG_TITLE = 'Everything I noticed about clouds during the autumn holidays';
-
-test.describe('beside the thread list', () => {
-  test.use({ viewport: VIEWPORTS.landscape });
-
-  test('teacher thread', async ({ device, page, capture }) => {
-    await device.signIn(await getSampleAccount('teacher'));
-    await openThread(page, 'Explorers');
-    await expect(page.getByTestId('message').first()).toBeVisible();
-    await device.goOffline();
-    await sendText(page, 'Great, that is clear now.');
-    await expect(page.getByText('Waiting for connection')).toBeVisible();
-    await capture('thread-teacher-offline');
-  });
-});
 
 test('teacher sheets', async ({ device, page, capture }) => {
   await device.signIn(await getSampleAccount('teacher'));
@@ -109,6 +94,9 @@ test('refused message', async ({ device, page, capture }) => {
   await expect(getMessage(page, 'Is this one right?')).toContainText('Not sent.');
   await expect(getMessageInput(page)).toBeHidden();
   await capture('thread-replies-off');
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await capture('thread-edit-elsewhere');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   const path = { id: classId, studentId: student.profile.id };
   await unwrap(teacher.api.DELETE('/classes/{id}/students/{studentId}', { params: { path } }));
@@ -116,6 +104,21 @@ test('refused message', async ({ device, page, capture }) => {
   await capture('thread-closed');
   await page.getByRole('button', { name: 'Kept for you' }).click();
   await capture('kept-items');
+});
+
+test('loading and failing', async ({ device, page, capture }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  await postClassMessage(teacher, classId, { text: 'Welcome' });
+  await device.holdRequests(/\/messages$/);
+  await device.signIn(student);
+  await openThread(page);
+  await capture('thread-loading');
+
+  await device.failRequests(/\/messages$/);
+  await device.restart();
+  await openThread(page);
+  await expect(page.getByText('The messages did not load')).toBeVisible();
+  await capture('thread-error');
 });
 
 test('removed message', async ({ device, page, capture }) => {
