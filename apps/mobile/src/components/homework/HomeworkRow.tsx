@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Attachment } from '../../database/attachmentRepository';
 import type { Thread } from '../../database/threadRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { showErrorToast, useAction } from '../../hooks/useAction';
-import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { isBookLink } from '../../services/attachments/attachmentFiles';
 import { setHomeworkDone } from '../../services/homework/homeworkProgress';
@@ -46,14 +45,11 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
     getAudienceLabel(thread),
   ];
   const bookLink = message.attachments.find(isBookLink);
-  const { hasLargeText } = useLayout();
-  const tag = <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />;
   const canTick = !isTeacher && !thread.archived;
   return (
     <ListRow
       title={homework.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      footer={hasLargeText && <View style={styles.tagLine}>{tag}</View>}
       leading={!canTick && <IconTile icon="clipboard" tone="primary" />}
       leadingAction={canTick && <DoneCheckbox message={message} isDone={status === 'done'} />}
       trailing={
@@ -61,7 +57,7 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
           {message.attachments.length > 0 && !bookLink && (
             <Icon name="attach" size={20} color="mutedText" />
           )}
-          {!hasLargeText && tag}
+          <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
         </>
       }
       trailingAction={bookLink && <BookLinkButton attachment={bookLink} />}
@@ -110,6 +106,5 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
 }
 
 const styles = StyleSheet.create({
-  tagLine: { alignItems: 'flex-start' },
   checkbox: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.sm,
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
   },
