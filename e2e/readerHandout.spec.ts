@@ -16,7 +16,7 @@ const RED_SQUARE_AT_CENTER = '1 0 0 rg 190 290 20 20 re f';
 
 test.use({ viewport: VIEWPORTS.tablet });
 
-test('ink stays on its spot of a rotated handout page when zoomed', async ({ device, page }) => {
+test('ink keeps its position on a rotated handout page when zoomed', async ({ device, page }) => {
   const pdf = createPdf([
     { attributes: '/MediaBox [0 0 400 600]' },
     { attributes: '/MediaBox [0 0 400 600] /Rotate 90', content: RED_SQUARE_AT_CENTER },

@@ -27,7 +27,7 @@ test('a swipe turns the page', async ({ page }) => {
   await expectPage(page, 'ii');
 });
 
-test('the jump control goes by printed labels', async ({ page }) => {
+test('the jump control accepts printed labels', async ({ page }) => {
   await jumpToPage(page, '3');
 
   await expect(page.getByRole('button', { name: 'Go to page' })).toHaveText('3 (5 / 8)');

@@ -128,7 +128,7 @@ test('a highlighter stroke is no darker where it crosses itself', async ({ page 
   expect(await readColor({ x: 0.5, y: 0.3 })).toEqual(await readColor({ x: 0.3, y: 0.3 }));
 });
 
-test('a stroke drawn at 400% is in the same place at 100% and after rotation', async ({ page }) => {
+test('a stroke drawn at 400% keeps its position at 100% and after rotation', async ({ page }) => {
   await selectZoom(page, 400);
   await drawWithStylus(page, createLine({ x: 0.45, y: 0.45 }, { x: 0.55, y: 0.55 }), 1);
   await expectInk(page, { x: 0.54, y: 0.54 });

@@ -17,27 +17,38 @@ export function TrackProgress({ track }: { track: AudioTrack }) {
   const elapsedText = positionSec > 0 ? `${formatDuration(positionSec)} / ` : '';
   return (
     <View style={styles.container}>
-      <View style={styles.titleRow}>
-        <Text variant="label" numberOfLines={1} style={styles.title}>
-          {track.title}
-        </Text>
-        {durationSec > 0 && (
-          <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.time}>
-            {elapsedText + formatDuration(durationSec)}
-          </Text>
-        )}
-      </View>
+      <Text variant="label" numberOfLines={1}>
+        {track.title}
+      </Text>
       {errorMessage ? (
-        <Text role="alert" variant="caption" color="error" numberOfLines={2}>
+        <Text
+          role="alert"
+          variant="caption"
+          color="error"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
           {errorMessage}
         </Text>
       ) : (
-        <ProgressBar
-          label={`Progress of ${track.title}`}
-          fraction={durationSec > 0 ? positionSec / durationSec : 0}
-          tone="listen"
-          style={styles.bar}
-        />
+        <View style={styles.progressRow}>
+          <ProgressBar
+            label={`Progress of ${track.title}`}
+            fraction={durationSec > 0 ? positionSec / durationSec : 0}
+            tone="listen"
+            style={styles.bar}
+          />
+          {durationSec > 0 && (
+            <Text
+              variant="caption"
+              color="mutedText"
+              maxFontSizeMultiplier={1.3}
+              style={styles.time}
+            >
+              {elapsedText + formatDuration(durationSec)}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -45,8 +56,7 @@ export function TrackProgress({ track }: { track: AudioTrack }) {
 
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: 'center' },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 18 },
+  bar: { flex: 1, backgroundColor: `${colors.listen}33` },
   time: { fontVariant: ['tabular-nums'] },
-  bar: { marginTop: 6, marginBottom: spacing.xs, backgroundColor: `${colors.listen}33` },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_FORM_WIDTH } from '../../theme';
 
 interface ReaderLayoutProps {
   topBar: ReactNode;
@@ -26,7 +26,7 @@ export function ReaderLayout({
       <View style={styles.body}>
         <View style={styles.pageArea}>
           {children}
-          {pageFooter}
+          <View style={styles.pageFooter}>{pageFooter}</View>
         </View>
         {sidePanel}
       </View>
@@ -37,5 +37,6 @@ export function ReaderLayout({
 
 const useStyles = createStyles((colors) => ({
   body: { flex: 1, flexDirection: 'row' },
+  pageFooter: { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
   pageArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
 }));

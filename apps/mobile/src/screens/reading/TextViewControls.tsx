@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    rowGap: spacing.xs,
     width: '100%',
     maxWidth: 750,
   },

@@ -14,7 +14,7 @@ const BAR_BUTTONS_MIN_WIDTH = 1000;
 /** Returns the parts of the Reader for search, contents, bookmarks, notes and export. */
 export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
   const { itemType, itemId, document, pageIndex, goToPage } = context;
-  const hasRoomInBar = useLayout().windowWidth >= BAR_BUTTONS_MIN_WIDTH;
+  const hasBarButtons = useLayout().windowWidth >= BAR_BUTTONS_MIN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'search' | 'study' | null>(null);
   const [lastQuery, setLastQuery] = useState('');
   // An attachment can be pages of a book.
@@ -40,12 +40,12 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
   return {
     topBarButtons: (
       <>
-        {hasRoomInBar &&
+        {hasBarButtons &&
           sheetActions.map((action) => <IconButton key={action.label} {...action} />)}
         <BookmarkButton itemId={itemId} pageIndex={pageIndex} />
       </>
     ),
-    menuItems: hasRoomInBar ? exportItems : [...sheetActions, ...exportItems],
+    menuItems: hasBarButtons ? exportItems : [...sheetActions, ...exportItems],
     overlay: (
       <>
         {openSheet === 'search' && (

@@ -1,4 +1,4 @@
-/** Lets one thing use the speaker or microphone at a time: audio, a video, a game, a recording. */
+/** Lets one holder use the speaker or microphone at a time: audio, a video, a game, a recording. */
 export interface PlaybackFocus {
   /**
    * Calls the previous holder's `onLoss` and returns a function that releases the focus.

@@ -1,16 +1,26 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { MAX_FORM_WIDTH, spacing } from '../../../theme';
+import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '../../../theme';
 import { ViewerScreen } from '../ViewerScreen';
 import { GalleryPicture } from './GalleryPicture';
 
+// A fixed height keeps the picture still while captions of different lengths pass.
+const CAPTION_HEIGHT = 76;
+
 export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
   const { title, bookId, media: pictures } = route.params.extra;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const swiperRef = useRef<SwiperFlatList>(null);
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [index, setIndex] = useState(0);
@@ -63,7 +73,10 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
           />
         )}
       </View>
-      <ScrollView style={styles.captionArea} contentContainerStyle={styles.caption}>
+      <ScrollView
+        style={[styles.captionArea, { height: CAPTION_HEIGHT * fontScale }]}
+        contentContainerStyle={styles.caption}
+      >
         <Text aria-live="polite" align="center">
           {pictures[index]?.caption}
         </Text>
@@ -91,8 +104,7 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  // A fixed height keeps the picture still while captions of different lengths pass.
-  captionArea: { flexGrow: 0, height: 76 },
+  captionArea: { flexGrow: 0 },
   caption: {
     flexGrow: 1,
     alignSelf: 'center',

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
@@ -17,8 +18,27 @@ import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 const SHEET_HEIGHT = 540;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
+// The library's own parts are screen-reader controls named "Bottom sheet", which repeat Close.
+// As one accessibility element, the sheet would also hide its rows on iOS.
+const NO_ACCESSIBILITY = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...NO_ACCESSIBILITY}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  return <View pointerEvents={pointerEvents} style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
 }
 
 /** The sheet is drawn over every screen, so it hides while an extra's screen is open. */
@@ -27,9 +47,8 @@ export function BeyondTheTextSheet(props: ExtrasListProps) {
 }
 
 function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   useBackButton(onClose);
 
@@ -44,17 +63,17 @@ function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
       >
         <BottomSheet
           ref={sheetRef}
-          // By default the sheet is one accessibility element, which hides its rows on iOS.
-          accessible={false}
-          snapPoints={[Math.min(SHEET_HEIGHT + insets.bottom, height - topInset)]}
+          {...NO_ACCESSIBILITY}
+          snapPoints={[
+            Math.min(SHEET_HEIGHT * Math.max(1, fontScale) + insets.bottom, height - topInset),
+          ]}
           enableDynamicSizing={false}
           enablePanDownToClose
           animationConfigs={ANIMATION}
           backdropComponent={Backdrop}
           style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
-          backgroundStyle={styles.background}
-          handleStyle={styles.handleArea}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           onClose={onClose}
         >
           <ExtrasList
@@ -71,11 +90,16 @@ function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
 
 const useStyles = createStyles((colors) => ({
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.background,
   },
-  handleArea: { paddingTop: spacing.sm, paddingBottom: 0 },
-  handle: { width: 36, height: 4, backgroundColor: colors.border },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
 }));

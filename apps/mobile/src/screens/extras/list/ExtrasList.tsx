@@ -3,6 +3,7 @@ import { StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
@@ -52,10 +53,10 @@ export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps 
         </View>
         <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
       </View>
-      <View role="radiogroup" style={styles.scopes}>
+      <ChipRow horizontalPadding={spacing.md}>
         <Chip label="This page" isSelected={!isWholeBook} onPress={() => onScopeChange(false)} />
         <Chip label="Whole book" isSelected={isWholeBook} onPress={() => onScopeChange(true)} />
-      </View>
+      </ChipRow>
       <List
         key={String(isWholeBook)}
         data={isWholeBook ? groupByPage(book) : groupByKind(book, pageIndex)}
@@ -107,7 +108,7 @@ function NoPageExtras({ book, pageIndex, onGoToPage }: ExtrasListProps) {
       <Text role="heading" variant="heading" align="center">
         No extras on this page
       </Text>
-      <Text color="mutedText" align="center">
+      <Text color="mutedText" align="center" style={styles.hint}>
         Round markers show the pages with something to listen to, watch or play.
       </Text>
       {nextExtra && (
@@ -129,10 +130,10 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.md,
   },
-  scopes: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   content: { gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   section: { gap: spacing.sm },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pageLink: { marginVertical: -spacing.sm },
+  hint: { maxWidth: 320 },
   empty: { alignItems: 'center', gap: spacing.gap, padding: spacing.lg, paddingTop: spacing.xxl },
 });

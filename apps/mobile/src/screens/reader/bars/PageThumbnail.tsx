@@ -19,6 +19,7 @@ function BookThumbnail({ bookId, fileKey }: { bookId: string; fileKey: string })
   return (
     uri && (
       <Image
+        accessibilityLabel=""
         source={{ uri }}
         recyclingKey={fileKey}
         contentFit="contain"

@@ -48,6 +48,7 @@ export function PdfThumbnail(props: PdfThumbnailProps) {
 
   return (
     <Image
+      accessibilityLabel=""
       testID={`pdf-thumbnail-${props.pageIndex}`}
       source={{ uri: imageUri }}
       contentFit="contain"

@@ -35,6 +35,7 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
   const closeSheet = () => setOpenSheet(null);
 
   const progress = `${pageIndex + 1} / ${document.pageCount}`;
+  const printedPosition = isCompact ? `Page ${pageLabel}` : `${pageLabel} (${progress})`;
   const strip = (
     <View style={[styles.stripArea, !isCompact && styles.inlineStripArea]}>
       <PageStrip document={document} pageIndex={pageIndex} goToPage={goToPage} />
@@ -52,10 +53,9 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
             onPress={() => goToPage(pageIndex - 1)}
           />
           <Chip
-            label={pageLabel === String(pageIndex + 1) ? progress : `${pageLabel} (${progress})`}
+            label={pageLabel === String(pageIndex + 1) ? progress : printedPosition}
             aria-label={`Go to page. Now on page ${pageLabel}`}
             aria-live="polite"
-            style={styles.shrinking}
             onPress={() => setOpenSheet('jump')}
           />
           <IconButton
@@ -103,8 +103,7 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
-  shrinking: { flexShrink: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
   // Equal sides keep the strip centred and still while the page number changes its width.
   side: { minWidth: 270 },
   trailing: { alignItems: 'flex-end' },

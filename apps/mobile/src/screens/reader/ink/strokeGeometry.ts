@@ -57,7 +57,7 @@ function getDirection(from: Point, to: Point): Point {
 
 /**
  * Moves each inner sample towards its neighbours by at most half a width, which removes sensor
- * jitter and keeps the shape. The ends stay in place, so the ink never lags behind the tip.
+ * jitter and keeps the shape. The ends do not move, so the ink never lags behind the tip.
  */
 function smoothSamples(style: StrokeStyle, samples: Sample[]): Disc[] {
   return samples.map((sample, index) => {

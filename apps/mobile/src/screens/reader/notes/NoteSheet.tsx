@@ -101,6 +101,6 @@ export function NoteSheet(props: NoteSheetProps) {
 
 const styles = StyleSheet.create({
   input: { height: 132 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  doneButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  doneButton: { flexGrow: 1 },
 });

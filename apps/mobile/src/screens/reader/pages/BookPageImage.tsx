@@ -13,7 +13,9 @@ const IMAGE_PROPS = {
   contentFit: 'fill',
   allowDownscaling: false,
   cachePolicy: 'none',
+  // `AccessiblePageText` describes the page.
   accessible: false,
+  accessibilityLabel: '',
 } as const;
 
 const MISSING_TITLE = 'This page is not downloaded yet';

@@ -19,7 +19,7 @@ it('places the next page one viewport to the right', () => {
   expect(getPageRect(PAGE, VIEWPORT, UNZOOMED, 2).x).toBe(12 + 424);
 });
 
-it('keeps the point under a pinch in place', () => {
+it('keeps the point under a pinch at its position', () => {
   const focus = { x: 112, y: 162 };
 
   const { zoom } = moveZoom(PAGE, VIEWPORT, UNZOOMED, { from: focus, to: focus, scale: 3 });
