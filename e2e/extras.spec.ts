@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test, VIEWPORTS } from './support';
 import { getButton } from './support/classes';
 import {
+  corruptGameDownloads,
   expectPlaybackToAdvance,
   getGameFrame,
   openBook,
@@ -142,6 +143,18 @@ test.describe('offline', () => {
     await getButton(page, GAME).click();
     await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
   });
+});
+
+test('starts a damaged game after Download again', async ({ device, page }) => {
+  await corruptGameDownloads(page);
+  await getButton(page, GAME).click();
+  await getButton(page, /^Download and play/).click();
+  await expect(page.getByText('The game did not start')).toBeVisible();
+  await device.clearFaults();
+
+  await getButton(page, 'Download again').click();
+
+  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
 });
 
 test.describe('the list of the whole book', () => {

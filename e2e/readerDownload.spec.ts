@@ -4,7 +4,7 @@ import { getShelfItem, openLibraryTab } from './support/library';
 import { getCurrentPage } from './support/reader';
 
 test('Retry downloads a page whose download failed', async ({ device, page }) => {
-  await page.route(/\/files\//, (route) => route.fulfill({ status: 404 }));
+  await device.failRequests(/\/files\//, 404);
   await device.signIn(await createAccount('student', { books: ['History 6'] }));
   await openLibraryTab(page, 'Books');
   await getShelfItem(page, 'History 6').click();

@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 import { getButton } from '../support/classes';
 import {
+  corruptGameDownloads,
   expectPlaybackToAdvance,
   getGameFrame,
   openWaterCyclePage,
@@ -117,10 +118,7 @@ test('loading', async ({ device, page, capture }) => {
 });
 
 test('damaged game', async ({ page, capture }) => {
-  await page.route(/\/games\//, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: Buffer.alloc((await response.body()).length) });
-  });
+  await corruptGameDownloads(page);
   await getButton(page, 'Play: Order the water cycle').click();
   await getButton(page, /^Download and play/).click();
   await expect(page.getByText('The game did not start')).toBeVisible();

@@ -10,6 +10,7 @@ test('book with long names', async ({ device, page, capture }, testInfo) => {
   await importLongNameBook(testInfo.outputPath('book'));
   await openOwnedBook(device, LONG_BOOK_TITLE);
   await openStudyTab(page, 'Contents');
+  await expect(page.getByText('No table of contents')).toBeVisible();
   await capture('study-no-contents');
 
   await getButton(page, 'Close').click();

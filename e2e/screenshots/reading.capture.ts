@@ -62,6 +62,7 @@ test('handout that is not uploaded', async ({ device, page, capture }) => {
   );
   await getShelfItem(page, 'Water cycle').click();
   await expectPage(page, '1');
+  await expect(page.getByText('Imported 1 file')).toBeHidden();
   await capture('reader-handout');
 
   await expect(await openTextView(page)).toContainText('The text is not ready yet');

@@ -68,9 +68,11 @@ export class Device {
     await this.page.route(urlPattern, () => undefined);
   }
 
-  /** Answers matching API requests with status 500 until `clearFaults`. */
-  async failRequests(urlPattern: RegExp): Promise<void> {
-    await this.page.route(urlPattern, (route) => route.fulfill({ status: 500 }));
+  /** Answers matching API requests with an error until `clearFaults`. */
+  async failRequests(urlPattern: RegExp, statusCode = 500): Promise<void> {
+    // Without the API's error body, the app treats a response as a lost connection.
+    const json = { statusCode, code: 'test_failure', message: 'Something went wrong. Try again.' };
+    await this.page.route(urlPattern, (route) => route.fulfill({ status: statusCode, json }));
   }
 
   async clearFaults(): Promise<void> {

@@ -45,3 +45,11 @@ export async function expectPlaybackToAdvance(page: Page, tagName: 'audio' | 'vi
   const startSec = await readPosition();
   await expect.poll(readPosition).toBeGreaterThan(startSec + 1);
 }
+
+/** Replaces each game package with as many zero bytes, until `device.clearFaults()`. */
+export async function corruptGameDownloads(page: Page): Promise<void> {
+  await page.route(/\/games\//, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: Buffer.alloc((await response.body()).length) });
+  });
+}

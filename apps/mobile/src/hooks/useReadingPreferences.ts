@@ -11,6 +11,7 @@ import { showErrorToast } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
 
 const HEADING_SCALE = 1.3;
+const HEADING_LINE_SPACING = 1.3;
 
 export function useReadingPreferences() {
   const { database } = useAccount();
@@ -32,7 +33,7 @@ export function useReadingPreferences() {
     headingStyle: {
       fontFamily: font === 'legible' ? fontFamilies.legibleBold : fontFamilies.bold,
       fontSize: Math.round(fontSize * HEADING_SCALE),
-      lineHeight: Math.round(fontSize * HEADING_SCALE * lineSpacing),
+      lineHeight: Math.round(fontSize * HEADING_SCALE * HEADING_LINE_SPACING),
     },
     updatePreferences: (changes: Partial<ReadingPreferences>) =>
       void updateReadingPreferences(database, changes).catch(showErrorToast),

@@ -13,6 +13,7 @@ import {
 import { palettes, spacing, ThemeContext, themes } from '../../theme';
 import { getUserMessage } from '../../utils/userError';
 import { Button } from '../Button';
+import { ErrorState } from '../ErrorState';
 import { Text } from '../Text';
 
 interface VideoPlayerProps {
@@ -62,6 +63,10 @@ function VideoAttempt({
   useEffect(() => navigation?.addListener('blur', pauseVideo), [navigation, pauseVideo]);
 
   const error = sourceError ?? playerError;
+  if (error && !hasFullScreenButton) {
+    return <ErrorState title="This video did not play" error={error} onRetry={onRetry} />;
+  }
+  // An inline player has no space for an illustration.
   if (error) {
     return (
       <View style={styles.overlay}>

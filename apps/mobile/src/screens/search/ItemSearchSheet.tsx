@@ -42,13 +42,12 @@ function ItemSearch({ itemId, initialQuery, onOpenPage }: ItemSearchProps) {
 }
 
 interface ItemSearchSheetProps extends ItemSearchProps {
-  title: string;
   onClose: () => void;
 }
 
-export function ItemSearchSheet({ title, onClose, ...searchProps }: ItemSearchSheetProps) {
+export function ItemSearchSheet({ onClose, ...searchProps }: ItemSearchSheetProps) {
   return (
-    <Sheet hasOwnList title={`Search in ${title}`} onClose={onClose}>
+    <Sheet hasOwnList title="Search" onClose={onClose}>
       <ItemSearch {...searchProps} />
     </Sheet>
   );

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Sheet } from '../../components/Sheet';
-import type { ReaderDocument } from '../reader/document/readerDocument';
 import { AnnotatedPageList } from './AnnotatedPageList';
 import { BookmarkList } from './BookmarkList';
 import { OutlineList } from './OutlineList';
@@ -13,16 +12,23 @@ const BOOK_TABS = ['Contents', 'Bookmarks', 'Notes'] as const;
 const OTHER_TABS = ['Bookmarks', 'Notes'] as const;
 
 interface StudySheetProps extends PageListProps {
-  document: ReaderDocument;
+  title: string;
+  hasOutline: boolean;
   pageIndex: number;
   onClose: () => void;
 }
 
-export function StudySheet({ document, pageIndex, onClose, ...listProps }: StudySheetProps) {
-  const tabs = document.source.kind === 'book' ? BOOK_TABS : OTHER_TABS;
+export function StudySheet({
+  title,
+  hasOutline,
+  pageIndex,
+  onClose,
+  ...listProps
+}: StudySheetProps) {
+  const tabs = hasOutline ? BOOK_TABS : OTHER_TABS;
   const [selectedTab, setSelectedTab] = useState<(typeof BOOK_TABS)[number]>(tabs[0]);
   return (
-    <Sheet hasOwnList title={document.title} onClose={onClose}>
+    <Sheet hasOwnList title={title} onClose={onClose}>
       <ChipRow>
         {tabs.map((tab) => (
           <Chip

@@ -18,7 +18,8 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
   const [openSheet, setOpenSheet] = useState<'search' | 'study' | null>(null);
   const [lastQuery, setLastQuery] = useState('');
   // An attachment can be pages of a book.
-  const exportType = document.source.kind === 'book' ? 'book' : itemType;
+  const isBook = document.source.kind === 'book';
+  const exportType = isBook ? 'book' : itemType;
   const exportItems = useExportMenuItems({ type: exportType, id: itemId });
   const closeSheet = () => setOpenSheet(null);
 
@@ -28,10 +29,11 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
     goToPage(selectedIndex);
   }
 
+  const studyTitle = isBook ? 'Contents and notes' : 'Bookmarks and notes';
   const sheetActions: MenuItem[] = [
     { label: 'Search', icon: 'search-outline', onPress: () => setOpenSheet('search') },
     {
-      label: document.source.kind === 'book' ? 'Contents and notes' : 'Bookmarks and notes',
+      label: studyTitle,
       icon: 'list-outline',
       onPress: () => setOpenSheet('study'),
     },
@@ -48,11 +50,14 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
     menuItems: hasBarButtons ? exportItems : [...sheetActions, ...exportItems],
     overlay: (
       <>
-        {openSheet === 'search' && (
-          <ItemSearchSheet {...sheetProps} title={document.title} initialQuery={lastQuery} />
-        )}
+        {openSheet === 'search' && <ItemSearchSheet {...sheetProps} initialQuery={lastQuery} />}
         {openSheet === 'study' && (
-          <StudySheet {...sheetProps} document={document} pageIndex={pageIndex} />
+          <StudySheet
+            {...sheetProps}
+            title={studyTitle}
+            hasOutline={isBook}
+            pageIndex={pageIndex}
+          />
         )}
       </>
     ),

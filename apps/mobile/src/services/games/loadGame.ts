@@ -14,6 +14,6 @@ export async function loadGame(files: FileStore, path: string): Promise<string> 
     const gameFiles = await unpackGame(await files.readBytes(path, 0, sizeBytes));
     return await createHostDocument(inlineGame(gameFiles));
   } catch (cause) {
-    throw new UserError('This game is damaged. Remove it, then download it again.', { cause });
+    throw new UserError('This game is damaged. Download it again.', { cause });
   }
 }

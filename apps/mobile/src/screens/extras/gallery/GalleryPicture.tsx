@@ -1,38 +1,14 @@
-import type { Schemas } from '@deskleaf/api-client';
-import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
-import { useAccount } from '../../../hooks/useAccount';
-import { downloadFile } from '../../../services/downloadFile';
-import { getMediaFile } from '../../../services/extras/extraFiles';
 import { useTheme } from '../../../theme';
+import { usePictureUri, type PictureProps } from './usePictureUri';
 import { ZoomableView, type ZoomProps } from './ZoomableView';
 
-interface GalleryPictureProps extends ZoomProps {
-  bookId: string;
-  picture: Schemas['ExtraMedia'];
-}
-
-/** Downloads its picture when it is first shown, so that picture then works offline. */
-export function GalleryPicture({ bookId, picture, ...zoomProps }: GalleryPictureProps) {
+export function GalleryPicture({ bookId, picture, ...zoomProps }: PictureProps & ZoomProps) {
   const { colors } = useTheme();
-  const account = useAccount();
-  const file = getMediaFile(bookId, picture);
-  const {
-    data: uri,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['galleryPicture', file.path],
-    queryFn: async ({ signal }) => {
-      await downloadFile(account, { ...file, signal });
-      return account.adapters.files.getUri(file.path);
-    },
-    gcTime: 0,
-  });
-
+  const { data: uri, error, refetch } = usePictureUri({ bookId, picture });
   const { width, height } = zoomProps.size;
   return (
     <View style={[styles.page, { width, height }]}>

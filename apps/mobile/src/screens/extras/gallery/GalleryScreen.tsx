@@ -14,9 +14,23 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '../../../theme';
 import { ViewerScreen } from '../ViewerScreen';
 import { GalleryPicture } from './GalleryPicture';
+import { usePictureUri, type PictureProps } from './usePictureUri';
+import type { ZoomProps } from './ZoomableView';
 
 // A fixed height keeps the picture still while captions of different lengths pass.
 const CAPTION_HEIGHT = 76;
+
+function ZoomButton({ isZoomed, onZoomChange, ...props }: PictureProps & Omit<ZoomProps, 'size'>) {
+  const isLoaded = usePictureUri(props).data !== undefined;
+  return (
+    <IconButton
+      icon={isZoomed ? 'contract-outline' : 'expand-outline'}
+      label={isZoomed ? 'Zoom out' : 'Zoom in'}
+      disabled={!isLoaded}
+      onPress={() => onZoomChange(!isZoomed)}
+    />
+  );
+}
 
 export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
   const { title, bookId, media: pictures } = route.params.extra;
@@ -31,12 +45,9 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
     swiperRef.current?.scrollToIndex({ index: targetIndex });
   }
 
-  const zoomButton = (
-    <IconButton
-      icon={isZoomed ? 'contract-outline' : 'expand-outline'}
-      label={isZoomed ? 'Zoom out' : 'Zoom in'}
-      onPress={() => setIsZoomed(!isZoomed)}
-    />
+  const picture = pictures[index];
+  const zoomButton = picture && (
+    <ZoomButton bookId={bookId} picture={picture} isZoomed={isZoomed} onZoomChange={setIsZoomed} />
   );
   return (
     <ViewerScreen title={title} actions={zoomButton}>
@@ -78,7 +89,7 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
         contentContainerStyle={styles.caption}
       >
         <Text aria-live="polite" align="center">
-          {pictures[index]?.caption}
+          {picture?.caption}
         </Text>
       </ScrollView>
       <View style={styles.pager}>

@@ -13,16 +13,17 @@ export function GameDownloadPrompt({ extra }: { extra: BookExtra }) {
   const { extraDownloads } = useAccount();
   const download = useExtraDownload(extra.id);
   const { mutate, error } = useMutation({ mutationFn: () => extraDownloads.download(extra) });
+  const isDownloading = download?.status === 'downloading';
 
   if (error) return <ErrorState title="The game did not download" error={error} onRetry={mutate} />;
   return (
     <EmptyState
       icon="game-controller"
       tone="success"
-      title="Download this game?"
-      hint="Download it once, and it plays even without a connection."
+      title={isDownloading ? 'Downloading the game' : 'Download this game?'}
+      hint="Once it is on this device, it plays even without a connection."
     >
-      {download?.status === 'downloading' ? (
+      {isDownloading ? (
         <DownloadProgress
           receivedBytes={download.receivedBytes}
           totalBytes={extra.sizeBytes}

@@ -35,10 +35,10 @@ it('starts again after the system ends the web view', async () => {
   expect(screen.getByTestId('game')).toBeOnTheScreen();
 });
 
-it('removes a damaged package on request, so that it can be downloaded again', async () => {
+it('removes a damaged package before it downloads the game again', async () => {
   const { adapters } = await renderGame({ 'other.html': '' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Remove download' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Download again' }));
 
   await waitFor(async () => expect(await adapters.files.getSize(path)).toBeNull());
 });

@@ -26,7 +26,10 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
   const { colors } = useTheme();
   const { adapters, extraDownloads } = useAccount();
   const [status, setStatus] = useState<'loading' | 'running' | 'stopped'>('loading');
-  const removeDownload = useAction(() => extraDownloads.remove(extra));
+  const downloadAgain = useAction(async () => {
+    await extraDownloads.remove(extra);
+    await extraDownloads.download(extra);
+  });
   const { path } = getMainFile(extra);
   const { data: html, error } = useQuery({
     queryKey: ['gameDocument', path],
@@ -44,7 +47,11 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
         title="The game did not start"
         hint={getUserMessage(error)}
       >
-        <Button label="Remove download" onPress={() => removeDownload.mutate()} />
+        <Button
+          label="Download again"
+          icon="cloud-download-outline"
+          onPress={() => downloadAgain.mutate()}
+        />
       </EmptyState>
     );
   }

@@ -74,7 +74,13 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
             onPress={() => inks.updateInk(tool, { width })}
           >
             <StrokeSample tool={tool} color={ink.color} width={width} />
-            <Text variant="label" align="center" color={width === ink.width ? 'primary' : 'text'}>
+            <Text
+              variant="label"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              color={width === ink.width ? 'primary' : 'text'}
+            >
               {name}
             </Text>
           </Touchable>

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { dismissToast } from '../../../stores/overlayStore';
 import type { ReaderDocument } from '../document/readerDocument';
 import { usePageInfo, type PageInfo } from '../document/usePageInfo';
 import type { AnnotationEditor } from '../editing/annotationEditor';
@@ -83,7 +84,11 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
 
   const addNote = useCallback(
-    (point: Point) => currentPage && setOpenNote(createOpenNote(currentPage, point)),
+    (point: Point) => {
+      // The note tool's hint.
+      dismissToast();
+      if (currentPage) setOpenNote(createOpenNote(currentPage, point));
+    },
     [currentPage],
   );
   const onTap = tool === 'note' ? addNote : null;
