@@ -61,8 +61,13 @@ export function Reader({
 
   const pageInfo = usePageInfo(document, pageIndex);
   const pageLabel = pageInfo?.label ?? String(pageIndex + 1);
-  const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage };
+  const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage, jumpToPage };
   const slots = useReaderSlots(slotContext);
+
+  async function jumpToPage(targetIndex: number): Promise<void> {
+    await savePosition(targetIndex);
+    goToPage(targetIndex);
+  }
 
   async function showAddedPage(addedPageIndex: number): Promise<void> {
     await reloadDocument();

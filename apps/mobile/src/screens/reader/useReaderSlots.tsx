@@ -15,6 +15,8 @@ export interface ReaderSlotContext {
   /** The printed label, or else the page number. */
   pageLabel: string;
   goToPage: (pageIndex: number) => void;
+  /** Like `goToPage`, but shows the page only once the reading position is committed. */
+  jumpToPage: (pageIndex: number) => Promise<void>;
 }
 
 /** Where other features appear in the Reader. */

@@ -9,20 +9,21 @@ export function useReadingPosition(
   itemId: string,
   { source }: ReaderDocument,
   initialPageIndex: number,
-): (pageIndex: number) => void {
+): (pageIndex: number) => Promise<void> {
   const { database, bookDownloads } = useAccount();
   const bookId = source.kind === 'book' ? source.bookId : null;
   const savePosition = useCallback(
     (pageIndex: number) => {
-      saveReadingPosition(database, itemId, pageIndex).catch((error: unknown) =>
+      const saving = saveReadingPosition(database, itemId, pageIndex);
+      if (bookId) bookDownloads.setCurrentPage(bookId, pageIndex);
+      return saving.catch((error: unknown) =>
         console.error(`Saving pageIndex ${pageIndex} failed`, error),
       );
-      if (bookId) bookDownloads.setCurrentPage(bookId, pageIndex);
     },
     [database, bookDownloads, itemId, bookId],
   );
   // A reloaded document has a new `initialPageIndex`, which the Reader does not show.
   const [openedPageIndex] = useState(initialPageIndex);
-  useEffect(() => savePosition(openedPageIndex), [savePosition, openedPageIndex]);
+  useEffect(() => void savePosition(openedPageIndex), [savePosition, openedPageIndex]);
   return savePosition;
 }

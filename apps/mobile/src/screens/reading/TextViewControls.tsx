@@ -14,7 +14,7 @@ import type { ReaderSlotContext } from '../reader/useReaderSlots';
 import { SPEECH_RATES } from './readingOptions';
 import type { PageSpeech } from './usePageSpeech';
 
-function PageControls({ document, pageIndex, pageLabel, goToPage }: ReaderSlotContext) {
+function PageControls({ document, pageIndex, pageLabel, goToPage, jumpToPage }: ReaderSlotContext) {
   const [isJumping, setIsJumping] = useState(false);
   return (
     <View style={styles.group}>
@@ -41,7 +41,7 @@ function PageControls({ document, pageIndex, pageLabel, goToPage }: ReaderSlotCo
       {isJumping && (
         <JumpToPageSheet
           document={document}
-          goToPage={goToPage}
+          jumpToPage={jumpToPage}
           onClose={() => setIsJumping(false)}
         />
       )}

@@ -15,11 +15,11 @@ const formSchema = z.object({ page: z.string().trim().min(1, 'Enter a page numbe
 
 interface JumpToPageSheetProps {
   document: ReaderDocument;
-  goToPage: (pageIndex: number) => void;
+  jumpToPage: (pageIndex: number) => Promise<void>;
   onClose: () => void;
 }
 
-export function JumpToPageSheet({ document, goToPage, onClose }: JumpToPageSheetProps) {
+export function JumpToPageSheet({ document, jumpToPage, onClose }: JumpToPageSheetProps) {
   const { database } = useAccount();
   const firstLabel = usePageInfo(document, 0)?.label ?? '1';
   const lastLabel = usePageInfo(document, document.pageCount - 1)?.label ?? document.pageCount;
@@ -29,16 +29,16 @@ export function JumpToPageSheet({ document, goToPage, onClose }: JumpToPageSheet
     defaultValues: { page: '' },
   });
 
-  async function jumpToPage({ page }: z.infer<typeof formSchema>): Promise<void> {
+  async function openTypedPage({ page }: z.infer<typeof formSchema>): Promise<void> {
     const pageIndex = await findPageIndex(database, document, page);
     if (pageIndex === null) {
       setError('page', { message: `There is no page ${page}. ${range}` });
       return;
     }
-    goToPage(pageIndex);
+    await jumpToPage(pageIndex);
     onClose();
   }
-  const submitForm = () => void handleSubmit(jumpToPage)().catch(showErrorToast);
+  const submitForm = () => void handleSubmit(openTypedPage)().catch(showErrorToast);
 
   return (
     <Sheet title="Go to page" footer={<Button label="Go" onPress={submitForm} />} onClose={onClose}>

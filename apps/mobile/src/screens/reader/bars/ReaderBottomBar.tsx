@@ -74,7 +74,7 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
         <View style={[styles.trailing, isWide && styles.side]}>{children}</View>
       </View>
       {openSheet === 'jump' && (
-        <JumpToPageSheet document={document} goToPage={goToPage} onClose={closeSheet} />
+        <JumpToPageSheet document={document} jumpToPage={props.jumpToPage} onClose={closeSheet} />
       )}
       {openSheet === 'zoom' && (
         <MenuSheet

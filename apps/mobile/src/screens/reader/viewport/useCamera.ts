@@ -14,7 +14,7 @@ export type Camera = ReturnType<typeof useCamera>['camera'];
  * gesture; `pageIndex` and `settledZoom` change once at its end. `onSelectPage` runs before the
  * page renders, so its database write is queued ahead of the new page's reads.
  */
-export function useCamera(initialPageIndex: number, onSelectPage: (pageIndex: number) => void) {
+export function useCamera(initialPageIndex: number, onSelectPage: (pageIndex: number) => unknown) {
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
   const [lastZoom, setLastZoom] = useState<Zoom | null>(null);
   const position = useSharedValue(initialPageIndex);
