@@ -5,9 +5,9 @@ import pLimit from 'p-limit';
 
 const BCRYPT_COST = 10;
 
-// Leaves other requests half of the cores, and half of the four threads in libuv's pool, which
-// bcrypt shares with file reads.
-const limitConcurrency = pLimit(availableParallelism() >= 4 ? 2 : 1);
+// Hashing takes at most a quarter of the cores, or one, so that other requests keep their latency.
+// It also leaves file reads at least half of the four threads in libuv's pool.
+const limitConcurrency = pLimit(availableParallelism() >= 8 ? 2 : 1);
 
 export function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
