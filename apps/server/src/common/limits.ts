@@ -91,6 +91,6 @@ export const LIMITS = {
   exportMaxAttempts: 5,
   redeemMaxAttempts: 20,
   joinMaxAttempts: 10,
-  // A whole school shares one IP address.
+  // A whole district can share one IP address, so a successful sign-in is not counted.
   authMaxAttemptsPerIp: 10_000,
 } as const;

@@ -54,6 +54,7 @@ export class AuthService {
     const profile = await this.profiles.findByEmail(email);
     const isCorrect = await verifyPassword(password, profile?.passwordHash);
     if (!profile || !isCorrect) throw createInvalidCredentialsError();
+    await this.attempts.refund(IP_ADDRESS_LIMIT, ipAddress);
     await this.attempts.reset(SIGN_IN_LIMIT, email);
     return this.sessions.createSession(profile, deviceName);
   }

@@ -67,6 +67,7 @@ export class CredentialsService {
       }
       return this.replaceCredentials(transaction, profileId, passwordHash);
     });
+    await this.attempts.refund(IP_ADDRESS_LIMIT, ipAddress);
     await this.attempts.reset(CODE_SIGN_IN_LIMIT, email);
     await this.attempts.reset(SIGN_IN_LIMIT, email);
     return this.sessions.createSession(profile, deviceName);
