@@ -11,7 +11,7 @@ import type {
 } from './dto/auth-requests.dto.js';
 import { type AuthSession, type Profile, toProfile } from './dto/profile.dto.js';
 import { hashSecret } from './hash-secret.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 
@@ -33,6 +33,7 @@ export class AuthService {
 
   async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
     const { email, displayName, role } = request;
+    assertHashQueueAvailable();
     await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
     if (role === 'teacher') await this.assertTeacherCode(request.teacherCode ?? '', ipAddress);
 
@@ -48,6 +49,7 @@ export class AuthService {
     { email, password, deviceName }: SignInRequest,
     ipAddress: string,
   ): Promise<AuthSession> {
+    assertHashQueueAvailable();
     await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
     await this.attempts.consume(SIGN_IN_LIMIT, email);
 

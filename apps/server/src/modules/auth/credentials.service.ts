@@ -12,7 +12,7 @@ import {
 import type { ProfileRow } from './auth.schema.js';
 import type { ChangePasswordRequest, CodeSignInRequest } from './dto/auth-requests.dto.js';
 import type { AuthSession } from './dto/profile.dto.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { SessionsRepository } from './sessions.repository.js';
 import { SessionsService } from './sessions.service.js';
@@ -54,6 +54,7 @@ export class CredentialsService {
   /** An unknown email, a wrong code and an expired code take the same steps to the same error. */
   async signInWithCode(request: CodeSignInRequest, ipAddress: string): Promise<AuthSession> {
     const { email, code, newPassword, deviceName } = request;
+    assertHashQueueAvailable();
     await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
     await this.attempts.consume(CODE_SIGN_IN_LIMIT, email);
 
