@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount, expect, test, unwrap } from './support';
+import { createAccount, type Device, expect, test, unwrap } from './support';
 import {
   createResetCode,
   importStudent,
@@ -22,6 +22,15 @@ import {
 
 async function confirmDialog(page: Page, label: string) {
   await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+async function deleteAccount(device: Device, password: string) {
+  const { page } = device;
+  await device.openTab('Profile');
+  await getButton(page, 'Delete my account').click();
+  await page.getByLabel('Your password').fill(password);
+  await getButton(page, 'Delete my account').click();
+  await confirmDialog(page, 'Delete');
 }
 
 function readLocalStorage(page: Page) {
@@ -192,11 +201,7 @@ test("deleting an account removes its messages from the teacher's device", async
   await expect(getMessage(teacherDevice.page, 'My answer')).toBeVisible();
 
   await device.signIn(student);
-  await device.openTab('Profile');
-  await getButton(page, 'Delete my account').click();
-  await page.getByLabel('Your password').fill(student.password);
-  await getButton(page, 'Delete my account').click();
-  await confirmDialog(page, 'Delete');
+  await deleteAccount(device, student.password);
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   await expect(
@@ -216,11 +221,7 @@ test("removes the device's data when the response to a deletion is lost", async 
     await route.abort();
   });
 
-  await device.openTab('Profile');
-  await getButton(page, 'Delete my account').click();
-  await page.getByLabel('Your password').fill(student.password);
-  await getButton(page, 'Delete my account').click();
-  await confirmDialog(page, 'Delete');
+  await deleteAccount(device, student.password);
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
 });

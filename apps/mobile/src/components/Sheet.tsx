@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
@@ -11,7 +11,7 @@ import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { OverlayLayer } from './overlay/OverlayLayer';
-import { useDragToClose } from './overlay/useDragToClose';
+import { useSheetMotion } from './overlay/useSheetMotion';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -45,13 +45,15 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
-  const drag = useDragToClose(isCompact, onClose);
+  const { dragGesture, motionStyle } = useSheetMotion(isCompact, onClose);
   useBackButton(onClose);
 
   const panelStyle = [
     styles.panel,
     isCompact ? { paddingBottom: insets.bottom } : styles.dialog,
     hasOwnList && styles.tallPanel,
+    { marginTop: insets.top + spacing.md },
+    motionStyle,
   ];
   return (
     <KeyboardAvoidingView
@@ -61,34 +63,30 @@ function SheetPanel({
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </Animated.View>
-      {/* The entering animation and the drag both set `transform`, so each has its own view. */}
-      <Animated.View style={[styles.frame, { marginTop: insets.top + spacing.md }, drag.style]}>
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          entering={FadeInDown.duration(MOTION_DURATION_MS)}
-          style={panelStyle}
-          onAccessibilityEscape={onClose}
-        >
-          <GestureDetector gesture={drag.gesture}>
-            <View collapsable={false}>
-              {isCompact && <View style={styles.handle} />}
-              <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-            </View>
-          </GestureDetector>
-          {hasOwnList ? (
-            <View style={[styles.content, styles.listArea]}>{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.content}>{footer}</View>}
-        </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={panelStyle}
+        onAccessibilityEscape={onClose}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            {isCompact && <View style={styles.handle} />}
+            <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          </View>
+        </GestureDetector>
+        {hasOwnList ? (
+          <View style={[styles.content, styles.listArea]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -122,7 +120,6 @@ const useStyles = createStyles((colors) => ({
   bottomAligned: { flex: 1, justifyContent: 'flex-end' },
   centered: { flex: 1, justifyContent: 'center', alignItems: 'center' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-  frame: { flexShrink: 1, width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     width: '100%',
