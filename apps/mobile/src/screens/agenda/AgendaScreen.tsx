@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { createStyles, spacing } from '../../theme';
-import type { AudienceSelection } from './AudienceFilter';
+import { useAudienceSelection } from './AudienceFilter';
 import { CalendarPane } from './CalendarPane';
 import { MessageDetailPane } from './detail/MessageDetailPane';
 import { SetHomeworkSheet } from './set/SetHomeworkSheet';
@@ -27,7 +27,7 @@ export function AgendaScreen() {
   // `null` follows today, so a tablet left on overnight opens on the new day.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const [messageId, setMessageId] = useState<string>();
-  const [audience, setAudience] = useState<AudienceSelection>({});
+  const [audience, setAudience] = useAudienceSelection();
   const [isSettingHomework, setIsSettingHomework] = useState(false);
   const selectedDate = pickedDate ?? today;
   const horizontalPadding = isWide ? spacing.lg : screenPadding;

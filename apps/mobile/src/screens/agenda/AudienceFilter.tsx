@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import type { Message } from '../../database/messageRepository';
@@ -14,6 +16,16 @@ export function matchesAudience(
 ): boolean {
   if (groupId) return message.audienceId === groupId;
   return !classId || message.classId === classId;
+}
+
+/** A selected group that is deleted has no chip, so the selection widens to its class. */
+export function useAudienceSelection() {
+  const [selection, setSelection] = useState<AudienceSelection>({});
+  const { classId, groupId } = selection;
+  const groups = useClasses().data?.find(({ id }) => id === classId)?.groups;
+  const hasGroup = groups?.some(({ id }) => id === groupId);
+  const audience: AudienceSelection = hasGroup ? selection : { classId };
+  return [audience, setSelection] as const;
 }
 
 interface AudienceFilterProps {
