@@ -72,8 +72,10 @@ export function useImportBatch(
       const files = await account.adapters.filePicker.pickFiles(kind);
       if (files.length === 0) return;
       const items = await importFiles(kind, files, collectionId, signal);
+      // After a cancellation the user can change the state that `onImported` has captured.
+      if (signal.aborted) return;
       if (items.length > 0) onImported(collectionId, items);
-      if (items.length < files.length || signal.aborted) return;
+      if (items.length < files.length) return;
       setBatch(null);
       showToast({ message: `Imported ${formatCount(items.length, 'file')}` });
     } catch (error) {
