@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addNotebook, createLicence, installBookServer } from '../../../test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import { insertFileItem } from '../../database/fileItemRepository';
 import { listItems } from '../../database/libraryRepository';
 import type { LibraryTab, TabRoutes } from '../../navigation/routes';
 import type { Account } from '../../services/account';
@@ -123,6 +124,40 @@ it('shows all items, uncollected, when the selected collection is deleted', asyn
 
   await waitForTitles(['Geometry']);
   expect(await listItems(account.database, 'notebook')).toMatchObject([{ collectionId: null }]);
+});
+
+it('renames a collection', async () => {
+  await saveCollection(account.database, { tab: 'books', name: 'This term' });
+  await renderLibrary('books');
+
+  await pressButton('Manage collections');
+  await pressButton('Rename This term');
+  await fillField('Collection name', 'Autumn');
+  await pressButton('Save');
+  await pressButton('Close');
+
+  expect(await screen.findByRole('radio', { name: 'Autumn' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'This term' })).toBeNull();
+});
+
+it('lists a media item with its duration', async () => {
+  await insertFileItem(account.database, {
+    id: 'recording',
+    type: 'media',
+    kind: 'audio',
+    title: 'Poem',
+    fileKey: 'recording-file',
+    extension: 'm4a',
+    sizeBytes: 1000,
+    durationSec: 95,
+    uploadState: 'local',
+    shared: false,
+    createdAt: 0,
+  });
+
+  await renderLibrary('media');
+
+  expect(await screen.findByText(/^1:35 · /)).toBeOnTheScreen();
 });
 
 it('refuses a collection name that differs only in case', async () => {

@@ -71,6 +71,15 @@ it('reopens at the last page', async () => {
   expect(screen.getByLabelText('Page 7, ruled paper')).toBeTruthy();
 });
 
+it('opens the page that is pressed in the page strip', async () => {
+  await openReader(await createNotebookAccount());
+  fireEvent(screen.getByLabelText('Pages'), 'layout', { nativeEvent: { layout: { width: 400 } } });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Page 3' }));
+
+  expect(await screen.findByText('3 / 10')).toBeTruthy();
+});
+
 it('adds a notebook page and shows it', async () => {
   await openReader(await createNotebookAccount(10));
 
