@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { installFakeServer } from '../../../test/fakeServer';
@@ -30,4 +30,16 @@ it('renders only the current track again when the position changes', async () =>
 
   expect(screen.getByText('0:12 / 1:00')).toBeOnTheScreen();
   expect(onOtherTrackRender).not.toHaveBeenCalled();
+});
+
+it('pauses a playing track with its button', async () => {
+  installFakeServer();
+  const account = await createTestAccount();
+  await account.adapters.files.write('Reading.mp3', 'audio');
+  renderWithAccount(account, <AudioControl track={createTrack('Reading')} />);
+  await act(async () => account.playback.play(createTrack('Reading')));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Pause Reading' }));
+
+  expect(await screen.findByRole('button', { name: 'Play Reading' })).toBeOnTheScreen();
 });
