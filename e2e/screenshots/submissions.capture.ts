@@ -64,6 +64,7 @@ test('a refused notebook', async ({ device, page, capture }) => {
   await getButton(page, 'Back').click();
   await openCalendarDay(page);
   await getButton(page, /^Cloud diary.*Not sent/).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await capture('hand-in-refused');
 });
 
