@@ -17,7 +17,7 @@ test('denied and stopped imports', async ({ device, page, capture }) => {
 
   await page.evaluate(() => {
     HTMLInputElement.prototype.click = () => {
-      throw new Error('EACCES (Permission denied)');
+      throw Object.assign(new Error('Access was denied'), { code: 'ERR_PERMISSION_DENIED' });
     };
   });
   await getButton(page, 'Import').click();
