@@ -128,6 +128,12 @@ export function Reader({
           markers={slots.pageMarkers}
           pageText={slots.pageText}
         />
+        <View style={styles.banners}>
+          <StorageFailureBanner editor={editor} pageIndex={pageIndex} />
+          {document.source.kind === 'book' && pageInfo?.bookPage && (
+            <DownloadFailureBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
+          )}
+        </View>
         {areBarsHidden && (
           <IconButton
             icon="contract-outline"
@@ -137,12 +143,6 @@ export function Reader({
             onPress={() => setAreBarsHidden(false)}
           />
         )}
-        <View style={styles.banners}>
-          <StorageFailureBanner editor={editor} pageIndex={pageIndex} />
-          {document.source.kind === 'book' && pageInfo?.bookPage && (
-            <DownloadFailureBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
-          )}
-        </View>
       </ReaderLayout>
       {slots.overlay}
     </>
