@@ -50,6 +50,7 @@ const ACCOUNT_REQUESTS: RequestFactories = {
     user: await createAccount(server),
     body: { currentPassword: PASSWORD },
   }),
+  getDeletionStatus: ({ teacher }) => ({ path: { profileId: teacher.id } }),
   issueResetCode: async ({ server, room, teacher, student: { id: studentId } }) => {
     const isStudent = eq(memberships.studentId, studentId);
     await server.database.update(memberships).set({ isFromRoster: true }).where(isStudent);
