@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { INestApplication } from '@nestjs/common';
+import { SchedulerRegistry } from '@nestjs/schedule';
 import supertest from 'supertest';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { createLogger } from '../../src/common/logging/logger.js';
@@ -70,6 +71,8 @@ export class TestServer {
     const logger = createLogger(this.config, { write: (line) => this.logLines.push(line) });
     this.app = await createApp(this.config, logger);
     await this.app.listen(0, '127.0.0.1');
+    // Tests call sendHeartbeats themselves, so that none arrives among the frames that they assert.
+    this.app.get(SchedulerRegistry).deleteInterval('heartbeat');
     this.url = await this.app.getUrl();
   }
 }

@@ -83,7 +83,7 @@ export class SocketRegistry {
     for (const { socket } of this.listConnections()) socket.terminate();
   }
 
-  @Interval(HEARTBEAT_INTERVAL_MS)
+  @Interval('heartbeat', HEARTBEAT_INTERVAL_MS)
   sendHeartbeats(): void {
     for (const connection of this.listConnections()) {
       if (connection.isAwaitingPong) {
