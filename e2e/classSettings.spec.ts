@@ -116,3 +116,17 @@ test("a former student's message can be removed, and stays for the teacher", asy
   await getThreadRow(newPage, 'Ada Sample').click();
   await expect(newPage.getByText('Unkind words')).toBeVisible();
 });
+
+test('a new class takes the school year that the teacher enters', async ({ device, page }) => {
+  const teacher = await createAccount('teacher');
+  await openClassroom(device, teacher);
+  await getButton(page, 'New class').click();
+  await page.getByLabel('Class name').fill('Science 7A');
+  await page.getByLabel('School year').fill('2031/32');
+
+  await getButton(page, 'Create class').click();
+
+  await expect
+    .poll(() => unwrap(teacher.api.GET('/classes')))
+    .toMatchObject([{ name: 'Science 7A', schoolYear: '2031/32' }]);
+});

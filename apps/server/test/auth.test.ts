@@ -87,6 +87,15 @@ describe('POST /auth/signup', () => {
     expect(storedRows).not.toContain(PASSWORD);
     expect(storedRows).not.toContain(body.token);
   });
+
+  it('stores the password as a bcrypt hash of cost 10', async () => {
+    const { body } = await signUp();
+
+    const storedProfiles = await server.database.select().from(profiles);
+
+    const profile = storedProfiles.find(({ id }) => id === body.profile.id);
+    expect(profile?.passwordHash).toMatch(/^\$2b\$10\$/);
+  });
 });
 
 describe('POST /auth/signin', () => {
