@@ -6,8 +6,10 @@ import {
   createThread,
 } from '../../../test/classroomFixtures';
 import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
+import { createErrorResponse } from '../../../test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '../../../test/testAccount';
 import { upsertClass } from '../../database/classRepository';
+import { sendMessage } from '../../services/messages/sendMessage';
 import { addDays, getToday } from '../../utils/calendarDates';
 import { AgendaScreen } from './AgendaScreen';
 
@@ -106,5 +108,56 @@ describe("a teacher's Agenda", () => {
     await act(() => upsertClass(database, createClassRoom({ groups: [] })));
 
     await waitForTitles(['Group homework', 'Science homework']);
+  });
+});
+
+describe('homework in the send queue', () => {
+  async function setHomework(postMessage) {
+    const server = installFakeClassroomServer();
+    server.state.classes.push(createClassRoom({ id: 'class-2', name: 'Maths 7A' }));
+    server.routes['GET /agenda'] = () => ({ items: [] });
+    server.routes['POST /messages'] = postMessage;
+    const account = await createTestAccount({ session: createTestSession({ role: 'teacher' }) });
+    await account.classroomSync.catchUp();
+    const homework = { title: 'Clouds', dueDate: today, isStudyPlan: false, steps: [] };
+    await sendMessage(account, { thread: createThread(), text: '', attachments: [], homework });
+    renderWithAccount(account, <AgendaScreen />);
+    return { server, account };
+  }
+
+  const failRequest = () => Promise.reject(new TypeError('Network request failed'));
+
+  it('is listed and marked on its due date as waiting', async () => {
+    await setHomework(failRequest);
+
+    expect(await screen.findByRole('button', { name: 'Clouds' })).toHaveTextContent(/Waiting/);
+    expect(screen.getByLabelText(/, today, 1 not sent yet$/)).toBeOnTheScreen();
+  });
+
+  it('is listed as not sent after the server refuses it', async () => {
+    await setHomework(() => createErrorResponse(403, 'class_archived'));
+
+    expect(await screen.findByRole('button', { name: 'Clouds' })).toHaveTextContent(/Not sent/);
+  });
+
+  it('is hidden by the filter of another class', async () => {
+    await setHomework(failRequest);
+    await screen.findByText('Clouds');
+
+    await selectChip('Maths 7A');
+
+    expect(screen.queryByText('Clouds')).toBeNull();
+  });
+
+  it('is replaced by the sent homework after the server accepts it', async () => {
+    const { server, account } = await setHomework(failRequest);
+    await screen.findByText('Waiting');
+
+    server.routes['POST /messages'] = async (request) =>
+      createHomeworkMessage({ title: 'Clouds', dueDate: today }, { id: (await request.json()).id });
+    act(() => account.sendQueue.drain());
+
+    expect(await screen.findByLabelText(/, today, 1 due$/)).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting')).toBeNull();
   });
 });

@@ -11,11 +11,11 @@ export interface AudienceSelection {
 }
 
 export function matchesAudience(
-  message: Message,
+  audience: Pick<Message, 'classId' | 'audienceId'>,
   { classId, groupId }: AudienceSelection,
 ): boolean {
-  if (groupId) return message.audienceId === groupId;
-  return !classId || message.classId === classId;
+  if (groupId) return audience.audienceId === groupId;
+  return !classId || audience.classId === classId;
 }
 
 /** A selected group that is deleted has no chip, so the selection widens to its class. */

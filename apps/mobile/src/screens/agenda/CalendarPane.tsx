@@ -19,7 +19,9 @@ import { AudienceFilter, matchesAudience, type AudienceSelection } from './Audie
 import { getMarksByDate } from './dayMarks';
 import { EmptyDay } from './EmptyDay';
 import { OverdueNotice } from './OverdueNotice';
+import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import { UpcomingList } from './UpcomingHomework';
+import { useUnsentHomework } from './useUnsentHomework';
 
 interface CalendarPaneProps {
   selectedDate: string;
@@ -65,8 +67,13 @@ export function CalendarPane({
   const monthRange = getMonthRange(selectedDate);
   const monthFetch = useAgendaFetch(monthRange);
   const storedEntries = useAgendaEntries(monthRange);
-  const monthEntries = (storedEntries.data ?? []).filter(({ message }) =>
-    matchesAudience(message, audience),
+  const sentEntries = storedEntries.data ?? [];
+  // The two queries refresh separately, so homework that was just accepted can be in both.
+  const unsentHomework = useUnsentHomework().filter(
+    ({ id }) => !sentEntries.some(({ message }) => message.id === id),
+  );
+  const entries = [...sentEntries, ...unsentHomework].filter(({ thread }) =>
+    matchesAudience(thread, audience),
   );
   const failedQuery = [storedEntries, monthFetch].find((query) => query.isError);
 
@@ -101,7 +108,7 @@ export function CalendarPane({
       )}
       <MonthCalendar
         selectedDate={selectedDate}
-        marksByDate={getMarksByDate(monthEntries, today)}
+        marksByDate={getMarksByDate(entries, today)}
         onSelectDate={onSelectDate}
         onMonthChange={showMonth}
       />
@@ -110,16 +117,20 @@ export function CalendarPane({
   );
   return (
     <FlashList
-      data={monthEntries.filter(({ date }) => date === selectedDate)}
+      data={entries.filter(({ date }) => date === selectedDate)}
       extraData={selectedMessageId}
-      keyExtractor={({ message }) => message.id}
-      renderItem={({ item }) => (
-        <AgendaRow
-          entry={item}
-          isSelected={item.message.id === selectedMessageId}
-          onPress={() => onOpenEntry(item)}
-        />
-      )}
+      keyExtractor={(item) => ('message' in item ? item.message.id : item.id)}
+      renderItem={({ item }) =>
+        'message' in item ? (
+          <AgendaRow
+            entry={item}
+            isSelected={item.message.id === selectedMessageId}
+            onPress={() => onOpenEntry(item)}
+          />
+        ) : (
+          <UnsentHomeworkRow homework={item} />
+        )
+      }
       ListHeaderComponent={header}
       ListEmptyComponent={
         storedEntries.isPending || monthFetch.isLoading ? (
