@@ -7,6 +7,7 @@ import { ChipRow } from '../../../components/ChipRow';
 import type { ClassRoom } from '../../../database/classRepository';
 import { useLayout } from '../../../hooks/useLayout';
 import { createStyles, spacing } from '../../../theme';
+import { ClassFormSheet } from '../ClassFormSheet';
 import { JoinCodeCard } from '../join/JoinCodeCard';
 import { OfflineBanner } from '../OfflineBanner';
 import { useSidePaneWidth } from '../useSidePaneWidth';
@@ -24,6 +25,9 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
   const isSplit = sidePaneWidth !== null;
   const [chosenSection, setChosenSection] = useState<Section>('students');
   const section = isSplit && chosenSection === 'settings' ? 'students' : chosenSection;
+  // `ClassSettings` remounts when the device rotates, so it cannot hold the sheet and its input.
+  const [isRenaming, setIsRenaming] = useState(false);
+  const settings = <ClassSettings classRoom={classRoom} onRename={() => setIsRenaming(true)} />;
 
   function renderChip(value: Section, label: string) {
     return (
@@ -37,7 +41,7 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
         <View style={[styles.settingsPane, { width: sidePaneWidth }]}>
           <ScrollView contentContainerStyle={styles.settingsContent}>
             <ClassStatus classRoom={classRoom} />
-            <ClassSettings classRoom={classRoom} />
+            {settings}
           </ScrollView>
         </View>
       )}
@@ -58,10 +62,11 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
           <ScrollView
             contentContainerStyle={[styles.settingsSection, { paddingHorizontal: screenPadding }]}
           >
-            <ClassSettings classRoom={classRoom} />
+            {settings}
           </ScrollView>
         )}
       </View>
+      {isRenaming && <ClassFormSheet classRoom={classRoom} onClose={() => setIsRenaming(false)} />}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { useState } from 'react';
 
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -8,7 +7,6 @@ import type { ClassRoom } from '../../../database/classRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { resetJoinCode, updateClass } from '../../../services/classroom/classManagement';
-import { ClassFormSheet } from '../ClassFormSheet';
 import { useConfirmedAction } from '../useConfirmedAction';
 
 const RESET_CONFIRMATION = {
@@ -24,10 +22,14 @@ const ARCHIVE_CONFIRMATION = {
   confirmLabel: 'Archive',
 };
 
-export function ClassSettings({ classRoom }: { classRoom: ClassRoom }) {
+interface ClassSettingsProps {
+  classRoom: ClassRoom;
+  onRename: () => void;
+}
+
+export function ClassSettings({ classRoom, onRename }: ClassSettingsProps) {
   const account = useAccount();
   const { id } = classRoom;
-  const [isRenaming, setIsRenaming] = useState(false);
   const update = useAction((changes: Schemas['UpdateClassRequest']) =>
     updateClass(account, id, changes),
   );
@@ -64,11 +66,7 @@ export function ClassSettings({ classRoom }: { classRoom: ClassRoom }) {
         />
       </SettingsGroup>
       <SettingsGroup caption="Class">
-        <SettingsRow
-          icon="create-outline"
-          label="Rename class"
-          onPress={() => setIsRenaming(true)}
-        />
+        <SettingsRow icon="create-outline" label="Rename class" onPress={onRename} />
         <SettingsRow
           icon="archive-outline"
           label="Archive class"
@@ -78,7 +76,6 @@ export function ClassSettings({ classRoom }: { classRoom: ClassRoom }) {
           }
         />
       </SettingsGroup>
-      {isRenaming && <ClassFormSheet classRoom={classRoom} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }
