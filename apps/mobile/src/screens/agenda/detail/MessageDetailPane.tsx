@@ -51,9 +51,9 @@ export function MessageDetailPane({
           />
         )}
         {entry === undefined && !error && (
-          <View style={styles.skeleton}>
+          <FormScrollView>
             <SkeletonRows rowCount={3} />
-          </View>
+          </FormScrollView>
         )}
       </>
     );
@@ -106,5 +106,4 @@ function EntryBody({ entry, onWithdrawn }: { entry: AgendaEntry; onWithdrawn: ()
 
 const styles = StyleSheet.create({
   help: { gap: spacing.sm, marginTop: spacing.sm },
-  skeleton: { padding: spacing.lg },
 });

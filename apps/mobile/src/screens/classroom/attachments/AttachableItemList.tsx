@@ -68,7 +68,7 @@ export function AttachableItemList(props: AttachableItemListProps) {
   });
   if (error)
     return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
-  if (!data) return <SkeletonRows />;
+  if (!data) return <SkeletonRows rowCount={2} />;
   if (data.length === 0) return <EmptyState {...EMPTY_STATES[type]} />;
 
   function renderRow({ item }: { item: PickableItem }) {
