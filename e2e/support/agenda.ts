@@ -30,13 +30,14 @@ export function postHomework(
   return unwrap(teacher.api.POST('/messages', { body }));
 }
 
-/** Opens the Agenda or the Diary on `date`, which is in the shown month or the next. */
+/** Opens the Agenda or the Diary on `date`, which is in the shown month or an adjacent one. */
 export async function openCalendarDay(page: Page, date = getDateFromToday(1)): Promise<void> {
   await page.getByRole('tab', { name: /^(Agenda|Diary)$/ }).click();
-  const nextMonthButton = page.getByRole('button', { name: 'Next month' });
-  await expect(nextMonthButton).toBeVisible();
+  const monthButtonName = date < getDateFromToday(0) ? 'Previous month' : 'Next month';
+  const monthButton = page.getByRole('button', { name: monthButtonName });
+  await expect(monthButton).toBeVisible();
   const day = page.getByRole('radio', { name: dayjs(date).format('dddd D MMMM YYYY') });
-  if (await day.isHidden()) await nextMonthButton.click();
+  if (await day.isHidden()) await monthButton.click();
   await day.click();
 }
 
