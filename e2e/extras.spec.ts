@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test, VIEWPORTS } from './support';
 import { getButton } from './support/classes';
 import {
-  corruptGameDownloads,
+  corruptDownloads,
   expectPlaybackToAdvance,
   getGameFrame,
   openBook,
@@ -146,7 +146,7 @@ test.describe('offline', () => {
 });
 
 test('starts a damaged game after Download again', async ({ device, page }) => {
-  await corruptGameDownloads(page);
+  await corruptDownloads(page, /\/games\//);
   await getButton(page, GAME).click();
   await getButton(page, /^Download and play/).click();
   await expect(page.getByText('The game did not start')).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, test } from '../support';
 import { getButton } from '../support/classes';
 import {
-  corruptGameDownloads,
+  corruptDownloads,
   expectPlaybackToAdvance,
   getGameFrame,
   openWaterCyclePage,
@@ -118,7 +118,7 @@ test('loading', async ({ device, page, capture }) => {
 });
 
 test('damaged game', async ({ page, capture }) => {
-  await corruptGameDownloads(page);
+  await corruptDownloads(page, /\/games\//);
   await getButton(page, 'Play: Order the water cycle').click();
   await getButton(page, /^Download and play/).click();
   await expect(page.getByText('The game did not start')).toBeVisible();

@@ -46,9 +46,9 @@ export async function expectPlaybackToAdvance(page: Page, tagName: 'audio' | 'vi
   await expect.poll(readPosition).toBeGreaterThan(startSec + 1);
 }
 
-/** Replaces each game package with as many zero bytes, until `device.clearFaults()`. */
-export async function corruptGameDownloads(page: Page): Promise<void> {
-  await page.route(/\/games\//, async (route) => {
+/** Replaces each matching response body with as many zero bytes, until `device.clearFaults()`. */
+export async function corruptDownloads(page: Page, urlPattern: RegExp): Promise<void> {
+  await page.route(urlPattern, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, body: Buffer.alloc((await response.body()).length) });
   });
