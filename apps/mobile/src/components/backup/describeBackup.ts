@@ -44,7 +44,7 @@ export function describeBackup(facts: BackupFacts): BackupStatus {
       ...WARNING,
       label: 'Your cloud storage is full',
       description:
-        'New writing stays on this device. Delete what you no longer need to back it up.',
+        'New writing stays on this device. To make room, delete what you no longer need.',
     };
   }
   if (failed > 0 || rejections.includes('invalid')) {

@@ -88,7 +88,7 @@ export function CalendarPane({
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          message="You are offline. This is what was last received."
+          message="You are offline. Showing saved homework."
         />
       )}
       {isOnline && failedQuery && (

@@ -104,16 +104,18 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
       footer={footer}
       onClose={onClose}
     >
-      <ChipRow>
-        {tabs.map((type) => (
-          <Chip
-            key={type}
-            label={TAB_LABELS[type]}
-            isSelected={type === selectedType}
-            onPress={() => setSelectedType(type)}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.tabs}>
+        <ChipRow horizontalPadding={spacing.md}>
+          {tabs.map((type) => (
+            <Chip
+              key={type}
+              label={TAB_LABELS[type]}
+              isSelected={type === selectedType}
+              onPress={() => setSelectedType(type)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <AttachableItemList
         key={selectedType}
         type={selectedType}
@@ -126,6 +128,8 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
 }
 
 const styles = StyleSheet.create({
+  // Cancels the sheet's padding, so the chips scroll to its edge.
+  tabs: { marginHorizontal: -spacing.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.gap },
 });

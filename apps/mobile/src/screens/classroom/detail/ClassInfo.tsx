@@ -74,7 +74,7 @@ function LeaveClassRow({ classRoom: { id, name } }: { classRoom: ClassRoom }) {
   const confirmation = {
     title: `Leave ${name}?`,
     message:
-      'You lose its class and group messages and homework, and your teacher is told. Your private messages and the attachments you wrote on stay.',
+      'You lose its class and group messages and homework, and your teacher is told. You keep your private messages and any attachments that you wrote on.',
     confirmLabel: 'Leave',
     isDestructive: true,
   };

@@ -50,7 +50,14 @@ export function ClassSettings({ classRoom, onRename }: ClassSettingsProps) {
   }
   return (
     <>
-      <SettingsGroup caption="Joining" footnote="Close joining once everyone is in the class.">
+      <SettingsGroup
+        caption="Joining"
+        footnote={
+          classRoom.joiningOpen
+            ? 'Close joining once everyone is in the class.'
+            : 'Nobody can join, even with the code.'
+        }
+      >
         <SwitchRow
           icon="enter-outline"
           label="Students can join"

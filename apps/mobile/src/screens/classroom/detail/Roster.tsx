@@ -27,7 +27,12 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
   const { id: classId, students, removedStudents = [], archived } = classRoom;
   const matchesSearch = createTextMatcher(searchText);
 
-  if (students.length + removedStudents.length === 0 && !archived) {
+  if (archived && students.length === 0) {
+    return (
+      <EmptyState icon="people" title="No students" hint="Nobody can join an archived class." />
+    );
+  }
+  if (students.length + removedStudents.length === 0) {
     return (
       <EmptyState
         illustration={<ClassroomIllustration />}
@@ -72,7 +77,9 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
             />
           ) : null
         }
-        ListEmptyComponent={<ListHint searchText={searchText} emptyText="No students." />}
+        ListEmptyComponent={
+          <ListHint searchText={searchText} emptyText="Nobody is in this class now." />
+        }
         ListFooterComponent={
           archived ? null : <RemovedStudents classId={classId} students={removedStudents} />
         }

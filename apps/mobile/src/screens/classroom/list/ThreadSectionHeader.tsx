@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
 import type { SectionName } from './threadListItems';
 
 const SECTIONS: Record<SectionName, { title: string; emptyHint?: string }> = {
@@ -22,6 +22,7 @@ interface ThreadSectionHeaderProps {
 }
 
 export function ThreadSectionHeader({ section, isEmpty, action }: ThreadSectionHeaderProps) {
+  const styles = useStyles();
   const { title, emptyHint } = SECTIONS[section];
   return (
     <View style={styles.header}>
@@ -40,7 +41,7 @@ export function ThreadSectionHeader({ section, isEmpty, action }: ThreadSectionH
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: spacing.gap },
   titleRow: {
     flexDirection: 'row',
@@ -51,5 +52,11 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   title: { flexGrow: 1 },
-  hint: { paddingBottom: spacing.sm },
-});
+  hint: {
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+}));
