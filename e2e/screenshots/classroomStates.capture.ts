@@ -128,6 +128,7 @@ test('kept copies', async ({ device, page, capture }) => {
   await unwrap(teacher.api.DELETE('/classes/{id}/students/{studentId}', { params: { path } }));
   await getButton(page, /^Kept for you/).click();
   await expect(page.getByText('Copies that you wrote on')).toBeVisible();
+  await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('kept-copies');
 
   // A new thread invalidates the screen's query.

@@ -47,8 +47,8 @@ export function UpcomingPane(props: UpcomingProps) {
       <EmptyState
         icon="calendar"
         tone="success"
-        title="Pick something from the list"
-        hint="Homework and messages open here."
+        title="Pick a day in the calendar"
+        hint="Then tap its homework or a message to open it here."
       />
     );
   }

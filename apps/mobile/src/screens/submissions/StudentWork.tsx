@@ -31,7 +31,11 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
   const hasHandedIn = !!(queuedEntry ?? submission);
   return (
     <>
-      {(hasHandedIn || !isArchived) && <SectionHeader title="Your work" />}
+      {(hasHandedIn || !isArchived) && (
+        <View style={styles.header}>
+          <SectionHeader title="Your work" />
+        </View>
+      )}
       {queuedEntry && <UnsentBanner entry={queuedEntry} />}
       {returnMessage && <ReturnCard message={returnMessage} />}
       {submission && (
@@ -62,6 +66,7 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
 }
 
 const styles = StyleSheet.create({
+  header: { marginBottom: -spacing.gap },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexBasis: 240 },
 });

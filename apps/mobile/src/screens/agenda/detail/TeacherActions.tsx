@@ -24,7 +24,8 @@ export function TeacherActions({ message, isArchived, onWithdrawn }: TeacherActi
   const withdraw = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Withdraw this homework?',
-      message: 'It leaves your students’ diaries. You can still see it in the conversation.',
+      message:
+        'It is removed from your students’ diaries. You can still see it in the conversation.',
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });

@@ -106,7 +106,7 @@ function GroupFields({ control }: { control: Control<GroupValues> }) {
         name="name"
         label="Group name"
         placeholder="For example, Explorers"
-        hint="Its members see this name. Their classmates do not."
+        hint="Only you and this group see the name."
         autoCapitalize="words"
         returnKeyType="done"
       />

@@ -134,6 +134,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pageLink: { marginVertical: -spacing.sm },
-  hint: { maxWidth: 320 },
+  hint: { maxWidth: 320, marginBottom: spacing.sm },
   empty: { alignItems: 'center', gap: spacing.gap, padding: spacing.lg, paddingTop: spacing.xxl },
 });

@@ -9,7 +9,7 @@ import type { ReadableItem } from '../../../database/libraryRepository';
 import { useBookDownloadState } from '../../../hooks/useBookDownloads';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenItem } from '../../../hooks/useOpenItem';
-import { spacing } from '../../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { describeDownload, describeItem, describePosition } from './describeItem';
 import { ItemProgressBar } from './ItemProgressBar';
 
@@ -48,7 +48,7 @@ export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
       trailing={trailing}
       trailingAction={
         <>
-          {accessory}
+          {!!accessory && <View style={!isCompact && styles.accessory}>{accessory}</View>}
           <IconButton
             icon="ellipsis-vertical"
             label={`Options for ${item.title}`}
@@ -65,4 +65,6 @@ export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
 
 const styles = StyleSheet.create({
   progress: { width: 170, gap: spacing.xs },
+  // Keeps the progress column aligned in rows whose accessory renders nothing.
+  accessory: { minWidth: MIN_TOUCH_SIZE },
 });
