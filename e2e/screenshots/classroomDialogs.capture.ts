@@ -106,6 +106,7 @@ test('cancelling an upload', async ({ device, page, capture }) => {
   await createNotebook(page, 'Answers');
   await getShelfItem(page, 'Answers').click();
   await drawLineAt(page, { y: 0.4 });
+  await expect(page.getByText('Stylus found')).toBeHidden();
   await getButton(page, 'Back').click();
   await openThread(page);
   await stallUploads(page);

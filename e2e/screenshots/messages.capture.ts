@@ -26,7 +26,9 @@ test('teacher sheets', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'About this conversation' }).click();
   await capture('thread-info');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Options for the message' }).last().click();
+  await getMessage(page, 'Bring a clean glass jar')
+    .getByRole('button', { name: 'Options' })
+    .click();
   await capture('thread-read-receipts');
 });
 

@@ -55,6 +55,7 @@ function SheetPanel({
     { marginTop: insets.top + spacing.md },
     motionStyle,
   ];
+  const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -76,17 +77,17 @@ function SheetPanel({
           </View>
         </GestureDetector>
         {hasOwnList ? (
-          <View style={[styles.content, styles.listArea]}>{children}</View>
+          <View style={[contentStyle, styles.listArea]}>{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={contentStyle}
           >
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -154,5 +155,7 @@ const useStyles = createStyles((colors) => ({
   titles: { flex: 1 },
   scroller: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.xs },
   listArea: { flex: 1 },
+  footer: { paddingTop: spacing.gap },
 }));

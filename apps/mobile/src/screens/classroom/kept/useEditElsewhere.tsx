@@ -30,7 +30,7 @@ export function useEditElsewhere() {
     sheet: editedMessage && (
       <MenuSheet
         title="Who is it for?"
-        subtitle="You can change it before you send it."
+        subtitle="You can edit your message before you send it."
         items={writableThreads.map((thread) => createThreadOption(thread, editedMessage))}
         onClose={() => setEditedMessage(undefined)}
       />

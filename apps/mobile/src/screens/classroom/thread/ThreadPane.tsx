@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { SkeletonRows } from '../../../components/Skeleton';
+import { Skeleton } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount, useIsOnline, useProfile } from '../../../hooks/useAccount';
 import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
@@ -25,8 +25,11 @@ interface ThreadPaneProps {
 
 function LoadingMessages() {
   return (
-    <View style={styles.loading}>
-      <SkeletonRows />
+    <View role="progressbar" aria-label="Loading" style={styles.loading}>
+      <Skeleton style={styles.receivedBubble} />
+      <Skeleton style={styles.ownBubble} />
+      <Skeleton style={styles.receivedBubble} />
+      <Skeleton style={styles.ownBubble} />
     </View>
   );
 }
@@ -96,6 +99,8 @@ export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   body: { flex: 1, overflow: 'hidden' },
-  loading: { flex: 1, justifyContent: 'flex-end', padding: spacing.md },
+  loading: { flex: 1, justifyContent: 'flex-end', gap: spacing.gap, padding: spacing.md },
+  receivedBubble: { width: '70%', maxWidth: 380, height: 68 },
+  ownBubble: { alignSelf: 'flex-end', width: '55%', maxWidth: 280, height: 44 },
   keptItems: { width: 300 },
 });

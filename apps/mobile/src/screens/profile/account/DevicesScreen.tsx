@@ -31,7 +31,7 @@ function DeviceRow({
   const signOutDevice = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Sign out of ${name}?`,
-      message: 'It asks for your password as soon as it is online. No work is lost.',
+      message: 'That device will ask for your password when it is next online. No work is lost.',
       confirmLabel: 'Sign out',
     });
     if (!isConfirmed) return;

@@ -37,10 +37,10 @@ export function DeviceStorage() {
 
   const removeFiles = useAction(async () => {
     const isConfirmed = await confirmAction({
-      title: 'Remove backed-up files?',
+      title: 'Free up space on this device?',
       message:
         'Handouts and shared media stay in your library, but need the internet to open. Files that are only on this device are kept.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Free up space',
     });
     if (!isConfirmed) return;
     const freedBytes = await removeBackedUpFiles(account);

@@ -10,9 +10,9 @@ import { Notice } from '../messages/Separators';
 import { useDraft } from './useDraft';
 
 function getArchiveReason({ audienceType }: Thread, isClassArchived: boolean): string {
-  if (isClassArchived) return 'This class is archived, so its messages are read-only.';
-  if (audienceType === 'group') return 'This group was deleted, so its messages are read-only.';
-  return 'This conversation has ended, so its messages are read-only.';
+  if (isClassArchived) return 'This class is archived. You can still read it.';
+  if (audienceType === 'group') return 'This group was deleted. You can still read it.';
+  return 'This conversation has ended. You can still read it.';
 }
 
 /** Stands in for the composer where the user cannot write. */
