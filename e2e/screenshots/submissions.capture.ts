@@ -24,6 +24,7 @@ test('handing in', async ({ device, page, capture }) => {
 
   await getButton(page, /You have not written on it yet/).click();
   await drawLineAt(page, { y: 0.4 });
+  await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('hand-in-reader');
   await device.goOffline();
   await getButton(page, 'Hand in').click();
@@ -56,6 +57,7 @@ test('a refused notebook', async ({ device, page, capture }) => {
   await drawLineAt(page, { y: 0.4 });
   await getButton(page, 'More').click();
   await page.getByRole('dialog').getByText('Hand in').click();
+  await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('hand-in-choose-homework');
 
   await refuseUploads(page);
