@@ -94,7 +94,13 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { paddingTop: 6, paddingBottom: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  bar: {
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
