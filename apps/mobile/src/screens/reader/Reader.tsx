@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../stores/overlayStore';
 import { useReaderToolStore } from '../../stores/readerToolStore';
-import { spacing } from '../../theme';
+import { MAX_FORM_WIDTH, spacing } from '../../theme';
 import { HomeworkBar } from '../submissions/reader/HomeworkBar';
 import { AddPageButton } from './bars/AddPageButton';
 import { ReaderBottomBar } from './bars/ReaderBottomBar';
@@ -152,9 +152,11 @@ export function Reader({
 const styles = StyleSheet.create({
   banners: {
     position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    right: spacing.sm,
+    top: 0,
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    alignSelf: 'center',
+    padding: spacing.sm,
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -34,7 +34,7 @@ function ItemSearch({ itemId, initialQuery, onOpenPage }: ItemSearchProps) {
         <EmptyState
           icon="search-outline"
           title="What are you looking for?"
-          hint="Find a word in the printed text or in your notes."
+          hint="Find a word on a page or in your notes."
         />
       )}
     </>

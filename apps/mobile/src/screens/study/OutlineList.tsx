@@ -26,7 +26,7 @@ export function OutlineList({
       <EmptyState
         icon="list-outline"
         title="No table of contents"
-        hint="This book does not list its chapters. Search it, or bookmark the pages that you need."
+        hint="This book does not list its chapters. Use search or bookmarks instead."
       />
     );
   }
