@@ -8,12 +8,13 @@ import { SyncDevice } from '../sync/syncDevice';
 test('denied and stopped imports', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Handouts');
-  await device.holdRequests(/\/library$/);
+  await device.holdStatements(/^insert into "library_items"/);
   await importHandouts(page, SAMPLE_PATHS.pdf);
   await getButton(page, 'Close').click();
   await expect(page.getByText('Stop importing?')).toBeVisible();
   await capture('import-stop');
   await getButton(page, 'Stop').click();
+  await device.clearFaults();
 
   await page.evaluate(() => {
     HTMLInputElement.prototype.click = () => {

@@ -11,5 +11,5 @@ export const OFFLINE_MESSAGE = 'You are offline. Check your connection and try a
 export function getUserMessage(error: unknown): string {
   if (error instanceof NetworkError) return OFFLINE_MESSAGE;
   if (error instanceof ApiError || error instanceof UserError) return error.message;
-  return 'Something went wrong. Please try again.';
+  return 'Something went wrong. Try again.';
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -11,7 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { ImportKind } from '../../../platform/filePicker';
 import { isPermissionError } from '../../../platform/permissions';
-import { confirmAction } from '../../../stores/overlayStore';
+import { confirmAction, resolveConfirmation } from '../../../stores/overlayStore';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { getUserMessage } from '../../../utils/userError';
@@ -86,6 +87,9 @@ export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: (
   const isRunning = importedCount + refusals.length < statuses.length;
   const isAccessDenied = [batch, ...refusals].some(({ error }) => isPermissionError(error));
   const summary = `${importedCount} of ${formatCount(statuses.length, 'file')} imported`;
+
+  // "Stop importing?" closes when the import ends.
+  useEffect(() => (isRunning ? () => resolveConfirmation(false) : undefined), [isRunning]);
 
   async function requestClose() {
     if (!isRunning || (await confirmAction(STOP_CONFIRMATION))) onClose();

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from '../../../../test/createTestAdapters';
 import { installFakeUploadServer } from '../../../../test/fakeUploadServer';
 import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
 import { Button } from '../../../components/Button';
+import { useOverlayStore } from '../../../stores/overlayStore';
 import { useImportActions } from './useImportActions';
 
 function ImportButton() {
@@ -51,4 +52,21 @@ it('counts the earlier files of a batch toward the quota', async () => {
 
   expect(await screen.findByText(/You have used 2 GB of 2 GB/)).toBeTruthy();
   expect(screen.getByText('1 of 2 files imported')).toBeTruthy();
+});
+
+it('closes "Stop importing?" when the import ends', async () => {
+  let resolveLibrary;
+  const libraryResponse = new Promise((resolve) => (resolveLibrary = resolve));
+  installFakeUploadServer().routes['GET /library'] = () => libraryResponse;
+  const adapters = createTestAdapters();
+  const uri = adapters.files.addExternalFile('a.pdf', 'content');
+  const files = [{ uri, name: 'a.pdf', sizeBytes: 7 }];
+  jest.mocked(adapters.filePicker.pickFiles).mockResolvedValue(files);
+  await pressImport(adapters);
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  expect(useOverlayStore.getState().confirmation?.title).toBe('Stop importing?');
+
+  resolveLibrary({ books: [], handouts: [], media: [], usedBytes: 0 });
+
+  await waitFor(() => expect(useOverlayStore.getState().confirmation).toBeNull());
 });
