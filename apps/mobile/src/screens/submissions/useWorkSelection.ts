@@ -71,8 +71,10 @@ export function useWorkSelection(
   const refreshStatus = useAnnotationRefresh(
     data?.map(({ attachment }) => getAnnotatedItemId(attachment)),
   );
-  // The fetched annotations count only once the options have been read again.
-  const status = isFetching ? 'pending' : refreshStatus;
+  // The fetched annotations count only once the options have been read again. A later read keeps
+  // the status, because `pending` disables Hand in and would drop a press that is under way.
+  const [status, setStatus] = useState<RefreshStatus>('pending');
+  if (!isFetching && status !== refreshStatus) setStatus(refreshStatus);
 
   const blankRows: BlankRow[] = options
     .filter(({ hasWriting }) => !hasWriting)
