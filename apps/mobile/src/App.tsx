@@ -12,7 +12,7 @@ import { PlatformProviders } from './providers/PlatformProviders';
 import { QueryProvider } from './providers/QueryProvider';
 import { clearReminders } from './services/reminders/homeworkReminders';
 import { usePreferencesStore } from './stores/preferencesStore';
-import { restoreSession, useSessionStore } from './stores/sessionStore';
+import { removeDeletedAccounts, restoreSession, useSessionStore } from './stores/sessionStore';
 import { fontAssets } from './theme/fontAssets';
 
 void SplashScreen.preventAutoHideAsync();
@@ -34,6 +34,11 @@ export function App({ adapters }: { adapters: PlatformAdapters }) {
   useEffect(() => {
     void prepareApp(adapters).then(() => setIsReady(true));
   }, [adapters]);
+
+  useEffect(() => {
+    // A check that fails is repeated at the next start.
+    if (isReady) removeDeletedAccounts(adapters).catch(() => undefined);
+  }, [adapters, isReady]);
 
   const isSignedOut = isReady && !session;
   useEffect(() => {

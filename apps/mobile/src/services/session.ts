@@ -64,8 +64,11 @@ export async function deleteAccount(
   await unwrap(api.POST('/account/deletion', { body: { currentPassword } }));
 }
 
-export async function fetchIsAccountDeleted({ serverUrl, profile }: Session): Promise<boolean> {
+export async function fetchIsAccountDeleted(
+  serverUrl: string,
+  profileId: string,
+): Promise<boolean> {
   const api = createApiClient({ baseUrl: serverUrl });
-  const params = { path: { profileId: profile.id } };
+  const params = { path: { profileId } };
   return (await unwrap(api.GET('/account/deletion/{profileId}', { params }))).isDeleted;
 }

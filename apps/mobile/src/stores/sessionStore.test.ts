@@ -8,6 +8,7 @@ import { scheduleDataRemoval } from '../services/accountData/dataRemoval';
 import { loadSession } from '../services/session';
 import {
   expireSession,
+  removeDeletedAccounts,
   restoreSession,
   signOut,
   signOutAndRemoveData,
@@ -124,6 +125,47 @@ describe('an expired session', () => {
     await expireSession(account);
 
     expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+  });
+
+  describe('whose deletion status was unavailable', () => {
+    async function expireOffline() {
+      const account = await signInWithData();
+      await expireSession(account);
+      await account.close();
+      return account;
+    }
+
+    it.each([
+      { isDeleted: true, expectedCount: 0 },
+      { isDeleted: false, expectedCount: 1 },
+    ])('has $expectedCount rows after a check with isDeleted $isDeleted', async (input) => {
+      const account = await expireOffline();
+      installDeletionStatus(input.isDeleted);
+
+      await removeDeletedAccounts(account.adapters);
+
+      expect((await countStoredData(account)).rowCount).toBe(input.expectedCount);
+    });
+
+    it('is checked again after another failed request', async () => {
+      const account = await expireOffline();
+      await removeDeletedAccounts(account.adapters);
+      installDeletionStatus(true);
+
+      await removeDeletedAccounts(account.adapters);
+
+      expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+    });
+
+    it('keeps the data while its owner is signed in again', async () => {
+      const account = await expireOffline();
+      await startSession(account.adapters.secureStore, account.session);
+      installDeletionStatus(true);
+
+      await removeDeletedAccounts(account.adapters);
+
+      expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+    });
   });
 });
 

@@ -5,11 +5,14 @@ import { create } from 'zustand';
 import type { PlatformAdapters } from '../platform/adapters';
 import type { SecureStore } from '../platform/secureStore';
 import type { Account } from '../services/account';
+import { getStorageId } from '../services/accountContext';
 import {
   cancelDataRemoval,
+  removeAccountData,
   runScheduledDataRemoval,
   scheduleDataRemoval,
 } from '../services/accountData/dataRemoval';
+import { runDeletionChecks, scheduleDeletionCheck } from '../services/accountData/deletionChecks';
 import {
   fetchIsAccountDeleted,
   loadSession,
@@ -100,8 +103,27 @@ export async function expireSession(account: Account): Promise<void> {
     useSessionStore.setState({ ...SIGNED_OUT, expiredEmail: session.profile.email });
     await removeSession(adapters.secureStore);
   });
-  const isDeleted = await fetchIsAccountDeleted(session).catch(() => false);
+  // Recorded first, since the request can fail or the app can end before the response.
+  await scheduleDeletionCheck(adapters.files, session).catch((error: unknown) =>
+    console.error('Scheduling the deletion check failed', error),
+  );
+  const isDeleted = await fetchIsAccountDeleted(session.serverUrl, session.profile.id).catch(
+    () => false,
+  );
   if (isDeleted) await signOutAndRemoveData(account, 'accountDeleted');
+}
+
+/** Removes the data of expired sessions whose accounts the server now reports as deleted. */
+export function removeDeletedAccounts(adapters: PlatformAdapters): Promise<void> {
+  return runDeletionChecks(adapters.files, (storageId) =>
+    storageMutex.runExclusive(async () => {
+      const { session } = useSessionStore.getState();
+      // An open account is closed and removed when its own token is refused.
+      if (!session || getStorageId(session) !== storageId) {
+        await removeAccountData(adapters, storageId);
+      }
+    }),
+  );
 }
 
 /** Also runs after the session has expired, when another user may already have signed in. */

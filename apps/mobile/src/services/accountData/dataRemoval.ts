@@ -18,15 +18,18 @@ export async function cancelDataRemoval(secureStore: SecureStore, session: Sessi
   if (storageId === getStorageId(session)) await secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
 }
 
-/** The account must be closed. Publishers' files stay, since every account shares them. */
-export async function runScheduledDataRemoval({
-  secureStore,
-  files,
-  sqlite,
-}: PlatformAdapters): Promise<void> {
-  const storageId = await secureStore.getItem(SCHEDULED_REMOVAL_KEY);
+export async function runScheduledDataRemoval(adapters: PlatformAdapters): Promise<void> {
+  const storageId = await adapters.secureStore.getItem(SCHEDULED_REMOVAL_KEY);
   if (!storageId) return;
+  await removeAccountData(adapters, storageId);
+  await adapters.secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
+}
 
+/** The account must be closed. Publishers' files stay, since every account shares them. */
+export async function removeAccountData(
+  { secureStore, files, sqlite }: PlatformAdapters,
+  storageId: string,
+): Promise<void> {
   const { databaseName, directoryPath } = getStoragePaths(storageId);
   const storedSession = await loadSession(secureStore);
   if (storedSession && getStorageId(storedSession) === storageId) await removeSession(secureStore);
@@ -36,5 +39,4 @@ export async function runScheduledDataRemoval({
   await sqlite.deleteDatabase(databaseName);
   await files.remove(directoryPath);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-  await secureStore.removeItem(SCHEDULED_REMOVAL_KEY);
 }
