@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 
 import { startFileServer } from './adapters/browserFileStore';
 import { loadPdfium } from './adapters/pdfium';
+import { reportFontScale } from './reportFontScale';
 
 async function startPreview(): Promise<void> {
   await Promise.all([
@@ -15,6 +16,7 @@ async function startPreview(): Promise<void> {
   ]);
   // Skia reads the CanvasKit global when its module is evaluated, so the app is imported after it.
   const { PreviewApp } = await import('./PreviewApp');
+  reportFontScale();
   registerRootComponent(PreviewApp);
 }
 

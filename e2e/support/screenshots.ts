@@ -6,7 +6,7 @@ import { type Browser, type CDPSession, expect, type Page } from '@playwright/te
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { findAccessibilityViolations } from './accessibility';
 import { VIEWPORTS } from './device';
-import { setTextScale } from './textScale';
+import { runWithTextScale } from './textScale';
 
 type Size = keyof typeof VIEWPORTS;
 
@@ -60,10 +60,9 @@ async function emulateSize(page: Page, session: CDPSession, size: Size): Promise
   await page.setViewportSize(VIEWPORTS[size]);
 }
 
-async function takeLargeTextScreenshot(page: Page): Promise<Buffer> {
-  await setTextScale(page, LARGE_TEXT_SCALE);
-  const image = await takeSettledScreenshot(page);
-  await setTextScale(page, 1);
+async function takeLargeTextScreenshot(page: Page, name: string): Promise<Buffer> {
+  const image = await runWithTextScale(page, LARGE_TEXT_SCALE, () => takeSettledScreenshot(page));
+  await writeFile(join(OUTPUT_DIRECTORY, name, 'phone-large-text.png'), image);
   return image;
 }
 
@@ -90,7 +89,7 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
       rows[rowIndex]?.push(image);
       for (const violation of await findAccessibilityViolations(page)) violations.add(violation);
     }
-    if (size === 'phone') largeTextImages.push(await takeLargeTextScreenshot(page));
+    if (size === 'phone') largeTextImages.push(await takeLargeTextScreenshot(page, name));
   }
   rows.at(-1)?.push(...largeTextImages);
   expect.soft([...violations], `accessibility violations in "${name}"`).toEqual([]);
