@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme';
+import { ToastArea } from './overlay/ToastArea';
 import { MiniPlayerSlot } from './playback/MiniPlayerSlot';
 
 interface ScreenProps {
@@ -27,7 +28,10 @@ export function Screen({ children, hasMiniPlayerSlot = true }: ScreenProps) {
   };
   return (
     <View style={[styles.screen, padding]}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <ToastArea />
+        {children}
+      </View>
       {hasMiniPlayerSlot && <MiniPlayerSlot horizontalMargin={screenPadding} />}
     </View>
   );

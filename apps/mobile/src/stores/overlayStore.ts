@@ -27,8 +27,12 @@ export const useOverlayStore = create<OverlayState>(() => ({
   confirmation: null,
 }));
 
+/** A new layer dismisses a toast without an action, which is about the content that it covers. */
 export function setLayer(layerId: string, content: ReactNode): void {
-  useOverlayStore.setState(({ layers }) => ({ layers: { ...layers, [layerId]: content } }));
+  useOverlayStore.setState(({ layers, toast }) => ({
+    layers: { ...layers, [layerId]: content },
+    toast: layerId in layers || toast?.action ? toast : null,
+  }));
 }
 
 export function removeLayer(layerId: string): void {

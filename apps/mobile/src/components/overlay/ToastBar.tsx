@@ -4,20 +4,20 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useOverlayStore } from '../../stores/overlayStore';
-import { createStyles, radii, spacing } from '../../theme';
+import { useToastAreaBottom } from '../../stores/toastAreaStore';
+import { createStyles, MAX_FORM_WIDTH, radii, spacing } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
-// Clears the tab bar or the Reader's page strip, and the mini player above them.
-const BOTTOM_OFFSET = 160;
 
 export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const areaBottom = useToastAreaBottom();
 
   useEffect(() => {
     if (!toast) return;
@@ -28,13 +28,18 @@ export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
 
   if (!toast) return null;
   const { message, action } = toast;
-  const position =
-    isSheetOpen || isKeyboardVisible
-      ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const isAtTop = isSheetOpen || isKeyboardVisible;
+  const bottomPosition =
+    areaBottom === null
+      ? { bottom: insets.bottom + spacing.gap }
+      : { top: 0, height: areaBottom - spacing.gap };
+  const position = isAtTop ? { top: insets.top + spacing.sm } : bottomPosition;
   return (
     <View testID="toast-anchor" style={[styles.anchor, position]}>
-      <View role="status" style={[styles.toast, !action && styles.passiveToast]}>
+      <View
+        role="status"
+        style={[styles.toast, isAtTop && styles.topToast, !action && styles.passiveToast]}
+      >
         <Text variant="detail" color="background" style={styles.message}>
           {message}
         </Text>
@@ -62,6 +67,7 @@ const useStyles = createStyles((colors) => ({
     left: spacing.md,
     right: spacing.md,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   toast: {
@@ -76,6 +82,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.background,
     backgroundColor: colors.text,
   },
+  // A narrower toast would cut through the title below it.
+  topToast: { width: '100%', maxWidth: MAX_FORM_WIDTH, justifyContent: 'space-between' },
   // A stroke that starts on a toast must still reach the page.
   passiveToast: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: 14 },

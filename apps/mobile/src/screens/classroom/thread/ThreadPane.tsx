@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { ToastArea } from '../../../components/overlay/ToastArea';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount, useIsOnline, useProfile } from '../../../hooks/useAccount';
@@ -89,6 +90,7 @@ export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
         <Banner isFullWidth tone="warning" icon="cloud-offline-outline" message={offlineMessage} />
       )}
       <View style={styles.body}>
+        <ToastArea />
         <ThreadBody content={content} />
       </View>
       {thread.canSend ? <Composer thread={thread} /> : <ReadOnlyNotice thread={thread} />}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { dismissToast } from '../../../stores/overlayStore';
+import { ToastArea } from '../../../components/overlay/ToastArea';
 import type { ReaderDocument } from '../document/readerDocument';
 import { usePageInfo, type PageInfo } from '../document/usePageInfo';
 import type { AnnotationEditor } from '../editing/annotationEditor';
@@ -85,8 +85,6 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
 
   const addNote = useCallback(
     (point: Point) => {
-      // The note tool's hint.
-      dismissToast();
       if (currentPage) setOpenNote(createOpenNote(currentPage, point));
     },
     [currentPage],
@@ -179,6 +177,7 @@ export function PageViewport(props: PageViewportProps) {
         }
       }}
     >
+      <ToastArea />
       {viewport && <PageLayers {...props} viewport={viewport} />}
     </View>
   );
