@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,7 +10,9 @@ import { useLayout } from '../hooks/useLayout';
 import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { IsCoveredContext } from './overlay/coveredContext';
 import { OverlayLayer } from './overlay/OverlayLayer';
+import { SheetHandle } from './overlay/SheetHandle';
 import { useSheetMotion } from './overlay/useSheetMotion';
 import { Text } from './Text';
 
@@ -45,7 +47,13 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
-  const { dragGesture, motionStyle } = useSheetMotion(isCompact, onClose);
+  // Centred dialogs have one width, so a covered one would look like part of the top one.
+  const isHidden = use(IsCoveredContext) && !isCompact;
+  const { dragGesture, motionStyle } = useSheetMotion({
+    isDraggable: isCompact,
+    isHidden,
+    onClose,
+  });
   useBackButton(onClose);
 
   const panelStyle = [
@@ -72,7 +80,7 @@ function SheetPanel({
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            {isCompact && <View style={styles.handle} />}
+            {isCompact && <SheetHandle />}
             <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
           </View>
         </GestureDetector>
@@ -137,22 +145,15 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
   },
   tallPanel: { height: 640 },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     padding: spacing.sm,
     paddingLeft: spacing.md,
     paddingBottom: spacing.gap,
   },
-  titles: { flex: 1 },
+  // Centres the title's first line on the Close button.
+  titles: { flex: 1, paddingTop: 10 },
   scroller: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   contentAboveFooter: { paddingBottom: spacing.xs },

@@ -11,14 +11,21 @@ const ACTIVATION_DISTANCE = 10;
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
+interface SheetMotionOptions {
+  isDraggable: boolean;
+  /** Fades the panel out while it stays mounted. */
+  isHidden: boolean;
+  onClose: () => void;
+}
+
 /** Fades a panel in, and moves it with a downward drag of the view that gets `dragGesture`. */
-export function useSheetMotion(isDraggable: boolean, onClose: () => void) {
+export function useSheetMotion({ isDraggable, isHidden, onClose }: SheetMotionOptions) {
   const opacity = useSharedValue(0);
   const offsetY = useSharedValue(ENTRANCE_DISTANCE);
   useEffect(() => {
-    opacity.set(withTiming(1, TIMING));
+    opacity.set(withTiming(isHidden ? 0 : 1, TIMING));
     offsetY.set(withTiming(0, TIMING));
-  }, [opacity, offsetY]);
+  }, [opacity, offsetY, isHidden]);
 
   const dragGesture = Gesture.Pan()
     .enabled(isDraggable)

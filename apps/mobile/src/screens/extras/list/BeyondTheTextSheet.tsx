@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayLayer } from '../../../components/overlay/OverlayLayer';
+import { SheetHandle } from '../../../components/overlay/SheetHandle';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from '../../../theme';
 import { BEYOND_THE_TEXT } from '../extraFormats';
@@ -35,10 +36,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
   return <View pointerEvents={pointerEvents} style={[style, useStyles().background]} />;
-}
-
-function Handle() {
-  return <View style={useStyles().handle} />;
 }
 
 /** The sheet is drawn over every screen, so it hides while an extra's screen is open. */
@@ -73,7 +70,7 @@ function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
           backdropComponent={Backdrop}
           style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
           backgroundComponent={Background}
-          handleComponent={Handle}
+          handleComponent={SheetHandle}
           onClose={onClose}
         >
           <ExtrasList
@@ -93,13 +90,5 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.background,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
   },
 }));
