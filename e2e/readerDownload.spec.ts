@@ -1,5 +1,6 @@
 import { createAccount, expect, test } from './support';
 import { getButton } from './support/classes';
+import { corruptDownloads, openOwnedBook } from './support/extras';
 import { getShelfItem, openLibraryTab } from './support/library';
 import { getCurrentPage } from './support/reader';
 
@@ -14,4 +15,15 @@ test('Retry downloads a page whose download failed', async ({ device, page }) =>
   await getButton(page, 'Retry').click();
 
   await expect(getCurrentPage(page).locator('img')).toBeVisible();
+});
+
+test('Download again replaces a corrupt page image', async ({ device, page }) => {
+  await corruptDownloads(page, /\/files\//);
+  await openOwnedBook(device, 'Science 6');
+  await expect(getButton(page, 'Download again')).toBeVisible();
+  await device.clearFaults();
+
+  await getButton(page, 'Download again').click();
+
+  await expect(getCurrentPage(page).locator('img')).toHaveJSProperty('naturalHeight', 1600);
 });

@@ -16,6 +16,7 @@ import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
 import { useRemoteChanges } from './editing/useRemoteChanges';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
+import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
 import { ReaderLayout } from './ReaderLayout';
 import type { Tool } from './tools/tool';
 import { useInks } from './tools/useInks';
@@ -106,15 +107,14 @@ export function Reader({
   return (
     <>
       <ReaderLayout
+        areBarsHidden={areBarsHidden}
         topBar={
-          !areBarsHidden && (
-            <>
-              {topBar}
-              <HomeworkBar itemType={itemType} itemId={itemId} pageIndex={pageIndex} />
-            </>
-          )
+          <>
+            {topBar}
+            <HomeworkBar itemType={itemType} itemId={itemId} pageIndex={pageIndex} />
+          </>
         }
-        bottomBar={!areBarsHidden && bottomBar}
+        bottomBar={bottomBar}
         sidePanel={slots.sidePanel}
         pageFooter={slots.pageFooter}
       >
@@ -131,7 +131,10 @@ export function Reader({
         <View style={styles.banners}>
           <StorageFailureBanner editor={editor} pageIndex={pageIndex} />
           {document.source.kind === 'book' && pageInfo?.bookPage && (
-            <DownloadFailureBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
+            <>
+              <DownloadFailureBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
+              <UnreadablePageBanner bookId={document.source.bookId} page={pageInfo.bookPage} />
+            </>
           )}
         </View>
         {areBarsHidden && (

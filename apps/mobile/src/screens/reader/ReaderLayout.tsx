@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MAX_FORM_WIDTH } from '../../theme';
 
 interface ReaderLayoutProps {
+  areBarsHidden?: boolean;
   topBar: ReactNode;
   bottomBar: ReactNode;
   /** Docked to the right of the page; it sets its own width. */
@@ -12,7 +14,15 @@ interface ReaderLayoutProps {
   children: ReactNode;
 }
 
+/** Extends the page area's colour under the status bar and the home indicator. */
+function SafeAreaBackground() {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const edges = { top: -top, right: -right, bottom: -bottom, left: -left };
+  return <View style={[useStyles().safeAreaBackground, edges]} />;
+}
+
 export function ReaderLayout({
+  areBarsHidden = false,
   topBar,
   bottomBar,
   sidePanel,
@@ -22,7 +32,7 @@ export function ReaderLayout({
   const styles = useStyles();
   return (
     <>
-      {topBar}
+      {areBarsHidden ? <SafeAreaBackground /> : topBar}
       <View style={styles.body}>
         <View style={styles.pageArea}>
           {children}
@@ -30,12 +40,13 @@ export function ReaderLayout({
         </View>
         {sidePanel}
       </View>
-      {bottomBar}
+      {!areBarsHidden && bottomBar}
     </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  safeAreaBackground: { position: 'absolute', backgroundColor: colors.surface },
   body: { flex: 1, flexDirection: 'row' },
   pageFooter: { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
   pageArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },

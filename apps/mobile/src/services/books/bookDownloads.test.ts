@@ -230,6 +230,17 @@ it('leaves no file and nothing to resume when a running download is removed', as
   expect(await listPendingDownloadIds(context.database)).toEqual([]);
 });
 
+it('requests only the three images of a page that is downloaded again', async () => {
+  const { downloads, waitForStatus } = await openDownloadedBook();
+  const onFileRequest = jest.fn();
+  server.files.onFileRequest = onFileRequest;
+
+  await downloads.redownloadPage(bookId, 1);
+  await waitForStatus('downloaded');
+
+  expect(onFileRequest).toHaveBeenCalledTimes(3);
+});
+
 it('uses the files that another account downloaded', async () => {
   const adapters = createTestAdapters();
   await openDownloadedBook({ adapters });

@@ -104,6 +104,15 @@ export class BookDownloads {
     if (!wasPending) await setDownloadPending(this.context.database, bookId, true);
   }
 
+  /** Replaces the page's images, which are stored but unreadable. Other pages stay. */
+  async redownloadPage(bookId: string, pageIndex: number): Promise<void> {
+    for (const file of this.pageFilesByBookId.get(bookId) ?? []) {
+      if (file.pageIndex === pageIndex) await this.cache.removeFile(file.path);
+    }
+    this.publishStates([bookId]);
+    await this.startDownload(bookId);
+  }
+
   /** Stops the download and removes the book's pages and extras. Annotations and the cover stay. */
   async removeDownload(bookId: string): Promise<void> {
     this.pendingBookIds.delete(bookId);

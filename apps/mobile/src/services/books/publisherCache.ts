@@ -28,6 +28,11 @@ export class PublisherCache {
     this.storedPaths.add(path);
   }
 
+  async removeFile(path: string): Promise<void> {
+    await this.context.adapters.files.remove(path);
+    this.storedPaths.delete(path);
+  }
+
   async removeDirectory(directoryPath: string): Promise<void> {
     for (const path of this.storedPaths) {
       if (path.startsWith(`${directoryPath}/`)) this.storedPaths.delete(path);

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BookPage } from '../../../database/readerRepository';
 import { useIsOnline } from '../../../hooks/useAccount';
 import { useBookDownloadState, useBookFileUri } from '../../../hooks/useBookDownloads';
 import { PageMessage } from './PageMessage';
+import { setImageUnreadable, useIsImageUnreadable } from './unreadableImages';
 
 // Downscaling to the view's size at 100% would discard the pixels that zooming needs.
 const IMAGE_PROPS = {
@@ -46,18 +47,24 @@ interface BookPageImageProps {
   isZoomed: boolean;
 }
 
-export function BookPageImage({ bookId, page, isZoomed }: BookPageImageProps) {
-  const uri = useBookFileUri(bookId, page.imageKey);
-  const [hasFailed, setHasFailed] = useState(false);
-  if (!uri) return <MissingPage bookId={bookId} />;
-  if (hasFailed) {
-    const hint = 'Remove the download in My Library, then open the book again.';
+function StoredPage({ bookId, page, isZoomed, uri }: BookPageImageProps & { uri: string }) {
+  const { imageKey } = page;
+  const isUnreadable = useIsImageUnreadable(imageKey);
+  // Decoding also fails when memory is short, so the next mount tries again.
+  useEffect(() => () => setImageUnreadable(imageKey, false), [imageKey]);
+  if (isUnreadable) {
+    const hint = 'Your notes on it are safe.';
     return <PageMessage icon="alert-circle-outline" title="This page did not open" hint={hint} />;
   }
   return (
     <>
-      <Image source={{ uri }} onError={() => setHasFailed(true)} {...IMAGE_PROPS} />
+      <Image source={{ uri }} onError={() => setImageUnreadable(imageKey, true)} {...IMAGE_PROPS} />
       {isZoomed && <ZoomImage bookId={bookId} fileKey={page.zoomImageKey} />}
     </>
   );
+}
+
+export function BookPageImage(props: BookPageImageProps) {
+  const uri = useBookFileUri(props.bookId, props.page.imageKey);
+  return uri ? <StoredPage {...props} uri={uri} /> : <MissingPage bookId={props.bookId} />;
 }

@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    // Clears the markers at the page's edge.
+    padding: spacing.xxl,
+    overflow: 'hidden',
   },
 });

@@ -1,0 +1,23 @@
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import type { BookPage } from '../../../database/readerRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { showErrorToast } from '../../../hooks/useAction';
+import { useIsImageUnreadable } from './unreadableImages';
+
+/** Offers a new download of a page whose image is corrupt. The page itself takes no presses. */
+export function UnreadablePageBanner({ bookId, page }: { bookId: string; page: BookPage }) {
+  const { bookDownloads } = useAccount();
+  if (!useIsImageUnreadable(page.imageKey)) return null;
+
+  const redownloadPage = () =>
+    void bookDownloads.redownloadPage(bookId, page.index).catch(showErrorToast);
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle"
+      message="This page is damaged."
+      action={<Button label="Download again" variant="link" onPress={redownloadPage} />}
+    />
+  );
+}
