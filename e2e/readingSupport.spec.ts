@@ -71,6 +71,16 @@ test("the text view shows the page's outline entries as headings", async ({ devi
   ]);
 });
 
+test('the text view omits the printed page number', async ({ device, page }) => {
+  await device.signIn(await createAccount('student', { books: ['Science 6'] }));
+  await openWaterCyclePage(page);
+
+  const textView = await openTextView(page);
+
+  await expect(textView).toContainText('Try it');
+  await expect(textView.getByText('4', { exact: true })).toHaveCount(0);
+});
+
 test('reading settings survive a restart and apply to the text view', async ({ device, page }) => {
   await device.signIn(await createAccount('student', { books: ['Science 6'] }));
   await device.openTab('Profile');

@@ -1,9 +1,10 @@
 import { findHandoutText, listHandoutFiles } from '../../database/handoutTextRepository';
 import { findItem } from '../../database/libraryRepository';
 import { findPageText } from '../../database/pageTextRepository';
-import { listOutlineTitles } from '../../database/readerRepository';
+import { listBookPages, listOutlineTitles } from '../../database/readerRepository';
 import { findHeadingIndexes } from '../../utils/pageHeadings';
 import { reflowText } from '../../utils/reflowText';
+import { removePageNumber } from '../../utils/removePageNumber';
 import type { AccountContext } from '../accountContext';
 import { ensureBookText } from '../books/bookTexts';
 import { downloadHandoutText } from './handoutTexts';
@@ -46,7 +47,9 @@ export async function loadPageText(
   const text = await findPageText(database, itemId, pageIndex);
   if (text === null) return createMissingText('notExtracted');
   const outlineTitles = await listOutlineTitles(database, itemId, pageIndex);
-  const paragraphs = reflowText(text, outlineTitles);
+  const [bookPage] = await listBookPages(database, itemId, pageIndex, 1);
+  const pageLabel = bookPage?.label ?? String(pageIndex + 1);
+  const paragraphs = reflowText(removePageNumber(text, pageLabel), outlineTitles);
   if (paragraphs.length === 0) return createMissingText('noText');
   const item = await (kind === 'book'
     ? findItem(database, 'book', itemId)
