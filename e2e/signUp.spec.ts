@@ -45,6 +45,18 @@ test('keeps the fields filled in when the server is unreachable', async ({ devic
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue('offline@school.example');
 });
 
+test('shows an error beside a required teacher code that is empty', async ({ page }) => {
+  const json = { sendsResetEmail: false, requiresTeacherCode: true };
+  await page.route(/auth\/options/, (route) => route.fulfill({ json }));
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('radio', { name: 'Teacher' }).click();
+  await expect(page.getByLabel('Teacher code')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Create account', exact: true }).click();
+
+  await expect(page.getByText('Enter the teacher code that your school gave you.')).toBeVisible();
+});
+
 test('lets a new teacher create a class from the Desk', async ({ device, page }) => {
   await device.signIn(await createAccount('teacher'));
 

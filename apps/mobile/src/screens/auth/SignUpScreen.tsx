@@ -34,9 +34,20 @@ const signUpSchema = z.object({
   teacherCode: z.string(),
 });
 
+const signUpWithCodeSchema = signUpSchema.refine(
+  ({ role, teacherCode }) => role === 'student' || teacherCode.trim() !== '',
+  { path: ['teacherCode'], message: 'Enter the teacher code that your school gave you.' },
+);
+
 export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignUp'>) {
+  const authenticate = useAuthenticate(signUp);
+  const { data: options } = useAuthOptions();
+  // The refusal covers a form that was opened offline, when the options could not be fetched.
+  const isCodeRefused =
+    authenticate.error instanceof ApiError && authenticate.error.code === 'teacher_code_invalid';
+  const requiresTeacherCode = options?.requiresTeacherCode || isCodeRefused;
   const { control, handleSubmit, setFocus, setError } = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: zodResolver(requiresTeacherCode ? signUpWithCodeSchema : signUpSchema),
     defaultValues: {
       role: 'student' as const,
       displayName: '',
@@ -46,13 +57,7 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
     },
   });
   const { field: role } = useController({ control, name: 'role' });
-  const authenticate = useAuthenticate(signUp);
-  const { data: options } = useAuthOptions();
-  // The refusal covers a form that was opened offline, when the options could not be fetched.
-  const isCodeRefused =
-    authenticate.error instanceof ApiError && authenticate.error.code === 'teacher_code_invalid';
-  const needsTeacherCode =
-    role.value === 'teacher' && (options?.requiresTeacherCode || isCodeRefused);
+  const needsTeacherCode = role.value === 'teacher' && requiresTeacherCode;
   const formError = useFieldRefusal(
     authenticate.error,
     'teacher_code_invalid',
