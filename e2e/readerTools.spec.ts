@@ -140,6 +140,14 @@ test('a stroke drawn at 400% keeps its position at 100% and after rotation', asy
   await expectNoInk(page, { x: 0.6, y: 0.6 });
 });
 
+test('a tap with the note tool focuses the text field of the new note', async ({ page }) => {
+  await selectTool(page, 'Text note');
+
+  await drawWithFinger(page, [{ x: 0.3, y: 0.2 }]);
+
+  await expect(page.getByLabel('Note text')).toBeFocused();
+});
+
 test('a note can be dragged, and undo moves it back', async ({ page }) => {
   await addNote(page, { x: 0.2, y: 0.2 }, 'Check this sum');
   const note = page.getByRole('button', { name: 'Note: Check this sum' });

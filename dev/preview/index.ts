@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 import { startFileServer } from './adapters/browserFileStore';
 import { loadPdfium } from './adapters/pdfium';
 import { reportFontScale } from './reportFontScale';
+import { suppressEmulatedMouseEvents } from './suppressEmulatedMouseEvents';
 
 async function startPreview(): Promise<void> {
   await Promise.all([
@@ -14,6 +15,7 @@ async function startPreview(): Promise<void> {
     startFileServer(),
     loadPdfium(),
   ]);
+  suppressEmulatedMouseEvents();
   // Skia reads the CanvasKit global when its module is evaluated, so the app is imported after it.
   const { PreviewApp } = await import('./PreviewApp');
   reportFontScale();
