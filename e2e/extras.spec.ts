@@ -10,6 +10,7 @@ import {
   openWaterCyclePage,
   readPlayer,
   turnToPage,
+  unloadGame,
 } from './support/extras';
 import { expectPage } from './support/reader';
 
@@ -153,6 +154,17 @@ test('starts a damaged game after Download again', async ({ device, page }) => {
   await device.clearFaults();
 
   await getButton(page, 'Download again').click();
+
+  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+});
+
+test('restarts a stopped game with Start again', async ({ page }) => {
+  await getButton(page, GAME).click();
+  await getButton(page, /^Download and play/).click();
+  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+  await unloadGame(page);
+
+  await getButton(page, 'Start again').click();
 
   await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
 });

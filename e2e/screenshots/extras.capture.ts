@@ -4,9 +4,12 @@ import {
   corruptDownloads,
   expectPlaybackToAdvance,
   getGameFrame,
+  openBook,
   openWaterCyclePage,
   turnToPage,
+  unloadGame,
 } from '../support/extras';
+import { getShelfItem } from '../support/library';
 
 test.beforeEach(({ device }) => openWaterCyclePage(device));
 
@@ -78,9 +81,17 @@ test('viewers', async ({ page, capture }) => {
   await getButton(page, /^Download and play/).click();
   await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
   await capture('game');
+
+  await unloadGame(page);
+  await expect(page.getByText('The game stopped')).toBeVisible();
+  await capture('game-stopped');
 });
 
 test('offline', async ({ device, page, capture }) => {
+  // The subtitle replaces the download's status once every page is on the device.
+  await getButton(page, 'Back').click();
+  await expect(getShelfItem(page, 'Science 6')).toHaveAccessibleName(/Our living planet/);
+  await openBook(device, 'Science 6');
   await device.goOffline();
   await getButton(page, 'Listen: The journey of a raindrop').click();
   await capture('mini-player-offline');

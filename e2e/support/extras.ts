@@ -31,6 +31,14 @@ export function getGameFrame(page: Page) {
   return page.frameLocator('iframe').frameLocator('iframe');
 }
 
+/** Unloads the running game's host document, as the end of a web view's process does. */
+export async function unloadGame(page: Page): Promise<void> {
+  await expect(page.getByLabel('Loading game')).toBeHidden();
+  const hostDocument = page.frameLocator('iframe').locator('html');
+  // The timer lets the evaluation return before its execution context is destroyed.
+  await hostDocument.evaluate(() => void setTimeout(() => location.replace('about:blank')));
+}
+
 export function readPlayer(page: Page, tagName: 'audio' | 'video') {
   return page.locator(tagName).evaluate((element: HTMLMediaElement) => ({
     positionSec: element.currentTime,
