@@ -34,7 +34,7 @@ export function Banner({ message, tone, icon, isFullWidth = false, action, style
       <Text variant="detail" color={tone} style={styles.message}>
         {message}
       </Text>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -48,4 +48,6 @@ const styles = StyleSheet.create({
   },
   rounded: { borderRadius: radii.lg },
   message: { flex: 1, paddingVertical: 10 },
+  // With large text, a long label wraps instead of pushing the message aside.
+  action: { maxWidth: '50%' },
 });
