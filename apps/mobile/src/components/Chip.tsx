@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '../theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -26,7 +26,13 @@ export function Chip({ label, icon, isSelected, badgeCount = 0, style, ...props 
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
-        <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
           {label}
         </Text>
         <CountBadge count={badgeCount} isInverted={isSelected} />

@@ -94,7 +94,7 @@ const useStyles = createStyles((colors) => ({
   texts: { flex: 1 },
   // Large text keeps most of the width, and whatever does not fit beside it moves below it.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  wrappingBody: { flexWrap: 'wrap', minWidth: '68%' },
+  wrappingBody: { flexWrap: 'wrap', justifyContent: 'flex-end', minWidth: '68%' },
   wideTexts: { minWidth: '55%' },
   action: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
 }));

@@ -13,7 +13,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { redeemCode } from '../services/books/licences';
 import { showToast } from '../stores/overlayStore';
-import { fontFamilies } from '../theme';
+import { fontFamilies, LARGE_FONT_SCALE } from '../theme';
 import { bookCodeField } from '../utils/libraryFields';
 
 const formSchema = z.object({ code: bookCodeField });
@@ -68,6 +68,7 @@ export function RedeemCodeSheet({
         autoCorrect={false}
         spellCheck={false}
         returnKeyType="go"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
         style={styles.code}
         onSubmitEditing={() => submitForm()}
       />

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { spacing, ThemeContext, themes } from '../../theme';
+import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '../../theme';
 
 interface ViewerScreenProps {
   title: string;
@@ -24,7 +24,13 @@ export function ViewerScreen({ title, actions, children }: ViewerScreenProps) {
         <StatusBar style="light" />
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
-          <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            style={styles.fill}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {title}
           </Text>
           {actions}

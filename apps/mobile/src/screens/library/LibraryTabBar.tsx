@@ -1,10 +1,10 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
 import type { LibraryTab } from '../../navigation/routes';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '../../theme';
 import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';
 
 interface LibraryTabBarProps {
@@ -18,13 +18,7 @@ export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
   return (
     <View style={{ marginHorizontal: screenPadding }}>
       <View style={styles.divider} />
-      <ScrollView
-        horizontal
-        role="tablist"
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={isCompact ? styles.spreadTabs : styles.tabs}
-      >
+      <View role="tablist" style={[styles.tabs, isCompact && styles.spreadTabs]}>
         {LIBRARY_TAB_ORDER.map((tab) => (
           <Touchable
             key={tab}
@@ -33,12 +27,16 @@ export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
             style={[styles.tab, tab === selectedTab && styles.selectedTab]}
             onPress={() => onSelect(tab)}
           >
-            <Text variant="bodyStrong" color={tab === selectedTab ? 'primary' : 'mutedText'}>
+            <Text
+              variant="bodyStrong"
+              color={tab === selectedTab ? 'primary' : 'mutedText'}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
               {LIBRARY_TABS[tab].label}
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -51,8 +49,8 @@ const useStyles = createStyles((colors) => ({
     height: 1,
     backgroundColor: colors.border,
   },
-  tabs: { gap: spacing.xl },
-  spreadTabs: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  spreadTabs: { justifyContent: 'space-between', columnGap: spacing.xs },
   tab: { justifyContent: 'center', borderBottomWidth: 2, borderColor: 'transparent' },
   selectedTab: { borderColor: colors.primary },
 }));

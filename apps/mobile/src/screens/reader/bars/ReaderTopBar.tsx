@@ -8,7 +8,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLayout } from '../../../hooks/useLayout';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '../../../theme';
 import type { AnnotationEditor } from '../editing/annotationEditor';
 import { InkOptionsSheet } from '../tools/InkOptionsSheet';
 import { isInkTool, type Tool } from '../tools/tool';
@@ -22,7 +22,12 @@ function SaveStatusText() {
   // A save takes milliseconds, so announcing each one would make the text blink while writing.
   return (
     <View testID="save-status" aria-busy={status === 'saving'}>
-      <Text variant="caption" color={status === 'failed' ? 'error' : 'mutedText'} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={status === 'failed' ? 'error' : 'mutedText'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {status === 'failed' ? 'Not saved' : 'Saved'}
       </Text>
     </View>
@@ -85,7 +90,12 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
         <View style={styles.leading}>
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           <View style={styles.titles}>
-            <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="bodyStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
               {title}
             </Text>
             <SaveStatusText />

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { spacing, ThemeContext, themes } from '../../../theme';
+import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '../../../theme';
 
 export interface PageMessageProps {
   title: string;
@@ -21,11 +21,16 @@ export function PageMessage({ title, hint, icon }: PageMessageProps) {
         ) : (
           <ActivityIndicator aria-hidden color={themes.light.colors.primary} />
         )}
-        <Text variant="bodyStrong" align="center">
+        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
           {title}
         </Text>
         {hint && (
-          <Text variant="detail" color="mutedText" align="center">
+          <Text
+            variant="detail"
+            color="mutedText"
+            align="center"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {hint}
           </Text>
         )}

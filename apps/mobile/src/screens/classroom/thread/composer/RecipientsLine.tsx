@@ -5,7 +5,7 @@ import { Text } from '../../../../components/Text';
 import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
 import { useLayout } from '../../../../hooks/useLayout';
-import { spacing } from '../../../../theme';
+import { LARGE_FONT_SCALE, spacing } from '../../../../theme';
 import { describeRecipients } from '../audienceText';
 
 export function RecipientsLine({ thread }: { thread: Thread }) {
@@ -16,9 +16,14 @@ export function RecipientsLine({ thread }: { thread: Thread }) {
   return (
     <View style={styles.line}>
       <Icon name={isPrivate ? 'lock-closed' : 'people'} size={16} color={color} />
-      <Text variant="detail" color="mutedText" style={styles.recipients}>
+      <Text
+        variant="detail"
+        color="mutedText"
+        style={styles.recipients}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {isCompact && 'To: '}
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
           {describeRecipients(thread, isTeacher)}
         </Text>
         {!isCompact && ' will see this'}
