@@ -62,6 +62,10 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
 
   const itemCount = work.received.length + work.own.length;
   const isOverLimit = itemCount > LIMITS.messageMaxAttachments;
+  const involvesWriting =
+    rows.length > 0
+      ? rows.some(({ attachment }) => isPagedAttachment(attachment))
+      : blankRows.length > 0;
   const footer = (
     <>
       <ErrorBanner error={submit.error} />
@@ -84,7 +88,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
       footer={footer}
       onClose={onClose}
     >
-      {status === 'unavailable' && (
+      {status === 'unavailable' && involvesWriting && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"

@@ -71,10 +71,11 @@ export function useWorkSelection(
   const refreshStatus = useAnnotationRefresh(
     data?.map(({ attachment }) => getAnnotatedItemId(attachment)),
   );
-  // The fetched annotations count only once the options have been read again. A later read keeps
-  // the status, because `pending` disables Hand in and would drop a press that is under way.
+  // The fetched annotations count only once the options have been read again. The status never
+  // returns to `pending`, which disables Hand in and would drop a press that is under way.
   const [status, setStatus] = useState<RefreshStatus>('pending');
-  if (!isFetching && status !== refreshStatus) setStatus(refreshStatus);
+  const isSettled = !isFetching && refreshStatus !== 'pending';
+  if (isSettled && status !== refreshStatus) setStatus(refreshStatus);
 
   const blankRows: BlankRow[] = options
     .filter(({ hasWriting }) => !hasWriting)
