@@ -23,6 +23,8 @@ interface MonthCalendarProps {
   /** Receives the first date of the month that is now shown. */
   onMonthChange?: (monthStartDate: string) => void;
   marksByDate?: Record<string, DayMarks>;
+  /** Past dates stay selectable, so that the form can say why it refuses one. */
+  dimsPastDates?: boolean;
 }
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -77,8 +79,15 @@ function DayCell({ date }: { date?: DateData }) {
   const isSelected = dateString === calendar.selectedDate;
   const isToday = dateString === calendar.today;
   const marks = calendar.marksByDate?.[dateString];
-  const label = [dayjs(dateString).format('dddd D MMMM YYYY'), isToday && 'today', marks?.label];
-  const unselectedColor = isToday ? 'primary' : 'text';
+  const isDimmed = calendar.dimsPastDates && dateString < calendar.today;
+  const label = [
+    dayjs(dateString).format('dddd D MMMM YYYY'),
+    isToday && 'today',
+    isDimmed && 'in the past',
+    marks?.label,
+  ];
+  const plainColor = isDimmed ? 'mutedText' : 'text';
+  const unselectedColor = isToday ? 'primary' : plainColor;
   return (
     <Touchable
       role="radio"
@@ -91,6 +100,7 @@ function DayCell({ date }: { date?: DateData }) {
         variant={isSelected || isToday ? 'bodyStrong' : 'body'}
         color={isSelected ? 'onPrimary' : unselectedColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={isDimmed && styles.pastDayNumber}
       >
         {day}
       </Text>
@@ -137,6 +147,7 @@ const useStyles = createStyles((colors) => ({
     paddingTop: 2,
     borderRadius: radii.lg,
   },
+  pastDayNumber: { textDecorationLine: 'line-through' },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   dots: { flexDirection: 'row', gap: 3, height: 5 },

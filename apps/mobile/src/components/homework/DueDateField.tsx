@@ -42,6 +42,7 @@ export function DueDateField({
       {isPicking && (
         <Sheet title={label} onClose={() => setIsPicking(false)}>
           <MonthCalendar
+            dimsPastDates
             selectedDate={value}
             onSelectDate={(date) => {
               setIsPicking(false);

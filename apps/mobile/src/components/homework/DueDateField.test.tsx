@@ -1,0 +1,22 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+
+import { installFakeServer } from '../../../test/fakeServer';
+import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import { addDays, getToday } from '../../utils/calendarDates';
+import { DueDateField } from './DueDateField';
+
+it.each([
+  ['yesterday as past', -1, ', in the past'],
+  ['today as not past', 0, ', today'],
+])('labels %s in the calendar', async (_description, dayOffset, expectedSuffix) => {
+  installFakeServer();
+  const date = addDays(getToday(), dayOffset);
+  renderWithAccount(await createTestAccount(), <DueDateField value={date} onChange={jest.fn()} />);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Due date/ }));
+
+  expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName(
+    dayjs(date).format('dddd D MMMM YYYY') + expectedSuffix,
+  );
+});
