@@ -46,12 +46,14 @@ export function useSubmissions(homeworkId: string) {
 
 /** Returns nothing for a teacher, and for a student who has not handed the homework in. */
 export function useHandInStatus(homeworkId: string) {
-  return useLocalQuery({
+  const isOnline = useIsOnline();
+  const { data: status } = useLocalQuery({
     queryKey: ['handInStatus', homeworkId],
     tables: SUBMISSION_TABLES,
     read: (database) => findHandInStatus(database, homeworkId),
     enabled: useAccount().session.profile.role === 'student',
-  }).data;
+  });
+  return status === 'pending' && !isOnline ? 'offline' : status;
 }
 
 export function useSubmissionsToCorrect() {

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Attachment } from '../../database/attachmentRepository';
 import type { Thread } from '../../database/threadRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { showErrorToast, useAction } from '../../hooks/useAction';
+import { useHandInStatus } from '../../hooks/useSubmissions';
 import { useToday } from '../../hooks/useToday';
 import { isBookLink } from '../../services/attachments/attachmentFiles';
 import { setHomeworkDone } from '../../services/homework/homeworkProgress';
 import { showToast } from '../../stores/overlayStore';
+import { spacing } from '../../theme';
 import {
   formatDoneCount,
   formatStepCount,
@@ -46,10 +48,16 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
   ];
   const bookLink = message.attachments.find(isBookLink);
   const canTick = !isTeacher && !thread.archived;
+  const statusTag = (
+    <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
+  );
+  // "Waiting for connection" beside the title would leave it no room on a phone.
+  const isTagInFooter = useHandInStatus(message.id) === 'offline' && status === 'done';
   return (
     <ListRow
       title={homework.title}
       subtitle={details.filter(Boolean).join(' · ')}
+      footer={isTagInFooter && <View style={styles.footer}>{statusTag}</View>}
       leading={!canTick && <IconTile icon="clipboard" tone="primary" />}
       leadingAction={canTick && <DoneCheckbox message={message} isDone={status === 'done'} />}
       trailing={
@@ -57,7 +65,7 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
           {message.attachments.length > 0 && !bookLink && (
             <Icon name="attach" size={20} color="mutedText" />
           )}
-          <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
+          {!isTagInFooter && statusTag}
         </>
       }
       trailingAction={bookLink && <BookLinkButton attachment={bookLink} />}
@@ -106,5 +114,6 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
 }
 
 const styles = StyleSheet.create({
+  footer: { alignItems: 'flex-start', marginTop: spacing.xs },
   checkbox: { alignItems: 'center', justifyContent: 'center' },
 });

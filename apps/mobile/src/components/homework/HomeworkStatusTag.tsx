@@ -8,6 +8,7 @@ const TAGS = {
   overdue: { tone: 'error', label: 'Overdue' },
   done: { tone: 'success', label: 'Done' },
   pending: { tone: 'warning', label: 'Sending' },
+  offline: { tone: 'warning', label: 'Waiting for connection' },
   refused: { tone: 'error', label: 'Not sent' },
   handedIn: { tone: 'success', label: 'Handed in' },
   returned: { tone: 'watch', label: 'Returned' },

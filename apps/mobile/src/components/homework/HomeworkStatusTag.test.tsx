@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
+import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import * as submissionQueries from '../../services/submissions/submissionQueries';
+import { HomeworkStatusTag } from './HomeworkStatusTag';
+
+it.each([
+  ['Sending', true],
+  ['Waiting for connection', false],
+])('tags a queued hand-in "%s" when isOnline is %s', async (expectedLabel, isOnline) => {
+  installFakeClassroomServer().isOnline = isOnline;
+  jest.spyOn(submissionQueries, 'findHandInStatus').mockResolvedValue('pending');
+  const account = await createTestAccount();
+
+  renderWithAccount(account, <HomeworkStatusTag homeworkId="homework-1" status="done" />);
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
