@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
-import { createStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatDueDate } from '../../utils/calendarDates';
 import type { Homework } from '../../utils/homeworkStatus';
+import { OutlinedCard } from '../OutlinedCard';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 
@@ -24,14 +25,16 @@ export function HomeworkLayout({
   statusTag,
   children,
 }: HomeworkLayoutProps) {
-  const styles = useStyles();
   const today = useToday();
+  const Container = variant === 'card' ? OutlinedCard : View;
   return (
-    <View style={[styles.content, variant === 'card' && styles.card]}>
-      <View style={styles.tags}>
-        <Tag tone="primary" label={homework.isStudyPlan ? 'Study plan' : 'Homework'} />
-        {statusTag}
-        <Text variant="detail" color="mutedText" align="right" style={styles.dueDate}>
+    <Container style={styles.content}>
+      <View style={[styles.row, styles.header]}>
+        <View style={styles.row}>
+          <Tag tone="primary" label={homework.isStudyPlan ? 'Study plan' : 'Homework'} />
+          {statusTag}
+        </View>
+        <Text variant="detail" color="mutedText">
           {formatDueDate(homework.dueDate, today)}
         </Text>
       </View>
@@ -40,19 +43,19 @@ export function HomeworkLayout({
       </Text>
       {text !== '' && <Text selectable>{text}</Text>}
       {children}
-    </View>
+    </Container>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { gap: spacing.gap },
-  card: {
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
   },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  dueDate: { flexGrow: 1 },
-}));
+  // A due date that does not fit beside the tags starts its own line, aligned with the title.
+  header: { justifyContent: 'space-between' },
+});

@@ -1,22 +1,22 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { OutlinedCard } from '../../components/OutlinedCard';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useCurrentProfile } from '../../hooks/useCurrentProfile';
 import { useLayout } from '../../hooks/useLayout';
-import { createStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useSignOut } from './account/useSignOut';
 
 /** Sign-out is here, at the top, because a shared tablet changes hands several times a day. */
 export function ProfileCard() {
-  const styles = useStyles();
   const { displayName, email, role } = useCurrentProfile();
   const { isCompact } = useLayout();
   const confirmSignOut = useSignOut();
   return (
-    <View style={[styles.card, !isCompact && styles.wideCard]}>
+    <OutlinedCard style={!isCompact && styles.wideCard}>
       <View style={[styles.identity, !isCompact && styles.texts]}>
         <Avatar name={displayName} size={64} />
         <View style={styles.texts}>
@@ -32,18 +32,11 @@ export function ProfileCard() {
         </View>
       </View>
       <Button label="Sign out" icon="log-out-outline" variant="tinted" onPress={confirmSignOut} />
-    </View>
+    </OutlinedCard>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
@@ -55,4 +48,4 @@ const useStyles = createStyles((colors) => ({
     marginBottom: spacing.xs,
   },
   name: { flexShrink: 1 },
-}));
+});

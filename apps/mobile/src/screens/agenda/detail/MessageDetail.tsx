@@ -1,20 +1,20 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from '../../../components/attachments/AttachmentList';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { OutlinedCard } from '../../../components/OutlinedCard';
 import { Text } from '../../../components/Text';
 import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { AgendaEntry } from '../../../services/homework/agendaEntries';
-import { createStyles, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
 /** A message that is not homework. */
 export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEntry }) {
-  const styles = useStyles();
   const openThread = useOpenThread();
   return (
     <>
-      <View style={styles.card}>
+      <OutlinedCard>
         <View style={styles.sender}>
           <Avatar name={message.senderName} size={40} />
           <Text variant="bodyStrong" style={styles.senderName}>
@@ -23,7 +23,7 @@ export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEnt
         </View>
         {message.text !== '' && <Text selectable>{message.text}</Text>}
         <AttachmentList attachments={message.attachments} />
-      </View>
+      </OutlinedCard>
       <Button
         label={thread.canSend ? 'Reply' : 'See the conversation'}
         icon={thread.canSend ? 'arrow-undo' : 'chatbubbles'}
@@ -34,14 +34,7 @@ export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEnt
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
   sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   senderName: { flex: 1 },
-}));
+});
