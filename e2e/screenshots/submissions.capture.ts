@@ -33,6 +33,9 @@ test('handing in', async ({ device, page, capture }) => {
   await handIn(page);
   await getButton(page, 'Back').click();
   await capture('hand-in-offline');
+  await getButton(page, 'Back').click();
+  await capture('diary-hand-in-offline');
+  await getHomeworkRow(page, LONG_TITLE).click();
 
   await device.goOnline();
   await expect(page.getByText('As you handed it in')).toBeVisible();

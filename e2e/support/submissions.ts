@@ -20,9 +20,9 @@ export async function handIn(page: Page, buttonName = 'Hand in'): Promise<void> 
 
 export async function returnWork(page: Page, comment: string): Promise<void> {
   await getButton(page, 'Return').click();
-  const sheet = page.getByRole('dialog', { name: /^Return to/ });
+  const sheet = page.getByRole('dialog', { name: /^Feedback for/ });
   await sheet.getByLabel('Comment').fill(comment);
-  await sheet.getByRole('button', { name: 'Return', exact: true }).click();
+  await sheet.getByRole('button', { name: 'Return work' }).click();
   await expect(sheet).toBeHidden();
 }
 

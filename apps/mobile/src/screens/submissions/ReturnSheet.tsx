@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import type { Submission } from '../../services/submissions/submissionQueries';
+import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
 import { returnSubmission } from '../../services/submissions/submissionSends';
 import { showSendingToast } from '../classroom/showSendingToast';
 import { getLengthError } from '../classroom/thread/composer/validateDraft';
@@ -36,8 +36,8 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
     <>
       <ErrorBanner error={send.error} />
       <Button
-        label="Return"
-        icon="arrow-undo"
+        label="Return work"
+        icon="paper-plane"
         disabled={!!error}
         isLoading={send.isPending}
         onPress={() => send.mutate()}
@@ -46,8 +46,12 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
   );
   return (
     <Sheet
-      title={`Return to ${submission.studentName}`}
-      subtitle="What you wrote on the work goes with your comment."
+      title={`Feedback for ${submission.studentName}`}
+      subtitle={
+        submission.attachments.some(isPagedAttachment)
+          ? 'What you wrote on the work goes with your comment.'
+          : 'Only this student sees your comment.'
+      }
       footer={footer}
       onClose={closeWithGuard}
     >

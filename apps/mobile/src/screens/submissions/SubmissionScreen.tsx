@@ -2,26 +2,62 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { FormScrollView } from '../../components/FormScrollView';
+import { HomeworkCard } from '../../components/homework/HomeworkCard';
+import { OutlinedCard } from '../../components/OutlinedCard';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { QueueEntry } from '../../database/sendQueueRepository';
+import { useAgendaEntry } from '../../hooks/useAgenda';
 import { useThread } from '../../hooks/useClassroom';
 import { useSubmissions } from '../../hooks/useSubmissions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { isReturned, type Submission } from '../../services/submissions/submissionQueries';
 import { spacing } from '../../theme';
+import { isHomeworkMessage } from '../../utils/homeworkStatus';
 import { ReturnCard } from './ReturnCard';
 import { ReturnSheet } from './ReturnSheet';
 import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';
+
+function WorkCard({ submission }: { submission: Submission }) {
+  return (
+    <OutlinedCard>
+      <View style={styles.student}>
+        <Avatar name={submission.studentName} size={40} />
+        <Text role="heading" variant="heading" style={styles.title}>
+          Their work
+        </Text>
+        {submission.isLate && <Tag tone="warning" label="Late" />}
+      </View>
+      <AttachmentList attachments={submission.attachments} />
+      <Text variant="detail" color="mutedText">
+        {formatSubmissionTimes(submission)}
+      </Text>
+    </OutlinedCard>
+  );
+}
+
+/** The task that the work answers. */
+function HomeworkSection({ homeworkId }: { homeworkId: string }) {
+  const message = useAgendaEntry(homeworkId).data?.message;
+  if (!message || !isHomeworkMessage(message)) return null;
+  return (
+    <View>
+      <SectionHeader title="What you set" />
+      <HomeworkCard message={message} />
+    </View>
+  );
+}
 
 function SubmissionBody({
   submission,
@@ -34,26 +70,21 @@ function SubmissionBody({
   const canReturn = useThread(submission.threadId).data?.canSend;
   return (
     <FormScrollView>
-      <View style={styles.times}>
-        {submission.isLate && <Tag tone="warning" label="Late" />}
-        <Text variant="detail" color="mutedText">
-          {formatSubmissionTimes(submission)}
-        </Text>
-      </View>
       {!submission.isLatest && (
         <Banner tone="warning" icon="time-outline" message="A newer version has been handed in." />
       )}
-      <AttachmentList attachments={submission.attachments} />
+      <WorkCard submission={submission} />
       {submission.returnMessage && <ReturnCard message={submission.returnMessage} />}
       {queuedReturn && <UnsentBanner entry={queuedReturn} />}
       {canReturn && (
         <Button
-          label={isReturned(submission) ? 'Return again' : 'Return'}
-          icon="arrow-undo"
+          label={isReturned(submission) ? 'Give more feedback' : 'Give feedback'}
+          icon="chatbox-ellipses"
           variant={isReturned(submission) ? 'tinted' : 'primary'}
           onPress={() => setIsReturning(true)}
         />
       )}
+      <HomeworkSection homeworkId={submission.homeworkId} />
       {isReturning && <ReturnSheet submission={submission} onClose={() => setIsReturning(false)} />}
     </FormScrollView>
   );
@@ -84,5 +115,6 @@ export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submiss
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  student: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  title: { flex: 1 },
 });
