@@ -1,5 +1,6 @@
 import { createAccount, expect, getSampleAccount, test, unwrap, VIEWPORTS } from '../support';
 import {
+  createClassWithStudents,
   getButton,
   getThreadRow,
   openClassroom,
@@ -60,6 +61,18 @@ test('first class', async ({ device, page, capture }) => {
   await page.getByRole('radio', { name: /^Groups/ }).click();
   await device.goOffline();
   await capture('class-groups-empty-offline');
+  await getButton(page, 'New group').click();
+  await expect(page.getByText('A group needs at least one student')).toBeVisible();
+  await capture('group-form-no-students');
+});
+
+test('group form errors', async ({ device, page, capture }) => {
+  const teacher = await createAccount('teacher');
+  await createClassWithStudents(teacher, [await createAccount('student')]);
+  await openClassroom(device, teacher);
+  await getButton(page, 'Manage class').click();
+  await page.getByRole('radio', { name: /^Groups/ }).click();
+  await device.goOffline();
   await getButton(page, 'New group').click();
   await getButton(page, 'Create group').click();
   await capture('group-form-errors');

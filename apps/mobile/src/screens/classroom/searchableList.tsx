@@ -20,7 +20,7 @@ export function ListHint({
   emptyText,
 }: {
   searchText?: string;
-  emptyText: string;
+  emptyText?: string;
 }) {
   return (
     <Text color="mutedText" align="center" style={styles.hint}>

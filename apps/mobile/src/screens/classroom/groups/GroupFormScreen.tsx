@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FieldError } from '../../../components/FieldError';
 import { FormTextField } from '../../../components/FormTextField';
@@ -17,6 +18,7 @@ import { useClass } from '../../../hooks/useClassroom';
 import { useLayout } from '../../../hooks/useLayout';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { createStyles, spacing } from '../../../theme';
+import { ShowJoinCodeButton } from '../join/ShowJoinCodeButton';
 import { MissingClassScreen } from '../MissingClassScreen';
 import { OfflineBanner } from '../OfflineBanner';
 import { useSidePaneWidth } from '../useSidePaneWidth';
@@ -47,20 +49,40 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
   const isSplit = sidePaneWidth !== null;
   const { control, error, isPending, submitForm, confirmDeletion } = useGroupForm(classRoom, group);
   const { field: selection, fieldState } = useController({ control, name: 'studentIds' });
+  const header = (
+    <StackHeader title={group ? 'Edit group' : 'New group'} subtitle={classRoom.name}>
+      {group && (
+        <IconButton
+          icon="trash-outline"
+          label="Delete group"
+          color="error"
+          disabled={isPending}
+          onPress={() => void confirmDeletion(group)}
+        />
+      )}
+    </StackHeader>
+  );
+  // A group needs at least one student, so the form could not be saved.
+  if (classRoom.students.length === 0) {
+    return (
+      <Screen>
+        {header}
+        <ErrorBanner error={error} />
+        <EmptyState
+          icon="people"
+          tone="watch"
+          title="No students yet"
+          hint="A group needs at least one student. You can choose them here once they join the class."
+        >
+          <ShowJoinCodeButton classId={classRoom.id} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen>
-        <StackHeader title={group ? 'Edit group' : 'New group'} subtitle={classRoom.name}>
-          {group && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete group"
-              color="error"
-              disabled={isPending}
-              onPress={() => void confirmDeletion(group)}
-            />
-          )}
-        </StackHeader>
+        {header}
         <View style={styles.panes}>
           {isSplit && (
             <View style={[styles.fieldsPane, { width: sidePaneWidth }]}>

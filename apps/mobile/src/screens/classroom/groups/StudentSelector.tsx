@@ -72,12 +72,7 @@ export function StudentSelector({ students, selectedIds, header, onChange }: Stu
           </View>
         </View>
       }
-      ListEmptyComponent={
-        <ListHint
-          searchText={searchText}
-          emptyText="Students appear here once they join the class."
-        />
-      }
+      ListEmptyComponent={<ListHint searchText={searchText} />}
     />
   );
 }
