@@ -46,7 +46,7 @@ function SheetPanel({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   // Centred dialogs have one width, so a covered one would look like part of the top one.
   const isHidden = use(IsCoveredContext) && !isCompact;
   const { dragGesture, motionStyle } = useSheetMotion({
@@ -59,7 +59,7 @@ function SheetPanel({
   const panelStyle = [
     styles.panel,
     isCompact ? { paddingBottom: insets.bottom } : styles.dialog,
-    hasOwnList && styles.tallPanel,
+    hasOwnList && (hasLargeText ? styles.fullHeightPanel : styles.tallPanel),
     { marginTop: insets.top + spacing.md },
     motionStyle,
   ];
@@ -145,6 +145,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
   },
   tallPanel: { height: 640 },
+  fullHeightPanel: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -22,6 +22,7 @@ import {
 } from '../../../services/attachments/freezeAttachments';
 import { spacing } from '../../../theme';
 import { createTextMatcher } from '../../../utils/searchText';
+import { SEARCHABLE_LIST_PROPS } from '../searchableList';
 
 const SEARCH_MIN_ITEM_COUNT = 7;
 
@@ -55,21 +56,28 @@ interface AttachableItemListProps {
   attachments: DraftAttachment[];
   /** When true, items can only be deselected. */
   isFull: boolean;
+  /** Scrolls with the list, and stays mounted in each of its states. */
+  header: ReactNode;
   onToggle: (item: PickableItem) => void;
 }
 
 export function AttachableItemList(props: AttachableItemListProps) {
-  const { type, attachments, isFull, onToggle } = props;
+  const { type, attachments, isFull, header, onToggle } = props;
   const [query, setQuery] = useState('');
   const { data, error, refetch } = useLocalQuery({
     queryKey: ['attachableItems', type],
     tables: LIBRARY_TABLES,
     read: (database): Promise<PickableItem[]> => listItems(database, type),
   });
-  if (error)
-    return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
-  if (!data) return <SkeletonRows rowCount={2} />;
-  if (data.length === 0) return <EmptyState {...EMPTY_STATES[type]} />;
+  const items = error ? [] : (data ?? []);
+
+  function renderPlaceholder() {
+    if (error)
+      return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
+    if (!data) return <SkeletonRows rowCount={2} />;
+    if (data.length === 0) return <EmptyState {...EMPTY_STATES[type]} />;
+    return <EmptyState icon="search-outline" title="Nothing found" hint="Try another word." />;
+  }
 
   function renderRow({ item }: { item: PickableItem }) {
     const attachment = attachments.find(({ itemId }) => itemId === item.id);
@@ -92,24 +100,24 @@ export function AttachableItemList(props: AttachableItemListProps) {
 
   const matchesQuery = createTextMatcher(query);
   return (
-    <View style={styles.container}>
-      {data.length >= SEARCH_MIN_ITEM_COUNT && (
-        <SearchField label="Search" value={query} onChangeText={setQuery} />
-      )}
-      <FlashList
-        data={data.filter(({ title }) => matchesQuery(title))}
-        renderItem={renderRow}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title="Nothing found" hint="Try another word." />
-        }
-      />
-    </View>
+    <FlashList
+      {...SEARCHABLE_LIST_PROPS}
+      data={items.filter(({ title }) => matchesQuery(title))}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {items.length >= SEARCH_MIN_ITEM_COUNT && (
+            <SearchField label="Search" value={query} onChangeText={setQuery} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.gap },
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
   row: { marginBottom: spacing.sm },
 });

@@ -25,11 +25,13 @@ function renderPicker(attachments = []) {
 }
 
 /** Returns a function that completes the import. */
-async function startImport() {
+async function startImport(fileCount = 1) {
   let resolveImport;
   const promise = new Promise((resolve) => (resolveImport = resolve));
   const importFile = jest.spyOn(imports, 'importFile').mockClear().mockReturnValue(promise);
-  account.adapters.filePicker.pickFiles.mockResolvedValue([{ name: 'Worksheet.pdf' }]);
+  account.adapters.filePicker.pickFiles.mockResolvedValue(
+    Array.from({ length: fileCount }, () => ({ name: 'Worksheet.pdf' })),
+  );
   fireEvent.press(await screen.findByRole('button', { name: 'Import PDF' }));
   await waitFor(() => expect(importFile).toHaveBeenCalled());
   return () => act(async () => resolveImport({ type: 'handout', id: 'worksheet', sizeBytes: 1 }));
@@ -52,6 +54,15 @@ it('attaches an imported PDF', async () => {
   await completeImport();
 
   expect(onChange).toHaveBeenCalledWith([expect.objectContaining({ itemId: 'worksheet' })]);
+});
+
+it('reports how many imported PDFs exceed the attachment limit', async () => {
+  renderPicker();
+  const completeImport = await startImport(7);
+
+  await completeImport();
+
+  expect(await screen.findByText(/^2 PDFs not attached/)).toBeOnTheScreen();
 });
 
 it('leaves the selection unchanged when a cancelled import completes', async () => {

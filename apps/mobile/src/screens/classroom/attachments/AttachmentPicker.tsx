@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -15,6 +16,7 @@ import {
   type AttachableItem,
 } from '../../../services/attachments/freezeAttachments';
 import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
 import { ImportSheet } from '../../library/imports/ImportSheet';
 import { useImportBatch } from '../../library/imports/useImportBatch';
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
@@ -41,8 +43,10 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
   const [isRecording, setIsRecording] = useState(false);
   const [linkedBook, setLinkedBook] = useState<LibraryItem<'book'> | null>(null);
+  const [excessFileCount, setExcessFileCount] = useState(0);
   const { batch, startImport, closeBatch } = useImportBatch((_collectionId, items) => {
     setSelectedType('handout');
+    setExcessFileCount(Math.max(0, attachments.length + items.length - maxCount));
     attachItems(items);
   });
   const isFull = attachments.length >= maxCount;
@@ -52,6 +56,7 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   }
 
   function toggleItem(item: PickableItem) {
+    setExcessFileCount(0);
     const others = attachments.filter(({ itemId }) => itemId !== item.id);
     if (others.length < attachments.length) onChange(others);
     else if (item.type === 'book') setLinkedBook(item);
@@ -79,29 +84,38 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   }
 
   const sourceButtonProps = { variant: 'tinted', disabled: isFull, style: styles.button } as const;
-  const footer = (
-    <View style={styles.footer}>
-      <Button
-        {...sourceButtonProps}
-        icon="document-attach-outline"
-        label="Import PDF"
-        onPress={() => void startImport('handout')}
-      />
-      <Button
-        {...sourceButtonProps}
-        icon="mic-outline"
-        label="Record audio"
-        onPress={() => setIsRecording(true)}
-      />
-      <Button label="Done" style={styles.button} onPress={onClose} />
-    </View>
+  // It scrolls with the list, which fixed buttons would crowd out at large text sizes.
+  const listHeader = (
+    <>
+      {excessFileCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message={`${formatCount(excessFileCount, 'PDF')} not attached: the limit is ${formatCount(maxCount, 'attachment')}. Everything you imported is saved in Handouts.`}
+        />
+      )}
+      <View style={styles.sources}>
+        <Button
+          {...sourceButtonProps}
+          icon="document-attach-outline"
+          label="Import PDF"
+          onPress={() => void startImport('handout')}
+        />
+        <Button
+          {...sourceButtonProps}
+          icon="mic-outline"
+          label="Record audio"
+          onPress={() => setIsRecording(true)}
+        />
+      </View>
+    </>
   );
   return (
     <Sheet
       hasOwnList
       title="Attach"
       subtitle={`${attachments.length} of ${maxCount} chosen. You send a copy.`}
-      footer={footer}
+      footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
     >
       <View style={styles.tabs}>
@@ -121,6 +135,7 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
         type={selectedType}
         attachments={attachments}
         isFull={isFull}
+        header={listHeader}
         onToggle={toggleItem}
       />
     </Sheet>
@@ -130,6 +145,6 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
 const styles = StyleSheet.create({
   // Cancels the sheet's padding, so the chips scroll to its edge.
   tabs: { marginHorizontal: -spacing.md },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.gap },
 });
