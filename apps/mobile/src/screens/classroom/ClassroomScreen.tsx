@@ -5,18 +5,19 @@ import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useProfile } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { useRootNavigation, type TabRoutes } from '../../navigation/routes';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { ClassFormSheet } from './ClassFormSheet';
 import { ClassroomIllustration } from './ClassroomIllustration';
 import { JoinClassSheet } from './join/JoinClassSheet';
 import { ClassChips } from './list/ClassChips';
 import { selectClassEntry, useClassEntries } from './list/classEntries';
 import { ClassThreads } from './list/ClassThreads';
-import { NoClasses } from './list/NoClasses';
+import { ClassesError, NoClasses } from './list/NoClasses';
 import { SyncBanner } from './list/SyncBanner';
 import { ThreadPane } from './thread/ThreadPane';
 
@@ -31,9 +32,9 @@ export function ClassroomScreen({
   const { isWide, screenPadding } = useLayout();
   const isTeacher = useProfile().role === 'teacher';
   const [isAddingClass, setIsAddingClass] = useState(false);
-  const { entries, error } = useClassEntries();
+  const { entries, error, isReadError, isLoading } = useClassEntries();
   const entry = selectClassEntry(entries ?? [], params);
-  const isSplit = isWide && !!entry;
+  const isSplit = isWide && (!!entry || isLoading);
   const padding = isSplit ? spacing.lg : screenPadding;
   const openThread = entry?.threads.find(({ id }) => isSplit && id === params.threadId);
   const addLabel = isTeacher ? 'New class' : 'Join class';
@@ -44,7 +45,7 @@ export function ClassroomScreen({
   }
 
   function selectThread(threadId: string): void {
-    if (isSplit) navigation.setParams({ classId: entry.id, threadId });
+    if (isSplit) navigation.setParams({ classId: entry?.id, threadId });
     else rootNavigation.navigate('Thread', { threadId });
   }
 
@@ -77,7 +78,7 @@ export function ClassroomScreen({
               onSelect={selectClass}
             />
           )}
-          {entry ? (
+          {entry && (
             <>
               {/* An open thread has an offline banner of its own. */}
               {!openThread && <SyncBanner horizontalMargin={padding} />}
@@ -89,18 +90,20 @@ export function ClassroomScreen({
                 onSelectThread={selectThread}
               />
             </>
-          ) : (
-            <NoClasses
-              entries={entries}
-              readError={error}
-              addLabel={addLabel}
-              onAddClass={() => setIsAddingClass(true)}
-            />
+          )}
+          {entries && !entry && (
+            <NoClasses addLabel={addLabel} onAddClass={() => setIsAddingClass(true)} />
+          )}
+          {!entries && !isLoading && <ClassesError error={error} isReadError={isReadError} />}
+          {isLoading && (
+            <View style={{ padding }}>
+              <SkeletonRows />
+            </View>
           )}
         </View>
         {isSplit && (
           <View style={styles.fill}>
-            <DetailPane threadId={openThread?.id} />
+            {isLoading ? <DetailSkeleton /> : <DetailPane threadId={openThread?.id} />}
           </View>
         )}
       </View>
@@ -123,8 +126,21 @@ function DetailPane({ threadId }: { threadId: string | undefined }) {
   );
 }
 
+function DetailSkeleton() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.skeletonPane}>
+      <Skeleton style={styles.skeletonIllustration} />
+      <Skeleton style={styles.skeletonTitle} />
+    </View>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
   fill: { flex: 1 },
+  skeletonPane: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  skeletonIllustration: { width: 180, height: 180, borderRadius: radii.pill },
+  skeletonTitle: { width: 240, height: 20 },
 }));

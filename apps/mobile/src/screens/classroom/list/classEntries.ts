@@ -2,7 +2,12 @@ import { useMemo } from 'react';
 
 import type { ClassRoom } from '../../../database/classRepository';
 import type { Thread } from '../../../database/threadRepository';
-import { sumUnreadCounts, useClasses, useThreads } from '../../../hooks/useClassroom';
+import {
+  sumUnreadCounts,
+  useClasses,
+  useClassroomSyncStatus,
+  useThreads,
+} from '../../../hooks/useClassroom';
 
 export interface ClassEntry {
   id: string;
@@ -47,12 +52,17 @@ export function selectClassEntry(
   );
 }
 
+/** `entries` is `undefined` until it is known: only the server can confirm that there is none. */
 export function useClassEntries() {
   const classes = useClasses();
   const threads = useThreads();
-  const entries = useMemo(
+  const { hasSynced, error: syncError } = useClassroomSyncStatus();
+  const storedEntries = useMemo(
     () => classes.data && threads.data && createClassEntries(classes.data, threads.data),
     [classes.data, threads.data],
   );
-  return { entries, error: classes.error ?? threads.error };
+  const entries = hasSynced || storedEntries?.length ? storedEntries : undefined;
+  const readError = classes.error ?? threads.error;
+  const error = readError ?? (storedEntries && syncError);
+  return { entries, error, isReadError: !!readError, isLoading: !entries && !error };
 }
