@@ -148,4 +148,6 @@ test('homework that is set offline', async ({ device, page, capture }) => {
   await getButton(page, 'Set homework').click();
   await expect(getHomeworkRow(page, TITLE)).toContainText('Waiting');
   await capture('agenda-waiting-homework');
+  await device.openTab('Desk');
+  await capture('desk-waiting-homework');
 });

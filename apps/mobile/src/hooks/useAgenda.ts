@@ -15,7 +15,7 @@ import { useLocalQuery } from './useLocalQuery';
 import { useToday } from './useToday';
 
 const ENTRY_TABLES = [messages, threads, sendQueueEntries];
-const DUE_SOON_DAY_COUNT = 7;
+export const DUE_SOON_DAY_COUNT = 7;
 
 export function useAgendaEntries(range: DateRange) {
   return useLocalQuery({

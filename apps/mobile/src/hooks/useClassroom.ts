@@ -12,6 +12,18 @@ export function useClasses() {
   return useLocalQuery({ queryKey: ['classes'], tables: [classes], read: listClasses });
 }
 
+/** True only once the server has confirmed it. */
+export function useHasNoClass(): boolean {
+  // `useClasses` can still hold its empty list from before the sync that stored the classes.
+  const { data = false } = useLocalQuery({
+    queryKey: ['hasNoClass'],
+    tables: [classes],
+    read: async (database) => (await listClasses(database)).length === 0,
+    enabled: useClassroomSyncStatus().hasSynced,
+  });
+  return data;
+}
+
 /** Returns `undefined` while loading, and `null` when the user is not in the class. */
 export function useClass(classId: string | undefined) {
   const { data } = useClasses();

@@ -11,7 +11,9 @@ import { createTestAccount, createTestSession, renderWithAccount } from '../../.
 import { upsertClass } from '../../database/classRepository';
 import { sendMessage } from '../../services/messages/sendMessage';
 import { addDays, getToday } from '../../utils/calendarDates';
+import { ClassroomSections } from '../desk/ClassroomSections';
 import { AgendaScreen } from './AgendaScreen';
+import { UpcomingList } from './UpcomingHomework';
 
 const today = getToday();
 
@@ -112,16 +114,16 @@ describe("a teacher's Agenda", () => {
 });
 
 describe('homework in the send queue', () => {
-  async function setHomework(postMessage) {
+  async function setHomework(postMessage, { dueDate = today, element = <AgendaScreen /> } = {}) {
     const server = installFakeClassroomServer();
     server.state.classes.push(createClassRoom({ id: 'class-2', name: 'Maths 7A' }));
     server.routes['GET /agenda'] = () => ({ items: [] });
     server.routes['POST /messages'] = postMessage;
     const account = await createTestAccount({ session: createTestSession({ role: 'teacher' }) });
     await account.classroomSync.catchUp();
-    const homework = { title: 'Clouds', dueDate: today, isStudyPlan: false, steps: [] };
+    const homework = { title: 'Clouds', dueDate, isStudyPlan: false, steps: [] };
     await sendMessage(account, { thread: createThread(), text: '', attachments: [], homework });
-    renderWithAccount(account, <AgendaScreen />);
+    renderWithAccount(account, element);
     return { server, account };
   }
 
@@ -132,6 +134,17 @@ describe('homework in the send queue', () => {
 
     expect(await screen.findByRole('button', { name: 'Clouds' })).toHaveTextContent(/Waiting/);
     expect(screen.getByLabelText(/, today, 1 not sent yet$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Also due this week', <UpcomingList key="agenda" selectedDate={today} audience={{}} />],
+    ['Due soon', <ClassroomSections key="desk" />],
+  ])('is listed under "%s"', async (_title, element) => {
+    await setHomework(failRequest, { dueDate: addDays(today, 1), element });
+
+    expect(await screen.findByRole('button', { name: 'Clouds' })).toHaveTextContent(
+      /Tomorrow.*Waiting/,
+    );
   });
 
   it('is listed as not sent after the server refuses it', async () => {

@@ -21,7 +21,7 @@ import { EmptyDay } from './EmptyDay';
 import { OverdueNotice } from './OverdueNotice';
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import { UpcomingList } from './UpcomingHomework';
-import { useUnsentHomework } from './useUnsentHomework';
+import { getEntryId, useUnsentHomework } from './useUnsentHomework';
 
 interface CalendarPaneProps {
   selectedDate: string;
@@ -68,10 +68,7 @@ export function CalendarPane({
   const monthFetch = useAgendaFetch(monthRange);
   const storedEntries = useAgendaEntries(monthRange);
   const sentEntries = storedEntries.data ?? [];
-  // The two queries refresh separately, so homework that was just accepted can be in both.
-  const unsentHomework = useUnsentHomework().filter(
-    ({ id }) => !sentEntries.some(({ message }) => message.id === id),
-  );
+  const unsentHomework = useUnsentHomework(sentEntries);
   const entries = [...sentEntries, ...unsentHomework].filter(({ thread }) =>
     matchesAudience(thread, audience),
   );
@@ -119,7 +116,7 @@ export function CalendarPane({
     <FlashList
       data={entries.filter(({ date }) => date === selectedDate)}
       extraData={selectedMessageId}
-      keyExtractor={(item) => ('message' in item ? item.message.id : item.id)}
+      keyExtractor={getEntryId}
       renderItem={({ item }) =>
         'message' in item ? (
           <AgendaRow
@@ -128,7 +125,7 @@ export function CalendarPane({
             onPress={() => onOpenEntry(item)}
           />
         ) : (
-          <UnsentHomeworkRow homework={item} />
+          <UnsentHomeworkRow homework={item} style={styles.row} />
         )
       }
       ListHeaderComponent={header}
@@ -152,4 +149,5 @@ export function CalendarPane({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
+  row: { marginBottom: spacing.sm },
 });

@@ -1,30 +1,32 @@
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { useOpenThread } from '../../hooks/useOpenThread';
-import { spacing } from '../../theme';
 import { getAudienceLabel } from '../../utils/threadText';
 import type { UnsentHomework } from './useUnsentHomework';
 
+interface UnsentHomeworkRowProps {
+  homework: UnsentHomework;
+  /** Shown in lists that are not already under its date. */
+  dueDateText?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Opens the homework's thread, which has the controls to edit, retry or discard it. */
-export function UnsentHomeworkRow({ homework }: { homework: UnsentHomework }) {
+export function UnsentHomeworkRow({ homework, dueDateText, style }: UnsentHomeworkRowProps) {
   const openThread = useOpenThread();
   const { title, thread, isRefused } = homework;
   const tone = isRefused ? 'error' : 'warning';
   return (
     <ListRow
       title={title}
-      subtitle={getAudienceLabel(thread)}
+      subtitle={[dueDateText, getAudienceLabel(thread)].filter(Boolean).join(' · ')}
       leading={<IconTile icon="clipboard" tone={tone} />}
       trailing={<Tag tone={tone} label={isRefused ? 'Not sent' : 'Waiting'} />}
-      style={styles.row}
+      style={style}
       onPress={() => openThread(thread.id)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginBottom: spacing.sm },
-});

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { FormScrollView } from '../../components/FormScrollView';
-import { DueHomeworkRow } from '../../components/homework/DueHomeworkRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useOpenHomework } from '../../hooks/useAgenda';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { spacing } from '../../theme';
 import { matchesAudience, type AudienceSelection } from './AudienceFilter';
+import { DueSoonRow } from './DueSoonRow';
+import { getEntryId, useDueSoonEntries, type ListedEntry } from './useUnsentHomework';
 
 interface UpcomingProps {
   /** Its homework is in the day's list, so it is left out here. */
@@ -16,9 +16,9 @@ interface UpcomingProps {
   onOpenEntry: (entry: AgendaEntry) => void;
 }
 
-function useUpcomingEntries({ selectedDate, audience }: UpcomingProps): AgendaEntry[] {
-  return useOpenHomework().dueSoon.filter(
-    ({ date, message }) => date !== selectedDate && matchesAudience(message, audience),
+function useUpcomingEntries({ selectedDate, audience }: UpcomingProps): ListedEntry[] {
+  return useDueSoonEntries().filter(
+    ({ date, thread }) => date !== selectedDate && matchesAudience(thread, audience),
   );
 }
 
@@ -30,11 +30,7 @@ export function UpcomingList(props: UpcomingProps) {
     <View style={{ gap: spacing.sm }}>
       <SectionHeader title="Also due this week" />
       {entries.map((entry) => (
-        <DueHomeworkRow
-          key={entry.message.id}
-          entry={entry}
-          onPress={() => props.onOpenEntry(entry)}
-        />
+        <DueSoonRow key={getEntryId(entry)} entry={entry} onOpenEntry={props.onOpenEntry} />
       ))}
     </View>
   );

@@ -3,8 +3,13 @@ import { threads } from '../../database/schema/classroom';
 import { sendQueueEntries } from '../../database/schema/sendQueue';
 import { listQueueEntries } from '../../database/sendQueueRepository';
 import { listThreadRows, type Thread } from '../../database/threadRepository';
+import { DUE_SOON_DAY_COUNT, useOpenHomework } from '../../hooks/useAgenda';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
+import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { messageHandler } from '../../services/messages/messageHandler';
+import { addDays } from '../../utils/calendarDates';
+import { compareIsoDates } from '../../utils/compare';
 
 /** Homework in the send queue. `id` is also the ID of its message once the server accepts it. */
 export interface UnsentHomework {
@@ -14,6 +19,12 @@ export interface UnsentHomework {
   title: string;
   thread: Thread;
   isRefused: boolean;
+}
+
+export type ListedEntry = AgendaEntry | UnsentHomework;
+
+export function getEntryId(entry: ListedEntry): string {
+  return 'message' in entry ? entry.message.id : entry.id;
 }
 
 async function listUnsentHomework(database: Queryable): Promise<UnsentHomework[]> {
@@ -27,11 +38,22 @@ async function listUnsentHomework(database: Queryable): Promise<UnsentHomework[]
   });
 }
 
-export function useUnsentHomework(): UnsentHomework[] {
+/** Returns the queued homework that is not among `sentEntries`. */
+export function useUnsentHomework(sentEntries: AgendaEntry[]): UnsentHomework[] {
   const { data = [] } = useLocalQuery({
     queryKey: ['unsentHomework'],
     tables: [threads, sendQueueEntries],
     read: listUnsentHomework,
   });
-  return data;
+  // The two queries refresh separately, so homework that was just accepted can be in both.
+  return data.filter(({ id }) => !sentEntries.some(({ message }) => message.id === id));
+}
+
+/** The unfinished homework of the next seven days, sent or queued, by due date. */
+export function useDueSoonEntries(): ListedEntry[] {
+  const today = useToday();
+  const endDate = addDays(today, DUE_SOON_DAY_COUNT);
+  const { dueSoon } = useOpenHomework();
+  const unsent = useUnsentHomework(dueSoon).filter(({ date }) => date >= today && date <= endDate);
+  return [...dueSoon, ...unsent].sort((first, second) => compareIsoDates(first.date, second.date));
 }

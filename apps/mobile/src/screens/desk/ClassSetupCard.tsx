@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { useProfile } from '../../hooks/useAccount';
-import { useClasses } from '../../hooks/useClassroom';
+import { useHasNoClass } from '../../hooks/useClassroom';
 import { useRootNavigation } from '../../navigation/routes';
 import { createStyles, radii, spacing } from '../../theme';
 import { ClassFormSheet } from '../classroom/ClassFormSheet';
@@ -31,7 +31,7 @@ export function ClassSetupCard() {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { title, hint, label, FormSheet } = STEPS[useProfile().role];
-  const hasNoClass = useClasses().data?.length === 0;
+  const hasNoClass = useHasNoClass();
   const [isFormOpen, setIsFormOpen] = useState(false);
   const illustration = (
     <View style={styles.disc}>

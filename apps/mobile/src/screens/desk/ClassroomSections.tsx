@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
-import { DueHomeworkRow } from '../../components/homework/DueHomeworkRow';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { ThreadAvatar } from '../../components/ThreadAvatar';
@@ -15,6 +14,8 @@ import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { compareIsoDates } from '../../utils/compare';
 import { formatRecentTime, getAudienceLabel, getThreadPreview } from '../../utils/threadText';
+import { DueSoonRow } from '../agenda/DueSoonRow';
+import { getEntryId, useDueSoonEntries } from '../agenda/useUnsentHomework';
 import { ToCorrectRow } from '../submissions/ToCorrectScreen';
 import { DeskSection } from './DeskSection';
 
@@ -60,7 +61,8 @@ function ToCorrect() {
 function DueSoon() {
   const navigation = useRootNavigation();
   const isTeacher = useProfile().role === 'teacher';
-  const { overdue, dueSoon } = useOpenHomework();
+  const { overdue } = useOpenHomework();
+  const dueSoon = useDueSoonEntries();
   const entries = [...(isTeacher ? [] : overdue.slice(-MAX_OVERDUE_ROW_COUNT)), ...dueSoon];
   return (
     <DeskSection
@@ -70,10 +72,12 @@ function DueSoon() {
       emptyHint="The next seven days are clear"
     >
       {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-        <DueHomeworkRow
-          key={entry.message.id}
+        <DueSoonRow
+          key={getEntryId(entry)}
           entry={entry}
-          onPress={() => navigation.navigate('MessageDetail', { messageId: entry.message.id })}
+          onOpenEntry={({ message }) =>
+            navigation.navigate('MessageDetail', { messageId: message.id })
+          }
         />
       ))}
     </DeskSection>

@@ -8,7 +8,7 @@ import { countItemsByType } from '../../database/libraryRepository';
 import { libraryItems } from '../../database/schema/library';
 import { useProfile } from '../../hooks/useAccount';
 import { useOpenHomework } from '../../hooks/useAgenda';
-import { useClasses, useUnreadCount } from '../../hooks/useClassroom';
+import { useClasses, useHasNoClass, useUnreadCount } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
@@ -16,6 +16,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { spacing, type Tone } from '../../theme';
 import { addDays } from '../../utils/calendarDates';
 import { formatCount } from '../../utils/format';
+import { useDueSoonEntries } from '../agenda/useUnsentHomework';
 
 const ITEM_NOUNS = [
   ['book', 'book'],
@@ -38,15 +39,17 @@ function useLibrarySummary(): string {
 
 function useClassroomSummary(isTeacher: boolean): string {
   const unreadCount = useUnreadCount();
-  const hasNoClass = useClasses().data?.length === 0;
+  const hasClass = !!useClasses().data?.length;
+  const hasNoClass = useHasNoClass();
   if (unreadCount > 0) return formatCount(unreadCount, 'unread message');
   if (hasNoClass) return isTeacher ? 'Create a class' : 'Join your class';
-  return 'No unread messages';
+  return hasClass ? 'No unread messages' : 'Classes and messages';
 }
 
 function useHomeworkSummary(isTeacher: boolean): string {
   const today = useToday();
-  const { overdue, dueSoon } = useOpenHomework();
+  const { overdue } = useOpenHomework();
+  const dueSoon = useDueSoonEntries();
   const countDueOn = (dueDate: string) => dueSoon.filter(({ date }) => date === dueDate).length;
   const counts = [
     { label: 'due today', count: countDueOn(today) },
