@@ -73,7 +73,7 @@ test('a new teacher and a new student get from no class to returned homework', a
 
   await test.step('the teacher returns it from the conversation', async () => {
     await getButton(teacherPage, 'Open work').click();
-    await returnWork(teacherPage, 'Well done');
+    await returnWork(teacherPage, 'Well done', 'Give feedback');
     await expect(getHomeworkRow(studentPage, 'Rain')).toContainText('Returned');
   });
 });

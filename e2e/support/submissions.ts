@@ -18,8 +18,12 @@ export async function handIn(page: Page, buttonName = 'Hand in'): Promise<void> 
   await expect(sheet).toBeHidden();
 }
 
-export async function returnWork(page: Page, comment: string): Promise<void> {
-  await getButton(page, 'Return').click();
+export async function returnWork(
+  page: Page,
+  comment: string,
+  buttonName = 'Return',
+): Promise<void> {
+  await getButton(page, buttonName).click();
   const sheet = page.getByRole('dialog', { name: /^Feedback for/ });
   await sheet.getByLabel('Comment').fill(comment);
   await sheet.getByRole('button', { name: 'Return work' }).click();
