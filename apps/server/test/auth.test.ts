@@ -12,13 +12,13 @@ const PASSWORD = 'correct horse';
 function signUp(overrides = {}) {
   const email = `${randomUUID()}@example.com`;
   return server
-    .request()
+    .createClient()
     .post('/auth/signup')
     .send({ email, password: PASSWORD, displayName: 'Student', role: 'student', ...overrides });
 }
 
 function signIn(email: string, password = PASSWORD) {
-  return server.request().post('/auth/signin').send({ email, password });
+  return server.createClient().post('/auth/signin').send({ email, password });
 }
 
 async function failSignIn(email: string, attemptCount: number) {
@@ -164,16 +164,16 @@ describe('sessions', () => {
   it('returns the profile of the token', async () => {
     const { body } = await signUp();
 
-    const response = await server.request(body).get('/auth/me');
+    const response = await server.createClient(body).get('/auth/me');
 
     expect(response.body).toEqual(body.profile);
   });
 
   it('rejects a token after sign-out', async () => {
     const user = await createUser(server);
-    await server.request(user).post('/auth/signout').expect(204);
+    await server.createClient(user).post('/auth/signout').expect(204);
 
-    const response = await server.request(user).get('/auth/me');
+    const response = await server.createClient(user).get('/auth/me');
 
     expect(response.body).toMatchObject({ statusCode: 401, code: 'unauthenticated' });
   });
@@ -182,8 +182,8 @@ describe('sessions', () => {
     const { body: firstSession } = await signUp();
     const { body: secondSession } = await signIn(firstSession.profile.email);
 
-    await server.request(firstSession).post('/auth/signout');
+    await server.createClient(firstSession).post('/auth/signout');
 
-    expect((await server.request(secondSession).get('/auth/me')).status).toBe(200);
+    expect((await server.createClient(secondSession).get('/auth/me')).status).toBe(200);
   });
 });

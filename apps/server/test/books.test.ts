@@ -48,7 +48,7 @@ beforeAll(async () => {
 
 describe('GET /books/:id', () => {
   it('returns the pages in order, the outline and the extras', async () => {
-    const { body } = await server.request(owner).get(`/books/${catalogBookId}`);
+    const { body } = await server.createClient(owner).get(`/books/${catalogBookId}`);
 
     expect(body.pages).toEqual(pages);
     expect(body.outline).toEqual([{ title: 'Chapter 1', pageIndex: 1, depth: 0 }]);
@@ -56,7 +56,7 @@ describe('GET /books/:id', () => {
   });
 
   it('returns the text of each page under /text', async () => {
-    const { body } = await server.request(owner).get(`/books/${catalogBookId}/text`);
+    const { body } = await server.createClient(owner).get(`/books/${catalogBookId}/text`);
 
     expect(body.pages).toEqual([
       { index: 0, text: 'Text 1' },
@@ -65,9 +65,9 @@ describe('GET /books/:id', () => {
   });
 
   it.each(['', '/text'])('returns 404 for /books/:id%s without a licence', async (suffix) => {
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
-    const response = await server.request(stranger).get(`/books/${catalogBookId}${suffix}`);
+    const response = await server.createClient(otherUser).get(`/books/${catalogBookId}${suffix}`);
 
     expect(response.status).toBe(404);
   });

@@ -21,7 +21,7 @@ describe('a lost database connection', () => {
     const response = await server.database.transaction(async (transaction) => {
       await transaction.execute(sql`lock table classes`);
       const [blockedResponse] = await Promise.all([
-        server.request(user).get('/classes'),
+        server.createClient(user).get('/classes'),
         vi.waitUntil(terminateBlockedConnection, WAIT_OPTIONS),
       ]);
       return blockedResponse;

@@ -23,35 +23,35 @@ beforeAll(async () => {
   paths.handout = `/files/${handout.key}`;
 });
 
-function download(user: TestUser, path: string) {
-  return server.request(user).get(path).responseType('blob');
+function requestDownload(user: TestUser, path: string) {
+  return server.createClient(user).get(path).responseType('blob');
 }
 
 describe.each(['page', 'game', 'handout'] as const)('downloading a %s', (name) => {
   it('returns the bytes to the owner', async () => {
-    const response = await download(owner, paths[name]);
+    const response = await requestDownload(owner, paths[name]);
 
     expect(response.status).toBe(200);
     expect(response.body.toString()).toBe('0123456789');
   });
 
   it('returns 404 to a user who holds a licence for a different book', async () => {
-    const stranger = await createUser(server);
-    await createLicensedBook(server, stranger.id);
+    const otherUser = await createUser(server);
+    await createLicensedBook(server, otherUser.id);
 
-    expect((await download(stranger, paths[name])).status).toBe(404);
+    expect((await requestDownload(otherUser, paths[name])).status).toBe(404);
   });
 });
 
 describe('GET /files/:key', () => {
   it('keeps the file out of the HTTP cache of a shared device', async () => {
-    const { headers } = await download(owner, paths.page);
+    const { headers } = await requestDownload(owner, paths.page);
 
     expect(headers['cache-control']).toBe('no-store');
   });
 
   it('answers HEAD with the type and length', async () => {
-    const { headers } = await server.request(owner).head(paths.page);
+    const { headers } = await server.createClient(owner).head(paths.page);
 
     expect(headers).toMatchObject({ 'content-type': 'image/webp', 'content-length': '10' });
   });
@@ -62,7 +62,7 @@ describe('GET /files/:key', () => {
     ['bytes=-2', 'bytes 8-9/10', '89'],
     ['bytes=8-99', 'bytes 8-9/10', '89'],
   ])('returns 206 for %s', async (range, contentRange, content) => {
-    const response = await download(owner, paths.page).set('Range', range);
+    const response = await requestDownload(owner, paths.page).set('Range', range);
 
     expect(response.status).toBe(206);
     expect(response.headers['content-range']).toBe(contentRange);
@@ -70,7 +70,7 @@ describe('GET /files/:key', () => {
   });
 
   it.each(['bytes=10-', 'bytes=5-2', 'invalid'])('returns 416 for %s', async (range) => {
-    const response = await download(owner, paths.page).set('Range', range);
+    const response = await requestDownload(owner, paths.page).set('Range', range);
 
     expect(response.status).toBe(416);
     expect(response.headers['content-range']).toBe('bytes */10');
@@ -80,24 +80,24 @@ describe('GET /files/:key', () => {
     const content = randomBytes(8 * 1024 ** 2 + 1);
     const file = await createFile(server, { ownerId: owner.id }, content);
 
-    const response = await download(owner, `/files/${file.key}`);
+    const response = await requestDownload(owner, `/files/${file.key}`);
 
     expect(content.equals(response.body)).toBe(true);
   });
 
   it('returns 500 with an error body when the stored bytes are missing', async () => {
     const file = await createFile(server, { ownerId: owner.id });
-    await server.storage.delete(file.key);
+    await server.storage.deleteObject(file.key);
 
-    const response = await server.request(owner).get(`/files/${file.key}`);
+    const response = await server.createClient(owner).get(`/files/${file.key}`);
 
     expect(response.body).toMatchObject({ statusCode: 500, code: 'internal_error' });
   });
 
-  it('cuts the connection when the stored bytes end early', async () => {
+  it('destroys the connection when the stored bytes end early', async () => {
     const file = await createFile(server, { ownerId: owner.id, sizeBytes: 20 });
 
-    await expect(download(owner, `/files/${file.key}`)).rejects.toThrow();
+    await expect(requestDownload(owner, `/files/${file.key}`)).rejects.toThrow();
   });
 
   it('stops reading when the client disconnects', async () => {
@@ -122,10 +122,10 @@ describe('GET /files/:key', () => {
   it('returns 404 for an incomplete upload', async () => {
     const file = await createFile(server, { ownerId: owner.id, receivedBytes: 0 });
 
-    expect((await download(owner, `/files/${file.key}`)).status).toBe(404);
+    expect((await requestDownload(owner, `/files/${file.key}`)).status).toBe(404);
   });
 
   it('returns 404 for a key that is a path', async () => {
-    expect((await download(owner, '/files/..%2Fobjects')).status).toBe(404);
+    expect((await requestDownload(owner, '/files/..%2Fobjects')).status).toBe(404);
   });
 });

@@ -38,7 +38,7 @@ async function startUpload() {
 async function createHandout() {
   const { key } = await createFile(server, { ownerId: user.id, expiresAt: new Date() });
   const request = { id: randomUUID(), title: 'Fractions', fileKey: key };
-  await server.request(user).post('/handouts').send(request).expect(201);
+  await server.createClient(user).post('/handouts').send(request).expect(201);
   return request;
 }
 
@@ -71,7 +71,7 @@ describe('file cleanup', () => {
   it('ignores a request to cancel the upload of a library item', async () => {
     const { fileKey } = await createHandout();
 
-    await server.request(user).delete(`/files/${fileKey}`);
+    await server.createClient(user).delete(`/files/${fileKey}`);
 
     expect(await isStored(fileKey)).toBe(true);
     expect(await getUsedBytes(server, user)).toBe(10);
@@ -79,7 +79,7 @@ describe('file cleanup', () => {
 
   it('deletes the file of a deleted item', async () => {
     const { id, fileKey } = await createHandout();
-    await server.request(user).delete(`/handouts/${id}`);
+    await server.createClient(user).delete(`/handouts/${id}`);
 
     await runCleanupAfter(0);
 

@@ -18,12 +18,12 @@ async function createHandout(pageTexts: string[], language?: string) {
   }
   const fileKey = await uploadFile(server, room.teacher, Buffer.from(await document.save()));
   const handout = { id: randomUUID(), title: 'Worksheet', fileKey };
-  await server.request(room.teacher).post('/handouts').send(handout).expect(201);
+  await server.createClient(room.teacher).post('/handouts').send(handout).expect(201);
   return fileKey;
 }
 
 function requestText(user: TestUser, fileKey: string) {
-  return server.request(user).get(`/files/${fileKey}/text`);
+  return server.createClient(user).get(`/files/${fileKey}/text`);
 }
 
 it("returns a handout's language and page texts, empty for a page without text", async () => {

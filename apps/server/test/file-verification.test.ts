@@ -31,7 +31,7 @@ beforeEach(async () => {
 async function importFile(content: Buffer, kind: UploadKind = 'handout', fields = {}) {
   const fileKey = await uploadFile(server, user, content, kind);
   const response = await server
-    .request(user)
+    .createClient(user)
     .post(kind === 'handout' ? '/handouts' : '/media')
     .send({ id: randomUUID(), title: 'Title', fileKey, ...fields });
   return response.body;

@@ -9,7 +9,7 @@ import { useTestServer } from './support/test-server.js';
 describe('requests', () => {
   const server = useTestServer();
 
-  it('requires a session on every route except health and the ways to sign in', async () => {
+  it('requires a session on every route except the public ones', async () => {
     const publicRoutes = [];
     for (const [path, operations] of Object.entries(createOpenApiDocument(server.app).paths)) {
       for (const method of Object.keys(operations)) {
@@ -31,7 +31,7 @@ describe('requests', () => {
   });
 
   it('keeps a JSON response out of the HTTP cache of a shared device', async () => {
-    const { headers } = await server.request(await createUser(server)).get('/library');
+    const { headers } = await server.createClient(await createUser(server)).get('/library');
 
     expect(headers['cache-control']).toBe('no-store');
   });
@@ -53,7 +53,7 @@ describe('requests', () => {
   ])('refuses %s', async (_name, body, statusCode, code) => {
     const user = await createUser(server);
 
-    const response = await server.request(user).post('/codes/redeem').type('json').send(body);
+    const response = await server.createClient(user).post('/codes/redeem').type('json').send(body);
 
     expect(response.body).toMatchObject({ statusCode, code, message: expect.any(String) });
   });
@@ -63,17 +63,20 @@ describe('requests', () => {
     ['/books/%00', 422],
     ['/books/%E0%A4%A', 400],
   ])('answers GET %s with %i in the error shape', async (path, statusCode) => {
-    const response = await server.request(await createUser(server)).get(path);
+    const response = await server.createClient(await createUser(server)).get(path);
 
     expect(response.body).toMatchObject({ statusCode, code: expect.any(String) });
   });
 
   it('serves Swagger UI', async () => {
-    expect((await server.request().get('/docs')).text).toContain('swagger-ui');
+    expect((await server.createClient().get('/docs')).text).toContain('swagger-ui');
   });
 
   it('allows no cross-origin request by default', async () => {
-    const response = await server.request().get('/health').set('Origin', 'https://example.com');
+    const response = await server
+      .createClient()
+      .get('/health')
+      .set('Origin', 'https://example.com');
 
     expect(response.headers['access-control-allow-origin']).toBeUndefined();
   });
@@ -81,7 +84,7 @@ describe('requests', () => {
   it('logs no token from a header or a query string', async () => {
     const user = await createUser(server);
 
-    await server.request(user).get(`/auth/me?token=${user.token}`);
+    await server.createClient(user).get(`/auth/me?token=${user.token}`);
 
     await vi.waitUntil(() => server.logLines.some((line) => line.includes('/auth/me')));
     expect(server.logLines.join('')).not.toContain(user.token);
@@ -96,7 +99,7 @@ describe('database failures', () => {
     const email = 'private@example.com';
 
     const response = await server
-      .request()
+      .createClient()
       .post('/auth/signup')
       .send({ email, password: 'long enough', displayName: 'Refused', role: 'student' });
 
@@ -106,10 +109,10 @@ describe('database failures', () => {
   });
 
   it('answers /health with 503 once the database is gone', async () => {
-    await server.request().get('/health').expect(200);
+    await server.createClient().get('/health').expect(200);
 
     await server.dropDatabase();
 
-    expect((await server.request().get('/health')).body.statusCode).toBe(503);
+    expect((await server.createClient().get('/health')).body.statusCode).toBe(503);
   });
 });

@@ -22,7 +22,7 @@ describe.each([
   }
 
   function postItem(request: object, owner = user) {
-    return server.request(owner).post(`/${route}`).send(request);
+    return server.createClient(owner).post(`/${route}`).send(request);
   }
 
   async function createItem(owner = user) {
@@ -30,7 +30,7 @@ describe.each([
   }
 
   async function getItems() {
-    return (await server.request(user).get('/library')).body[route];
+    return (await server.createClient(user).get('/library')).body[route];
   }
 
   it('adds the item to the library', async () => {
@@ -82,7 +82,11 @@ describe.each([
   it('renames the item', async () => {
     const { id } = await createItem();
 
-    await server.request(user).patch(`/${route}/${id}`).send({ title: ' Renamed ' }).expect(200);
+    await server
+      .createClient(user)
+      .patch(`/${route}/${id}`)
+      .send({ title: ' Renamed ' })
+      .expect(200);
 
     expect(await getItems()).toMatchObject([{ id, title: 'Renamed' }]);
   });
@@ -90,7 +94,7 @@ describe.each([
   it('releases the quota when the item is deleted', async () => {
     const { id } = await createItem();
 
-    await server.request(user).delete(`/${route}/${id}`).expect(204);
+    await server.createClient(user).delete(`/${route}/${id}`).expect(204);
 
     expect(await getItems()).toEqual([]);
     expect(await getUsedBytes(server, user)).toBe(0);
@@ -98,14 +102,14 @@ describe.each([
 
   it('returns 204 when a delete is repeated', async () => {
     const { id } = await createItem();
-    await server.request(user).delete(`/${route}/${id}`);
+    await server.createClient(user).delete(`/${route}/${id}`);
 
-    expect((await server.request(user).delete(`/${route}/${id}`)).status).toBe(204);
+    expect((await server.createClient(user).delete(`/${route}/${id}`)).status).toBe(204);
   });
 
   it('checks the quota again when a released file gets a new item', async () => {
     const { id, title, fileKey } = await createItem();
-    await server.request(user).delete(`/${route}/${id}`);
+    await server.createClient(user).delete(`/${route}/${id}`);
     const sizeBytes = LIMITS.storageQuotaBytes;
     await createFile(server, { ownerId: user.id, sizeBytes, countsTowardQuota: true });
 
@@ -117,7 +121,10 @@ describe.each([
     async (method) => {
       const { id } = await createItem(await createUser(server));
 
-      const response = await server.request(user)[method](`/${route}/${id}`).send({ title: 'New' });
+      const response = await server
+        .createClient(user)
+        [method](`/${route}/${id}`)
+        .send({ title: 'New' });
 
       expect(response.status).toBe(404);
     },

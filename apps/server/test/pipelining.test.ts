@@ -42,7 +42,7 @@ describe('pipelined requests', () => {
 
     await once(socket, 'readable');
     await server
-      .request(await createUser(server))
+      .createClient(await createUser(server))
       .get('/library')
       .expect(200);
 

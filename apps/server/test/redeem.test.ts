@@ -7,7 +7,7 @@ import { useTestServer } from './support/test-server.js';
 const server = useTestServer();
 
 function redeemCode(user: TestUser, code: string) {
-  return server.request(user).post('/codes/redeem').send({ code });
+  return server.createClient(user).post('/codes/redeem').send({ code });
 }
 
 async function createUnusedCode(code?: string) {
@@ -15,7 +15,7 @@ async function createUnusedCode(code?: string) {
 }
 
 async function getLicences(user: TestUser) {
-  return (await server.request(user).get('/library')).body.books;
+  return (await server.createClient(user).get('/library')).body.books;
 }
 
 describe('POST /codes/redeem', () => {

@@ -82,7 +82,7 @@ describe('a slow HTTP client', () => {
   it('has at most one mebibyte of a stalled download buffered', async () => {
     const serverSocket = await startStalledDownload();
 
-    await server.request(user).get('/library').expect(200);
+    await server.createClient(user).get('/library').expect(200);
 
     expect(serverSocket.writableLength).toBeLessThanOrEqual(MEBIBYTE);
   });
@@ -91,7 +91,8 @@ describe('a slow HTTP client', () => {
     const { max: poolSize } = server.app.get(Pool).options;
     for (let count = 0; count <= poolSize; count++) await startStalledUpload();
 
-    const getUsedBytes = async () => (await server.request(user).get('/library')).body.usedBytes;
+    const getUsedBytes = async () =>
+      (await server.createClient(user).get('/library')).body.usedBytes;
 
     await expect.poll(getUsedBytes, WAIT_OPTIONS).toBe((poolSize + 1) * 10);
   });
@@ -100,7 +101,7 @@ describe('a slow HTTP client', () => {
     await startStalledJsonBody();
     reduceLimit('maxConnections', LIMITS.instanceMaxConnections);
 
-    await expect(server.request().get('/health')).rejects.toThrow(/ECONNRESET|socket hang up/);
+    await expect(server.createClient().get('/health')).rejects.toThrow(/ECONNRESET|socket hang up/);
   });
 });
 
@@ -115,7 +116,9 @@ describe('an oversized request', () => {
   });
 
   it('gets 431 for a URL over 16 KB', async () => {
-    const response = await server.request(user).get(`/agenda?timeZone=${'x'.repeat(16 * 1024)}`);
+    const response = await server
+      .createClient(user)
+      .get(`/agenda?timeZone=${'x'.repeat(16 * 1024)}`);
 
     expect(response.status).toBe(431);
   });

@@ -37,17 +37,17 @@ function setDeletedAt(item: object, deletedAt: number | null) {
 }
 
 async function pushChanges(changes: object[], owner = user) {
-  const request = server.request(owner).post('/sync/push');
+  const request = server.createClient(owner).post('/sync/push');
   return (await request.send({ ...DEVICE, changes }).expect(200)).body.outcomes;
 }
 
 function requestPull(query = {}, owner = user) {
-  const request = server.request(owner).post('/sync/pull');
+  const request = server.createClient(owner).post('/sync/pull');
   return request.send({ ...DEVICE, stream: 'annotations', cursor: 0, ...query });
 }
 
 async function getLibrary() {
-  return (await server.request(user).get('/library')).body;
+  return (await server.createClient(user).get('/library')).body;
 }
 
 async function expireDeletedItem() {
@@ -196,7 +196,7 @@ describe('a synced handout', () => {
 
   async function getFileStatus() {
     await server.app.get(FileCleanupService).deleteExpiredFiles();
-    return (await server.request(user).get(`/files/${handout.fileKey}`)).status;
+    return (await server.createClient(user).get(`/files/${handout.fileKey}`)).status;
   }
 
   beforeEach(async () => {
@@ -204,7 +204,7 @@ describe('a synced handout', () => {
       ownerId: user.id,
       countsTowardQuota: true,
     });
-    await server.request(user).post('/handouts').send({ id: itemId, title: 'Notes', fileKey });
+    await server.createClient(user).post('/handouts').send({ id: itemId, title: 'Notes', fileKey });
     const details = { type: 'handout', sizeBytes: 10, pageCount: 1, pageSizes: [] };
     handout = { ...ITEM, ...details, fileKey };
     await pushChanges([createChange('item', handout)]);

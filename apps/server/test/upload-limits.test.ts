@@ -11,7 +11,7 @@ beforeEach(async () => {
   user = await createUser(server);
 });
 
-function useQuota(sizeBytes: number) {
+function consumeQuota(sizeBytes: number) {
   return createFile(server, { ownerId: user.id, sizeBytes, countsTowardQuota: true });
 }
 
@@ -35,7 +35,7 @@ describe('upload limits', () => {
 
   it('returns 413 with the bytes used when over the quota', async () => {
     const usedBytes = 1.75 * 1024 ** 3;
-    await useQuota(usedBytes);
+    await consumeQuota(usedBytes);
 
     const response = await reserveUpload(server, user, LIMITS.mediaMaxBytes);
 
@@ -49,7 +49,7 @@ describe('upload limits', () => {
   });
 
   it('holds the quota under concurrent uploads', async () => {
-    await useQuota(LIMITS.storageQuotaBytes - 3000);
+    await consumeQuota(LIMITS.storageQuotaBytes - 3000);
     const uploads = Array.from(
       { length: 30 },
       () => new TestUpload(server, user, Buffer.alloc(1000)),
@@ -63,7 +63,7 @@ describe('upload limits', () => {
   });
 
   it('exempts a snapshot from the quota', async () => {
-    await useQuota(LIMITS.storageQuotaBytes);
+    await consumeQuota(LIMITS.storageQuotaBytes);
 
     expect((await reserveUpload(server, user, 10, 'annotationSnapshot')).status).toBe(200);
   });
@@ -72,7 +72,7 @@ describe('upload limits', () => {
     const upload = new TestUpload(server, user, Buffer.alloc(10));
     await upload.queryProgress();
 
-    await server.request(user).delete(`/files/${upload.key}`).expect(204);
+    await server.createClient(user).delete(`/files/${upload.key}`).expect(204);
 
     expect(await getUsedBytes(server, user)).toBe(0);
   });
@@ -81,7 +81,7 @@ describe('upload limits', () => {
     const upload = new TestUpload(server, user, Buffer.alloc(10));
     await upload.queryProgress();
 
-    await server.request(await createUser(server)).delete(`/files/${upload.key}`);
+    await server.createClient(await createUser(server)).delete(`/files/${upload.key}`);
 
     expect(await getUsedBytes(server, user)).toBe(10);
   });
@@ -91,7 +91,7 @@ describe('upload limits', () => {
     for (let index = 0; index < uploadCount; index++) {
       const upload = new TestUpload(server, user, Buffer.alloc(0), 'video');
       await upload.queryProgress(LIMITS.mediaMaxBytes).expect(200);
-      await server.request(user).delete(`/files/${upload.key}`);
+      await server.createClient(user).delete(`/files/${upload.key}`);
     }
 
     const response = await reserveUpload(server, user, LIMITS.mediaMaxBytes);

@@ -40,18 +40,18 @@ describe('PUT /files/:key', () => {
     ]);
   });
 
-  it('resumes 50 MB to identical bytes across cuts and server restarts', async () => {
+  it('resumes 50 MB to identical bytes across interruptions and server restarts', async () => {
     const upload = createUpload(LIMITS.handoutMaxBytes);
 
     for (let chunkIndex = 0; chunkIndex < 10; chunkIndex++) {
       const sentBytes = getSeededInteger(`cut ${chunkIndex}`, CHUNK_BYTES);
-      await (await upload.sendPartialChunk(chunkIndex * CHUNK_BYTES, sentBytes)).cut();
-      if (chunkIndex % 4 === 1) await server.restart();
+      await (await upload.sendPartialChunk(chunkIndex * CHUNK_BYTES, sentBytes)).abortRequest();
+      if (chunkIndex % 4 === 1) await server.restartApp();
       const { body } = await upload.queryProgress();
       await upload.sendChunk(body.receivedBytes).expect(200);
     }
 
-    expect((await upload.download()).equals(upload.content)).toBe(true);
+    expect((await upload.downloadContent()).equals(upload.content)).toBe(true);
   });
 
   it('accepts a retry while the first request is stalled', async () => {
@@ -59,7 +59,7 @@ describe('PUT /files/:key', () => {
     const stalledRequest = await upload.sendPartialChunk(0, 500);
 
     const response = await upload.sendChunk(0);
-    await stalledRequest.cut();
+    await stalledRequest.abortRequest();
 
     expect(response.body.receivedBytes).toBe(1000);
   });
@@ -70,19 +70,19 @@ describe('PUT /files/:key', () => {
     await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
     await upload.sendChunk(0);
 
-    const status = await stalledRequest.finish(Buffer.alloc(500));
+    const status = await stalledRequest.finishRequest(Buffer.alloc(500));
 
     expect(status).toBe(200);
-    expect(await upload.download()).toEqual(upload.content);
+    expect(await upload.downloadContent()).toEqual(upload.content);
   });
 
-  it('removes the partial chunk of a cut request and logs no error', async () => {
+  it('removes the partial chunk of an aborted request and logs no error', async () => {
     const upload = createUpload(1000);
     const request = await upload.sendPartialChunk(0, 500);
     await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
     server.logLines.length = 0;
 
-    await request.cut();
+    await request.abortRequest();
 
     await vi.waitUntil(async () => (await listParts(upload)).length === 0, 10_000);
     expect((await upload.queryProgress()).body.receivedBytes).toBe(0);
@@ -95,7 +95,7 @@ describe('PUT /files/:key', () => {
     const responses = await Promise.all(Array.from({ length: 8 }, () => upload.sendChunk(0)));
 
     expect(responses.map(({ status }) => status)).toEqual(Array(8).fill(200));
-    expect(await upload.download()).toEqual(upload.content);
+    expect(await upload.downloadContent()).toEqual(upload.content);
   });
 
   it('removes the parts of a complete upload', async () => {
@@ -122,11 +122,11 @@ describe('PUT /files/:key', () => {
   it("returns 409 for another user's key", async () => {
     const upload = createUpload(10);
     await upload.sendChunk(0);
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
     const response = await new TestUpload(
       server,
-      stranger,
+      otherUser,
       upload.content,
       'handout',
       upload.key,
@@ -156,7 +156,7 @@ describe('PUT /files/:key', () => {
     'bytes */-1',
   ])('returns 422 for Content-Range %j with four bytes', async (contentRange) => {
     const response = await server
-      .request(user)
+      .createClient(user)
       .put(`/files/${randomUUID()}?kind=audio`)
       .set('Content-Range', contentRange)
       .send(Buffer.alloc(4));
@@ -166,7 +166,7 @@ describe('PUT /files/:key', () => {
 
   it("returns 422 for the publisher's file kinds", async () => {
     const response = await server
-      .request(user)
+      .createClient(user)
       .put(`/files/${randomUUID()}?kind=bookAsset`)
       .set('Content-Range', 'bytes */10');
 
@@ -178,12 +178,12 @@ describe('PUT /files/:key', () => {
     const upload = new TestUpload(server, user, Buffer.from(json), 'annotationSnapshot');
 
     await server
-      .request(user)
+      .createClient(user)
       .put(upload.path)
       .set('Content-Range', upload.getChunk(0).contentRange)
       .type('json')
       .send(json);
 
-    expect((await upload.download()).toString()).toBe(json);
+    expect((await upload.downloadContent()).toString()).toBe(json);
   });
 });

@@ -20,12 +20,12 @@ export function getPageSize(pdfium: Pdfium, page: number) {
   return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
 }
 
-/** Renders the page, and frees the bitmap after `useBitmap`. */
-export async function withBitmap<Result>(
+/** Renders the page, and frees the bitmap after `handleBitmap`. */
+export async function runWithBitmap<Result>(
   pdfium: Pdfium,
   page: number,
   longSidePixels: number,
-  useBitmap: BitmapCallback<Result>,
+  handleBitmap: BitmapCallback<Result>,
 ): Promise<Result> {
   const pageSize = getPageSize(pdfium, page);
   const scale = longSidePixels / Math.max(pageSize.width, pageSize.height);
@@ -42,7 +42,7 @@ export async function withBitmap<Result>(
     const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
     pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
     const pixels = pdfium.pdfium.HEAPU8.subarray(pointer, pointer + rowBytes * height);
-    return await useBitmap({ pixels, width, height });
+    return await handleBitmap({ pixels, width, height });
   } finally {
     pdfium.FPDFBitmap_Destroy(bitmap);
     pdfium.pdfium.wasmExports.free(pointer);

@@ -1,5 +1,5 @@
 import type { OutlineEntry } from '../modules/catalog/dto/catalog-book.dto.js';
-import { type BitmapCallback, getPageSize, withBitmap } from './page-bitmap.js';
+import { type BitmapCallback, getPageSize, runWithBitmap } from './page-bitmap.js';
 import { openPdfDocument, type Pdfium } from './pdfium.js';
 
 export interface PdfSummary {
@@ -14,9 +14,9 @@ export interface PdfPage {
   width: number;
   height: number;
   text: string;
-  withBitmap: <Result>(
+  runWithBitmap: <Result>(
     longSidePixels: number,
-    useBitmap: BitmapCallback<Result>,
+    handleBitmap: BitmapCallback<Result>,
   ) => Promise<Result>;
 }
 
@@ -65,10 +65,10 @@ export class PdfDocument {
     }
   }
 
-  /** Keeps the page parsed while `usePage` runs. */
-  async withPage<Result>(
+  /** Keeps the page parsed while `handlePage` runs. */
+  async runWithPage<Result>(
     pageIndex: number,
-    usePage: (page: PdfPage) => Promise<Result>,
+    handlePage: (page: PdfPage) => Promise<Result>,
   ): Promise<Result> {
     const { pdfium, handle } = this;
     const page = this.loadPage(pageIndex);
@@ -76,12 +76,12 @@ export class PdfDocument {
       const label = this.readString((...buffer) =>
         pdfium.FPDF_GetPageLabel(handle, pageIndex, ...buffer),
       );
-      return await usePage({
+      return await handlePage({
         ...getPageSize(pdfium, page),
         label: label || String(pageIndex + 1),
         text: this.readText(page),
-        withBitmap: (longSidePixels, useBitmap) =>
-          withBitmap(pdfium, page, longSidePixels, useBitmap),
+        runWithBitmap: (longSidePixels, handleBitmap) =>
+          runWithBitmap(pdfium, page, longSidePixels, handleBitmap),
       });
     } finally {
       pdfium.FPDF_ClosePage(page);

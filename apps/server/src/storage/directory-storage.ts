@@ -19,7 +19,7 @@ export class DirectoryStorage extends FileStorage {
     super();
   }
 
-  async write(key: string, content: Readable | Uint8Array): Promise<void> {
+  async writeObject(key: string, content: Readable | Uint8Array): Promise<void> {
     await this.writeAtomically(key, this.getObjectPath(key), content);
     await this.deleteParts(key);
   }
@@ -36,7 +36,7 @@ export class DirectoryStorage extends FileStorage {
     await rm(this.getPartsDirectory(key), { recursive: true, force: true, maxRetries: 3 });
   }
 
-  async read(key: string, range?: ByteRange): Promise<Readable> {
+  async readObject(key: string, range?: ByteRange): Promise<Readable> {
     const handle = await open(this.getObjectPath(key));
     return handle.createReadStream(range);
   }
@@ -58,7 +58,7 @@ export class DirectoryStorage extends FileStorage {
     }
   }
 
-  async delete(key: string): Promise<void> {
+  async deleteObject(key: string): Promise<void> {
     await rm(this.getObjectPath(key), { force: true });
     await this.deleteParts(key);
   }

@@ -8,7 +8,7 @@ export interface ByteRange {
 
 /** Immutable objects under UUID keys. A write is durable, and all or nothing, once it resolves. */
 export abstract class FileStorage {
-  abstract write(key: string, content: Readable | Uint8Array): Promise<void>;
+  abstract writeObject(key: string, content: Readable | Uint8Array): Promise<void>;
 
   /** Stores one part, replacing any with that index. All but the last have at least 5 MiB. */
   abstract writePart(
@@ -24,13 +24,13 @@ export abstract class FileStorage {
   abstract deleteParts(key: string): Promise<void>;
 
   /** Rejects before any byte is streamed when the object does not exist. */
-  abstract read(key: string, range?: ByteRange): Promise<Readable>;
+  abstract readObject(key: string, range?: ByteRange): Promise<Readable>;
 
-  /** Like `read`, but a chunk is valid only until the next one is requested. */
+  /** Like `readObject`, but a chunk is valid only until the next one is requested. */
   async *readChunks(key: string, range: ByteRange): AsyncIterable<Uint8Array> {
-    yield* await this.read(key, range);
+    yield* await this.readObject(key, range);
   }
 
   /** Deletes the object and its parts. A missing key is not an error. */
-  abstract delete(key: string): Promise<void>;
+  abstract deleteObject(key: string): Promise<void>;
 }

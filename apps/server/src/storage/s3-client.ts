@@ -4,7 +4,7 @@ import type { S3Config } from '../config/storage-config.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const RESPONSE_TIMEOUT_MS = 30_000;
-// A download holds its socket at the client's pace, so slow clients would exhaust a bounded pool.
+// A download holds its socket until the client has read it, so slow clients would exhaust a bounded pool.
 const AGENT_OPTIONS = { maxSockets: Infinity };
 
 /** Takes every setting from `config`, so the SDK never queries an instance metadata service. */

@@ -53,7 +53,7 @@ export class S3Storage extends FileStorage {
     this.bucket = config.bucket;
   }
 
-  async write(key: string, content: Readable | Uint8Array): Promise<void> {
+  async writeObject(key: string, content: Readable | Uint8Array): Promise<void> {
     const params = { Bucket: this.bucket, Key: getObjectPath(key), Body: content };
     await new Upload({ client: this.client, params }).done();
   }
@@ -104,21 +104,21 @@ export class S3Storage extends FileStorage {
       this.client.send(new ListObjectsV2Command({ Bucket, Prefix: getPartsPrefix(key) })),
       this.client.send(new ListMultipartUploadsCommand({ Bucket, Prefix: getObjectPath(key) })),
     ]);
-    await mapInParallel(Contents, ({ Key }) => this.deleteObject(Key));
-    // These were left by an instance that stopped during joinParts or write.
+    await mapInParallel(Contents, ({ Key }) => this.deletePath(Key));
+    // These were left by an instance that stopped during joinParts or writeObject.
     await mapInParallel(Uploads, ({ UploadId }) =>
       this.abortUpload({ Bucket, Key: getObjectPath(key), UploadId }),
     );
   }
 
-  async read(key: string, range?: ByteRange): Promise<Readable> {
+  async readObject(key: string, range?: ByteRange): Promise<Readable> {
     const Range = range && `bytes=${range.start}-${range.end}`;
     const command = new GetObjectCommand({ Bucket: this.bucket, Key: getObjectPath(key), Range });
     return (await this.client.send(command)).Body as Readable;
   }
 
-  async delete(key: string): Promise<void> {
-    await this.deleteObject(getObjectPath(key));
+  async deleteObject(key: string): Promise<void> {
+    await this.deletePath(getObjectPath(key));
     await this.deleteParts(key);
   }
 
@@ -129,7 +129,7 @@ export class S3Storage extends FileStorage {
     return { PartNumber, ETag: CopyPartResult?.ETag };
   }
 
-  private async deleteObject(path: string | undefined): Promise<void> {
+  private async deletePath(path: string | undefined): Promise<void> {
     await this.client.send(new DeleteObjectCommand({ Bucket: this.bucket, Key: path }));
   }
 

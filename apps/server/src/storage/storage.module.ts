@@ -20,9 +20,9 @@ async function createDirectoryStorage(directory: string): Promise<FileStorage> {
 /** Needs the permissions to write, read, list and delete. */
 async function probeStorage(storage: FileStorage): Promise<void> {
   const key = randomUUID();
-  await storage.write(key, Buffer.from(key));
-  await buffer(await storage.read(key));
-  await storage.delete(key);
+  await storage.writeObject(key, Buffer.from(key));
+  await buffer(await storage.readObject(key));
+  await storage.deleteObject(key);
 }
 
 async function createS3Storage(config: S3Config): Promise<FileStorage> {

@@ -41,7 +41,7 @@ it('keeps a reset that commits during a password change', async () => {
   });
 
   await server
-    .request(user)
+    .createClient(user)
     .post('/auth/password')
     .send({ currentPassword: PASSWORD, newPassword: 'third password' })
     .expect(401);

@@ -16,7 +16,7 @@ const room = useTestClassroom(server);
 async function deleteAccount(user: TestUser, currentPassword = PASSWORD, expectedStatus = 204) {
   await setPassword(server, user);
   await server
-    .request(user)
+    .createClient(user)
     .post('/account/deletion')
     .send({ currentPassword })
     .expect(expectedStatus);
@@ -46,19 +46,19 @@ async function findTablesContaining(text: string) {
 it('deletes nothing after a wrong password', async () => {
   await deleteAccount(room.member, 'wrong', 403);
 
-  await server.request(room.member).get('/auth/me').expect(200);
+  await server.createClient(room.member).get('/auth/me').expect(200);
 });
 
 it('revokes the sessions and the password', async () => {
   await deleteAccount(room.member);
 
-  await server.request(room.member).get('/auth/me').expect(401);
+  await server.createClient(room.member).get('/auth/me').expect(401);
   await requestSignIn(server, room.member.email).expect(401);
 });
 
 describe('GET /account/deletion/:profileId', () => {
   const requestStatus = (profileId: string) =>
-    server.request().get(`/account/deletion/${profileId}`);
+    server.createClient().get(`/account/deletion/${profileId}`);
 
   it('reports a deleted account without a token', async () => {
     await deleteAccount(room.member);
@@ -84,7 +84,7 @@ it('frees the email for a new account', async () => {
     displayName: 'Sofia',
     role: 'student',
   };
-  await server.request().post('/auth/signup').send(fields).expect(201);
+  await server.createClient().post('/auth/signup').send(fields).expect(201);
 });
 
 it('stores nothing from a push that was authenticated before the deletion', async () => {
@@ -130,7 +130,7 @@ describe('a student', () => {
 
     await deleteAccount(room.member);
 
-    await expect(server.storage.read(key)).rejects.toThrow('ENOENT');
+    await expect(server.storage.readObject(key)).rejects.toThrow('ENOENT');
   });
 
   it.each(['teacher', 'classmate'] as const)(
@@ -187,7 +187,7 @@ describe('a teacher', () => {
     await deleteAccount(room.teacher);
 
     expect(await room.listTexts(room.member)).toEqual(['Read this']);
-    await server.request(room.member).get(`/files/${key}`).expect(200);
+    await server.createClient(room.member).get(`/files/${key}`).expect(200);
   });
 
   it('has unsent files deleted from storage', async () => {
@@ -195,7 +195,7 @@ describe('a teacher', () => {
 
     await deleteAccount(room.teacher);
 
-    await expect(server.storage.read(key)).rejects.toThrow('ENOENT');
+    await expect(server.storage.readObject(key)).rejects.toThrow('ENOENT');
   });
 
   it('has the title of withdrawn homework erased', async () => {
@@ -243,5 +243,5 @@ it("deletes the teacher's snapshot of a deleted student's returned work", async 
 
   await deleteAccount(room.member);
 
-  await expect(server.storage.read(snapshotKey)).rejects.toThrow('ENOENT');
+  await expect(server.storage.readObject(snapshotKey)).rejects.toThrow('ENOENT');
 });

@@ -12,7 +12,7 @@ const server = useTestServer();
 const room = useTestClassroom(server);
 
 function requestExport(user: TestUser) {
-  return server.request(user).get('/account/export').responseType('blob');
+  return server.createClient(user).get('/account/export').responseType('blob');
 }
 
 /** Returns each entry's text by its path. */
@@ -109,7 +109,7 @@ it.each(['teacher', 'member'] as const)(
 
 it('fails the download when a file cannot be read', async () => {
   const { key } = await createFile(server, { ownerId: room.member.id });
-  await server.storage.delete(key);
+  await server.storage.deleteObject(key);
 
   await expect(requestExport(room.member)).rejects.toThrow(/aborted|socket hang up/i);
 });

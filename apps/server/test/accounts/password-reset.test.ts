@@ -35,7 +35,7 @@ const server = useTestServer(() => ({
 const runCli = createCliRunner(server);
 
 function requestEmail(email: string) {
-  return server.request().post('/auth/reset-email').send({ email });
+  return server.createClient().post('/auth/reset-email').send({ email });
 }
 
 async function receiveCode({ email }: TestUser) {
@@ -106,7 +106,7 @@ describe('POST /auth/code-signin', () => {
 
     await requestCodeSignIn(server, user.email, user.code);
 
-    await server.request(user).get('/auth/me').expect(401);
+    await server.createClient(user).get('/auth/me').expect(401);
   });
 
   it('refuses an expired code', async () => {

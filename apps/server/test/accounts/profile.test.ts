@@ -17,14 +17,14 @@ const server = useTestServer(() => ({ TEACHER_SIGNUP_CODE: 'Staff-Room-27' }));
 
 function changePassword(user: TestUser, currentPassword: string) {
   return server
-    .request(user)
+    .createClient(user)
     .post('/auth/password')
     .send({ currentPassword, newPassword: NEW_PASSWORD });
 }
 
 async function signInTablet(user: TestUser) {
   const { body } = await requestSignIn(server, user.email, { deviceName: 'iPad Air' }).expect(200);
-  const [device] = (await server.request(body).get('/auth/sessions')).body;
+  const [device] = (await server.createClient(body).get('/auth/sessions')).body;
   return { id: user.id, token: body.token, sessionId: device.id };
 }
 
@@ -36,9 +36,12 @@ async function setIdleDays(user: TestUser, dayCount: number) {
 it('changes the display name and nothing else', async () => {
   const user = await createUser(server);
 
-  await server.request(user).patch('/auth/me').send({ displayName: ' Sofia B ', role: 'teacher' });
+  await server
+    .createClient(user)
+    .patch('/auth/me')
+    .send({ displayName: ' Sofia B ', role: 'teacher' });
 
-  const { body } = await server.request(user).get('/auth/me');
+  const { body } = await server.createClient(user).get('/auth/me');
   expect(body).toMatchObject({ displayName: 'Sofia B', role: 'student' });
 });
 
@@ -58,8 +61,8 @@ describe('POST /auth/password', () => {
 
     await changePassword(user, PASSWORD);
 
-    await server.request(tablet).get('/auth/me').expect(401);
-    await server.request(user).get('/auth/me').expect(200);
+    await server.createClient(tablet).get('/auth/me').expect(401);
+    await server.createClient(user).get('/auth/me').expect(200);
   });
 
   it('returns 403 for a wrong current password', async () => {
@@ -82,7 +85,7 @@ describe('sessions', () => {
     const user = await createUserWithPassword(server);
     await signInTablet(user);
 
-    const { body } = await server.request(user).get('/auth/sessions');
+    const { body } = await server.createClient(user).get('/auth/sessions');
 
     expect(body).toMatchObject([{ isCurrent: true }, { isCurrent: false, deviceName: 'iPad Air' }]);
   });
@@ -92,26 +95,28 @@ describe('sessions', () => {
     const tablet = await signInTablet(user);
     const { socket, closeCode } = await openSocket(server, tablet);
 
-    await server.request(user).delete(`/auth/sessions/${tablet.sessionId}`).expect(204);
+    await server.createClient(user).delete(`/auth/sessions/${tablet.sessionId}`).expect(204);
 
     await closeCode;
     expect(socket.readyState).toBe(socket.CLOSED);
-    await server.request(tablet).get('/auth/me').expect(401);
+    await server.createClient(tablet).get('/auth/me').expect(401);
   });
 
   it("does not revoke another account's session", async () => {
     const tablet = await signInTablet(await createUserWithPassword(server));
 
-    await server.request(await createUser(server)).delete(`/auth/sessions/${tablet.sessionId}`);
+    await server
+      .createClient(await createUser(server))
+      .delete(`/auth/sessions/${tablet.sessionId}`);
 
-    await server.request(tablet).get('/auth/me').expect(200);
+    await server.createClient(tablet).get('/auth/me').expect(200);
   });
 
   it('records a use', async () => {
     const user = await createUser(server);
     await setIdleDays(user, 100);
 
-    const { body } = await server.request(user).get('/auth/sessions');
+    const { body } = await server.createClient(user).get('/auth/sessions');
 
     expect(Date.now() - Date.parse(body[0].lastUsedAt)).toBeLessThan(60 * 60 * 1000);
   });
@@ -120,13 +125,13 @@ describe('sessions', () => {
     const user = await createUser(server);
     await setIdleDays(user, LIMITS.sessionIdleExpiryDays + 1);
 
-    await server.request(user).get('/auth/me').expect(401);
+    await server.createClient(user).get('/auth/me').expect(401);
   });
 });
 
 describe('TEACHER_SIGNUP_CODE', () => {
   it('is announced without its value', async () => {
-    const { body } = await server.request().get('/auth/options');
+    const { body } = await server.createClient().get('/auth/options');
 
     expect(body).toEqual({ requiresTeacherCode: true, sendsResetEmail: false });
   });
@@ -144,7 +149,7 @@ describe('TEACHER_SIGNUP_CODE', () => {
     };
 
     const response = await server
-      .request()
+      .createClient()
       .post('/auth/signup')
       .send({ ...fields, role, teacherCode });
 

@@ -32,7 +32,7 @@ async function importRoster(rows: string[], ...options: string[]) {
 
   async function signIn(user: string) {
     const { token, profile } = (await requestFirstSignIn(user).expect(200)).body;
-    const client = server.request({ token });
+    const client = server.createClient({ token });
     return { id: profile.id, client, classRoom: (await client.get('/classes')).body[0] };
   }
 
@@ -138,7 +138,7 @@ describe('an account from sign-up', () => {
     const { codeRows } = await importRoster([buildRow('zoe')], '--include-existing');
 
     expect(codeRows).toMatchObject([{ name: 'zoe' }]);
-    expect((await server.request(teacher).get('/classes')).body).toHaveLength(1);
+    expect((await server.createClient(teacher).get('/classes')).body).toHaveLength(1);
   });
 
   it('is refused when its role differs', async () => {

@@ -21,7 +21,7 @@ beforeEach(async () => {
 describe('an IP address with one attempt left', () => {
   beforeEach(async () => {
     const cost = IP_ADDRESS_LIMIT.maxCount - 1;
-    await server.app.get(AttemptsService).consume(IP_ADDRESS_LIMIT, '127.0.0.1', { cost });
+    await server.app.get(AttemptsService).consumeAttempt(IP_ADDRESS_LIMIT, '127.0.0.1', { cost });
   });
 
   it('is refused after a failed sign-in', async () => {

@@ -140,7 +140,7 @@ describe('media files', () => {
     await expect(readWatchExtra((await readMp4()).subarray(0, -10))).rejects.toThrow('is damaged');
   });
 
-  it('refuses a truncated picture', async () => {
+  it('refuses a truncated image', async () => {
     await expect(readWatchExtra((await createPng()).subarray(0, -30))).rejects.toThrow(
       'is not a readable picture',
     );

@@ -63,7 +63,7 @@ function fillPlaceholders(template: string) {
 
 function requestRoute(actor: Actor, route: string, body?: object) {
   const [method, path] = route.split(' ') as [string, string];
-  const agent = server.request(users[actor]);
+  const agent = server.createClient(users[actor]);
   const request = agent[method.toLowerCase() as Method](fillPlaceholders(path));
   return body ? request.send(JSON.parse(fillPlaceholders(JSON.stringify(body)))) : request;
 }

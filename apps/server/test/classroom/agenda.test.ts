@@ -12,7 +12,7 @@ const room = useTestClassroom(server);
 function requestAgenda(user: TestUser, query: object = {}) {
   const range = { startDate: getDateInDays(-3), endDate: getDateInDays(3), timeZone: TIME_ZONE };
   return server
-    .request(user)
+    .createClient(user)
     .get('/agenda')
     .query({ ...range, ...query });
 }
@@ -92,7 +92,7 @@ it('filters by group', async () => {
 it('filters by class', async () => {
   await room.sendMessage(room.teacher);
   const { body: otherClass } = await server
-    .request(room.teacher)
+    .createClient(room.teacher)
     .post('/classes')
     .send({ name: 'Maths', schoolYear: '2026/27' });
 

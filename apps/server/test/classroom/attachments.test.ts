@@ -15,12 +15,12 @@ function requestSendAttachment(fields: object, sender = room.teacher) {
 async function createTeacherHandout() {
   const { key: fileKey } = await createFile(server, { ownerId: room.teacher.id });
   const handout = { id: randomUUID(), title: 'Diagram', fileKey };
-  await server.request(room.teacher).post('/handouts').send(handout).expect(201);
+  await server.createClient(room.teacher).post('/handouts').send(handout).expect(201);
   return handout;
 }
 
 async function deleteHandoutAndCollectGarbage({ id, fileKey }: { id: string; fileKey: string }) {
-  await server.request(room.teacher).delete(`/handouts/${id}`).expect(204);
+  await server.createClient(room.teacher).delete(`/handouts/${id}`).expect(204);
   await server.app.get(FileCleanupService).discardUpload(room.teacher.id, fileKey);
 }
 
@@ -53,7 +53,7 @@ it("sends a notebook's paper, page count and snapshot", async () => {
   const { body } = await requestSendAttachment(notebook);
 
   expect(body.attachments).toMatchObject([notebook]);
-  await server.request(room.member).get(`/files/${snapshot.key}`).expect(200);
+  await server.createClient(room.member).get(`/files/${snapshot.key}`).expect(200);
 });
 
 it('keeps the order of attachments', async () => {
@@ -104,7 +104,9 @@ it("keeps the recipient's copy after the sender deletes the item", async () => {
 
   await deleteHandoutAndCollectGarbage(handout);
 
-  expect((await server.request(room.member).get(`/files/${handout.fileKey}`)).status).toBe(200);
+  expect((await server.createClient(room.member).get(`/files/${handout.fileKey}`)).status).toBe(
+    200,
+  );
 });
 
 it('lets the sender attach the file again after deleting the item', async () => {
@@ -122,8 +124,8 @@ it('serves the file of a removed message to the teacher but not to classmates', 
 
   await room.removeMessage(message);
 
-  expect((await server.request(room.teacher).get(`/files/${key}`)).status).toBe(200);
-  expect((await server.request(room.classmate).get(`/files/${key}`)).status).toBe(404);
+  expect((await server.createClient(room.teacher).get(`/files/${key}`)).status).toBe(200);
+  expect((await server.createClient(room.classmate).get(`/files/${key}`)).status).toBe(404);
 });
 
 it('hides the file from a student who joined after it was sent', async () => {
@@ -132,5 +134,5 @@ it('hides the file from a student who joined after it was sent', async () => {
 
   const student = await room.addStudent();
 
-  expect((await server.request(student).get(`/files/${fileKey}`)).status).toBe(404);
+  expect((await server.createClient(student).get(`/files/${fileKey}`)).status).toBe(404);
 });

@@ -76,21 +76,21 @@ describe('a student who leaves and rejoins', () => {
 });
 
 describe('a change of group members', () => {
-  it('hides the thread and its messages from the student taken out', async () => {
+  it('hides the thread and its messages from the removed student', async () => {
     const { id } = await room.sendMessage(room.teacher, room.groupAudience);
 
     await room.requestGroupUpdate({ studentIds: [] }).expect(200);
 
     expect(await room.getThread(room.member, room.group.id)).toBeUndefined();
-    expect((await server.request(room.member).get(`/messages/${id}`)).status).toBe(404);
+    expect((await server.createClient(room.member).get(`/messages/${id}`)).status).toBe(404);
   });
 
-  it('hides earlier messages from the student added', async () => {
+  it('hides earlier messages from the added student', async () => {
     const { id } = await room.sendMessage(room.teacher, room.groupAudience);
 
     await room.requestGroupUpdate({ studentIds: [room.classmate.id] }).expect(200);
 
-    expect((await server.request(room.classmate).get(`/messages/${id}`)).status).toBe(404);
+    expect((await server.createClient(room.classmate).get(`/messages/${id}`)).status).toBe(404);
   });
 });
 

@@ -16,7 +16,7 @@ describe('class details', () => {
   });
 
   it('sends a student no join code, email or focus note', async () => {
-    const { text } = await server.request(room.member).get('/classes').expect(200);
+    const { text } = await server.createClient(room.member).get('/classes').expect(200);
 
     expect(text).toContain('Explorers');
     expect(text).not.toMatch(/joinCode|email|focusNote|removedStudents/);
@@ -64,7 +64,7 @@ describe('joining', () => {
   it('replaces the join code on reset', async () => {
     const student = await createUser(server);
 
-    const { body } = await server.request(room.teacher).post(`/classes/${room.id}/join-code`);
+    const { body } = await server.createClient(room.teacher).post(`/classes/${room.id}/join-code`);
 
     expect((await room.requestJoin(student)).body.code).toBe('join_code_invalid');
     expect((await room.requestJoin(student, body.joinCode)).status).toBe(200);
@@ -89,13 +89,13 @@ describe('joining', () => {
 });
 
 describe('leaving and removal', () => {
-  it('takes a student who leaves out of their groups', async () => {
+  it('removes a student who leaves from their groups', async () => {
     await room.endMembership(room.member, room.member);
 
     expect((await room.getClass(room.teacher)).groups[0]?.studentIds).toEqual([]);
   });
 
-  it('tells the teacher that a student left', async () => {
+  it('notifies the teacher that a student left', async () => {
     await room.endMembership(room.member, room.member);
 
     expect(await room.getThread(room.teacher, room.member.id)).toMatchObject({
@@ -126,7 +126,7 @@ describe('leaving and removal', () => {
     expect((await room.requestJoin(room.member)).body.code).toBe('removed_from_class');
 
     const path = `/classes/${room.id}/removed-students/${room.member.id}`;
-    await server.request(room.teacher).delete(path).expect(204);
+    await server.createClient(room.teacher).delete(path).expect(204);
 
     expect((await room.requestJoin(room.member)).status).toBe(200);
   });
@@ -193,7 +193,7 @@ describe('groups', () => {
   });
 
   it('archives the thread of a deleted group', async () => {
-    await server.request(room.teacher).delete(`/groups/${room.group.id}`).expect(204);
+    await server.createClient(room.teacher).delete(`/groups/${room.group.id}`).expect(204);
 
     expect((await room.getClass(room.teacher)).groups).toEqual([]);
     expect(await room.getThread(room.member, room.group.id)).toMatchObject({

@@ -9,14 +9,14 @@ const room = useTestClassroom(server);
 
 function requestClass(fields: object, teacher = room.teacher) {
   return server
-    .request(teacher)
+    .createClient(teacher)
     .post('/classes')
     .send({ name: 'Maths', schoolYear: '2026/27', ...fields });
 }
 
 function requestGroup(fields: object, teacher = room.teacher) {
   return server
-    .request(teacher)
+    .createClient(teacher)
     .post('/groups')
     .send({ classId: room.id, name: 'Inventors', studentIds: [], ...fields });
 }

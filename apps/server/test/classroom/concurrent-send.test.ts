@@ -17,10 +17,10 @@ async function hasBlockedStatement() {
   return rows.length > 0;
 }
 
-/** Commits `change` after the send has passed its checks and is waiting for the thread's lock. */
-async function sendDuring(change: (transaction: Transaction) => Promise<unknown>) {
+/** Commits `applyChange` after the send has passed its checks and is waiting for the thread's lock. */
+async function sendDuringChange(applyChange: (transaction: Transaction) => Promise<unknown>) {
   const { pendingResponse } = await server.database.transaction(async (transaction) => {
-    await change(transaction);
+    await applyChange(transaction);
     const pendingResponse = room.requestSend(room.member).then((response) => response);
     await vi.waitUntil(hasBlockedStatement, WAIT_OPTIONS);
     return { pendingResponse };
@@ -34,7 +34,7 @@ function removeFromClassThread(transaction: Transaction, studentId: string) {
 }
 
 it("refuses a send that overlaps the sender's removal", async () => {
-  const { body } = await sendDuring((transaction) =>
+  const { body } = await sendDuringChange((transaction) =>
     removeFromClassThread(transaction, room.member.id),
   );
 
@@ -43,7 +43,7 @@ it("refuses a send that overlaps the sender's removal", async () => {
 });
 
 it('refuses a send that overlaps turning replies off', async () => {
-  const { body } = await sendDuring((transaction) =>
+  const { body } = await sendDuringChange((transaction) =>
     transaction
       .update(threads)
       .set({ repliesEnabled: false })
@@ -55,7 +55,7 @@ it('refuses a send that overlaps turning replies off', async () => {
 });
 
 it("accepts a send that overlaps a classmate's removal", async () => {
-  await sendDuring((transaction) => removeFromClassThread(transaction, room.classmate.id));
+  await sendDuringChange((transaction) => removeFromClassThread(transaction, room.classmate.id));
 
   expect(await room.listTexts(room.teacher)).toEqual(['Hello']);
 });

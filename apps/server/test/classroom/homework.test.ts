@@ -184,7 +184,7 @@ describe('correcting', () => {
 
 describe('open homework', () => {
   async function listOpenIds(user: TestUser) {
-    const { body } = await server.request(user).get('/homework').expect(200);
+    const { body } = await server.createClient(user).get('/homework').expect(200);
     return body.items.map((message: { id: string }) => message.id);
   }
 
@@ -216,7 +216,7 @@ describe('open homework', () => {
     await Promise.all([room.sendHomework(), room.sendHomework()]);
     const [afterId, secondId] = await listOpenIds(room.member);
 
-    const { body } = await server.request(room.member).get('/homework').query({ afterId });
+    const { body } = await server.createClient(room.member).get('/homework').query({ afterId });
 
     expect(body).toMatchObject({ items: [{ id: secondId }], hasMore: false });
   });

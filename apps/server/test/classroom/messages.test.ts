@@ -69,11 +69,11 @@ describe('sending', () => {
     const sendToAll = (text: string) =>
       Promise.all(audiences.map((fields) => room.sendMessage(room.teacher, { ...fields, text })));
     await sendToAll('first');
-    await server.restart();
+    await server.restartApp();
     await sendToAll('second');
 
     for (const { threadId } of await sendToAll('third')) {
-      const { body } = await server.request(room.member).get(`/threads/${threadId}/messages`);
+      const { body } = await server.createClient(room.member).get(`/threads/${threadId}/messages`);
       expect(body.items).toMatchObject([{ text: 'first' }, { text: 'second' }, { text: 'third' }]);
     }
   });
@@ -109,7 +109,7 @@ describe('sending', () => {
 
 describe('turning replies off', () => {
   function requestRepliesOff(threadId: string) {
-    const request = server.request(room.teacher).patch(`/threads/${threadId}`);
+    const request = server.createClient(room.teacher).patch(`/threads/${threadId}`);
     return request.send({ repliesEnabled: false });
   }
 
@@ -143,7 +143,7 @@ describe('history', () => {
     async (query) => {
       const path = `/threads/${room.classThreadId}/messages?${query}`;
 
-      expect((await server.request(room.member).get(path)).status).toBe(422);
+      expect((await server.createClient(room.member).get(path)).status).toBe(422);
     },
   );
 });
@@ -222,7 +222,7 @@ describe('removing', () => {
 
   it('works in the thread of a deleted group', async () => {
     const message = await room.sendMessage(room.member, room.groupAudience);
-    await server.request(room.teacher).delete(`/groups/${room.group.id}`).expect(204);
+    await server.createClient(room.teacher).delete(`/groups/${room.group.id}`).expect(204);
 
     await room.removeMessage(message);
 
@@ -233,7 +233,7 @@ describe('removing', () => {
     const { id } = await room.sendMessage(room.member);
     await room.requestUpdate({ archived: true }).expect(200);
 
-    expect((await server.request(room.teacher).delete(`/messages/${id}`)).status).toBe(409);
+    expect((await server.createClient(room.teacher).delete(`/messages/${id}`)).status).toBe(409);
   });
 
   it('drops the message from the preview and the unread count', async () => {

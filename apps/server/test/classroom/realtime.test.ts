@@ -49,7 +49,7 @@ describe('events', () => {
     const data = { classId: room.id, groupId: room.group.id };
 
     const publisher = server.app.get(RealtimePublisher);
-    await publisher.publish([...otherIds, room.member.id], 'group.updated', data);
+    await publisher.publishEvent([...otherIds, room.member.id], 'group.updated', data);
 
     expect(await drainFrames()).toContainEqual({ event: 'group.updated', data });
   });
@@ -71,7 +71,7 @@ describe('connections', () => {
     const token = await server.app.get(SessionsService).issueToken(room.member.id);
     const { socket, drainFrames } = await openSocket(server, { ...room.member, token });
 
-    await server.request(room.member).post('/auth/signout').expect(204);
+    await server.createClient(room.member).post('/auth/signout').expect(204);
     await drainFrames();
 
     expect(socket.readyState).toBe(socket.OPEN);

@@ -13,7 +13,7 @@ async function createHandoutAttachment(owner: TestUser) {
 }
 
 async function listAwaitingIds() {
-  const { body } = await server.request(room.teacher).get('/homework').expect(200);
+  const { body } = await server.createClient(room.teacher).get('/homework').expect(200);
   return (body.items as Message[]).filter(({ submission }) => submission).map(({ id }) => id);
 }
 
@@ -137,7 +137,7 @@ describe('listing', () => {
     const ownSubmission = await room.submitHomework(room.classmate, homework);
 
     const { body } = await server
-      .request(room.classmate)
+      .createClient(room.classmate)
       .get(`/homework/${homework.id}/submissions`);
 
     expect(body).toEqual([ownSubmission]);
@@ -174,7 +174,7 @@ describe('book pages', () => {
     expect(homework.attachments).toMatchObject([
       { itemId: book.id, firstPageIndex: 0, fileKey: null },
     ]);
-    expect((await server.request(room.member).get(`/books/${book.id}`)).ok).toBe(false);
+    expect((await server.createClient(room.member).get(`/books/${book.id}`)).ok).toBe(false);
   });
 
   it('returns 422 for pages past the end of the book', async () => {

@@ -22,10 +22,10 @@ async function finishRestoreAndSignIn(user: TestUser) {
 it('ends every session', async () => {
   await runCli(['finish-restore']);
 
-  expect((await server.request(room.member).get('/threads')).status).toBe(401);
+  expect((await server.createClient(room.member).get('/threads')).status).toBe(401);
 });
 
-it("moves a thread's joinedAt, so that devices fetch the thread anew", async () => {
+it("moves a thread's joinedAt, so that devices fetch the thread again", async () => {
   const { joinedAt } = await room.getThread(room.member);
 
   await finishRestoreAndSignIn(room.member);
@@ -57,7 +57,7 @@ it('lists a file that the storage lacks, and exits with status 1', async () => {
   await createFile(server, { ownerId: room.member.id });
   const { key } = await createFile(server, { ownerId: room.member.id });
   onTestFinished(async () => void (await server.database.delete(files).where(eq(files.key, key))));
-  await server.storage.delete(key);
+  await server.storage.deleteObject(key);
 
   const { exitCode, stdout } = await runCli(['finish-restore']);
 

@@ -22,7 +22,7 @@ const secondServer = new TestServer();
 const servers = [firstServer, secondServer];
 const room = useTestClassroom(firstServer);
 
-beforeAll(() => secondServer.startBeside(firstServer));
+beforeAll(() => secondServer.startAdditionalInstance(firstServer));
 afterAll(() => secondServer.app.close());
 
 it('resumes an upload on the other instance', async () => {
@@ -36,12 +36,12 @@ it('resumes an upload on the other instance', async () => {
     firstUpload.key,
   );
   await firstUpload.sendChunk(0).expect(200);
-  await (await firstUpload.sendPartialChunk(CHUNK_BYTES, 500)).cut();
+  await (await firstUpload.sendPartialChunk(CHUNK_BYTES, 500)).abortRequest();
 
   const { body } = await secondUpload.queryProgress();
   await secondUpload.sendChunk(body.receivedBytes).expect(200);
 
-  expect((await firstUpload.download()).equals(content)).toBe(true);
+  expect((await firstUpload.downloadContent()).equals(content)).toBe(true);
 });
 
 it('delivers an event to a socket on the other instance', async () => {
@@ -56,17 +56,17 @@ describe('sign-out', () => {
   it('closes a socket on the other instance', async () => {
     const { closeCode } = await openSocket(secondServer, room.member);
 
-    await firstServer.request(room.member).post('/auth/signout').expect(204);
+    await firstServer.createClient(room.member).post('/auth/signout').expect(204);
 
     expect(await closeCode).toBe(4401);
   });
 
   it('makes the other instance refuse the token at once', async () => {
-    await secondServer.request(room.member).get('/threads').expect(200);
+    await secondServer.createClient(room.member).get('/threads').expect(200);
 
-    await firstServer.request(room.member).post('/auth/signout').expect(204);
+    await firstServer.createClient(room.member).post('/auth/signout').expect(204);
 
-    expect((await secondServer.request(room.member).get('/threads')).status).toBe(401);
+    expect((await secondServer.createClient(room.member).get('/threads')).status).toBe(401);
   });
 });
 

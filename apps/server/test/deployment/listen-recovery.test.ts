@@ -33,7 +33,7 @@ describe('a lost LISTEN connection makes clients reconnect, and then delivers ev
   it('when the network drops its packets without a reset', async () => {
     const relay = await startTcpRelay(server.config.databaseUrl);
     const instance = new TestServer();
-    await instance.startBeside(server, { DATABASE_URL: relay.url });
+    await instance.startAdditionalInstance(server, { DATABASE_URL: relay.url });
     onTestFinished(() => instance.app.close());
     const { closeCode } = await openSocket(instance, room.member);
 

@@ -46,7 +46,7 @@ it('finishes an upload chunk in flight', async () => {
 
   await sendSigterm();
 
-  expect(await request.finish(Buffer.alloc(500))).toBe(200);
+  expect(await request.finishRequest(Buffer.alloc(500))).toBe(200);
   expect(await exitCode).toBe(0);
 });
 

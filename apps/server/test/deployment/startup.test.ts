@@ -11,7 +11,7 @@ import { createTestDatabase } from '../support/test-database.js';
 async function openEmptyDatabase() {
   const database = await createTestDatabase();
   const pool = createPool(database.url);
-  onTestFinished(() => pool.end().then(database.drop));
+  onTestFinished(() => pool.end().then(database.dropDatabase));
   return { url: database.url, pool };
 }
 
@@ -46,7 +46,7 @@ describe('the built server exits with status 1 and the cause', () => {
 
   async function getClosedLoopbackUrl(url: string) {
     const relay = await startTcpRelay(url);
-    relay.stop();
+    relay.closeRelay();
     return relay.url;
   }
 

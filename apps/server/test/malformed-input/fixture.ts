@@ -49,8 +49,8 @@ export async function createFixture(server: TestServer) {
   const homework = await room.sendHomework({ isStudyPlan: true, steps: ['Read'] });
   const handout = await createItemBody(server, teacher, 'handout');
   const media = await createItemBody(server, teacher, 'audio');
-  await server.request(teacher).post('/handouts').send(handout).expect(201);
-  await server.request(teacher).post('/media').send(media).expect(201);
+  await server.createClient(teacher).post('/handouts').send(handout).expect(201);
+  await server.createClient(teacher).post('/media').send(media).expect(201);
   return {
     server,
     room,

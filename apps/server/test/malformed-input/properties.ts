@@ -21,13 +21,13 @@ export interface Values {
   arbitrary: fc.Arbitrary<unknown>;
 }
 
-/** Runs `check` on each example and on random values, which differ for each `label`. */
+/** Runs `checkValue` on each example and on random values, which differ for each `label`. */
 export function checkValues(
   label: string,
   { examples = [], arbitrary }: Values,
-  check: (value: unknown) => Promise<void>,
+  checkValue: (value: unknown) => Promise<void>,
 ): Promise<void> {
-  return fc.assert(fc.asyncProperty(arbitrary, check), {
+  return fc.assert(fc.asyncProperty(arbitrary, checkValue), {
     seed: SEED + fc.hash(label),
     examples: examples.map((example): [unknown] => [example]),
     numRuns: examples.length + RANDOM_RUN_COUNT,

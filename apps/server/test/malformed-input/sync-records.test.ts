@@ -60,7 +60,8 @@ describe.each(RECORDS)('a synced $name', ({ name, type, data }) => {
       baseVersion: 0,
     }));
     const body = { deviceId: 'tablet', knownVersion: 0, changes };
-    return (await server.request(teacher).post('/sync/push').send(body).expect(200)).body.outcomes;
+    return (await server.createClient(teacher).post('/sync/push').send(body).expect(200)).body
+      .outcomes;
   }
 
   it.each(Object.keys(flattenObject(data)))('gets an outcome for an extreme %s', (fieldPath) =>

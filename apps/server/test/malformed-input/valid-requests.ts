@@ -149,7 +149,7 @@ const CLASS_REQUESTS: RequestFactories = {
   createGroup: async ({ server, teacher, student, room }) => {
     // Earlier requests would otherwise fill the class's limit of groups.
     for (const { id } of (await room.getClass(teacher)).groups) {
-      await server.request(teacher).delete(`/groups/${id}`).expect(204);
+      await server.createClient(teacher).delete(`/groups/${id}`).expect(204);
     }
     const group = { name: 'Readers', studentIds: [student.id], focusNote: 'Spelling' };
     return { user: teacher, body: { id: randomUUID(), classId: room.id, ...group } };

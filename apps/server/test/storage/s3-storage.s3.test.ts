@@ -25,7 +25,7 @@ describe('multipart uploads', () => {
   it('aborts that of a failed write', async () => {
     const content = createFailingStream(2 * LIMITS.uploadChunkBytes + 1);
 
-    await expect(storage.write(randomUUID(), content)).rejects.toThrow();
+    await expect(storage.writeObject(randomUUID(), content)).rejects.toThrow();
 
     expect(await bucket.countMultipartUploads()).toBe(0);
   });
@@ -50,9 +50,11 @@ describe('connections', () => {
 
   it("reads with more streams open than the SDK's default pool holds, and closes each", async () => {
     const key = randomUUID();
-    await storage.write(key, randomBytes(1024 ** 2));
+    await storage.writeObject(key, randomBytes(1024 ** 2));
     const { relay, relayedStorage } = await openRelayedStorage();
-    const streams = await Promise.all(Array.from({ length: 60 }, () => relayedStorage.read(key)));
+    const streams = await Promise.all(
+      Array.from({ length: 60 }, () => relayedStorage.readObject(key)),
+    );
 
     for (const stream of streams) stream.destroy();
 

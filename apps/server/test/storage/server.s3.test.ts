@@ -28,28 +28,28 @@ beforeEach(async () => {
 });
 
 function requestItem(path: '/handouts' | '/media', fileKey: string) {
-  return server.request(user).post(path).send({ id: randomUUID(), title: 'Rivers', fileKey });
+  return server.createClient(user).post(path).send({ id: randomUUID(), title: 'Rivers', fileKey });
 }
 
 it('serves the page images of an imported book', async () => {
   const bookId = (await runCli(['import-book', await createBookDirectory()])).stdout.trim();
   const code = (await runCli(['create-codes', bookId, '1'])).stdout.trim();
-  await server.request(user).post('/codes/redeem').send({ code }).expect(201);
-  const { body: book } = await server.request(user).get(`/books/${bookId}`);
+  await server.createClient(user).post('/codes/redeem').send({ code }).expect(201);
+  const { body: book } = await server.createClient(user).get(`/books/${bookId}`);
 
-  const response = await server.request(user).get(`/files/${book.pages[0].imageKey}`);
+  const response = await server.createClient(user).get(`/files/${book.pages[0].imageKey}`);
 
   expect(response.body.toString('latin1', 8, 12)).toBe('WEBP');
 });
 
-it('resumes a cut upload and returns the same bytes', async () => {
+it('resumes an interrupted upload and returns the same bytes', async () => {
   const upload = new TestUpload(server, user, randomBytes(CHUNK_BYTES + 1000));
   await upload.sendChunk(0).expect(200);
-  await (await upload.sendPartialChunk(CHUNK_BYTES, 500)).cut();
+  await (await upload.sendPartialChunk(CHUNK_BYTES, 500)).abortRequest();
 
   await upload.sendChunk(CHUNK_BYTES).expect(200);
 
-  expect((await upload.download()).equals(upload.content)).toBe(true);
+  expect((await upload.downloadContent()).equals(upload.content)).toBe(true);
 });
 
 it('verifies a handout', async () => {
@@ -68,7 +68,7 @@ it("exports an account's files", async () => {
   const content = await createBlankPdf();
   await requestItem('/handouts', await uploadFile(server, user, content)).expect(201);
 
-  const response = await server.request(user).get('/account/export').responseType('blob');
+  const response = await server.createClient(user).get('/account/export').responseType('blob');
 
   const [entry] = (await JSZip.loadAsync(response.body)).file(/\.pdf$/);
   expect(await entry!.async('nodebuffer')).toEqual(content);
@@ -91,7 +91,7 @@ describe('failures', () => {
   async function startRelayedServer() {
     const relay = await startTcpRelay(bucket.config.endpoint);
     const relayedServer = new TestServer();
-    await relayedServer.startBeside(server, { S3_ENDPOINT: relay.url });
+    await relayedServer.startAdditionalInstance(server, { S3_ENDPOINT: relay.url });
     onTestFinished(() => relayedServer.app.close());
     return { relay, relayedServer };
   }
@@ -104,7 +104,7 @@ describe('failures', () => {
 
   it('answers a chunk with a server error while the store is down', async () => {
     const { relay, relayedServer } = await startRelayedServer();
-    relay.stop();
+    relay.closeRelay();
     const upload = new TestUpload(relayedServer, user, Buffer.alloc(CHUNK_BYTES));
 
     const response = await upload.sendChunk(0);
@@ -114,7 +114,7 @@ describe('failures', () => {
   });
 
   it("destroys the store's stream when the client leaves during a download", async () => {
-    const read = vi.spyOn(server.storage, 'read');
+    const read = vi.spyOn(server.storage, 'readObject');
     onTestFinished(() => read.mockRestore());
     const request = await startDownload();
     await once(request, 'response');
@@ -126,8 +126,8 @@ describe('failures', () => {
   });
 
   it("destroys the store's stream when the client leaves before the store answers", async () => {
-    const readObject = server.storage.read.bind(server.storage);
-    const read = vi.spyOn(server.storage, 'read').mockImplementation(async (key, range) => {
+    const readObject = server.storage.readObject.bind(server.storage);
+    const read = vi.spyOn(server.storage, 'readObject').mockImplementation(async (key, range) => {
       await closed;
       return readObject(key, range);
     });

@@ -31,16 +31,16 @@ export function describeStorageContract(
   });
 
   async function readObject(range?: ByteRange) {
-    return buffer(await storage.read(key, range));
+    return buffer(await storage.readObject(key, range));
   }
 
   function writePart(partIndex: number, content: Buffer) {
     return storage.writePart(key, partIndex, Readable.from([content]), content.length);
   }
 
-  describe('write', () => {
+  describe('writeObject', () => {
     it('stores a buffer', async () => {
-      await storage.write(key, Buffer.from('content'));
+      await storage.writeObject(key, Buffer.from('content'));
 
       expect(String(await readObject())).toBe('content');
     });
@@ -48,7 +48,7 @@ export function describeStorageContract(
     it('stores a stream of several parts', async () => {
       const content = randomBytes(2 * PART_BYTES + 1);
 
-      await storage.write(key, Readable.from([content]));
+      await storage.writeObject(key, Readable.from([content]));
 
       expect((await readObject()).equals(content)).toBe(true);
     });
@@ -56,7 +56,7 @@ export function describeStorageContract(
     it.each([10, 2 * PART_BYTES + 1])(
       'stores nothing when the stream fails after %i bytes',
       async (sentBytes) => {
-        const write = storage.write(key, createFailingStream(sentBytes));
+        const write = storage.writeObject(key, createFailingStream(sentBytes));
 
         await expect(write).rejects.toThrow('The source failed');
         expect(await listPaths(key)).toEqual([]);
@@ -64,30 +64,30 @@ export function describeStorageContract(
     );
   });
 
-  describe('read', () => {
+  describe('readObject', () => {
     it.each([
       [0, 0, '0'],
       [2, 4, '234'],
       [0, 9, '0123456789'],
     ])('returns bytes %i to %i', async (start, end, expected) => {
-      await storage.write(key, Buffer.from('0123456789'));
+      await storage.writeObject(key, Buffer.from('0123456789'));
 
       expect(String(await readObject({ start, end }))).toBe(expected);
     });
 
     it('rejects a missing key before streaming', async () => {
-      await expect(storage.read(key)).rejects.toThrow();
+      await expect(storage.readObject(key)).rejects.toThrow();
     });
 
     it('rejects a key that is not a UUID', async () => {
-      await expect(storage.read('../secret')).rejects.toThrow('is not a UUID');
+      await expect(storage.readObject('../secret')).rejects.toThrow('is not a UUID');
     });
   });
 
   describe('readChunks', () => {
     it('yields a range that spans several chunks', async () => {
       const content = randomBytes(PART_BYTES);
-      await storage.write(key, content);
+      await storage.writeObject(key, content);
 
       const chunks = [];
       for await (const chunk of storage.readChunks(key, { start: 1, end: PART_BYTES - 2 })) {
@@ -132,7 +132,7 @@ export function describeStorageContract(
 
       await expect(storage.joinParts(key, 2)).rejects.toThrow();
 
-      await expect(storage.read(key)).rejects.toThrow();
+      await expect(storage.readObject(key)).rejects.toThrow();
     });
 
     it('joins them again, as a retry does after a failed commit', async () => {
@@ -155,18 +155,18 @@ export function describeStorageContract(
     });
   });
 
-  describe('delete', () => {
+  describe('deleteObject', () => {
     it('removes the object and its parts', async () => {
       await writePart(0, Buffer.from('content'));
       await storage.joinParts(key, 1);
 
-      await storage.delete(key);
+      await storage.deleteObject(key);
 
       expect(await listPaths(key)).toEqual([]);
     });
 
     it('accepts a missing key', async () => {
-      await expect(storage.delete(key)).resolves.toBeUndefined();
+      await expect(storage.deleteObject(key)).resolves.toBeUndefined();
     });
   });
 }

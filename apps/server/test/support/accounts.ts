@@ -18,14 +18,14 @@ export async function createUserWithPassword(server: TestServer) {
 
 export function requestSignIn(server: TestServer, email: string, fields: object = {}) {
   return server
-    .request()
+    .createClient()
     .post('/auth/signin')
     .send({ email, password: PASSWORD, ...fields });
 }
 
 export function requestCodeSignIn(server: TestServer, email: string, code: string) {
   return server
-    .request()
+    .createClient()
     .post('/auth/code-signin')
     .send({ email, code, newPassword: NEW_PASSWORD });
 }

@@ -57,7 +57,7 @@ export class TestClassroom {
   }
 
   requestJoin(student: TestUser, joinCode = this.classRoom.joinCode) {
-    return this.server.request(student).post('/classes/join').send({ joinCode });
+    return this.server.createClient(student).post('/classes/join').send({ joinCode });
   }
 
   async addStudent(displayName = 'New student') {
@@ -68,22 +68,22 @@ export class TestClassroom {
 
   async endMembership(caller: TestUser, student: TestUser) {
     const path = `/classes/${this.id}/students/${student.id}`;
-    await this.server.request(caller).delete(path).expect(204);
+    await this.server.createClient(caller).delete(path).expect(204);
   }
 
   requestUpdate(changes: object) {
-    return this.server.request(this.teacher).patch(`/classes/${this.id}`).send(changes);
+    return this.server.createClient(this.teacher).patch(`/classes/${this.id}`).send(changes);
   }
 
   requestGroupUpdate(changes: object) {
-    return this.server.request(this.teacher).patch(`/groups/${this.group.id}`).send(changes);
+    return this.server.createClient(this.teacher).patch(`/groups/${this.group.id}`).send(changes);
   }
 
   /** Sends to the whole class, unless `fields` has another audience. */
   requestSend(sender: TestUser, fields: object = {}) {
     const defaults = { id: randomUUID(), ...this.classAudience, text: 'Hello', attachments: [] };
     return this.server
-      .request(sender)
+      .createClient(sender)
       .post('/messages')
       .send({ ...defaults, ...fields });
   }
@@ -110,14 +110,14 @@ export class TestClassroom {
   }
 
   requestProgress(student: TestUser, { id }: Message, progress: object = { done: true }) {
-    return this.server.request(student).patch(`/homework/${id}/done`).send(progress);
+    return this.server.createClient(student).patch(`/homework/${id}/done`).send(progress);
   }
 
   /** Submits a notebook, unless `fields` has other attachments. */
   requestSubmission(student: TestUser, { id }: Message, fields: object = {}) {
     const attachments = [buildAttachment({ type: 'notebook', paper: 'ruled', pageCount: 1 })];
     const request = { id: randomUUID(), submittedAt: new Date(), attachments, ...fields };
-    return this.server.request(student).post(`/homework/${id}/submissions`).send(request);
+    return this.server.createClient(student).post(`/homework/${id}/submissions`).send(request);
   }
 
   async submitHomework(student: TestUser, message: Message, fields: object = {}): Promise<Message> {
@@ -126,28 +126,32 @@ export class TestClassroom {
 
   requestReturn({ id }: Message, fields: object = {}) {
     const request = { id: randomUUID(), text: 'Well done', ...fields };
-    return this.server.request(this.teacher).post(`/submissions/${id}/return`).send(request);
+    return this.server.createClient(this.teacher).post(`/submissions/${id}/return`).send(request);
   }
 
   requestCorrection({ id }: Message, changes: object) {
     const request = { timeZone: TIME_ZONE, ...changes };
-    return this.server.request(this.teacher).patch(`/homework/${id}`).send(request);
+    return this.server.createClient(this.teacher).patch(`/homework/${id}`).send(request);
   }
 
   async removeMessage({ id }: Message) {
-    await this.server.request(this.teacher).delete(`/messages/${id}`).expect(204);
+    await this.server.createClient(this.teacher).delete(`/messages/${id}`).expect(204);
   }
 
   async markRead(user: TestUser, { threadId, sentAt }: Pick<Message, 'threadId' | 'sentAt'>) {
-    await this.server.request(user).post(`/threads/${threadId}/read`).send({ sentAt }).expect(204);
+    await this.server
+      .createClient(user)
+      .post(`/threads/${threadId}/read`)
+      .send({ sentAt })
+      .expect(204);
   }
 
   async getClass(user: TestUser): Promise<ClassRoom> {
-    return (await this.server.request(user).get(`/classes/${this.id}`).expect(200)).body;
+    return (await this.server.createClient(user).get(`/classes/${this.id}`).expect(200)).body;
   }
 
   async listThreads(user: TestUser): Promise<Thread[]> {
-    return (await this.server.request(user).get('/threads').expect(200)).body;
+    return (await this.server.createClient(user).get('/threads').expect(200)).body;
   }
 
   async getThread(user: TestUser, audienceId = this.id) {
@@ -155,12 +159,12 @@ export class TestClassroom {
   }
 
   async getMessage(user: TestUser, { id }: Message): Promise<Message> {
-    return (await this.server.request(user).get(`/messages/${id}`).expect(200)).body;
+    return (await this.server.createClient(user).get(`/messages/${id}`).expect(200)).body;
   }
 
   async getPage(user: TestUser, query: object = {}): Promise<MessagePage> {
     const path = `/threads/${this.classThreadId}/messages`;
-    return (await this.server.request(user).get(path).query(query).expect(200)).body;
+    return (await this.server.createClient(user).get(path).query(query).expect(200)).body;
   }
 
   async listTexts(user: TestUser, query: object = {}) {
@@ -169,13 +173,13 @@ export class TestClassroom {
 
   async setUp() {
     this.teacher = await createUser(this.server, { role: 'teacher', displayName: 'Ms Rinaldi' });
-    const post = async (path: string, body: object) =>
-      (await this.server.request(this.teacher).post(path).send(body).expect(201)).body;
+    const createResource = async (path: string, body: object) =>
+      (await this.server.createClient(this.teacher).post(path).send(body).expect(201)).body;
 
-    this.classRoom = await post('/classes', { name: 'Science', schoolYear: '2026/27' });
+    this.classRoom = await createResource('/classes', { name: 'Science', schoolYear: '2026/27' });
     this.member = await this.addStudent('Sofia');
     this.classmate = await this.addStudent('Luca');
-    this.group = await post('/groups', {
+    this.group = await createResource('/groups', {
       classId: this.id,
       name: 'Explorers',
       studentIds: [this.member.id],

@@ -42,6 +42,6 @@ export async function createFile(
       ...overrides,
     })
     .returning();
-  await server.storage.write(file!.key, content);
+  await server.storage.writeObject(file!.key, content);
   return file!;
 }

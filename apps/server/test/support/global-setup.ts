@@ -15,5 +15,5 @@ export default async function createTemplateDatabase(project: TestProject) {
   const pool = createPool(template.url);
   await applyMigrations(pool).finally(() => pool.end());
   project.provide('templateDatabaseName', template.name);
-  return template.drop;
+  return template.dropDatabase;
 }

@@ -7,7 +7,7 @@ async function pushRecord(server: TestServer, owner: TestUser, type: string, rec
   const data = JSON.stringify(record);
   const changes = [{ type, id, itemId: id, data, fields: [], baseVersion: 0 }];
   await server
-    .request(owner)
+    .createClient(owner)
     .post('/sync/push')
     .send({ deviceId: randomUUID(), knownVersion: 0, changes })
     .expect(200);

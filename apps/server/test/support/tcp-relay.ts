@@ -20,27 +20,27 @@ export async function startTcpRelay(targetUrl: string) {
     const connection = { client, upstream, firstPacket: '' };
     connections.add(connection);
     client.once('data', (packet) => (connection.firstPacket = String(packet)));
-    const disconnect = () => {
+    const closeConnection = () => {
       connections.delete(connection);
       client.destroy();
       upstream.destroy();
     };
-    client.on('error', disconnect).on('close', disconnect);
-    upstream.on('error', disconnect);
+    client.on('error', closeConnection).on('close', closeConnection);
+    upstream.on('error', closeConnection);
     client.pipe(upstream).pipe(client);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
 
-  function stop() {
+  function closeRelay() {
     relay.close();
     for (const { client } of connections) client.destroy();
   }
-  onTestFinished(stop);
+  onTestFinished(closeRelay);
 
   return {
     url: url.href,
-    stop,
+    closeRelay,
     countConnections: () => connections.size,
     /** Discards all further bytes of each open connection whose first packet had `text`. */
     dropTraffic(text: string) {

@@ -18,6 +18,6 @@ export async function createTestDatabase(templateName = 'template0') {
   return {
     name,
     url: url.href,
-    drop: () => runAdminStatement(`drop database if exists ${name} with (force)`),
+    dropDatabase: () => runAdminStatement(`drop database if exists ${name} with (force)`),
   };
 }

@@ -32,14 +32,14 @@ export class TestServer {
   }
 
   /** A supertest agent, authenticated as `user` when one is given. */
-  request(user?: { token: string }) {
+  createClient(user?: { token: string }) {
     const agent = supertest.agent(this.url);
     return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
   }
 
-  async start(environment: NodeJS.ProcessEnv = {}) {
+  async startApp(environment: NodeJS.ProcessEnv = {}) {
     const database = await createTestDatabase(inject('templateDatabaseName'));
-    this.dropDatabase = database.drop;
+    this.dropDatabase = database.dropDatabase;
     this.storageDirectory = await mkdtemp(join(tmpdir(), 'deskleaf-test-'));
     this.environment = {
       DATABASE_URL: database.url,
@@ -47,27 +47,27 @@ export class TestServer {
       ...environment,
     };
     this.config = loadConfig(this.environment);
-    await this.listen();
+    await this.listenOnLoopback();
   }
 
   /** Starts a second instance on the database and directory of `server`. */
-  async startBeside(server: TestServer, environment: NodeJS.ProcessEnv = {}) {
+  async startAdditionalInstance(server: TestServer, environment: NodeJS.ProcessEnv = {}) {
     this.config = loadConfig({ ...server.environment, ...environment });
-    await this.listen();
+    await this.listenOnLoopback();
   }
 
-  async restart() {
+  async restartApp() {
     await this.app.close();
-    await this.listen();
+    await this.listenOnLoopback();
   }
 
-  async stop() {
+  async stopApp() {
     await this.app.close();
     await this.dropDatabase();
     await rm(this.storageDirectory, { recursive: true });
   }
 
-  private async listen() {
+  private async listenOnLoopback() {
     const logger = createLogger(this.config, { write: (line) => this.logLines.push(line) });
     this.app = await createApp(this.config, logger);
     await this.app.listen(0, '127.0.0.1');
@@ -80,7 +80,7 @@ export class TestServer {
 /** Starts a server before the tests of the enclosing file or suite, and stops it after them. */
 export function useTestServer(getEnvironment?: () => NodeJS.ProcessEnv) {
   const server = new TestServer();
-  beforeAll(() => server.start(getEnvironment?.()));
-  afterAll(() => server.stop());
+  beforeAll(() => server.startApp(getEnvironment?.()));
+  afterAll(() => server.stopApp());
   return server;
 }

@@ -24,7 +24,7 @@ export async function openSocket(
   /** Notifications arrive in order, so a marker event proves that no earlier one is in transit. */
   async function drainFrames() {
     const classId = randomUUID();
-    await server.app.get(RealtimePublisher).publish([user.id], 'class.updated', { classId });
+    await server.app.get(RealtimePublisher).publishEvent([user.id], 'class.updated', { classId });
     await vi.waitUntil(() => frames.at(-1)?.data.classId === classId, WAIT_OPTIONS);
     return frames.splice(0).slice(0, -1);
   }

@@ -27,17 +27,17 @@ const PASSWORD_PADDING = Buffer.from(
 // OpenSSL 3 no longer provides RC4 by default.
 function encryptRc4(key: Buffer, input: Buffer) {
   const state = Array.from({ length: 256 }, (_, index) => index);
-  const swap = (i: number, j: number) => ([state[i], state[j]] = [state[j]!, state[i]!]);
+  const swapBytes = (i: number, j: number) => ([state[i], state[j]] = [state[j]!, state[i]!]);
   for (let i = 0, j = 0; i < 256; i++) {
     j = (j + state[i]! + key[i % key.length]!) % 256;
-    swap(i, j);
+    swapBytes(i, j);
   }
   let j = 0;
   return Buffer.from(
     input.map((byte, index) => {
       const i = index + 1;
       j = (j + state[i]!) % 256;
-      swap(i, j);
+      swapBytes(i, j);
       return byte ^ state[(state[i]! + state[j]!) % 256]!;
     }),
   );

@@ -27,7 +27,7 @@ export class TestUpload {
 
   queryProgress(totalBytes = this.content.length) {
     return this.server
-      .request(this.user)
+      .createClient(this.user)
       .put(this.path)
       .set('Content-Range', `bytes */${totalBytes}`);
   }
@@ -35,7 +35,7 @@ export class TestUpload {
   sendChunk(start: number, length?: number) {
     const { bytes, contentRange } = this.getChunk(start, length);
     return this.server
-      .request(this.user)
+      .createClient(this.user)
       .put(this.path)
       .set('Content-Range', contentRange)
       .type('application/octet-stream')
@@ -57,17 +57,17 @@ export class TestUpload {
     const closed = new Promise((resolve) => request.on('error', resolve).on('close', resolve));
     await new Promise((resolve) => request.write(bytes.subarray(0, sentBytes), resolve));
     return {
-      cut: () => (request.destroy(), closed),
-      finish: (rest: Buffer) =>
+      abortRequest: () => (request.destroy(), closed),
+      finishRequest: (rest: Buffer) =>
         new Promise((resolve) =>
           request.end(rest).on('response', (response) => resolve(response.resume().statusCode)),
         ),
     };
   }
 
-  async download(): Promise<Buffer> {
+  async downloadContent(): Promise<Buffer> {
     const response = await this.server
-      .request(this.user)
+      .createClient(this.user)
       .get(`/files/${this.key}`)
       .responseType('blob')
       .expect(200);
@@ -100,5 +100,5 @@ export function reserveUpload(
 }
 
 export async function getUsedBytes(server: TestServer, user: TestUser): Promise<number> {
-  return (await server.request(user).get('/library').expect(200)).body.usedBytes;
+  return (await server.createClient(user).get('/library').expect(200)).body.usedBytes;
 }

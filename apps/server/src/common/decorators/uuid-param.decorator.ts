@@ -4,7 +4,7 @@ import { ApiException } from '../errors/api-exception.js';
 
 const uuidPipe: PipeTransform<string, string> = {
   transform(value) {
-    if (!isUUID(value)) throw ApiException.notFound();
+    if (!isUUID(value)) throw ApiException.createNotFound();
     return value.toLowerCase();
   },
 };

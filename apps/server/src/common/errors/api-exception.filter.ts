@@ -23,10 +23,10 @@ function getFrameworkStatus(error: unknown): number {
 
 function toErrorBody(error: unknown): ApiErrorBody {
   if (error instanceof ApiException) return error.body;
-  if (isConnectionFailure(error)) return ApiException.serviceUnavailable().body;
+  if (isConnectionFailure(error)) return ApiException.createServiceUnavailable().body;
 
   const statusCode = getFrameworkStatus(error);
-  if (statusCode === 404) return ApiException.notFound().body;
+  if (statusCode === 404) return ApiException.createNotFound().body;
   if (statusCode === 413) {
     return { statusCode, code: 'payload_too_large', message: 'This is too large to send.' };
   }
@@ -36,7 +36,7 @@ function toErrorBody(error: unknown): ApiErrorBody {
   return { statusCode: 500, code: 'internal_error', message: 'Something went wrong. Try again.' };
 }
 
-/** Cut uploads and abandoned downloads are routine on school networks. */
+/** Interrupted uploads and downloads are routine on school networks. */
 function isClientDisconnect(error: unknown, response: Response): boolean {
   const { code = '' } = Object(error) as NodeJS.ErrnoException;
   return response.destroyed && DISCONNECT_CODES.includes(code);

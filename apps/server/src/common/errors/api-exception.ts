@@ -10,30 +10,30 @@ export class ApiException extends Error {
     this.body = { statusCode, code, message, details };
   }
 
-  static unauthenticated(): ApiException {
+  static createUnauthenticated(): ApiException {
     return new ApiException(401, 'unauthenticated', 'Please sign in again.');
   }
 
-  static forbidden(message: string): ApiException {
+  static createForbidden(message: string): ApiException {
     return new ApiException(403, 'forbidden', message);
   }
 
   /** Also the answer for a resource outside the caller's access. */
-  static notFound(message = 'This item is not available.'): ApiException {
+  static createNotFound(message = 'This item is not available.'): ApiException {
     return new ApiException(404, 'not_found', message);
   }
 
   /** The client-generated ID already identifies a different resource. */
-  static idConflict(): ApiException {
+  static createIdConflict(): ApiException {
     return new ApiException(409, 'id_conflict', 'This item could not be saved. Add it again.');
   }
 
   /** Clients treat it as being offline, and retry. */
-  static serviceUnavailable(): ApiException {
+  static createServiceUnavailable(): ApiException {
     return new ApiException(503, 'service_unavailable', 'The server is not available right now.');
   }
 
-  static invalidFields(fields: Record<string, string>): ApiException {
+  static createInvalidFields(fields: Record<string, string>): ApiException {
     const [message = 'Check what you entered.'] = Object.values(fields);
     return new ApiException(422, 'validation_failed', message, { fields });
   }

@@ -18,10 +18,12 @@ function collectFieldMessages(errors: ValidationError[], prefix = ''): [string, 
 /** PostgreSQL cannot store U+0000, and class-transformer overflows the stack on deep nesting. */
 function assertStorable(value: unknown, path: string[]): void {
   if (path.length > LIMITS.jsonMaxDepth) {
-    throw ApiException.invalidFields({ [path.join('.')]: 'The request is nested too deeply.' });
+    throw ApiException.createInvalidFields({
+      [path.join('.')]: 'The request is nested too deeply.',
+    });
   }
   if (typeof value === 'string' && value.includes('\0')) {
-    throw ApiException.invalidFields({
+    throw ApiException.createInvalidFields({
       [path.join('.')]: 'The text contains a character that cannot be saved.',
     });
   }
@@ -38,14 +40,14 @@ export class RequestValidationPipe extends ValidationPipe {
       whitelist: true,
       stopAtFirstError: true,
       exceptionFactory: (errors) =>
-        ApiException.invalidFields(Object.fromEntries(collectFieldMessages(errors))),
+        ApiException.createInvalidFields(Object.fromEntries(collectFieldMessages(errors))),
     });
   }
 
   override async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
     if (metadata.type === 'custom') return value;
     if (metadata.type === 'body' && Array.isArray(value)) {
-      throw ApiException.invalidFields({ body: 'The request could not be read.' });
+      throw ApiException.createInvalidFields({ body: 'The request could not be read.' });
     }
     assertStorable(value, metadata.data ? [metadata.data] : []);
     return super.transform(value, metadata);

@@ -53,7 +53,7 @@ export class AccountDeletionService {
     });
 
     for (const { classId, recipientIds } of classChanges) {
-      await this.realtime.publish(recipientIds, 'class.updated', { classId });
+      await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
     }
     // Files that students received stay. The hourly cleanup repeats any deletion that fails here.
     const limitConcurrency = pLimit(FILE_DELETION_CONCURRENCY);
@@ -93,6 +93,6 @@ export class AccountDeletionService {
   ): Promise<void> {
     await this.credentials.replaceCredentials(transaction, id, null);
     const changes = { email: getAnonymousEmail(id), displayName: ANONYMOUS_NAMES[role] };
-    await this.profiles.update(id, changes, transaction);
+    await this.profiles.updateProfile(id, changes, transaction);
   }
 }

@@ -31,8 +31,9 @@ function getFilePath(file: {
 }
 
 function createJsonEntry(path: string, readValue: () => unknown): ZipEntry {
-  const open = async () => Readable.from([Buffer.from(JSON.stringify(await readValue(), null, 2))]);
-  return { path, isCompressible: true, open };
+  const openStream = async () =>
+    Readable.from([Buffer.from(JSON.stringify(await readValue(), null, 2))]);
+  return { path, isCompressible: true, openStream };
 }
 
 function createJsonLinesEntry(path: string, readPages: () => AsyncIterable<unknown[]>): ZipEntry {
@@ -42,8 +43,8 @@ function createJsonLinesEntry(path: string, readPages: () => AsyncIterable<unkno
       yield values.map((value) => `${JSON.stringify(value)}\n`).join('');
     }
   }
-  const open = () => Readable.from(generateChunks(), { objectMode: false });
-  return { path, isCompressible: true, open };
+  const openStream = () => Readable.from(generateChunks(), { objectMode: false });
+  return { path, isCompressible: true, openStream };
 }
 
 @Injectable()
@@ -58,7 +59,7 @@ export class AccountExportService {
   ) {}
 
   async listEntries(user: AuthenticatedUser): Promise<ZipEntry[]> {
-    await this.attempts.consume(EXPORT_LIMIT, user.id);
+    await this.attempts.consumeAttempt(EXPORT_LIMIT, user.id);
     const { repository } = this;
     const fileRows = await repository.findFiles(user.id);
     const files = fileRows.map((file) => ({ ...file, path: getFilePath(file) }));
@@ -73,7 +74,7 @@ export class AccountExportService {
       ...files.map(({ path, key }) => ({
         path,
         isCompressible: false,
-        open: () => this.storage.read(key),
+        openStream: () => this.storage.readObject(key),
       })),
     ];
   }

@@ -20,12 +20,12 @@ export class StudentResetService {
   issueCode(teacherId: string, classId: string, studentId: string): Promise<SignInCode> {
     return this.database.transaction(async (transaction) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
-      const membership = await this.memberships.find(transaction, classId, studentId);
+      const membership = await this.memberships.findMembership(transaction, classId, studentId);
       if (membership?.status !== 'active') {
-        throw ApiException.notFound('This student is not in the class.');
+        throw ApiException.createNotFound('This student is not in the class.');
       }
       if (!membership.isFromRoster) {
-        throw ApiException.forbidden(
+        throw ApiException.createForbidden(
           'This student joined with a code. Ask your school for a reset code.',
         );
       }

@@ -6,10 +6,10 @@ export interface ZipEntry {
   path: string;
   isCompressible: boolean;
   /** Called when the archive reaches the entry, so only one source is open at a time. */
-  open: () => Readable | Promise<Readable>;
+  openStream: () => Readable | Promise<Readable>;
 }
 
-/** Streams an archive at the pace of `destination`. A failed source destroys `destination`. */
+/** Streams an archive under the backpressure of `destination`. A failed source destroys `destination`. */
 export async function writeZip(entries: ZipEntry[], destination: Writable): Promise<void> {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
@@ -17,10 +17,10 @@ export async function writeZip(entries: ZipEntry[], destination: Writable): Prom
   const completion = new AbortController();
   zip.on('error', failArchive);
 
-  for (const { path, isCompressible, open } of entries) {
+  for (const { path, isCompressible, openStream } of entries) {
     zip.addReadStreamLazy(path, { compress: isCompressible }, (provideSource) => {
       // yazl neither forwards a source's error nor closes it when the output ends early.
-      Promise.resolve(open())
+      Promise.resolve(openStream())
         .then((source) => addAbortSignal(completion.signal, source.on('error', failArchive)))
         .then((source) => provideSource(null, source))
         .catch(failArchive);

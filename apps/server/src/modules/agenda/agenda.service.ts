@@ -9,7 +9,7 @@ import type { Agenda, AgendaQuery } from './dto/agenda.dto.js';
 
 function assertValidRange({ startDate, endDate }: AgendaQuery): void {
   if (endDate < startDate || endDate >= addDays(startDate, LIMITS.agendaMaxDays)) {
-    throw ApiException.invalidFields({
+    throw ApiException.createInvalidFields({
       endDate: `startDate ${startDate} to endDate ${endDate} must span 1 to ${LIMITS.agendaMaxDays} days`,
     });
   }
@@ -41,7 +41,7 @@ export class AgendaService {
     if (!audienceId) return;
     const audience = { classId, audienceId, audienceType: groupId ? 'group' : 'class' } as const;
     if (!(await this.threads.findAccessByAudience(viewerId, audience))) {
-      throw ApiException.notFound(`This ${audience.audienceType} is not available.`);
+      throw ApiException.createNotFound(`This ${audience.audienceType} is not available.`);
     }
   }
 }

@@ -10,7 +10,7 @@ const isExpired = lte(expiresAt, sql`now()`);
 export class AttemptsRepository {
   constructor(private readonly database: Database) {}
 
-  async increment(
+  async incrementCounter(
     key: string,
     cost: number,
     windowSec: number,
@@ -34,18 +34,18 @@ export class AttemptsRepository {
     return counter!;
   }
 
-  async decrement(key: string): Promise<void> {
+  async decrementCounter(key: string): Promise<void> {
     await this.database
       .update(attemptCounters)
       .set({ count: sql`greatest(${count} - 1, 0)` })
       .where(eq(attemptCounters.key, key));
   }
 
-  async delete(key: string): Promise<void> {
+  async deleteCounter(key: string): Promise<void> {
     await this.database.delete(attemptCounters).where(eq(attemptCounters.key, key));
   }
 
-  async deleteExpired(): Promise<void> {
+  async deleteExpiredCounters(): Promise<void> {
     await this.database.delete(attemptCounters).where(isExpired);
   }
 }

@@ -1,8 +1,8 @@
 import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 
 export const attemptCounters = pgTable('attempt_counters', {
   key: text().primaryKey(),
   count: bigint({ mode: 'number' }).notNull(),
-  expiresAt: timestampColumn().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });

@@ -30,29 +30,29 @@ export class AttemptsService {
   constructor(private readonly repository: AttemptsRepository) {}
 
   /** Call before the guarded work, so that concurrent attempts cannot exceed the limit. */
-  async consume(
+  async consumeAttempt(
     limit: AttemptLimit,
     subject: string,
     { cost = 1, transaction }: { cost?: number; transaction?: Transaction } = {},
   ): Promise<void> {
     const key = getCounterKey(limit, subject);
-    const counter = await this.repository.increment(key, cost, limit.windowSec, transaction);
+    const counter = await this.repository.incrementCounter(key, cost, limit.windowSec, transaction);
     if (counter.count > limit.maxCount) {
       throw limit.createError?.() ?? createRateLimitedError(counter.remainingSec);
     }
   }
 
-  /** Takes back one attempt, for limits that count only failures. */
-  async refund(limit: AttemptLimit, subject: string): Promise<void> {
-    await this.repository.decrement(getCounterKey(limit, subject));
+  /** Subtracts one attempt, for limits that count only failures. */
+  async refundAttempt(limit: AttemptLimit, subject: string): Promise<void> {
+    await this.repository.decrementCounter(getCounterKey(limit, subject));
   }
 
-  async reset(limit: AttemptLimit, subject: string): Promise<void> {
-    await this.repository.delete(getCounterKey(limit, subject));
+  async resetAttempts(limit: AttemptLimit, subject: string): Promise<void> {
+    await this.repository.deleteCounter(getCounterKey(limit, subject));
   }
 
   @Cron(CronExpression.EVERY_HOUR)
   async deleteExpiredCounters(): Promise<void> {
-    await this.repository.deleteExpired();
+    await this.repository.deleteExpiredCounters();
   }
 }

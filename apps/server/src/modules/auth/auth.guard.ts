@@ -20,10 +20,11 @@ export class AuthGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const user = token && (await this.sessions.findUserByToken(token));
-    if (!user) throw ApiException.unauthenticated();
+    if (!user) throw ApiException.createUnauthenticated();
 
     const role = this.reflector.getAllAndOverride<Role | undefined>(REQUIRED_ROLE_KEY, targets);
-    if (role && role !== user.role) throw ApiException.forbidden(`Only ${role}s can do this.`);
+    if (role && role !== user.role)
+      throw ApiException.createForbidden(`Only ${role}s can do this.`);
 
     request.user = user;
     return true;

@@ -1,6 +1,6 @@
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../common/authenticated-user.js';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 
 export const roleEnum = pgEnum('role', ROLES);
 
@@ -15,7 +15,7 @@ export const profiles = pgTable('profiles', {
   role: roleEnum().notNull(),
   /** A roster import created the account or confirmed its owner. Sign-up does not verify emails. */
   isFromRoster: boolean().notNull().default(false),
-  createdAt: timestampColumn().notNull().defaultNow(),
+  createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
 export const sessions = pgTable(
@@ -27,8 +27,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
     deviceName: text().notNull().default(''),
-    lastUsedAt: timestampColumn().notNull().defaultNow(),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    lastUsedAt: createTimestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.profileId)],
 );
@@ -45,7 +45,7 @@ export const signInCodes = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     channel: codeChannelEnum().notNull(),
     codeHash: text().notNull(),
-    expiresAt: timestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.profileId, table.channel] }),

@@ -34,11 +34,11 @@ export class AuthService {
   async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
     const { email, displayName, role } = request;
     assertHashQueueAvailable();
-    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
     if (role === 'teacher') await this.assertTeacherCode(request.teacherCode ?? '', ipAddress);
 
     const passwordHash = await hashPassword(request.password);
-    const profile = await this.profiles.insert({ email, displayName, role, passwordHash });
+    const profile = await this.profiles.insertProfile({ email, displayName, role, passwordHash });
     if (!profile) {
       throw new ApiException(409, 'email_taken', 'An account with this email already exists.');
     }
@@ -50,37 +50,37 @@ export class AuthService {
     ipAddress: string,
   ): Promise<AuthSession> {
     assertHashQueueAvailable();
-    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.consume(SIGN_IN_LIMIT, email);
+    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.consumeAttempt(SIGN_IN_LIMIT, email);
 
     const profile = await this.profiles.findByEmail(email);
     const isCorrect = await verifyPassword(password, profile?.passwordHash);
     if (!profile || !isCorrect) throw createInvalidCredentialsError();
-    await this.attempts.refund(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.reset(SIGN_IN_LIMIT, email);
+    await this.attempts.refundAttempt(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.resetAttempts(SIGN_IN_LIMIT, email);
     return this.sessions.createSession(profile, deviceName);
   }
 
   async getProfile(profileId: string): Promise<Profile> {
     const profile = await this.profiles.findById(profileId);
-    if (!profile) throw ApiException.unauthenticated();
+    if (!profile) throw ApiException.createUnauthenticated();
     return toProfile(profile);
   }
 
   async updateProfile(profileId: string, { displayName }: UpdateProfileRequest): Promise<Profile> {
-    return toProfile(await this.profiles.update(profileId, { displayName }));
+    return toProfile(await this.profiles.updateProfile(profileId, { displayName }));
   }
 
   private async assertTeacherCode(code: string, ipAddress: string): Promise<void> {
     const expectedCode = this.config.teacherSignUpCode;
     if (!expectedCode) return;
 
-    await this.attempts.consume(TEACHER_CODE_LIMIT, ipAddress);
+    await this.attempts.consumeAttempt(TEACHER_CODE_LIMIT, ipAddress);
     // Comparing hashes keeps the duration from revealing a matching prefix.
     if (hashSecret(code) !== hashSecret(expectedCode)) {
       const message = 'Enter the teacher code that your school gave you.';
       throw new ApiException(403, 'teacher_code_invalid', message);
     }
-    await this.attempts.refund(TEACHER_CODE_LIMIT, ipAddress);
+    await this.attempts.refundAttempt(TEACHER_CODE_LIMIT, ipAddress);
   }
 }

@@ -31,12 +31,12 @@ export class CredentialsService {
 
   /** A wrong password answers 403, because clients end their session on 401. */
   async assertPassword(profileId: string, password: string): Promise<void> {
-    await this.attempts.consume(CONFIRM_PASSWORD_LIMIT, profileId);
+    await this.attempts.consumeAttempt(CONFIRM_PASSWORD_LIMIT, profileId);
     const profile = await this.profiles.findById(profileId);
     if (!(await verifyPassword(password, profile?.passwordHash))) {
       throw new ApiException(403, 'wrong_password', 'This is not your current password.');
     }
-    await this.attempts.reset(CONFIRM_PASSWORD_LIMIT, profileId);
+    await this.attempts.resetAttempts(CONFIRM_PASSWORD_LIMIT, profileId);
   }
 
   async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest): Promise<void> {
@@ -46,7 +46,7 @@ export class CredentialsService {
       await this.replaceCredentials(transaction, user.id, passwordHash, user.sessionId);
       // A reset can revoke this session while the passwords are hashed, and must not be undone.
       if (!(await this.sessionRows.hasSession(transaction, user.sessionId))) {
-        throw ApiException.unauthenticated();
+        throw ApiException.createUnauthenticated();
       }
     });
   }
@@ -55,8 +55,8 @@ export class CredentialsService {
   async signInWithCode(request: CodeSignInRequest, ipAddress: string): Promise<AuthSession> {
     const { email, code, newPassword, deviceName } = request;
     assertHashQueueAvailable();
-    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.consume(CODE_SIGN_IN_LIMIT, email);
+    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.consumeAttempt(CODE_SIGN_IN_LIMIT, email);
 
     const passwordHash = await hashPassword(newPassword);
     const profile = await this.database.transaction(async (transaction) => {
@@ -68,9 +68,9 @@ export class CredentialsService {
       }
       return this.replaceCredentials(transaction, profileId, passwordHash);
     });
-    await this.attempts.refund(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.reset(CODE_SIGN_IN_LIMIT, email);
-    await this.attempts.reset(SIGN_IN_LIMIT, email);
+    await this.attempts.refundAttempt(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.resetAttempts(CODE_SIGN_IN_LIMIT, email);
+    await this.attempts.resetAttempts(SIGN_IN_LIMIT, email);
     return this.sessions.createSession(profile, deviceName);
   }
 
@@ -83,8 +83,8 @@ export class CredentialsService {
   ): Promise<ProfileRow> {
     await this.codes.deleteByProfile(transaction, profileId);
     // The update waits for a concurrent sign-in, so the deletion after it includes that session.
-    const profile = await this.profiles.update(profileId, { passwordHash }, transaction);
-    await this.sessionRows.deleteAll(transaction, profileId, keptSessionId);
+    const profile = await this.profiles.updateProfile(profileId, { passwordHash }, transaction);
+    await this.sessionRows.deleteSessions(transaction, profileId, keptSessionId);
     return profile;
   }
 }

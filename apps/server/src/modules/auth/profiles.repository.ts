@@ -8,7 +8,7 @@ export class ProfilesRepository {
   constructor(private readonly database: Database) {}
 
   /** Resolves to undefined when the email already has a profile. */
-  async insert(values: typeof profiles.$inferInsert): Promise<ProfileRow | undefined> {
+  async insertProfile(values: typeof profiles.$inferInsert): Promise<ProfileRow | undefined> {
     const [profile] = await this.database
       .insert(profiles)
       .values(values)
@@ -17,7 +17,7 @@ export class ProfilesRepository {
     return profile;
   }
 
-  async update(
+  async updateProfile(
     id: string,
     changes: Partial<ProfileRow>,
     executor: QueryExecutor = this.database,

@@ -32,10 +32,12 @@ export class ResetEmailService implements OnModuleDestroy {
   /** Resolves before the account is looked up, so no outcome or duration reveals that it exists. */
   async requestEmail(email: string, ipAddress: string): Promise<void> {
     if (!this.mail.isConfigured) {
-      throw ApiException.forbidden('Your school does not send codes by email. Ask it for one.');
+      throw ApiException.createForbidden(
+        'Your school does not send codes by email. Ask it for one.',
+      );
     }
-    await this.attempts.consume(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.consume(RESET_EMAIL_LIMIT, email);
+    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
+    await this.attempts.consumeAttempt(RESET_EMAIL_LIMIT, email);
 
     const delivery = this.deliverCode(email)
       .catch((error) => this.logger.error(error))

@@ -30,7 +30,7 @@ export class SessionsRepository {
       .prepare('user_by_token_hash');
   }
 
-  async insert(
+  async insertSession(
     values: typeof sessions.$inferInsert,
     executor: QueryExecutor = this.database,
   ): Promise<void> {
@@ -65,11 +65,15 @@ export class SessionsRepository {
       .orderBy(desc(isCurrent), desc(lastUsedAt));
   }
 
-  deleteOne(profileId: string, sessionId: string): Promise<void> {
+  deleteSession(profileId: string, sessionId: string): Promise<void> {
     return this.deleteAndNotify(this.database, profileId, eq(sessions.id, sessionId));
   }
 
-  deleteAll(transaction: Transaction, profileId: string, keptSessionId?: string): Promise<void> {
+  deleteSessions(
+    transaction: Transaction,
+    profileId: string,
+    keptSessionId?: string,
+  ): Promise<void> {
     const condition = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
     return this.deleteAndNotify(transaction, profileId, condition);
   }

@@ -30,7 +30,7 @@ export class SessionsService {
     transaction?: Transaction,
   ): Promise<string> {
     const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    await this.repository.insert(
+    await this.repository.insertSession(
       { profileId, deviceName, tokenHash: hashSecret(token) },
       transaction,
     );
@@ -57,6 +57,6 @@ export class SessionsService {
 
   /** Has no effect on another account's session. */
   revokeSession(profileId: string, sessionId: string): Promise<void> {
-    return this.repository.deleteOne(profileId, sessionId);
+    return this.repository.deleteSession(profileId, sessionId);
   }
 }

@@ -8,9 +8,9 @@ import { checkFileSize } from './book-paths.js';
 import { assertPlayableProfile } from './h264-profile.js';
 import { InputError, rejectAsFault } from './input-error.js';
 
-export const PICTURE_MAX_PIXELS = 2560;
+export const IMAGE_MAX_PIXELS = 2560;
 export const COVER_MAX_PIXELS = 960;
-const PICTURE_EXTENSIONS = ['jpg', 'png', 'webp'];
+const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
 const SUPPORTED_FORMATS = 'MP3, M4A (AAC), WAV (PCM), MP4 (H.264 and AAC), JPEG, PNG or WebP';
 
 /** Containers and codecs that both iOS and Android play, by detected extension. */
@@ -35,8 +35,8 @@ export function createWebpAsset(content: Uint8Array): BookAsset {
   return { content, mimeType: 'image/webp', extension: 'webp', sizeBytes: content.length };
 }
 
-/** Re-encoding proves that the whole picture decodes, and drops metadata such as its location. */
-export async function convertPicture(
+/** Re-encoding proves that the whole image decodes, and drops metadata such as its location. */
+export async function convertImage(
   source: Uint8Array | string,
   maxPixels: number,
 ): Promise<BookAsset> {
@@ -51,9 +51,9 @@ export async function convertPicture(
 export async function readMediaAsset(path: string): Promise<MediaAsset> {
   const sizeBytes = await checkFileSize(path, LIMITS.mediaMaxBytes);
   const extension = (await fileTypeFromFile(path))?.ext ?? 'unrecognised';
-  if (PICTURE_EXTENSIONS.includes(extension)) {
+  if (IMAGE_EXTENSIONS.includes(extension)) {
     return {
-      ...(await convertPicture(path, PICTURE_MAX_PIXELS)),
+      ...(await convertImage(path, IMAGE_MAX_PIXELS)),
       kind: 'image',
       durationSec: null,
     };

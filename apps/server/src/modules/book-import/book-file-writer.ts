@@ -28,7 +28,7 @@ export class BookFileWriter {
       extension,
       sizeBytes,
     });
-    await this.storage.write(
+    await this.storage.writeObject(
       key,
       typeof content === 'string' ? createReadStream(content) : content,
     );
@@ -36,6 +36,6 @@ export class BookFileWriter {
   }
 
   async deleteFiles(): Promise<void> {
-    for (const { key } of this.rows) await this.storage.delete(key);
+    for (const { key } of this.rows) await this.storage.deleteObject(key);
   }
 }

@@ -5,7 +5,7 @@ import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import type { FileStorage } from '../../storage/file-storage.js';
 import type { ExtraMedia } from '../catalog/dto/catalog-book.dto.js';
-import { convertPicture, COVER_MAX_PIXELS, createWebpAsset } from './book-assets.js';
+import { convertImage, COVER_MAX_PIXELS, createWebpAsset } from './book-assets.js';
 import { BookFileWriter } from './book-file-writer.js';
 import type { BookImportRepository, BookRows } from './book-import.repository.js';
 import type { BookSource, SourceExtra } from './book-source.js';
@@ -65,7 +65,7 @@ async function storeBookFiles(
   const coverKey = randomUUID();
   const pages = await renderPages(source.pdf, signal, async (page, index) => {
     if (index === 0) {
-      const cover = source.cover ?? (await convertPicture(page.image, COVER_MAX_PIXELS));
+      const cover = source.cover ?? (await convertImage(page.image, COVER_MAX_PIXELS));
       await writer.writeFile(cover, { key: coverKey });
     }
     return storePage(writer, page, index).finally(onPageStored);

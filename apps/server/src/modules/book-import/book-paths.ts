@@ -23,12 +23,12 @@ function assertInsideDirectory(directory: string, path: string): void {
   }
 }
 
-/** Calls `read` with the real path of a manifest field's value. `bookDirectory` is a real path. */
+/** Calls `readContent` with the real path of a manifest field's value. `bookDirectory` is a real path. */
 export function readBookPath<T>(
   bookDirectory: string,
   field: string,
   value: string,
-  read: (path: string) => Promise<T>,
+  readContent: (path: string) => Promise<T>,
 ): Promise<T> {
   return locateFaults(`${field} ${JSON.stringify(value)}`, async () => {
     if (win32.isAbsolute(value)) throw new InputError(['must be relative to the book directory']);
@@ -36,6 +36,6 @@ export function readBookPath<T>(
     assertInsideDirectory(bookDirectory, path);
     const realPath = await resolveExistingPath(path);
     assertInsideDirectory(bookDirectory, realPath);
-    return read(realPath);
+    return readContent(realPath);
   });
 }

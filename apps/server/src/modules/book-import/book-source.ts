@@ -6,7 +6,7 @@ import {
   COVER_MAX_PIXELS,
   type MediaAsset,
   readMediaAsset,
-  convertPicture,
+  convertImage,
 } from './book-assets.js';
 import {
   type BookDetails,
@@ -49,7 +49,7 @@ async function readPdf(path: string): Promise<BookSource['pdf']> {
 async function readCover(path: string): Promise<BookAsset> {
   const { kind, content } = await readMediaAsset(path);
   if (kind !== 'image') throw new InputError([`is ${kind}; expected a picture`]);
-  return convertPicture(content, COVER_MAX_PIXELS);
+  return convertImage(content, COVER_MAX_PIXELS);
 }
 
 function getAllowedMediaKinds(

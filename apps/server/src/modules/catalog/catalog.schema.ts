@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import type { ExtraMedia, OutlineEntry } from './dto/catalog-book.dto.js';
 
@@ -30,10 +30,10 @@ export const catalogBooks = pgTable('catalog_books', {
   coverKey: uuid().notNull(),
   pageCount: integer().notNull(),
   outline: jsonb().$type<OutlineEntry[]>().notNull(),
-  createdAt: timestampColumn().notNull().defaultNow(),
+  createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
-function catalogBookIdColumn() {
+function createCatalogBookIdColumn() {
   return uuid()
     .notNull()
     .references(() => catalogBooks.id, { onDelete: 'cascade' });
@@ -42,7 +42,7 @@ function catalogBookIdColumn() {
 export const catalogPages = pgTable(
   'catalog_pages',
   {
-    catalogBookId: catalogBookIdColumn(),
+    catalogBookId: createCatalogBookIdColumn(),
     index: integer().notNull(),
     label: text().notNull(),
     width: doublePrecision().notNull(),
@@ -60,7 +60,7 @@ export const catalogExtras = pgTable(
   'catalog_extras',
   {
     id: uuid().primaryKey().defaultRandom(),
-    catalogBookId: catalogBookIdColumn(),
+    catalogBookId: createCatalogBookIdColumn(),
     /** The extra's index in book.json, which orders the extras of one page. */
     sortIndex: integer().notNull(),
     pageIndex: integer().notNull(),
@@ -77,9 +77,9 @@ export const catalogExtras = pgTable(
 export const bookCodes = pgTable('book_codes', {
   /** In upper case, without separators. */
   code: text().primaryKey(),
-  catalogBookId: catalogBookIdColumn(),
+  catalogBookId: createCatalogBookIdColumn(),
   redeemedBy: uuid().references(() => profiles.id),
-  createdAt: timestampColumn().notNull().defaultNow(),
+  createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
 export const bookLicences = pgTable(
@@ -89,8 +89,8 @@ export const bookLicences = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
-    catalogBookId: catalogBookIdColumn(),
-    addedAt: timestampColumn().notNull().defaultNow(),
+    catalogBookId: createCatalogBookIdColumn(),
+    addedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [unique('book_licences_owner_book_unique').on(table.ownerId, table.catalogBookId)],
 );

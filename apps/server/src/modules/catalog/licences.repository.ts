@@ -38,7 +38,7 @@ export class LicencesRepository {
   }
 
   /** Resolves to undefined when the owner already holds a licence for the book. */
-  async insert(
+  async insertLicence(
     transaction: Transaction,
     ownerId: string,
     catalogBookId: string,

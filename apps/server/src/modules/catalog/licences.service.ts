@@ -25,11 +25,11 @@ export class LicencesService {
   }
 
   async redeemCode(ownerId: string, code: string): Promise<BookLicence> {
-    await this.attempts.consume(REDEEM_LIMIT, ownerId);
+    await this.attempts.consumeAttempt(REDEEM_LIMIT, ownerId);
     const licence = await this.database.transaction((transaction) =>
       this.exchangeCode(transaction, ownerId, code),
     );
-    await this.attempts.refund(REDEEM_LIMIT, ownerId);
+    await this.attempts.refundAttempt(REDEEM_LIMIT, ownerId);
     return licence;
   }
 
@@ -49,7 +49,7 @@ export class LicencesService {
     if (bookCode.redeemedBy) throw new ApiException(409, 'code_already_used', 'Code already used');
 
     const { book } = bookCode;
-    const licence = await this.licences.insert(transaction, ownerId, book.id);
+    const licence = await this.licences.insertLicence(transaction, ownerId, book.id);
     if (!licence) {
       const message = 'You already have this book, so the code has not been used.';
       throw new ApiException(409, 'book_already_owned', message, { catalogBookId: book.id });

@@ -2,7 +2,7 @@ import { ApiException } from '../../common/errors/api-exception.js';
 import type { ClassRow } from './classes.schema.js';
 
 export function createClassNotFoundError(): ApiException {
-  return ApiException.notFound('This class is not available.');
+  return ApiException.createNotFound('This class is not available.');
 }
 
 export function assertOwnClass(row: ClassRow | undefined, teacherId: string): asserts row {

@@ -100,7 +100,8 @@ export class ClassesController {
     @UuidParam('studentId') studentId: string,
   ): Promise<void> {
     if (user.role === 'teacher') return this.memberships.removeStudent(user.id, classId, studentId);
-    if (user.id !== studentId) throw ApiException.forbidden('Only teachers can remove a student.');
+    if (user.id !== studentId)
+      throw ApiException.createForbidden('Only teachers can remove a student.');
     return this.memberships.leaveClass(studentId, classId);
   }
 

@@ -11,7 +11,7 @@ export class ClassesRepository {
   constructor(private readonly database: Database) {}
 
   /** Resolves to undefined when the ID belongs to another teacher's class. */
-  async upsert(
+  async upsertClass(
     transaction: Transaction,
     values: typeof classes.$inferInsert,
   ): Promise<ClassRow | undefined> {
@@ -28,7 +28,7 @@ export class ClassesRepository {
     return row;
   }
 
-  async update(
+  async updateClass(
     transaction: Transaction,
     classId: string,
     changes: Partial<ClassRow>,

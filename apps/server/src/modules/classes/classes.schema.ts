@@ -1,5 +1,5 @@
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 
 export const classes = pgTable(
@@ -16,7 +16,7 @@ export const classes = pgTable(
     archived: boolean().notNull().default(false),
     /** Identifies the class in later roster imports, even after its teacher renames it. */
     rosterKey: text(),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.teacherId)],
 );
@@ -36,7 +36,7 @@ export const memberships = pgTable(
     status: membershipStatusEnum().notNull().default('active'),
     /** A roster import enrolled the student, so the teacher may issue password reset codes. */
     isFromRoster: boolean().notNull().default(false),
-    joinedAt: timestampColumn().notNull().defaultNow(),
+    joinedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.classId, table.studentId] }),

@@ -48,15 +48,15 @@ export class ClassesService {
   async createClass(teacher: AuthenticatedUser, request: CreateClassRequest): Promise<ClassRoom> {
     const teacherId = teacher.id;
     const classId = await this.runWithUnusedJoinCode(async (transaction, joinCode) => {
-      const row = await this.classes.upsert(transaction, { ...request, teacherId, joinCode });
-      if (!row) throw ApiException.idConflict();
+      const row = await this.classes.upsertClass(transaction, { ...request, teacherId, joinCode });
+      if (!row) throw ApiException.createIdConflict();
       assertEditableClass(row, teacherId);
       const { id } = row;
       const audience = { classId: id, audienceType: 'class', audienceId: id } as const;
       await this.threadMembers.openThread(transaction, audience, teacherId);
       return id;
     });
-    await this.realtime.publish([teacherId], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacherId], 'class.updated', { classId });
     return this.getClass(teacher, classId);
   }
 
@@ -73,34 +73,34 @@ export class ClassesService {
       const row = await this.classes.lockById(transaction, classId);
       if (isArchiveChangeOnly || archived === false) assertOwnClass(row, teacher.id);
       else assertEditableClass(row, teacher.id);
-      await this.classes.update(transaction, classId, request);
+      await this.classes.updateClass(transaction, classId, request);
     });
 
     const classRoom = await this.getClass(teacher, classId);
     const studentIds = isVisibleToStudents ? classRoom.students.map(({ id }) => id) : [];
-    await this.realtime.publish([teacher.id, ...studentIds], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacher.id, ...studentIds], 'class.updated', { classId });
     return classRoom;
   }
 
   async resetJoinCode(teacher: AuthenticatedUser, classId: string): Promise<ClassRoom> {
     await this.runWithUnusedJoinCode(async (transaction, joinCode) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacher.id);
-      await this.classes.update(transaction, classId, { joinCode });
+      await this.classes.updateClass(transaction, classId, { joinCode });
     });
-    await this.realtime.publish([teacher.id], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacher.id], 'class.updated', { classId });
     return this.getClass(teacher, classId);
   }
 
   /** Repeats the transaction with a new code when the code belongs to another class. */
   private async runWithUnusedJoinCode<Result>(
-    write: (transaction: Transaction, joinCode: string) => Promise<Result>,
+    writeClass: (transaction: Transaction, joinCode: string) => Promise<Result>,
   ): Promise<Result> {
     try {
       return await this.database.transaction((transaction) =>
-        write(transaction, generateJoinCode()),
+        writeClass(transaction, generateJoinCode()),
       );
     } catch (error) {
-      if (isUniqueViolation(error)) return this.runWithUnusedJoinCode(write);
+      if (isUniqueViolation(error)) return this.runWithUnusedJoinCode(writeClass);
       throw error;
     }
   }

@@ -47,7 +47,7 @@ export class MembershipsRepository {
     return rows.map((row) => row.studentId);
   }
 
-  async find(transaction: Transaction, classId: string, studentId: string) {
+  async findMembership(transaction: Transaction, classId: string, studentId: string) {
     const [row] = await transaction
       .select()
       .from(memberships)
@@ -60,10 +60,14 @@ export class MembershipsRepository {
     classId: string,
     studentId: string,
   ): Promise<MembershipStatus | undefined> {
-    return (await this.find(transaction, classId, studentId))?.status;
+    return (await this.findMembership(transaction, classId, studentId))?.status;
   }
 
-  async insert(transaction: Transaction, classId: string, studentId: string): Promise<void> {
+  async insertMembership(
+    transaction: Transaction,
+    classId: string,
+    studentId: string,
+  ): Promise<void> {
     await transaction.insert(memberships).values({ classId, studentId });
   }
 
@@ -74,7 +78,11 @@ export class MembershipsRepository {
       .where(isMembership(classId, studentId));
   }
 
-  async delete(transaction: Transaction, classId: string, studentId: string): Promise<void> {
+  async deleteMembership(
+    transaction: Transaction,
+    classId: string,
+    studentId: string,
+  ): Promise<void> {
     await transaction.delete(memberships).where(isMembership(classId, studentId));
   }
 }

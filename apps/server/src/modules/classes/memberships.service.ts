@@ -31,7 +31,7 @@ export class MembershipsService {
 
   /** Returns the class ID. */
   async joinClass(studentId: string, joinCode: string): Promise<string> {
-    await this.attempts.consume(JOIN_LIMIT, studentId);
+    await this.attempts.consumeAttempt(JOIN_LIMIT, studentId);
 
     const { id: classId, teacherId } = await this.database.transaction(async (transaction) => {
       const row = await this.classes.lockByJoinCode(transaction, joinCode);
@@ -48,8 +48,8 @@ export class MembershipsService {
       return row;
     });
 
-    await this.attempts.refund(JOIN_LIMIT, studentId);
-    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
+    await this.attempts.refundAttempt(JOIN_LIMIT, studentId);
+    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
     return classId;
   }
 
@@ -58,12 +58,12 @@ export class MembershipsService {
       const row = await this.classes.lockById(transaction, classId);
       if (!row) throw createClassNotFoundError();
       const threadId = await this.leaveThreads(transaction, classId, studentId);
-      await this.memberships.delete(transaction, classId, studentId);
+      await this.memberships.deleteMembership(transaction, classId, studentId);
       const messageId = await this.messages.insertLeaveNotice(transaction, threadId, studentId);
       return { teacherId: row.teacherId, threadId, messageId };
     });
-    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
-    await this.realtime.publish([teacherId, studentId], 'message.new', { classId, ...notice });
+    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacherId, studentId], 'message.new', { classId, ...notice });
   }
 
   async removeStudent(teacherId: string, classId: string, studentId: string): Promise<void> {
@@ -72,17 +72,17 @@ export class MembershipsService {
       await this.leaveThreads(transaction, classId, studentId);
       await this.memberships.markRemoved(transaction, classId, studentId);
     });
-    await this.realtime.publish([teacherId, studentId], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
   }
 
   async allowRejoin(teacherId: string, classId: string, studentId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
       if ((await this.memberships.findStatus(transaction, classId, studentId)) === 'removed') {
-        await this.memberships.delete(transaction, classId, studentId);
+        await this.memberships.deleteMembership(transaction, classId, studentId);
       }
     });
-    await this.realtime.publish([teacherId], 'class.updated', { classId });
+    await this.realtime.publishEvent([teacherId], 'class.updated', { classId });
   }
 
   /** Ends any membership without a notice. The caller holds the class's lock. */
@@ -94,7 +94,7 @@ export class MembershipsService {
     if ((await this.memberships.findStatus(transaction, classId, studentId)) === 'active') {
       await this.leaveThreads(transaction, classId, studentId);
     }
-    await this.memberships.delete(transaction, classId, studentId);
+    await this.memberships.deleteMembership(transaction, classId, studentId);
   }
 
   private async addStudent(
@@ -111,7 +111,7 @@ export class MembershipsService {
       throw new ApiException(409, 'class_full', 'This class is full. Ask your teacher.');
     }
 
-    await this.memberships.insert(transaction, classId, studentId);
+    await this.memberships.insertMembership(transaction, classId, studentId);
     const openThread = (audienceType: 'class' | 'student', audienceId: string) =>
       this.threadMembers.openThread(transaction, { classId, audienceType, audienceId }, teacherId);
     await openThread('student', studentId);

@@ -39,7 +39,7 @@ export class DownloadsController {
     @Res() response: Response,
   ): Promise<void> {
     const file = await this.access.findReadableFile(user.id, key);
-    if (!file) throw ApiException.notFound();
+    if (!file) throw ApiException.createNotFound();
     await sendFile(this.storage, file, request, response);
   }
 
@@ -52,7 +52,7 @@ export class DownloadsController {
   ): Promise<FileText> {
     const file = await this.access.findReadableFile(user.id, key);
     const text = file && (await this.files.findText(key));
-    if (!text) throw ApiException.notFound();
+    if (!text) throw ApiException.createNotFound();
     return text;
   }
 
@@ -65,7 +65,7 @@ export class DownloadsController {
     @Res() response: Response,
   ): Promise<void> {
     const file = await this.access.findReadableFile(user.id, key);
-    if (file?.kind !== 'gamePackage') throw ApiException.notFound();
+    if (file?.kind !== 'gamePackage') throw ApiException.createNotFound();
     await sendFile(this.storage, file, request, response);
   }
 }

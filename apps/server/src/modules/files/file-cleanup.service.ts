@@ -26,7 +26,7 @@ export class FileCleanupService {
 
   /** Deletes the owner's upload now, unless a library item or a message uses it. */
   async discardUpload(ownerId: string, key: string): Promise<void> {
-    const file = await this.files.find(key);
+    const file = await this.files.findFile(key);
     if (file?.ownerId !== ownerId) return;
 
     await this.files.releaseUnused(key, 0);
@@ -37,7 +37,8 @@ export class FileCleanupService {
     try {
       // The uncommitted delete blocks a new upload under this key until the bytes are deleted.
       await this.database.transaction(async (transaction) => {
-        if (await this.files.deleteIfExpired(transaction, key)) await this.storage.delete(key);
+        if (await this.files.deleteIfExpired(transaction, key))
+          await this.storage.deleteObject(key);
       });
     } catch (error) {
       if (!isForeignKeyViolation(error)) throw error;

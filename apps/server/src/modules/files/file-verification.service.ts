@@ -19,7 +19,7 @@ export class FileVerificationService {
    * refused. The first call for a file can take seconds, so make it outside a transaction.
    */
   async getVerifiedFile(ownerId: string, key: string, kinds: UploadKind[]): Promise<FileRow> {
-    const file = await this.files.find(key);
+    const file = await this.files.findFile(key);
     if (file?.ownerId !== ownerId || file.receivedBytes !== null) {
       throw createFileMissingError([key]);
     }

@@ -18,12 +18,19 @@ const isExpired = lte(files.expiresAt, sql`clock_timestamp()::timestamptz(3)`);
 export class FilesRepository {
   constructor(private readonly database: Database) {}
 
-  async find(key: string, executor: QueryExecutor = this.database): Promise<FileRow | undefined> {
+  async findFile(
+    key: string,
+    executor: QueryExecutor = this.database,
+  ): Promise<FileRow | undefined> {
     const [file] = await executor.select().from(files).where(eq(files.key, key));
     return file;
   }
 
-  async lock(transaction: Transaction, ownerId: string, key: string): Promise<FileRow | undefined> {
+  async lockFile(
+    transaction: Transaction,
+    ownerId: string,
+    key: string,
+  ): Promise<FileRow | undefined> {
     const [file] = await transaction
       .select()
       .from(files)
@@ -32,7 +39,7 @@ export class FilesRepository {
     return file;
   }
 
-  /** Serialises the owner's quota checks until the transaction ends. */
+  /** Serializes the owner's quota checks until the transaction ends. */
   async lockQuota(transaction: Transaction, ownerId: string): Promise<void> {
     const lockName = `quota:${ownerId}`;
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
@@ -100,14 +107,18 @@ export class FilesRepository {
     return text;
   }
 
-  async retain(transaction: Transaction, key: string, durationSec: number | null): Promise<void> {
+  async retainFile(
+    transaction: Transaction,
+    key: string,
+    durationSec: number | null,
+  ): Promise<void> {
     await transaction
       .update(files)
       .set({ countsTowardQuota: true, expiresAt: null, durationSec })
       .where(eq(files.key, key));
   }
 
-  async release(transaction: Transaction, key: string): Promise<void> {
+  async releaseFile(transaction: Transaction, key: string): Promise<void> {
     await transaction
       .update(files)
       .set({ countsTowardQuota: false, expiresAt: sql`now()` })

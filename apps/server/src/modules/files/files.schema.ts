@@ -11,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { catalogBooks } from '../catalog/catalog.schema.js';
 import type { PageText } from '../catalog/dto/book-text.dto.js';
@@ -43,8 +43,8 @@ export const files = pgTable(
     durationSec: integer(),
     countsTowardQuota: boolean().notNull().default(false),
     /** When garbage collection next tries to delete the file; null while a library item uses it. */
-    expiresAt: timestampColumn(),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    expiresAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     check('files_one_owner', sql`num_nonnulls(${table.ownerId}, ${table.catalogBookId}) = 1`),

@@ -32,15 +32,15 @@ export class QuotaService {
     key: string,
     fallbackDurationSec: number | null,
   ): Promise<void> {
-    const file = await this.files.lock(transaction, ownerId, key);
+    const file = await this.files.lockFile(transaction, ownerId, key);
     if (!file?.mimeType) throw createFileMissingError([key]);
 
-    await this.files.retain(transaction, key, file.durationSec ?? fallbackDurationSec);
+    await this.files.retainFile(transaction, key, file.durationSec ?? fallbackDurationSec);
     if (!file.countsTowardQuota) await this.assertWithinQuota(transaction, ownerId, file.sizeBytes);
   }
 
   /** Frees the quota at once and leaves the bytes to garbage collection. */
   async releaseFile(transaction: Transaction, key: string): Promise<void> {
-    await this.files.release(transaction, key);
+    await this.files.releaseFile(transaction, key);
   }
 }

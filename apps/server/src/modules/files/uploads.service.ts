@@ -58,11 +58,11 @@ export class UploadsService {
   ) {}
 
   async getProgress(upload: Upload): Promise<UploadProgress> {
-    return toUploadProgress(await this.findOrReserve(upload));
+    return toUploadProgress(await this.findOrReserveUpload(upload));
   }
 
   async receiveChunk(upload: Upload, chunk: Chunk, content: Readable): Promise<UploadProgress> {
-    const file = await this.findOrReserve(upload);
+    const file = await this.findOrReserveUpload(upload);
     if (file.receivedBytes === null) return toUploadProgress(file);
     if (chunk.start !== file.receivedBytes) throw createOffsetMismatchError(file.receivedBytes);
     assertChunkLength(chunk, upload.sizeBytes);
@@ -76,28 +76,31 @@ export class UploadsService {
     return toUploadProgress(updatedFile);
   }
 
-  private async findOrReserve(upload: Upload): Promise<FileRow> {
+  private async findOrReserveUpload(upload: Upload): Promise<FileRow> {
     const maxBytes = MAX_BYTES_BY_KIND[upload.kind];
     if (upload.sizeBytes > maxBytes) throw createFileTooLargeError(maxBytes);
 
-    const file = (await this.files.find(upload.key)) ?? (await this.reserve(upload));
-    if (!file || !isSameUpload(file, upload)) throw ApiException.idConflict();
+    const file = (await this.files.findFile(upload.key)) ?? (await this.reserveUpload(upload));
+    if (!file || !isSameUpload(file, upload)) throw ApiException.createIdConflict();
     return file;
   }
 
   /** Counts the whole file against the limits before its first byte is stored. */
-  private reserve(upload: Upload): Promise<FileRow | undefined> {
+  private reserveUpload(upload: Upload): Promise<FileRow | undefined> {
     const { ownerId, sizeBytes } = upload;
     const countsTowardQuota = upload.kind !== 'annotationSnapshot';
 
     return this.database.transaction(async (transaction) => {
       const values = { ...upload, countsTowardQuota };
       const file = await this.files.insertUpload(transaction, values, LIMITS.uploadExpiryDays);
-      if (!file) return this.files.find(upload.key, transaction);
+      if (!file) return this.files.findFile(upload.key, transaction);
 
       if (countsTowardQuota) await this.quota.assertWithinQuota(transaction, ownerId, sizeBytes);
-      await this.attempts.consume(DAILY_BYTES_LIMIT, ownerId, { cost: sizeBytes, transaction });
-      await this.attempts.consume(DAILY_FILES_LIMIT, ownerId, { transaction });
+      await this.attempts.consumeAttempt(DAILY_BYTES_LIMIT, ownerId, {
+        cost: sizeBytes,
+        transaction,
+      });
+      await this.attempts.consumeAttempt(DAILY_FILES_LIMIT, ownerId, { transaction });
       return file;
     });
   }
@@ -112,7 +115,7 @@ export class UploadsService {
       await this.storage.writePart(key, start / LIMITS.uploadChunkBytes, content, length);
     } catch (error) {
       // A retry that completes the upload first deletes the parts during this write.
-      const file = await this.files.find(key);
+      const file = await this.files.findFile(key);
       if (file?.receivedBytes !== null) throw error;
     }
   }
@@ -122,7 +125,7 @@ export class UploadsService {
     const { ownerId, key, sizeBytes } = upload;
 
     return this.database.transaction(async (transaction) => {
-      const file = await this.files.lock(transaction, ownerId, key);
+      const file = await this.files.lockFile(transaction, ownerId, key);
       if (!file || file.receivedBytes !== start) return file;
 
       const isComplete = start + length === sizeBytes;

@@ -57,7 +57,7 @@ export class GroupsRepository {
   }
 
   /** Returns the group's ID, or undefined when it belongs to a deleted group or another class. */
-  async upsert(transaction: Transaction, values: GroupValues): Promise<string | undefined> {
+  async upsertGroup(transaction: Transaction, values: GroupValues): Promise<string | undefined> {
     const { classId, name, focusNote } = values;
     const [row] = await transaction
       .insert(groups)
@@ -71,7 +71,7 @@ export class GroupsRepository {
     return row?.id;
   }
 
-  async update(
+  async updateGroup(
     transaction: Transaction,
     groupId: string,
     changes: Partial<GroupValues>,

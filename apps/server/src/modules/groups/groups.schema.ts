@@ -1,5 +1,5 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { classes } from '../classes/classes.schema.js';
 
 /** A group's students are the current members of its thread. */
@@ -14,7 +14,7 @@ export const groups = pgTable(
     focusNote: text(),
     /** A deleted group keeps its row, which names its archived thread. */
     deleted: boolean().notNull().default(false),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.classId)],
 );

@@ -28,8 +28,8 @@ export class GroupsService {
     const { previous, updated } = await this.database.transaction(async (transaction) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
       const values = { id: request.id, classId, name, focusNote: focusNote || null };
-      const id = await this.groups.upsert(transaction, values);
-      if (!id) throw ApiException.idConflict();
+      const id = await this.groups.upsertGroup(transaction, values);
+      if (!id) throw ApiException.createIdConflict();
       if ((await this.groups.countInClass(transaction, classId)) > LIMITS.classMaxGroups) {
         const message = `A class can have at most ${LIMITS.classMaxGroups} groups.`;
         throw new ApiException(409, 'too_many_groups', message);
@@ -52,7 +52,7 @@ export class GroupsService {
     const { previous, updated } = await this.database.transaction(async (transaction) => {
       const previous = await this.lockEditableGroup(transaction, teacherId, groupId);
       const { name, focusNote, studentIds } = { ...previous, ...request };
-      await this.groups.update(transaction, groupId, { name, focusNote: focusNote || null });
+      await this.groups.updateGroup(transaction, groupId, { name, focusNote: focusNote || null });
       return { previous, updated: await this.setStudents(transaction, previous, studentIds) };
     });
     await this.publishChange(teacherId, updated, previous.studentIds);
@@ -62,7 +62,7 @@ export class GroupsService {
   async deleteGroup(teacherId: string, groupId: string): Promise<void> {
     const group = await this.database.transaction(async (transaction) => {
       const group = await this.lockEditableGroup(transaction, teacherId, groupId);
-      await this.groups.update(transaction, groupId, { deleted: true, focusNote: null });
+      await this.groups.updateGroup(transaction, groupId, { deleted: true, focusNote: null });
       await this.threadMembers.archiveThread(transaction, {
         classId: group.classId,
         audienceType: 'group',
@@ -75,7 +75,7 @@ export class GroupsService {
 
   private async getGroup(transaction: Transaction, groupId: string): Promise<Group> {
     const group = await this.groups.findById(transaction, groupId);
-    if (!group) throw ApiException.notFound('This group is not available.');
+    if (!group) throw ApiException.createNotFound('This group is not available.');
     return group;
   }
 
@@ -113,6 +113,6 @@ export class GroupsService {
     formerStudentIds: string[] = [],
   ): Promise<void> {
     const recipientIds = [teacherId, ...studentIds, ...formerStudentIds];
-    return this.realtime.publish(recipientIds, 'group.updated', { classId, groupId });
+    return this.realtime.publishEvent(recipientIds, 'group.updated', { classId, groupId });
   }
 }

@@ -21,7 +21,7 @@ export class HealthController {
   @ApiErrors({ 503: ['service_unavailable'] })
   async getHealth(): Promise<Health> {
     await assertDatabaseReachable(this.pool).catch(() => {
-      throw ApiException.serviceUnavailable();
+      throw ApiException.createServiceUnavailable();
     });
     return { status: 'ok' };
   }

@@ -30,7 +30,7 @@ export function createSteps(
   previous: Pick<Homework, 'steps' | 'stepIds'> = { steps: [], stepIds: [] },
 ): StudyStep[] {
   if (stepIds && stepIds.length !== steps.length) {
-    throw ApiException.invalidFields({
+    throw ApiException.createInvalidFields({
       stepIds: `stepIds has ${stepIds.length} elements but steps has ${steps.length}`,
     });
   }

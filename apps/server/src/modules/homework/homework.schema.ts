@@ -1,5 +1,5 @@
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { messages } from '../messages/messages.schema.js';
 import { threads } from '../threads/threads.schema.js';
@@ -24,7 +24,7 @@ export const homework = pgTable(
     isStudyPlan: boolean().notNull(),
     steps: jsonb().$type<StudyStep[]>().notNull(),
     /** When any student's progress or the audience last changed. Only the teacher may see it. */
-    progressChangedAt: timestampColumn(),
+    progressChangedAt: createTimestampColumn(),
   },
   (table) => [index().on(table.threadId, table.dueDate)],
 );
@@ -40,7 +40,7 @@ export const homeworkProgress = pgTable(
       .references(() => profiles.id),
     done: boolean().notNull(),
     completedStepIds: uuid().array().notNull().default([]),
-    changedAt: timestampColumn().notNull(),
+    changedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.messageId, table.studentId] })],
 );

@@ -60,7 +60,7 @@ export class HomeworkService {
 
     await this.homework.saveProgress(message, studentId, request);
     const data = { classId, threadId, messageId, userId: studentId };
-    await this.realtime.publish([studentId, teacherId], 'homework.done', data);
+    await this.realtime.publishEvent([studentId, teacherId], 'homework.done', data);
     return (await this.getHomeworkMessage(studentId, messageId)).homework;
   }
 
@@ -70,7 +70,7 @@ export class HomeworkService {
   ): Promise<Message & { homework: Homework }> {
     const { homework, ...message } = await this.messages.getMessage(viewerId, messageId);
     if (!homework || message.removed) {
-      throw ApiException.notFound('This homework is no longer available.');
+      throw ApiException.createNotFound('This homework is no longer available.');
     }
     return { ...message, homework };
   }

@@ -19,12 +19,15 @@ export class LibraryItemsRepository {
       .orderBy(desc(libraryItems.createdAt));
   }
 
-  async find(id: string): Promise<ItemWithFile | undefined> {
+  async findItem(id: string): Promise<ItemWithFile | undefined> {
     const [row] = await this.selectItems().where(eq(libraryItems.id, id));
     return row;
   }
 
-  async insert(transaction: Transaction, values: typeof libraryItems.$inferInsert): Promise<void> {
+  async insertItem(
+    transaction: Transaction,
+    values: typeof libraryItems.$inferInsert,
+  ): Promise<void> {
     await transaction.insert(libraryItems).values(values);
   }
 
@@ -36,7 +39,7 @@ export class LibraryItemsRepository {
   }
 
   /** Resolves to whether the item existed. */
-  async delete(transaction: Transaction, id: string): Promise<boolean> {
+  async deleteItem(transaction: Transaction, id: string): Promise<boolean> {
     const { rowCount } = await transaction.delete(libraryItems).where(eq(libraryItems.id, id));
     return rowCount === 1;
   }

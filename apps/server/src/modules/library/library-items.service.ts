@@ -29,10 +29,10 @@ export class LibraryItemsService {
 
   /** Repeating an ID returns the stored item. */
   async createItem(scope: ItemScope, request: CreateMediaItemRequest): Promise<ItemWithFile> {
-    if (!(await this.items.find(request.id))) await this.insertItem(scope, request);
+    if (!(await this.items.findItem(request.id))) await this.insertItem(scope, request);
 
-    const row = await this.items.find(request.id);
-    if (!row || !isInScope(row, scope)) throw ApiException.idConflict();
+    const row = await this.items.findItem(request.id);
+    if (!row || !isInScope(row, scope)) throw ApiException.createIdConflict();
     return row;
   }
 
@@ -44,19 +44,19 @@ export class LibraryItemsService {
 
   /** Succeeds for an ID that no longer exists, so that a retry is harmless. */
   async deleteItem(scope: ItemScope, id: string): Promise<void> {
-    const row = await this.items.find(id);
+    const row = await this.items.findItem(id);
     if (!row) return;
-    if (!isInScope(row, scope)) throw ApiException.notFound();
+    if (!isInScope(row, scope)) throw ApiException.createNotFound();
 
     await this.database.transaction(async (transaction) => {
-      const wasDeleted = await this.items.delete(transaction, id);
+      const wasDeleted = await this.items.deleteItem(transaction, id);
       if (wasDeleted) await this.quota.releaseFile(transaction, row.file.key);
     });
   }
 
   private async getItem(scope: ItemScope, id: string): Promise<ItemWithFile> {
-    const row = await this.items.find(id);
-    if (!row || !isInScope(row, scope)) throw ApiException.notFound();
+    const row = await this.items.findItem(id);
+    if (!row || !isInScope(row, scope)) throw ApiException.createNotFound();
     return row;
   }
 
@@ -69,7 +69,7 @@ export class LibraryItemsService {
     try {
       await this.database.transaction(async (transaction) => {
         await this.quota.retainFile(transaction, ownerId, fileKey, fallbackDurationSec);
-        await this.items.insert(transaction, { id, ownerId, title, fileKey });
+        await this.items.insertItem(transaction, { id, ownerId, title, fileKey });
       });
     } catch (error) {
       // The ID or the file already has an item; createItem decides whether it is the caller's.

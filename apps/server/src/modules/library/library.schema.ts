@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
 
@@ -16,8 +16,8 @@ export const libraryItems = pgTable(
       .notNull()
       .unique('library_items_file_key_unique')
       .references(() => files.key),
-    createdAt: timestampColumn().notNull().defaultNow(),
-    updatedAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.ownerId)],
 );

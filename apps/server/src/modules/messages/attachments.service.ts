@@ -63,17 +63,17 @@ export class AttachmentsService {
     const { itemId, firstPageIndex = 0, pageCount = 1 } = request;
     const book = await this.books.findLicensedBook(senderId, itemId);
     if (!book)
-      throw ApiException.invalidFields({ attachments: 'This book is not in your library.' });
+      throw ApiException.createInvalidFields({ attachments: 'This book is not in your library.' });
     if (firstPageIndex + pageCount > book.pageCount) {
-      throw ApiException.invalidFields({ attachments: 'These pages are not in the book.' });
+      throw ApiException.createInvalidFields({ attachments: 'These pages are not in the book.' });
     }
     return { firstPageIndex, pageCount };
   }
 
   private async getItemFileKey(senderId: string, itemId: string): Promise<string> {
-    const row = await this.libraryItems.find(itemId);
+    const row = await this.libraryItems.findItem(itemId);
     if (row?.item.ownerId !== senderId) {
-      throw ApiException.invalidFields({
+      throw ApiException.createInvalidFields({
         attachments: 'An attachment is no longer in your library. Attach it again.',
       });
     }

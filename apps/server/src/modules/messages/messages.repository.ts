@@ -120,7 +120,7 @@ export class MessagesRepository {
   ) {}
 
   /** Stores nothing and returns false if the sender can no longer send to the thread. */
-  async insert(message: NewMessage): Promise<boolean> {
+  async insertMessage(message: NewMessage): Promise<boolean> {
     const { id, threadId, senderId, text, kind, attachments, homework, submission } = message;
     const json = [attachments, homework, submission].map((part) =>
       part ? JSON.stringify(part) : null,

@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
 import { threads } from '../threads/threads.schema.js';
@@ -38,10 +38,10 @@ export const messages = pgTable(
       .references(() => profiles.id),
     kind: messageKindEnum().notNull().default('message'),
     text: text().notNull(),
-    sentAt: timestampColumn().notNull(),
-    updatedAt: timestampColumn().notNull(),
+    sentAt: createTimestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
     /** Set for homework: students who join before this instant also receive the message. */
-    deliverableUntil: timestampColumn(),
+    deliverableUntil: createTimestampColumn(),
     removed: boolean().notNull().default(false),
   },
   (table) => [

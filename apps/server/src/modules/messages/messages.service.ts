@@ -28,27 +28,27 @@ export class MessagesService {
     return this.storeMessage(sender, request.id, () => this.prepareMessage(sender, request));
   }
 
-  /** Stores and announces the result of `prepare`, unless `id` is already stored. */
+  /** Stores and announces the result of `prepareContent`, unless `id` is already stored. */
   async storeMessage(
     sender: AuthenticatedUser,
     id: string,
-    prepare: () => Promise<PreparedMessage>,
+    prepareContent: () => Promise<PreparedMessage>,
   ): Promise<Message> {
     await this.rateLimiter.consumeSend(sender);
 
     // A retry is answered before any check: the due date may have passed since the first attempt.
     const storedSenderId = await this.messages.findSenderId(id);
-    if (storedSenderId === sender.id) return this.answerRetry(sender.id, id);
-    if (storedSenderId) throw ApiException.idConflict();
+    if (storedSenderId === sender.id) return this.handleRetry(sender.id, id);
+    if (storedSenderId) throw ApiException.createIdConflict();
 
-    const newMessage = { ...(await prepare()), id, senderId: sender.id };
-    const isInserted = await this.messages.insert(newMessage).catch((error: unknown) => {
+    const newMessage = { ...(await prepareContent()), id, senderId: sender.id };
+    const isInserted = await this.messages.insertMessage(newMessage).catch((error: unknown) => {
       if (isUniqueViolation(error) || isForeignKeyViolation(error)) return false;
       throw error;
     });
     // A concurrent retry stored the message, a file expired, or the sender lost the right to send.
     // Repeating the checks tells which.
-    if (!isInserted) return this.storeMessage(sender, id, prepare);
+    if (!isInserted) return this.storeMessage(sender, id, prepareContent);
 
     await this.publishChange('message.new', newMessage);
     return this.getSentMessage(sender.id, id);
@@ -56,7 +56,7 @@ export class MessagesService {
 
   async getMessage(viewerId: string, messageId: string): Promise<Message> {
     const message = await this.messages.findById(viewerId, messageId);
-    if (!message) throw ApiException.notFound('This message is not available.');
+    if (!message) throw ApiException.createNotFound('This message is not available.');
     return message;
   }
 
@@ -66,7 +66,7 @@ export class MessagesService {
     query: MessagePageQuery,
   ): Promise<MessagePage> {
     if (query.since && query.before) {
-      throw ApiException.invalidFields({ before: 'before cannot be combined with since' });
+      throw ApiException.createInvalidFields({ before: 'before cannot be combined with since' });
     }
     const page = await this.findPage(viewerId, threadId, query);
     // The page's query applies the audience rule, so only an empty page can mean "no access".
@@ -88,7 +88,7 @@ export class MessagesService {
     { id: messageId, classId, threadId }: Pick<Message, 'id' | 'classId' | 'threadId'>,
   ): Promise<void> {
     const recipientIds = await this.messages.findRecipientIds(messageId);
-    await this.realtime.publish(recipientIds, event, { classId, threadId, messageId });
+    await this.realtime.publishEvent(recipientIds, event, { classId, threadId, messageId });
   }
 
   private async findPage(
@@ -105,7 +105,7 @@ export class MessagesService {
     return { items: items.reverse(), hasMore };
   }
 
-  private async answerRetry(senderId: string, messageId: string): Promise<Message> {
+  private async handleRetry(senderId: string, messageId: string): Promise<Message> {
     const message = await this.getSentMessage(senderId, messageId);
     // The first attempt may have ended between its commit and its event.
     await this.publishChange('message.updated', message);
@@ -126,7 +126,7 @@ export class MessagesService {
   ): Promise<PreparedMessage> {
     const { classId, text, attachments = [], homework } = request;
     if (homework && sender.role !== 'teacher') {
-      throw ApiException.forbidden('Only teachers can set homework.');
+      throw ApiException.createForbidden('Only teachers can set homework.');
     }
     const thread = await this.threads.getSendableThread(sender.id, request);
     if (!text && !homework && attachments.length === 0) {

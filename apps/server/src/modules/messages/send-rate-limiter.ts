@@ -55,7 +55,7 @@ export class SendRateLimiter {
   private async reserveBatch(senderId: string, cost: number, maxCount: number): Promise<boolean> {
     const limit = { name: 'send', maxCount, windowSec: WINDOW_SEC };
     try {
-      await this.attempts.consume(limit, senderId, { cost });
+      await this.attempts.consumeAttempt(limit, senderId, { cost });
     } catch (error) {
       if (error instanceof ApiException) return false;
       // Refusing the batch would block the sender after the database has recovered.

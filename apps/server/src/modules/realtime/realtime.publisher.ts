@@ -22,7 +22,7 @@ export class RealtimePublisher {
    * Sends an event to the users' sockets on every instance. Call it after commit: NOTIFY inside a
    * transaction serializes commits. A failure is only logged, because the write has succeeded.
    */
-  async publish<Event extends keyof RealtimeEvents>(
+  async publishEvent<Event extends keyof RealtimeEvents>(
     recipientIds: string[],
     event: Event,
     data: RealtimeEvents[Event],

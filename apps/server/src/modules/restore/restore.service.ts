@@ -30,7 +30,7 @@ export class RestoreService {
     const unreadableFiles: UnreadableFile[] = [];
     const checkFile = (key: string) =>
       this.storage
-        .read(key, { start: 0, end: 0 })
+        .readObject(key, { start: 0, end: 0 })
         .then(buffer)
         .catch((error: Error) => unreadableFiles.push({ key, reason: error.message }));
 

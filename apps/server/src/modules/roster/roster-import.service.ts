@@ -79,7 +79,7 @@ export class RosterImportService {
       throw error;
     }
     for (const { classId, recipientIds } of result.classChanges) {
-      await this.realtime.publish(recipientIds, 'class.updated', { classId });
+      await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
     }
     return result;
   }

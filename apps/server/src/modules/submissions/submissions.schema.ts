@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { homework } from '../homework/homework.schema.js';
 import { messages } from '../messages/messages.schema.js';
 
@@ -19,7 +19,7 @@ export const submissionMessages = pgTable(
       .references(() => homework.messageId),
     /** A copy, because the private thread stays readable after the student loses the homework. */
     homeworkTitle: text().notNull(),
-    submittedAt: timestampColumn().notNull(),
+    submittedAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.homeworkId)],
 );

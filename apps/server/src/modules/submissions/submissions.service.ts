@@ -87,7 +87,7 @@ export class SubmissionsService {
     const source = await this.messages.getMessage(teacherId, submissionId);
     const { classId, threadId, submission, removed } = source;
     if (submission?.id !== submissionId || removed) {
-      throw ApiException.notFound('This work is no longer available.');
+      throw ApiException.createNotFound('This work is no longer available.');
     }
     await this.threads.getWritableThread(teacherId, threadId);
     return {

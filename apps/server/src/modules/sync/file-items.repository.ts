@@ -5,11 +5,11 @@ import { libraryItems } from '../library/library.schema.js';
 
 type FileItem = Pick<typeof libraryItems.$inferSelect, 'id' | 'ownerId' | 'title' | 'fileKey'>;
 
-/** Keeps the rows behind `/handouts` and `/media` in step with their synced records. */
+/** Keeps the rows behind `/handouts` and `/media` consistent with their synced records. */
 @Injectable()
 export class FileItemsRepository {
   /** Resolves to whether the row is new. */
-  async save(transaction: Transaction, item: FileItem): Promise<boolean> {
+  async saveItem(transaction: Transaction, item: FileItem): Promise<boolean> {
     const { id, ownerId, title } = libraryItems;
     await transaction
       .update(libraryItems)
@@ -20,7 +20,7 @@ export class FileItemsRepository {
   }
 
   /** Resolves to whether no item uses the file any more. */
-  async delete(transaction: Transaction, item: Omit<FileItem, 'title'>): Promise<boolean> {
+  async deleteItem(transaction: Transaction, item: Omit<FileItem, 'title'>): Promise<boolean> {
     const usesFile = eq(libraryItems.fileKey, item.fileKey);
     await transaction
       .delete(libraryItems)

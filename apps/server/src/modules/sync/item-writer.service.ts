@@ -74,7 +74,7 @@ export class ItemWriterService {
     const { itemId, stored, next } = transition;
     const { transaction, ownerId } = write;
     const fileKey = next && 'fileKey' in next ? next.fileKey : stored?.fileKey;
-    const file = fileKey ? await this.files.lock(transaction, ownerId, fileKey) : undefined;
+    const file = fileKey ? await this.files.lockFile(transaction, ownerId, fileKey) : undefined;
     if (next && fileKey && !file?.mimeType) return 'file_missing';
     if (file?.kind === 'annotationSnapshot') return 'invalid';
     if (!(await this.reserveBytes(write, transition, file))) return 'quota_exceeded';
@@ -130,10 +130,10 @@ export class ItemWriterService {
   ): Promise<void> {
     const item = { id: itemId, ownerId, fileKey: file.key };
     if (next && !isDeleted(next)) {
-      const isNew = await this.fileItems.save(transaction, { ...item, title: next.title });
-      if (isNew) await this.files.retain(transaction, file.key, file.durationSec);
-    } else if (await this.fileItems.delete(transaction, item)) {
-      await this.files.release(transaction, file.key);
+      const isNew = await this.fileItems.saveItem(transaction, { ...item, title: next.title });
+      if (isNew) await this.files.retainFile(transaction, file.key, file.durationSec);
+    } else if (await this.fileItems.deleteItem(transaction, item)) {
+      await this.files.releaseFile(transaction, file.key);
     }
   }
 }

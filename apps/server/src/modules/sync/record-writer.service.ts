@@ -30,8 +30,10 @@ export class RecordWriterService {
   async applyChanges(write: AccountWrite, itemId: string, changes: ValidChange[]) {
     const item = write.findRecord({ type: 'item', id: itemId });
     const isPurged = item?.data === null;
-    const isWrittenIn = changes.some((change) => isNewAnnotation(change, write.findRecord(change)));
-    const itemOutcome = isWrittenIn ? await this.restoreItem(write, item) : undefined;
+    const hasNewAnnotation = changes.some((change) =>
+      isNewAnnotation(change, write.findRecord(change)),
+    );
+    const itemOutcome = hasNewAnnotation ? await this.restoreItem(write, item) : undefined;
     const isCounted = !isRecordDeleted(item) || itemOutcome === 'accepted';
 
     return changes.map((change): SyncOutcome => {

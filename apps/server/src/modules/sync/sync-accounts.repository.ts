@@ -11,7 +11,7 @@ export class SyncAccountsRepository {
   constructor(private readonly database: Database) {}
 
   /** Creates the row if it is missing, and locks it until the transaction ends. */
-  async lock(transaction: Transaction, ownerId: string): Promise<SyncAccountRow> {
+  async lockAccount(transaction: Transaction, ownerId: string): Promise<SyncAccountRow> {
     const [account] = await transaction
       .insert(syncAccounts)
       .values({ ownerId })
@@ -27,7 +27,10 @@ export class SyncAccountsRepository {
     return (await transaction.$count(sessions, eq(sessions.profileId, ownerId))) > 0;
   }
 
-  async update(transaction: Transaction, { ownerId, ...values }: SyncAccountRow): Promise<void> {
+  async updateAccount(
+    transaction: Transaction,
+    { ownerId, ...values }: SyncAccountRow,
+  ): Promise<void> {
     await transaction.update(syncAccounts).set(values).where(eq(syncAccounts.ownerId, ownerId));
   }
 

@@ -54,7 +54,7 @@ export class SyncRecordsRepository {
     );
   }
 
-  async upsert(transaction: Transaction, rows: SyncRecordRow[]): Promise<void> {
+  async upsertRecords(transaction: Transaction, rows: SyncRecordRow[]): Promise<void> {
     if (rows.length === 0) return;
     await transaction.execute(sql`
       ${buildBulkInsert(syncRecords, rows)}

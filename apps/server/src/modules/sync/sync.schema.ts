@@ -1,6 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
 import type { RecordType, SyncStream } from './record-types.js';
@@ -15,7 +15,7 @@ export const syncAccounts = pgTable('sync_accounts', {
   usedBytes: bigint({ mode: 'number' }).notNull().default(0),
 });
 
-function ownerIdColumn() {
+function createOwnerIdColumn() {
   return uuid()
     .notNull()
     .references(() => syncAccounts.ownerId, { onDelete: 'cascade' });
@@ -25,7 +25,7 @@ function ownerIdColumn() {
 export const syncDevices = pgTable(
   'sync_devices',
   {
-    ownerId: ownerIdColumn(),
+    ownerId: createOwnerIdColumn(),
     deviceId: text().notNull(),
     seenVersion: bigint({ mode: 'number' }).notNull(),
   },
@@ -36,7 +36,7 @@ export const syncDevices = pgTable(
 export const syncRecords = pgTable(
   'sync_records',
   {
-    ownerId: ownerIdColumn(),
+    ownerId: createOwnerIdColumn(),
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     /** The item or attachment that the record belongs to. An item or a collection has its own ID. */
@@ -49,7 +49,7 @@ export const syncRecords = pgTable(
     /** The last writer. For a deleted item, the device that deleted it. */
     deviceId: text().notNull(),
     /** Set while an item is in Recently deleted. */
-    purgeAt: timestampColumn(),
+    purgeAt: createTimestampColumn(),
     /** Keeps the file of a deleted handout or media item until `purgeAt`. */
     fileKey: uuid().references(() => files.key),
   },

@@ -94,20 +94,20 @@ export class SyncService {
   private runWrite<Result>(
     ownerId: string,
     deviceId: string,
-    work: (write: AccountWrite) => Promise<Result>,
+    applyWrite: (write: AccountWrite) => Promise<Result>,
   ): Promise<Result> {
     return this.database.transaction(async (transaction) => {
-      const account = await this.accounts.lock(transaction, ownerId);
+      const account = await this.accounts.lockAccount(transaction, ownerId);
       // A write that waited for the account's deletion has just created the row again.
       if (account.version === 0 && !(await this.accounts.hasSessions(transaction, ownerId))) {
-        throw ApiException.unauthenticated();
+        throw ApiException.createUnauthenticated();
       }
       const usedBytes = await this.files.getUsedBytes(ownerId, transaction);
       const freeBytes = LIMITS.storageQuotaBytes - usedBytes;
       const write = new AccountWrite(transaction, account, deviceId, freeBytes);
-      const result = await work(write);
-      await this.records.upsert(transaction, write.listChangedRecords());
-      await this.accounts.update(transaction, account);
+      const result = await applyWrite(write);
+      await this.records.upsertRecords(transaction, write.listChangedRecords());
+      await this.accounts.updateAccount(transaction, account);
       return result;
     });
   }

@@ -125,7 +125,7 @@ export class ThreadsRepository {
     private readonly database: Database,
   ) {}
 
-  findAll(userId: string): Promise<Thread[]> {
+  findByMember(userId: string): Promise<Thread[]> {
     return selectThreads(this.pool, userId);
   }
 

@@ -8,7 +8,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { classes } from '../classes/classes.schema.js';
 
@@ -39,11 +39,11 @@ export const threads = pgTable(
     /** The group was deleted, or the student of a private thread left the class. */
     archived: boolean().notNull().default(false),
     /** The last timestamp issued in this thread. Advancing it locks the row, which orders writes. */
-    clockAt: timestampColumn().notNull().defaultNow(),
+    clockAt: createTimestampColumn().notNull().defaultNow(),
     /** When a message was last sent, corrected or removed. */
-    updatedAt: timestampColumn().notNull().defaultNow(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
     /** When the database was last restored from a backup. Members see it as a new joinedAt. */
-    restoredAt: timestampColumn(),
+    restoredAt: createTimestampColumn(),
   },
   (table) => [unique('threads_audience').on(table.classId, table.audienceId, table.audienceType)],
 );
@@ -60,11 +60,11 @@ export const threadMembers = pgTable(
     isTeacher: boolean().notNull(),
     /** From each join to the following leave. Unbounded for teachers and in private threads. */
     periods: timestampMultirange().notNull().default('{(,)}'),
-    joinedAt: timestampColumn().notNull(),
+    joinedAt: createTimestampColumn().notNull(),
     /** The read cursor: the sentAt of the newest message read. */
-    readAt: timestampColumn(),
+    readAt: createTimestampColumn(),
     /** When this student last changed their own homework progress. */
-    progressChangedAt: timestampColumn(),
+    progressChangedAt: createTimestampColumn(),
   },
   (table) => [primaryKey({ columns: [table.threadId, table.userId] }), index().on(table.userId)],
 );

@@ -23,7 +23,7 @@ export class ThreadsService {
   ) {}
 
   listThreads(userId: string): Promise<Thread[]> {
-    return this.threads.findAll(userId);
+    return this.threads.findByMember(userId);
   }
 
   async setRepliesEnabled(
@@ -38,7 +38,7 @@ export class ThreadsService {
 
     await this.threads.setRepliesEnabled(threadId, repliesEnabled);
     const memberIds = await this.members.findMemberIds(threadId);
-    await this.realtime.publish(memberIds, 'thread.updated', { classId, threadId });
+    await this.realtime.publishEvent(memberIds, 'thread.updated', { classId, threadId });
     return (await this.listThreads(teacherId)).find((thread) => thread.id === threadId)!;
   }
 
@@ -46,13 +46,13 @@ export class ThreadsService {
     const { classId, teacherId } = await this.getReadableThread(userId, threadId);
     if (await this.threads.advanceReadCursor(userId, threadId, sentAt)) {
       const data = { classId, threadId, userId };
-      await this.realtime.publish([userId, teacherId], 'message.read', data);
+      await this.realtime.publishEvent([userId, teacherId], 'message.read', data);
     }
   }
 
   async getReadableThread(userId: string, threadId: string): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessById(userId, threadId);
-    if (!thread) throw ApiException.notFound(NOT_FOUND_MESSAGE);
+    if (!thread) throw ApiException.createNotFound(NOT_FOUND_MESSAGE);
     return thread;
   }
 
@@ -70,7 +70,7 @@ export class ThreadsService {
 
   async getSendableThread(userId: string, audience: Audience): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessByAudience(userId, audience);
-    if (!thread) throw ApiException.notFound(NOT_FOUND_MESSAGE);
+    if (!thread) throw ApiException.createNotFound(NOT_FOUND_MESSAGE);
     assertNotArchived(thread);
     if (!thread.canSend) {
       throw new ApiException(403, 'replies_disabled', 'Your teacher has turned off replies here.');

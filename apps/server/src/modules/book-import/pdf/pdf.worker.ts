@@ -55,12 +55,12 @@ export async function inspectDocument(): Promise<InspectionResult> {
 }
 
 export async function renderPage(pageIndex: number): Promise<RenderedPage> {
-  return (await getDocument()).withPage(pageIndex, async ({ withBitmap, ...page }) => {
-    const screenImages = await withBitmap(SCREEN_PIXELS, async (bitmap) => ({
+  return (await getDocument()).runWithPage(pageIndex, async ({ runWithBitmap, ...page }) => {
+    const screenImages = await runWithBitmap(SCREEN_PIXELS, async (bitmap) => ({
       thumbnail: await encodeWebp(bitmap, THUMBNAIL_PIXELS, 75),
       image: await encodeWebp(bitmap, SCREEN_PIXELS, 85),
     }));
-    const zoomImage = await withBitmap(ZOOM_PIXELS, (bitmap) =>
+    const zoomImage = await runWithBitmap(ZOOM_PIXELS, (bitmap) =>
       encodeWebp(bitmap, ZOOM_PIXELS, 75),
     );
     return { ...page, ...screenImages, zoomImage };

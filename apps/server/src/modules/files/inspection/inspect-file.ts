@@ -88,6 +88,7 @@ async function inspectSnapshot(content: Readable): Promise<InspectionResult> {
 }
 
 export async function inspectFile(storage: FileStorage, file: FileRow): Promise<InspectionResult> {
-  if (file.kind === 'annotationSnapshot') return inspectSnapshot(await storage.read(file.key));
-  return limitConcurrency(async () => runInspector(await storage.read(file.key), file));
+  if (file.kind === 'annotationSnapshot')
+    return inspectSnapshot(await storage.readObject(file.key));
+  return limitConcurrency(async () => runInspector(await storage.readObject(file.key), file));
 }
