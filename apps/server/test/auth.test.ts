@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { attemptCounters } from '../src/modules/attempts/attempts.schema.js';
 import { profiles, sessions } from '../src/modules/auth/auth.schema.js';
+import { PASSWORD, requestSignIn } from './support/accounts.js';
 import { createUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
-const PASSWORD = 'correct horse';
 
 function signUp(overrides = {}) {
   const email = `${randomUUID()}@example.com`;
@@ -18,7 +18,7 @@ function signUp(overrides = {}) {
 }
 
 function signIn(email: string, password = PASSWORD) {
-  return server.createClient().post('/auth/signin').send({ email, password });
+  return requestSignIn(server, email, { password });
 }
 
 async function failSignIn(email: string, attemptCount: number) {

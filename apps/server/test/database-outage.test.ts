@@ -3,7 +3,7 @@ import { Pool, type PoolClient } from 'pg';
 import { describe, expect, it, vi } from 'vitest';
 import { createUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
-import { WAIT_OPTIONS } from './support/test-socket.js';
+import { WAIT_OPTIONS } from './support/wait-options.js';
 
 const server = useTestServer();
 

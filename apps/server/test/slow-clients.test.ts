@@ -8,7 +8,8 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { createFile, createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
-import { WAIT_OPTIONS } from './support/test-socket.js';
+import { getUsedBytes } from './support/uploads.js';
+import { WAIT_OPTIONS } from './support/wait-options.js';
 
 const MEBIBYTE = 1024 ** 2;
 const TIMEOUT_DIVISOR = 100;
@@ -91,10 +92,7 @@ describe('a slow HTTP client', () => {
     const { max: poolSize } = server.app.get(Pool).options;
     for (let count = 0; count <= poolSize; count++) await startStalledUpload();
 
-    const getUsedBytes = async () =>
-      (await server.createClient(user).get('/library')).body.usedBytes;
-
-    await expect.poll(getUsedBytes, WAIT_OPTIONS).toBe((poolSize + 1) * 10);
+    await expect.poll(() => getUsedBytes(server, user), WAIT_OPTIONS).toBe((poolSize + 1) * 10);
   });
 
   it('is refused beyond the connection limit', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { parseFields } from '../common/errors/input-error.js';
 import { LIMITS } from '../common/limits.js';
-import { parseFields } from '../modules/book-import/book-manifest.js';
 import { runWithBookImportService } from './run-with-book-import-service.js';
 
 const argumentsSchema = z.object({

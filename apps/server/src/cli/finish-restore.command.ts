@@ -1,7 +1,7 @@
 import { loadStorageConfig } from '../config/storage-config.js';
 import { RestoreRepository } from '../modules/restore/restore.repository.js';
 import { RestoreService } from '../modules/restore/restore.service.js';
-import { createStorage } from '../storage/storage.module.js';
+import { createStorage } from '../storage/create-storage.js';
 import { runWithDatabase } from './run-with-database.js';
 
 export async function runFinishRestore(): Promise<void> {

@@ -1,6 +1,7 @@
 import { Presets, SingleBar } from 'cli-progress';
 import { z } from 'zod';
-import { bookDetailsSchema, parseFields } from '../modules/book-import/book-manifest.js';
+import { parseFields } from '../common/errors/input-error.js';
+import { bookDetailsSchema } from '../modules/book-import/book-manifest.js';
 import { readBookSource } from '../modules/book-import/book-source.js';
 import { runWithBookImportService } from './run-with-book-import-service.js';
 

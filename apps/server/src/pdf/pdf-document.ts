@@ -9,7 +9,7 @@ export interface PdfSummary {
   outline: OutlineEntry[];
 }
 
-export interface PdfPage {
+interface PdfPage {
   label: string;
   width: number;
   height: number;

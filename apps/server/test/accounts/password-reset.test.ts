@@ -12,7 +12,7 @@ import { NEW_PASSWORD, requestCodeSignIn, requestSignIn } from '../support/accou
 import { createCliRunner } from '../support/cli.js';
 import { createUser, type TestUser } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/test-socket.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const emailsByRecipient = new Map<string, string>();
 const smtpServer = new SMTPServer({

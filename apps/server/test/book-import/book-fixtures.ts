@@ -1,12 +1,8 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
 import sharp from 'sharp';
-import { onTestFinished } from 'vitest';
+import { createDirectory, type FileContents } from '../support/temporary-directory.js';
 import { createBlankPdf } from '../support/upload-fixtures.js';
-
-export type FileContents = Record<string, string | Uint8Array>;
 
 export const MANIFEST = {
   version: 1,
@@ -16,17 +12,6 @@ export const MANIFEST = {
   language: 'en',
   pdf: 'book.pdf',
 };
-
-/** A temporary directory that is deleted when the current test ends. */
-export async function createDirectory(files: FileContents) {
-  const directory = await mkdtemp(join(tmpdir(), 'deskleaf-book-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  for (const [name, content] of Object.entries(files)) {
-    await mkdir(dirname(join(directory, name)), { recursive: true });
-    await writeFile(join(directory, name), content);
-  }
-  return directory;
-}
 
 /** A valid one-page book, changed by `fields` and `files`. */
 export async function createBookDirectory(fields = {}, files: FileContents = {}) {

@@ -2,10 +2,10 @@ import { symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { readBookSource } from '../../src/modules/book-import/book-source.js';
+import { createDirectory } from '../support/temporary-directory.js';
 import { createBlankPdf, createEncryptedPdf, createSilentWav } from '../support/upload-fixtures.js';
 import {
   createBookDirectory,
-  createDirectory,
   createPng,
   createTextbookPdf,
   MANIFEST,

@@ -5,7 +5,7 @@ import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { readGamePackage } from '../../src/modules/book-import/game/game-package.js';
-import { createDirectory, type FileContents } from './book-fixtures.js';
+import { createDirectory, type FileContents } from '../support/temporary-directory.js';
 
 async function createArchive(files: FileContents) {
   const archive = new JSZip();

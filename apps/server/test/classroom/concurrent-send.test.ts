@@ -5,7 +5,7 @@ import { ThreadMembersRepository } from '../../src/modules/threads/thread-member
 import { threads } from '../../src/modules/threads/threads.schema.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/test-socket.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const server = useTestServer();
 const room = useTestClassroom(server);

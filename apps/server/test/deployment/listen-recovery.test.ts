@@ -7,7 +7,8 @@ import {
 import { useTestClassroom } from '../support/classroom.js';
 import { startTcpRelay } from '../support/tcp-relay.js';
 import { TestServer, useTestServer } from '../support/test-server.js';
-import { openSocket, WAIT_OPTIONS } from '../support/test-socket.js';
+import { openSocket } from '../support/test-socket.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const server = useTestServer();
 const room = useTestClassroom(server);

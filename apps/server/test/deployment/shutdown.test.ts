@@ -6,8 +6,9 @@ import { files } from '../../src/modules/files/files.schema.js';
 import { createUser, type TestUser } from '../support/factories.js';
 import { spawnServer } from '../support/spawn-server.js';
 import { TestServer, useTestServer } from '../support/test-server.js';
-import { openSocket, WAIT_OPTIONS } from '../support/test-socket.js';
+import { openSocket } from '../support/test-socket.js';
 import { TestUpload } from '../support/uploads.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const server = useTestServer();
 let user: TestUser;

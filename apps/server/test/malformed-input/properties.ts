@@ -16,7 +16,7 @@ export const SERVER_ENVIRONMENT = {
   MAIL_FROM: 'deskleaf@school.example',
 };
 
-export interface Values {
+interface Values {
   examples?: unknown[];
   arbitrary: fc.Arbitrary<unknown>;
 }

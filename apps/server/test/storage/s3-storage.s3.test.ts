@@ -2,12 +2,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { CreateMultipartUploadCommand } from '@aws-sdk/client-s3';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
+import { createStorage } from '../../src/storage/create-storage.js';
 import { S3Storage } from '../../src/storage/s3-storage.js';
 import { getObjectPath } from '../../src/storage/storage-paths.js';
-import { createStorage } from '../../src/storage/storage.module.js';
 import { useTestBucket } from '../support/s3.js';
 import { startTcpRelay } from '../support/tcp-relay.js';
-import { WAIT_OPTIONS } from '../support/test-socket.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 import { createFailingStream, describeStorageContract } from './storage-contract.js';
 
 const bucket = useTestBucket();

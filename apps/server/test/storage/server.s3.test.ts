@@ -13,9 +13,9 @@ import { createFile, createUser, type TestUser } from '../support/factories.js';
 import { useTestBucket } from '../support/s3.js';
 import { startTcpRelay } from '../support/tcp-relay.js';
 import { TestServer, useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/test-socket.js';
 import { createBlankPdf, createSilentWav } from '../support/upload-fixtures.js';
 import { TestUpload, uploadFile } from '../support/uploads.js';
+import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const CHUNK_BYTES = LIMITS.uploadChunkBytes;
 const bucket = useTestBucket();

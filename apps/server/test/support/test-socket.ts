@@ -5,8 +5,7 @@ import { WebSocket, type ClientOptions } from 'ws';
 import { RealtimePublisher } from '../../src/modules/realtime/realtime.publisher.js';
 import type { TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
-
-export const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
+import { WAIT_OPTIONS } from './wait-options.js';
 
 /** Opens /ws for the current test. Rejects when the server refuses the upgrade. */
 export async function openSocket(

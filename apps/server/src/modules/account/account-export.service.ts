@@ -3,18 +3,15 @@ import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { LIMITS } from '../../common/limits.js';
 import { FileStorage } from '../../storage/file-storage.js';
-import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import { defineAttemptLimit } from '../attempts/attempt-limit.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
 import { ProfilesRepository } from '../auth/profiles.repository.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { SyncRecordsRepository } from '../sync/sync-records.repository.js';
 import { AccountExportRepository } from './account-export.repository.js';
 import type { ZipEntry } from './write-zip.js';
 
-const EXPORT_LIMIT: AttemptLimit = {
-  name: 'export',
-  maxCount: LIMITS.exportMaxAttempts,
-  windowSec: LIMITS.attemptWindowSec,
-};
+const EXPORT_LIMIT = defineAttemptLimit('export', LIMITS.exportMaxAttempts);
 
 // With the key, this many 4-byte characters stay under the 255 bytes of a file name.
 const FILE_TITLE_MAX_LENGTH = 50;

@@ -1,24 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { ApiException } from '../../common/errors/api-exception.js';
 import type { Transaction } from '../../database/database.js';
+import { type AttemptLimit, createRateLimitedError } from './attempt-limit.js';
 import { AttemptsRepository } from './attempts.repository.js';
-
-export interface AttemptLimit {
-  name: string;
-  maxCount: number;
-  windowSec: number;
-  /** Replaces the default 429 rate_limited. */
-  createError?: () => ApiException;
-}
-
-export function createRateLimitedError(retryAfterSec: number): ApiException {
-  const minuteCount = Math.ceil(retryAfterSec / 60);
-  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
-  return new ApiException(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
-    retryAfterSec,
-  });
-}
 
 function getCounterKey(limit: AttemptLimit, subject: string): string {
   return `${limit.name}:${subject}`;

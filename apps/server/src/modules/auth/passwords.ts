@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import bcrypt from 'bcrypt';
+import { once } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { ApiException } from '../../common/errors/api-exception.js';
 
@@ -27,13 +28,13 @@ export function hashPassword(password: string): Promise<string> {
   return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
 }
 
-let unmatchableHash: Promise<string> | undefined;
+const getUnmatchableHash = once(() => hashPassword(randomUUID()));
 
 /** Takes as long without `passwordHash`, so the duration does not reveal whether an account exists. */
 export async function verifyPassword(
   password: string,
   passwordHash: string | null | undefined,
 ): Promise<boolean> {
-  const hash = passwordHash ?? (await (unmatchableHash ??= hashPassword(randomUUID())));
+  const hash = passwordHash ?? (await getUnmatchableHash());
   return limitConcurrency(() => bcrypt.compare(password, hash));
 }

@@ -1,14 +1,14 @@
 import { createReadStream } from 'node:fs';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
+import { InputError, rejectAsFault } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
 import { probeMedia } from '../files/inspection/probe-media.js';
 import type { ExtraMedia } from '../catalog/dto/catalog-book.dto.js';
 import { checkFileSize } from './book-paths.js';
 import { assertPlayableProfile } from './h264-profile.js';
-import { InputError, rejectAsFault } from './input-error.js';
 
-export const IMAGE_MAX_PIXELS = 2560;
+const IMAGE_MAX_PIXELS = 2560;
 export const COVER_MAX_PIXELS = 960;
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
 const SUPPORTED_FORMATS = 'MP3, M4A (AAC), WAV (PCM), MP4 (H.264 and AAC), JPEG, PNG or WebP';

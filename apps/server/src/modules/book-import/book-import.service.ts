@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isUUID } from 'class-validator';
 import { sumBy } from 'es-toolkit';
+import { InputError } from '../../common/errors/input-error.js';
 import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import type { FileStorage } from '../../storage/file-storage.js';
@@ -9,11 +10,10 @@ import { convertImage, COVER_MAX_PIXELS, createWebpAsset } from './book-assets.j
 import { BookFileWriter } from './book-file-writer.js';
 import type { BookImportRepository, BookRows } from './book-import.repository.js';
 import type { BookSource, SourceExtra } from './book-source.js';
-import { InputError } from './input-error.js';
 import { renderPages } from './pdf/pdf-workers.js';
 import type { RenderedPage } from './pdf/pdf.worker.js';
 
-export interface ImportOptions {
+interface ImportOptions {
   signal: AbortSignal;
   onPageStored: () => void;
 }

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { isLocale } from 'class-validator';
 import { z } from 'zod';
+import { parseFields, rejectAsFault } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
 import { checkFileSize, resolveExistingPath } from './book-paths.js';
-import { InputError, rejectAsFault } from './input-error.js';
 
 const TITLE_MAX_LENGTH = 200;
 const CAPTION_MAX_LENGTH = 1000;
@@ -69,19 +69,7 @@ const manifestSchema = bookDetailsSchema.extend({
 
 export type BookDetails = z.infer<typeof bookDetailsSchema>;
 export type ManifestExtra = z.infer<typeof extraSchema>;
-export type BookManifest = z.infer<typeof manifestSchema>;
-
-export function parseFields<T>(schema: z.ZodType<T>, input: unknown, fieldPrefix = ''): T {
-  const result = schema.safeParse(input, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
-  if (result.success) return result.data;
-  throw new InputError(
-    result.error.issues.map(({ path, message }) =>
-      path.length > 0 ? `${fieldPrefix}${z.core.toDotPath(path)}: ${message}` : message,
-    ),
-  );
-}
+type BookManifest = z.infer<typeof manifestSchema>;
 
 export async function readManifest(manifestPath: string): Promise<BookManifest> {
   await checkFileSize(await resolveExistingPath(manifestPath), LIMITS.bookManifestMaxBytes);

@@ -1,6 +1,6 @@
 import { realpath, stat } from 'node:fs/promises';
 import { isAbsolute, relative, resolve, sep, win32 } from 'node:path';
-import { assertWithinLimit, InputError, locateFaults } from './input-error.js';
+import { assertWithinLimit, InputError, locateFaults } from '../../common/errors/input-error.js';
 
 export async function resolveExistingPath(path: string): Promise<string> {
   return realpath(path).catch(({ code }: NodeJS.ErrnoException) => {

@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { dirname, extname, join, parse } from 'node:path';
+import { collectFaults, InputError, locateFaults } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
 import {
   type BookAsset,
@@ -16,7 +17,6 @@ import {
 } from './book-manifest.js';
 import { checkFileSize, readBookPath, resolveExistingPath } from './book-paths.js';
 import { readGamePackage } from './game/game-package.js';
-import { collectFaults, InputError, locateFaults } from './input-error.js';
 import type { PdfSummary } from '../../pdf/pdf-document.js';
 import { inspectPdf } from './pdf/pdf-workers.js';
 

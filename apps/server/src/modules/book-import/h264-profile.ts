@@ -1,5 +1,5 @@
 import { type FileHandle, open } from 'node:fs/promises';
-import { InputError } from './input-error.js';
+import { InputError } from '../../common/errors/input-error.js';
 
 /** Baseline, Main and High. Phones do not decode the 10-bit, 4:2:2 and 4:4:4 profiles. */
 const PLAYABLE_PROFILE_IDS = [66, 77, 100];

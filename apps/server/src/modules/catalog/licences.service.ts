@@ -2,15 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
-import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import { defineAttemptLimit } from '../attempts/attempt-limit.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
 import { type BookLicence, toBookLicence } from './dto/book-licence.dto.js';
 import { LicencesRepository } from './licences.repository.js';
 
-const REDEEM_LIMIT: AttemptLimit = {
-  name: 'redeem',
-  maxCount: LIMITS.redeemMaxAttempts,
-  windowSec: LIMITS.attemptWindowSec,
-};
+const REDEEM_LIMIT = defineAttemptLimit('redeem', LIMITS.redeemMaxAttempts);
 
 @Injectable()
 export class LicencesService {

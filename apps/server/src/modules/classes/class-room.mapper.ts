@@ -3,7 +3,7 @@ import type { ClassRow } from './classes.schema.js';
 import type { ClassRoom } from './dto/class-room.dto.js';
 import type { RosterRow } from './memberships.repository.js';
 
-export interface ClassDetails extends Omit<ClassRow, 'rosterKey'> {
+interface ClassDetails extends Omit<ClassRow, 'rosterKey'> {
   teacherName: string;
   roster: RosterRow[];
   groups: Group[];

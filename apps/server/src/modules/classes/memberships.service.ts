@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
-import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import { defineAttemptLimit } from '../attempts/attempt-limit.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
 import { MessagesRepository } from '../messages/messages.repository.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
@@ -11,11 +12,7 @@ import { ClassesRepository } from './classes.repository.js';
 import type { ClassRow } from './classes.schema.js';
 import { MembershipsRepository } from './memberships.repository.js';
 
-const JOIN_LIMIT: AttemptLimit = {
-  name: 'join-class',
-  maxCount: LIMITS.joinMaxAttempts,
-  windowSec: LIMITS.attemptWindowSec,
-};
+const JOIN_LIMIT = defineAttemptLimit('join-class', LIMITS.joinMaxAttempts);
 
 @Injectable()
 export class MembershipsService {

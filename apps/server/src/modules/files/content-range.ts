@@ -7,7 +7,7 @@ export interface Chunk {
   length: number;
 }
 
-export interface UploadRange {
+interface UploadRange {
   totalBytes: number;
   /** Null when the request only asks for the upload's state. */
   chunk: Chunk | null;

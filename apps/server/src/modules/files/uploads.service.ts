@@ -4,7 +4,8 @@ import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
 import { FileStorage } from '../../storage/file-storage.js';
-import { type AttemptLimit, AttemptsService } from '../attempts/attempts.service.js';
+import type { AttemptLimit } from '../attempts/attempt-limit.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
 import { assertChunkLength, type Chunk } from './content-range.js';
 import { toUploadProgress, type UploadProgress } from './dto/upload.dto.js';
 import {
@@ -16,7 +17,7 @@ import { FilesRepository } from './files.repository.js';
 import type { FileRow, UploadKind } from './files.schema.js';
 import { QuotaService } from './quota.service.js';
 
-export interface Upload {
+interface Upload {
   ownerId: string;
   key: string;
   kind: UploadKind;

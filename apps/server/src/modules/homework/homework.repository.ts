@@ -13,7 +13,7 @@ import { threadMembers } from '../threads/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
 import { homework, type HomeworkContent, homeworkProgress } from './homework.schema.js';
 
-export interface HomeworkCorrection extends Partial<HomeworkContent> {
+interface HomeworkCorrection extends Partial<HomeworkContent> {
   text?: string;
   deliverableUntil?: Date;
 }

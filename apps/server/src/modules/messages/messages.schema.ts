@@ -12,6 +12,7 @@ import {
 import { createTimestampColumn } from '../../database/columns.js';
 import { profiles } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
+import type { Paper } from '../sync/record-types.js';
 import { threads } from '../threads/threads.schema.js';
 
 export const MESSAGE_KINDS = ['message', 'studentLeft', 'submission', 'return'] as const;
@@ -19,9 +20,6 @@ export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 export const ATTACHMENT_TYPES = ['notebook', 'handout', 'audio', 'video', 'book'] as const;
 export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
-
-export const PAPERS = ['ruled', 'squared'] as const;
-export type Paper = (typeof PAPERS)[number];
 
 export const messageKindEnum = pgEnum('message_kind', MESSAGE_KINDS);
 export const attachmentTypeEnum = pgEnum('attachment_type', ATTACHMENT_TYPES);

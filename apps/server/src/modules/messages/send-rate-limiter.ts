@@ -3,7 +3,8 @@ import { Interval } from '@nestjs/schedule';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
-import { AttemptsService, createRateLimitedError } from '../attempts/attempts.service.js';
+import { createRateLimitedError } from '../attempts/attempt-limit.js';
+import { AttemptsService } from '../attempts/attempts.service.js';
 
 const WINDOW_SEC = 60;
 const BATCH_COUNT_PER_WINDOW = 60;

@@ -5,7 +5,7 @@ import type { RestoreRepository } from './restore.repository.js';
 
 const MAX_PARALLEL_READS = 32;
 
-export interface UnreadableFile {
+interface UnreadableFile {
   key: string;
   reason: string;
 }

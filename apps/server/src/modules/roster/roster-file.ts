@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { mapValues } from 'es-toolkit';
+import { assertWithinLimit, InputError } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
-import { assertWithinLimit, InputError } from '../book-import/input-error.js';
 import { assertNoFaults, type RosterField, type RosterRow, rosterRowSchema } from './roster-row.js';
 
 const DELIMITERS = [',', ';', '\t'];

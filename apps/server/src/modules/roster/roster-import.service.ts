@@ -1,5 +1,5 @@
 import { TransactionRollbackError } from 'drizzle-orm';
-import { zip } from 'es-toolkit';
+import { difference, zip } from 'es-toolkit';
 import { LIMITS } from '../../common/limits.js';
 import type { Database, Transaction } from '../../database/database.js';
 import type { ProfileRow } from '../auth/auth.schema.js';
@@ -157,7 +157,10 @@ export class RosterImportService {
     const { id: classId, teacherId } = classRow;
     const studentIds = [...studentEmails].map((email) => run.profilesByEmail.get(email)!.id);
     const memberships = await repository.findMemberships(classId);
-    const newIds = studentIds.filter((id) => !memberships.some((row) => row.studentId === id));
+    const newIds = difference(
+      studentIds,
+      memberships.map((row) => row.studentId),
+    );
     const studentCount =
       newIds.length + memberships.filter((row) => row.status === 'active').length;
 

@@ -16,7 +16,7 @@ export interface PlannedClass {
 }
 
 /** People by email, and classes by teacher, name and school year. */
-export interface RosterPlan {
+interface RosterPlan {
   people: Map<string, PlannedPerson>;
   classes: Map<string, PlannedClass>;
 }

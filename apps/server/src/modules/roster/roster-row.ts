@@ -1,7 +1,7 @@
 import { isEmail } from 'class-validator';
 import { z } from 'zod';
+import { InputError } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
-import { InputError } from '../book-import/input-error.js';
 
 const REPORTED_FAULT_COUNT = 50;
 

@@ -6,7 +6,7 @@ import type { FileRow } from '../files/files.schema.js';
 import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { FileItemsRepository } from './file-items.repository.js';
-import { ALL_FIELDS, isDeleted, mergeItem } from './merge-item.js';
+import { ALL_FIELDS, isDeleted, isRecordDeleted, mergeItem } from './merge-item.js';
 import { type ItemData, parseItemData, type ValidChange } from './record-types.js';
 import { SyncRecordsRepository } from './sync-records.repository.js';
 import type { SyncRecordRow } from './sync.schema.js';
@@ -16,10 +16,6 @@ interface ItemTransition {
   itemId: string;
   stored: SyncRecordRow | undefined;
   next: ItemData | null;
-}
-
-export function isRecordDeleted(record: SyncRecordRow | undefined): boolean {
-  return record !== undefined && isDeleted(parseItemData(record.data));
 }
 
 function getPurgeTime(item: ItemData | null): Date | null {

@@ -1,4 +1,5 @@
-import type { ItemData } from './record-types.js';
+import { type ItemData, parseItemData } from './record-types.js';
+import type { SyncRecordRow } from './sync.schema.js';
 
 /** The field name with which a device sends a whole item again. */
 export const ALL_FIELDS = '*';
@@ -6,6 +7,10 @@ export const ALL_FIELDS = '*';
 /** Whether the item is in Recently deleted or purged. A hidden book is neither. */
 export function isDeleted(item: ItemData | null): boolean {
   return item === null || (item.type !== 'book' && item.deletedAt !== null);
+}
+
+export function isRecordDeleted(record: SyncRecordRow | undefined): boolean {
+  return record !== undefined && isDeleted(parseItemData(record.data));
 }
 
 /** Takes the changed fields from `incoming`. A resent item can restore, but never delete. */

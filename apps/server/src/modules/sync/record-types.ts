@@ -6,6 +6,8 @@ export const SYNC_STREAMS = ['library', 'annotations'] as const;
 export type SyncStream = (typeof SYNC_STREAMS)[number];
 
 export const PAPERS = ['ruled', 'squared'] as const;
+export type Paper = (typeof PAPERS)[number];
+
 export const COLLECTION_TABS = ['books', 'notebooks', 'handouts'] as const;
 
 /** The data of an erased annotation. Unlike null, it is final. */

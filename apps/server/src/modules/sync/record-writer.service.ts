@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
-import { isRecordDeleted, ItemWriterService } from './item-writer.service.js';
+import { ItemWriterService } from './item-writer.service.js';
+import { isRecordDeleted } from './merge-item.js';
 import { ERASED_DATA, parseItemData, type ValidChange } from './record-types.js';
 import type { SyncRecordRow } from './sync.schema.js';
 

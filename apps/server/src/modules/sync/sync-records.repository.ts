@@ -8,7 +8,7 @@ import { ERASED_DATA, SYNC_STREAMS, type SyncStream } from './record-types.js';
 import { type SyncRecordRow, syncRecords } from './sync.schema.js';
 
 /** The versions above `cursor`, up to and including `version`. */
-export interface VersionRange {
+interface VersionRange {
   ownerId: string;
   cursor: number;
   version: number;

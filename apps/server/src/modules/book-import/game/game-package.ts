@@ -3,10 +3,14 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, posix, relative, sep, win32 } from 'node:path';
 import { Readable } from 'node:stream';
 import JSZip from 'jszip';
+import {
+  assertWithinLimit,
+  InputError,
+  rejectAsFault,
+} from '../../../common/errors/input-error.js';
 import { LIMITS } from '../../../common/limits.js';
 import type { BookAsset } from '../book-assets.js';
 import { checkFileSize } from '../book-paths.js';
-import { assertWithinLimit, InputError, rejectAsFault } from '../input-error.js';
 import { findGameFaults } from './game-document.js';
 import type { GameFiles } from './game-references.js';
 

@@ -1,8 +1,12 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+import {
+  assertWithinLimit,
+  InputError,
+  rejectAsFault,
+} from '../../../common/errors/input-error.js';
 import { LIMITS } from '../../../common/limits.js';
-import { assertWithinLimit, InputError, rejectAsFault } from '../input-error.js';
 import type { PdfSummary } from '../../../pdf/pdf-document.js';
 import type { InspectionResult, RenderedPage } from './pdf.worker.js';
 

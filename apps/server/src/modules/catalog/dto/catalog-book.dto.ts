@@ -92,7 +92,7 @@ export class ExtraMedia {
   caption!: string | null;
 }
 
-export class Extra {
+class Extra {
   @ApiProperty({ format: 'uuid' })
   id!: string;
 

@@ -1,7 +1,7 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Group } from '../../groups/dto/group.dto.js';
 
-export class ClassStudent {
+class ClassStudent {
   @ApiProperty({ format: 'uuid' })
   id!: string;
 

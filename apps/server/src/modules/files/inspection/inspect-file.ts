@@ -2,6 +2,7 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { isJSON } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../../common/limits.js';
 import type { FileStorage } from '../../../storage/file-storage.js';
@@ -76,12 +77,7 @@ export function runInspector(
 }
 
 async function inspectSnapshot(content: Readable): Promise<InspectionResult> {
-  const json = await text(content);
-  try {
-    JSON.parse(json);
-  } catch {
-    return { refusal: 'unreadable' };
-  }
+  if (!isJSON(await text(content))) return { refusal: 'unreadable' };
   return {
     metadata: { mimeType: 'application/json', extension: 'json', pages: null, durationSec: null },
   };

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import { fileTypeStream } from 'file-type';
 import { parseStream } from 'music-metadata';
 
-export interface MediaProbe {
+interface MediaProbe {
   mimeType: string;
   extension: string;
   hasAudio: boolean;

@@ -1,7 +1,7 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { BookLicence } from '../../catalog/dto/book-licence.dto.js';
 import { PageSize } from '../../files/dto/page-size.dto.js';
-import { COLLECTION_TABS, PAPERS } from '../../sync/record-types.js';
+import { COLLECTION_TABS, type Paper, PAPERS } from '../../sync/record-types.js';
 import type { ItemWithFile } from '../library-items.repository.js';
 
 export const MEDIA_KINDS = ['audio', 'video'] as const;
@@ -74,7 +74,7 @@ export class Notebook {
   title!: string;
 
   @ApiProperty({ enum: PAPERS })
-  paper!: (typeof PAPERS)[number];
+  paper!: Paper;
 
   @ApiProperty({ type: 'integer' })
   pageCount!: number;

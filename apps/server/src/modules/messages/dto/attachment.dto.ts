@@ -1,6 +1,7 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { PageSize } from '../../files/dto/page-size.dto.js';
-import { ATTACHMENT_TYPES, type AttachmentType, type Paper, PAPERS } from '../messages.schema.js';
+import { type Paper, PAPERS } from '../../sync/record-types.js';
+import { ATTACHMENT_TYPES, type AttachmentType } from '../messages.schema.js';
 
 export class Attachment {
   @ApiProperty({ format: 'uuid' })

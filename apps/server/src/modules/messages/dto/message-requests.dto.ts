@@ -11,8 +11,9 @@ import {
 } from '../../../common/validation/field.decorators.js';
 import { InstantField } from '../../../common/validation/time-field.decorators.js';
 import { HomeworkRequest } from '../../homework/dto/homework-requests.dto.js';
+import { type Paper, PAPERS } from '../../sync/record-types.js';
 import { AUDIENCE_TYPES, type AudienceType } from '../../threads/threads.schema.js';
-import { ATTACHMENT_TYPES, type AttachmentType, type Paper, PAPERS } from '../messages.schema.js';
+import { ATTACHMENT_TYPES, type AttachmentType } from '../messages.schema.js';
 
 export class AttachmentRequest {
   @EnumField(ATTACHMENT_TYPES, { enumName: 'AttachmentType' })

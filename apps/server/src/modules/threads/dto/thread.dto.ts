@@ -2,7 +2,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import { MESSAGE_KINDS, type MessageKind } from '../../messages/messages.schema.js';
 import { AUDIENCE_TYPES, type AudienceType } from '../threads.schema.js';
 
-export class MessagePreview {
+class MessagePreview {
   @ApiProperty({ format: 'uuid' })
   id!: string;
 
@@ -31,7 +31,7 @@ export class MessagePreview {
   attachmentTitle!: string | null;
 }
 
-export class ReadCursor {
+class ReadCursor {
   @ApiProperty({ format: 'uuid' })
   studentId!: string;
 

@@ -1,4 +1,6 @@
-/** Faults in a publisher's input. The message has one line per fault. */
+import { z } from 'zod';
+
+/** Faults in the arguments or files of a CLI command. The message has one line per fault. */
 export class InputError extends Error {
   constructor(readonly faults: string[]) {
     super(faults.join('\n'));
@@ -36,4 +38,16 @@ export function rejectAsFault(description: string): (error: Error) => never {
   return (error) => {
     throw new InputError([`${description} (${error.message.replace(/\s+/g, ' ').trim()})`]);
   };
+}
+
+export function parseFields<T>(schema: z.ZodType<T>, input: unknown, fieldPrefix = ''): T {
+  const result = schema.safeParse(input, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  throw new InputError(
+    result.error.issues.map(({ path, message }) =>
+      path.length > 0 ? `${fieldPrefix}${z.core.toDotPath(path)}: ${message}` : message,
+    ),
+  );
 }

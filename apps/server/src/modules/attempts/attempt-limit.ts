@@ -1,0 +1,22 @@
+import { ApiException } from '../../common/errors/api-exception.js';
+import { LIMITS } from '../../common/limits.js';
+
+export interface AttemptLimit {
+  name: string;
+  maxCount: number;
+  windowSec: number;
+  /** Replaces the default 429 rate_limited. */
+  createError?: () => ApiException;
+}
+
+export function defineAttemptLimit(name: string, maxCount: number): AttemptLimit {
+  return { name, maxCount, windowSec: LIMITS.attemptWindowSec };
+}
+
+export function createRateLimitedError(retryAfterSec: number): ApiException {
+  const minuteCount = Math.ceil(retryAfterSec / 60);
+  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+  return new ApiException(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
+    retryAfterSec,
+  });
+}

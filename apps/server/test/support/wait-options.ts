@@ -1,0 +1,1 @@
+export const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
