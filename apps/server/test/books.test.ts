@@ -47,11 +47,21 @@ beforeAll(async () => {
 });
 
 describe('GET /books/:id', () => {
-  it('returns the pages in order, the outline and the extras', async () => {
+  it('returns the pages in order', async () => {
     const { body } = await server.createClient(owner).get(`/books/${catalogBookId}`);
 
     expect(body.pages).toEqual(pages);
+  });
+
+  it('returns the outline', async () => {
+    const { body } = await server.createClient(owner).get(`/books/${catalogBookId}`);
+
     expect(body.outline).toEqual([{ title: 'Chapter 1', pageIndex: 1, depth: 0 }]);
+  });
+
+  it('returns the extras with their media keys', async () => {
+    const { body } = await server.createClient(owner).get(`/books/${catalogBookId}`);
+
     expect(body.extras).toEqual([{ ...extra, mediaKeys: [track.key] }]);
   });
 

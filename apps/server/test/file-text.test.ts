@@ -40,13 +40,21 @@ it("returns a handout's language and page texts, empty for a page without text",
   });
 });
 
-it('omits a page above the size limit and a malformed language tag', async () => {
+it('omits a page above the size limit', async () => {
   const oversizedText = `${'word '.repeat(100)}\n`.repeat(140);
-  const fileKey = await createHandout([oversizedText, 'Short'], 'not a tag');
+  const fileKey = await createHandout([oversizedText, 'Short']);
 
   const { body } = await requestText(room.teacher, fileKey).expect(200);
 
-  expect(body).toEqual({ language: null, pages: [{ index: 1, text: 'Short' }] });
+  expect(body.pages).toEqual([{ index: 1, text: 'Short' }]);
+});
+
+it('omits a malformed language tag', async () => {
+  const fileKey = await createHandout(['Short'], 'not a tag');
+
+  const { body } = await requestText(room.teacher, fileKey).expect(200);
+
+  expect(body.language).toBeNull();
 });
 
 it('returns the text only to users who can read the file', async () => {

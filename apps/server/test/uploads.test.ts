@@ -28,6 +28,14 @@ function listParts(upload: TestUpload) {
   return readdir(join(server.storageDirectory, 'parts', upload.key)).catch(() => []);
 }
 
+/** Aborts a chunk in transit, and waits until the server has deleted its temporary file. */
+async function abortChunk(upload: TestUpload) {
+  const request = await upload.sendPartialChunk(0, 500);
+  await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
+  await request.abortRequest();
+  await vi.waitUntil(async () => (await listParts(upload)).length === 0, 10_000);
+}
+
 describe('PUT /files/:key', () => {
   it('reports the received bytes after each chunk', async () => {
     const upload = createUpload(CHUNK_BYTES + 10);
@@ -76,16 +84,21 @@ describe('PUT /files/:key', () => {
     expect(await upload.downloadContent()).toEqual(upload.content);
   });
 
-  it('removes the partial chunk of an aborted request and logs no error', async () => {
+  it('discards the partial chunk of an aborted request', async () => {
     const upload = createUpload(1000);
-    const request = await upload.sendPartialChunk(0, 500);
-    await vi.waitUntil(async () => (await listParts(upload)).length > 0, 10_000);
+
+    await abortChunk(upload);
+
+    expect((await upload.queryProgress()).body.receivedBytes).toBe(0);
+  });
+
+  it('logs no error for an aborted request', async () => {
+    const upload = createUpload(1000);
     server.logLines.length = 0;
 
-    await request.abortRequest();
+    await abortChunk(upload);
+    await upload.queryProgress();
 
-    await vi.waitUntil(async () => (await listParts(upload)).length === 0, 10_000);
-    expect((await upload.queryProgress()).body.receivedBytes).toBe(0);
     expect(server.logLines.join('')).not.toContain('"level":50');
   });
 

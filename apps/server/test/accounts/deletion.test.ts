@@ -49,10 +49,15 @@ it('deletes nothing after a wrong password', async () => {
   await server.createClient(room.member).get('/auth/me').expect(200);
 });
 
-it('revokes the sessions and the password', async () => {
+it('revokes the sessions', async () => {
   await deleteAccount(room.member);
 
   await server.createClient(room.member).get('/auth/me').expect(401);
+});
+
+it('revokes the password', async () => {
+  await deleteAccount(room.member);
+
   await requestSignIn(server, room.member.email).expect(401);
 });
 
@@ -206,13 +211,20 @@ describe('a teacher', () => {
     expect(await findTablesContaining('Misdirected')).toEqual([]);
   });
 
-  it('has focus notes and withdrawn messages erased', async () => {
+  it('has focus notes erased', async () => {
     await room.requestGroupUpdate({ focusNote: 'Confidential' }).expect(200);
-    await room.removeMessage(await room.sendMessage(room.teacher, { text: 'Confidential' }));
 
     await deleteAccount(room.teacher);
 
     expect(await findTablesContaining('Confidential')).toEqual([]);
+  });
+
+  it('has withdrawn messages erased', async () => {
+    await room.removeMessage(await room.sendMessage(room.teacher, { text: 'Retracted' }));
+
+    await deleteAccount(room.teacher);
+
+    expect(await findTablesContaining('Retracted')).toEqual([]);
   });
 });
 

@@ -25,25 +25,38 @@ async function readExport(user: TestUser): Promise<Record<string, string>> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-it('contains the profile, classes, sent messages and homework progress', async () => {
+async function readExportedJson(user: TestUser, path: string) {
+  return JSON.parse((await readExport(user))[path]!);
+}
+
+it('contains the profile', async () => {
+  expect(await readExportedJson(room.member, 'profile.json')).toMatchObject({
+    email: room.member.email,
+  });
+});
+
+it('contains the classes', async () => {
+  expect(await readExportedJson(room.member, 'classes.json')).toMatchObject([{ name: 'Science' }]);
+});
+
+it('contains the sent messages', async () => {
   const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
   await room.sendMessage(room.member, {
     text: 'My answer',
     attachments: [buildAttachment({ fileKey })],
   });
+
+  const messages = await readExportedJson(room.member, 'messages.json');
+
+  expect(messages).toMatchObject([{ text: 'My answer', attachments: [{ fileKey }] }]);
+});
+
+it('contains the homework progress', async () => {
   await room.requestProgress(room.member, await room.sendHomework());
 
-  const entries = await readExport(room.member);
+  const progress = await readExportedJson(room.member, 'homework-progress.json');
 
-  const readJson = (path: string) => JSON.parse(entries[path]!);
-  expect(readJson('profile.json')).toMatchObject({ email: room.member.email });
-  expect(readJson('classes.json')).toMatchObject([{ name: 'Science' }]);
-  expect(readJson('messages.json')).toMatchObject([
-    { text: 'My answer', attachments: [{ fileKey }] },
-  ]);
-  expect(readJson('homework-progress.json')).toMatchObject([
-    { title: 'The water cycle', done: true },
-  ]);
+  expect(progress).toMatchObject([{ title: 'The water cycle', done: true }]);
 });
 
 it('contains handed-in homework', async () => {
@@ -52,18 +65,18 @@ it('contains handed-in homework', async () => {
     attachments: [buildAttachment({ fileKey })],
   });
 
-  const entries = await readExport(room.member);
+  const messages = await readExportedJson(room.member, 'messages.json');
 
-  expect(JSON.parse(entries['messages.json']!)).toMatchObject([{ attachments: [{ fileKey }] }]);
+  expect(messages).toMatchObject([{ attachments: [{ fileKey }] }]);
 });
 
 it('contains the synced library of its owner only', async () => {
   await pushCollection(server, room.member, 'Mine');
   await pushCollection(server, room.classmate, 'Theirs');
 
-  const entries = await readExport(room.member);
+  const record = await readExportedJson(room.member, 'library.jsonl');
 
-  expect(JSON.parse(entries['library.jsonl']!)).toMatchObject({
+  expect(record).toMatchObject({
     type: 'collection',
     data: { name: 'Mine' },
   });

@@ -28,6 +28,10 @@ async function importAndRedeem(...importArguments: string[]) {
   return { client, book: (await client.get(`/books/${bookId}`).expect(200)).body };
 }
 
+async function importTextbook() {
+  return importAndRedeem(await createBookDirectory({}, { 'book.pdf': await createTextbookPdf() }));
+}
+
 async function countStoredItems() {
   const paths = await readdir(server.storageDirectory, { recursive: true });
   return {
@@ -47,24 +51,23 @@ describe('import-book', () => {
     });
   });
 
-  it('stores the page labels and the outline', async () => {
-    const { book } = await importAndRedeem(
-      await createBookDirectory({}, { 'book.pdf': await createTextbookPdf() }),
-    );
+  it('stores the page labels', async () => {
+    const { book } = await importTextbook();
 
-    expect(book).toMatchObject({
-      pages: [{ label: 'i' }, { label: '1' }],
-      outline: [
-        { title: 'Water', pageIndex: 1, depth: 0 },
-        { title: 'Évaporation', pageIndex: 1, depth: 1 },
-      ],
-    });
+    expect(book.pages).toMatchObject([{ label: 'i' }, { label: '1' }]);
+  });
+
+  it('stores the outline', async () => {
+    const { book } = await importTextbook();
+
+    expect(book.outline).toEqual([
+      { title: 'Water', pageIndex: 1, depth: 0 },
+      { title: 'Évaporation', pageIndex: 1, depth: 1 },
+    ]);
   });
 
   it('stores the text of a page column by column', async () => {
-    const { book } = await importAndRedeem(
-      await createBookDirectory({}, { 'book.pdf': await createTextbookPdf() }),
-    );
+    const { book } = await importTextbook();
 
     const pages = await server.database
       .select()

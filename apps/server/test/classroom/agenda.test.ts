@@ -73,8 +73,13 @@ it('omits homework that was sent in the range but is due after it', async () => 
   expect(await listEntries(room.member)).toEqual([]);
 });
 
-it('omits withdrawn homework and leave notices', async () => {
+it('omits withdrawn homework', async () => {
   await room.removeMessage(await room.sendHomework());
+
+  expect(await listEntries(room.teacher)).toEqual([]);
+});
+
+it('omits leave notices', async () => {
   await room.endMembership(room.member, room.member);
 
   expect(await listEntries(room.teacher)).toEqual([]);

@@ -121,9 +121,14 @@ describe('leaving and removal', () => {
     });
   });
 
-  it('refuses a removed student until the teacher allows them back', async () => {
+  it("refuses a removed student's join", async () => {
     await room.endMembership(room.teacher, room.member);
+
     expect((await room.requestJoin(room.member)).body.code).toBe('removed_from_class');
+  });
+
+  it('admits a removed student whom the teacher has allowed to rejoin', async () => {
+    await room.endMembership(room.teacher, room.member);
 
     const path = `/classes/${room.id}/removed-students/${room.member.id}`;
     await server.createClient(room.teacher).delete(path).expect(204);
@@ -150,10 +155,15 @@ describe('archiving', () => {
     expect((await room.requestSend(room.teacher)).body.code).toBe('thread_archived');
   });
 
-  it('refuses changes to the class and its groups', async () => {
+  it('refuses changes to the class', async () => {
     await room.requestUpdate({ archived: true }).expect(200);
 
     expect((await room.requestUpdate({ name: 'Biology' })).body.code).toBe('class_archived');
+  });
+
+  it('refuses changes to its groups', async () => {
+    await room.requestUpdate({ archived: true }).expect(200);
+
     expect((await room.requestGroupUpdate({ name: 'Stars' })).body.code).toBe('class_archived');
   });
 

@@ -18,7 +18,7 @@ async function listAwaitingIds() {
 }
 
 describe('submitHomework', () => {
-  it('stores the work in the private thread and marks the homework done', async () => {
+  it('stores the work in the private thread', async () => {
     const homework = await room.sendHomework();
 
     const submission = await room.submitHomework(room.member, homework);
@@ -28,9 +28,15 @@ describe('submitHomework', () => {
       ...room.getPrivateAudience(room.member),
       submission: { id: submission.id, homeworkId: homework.id, homeworkTitle: 'The water cycle' },
     });
-    expect((await room.getMessage(room.teacher, homework)).homework?.doneBy).toEqual([
-      room.member.id,
-    ]);
+  });
+
+  it('marks the homework done', async () => {
+    const homework = await room.sendHomework();
+
+    await room.submitHomework(room.member, homework);
+
+    const message = await room.getMessage(room.teacher, homework);
+    expect(message.homework?.doneBy).toEqual([room.member.id]);
   });
 
   it('returns the stored submission for a retry after a withdrawal', async () => {

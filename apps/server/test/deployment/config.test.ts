@@ -49,10 +49,16 @@ describe('loadConfig with S3 storage', () => {
     S3_SECRET_ACCESS_KEY: 'secret',
   };
 
-  it('ignores an empty STORAGE_DIRECTORY and spaces around a value', () => {
-    const config = loadConfig({ ...S3_VARIABLES, STORAGE_DIRECTORY: '', S3_BUCKET: ' files ' });
+  it('ignores an empty STORAGE_DIRECTORY', () => {
+    const config = loadConfig({ ...S3_VARIABLES, STORAGE_DIRECTORY: '' });
 
     expect(config.storage).toMatchObject({ s3: { bucket: 'files', region: 'us-east-1' } });
+  });
+
+  it('ignores spaces around a value', () => {
+    const config = loadConfig({ ...S3_VARIABLES, S3_BUCKET: ' files ' });
+
+    expect(config.storage).toMatchObject({ s3: { bucket: 'files' } });
   });
 
   it.each([

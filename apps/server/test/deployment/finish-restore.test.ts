@@ -33,13 +33,20 @@ it("moves a thread's joinedAt, so that devices fetch the thread again", async ()
   expect((await room.getThread(room.member)).joinedAt > joinedAt).toBe(true);
 });
 
-it('keeps the history and the read receipts', async () => {
-  await room.markRead(room.member, await room.sendMessage(room.teacher, { text: 'Before' }));
-  const { readCursors } = await room.getThread(room.teacher);
+it('keeps the messages', async () => {
+  await room.sendMessage(room.teacher, { text: 'Before' });
 
   await finishRestoreAndSignIn(room.teacher);
 
   expect(await room.listTexts(room.teacher)).toEqual(['Before']);
+});
+
+it('keeps the read cursors', async () => {
+  await room.markRead(room.member, await room.sendMessage(room.teacher));
+  const { readCursors } = await room.getThread(room.teacher);
+
+  await finishRestoreAndSignIn(room.teacher);
+
   expect((await room.getThread(room.teacher)).readCursors).toEqual(readCursors);
 });
 
