@@ -149,6 +149,19 @@ describe('an account from sign-up', () => {
     expect((await server.createClient(teacher).get('/classes')).body).toHaveLength(1);
   });
 
+  it('keeps its own class as the roster class after renaming it', async () => {
+    const client = server.createClient(
+      await createUser(server, { email: `neri@${domain}`, role: 'teacher' }),
+    );
+    const { body } = await client.post('/classes').send({ name: '6B', schoolYear: '2026/27' });
+    await importRoster([buildRow('zoe')], '--include-existing');
+    await client.patch(`/classes/${body.id}`).send({ name: 'Owls' }).expect(200);
+
+    await importRoster([buildRow('zoe')]);
+
+    expect((await client.get('/classes')).body).toMatchObject([{ name: 'Owls' }]);
+  });
+
   it('is refused when its role differs', async () => {
     await createUser(server, { email: `neri@${domain}`, role: 'student' });
 

@@ -142,7 +142,10 @@ export class RosterImportService {
     const existingClass =
       ownClasses.find((row) => row.rosterKey === rosterKey) ??
       ownClasses.find((row) => getClassKey(row.name, row.schoolYear) === rosterKey);
-    if (existingClass) return existingClass;
+    if (existingClass) {
+      if (!existingClass.rosterKey) await run.repository.setRosterKey(existingClass.id, rosterKey);
+      return existingClass;
+    }
 
     run.result.counts.classes += 1;
     return run.repository.insertClass({ teacherId, name, schoolYear, rosterKey });

@@ -73,6 +73,10 @@ export class RosterRepository {
     return row ?? this.insertClass(values);
   }
 
+  async setRosterKey(classId: string, rosterKey: string): Promise<void> {
+    await this.transaction.update(classes).set({ rosterKey }).where(eq(classes.id, classId));
+  }
+
   findMemberships(classId: string) {
     return this.transaction.select().from(memberships).where(eq(memberships.classId, classId));
   }
