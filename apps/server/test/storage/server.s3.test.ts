@@ -113,6 +113,18 @@ describe('failures', () => {
     expect((await upload.queryProgress()).body.receivedBytes).toBe(0);
   });
 
+  it('destroys the connection when the stored bytes end early', async () => {
+    const { key } = await createFile(server, { ownerId: user.id, sizeBytes: 20 });
+    const headers = { Authorization: `Bearer ${user.token}` };
+
+    const download = fetch(`${server.url}/files/${key}`, {
+      headers,
+      signal: AbortSignal.timeout(WAIT_OPTIONS.timeout),
+    }).then((response) => response.arrayBuffer());
+
+    await expect(download).rejects.toThrow(/terminated|fetch failed/);
+  });
+
   it("destroys the store's stream when the client leaves during a download", async () => {
     const read = vi.spyOn(server.storage, 'readObject');
     onTestFinished(() => read.mockRestore());

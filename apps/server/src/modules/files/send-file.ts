@@ -20,6 +20,8 @@ function getRequestedRange(
 function setFileHeaders(response: Response, file: ReadableFile, range?: ByteRange): void {
   response.setHeader('Content-Type', file.mimeType ?? 'application/octet-stream');
   response.setHeader('Content-Length', range ? range.end - range.start + 1 : file.sizeBytes);
+  // Otherwise a stored object that is shorter than `sizeBytes` would leave the client waiting.
+  response.strictContentLength = true;
   response.setHeader('Accept-Ranges', 'bytes');
   response.setHeader('ETag', `"${file.key}"`);
   if (range) {
