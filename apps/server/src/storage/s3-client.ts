@@ -1,15 +1,34 @@
+import type { IncomingMessage } from 'node:http';
 import { S3Client } from '@aws-sdk/client-s3';
 import { noop } from 'es-toolkit';
 import type { S3Config } from '../config/storage-config.js';
+import { setReadTimeout } from './read-timeout.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const RESPONSE_TIMEOUT_MS = 30_000;
+const READ_TIMEOUT_MS = 30_000;
 // A download holds its socket until the client has read it, so slow clients would exhaust a bounded pool.
 const AGENT_OPTIONS = { maxSockets: Infinity };
 
+/** Covers downloads, and the XML bodies that the SDK reads itself. */
+function limitBodyReads(client: S3Client, timeoutMs: number): void {
+  client.middlewareStack.add(
+    (next) => async (request) => {
+      const result = await next(request);
+      setReadTimeout((result.response as { body: IncomingMessage }).body, timeoutMs);
+      return result;
+    },
+    // The last middleware, so it receives the response before any other reads the body.
+    { step: 'deserialize', priority: 'low' },
+  );
+}
+
 /** Takes every setting from `config`, so the SDK never queries an instance metadata service. */
-export function createS3Client({ endpoint, region, credentials }: S3Config): S3Client {
-  return new S3Client({
+export function createS3Client(
+  { endpoint, region, credentials }: S3Config,
+  readTimeoutMs = READ_TIMEOUT_MS,
+): S3Client {
+  const client = new S3Client({
     endpoint,
     region,
     credentials,
@@ -30,4 +49,6 @@ export function createS3Client({ endpoint, region, credentials }: S3Config): S3C
       httpsAgent: AGENT_OPTIONS,
     },
   });
+  limitBodyReads(client, readTimeoutMs);
+  return client;
 }

@@ -47,9 +47,9 @@ export class S3Storage extends FileStorage {
   private readonly client: S3Client;
   private readonly bucket: string;
 
-  constructor(config: S3Config) {
+  constructor(config: S3Config, readTimeoutMs?: number) {
     super();
-    this.client = createS3Client(config);
+    this.client = createS3Client(config, readTimeoutMs);
     this.bucket = config.bucket;
   }
 
