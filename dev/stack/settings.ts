@@ -12,7 +12,7 @@ function readPort(name: string, defaultPort: number): number {
   throw new Error(`${name} must be an integer from 1 to 65535, but is "${process.env[name]}".`);
 }
 
-export const DEFAULT_API_PORT = 3000;
+const DEFAULT_API_PORT = 3000;
 
 /** Returns the settings of `npm run dev`, from the environment or a root `.env` file. */
 export function loadDevSettings() {

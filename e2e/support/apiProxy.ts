@@ -24,19 +24,19 @@ export async function startApiProxy(apiUrl: string): Promise<ApiProxy> {
     pipeline(socket, upstream, socket, () => sockets.delete(socket));
   });
 
-  function disconnect(): void {
+  function disconnectClients(): void {
     isConnected = false;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: `http://127.0.0.1:${await listenOnLoopback(server)}`,
-    disconnect,
+    disconnect: disconnectClients,
     reconnect() {
       isConnected = true;
     },
     close() {
-      disconnect();
+      disconnectClients();
       server.close();
     },
   };

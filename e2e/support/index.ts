@@ -6,7 +6,6 @@ import { captureScreenshots } from './screenshots';
 export { expect };
 export { unwrap } from '@deskleaf/api-client';
 export type { Account } from '../../dev/stack/api';
-export { importBook } from '../../dev/stack/server';
 export { createAccount, getSampleAccount } from './accounts';
 export { createBookCode, getBookId } from './bookCodes';
 export { type Device, VIEWPORTS } from './device';

@@ -1,7 +1,7 @@
 import { createAccount } from './accounts';
 import { createClassWithStudents } from './classes';
 
-export const LONG_CLASS_NAME = 'Integrated Science and Technology for the Bilingual Year 6';
+const LONG_CLASS_NAME = 'Integrated Science and Technology for the Bilingual Year 6';
 export const LONG_STUDENT_NAME = 'Maria Alessandra Konstantinopoulou-Featherstonehaugh';
 export const LONG_TITLE = 'Everything I noticed about clouds during the autumn holidays';
 

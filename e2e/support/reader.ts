@@ -7,7 +7,7 @@ import { createLine, moveFingers, moveStylus, type Point } from './pointers';
 type ToolName = 'Hand' | 'Pen' | 'Highlighter' | 'Eraser' | 'Text note';
 type Color = [red: number, green: number, blue: number];
 
-export const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
+const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
 export const PEN_RED: Color = [0xdc, 0x26, 0x26];
 const COLOR_TOLERANCE = 60;
 const PROBE_SIZE = 12;

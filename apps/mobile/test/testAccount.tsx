@@ -53,9 +53,12 @@ export async function createTestContext(
   options: Partial<AccountOptions> = {},
 ): Promise<AccountContext & { abort(): void }> {
   const abortController = new AbortController();
-  const abort = () => abortController.abort();
-  cleanups.push(abort);
-  return { ...(await createAccountContext(withDefaults(options), abortController.signal)), abort };
+  const abortAccount = () => abortController.abort();
+  cleanups.push(abortAccount);
+  return {
+    ...(await createAccountContext(withDefaults(options), abortController.signal)),
+    abort: abortAccount,
+  };
 }
 
 /** An account with every service running. Pass the same `session` and `adapters` to restart it. */

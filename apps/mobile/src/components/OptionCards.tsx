@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface CardOption<Value> {
+interface CardOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;

@@ -9,7 +9,7 @@ import { handouts, mediaItems } from './schema/library';
 import { storedAttachments } from './schema/messaging';
 
 export type Attachment = Schemas['Attachment'];
-export type StoredAttachment = typeof storedAttachments.$inferSelect;
+type StoredAttachment = typeof storedAttachments.$inferSelect;
 
 export async function storeAttachments(database: Queryable, message: Message): Promise<void> {
   if (message.attachments.length === 0) return;

@@ -14,7 +14,7 @@ interface EntryKind<Payload> {
   send(payload: Payload, context: never): unknown;
 }
 
-export interface NewQueueEntry<Payload> {
+interface NewQueueEntry<Payload> {
   id: string;
   lane: string;
   payload: Payload;

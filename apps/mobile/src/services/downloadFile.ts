@@ -11,7 +11,7 @@ const RESERVED_BYTES = 50 * 1024 ** 2;
 
 type DownloadContext = Pick<AccountContext, 'adapters' | 'transferApi'>;
 
-export interface DownloadRequest {
+interface DownloadRequest {
   fileKey: string;
   path: string;
   isGamePackage?: boolean;

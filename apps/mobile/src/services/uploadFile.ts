@@ -11,7 +11,7 @@ interface UploadContext {
   transferApi: ApiClient;
 }
 
-export interface UploadRequest extends QueuedFile {
+interface UploadRequest extends QueuedFile {
   sizeBytes: number;
   signal?: AbortSignal;
   onProgress?: (receivedBytes: number) => void;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }

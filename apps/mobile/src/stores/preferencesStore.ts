@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Appearance = 'system' | 'light' | 'dark';
-export type LibraryViewMode = 'grid' | 'list';
+type Appearance = 'system' | 'light' | 'dark';
+type LibraryViewMode = 'grid' | 'list';
 export type LibrarySortOrder = 'added' | 'opened' | 'title';
 
 /** Settings of the device, shared by everyone who signs in on it. Nothing personal belongs here. */

@@ -11,7 +11,7 @@ export interface InkSettings {
 }
 
 /** Settings of the device, shared by everyone who signs in on it. */
-export interface ToolSettings extends Record<InkTool, InkSettings> {
+interface ToolSettings extends Record<InkTool, InkSettings> {
   /** Replaces `pen` on a student's submission, so that corrections stand out from the answers. */
   correctionPen: InkSettings;
   hasSeenStylus: boolean;

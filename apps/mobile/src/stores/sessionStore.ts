@@ -22,7 +22,7 @@ import {
   type Session,
 } from '../services/session';
 
-export type RemovalOutcome = 'dataRemoved' | 'accountDeleted' | 'removalFailed';
+type RemovalOutcome = 'dataRemoved' | 'accountDeleted' | 'removalFailed';
 
 interface SessionState {
   session: Session | null;

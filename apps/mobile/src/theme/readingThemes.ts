@@ -1,7 +1,7 @@
 import { palettes } from './colors';
 import { themes, type Theme } from './themeContext';
 
-export type ReadingBackground = 'light' | 'sepia' | 'dark';
+type ReadingBackground = 'light' | 'sepia' | 'dark';
 
 /** `highlight` lies behind the sentence that is being read aloud. */
 export const readingThemes: Record<ReadingBackground, Theme & { highlight: string }> = {

@@ -13,7 +13,7 @@ export interface HomeworkValues {
 
 export type HomeworkErrors = Partial<Record<keyof HomeworkValues, string>>;
 
-export interface HomeworkRules {
+interface HomeworkRules {
   today: string;
   /** The due date of homework that is being corrected. It stays valid after it has passed. */
   originalDueDate?: string;
@@ -29,7 +29,7 @@ function listFilledSteps({ isStudyPlan, steps }: HomeworkValues) {
   return isStudyPlan ? steps.filter(({ text }) => text.trim() !== '') : [];
 }
 
-export function createHomeworkSchema(rules: HomeworkRules) {
+function createHomeworkSchema(rules: HomeworkRules) {
   const { homeworkTitleMaxLength, studyStepMaxLength } = LIMITS;
   const stepText = z
     .string()

@@ -2,7 +2,7 @@ import type { FileStore } from '../../src/platform/fileStore';
 
 const DOCUMENT_URI = 'file:///documents/';
 
-export interface MemoryFileStore extends FileStore {
+interface MemoryFileStore extends FileStore {
   /** Returns every stored path, sorted. */
   listPaths(): string[];
   /** Adds a file outside the document directory, as a picker does, and returns its URI. */

@@ -97,8 +97,8 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
     await setHomeworkDone(database, message.id, !isDone);
     if (isDone) return;
     // The row can leave its list now, and its hooks with it.
-    const undo = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
-    showToast({ message: `“${title}” is done`, action: { label: 'Undo', onPress: undo } });
+    const undoTick = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
+    showToast({ message: `“${title}” is done`, action: { label: 'Undo', onPress: undoTick } });
   });
   return (
     <Touchable

@@ -7,12 +7,16 @@ import { Text } from '../Text';
 export function ConfirmationSheet() {
   const confirmation = useOverlayStore((state) => state.confirmation);
   if (!confirmation) return null;
-  const cancel = () => resolveConfirmation(false);
+  const cancelConfirmation = () => resolveConfirmation(false);
   return (
-    <Sheet title={confirmation.title} onClose={cancel}>
+    <Sheet title={confirmation.title} onClose={cancelConfirmation}>
       <Text color="mutedText">{confirmation.message}</Text>
       <ButtonRow>
-        <Button label={confirmation.cancelLabel ?? 'Cancel'} variant="neutral" onPress={cancel} />
+        <Button
+          label={confirmation.cancelLabel ?? 'Cancel'}
+          variant="neutral"
+          onPress={cancelConfirmation}
+        />
         <Button
           label={confirmation.confirmLabel}
           variant={confirmation.isDestructive ? 'destructive' : 'primary'}

@@ -10,11 +10,11 @@ import { importRecording } from '../../services/imports/importFile';
 
 const MAX_DURATION_SEC = 60 * 60;
 const STATUS_INTERVAL_MS = 100;
-export const LEVEL_COUNT = 40;
+const LEVEL_COUNT = 40;
 
 const SILENT_METER = { durationSec: 0, levels: Array<number>(LEVEL_COUNT).fill(0) };
 
-export type RecorderState =
+type RecorderState =
   | { phase: 'idle'; error?: unknown }
   | { phase: 'busy' }
   | { phase: 'recording'; recording: Recording }
@@ -28,31 +28,31 @@ function useMicrophone() {
     let activeRecording: Recording | null = null;
     let isReleased = false;
 
-    function stop() {
+    function stopActiveRecording() {
       const recording = activeRecording;
       activeRecording = null;
       return recording?.stop();
     }
 
-    async function discard() {
-      const audio = await stop()?.catch(() => undefined);
+    async function discardRecording() {
+      const audio = await stopActiveRecording()?.catch(() => undefined);
       if (audio) adapters.filePicker.releaseTemporaryFile(audio.uri);
     }
 
     return {
-      stop,
+      stop: stopActiveRecording,
       async start() {
         const recording = await adapters.audioRecorder.start();
         activeRecording = recording;
         // The component can unmount while the permission prompt is open.
-        if (isReleased) await discard();
+        if (isReleased) await discardRecording();
         return recording;
       },
       hold() {
         isReleased = false;
         return () => {
           isReleased = true;
-          void discard();
+          void discardRecording();
         };
       },
     };

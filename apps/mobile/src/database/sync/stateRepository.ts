@@ -4,7 +4,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../database';
 import { incompleteItems, syncChanges, syncState } from '../schema/sync';
 
-export type SyncState = typeof syncState.$inferSelect;
+type SyncState = typeof syncState.$inferSelect;
 
 export async function getSyncState(database: Queryable): Promise<SyncState> {
   const [state] = await database.select().from(syncState);

@@ -1,6 +1,6 @@
 import { ALL_FIELDS, type RecordType } from '../schema/sync';
 
-export interface TrackedTable {
+interface TrackedTable {
   name: string;
   type: RecordType;
   /** The columns whose values, joined by colons, are the record's ID. */
@@ -71,7 +71,7 @@ export const TRACKED_TABLES: TrackedTable[] = [
   },
 ];
 
-export function getIdSql({ idColumns }: TrackedTable, rowName: string): string {
+function getIdSql({ idColumns }: TrackedTable, rowName: string): string {
   return idColumns.map((column) => `${rowName}.${column}`).join(` || ':' || `);
 }
 

@@ -11,10 +11,11 @@ function readAudioDurationSec(uri: string): Promise<number> {
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<number>((resolve, reject) => {
-    const fail = (reason: string) => reject(new Error(`Loading uri "${uri}" failed: ${reason}`));
-    timer = setTimeout(() => fail('timeout'), AUDIO_LOAD_TIMEOUT_MS);
+    const rejectLoad = (reason: string) =>
+      reject(new Error(`Loading uri "${uri}" failed: ${reason}`));
+    timer = setTimeout(() => rejectLoad('timeout'), AUDIO_LOAD_TIMEOUT_MS);
     player.addListener('playbackStatusUpdate', ({ error, isLoaded, duration }) => {
-      if (error) fail(error);
+      if (error) rejectLoad(error);
       else if (isLoaded) resolve(duration);
     });
     if (player.isLoaded) resolve(player.duration);

@@ -49,7 +49,7 @@ export function CodeSignInScreen({
   });
   const authenticate = useAuthenticate(signInWithCode);
   const formError = useFieldRefusal(authenticate.error, 'sign_in_code_invalid', 'code', setError);
-  const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
+  const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
 
   return (
     <AuthLayout
@@ -75,10 +75,10 @@ export function CodeSignInScreen({
         name="newPassword"
         label="New password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Save and sign in" isLoading={authenticate.isPending} onPress={submit} />
+      <Button label="Save and sign in" isLoading={authenticate.isPending} onPress={submitForm} />
     </AuthLayout>
   );
 }

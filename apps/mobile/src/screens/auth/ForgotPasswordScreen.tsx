@@ -33,7 +33,7 @@ export function ForgotPasswordScreen({
     onSuccess: (_result, email) =>
       navigation.navigate('CodeSignIn', { email, purpose: 'emailReset' }),
   });
-  const submit = () => void handleSubmit(({ email }) => request.mutate(email))();
+  const submitForm = () => void handleSubmit(({ email }) => request.mutate(email))();
 
   return (
     <AuthLayout
@@ -59,10 +59,10 @@ export function ForgotPasswordScreen({
             name="email"
             hint="Can’t open your email? Ask your teacher or the school office for a code."
             returnKeyType="send"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
           <ErrorBanner error={request.error} />
-          <Button label="Send me a code" isLoading={request.isPending} onPress={submit} />
+          <Button label="Send me a code" isLoading={request.isPending} onPress={submitForm} />
         </>
       )}
       {options?.sendsResetEmail === false && (

@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
   const authenticate = useAuthenticate(signIn);
-  const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
+  const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
 
   return (
     <AuthLayout
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         label="Password"
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Button
         label="Forgot your password?"
@@ -55,7 +55,7 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
       />
       <ErrorBanner error={authenticate.error} />
-      <Button label="Sign in" isLoading={authenticate.isPending} onPress={submit} />
+      <Button label="Sign in" isLoading={authenticate.isPending} onPress={submitForm} />
       <Button
         label="First time? Use your school code"
         variant="tinted"

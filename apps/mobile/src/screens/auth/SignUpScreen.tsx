@@ -64,7 +64,7 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
     'teacherCode',
     setError,
   );
-  const submit = () => void handleSubmit((values) => authenticate.mutate(values))();
+  const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
 
   return (
     <AuthLayout
@@ -119,10 +119,10 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
         name="password"
         label="Password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Create account" isLoading={authenticate.isPending} onPress={submit} />
+      <Button label="Create account" isLoading={authenticate.isPending} onPress={submitForm} />
     </AuthLayout>
   );
 }

@@ -29,9 +29,9 @@ export function createFilledRect(hexColor: string, { x, y, width, height }: Rect
 
 /** Rounds to a tenth of a unit, which is invisible and halves the file's size. */
 function interpolatePoint(from: Point, to: Point, fraction: number): [x: number, y: number] {
-  const interpolate = (start: number, end: number) =>
+  const interpolateCoordinate = (start: number, end: number) =>
     Math.round(10 * (start + (end - start) * fraction)) / 10;
-  return [interpolate(from.x, to.x), interpolate(from.y, to.y)];
+  return [interpolateCoordinate(from.x, to.x), interpolateCoordinate(from.y, to.y)];
 }
 
 /** The curves of `createStrokePath`, raised to cubics because PDF has no quadratic curve. */

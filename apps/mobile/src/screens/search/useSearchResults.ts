@@ -19,7 +19,7 @@ const ITEM_TYPES = ['book', 'notebook', 'handout', 'media'] as const;
 
 export type SearchResult = LibraryItem | SearchHit;
 
-export interface SearchSection {
+interface SearchSection {
   title: string;
   data: SearchResult[];
   hasMore: boolean;

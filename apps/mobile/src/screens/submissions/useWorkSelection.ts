@@ -86,9 +86,10 @@ export function useWorkSelection(
       const { attachment } = option;
       const isSelected =
         choicesById[attachment.id] ?? isSelectedByDefault(option, options, openAttachmentId);
-      const toggle = () => setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
+      const toggleSelection = () =>
+        setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
       const caption = describeOption(option, status);
-      return { key: attachment.id, attachment, caption, isSelected, toggle };
+      return { key: attachment.id, attachment, caption, isSelected, toggle: toggleSelection };
     });
   const ownRows = own.map((attachment) => ({
     key: attachment.itemId,

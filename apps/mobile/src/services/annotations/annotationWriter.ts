@@ -6,9 +6,7 @@ import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { subscribeToForeground } from '../connectivity';
 
-export type SaveStatus = 'saved' | 'saving' | 'failed';
-
-export type AnnotationWriter = ReturnType<typeof createAnnotationWriter>;
+type SaveStatus = 'saved' | 'saving' | 'failed';
 
 /**
  * Commits annotation changes in order. It belongs to the account, so a change that could not be
@@ -39,18 +37,18 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
     } catch {
       failureCount += 1;
       if (!signal.aborted)
-        retryTimer = setTimeout(() => void flush(), getBackoffDelayMs(failureCount));
+        retryTimer = setTimeout(() => void flushWrites(), getBackoffDelayMs(failureCount));
     }
     store.setState({ status: failureCount === 0 ? 'saved' : 'failed' });
     return failureCount === 0;
   }
 
   /** Resolves to whether every change so far is in the database. */
-  function flush(): Promise<boolean> {
+  function flushWrites(): Promise<boolean> {
     return mutex.runExclusive(drainEntries);
   }
 
-  subscribeToForeground(signal, () => void flush());
+  subscribeToForeground(signal, () => void flushWrites());
   signal.addEventListener('abort', () => {
     clearTimeout(retryTimer);
     // The database closes after the statements that are already waiting, so this bypasses `mutex`.
@@ -61,11 +59,11 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
 
   return {
     store,
-    flush,
+    flush: flushWrites,
     saveChange(itemId: string, change: AnnotationChange): void {
       unsavedEntries.push({ itemId, change });
       if (failureCount === 0) store.setState({ status: 'saving' });
-      void flush();
+      void flushWrites();
     },
     listUnsavedChanges(itemId: string, pageIndex: number): AnnotationChange[] {
       return unsavedEntries

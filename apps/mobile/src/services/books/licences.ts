@@ -26,8 +26,8 @@ export function mirrorLicences(context: AccountContext): void {
       // While offline, the reconnect is the retry.
       if (signal.aborted || !isTransientError(error) || !connectivity.getState().isOnline) return;
       clearTimeout(retryTimer);
-      const retry = () => startRefresh(failureCount + 1);
-      retryTimer = setTimeout(retry, getBackoffDelayMs(failureCount + 1));
+      const retryRefresh = () => startRefresh(failureCount + 1);
+      retryTimer = setTimeout(retryRefresh, getBackoffDelayMs(failureCount + 1));
     });
   }
 

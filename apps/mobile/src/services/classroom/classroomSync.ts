@@ -15,14 +15,14 @@ import { enqueueThreadRead } from './threadReads';
 
 const MAX_PARALLEL_THREAD_FETCHES = 4;
 
-export interface ClassroomSyncStatus {
+interface ClassroomSyncStatus {
   /** True once this session has stored the server's classes and threads. */
   hasSynced: boolean;
   /** Why the latest catch-up failed, or `null`. */
   error: unknown;
 }
 
-export interface AgendaRange {
+interface AgendaRange {
   startDate: string;
   endDate: string;
   timeZone: string;

@@ -2,7 +2,7 @@ import type { Queryable } from '../../database/database';
 import { deleteThreadMessages } from '../../database/messageRepository';
 import { deleteThreads } from '../../database/threadRepository';
 
-export interface ThreadPurge {
+interface ThreadPurge {
   /** Threads that the user can no longer see. */
   removedThreadIds: string[];
   /** Threads that the user left and joined again. Their history is fetched anew. */

@@ -73,7 +73,7 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
     socket = null;
   }
 
-  function stop(): void {
+  function stopSocket(): void {
     isStopped = true;
     closeSocket();
   }
@@ -81,7 +81,7 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
   function scheduleReconnect(): void {
     closeSocket();
     failureCount += 1;
-    setTimer(connect, getBackoffDelayMs(failureCount));
+    setTimer(connectSocket, getBackoffDelayMs(failureCount));
     // On a network that blocks WebSockets, the failed attempts become polling.
     if (failureCount > 1 && connectivity.getState().isOnline) catchUpFully();
   }
@@ -97,12 +97,12 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
 
   function handleClose(code: number | undefined): void {
     if (code !== SESSION_ENDED_CLOSE_CODE) return scheduleReconnect();
-    stop();
+    stopSocket();
     // The API answers this request with 401, which ends the session in the app.
     catchUpFully();
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     closeSocket();
     socket = new WebSocket(getSocketUrl(session));
     socket.onopen = () => {
@@ -115,19 +115,19 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
   }
 
   // A socket that lived through a suspension or a network change can be dead and still look open.
-  function restart(): void {
+  function restartSocket(): void {
     if (isStopped) return;
     failureCount = 0;
-    connect();
+    connectSocket();
     catchUpFully();
   }
 
   subscribeToReconnect(
     connectivity,
     signal,
-    createThrottle(restart, MIN_RESTART_INTERVAL_MS, signal),
+    createThrottle(restartSocket, MIN_RESTART_INTERVAL_MS, signal),
   );
-  subscribeToForeground(signal, restart);
-  signal.addEventListener('abort', stop);
-  restart();
+  subscribeToForeground(signal, restartSocket);
+  signal.addEventListener('abort', stopSocket);
+  restartSocket();
 }

@@ -23,7 +23,7 @@ export async function correctHomework(
   await classroomSync.storeMessages([message]);
 }
 
-export interface HomeworkCopy {
+interface HomeworkCopy {
   thread: Thread;
   dueDate: string;
 }

@@ -10,13 +10,13 @@ import {
 import { isHomeworkDone, type Homework } from '../../utils/homeworkStatus';
 import type { SendHandler } from '../sendQueue/sendHandler';
 
-export interface HomeworkProgress {
+interface HomeworkProgress {
   messageId: string;
   done: boolean;
   completedStepIds: string[];
 }
 
-export type ProgressByMessageId = Record<string, HomeworkProgress>;
+type ProgressByMessageId = Record<string, HomeworkProgress>;
 
 // One entry and one lane per homework: the latest change replaces any that has not been sent.
 function getEntryId(messageId: string): string {

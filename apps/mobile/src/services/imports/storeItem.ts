@@ -7,9 +7,9 @@ import { enqueueItemUpload } from '../library/itemUpdates';
 import { runJournaledImport } from './importJournal';
 
 /** The columns that handouts and media items have in common. */
-export type ItemBase = Omit<FileItem, 'type'>;
+type ItemBase = Omit<FileItem, 'type'>;
 
-export interface ItemSource<Item> {
+interface ItemSource<Item> {
   uri: string;
   sizeBytes: number | null;
   extension: string;

@@ -34,7 +34,7 @@ export interface OutgoingMessage {
   directoryPath: string;
 }
 
-export function createAttachmentRequest(content: AttachmentContent): Schemas['AttachmentRequest'] {
+function createAttachmentRequest(content: AttachmentContent): Schemas['AttachmentRequest'] {
   const { type, itemId, title, fileKey, snapshotKey, paper, pageCount, firstPageIndex } = content;
   const notebookFields = paper && pageCount ? { paper, pageCount } : {};
   const bookFields =

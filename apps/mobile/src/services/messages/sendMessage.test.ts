@@ -18,7 +18,7 @@ import { deleteItem } from '../libraryItems';
 import { messageHandler } from './messageHandler';
 import { sendMessage, type NewMessage } from './sendMessage';
 
-function send(account: Account, fields: Partial<NewMessage>) {
+function sendTestMessage(account: Account, fields: Partial<NewMessage>) {
   const defaults = { thread: createThread(), text: 'Hello', attachments: [], homework: null };
   return sendMessage(account, { ...defaults, ...fields });
 }
@@ -47,7 +47,7 @@ describe('sendMessage', () => {
     const { server, account } = await setUp();
     server.routes['POST /messages'] = () => createErrorResponse(404, 'already_sent');
 
-    await send(account, {});
+    await sendTestMessage(account, {});
 
     await waitFor(async () =>
       expect(await listQueueEntries(account.database, messageHandler)).toEqual([]),
@@ -62,7 +62,7 @@ describe('sendMessage', () => {
     });
     server.routes['POST /messages'] = route;
 
-    await send(account, { text: 'Only once' });
+    await sendTestMessage(account, { text: 'Only once' });
     await waitUntilSent(account);
 
     expect(route).toHaveBeenCalledTimes(2);
@@ -75,7 +75,7 @@ describe('sendMessage', () => {
     const { server, account } = await setUp(threads);
     server.isOnline = false;
     const sendToAll = (sender: Account, text: string) =>
-      Promise.all(threads.map((thread) => send(sender, { thread, text })));
+      Promise.all(threads.map((thread) => sendTestMessage(sender, { thread, text })));
     await sendToAll(account, 'first');
     await sendToAll(account, 'second');
     const restarted = await restartAccount(account);
@@ -97,7 +97,7 @@ describe('sendMessage', () => {
       .mockReturnValueOnce({ portal: 'Sign in' })
       .mockImplementation(server.postMessage);
 
-    await send(account, { text: 'Through the portal' });
+    await sendTestMessage(account, { text: 'Through the portal' });
     await waitUntilSent(account);
 
     expect(server.state.messages).toMatchObject([{ text: 'Through the portal' }]);
@@ -109,7 +109,7 @@ describe('sendMessage', () => {
     await addTextNote(account, id, 'written before');
     const notebook = await findItem(account.database, 'notebook', id);
     server.isOnline = false;
-    await send(account, { attachments: [createDraftAttachment(notebook!)] });
+    await sendTestMessage(account, { attachments: [createDraftAttachment(notebook!)] });
     await addTextNote(account, id, 'written after');
     const restarted = await restartAccount(account);
 
@@ -126,7 +126,7 @@ describe('sendMessage', () => {
     const handout = await addLocalFileItem(account, 'handout');
     await addTextNote(account, handout.id, 'answer key');
 
-    await send(account, { attachments: [createDraftAttachment(handout)] });
+    await sendTestMessage(account, { attachments: [createDraftAttachment(handout)] });
     await waitUntilSent(account);
 
     expect([...server.filesByKey.keys()]).toEqual([handout.fileKey]);
@@ -138,7 +138,9 @@ describe('sendMessage', () => {
     await addTextNote(account, handout.id, 'a hint');
     const selection = { includesAnnotations: true };
 
-    await send(account, { attachments: [{ ...createDraftAttachment(handout), selection }] });
+    await sendTestMessage(account, {
+      attachments: [{ ...createDraftAttachment(handout), selection }],
+    });
     await waitUntilSent(account);
 
     const { snapshotKey } = server.state.messages[0]!.attachments[0]!;
@@ -149,7 +151,7 @@ describe('sendMessage', () => {
     const { server, account } = await setUp();
     const audio = await addLocalFileItem(account, 'media');
     server.isOnline = false;
-    await send(account, { attachments: [createDraftAttachment(audio)] });
+    await sendTestMessage(account, { attachments: [createDraftAttachment(audio)] });
     await deleteItem(account, audio);
     const restarted = await restartAccount(account);
 
@@ -164,7 +166,7 @@ describe('sendMessage', () => {
     const { account } = await setUp();
     const audio = await addLocalFileItem(account, 'media');
 
-    await send(account, { attachments: [createDraftAttachment(audio)] });
+    await sendTestMessage(account, { attachments: [createDraftAttachment(audio)] });
 
     await waitFor(async () =>
       expect(await findItem(account.database, 'media', audio.id)).toMatchObject({ shared: true }),
@@ -174,11 +176,11 @@ describe('sendMessage', () => {
   it('sends the keys of an earlier attachment unchanged', async () => {
     const { server, account } = await setUp();
     const handout = await addLocalFileItem(account, 'handout');
-    await send(account, { attachments: [createDraftAttachment(handout)] });
+    await sendTestMessage(account, { attachments: [createDraftAttachment(handout)] });
     await waitUntilSent(account);
     await deleteItem(account, handout);
 
-    await send(account, { attachments: server.state.messages[0]!.attachments });
+    await sendTestMessage(account, { attachments: server.state.messages[0]!.attachments });
     await waitUntilSent(account);
 
     expect(server.state.messages[1]?.attachments).toMatchObject([{ fileKey: handout.fileKey }]);

@@ -23,17 +23,17 @@ function getSpokenText(sentence: string): string {
 /** Returns a controller that also aborts on focus loss, in the background and at sign-out. */
 function createReadingController(context: SpeechContext, signal: AbortSignal): AbortController {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  const releaseFocus = context.playback.focus.acquire(abort);
+  const abortReading = () => controller.abort();
+  const releaseFocus = context.playback.focus.acquire(abortReading);
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') abort();
+    if (appState === 'background') abortReading();
   });
-  signal.addEventListener('abort', abort);
-  context.signal.addEventListener('abort', abort);
+  signal.addEventListener('abort', abortReading);
+  context.signal.addEventListener('abort', abortReading);
   controller.signal.addEventListener('abort', () => {
     releaseFocus();
     subscription.remove();
-    context.signal.removeEventListener('abort', abort);
+    context.signal.removeEventListener('abort', abortReading);
   });
   return controller;
 }

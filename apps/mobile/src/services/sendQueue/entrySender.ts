@@ -15,7 +15,7 @@ import type { SendContext, SendHandler } from './sendHandler';
 // Uploads have their own limit, so they never delay a plain request.
 const MAX_CONCURRENT_REQUESTS = 4;
 
-export interface SendAttempt {
+interface SendAttempt {
   entry: QueueEntry;
   signal: AbortSignal;
   onProgress: (fraction: number) => void;

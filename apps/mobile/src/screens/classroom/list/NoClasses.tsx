@@ -41,6 +41,6 @@ export function NoClasses({ addLabel, onAddClass }: NoClassesProps) {
 export function ClassesError({ error, isReadError }: { error: unknown; isReadError: boolean }) {
   const { classroomSync } = useAccount();
   const queryClient = useQueryClient();
-  const retry = () => (isReadError ? queryClient.refetchQueries() : classroomSync.catchUp());
-  return <ErrorState title="Your classes could not be loaded" error={error} onRetry={retry} />;
+  const retryLoad = () => (isReadError ? queryClient.refetchQueries() : classroomSync.catchUp());
+  return <ErrorState title="Your classes could not be loaded" error={error} onRetry={retryLoad} />;
 }

@@ -20,7 +20,7 @@ export interface ClassEntry {
   isPast: boolean;
 }
 
-export function createClassEntries(classes: ClassRoom[], allThreads: Thread[]): ClassEntry[] {
+function createClassEntries(classes: ClassRoom[], allThreads: Thread[]): ClassEntry[] {
   const visibleThreads = allThreads.filter((thread) => !thread.archived || thread.lastMessage);
   const namesById = new Map([
     ...classes.map(({ id, name }) => [id, name] as const),

@@ -51,8 +51,8 @@ function ThreadBody({ content }: { content: ThreadContent }) {
   const { thread, syncCursor, messages, queueEntries } = content;
   if (syncCursor === null && queueEntries.length === 0) {
     if (!error) return <LoadingMessages />;
-    const retry = () => classroomSync.catchUp();
-    return <ErrorState title="The messages did not load" error={error} onRetry={retry} />;
+    const retryLoad = () => classroomSync.catchUp();
+    return <ErrorState title="The messages did not load" error={error} onRetry={retryLoad} />;
   }
   if (messages.length + queueEntries.length > 0) return <MessageList content={content} />;
   return <EmptyThread thread={thread} />;

@@ -10,7 +10,7 @@ import { saveItemHandler } from '../../../services/library/itemSendHandlers';
 import { enqueueItemUpload } from '../../../services/library/itemUpdates';
 import type { ColorName } from '../../../theme';
 
-export interface UploadStatus {
+interface UploadStatus {
   label: string;
   icon: IconName;
   color: ColorName;

@@ -2,7 +2,7 @@ import type { LibraryItem } from '../../../database/libraryRepository';
 import type { LibrarySortOrder } from '../../../stores/preferencesStore';
 import { createTextMatcher } from '../../../utils/searchText';
 
-export interface ShelfFilter {
+interface ShelfFilter {
   searchText: string;
   /** `null` selects all items. */
   collectionId: string | null;

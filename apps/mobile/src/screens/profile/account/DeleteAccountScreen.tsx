@@ -57,7 +57,7 @@ export function DeleteAccountScreen() {
     });
     if (isConfirmed) deletion.mutate(currentPassword);
   }
-  const submit = () => void handleSubmit(confirmDeletion)();
+  const submitForm = () => void handleSubmit(confirmDeletion)();
 
   return (
     <Screen>
@@ -88,14 +88,14 @@ export function DeleteAccountScreen() {
           label="Your password"
           autoComplete="current-password"
           returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <ErrorBanner error={formError} />
         <Button
           label="Delete my account"
           variant="destructive"
           isLoading={deletion.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       </FormScrollView>
       {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}

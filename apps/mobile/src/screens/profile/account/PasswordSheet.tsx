@@ -42,7 +42,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
   });
   const formError = useFieldRefusal(change.error, 'wrong_password', 'currentPassword', setError);
   const requestClose = useDiscardGuard(formState.isDirty, onClose);
-  const submit = () => void handleSubmit((values) => change.mutate(values))();
+  const submitForm = () => void handleSubmit((values) => change.mutate(values))();
 
   return (
     <Sheet
@@ -74,10 +74,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         label="New password again"
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Save" isLoading={change.isPending} onPress={submit} />
+      <Button label="Save" isLoading={change.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

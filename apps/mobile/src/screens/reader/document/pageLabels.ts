@@ -3,7 +3,7 @@ import { findBookPageByLabel } from '../../../database/readerRepository';
 import type { ReaderDocument } from './readerDocument';
 
 /** Accepts what people copy from the board, such as " p. 042 " or "Page iv". */
-export function normalizePageLabel(input: string): string {
+function normalizePageLabel(input: string): string {
   return input
     .trim()
     .replace(/^(?:page\s*|pp?\.\s*|p\s*(?=\d))/i, '')

@@ -23,7 +23,7 @@ export interface LiveStroke<Style = StrokeStyle | EraserStyle> {
   samples: Sample[];
 }
 
-export interface FramePage {
+interface FramePage {
   rect: Rect;
   storedInk: SkPicture | undefined;
   liveStrokes: LiveStroke[];

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '../../../theme';
 
-export interface PageMessageProps {
+interface PageMessageProps {
   title: string;
   hint?: string;
   /** Without an icon, the message shows a spinner. */

@@ -96,7 +96,7 @@ export function getPageHeightUnits(page: Size): number {
   return (PAGE_WIDTH_UNITS * page.height) / page.width;
 }
 
-export interface ZoomMove {
+interface ZoomMove {
   from: Point;
   to: Point;
   scale: number;

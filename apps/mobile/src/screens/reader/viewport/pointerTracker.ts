@@ -16,12 +16,12 @@ export interface Pointer extends Point {
   id: number;
 }
 
-export interface PointerInput {
+interface PointerInput {
   pointers: Pointer[];
   timeMs: number;
 }
 
-export interface PointerDownInput extends PointerInput {
+interface PointerDownInput extends PointerInput {
   isStylus: boolean;
   /** Whether this kind of pointer draws with the selected tool. */
   canDraw: boolean;
