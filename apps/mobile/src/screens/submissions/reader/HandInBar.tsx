@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
 import { useAgendaEntry } from '../../../hooks/useAgenda';
@@ -24,16 +22,18 @@ function describeState({ queuedEntries, submissions }: SubmissionState): string 
   return submission.returnMessage.text ? `Returned: ${submission.returnMessage.text}` : 'Returned';
 }
 
-export function HandInBar({
-  homeworkId,
-  attachmentId,
-}: {
+interface HandInBarProps {
   homeworkId: string;
   attachmentId: string;
-}) {
+  isSheetOpen: boolean;
+  onOpenSheet: () => void;
+  onCloseSheet: () => void;
+}
+
+export function HandInBar(props: HandInBarProps) {
+  const { homeworkId, attachmentId, isSheetOpen, onOpenSheet, onCloseSheet } = props;
   const navigation = useRootNavigation();
   const today = useToday();
-  const [isHandingIn, setIsHandingIn] = useState(false);
   const entry = useAgendaEntry(homeworkId).data;
   const state = useSubmissions(homeworkId).data;
   if (entry === undefined || !state) return <WorkBarPlaceholder />;
@@ -51,13 +51,13 @@ export function HandInBar({
       <Button
         label={status ? 'Hand in again' : 'Hand in'}
         variant={status ? 'tinted' : 'primary'}
-        onPress={() => setIsHandingIn(true)}
+        onPress={onOpenSheet}
       />
-      {isHandingIn && (
+      {isSheetOpen && (
         <HandInSheet
           message={entry.message}
           openAttachmentId={attachmentId}
-          onClose={() => setIsHandingIn(false)}
+          onClose={onCloseSheet}
         />
       )}
     </WorkBar>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useProfile } from '../../../hooks/useAccount';
 import { isInPageRange } from '../../../utils/bookPages';
 import type { ReaderItemType } from '../../reader/document/readerDocument';
@@ -15,20 +17,28 @@ interface HomeworkBarProps {
 export function HomeworkBar({ itemType, itemId, pageIndex }: HomeworkBarProps) {
   const isTeacher = useProfile().role === 'teacher';
   const { owner, bookLinks } = useReaderHomework(itemType, itemId).data ?? {};
+  const [sheetAttachmentId, setSheetAttachmentId] = useState<string | null>(null);
   if (owner?.kind === 'submission') {
     return isTeacher && <CorrectionBar homeworkId={owner.homeworkId} attachmentId={itemId} />;
   }
   if (isTeacher) return null;
-  if (owner) return <HandInBar homeworkId={owner.homeworkId} attachmentId={itemId} />;
 
-  const link = bookLinks?.find(({ attachment }) => isInPageRange(attachment, pageIndex));
+  // An open sheet keeps its homework when other homework arrives for the page.
+  const link =
+    bookLinks?.find(({ attachment }) => attachment.id === sheetAttachmentId) ??
+    bookLinks?.find(({ attachment }) => isInPageRange(attachment, pageIndex));
+  const homeworkId = (owner ?? link)?.homeworkId;
+  if (!homeworkId) return null;
+
+  const attachmentId = link?.attachment.id ?? itemId;
   return (
-    link && (
-      <HandInBar
-        key={link.homeworkId}
-        homeworkId={link.homeworkId}
-        attachmentId={link.attachment.id}
-      />
-    )
+    <HandInBar
+      key={homeworkId}
+      homeworkId={homeworkId}
+      attachmentId={attachmentId}
+      isSheetOpen={attachmentId === sheetAttachmentId}
+      onOpenSheet={() => setSheetAttachmentId(attachmentId)}
+      onCloseSheet={() => setSheetAttachmentId(null)}
+    />
   );
 }
