@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
 import { areRemindersEnabled, saveRemindersEnabled } from '../database/reminderRepository';
@@ -11,9 +12,9 @@ import { useLocalQuery } from './useLocalQuery';
 /** The student's choice combined with the device's permission, which turning them on requests. */
 export function useReminders() {
   const { database, adapters } = useAccount();
-  const { data } = useLocalQuery({
-    // The permission can change in the system's settings.
-    queryKey: ['reminders', useIsForeground()],
+  const isForeground = useIsForeground();
+  const { data, refetch } = useLocalQuery({
+    queryKey: ['reminders'],
     tables: [reminderSettings],
     read: async (queryable) => ({
       isEnabled: await areRemindersEnabled(queryable),
@@ -21,6 +22,11 @@ export function useReminders() {
     }),
     gcTime: 0,
   });
+  // The permission can change in the system's settings.
+  useEffect(() => {
+    if (isForeground) void refetch();
+  }, [isForeground, refetch]);
+
   const setEnabled = useAction(async (isEnabled: boolean) => {
     const permission = isEnabled ? await adapters.notifications.requestPermission() : null;
     // After a refusal that can be repeated, staying enabled would offer reminders again.
