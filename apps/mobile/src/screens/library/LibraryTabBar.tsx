@@ -7,6 +7,9 @@ import type { LibraryTab } from '../../navigation/routes';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '../../theme';
 import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';
 
+// The largest scale at which the four labels fit on one line of a phone.
+const COMPACT_MAX_FONT_SCALE = 1.2;
+
 interface LibraryTabBarProps {
   selectedTab: LibraryTab;
   onSelect: (tab: LibraryTab) => void;
@@ -30,7 +33,7 @@ export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
             <Text
               variant="bodyStrong"
               color={tab === selectedTab ? 'primary' : 'mutedText'}
-              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+              maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : LARGE_FONT_SCALE}
             >
               {LIBRARY_TABS[tab].label}
             </Text>
