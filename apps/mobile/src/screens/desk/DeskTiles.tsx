@@ -8,7 +8,12 @@ import { countItemsByType } from '../../database/libraryRepository';
 import { libraryItems } from '../../database/schema/library';
 import { useProfile } from '../../hooks/useAccount';
 import { useOpenHomework } from '../../hooks/useAgenda';
-import { useClasses, useHasNoClass, useUnreadCount } from '../../hooks/useClassroom';
+import {
+  useClasses,
+  useClassroomSyncStatus,
+  useHasNoClass,
+  useUnreadCount,
+} from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
@@ -50,6 +55,7 @@ function useHomeworkSummary(isTeacher: boolean): string {
   const today = useToday();
   const { overdue } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
+  const { hasSynced } = useClassroomSyncStatus();
   const countDueOn = (dueDate: string) => dueSoon.filter(({ date }) => date === dueDate).length;
   const counts = [
     { label: 'due today', count: countDueOn(today) },
@@ -58,7 +64,8 @@ function useHomeworkSummary(isTeacher: boolean): string {
     { label: 'due this week', count: dueSoon.length },
   ];
   const mostUrgent = counts.find(({ count }) => count > 0);
-  return mostUrgent ? `${mostUrgent.count} ${mostUrgent.label}` : 'Nothing due';
+  if (mostUrgent) return `${mostUrgent.count} ${mostUrgent.label}`;
+  return hasSynced ? 'Nothing due' : 'Homework by date';
 }
 
 function useIsStacked(): boolean {
