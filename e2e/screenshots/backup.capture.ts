@@ -19,6 +19,7 @@ test('backup and Recently deleted', async ({ device, page, capture }) => {
   await openLibraryTab(page, 'Notebooks');
   for (const title of ['Fractions', 'Spelling', LONG_TITLE]) await createNotebook(page, title);
   await syncLibrary(page);
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
   await openBackupSheet(page);
   await capture('backup-complete');
   await page.getByRole('button', { name: 'Close', exact: true }).click();

@@ -17,5 +17,5 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

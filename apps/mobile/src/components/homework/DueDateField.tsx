@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme';
 import { formatDay } from '../../utils/calendarDates';
 import { FieldLayout, useFieldBoxStyle } from '../FieldLayout';
 import { Icon } from '../Icon';
@@ -56,5 +57,5 @@ export function DueDateField({
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 1 },
+  date: { flex: 1, paddingVertical: spacing.sm },
 });

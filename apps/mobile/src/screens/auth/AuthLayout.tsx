@@ -24,7 +24,7 @@ interface AuthLayoutProps {
 }
 
 export function AuthLayout({ title, subtitle, children, alternative }: AuthLayoutProps) {
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isWide, hasLargeText } = useLayout();
   const { height } = useWindowDimensions();
   const hasBanner = !isCompact && !isWide && height >= MIN_HEIGHT_FOR_BANNER;
   const serverUrl = useServerUrl();
@@ -61,7 +61,12 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
               </Touchable>
               <Touchable style={styles.link} onPress={() => setIsEditingServer(true)}>
                 <Icon name="business-outline" size={16} color="mutedText" />
-                <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.server}>
+                <Text
+                  variant="caption"
+                  color="mutedText"
+                  numberOfLines={hasLargeText ? 3 : 1}
+                  style={styles.server}
+                >
                   School server: {serverUrl ? new URL(serverUrl).host : 'not set'}
                 </Text>
                 <Text variant="captionStrong" color="primary">

@@ -15,7 +15,7 @@ interface SubmissionRowProps {
 }
 
 /** Opens the work in the Reader, or on a screen of its own when it includes a recording. */
-export function SubmissionRow({ submission, details, avatarSize = 40 }: SubmissionRowProps) {
+export function SubmissionRow({ submission, details, avatarSize }: SubmissionRowProps) {
   const navigation = useRootNavigation();
   const { id: submissionId, homeworkId, studentName, attachments, isLate } = submission;
 

@@ -44,7 +44,7 @@ function listMembersFirst({ students }: ClassRoom, group: Schemas['Group'] | und
 
 function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas['Group'] }) {
   const styles = useStyles();
-  const { screenPadding } = useLayout();
+  const { screenPadding, hasLargeText } = useLayout();
   const sidePaneWidth = useSidePaneWidth();
   const isSplit = sidePaneWidth !== null;
   const { control, error, isPending, submitForm, confirmDeletion } = useGroupForm(classRoom, group);
@@ -110,6 +110,7 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
             <Button
               label={group ? 'Save group' : 'Create group'}
               isLoading={isPending}
+              style={hasLargeText && !isSplit && styles.wideButton}
               onPress={() => submitForm()}
             />
           </View>
@@ -164,4 +165,5 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  wideButton: { flexGrow: 1 },
 }));

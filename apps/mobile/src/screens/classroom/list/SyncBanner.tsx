@@ -12,7 +12,7 @@ export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {
   const { classroomSync } = useAccount();
   const isOnline = useIsOnline();
   const { error } = useClassroomSyncStatus();
-  const style = { marginHorizontal: horizontalMargin, marginTop: spacing.sm };
+  const style = { marginHorizontal: horizontalMargin, marginVertical: spacing.xs };
   if (!isOnline || !error || error instanceof NetworkError)
     return <OfflineBanner message="You are offline. Showing saved messages." style={style} />;
   return (
