@@ -5,6 +5,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { Icon, type IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
+import { useLayout } from '../../../../hooks/useLayout';
 import { spacing, type ColorName } from '../../../../theme';
 
 const AVATAR_SIZE = 32;
@@ -29,6 +30,7 @@ interface MessageLayoutProps {
 /** Puts a message on its sender's side, with its menu button beside it and its status below. */
 export function MessageLayout(props: MessageLayoutProps) {
   const { senderName, contentType, menu, accessory, footer, children } = props;
+  const { hasLargeText } = useLayout();
   const isOwn = senderName === undefined;
   return (
     <View testID="message" style={styles.message}>
@@ -46,7 +48,7 @@ export function MessageLayout(props: MessageLayoutProps) {
         >
           {children}
         </Pressable>
-        <View style={styles.gutter}>
+        <View style={[styles.gutter, hasLargeText && styles.stackedGutter]}>
           {accessory}
           {menu && (
             <IconButton
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   ownRow: { flexDirection: 'row-reverse' },
   gutter: { flexDirection: 'row', minWidth: spacing.lg },
+  stackedGutter: { flexDirection: 'column' },
   avatar: { alignSelf: 'flex-end', marginRight: spacing.sm },
   content: { flexShrink: 1, maxWidth: 520 },
   ownFooter: { alignItems: 'flex-end', gap: spacing.xs },
