@@ -9,8 +9,9 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { DEFAULT_READING_PREFERENCES } from '../../database/readingPreferenceRepository';
+import { useLayout } from '../../hooks/useLayout';
 import { useReadingPreferences } from '../../hooks/useReadingPreferences';
-import { radii, readingThemes, spacing, useTheme } from '../../theme';
+import { LARGE_FONT_SCALE, radii, readingThemes, spacing, useTheme } from '../../theme';
 import {
   BACKGROUND_OPTIONS,
   FONT_OPTIONS,
@@ -22,10 +23,11 @@ import { StepperRow } from './StepperRow';
 
 function TextSample() {
   const { background, textStyle } = useReadingPreferences();
+  const { hasLargeText } = useLayout();
   const { colors } = readingThemes[background];
   const sampleColors = { backgroundColor: colors.background, borderColor: colors.border };
   return (
-    <View aria-hidden style={[styles.sample, sampleColors]}>
+    <View aria-hidden style={[styles.sample, hasLargeText && styles.tallSample, sampleColors]}>
       <Text style={[textStyle, { color: colors.text }]}>
         The quick brown fox jumps over the lazy dog, and then takes a long nap.
       </Text>
@@ -51,7 +53,11 @@ function BackgroundPicker() {
             onPress={() => preferences.updatePreferences({ background })}
           >
             {isSelected && <Icon name="checkmark" size={18} fixedColor={colors.text} />}
-            <Text variant="label" style={{ color: colors.text }}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+              style={{ color: colors.text }}
+            >
               {label}
             </Text>
           </Touchable>
@@ -125,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
+  tallSample: { height: 152 },
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   swatch: {
     flexGrow: 1,

@@ -13,7 +13,7 @@ import {
   type InkSettings,
   type InkTool,
 } from '../../../stores/readerToolStore';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '../../../theme';
 import { HIGHLIGHTER_OPACITY } from '../ink/strokeDrawing';
 import { PAGE_COLOR } from '../pages/PaperBackground';
 import { ColorSwatch } from './ColorSwatch';
@@ -78,7 +78,7 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
               variant="label"
               align="center"
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
               color={width === ink.width ? 'primary' : 'text'}
             >
               {name}
