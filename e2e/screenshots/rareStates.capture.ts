@@ -84,9 +84,12 @@ test('removed data', async ({ device, page, capture }) => {
 test('crash', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await expect(page.getByText('Set up your desk')).toBeVisible();
-  // The Diary calls this method while it renders.
-  await page.evaluate(() => Reflect.deleteProperty(Date.prototype, 'getDay'));
-  await device.openTab('Diary');
+  // The Diary calls `getDay` while it renders. So does the Desk, which could crash and remove the
+  // tab before a separate click.
+  await page.getByRole('tab', { name: 'Diary' }).evaluate((tab: HTMLElement) => {
+    Reflect.deleteProperty(Date.prototype, 'getDay');
+    tab.click();
+  });
   await expect(getButton(page, 'Reopen Deskleaf')).toBeVisible();
   await capture('crash');
 });
