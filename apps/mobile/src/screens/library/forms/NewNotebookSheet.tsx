@@ -16,6 +16,7 @@ import { Sheet } from '../../../components/Sheet';
 import { insertNotebook, type NewNotebook } from '../../../database/notebookRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { createId } from '../../../utils/createId';
 import { pageCountField, titleField } from '../../../utils/libraryFields';
@@ -54,6 +55,8 @@ export function NewNotebookSheet({
   onClose,
 }: NewNotebookSheetProps) {
   const { database } = useAccount();
+  const { isCompact, hasLargeText } = useLayout();
+  const hasCoverPreview = !(isCompact && hasLargeText);
   // The ID selects the cover's colour, so the preview needs it before the notebook exists.
   const [id] = useState(createId);
   const { control, handleSubmit, formState } = useForm<
@@ -85,7 +88,7 @@ export function NewNotebookSheet({
   return (
     <Sheet title="New notebook" footer={footer} onClose={requestClose}>
       <View style={styles.summary}>
-        <Cover item={{ type: 'notebook', id, title, paper }} width={120} />
+        {hasCoverPreview && <Cover item={{ type: 'notebook', id, title, paper }} width={120} />}
         <View style={styles.fields}>
           <FormTextField
             control={control}

@@ -4,14 +4,16 @@ import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import type { FileItem } from '../../../database/fileItemRepository';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { useUploadStatus } from './useUploadStatus';
 
 export function UploadStatusLabel({ item }: { item: FileItem }) {
   const { label, icon, color, fraction } = useUploadStatus(item);
+  const { hasLargeText } = useLayout();
   return (
     <View style={styles.container}>
-      <View style={styles.line}>
+      <View style={[styles.line, hasLargeText && styles.centeredLine]}>
         <Icon name={icon} size={15} color={color} />
         <Text variant="caption" color={color} style={styles.label}>
           {label}
@@ -27,6 +29,7 @@ export function UploadStatusLabel({ item }: { item: FileItem }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingTop: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  centeredLine: { alignItems: 'center' },
   label: { flexShrink: 1 },
   bar: { maxWidth: 200 },
 });

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { ReadableItem } from '../../../database/libraryRepository';
 import { useBookDownloadState } from '../../../hooks/useBookDownloads';
+import { useLayout } from '../../../hooks/useLayout';
 import { useOpenItem } from '../../../hooks/useOpenItem';
 import { coverColors, radii, spacing } from '../../../theme';
 import { describeDownload } from './describeItem';
@@ -27,6 +28,7 @@ interface ItemTileProps {
 /** A cover with its progress and title. Pressing it opens the Reader. */
 export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileProps) {
   const openItem = useOpenItem();
+  const { hasLargeText } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
   const status = describeDownload(download);
   return (
@@ -53,7 +55,7 @@ export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileP
           <Text
             variant={width < MIN_WIDTH_FOR_DETAIL_TEXT ? 'caption' : 'detail'}
             color={status?.color ?? 'mutedText'}
-            numberOfLines={status ? 2 : 1}
+            numberOfLines={status || hasLargeText ? 2 : 1}
           >
             {status?.label ?? caption}
           </Text>
