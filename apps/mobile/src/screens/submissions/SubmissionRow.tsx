@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { getReaderParams } from '../../components/attachments/useOpenAttachment';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
@@ -6,6 +8,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useRootNavigation } from '../../navigation/routes';
 import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
+import { spacing } from '../../theme';
 
 interface SubmissionRowProps {
   submission: Submission;
@@ -38,12 +41,16 @@ export function SubmissionRow({ submission, details, avatarSize }: SubmissionRow
       }
       leading={<Avatar name={studentName} size={avatarSize} />}
       trailing={
-        <>
+        <View style={styles.trailing}>
           {isLate && <Tag tone="warning" label="Late" />}
           <Icon name="chevron-forward" size={18} color="mutedText" />
-        </>
+        </View>
       }
       onPress={openSubmission}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+});
