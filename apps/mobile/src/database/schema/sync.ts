@@ -55,3 +55,11 @@ export const purgedFiles = sqliteTable('purged_files', {
   fileKey: text().notNull(),
   extension: text().notNull(),
 });
+
+export const SYNC_SCOPES = ['library', 'licences', 'classroom'] as const;
+export type SyncScope = (typeof SYNC_SCOPES)[number];
+
+/** Has a row for each scope that this device has fetched completely at least once. */
+export const completedSyncs = sqliteTable('completed_syncs', {
+  scope: text().$type<SyncScope>().primaryKey(),
+});
