@@ -6,7 +6,7 @@ import { saveAnnotationChange } from '../src/database/annotationRepository';
 import type { Account } from '../src/services/account';
 import { getItemFilePath } from '../src/services/library/itemFiles';
 import { createClassRoom, createMessage, createThread, getInstant } from './classroomFixtures';
-import { createRangeResponse } from './fakeServer';
+import { createErrorResponse, createRangeResponse } from './fakeServer';
 import { installFakeUploadServer } from './fakeUploadServer';
 
 export function createAttachment(fields: Partial<Schemas['Attachment']> = {}) {
@@ -61,19 +61,37 @@ export function installFakeMessageServer(initialThreads = [createThread()]) {
     );
   }
 
+  async function lookUpMessages(request: Request): Promise<Schemas['MessageLookup'][]> {
+    const { messageIds, attachmentIds } = await request.json();
+    return state.messages.flatMap(({ id, threadId, senderName, removed, ...message }) => {
+      const attachments = message.attachments.filter((each) => attachmentIds.includes(each.id));
+      if (!messageIds.includes(id) && attachments.length === 0) return [];
+      const access = state.threads.some((thread) => thread.id === threadId) ? 'current' : 'closed';
+      return { id, senderName, attachments, access: removed ? 'removed' : access };
+    });
+  }
+
   const getPathId = (request: Request) => new URL(request.url).pathname.split('/')[2] ?? '';
   Object.assign(server.routes, {
     'GET /classes': () => [createClassRoom()],
     'GET /threads': () => state.threads,
     'GET /homework': () => ({ items: [], hasMore: false }),
     'GET /threads/:id/messages': (request: Request) => ({
-      items: state.messages.filter(({ threadId }) => threadId === getPathId(request)),
+      items: state.messages
+        .filter(({ threadId }) => threadId === getPathId(request))
+        .map((message) => (message.removed ? { ...message, text: '', attachments: [] } : message)),
       hasMore: false,
     }),
     'POST /threads/:id/read': () => undefined,
     'POST /messages': postMessage,
-    'GET /files/:key': (request: Request) =>
-      createRangeResponse(request, new Uint8Array(server.filesByKey.get(getPathId(request))!)),
+    'POST /message-lookups': lookUpMessages,
+    'POST /attachment-backups': () => undefined,
+    'GET /files/:key': (request: Request) => {
+      const content = server.filesByKey.get(getPathId(request));
+      return content
+        ? createRangeResponse(request, new Uint8Array(content))
+        : createErrorResponse(404, 'not_found');
+    },
   });
   return Object.assign(server, { state, saveMessage, postMessage });
 }

@@ -9,6 +9,7 @@ const DEFAULT_ROUTES: Record<string, RouteHandler> = {
     const { changes } = await request.json();
     return { version: 0, serverTime: Date.now(), outcomes: changes.map(() => 'accepted') };
   },
+  'POST /message-lookups': () => [],
   'POST /sync/pull': () => ({
     version: 0,
     serverTime: Date.now(),

@@ -18,6 +18,7 @@ import { HomeworkModule } from './modules/homework/homework.module.js';
 import { LibraryModule } from './modules/library/library.module.js';
 import { MessagesModule } from './modules/messages/messages.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { RecoveryModule } from './modules/recovery/recovery.module.js';
 import { SubmissionsModule } from './modules/submissions/submissions.module.js';
 import { SyncModule } from './modules/sync/sync.module.js';
 import { ThreadsModule } from './modules/threads/threads.module.js';
@@ -42,6 +43,7 @@ import { StorageModule } from './storage/storage.module.js';
     MessagesModule,
     HomeworkModule,
     SubmissionsModule,
+    RecoveryModule,
     AgendaModule,
     RealtimeModule,
   ],

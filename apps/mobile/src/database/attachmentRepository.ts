@@ -1,15 +1,18 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { and, eq, exists, isNull, not, or, sql } from 'drizzle-orm';
+import { and, eq, not, notInArray, or, sql } from 'drizzle-orm';
 
+import { isFileWithdrawn, isInMessage, isKept } from './attachmentConditions';
 import type { Queryable } from './database';
-import { listMessages, type Message } from './messageRepository';
-import { annotations } from './schema/annotations';
+import { findMessage, listMessages, type Message } from './messageRepository';
 import { messages } from './schema/classroom';
-import { handouts, mediaItems } from './schema/library';
-import { storedAttachments } from './schema/messaging';
+import { handouts, libraryItems, mediaItems } from './schema/library';
+import { annotatedAttachments, storedAttachments, unconfirmedMessages } from './schema/messaging';
 
 export type Attachment = Schemas['Attachment'];
-type StoredAttachment = typeof storedAttachments.$inferSelect;
+export type StoredAttachment = typeof storedAttachments.$inferSelect;
+
+/** The tables that decide whether an attachment is available, for `useLocalQuery`. */
+export const ATTACHMENT_TABLES = [messages, storedAttachments, annotatedAttachments, libraryItems];
 
 export async function storeAttachments(database: Queryable, message: Message): Promise<void> {
   if (message.attachments.length === 0) return;
@@ -18,19 +21,34 @@ export async function storeAttachments(database: Queryable, message: Message): P
   await database.insert(storedAttachments).values(rows).onConflictDoNothing();
 }
 
-/** Returns an attachment, and records that its files are about to be stored. */
-export async function claimAttachment(
-  transaction: Queryable,
-  id: string,
-): Promise<Attachment | null> {
-  const [row] = await transaction
-    .select()
-    .from(storedAttachments)
-    .where(eq(storedAttachments.id, id));
-  if (row) return row.data;
-  const message = await findAttachmentMessage(transaction, id);
-  if (message) await storeAttachments(transaction, message);
-  return message?.attachments.find((attachment) => attachment.id === id) ?? null;
+async function findSavedAttachment(database: Queryable, id: string) {
+  for (const table of [storedAttachments, annotatedAttachments]) {
+    const [row] = await database.select().from(table).where(eq(table.id, id));
+    if (!row) continue;
+    return {
+      row,
+      isKept: (await database.$count(table, and(eq(table.id, id), isKept(table)))) > 0,
+    };
+  }
+  return undefined;
+}
+
+/** Returns an attachment that the user can open: one of a message, or else a kept one. */
+export async function findAttachment(database: Queryable, id: string) {
+  const saved = await findSavedAttachment(database, id);
+  if (saved?.isKept) return { ...saved.row, isKept: true };
+  const message = await (saved
+    ? findMessage(database, saved.row.messageId)
+    : findAttachmentMessage(database, id));
+  const data = message?.attachments.find((attachment) => attachment.id === id);
+  if (!message || !data) return null;
+  return { id, messageId: message.id, senderName: message.senderName, data, isKept: false };
+}
+
+/** Records that an attachment's files may be on the device, so that a removal finds them. */
+export async function claimAttachment(database: Queryable, row: StoredAttachment): Promise<void> {
+  if ((await database.$count(storedAttachments, eq(storedAttachments.id, row.id))) > 0) return;
+  await database.insert(storedAttachments).values(row).onConflictDoNothing();
 }
 
 export async function findAttachmentMessage(
@@ -48,34 +66,20 @@ export function listStoredAttachments(database: Queryable): Promise<StoredAttach
   return database.select().from(storedAttachments);
 }
 
-function selectWithMessages(database: Queryable) {
+/** Returns the attachments whose files have to leave the device. */
+export function listRevokedAttachments(database: Queryable): Promise<StoredAttachment[]> {
+  const table = storedAttachments;
+  // The user may have to send these again.
+  const unconfirmedIds = database.select({ id: unconfirmedMessages.id }).from(unconfirmedMessages);
+  const isUnavailable = and(
+    not(isInMessage(table)),
+    not(isKept(table)),
+    notInArray(table.messageId, unconfirmedIds),
+  );
   return database
-    .select({ attachment: storedAttachments })
-    .from(storedAttachments)
-    .leftJoin(messages, eq(messages.id, storedAttachments.messageId));
-}
-
-function isAnnotated(database: Queryable) {
-  return exists(
-    database.select().from(annotations).where(eq(annotations.itemId, storedAttachments.id)),
-  );
-}
-
-/** Returns the copies that the user annotated and whose messages are no longer on the device. */
-export async function listKeptAttachments(database: Queryable): Promise<StoredAttachment[]> {
-  const rows = await selectWithMessages(database).where(
-    and(isNull(messages.id), isAnnotated(database)),
-  );
-  return rows.map((row) => row.attachment);
-}
-
-/** Returns the attachments of removed messages, and the unannotated ones of purged messages. */
-export async function listRevokedAttachments(database: Queryable): Promise<StoredAttachment[]> {
-  const isTombstone = sql`json_array_length(${messages.data}, '$.attachments') = 0`;
-  const rows = await selectWithMessages(database).where(
-    or(isTombstone, and(isNull(messages.id), not(isAnnotated(database)))),
-  );
-  return rows.map((row) => row.attachment);
+    .select()
+    .from(table)
+    .where(or(isUnavailable, isFileWithdrawn(table)));
 }
 
 export async function deleteStoredAttachment(database: Queryable, id: string): Promise<void> {

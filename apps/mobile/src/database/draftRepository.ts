@@ -19,3 +19,17 @@ export async function saveDraft(database: Queryable, threadId: string, data: Dra
     .values({ threadId, data })
     .onConflictDoUpdate({ target: drafts.threadId, set: { data } });
 }
+
+export type DraftRow = typeof drafts.$inferSelect;
+
+export function listDraftRows(database: Queryable): Promise<DraftRow[]> {
+  return database.select().from(drafts);
+}
+
+export async function setDraftThreadTitle(
+  database: Queryable,
+  threadId: string,
+  threadTitle: string,
+) {
+  await database.update(drafts).set({ threadTitle }).where(eq(drafts.threadId, threadId));
+}

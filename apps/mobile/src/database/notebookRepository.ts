@@ -10,10 +10,13 @@ export type NewNotebook = Pick<
 export async function insertNotebook(
   transaction: Queryable,
   { id, title, collectionId, paper, pageCount }: NewNotebook,
+  pageHeight: number | null = null,
 ): Promise<void> {
   const createdAt = Date.now();
   await transaction
     .insert(libraryItems)
     .values({ id, type: 'notebook', title, collectionId, createdAt });
-  await transaction.insert(notebooks).values({ id, paper, pageCount, updatedAt: createdAt });
+  await transaction
+    .insert(notebooks)
+    .values({ id, paper, pageCount, pageHeight, updatedAt: createdAt });
 }

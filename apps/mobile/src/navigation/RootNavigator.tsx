@@ -15,7 +15,7 @@ import { DevicesScreen } from '../screens/profile/account/DevicesScreen';
 import { LicencesScreen } from '../screens/profile/licences/LicencesScreen';
 import { StorageScreen } from '../screens/profile/storage/StorageScreen';
 import { RecentlyDeletedScreen } from '../screens/library/deleted/RecentlyDeletedScreen';
-import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { GuardedReaderScreen } from '../screens/reader/GuardedReaderScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SubmissionScreen } from '../screens/submissions/SubmissionScreen';
 import { ToCorrectScreen } from '../screens/submissions/ToCorrectScreen';
@@ -38,7 +38,11 @@ export function RootNavigator() {
 
         {/* Reader */}
         {/* The iOS back swipe would take over strokes and page turns that move to the right. */}
-        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Reader"
+          component={GuardedReaderScreen}
+          options={{ gestureEnabled: false }}
+        />
 
         {/* Extras */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>

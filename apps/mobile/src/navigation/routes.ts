@@ -45,7 +45,7 @@ export type RootRoutes = {
   };
 
   // Extras
-  Video: { title: string; file: MediaFile };
+  Video: { title: string; file: MediaFile; attachmentId?: string };
   Gallery: { extra: BookExtra };
   Game: { extra: BookExtra };
 

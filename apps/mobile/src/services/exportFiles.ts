@@ -18,9 +18,17 @@ function createFileName(title: string): string {
   return `${[...words].slice(0, FILE_NAME_MAX_LENGTH).join('').trim() || 'Deskleaf'}.pdf`;
 }
 
+function getExportPath(context: ExportContext, title: string): string {
+  return `${getExportDirectoryPath(context)}/${createFileName(title)}`;
+}
+
+export function removeExportFile(context: ExportContext, title: string): Promise<void> {
+  return context.adapters.files.remove(getExportPath(context, title));
+}
+
 /** Replaces the previous export and returns the new file's URI. */
 export async function writeExportFile(context: ExportContext, title: string, bytes: Uint8Array) {
-  const path = `${getExportDirectoryPath(context)}/${createFileName(title)}`;
+  const path = getExportPath(context, title);
   await removeExportFiles(context);
   await context.adapters.files.write(path, bytes);
   if (context.signal.aborted) {

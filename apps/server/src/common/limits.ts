@@ -19,6 +19,8 @@ export const LIMITS = {
   titleMaxLength: 60,
   collectionNameMaxLength: 40,
   notebookMaxPages: 200,
+  // In points, at the width of A4.
+  notebookMaxPageHeight: 14_400,
   noteMaxLength: 2000,
   deletedItemRetentionDays: 30,
 
@@ -41,6 +43,7 @@ export const LIMITS = {
   teacherMaxMessagesPerMinute: 60_000,
   messagePageDefaultSize: 50,
   messagePageMaxSize: 200,
+  messageLookupMaxIds: 200,
   homeworkTitleMaxLength: 100,
   studyPlanMaxSteps: 20,
   studyStepMaxLength: 200,

@@ -55,7 +55,7 @@ function AttachmentView({ attachment, caption, style }: AttachmentViewProps) {
   }
   const openVideo = () => {
     storeForOffline(account, id);
-    navigation.navigate('Video', { title, file });
+    navigation.navigate('Video', { title, file, attachmentId: id });
   };
   return <AttachmentTile attachment={attachment} style={style} onPress={openVideo} />;
 }

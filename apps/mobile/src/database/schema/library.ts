@@ -69,6 +69,8 @@ export const bookContents = sqliteTable('book_contents', {
 export const notebooks = sqliteTable('notebooks', {
   id: createItemIdColumn(),
   paper: text().$type<Paper>().notNull(),
+  /** In points at the width of A4, or `null` for A4. */
+  pageHeight: integer(),
   pageCount: integer().notNull(),
   updatedAt: integer().notNull(),
 });

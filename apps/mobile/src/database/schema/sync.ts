@@ -2,7 +2,8 @@ import type { Schemas } from '@deskleaf/api-client';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-export type RecordType = 'collection' | 'item' | 'readingPosition' | 'bookmark' | 'annotation';
+export type RecordType =
+  'collection' | 'item' | 'readingPosition' | 'bookmark' | 'annotatedAttachment' | 'annotation';
 export type Rejection = Exclude<Schemas['SyncOutcome'], 'accepted'>;
 
 /** The `field` that sends a whole item again, and brings it back if the server has purged it. */

@@ -57,8 +57,11 @@ async function saveItem(transaction: Queryable, pulled: ItemData): Promise<void>
 
   await updateItem(transaction, id, { title, collectionId, deletedAt });
   if (pulled.type === 'notebook') {
-    const { pageCount, updatedAt } = pulled;
-    await transaction.update(notebooks).set({ pageCount, updatedAt }).where(eq(notebooks.id, id));
+    const { pageCount, pageHeight, updatedAt } = pulled;
+    await transaction
+      .update(notebooks)
+      .set({ pageCount, pageHeight, updatedAt })
+      .where(eq(notebooks.id, id));
   }
 }
 

@@ -1,5 +1,6 @@
 import { deleteCollection } from '../collectionRepository';
 import { collections, readingPositions } from '../schema/library';
+import { annotatedAttachments } from '../schema/messaging';
 import { bookmarks } from '../schema/study';
 import type { RecordType } from '../schema/sync';
 import { annotationAdapter } from './annotationRecords';
@@ -28,5 +29,6 @@ export const RECORD_ADAPTERS = new Map<RecordType, RecordAdapter>([
     'bookmark',
     createRowAdapter(bookmarks, { itemId: bookmarks.itemId, pageIndex: bookmarks.pageIndex }),
   ],
+  ['annotatedAttachment', createRowAdapter(annotatedAttachments, { id: annotatedAttachments.id })],
   ['annotation', annotationAdapter],
 ]);

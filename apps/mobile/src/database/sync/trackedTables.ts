@@ -56,6 +56,13 @@ export const TRACKED_TABLES: TrackedTable[] = [
     events: ['insert', 'delete'],
   },
   {
+    name: 'annotated_attachments',
+    type: 'annotatedAttachment',
+    idColumns: ['id'],
+    itemIdColumn: 'id',
+    events: ['insert', 'delete'],
+  },
+  {
     name: 'annotations',
     type: 'annotation',
     idColumns: ['id'],

@@ -12,6 +12,7 @@ import { ClassSetupCard } from './ClassSetupCard';
 import { ContinueReading } from './ContinueReading';
 import { DeskHeader } from './DeskHeader';
 import { DeskTiles } from './DeskTiles';
+import { KeptWorkBanners } from './KeptWorkBanners';
 import { LibrarySetupCard } from './LibrarySetupCard';
 
 export function DeskScreen() {
@@ -31,6 +32,7 @@ export function DeskScreen() {
       <ScrollView>
         <DeskHeader />
         <View style={[styles.sections, { paddingHorizontal: screenPadding }]}>
+          <KeptWorkBanners />
           <DeskTiles />
           <ContinueReading emptyState={librarySetupCard} />
           <ClassSetupCard />

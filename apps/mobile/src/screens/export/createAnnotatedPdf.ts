@@ -13,6 +13,7 @@ import {
 
 import { PAGE_WIDTH_UNITS, type Annotation } from '../../database/schema/annotations';
 import type { Paper } from '../../database/schema/library';
+import { A4_SIZE } from '../../utils/paperSize';
 import { UserError } from '../../utils/userError';
 import { HIGHLIGHTER_OPACITY } from '../reader/ink/strokeDrawing';
 import { getPageHeightUnits } from '../reader/viewport/geometry';
@@ -20,7 +21,13 @@ import { getPageSpace } from './pageSpace';
 import { addNoteComment, createNoteCard } from './pdfNotes';
 import { createFilledStroke, createPaperLines } from './pdfOperators';
 
-export type PdfSource = { paper: Paper; pageCount: number } | { bytes: Uint8Array };
+interface PaperSource {
+  paper: Paper;
+  pageCount: number;
+  pageHeight?: number | null;
+}
+
+export type PdfSource = PaperSource | { bytes: Uint8Array };
 
 /** Appends a compressed stream, so that a long notebook's operators are not all held in memory. */
 function drawInPageUnits(page: PDFPage, operators: PDFOperator[]): void {
@@ -49,10 +56,14 @@ function drawAnnotations(page: PDFPage, annotations: Annotation[], font: PDFFont
   for (const note of notes) addNoteComment(page, space, note);
 }
 
-async function createPaperDocument(paper: Paper, pageCount: number): Promise<PDFDocument> {
+async function createPaperDocument({
+  paper,
+  pageCount,
+  pageHeight,
+}: PaperSource): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    const page = document.addPage(PageSizes.A4);
+    const page = document.addPage(pageHeight ? [A4_SIZE.width, pageHeight] : PageSizes.A4);
     const size = { width: PAGE_WIDTH_UNITS, height: getPageHeightUnits(page.getSize()) };
     drawInPageUnits(page, createPaperLines(paper, size));
   }
@@ -75,7 +86,7 @@ export async function createAnnotatedPdf(
 ): Promise<Uint8Array> {
   const document = await ('bytes' in source
     ? loadDocument(source.bytes)
-    : createPaperDocument(source.paper, source.pageCount));
+    : createPaperDocument(source));
   const font = await document.embedFont(StandardFonts.Helvetica);
   for (const [pageIndex, page] of document.getPages().entries()) {
     const annotations = await listAnnotations(pageIndex);

@@ -6,10 +6,12 @@ import {
   downloadAttachment,
   getContentFile,
   readSnapshot,
+  requireAttachment,
 } from '../../services/attachments/attachmentFiles';
 import { waitForAnnotations } from '../../services/attachments/freezeAttachments';
 import { writeExportFile } from '../../services/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '../../services/library/itemFiles';
+import { getPaperHeight } from '../../utils/paperSize';
 import { UserError } from '../../utils/userError';
 import { requireItem } from '../reader/document/requireItem';
 import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
@@ -38,12 +40,12 @@ async function loadLibraryContent(
 
 async function loadAttachmentContent(account: Account, id: string): Promise<ExportContent> {
   const attachment = await downloadAttachment(account, id);
-  const { type, title, paper, pageCount, sizeBytes } = attachment;
+  const { type, title, paper, pageCount, pageSizes, sizeBytes } = attachment;
   if (type === 'book') throw new UserError('Textbooks cannot be exported.');
   const pdfFile = getContentFile(account, attachment);
   const source: PdfSource = pdfFile
     ? { bytes: await account.adapters.files.readBytes(pdfFile.path, 0, sizeBytes ?? 0) }
-    : { paper: paper ?? 'ruled', pageCount: pageCount ?? 1 };
+    : { paper: paper ?? 'ruled', pageCount: pageCount ?? 1, pageHeight: getPaperHeight(pageSizes) };
   return { title, source, baseAnnotations: await readSnapshot(account, attachment) };
 }
 
@@ -61,6 +63,8 @@ export async function exportItem(account: Account, type: ExportableType, itemId:
     ...baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
     ...(await listPageAnnotations(account.database, itemId, pageIndex)),
   ]);
+  // The teacher can remove it while a long export is prepared.
+  if (type === 'attachment') await requireAttachment(account, itemId);
   const uri = await writeExportFile(account, title, bytes);
   await account.adapters.shareFile({ uri, mimeType: 'application/pdf', title });
 }

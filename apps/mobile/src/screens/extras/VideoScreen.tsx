@@ -1,12 +1,23 @@
+import { EmptyState } from '../../components/EmptyState';
 import { VideoPlayer } from '../../components/playback/VideoPlayer';
+import { useAttachmentState } from '../../hooks/useAttachmentState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ViewerScreen } from './ViewerScreen';
 
 export function VideoScreen({ route }: RootScreenProps<'Video'>) {
-  const { title, file } = route.params;
+  const { title, file, attachmentId } = route.params;
+  const isRemoved = useAttachmentState(attachmentId).data?.isAvailable === false;
   return (
     <ViewerScreen title={title}>
-      <VideoPlayer title={title} file={file} />
+      {isRemoved ? (
+        <EmptyState
+          icon="videocam-off-outline"
+          title="This is no longer available"
+          hint="It was removed, or you are no longer in its conversation."
+        />
+      ) : (
+        <VideoPlayer title={title} file={file} />
+      )}
     </ViewerScreen>
   );
 }

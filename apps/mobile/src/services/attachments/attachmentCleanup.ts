@@ -8,6 +8,7 @@ import type { Queryable } from '../../database/database';
 import { getDraftsByThreadId } from '../../database/draftRepository';
 import { getQueuedFileKeys } from '../../database/sendQueueRepository';
 import type { AccountContext } from '../accountContext';
+import { removeExportFile } from '../exportFiles';
 import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
 
 /** Returns the keys that anything refers to, other than the attachments in `ignoredIds`. */
@@ -40,6 +41,7 @@ export async function removeRevokedAttachments(context: AccountContext): Promise
       await adapters.files.remove(path);
       await adapters.files.remove(`${path}.part`);
     }
+    await removeExportFile(context, data.title);
     // Last, so that an interrupted removal is repeated.
     await deleteStoredAttachment(database, id);
   }

@@ -1,4 +1,11 @@
-import { claimAttachment, type Attachment } from '../../database/attachmentRepository';
+import { ApiError } from '@deskleaf/api-client';
+import { v5 } from 'uuid';
+
+import {
+  claimAttachment,
+  findAttachment,
+  type Attachment,
+} from '../../database/attachmentRepository';
 import type { Annotation } from '../../database/schema/annotations';
 import type { AttachmentContent } from '../../database/schema/messaging';
 import type { QueuedFile } from '../../database/schema/sendQueue';
@@ -59,17 +66,57 @@ export function listAttachmentFiles(
   return [getContentFile(context, attachment), snapshotFile].filter((file) => file !== null);
 }
 
+/** The original key stays free for the sender, who may upload the file again. */
+export function getBackupKey({ session }: AccountContext, fileKey: string): string {
+  return v5(fileKey, session.profile.authUserId);
+}
+
+/** Resolves to false when the server has neither the file nor the user's backup of it. */
+async function downloadKeptFile(context: AccountContext, { key, path }: QueuedFile) {
+  for (const fileKey of [key, getBackupKey(context, key)]) {
+    try {
+      await downloadFile(context, { fileKey, path });
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError && error.statusCode === 404)) throw error;
+    }
+  }
+  return false;
+}
+
+/** The annotations of a kept attachment still open when its files are gone, on paper. */
+async function downloadKeptFiles(context: AccountContext, attachment: Attachment) {
+  const keys: (string | null)[] = [];
+  for (const file of listAttachmentFiles(context, attachment)) {
+    if (await downloadKeptFile(context, file)) keys.push(file.key);
+  }
+  const getKey = (key: string | null) => (keys.includes(key) ? key : null);
+  const { fileKey, snapshotKey } = attachment;
+  return { ...attachment, fileKey: getKey(fileKey), snapshotKey: getKey(snapshotKey) };
+}
+
+/** Throws a `UserError` when the user can no longer open the attachment. */
+export async function requireAttachment({ database }: AccountContext, attachmentId: string) {
+  const row = await findAttachment(database, attachmentId);
+  if (!row) throw new UserError('This attachment is no longer available.');
+  return row;
+}
+
 /** Returns a sent or received attachment once all its files are on the device. */
 export async function downloadAttachment(
   context: AccountContext,
   attachmentId: string,
 ): Promise<Attachment> {
-  const attachment = await context.database.runTransaction((transaction) =>
-    claimAttachment(transaction, attachmentId),
-  );
-  if (!attachment) throw new UserError('This attachment is no longer available.');
-  for (const { key, path } of listAttachmentFiles(context, attachment)) {
-    await downloadFile(context, { fileKey: key, path });
+  const row = await requireAttachment(context, attachmentId);
+  await claimAttachment(context.database, row);
+  try {
+    if (row.isKept) return await downloadKeptFiles(context, row.data);
+    for (const { key, path } of listAttachmentFiles(context, row.data)) {
+      await downloadFile(context, { fileKey: key, path });
+    }
+    return row.data;
+  } finally {
+    // A removal during the download has deleted the row before the last bytes were written.
+    await claimAttachment(context.database, row);
   }
-  return attachment;
 }

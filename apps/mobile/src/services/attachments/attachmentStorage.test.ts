@@ -1,16 +1,12 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import {
-  addLocalFileItem,
-  addTextNote,
-  createAttachment,
-  installFakeMessageServer,
-} from '../../../test/fakeMessageServer';
+import { createAttachmentScenario, isOnDevice } from '../../../test/attachmentScenario';
+import { addLocalFileItem, addTextNote, createAttachment } from '../../../test/fakeMessageServer';
 import { createTestAccount } from '../../../test/testAccount';
-import { listKeptAttachments, listStoredAttachments } from '../../database/attachmentRepository';
+import { listKeptAttachments } from '../../database/annotatedAttachmentRepository';
+import { listStoredAttachments } from '../../database/attachmentRepository';
 import type { Account } from '../account';
-import { getHandoutPath } from '../library/itemFiles';
 import { downloadAttachment, getSnapshotPath } from './attachmentFiles';
 
 const HOMEWORK: Schemas['Homework'] = {
@@ -26,42 +22,13 @@ const HOMEWORK: Schemas['Homework'] = {
   stepProgress: [],
 };
 
-async function setUp() {
-  const server = installFakeMessageServer();
-  const account = await createTestAccount();
-
-  async function receiveAttachment(fields = {}, attachment = createAttachment()) {
-    server.filesByKey.set(attachment.fileKey!, Buffer.from('pdf'));
-    const message = server.saveMessage({ attachments: [attachment], ...fields });
-    await account.classroomSync.catchUp();
-    return { message, attachment };
-  }
-
-  async function openAttachment(attachment = createAttachment()) {
-    const received = await receiveAttachment({}, attachment);
-    await downloadAttachment(account, attachment.id);
-    return received;
-  }
-
-  function leaveClass() {
-    server.state.threads = [];
-    return account.classroomSync.catchUp();
-  }
-
-  return { server, account, receiveAttachment, openAttachment, leaveClass };
-}
-
-async function isOnDevice(account: Account, { fileKey }: Schemas['Attachment']) {
-  return (await account.adapters.files.getSize(getHandoutPath(account, fileKey!))) !== null;
-}
-
 function waitForStoredCount({ database }: Account, rowCount: number) {
   return waitFor(async () => expect(await listStoredAttachments(database)).toHaveLength(rowCount));
 }
 
 describe('attachment storage', () => {
   it('fetches the attachments of pending homework, and no others', async () => {
-    const { account, receiveAttachment } = await setUp();
+    const { account, receiveAttachment } = await createAttachmentScenario();
     const doneBy = [account.session.profile.id];
     const plain = await receiveAttachment();
     const done = await receiveAttachment({ homework: { ...HOMEWORK, doneBy } });
@@ -74,7 +41,7 @@ describe('attachment storage', () => {
   });
 
   it('keeps only the annotated copies after the student leaves the class', async () => {
-    const { server, account, openAttachment, leaveClass } = await setUp();
+    const { server, account, openAttachment, leaveClass } = await createAttachmentScenario();
     const { attachment: untouched } = await openAttachment();
     const { attachment: annotated } = await openAttachment();
     await addTextNote(account, annotated.id, 'my answer');
@@ -89,7 +56,7 @@ describe('attachment storage', () => {
   });
 
   it('removes the copy of a message that the teacher removed', async () => {
-    const { server, account, openAttachment } = await setUp();
+    const { server, account, openAttachment } = await createAttachmentScenario();
     const { message, attachment } = await openAttachment();
 
     server.saveMessage({ ...message, removed: true, text: '', attachments: [] });
@@ -101,7 +68,7 @@ describe('attachment storage', () => {
   });
 
   it("keeps the file of the user's own handout when its message is purged", async () => {
-    const { account, openAttachment, leaveClass } = await setUp();
+    const { account, openAttachment, leaveClass } = await createAttachmentScenario();
     const { fileKey } = await addLocalFileItem(account, 'handout');
     const { attachment } = await openAttachment(createAttachment({ fileKey }));
 
@@ -112,7 +79,7 @@ describe('attachment storage', () => {
   });
 
   it('removes the snapshot of a discarded send at the next start', async () => {
-    const { account } = await setUp();
+    const { account } = await createAttachmentScenario();
     const { session, adapters } = account;
     const path = getSnapshotPath(account, 'discarded');
     await account.close();

@@ -1,15 +1,27 @@
 import { isTransientError } from '@deskleaf/api-client';
 import { getTableName, isNotNull } from 'drizzle-orm';
 
+import { listKeptAttachments } from '../../database/annotatedAttachmentRepository';
+import { ATTACHMENT_TABLES } from '../../database/attachmentRepository';
 import { listMessages } from '../../database/messageRepository';
+import { annotations } from '../../database/schema/annotations';
 import { messages } from '../../database/schema/classroom';
+import { unconfirmedMessages } from '../../database/schema/messaging';
 import { listThreadRows } from '../../database/threadRepository';
 import type { AccountContext } from '../accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
 import { createTrigger } from '../createTrigger';
 import type { PlaybackService } from '../playback/playbackService';
+import { isUnauthenticatedError } from '../sendQueue/entrySender';
 import { removeRevokedAttachments, removeUnusedSnapshots } from './attachmentCleanup';
 import { downloadAttachment } from './attachmentFiles';
+import { MessageLookups } from './messageLookups';
+import { preserveAnnotations } from './preserveAnnotations';
+
+const RECONCILED_TABLE_NAMES = [...ATTACHMENT_TABLES, unconfirmedMessages].map(getTableName);
+// Strokes that follow each other closely share one run.
+const ANNOTATION_DELAY_MS = 500;
+const LOOKUP_INTERVAL_MS = 60_000;
 
 /** Returns the attachments of the homework that the student has yet to do, smallest first. */
 async function listPendingAttachments({ database, session }: AccountContext) {
@@ -36,26 +48,66 @@ async function prefetchAttachments(context: AccountContext, storedIds: Set<strin
   }
 }
 
-/** Fetches the attachments of pending homework, and removes those the user has lost access to. */
+/** A former member gets no event for a removal, so the lookup is repeated while one matters. */
+function startMessageLookups(context: AccountContext): () => void {
+  const { database, connectivity, signal } = context;
+  const lookups = new MessageLookups(context);
+  const updateLookups = createTrigger(context, async () => {
+    if (!connectivity.getState().isOnline) return;
+    await lookups.update().catch((error: unknown) => {
+      if (!isTransientError(error) && !isUnauthenticatedError(error)) throw error;
+    });
+  });
+  const repeatLookups = () => {
+    lookups.invalidate();
+    updateLookups();
+  };
+  const pollLookups = createTrigger(context, async () => {
+    if ((await listKeptAttachments(database)).length > 0) lookups.invalidate();
+    updateLookups();
+  });
+  const timer = setInterval(pollLookups, LOOKUP_INTERVAL_MS);
+  signal.addEventListener('abort', () => clearInterval(timer));
+  subscribeToReconnect(connectivity, signal, repeatLookups);
+  subscribeToForeground(signal, repeatLookups);
+  return updateLookups;
+}
+
+/**
+ * Fetches the attachments of pending homework, and removes the files of those that the user has
+ * lost access to. The user's annotations stay.
+ */
 export function startAttachmentStorage(context: AccountContext, playback: PlaybackService): void {
   const { database, connectivity, signal } = context;
   const storedIds = new Set<string>();
   const prefetch = createTrigger(context, () => prefetchAttachments(context, storedIds));
-  const removeRevoked = createTrigger(context, async () => {
+  const updateLookups = startMessageLookups(context);
+  const reconcile = createTrigger(context, async () => {
+    await database.runTransaction(preserveAnnotations);
+    updateLookups();
     for (const id of await removeRevokedAttachments(context)) {
       storedIds.delete(id);
       playback.stop(id);
     }
   });
+  let annotationTimer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = database.subscribe((tableNames) => {
-    if (!tableNames.has(getTableName(messages))) return;
-    removeRevoked();
-    prefetch();
+    if (RECONCILED_TABLE_NAMES.some((name) => tableNames.has(name))) reconcile();
+    if (tableNames.has(getTableName(messages))) prefetch();
+    if (tableNames.has(getTableName(annotations))) {
+      annotationTimer ??= setTimeout(() => {
+        annotationTimer = undefined;
+        reconcile();
+      }, ANNOTATION_DELAY_MS);
+    }
   });
-  signal.addEventListener('abort', unsubscribe);
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    clearTimeout(annotationTimer);
+  });
   subscribeToReconnect(connectivity, signal, prefetch);
   subscribeToForeground(signal, prefetch);
   createTrigger(context, () => removeUnusedSnapshots(context))();
-  removeRevoked();
+  reconcile();
   prefetch();
 }

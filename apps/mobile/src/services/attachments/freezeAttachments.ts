@@ -1,6 +1,7 @@
 import { findItem, type LibraryItem } from '../../database/libraryRepository';
 import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
 import { createId } from '../../utils/createId';
+import { getPaperSize } from '../../utils/paperSize';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
 import { createAnnotationSnapshot, type SnapshotOptions } from '../annotations/annotationSnapshot';
@@ -23,6 +24,8 @@ function getItemContent(item: AttachableItem): AttachmentContent {
     pageCount: item.type === 'media' ? null : item.pageCount,
     firstPageIndex: null,
     paper: item.type === 'notebook' ? item.paper : null,
+    ...(item.type === 'notebook' &&
+      item.pageHeight && { pageSizes: [getPaperSize(item.pageHeight)] }),
     durationSec: item.type === 'media' ? item.durationSec : null,
     extension: item.type === 'media' ? item.extension : null,
   };

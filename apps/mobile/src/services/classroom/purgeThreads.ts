@@ -1,19 +1,44 @@
+import { and, eq, sql } from 'drizzle-orm';
+
 import type { Queryable } from '../../database/database';
-import { deleteThreadMessages } from '../../database/messageRepository';
-import { deleteThreads } from '../../database/threadRepository';
+import { setDraftThreadTitle } from '../../database/draftRepository';
+import { deleteThreadMessages, listMessages } from '../../database/messageRepository';
+import { messages } from '../../database/schema/classroom';
+import { deleteThreads, findThreadRow } from '../../database/threadRepository';
+import { insertUnconfirmedMessage } from '../../database/unconfirmedMessageRepository';
+import { preserveAnnotations } from '../attachments/preserveAnnotations';
 
 interface ThreadPurge {
+  userId: string;
   /** Threads that the user can no longer see. */
   removedThreadIds: string[];
-  /** Threads that the user left and joined again. Their history is fetched anew. */
+  /** Threads whose history has changed, by a rejoin or a restore. It is fetched anew. */
   resetThreadIds: string[];
+}
+
+/** After a restore, this device may have the only copy of what the user sent. */
+async function saveOwnContent(transaction: Queryable, userId: string, threadId: string) {
+  const threadTitle = (await findThreadRow(transaction, threadId))?.data.title ?? '';
+  await setDraftThreadTitle(transaction, threadId, threadTitle);
+  const ownMessages = await listMessages(
+    transaction,
+    and(eq(messages.threadId, threadId), sql`${messages.data} ->> 'senderId' = ${userId}`),
+  );
+  for (const data of ownMessages) {
+    if (data.removed || data.kind === 'studentLeft') continue;
+    await insertUnconfirmedMessage(transaction, { id: data.id, threadTitle, data });
+  }
 }
 
 /** Deletes what the user lost access to, in the transaction that stores the new thread list. */
 export async function purgeThreads(
   transaction: Queryable,
-  { removedThreadIds, resetThreadIds }: ThreadPurge,
+  { userId, removedThreadIds, resetThreadIds }: ThreadPurge,
 ): Promise<void> {
-  await deleteThreadMessages(transaction, [...removedThreadIds, ...resetThreadIds]);
+  const threadIds = [...removedThreadIds, ...resetThreadIds];
+  // Before the tombstones are deleted.
+  await preserveAnnotations(transaction);
+  for (const threadId of threadIds) await saveOwnContent(transaction, userId, threadId);
+  await deleteThreadMessages(transaction, threadIds);
   await deleteThreads(transaction, removedThreadIds);
 }

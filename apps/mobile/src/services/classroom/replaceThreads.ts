@@ -62,7 +62,7 @@ export async function replaceThreads(
     .filter(({ id, joinedAt }) => (storedRows.get(id)?.data.joinedAt ?? joinedAt) !== joinedAt)
     .map(({ id }) => id);
   if (removedThreadIds.length + resetThreadIds.length > 0)
-    await purgeThreads(transaction, { removedThreadIds, resetThreadIds });
+    await purgeThreads(transaction, { userId, removedThreadIds, resetThreadIds });
 
   for (const thread of fetchedThreads) {
     const stored = storedRows.get(thread.id);

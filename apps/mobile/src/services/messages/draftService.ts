@@ -77,6 +77,24 @@ export class DraftService {
     }
   }
 
+  discardDraft(threadId: string): Promise<void> {
+    this.setDraft(threadId, undefined);
+    return this.mutex.runExclusive(() => this.persistDraft(this.context.database, threadId));
+  }
+
+  /** Moves a closed thread's draft into another thread's, beside what is already typed there. */
+  moveDraft(sourceThreadId: string, targetThreadId: string): Promise<void> {
+    const draft = mergeDrafts(this.getDraft(sourceThreadId), this.getDraft(targetThreadId));
+    this.setDraft(targetThreadId, draft);
+    this.setDraft(sourceThreadId, undefined);
+    return this.mutex.runExclusive(() =>
+      this.context.database.runTransaction(async (transaction) => {
+        await this.persistDraft(transaction, targetThreadId);
+        await this.persistDraft(transaction, sourceThreadId);
+      }),
+    );
+  }
+
   /** Moves a refused message from the send queue into a thread's draft. */
   restoreMessage(message: OutgoingMessage, threadId: string): Promise<void> {
     const { id, text, attachments } = message;

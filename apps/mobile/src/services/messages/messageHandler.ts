@@ -36,7 +36,8 @@ export interface OutgoingMessage {
 
 function createAttachmentRequest(content: AttachmentContent): Schemas['AttachmentRequest'] {
   const { type, itemId, title, fileKey, snapshotKey, paper, pageCount, firstPageIndex } = content;
-  const notebookFields = paper && pageCount ? { paper, pageCount } : {};
+  const pageHeight = content.pageSizes?.[0]?.height;
+  const notebookFields = paper && pageCount ? { paper, pageCount, pageHeight } : {};
   const bookFields =
     type === 'book' && pageCount ? { firstPageIndex: firstPageIndex ?? 0, pageCount } : {};
   return { type, itemId, title, fileKey, snapshotKey, ...notebookFields, ...bookFields };

@@ -1,3 +1,4 @@
+import { attachmentBackupHandler } from '../attachments/attachmentBackups';
 import { threadReadHandler } from '../classroom/threadReads';
 import { homeworkProgressHandler } from '../homework/homeworkProgress';
 import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
@@ -11,4 +12,5 @@ export const SEND_HANDLERS: SendHandler[] = [
   homeworkProgressHandler,
   saveItemHandler,
   deleteItemHandler,
+  attachmentBackupHandler,
 ];

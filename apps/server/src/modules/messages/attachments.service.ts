@@ -36,11 +36,12 @@ export class AttachmentsService {
     request: AttachmentRequest,
     source?: Message,
   ): Promise<Omit<NewAttachment, 'position'>> {
-    const { type, itemId, title, snapshotKey, paper, pageCount } = request;
+    const { type, itemId, title, snapshotKey, paper, pageCount, pageHeight } = request;
     if (snapshotKey) {
       await this.files.getVerifiedFile(senderId, snapshotKey, ['annotationSnapshot']);
     }
-    if (type === 'notebook') return { type, itemId, title, snapshotKey, paper, pageCount };
+    if (type === 'notebook')
+      return { type, itemId, title, snapshotKey, paper, pageCount, pageHeight };
     if (type === 'book') {
       return {
         type,

@@ -3,6 +3,7 @@ import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { SUBMISSION } from '../submissions/submission.sql.js';
 import { canSeeActivity, canSeeContent, isInAudience } from '../threads/audience.sql.js';
+import { selectAttachments } from './attachment-query.sql.js';
 import type { Message } from './dto/message.dto.js';
 import { type MessageRow, toMessage } from './message.mapper.js';
 import { findVisibleMembers } from './visible-members.js';
@@ -13,20 +14,6 @@ import { findVisibleMembers } from './visible-members.js';
 export const CHANGED_AT = `greatest(
   message.updated_at,
   case when member.is_teacher then homework.progress_changed_at else own_progress.changed_at end
-)`;
-
-const ATTACHMENTS = `(
-  select json_agg(json_build_object(
-    'id', attachment.id, 'type', attachment.type, 'itemId', attachment.item_id,
-    'title', attachment.title, 'fileKey', attachment.file_key,
-    'snapshotKey', attachment.snapshot_key, 'paper', attachment.paper,
-    'pageCount', coalesce(attachment.page_count, jsonb_array_length(file.pages)),
-    'firstPageIndex', attachment.first_page_index,
-    'pageSizes', file.pages, 'durationSec', file.duration_sec, 'sizeBytes', file.size_bytes,
-    'mimeType', file.mime_type, 'extension', file.extension
-  ) order by attachment.position)
-  from attachments attachment left join files file on file.key = attachment.file_key
-  where attachment.message_id = message.id
 )`;
 
 /** For the teacher, this includes students who have since left the audience. */
@@ -70,7 +57,7 @@ export function defineMessageQuery<Values extends unknown[]>(
        ${formatIsoTimestamp('message.updated_at')} as "updatedAt",
        ${formatIsoTimestamp(CHANGED_AT)} as "changedAt",
        case when ${canSeeContent('member')} then message.text else '' end as text,
-       case when ${canSeeContent('member')} then ${ATTACHMENTS} end as attachments,
+       case when ${canSeeContent('member')} then ${selectAttachments()} end as attachments,
        case when ${canSeeContent('member')} and homework.message_id is not null
          then ${HOMEWORK} end as homework,
        case when ${canSeeContent('member')} and message.kind <> 'message'

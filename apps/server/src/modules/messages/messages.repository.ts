@@ -9,6 +9,7 @@ import type { Submission } from '../submissions/dto/submission.dto.js';
 import { isInAudience } from '../threads/audience.sql.js';
 import { CAN_SEND, CURRENT_THREADS } from '../threads/thread-access.sql.js';
 import { advanceThreadClock, NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
+import { deriveAttachmentId } from './attachment-id.js';
 import type { Message } from './dto/message.dto.js';
 import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
 import { type MessageKind, messages, type NewAttachment } from './messages.schema.js';
@@ -54,10 +55,11 @@ const insertMessage = definePreparedQuery<
    ), inserted_attachments as (
      insert into attachments
        (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count,
-        first_page_index)
+        first_page_index, page_height, id)
      select * from message, json_to_recordset($6) as attachment(
        position int, type attachment_type, "itemId" uuid, title text,
-       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int, "firstPageIndex" int
+       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int, "firstPageIndex" int,
+       "pageHeight" int, id uuid
      )
    ), inserted_homework as (
      insert into homework (thread_id, message_id, title, due_date, is_study_plan, steps)
@@ -121,7 +123,11 @@ export class MessagesRepository {
 
   /** Stores nothing and returns false if the sender can no longer send to the thread. */
   async insertMessage(message: NewMessage): Promise<boolean> {
-    const { id, threadId, senderId, text, kind, attachments, homework, submission } = message;
+    const { id, threadId, senderId, text, kind, homework, submission } = message;
+    const attachments = message.attachments.map((attachment) => ({
+      ...attachment,
+      id: deriveAttachmentId(message, attachment.position),
+    }));
     const json = [attachments, homework, submission].map((part) =>
       part ? JSON.stringify(part) : null,
     );

@@ -68,6 +68,8 @@ export const attachments = pgTable(
     snapshotKey: uuid().references(() => files.key),
     /** Notebooks only. */
     paper: text().$type<Paper>(),
+    /** Notebooks only: in points at the width of A4, or null for A4. */
+    pageHeight: integer(),
     /** Notebooks and books. The other types are described by their file. */
     pageCount: integer(),
     /** Books only. itemId is then the catalogue book, and none of its content is attached. */

@@ -24,6 +24,7 @@ export function mergeItem(stored: ItemData, incoming: ItemData, fields: string[]
   }
   if (merged.type === 'notebook' && incoming.type === 'notebook') {
     merged.pageCount = Math.max(merged.pageCount, incoming.pageCount);
+    merged.pageHeight ??= incoming.pageHeight;
     if (fields.includes('updatedAt')) merged.updatedAt = incoming.updatedAt;
   }
   return merged;

@@ -35,6 +35,12 @@ const itemBaseSchema = z.object({
 
 const fileItemSchema = itemBaseSchema.extend({ fileKey: idSchema, sizeBytes: z.int().min(0) });
 
+// Devices build a file path from it.
+const extensionSchema = z.string().regex(/^[a-z0-9]{1,10}$/i);
+const pageSizesSchema = z.array(
+  z.object({ width: z.number().positive(), height: z.number().positive() }),
+);
+
 const itemSchema = z.discriminatedUnion('type', [
   itemBaseSchema.extend({
     type: z.literal('book'),
@@ -43,19 +49,20 @@ const itemSchema = z.discriminatedUnion('type', [
   itemBaseSchema.extend({
     type: z.literal('notebook'),
     paper: z.enum(PAPERS),
-    pageCount: z.int().min(1).max(LIMITS.notebookMaxPages),
+    // A notebook that replaces a removed attachment has that attachment's page count and shape.
+    pageCount: z.int().min(1).max(LIMITS.handoutMaxPages),
+    pageHeight: z.int().min(1).max(LIMITS.notebookMaxPageHeight).nullish(),
     updatedAt: timestampSchema,
   }),
   fileItemSchema.extend({
     type: z.literal('handout'),
     pageCount: z.int().min(1).max(LIMITS.handoutMaxPages),
-    pageSizes: z.array(z.object({ width: z.number().positive(), height: z.number().positive() })),
+    pageSizes: pageSizesSchema,
   }),
   fileItemSchema.extend({
     type: z.literal('media'),
     kind: z.enum(['audio', 'video']),
-    // Devices build a file path from it.
-    extension: z.string().regex(/^[a-z0-9]{1,10}$/i),
+    extension: extensionSchema,
     durationSec: z.number().min(0),
   }),
 ]);
@@ -92,6 +99,28 @@ const collectionSchema = z.object({
   createdAt: timestampSchema,
 });
 
+/** Describes an attachment that the user annotated, so that it opens without its message. */
+const annotatedAttachmentSchema = z.object({
+  messageId: idSchema,
+  senderName: z.string(),
+  data: z.object({
+    id: idSchema,
+    type: z.enum(['notebook', 'handout', 'book']),
+    itemId: idSchema,
+    title: createNameSchema(LIMITS.titleMaxLength),
+    fileKey: idSchema.nullable(),
+    snapshotKey: idSchema.nullable(),
+    pageCount: z.int().min(1).nullable(),
+    firstPageIndex: pageIndexSchema.nullable(),
+    pageSizes: pageSizesSchema.nullable(),
+    paper: z.enum(PAPERS).nullable(),
+    durationSec: z.int().nullable(),
+    sizeBytes: z.int().min(0).nullable(),
+    mimeType: z.string().nullable(),
+    extension: extensionSchema.nullable(),
+  }),
+});
+
 /** A new synced table needs one line here. Its records then merge by order of arrival. */
 const DATA_SCHEMAS = {
   item: itemSchema.nullable(),
@@ -99,6 +128,7 @@ const DATA_SCHEMAS = {
   annotation: annotationSchema,
   readingPosition: z.object({ pageIndex: pageIndexSchema, openedAt: timestampSchema }).nullable(),
   bookmark: z.object({}).nullable(),
+  annotatedAttachment: annotatedAttachmentSchema.nullable(),
 };
 
 export type RecordType = keyof typeof DATA_SCHEMAS;

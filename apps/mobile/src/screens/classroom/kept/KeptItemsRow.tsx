@@ -11,11 +11,13 @@ import { useKeptItems } from './useKeptItems';
 export function KeptItemsRow({ style }: { style?: StyleProp<ViewStyle> }) {
   const navigation = useRootNavigation();
   const { data } = useKeptItems();
-  const unsentCount = data?.unsentEntries.length ?? 0;
+  const unsentCount = data ? data.unsentEntries.length + data.lostMessages.length : 0;
+  const draftCount = data?.draftRows.length ?? 0;
   const copyCount = data?.copies.length ?? 0;
-  if (unsentCount + copyCount === 0) return null;
+  if (unsentCount + draftCount + copyCount === 0) return null;
   const descriptions = [
     unsentCount > 0 && formatCount(unsentCount, 'unsent message'),
+    draftCount > 0 && formatCount(draftCount, 'draft'),
     copyCount > 0 && formatCount(copyCount, 'copy', 'copies'),
   ];
   return (

@@ -2,39 +2,58 @@ import { View } from 'react-native';
 
 import { describeAttachment } from '../../../components/attachments/attachmentFormats';
 import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
+import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StackHeader } from '../../../components/StackHeader';
-import { Text } from '../../../components/Text';
+import { useAccount } from '../../../hooks/useAccount';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { QueuedMessage } from '../thread/messages/QueuedMessage';
+import { KeptMessage, RecipientLabel } from './KeptMessage';
+import { LostMessages } from './LostMessages';
 import { useEditElsewhere } from './useEditElsewhere';
 import { useKeptItems } from './useKeptItems';
 
 export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
   const { data, error, refetch } = useKeptItems();
-  const { editMessage, sheet } = useEditElsewhere();
-  const { unsentEntries = [], copies = [] } = data ?? {};
+  const { drafts } = useAccount();
+  const { editMessage, editDraft, sheet } = useEditElsewhere();
+  const { lostMessages = [], unsentEntries = [], draftRows = [], copies = [] } = data ?? {};
 
   function renderContent() {
     if (error) return <ErrorState title="This did not load" error={error} onRetry={refetch} />;
-    if (data && unsentEntries.length + copies.length === 0) {
-      const hint = 'Your unsent messages and your writing stay here when a conversation closes.';
+    if (data && Object.values(data).every((items) => items.length === 0)) {
+      const hint = 'Your unsent messages, drafts and writing stay here when a conversation closes.';
       return <EmptyState icon="archive-outline" title="Nothing here" hint={hint} />;
     }
     return (
       <FormScrollView>
+        <LostMessages rows={lostMessages} />
         {unsentEntries.length > 0 && <SectionHeader title="Messages that were not sent" />}
         {unsentEntries.map((entry) => (
           <View key={entry.id}>
-            <Text variant="captionStrong" color="mutedText" align="right">
-              To {entry.payload.thread.title}
-            </Text>
+            <RecipientLabel threadTitle={entry.payload.thread.title} />
             <QueuedMessage entry={entry} onEdit={editMessage} />
           </View>
+        ))}
+        {draftRows.length > 0 && <SectionHeader title="Drafts" />}
+        {draftRows.map(({ threadId, threadTitle, data: draft }) => (
+          <KeptMessage
+            key={threadId}
+            threadTitle={threadTitle}
+            homeworkTitle={draft.isHomework ? draft.homework?.title : undefined}
+            text={draft.text}
+            attachments={draft.attachments}
+            action={
+              editDraft && (
+                <Chip icon="create-outline" label="Edit" onPress={() => editDraft(threadId)} />
+              )
+            }
+            onDiscard={() => drafts.discardDraft(threadId)}
+          />
         ))}
         {copies.length > 0 && <SectionHeader title="Copies that you wrote on" />}
         {copies.map(({ id, senderName, data: attachment }) => (
@@ -51,7 +70,7 @@ export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
 
   return (
     <Screen>
-      <StackHeader title="Kept for you" subtitle="From conversations that have closed" />
+      <StackHeader title="Kept for you" subtitle="Your own messages and writing" />
       {renderContent()}
       {sheet}
     </Screen>

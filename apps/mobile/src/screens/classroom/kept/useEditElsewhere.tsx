@@ -2,37 +2,61 @@ import { useState } from 'react';
 
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import type { Thread } from '../../../database/threadRepository';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
 import { useThreads } from '../../../hooks/useClassroom';
 import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { OutgoingMessage } from '../../../services/messages/messageHandler';
 import { getThreadTitle } from '../../../utils/threadText';
+import { UserError } from '../../../utils/userError';
 import { useEditRefusedMessage } from '../thread/messages/useEditRefusedMessage';
 
-/** Moves a refused message into the composer of a thread that the user chooses in `sheet`. */
+type EditedContent = { message: OutgoingMessage } | { draftThreadId: string };
+
+function useMoveDraft() {
+  const { drafts } = useAccount();
+  return useAction(async (input: { draftThreadId: string; threadId: string }) => {
+    const threadIds = [input.draftThreadId, input.threadId];
+    if (threadIds.every((threadId) => drafts.getDraft(threadId).isHomework)) {
+      throw new UserError('Send the homework that you are writing first.');
+    }
+    await drafts.moveDraft(input.draftThreadId, input.threadId);
+  });
+}
+
+/** Moves a refused message or a draft into the composer of a thread chosen in `sheet`. */
 export function useEditElsewhere() {
   const writableThreads = useThreads().data?.filter(({ canSend }) => canSend) ?? [];
-  const [editedMessage, setEditedMessage] = useState<OutgoingMessage>();
+  const [editedContent, setEditedContent] = useState<EditedContent>();
   const editRefused = useEditRefusedMessage();
+  const moveDraft = useMoveDraft();
   const openThread = useOpenThread();
 
-  function createThreadOption(thread: Thread, message: OutgoingMessage): MenuItem {
-    const input = { message, threadId: thread.id };
+  function moveContent(content: EditedContent, threadId: string): void {
+    const options = { onSuccess: () => openThread(threadId) };
+    if ('message' in content) editRefused.mutate({ ...content, threadId }, options);
+    else moveDraft.mutate({ ...content, threadId }, options);
+  }
+
+  function createThreadOption(thread: Thread, content: EditedContent): MenuItem {
     return {
       label: getThreadTitle(thread),
       description: thread.className,
       icon: thread.audienceType === 'student' ? 'lock-closed-outline' : 'people-outline',
-      onPress: () => editRefused.mutate(input, { onSuccess: () => openThread(thread.id) }),
+      onPress: () => moveContent(content, thread.id),
     };
   }
 
+  const canEdit = writableThreads.length > 0;
   return {
-    editMessage: writableThreads.length > 0 ? setEditedMessage : undefined,
-    sheet: editedMessage && (
+    editMessage: canEdit ? (message: OutgoingMessage) => setEditedContent({ message }) : undefined,
+    editDraft: canEdit ? (draftThreadId: string) => setEditedContent({ draftThreadId }) : undefined,
+    sheet: editedContent && (
       <MenuSheet
         title="Who is it for?"
         subtitle="You can edit your message before you send it."
-        items={writableThreads.map((thread) => createThreadOption(thread, editedMessage))}
-        onClose={() => setEditedMessage(undefined)}
+        items={writableThreads.map((thread) => createThreadOption(thread, editedContent))}
+        onClose={() => setEditedContent(undefined)}
       />
     ),
   };

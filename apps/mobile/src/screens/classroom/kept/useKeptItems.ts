@@ -1,29 +1,48 @@
-import { listKeptAttachments } from '../../../database/attachmentRepository';
+import { listKeptAttachments } from '../../../database/annotatedAttachmentRepository';
+import { ATTACHMENT_TABLES } from '../../../database/attachmentRepository';
 import type { Queryable } from '../../../database/database';
-import { messages, threads } from '../../../database/schema/classroom';
-import { storedAttachments } from '../../../database/schema/messaging';
+import { listDraftRows } from '../../../database/draftRepository';
+import { threads } from '../../../database/schema/classroom';
+import { drafts, unconfirmedMessages } from '../../../database/schema/messaging';
 import { sendQueueEntries } from '../../../database/schema/sendQueue';
+import { incompleteItems } from '../../../database/schema/sync';
 import { listQueueEntries } from '../../../database/sendQueueRepository';
 import { listThreadRows } from '../../../database/threadRepository';
+import { listLostMessages } from '../../../database/unconfirmedMessageRepository';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { hasDraftContent } from '../../../services/messages/draftService';
 import { messageHandler } from '../../../services/messages/messageHandler';
 
 async function readKeptItems(database: Queryable) {
-  const writableIds = new Set(
-    (await listThreadRows(database)).filter(({ data }) => data.canSend).map(({ id }) => id),
-  );
+  const threadsById = new Map((await listThreadRows(database)).map(({ id, data }) => [id, data]));
+  const isClosed = (threadId: string) => !threadsById.get(threadId)?.canSend;
   const queueEntries = await listQueueEntries(database, messageHandler);
   return {
-    unsentEntries: queueEntries.filter(({ lane, failure }) => failure && !writableIds.has(lane)),
+    lostMessages: await listLostMessages(database),
+    unsentEntries: queueEntries.filter(({ lane, failure }) => failure && isClosed(lane)),
+    draftRows: (await listDraftRows(database))
+      .filter(({ threadId, data }) => isClosed(threadId) && hasDraftContent(data))
+      .map((row) => ({
+        ...row,
+        threadTitle: threadsById.get(row.threadId)?.title ?? row.threadTitle,
+      })),
     copies: await listKeptAttachments(database),
   };
 }
 
-/** What stays from threads that closed: refused messages, and copies that the user annotated. */
+/** The user's own content from threads that closed, and what a server restore has lost. */
 export function useKeptItems() {
   return useLocalQuery({
     queryKey: ['keptItems'],
-    tables: [threads, messages, storedAttachments, sendQueueEntries],
+    // `incompleteItems` changes when another device's annotations arrive, but not with each stroke.
+    tables: [
+      ...ATTACHMENT_TABLES,
+      threads,
+      drafts,
+      unconfirmedMessages,
+      sendQueueEntries,
+      incompleteItems,
+    ],
     read: readKeptItems,
   });
 }

@@ -7,8 +7,10 @@ import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './rea
 import { requireItem } from './requireItem';
 
 const loadNotebook: ReaderDocumentLoader = async ({ database }, itemId) => {
-  const { title, pageCount, paper } = requireItem(await findItem(database, 'notebook', itemId));
-  return { title, pageCount, source: { kind: 'paper', paper } };
+  const { title, pageCount, paper, pageHeight } = requireItem(
+    await findItem(database, 'notebook', itemId),
+  );
+  return { title, pageCount, source: { kind: 'paper', paper, pageHeight } };
 };
 
 const loadHandout: ReaderDocumentLoader = async (account, itemId) => {

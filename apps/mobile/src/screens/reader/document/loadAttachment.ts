@@ -1,14 +1,12 @@
-import {
-  findAttachmentMessage,
-  listKeptAttachments,
-  type Attachment,
-} from '../../../database/attachmentRepository';
+import { listKeptAttachments } from '../../../database/annotatedAttachmentRepository';
+import { findAttachmentMessage, type Attachment } from '../../../database/attachmentRepository';
 import type { Account } from '../../../services/account';
 import {
   downloadAttachment,
   getContentFile,
   readSnapshot,
 } from '../../../services/attachments/attachmentFiles';
+import { getPaperHeight } from '../../../utils/paperSize';
 import { loadBook } from './loadBook';
 import type { PageSource, ReaderDocumentLoader } from './readerDocument';
 
@@ -19,7 +17,7 @@ async function loadPages(account: Account, attachment: Attachment) {
   const pdfFile = getContentFile(account, attachment);
   const source: PageSource = pdfFile
     ? { kind: 'pdf', uri: account.adapters.files.getUri(pdfFile.path), pageSizes }
-    : { kind: 'paper', paper: paper ?? 'ruled' };
+    : { kind: 'paper', paper: paper ?? 'ruled', pageHeight: getPaperHeight(pageSizes) };
   return { pageCount: pageCount ?? 1, source };
 }
 

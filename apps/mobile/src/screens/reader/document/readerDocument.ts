@@ -8,7 +8,7 @@ export type ReaderItemType = RootRoutes['Reader']['itemType'];
 /** What is drawn under the annotations. */
 export type PageSource =
   | { kind: 'book'; bookId: string }
-  | { kind: 'paper'; paper: Paper }
+  | { kind: 'paper'; paper: Paper; pageHeight?: number | null }
   | { kind: 'pdf'; uri: string; pageSizes: PageSize[] | null };
 
 export interface ReaderDocument {

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { listBookPages, type BookPage } from '../../../database/readerRepository';
 import { bookContents, type PageSize } from '../../../database/schema/library';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { A4_SIZE, getPaperSize } from '../../../utils/paperSize';
 import type { ReaderDocument } from './readerDocument';
 
-const A4_SIZE: PageSize = { width: 595, height: 842 };
 const PAGES_PER_QUERY = 32;
 const UNUSED_PAGES_TIMEOUT_MS = 2000;
 
@@ -36,7 +36,8 @@ export function usePageInfo({ source, pageCount }: ReaderDocument, pageIndex: nu
     if (source.kind === 'book') {
       return bookPage ? { pageIndex, label: bookPage.label, size: bookPage, bookPage } : null;
     }
-    const pdfPageSize = source.kind === 'pdf' ? source.pageSizes?.[pageIndex] : undefined;
-    return { pageIndex, label: String(pageIndex + 1), size: pdfPageSize ?? A4_SIZE };
+    const size =
+      source.kind === 'pdf' ? source.pageSizes?.[pageIndex] : getPaperSize(source.pageHeight);
+    return { pageIndex, label: String(pageIndex + 1), size: size ?? A4_SIZE };
   }, [isInRange, source, pageIndex, bookPage]);
 }

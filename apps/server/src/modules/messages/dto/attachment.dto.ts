@@ -28,7 +28,11 @@ export class Attachment {
   @ApiProperty({ type: 'integer', nullable: true, description: 'Books only.' })
   firstPageIndex!: number | null;
 
-  @ApiProperty({ type: [PageSize], nullable: true, description: 'Handouts only.' })
+  @ApiProperty({
+    type: [PageSize],
+    nullable: true,
+    description: 'A handout has one for each page. A notebook that is not A4 has one for all.',
+  })
   pageSizes!: PageSize[] | null;
 
   @ApiProperty({ enum: PAPERS, enumName: 'Paper', nullable: true })

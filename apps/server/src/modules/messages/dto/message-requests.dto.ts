@@ -34,8 +34,12 @@ export class AttachmentRequest {
   @EnumField(PAPERS, { enumName: 'Paper', optional: true })
   paper?: Paper;
 
-  @IntegerField({ minimum: 1, maximum: LIMITS.notebookMaxPages, optional: true })
+  @IntegerField({ minimum: 1, maximum: LIMITS.handoutMaxPages, optional: true })
   pageCount?: number;
+
+  /** Notebooks only: in points at the width of A4. The default is A4. */
+  @IntegerField({ minimum: 1, maximum: LIMITS.notebookMaxPageHeight, optional: true })
+  pageHeight?: number;
 
   @IntegerField({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER, optional: true })
   firstPageIndex?: number;
