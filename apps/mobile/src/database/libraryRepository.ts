@@ -1,8 +1,9 @@
-import { and, count, desc, eq, getTableColumns, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { annotations, annotationTombstones } from './schema/annotations';
 import {
+  bookContents,
   books,
   handouts,
   libraryItems,
@@ -17,7 +18,12 @@ import { bookmarks, pageTexts } from './schema/study';
 const DETAIL_TABLES = { book: books, notebook: notebooks, handout: handouts, media: mediaItems };
 
 /** Every table that a `LibraryItem` is read from, for `useLocalQuery`. */
-export const LIBRARY_TABLES = [libraryItems, readingPositions, ...Object.values(DETAIL_TABLES)];
+export const LIBRARY_TABLES = [
+  libraryItems,
+  readingPositions,
+  bookContents,
+  ...Object.values(DETAIL_TABLES),
+];
 
 type ItemsByType = {
   [Type in LibraryItemType]: typeof libraryItems.$inferSelect &
@@ -26,6 +32,8 @@ type ItemsByType = {
       /** The reading position. Both are `null` until the item is first opened. */
       pageIndex: number | null;
       openedAt: number | null;
+      /** The printed label of `pageIndex`, for a book whose page list is on the device. */
+      pageLabel?: string | null;
     };
 };
 
@@ -42,6 +50,10 @@ interface ItemQuery {
 
 const isOnShelf = isNull(libraryItems.deletedAt);
 
+const pageLabel = sql<string | null>`(
+  select ${bookContents.content} ->> ('$.pages[' || ${readingPositions.pageIndex} || '].label')
+  from ${bookContents} where ${bookContents.id} = ${readingPositions.itemId})`;
+
 async function selectItems<Type extends LibraryItemType>(
   database: Queryable,
   type: Type,
@@ -54,6 +66,7 @@ async function selectItems<Type extends LibraryItemType>(
       ...getTableColumns(libraryItems),
       pageIndex: readingPositions.pageIndex,
       openedAt: readingPositions.openedAt,
+      ...(type === 'book' && { pageLabel }),
     })
     .from(libraryItems)
     .innerJoin(detailTable, eq(detailTable.id, libraryItems.id))

@@ -18,6 +18,7 @@ export function useBookIndex(itemId: string) {
   });
   return {
     outline: data?.outline,
-    getPageLabel: (pageIndex: number) => data?.labels?.[pageIndex] ?? String(pageIndex + 1),
+    getPageLabel: (pageIndex: number) =>
+      data ? (data.labels?.[pageIndex] ?? String(pageIndex + 1)) : '…',
   };
 }

@@ -15,7 +15,7 @@ import {
 import { deleteItemChanges, hasUnsentWork, resendItem } from './changeRepository';
 import type { RecordAdapter } from './recordAdapter';
 
-type DeviceOnlyField = 'pageIndex' | 'openedAt' | 'uploadState' | 'shared';
+type DeviceOnlyField = 'pageIndex' | 'pageLabel' | 'openedAt' | 'uploadState' | 'shared';
 type WithoutDeviceFields<Item> = Item extends unknown ? Omit<Item, DeviceOnlyField> : never;
 /** An item as the server stores it. A book has only the fields that every item has. */
 type ItemData = WithoutDeviceFields<LibraryItem>;

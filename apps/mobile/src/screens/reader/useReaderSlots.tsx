@@ -13,6 +13,7 @@ export interface ReaderSlotContext {
   document: ReaderDocument;
   pageIndex: number;
   /** The printed label, or else the page number. */
+  /** Empty while a book's page is being read from SQLite. */
   pageLabel: string;
   goToPage: (pageIndex: number) => void;
   /** Like `goToPage`, but shows the page only once the reading position is committed. */

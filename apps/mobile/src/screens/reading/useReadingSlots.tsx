@@ -22,7 +22,7 @@ export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
   const [mode, setMode] = useState<'text' | 'speech' | null>(null);
   // The text view is drawn over every screen, so it closes when another one opens.
   useFocusEffect(useCallback(() => () => setMode(null), []));
-  useVoiceOverAnnouncement(`Page ${context.pageLabel}`);
+  useVoiceOverAnnouncement(context.pageLabel && `Page ${context.pageLabel}`);
   const source = getTextSource(context.document.source, context.itemId);
   if (!source) return {};
 

@@ -23,12 +23,17 @@ export function describeItem(item: LibraryItem): string {
   return listItemFacts(item).join(' · ');
 }
 
-export function describePosition({ pageIndex, pageCount }: ReadableItem): string {
-  return pageIndex === null ? 'Not started' : `Page ${pageIndex + 1} of ${pageCount}`;
-}
-
 export function getReadFraction({ pageIndex, pageCount }: ReadableItem): number {
   return pageIndex === null ? 0 : (pageIndex + 1) / pageCount;
+}
+
+export function describePosition(item: ReadableItem): string {
+  const { type, pageIndex, pageLabel, pageCount } = item;
+  if (pageIndex === null) return 'Not started';
+  const pageNumber = String(pageIndex + 1);
+  if (type !== 'book' || pageLabel === pageNumber) return `Page ${pageNumber} of ${pageCount}`;
+  // `pageCount` includes the front matter, so it is no total for a printed label.
+  return pageLabel ? `Page ${pageLabel}` : `${Math.ceil(100 * getReadFraction(item))}% read`;
 }
 
 /** Returns `null` when there is nothing to report: the book is on the device, or is not a book. */

@@ -66,7 +66,7 @@ export const PageThumbnail = memo(function PageThumbnail({
   return (
     <Touchable
       role="tab"
-      aria-label={`Page ${info?.label ?? pageIndex + 1}`}
+      aria-label={info ? `Page ${info.label}` : 'Loading page'}
       aria-selected={isCurrent}
       style={styles.cell}
       onPress={() => onPress(pageIndex)}
