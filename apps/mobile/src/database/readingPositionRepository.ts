@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { Queryable } from './database';
+import type { Database, Queryable } from './database';
 import { readingPositions } from './schema/library';
+import { getSyncState, runUntracked } from './sync/stateRepository';
 
 /** Returns 0 for an item that was never opened. */
 export async function getLastPageIndex(database: Queryable, itemId: string): Promise<number> {
@@ -22,4 +23,16 @@ export async function saveReadingPosition(
     .insert(readingPositions)
     .values({ itemId, ...position })
     .onConflictDoUpdate({ target: readingPositions.itemId, set: position });
+}
+
+/** Not synced: the stored `pageIndex` may be a default, or older than another device's. */
+export async function markItemOpened(database: Database, itemId: string): Promise<void> {
+  const { knownVersion } = await getSyncState(database);
+  const openedAt = Date.now();
+  await runUntracked(database, knownVersion, async (transaction) => {
+    await transaction
+      .insert(readingPositions)
+      .values({ itemId, pageIndex: 0, openedAt })
+      .onConflictDoUpdate({ target: readingPositions.itemId, set: { openedAt } });
+  });
 }

@@ -23,13 +23,13 @@ import { useInks } from './tools/useInks';
 import { useReaderSlots } from './useReaderSlots';
 import { useReadingPosition } from './useReadingPosition';
 import { PageViewport } from './viewport/PageViewport';
-import { useCamera } from './viewport/useCamera';
 
 interface ReaderProps {
   itemType: ReaderItemType;
   itemId: string;
   document: ReaderDocument;
   initialPageIndex: number;
+  isPageRequested: boolean;
   /** True when a teacher has a student's submission open. */
   isCorrecting: boolean;
   reloadDocument: () => Promise<unknown>;
@@ -46,22 +46,25 @@ export function Reader({
   itemId,
   document,
   initialPageIndex,
+  isPageRequested,
   isCorrecting,
   reloadDocument,
 }: ReaderProps) {
   const editor = useAnnotationEditor(itemId, document.baseAnnotations);
-  const savePosition = useReadingPosition(itemId, document, initialPageIndex);
-  const { camera, pageIndex, settledZoom, goToPage, setScale } = useCamera(
+  const { camera, pageIndex, settledZoom, goToPage, setScale, savePosition } = useReadingPosition({
+    itemId,
+    document,
+    editor,
     initialPageIndex,
-    savePosition,
-  );
+    isPageRequested,
+  });
   const [tool, setTool] = useState(() => getInitialTool(itemType));
   const inks = useInks(isCorrecting);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
   useRemoteChanges({ itemType, itemId, pageCount: document.pageCount, editor, reloadDocument });
 
   const pageInfo = usePageInfo(document, pageIndex);
-  const pageLabel = pageInfo?.label ?? String(pageIndex + 1);
+  const pageLabel = pageInfo?.label ?? '';
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage, jumpToPage };
   const slots = useReaderSlots(slotContext);
 

@@ -1,18 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { installFakeServer } from '../../../test/fakeServer';
 import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
 import { listPageAnnotations, saveAnnotationChange } from '../../database/annotationRepository';
 import { insertBookContent, insertNewLicences } from '../../database/bookRepository';
 import { insertNotebook } from '../../database/notebookRepository';
-import { saveReadingPosition } from '../../database/readingPositionRepository';
+import { findItem } from '../../database/libraryRepository';
+import { getLastPageIndex, saveReadingPosition } from '../../database/readingPositionRepository';
+import { getChangedIds } from '../../database/sync/changeRepository';
 import { ReaderScreen } from './ReaderScreen';
 
 const NOTE = { kind: 'note', x: 100, y: 100, text: 'First draft' };
 
-async function createNotebookAccount(pageCount = 10) {
-  installFakeServer();
+async function createNotebookAccount(pageCount = 10, isOnline = true) {
+  installFakeServer().isOnline = isOnline;
   const account = await createTestAccount();
   await insertNotebook(account.database, { id: 'item', title: 'Maths', paper: 'ruled', pageCount });
   const added = [{ id: 'note', pageIndex: 0, zIndex: 1, content: NOTE }];
@@ -69,6 +72,75 @@ it('reopens at the last page', async () => {
   await openReader(account);
 
   expect(screen.getByLabelText('Page 7, ruled paper')).toBeTruthy();
+});
+
+describe('on a device that has not pulled the reading position', () => {
+  async function pullPosition(account, pageIndex) {
+    const data = JSON.stringify({ pageIndex, openedAt: 1 });
+    const records = [{ type: 'readingPosition', id: 'item', itemId: 'item', data }];
+    const page = { version: 1, cursor: 1, serverTime: 1, hasMore: false, annotatedItems: [] };
+    installFakeServer({
+      'POST /sync/pull': async (request) => ({
+        ...page,
+        records: (await request.json()).stream === 'library' ? records : [],
+      }),
+    });
+    await act(() => account.librarySync.refreshAnnotations([]));
+  }
+
+  async function openUnsyncedReader() {
+    const account = await createNotebookAccount(10, false);
+    await openReader(account);
+    await waitFor(async () => {
+      expect((await findItem(account.database, 'notebook', 'item')).openedAt).not.toBeNull();
+    });
+    return account;
+  }
+
+  it('does not queue the default page', async () => {
+    const { database } = await openUnsyncedReader();
+
+    expect(await getChangedIds(database, 'readingPosition')).toEqual(new Set());
+  });
+
+  it('moves to the pulled page without queueing it', async () => {
+    const account = await openUnsyncedReader();
+
+    await pullPosition(account, 6);
+
+    expect(await screen.findByText('7 / 10')).toBeTruthy();
+    expect(await getChangedIds(account.database, 'readingPosition')).toEqual(new Set());
+  });
+
+  it('keeps a page that the user has turned to', async () => {
+    const account = await openUnsyncedReader();
+    fireEvent.press(screen.getByLabelText('Next page'));
+
+    await pullPosition(account, 6);
+
+    expect(screen.getByText('2 / 10')).toBeTruthy();
+    expect(await getLastPageIndex(account.database, 'item')).toBe(1);
+  });
+
+  it('keeps a page that the user has annotated', async () => {
+    const account = await openUnsyncedReader();
+    await editNote('Second draft');
+    fireEvent.press(screen.getByLabelText('Done'));
+
+    await pullPosition(account, 6);
+
+    expect(screen.getByText('1 / 10')).toBeTruthy();
+    expect(await getLastPageIndex(account.database, 'item')).toBe(0);
+  });
+});
+
+it('announces the printed label and never the index', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await openReader(await createOfflineBookAccount(['iv']), 'book');
+
+  await screen.findByText('iv (1 / 1)');
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Page iv']] : []);
 });
 
 it('opens the page that is pressed in the page strip', async () => {

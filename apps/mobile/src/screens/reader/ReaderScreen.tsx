@@ -38,6 +38,7 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
           itemType={params.itemType}
           itemId={params.itemId}
           {...data}
+          isPageRequested={params.pageIndex !== undefined}
           isCorrecting={isTeacher && homework.data?.owner?.kind === 'submission'}
           reloadDocument={() => refetch({ throwOnError: true })}
         />

@@ -1,20 +1,60 @@
-import { useCallback, useEffect, useState } from 'react';
+import { getTableName } from 'drizzle-orm';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
-import { saveReadingPosition } from '../../database/readingPositionRepository';
+import {
+  getLastPageIndex,
+  markItemOpened,
+  saveReadingPosition,
+} from '../../database/readingPositionRepository';
+import { readingPositions } from '../../database/schema/library';
 import { useAccount } from '../../hooks/useAccount';
+import { showErrorToast } from '../../hooks/useAction';
 import type { ReaderDocument } from './document/readerDocument';
+import type { AnnotationEditor } from './editing/annotationEditor';
+import { useCamera } from './viewport/useCamera';
 
-/** Returns a function that stores the page for the next visit and downloads it first. */
-export function useReadingPosition(
-  itemId: string,
-  { source }: ReaderDocument,
-  initialPageIndex: number,
-): (pageIndex: number) => Promise<void> {
+interface OpenItem {
+  itemId: string;
+  document: ReaderDocument;
+  editor: AnnotationEditor;
+  initialPageIndex: number;
+  /** True when a link or a search hit named `initialPageIndex`. */
+  isPageRequested: boolean;
+}
+
+/** Calls `onChange` after each write of a reading position, until a fresh pull has succeeded. */
+function usePulledPosition(itemId: string, onChange: () => Promise<void>): void {
+  const { database, librarySync } = useAccount();
+  const handleChange = useEffectEvent(() => void onChange().catch(showErrorToast));
+  useEffect(() => {
+    const unsubscribe = database.subscribe((tableNames) => {
+      if (tableNames.has(getTableName(readingPositions))) handleChange();
+    });
+    // After a failure, the subscription stays for the pull of a later sync run.
+    librarySync.refreshAnnotations([itemId]).then(unsubscribe, () => undefined);
+    return unsubscribe;
+  }, [database, librarySync, itemId]);
+}
+
+/**
+ * Returns the camera, and `savePosition`, which stores a page and downloads it first. Only a page
+ * that the user has turned to, requested or annotated is synced. Until there is one, a position
+ * that arrives from another device replaces the initial page.
+ */
+export function useReadingPosition(item: OpenItem) {
+  const { itemId, document, editor, initialPageIndex, isPageRequested } = item;
   const { database, bookDownloads } = useAccount();
-  const bookId = source.kind === 'book' ? source.bookId : null;
+  const bookId = document.source.kind === 'book' ? document.source.bookId : null;
+  /** The page that was restored from the database; `null` once the user has selected one. */
+  const restoredIndexRef = useRef(isPageRequested ? null : initialPageIndex);
+
   const savePosition = useCallback(
     (pageIndex: number) => {
-      const saving = saveReadingPosition(database, itemId, pageIndex);
+      if (pageIndex !== restoredIndexRef.current) restoredIndexRef.current = null;
+      const saving =
+        restoredIndexRef.current === null
+          ? saveReadingPosition(database, itemId, pageIndex)
+          : markItemOpened(database, itemId);
       if (bookId) bookDownloads.setCurrentPage(bookId, pageIndex);
       return saving.catch((error: unknown) =>
         console.error(`Saving pageIndex ${pageIndex} failed`, error),
@@ -22,8 +62,30 @@ export function useReadingPosition(
     },
     [database, bookDownloads, itemId, bookId],
   );
+  const cameraState = useCamera(initialPageIndex, savePosition);
+
   // A reloaded document has a new `initialPageIndex`, which the Reader does not show.
-  const [openedPageIndex] = useState(initialPageIndex);
-  useEffect(() => void savePosition(openedPageIndex), [savePosition, openedPageIndex]);
-  return savePosition;
+  const saveInitialPosition = useEffectEvent(() => void savePosition(initialPageIndex));
+  useEffect(() => saveInitialPosition(), []);
+
+  useEffect(
+    () =>
+      editor.store.subscribe(({ history }) => {
+        const pageIndex = restoredIndexRef.current;
+        if (pageIndex === null || history.undo.length === 0) return;
+        restoredIndexRef.current = null;
+        void savePosition(pageIndex);
+      }),
+    [editor, savePosition],
+  );
+
+  usePulledPosition(itemId, async () => {
+    if (restoredIndexRef.current === null) return;
+    const storedIndex = Math.min(await getLastPageIndex(database, itemId), document.pageCount - 1);
+    if (restoredIndexRef.current === null || restoredIndexRef.current === storedIndex) return;
+    restoredIndexRef.current = storedIndex;
+    cameraState.goToPage(storedIndex);
+  });
+
+  return { ...cameraState, savePosition };
 }
