@@ -16,6 +16,7 @@ import {
   expectInk,
   expectNoInk,
   expectPage,
+  getPageBox,
   readPixels,
   selectTool,
   selectZoom,
@@ -170,4 +171,36 @@ test('pen settings persist across a restart', async ({ device, page }) => {
   await getShelfItem(page, 'Drafts').click();
 
   await expect(page.getByRole('radio', { name: 'Red pen' })).toBeChecked();
+});
+
+test('ink across a note is drawn over its card', async ({ page }) => {
+  await addNote(page, { x: 0.3, y: 0.3 }, 'A note that is wide enough to cross');
+  await selectTool(page, 'Pen');
+
+  await drawWithFinger(page, createRow(0.32));
+
+  await expectInk(page, { x: 0.45, y: 0.32 });
+});
+
+test('ink beside the page stays visible in a narrower window', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await expect.poll(async () => (await getPageBox(page)).x).toBeGreaterThan(300);
+  await drawWithStylus(page, createLine({ x: -0.5, y: 0.5 }, { x: -0.2, y: 0.5 }), 1);
+  await expectInk(page, { x: -0.35, y: 0.5 });
+
+  await page.setViewportSize(VIEWPORTS.tablet);
+
+  await expect.poll(async () => (await getPageBox(page)).x).toBeLessThan(300);
+  await expectInk(page, { x: -0.35, y: 0.5 });
+});
+
+test('only the touch area of a small note is 44 points high', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await expect.poll(async () => (await getPageBox(page)).width).toBeLessThan(400);
+
+  await addNote(page, { x: 0.3, y: 0.3 }, 'Yes');
+
+  const note = page.getByRole('button', { name: 'Note: Yes' });
+  expect((await note.boundingBox())?.height).toBeCloseTo(44);
+  expect((await note.getByTestId('note-card').boundingBox())?.height).toBeLessThan(26);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { installFakeServer } from '../../../test/fakeServer';
 import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
@@ -59,6 +59,10 @@ async function submitPageLabel(label) {
   fireEvent.press(screen.getByLabelText(/^Go to page/));
   fireEvent.changeText(screen.getByLabelText('Page number'), label);
   await act(async () => fireEvent.press(screen.getByLabelText('Go')));
+}
+
+function getAbsoluteTop(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getAbsoluteTop(element.parent);
 }
 
 async function listNoteTexts({ database }) {
@@ -201,6 +205,17 @@ it('saves typed text when the Reader closes with the note still open', async () 
   screen.unmount();
 
   await waitFor(async () => expect(await listNoteTexts(account)).toEqual(['Second draft']));
+});
+
+it('shows two edits of one note apart', async () => {
+  const account = await createNotebookAccount();
+  const added = [{ id: 'other', pageIndex: 0, zIndex: 1, content: { ...NOTE, text: 'Edit' } }];
+  await saveAnnotationChange(account.database, 'item', { added, removed: [] });
+
+  await openReader(account);
+
+  const tops = (await screen.findAllByLabelText(/^Note: /)).map(getAbsoluteTop);
+  expect(tops[1] - tops[0]).toBeGreaterThan(24);
 });
 
 it('restores a deleted note on undo', async () => {

@@ -4,13 +4,13 @@ import { PAGE_WIDTH_UNITS, type Stroke } from '../../../database/schema/annotati
 import type { PageAnnotations } from '../editing/annotationEditor';
 import {
   convertToPageUnits,
-  getPageHeightUnits,
   getPageRect,
   MIN_SCALE,
   type PageLayout,
   type Size,
   type Zoom,
 } from '../viewport/geometry';
+import { getPaperBounds } from './inkBounds';
 import { createPageInk, type InkRegion, type PageInk } from './pageInk';
 
 export interface InkView {
@@ -22,7 +22,7 @@ export interface InkView {
 
 function getOverviewRegion(page: PageLayout, { pixelRatio }: InkView): InkRegion {
   return {
-    area: { x: 0, y: 0, width: PAGE_WIDTH_UNITS, height: getPageHeightUnits(page) },
+    area: getPaperBounds(page),
     pixelsPerUnit: (page.width * pixelRatio) / PAGE_WIDTH_UNITS,
   };
 }
@@ -30,7 +30,7 @@ function getOverviewRegion(page: PageLayout, { pixelRatio }: InkView): InkRegion
 function getDetailRegion(page: PageLayout, { viewport, zoom, pixelRatio }: InkView) {
   if (zoom.pageIndex !== page.pageIndex || zoom.scale === MIN_SCALE) return null;
   const rect = getPageRect(page, viewport, zoom, page.pageIndex);
-  const start = convertToPageUnits({ x: Math.max(0, rect.x), y: Math.max(0, rect.y) }, rect);
+  const start = convertToPageUnits({ x: 0, y: 0 }, rect);
   const end = convertToPageUnits({ x: viewport.width, y: viewport.height }, rect);
   return {
     area: { ...start, width: end.x - start.x, height: end.y - start.y },

@@ -2,10 +2,10 @@
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
 
-import { ClipOp, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
 import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
-import { doRectsIntersect, type Rect, type Size } from '../viewport/geometry';
+import type { Rect, Size } from '../viewport/geometry';
 import { createStrokePath, drawStrokePath } from './strokeDrawing';
 import type { Sample, StrokeStyle } from './strokeGeometry';
 
@@ -50,7 +50,6 @@ function drawPage(canvas: SkCanvas, page: FramePage, pixelRatio: number): void {
   const { rect } = page;
   const scale = rect.width / PAGE_WIDTH_UNITS;
   canvas.save();
-  canvas.clipRect(rect, ClipOp.Intersect, false);
   // On whole pixels the cached tiles are copied without resampling, so they stay sharp.
   canvas.translate(
     Math.round(rect.x * pixelRatio) / pixelRatio,
@@ -62,14 +61,12 @@ function drawPage(canvas: SkCanvas, page: FramePage, pixelRatio: number): void {
   canvas.restore();
 }
 
-/** Records the ink of the visible pages. The caller disposes the picture. */
+/** Records the ink on and beside `pages`. The caller disposes the picture. */
 export function recordInkFrame(pages: FramePage[], viewport: Size, pixelRatio: number): SkPicture {
   const viewportRect = { x: 0, y: 0, width: viewport.width, height: viewport.height };
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording(viewportRect);
-  for (const page of pages) {
-    if (doRectsIntersect(page.rect, viewportRect)) drawPage(canvas, page, pixelRatio);
-  }
+  for (const page of pages) drawPage(canvas, page, pixelRatio);
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

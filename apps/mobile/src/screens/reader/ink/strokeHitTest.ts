@@ -8,9 +8,15 @@ type Segment = [Point, Point];
 
 const boundsByStroke = new WeakMap<Stroke, Rect>();
 
+/** The distance between a stroke's samples and its bounds, which exceeds its widest radius. */
+export function getStrokePadding({ width }: Stroke): number {
+  return 2 * width;
+}
+
 export function getStrokeBounds(stroke: Stroke): Rect {
   const bounds =
-    boundsByStroke.get(stroke) ?? getSampleBounds(decodeSamples(stroke.points), 2 * stroke.width);
+    boundsByStroke.get(stroke) ??
+    getSampleBounds(decodeSamples(stroke.points), getStrokePadding(stroke));
   boundsByStroke.set(stroke, bounds);
   return bounds;
 }

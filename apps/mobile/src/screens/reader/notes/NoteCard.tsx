@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,22 +12,29 @@ import { clampNotePosition, getNoteLimits, NOTE_COLOR, NOTE_METRICS } from './no
 
 const NOTE_COLORS = { own: NOTE_COLOR, readOnly: palettes.light.primaryTint };
 const DRAG_MIN_DISTANCE = 8;
+/** The sheet that a tap opens has the whole text. */
+const MAX_LINE_COUNT = 10;
 
 interface NoteCardProps {
   note: Note;
+  /** In page units. It differs from the note's own when another card occupies that. */
+  position: Point;
   /** The page's size on screen. */
   page: Size;
   isReadOnly: boolean;
   /** False while a drawing tool is selected, so that strokes can cross the note. */
   isTouchable: boolean;
+  /** Receives the card's size in page units. */
+  onMeasure: (size: Size) => void;
   onPress: () => void;
   onMove: (position: Point) => void;
 }
 
-export function NoteCard({ note, page, isReadOnly, isTouchable, onPress, onMove }: NoteCardProps) {
+export function NoteCard(props: NoteCardProps) {
+  const { note, position, page, isReadOnly, isTouchable, onMeasure, onPress, onMove } = props;
   const pointsPerUnit = page.width / PAGE_WIDTH_UNITS;
-  const position = clampNotePosition(note, page);
-  const { maxWidth, lineCount } = getNoteLimits(position, page);
+  const origin = clampNotePosition(note, page);
+  const { maxWidth, lineCount } = getNoteLimits(origin, page);
   const dragStart = useSharedValue({ x: 0, y: 0 });
   const dragOffset = useSharedValue({ x: 0, y: 0 });
 
@@ -35,6 +42,10 @@ export function NoteCard({ note, page, isReadOnly, isTouchable, onPress, onMove 
     const x = position.x + offset.x / pointsPerUnit;
     const y = position.y + offset.y / pointsPerUnit;
     onMove(clampNotePosition({ x, y }, page));
+  }
+
+  function reportSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    onMeasure({ width: layout.width / pointsPerUnit, height: layout.height / pointsPerUnit });
   }
 
   // Window coordinates, because platforms differ in how a transformed ancestor affects the others.
@@ -68,14 +79,16 @@ export function NoteCard({ note, page, isReadOnly, isTouchable, onPress, onMove 
   return (
     <GestureDetector gesture={drag}>
       <Animated.View style={[styles.frame, !isTouchable && styles.inert, frameStyle, dragStyle]}>
-        <Touchable
-          aria-label={`Note: ${note.text}`}
-          style={[styles.card, cardStyle]}
-          onPress={onPress}
-        >
-          <Text allowFontScaling={false} numberOfLines={lineCount} style={[styles.text, textStyle]}>
-            {note.text}
-          </Text>
+        <Touchable aria-label={`Note: ${note.text}`} onPress={onPress}>
+          <View testID="note-card" style={[styles.card, cardStyle]} onLayout={reportSize}>
+            <Text
+              allowFontScaling={false}
+              numberOfLines={Math.min(lineCount, MAX_LINE_COUNT)}
+              style={[styles.text, textStyle]}
+            >
+              {note.text}
+            </Text>
+          </View>
         </Touchable>
       </Animated.View>
     </GestureDetector>
@@ -85,6 +98,10 @@ export function NoteCard({ note, page, isReadOnly, isTouchable, onPress, onMove 
 const styles = StyleSheet.create({
   frame: { position: 'absolute' },
   inert: { pointerEvents: 'none' },
-  card: { justifyContent: 'center', boxShadow: '0 1px 4px rgba(17, 24, 39, 0.25)' },
+  card: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    boxShadow: '0 1px 4px rgba(17, 24, 39, 0.25)',
+  },
   text: { color: palettes.light.text },
 });

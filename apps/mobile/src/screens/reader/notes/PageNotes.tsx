@@ -1,47 +1,65 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { isNote, type AnnotationEditor } from '../editing/annotationEditor';
 import { SupersampledView } from '../pages/SupersampledView';
-import type { PageLayout } from '../viewport/geometry';
+import type { PageLayout, Size } from '../viewport/geometry';
 import { NoteCard } from './NoteCard';
+import { clampNotePosition, NOTE_METRICS, separateCards } from './noteLayout';
 import type { OpenNote } from './NoteSheet';
+
+const UNMEASURED_SIZE = {
+  width: NOTE_METRICS.minWidth,
+  height: NOTE_METRICS.lineHeight + 2 * NOTE_METRICS.padding,
+};
 
 interface PageNotesProps {
   editor: AnnotationEditor;
-  layer: 'base' | 'own';
   page: PageLayout;
   scale: number;
   isTouchable: boolean;
+  /** Whether the user's own notes are read-only too. */
   isReadOnly: boolean;
   onOpen: (note: OpenNote) => void;
 }
 
-export function PageNotes({
-  editor,
-  layer,
-  page,
-  scale,
-  isTouchable,
-  isReadOnly,
-  onOpen,
-}: PageNotesProps) {
-  const { pageIndex } = page;
-  const notes = useStore(
+function useLayerNotes(editor: AnnotationEditor, pageIndex: number, layer: 'base' | 'own') {
+  return useStore(
     editor.store,
     useShallow(({ pages }) => pages.get(pageIndex)?.[layer].filter(isNote) ?? []),
   );
-  if (notes.length === 0) return null;
+}
+
+export function PageNotes({ editor, page, scale, isTouchable, onOpen, ...props }: PageNotesProps) {
+  const { pageIndex } = page;
+  const baseNotes = useLayerNotes(editor, pageIndex, 'base');
+  const ownNotes = useLayerNotes(editor, pageIndex, 'own');
+  const [sizesById, setSizesById] = useState<Record<string, Size>>({});
+  const cards = [...baseNotes, ...ownNotes].map((stored) => ({
+    stored,
+    isReadOnly: props.isReadOnly || baseNotes.includes(stored),
+    ...clampNotePosition(stored.content, page),
+    ...(sizesById[stored.id] ?? UNMEASURED_SIZE),
+  }));
+  if (cards.length === 0) return null;
+  // A touch area extends below and to the right of a small card, so the cards there go on top.
+  const sortedCards = separateCards(cards, page).sort((a, b) => a.y - b.y || a.x - b.x);
   return (
     <SupersampledView size={page} factor={scale}>
-      {notes.map((stored) => (
+      {sortedCards.map(({ stored, isReadOnly, x, y }) => (
         <NoteCard
           key={stored.id}
           note={stored.content}
+          position={{ x, y }}
           page={{ width: page.width * scale, height: page.height * scale }}
           isReadOnly={isReadOnly}
           isTouchable={isTouchable}
-          onPress={() => onOpen({ pageIndex, note: stored.content, stored, isReadOnly })}
+          onMeasure={(size) => setSizesById((sizes) => ({ ...sizes, [stored.id]: size }))}
+          onPress={() => {
+            const note = { ...stored.content, ...clampNotePosition({ x, y }, page) };
+            onOpen({ pageIndex, note, stored, isReadOnly });
+          }}
           onMove={(position) =>
             editor.saveNote(pageIndex, stored, { ...stored.content, ...position })
           }

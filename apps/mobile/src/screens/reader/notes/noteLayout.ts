@@ -1,7 +1,14 @@
 import { clamp } from 'react-native-reanimated';
 
 import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
-import { getPageHeightUnits, type Point, type Size } from '../viewport/geometry';
+import {
+  doRectsIntersect,
+  getDistance,
+  getPageHeightUnits,
+  type Point,
+  type Rect,
+  type Size,
+} from '../viewport/geometry';
 
 /** In page units, so a note covers the same part of the page on every device. */
 export const NOTE_METRICS = {
@@ -12,7 +19,7 @@ export const NOTE_METRICS = {
   maxWidth: 4400,
 };
 export const NOTE_COLOR = '#FEF3B8';
-const MAX_LINE_COUNT = 10;
+const CARD_GAP = 60;
 
 /** Returns the nearest position at which a note still fits on the page. */
 export function clampNotePosition({ x, y }: Point, page: Size): Point {
@@ -23,10 +30,39 @@ export function clampNotePosition({ x, y }: Point, page: Size): Point {
   };
 }
 
+/** `lineCount` is the number of lines that fit above the page's bottom edge. */
 export function getNoteLimits({ x, y }: Point, page: Size) {
   const textHeight = getPageHeightUnits(page) - y - 2 * NOTE_METRICS.padding;
   return {
     maxWidth: Math.min(NOTE_METRICS.maxWidth, PAGE_WIDTH_UNITS - x),
-    lineCount: clamp(Math.floor(textHeight / NOTE_METRICS.lineHeight), 1, MAX_LINE_COUNT),
+    lineCount: Math.max(1, Math.floor(textHeight / NOTE_METRICS.lineHeight)),
   };
+}
+
+function findFreeRect(card: Rect, obstacles: Rect[], page: Size): Rect | undefined {
+  const isFree = (rect: Rect) => !obstacles.some((obstacle) => doRectsIntersect(rect, obstacle));
+  if (isFree(card)) return card;
+  return obstacles
+    .flatMap(({ x, y, width, height }) => [
+      { ...card, y: y + height + CARD_GAP },
+      { ...card, y: y - card.height - CARD_GAP },
+      { ...card, x: x + width + CARD_GAP },
+      { ...card, x: x - card.width - CARD_GAP },
+    ])
+    .filter(({ x }) => x >= 0 && x + card.width <= PAGE_WIDTH_UNITS)
+    .filter(({ y }) => y >= 0 && y + card.height <= getPageHeightUnits(page))
+    .sort((first, second) => getDistance(first, card) - getDistance(second, card))
+    .find(isFree);
+}
+
+/**
+ * Moves each card that a later one covers to the nearest free area of the page, if there is one.
+ * `cards` are in drawing order, so the note that was edited or dragged last stays in position.
+ */
+export function separateCards<Card extends Rect>(cards: Card[], page: Size): Card[] {
+  const separatedCards: Card[] = [];
+  for (const card of [...cards].reverse()) {
+    separatedCards.unshift({ ...card, ...findFreeRect(card, separatedCards, page) });
+  }
+  return separatedCards;
 }

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ToastArea } from '../../../components/overlay/ToastArea';
 import type { ReaderDocument } from '../document/readerDocument';
-import { usePageInfo, type PageInfo } from '../document/usePageInfo';
+import type { PageInfo } from '../document/usePageInfo';
 import type { AnnotationEditor } from '../editing/annotationEditor';
 import { InkCanvas } from '../ink/InkCanvas';
 import { useStrokeContext } from '../ink/useStrokeContext';
@@ -15,18 +15,13 @@ import { PageContent } from '../pages/PageContent';
 import { PageFrame } from '../pages/PageFrame';
 import { PageMarkers } from '../pages/PageMarkers';
 import { PAGE_COLOR } from '../pages/PaperBackground';
+import { PaperExtension } from '../pages/PaperExtension';
 import { isInkTool, type Tool } from '../tools/tool';
 import type { Inks } from '../tools/useInks';
-import {
-  fitPage,
-  getPageZoom,
-  type PageLayout,
-  type Point,
-  type Size,
-  type Zoom,
-} from './geometry';
+import { getPageZoom, type PageLayout, type Point, type Size, type Zoom } from './geometry';
 import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';
+import { usePageLayout } from './usePageLayout';
 
 interface PageViewportProps {
   document: ReaderDocument;
@@ -41,20 +36,16 @@ interface PageViewportProps {
 }
 
 /** Returns the current page and its neighbours, which stay mounted so that a swipe reveals them. */
-function useOpenPages(document: ReaderDocument, pageIndex: number, viewport: Size) {
-  const previous = usePageInfo(document, pageIndex - 1);
-  const current = usePageInfo(document, pageIndex);
-  const next = usePageInfo(document, pageIndex + 1);
+function useOpenPages({ document, editor, settledZoom }: PageViewportProps, viewport: Size) {
+  const { pageIndex } = settledZoom;
+  const previous = usePageLayout(document, editor, pageIndex - 1, viewport);
+  const current = usePageLayout(document, editor, pageIndex, viewport);
+  const next = usePageLayout(document, editor, pageIndex + 1, viewport);
   return useMemo(() => {
-    const openPages = [previous, current, next]
-      .filter((info) => info !== null)
-      .map((info) => ({
-        info,
-        page: { pageIndex: info.pageIndex, ...fitPage(info.size, viewport) },
-      }));
+    const openPages = [previous, current, next].filter((openPage) => openPage !== null);
     const pages = openPages.map(({ page }) => page);
-    return { openPages, pages, currentPage: pages.find((page) => page.pageIndex === pageIndex) };
-  }, [previous, current, next, pageIndex, viewport]);
+    return { openPages, pages, currentPage: current?.page };
+  }, [previous, current, next]);
 }
 
 function useDrawingTool(tool: Tool, inks: Inks) {
@@ -77,7 +68,7 @@ function createOpenNote(page: PageLayout, point: Point): OpenNote {
 function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { document, editor, camera, settledZoom, tool, markers, viewport } = props;
   const { pageCount } = document;
-  const { openPages, pages, currentPage } = useOpenPages(document, settledZoom.pageIndex, viewport);
+  const { openPages, pages, currentPage } = useOpenPages(props, viewport);
   const [openNote, setOpenNote] = useState<OpenNote | null>(null);
   const strokes = useStrokeContext(editor);
   const drawingTool = useDrawingTool(tool, props.inks);
@@ -114,19 +105,11 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           aria-hidden={page !== currentPage}
           style={styles.page}
         >
+          <PaperExtension page={page} />
           <PageContent source={document.source} info={info} page={page} scale={getScale(page)} />
           {page === currentPage && props.pageText}
         </PageFrame>
       ))}
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
-        <InkCanvas
-          {...frameProps}
-          editor={editor}
-          strokes={strokes}
-          pages={pages}
-          settledZoom={settledZoom}
-        />
-      </View>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
@@ -138,20 +121,25 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           aria-hidden={page !== currentPage}
           pointerEvents="box-none"
         >
-          {(['base', 'own'] as const).map((layer) => (
-            <PageNotes
-              key={layer}
-              editor={editor}
-              layer={layer}
-              page={page}
-              isTouchable={!drawingTool}
-              isReadOnly={layer === 'base' || document.isReadOnly === true}
-              scale={getScale(page)}
-              onOpen={setOpenNote}
-            />
-          ))}
+          <PageNotes
+            editor={editor}
+            page={page}
+            isTouchable={!drawingTool}
+            isReadOnly={document.isReadOnly === true}
+            scale={getScale(page)}
+            onOpen={setOpenNote}
+          />
         </PageFrame>
       ))}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+        <InkCanvas
+          {...frameProps}
+          editor={editor}
+          strokes={strokes}
+          pages={pages}
+          settledZoom={settledZoom}
+        />
+      </View>
       {markers && currentPage && (
         <PageMarkers {...frameProps} page={currentPage}>
           {markers}
@@ -164,7 +152,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   );
 }
 
-/** From the bottom: page content, ink, the gesture surface, text notes and markers. */
+/** From the bottom: page content, the gesture surface, text notes, ink and markers. */
 export function PageViewport(props: PageViewportProps) {
   const [viewport, setViewport] = useState<Size | null>(null);
   return (

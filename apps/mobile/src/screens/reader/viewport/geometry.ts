@@ -29,6 +29,8 @@ export type Rect = Point & Size;
 /** A page and its size on screen at 100%. */
 export interface PageLayout extends Size {
   pageIndex: number;
+  /** The page and the ink beside it, in page units. */
+  inkBounds?: Rect;
 }
 
 /**
@@ -50,10 +52,29 @@ export function doRectsIntersect(first: Rect, second: Rect): boolean {
   );
 }
 
-export function fitPage(pageSize: Size, viewport: Size): Size {
+export function getPageHeightUnits(page: Size): number {
+  return (PAGE_WIDTH_UNITS * page.height) / page.width;
+}
+
+/** Returns how far `inkBounds` exceeds `page` on each axis, in the unit of `page`. */
+function getInkOverflow(page: Size, inkBounds?: Rect): Point {
+  if (!inkBounds) return { x: 0, y: 0 };
+  const { x, y, width, height } = inkBounds;
+  const scale = page.width / PAGE_WIDTH_UNITS;
+  return {
+    x: Math.max(-x, x + width - PAGE_WIDTH_UNITS) * scale,
+    y: Math.max(-y, y + height - getPageHeightUnits(page)) * scale,
+  };
+}
+
+/** The page stays centred, so ink that was drawn inside `viewport` never resizes or moves it. */
+export function fitPage(pageSize: Size, viewport: Size, inkBounds?: Rect): Size {
+  const overflow = getInkOverflow(pageSize, inkBounds);
   const scale = Math.min(
     Math.max(1, viewport.width - 2 * PAGE_MARGIN) / pageSize.width,
     Math.max(1, viewport.height - 2 * PAGE_MARGIN) / pageSize.height,
+    viewport.width / (pageSize.width + 2 * overflow.x),
+    viewport.height / (pageSize.height + 2 * overflow.y),
   );
   // Whole points, here and in `clampOffset`, keep a page at rest from being resampled.
   const width = Math.max(1, Math.floor(pageSize.width * scale));
@@ -67,11 +88,12 @@ export function getPageZoom(zoom: Zoom | null, pageIndex: number): Zoom {
     : { pageIndex, scale: MIN_SCALE, centerX: 0.5, centerY: 0.5 };
 }
 
-function clampOffset(offset: number, length: number, viewportLength: number): number {
-  const minOffset = viewportLength - length - PAGE_MARGIN;
-  return minOffset >= PAGE_MARGIN
+function clampOffset(offset: number, length: number, viewportLength: number, overflow: number) {
+  const margin = Math.max(PAGE_MARGIN, overflow);
+  const minOffset = viewportLength - length - margin;
+  return minOffset >= margin
     ? Math.round((viewportLength - length) / 2)
-    : clamp(offset, minOffset, PAGE_MARGIN);
+    : clamp(offset, minOffset, margin);
 }
 
 /** Returns the page's rectangle in the viewport. `position` is a page index, fractional in a swipe. */
@@ -79,8 +101,14 @@ export function getPageRect(page: PageLayout, viewport: Size, zoom: Zoom, positi
   const { scale, centerX, centerY } = getPageZoom(zoom, page.pageIndex);
   const width = page.width * scale;
   const height = page.height * scale;
-  const x = clampOffset(viewport.width / 2 - centerX * width, width, viewport.width);
-  const y = clampOffset(viewport.height / 2 - centerY * height, height, viewport.height);
+  const overflow = getInkOverflow({ width, height }, page.inkBounds);
+  const x = clampOffset(viewport.width / 2 - centerX * width, width, viewport.width, overflow.x);
+  const y = clampOffset(
+    viewport.height / 2 - centerY * height,
+    height,
+    viewport.height,
+    overflow.y,
+  );
   return { x: x + (page.pageIndex - position) * viewport.width, y, width, height };
 }
 
@@ -90,10 +118,6 @@ export function convertToPageUnits(point: Point, pageRect: Rect): Point {
     x: Math.round((point.x - pageRect.x) * unitsPerPoint),
     y: Math.round((point.y - pageRect.y) * unitsPerPoint),
   };
-}
-
-export function getPageHeightUnits(page: Size): number {
-  return (PAGE_WIDTH_UNITS * page.height) / page.width;
 }
 
 interface ZoomMove {
@@ -113,8 +137,10 @@ export function moveZoom(page: PageLayout, viewport: Size, zoom: Zoom, move: Zoo
   const height = page.height * scale;
   const ratio = width / rect.width;
   const requestedX = move.to.x - (move.from.x - rect.x) * ratio;
-  const x = clampOffset(requestedX, width, viewport.width);
-  const y = clampOffset(move.to.y - (move.from.y - rect.y) * ratio, height, viewport.height);
+  const requestedY = move.to.y - (move.from.y - rect.y) * ratio;
+  const overflow = getInkOverflow({ width, height }, page.inkBounds);
+  const x = clampOffset(requestedX, width, viewport.width, overflow.x);
+  const y = clampOffset(requestedY, height, viewport.height, overflow.y);
   const centerX = (viewport.width / 2 - x) / width;
   const centerY = (viewport.height / 2 - y) / height;
   return {

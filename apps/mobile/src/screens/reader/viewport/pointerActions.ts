@@ -7,7 +7,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
 import { extendStroke, finishStroke, startStroke, type StrokeContext } from '../ink/strokeActions';
 import type { StrokeStyle } from '../ink/strokeGeometry';
-import { convertToPageUnits, getPageRect, type Point, type Rect } from './geometry';
+import {
+  convertToPageUnits,
+  doRectsIntersect,
+  getPageRect,
+  type Point,
+  type Rect,
+} from './geometry';
 import {
   cancelSwipe,
   panPage,
@@ -33,13 +39,20 @@ function getCurrentPageRect({ page, viewport, camera }: PageContext): Rect {
   return getPageRect(page, viewport, camera.zoom.get(), camera.position.get());
 }
 
-export function isPointOnPage(context: PageContext, { x, y }: Point): boolean {
+function isPointOnPage(context: PageContext, { x, y }: Point): boolean {
   const rect = getCurrentPageRect(context);
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
 function getPagePoint(context: PageContext, point: Point): Point {
   return convertToPageUnits(point, getCurrentPageRect(context));
+}
+
+/** Unlike `isPointOnPage`, it includes the paper under ink beside the page. */
+export function isPointOnPaper(context: PageContext, point: Point): boolean {
+  const { inkBounds } = context.page;
+  const pointRect = { ...getPagePoint(context, point), width: 0, height: 0 };
+  return isPointOnPage(context, point) || (!!inkBounds && doRectsIntersect(pointRect, inkBounds));
 }
 
 function startToolStroke(context: GestureContext, point: Point, isStylus: boolean): void {

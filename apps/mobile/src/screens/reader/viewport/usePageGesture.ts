@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { showToast } from '../../../stores/overlayStore';
 import { updateToolSettings, useReaderToolStore } from '../../../stores/readerToolStore';
 import { setStylusPressure } from '../ink/strokeActions';
-import { isPointOnPage, runPointerActions, type GestureContext } from './pointerActions';
+import { isPointOnPaper, runPointerActions, type GestureContext } from './pointerActions';
 import {
   createPointerTracker,
   endGesture,
@@ -47,7 +47,7 @@ function createPageGesture(
       if (isStylus) scheduleOnRN(recordStylus);
       // A finger beside the page navigates; a stylus may start its stroke there.
       const isDrawingFinger =
-        canFingerDraw && event.changedTouches.every((touch) => isPointOnPage(context, touch));
+        canFingerDraw && event.changedTouches.every((touch) => isPointOnPaper(context, touch));
       const canDraw = context.drawingTool !== null && (isStylus || isDrawingFinger);
       const input = { ...toPointerInput(event), isStylus, canDraw };
       runPointerActions(context, trackPointerDown(tracker.get(), input));
