@@ -2,6 +2,8 @@ import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { appendFileSync } from 'node:fs';
 
+import { LIMITS } from '@deskleaf/api-client';
+
 import { findFreePort } from '../../dev/stack/ports';
 import { waitUntilServing } from '../../dev/stack/processes';
 import { type ServerData, spawnServer } from '../../dev/stack/server';
@@ -21,7 +23,12 @@ export class ServerInstance {
 
   async start(): Promise<void> {
     const port = await findFreePort();
-    const child = spawnServer(this.data, { HOST: '127.0.0.1', PORT: String(port) });
+    const child = spawnServer(this.data, {
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      // At the default, the workload would spend its time waiting, with no request for a fault to hit.
+      STUDENT_SHARED_MESSAGES_PER_MINUTE: String(LIMITS.studentMaxMessagesPerMinute),
+    });
     this.process = child;
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (text) => appendFileSync(this.logPath, text));

@@ -69,7 +69,8 @@ async function backdateMessage(
     databaseUrl,
     `with message as (
        update messages
-       set sent_at = least(sent_at, $2), updated_at = least(sent_at, $2), deliverable_until = $3
+       set sent_at = least(sent_at, $2), updated_at = least(sent_at, $2),
+         deliverable_until = coalesce($3, deliverable_until)
        where id = $1 returning thread_id, sent_at
      ), rescheduled as (
        update homework set due_date = $4 where message_id = $1

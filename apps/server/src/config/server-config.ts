@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../common/limits.js';
 import { normalizeCode } from '../common/normalize-code.js';
 import { createConfigError, parseEnvironment } from './parse-environment.js';
 import { loadStorageConfig, type StorageConfig } from './storage-config.js';
@@ -15,6 +16,7 @@ export abstract class ServerConfig {
   abstract readonly logLevel: (typeof LOG_LEVELS)[number];
   abstract readonly trustedProxyCount: number;
   abstract readonly shutdownTimeoutSec: number;
+  abstract readonly studentSharedMessagesPerMinute: number;
   abstract readonly mail?: { smtpUrl: string; from: string };
   /** Normalized like a typed code. */
   abstract readonly teacherSignUpCode?: string;
@@ -42,6 +44,12 @@ const environmentSchema = databaseSchema.extend({
     .min(0)
     .default(0),
   SHUTDOWN_TIMEOUT_SEC: z.coerce.number().int().min(1).max(3600).default(25),
+  STUDENT_SHARED_MESSAGES_PER_MINUTE: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(LIMITS.studentMaxMessagesPerMinute)
+    .default(LIMITS.studentDefaultSharedMessagesPerMinute),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' })
     .optional(),
@@ -74,6 +82,7 @@ export function loadConfig(environment = process.env): ServerConfig {
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUST_PROXY,
     shutdownTimeoutSec: variables.SHUTDOWN_TIMEOUT_SEC,
+    studentSharedMessagesPerMinute: variables.STUDENT_SHARED_MESSAGES_PER_MINUTE,
     mail: getMailConfig(variables.SMTP_URL, variables.MAIL_FROM),
     teacherSignUpCode: variables.TEACHER_SIGNUP_CODE,
   };

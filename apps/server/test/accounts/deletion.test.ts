@@ -119,6 +119,7 @@ describe('a student', () => {
     await room.requestProgress(room.member, await room.sendHomework()).expect(200);
     await sendFile(room.member);
     await pushCollection(server, room.member, 'Term');
+    await room.setMuted(room.member, true);
 
     await deleteAccount(room.member);
 

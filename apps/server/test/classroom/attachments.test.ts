@@ -128,9 +128,9 @@ it('serves the file of a removed message to the teacher but not to classmates', 
   expect((await server.createClient(room.classmate).get(`/files/${key}`)).status).toBe(404);
 });
 
-it('hides the file from a student who joined after it was sent', async () => {
-  const { fileKey } = await createTeacherHandout();
-  await requestSendAttachment({ fileKey }).expect(201);
+it("hides a classmate's file from a student who joined after it was sent", async () => {
+  const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+  await room.sendMessage(room.member, { attachments: [buildAttachment({ fileKey })] });
 
   const student = await room.addStudent();
 

@@ -5,6 +5,37 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 const room = useTestClassroom(server);
 
+describe('removing several messages', () => {
+  it('gives each tombstone its own catch-up timestamp', async () => {
+    const removed = [await room.sendMessage(room.member), await room.sendMessage(room.member)];
+    const { updatedAt } = await room.sendMessage(room.member, { text: 'Kept' });
+
+    await room.requestRemoval(removed).expect(204);
+
+    const { items } = await room.getPage(room.classmate, { since: updatedAt });
+    expect(new Set(items.map(({ changedAt }) => changedAt)).size).toBe(2);
+    expect(await room.listTexts(room.classmate)).toEqual(['', '', 'Kept']);
+  });
+
+  it('changes nothing when the request is repeated', async () => {
+    const message = await room.sendMessage(room.member);
+    await room.requestRemoval([message]).expect(204);
+    const tombstone = await room.getMessage(room.member, message);
+
+    await room.requestRemoval([message]).expect(204);
+
+    expect(await room.getMessage(room.member, message)).toEqual(tombstone);
+  });
+
+  it('ignores a message of another thread', async () => {
+    const message = await room.sendMessage(room.member, room.groupAudience);
+
+    await room.requestRemoval([message]).expect(204);
+
+    expect(await room.getMessage(room.member, message)).toMatchObject({ removed: false });
+  });
+});
+
 describe('removing', () => {
   it('returns a tombstone to students', async () => {
     const attachments = [buildAttachment({ type: 'notebook' })];

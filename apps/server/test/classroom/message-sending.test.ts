@@ -79,7 +79,9 @@ describe('sending', () => {
   });
 
   it('gives concurrent messages distinct timestamps', async () => {
-    const sends = Array.from({ length: 30 }, () => room.sendMessage(room.member));
+    const sends = Array.from({ length: 30 }, (_, index) =>
+      room.sendMessage(index % 2 === 0 ? room.member : room.classmate),
+    );
 
     const timestamps = (await Promise.all(sends)).map((message) => message.sentAt);
 

@@ -137,6 +137,11 @@ const CLASS_REQUESTS: RequestFactories = {
     body: { name: 'Maths', schoolYear: '2027/28', archived: false, joiningOpen: true },
   }),
   resetJoinCode: ({ teacher, room }) => ({ user: teacher, path: { id: room.id } }),
+  updateMembership: ({ teacher, room }) => ({
+    user: teacher,
+    path: { id: room.id, studentId: room.classmate.id },
+    body: { isMuted: false },
+  }),
   endMembership: ({ teacher, room }) => ({
     user: teacher,
     path: { id: room.id, studentId: room.classmate.id },
@@ -168,6 +173,11 @@ const MESSAGE_REQUESTS: RequestFactories = {
     user: teacher,
     path: { id: room.classThreadId },
     body: { repliesEnabled: true },
+  }),
+  removeMessages: async ({ teacher, room }) => ({
+    user: teacher,
+    path: { id: room.classThreadId },
+    body: { messageIds: [(await room.sendMessage(teacher)).id] },
   }),
   markThreadRead: ({ student, homework: { threadId, sentAt } }) => ({
     user: student,

@@ -138,6 +138,17 @@ export class TestClassroom {
     await this.server.createClient(this.teacher).delete(`/messages/${id}`).expect(204);
   }
 
+  requestRemoval(removedMessages: Message[], threadId = this.classThreadId) {
+    const messageIds = removedMessages.map(({ id }) => id);
+    const path = `/threads/${threadId}/removals`;
+    return this.server.createClient(this.teacher).post(path).send({ messageIds });
+  }
+
+  async setMuted(student: TestUser, isMuted: boolean) {
+    const path = `/classes/${this.id}/students/${student.id}`;
+    await this.server.createClient(this.teacher).patch(path).send({ isMuted }).expect(200);
+  }
+
   async markRead(user: TestUser, { threadId, sentAt }: Pick<Message, 'threadId' | 'sentAt'>) {
     await this.server
       .createClient(user)

@@ -40,6 +40,7 @@ export const ERROR_CODES = [
   'private_thread',
   'thread_archived',
   'replies_disabled',
+  'student_muted',
   'empty_message',
   'already_sent',
   'due_date_past',

@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import { bookLicences } from '../catalog/catalog.schema.js';
-import { classes } from '../classes/classes.schema.js';
+import { classes, mutedStudents } from '../classes/classes.schema.js';
 import { files } from '../files/files.schema.js';
 import { groups } from '../groups/groups.schema.js';
-import { homework, homeworkProgress } from '../homework/homework.schema.js';
+import { homeworkProgress } from '../homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
+import { eraseMessages, findThreadIds, writeTombstones } from '../messages/message-tombstones.js';
 import { attachments, messages } from '../messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
-import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers, threads } from '../threads/threads.schema.js';
 import { isProgressOfStudent, isThreadOfUser } from './user-threads.sql.js';
 
@@ -52,11 +52,10 @@ export class AccountDeletionRepository {
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
     // A return holds a copy of the student's work.
     const isReturn = isReturnTo(transaction, studentId);
-    await this.eraseMessages(
-      transaction,
-      studentId,
-      or(eq(messages.senderId, studentId), isReturn)!,
-    );
+    const isOwnMessage = and(eq(messages.senderId, studentId), isNull(messages.purgeAt));
+    await this.eraseUserMessages(transaction, studentId, or(isOwnMessage, isReturn)!);
+    await this.retainRemovedMessages(transaction, studentId);
+    await transaction.delete(mutedStudents).where(eq(mutedStudents.studentId, studentId));
     await transaction.delete(homeworkProgress).where(isProgressOfStudent(studentId));
     await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
   }
@@ -70,49 +69,31 @@ export class AccountDeletionRepository {
       .update(groups)
       .set({ focusNote: null })
       .where(inArray(groups.classId, classIds));
-    await this.eraseMessages(
+    await this.eraseUserMessages(
       transaction,
       teacherId,
       and(eq(messages.senderId, teacherId), eq(messages.removed, true))!,
     );
   }
 
-  /** Leaves empty tombstones, each with its own new updatedAt, which catch-up pages by. */
-  private async eraseMessages(
+  private async eraseUserMessages(
     transaction: Transaction,
     userId: string,
     isErased: SQL,
   ): Promise<void> {
-    const condition = and(isThreadOfUser(messages.threadId, userId), isErased);
-    const messageIds = transaction.select({ id: messages.id }).from(messages).where(condition);
-    await transaction.delete(attachments).where(inArray(attachments.messageId, messageIds));
-    await transaction
-      .update(homework)
-      .set({ title: '', steps: [] })
-      .where(inArray(homework.messageId, messageIds));
+    const condition = and(isThreadOfUser(messages.threadId, userId), isErased)!;
+    for (const threadId of await findThreadIds(transaction, condition)) {
+      await eraseMessages(transaction, threadId, isErased);
+    }
+  }
 
-    const threadRows = await transaction
-      .selectDistinct({ threadId: messages.threadId })
-      .from(messages)
-      .where(condition)
-      .orderBy(messages.threadId);
-    for (const { threadId } of threadRows) {
-      const startAt = await advanceThreadClock(transaction, threadId);
-      await transaction.execute(sql`
-        with erased as (
-          update ${messages} set removed = true, text = '', updated_at = numbered.updated_at
-          from (
-            select id,
-              ${startAt}::timestamptz + row_number() over () * interval '1 millisecond' as updated_at
-            from ${messages} where thread_id = ${threadId} and ${isErased}
-          ) numbered
-          where messages.id = numbered.id
-          returning numbered.updated_at
-        )
-        update ${threads} set (clock_at, updated_at) = (
-          select max(erased.updated_at), max(erased.updated_at) from erased
-        )
-        where id = ${threadId}`);
+  /** A message that the teacher removed stays readable to them, under its sender's name. */
+  private async retainRemovedMessages(transaction: Transaction, studentId: string): Promise<void> {
+    const isRetained = and(eq(messages.senderId, studentId), isNotNull(messages.purgeAt))!;
+    const condition = and(isThreadOfUser(messages.threadId, studentId), isRetained)!;
+    const assignment = sql`retained_sender_name = (select display_name from profiles where id = ${studentId})`;
+    for (const threadId of await findThreadIds(transaction, condition)) {
+      await writeTombstones(transaction, threadId, isRetained, assignment);
     }
   }
 }

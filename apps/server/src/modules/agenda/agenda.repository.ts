@@ -3,6 +3,7 @@ import { Pool } from 'pg';
 import { getEndOfDay, getStartOfDay } from '../../common/calendar-dates.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery } from '../messages/message-query.sql.js';
+import { NO_DELIVERY_DEADLINE } from '../threads/audience.sql.js';
 import type { AgendaQuery } from './dto/agenda.dto.js';
 
 const selectAgendaMessages = defineMessageQuery<
@@ -20,7 +21,8 @@ const selectAgendaMessages = defineMessageQuery<
     where homework.thread_id = thread.id and due_date between $2 and $3
     union all
     select * from messages
-    where thread_id = thread.id and sent_at >= $4 and sent_at < $5 and deliverable_until is null
+    where thread_id = thread.id and sent_at >= $4 and sent_at < $5
+      and (deliverable_until is null or deliverable_until = ${NO_DELIVERY_DEADLINE})
   )`,
   perThread: `kind = 'message' and not removed`,
   final: `

@@ -13,12 +13,13 @@ function toTeacherView({ roster, ...details }: ClassDetails): ClassRoom {
   const listStudents = (status: RosterRow['status']) =>
     roster
       .filter((row) => row.status === status)
-      .map(({ id, displayName, joinedAt, email, isFromRoster }) => ({
+      .map(({ id, displayName, joinedAt, email, isFromRoster, isMuted }) => ({
         id,
         displayName,
         joinedAt,
         email,
         isFromRoster,
+        isMuted,
       }));
   return { ...details, students: listStudents('active'), removedStudents: listStudents('removed') };
 }

@@ -10,6 +10,7 @@ import {
   CreateClassRequest,
   JoinClassRequest,
   UpdateClassRequest,
+  UpdateMembershipRequest,
 } from './dto/class-requests.dto.js';
 import { ClassRoom } from './dto/class-room.dto.js';
 import { MembershipsService } from './memberships.service.js';
@@ -88,6 +89,20 @@ export class ClassesController {
     @UuidParam('id') classId: string,
   ): Promise<ClassRoom> {
     return this.classes.resetJoinCode(user, classId);
+  }
+
+  @Patch(':id/students/:studentId')
+  @RequireRole('teacher')
+  @ApiOkResponse({ type: ClassRoom })
+  @ApiErrors({ 404: ['not_found'], 409: ['class_archived'] })
+  async updateMembership(
+    @CurrentUser() user: AuthenticatedUser,
+    @UuidParam('id') classId: string,
+    @UuidParam('studentId') studentId: string,
+    @Body() request: UpdateMembershipRequest,
+  ): Promise<ClassRoom> {
+    await this.memberships.setMuted(user.id, classId, studentId, request.isMuted);
+    return this.classes.getClass(user, classId);
   }
 
   @Delete(':id/students/:studentId')

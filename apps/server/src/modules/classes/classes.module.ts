@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { GroupsRepository } from '../groups/groups.repository.js';
-import { MessagesModule } from '../messages/messages.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
 import { ThreadsModule } from '../threads/threads.module.js';
 import { ClassesController } from './classes.controller.js';
@@ -11,7 +10,7 @@ import { MembershipsRepository } from './memberships.repository.js';
 import { MembershipsService } from './memberships.service.js';
 
 @Module({
-  imports: [AttemptsModule, MessagesModule, RealtimeModule, ThreadsModule],
+  imports: [AttemptsModule, RealtimeModule, ThreadsModule],
   controllers: [ClassesController],
   providers: [
     ClassesService,

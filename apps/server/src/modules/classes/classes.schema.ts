@@ -44,5 +44,19 @@ export const memberships = pgTable(
   ],
 );
 
+/** Separate from memberships, so that leaving and rejoining does not unmute a student. */
+export const mutedStudents = pgTable(
+  'muted_students',
+  {
+    classId: uuid()
+      .notNull()
+      .references(() => classes.id),
+    studentId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+  },
+  (table) => [primaryKey({ columns: [table.studentId, table.classId] })],
+);
+
 export type ClassRow = typeof classes.$inferSelect;
 export type MembershipStatus = (typeof membershipStatusEnum.enumValues)[number];

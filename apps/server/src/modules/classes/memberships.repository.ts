@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
-import { Database, type Transaction } from '../../database/database.js';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import { profiles } from '../auth/auth.schema.js';
-import { memberships, type MembershipStatus } from './classes.schema.js';
+import { memberships, type MembershipStatus, mutedStudents } from './classes.schema.js';
 
 export interface RosterRow {
   classId: string;
   status: MembershipStatus;
   joinedAt: Date;
   isFromRoster: boolean;
+  isMuted: boolean;
   id: string;
   displayName: string;
   email: string;
@@ -29,18 +30,26 @@ export class MembershipsRepository {
         status: memberships.status,
         joinedAt: memberships.joinedAt,
         isFromRoster: memberships.isFromRoster,
+        isMuted: isNotNull(mutedStudents.studentId).mapWith(Boolean),
         id: profiles.id,
         displayName: profiles.displayName,
         email: profiles.email,
       })
       .from(memberships)
       .innerJoin(profiles, eq(profiles.id, memberships.studentId))
+      .leftJoin(
+        mutedStudents,
+        and(
+          eq(mutedStudents.classId, memberships.classId),
+          eq(mutedStudents.studentId, memberships.studentId),
+        ),
+      )
       .where(inArray(memberships.classId, classIds))
       .orderBy(profiles.displayName, profiles.id);
   }
 
-  async findActiveStudentIds(transaction: Transaction, classId: string): Promise<string[]> {
-    const rows = await transaction
+  async findActiveStudentIds(executor: QueryExecutor, classId: string): Promise<string[]> {
+    const rows = await executor
       .select({ studentId: memberships.studentId })
       .from(memberships)
       .where(and(eq(memberships.classId, classId), eq(memberships.status, 'active')));
@@ -76,6 +85,21 @@ export class MembershipsRepository {
       .update(memberships)
       .set({ status: 'removed' })
       .where(isMembership(classId, studentId));
+  }
+
+  async setMuted(
+    transaction: Transaction,
+    classId: string,
+    studentId: string,
+    isMuted: boolean,
+  ): Promise<void> {
+    if (isMuted) {
+      await transaction.insert(mutedStudents).values({ classId, studentId }).onConflictDoNothing();
+    } else {
+      await transaction
+        .delete(mutedStudents)
+        .where(and(eq(mutedStudents.classId, classId), eq(mutedStudents.studentId, studentId)));
+    }
   }
 
   async deleteMembership(

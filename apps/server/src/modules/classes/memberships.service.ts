@@ -4,8 +4,8 @@ import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { defineAttemptLimit } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
-import { MessagesRepository } from '../messages/messages.repository.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { insertMembershipNotice } from '../threads/membership-notices.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
 import { assertEditableClass, createClassNotFoundError } from './class-access.js';
 import { ClassesRepository } from './classes.repository.js';
@@ -21,7 +21,6 @@ export class MembershipsService {
     private readonly classes: ClassesRepository,
     private readonly memberships: MembershipsRepository,
     private readonly threadMembers: ThreadMembersRepository,
-    private readonly messages: MessagesRepository,
     private readonly attempts: AttemptsService,
     private readonly realtime: RealtimePublisher,
   ) {}
@@ -46,7 +45,7 @@ export class MembershipsService {
     });
 
     await this.attempts.refundAttempt(JOIN_LIMIT, studentId);
-    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+    await this.publishRosterChange(classId, [teacherId, studentId]);
     return classId;
   }
 
@@ -56,10 +55,13 @@ export class MembershipsService {
       if (!row) throw createClassNotFoundError();
       const threadId = await this.leaveThreads(transaction, classId, studentId);
       await this.memberships.deleteMembership(transaction, classId, studentId);
-      const messageId = await this.messages.insertLeaveNotice(transaction, threadId, studentId);
+      const messageId = await insertMembershipNotice(transaction, 'studentLeft', {
+        threadId,
+        studentId,
+      });
       return { teacherId: row.teacherId, threadId, messageId };
     });
-    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+    await this.publishRosterChange(classId, [teacherId, studentId]);
     await this.realtime.publishEvent([teacherId, studentId], 'message.new', { classId, ...notice });
   }
 
@@ -69,7 +71,7 @@ export class MembershipsService {
       await this.leaveThreads(transaction, classId, studentId);
       await this.memberships.markRemoved(transaction, classId, studentId);
     });
-    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+    await this.publishRosterChange(classId, [teacherId, studentId]);
   }
 
   async allowRejoin(teacherId: string, classId: string, studentId: string): Promise<void> {
@@ -82,6 +84,22 @@ export class MembershipsService {
     await this.realtime.publishEvent([teacherId], 'class.updated', { classId });
   }
 
+  async setMuted(
+    teacherId: string,
+    classId: string,
+    studentId: string,
+    isMuted: boolean,
+  ): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      if ((await this.memberships.findStatus(transaction, classId, studentId)) !== 'active') {
+        throw ApiException.createNotFound('This student is no longer in the class.');
+      }
+      await this.memberships.setMuted(transaction, classId, studentId, isMuted);
+    });
+    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+  }
+
   /** Ends any membership without a notice. The caller holds the class's lock. */
   async eraseMembership(
     transaction: Transaction,
@@ -92,6 +110,14 @@ export class MembershipsService {
       await this.leaveThreads(transaction, classId, studentId);
     }
     await this.memberships.deleteMembership(transaction, classId, studentId);
+  }
+
+  /** Every student's device lists the class's members, so each of them receives the event. */
+  private async publishRosterChange(classId: string, otherUserIds: string[]): Promise<void> {
+    const studentIds = await this.memberships.findActiveStudentIds(this.database, classId);
+    await this.realtime.publishEvent([...otherUserIds, ...studentIds], 'class.updated', {
+      classId,
+    });
   }
 
   private async addStudent(

@@ -52,7 +52,10 @@ export function defineMessageQuery<Values extends unknown[]>(
     `select message.id, message.thread_id as "threadId", thread.class_id as "classId",
        thread.audience_type as "audienceType", thread.audience_id as "audienceId",
        message.sender_id as "senderId", message.kind, message.removed,
-       (select display_name from profiles where id = message.sender_id) as "senderName",
+       coalesce(
+         case when member.is_teacher then message.retained_sender_name end,
+         (select display_name from profiles where id = message.sender_id)
+       ) as "senderName",
        ${formatIsoTimestamp('message.sent_at')} as "sentAt",
        ${formatIsoTimestamp('message.updated_at')} as "updatedAt",
        ${formatIsoTimestamp(CHANGED_AT)} as "changedAt",

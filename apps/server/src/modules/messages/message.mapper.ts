@@ -57,12 +57,16 @@ function toUserIds(members: VisibleMember[]): string[] {
 }
 
 export function toMessage(row: MessageRow, members: VisibleMember[], viewerId: string): Message {
-  const audience = members.filter((member) => !member.excludedMessageIds?.includes(row.id));
-  const students = audience.filter((member) => !member.isTeacher);
+  const isExpectedReader = (member: VisibleMember) => !member.excludedMessageIds?.includes(row.id);
+  const students = members.filter((member) => isExpectedReader(member) && !member.isTeacher);
+  // An announcement from before a student joined is read in their own view, and not in the teacher's.
+  const readers = members.filter((member) =>
+    isExpectedReader(member) ? hasRead(member, row) : member.userId === viewerId,
+  );
   return {
     ...row,
     attachments: row.attachments ?? [],
     homework: row.homework && toHomework(row.homework, row.id, toUserIds(students), viewerId),
-    readBy: toUserIds(audience.filter((member) => hasRead(member, row))),
+    readBy: toUserIds(readers),
   };
 }

@@ -4,14 +4,22 @@ import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { CurrentUser, RequireRole } from '../../common/decorators/access.decorators.js';
 import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
 import { UuidParam } from '../../common/decorators/uuid-param.decorator.js';
-import { MessagePageQuery, SendMessageRequest } from './dto/message-requests.dto.js';
+import {
+  MessagePageQuery,
+  RemoveMessagesRequest,
+  SendMessageRequest,
+} from './dto/message-requests.dto.js';
 import { Message, MessagePage } from './dto/message.dto.js';
 import { MessagesService } from './messages.service.js';
+import { ModerationService } from './moderation.service.js';
 
 @Controller()
 @ApiErrors({ 404: ['not_found'] })
 export class MessagesController {
-  constructor(private readonly messages: MessagesService) {}
+  constructor(
+    private readonly messages: MessagesService,
+    private readonly moderation: ModerationService,
+  ) {}
 
   @Get('threads/:id/messages')
   @ApiOkResponse({ type: MessagePage })
@@ -27,7 +35,7 @@ export class MessagesController {
   @Post('messages')
   @ApiCreatedResponse({ type: Message, description: 'Repeating an ID returns the same message.' })
   @ApiErrors({
-    403: ['forbidden', 'replies_disabled'],
+    403: ['forbidden', 'replies_disabled', 'student_muted'],
     404: ['not_found', 'already_sent'],
     409: ['id_conflict', 'thread_archived'],
     422: ['validation_failed', 'empty_message', 'due_date_past', 'file_missing', 'file_unreadable'],
@@ -58,6 +66,19 @@ export class MessagesController {
     @CurrentUser() user: AuthenticatedUser,
     @UuidParam('id') messageId: string,
   ): Promise<void> {
-    return this.messages.removeMessage(user.id, messageId);
+    return this.moderation.removeMessage(user.id, messageId);
+  }
+
+  @Post('threads/:id/removals')
+  @HttpCode(204)
+  @RequireRole('teacher')
+  @ApiNoContentResponse({ description: "The thread's messages among `messageIds` are removed." })
+  @ApiErrors({ 409: ['thread_archived'] })
+  removeMessages(
+    @CurrentUser() user: AuthenticatedUser,
+    @UuidParam('id') threadId: string,
+    @Body() request: RemoveMessagesRequest,
+  ): Promise<void> {
+    return this.moderation.removeMessages(user.id, threadId, request.messageIds);
   }
 }

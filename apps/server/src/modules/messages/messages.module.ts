@@ -9,6 +9,8 @@ import { AttachmentsService } from './attachments.service.js';
 import { MessagesController } from './messages.controller.js';
 import { MessagesRepository } from './messages.repository.js';
 import { MessagesService } from './messages.service.js';
+import { ModerationRepository } from './moderation.repository.js';
+import { ModerationService } from './moderation.service.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Module({
@@ -21,7 +23,14 @@ import { SendRateLimiter } from './send-rate-limiter.js';
     ThreadsModule,
   ],
   controllers: [MessagesController],
-  providers: [MessagesService, AttachmentsService, MessagesRepository, SendRateLimiter],
+  providers: [
+    MessagesService,
+    AttachmentsService,
+    MessagesRepository,
+    ModerationService,
+    ModerationRepository,
+    SendRateLimiter,
+  ],
   exports: [MessagesService, AttachmentsService, MessagesRepository],
 })
 export class MessagesModule {}

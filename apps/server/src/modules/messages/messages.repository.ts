@@ -1,20 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
 import { Pool } from 'pg';
-import { Database, type Transaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { HomeworkContent } from '../homework/homework.schema.js';
 import type { Submission } from '../submissions/dto/submission.dto.js';
-import { isInAudience } from '../threads/audience.sql.js';
+import { isInAudience, NO_DELIVERY_DEADLINE } from '../threads/audience.sql.js';
 import { CAN_SEND, CURRENT_THREADS } from '../threads/thread-access.sql.js';
-import { advanceThreadClock, NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
+import { NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
 import { deriveAttachmentId } from './attachment-id.js';
 import type { Message } from './dto/message.dto.js';
 import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
-import { type MessageKind, messages, type NewAttachment } from './messages.schema.js';
-
-const LEAVE_NOTICE_TEXT = 'Left the class';
+import type { MessageKind, NewAttachment } from './messages.schema.js';
 
 export interface NewMessage {
   id: string;
@@ -42,7 +37,8 @@ const insertMessage = definePreparedQuery<
 >(
   'insert_message',
   `with sendable_thread as (
-     select thread.id from ${CURRENT_THREADS} where thread.id = $2 and ${CAN_SEND}
+     select thread.id, member.is_teacher and thread.audience_type = 'class' as is_to_class_by_teacher
+     from ${CURRENT_THREADS} where thread.id = $2 and ${CAN_SEND}
      for no key update of thread, member
    ), thread as (
      update threads set clock_at = ${NEXT_CLOCK_SQL}, updated_at = ${NEXT_CLOCK_SQL}
@@ -50,8 +46,11 @@ const insertMessage = definePreparedQuery<
    ), message as (
      insert into messages
        (id, thread_id, sender_id, text, kind, sent_at, updated_at, deliverable_until)
-     select $3, $2, $1, $4, $5, clock_at, clock_at, ($7::json ->> 'deliverableUntil')::timestamptz
-     from thread returning id
+     select $3, $2, $1, $4, $5, clock_at, clock_at, coalesce(
+       ($7::json ->> 'deliverableUntil')::timestamptz,
+       case when is_to_class_by_teacher then ${NO_DELIVERY_DEADLINE} end
+     )
+     from thread, sendable_thread returning id
    ), inserted_attachments as (
      insert into attachments
        (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count,
@@ -116,10 +115,7 @@ const selectChanged = defineMessageQuery<[threadId: string, since: Date, limit: 
 
 @Injectable()
 export class MessagesRepository {
-  constructor(
-    private readonly pool: Pool,
-    private readonly database: Database,
-  ) {}
+  constructor(private readonly pool: Pool) {}
 
   /** Stores nothing and returns false if the sender can no longer send to the thread. */
   async insertMessage(message: NewMessage): Promise<boolean> {
@@ -133,40 +129,6 @@ export class MessagesRepository {
     );
     const rows = await insertMessage(this.pool, senderId, threadId, id, text, kind, ...json);
     return rows.length > 0;
-  }
-
-  /** Returns the notice's message ID. */
-  async insertLeaveNotice(
-    transaction: Transaction,
-    threadId: string,
-    studentId: string,
-  ): Promise<string> {
-    const id = randomUUID();
-    const sentAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
-    await transaction.insert(messages).values({
-      id,
-      threadId,
-      senderId: studentId,
-      kind: 'studentLeft',
-      text: LEAVE_NOTICE_TEXT,
-      sentAt,
-      updatedAt: sentAt,
-    });
-    return id;
-  }
-
-  async markRemoved({ id, threadId, homework }: Message): Promise<void> {
-    await this.database.transaction(async (transaction) => {
-      const updatedAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
-      // A student who joins after a withdrawal has no use for its tombstone.
-      const deliverableUntil = homework
-        ? sql`least(${messages.deliverableUntil}, ${updatedAt})`
-        : undefined;
-      await transaction
-        .update(messages)
-        .set({ removed: true, updatedAt, deliverableUntil })
-        .where(eq(messages.id, id));
-    });
   }
 
   async findSenderId(messageId: string): Promise<string | undefined> {

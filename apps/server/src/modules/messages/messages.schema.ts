@@ -15,7 +15,13 @@ import { files } from '../files/files.schema.js';
 import type { Paper } from '../sync/record-types.js';
 import { threads } from '../threads/threads.schema.js';
 
-export const MESSAGE_KINDS = ['message', 'studentLeft', 'submission', 'return'] as const;
+export const MESSAGE_KINDS = [
+  'message',
+  'studentLeft',
+  'submission',
+  'return',
+  'studentRejoined',
+] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 export const ATTACHMENT_TYPES = ['notebook', 'handout', 'audio', 'video', 'book'] as const;
@@ -38,13 +44,18 @@ export const messages = pgTable(
     text: text().notNull(),
     sentAt: createTimestampColumn().notNull(),
     updatedAt: createTimestampColumn().notNull(),
-    /** Set for homework: students who join before this instant also receive the message. */
+    /** Students who join before this instant also receive the message. Infinite for an announcement. */
     deliverableUntil: createTimestampColumn(),
     removed: boolean().notNull().default(false),
+    /** When the content of a student's removed message is erased. */
+    purgeAt: createTimestampColumn(),
+    /** The name of a sender who deleted their account, which the teacher sees until purgeAt. */
+    retainedSenderName: text(),
   },
   (table) => [
     uniqueIndex().on(table.threadId, table.sentAt),
     uniqueIndex().on(table.threadId, table.updatedAt),
+    index().on(table.purgeAt).where(isNotNull(table.purgeAt)),
     // Lets an unread count skip the table.
     index('messages_unread')
       .on(table.threadId, table.sentAt, table.senderId, table.deliverableUntil)

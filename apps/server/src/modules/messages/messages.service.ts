@@ -74,15 +74,6 @@ export class MessagesService {
     return page;
   }
 
-  async removeMessage(teacherId: string, messageId: string): Promise<void> {
-    const message = await this.getMessage(teacherId, messageId);
-    if (!message.removed) {
-      await this.threads.assertCanModerate(teacherId, message.threadId);
-      await this.messages.markRemoved(message);
-    }
-    await this.publishChange('message.updated', message);
-  }
-
   async publishChange(
     event: 'message.new' | 'message.updated',
     { id: messageId, classId, threadId }: Pick<Message, 'id' | 'classId' | 'threadId'>,
@@ -132,7 +123,7 @@ export class MessagesService {
     if (!text && !homework && attachments.length === 0) {
       throw new ApiException(422, 'empty_message', 'Write a message or add an attachment.');
     }
-    return {
+    const message: PreparedMessage = {
       classId,
       threadId: thread.id,
       kind: 'message',
@@ -140,5 +131,10 @@ export class MessagesService {
       homework: homework ? createHomework(homework) : undefined,
       attachments: await this.attachments.verifyAttachments(sender.id, attachments),
     };
+    // Last, so that a rejected message or a retry of a stored one is not counted.
+    if (sender.role === 'student' && thread.audienceType !== 'student') {
+      await this.rateLimiter.consumeSharedThreadSend(sender.id);
+    }
+    return message;
   }
 }

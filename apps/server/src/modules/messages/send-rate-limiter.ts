@@ -3,6 +3,7 @@ import { Interval } from '@nestjs/schedule';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
+import { ServerConfig } from '../../config/server-config.js';
 import { createRateLimitedError } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
 
@@ -27,7 +28,17 @@ export class SendRateLimiter {
   private readonly logger = new Logger(SendRateLimiter.name);
   private readonly batchesBySenderId = new Map<string, Batch>();
 
-  constructor(private readonly attempts: AttemptsService) {}
+  constructor(
+    private readonly attempts: AttemptsService,
+    private readonly config: ServerConfig,
+  ) {}
+
+  /** A student's limit in class and group threads. It is not batched, so it is exact across instances. */
+  consumeSharedThreadSend(studentId: string): Promise<void> {
+    const maxCount = this.config.studentSharedMessagesPerMinute;
+    const limit = { name: 'shared-thread-send', maxCount, windowSec: WINDOW_SEC };
+    return this.attempts.consumeAttempt(limit, studentId);
+  }
 
   async consumeSend({ id, role }: Pick<AuthenticatedUser, 'id' | 'role'>): Promise<void> {
     let batch = this.batchesBySenderId.get(id);

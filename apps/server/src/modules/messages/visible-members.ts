@@ -2,7 +2,7 @@ import { groupBy, minBy, uniq } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { canSeeActivity, isCurrentMember, isInAudience } from '../threads/audience.sql.js';
+import { canSeeActivity, isCurrentMember, isExpectedReader } from '../threads/audience.sql.js';
 import type { Message } from './dto/message.dto.js';
 
 export interface VisibleMember {
@@ -10,12 +10,12 @@ export interface VisibleMember {
   userId: string;
   isTeacher: boolean;
   readAt: string | null;
-  /** The requested messages whose audience does not include this member. */
+  /** The requested messages that this member is not expected to read. */
   excludedMessageIds: string[] | null;
 }
 
 // One row for each member: listing the audience of each message costs members × messages.
-// Only a member who joined after the oldest message was sent can be outside an audience.
+// Only a member who joined after the oldest message was sent can be excluded.
 const selectVisibleMembers = definePreparedQuery<
   VisibleMember,
   [viewerId: string, threadIds: string[], messageIds: string[], oldestSentAt: string]
@@ -26,7 +26,7 @@ const selectVisibleMembers = definePreparedQuery<
      ${formatIsoTimestamp('other.read_at')} as "readAt",
      case when other.joined_at > $4 then (
        select json_agg(message.id) from message
-       where message.thread_id = other.thread_id and not ${isInAudience('other')}
+       where message.thread_id = other.thread_id and not ${isExpectedReader('other')}
      ) end as "excludedMessageIds"
    from thread_members member
    join thread_members other on other.thread_id = member.thread_id

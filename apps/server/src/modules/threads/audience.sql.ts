@@ -5,21 +5,33 @@ export function isCurrentMember(member: string): string {
   return `upper_inf(${member}.periods)`;
 }
 
-/**
- * The audience rule, which governs threads, the agenda, files and events: a current member
- * receives what was sent during their membership, and homework not yet due when they joined.
- * The current period starts at joined_at, so that comparison only avoids the slower range test.
- */
-export function isInAudience(member: string): string {
+/** The deliverable_until of an announcement: a teacher's message to the class, other than homework. */
+export const NO_DELIVERY_DEADLINE = `'infinity'::timestamptz`;
+
+// The current period starts at joined_at, so that comparison only avoids the slower range test.
+function wasMemberBefore(member: string, deadline: string): string {
   return `(
     ${member}.thread_id = message.thread_id
     and ${isCurrentMember(member)}
     and (
       ${member}.joined_at <= message.sent_at
-      or ${member}.periods
-        && tstzrange(message.sent_at, greatest(message.sent_at, message.deliverable_until), '[]')
+      or ${member}.periods && tstzrange(message.sent_at, greatest(message.sent_at, ${deadline}), '[]')
     )
   )`;
+}
+
+/**
+ * The audience rule, which governs threads, the agenda, files and events: a current member
+ * receives what was sent during their membership, homework not yet due when they joined, and
+ * every announcement.
+ */
+export function isInAudience(member: string): string {
+  return wasMemberBefore(member, 'message.deliverable_until');
+}
+
+/** The audience, less those who joined after an announcement. Governs unread counts and receipts. */
+export function isExpectedReader(member: string): string {
+  return wasMemberBefore(member, `nullif(message.deliverable_until, ${NO_DELIVERY_DEADLINE})`);
 }
 
 /** The content of a removed message is visible to the teacher alone. */

@@ -9,4 +9,11 @@ export const CURRENT_THREADS = `
 
 export const IS_ARCHIVED = `(thread.archived or class.archived)`;
 
-export const CAN_SEND = `(not ${IS_ARCHIVED} and (member.is_teacher or thread.replies_enabled))`;
+const IS_MUTED = `(
+  thread.audience_type <> 'student'
+  and exists (select from muted_students where class_id = class.id and student_id = member.user_id)
+)`;
+
+export const CAN_SEND = `(
+  not ${IS_ARCHIVED} and (member.is_teacher or thread.replies_enabled and not ${IS_MUTED})
+)`;

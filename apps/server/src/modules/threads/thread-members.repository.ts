@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../../database/database.js';
 import { isCurrentMember } from './audience.sql.js';
+import { insertRejoinNotices } from './membership-notices.js';
 import { advanceThreadClock } from './thread-clock.js';
 import { type Audience, threadMembers, threads } from './threads.schema.js';
 
@@ -44,7 +45,9 @@ export class ThreadMembersRepository {
       },
     );
     await transaction.insert(threadMembers).values(members).onConflictDoNothing();
-    return rows.map((row) => row.id);
+    const threadIds = rows.map((row) => row.id);
+    await insertRejoinNotices(transaction, threadIds);
+    return threadIds;
   }
 
   /** Returns the thread's ID. */

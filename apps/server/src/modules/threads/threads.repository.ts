@@ -4,7 +4,7 @@ import { Pool } from 'pg';
 import { Database } from '../../database/database.js';
 import { formatIsoTimestamp } from '../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { canSeeContent, isCurrentMember, isInAudience } from './audience.sql.js';
+import { canSeeContent, isCurrentMember, isExpectedReader, isInAudience } from './audience.sql.js';
 import type { Thread } from './dto/thread.dto.js';
 import { CAN_SEND, CURRENT_THREADS, IS_ARCHIVED } from './thread-access.sql.js';
 import { type Audience, threads } from './threads.schema.js';
@@ -40,7 +40,7 @@ const TITLE = `
 // The index messages_unread has the same condition and every column that this query reads.
 const UNREAD_COUNT = `(
   select count(*)::int from messages message
-  where ${isInAudience('member')}
+  where ${isExpectedReader('member')}
     and message.sent_at > coalesce(member.read_at, '-infinity')
     and message.sender_id <> member.user_id and not message.removed
     and message.kind <> 'submission'
@@ -60,10 +60,18 @@ const LAST_MESSAGE = `(
   order by message.sent_at desc limit 1
 )`;
 
+// The comparison skips the subquery for a student who has never left.
+const EARLIER_MEMBERSHIPS = `case when lower(student.periods) < student.joined_at then (
+  select coalesce(json_agg(json_build_object(
+    'joinedAt', ${formatIsoTimestamp('lower(period)')}, 'leftAt', ${formatIsoTimestamp('upper(period)')}
+  )), '[]')
+  from unnest(student.periods) period where not upper_inf(period)
+) end`;
+
 const READ_CURSORS = `(
   select coalesce(json_agg(json_build_object(
     'studentId', student.user_id, 'joinedAt', ${formatIsoTimestamp('student.joined_at')},
-    'readAt', ${formatIsoTimestamp('student.read_at')}
+    'readAt', ${formatIsoTimestamp('student.read_at')}, 'earlierMemberships', ${EARLIER_MEMBERSHIPS}
   )), '[]')
   from thread_members student
   where member.is_teacher

@@ -37,9 +37,13 @@ export class ThreadsService {
     }
 
     await this.threads.setRepliesEnabled(threadId, repliesEnabled);
+    await this.publishChange(classId, threadId);
+    return (await this.listThreads(teacherId)).find((thread) => thread.id === threadId)!;
+  }
+
+  async publishChange(classId: string, threadId: string): Promise<void> {
     const memberIds = await this.members.findMemberIds(threadId);
     await this.realtime.publishEvent(memberIds, 'thread.updated', { classId, threadId });
-    return (await this.listThreads(teacherId)).find((thread) => thread.id === threadId)!;
   }
 
   async markRead(userId: string, threadId: string, sentAt: Date): Promise<void> {
@@ -63,18 +67,19 @@ export class ThreadsService {
   }
 
   /** The teacher can still moderate the archived thread of a deleted group or a former student. */
-  async assertCanModerate(teacherId: string, threadId: string): Promise<void> {
+  async getModeratableThread(teacherId: string, threadId: string): Promise<ThreadAccess> {
     const thread = await this.getReadableThread(teacherId, threadId);
     if (thread.isClassArchived) assertNotArchived(thread);
+    return thread;
   }
 
   async getSendableThread(userId: string, audience: Audience): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessByAudience(userId, audience);
     if (!thread) throw ApiException.createNotFound(NOT_FOUND_MESSAGE);
     assertNotArchived(thread);
-    if (!thread.canSend) {
-      throw new ApiException(403, 'replies_disabled', 'Your teacher has turned off replies here.');
-    }
-    return thread;
+    if (thread.canSend) return thread;
+    throw thread.repliesEnabled
+      ? new ApiException(403, 'student_muted', 'Your teacher has muted you here.')
+      : new ApiException(403, 'replies_disabled', 'Your teacher has turned off replies here.');
   }
 }

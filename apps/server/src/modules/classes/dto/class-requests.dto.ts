@@ -29,6 +29,11 @@ export class UpdateClassRequest extends PartialType(OmitType(CreateClassRequest,
   joiningOpen?: boolean;
 }
 
+export class UpdateMembershipRequest {
+  @BooleanField()
+  isMuted!: boolean;
+}
+
 export class JoinClassRequest {
   @CodeField({ message: 'Enter the join code.' })
   joinCode!: string;

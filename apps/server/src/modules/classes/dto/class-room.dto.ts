@@ -16,6 +16,9 @@ class ClassStudent {
 
   @ApiPropertyOptional({ description: 'Teacher only. Whether a reset code can be issued.' })
   isFromRoster?: boolean;
+
+  @ApiPropertyOptional({ description: 'Teacher only. A muted student can write only privately.' })
+  isMuted?: boolean;
 }
 
 export class ClassRoom {

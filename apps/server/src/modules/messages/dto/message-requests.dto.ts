@@ -9,6 +9,7 @@ import {
   UuidField,
   ValidateIfPresent,
 } from '../../../common/validation/field.decorators.js';
+import { UuidListField } from '../../../common/validation/list-field.decorators.js';
 import { InstantField } from '../../../common/validation/time-field.decorators.js';
 import { HomeworkRequest } from '../../homework/dto/homework-requests.dto.js';
 import { type Paper, PAPERS } from '../../sync/record-types.js';
@@ -78,6 +79,11 @@ export class SendMessageRequest {
   @ValidateNested()
   @IsObject()
   homework?: HomeworkRequest | null;
+}
+
+export class RemoveMessagesRequest {
+  @UuidListField({ maxItems: LIMITS.removalMaxMessages })
+  messageIds!: string[];
 }
 
 export class MessagePageQuery {

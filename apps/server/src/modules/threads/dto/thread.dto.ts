@@ -1,4 +1,4 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { MESSAGE_KINDS, type MessageKind } from '../../messages/messages.schema.js';
 import { AUDIENCE_TYPES, type AudienceType } from '../threads.schema.js';
 
@@ -31,6 +31,14 @@ class MessagePreview {
   attachmentTitle!: string | null;
 }
 
+class MembershipPeriod {
+  @ApiProperty({ format: 'date-time' })
+  joinedAt!: string;
+
+  @ApiProperty({ format: 'date-time' })
+  leftAt!: string;
+}
+
 class ReadCursor {
   @ApiProperty({ format: 'uuid' })
   studentId!: string;
@@ -40,6 +48,13 @@ class ReadCursor {
 
   @ApiProperty({ type: String, format: 'date-time', nullable: true })
   readAt!: string | null;
+
+  @ApiPropertyOptional({
+    type: [MembershipPeriod],
+    nullable: true,
+    description: 'Of a student who left the thread and rejoined it.',
+  })
+  earlierMemberships?: MembershipPeriod[] | null;
 }
 
 export class Thread {
@@ -90,7 +105,7 @@ export class Thread {
   @ApiProperty()
   repliesEnabled!: boolean;
 
-  @ApiProperty()
+  @ApiProperty({ description: 'False if archived, if replies are off or if the caller is muted.' })
   canSend!: boolean;
 
   @ApiProperty({ description: 'Read-only. Homework in an archived thread is never overdue.' })
