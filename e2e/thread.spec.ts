@@ -63,6 +63,32 @@ test('a removed message stays visible to the teacher alone', async ({
   await expect(studentDevice.page.getByText('The answer is 42')).toHaveCount(0);
 });
 
+test('a teacher mutes a student and removes all of their messages', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  const { teacher, student, classId, threadId } = await createClassWithStudent();
+  await postClassMessage(teacher, classId, { text: 'Good morning' });
+  for (const text of ['Spam 1', 'Spam 2']) await postClassMessage(student, classId, { text });
+  const studentDevice = await createDevice();
+  await studentDevice.signIn(student);
+  await openThread(studentDevice.page);
+  await device.signIn(teacher);
+  await openThread(page);
+
+  await getMessage(page, 'Spam 1').getByRole('button', { name: 'Options' }).click();
+  await page.getByRole('button', { name: /^Mute student/ }).click();
+  await expect(page.getByRole('button', { name: /^Unmute student/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Select 2 from this student' }).click();
+  await page.getByRole('button', { name: 'Remove 2 messages' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(studentDevice.page.getByText('A message was removed')).toHaveCount(2);
+  await expect(studentDevice.page.getByText('Your teacher has muted you here.')).toBeVisible();
+  expect(await listMessageTexts(student, threadId)).toEqual(['Good morning', '', '']);
+});
+
 test('a reply that is refused while replies are off can be edited once they are on', async ({
   device,
   page,
@@ -149,6 +175,18 @@ test.describe('a thread of 200 messages', () => {
       await page.mouse.wheel(0, -1500);
       await expect(getMessage(page, 'Number 1.')).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [50] });
+  });
+
+  test('opens at its first unread message when that is beyond the newest pages', async ({
+    device,
+    page,
+  }) => {
+    await device.signIn(await createLongThread(20));
+
+    await openThread(page);
+
+    await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
+    await expect(getMessage(page, 'Number 21.')).toBeInViewport();
   });
 
   test('opens at its first unread message', async ({ device, page }) => {

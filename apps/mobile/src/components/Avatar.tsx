@@ -1,10 +1,11 @@
+import { removeNameQualifier } from '../utils/personNames';
 import { pickByText } from '../utils/pickByText';
 import { IconTile } from './IconTile';
 
 const TONES = ['primary', 'success', 'listen', 'watch'] as const;
 
 function getInitials(name: string): string {
-  const letters = name
+  const letters = removeNameQualifier(name)
     .trim()
     .split(/\s+/)
     .map((word) => [...word][0]);

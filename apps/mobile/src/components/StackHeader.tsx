@@ -10,6 +10,7 @@ import { Text } from './Text';
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
+  subtitleLeading?: ReactNode;
   leading?: ReactNode;
   /** False in a detail pane, which sits beside its list and has nowhere to go back to. */
   hasBackButton?: boolean;
@@ -21,6 +22,7 @@ interface StackHeaderProps {
 export function StackHeader({
   title,
   subtitle,
+  subtitleLeading,
   leading,
   hasBackButton = true,
   children,
@@ -44,14 +46,18 @@ export function StackHeader({
           {title}
         </Text>
         {subtitle && (
-          <Text
-            variant="detail"
-            color="mutedText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={LARGE_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
+          <View style={styles.subtitleLine}>
+            {subtitleLeading}
+            <Text
+              style={styles.titles}
+              variant="detail"
+              color="mutedText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          </View>
         )}
       </View>
       {children}
@@ -71,4 +77,5 @@ const useStyles = createStyles((colors) => ({
   },
   paneHeader: { gap: spacing.gap, paddingLeft: spacing.lg, paddingVertical: spacing.md },
   titles: { flex: 1 },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

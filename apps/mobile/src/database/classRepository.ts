@@ -2,15 +2,18 @@ import type { Schemas } from '@deskleaf/api-client';
 import { notInArray } from 'drizzle-orm';
 
 import { compareNames } from '../utils/compare';
+import { qualifyDuplicateNames } from '../utils/personNames';
 import type { Queryable } from './database';
 import { classes } from './schema/classroom';
 
 export type ClassRoom = Schemas['ClassRoom'];
 
-/** Returns the classes by name, archived ones included. */
+/** Returns the classes by name, archived ones included, with students of one name told apart. */
 export async function listClasses(database: Queryable): Promise<ClassRoom[]> {
   const rows = await database.select().from(classes);
-  return rows.map((row) => row.data).sort((first, second) => compareNames(first.name, second.name));
+  return rows
+    .map((row) => qualifyDuplicateNames(row.data))
+    .sort((first, second) => compareNames(first.name, second.name));
 }
 
 export async function upsertClass(database: Queryable, data: ClassRoom): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, asc, desc, eq, gt, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
+import { isUnread } from '../utils/unreadMessages';
 import type { Queryable } from './database';
 import { messages } from './schema/classroom';
 import { findThreadRow, updateThreadRow, type ThreadRow } from './threadRepository';
@@ -59,9 +60,8 @@ export async function countUnreadMessages(
     database,
     and(eq(messages.threadId, threadId), gt(messages.sentAt, readAt)),
   );
-  return newerMessages.filter(
-    ({ removed, senderId, kind }) => !removed && senderId !== userId && kind !== 'submission',
-  ).length;
+  const joinedAt = (await findThreadRow(database, threadId))?.data.joinedAt ?? '';
+  return newerMessages.filter((message) => isUnread(message, { readAt, joinedAt }, userId)).length;
 }
 
 export function createMessagePreview(message: Message): Schemas['MessagePreview'] {

@@ -37,9 +37,11 @@ export function getBubbleText({
 }
 
 /** One line about a thread's newest message, which names the sender unless the thread does. */
-export function getThreadPreview(thread: Schemas['Thread'], userId: string): string {
-  const { lastMessage, audienceType } = thread;
-  if (!lastMessage) return 'No messages yet';
+export function getThreadPreview(
+  lastMessage: Schemas['MessagePreview'],
+  audienceType: Schemas['AudienceType'],
+  userId: string,
+): string {
   if (lastMessage.removed) return 'A message was removed';
   const description = describeMessage(lastMessage);
   if (lastMessage.senderId === userId) return `You: ${description}`;

@@ -2,13 +2,13 @@ import { HomeworkRow } from '../../components/homework/HomeworkRow';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { ThreadAvatar } from '../../components/ThreadAvatar';
+import { ThreadPreview } from '../../components/ThreadPreview';
 import { createMessagePreview } from '../../database/messageRepository';
-import { useProfile } from '../../hooks/useAccount';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { createStyles, spacing } from '../../theme';
 import { formatTime } from '../../utils/calendarDates';
 import { isHomeworkMessage } from '../../utils/homeworkStatus';
-import { getAudienceLabel, getThreadPreview } from '../../utils/threadText';
+import { getAudienceLabel } from '../../utils/threadText';
 
 interface AgendaRowProps {
   entry: AgendaEntry;
@@ -18,7 +18,6 @@ interface AgendaRowProps {
 
 export function AgendaRow({ entry: { message, thread }, isSelected, onPress }: AgendaRowProps) {
   const styles = useStyles();
-  const userId = useProfile().id;
   const style = [styles.row, isSelected && styles.selectedRow];
   if (isHomeworkMessage(message)) {
     return <HomeworkRow message={message} thread={thread} style={style} onPress={onPress} />;
@@ -26,7 +25,7 @@ export function AgendaRow({ entry: { message, thread }, isSelected, onPress }: A
   return (
     <ListRow
       title={getAudienceLabel(thread)}
-      subtitle={getThreadPreview({ ...thread, lastMessage: createMessagePreview(message) }, userId)}
+      footer={<ThreadPreview thread={{ ...thread, lastMessage: createMessagePreview(message) }} />}
       leading={<ThreadAvatar thread={thread} />}
       trailing={
         <Text variant="caption" color="mutedText">

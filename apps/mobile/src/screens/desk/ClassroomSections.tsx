@@ -4,6 +4,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { ThreadAvatar } from '../../components/ThreadAvatar';
+import { ThreadPreview } from '../../components/ThreadPreview';
 import { useProfile } from '../../hooks/useAccount';
 import { useOpenHomework } from '../../hooks/useAgenda';
 import { useClasses, useThreads } from '../../hooks/useClassroom';
@@ -13,7 +14,7 @@ import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { compareIsoDates } from '../../utils/compare';
-import { formatRecentTime, getAudienceLabel, getThreadPreview } from '../../utils/threadText';
+import { formatRecentTime, getAudienceLabel } from '../../utils/threadText';
 import { DueSoonRow } from '../agenda/DueSoonRow';
 import { getEntryId, useDueSoonEntries } from '../agenda/useUnsentHomework';
 import { ToCorrectRow } from '../submissions/ToCorrectScreen';
@@ -87,7 +88,6 @@ function DueSoon() {
 function NewMessages() {
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
-  const userId = useProfile().id;
   const unreadThreads = (useThreads().data ?? [])
     .flatMap((thread) =>
       thread.unreadCount > 0 && thread.lastMessage
@@ -106,7 +106,7 @@ function NewMessages() {
         <ListRow
           key={thread.id}
           title={getAudienceLabel(thread)}
-          subtitle={getThreadPreview(thread, userId)}
+          footer={<ThreadPreview thread={thread} />}
           leading={<ThreadAvatar thread={thread} />}
           trailing={
             <View style={styles.status}>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { Icon } from '../../components/Icon';
+import { SenderLine } from '../../components/SenderLine';
 import { Text } from '../../components/Text';
 import type { Message } from '../../database/messageRepository';
 import { createStyles, radii, spacing } from '../../theme';
@@ -18,9 +19,9 @@ export function ReturnCard({
     <View style={styles.card}>
       <View style={styles.header}>
         <Icon name="checkmark-done" size={20} color="success" />
-        <Text variant="label" color="success" style={styles.title}>
+        <SenderLine isTeacher variant="label" color="success">
           Returned by {senderName} · {formatInstant(sentAt)}
-        </Text>
+        </SenderLine>
       </View>
       {text !== '' && <Text selectable>{text}</Text>}
       <AttachmentList
@@ -40,6 +41,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.successTint,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
   attachment: { backgroundColor: colors.background },
 }));

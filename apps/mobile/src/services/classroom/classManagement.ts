@@ -47,6 +47,19 @@ export async function joinClass(account: ClassAccount, joinCode: string) {
   return storeClass(account, await unwrap(request));
 }
 
+export async function setStudentMuted(
+  account: ClassAccount,
+  id: string,
+  studentId: string,
+  isMuted: boolean,
+) {
+  const request = getOnlineApi(account).PATCH('/classes/{id}/students/{studentId}', {
+    params: { path: { id, studentId } },
+    body: { isMuted },
+  });
+  return storeClass(account, await unwrap(request));
+}
+
 /** The teacher removes a student, or a student leaves by passing their own ID. */
 export async function removeStudent(account: ClassAccount, id: string, studentId: string) {
   const params = { path: { id, studentId } };

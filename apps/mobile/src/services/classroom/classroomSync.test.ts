@@ -14,9 +14,15 @@ import { threadReadHandler } from './threadReads';
 const MESSAGES_ROUTE = 'GET /threads/:id/messages';
 
 /** Returns a device that has caught up with a thread that holds `texts`. */
-async function createSyncedDevice(...texts) {
+function createSyncedDevice(...texts) {
+  return createDeviceReadUntil(0, ...texts);
+}
+
+/** Like `createSyncedDevice`, with the first `readCount` messages read. */
+async function createDeviceReadUntil(readCount, ...texts) {
   const server = installFakeClassroomServer();
   const messages = texts.map((text) => server.addMessage(text));
+  server.state.threads[0].readAt = messages[readCount - 1]?.sentAt ?? null;
   const { database, ...context } = await createTestContext();
   const sync = new ClassroomSync({ database, ...context });
   await sync.catchUp();
@@ -126,8 +132,14 @@ describe('catch-up', () => {
 });
 
 describe('history', () => {
+  it('starts with the pages back to the first unread message', async () => {
+    const { listTexts } = await createDeviceReadUntil(3, '1', '2', '3', '4', '5', '6', '7', '8');
+
+    expect(await listTexts()).toEqual(['3', '4', '5', '6', '7', '8']);
+  });
+
   it('loads one older page at a time', async () => {
-    const { sync, listTexts } = await createSyncedDevice('1', '2', '3', '4', '5');
+    const { sync, listTexts } = await createDeviceReadUntil(5, '1', '2', '3', '4', '5');
 
     await sync.loadOlderMessages('thread-1');
 
@@ -135,7 +147,7 @@ describe('history', () => {
   });
 
   it('hides a stored message that the loaded history has not reached', async () => {
-    const { sync, messages, listTexts } = await createSyncedDevice('1', '2', '3', '4');
+    const { sync, messages, listTexts } = await createDeviceReadUntil(4, '1', '2', '3', '4');
 
     await sync.storeMessages([messages[0]]);
 

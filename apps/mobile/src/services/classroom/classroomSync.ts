@@ -2,11 +2,12 @@ import { unwrap } from '@deskleaf/api-client';
 import { Mutex, Semaphore } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { replaceClasses } from '../../database/classRepository';
+import { listClasses, replaceClasses } from '../../database/classRepository';
 import type { Queryable } from '../../database/database';
 import { upsertMessages, type Message } from '../../database/messageRepository';
 import { listThreadRows, type ThreadRow } from '../../database/threadRepository';
 import { compareIsoDates } from '../../utils/compare';
+import { qualifyThreadTitle } from '../../utils/personNames';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { catchUpThread, fetchOlderPage, fetchOpenHomework, isThreadBehind } from './messagePages';
@@ -114,7 +115,12 @@ export class ClassroomSync {
     ]);
     await database.runTransaction(async (transaction) => {
       if (classes) await replaceClasses(transaction, classes);
-      await replaceThreads(transaction, session.profile.id, threads);
+      const userId = session.profile.id;
+      const classesById = new Map((await listClasses(transaction)).map((item) => [item.id, item]));
+      const titledThreads = threads.map((thread) =>
+        qualifyThreadTitle(thread, classesById.get(thread.classId), userId),
+      );
+      await replaceThreads(transaction, userId, titledThreads);
     });
   }
 

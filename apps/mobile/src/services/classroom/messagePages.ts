@@ -7,9 +7,13 @@ import {
   updateThreadRow,
   type ThreadRow,
 } from '../../database/threadRepository';
+import { includesFirstUnread } from '../../utils/unreadMessages';
 import type { AccountContext } from '../accountContext';
 
-type PageContext = Pick<AccountContext, 'api' | 'database'>;
+// Bounds a thread's first fetch. Beyond it, the unread divider appears as older pages load.
+const MAX_INITIAL_MESSAGE_COUNT = 1000;
+
+type PageContext = Pick<AccountContext, 'api' | 'database' | 'session'>;
 type Cursors = Partial<Pick<ThreadRow, 'syncCursor' | 'historyCursor'>>;
 
 function fetchPage(
@@ -34,8 +38,18 @@ function getHistoryCursor({ items, hasMore }: { items: Message[]; hasMore: boole
   return hasMore ? (items[0]?.sentAt ?? null) : null;
 }
 
-async function fetchNewestPage(context: PageContext, row: ThreadRow): Promise<void> {
-  const page = await fetchPage(context, row.id, {});
+/** Fetches the newest page, and older ones as far as the first unread message, where a thread opens. */
+async function fetchNewestPages(context: PageContext, row: ThreadRow): Promise<void> {
+  let page = await fetchPage(context, row.id, {});
+  while (
+    page.hasMore &&
+    page.items.length < MAX_INITIAL_MESSAGE_COUNT &&
+    !includesFirstUnread(page.items, row.data, context.session.profile.id)
+  ) {
+    const query = { before: page.items[0]?.sentAt, limit: LIMITS.messagePageMaxSize };
+    const older = await fetchPage(context, row.id, query);
+    page = { items: [...older.items, ...page.items], hasMore: older.hasMore };
+  }
   const cursors = { syncCursor: row.data.updatedAt, historyCursor: getHistoryCursor(page) };
   await storePage(context, row, page.items, cursors);
 }
@@ -56,7 +70,7 @@ export function isThreadBehind({ data, syncCursor }: ThreadRow): boolean {
 
 export async function catchUpThread(context: PageContext, row: ThreadRow): Promise<void> {
   try {
-    if (row.syncCursor === null) await fetchNewestPage(context, row);
+    if (row.syncCursor === null) await fetchNewestPages(context, row);
     else await fetchChanges(context, row, row.syncCursor);
   } catch (error) {
     // Access ended after the thread list was fetched. The event that follows purges the thread.

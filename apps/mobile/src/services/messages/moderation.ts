@@ -1,4 +1,4 @@
-import { unwrap } from '@deskleaf/api-client';
+import { LIMITS, unwrap } from '@deskleaf/api-client';
 
 import type { Account } from '../account';
 
@@ -6,6 +6,19 @@ import type { Account } from '../account';
 
 export async function removeMessage({ api, classroomSync }: Account, id: string): Promise<void> {
   await unwrap(api.DELETE('/messages/{id}', { params: { path: { id } } }));
+  await classroomSync.catchUp();
+}
+
+export async function removeMessages(
+  { api, classroomSync }: Account,
+  threadId: string,
+  messageIds: string[],
+): Promise<void> {
+  const params = { path: { id: threadId } };
+  for (let index = 0; index < messageIds.length; index += LIMITS.removalMaxMessages) {
+    const body = { messageIds: messageIds.slice(index, index + LIMITS.removalMaxMessages) };
+    await unwrap(api.POST('/threads/{id}/removals', { params, body }));
+  }
   await classroomSync.catchUp();
 }
 

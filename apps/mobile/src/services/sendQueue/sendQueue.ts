@@ -14,6 +14,8 @@ const TABLE_NAME = getTableName(sendQueueEntries);
 export interface SendQueue {
   /** The uploaded fraction, 0 to 1, by entry ID. An entry has one only while it is uploading. */
   uploadProgress: StoreApi<Record<string, number>>;
+  /** True for a lane that is waiting for the end of a rate limit. */
+  rateLimitedLanes: StoreApi<Record<string, boolean>>;
   /** Tries every lane now, without waiting for its backoff. */
   drain(): void;
 }
@@ -50,6 +52,7 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
   const { database } = context;
   const sendEntry = createEntrySender(context, handlers);
   const uploadProgress = createStore<Record<string, number>>(() => ({}));
+  const rateLimitedLanes = createStore<Record<string, boolean>>(() => ({}));
   const workersByLane = new Map<string, LaneWorker>();
   const schedulingMutex = new Mutex();
   let isStopped = false;
@@ -70,7 +73,12 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
       } catch (error) {
         // The entries stay stored, and the account's next session sends them.
         if (isUnauthenticatedError(error)) stopQueue();
-        if (!signal.aborted) await waitForBackoff(worker, getRetryDelayMs(error, failureCount));
+        if (signal.aborted) return;
+        rateLimitedLanes.setState({
+          [entry.lane]: error instanceof ApiError && error.statusCode === 429,
+        });
+        await waitForBackoff(worker, getRetryDelayMs(error, failureCount));
+        rateLimitedLanes.setState({ [entry.lane]: false });
       }
     }
   }
@@ -121,6 +129,7 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
 
   return {
     uploadProgress,
+    rateLimitedLanes,
     drain() {
       workersByLane.forEach((worker) => worker.endBackoff?.());
       scheduleLanes();

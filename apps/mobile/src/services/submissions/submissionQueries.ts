@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Attachment } from '../../database/attachmentRepository';
+import { listClasses } from '../../database/classRepository';
 import type { Queryable } from '../../database/database';
 import { findMessage, listMessages, type Message } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
@@ -8,6 +9,7 @@ import { listQueueEntries, type QueueEntry } from '../../database/sendQueueRepos
 import { listThreadRows } from '../../database/threadRepository';
 import { getCalendarDate } from '../../utils/calendarDates';
 import { compareIsoDates } from '../../utils/compare';
+import { getSender } from '../../utils/personNames';
 import { messageHandler, type OutgoingMessage } from '../messages/messageHandler';
 
 export interface Submission {
@@ -64,6 +66,7 @@ export async function listSubmissions(
   const queued = (await listQueuedEntries(database, homeworkId)).filter(({ failure }) => !failure);
   const stored = await listMessages(database, eq(messages.submissionHomeworkId, homeworkId));
   const dueDate = (await findMessage(database, homeworkId))?.homework?.dueDate;
+  const classRoom = (await listClasses(database)).find(({ id }) => id === stored[0]?.classId);
   return stored.flatMap(({ kind, submission, threadId, ...message }) => {
     if (kind !== 'submission' || !submission) return [];
     const attempts = stored.filter((other) => other.kind === kind && other.threadId === threadId);
@@ -74,7 +77,7 @@ export async function listSubmissions(
       ...submission,
       threadId,
       studentId: message.senderId,
-      studentName: message.senderName,
+      studentName: getSender(message, classRoom).name,
       attachments: message.attachments,
       receivedAt: message.sentAt,
       isLate: !!dueDate && getCalendarDate(attempts[0]?.submission?.submittedAt) > dueDate,

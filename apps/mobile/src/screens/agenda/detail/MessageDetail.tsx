@@ -4,22 +4,25 @@ import { AttachmentList } from '../../../components/attachments/AttachmentList';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { OutlinedCard } from '../../../components/OutlinedCard';
+import { SenderLine } from '../../../components/SenderLine';
 import { Text } from '../../../components/Text';
 import { useOpenThread } from '../../../hooks/useOpenThread';
+import { useSender } from '../../../hooks/useSender';
 import type { AgendaEntry } from '../../../services/homework/agendaEntries';
 import { spacing } from '../../../theme';
 
 /** A message that is not homework. */
 export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEntry }) {
   const openThread = useOpenThread();
+  const sender = useSender(message);
   return (
     <>
       <OutlinedCard>
         <View style={styles.sender}>
-          <Avatar name={message.senderName} size={40} />
-          <Text variant="bodyStrong" style={styles.senderName}>
-            {message.senderName}
-          </Text>
+          <Avatar name={sender.name} size={40} />
+          <SenderLine isTeacher={sender.isTeacher} variant="bodyStrong">
+            {sender.name}
+          </SenderLine>
         </View>
         {message.text !== '' && <Text selectable>{message.text}</Text>}
         <AttachmentList attachments={message.attachments} />
@@ -36,5 +39,4 @@ export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEnt
 
 const styles = StyleSheet.create({
   sender: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  senderName: { flex: 1 },
 });

@@ -8,14 +8,17 @@ import { IconButton } from '../../../components/IconButton';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
+import { TeacherBadge } from '../../../components/TeacherBadge';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { useProfile } from '../../../hooks/useAccount';
 import { useAgendaEntry } from '../../../hooks/useAgenda';
+import { useClass } from '../../../hooks/useClassroom';
 import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { AgendaEntry } from '../../../services/homework/agendaEntries';
 import { spacing } from '../../../theme';
 import { formatDay, formatTime, getCalendarDate } from '../../../utils/calendarDates';
 import { isHomeworkDone, isHomeworkMessage } from '../../../utils/homeworkStatus';
+import { getSender } from '../../../utils/personNames';
 import { getAudienceLabel } from '../../../utils/threadText';
 import { StudentWork } from '../../submissions/StudentWork';
 import { AskTeacherRow } from './AskTeacherRow';
@@ -37,6 +40,7 @@ export function MessageDetailPane({
 }: MessageDetailPaneProps) {
   const openThread = useOpenThread();
   const { data: entry, error, refetch } = useAgendaEntry(messageId);
+  const classRoom = useClass(entry?.thread.classId);
 
   if (!entry) {
     return (
@@ -60,11 +64,13 @@ export function MessageDetailPane({
   }
 
   const { message, thread } = entry;
+  const sender = getSender(message, classRoom);
   return (
     <>
       <StackHeader
         title={getAudienceLabel(thread)}
-        subtitle={`${message.senderName} · ${formatDay(getCalendarDate(message.sentAt))}, ${formatTime(message.sentAt)}`}
+        subtitle={`${sender.name} · ${formatDay(getCalendarDate(message.sentAt))}, ${formatTime(message.sentAt)}`}
+        subtitleLeading={sender.isTeacher && <TeacherBadge />}
         leading={!hasBackButton && <ThreadAvatar thread={thread} />}
         hasBackButton={hasBackButton}
       >

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
+import { Tag } from '../../../components/Tag';
 import type { ClassRoom } from '../../../database/classRepository';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
@@ -54,6 +55,7 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
             title={student.displayName}
             subtitle={student.email}
             leading={<Avatar name={student.displayName} />}
+            trailing={student.isMuted && <Tag label="Muted" tone="warning" />}
             trailingAction={
               !archived && (
                 <IconButton

@@ -6,6 +6,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { removeStudent } from '../../../services/classroom/classManagement';
 import { showToast } from '../../../stores/overlayStore';
 import { useConfirmedAction } from '../useConfirmedAction';
+import { useStudentMuting } from '../useStudentMuting';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
 
 interface StudentMenuProps {
@@ -19,6 +20,7 @@ export function StudentMenu({ classId, student, onIssueResetCode, onClose }: Stu
   const account = useAccount();
   const openPrivateThread = useOpenPrivateThread(classId);
   const removal = useConfirmedAction();
+  const muting = useStudentMuting(classId);
   const { id, displayName, joinedAt } = student;
 
   function confirmRemoval(): void {
@@ -51,6 +53,7 @@ export function StudentMenu({ classId, student, onIssueResetCode, onClose }: Stu
           icon: 'chatbubble-outline',
           onPress: () => openPrivateThread(id),
         },
+        muting.createMenuItem(student),
         ...(student.isFromRoster ? [resetItem] : []),
         {
           label: 'Remove from class',

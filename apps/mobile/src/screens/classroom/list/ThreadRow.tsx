@@ -3,19 +3,16 @@ import { useStore } from 'zustand';
 
 import { CountBadge } from '../../../components/CountBadge';
 import { Icon } from '../../../components/Icon';
+import { TeacherBadge } from '../../../components/TeacherBadge';
 import { Text } from '../../../components/Text';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { Touchable } from '../../../components/Touchable';
 import type { Thread } from '../../../database/threadRepository';
-import { useAccount, useProfile } from '../../../hooks/useAccount';
+import { useAccount } from '../../../hooks/useAccount';
+import { useThreadPreview } from '../../../hooks/useThreadPreview';
 import { hasDraftContent } from '../../../services/messages/draftService';
 import { createStyles, radii, spacing } from '../../../theme';
-import {
-  appendUnreadCount,
-  formatRecentTime,
-  getThreadPreview,
-  getThreadTitle,
-} from '../../../utils/threadText';
+import { appendUnreadCount, formatRecentTime, getThreadTitle } from '../../../utils/threadText';
 import type { UnsentSummary } from './useUnsentMessages';
 
 const SEND_STATES = {
@@ -39,10 +36,11 @@ function useHasDraft({ id, canSend }: Thread): boolean {
 
 export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowProps) {
   const styles = useStyles();
-  const { id: userId } = useProfile();
   const { lastMessage, unreadCount } = thread;
   const title = getThreadTitle(thread);
-  const preview = unsent ? `You: ${unsent.description}` : getThreadPreview(thread, userId);
+  const sentPreview = useThreadPreview(thread);
+  const preview = unsent ? `You: ${unsent.description}` : sentPreview.text;
+  const isFromTeacher = !unsent && sentPreview.isFromTeacher;
   const hasDraft = useHasDraft(thread) && !isSelected;
   const time = lastMessage && formatRecentTime(lastMessage.sentAt);
   const sendStatus = unsent && SEND_STATES[unsent.state];
@@ -53,6 +51,8 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
     hasDraft && 'draft',
     preview,
     time,
+    // After the time, where no name or message can put it.
+    isFromTeacher && 'from your teacher',
   ];
   return (
     <Touchable
@@ -64,7 +64,7 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
       <ThreadAvatar thread={thread} />
       <View style={styles.fill}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
             {title}
           </Text>
           <Text
@@ -75,6 +75,7 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
           </Text>
         </View>
         <View style={styles.line}>
+          {isFromTeacher && <TeacherBadge />}
           <Text
             variant="detail"
             color={isUnread ? 'text' : 'mutedText'}

@@ -21,5 +21,7 @@ export function getThreadSubtitle(thread: Thread, classRoom?: ClassRoom | null):
 export function describeRecipients(thread: Thread, isTeacher: boolean): string {
   if (thread.audienceType === 'student') return `Only ${thread.title}`;
   if (thread.audienceType === 'class') return `Everyone in ${thread.className}`;
+  // Unlike a class, a group does not show its earlier messages to a student who joins it.
+  if (isTeacher && thread.readCursors.length === 0) return 'No students';
   return `Everyone in ${thread.title}${isTeacher ? '' : ' and your teacher'}`;
 }

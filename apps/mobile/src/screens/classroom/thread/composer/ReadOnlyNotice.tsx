@@ -15,6 +15,13 @@ function getArchiveReason({ audienceType }: Thread, isClassArchived: boolean): s
   return 'This conversation has ended. You can still read it.';
 }
 
+// In an open thread whose replies are on, only a muted student cannot send.
+function getRestrictionReason({ repliesEnabled }: Thread): string {
+  return repliesEnabled
+    ? 'Your teacher has muted you here. You can still read and hand in work.'
+    : 'Your teacher has turned off replies here.';
+}
+
 /** Stands in for the composer where the user cannot write. */
 export function ReadOnlyNotice({ thread }: { thread: Thread }) {
   const styles = useStyles();
@@ -27,7 +34,7 @@ export function ReadOnlyNotice({ thread }: { thread: Thread }) {
   );
   const reason = thread.archived
     ? getArchiveReason(thread, isClassArchived)
-    : 'Your teacher has turned off replies here.';
+    : getRestrictionReason(thread);
   return (
     <View style={styles.notice}>
       <Notice icon="lock-closed-outline" text={reason} />

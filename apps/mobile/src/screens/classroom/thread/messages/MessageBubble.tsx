@@ -6,7 +6,7 @@ import { createStyles, radii, spacing } from '../../../../theme';
 
 interface MessageBubbleProps {
   variant: 'own' | 'received' | 'muted';
-  heading?: string;
+  heading?: ReactNode;
   text: string;
   /** The attachments. */
   children?: ReactNode;
@@ -19,11 +19,7 @@ export function MessageBubble({ variant, heading, text, children }: MessageBubbl
     <View style={[styles.bubble, styles[variant]]}>
       {(heading || text !== '') && (
         <View style={styles.texts}>
-          {heading && (
-            <Text variant="captionStrong" color="mutedText">
-              {heading}
-            </Text>
-          )}
+          {heading}
           {text !== '' && (
             <Text selectable color={textColor}>
               {text}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { useAccount, useProfile } from '../../../../hooks/useAccount';
+import { useClass } from '../../../../hooks/useClassroom';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useToday } from '../../../../hooks/useToday';
 import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
@@ -14,6 +15,7 @@ import { useEditElsewhere } from '../../kept/useEditElsewhere';
 import type { ThreadContent } from '../useThreadContent';
 import { MessageSheet } from './MessageSheet';
 import { QueuedMessage } from './QueuedMessage';
+import { SelectionBar } from './SelectionBar';
 import { SentMessage } from './SentMessage';
 import { DaySeparator, UnreadDivider } from './Separators';
 import { createThreadRows, type ThreadRow } from './threadRows';
@@ -21,6 +23,7 @@ import { useEditRefusedMessage } from './useEditRefusedMessage';
 import { useListPosition } from './useListPosition';
 import { useMarkRead } from './useMarkRead';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
+import { useMessageSelection } from './useMessageSelection';
 
 const CHAT_POSITIONING = {
   startRenderingFromBottom: true,
@@ -46,7 +49,8 @@ export function MessageList({ content }: { content: ThreadContent }) {
     queueEntries.at(-1)?.sequence ?? 0,
   );
   useMarkRead(content, position === 'end');
-  useMessageAnnouncements(messages.at(-1), userId);
+  useMessageAnnouncements(messages.at(-1), userId, useClass(thread.classId));
+  const { selectedIds, setSelectedIds, toggleSelection } = useMessageSelection(messages);
   const editRefused = useEditRefusedMessage();
   const elsewhere = useEditElsewhere();
   const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
@@ -66,7 +70,15 @@ export function MessageList({ content }: { content: ThreadContent }) {
       case 'unreadDivider':
         return <UnreadDivider />;
       case 'message':
-        return <SentMessage message={row.message} thread={thread} onOpenMenu={setMenuMessageId} />;
+        return (
+          <SentMessage
+            message={row.message}
+            thread={thread}
+            isSelected={selectedIds?.includes(row.message.id)}
+            onToggleSelection={toggleSelection}
+            onOpenMenu={setMenuMessageId}
+          />
+        );
       case 'outgoing':
         return (
           <QueuedMessage
@@ -88,6 +100,13 @@ export function MessageList({ content }: { content: ThreadContent }) {
   const menuMessage = messages.find(({ id }) => id === menuMessageId);
   return (
     <View style={styles.container}>
+      {selectedIds && (
+        <SelectionBar
+          threadId={thread.id}
+          selectedIds={selectedIds}
+          onClose={() => setSelectedIds(null)}
+        />
+      )}
       <FlashList
         {...listProps}
         data={rows}
@@ -116,6 +135,13 @@ export function MessageList({ content }: { content: ThreadContent }) {
         <MessageSheet
           message={menuMessage}
           thread={thread}
+          senderMessageIds={messages
+            .filter(
+              ({ senderId, kind, removed }) =>
+                senderId === menuMessage.senderId && kind === 'message' && !removed,
+            )
+            .map(({ id }) => id)}
+          onSelect={setSelectedIds}
           onClose={() => setMenuMessageId(undefined)}
         />
       )}

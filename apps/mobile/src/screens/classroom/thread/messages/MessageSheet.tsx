@@ -1,3 +1,4 @@
+import { LIMITS } from '@deskleaf/api-client';
 import { useMutation } from '@tanstack/react-query';
 
 import { ErrorBanner } from '../../../../components/ErrorBanner';
@@ -11,20 +12,29 @@ import { useClass } from '../../../../hooks/useClassroom';
 import { removeMessage } from '../../../../services/messages/moderation';
 import { confirmAction } from '../../../../stores/overlayStore';
 import { formatDay, formatTime, getCalendarDate } from '../../../../utils/calendarDates';
+import { getSender } from '../../../../utils/personNames';
+import { useStudentMuting } from '../../useStudentMuting';
 import { PeopleList } from '../PeopleList';
 import { getReadReceipts } from './readReceipts';
 
 interface MessageSheetProps {
   message: Message;
   thread: Thread;
+  /** The loaded messages of the same sender. */
+  senderMessageIds: string[];
+  onSelect: (messageIds: string[]) => void;
   onClose: () => void;
 }
 
-/** The teacher's view of one message: who has read it, and its removal. */
-export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
+/** The teacher's view of one message: who has read it, its removal, and muting its sender. */
+export function MessageSheet(props: MessageSheetProps) {
+  const { message, thread, senderMessageIds, onSelect, onClose } = props;
   const account = useAccount();
   const classRoom = useClass(thread.classId);
   const students = classRoom?.students ?? [];
+  const sender = getSender(message, classRoom);
+  const sendingStudent = students.find(({ id }) => id === message.senderId);
+  const muting = useStudentMuting(thread.classId);
   const { recipientIds, readerIds } = getReadReceipts(message, thread);
   const recipients = students.filter(({ id }) => recipientIds.includes(id));
   const removal = useMutation({
@@ -32,11 +42,17 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
     onSuccess: onClose,
   });
   const removeLabel = message.homework ? 'Withdraw homework' : 'Remove message';
+  const retentionText = sender.isTeacher ? '' : `, for ${LIMITS.removedMessageRetentionDays} days`;
+
+  function selectMessages(messageIds: string[]): void {
+    onClose();
+    onSelect(messageIds);
+  }
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
       title: `${removeLabel}?`,
-      message: 'Students will no longer see it or its attachments. You still will.',
+      message: `Students will no longer see it or its attachments. You still will${retentionText}.`,
       confirmLabel: message.homework ? 'Withdraw' : 'Remove',
       isDestructive: true,
     });
@@ -45,7 +61,7 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
 
   return (
     <Sheet
-      title={`From ${message.senderName}`}
+      title={`From ${sender.name}`}
       subtitle={`${formatDay(getCalendarDate(message.sentAt))} at ${formatTime(message.sentAt)}`}
       onClose={onClose}
     >
@@ -59,6 +75,25 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
             disabled={removal.isPending}
             onPress={() => void confirmRemoval()}
           />
+          <SettingsRow
+            icon="checkmark-circle-outline"
+            label="Select several to remove"
+            onPress={() => selectMessages([message.id])}
+          />
+          {!sender.isTeacher && senderMessageIds.length > 1 && (
+            <SettingsRow
+              icon="checkmark-done"
+              label={`Select ${senderMessageIds.length} from this student`}
+              onPress={() => selectMessages(senderMessageIds)}
+            />
+          )}
+          {sendingStudent && thread.audienceType !== 'student' && (
+            <SettingsRow
+              {...muting.createMenuItem(sendingStudent)}
+              trailing={null}
+              disabled={muting.isPending}
+            />
+          )}
         </SettingsGroup>
       )}
       <PeopleList

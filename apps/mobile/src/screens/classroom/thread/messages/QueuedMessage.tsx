@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AttachmentTile } from '../../../../components/attachments/AttachmentTile';
 import { Chip } from '../../../../components/Chip';
@@ -44,9 +45,21 @@ function useDiscardEntry(message: OutgoingMessage): () => void {
 
 function PendingStatus({ entry }: QueuedMessageProps) {
   const isOnline = useIsOnline();
+  const isRateLimited = useStore(
+    useAccount().sendQueue.rateLimitedLanes,
+    (lanes) => lanes[entry.lane],
+  );
   const fraction = useUploadProgress(entry.id);
   const discardEntry = useDiscardEntry(entry.payload);
   if (!isOnline) return <MessageStatus icon="time-outline" text="Waiting for connection" />;
+  if (isRateLimited) {
+    return (
+      <MessageStatus
+        icon="time-outline"
+        text="Too many messages at once. This one will be sent soon."
+      />
+    );
+  }
   if (fraction === undefined || fraction === 1) {
     return <MessageStatus icon="time-outline" text="Sending…" />;
   }

@@ -1,14 +1,21 @@
+import { LIMITS } from '@deskleaf/api-client';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AttachmentList } from '../../../../components/attachments/AttachmentList';
+import { CheckMark } from '../../../../components/CheckMark';
 import { HomeworkCard } from '../../../../components/homework/HomeworkCard';
 import { ReadAloudButton } from '../../../../components/ReadAloudButton';
+import { SenderLine } from '../../../../components/SenderLine';
+import { Touchable } from '../../../../components/Touchable';
 import type { Message } from '../../../../database/messageRepository';
 import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
-import { useTheme } from '../../../../theme';
+import { useSender } from '../../../../hooks/useSender';
+import { MIN_TOUCH_SIZE, useTheme } from '../../../../theme';
 import { formatTime } from '../../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../../utils/homeworkStatus';
+import type { Sender } from '../../../../utils/personNames';
 import { getBubbleText } from '../../../../utils/threadText';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
@@ -20,12 +27,28 @@ import { SubmissionLink } from './SubmissionLink';
 interface SentMessageProps {
   message: Message;
   thread: Thread;
+  /** `undefined` unless the teacher is selecting messages. */
+  isSelected?: boolean;
+  onToggleSelection: (messageId: string) => void;
   onOpenMenu: (messageId: string) => void;
 }
 
-function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }) {
+const MEMBERSHIP_NOTICES = {
+  studentLeft: { icon: 'exit-outline', action: 'left' },
+  studentRejoined: { icon: 'enter-outline', action: 'rejoined' },
+} as const;
+
+function MessageContent({
+  message,
+  sender,
+  isOwn,
+}: {
+  message: Message;
+  sender: Sender;
+  isOwn: boolean;
+}) {
   const { colors } = useTheme();
-  const { text, homework, attachments, submission, removed, senderName, sentAt } = message;
+  const { text, homework, attachments, submission, removed, sentAt } = message;
   if (isHomeworkMessage(message) && !removed) return <HomeworkCard message={message} />;
   if (homework) {
     return (
@@ -38,7 +61,13 @@ function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }
   return (
     <MessageBubble
       variant={removed ? 'muted' : variant}
-      heading={isOwn ? undefined : `${senderName} · ${formatTime(sentAt)}`}
+      heading={
+        !isOwn && (
+          <SenderLine isTeacher={sender.isTeacher} variant="captionStrong" color="mutedText">
+            {`${sender.name} · ${formatTime(sentAt)}`}
+          </SenderLine>
+        )
+      }
       text={getBubbleText(message)}
     >
       <AttachmentList
@@ -50,10 +79,10 @@ function MessageContent({ message, isOwn }: { message: Message; isOwn: boolean }
   );
 }
 
-function getStatusText(message: Message, thread: Thread, isOwn: boolean): string {
-  const { homework, senderName, sentAt, updatedAt } = message;
+function getStatusText(message: Message, thread: Thread, sender: Sender, isOwn: boolean): string {
+  const { homework, sentAt, updatedAt } = message;
   return [
-    !isOwn && homework && senderName,
+    !isOwn && homework && sender.name,
     (isOwn || homework) && formatTime(sentAt),
     updatedAt !== sentAt && 'Edited',
     isOwn && describeReadReceipts(message, thread),
@@ -63,39 +92,69 @@ function getStatusText(message: Message, thread: Thread, isOwn: boolean): string
 }
 
 export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
-  const { message, thread, onOpenMenu } = props;
+  const { message, thread, isSelected, onToggleSelection, onOpenMenu } = props;
   const profile = useProfile();
   const isTeacher = profile.role === 'teacher';
   const isOwn = message.senderId === profile.id;
-  const { id, kind, removed, senderName, sentAt } = message;
-  if (kind === 'studentLeft') {
-    return <Notice icon="exit-outline" text={`${isOwn ? 'You' : senderName} left the class`} />;
+  const sender = useSender(message);
+  const { id, kind, removed, homework, sentAt } = message;
+  if (kind === 'studentLeft' || kind === 'studentRejoined') {
+    const { icon, action } = MEMBERSHIP_NOTICES[kind];
+    return <Notice icon={icon} text={`${isOwn ? 'You' : sender.name} ${action} the class`} />;
   }
-  // The messages of a deleted account have no content, even for the teacher.
-  const hasContent = message.text !== '' || message.attachments.length > 0 || !!message.homework;
+  // A purged message, or one of a deleted account, has no content, even for the teacher.
+  const hasContent = message.text !== '' || message.attachments.length > 0 || !!homework;
   if (removed && !(isTeacher && hasContent)) {
     return <Notice icon="remove-circle-outline" text="A message was removed" />;
   }
 
-  const statusText = getStatusText(message, thread, isOwn);
+  const statusText = getStatusText(message, thread, sender, isOwn);
+  const removalText = isOwn
+    ? 'Removed. Only you can see it.'
+    : `Removed. Only you can see it, for ${LIMITS.removedMessageRetentionDays} days.`;
   const footer = removed ? (
-    <MessageStatus icon="eye-off-outline" color="error" text="Removed. Only you can see it." />
+    <MessageStatus icon="eye-off-outline" color="error" text={removalText} />
   ) : (
-    statusText !== '' && <MessageStatus text={statusText} />
+    statusText !== '' && (
+      <SenderLine isTeacher={!isOwn && !!homework} variant="caption" color="mutedText">
+        {statusText}
+      </SenderLine>
+    )
   );
-  const menu = {
-    label: `Options for the message from ${senderName} at ${formatTime(sentAt)}`,
-    open: () => onOpenMenu(id),
-  };
+  const description = `the message from ${sender.name} at ${formatTime(sentAt)}`;
+  const menu = { label: `Options for ${description}`, open: () => onOpenMenu(id) };
+  const isSelecting = isSelected !== undefined;
+  const accessory = isSelecting ? (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`Select ${description}`}
+      style={styles.checkbox}
+      onPress={() => onToggleSelection(id)}
+    >
+      <CheckMark isChecked={isSelected} />
+    </Touchable>
+  ) : (
+    !isOwn && <ReadAloudButton message={message} />
+  );
   return (
     <MessageLayout
-      senderName={isOwn ? undefined : senderName}
+      senderName={isOwn ? undefined : sender.name}
       contentType={getContentType(message)}
-      menu={isTeacher && !removed ? menu : undefined}
-      accessory={!isOwn && !removed && <ReadAloudButton message={message} />}
+      menu={isTeacher && !removed && !isSelecting ? menu : undefined}
+      accessory={!removed && accessory}
       footer={footer}
     >
-      <MessageContent message={message} isOwn={isOwn} />
+      <MessageContent message={message} sender={sender} isOwn={isOwn} />
     </MessageLayout>
   );
+});
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

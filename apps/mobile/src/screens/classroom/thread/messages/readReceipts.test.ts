@@ -17,6 +17,16 @@ describe('getReadReceipts', () => {
     });
   });
 
+  it.each([
+    ['counts', 6, ['rejoined']],
+    ['leaves out', 4, []],
+  ])('%s a rejoined student who left at second %i', (_, leftSecond, expectedIds) => {
+    const earlierMemberships = [{ joinedAt: getInstant(0), leftAt: getInstant(leftSecond) }];
+    const readCursors = [{ ...createCursor('rejoined', 8, 9), earlierMemberships }];
+
+    expect(getReadReceipts(message, createThread({ readCursors })).readerIds).toEqual(expectedIds);
+  });
+
   it('leaves out a student who joined after the message', () => {
     const thread = createThread({ readCursors: [createCursor('newcomer', 6, 9)] });
 

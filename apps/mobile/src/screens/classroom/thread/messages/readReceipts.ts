@@ -1,12 +1,23 @@
 import type { Message } from '../../../../database/messageRepository';
 import type { Thread } from '../../../../database/threadRepository';
 
-/** Returns the students who can see a message, and those of them who have read it. Teacher only. */
+function wasMemberAt(
+  { joinedAt, earlierMemberships }: Thread['readCursors'][number],
+  instant: string,
+) {
+  return (
+    joinedAt <= instant ||
+    !!earlierMemberships?.some((period) => period.joinedAt <= instant && instant < period.leftAt)
+  );
+}
+
+/** Returns the students who are expected to read a message, and those who have. Teacher only. */
 export function getReadReceipts(message: Message, { readCursors }: Thread) {
   const { sentAt, senderId, homework, readBy } = message;
   const recipients = readCursors.filter(
-    ({ studentId, joinedAt }) =>
-      studentId !== senderId && (joinedAt <= sentAt || homework?.assignedTo.includes(studentId)),
+    (cursor) =>
+      cursor.studentId !== senderId &&
+      (wasMemberAt(cursor, sentAt) || homework?.assignedTo.includes(cursor.studentId)),
   );
   const readers = recipients.filter(
     ({ studentId, readAt }) => (readAt ?? '') >= sentAt || readBy.includes(studentId),

@@ -1,4 +1,4 @@
-import { createMessage, getInstant } from '../../../../../test/classroomFixtures';
+import { createMessage, createThread, getInstant } from '../../../../../test/classroomFixtures';
 import { createThreadRows } from './threadRows';
 
 function listRowTypes(input: object) {
@@ -35,6 +35,28 @@ describe('createThreadRows', () => {
       createMessage({ sentAt: getInstant(2) }),
     ];
     const openedThread = { readAt: null, updatedAt: getInstant(2) };
+
+    expect(listRowTypes({ messages, openedThread })).toEqual([
+      'day',
+      'message',
+      'unreadDivider',
+      'message',
+    ]);
+  });
+
+  it('puts no divider above the loaded messages when older ones are also unread', () => {
+    const messages = [createMessage({ sentAt: getInstant(5) })];
+    const openedThread = createThread({ updatedAt: getInstant(5), unreadCount: 2 });
+
+    expect(listRowTypes({ messages, openedThread, hasOlderMessages: true })).toEqual(['message']);
+  });
+
+  it("puts the divider after the teacher's messages from before the student joined", () => {
+    const messages = [
+      createMessage({ sentAt: getInstant(1), readBy: ['student-1'] }),
+      createMessage({ sentAt: getInstant(3) }),
+    ];
+    const openedThread = createThread({ joinedAt: getInstant(2), updatedAt: getInstant(3) });
 
     expect(listRowTypes({ messages, openedThread })).toEqual([
       'day',

@@ -1,8 +1,12 @@
 import type { Message } from '../../../../database/messageRepository';
 import type { QueueEntry } from '../../../../database/sendQueueRepository';
-import type { Thread } from '../../../../database/threadRepository';
 import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
 import { getCalendarDate } from '../../../../utils/calendarDates';
+import {
+  includesFirstUnread,
+  listUnreadMessages,
+  type ThreadReadState,
+} from '../../../../utils/unreadMessages';
 
 export type ThreadRow = { key: string } & (
   | { type: 'day'; date: string }
@@ -17,15 +21,12 @@ interface ThreadRowsInput {
   userId: string;
   hasOlderMessages: boolean;
   /** The thread as it was when it was opened. The divider stays where that puts it. */
-  openedThread: Pick<Thread, 'readAt' | 'updatedAt'>;
+  openedThread: ThreadReadState;
 }
 
-function findFirstUnread({ messages, userId, openedThread }: ThreadRowsInput) {
-  const { readAt, updatedAt } = openedThread;
-  return messages.find(
-    ({ sentAt, senderId, removed }) =>
-      sentAt > (readAt ?? '') && sentAt <= updatedAt && senderId !== userId && !removed,
-  );
+function findFirstUnread({ messages, userId, openedThread, hasOlderMessages }: ThreadRowsInput) {
+  if (hasOlderMessages && !includesFirstUnread(messages, openedThread, userId)) return undefined;
+  return listUnreadMessages(messages, openedThread, userId)[0];
 }
 
 /** Lists the sent messages and then the queued ones, with a separator where the day changes. */
