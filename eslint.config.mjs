@@ -120,6 +120,14 @@ export default defineConfig(
     plugins: { deskleaf: { rules: { worklets: workletRule } } },
     rules: {
       'deskleaf/worklets': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useMutation'],
+          message: 'Use useGuardedMutation, which drops the second call of a double tap.',
+        },
+      ],
       'no-restricted-properties': ['error', ...hermesRestrictions],
     },
   },

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../hooks/useGuardedMutation';
 import { getUserMessage } from '../utils/userError';
 
 interface NameSheetProps {
@@ -36,8 +37,14 @@ export function NameSheet({
     defaultValues: { name: initialName },
   });
   const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const save = useGuardedMutation({
+    mutationFn: (name: string) => onSubmit(name),
+    onSuccess: () => onClose(),
+    onError: (error) => setError('name', { message: getUserMessage(error) }),
+  });
+  // Saving an unedited name would undo a rename that another device has made since.
   const submitForm = handleSubmit(({ name }) =>
-    onSubmit(name).then(onClose, (error) => setError('name', { message: getUserMessage(error) })),
+    name === formState.defaultValues?.name ? onClose() : save.mutate(name),
   );
 
   return (
@@ -51,7 +58,7 @@ export function NameSheet({
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={() => submitForm()} />
+      <Button label={submitLabel} isLoading={save.isPending} onPress={() => submitForm()} />
     </Sheet>
   );
 }

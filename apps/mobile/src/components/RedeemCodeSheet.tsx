@@ -1,10 +1,10 @@
 import { ApiError, LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { useGuardedMutation } from '../hooks/useGuardedMutation';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { FormTextField } from './FormTextField';
@@ -38,7 +38,7 @@ export function RedeemCodeSheet({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
   });
-  const redeem = useMutation({
+  const redeem = useGuardedMutation({
     mutationFn: (code: string) => redeemCode(account, code),
     onSuccess(book) {
       showToast({ message: `${book.title} is in your library` });
@@ -51,7 +51,7 @@ export function RedeemCodeSheet({
   });
   const requestClose = useDiscardGuard(formState.isDirty && !isCodeRefusal(redeem.error), onClose);
   // The keyboard's return key stays active while the button is disabled.
-  const submitForm = handleSubmit(({ code }) => redeem.isPending || redeem.mutate(code));
+  const submitForm = handleSubmit(({ code }) => redeem.mutate(code));
 
   return (
     <Sheet title="Redeem code" subtitle={subtitle} onClose={requestClose}>

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { showToast } from '../stores/overlayStore';
 import { getUserMessage } from '../utils/userError';
+import { useGuardedMutation, type GuardOptions } from './useGuardedMutation';
 
 export function showErrorToast(error: unknown): void {
   showToast({ message: getUserMessage(error) });
@@ -10,6 +9,7 @@ export function showErrorToast(error: unknown): void {
 /** A mutation for a control without a form around it: a failure is shown as a toast. */
 export function useAction<Input = void, Result = unknown>(
   action: (input: Input) => Promise<Result>,
+  options?: GuardOptions,
 ) {
-  return useMutation({ mutationFn: action, onError: showErrorToast });
+  return useGuardedMutation({ ...options, mutationFn: action, onError: showErrorToast });
 }

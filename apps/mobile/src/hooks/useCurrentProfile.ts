@@ -1,9 +1,10 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Account } from '../services/account';
 import { storeProfile } from '../stores/sessionStore';
 import { useAccount } from './useAccount';
+import { useGuardedMutation } from './useGuardedMutation';
 
 const PROFILE_QUERY_KEY = ['profile'];
 
@@ -26,7 +27,7 @@ export function useCurrentProfile(): Schemas['Profile'] {
 export function useUpdateProfile() {
   const account = useAccount();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async (body: Schemas['UpdateProfileRequest']) =>
       keepProfile(account, await unwrap(account.api.PATCH('/auth/me', { body }))),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -8,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import type { AuthRoutes } from '../../navigation/routes';
 import { requestResetEmail } from '../../services/session';
 import { emailField } from '../../utils/accountFields';
@@ -28,7 +28,7 @@ export function ForgotPasswordScreen({
     resolver: zodResolver(formSchema),
     defaultValues: route.params,
   });
-  const request = useMutation({
+  const request = useGuardedMutation({
     mutationFn: (email: string) => requestResetEmail(requireServerUrl(serverUrl), email),
     onSuccess: (_result, email) =>
       navigation.navigate('CodeSignIn', { email, purpose: 'emailReset' }),

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { checkServerUrl, getDefaultServerUrl, parseServerUrl } from '../../services/serverAddress';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { getUserMessage, UserError } from '../../utils/userError';
@@ -21,7 +21,7 @@ async function saveServerAddress(address: string): Promise<void> {
 export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
   const [address, setAddress] = useState(useServerUrl() ?? '');
   const isCustomized = usePreferencesStore((state) => state.serverUrl !== null);
-  const save = useMutation({ mutationFn: saveServerAddress, onSuccess: onClose });
+  const save = useGuardedMutation({ mutationFn: saveServerAddress, onSuccess: onClose });
 
   function restoreDefault() {
     updatePreferences({ serverUrl: null });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { useMutation } from '@tanstack/react-query';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import type { Session } from '../../services/session';
 import { startSession } from '../../stores/sessionStore';
 import { requireServerUrl, useServerUrl } from './useServerUrl';
@@ -13,7 +13,7 @@ export function useAuthenticate<Values>(
   const adapters = useAdapters();
   const serverUrl = useServerUrl();
   const deviceName = adapters.deviceName.slice(0, LIMITS.deviceNameMaxLength);
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: async (values: Values) => {
       const session = await requestSession(requireServerUrl(serverUrl), { ...values, deviceName });
       await startSession(adapters.secureStore, session);

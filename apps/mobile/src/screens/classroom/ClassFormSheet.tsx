@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -11,8 +10,10 @@ import { Sheet } from '../../components/Sheet';
 import type { ClassRoom } from '../../database/classRepository';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { createClass, updateClass } from '../../services/classroom/classManagement';
 import { createId } from '../../utils/createId';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { classSchema, getDefaultSchoolYear } from './classFields';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -27,17 +28,18 @@ export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetPr
   const account = useAccount();
   // One ID for every attempt, so that saving again after a lost response creates no second class.
   const [newClassId] = useState(createId);
+  const [initialValues] = useState({
+    name: classRoom?.name ?? '',
+    schoolYear: classRoom?.schoolYear ?? getDefaultSchoolYear(),
+  });
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(classSchema),
-    defaultValues: {
-      name: classRoom?.name ?? '',
-      schoolYear: classRoom?.schoolYear ?? getDefaultSchoolYear(),
-    },
+    defaultValues: initialValues,
   });
-  const save = useMutation({
+  const save = useGuardedMutation({
     mutationFn: (values: z.output<typeof classSchema>) =>
       classRoom
-        ? updateClass(account, classRoom.id, values)
+        ? updateClass(account, classRoom.id, pickChangedFields(values, initialValues))
         : createClass(account, { ...values, id: newClassId }),
     onSuccess({ id }) {
       onClose();
@@ -45,7 +47,7 @@ export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetPr
     },
   });
   const requestClose = useDiscardGuard(formState.isDirty, onClose);
-  const submitForm = handleSubmit((values) => save.isPending || save.mutate(values));
+  const submitForm = handleSubmit((values) => save.mutate(values));
 
   return (
     <Sheet title={classRoom ? 'Rename class' : 'New class'} onClose={requestClose}>

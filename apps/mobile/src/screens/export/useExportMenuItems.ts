@@ -1,8 +1,9 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 
 import type { MenuItem } from '../../components/MenuSheet';
 import { useAccount } from '../../hooks/useAccount';
 import { showErrorToast } from '../../hooks/useAction';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { dismissToast, showToast } from '../../stores/overlayStore';
 import { exportItem, type ExportableType } from './exportItem';
 
@@ -12,7 +13,7 @@ const MUTATION_KEY = ['exportItem'];
 export function useExportMenuItems({ type, id }: { type: string; id: string }): MenuItem[] {
   const account = useAccount();
   const isExporting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutate } = useMutation({
+  const { mutate } = useGuardedMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (exportableType: ExportableType) => exportItem(account, exportableType, id),
     onSuccess: dismissToast,

@@ -10,6 +10,7 @@ import { insertNotebook } from '../../database/notebookRepository';
 import { findItem } from '../../database/libraryRepository';
 import { getLastPageIndex, saveReadingPosition } from '../../database/readingPositionRepository';
 import { getChangedIds } from '../../database/sync/changeRepository';
+import { notebooks } from '../../database/schema/library';
 import { ReaderScreen } from './ReaderScreen';
 
 const NOTE = { kind: 'note', x: 100, y: 100, text: 'First draft' };
@@ -162,6 +163,20 @@ it('adds a notebook page and shows it', async () => {
   fireEvent.press(screen.getByLabelText('Add page'));
 
   expect(await screen.findByText('11 / 11')).toBeTruthy();
+});
+
+it('adds one page for a double tap', async () => {
+  const account = await createNotebookAccount(10);
+  await openReader(account);
+  const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+
+  fireEvent.press(screen.getByLabelText('Add page'));
+  await screen.findByText('11 / 11');
+  fireEvent.press(screen.getByLabelText('Add page'));
+  nowSpy.mockRestore();
+
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  expect(await account.database.select().from(notebooks)).toMatchObject([{ pageCount: 11 }]);
 });
 
 it('refuses page 201', async () => {

@@ -1,5 +1,4 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,10 +12,12 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { DraftAttachment } from '../../database/schema/messaging';
 import { useAccount } from '../../hooks/useAccount';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { createDraftAttachment } from '../../services/attachments/freezeAttachments';
 import { isPagedAttachment } from '../../services/submissions/submissionQueries';
 import { submitHomework } from '../../services/submissions/submissionSends';
 import { spacing } from '../../theme';
+import { createId } from '../../utils/createId';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
 import { AttachmentPicker } from '../classroom/attachments/AttachmentPicker';
 import { showSendingToast } from '../classroom/showSendingToast';
@@ -34,14 +35,15 @@ interface HandInSheetProps {
 
 export function HandInSheet({ message, openItem, openAttachmentId, onClose }: HandInSheetProps) {
   const account = useAccount();
+  const [submissionId] = useState(createId);
   const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
   const showReview = () => setStep('review');
   const { rows, blankRows, work, setOwn, status } = useWorkSelection(message, {
     openItem,
     openAttachmentId,
   });
-  const submit = useMutation({
-    mutationFn: () => submitHomework(account, message, work),
+  const submit = useGuardedMutation({
+    mutationFn: () => submitHomework(account, message, { ...work, id: submissionId }),
     onSuccess: () => {
       onClose();
       showSendingToast(account, 'your teacher');

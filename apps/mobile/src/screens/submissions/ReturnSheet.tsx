@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +7,10 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
 import { returnSubmission } from '../../services/submissions/submissionSends';
+import { createId } from '../../utils/createId';
 import { showSendingToast } from '../classroom/showSendingToast';
 import { getLengthError } from '../classroom/thread/composer/validateDraft';
 
@@ -21,10 +22,11 @@ interface ReturnSheetProps {
 
 export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProps) {
   const account = useAccount();
+  const [returnId] = useState(createId);
   const [comment, setComment] = useState('');
   const error = getLengthError(comment);
-  const send = useMutation({
-    mutationFn: () => returnSubmission(account, submission, comment),
+  const send = useGuardedMutation({
+    mutationFn: () => returnSubmission(account, submission, { id: returnId, text: comment }),
     onSuccess: () => {
       onClose();
       showSendingToast(account, submission.studentName);

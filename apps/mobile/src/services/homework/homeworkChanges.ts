@@ -1,22 +1,39 @@
 import { unwrap } from '@deskleaf/api-client';
 
 import type { Thread } from '../../database/threadRepository';
+import { getTimeZone } from '../../utils/calendarDates';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
 import {
   createHomeworkRequest,
   getHomeworkValues,
   type HomeworkValues,
 } from '../../utils/homeworkValues';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import type { Account } from '../account';
 import { enqueueMessage } from '../messages/messageHandler';
 import { prepareMessage } from '../messages/sendMessage';
 
+interface HomeworkEdit {
+  homework: HomeworkValues;
+  text: string;
+}
+
+function getEditableFields({ homework, text }: HomeworkEdit) {
+  const { title, dueDate, isStudyPlan, steps, stepIds } = createHomeworkRequest(homework);
+  // These three are valid only together, so they count as one field.
+  return { title, dueDate, text: text.trim(), plan: { isStudyPlan, steps, stepIds } };
+}
+
+/** Sends the fields of `values` that differ from `initialValues`. */
 export async function correctHomework(
   { api, classroomSync }: Account,
   messageId: string,
-  correction: { homework: HomeworkValues; text: string },
+  { values, initialValues }: { values: HomeworkEdit; initialValues: HomeworkEdit },
 ): Promise<void> {
-  const body = { ...createHomeworkRequest(correction.homework), text: correction.text.trim() };
+  const changes = pickChangedFields(getEditableFields(values), getEditableFields(initialValues));
+  if (Object.keys(changes).length === 0) return;
+  const { plan, ...fields } = changes;
+  const body = { ...fields, ...plan, timeZone: getTimeZone() };
   const message = await unwrap(
     api.PATCH('/homework/{id}', { params: { path: { id: messageId } }, body }),
   );
@@ -24,6 +41,8 @@ export async function correctHomework(
 }
 
 interface HomeworkCopy {
+  /** The ID of the copy's message. */
+  id: string;
   thread: Thread;
   dueDate: string;
 }
@@ -37,8 +56,8 @@ export async function copyHomework(
   const { text, attachments } = message;
   const values = getHomeworkValues(message.homework);
   const outgoingMessages = await Promise.all(
-    copies.map(({ thread, dueDate }) =>
-      prepareMessage(account, { thread, text, attachments, homework: { ...values, dueDate } }),
+    copies.map(({ id, thread, dueDate }) =>
+      prepareMessage(account, { id, thread, text, attachments, homework: { ...values, dueDate } }),
     ),
   );
   await account.database.runTransaction(async (transaction) => {

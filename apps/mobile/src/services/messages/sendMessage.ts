@@ -5,6 +5,8 @@ import { freezeAttachments, type FreezeContext } from '../attachments/freezeAtta
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {
+  /** A form creates this when it opens, so that submitting it twice sends one message. */
+  id?: string;
   thread: MessageAudience;
   text: string;
   /** Library items, or the attachments of one of the sender's earlier messages. */
@@ -15,11 +17,11 @@ export interface NewMessage {
 /** Freezes a message's attachments. Call it outside a transaction. */
 export async function prepareMessage(
   context: FreezeContext,
-  { thread, text, attachments, homework }: NewMessage,
+  { id: messageId = createId(), thread, text, attachments, homework }: NewMessage,
 ): Promise<OutgoingMessage> {
   const { id, title, classId, audienceType, audienceId } = thread;
   return {
-    id: createId(),
+    id: messageId,
     thread: { id, title, classId, audienceType, audienceId },
     text: text.trim(),
     attachments: await freezeAttachments(context, attachments),

@@ -15,7 +15,7 @@ import {
 } from '../attachments/freezeAttachments';
 import { enqueueProgress } from '../homework/homeworkProgress';
 import { enqueueMessage, type OutgoingMessage } from '../messages/messageHandler';
-import { prepareMessage } from '../messages/sendMessage';
+import { prepareMessage, type NewMessage } from '../messages/sendMessage';
 import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
 
 export interface SubmittedWork {
@@ -81,7 +81,7 @@ async function freezeWork(context: FreezeContext, { received, own }: SubmittedWo
 export async function submitHomework(
   context: FreezeContext,
   { id: homeworkId, classId, homework }: HomeworkMessage,
-  work: SubmittedWork,
+  { id, ...work }: SubmittedWork & Pick<NewMessage, 'id'>,
 ): Promise<void> {
   const submittedAt = new Date().toISOString();
   const thread = await getWritableThread(
@@ -89,7 +89,13 @@ export async function submitHomework(
     (candidate) => candidate.classId === classId && candidate.audienceType === 'student',
   );
   const attachments = await freezeWork(context, work);
-  const message = await prepareMessage(context, { thread, text: '', attachments, homework: null });
+  const message = await prepareMessage(context, {
+    id,
+    thread,
+    text: '',
+    attachments,
+    homework: null,
+  });
   const submission = { id: message.id, homeworkId, homeworkTitle: homework.title, submittedAt };
   await context.database.runTransaction(async (transaction) => {
     const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(work.received) };
@@ -102,7 +108,7 @@ export async function submitHomework(
 export async function returnSubmission(
   context: FreezeContext,
   { id, homeworkId, homeworkTitle, submittedAt, threadId, ...work }: Submission,
-  text: string,
+  comment: Pick<NewMessage, 'id' | 'text'>,
 ): Promise<void> {
   const thread = await getWritableThread(
     context.database,
@@ -116,7 +122,7 @@ export async function returnSubmission(
     }
   }
   const outgoing = {
-    ...(await prepareMessage(context, { thread, text, attachments, homework: null })),
+    ...(await prepareMessage(context, { ...comment, thread, attachments, homework: null })),
     submission: { id, homeworkId, homeworkTitle, submittedAt },
     receivedFileKeys: listFileKeys(attachments),
   };

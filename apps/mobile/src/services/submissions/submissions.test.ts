@@ -202,7 +202,9 @@ describe('returnSubmission', () => {
     await addTextNote(context, work.id, 'Correction');
     await addTextNote(context, BOOK_PAGES.itemId, "The teacher's answer key");
 
-    await returnSubmission(context, (await listSubmissions(context.database, HOMEWORK.id))[0], '');
+    await returnSubmission(context, (await listSubmissions(context.database, HOMEWORK.id))[0], {
+      text: '',
+    });
 
     expect(await readQueuedNotes(context)).toEqual(['Answer', 'Correction']);
   });
@@ -210,7 +212,9 @@ describe('returnSubmission', () => {
   it('takes the work off the list to correct before the return is sent', async () => {
     const context = await setUp([createSubmission(2)]);
 
-    await returnSubmission(context, (await listSubmissionsToCorrect(context.database))[0], 'Good');
+    await returnSubmission(context, (await listSubmissionsToCorrect(context.database))[0], {
+      text: 'Good',
+    });
 
     expect(await listSubmissionsToCorrect(context.database)).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { memoize } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +12,12 @@ import { Text } from '../../../components/Text';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { useAccount } from '../../../hooks/useAccount';
 import { useThreads } from '../../../hooks/useClassroom';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { useToday } from '../../../hooks/useToday';
 import { copyHomework } from '../../../services/homework/homeworkChanges';
 import { spacing } from '../../../theme';
 import { addDays } from '../../../utils/calendarDates';
+import { createId } from '../../../utils/createId';
 import { formatCount } from '../../../utils/format';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
 import { createDueDateSchema } from '../../../utils/homeworkValues';
@@ -34,13 +36,14 @@ export function CopyHomeworkSheet({
   const [dueDatesByThreadId, setDueDatesByThreadId] = useState<Record<string, string | undefined>>(
     {},
   );
+  const [getCopyId] = useState(() => memoize((_threadId: string) => createId()));
   const classThreads = (useThreads().data ?? []).filter(
     (thread) =>
       thread.audienceType === 'class' && !thread.archived && thread.classId !== message.classId,
   );
   const copies = classThreads.flatMap((thread) => {
     const dueDate = dueDatesByThreadId[thread.id];
-    return dueDate ? { thread, dueDate } : [];
+    return dueDate ? { id: getCopyId(thread.id), thread, dueDate } : [];
   });
   const defaultDueDate =
     message.homework.dueDate >= today ? message.homework.dueDate : addDays(today, 1);
@@ -48,7 +51,7 @@ export function CopyHomeworkSheet({
     createDueDateSchema({ today }).safeParse(date).error?.issues[0]?.message;
   const setDueDate = (threadId: string, date?: string) =>
     setDueDatesByThreadId({ ...dueDatesByThreadId, [threadId]: date });
-  const send = useMutation({
+  const send = useGuardedMutation({
     mutationFn: () => copyHomework(account, message, copies),
     onSuccess: () => {
       onClose();

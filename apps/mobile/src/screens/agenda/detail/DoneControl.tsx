@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { useAccount, useIsOnline } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { usePendingProgress } from '../../../hooks/useAgenda';
+import { DOUBLE_TAP_MS } from '../../../hooks/useGuardedMutation';
 import { setHomeworkDone } from '../../../services/homework/homeworkProgress';
 import { isHomeworkDone, type Homework } from '../../../utils/homeworkStatus';
 
@@ -18,7 +19,9 @@ export function DoneControl({ homework, style }: DoneControlProps) {
   const isOnline = useIsOnline();
   const isPending = homework.messageId in usePendingProgress();
   const isDone = isHomeworkDone(homework);
-  const toggleDone = useAction(() => setHomeworkDone(database, homework.messageId, !isDone));
+  const toggleDone = useAction(() => setHomeworkDone(database, homework.messageId, !isDone), {
+    cooldownMs: DOUBLE_TAP_MS,
+  });
   return (
     <>
       <Button

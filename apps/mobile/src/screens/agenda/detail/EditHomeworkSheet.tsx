@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
@@ -8,6 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { useToday } from '../../../hooks/useToday';
 import { correctHomework } from '../../../services/homework/homeworkChanges';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
@@ -28,10 +28,10 @@ export function EditHomeworkSheet({
   const [values, setValues] = useState(initialValues);
   const errors = getHomeworkErrors(values.homework, {
     today: useToday(),
-    originalDueDate: message.homework.dueDate,
+    originalDueDate: initialValues.homework.dueDate,
   });
-  const save = useMutation({
-    mutationFn: () => correctHomework(account, message.id, values),
+  const save = useGuardedMutation({
+    mutationFn: () => correctHomework(account, message.id, { values, initialValues }),
     onSuccess: onClose,
   });
   const closeWithGuard = useDiscardGuard(values !== initialValues, onClose);

@@ -1,12 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { DraftAttachment } from '../../../database/schema/messaging';
 import { useAccount } from '../../../hooks/useAccount';
 import { useThreads } from '../../../hooks/useClassroom';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { useToday } from '../../../hooks/useToday';
 import { sendMessage } from '../../../services/messages/sendMessage';
+import { createId } from '../../../utils/createId';
 import { createEmptyHomework, getHomeworkErrors } from '../../../utils/homeworkValues';
 import { getAudienceLabel } from '../../../utils/threadText';
 import { linkBookPages } from '../../classroom/attachments/linkBookPages';
@@ -38,6 +39,7 @@ export function useSetHomeworkForm(options: SetHomeworkOptions) {
   const { openPage, audienceId, onClose } = options;
   const account = useAccount();
   const threads = useThreads().data?.filter(({ canSend }) => canSend);
+  const [id] = useState(createId);
   const [initialValues] = useState(() => createInitialValues(options));
   const [values, setValues] = useState(initialValues);
   const classThreads = threads?.filter(({ audienceType }) => audienceType === 'class') ?? [];
@@ -46,18 +48,18 @@ export function useSetHomeworkForm(options: SetHomeworkOptions) {
     ? threads?.find((candidate) => candidate.audienceId === audienceId)
     : onlyClassThread;
   const thread = values.threadId
-    ? threads?.find(({ id }) => id === values.threadId)
+    ? threads?.find((candidate) => candidate.id === values.threadId)
     : initialThread;
   const homeworkErrors = getHomeworkErrors(values.homework, { today: useToday() });
   const textError = getLengthError(values.text);
 
-  const send = useMutation({
+  const send = useGuardedMutation({
     mutationFn: async () => {
       if (!thread || textError || Object.keys(homeworkErrors).length > 0) return;
       const { text, homework, pageRange } = values;
       const links = openPage ? [await linkBookPages(account, openPage.bookId, pageRange)] : [];
       const attachments = [...links, ...values.attachments];
-      await sendMessage(account, { thread, text, attachments, homework });
+      await sendMessage(account, { id, thread, text, attachments, homework });
       onClose();
       showSendingToast(account, getAudienceLabel(thread));
     },

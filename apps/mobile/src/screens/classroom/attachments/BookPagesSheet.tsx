@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
@@ -6,6 +5,7 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
 import type { AttachmentContent } from '../../../database/schema/messaging';
 import { useAccount } from '../../../hooks/useAccount';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { linkBookPages } from './linkBookPages';
 import { PageRangeFields } from './PageRangeFields';
 
@@ -18,7 +18,7 @@ interface BookPagesSheetProps {
 export function BookPagesSheet({ book, onLinked, onClose }: BookPagesSheetProps) {
   const account = useAccount();
   const [pageRange, setPageRange] = useState({ firstLabel: '', lastLabel: '' });
-  const link = useMutation({
+  const link = useGuardedMutation({
     mutationFn: () => linkBookPages(account, book.id, pageRange),
     onSuccess(attachment) {
       onLinked(attachment);

@@ -1,5 +1,4 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
-import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { createStyles, radii, spacing } from '../../../theme';
 
 interface ResetCodeSheetProps {
@@ -20,7 +20,7 @@ export function ResetCodeSheet({ classId, student, onClose }: ResetCodeSheetProp
   const styles = useStyles();
   const { api } = useAccount();
   const params = { path: { id: classId, studentId: student.id } };
-  const { data, error, isPending, mutate } = useMutation({
+  const { data, error, isPending, mutate } = useGuardedMutation({
     mutationFn: () => unwrap(api.POST('/classes/{id}/students/{studentId}/reset-code', { params })),
   });
 

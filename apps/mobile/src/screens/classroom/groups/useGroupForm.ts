@@ -1,7 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -9,10 +8,12 @@ import type { z } from 'zod';
 import type { ClassRoom } from '../../../database/classRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createGroup, deleteGroup, updateGroup } from '../../../services/classroom/classManagement';
 import { confirmAction, showToast } from '../../../stores/overlayStore';
 import { createId } from '../../../utils/createId';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { groupSchema } from '../classFields';
 
 export type GroupValues = z.output<typeof groupSchema>;
@@ -23,15 +24,19 @@ export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | und
   const navigation = useRootNavigation();
   // One ID for every attempt, so that saving again after a lost response creates no second group.
   const [newGroupId] = useState(createId);
+  const [initialValues] = useState<GroupValues>({
+    name: group?.name ?? '',
+    focusNote: group?.focusNote ?? '',
+    studentIds: group?.studentIds ?? [],
+  });
   const { control, handleSubmit, formState } = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
-    defaultValues: {
-      name: group?.name ?? '',
-      focusNote: group?.focusNote ?? '',
-      studentIds: group?.studentIds ?? [],
-    },
+    defaultValues: initialValues,
   });
-  const request = useMutation({ mutationFn: (send: () => Promise<void>) => send() });
+  const request = useGuardedMutation({
+    mutationFn: (input: { values: GroupValues } | { deletedId: string }) =>
+      'values' in input ? saveGroup(input.values) : deleteGroup(account, input.deletedId),
+  });
   const { isSuccess } = request;
 
   usePreventRemove(formState.isDirty && !isSuccess, ({ data }) => {
@@ -43,15 +48,20 @@ export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | und
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
-  async function saveGroup({ name, focusNote, studentIds }: GroupValues): Promise<void> {
+  function createBody({ name, focusNote, studentIds }: GroupValues) {
     // A selected student may have left the class while the form was open.
     const memberIds = classRoom.students
       .map(({ id }) => id)
       .filter((id) => studentIds.includes(id));
-    const body = { name, focusNote: focusNote || null, studentIds: memberIds };
-    if (group) await updateGroup(account, group.id, body);
+    return { name, focusNote: focusNote || null, studentIds: memberIds };
+  }
+
+  async function saveGroup(values: GroupValues): Promise<void> {
+    const body = createBody(values);
+    const changes = pickChangedFields(body, createBody(initialValues));
+    if (group) await updateGroup(account, group.id, changes);
     else await createGroup(account, { ...body, id: newGroupId, classId: classRoom.id });
-    showToast({ message: `${name} was saved` });
+    showToast({ message: `${body.name} was saved` });
   }
 
   async function confirmDeletion({ id, name }: Schemas['Group']): Promise<void> {
@@ -61,14 +71,14 @@ export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | und
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) request.mutate(() => deleteGroup(account, id));
+    if (isConfirmed) request.mutate({ deletedId: id });
   }
 
   return {
     control,
     error: request.error,
     isPending: request.isPending,
-    submitForm: handleSubmit((values) => request.mutate(() => saveGroup(values))),
+    submitForm: handleSubmit((values) => request.mutate({ values })),
     confirmDeletion,
   };
 }

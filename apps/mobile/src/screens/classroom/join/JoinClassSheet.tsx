@@ -1,6 +1,5 @@
 import { ApiError, LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { PermissionBanner } from '../../../components/PermissionBanner';
 import { Sheet } from '../../../components/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { isPermissionError } from '../../../platform/permissions';
 import { joinClass } from '../../../services/classroom/classManagement';
 import { showToast } from '../../../stores/overlayStore';
@@ -47,7 +47,7 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
     resolver: zodResolver(formSchema),
     defaultValues: { joinCode: '' },
   });
-  const join = useMutation({
+  const join = useGuardedMutation({
     mutationFn: (joinCode: string) => joinClass(account, joinCode),
     onMutate: () => setScanState('idle'),
     onSuccess({ id, name }) {
@@ -61,7 +61,7 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
   });
   const wasRefused = join.error instanceof ApiError;
   const requestClose = useDiscardGuard(formState.isDirty && !wasRefused, onClose);
-  const submitForm = handleSubmit(({ joinCode }) => join.isPending || join.mutate(joinCode));
+  const submitForm = handleSubmit(({ joinCode }) => join.mutate(joinCode));
 
   function submitScannedText(text: string): void {
     const { data: joinCode } = joinCodeField.safeParse(text);

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { SettingsRow } from '../../../components/SettingsRow';
@@ -8,6 +6,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import type { Thread } from '../../../database/threadRepository';
 import { useAccount, useProfile } from '../../../hooks/useAccount';
 import { useClass } from '../../../hooks/useClassroom';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { setRepliesEnabled } from '../../../services/messages/moderation';
 import { getThreadTitle } from '../../../utils/threadText';
 import { describeRecipients, getThreadSubtitle, listThreadStudents } from './audienceText';
@@ -17,7 +16,7 @@ export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: 
   const account = useAccount();
   const isTeacher = useProfile().role === 'teacher';
   const classRoom = useClass(thread.classId);
-  const replies = useMutation({
+  const replies = useGuardedMutation({
     mutationFn: (isEnabled: boolean) => setRepliesEnabled(account, thread.id, isEnabled),
   });
   const isPrivate = thread.audienceType === 'student';

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { useAccount } from '../../../hooks/useAccount';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import type { BookExtra } from '../../../services/extras/extraFiles';
 import { formatBytes } from '../../../utils/format';
 import { DownloadProgress } from '../DownloadProgress';
@@ -12,7 +11,9 @@ import { useExtraDownload } from '../useExtraDownload';
 export function GameDownloadPrompt({ extra }: { extra: BookExtra }) {
   const { extraDownloads } = useAccount();
   const download = useExtraDownload(extra.id);
-  const { mutate, error } = useMutation({ mutationFn: () => extraDownloads.download(extra) });
+  const { mutate, error } = useGuardedMutation({
+    mutationFn: () => extraDownloads.download(extra),
+  });
   const isDownloading = download?.status === 'downloading';
 
   if (error) return <ErrorState title="The game did not download" error={error} onRetry={mutate} />;

@@ -1,6 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import { Sheet } from '../../../components/Sheet';
 import { insertNotebook, type NewNotebook } from '../../../database/notebookRepository';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { createId } from '../../../utils/createId';
@@ -68,7 +68,7 @@ export function NewNotebookSheet({
     defaultValues: { title: '', paper: 'ruled', pageCount: DEFAULT_PAGE_COUNT, collectionId },
   });
   const [title, paper] = useWatch({ control, name: ['title', 'paper'] });
-  const create = useMutation({
+  const create = useGuardedMutation({
     mutationFn: (notebook: NewNotebook) =>
       database.runTransaction((transaction) => insertNotebook(transaction, notebook)),
     onSuccess(_result, notebook) {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,6 +13,7 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount } from '../../../hooks/useAccount';
 import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { deleteAccount } from '../../../services/session';
 import { confirmAction } from '../../../stores/overlayStore';
 import { signOutAndRemoveData } from '../../../stores/sessionStore';
@@ -40,7 +40,7 @@ export function DeleteAccountScreen() {
     resolver: zodResolver(formSchema),
     defaultValues: { currentPassword: '' },
   });
-  const deletion = useMutation({
+  const deletion = useGuardedMutation({
     mutationFn: async (currentPassword: string) => {
       await deleteAccount(account.session, currentPassword);
       await signOutAndRemoveData(account, 'accountDeleted');

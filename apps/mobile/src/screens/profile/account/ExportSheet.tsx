@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { Banner } from '../../../components/Banner';
@@ -8,6 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { downloadDataExport, shareDataExport } from '../../../services/accountData/dataExport';
 import { countUnsentWork, describeUnsentWork } from '../../../services/accountData/unsentWork';
 import { formatBytes } from '../../../utils/format';
@@ -19,7 +19,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   useEffect(() => () => abortController.abort(), [abortController]);
 
   const share = useAction(() => shareDataExport(account));
-  const download = useMutation({
+  const download = useGuardedMutation({
     mutationFn: async () => {
       setReceivedBytes(0);
       await account.librarySync.syncNow();

@@ -1,6 +1,5 @@
 import { unwrap } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -12,6 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
+import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { showToast } from '../../../stores/overlayStore';
 import { currentPasswordField, newPasswordField } from '../../../utils/accountFields';
 
@@ -32,7 +32,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(formSchema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
   });
-  const change = useMutation({
+  const change = useGuardedMutation({
     mutationFn: ({ repeatedPassword, ...body }: z.output<typeof formSchema>) =>
       unwrap(api.POST('/auth/password', { body })),
     onSuccess: () => {

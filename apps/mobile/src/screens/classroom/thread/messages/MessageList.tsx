@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { useAccount, useProfile } from '../../../../hooks/useAccount';
 import { useClass } from '../../../../hooks/useClassroom';
+import { useGuardedMutation } from '../../../../hooks/useGuardedMutation';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useToday } from '../../../../hooks/useToday';
 import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
@@ -53,7 +53,9 @@ export function MessageList({ content }: { content: ThreadContent }) {
   const { selectedIds, setSelectedIds, toggleSelection } = useMessageSelection(messages);
   const editRefused = useEditRefusedMessage();
   const elsewhere = useEditElsewhere();
-  const history = useMutation({ mutationFn: () => classroomSync.loadOlderMessages(thread.id) });
+  const history = useGuardedMutation({
+    mutationFn: () => classroomSync.loadOlderMessages(thread.id),
+  });
 
   function loadOlderMessages() {
     if (hasOlderMessages && !history.isPending) history.mutate();

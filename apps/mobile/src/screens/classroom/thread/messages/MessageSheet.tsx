@@ -1,5 +1,4 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { useMutation } from '@tanstack/react-query';
 
 import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { SettingsGroup } from '../../../../components/SettingsGroup';
@@ -9,6 +8,7 @@ import type { Message } from '../../../../database/messageRepository';
 import type { Thread } from '../../../../database/threadRepository';
 import { useAccount } from '../../../../hooks/useAccount';
 import { useClass } from '../../../../hooks/useClassroom';
+import { useGuardedMutation } from '../../../../hooks/useGuardedMutation';
 import { removeMessage } from '../../../../services/messages/moderation';
 import { confirmAction } from '../../../../stores/overlayStore';
 import { formatDay, formatTime, getCalendarDate } from '../../../../utils/calendarDates';
@@ -37,7 +37,7 @@ export function MessageSheet(props: MessageSheetProps) {
   const muting = useStudentMuting(thread.classId);
   const { recipientIds, readerIds } = getReadReceipts(message, thread);
   const recipients = students.filter(({ id }) => recipientIds.includes(id));
-  const removal = useMutation({
+  const removal = useGuardedMutation({
     mutationFn: () => removeMessage(account, message.id),
     onSuccess: onClose,
   });
