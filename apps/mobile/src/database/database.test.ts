@@ -65,3 +65,10 @@ it('finishes a waiting write before it closes', async () => {
 
   expect(await (await openDatabase(nativeSqlite, 'test.db')).$count(collections)).toBe(1);
 });
+
+it("flushes the drive's cache at each commit", async () => {
+  const database = await openDatabase(nativeSqlite, 'test.db');
+
+  expect(await database.values('PRAGMA synchronous')).toEqual([[2]]);
+  expect(await database.values('PRAGMA fullfsync')).toEqual([[1]]);
+});

@@ -93,6 +93,8 @@ export async function openDatabase(
   try {
     // FULL flushes every commit, so a stroke survives a power loss right after pen-up.
     await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    // On iOS, a plain fsync leaves the data in the drive's cache.
+    await connection.runScript('PRAGMA fullfsync = ON');
     // Drizzle alters a table by rebuilding it, which would cascade deletes under foreign keys.
     await connection.runScript('PRAGMA foreign_keys = OFF');
     await migrateDatabase(connection, migrations);
