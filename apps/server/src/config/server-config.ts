@@ -1,3 +1,4 @@
+import { isIPv4 } from 'node:net';
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.js';
 import { normalizeCode } from '../common/normalize-code.js';
@@ -61,10 +62,22 @@ const environmentSchema = databaseSchema.extend({
     .optional(),
 });
 
+function isLoopbackHost(hostname: string): boolean {
+  if (isIPv4(hostname)) return hostname.startsWith('127.');
+  return ['localhost', '[::1]'].includes(hostname.toLowerCase());
+}
+
+/** Reset codes must not cross a network in plain text. Nodemailer reads its options from the URL. */
+function enforceTls(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (!isLoopbackHost(url.hostname)) url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
 function getMailConfig(smtpUrl?: string, from?: string): ServerConfig['mail'] {
   if (!smtpUrl) return undefined;
   if (!from) throw createConfigError('MAIL_FROM: is required with SMTP_URL');
-  return { smtpUrl, from };
+  return { smtpUrl: enforceTls(smtpUrl), from };
 }
 
 export function loadDatabaseUrl(environment = process.env): string {
