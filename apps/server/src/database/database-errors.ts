@@ -38,9 +38,16 @@ const CONNECTION_ERROR_CODES = [
 export function isConnectionFailure(error: unknown): boolean {
   const cause = unwrapQueryError(error);
   if (cause instanceof DatabaseError) return UNAVAILABLE_SQL_STATE_PATTERN.test(cause.code ?? '');
-  const { code = '', syscall, message = '' } = Object(cause) as Partial<NodeJS.ErrnoException>;
+  const {
+    code = '',
+    name,
+    syscall,
+    message = '',
+  } = Object(cause) as Partial<NodeJS.ErrnoException>;
   return (
     syscall === 'connect' ||
+    // The S3 client's connection timeout has no code.
+    name === 'TimeoutError' ||
     CONNECTION_ERROR_CODES.includes(code) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(message)
   );
