@@ -10,8 +10,7 @@ const ENTRY_PATH = '/apps/mobile/index.ts';
 const TOOLING_PATH_PATTERN = /^\/(dev|e2e|benchmarks|apps\/mobile\/test)\//;
 
 /** Returns the paths of the bundle's modules and assets, each starting at the repository root. */
-async function listBundledPaths(outputDirectory: string, platform: string): Promise<string[]> {
-  const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
+async function listBundledPaths(bundleDirectory: string): Promise<string[]> {
   const mapNames = (await readdir(bundleDirectory)).filter((name) => name.endsWith('.map'));
   const maps = await Promise.all(
     mapNames.map((name) => readFile(join(bundleDirectory, name), 'utf8')),
@@ -19,6 +18,13 @@ async function listBundledPaths(outputDirectory: string, platform: string): Prom
   return maps
     .flatMap((json) => (JSON.parse(json) as { sources: string[] }).sources)
     .map((path) => path.replace(`${ROOT_DIRECTORY}/`, '/'));
+}
+
+async function assertBytecode(platform: string, bundleDirectory: string): Promise<void> {
+  const names = await readdir(bundleDirectory);
+  if (!names.some((name) => name.endsWith('.hbc'))) {
+    throw new Error(`The ${platform} export has no Hermes bytecode, only: ${names.join(', ')}`);
+  }
 }
 
 function assertNoTooling(platform: string, paths: string[]): void {
@@ -33,18 +39,21 @@ function assertNoTooling(platform: string, paths: string[]): void {
       `The ${platform} bundle contains development files: ${toolingPaths.join(', ')}`,
     );
   }
-  console.log(`${platform}: ${paths.length} modules, none from development tooling`);
+  console.log(
+    `${platform}: ${paths.length} modules in Hermes bytecode, none from development tooling`,
+  );
 }
 
 async function checkPhoneBundle(): Promise<void> {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'deskleaf-bundle-'));
   try {
-    // The Hermes compiler has no binary for Linux on Arm.
-    const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+    const options = ['--source-maps', '--output-dir', outputDirectory];
     const platformOptions = PLATFORMS.map((platform) => `--platform=${platform}`);
     await runScript([EXPO_CLI_PATH, 'export', ...platformOptions, ...options], MOBILE_DIRECTORY);
     for (const platform of PLATFORMS) {
-      assertNoTooling(platform, await listBundledPaths(outputDirectory, platform));
+      const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
+      await assertBytecode(platform, bundleDirectory);
+      assertNoTooling(platform, await listBundledPaths(bundleDirectory));
     }
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });

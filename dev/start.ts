@@ -52,9 +52,9 @@ async function prepareDatabase(settings: DevSettings, shouldReset: boolean): Pro
   await (isNewDatabase ? loadSampleCatalog(settings) : importSampleBooks(settings));
 }
 
-async function startApi(settings: DevSettings, hasPhone: boolean): Promise<void> {
+async function startApi(settings: DevSettings, isExposed: boolean): Promise<void> {
   const server = spawnServer(settings, {
-    HOST: process.env.HOST ?? (hasPhone ? '0.0.0.0' : '127.0.0.1'),
+    HOST: isExposed ? '0.0.0.0' : '127.0.0.1',
     PORT: String(settings.apiPort),
     CORS_ORIGINS: `${settings.previewUrl},http://127.0.0.1:${settings.previewPort}`,
   });
@@ -72,9 +72,9 @@ async function startPreview({ apiUrl, previewPort, previewUrl }: DevSettings): P
 }
 
 // Expo shows its QR code and reads its shortcut keys only when it owns the terminal.
-function startPhoneBundler({ apiPort, metroPort }: DevSettings, extraArguments: string[]): void {
+function startPhoneBundler({ apiPort, metroPort }: DevSettings, isExposed: boolean): void {
   const commandLine = [EXPO_CLI_PATH, 'start', '--dev-client', `--port=${metroPort}`];
-  const bundler = spawn(process.execPath, [...commandLine, ...extraArguments], {
+  const bundler = spawn(process.execPath, [...commandLine, isExposed ? '--lan' : '--localhost'], {
     cwd: MOBILE_DIRECTORY,
     env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
     stdio: 'inherit',
@@ -86,11 +86,12 @@ async function startDevelopment(): Promise<void> {
   const { values: flags } = parseArgs({
     options: {
       'no-phone': { type: 'boolean' },
-      localhost: { type: 'boolean' },
+      lan: { type: 'boolean' },
       reset: { type: 'boolean' },
     },
   });
   const hasPhone = !flags['no-phone'];
+  const isExposed = flags.lan ?? false;
   const settings = loadDevSettings();
   process.env.EXPO_NO_TELEMETRY = '1';
   // Expo would otherwise wait for its online version check.
@@ -102,17 +103,18 @@ async function startDevelopment(): Promise<void> {
   if (hasPhone) await assertPortFree(settings.metroPort, 'METRO_PORT');
 
   await prepareDatabase(settings, flags.reset ?? false);
-  await Promise.all([startApi(settings, hasPhone && !flags.localhost), startPreview(settings)]);
+  await Promise.all([startApi(settings, isExposed), startPreview(settings)]);
   const school = await seedSchool(settings.apiUrl, settings);
   console.log(`
 Deskleaf is running. Press Ctrl-C to stop it.
 
   Browser preview  ${settings.previewUrl}
   API              ${settings.apiUrl} (documentation at /docs)
+  Phones           ${isExposed ? 'Anyone on your network can use the logins below' : 'Run npm run dev -- --lan to connect one'}
 
 ${await describeSchool(school)}
 `);
-  if (hasPhone) startPhoneBundler(settings, flags.localhost ? ['--localhost'] : []);
+  if (hasPhone) startPhoneBundler(settings, isExposed);
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll(0));
