@@ -1,17 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import { PassThrough } from 'node:stream';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { FileVerificationService } from '../src/modules/files/file-verification.service.js';
-import type { UploadKind } from '../src/modules/files/files.schema.js';
+import { files, type UploadKind } from '../src/modules/files/files.schema.js';
 import { runInspector } from '../src/modules/files/inspection/inspect-file.js';
+import { AttachmentsService } from '../src/modules/messages/attachments.service.js';
 import { createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 import {
   createBlankPdf,
   createCroppedRotatedPdf,
   createEncryptedPdf,
-  createLiveWebm,
   createSilentWav,
 } from './support/upload-fixtures.js';
 import { getUsedBytes, uploadFile } from './support/uploads.js';
@@ -22,6 +24,9 @@ const UNREADABLE = {
   code: 'file_unreadable',
   message: 'This file cannot be opened',
 };
+const UNPLAYABLE = { statusCode: 422, code: 'media_unplayable' };
+// Blank clips made with FFmpeg.
+const MEDIA_DIRECTORY = new URL('media-formats/', import.meta.url);
 let user: TestUser;
 
 beforeEach(async () => {
@@ -35,6 +40,22 @@ async function importFile(content: Buffer, kind: UploadKind = 'handout', fields 
     .post(kind === 'handout' ? '/handouts' : '/media')
     .send({ id: randomUUID(), title: 'Title', fileKey, ...fields });
   return response.body;
+}
+
+function attachVideo(fileKey: string) {
+  const attachment = { type: 'video', itemId: randomUUID(), title: 'Title', fileKey } as const;
+  return server.app.get(AttachmentsService).verifyAttachments(user.id, [attachment]);
+}
+
+function readMedia(path: string): Buffer {
+  return readFileSync(new URL(path, MEDIA_DIRECTORY));
+}
+
+function listMedia(directory: string): [path: string, kind: UploadKind][] {
+  return readdirSync(new URL(directory, MEDIA_DIRECTORY)).map((name) => [
+    `${directory}/${name}`,
+    /\.(mp4|mov|mkv|webm)$/.test(name) ? 'video' : 'audio',
+  ]);
 }
 
 describe('handouts', () => {
@@ -92,19 +113,38 @@ describe('media', () => {
   });
 
   it("uses the client's duration for a recording that states none", async () => {
-    const item = await importFile(createLiveWebm('audio'), 'audio', { durationSec: 4.4 });
+    const recording = readMedia('playable/fragmented-opus.m4a');
+    const header = recording.subarray(0, recording.indexOf('moof') - 4);
 
-    expect(item).toMatchObject({ mimeType: 'audio/webm', extension: 'webm', durationSec: 4 });
+    const item = await importFile(header, 'audio', { durationSec: 4.4 });
+
+    expect(item).toMatchObject({ mimeType: 'audio/mp4', extension: 'm4a', durationSec: 4 });
   });
 
-  it('accepts a video without an audio track', async () => {
-    const item = await importFile(createLiveWebm('video'), 'video');
+  it.each(listMedia('playable'))('accepts %s', async (path, kind) => {
+    expect(await importFile(readMedia(path), kind)).toMatchObject({ kind, shared: true });
+  });
 
-    expect(item).toMatchObject({ kind: 'video', mimeType: 'video/webm' });
+  it.each(listMedia('unplayable'))('refuses to share %s', async (path, kind) => {
+    expect(await importFile(readMedia(path), kind)).toMatchObject(UNPLAYABLE);
+  });
+
+  it('refuses to attach a WebM video', async () => {
+    const fileKey = await uploadFile(server, user, readMedia('unplayable/vp9-opus.webm'), 'video');
+
+    await expect(attachVideo(fileKey)).rejects.toMatchObject({ body: UNPLAYABLE });
+  });
+
+  it('refuses to attach a WebM video that an earlier release verified', async () => {
+    const fileKey = await uploadFile(server, user, readMedia('unplayable/vp9-opus.webm'), 'video');
+    const metadata = { mimeType: 'video/webm', extension: 'webm' };
+    await server.database.update(files).set(metadata).where(eq(files.key, fileKey));
+
+    await expect(attachVideo(fileKey)).rejects.toMatchObject({ body: UNPLAYABLE });
   });
 
   it('refuses audio without an audio track', async () => {
-    expect(await importFile(createLiveWebm('video'), 'audio')).toEqual(UNREADABLE);
+    expect(await importFile(readMedia('playable/silent-video.mov'), 'audio')).toEqual(UNREADABLE);
   });
 
   it('refuses a large file that is not media', async () => {

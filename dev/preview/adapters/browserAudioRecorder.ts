@@ -22,7 +22,7 @@ export const browserAudioRecorder: AudioRecorder = {
     const audioContext = new AudioContext();
     const analyser = audioContext.createAnalyser();
     audioContext.createMediaStreamSource(stream).connect(analyser);
-    const recorder = new MediaRecorder(stream, { mimeType: 'audio/webm' });
+    const recorder = new MediaRecorder(stream, { mimeType: 'audio/mp4' });
     const result = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
     const startedAtMs = performance.now();
     const getDurationSec = () => (performance.now() - startedAtMs) / 1000;
@@ -39,7 +39,7 @@ export const browserAudioRecorder: AudioRecorder = {
         recorder.stop();
         stream.getTracks().forEach((track) => track.stop());
         await audioContext.close();
-        return { uri: URL.createObjectURL((await result).data), extension: 'webm', durationSec };
+        return { uri: URL.createObjectURL((await result).data), extension: 'm4a', durationSec };
       },
     };
   },

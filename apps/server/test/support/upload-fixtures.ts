@@ -89,27 +89,3 @@ export function createSilentWav(durationSec: number) {
   wav.writeUInt32LE(sampleCount, 40);
   return wav;
 }
-
-function createEbmlElement(idHex: string, ...children: Buffer[]) {
-  const content = Buffer.concat(children);
-  return Buffer.concat([Buffer.from(idHex, 'hex'), Buffer.of(0x80 | content.length), content]);
-}
-
-/** The header of a live WebM recording: one track, and no duration. */
-export function createLiveWebm(trackType: 'audio' | 'video') {
-  const isAudio = trackType === 'audio';
-  const trackEntry = createEbmlElement(
-    'ae',
-    createEbmlElement('d7', Buffer.of(1)),
-    createEbmlElement('83', Buffer.of(isAudio ? 2 : 1)),
-    createEbmlElement('86', Buffer.from(isAudio ? 'A_OPUS' : 'V_VP8')),
-  );
-  return Buffer.concat([
-    createEbmlElement('1a45dfa3', createEbmlElement('4282', Buffer.from('webm'))),
-    createEbmlElement(
-      '18538067',
-      createEbmlElement('1549a966', createEbmlElement('2ad7b1', Buffer.from('0f4240', 'hex'))),
-      createEbmlElement('1654ae6b', trackEntry),
-    ),
-  ]);
-}

@@ -10,6 +10,8 @@ export const ERROR_CODES = [
   'rate_limited',
   'internal_error',
   'service_unavailable',
+  'app_update_required',
+  'server_update_required',
 
   'invalid_credentials',
   'email_taken',
@@ -28,6 +30,7 @@ export const ERROR_CODES = [
   'daily_upload_limit',
   'offset_mismatch',
   'file_unreadable',
+  'media_unplayable',
   'pdf_password_protected',
 
   'join_code_invalid',

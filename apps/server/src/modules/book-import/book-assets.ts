@@ -69,7 +69,9 @@ export async function readMediaAsset(path: string): Promise<MediaAsset> {
     .finally(() => stream.destroy());
   if (!probe.durationSec) throw new InputError(['is damaged or empty: it has no duration']);
 
-  const unplayableCodec = probe.codecNames.find((name) => !playableCodecs.test(name));
+  const unplayableCodec = [...probe.videoCodecNames, ...probe.audioCodecNames].find(
+    (name) => !playableCodecs.test(name),
+  );
   if (unplayableCodec) {
     throw new InputError([`uses codec ${unplayableCodec}; expected ${SUPPORTED_FORMATS}`]);
   }

@@ -40,6 +40,12 @@ export function createRefusalError(refusal: InspectionRefusal): ApiException {
   switch (refusal) {
     case 'unreadable':
       return new ApiException(422, 'file_unreadable', 'This file cannot be opened');
+    case 'unplayable':
+      return new ApiException(
+        422,
+        'media_unplayable',
+        'This format does not play on every tablet and phone, so it cannot be shared. Use an MP3, M4A or MP4 (H.264) copy.',
+      );
     case 'passwordRequired':
       return new ApiException(
         422,

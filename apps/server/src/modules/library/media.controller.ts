@@ -21,7 +21,7 @@ export class MediaController {
   @ApiErrors({
     409: ['id_conflict'],
     413: ['quota_exceeded'],
-    422: ['file_missing', 'file_unreadable', 'validation_failed'],
+    422: ['file_missing', 'file_unreadable', 'media_unplayable', 'validation_failed'],
   })
   async createMediaItem(
     @CurrentUser() user: AuthenticatedUser,

@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { BooksRepository } from '../catalog/books.repository.js';
+import { createRefusalError } from '../files/file-errors.js';
 import { FileVerificationService } from '../files/file-verification.service.js';
+import { isPlayableContainer } from '../files/inspection/playable-media.js';
 import { LibraryItemsRepository } from '../library/library-items.repository.js';
 import type { AttachmentRequest } from './dto/message-requests.dto.js';
 import type { Message } from './dto/message.dto.js';
@@ -56,8 +58,16 @@ export class AttachmentsService {
     const isSourceFile = source?.attachments.some(
       (other) => other.fileKey === fileKey && other.type === type,
     );
-    if (!isSourceFile) await this.files.getVerifiedFile(senderId, fileKey, [type]);
+    if (!isSourceFile) await this.verifyFile(senderId, fileKey, type);
     return { type, itemId, title, snapshotKey, fileKey };
+  }
+
+  private async verifyFile(senderId: string, key: string, kind: 'handout' | 'audio' | 'video') {
+    const { extension } = await this.files.getVerifiedFile(senderId, key, [kind]);
+    // Release 1.0.0 verified media in any container.
+    if (kind !== 'handout' && !isPlayableContainer(extension ?? '')) {
+      throw createRefusalError('unplayable');
+    }
   }
 
   private async verifyPageRange(senderId: string, request: AttachmentRequest) {

@@ -38,7 +38,14 @@ export class MessagesController {
     403: ['forbidden', 'replies_disabled', 'student_muted'],
     404: ['not_found', 'already_sent'],
     409: ['id_conflict', 'thread_archived'],
-    422: ['validation_failed', 'empty_message', 'due_date_past', 'file_missing', 'file_unreadable'],
+    422: [
+      'validation_failed',
+      'empty_message',
+      'due_date_past',
+      'file_missing',
+      'file_unreadable',
+      'media_unplayable',
+    ],
     429: ['rate_limited'],
   })
   sendMessage(

@@ -28,7 +28,13 @@ export class SubmissionsController {
   @ApiErrors({
     404: ['not_found', 'already_sent'],
     409: ['id_conflict', 'thread_archived'],
-    422: ['validation_failed', 'empty_message', 'file_missing', 'file_unreadable'],
+    422: [
+      'validation_failed',
+      'empty_message',
+      'file_missing',
+      'file_unreadable',
+      'media_unplayable',
+    ],
     429: ['rate_limited'],
   })
   submitHomework(
@@ -45,7 +51,7 @@ export class SubmissionsController {
   @ApiErrors({
     404: ['not_found', 'already_sent'],
     409: ['id_conflict', 'thread_archived'],
-    422: ['validation_failed', 'file_missing', 'file_unreadable'],
+    422: ['validation_failed', 'file_missing', 'file_unreadable', 'media_unplayable'],
     429: ['rate_limited'],
   })
   returnSubmission(

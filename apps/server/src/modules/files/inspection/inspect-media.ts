@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { LIMITS } from '../../../common/limits.js';
+import { isPlayableMedia } from './playable-media.js';
 import { probeMedia } from './probe-media.js';
 import type { InspectionResult } from './inspection-result.js';
 
@@ -12,10 +13,11 @@ function toWholeSeconds(durationSec: number | null): number | null {
 export async function inspectMedia(
   content: Readable,
   sizeBytes: number,
-  isAudioRequired: boolean,
+  kind: 'audio' | 'video',
 ): Promise<InspectionResult> {
   const probe = await probeMedia(content, sizeBytes).catch(() => undefined);
-  if (!probe || (isAudioRequired && !probe.hasAudio)) return { refusal: 'unreadable' };
+  if (!probe || (kind === 'audio' && !probe.hasAudio)) return { refusal: 'unreadable' };
+  if (!isPlayableMedia(probe, kind)) return { refusal: 'unplayable' };
 
   const { mimeType, extension, durationSec } = probe;
   return {

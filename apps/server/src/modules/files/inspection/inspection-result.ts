@@ -7,7 +7,7 @@ export type FileMetadata = Pick<FileRow, 'pages' | 'durationSec'> & {
   extension: string;
 };
 
-export type InspectionRefusal = 'unreadable' | 'passwordRequired' | 'tooManyPages';
+export type InspectionRefusal = 'unreadable' | 'unplayable' | 'passwordRequired' | 'tooManyPages';
 
 /** One line of the inspector's output after its result. */
 export type TextRecord = { language: string } | { page: PageText };

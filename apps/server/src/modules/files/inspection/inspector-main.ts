@@ -13,7 +13,7 @@ async function inspectStandardInput(
     return inspectPdf(process.stdin);
   }
   const { inspectMedia } = await import('./inspect-media.js');
-  return inspectMedia(process.stdin, Number(sizeBytes), kind === 'audio');
+  return inspectMedia(process.stdin, Number(sizeBytes), kind === 'audio' ? kind : 'video');
 }
 
 function writeLine(value: InspectionResult | TextRecord): Promise<unknown> {
