@@ -1,3 +1,4 @@
+import { API_VERSION_HEADER } from '@deskleaf/api-client';
 import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
 import type { Credentials } from '../../dev/stack/api';
@@ -73,6 +74,14 @@ export class Device {
     // Without the API's error body, the app treats a response as a lost connection.
     const json = { statusCode, code: 'test_failure', message: 'Something went wrong. Try again.' };
     await this.page.route(urlPattern, (route) => route.fulfill({ status: statusCode, json }));
+  }
+
+  /** Replaces the API version of each HTTP request until `clearFaults`. */
+  async sendApiVersion(version: number): Promise<void> {
+    await this.page.route(`${this.proxy.url}/**`, (route) => {
+      const versionHeader = { [API_VERSION_HEADER.toLowerCase()]: String(version) };
+      return route.continue({ headers: { ...route.request().headers(), ...versionHeader } });
+    });
   }
 
   async clearFaults(): Promise<void> {

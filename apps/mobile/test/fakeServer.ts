@@ -1,3 +1,5 @@
+import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
+
 export const FAKE_SERVER_URL = 'https://school.example';
 
 type RouteHandler = (request: Request) => unknown;
@@ -40,6 +42,11 @@ export function createRangeResponse(request: Request, content: Uint8Array): Resp
   return new Response(bytes, { status: 206, headers: { 'Content-Range': contentRange } });
 }
 
+function toResponse(result: unknown): Response {
+  if (result instanceof Response) return result;
+  return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+}
+
 function matchesRoute(route: string, request: Request): boolean {
   const pattern = new RegExp(`^${route.replaceAll(/:\w+/g, '[^/]+')}$`);
   return pattern.test(`${request.method} ${new URL(request.url).pathname}`);
@@ -52,6 +59,8 @@ function matchesRoute(route: string, request: Request): boolean {
 export function installFakeServer(initialRoutes: Record<string, RouteHandler> = {}) {
   const server = {
     isOnline: true,
+    /** False imitates a server of release 1.0.0. */
+    sendsApiVersion: true,
     requests: [] as Request[],
     routes: { ...DEFAULT_ROUTES, ...initialRoutes } as Record<string, RouteHandler>,
   };
@@ -63,9 +72,9 @@ export function installFakeServer(initialRoutes: Record<string, RouteHandler> = 
     if (!server.isOnline || !handler || init?.signal?.aborted)
       throw new TypeError('Network request failed');
     server.requests.push(request.clone());
-    const result = await handler(request);
-    if (result instanceof Response) return result;
-    return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+    const response = toResponse(await handler(request));
+    if (server.sendsApiVersion) response.headers.set(API_VERSION_HEADER, API_VERSION);
+    return response;
   };
   return server;
 }

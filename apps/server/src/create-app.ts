@@ -6,6 +6,7 @@ import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
+import { API_VERSION_HEADER, checkApiVersion } from './common/api-version.js';
 import { LIMITS } from './common/limits.js';
 import { createNestLogger, createRequestLogger } from './common/logging/logger.js';
 import { serializePipelinedRequests } from './common/serialize-pipelined-requests.js';
@@ -58,9 +59,10 @@ export async function createApp(
   app.use(forbidCaching);
   app.enableCors({
     origin: config.corsOrigins,
-    exposedHeaders: ['Content-Range', 'Retry-After'],
+    exposedHeaders: ['Content-Range', 'Retry-After', API_VERSION_HEADER],
     maxAge: CORS_PREFLIGHT_MAX_AGE_SEC,
   });
+  app.use(checkApiVersion);
   app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes, type: hasJsonBody });
   limitConnections(app.getHttpServer());
 

@@ -1,5 +1,11 @@
 import createClient, { type Client } from 'openapi-fetch';
 
+import {
+  getRequestHeaders,
+  isJsonResponse,
+  readVersionError,
+  rejectUnversionedServer,
+} from './apiVersion';
 import { ApiError, isErrorBody, NetworkError } from './errors';
 import type { paths } from './generated/schema';
 
@@ -17,6 +23,8 @@ export interface ApiClientOptions {
   signal?: AbortSignal;
   onReachabilityChange?: (isReachable: boolean) => void;
   onUnauthenticated?: () => void;
+  /** Reports each 426, and `null` for each request whose version the server serves. */
+  onVersionCheck?: (error: ApiError | null) => void;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -26,11 +34,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const signals = [request.signal, options.signal, AbortSignal.timeout(timeoutMs)];
     const signal = AbortSignal.any(signals.filter((candidate) => candidate !== undefined));
     try {
-      const response = await fetch(request, { signal });
+      const response = await rejectUnversionedServer(await fetch(request, { signal }), () =>
+        fetch(new Request(`${baseUrl}/health`), { signal }),
+      );
+      const versionError = await readVersionError(response);
+      if (versionError !== undefined) options.onVersionCheck?.(versionError);
       options.onReachabilityChange?.(!GATEWAY_STATUS_CODES.includes(response.status));
       // A Wi-Fi portal or a proxy can answer 401 too, but not in JSON.
-      const isJson = response.headers.get('Content-Type')?.includes('application/json');
-      if (response.status === 401 && isJson) options.onUnauthenticated?.();
+      if (response.status === 401 && isJsonResponse(response)) options.onUnauthenticated?.();
       return response;
     } catch (error) {
       if (!request.signal.aborted) options.onReachabilityChange?.(false);
@@ -40,7 +51,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   return createClient<paths>({
     baseUrl,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: getRequestHeaders(token),
     fetch: sendRequest,
   });
 }

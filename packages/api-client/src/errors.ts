@@ -32,8 +32,14 @@ export function isErrorBody(body: unknown): body is ErrorBody {
   );
 }
 
+/** Whether the app or the server needs an update before the request can succeed. */
+export function isVersionError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.statusCode === 426;
+}
+
 /** Whether repeating the same request later can succeed. */
 export function isTransientError(error: unknown): boolean {
-  if (error instanceof ApiError) return error.statusCode === 429 || error.statusCode >= 500;
+  if (error instanceof ApiError)
+    return [426, 429].includes(error.statusCode) || error.statusCode >= 500;
   return error instanceof NetworkError;
 }

@@ -1,5 +1,6 @@
 import type { components } from './generated/schema';
 
+export { getRequestHeaders } from './apiVersion';
 export {
   createApiClient,
   unwrap,
@@ -7,8 +8,9 @@ export {
   type ApiClient,
   type ApiClientOptions,
 } from './client';
-export { ApiError, isTransientError, NetworkError } from './errors';
+export { ApiError, isTransientError, isVersionError, NetworkError } from './errors';
 export { LIMITS } from './generated/limits';
+export { API_VERSION, API_VERSION_HEADER } from './generated/version';
 
 /** The API's resources by name, for example `Schemas['Profile']`. */
 export type Schemas = components['schemas'];

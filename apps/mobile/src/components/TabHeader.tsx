@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { LARGE_FONT_SCALE, spacing } from '../theme';
 import { Text } from './Text';
+import { UpdateBanner } from './UpdateBanner';
 
 interface TabHeaderProps {
   title: string;
@@ -21,24 +22,27 @@ export function TabHeader({ title, overline, horizontalPadding, children }: TabH
     paddingTop: isCompact ? spacing.md : spacing.lg,
   };
   return (
-    <View style={[styles.header, padding]}>
-      <View style={styles.titles}>
-        {overline && (
-          <Text variant="detail" color="mutedText">
-            {overline}
+    <>
+      <View style={[styles.header, padding]}>
+        <View style={styles.titles}>
+          {overline && (
+            <Text variant="detail" color="mutedText">
+              {overline}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            variant={isCompact ? 'title' : 'display'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
+            {title}
           </Text>
-        )}
-        <Text
-          role="heading"
-          variant={isCompact ? 'title' : 'display'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={LARGE_FONT_SCALE}
-        >
-          {title}
-        </Text>
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+      <UpdateBanner horizontalMargin={padding.paddingHorizontal} />
+    </>
   );
 }
 

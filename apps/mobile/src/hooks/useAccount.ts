@@ -16,6 +16,10 @@ export function useProfile(): Schemas['Profile'] {
   return useAccount().session.profile;
 }
 
+export function useUpdateMessage(): string | null {
+  return useStore(useAccount().updateMessage);
+}
+
 export function useIsOnline(): boolean {
   return useStore(useAccount().connectivity, (state) => state.isOnline);
 }

@@ -1,5 +1,6 @@
-import { createApiClient, type ApiClient } from '@deskleaf/api-client';
+import { createApiClient, type ApiClient, type ApiError } from '@deskleaf/api-client';
 import { v5 } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openDatabase, type Database } from '../database/database';
 import type { PlatformAdapters } from '../platform/adapters';
@@ -20,6 +21,8 @@ export interface AccountContext {
   /** The same API with a timeout long enough for a file chunk. */
   transferApi: ApiClient;
   connectivity: ConnectivityStore;
+  /** Says whether the app or the server needs an update, and is `null` while neither does. */
+  updateMessage: StoreApi<string | null>;
   /** Aborts at sign-out. Every timer, subscription and request must end with it. */
   signal: AbortSignal;
 }
@@ -48,12 +51,14 @@ export async function createAccountContext(
 ): Promise<AccountContext> {
   const { databaseName, directoryPath } = getStoragePaths(getStorageId(session));
   const connectivity = createConnectivityStore();
+  const updateMessage = createStore<string | null>(() => null);
   const clientOptions = {
     baseUrl: session.serverUrl,
     token: session.token,
     signal,
     onReachabilityChange: (isOnline: boolean) => connectivity.setState({ isOnline }),
     onUnauthenticated: onSessionExpired,
+    onVersionCheck: (error: ApiError | null) => updateMessage.setState(error?.message ?? null),
   };
   return {
     session,
@@ -63,6 +68,7 @@ export async function createAccountContext(
     api: createApiClient(clientOptions),
     transferApi: createApiClient({ ...clientOptions, timeoutMs: TRANSFER_TIMEOUT_MS }),
     connectivity,
+    updateMessage,
     signal,
   };
 }

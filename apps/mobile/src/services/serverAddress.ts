@@ -1,4 +1,4 @@
-import { createApiClient, unwrap, type ApiClient } from '@deskleaf/api-client';
+import { createApiClient, isVersionError, unwrap, type ApiClient } from '@deskleaf/api-client';
 import Constants from 'expo-constants';
 
 const DEVELOPMENT_API_PORT = 3000;
@@ -25,9 +25,9 @@ export function parseServerUrl(input: string): string | null {
   }
 }
 
-export async function isServerHealthy(api: ApiClient): Promise<boolean> {
-  const health = await unwrap(api.GET('/health')).catch(() => null);
-  return health?.status === 'ok';
+export function isServerHealthy(api: ApiClient): Promise<boolean> {
+  // A server that asks for an update is running, and signing in to it shows that request.
+  return unwrap(api.GET('/health')).then((health) => health?.status === 'ok', isVersionError);
 }
 
 export function checkServerUrl(serverUrl: string): Promise<boolean> {

@@ -1,5 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { DocumentBuilder, getSchemaPath, type OpenAPIObject, SwaggerModule } from '@nestjs/swagger';
+import { API_VERSION, API_VERSION_HEADER } from '../common/api-version.js';
 import { PUBLIC_EXTENSION } from '../common/decorators/access.decorators.js';
 import { ApiErrorBody } from '../common/errors/api-error.dto.js';
 import { LIMITS } from '../common/limits.js';
@@ -18,15 +19,19 @@ function addCommonResponses(operation: Operation): void {
 
   if (operation.requestBody) operation.responses[422] ??= createErrorResponse('validation_failed');
   operation.responses.default = createErrorResponse(
-    'bad_request, validation_failed, not_found, payload_too_large, internal_error, service_unavailable',
+    'bad_request, validation_failed, not_found, payload_too_large, app_update_required, server_update_required, internal_error, service_unavailable',
   );
 }
 
 export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
   const metadata = new DocumentBuilder()
     .setTitle('Deskleaf API')
-    .setDescription('The description of each error response lists its possible `code` values.')
-    .setVersion('1.0.0')
+    .setDescription(
+      'The description of each error response lists its possible `code` values. ' +
+        `A request whose ${API_VERSION_HEADER} header names a version that the server cannot serve gets 426.`,
+    )
+    .setVersion(String(API_VERSION))
+    .addExtension('x-version-header', API_VERSION_HEADER)
     .addBearerAuth({ type: 'http', scheme: 'bearer', bearerFormat: 'opaque' })
     .addSecurityRequirements('bearer')
     .addExtension('x-limits', LIMITS)

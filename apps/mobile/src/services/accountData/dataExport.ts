@@ -1,3 +1,5 @@
+import { getRequestHeaders } from '@deskleaf/api-client';
+
 import type { FileDownloadOptions } from '../../platform/fileStore';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
@@ -22,7 +24,7 @@ export async function downloadDataExport(
   await assertSpaceAvailable(context, (await fetchServerStorage(context)).usedBytes);
   try {
     await context.adapters.files.download(`${serverUrl}/account/export`, getArchivePath(context), {
-      headers: { Authorization: `Bearer ${token}` },
+      headers: getRequestHeaders(token),
       signal: AbortSignal.any([signal, context.signal]),
       onProgress,
     });

@@ -1,3 +1,5 @@
+import { API_VERSION } from '@deskleaf/api-client';
+
 import { AppState } from 'react-native';
 
 import { FakeWebSocket } from '../../../test/fakeWebSocket';
@@ -30,7 +32,9 @@ function failLatestSocket(): number {
 it('connects over TLS with the session token', async () => {
   const { context, socket } = await openSocket();
 
-  expect(socket.url).toBe(`wss://school.example/ws?token=${context.session.token}`);
+  expect(socket.url).toBe(
+    `wss://school.example/ws?token=${context.session.token}&apiVersion=${API_VERSION}`,
+  );
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import { API_VERSION } from '@deskleaf/api-client';
 import { z } from 'zod';
 
 import type { AccountContext } from '../accountContext';
@@ -44,7 +45,7 @@ function createThrottle(callback: () => void, intervalMs: number, signal: AbortS
 }
 
 function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
-  return `${serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`;
+  return `${serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}&apiVersion=${API_VERSION}`;
 }
 
 /** Holds a WebSocket open until sign-out, and runs the catch-up on each connection and event. */

@@ -1,4 +1,4 @@
-import { NetworkError } from '@deskleaf/api-client';
+import { getRequestHeaders, NetworkError } from '@deskleaf/api-client';
 
 import type { MediaSource } from '../../platform/mediaPlayers';
 import { UserError } from '../../utils/userError';
@@ -11,17 +11,19 @@ export interface MediaFile {
 }
 
 export async function resolveMediaSource(
-  { adapters, session, connectivity }: AccountContext,
+  { adapters, session, connectivity, updateMessage }: AccountContext,
   { path, fileKey }: MediaFile,
 ): Promise<MediaSource> {
   if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
   if (!fileKey) throw new UserError('This file is not on this device.');
+  const message = updateMessage.getState();
+  if (message) throw new UserError(message);
   if (!connectivity.getState().isOnline) {
     throw new NetworkError(`fileKey ${fileKey} cannot be streamed while offline`);
   }
   return {
     uri: `${session.serverUrl}/files/${fileKey}`,
-    headers: { Authorization: `Bearer ${session.token}` },
+    headers: getRequestHeaders(session.token),
   };
 }
 

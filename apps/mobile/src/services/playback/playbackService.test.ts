@@ -1,3 +1,4 @@
+import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeAudioPlayerFactory } from '../../../test/adapters/fakeMediaPlayers';
@@ -37,7 +38,10 @@ it('streams a missing file with the token in a header and not in the URL', async
 
   expect((await startTrack()).options.source).toEqual({
     uri: 'https://school.example/files/key-a',
-    headers: { Authorization: `Bearer ${context.session.token}` },
+    headers: {
+      Authorization: `Bearer ${context.session.token}`,
+      [API_VERSION_HEADER]: API_VERSION,
+    },
   });
 });
 

@@ -3,6 +3,7 @@ import type { Duplex } from 'node:stream';
 import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { type ServerOptions, WebSocketServer } from 'ws';
+import { findApiVersionError } from '../../common/api-version.js';
 import { LIMITS } from '../../common/limits.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { NotificationListener } from './notification-listener.js';
@@ -60,7 +61,11 @@ export class RealtimeGateway implements OnApplicationBootstrap {
     const [path, query] = (request.url ?? '').split('?');
     if (path !== '/ws') return refuseUpgrade(stream, 404);
 
-    const token = new URLSearchParams(query).get('token') ?? '';
+    const parameters = new URLSearchParams(query);
+    const versionError = findApiVersionError(parameters.get('apiVersion') ?? undefined);
+    if (versionError) return refuseUpgrade(stream, versionError.body.statusCode);
+
+    const token = parameters.get('token') ?? '';
     const user = await this.sessions.findUserByToken(token);
     if (!user) return refuseUpgrade(stream, 401);
     if (!this.listener.isListening) return refuseUpgrade(stream, 503);

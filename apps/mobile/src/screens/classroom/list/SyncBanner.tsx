@@ -1,4 +1,4 @@
-import { NetworkError } from '@deskleaf/api-client';
+import { isVersionError, NetworkError } from '@deskleaf/api-client';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -15,6 +15,8 @@ export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {
   const style = { marginHorizontal: horizontalMargin, marginVertical: spacing.xs };
   if (!isOnline || !error || error instanceof NetworkError)
     return <OfflineBanner message="You are offline. Showing saved messages." style={style} />;
+  // The tab's header asks for the update.
+  if (isVersionError(error)) return null;
   return (
     <Banner
       tone="error"
