@@ -32,6 +32,12 @@ export default defineConfig({
       use: { deviceScaleFactor: Number(process.env.SCALE ?? 1) },
     },
     {
+      name: 'upgrade-fixture',
+      testDir: 'e2e/upgrade',
+      testMatch: '*.fixture.ts',
+      timeout: 600_000,
+    },
+    {
       name: 'benchmarks',
       testDir: 'benchmarks',
       testMatch: '*.benchmark.ts',
