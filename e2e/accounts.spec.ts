@@ -225,3 +225,32 @@ test("removes the device's data when the response to a deletion is lost", async 
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
 });
+
+test('an offline sign-out is revoked on the server later', async ({ device, page }) => {
+  const student = await createAccount('student');
+  const countSessions = async () => (await unwrap(student.api.GET('/auth/sessions'))).length;
+  const initialCount = await countSessions();
+  await device.signIn(student);
+  await device.goOffline();
+  await device.openTab('Profile');
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  await device.goOnline();
+  await device.restart();
+
+  await expect.poll(countSessions).toBe(initialCount);
+});
+
+test('a new name reaches the open conversation of a student', async ({ device, page }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  await postClassMessage(teacher, classId, { text: 'Welcome', attachments: [] });
+  await device.signIn(student);
+  await openThread(page);
+  await expect(getMessage(page, 'Welcome')).toBeVisible();
+
+  await unwrap(teacher.api.PATCH('/auth/me', { body: { displayName: 'Renamed Teacher' } }));
+
+  await expect(page.getByText(/^Renamed Teacher · /).last()).toBeVisible();
+});

@@ -1,11 +1,13 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from '../test/createTestAdapters';
 import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '../test/fakeServer';
 import { createTestSession } from '../test/testAccount';
 import { App } from './App';
+import { scheduleRevocation } from './services/accountData/pendingRevocations';
 import { loadSession, saveSession } from './services/session';
 import { updatePreferences } from './stores/preferencesStore';
+import { clearSignOutReason } from './stores/sessionStore';
 
 beforeEach(() => updatePreferences({ serverUrl: FAKE_SERVER_URL }));
 
@@ -104,4 +106,34 @@ it('leaves no reminder on a signed-out device', async () => {
 
   await screen.findByLabelText('Email');
   await waitFor(() => expect(adapters.notifications.listNotifications()).toEqual([]));
+});
+
+it('says that the server is at fault when a gateway answers 502', async () => {
+  installFakeServer({ 'POST /auth/signin': () => new Response('Bad Gateway', { status: 502 }) });
+  render(<App adapters={createTestAdapters()} />);
+
+  await submitSignIn('student@school.example', 'correct password');
+
+  expect(await screen.findByText(/^Your school’s server is offline/)).toBeOnTheScreen();
+});
+
+it('revokes at start a session that ended offline', async () => {
+  const handleRevocation = jest.fn();
+  installFakeServer({ 'POST /auth/sessions/revocations': handleRevocation });
+  const adapters = createTestAdapters();
+  await scheduleRevocation(adapters.files, createTestSession());
+
+  render(<App adapters={adapters} />);
+
+  await waitFor(() => expect(handleRevocation).toHaveBeenCalled());
+});
+
+it("removes an ended session's email together with its notice", async () => {
+  installFakeServer({ 'GET /library': () => createErrorResponse(401, 'unauthenticated') });
+  await renderSignedIn();
+  await screen.findByLabelText('Email');
+
+  act(clearSignOutReason);
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
 });

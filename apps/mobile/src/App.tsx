@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashFallback } from './components/CrashFallback';
+import { useEndedSessionCleanup } from './hooks/useEndedSessionCleanup';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/adapters';
@@ -12,7 +13,7 @@ import { PlatformProviders } from './providers/PlatformProviders';
 import { QueryProvider } from './providers/QueryProvider';
 import { clearReminders } from './services/reminders/homeworkReminders';
 import { usePreferencesStore } from './stores/preferencesStore';
-import { removeDeletedAccounts, restoreSession, useSessionStore } from './stores/sessionStore';
+import { restoreSession, useSessionStore } from './stores/sessionStore';
 import { fontAssets } from './theme/fontAssets';
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,10 +36,7 @@ export function App({ adapters }: { adapters: PlatformAdapters }) {
     void prepareApp(adapters).then(() => setIsReady(true));
   }, [adapters]);
 
-  useEffect(() => {
-    // A check that fails is repeated at the next start.
-    if (isReady) removeDeletedAccounts(adapters).catch(() => undefined);
-  }, [adapters, isReady]);
+  useEndedSessionCleanup(adapters, isReady);
 
   const isSignedOut = isReady && !session;
   useEffect(() => {

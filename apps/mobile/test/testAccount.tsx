@@ -3,6 +3,8 @@ import { render } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { ReactNode } from 'react';
 
+import { SYNC_SCOPES } from '../src/database/schema/sync';
+import { markSyncsCompleted } from '../src/database/sync/completedSyncRepository';
 import { CurrentAccountContext } from '../src/hooks/useAccount';
 import { NavigationRoot } from '../src/navigation/NavigationRoot';
 import { PlatformProviders } from '../src/providers/PlatformProviders';
@@ -55,10 +57,10 @@ export async function createTestContext(
   const abortController = new AbortController();
   const abortAccount = () => abortController.abort();
   cleanups.push(abortAccount);
-  return {
-    ...(await createAccountContext(withDefaults(options), abortController.signal)),
-    abort: abortAccount,
-  };
+  const context = await createAccountContext(withDefaults(options), abortController.signal);
+  // No service will fetch anything, so the database is complete as the test fills it.
+  await markSyncsCompleted(context.database, SYNC_SCOPES);
+  return { ...context, abort: abortAccount };
 }
 
 /** An account with every service running. Pass the same `session` and `adapters` to restart it. */

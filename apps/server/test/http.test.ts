@@ -26,6 +26,7 @@ describe('requests', () => {
       '/auth/signin',
       '/auth/reset-email',
       '/auth/code-signin',
+      '/auth/sessions/revocations',
       '/account/deletion/{profileId}',
     ]);
   });

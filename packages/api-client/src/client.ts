@@ -6,13 +6,17 @@ import {
   readVersionError,
   rejectUnversionedServer,
 } from './apiVersion';
-import { ApiError, isErrorBody, NetworkError } from './errors';
+import { ApiError, isErrorBody, NetworkError, ServerUnavailableError } from './errors';
 import type { paths } from './generated/schema';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const GATEWAY_STATUS_CODES = [502, 503, 504];
+const CAPTIVE_PORTAL_STATUS_CODE = 511;
 
 export type ApiClient = Client<paths>;
+
+/** `serverUnavailable` means that a gateway answered for the API, so the network works. */
+export type Reachability = 'reachable' | 'serverUnavailable' | 'unreachable';
 
 export interface ApiClientOptions {
   baseUrl: string;
@@ -21,7 +25,7 @@ export interface ApiClientOptions {
   timeoutMs?: number;
   /** Aborts every request of this client. */
   signal?: AbortSignal;
-  onReachabilityChange?: (isReachable: boolean) => void;
+  onReachabilityChange?: (reachability: Reachability) => void;
   onUnauthenticated?: () => void;
   /** Reports each 426, and `null` for each request whose version the server serves. */
   onVersionCheck?: (error: ApiError | null) => void;
@@ -39,12 +43,13 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       );
       const versionError = await readVersionError(response);
       if (versionError !== undefined) options.onVersionCheck?.(versionError);
-      options.onReachabilityChange?.(!GATEWAY_STATUS_CODES.includes(response.status));
+      const isGatewayError = GATEWAY_STATUS_CODES.includes(response.status);
+      options.onReachabilityChange?.(isGatewayError ? 'serverUnavailable' : 'reachable');
       // A Wi-Fi portal or a proxy can answer 401 too, but not in JSON.
       if (response.status === 401 && isJsonResponse(response)) options.onUnauthenticated?.();
       return response;
     } catch (error) {
-      if (!request.signal.aborted) options.onReachabilityChange?.(false);
+      if (!request.signal.aborted) options.onReachabilityChange?.('unreachable');
       throw error;
     }
   }
@@ -69,7 +74,9 @@ export async function unwrapResponse<Result extends ApiResult>(call: Promise<Res
   });
   if (response.ok) return { data: data as NonNullable<Result['data']>, response };
   if (isErrorBody(error)) throw new ApiError(error);
-  throw new NetworkError(`Status ${response.status} from ${response.url} has no API error body`);
+  const message = `Status ${response.status} from ${response.url} has no API error body`;
+  const isServerFailure = response.status >= 500 && response.status !== CAPTIVE_PORTAL_STATUS_CODE;
+  throw isServerFailure ? new ServerUnavailableError(message) : new NetworkError(message);
 }
 
 /** Awaits a client call and returns its body. Throws `ApiError` or `NetworkError`. */

@@ -22,6 +22,11 @@ export class NetworkError extends Error {
   override name = 'NetworkError';
 }
 
+/** A gateway answered with a 5xx status in place of the API, so the device itself is connected. */
+export class ServerUnavailableError extends NetworkError {
+  override name = 'ServerUnavailableError';
+}
+
 export function isErrorBody(body: unknown): body is ErrorBody {
   return (
     typeof body === 'object' &&

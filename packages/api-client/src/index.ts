@@ -7,8 +7,15 @@ export {
   unwrapResponse,
   type ApiClient,
   type ApiClientOptions,
+  type Reachability,
 } from './client';
-export { ApiError, isTransientError, isVersionError, NetworkError } from './errors';
+export {
+  ApiError,
+  isTransientError,
+  isVersionError,
+  NetworkError,
+  ServerUnavailableError,
+} from './errors';
 export { LIMITS } from './generated/limits';
 export { API_VERSION, API_VERSION_HEADER } from './generated/version';
 

@@ -1,9 +1,10 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { notInArray } from 'drizzle-orm';
+import { eq, notInArray } from 'drizzle-orm';
 
 import { compareNames } from '../utils/compare';
 import { qualifyDuplicateNames } from '../utils/personNames';
 import type { Queryable } from './database';
+import { renameSender } from './messageRepository';
 import { classes } from './schema/classroom';
 
 export type ClassRoom = Schemas['ClassRoom'];
@@ -16,7 +17,25 @@ export async function listClasses(database: Queryable): Promise<ClassRoom[]> {
     .sort((first, second) => compareNames(first.name, second.name));
 }
 
+function getNamesById({ teacherId, teacherName, students, removedStudents = [] }: ClassRoom) {
+  const namesById = new Map([[teacherId, teacherName]]);
+  for (const { id, displayName } of [...students, ...removedStudents])
+    namesById.set(id, displayName);
+  return namesById;
+}
+
+/** A rename does not change a message on the server, so catch-up does not fetch it again. */
+async function applyRenames(database: Queryable, data: ClassRoom): Promise<void> {
+  const [stored] = await database.select().from(classes).where(eq(classes.id, data.id));
+  if (!stored) return;
+  const storedNames = getNamesById(stored.data);
+  for (const [id, name] of getNamesById(data)) {
+    if (storedNames.get(id) !== name) await renameSender(database, id, name);
+  }
+}
+
 export async function upsertClass(database: Queryable, data: ClassRoom): Promise<void> {
+  await applyRenames(database, data);
   await database
     .insert(classes)
     .values({ id: data.id, data })

@@ -64,6 +64,18 @@ export async function countUnreadMessages(
   return newerMessages.filter((message) => isUnread(message, { readAt, joinedAt }, userId)).length;
 }
 
+export async function renameSender(
+  database: Queryable,
+  senderId: string,
+  senderName: string,
+): Promise<void> {
+  const { data } = messages;
+  await database
+    .update(messages)
+    .set({ data: sql`json_set(${data}, '$.senderName', ${senderName})` })
+    .where(sql`${data} ->> 'senderId' = ${senderId} and ${data} ->> 'senderName' <> ${senderName}`);
+}
+
 export function createMessagePreview(message: Message): Schemas['MessagePreview'] {
   const { id, kind, senderId, senderName, text, sentAt, removed } = message;
   const homeworkTitle = message.homework?.title ?? null;

@@ -25,8 +25,7 @@ export async function countLocalOnlyFiles(database: Queryable): Promise<number> 
   return fileCount;
 }
 
-/** Includes entries that the server refused. */
-export async function listQueuedKinds(database: Queryable): Promise<string[]> {
-  const rows = await database.select({ kind: sendQueueEntries.kind }).from(sendQueueEntries);
-  return rows.map((row) => row.kind);
+export function listQueueStates(database: Queryable) {
+  const { kind, failure } = sendQueueEntries;
+  return database.select({ kind, failure }).from(sendQueueEntries);
 }

@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { Account } from '../services/account';
+import { OFFLINE_CAUSE, SERVER_UNAVAILABLE_CAUSE } from '../utils/userError';
 
 export const CurrentAccountContext = createContext<Account | null>(null);
 
@@ -22,4 +23,12 @@ export function useUpdateMessage(): string | null {
 
 export function useIsOnline(): boolean {
   return useStore(useAccount().connectivity, (state) => state.isOnline);
+}
+
+/** Returns a sentence that says why the API cannot be reached, or `null` while it can. */
+export function useOfflineCause(): string | null {
+  return useStore(useAccount().connectivity, ({ isOnline, isServerUnavailable }) => {
+    if (isOnline) return null;
+    return isServerUnavailable ? SERVER_UNAVAILABLE_CAUSE : OFFLINE_CAUSE;
+  });
 }

@@ -49,7 +49,7 @@ export function useAgendaEntry(messageId: string) {
 /** Unfinished homework: what is overdue, and what is due within a week. */
 export function useOpenHomework() {
   const today = useToday();
-  const { data = [] } = useLocalQuery({
+  const { data = [], error } = useLocalQuery({
     queryKey: ['openHomework', today],
     tables: ENTRY_TABLES,
     read: (database) => listOpenHomework(database, addDays(today, DUE_SOON_DAY_COUNT)),
@@ -57,6 +57,7 @@ export function useOpenHomework() {
   return {
     overdue: data.filter(({ date }) => date < today),
     dueSoon: data.filter(({ date }) => date >= today),
+    error,
   };
 }
 

@@ -11,13 +11,15 @@ async function readBookIndex(database: Queryable, itemId: string) {
 
 /** Returns an item's outline and page labels. Only a book has an outline and printed labels. */
 export function useBookIndex(itemId: string) {
-  const { data } = useLocalQuery({
+  const { data, error, refetch } = useLocalQuery({
     queryKey: ['bookIndex', itemId],
     tables: [bookContents],
     read: (database) => readBookIndex(database, itemId),
   });
   return {
     outline: data?.outline,
+    error,
+    refetch,
     getPageLabel: (pageIndex: number) =>
       data ? (data.labels?.[pageIndex] ?? String(pageIndex + 1)) : '…',
   };

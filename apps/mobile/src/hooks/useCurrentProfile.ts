@@ -1,5 +1,6 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Account } from '../services/account';
 import { storeProfile } from '../stores/sessionStore';
@@ -16,12 +17,17 @@ async function keepProfile({ adapters, session }: Account, profile: Schemas['Pro
 /** Unlike the session's profile, this follows changes of the name, on this device or another. */
 export function useCurrentProfile(): Schemas['Profile'] {
   const account = useAccount();
-  return useQuery({
+  const { data, refetch } = useQuery({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: async () => keepProfile(account, await unwrap(account.api.GET('/auth/me'))),
     initialData: account.session.profile,
     gcTime: Infinity,
-  }).data;
+  });
+  useEffect(
+    () => account.realtime.subscribe('profile.updated', () => void refetch()),
+    [account, refetch],
+  );
+  return data;
 }
 
 export function useUpdateProfile() {

@@ -15,9 +15,9 @@ import { useLocalQuery } from './useLocalQuery';
 const SUBMISSION_TABLES = [messages, threads, sendQueueEntries];
 
 /** Fetches submissions older than the threads' stored history. Later ones come by catch-up. */
-function useSubmissionsFetch(id: string): void {
+export function useSubmissionsFetch(id: string) {
   const { api, classroomSync } = useAccount();
-  useQuery({
+  return useQuery({
     queryKey: ['submissionsFetch', id],
     queryFn: async () => {
       const params = { path: { id } };

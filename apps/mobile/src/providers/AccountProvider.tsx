@@ -39,11 +39,7 @@ export function AccountProvider({ session, children }: { session: Session; child
           hint="Nothing was deleted. Check that this device has free space and the latest Deskleaf."
         >
           <Button label="Retry" icon="refresh" onPress={() => setAttemptCount(attemptCount + 1)} />
-          <Button
-            label="Sign out"
-            variant="link"
-            onPress={() => void signOut(adapters.secureStore, session)}
-          />
+          <Button label="Sign out" variant="link" onPress={() => void signOut(adapters, session)} />
         </EmptyState>
       </Screen>
     );

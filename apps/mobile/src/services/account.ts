@@ -1,3 +1,5 @@
+import { SYNC_SCOPES } from '../database/schema/sync';
+import { markSyncsCompleted } from '../database/sync/completedSyncRepository';
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
 import { removeDataExport } from './accountData/dataExport';
 import { createAnnotationWriter } from './annotations/annotationWriter';
@@ -21,14 +23,15 @@ import { LibrarySync } from './sync/librarySync';
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {
   monitorConnectivity(context.connectivity, context.api, context.signal);
-  mirrorLicences(context);
+  const licenceMirror = mirrorLicences(context);
   const bookDownloads = startBookDownloads(context);
   startBookTextDownloads({ ...context, bookDownloads });
   startExportCleanup(context);
   startFileItemCleanup(context);
   removeDataExport(context).catch(() => undefined);
   const classroomSync = new ClassroomSync(context);
-  startRealtime(context, classroomSync);
+  const realtime = startRealtime(context, classroomSync);
+  realtime.subscribe('library.updated', () => licenceMirror.refresh());
   const playback = new PlaybackService(context);
   startAttachmentStorage(context, playback);
   startHandoutTextDownloads(context);
@@ -37,7 +40,9 @@ function startServices(context: AccountContext) {
   const librarySync = new LibrarySync(context);
   return {
     librarySync,
+    licenceMirror,
     classroomSync,
+    realtime,
     playback,
     extraDownloads: new ExtraDownloads(context),
     bookDownloads,
@@ -53,6 +58,7 @@ export type Account = AccountContext &
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const abortController = new AbortController();
   const context = await createAccountContext(options, abortController.signal);
+  if (options.session.isNewAccount) await markSyncsCompleted(context.database, SYNC_SCOPES);
   let closing: Promise<void> | undefined;
   return {
     ...context,

@@ -1,4 +1,9 @@
-import { createApiClient, type ApiClient, type ApiError } from '@deskleaf/api-client';
+import {
+  createApiClient,
+  type ApiClient,
+  type ApiError,
+  type Reachability,
+} from '@deskleaf/api-client';
 import { v5 } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -56,7 +61,11 @@ export async function createAccountContext(
     baseUrl: session.serverUrl,
     token: session.token,
     signal,
-    onReachabilityChange: (isOnline: boolean) => connectivity.setState({ isOnline }),
+    onReachabilityChange: (reachability: Reachability) =>
+      connectivity.setState({
+        isOnline: reachability === 'reachable',
+        isServerUnavailable: reachability === 'serverUnavailable',
+      }),
     onUnauthenticated: onSessionExpired,
     onVersionCheck: (error: ApiError | null) => updateMessage.setState(error?.message ?? null),
   };

@@ -1,4 +1,4 @@
-import type { ApiClient } from '@deskleaf/api-client';
+import { NetworkError, ServerUnavailableError, type ApiClient } from '@deskleaf/api-client';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -6,13 +6,28 @@ import { createStore, type StoreApi } from 'zustand';
 import { getBackoffDelayMs } from './backoff';
 import { isServerHealthy } from './serverAddress';
 
-/** `isOnline` means that the API answered the latest request, whatever the device reports. */
-export type ConnectivityStore = StoreApi<{ isOnline: boolean }>;
+interface ConnectivityState {
+  /** The API answered the latest request, whatever the device reports. */
+  isOnline: boolean;
+  /** `isOnline` is false because of the server, not because of the device's network. */
+  isServerUnavailable: boolean;
+}
+
+export type ConnectivityStore = StoreApi<ConnectivityState>;
 
 const MAX_PROBE_DELAY_MS = 10_000;
 
 export function createConnectivityStore(): ConnectivityStore {
-  return createStore(() => ({ isOnline: true as boolean }));
+  return createStore<ConnectivityState>(() => ({ isOnline: true, isServerUnavailable: false }));
+}
+
+/** Throws the error of the latest request if it got no answer, without waiting for a timeout. */
+export function assertOnline(connectivity: ConnectivityStore): void {
+  const { isOnline, isServerUnavailable } = connectivity.getState();
+  if (isOnline) return;
+  throw isServerUnavailable
+    ? new ServerUnavailableError('A gateway answered the latest request in place of the API')
+    : new NetworkError('The latest request did not reach the API');
 }
 
 /** Calls `listener` each time the API becomes reachable again, until `signal` aborts. */

@@ -1,4 +1,10 @@
-import { createApiClient, unwrap, type Schemas } from '@deskleaf/api-client';
+import {
+  createApiClient,
+  NetworkError,
+  unwrap,
+  unwrapResponse,
+  type Schemas,
+} from '@deskleaf/api-client';
 
 import type { SecureStore } from '../platform/secureStore';
 
@@ -9,6 +15,8 @@ const DELETION_TIMEOUT_MS = 120_000;
 /** A token is only ever sent to the server that issued it. */
 export interface Session extends Readonly<Schemas['AuthSession']> {
   readonly serverUrl: string;
+  /** The session began with the sign-up, so the account had nothing to fetch. */
+  readonly isNewAccount?: boolean;
 }
 
 export async function loadSession(secureStore: SecureStore): Promise<Session | null> {
@@ -31,7 +39,7 @@ export async function signIn(serverUrl: string, body: Schemas['SignInRequest']):
 
 export async function signUp(serverUrl: string, body: Schemas['SignUpRequest']): Promise<Session> {
   const api = createApiClient({ baseUrl: serverUrl });
-  return { ...(await unwrap(api.POST('/auth/signup', { body }))), serverUrl };
+  return { ...(await unwrap(api.POST('/auth/signup', { body }))), serverUrl, isNewAccount: true };
 }
 
 export async function signInWithCode(
@@ -53,6 +61,15 @@ export function fetchAuthOptions(serverUrl: string): Promise<Schemas['AuthOption
 
 export async function revokeSession({ serverUrl, token }: Session): Promise<void> {
   await unwrap(createApiClient({ baseUrl: serverUrl, token }).POST('/auth/signout'));
+}
+
+export async function revokeByTokenHash(serverUrl: string, tokenHash: string): Promise<void> {
+  const api = createApiClient({ baseUrl: serverUrl });
+  const { response } = await unwrapResponse(
+    api.POST('/auth/sessions/revocations', { body: { tokenHash } }),
+  );
+  // A captive portal answers 200.
+  if (response.status !== 204) throw new NetworkError(`Status ${response.status} is not 204`);
 }
 
 /** Has its own client: deletion ends the session, which would abort a request of the account's. */

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
+import { createHash } from 'node:crypto';
 
 import { createTestAdapters } from '../../test/createTestAdapters';
-import { installFakeServer } from '../../test/fakeServer';
+import { createErrorResponse, installFakeServer } from '../../test/fakeServer';
 import { createTestAccount, createTestContext, createTestSession } from '../../test/testAccount';
 import { collections } from '../database/schema/library';
 import { scheduleDataRemoval } from '../services/accountData/dataRemoval';
+import { sendPendingRevocations } from '../services/accountData/pendingRevocations';
 import { loadSession } from '../services/session';
 import {
   expireSession,
@@ -183,9 +185,77 @@ it('stores no session for a profile that arrives during sign-out', async () => {
   const { adapters, session } = await signInWithData();
 
   await Promise.all([
-    signOut(adapters.secureStore, session),
+    signOut(adapters, session),
     storeProfile(adapters.secureStore, session, session.profile),
   ]);
 
   expect(await loadSession(adapters.secureStore)).toBeNull();
+});
+
+describe('after an offline sign-out', () => {
+  const DELETION_ROUTE = 'GET /account/deletion/:profileId';
+  const REVOCATION_ROUTE = 'POST /auth/sessions/revocations';
+
+  async function signOutOffline() {
+    const account = await signInWithData();
+    await signOut(account.adapters, account.session);
+    await account.close();
+    return account;
+  }
+
+  it('revokes the session by the hash of its token', async () => {
+    const { adapters, session } = await signOutOffline();
+    const server = installFakeServer({ [REVOCATION_ROUTE]: () => undefined });
+
+    await sendPendingRevocations(adapters.files);
+
+    const tokenHash = createHash('sha256').update(session.token).digest('base64url');
+    expect(await server.requests[0].json()).toEqual({ tokenHash });
+  });
+
+  it('repeats a revocation until the server confirms it', async () => {
+    const { adapters } = await signOutOffline();
+    installFakeServer({ [REVOCATION_ROUTE]: () => Response.json({ portal: true }) });
+    await sendPendingRevocations(adapters.files);
+    const server = installFakeServer({ [REVOCATION_ROUTE]: () => undefined });
+
+    await sendPendingRevocations(adapters.files);
+    await sendPendingRevocations(adapters.files);
+
+    expect(server.requests).toHaveLength(1);
+  });
+
+  it('writes the token to no file', async () => {
+    const { adapters, session } = await signInWithData();
+    const write = jest.spyOn(adapters.files, 'write');
+
+    await signOut(adapters, session);
+
+    expect(JSON.stringify(write.mock.calls)).not.toContain(session.token);
+  });
+
+  it('removes the data of an account that is deleted after an earlier check', async () => {
+    const account = await signOutOffline();
+    installFakeServer({ [DELETION_ROUTE]: () => ({ isDeleted: false }) });
+    await removeDeletedAccounts(account.adapters);
+    installFakeServer({ [DELETION_ROUTE]: () => ({ isDeleted: true }) });
+
+    await removeDeletedAccounts(account.adapters);
+
+    expect(await countStoredData(account)).toEqual({ rowCount: 0, fileCount: 0 });
+  });
+
+  it.each([
+    ['404', () => createErrorResponse(404, 'not_found')],
+    ['500', () => createErrorResponse(500, 'internal_error')],
+    ['502', () => new Response('Bad Gateway', { status: 502 })],
+    ['a captive portal', () => new Response('<html></html>')],
+  ])('keeps the data when the deletion check gets %s', async (_name, createResponse) => {
+    const account = await signOutOffline();
+    installFakeServer({ [DELETION_ROUTE]: createResponse });
+
+    await removeDeletedAccounts(account.adapters);
+
+    expect(await countStoredData(account)).toEqual({ rowCount: 1, fileCount: 1 });
+  });
 });

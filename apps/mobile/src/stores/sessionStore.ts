@@ -13,6 +13,7 @@ import {
   scheduleDataRemoval,
 } from '../services/accountData/dataRemoval';
 import { runDeletionChecks, scheduleDeletionCheck } from '../services/accountData/deletionChecks';
+import { scheduleRevocation } from '../services/accountData/pendingRevocations';
 import {
   fetchIsAccountDeleted,
   loadSession,
@@ -49,8 +50,14 @@ function changeSession(session: Session, change: () => Promise<void>): Promise<v
   });
 }
 
-function revokeInBackground(session: Session): void {
-  // The device held the only copy of the token, so a failed revocation exposes nothing.
+/** A full disk must not prevent a sign-out, so a failure to schedule is only logged. */
+function logSchedulingError(error: unknown): void {
+  console.error('Scheduling a request for an ended session failed', error);
+}
+
+/** Does not wait for the server. A scheduled revocation follows in case this request fails. */
+async function startRevocation({ files }: PlatformAdapters, session: Session): Promise<void> {
+  await scheduleRevocation(files, session).catch(logSchedulingError);
   revokeSession(session).catch(() => undefined);
 }
 
@@ -87,12 +94,18 @@ export function storeProfile(
 }
 
 /** Works offline. The account's data stays on the device for its owner's next sign-in. */
-export function signOut(secureStore: SecureStore, session: Session): Promise<void> {
+export function signOut(adapters: PlatformAdapters, session: Session): Promise<void> {
   return changeSession(session, async () => {
-    await removeSession(secureStore);
+    await scheduleDeletionCheck(adapters.files, session).catch(logSchedulingError);
+    await removeSession(adapters.secureStore);
+    await startRevocation(adapters, session);
     useSessionStore.setState(SIGNED_OUT);
-    revokeInBackground(session);
   });
+}
+
+/** Forgets why the last session ended, which is not meant for the device's next user. */
+export function clearSignOutReason(): void {
+  useSessionStore.setState({ expiredEmail: null, removalOutcome: null });
 }
 
 /** Handles a refused token. The data stays unless the server confirms that the account is deleted. */
@@ -104,17 +117,18 @@ export async function expireSession(account: Account): Promise<void> {
     await removeSession(adapters.secureStore);
   });
   // Recorded first, since the request can fail or the app can end before the response.
-  await scheduleDeletionCheck(adapters.files, session).catch((error: unknown) =>
-    console.error('Scheduling the deletion check failed', error),
-  );
+  await scheduleDeletionCheck(adapters.files, session).catch(logSchedulingError);
   const isDeleted = await fetchIsAccountDeleted(session.serverUrl, session.profile.id).catch(
     () => false,
   );
   if (isDeleted) await signOutAndRemoveData(account, 'accountDeleted');
 }
 
-/** Removes the data of expired sessions whose accounts the server now reports as deleted. */
-export function removeDeletedAccounts(adapters: PlatformAdapters): Promise<void> {
+/**
+ * Removes the data of signed-out accounts that the server reports as deleted. Resolves to whether
+ * each account was checked.
+ */
+export function removeDeletedAccounts(adapters: PlatformAdapters): Promise<boolean> {
   return runDeletionChecks(adapters.files, (storageId) =>
     storageMutex.runExclusive(async () => {
       const { session } = useSessionStore.getState();
@@ -134,8 +148,8 @@ export function signOutAndRemoveData(
   const { adapters, session } = account;
   return storageMutex.runExclusive(async () => {
     await scheduleDataRemoval(adapters.secureStore, session);
+    await startRevocation(adapters, session);
     if (isCurrentSession(session)) useSessionStore.setState(SIGNED_OUT);
-    revokeInBackground(session);
     await account.close();
     const isRemoved = await finishDataRemoval(adapters);
     const removalOutcome = isRemoved ? outcome : 'removalFailed';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { libraryItems } from '../../src/modules/library/library.schema.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
@@ -70,6 +70,63 @@ it('contains handed-in homework', async () => {
   expect(messages).toMatchObject([{ attachments: [{ fileKey }] }]);
 });
 
+describe('returned work', () => {
+  async function returnWorksheet() {
+    const submission = await room.submitHomework(room.member, await room.sendHomework());
+    const ownerId = room.teacher.id;
+    const file = await createFile(server, { ownerId }, Buffer.from('Worksheet'));
+    const snapshot = await createFile(
+      server,
+      { ownerId, kind: 'annotationSnapshot' },
+      Buffer.from('Corrections'),
+    );
+    const attachments = [buildAttachment({ fileKey: file.key, snapshotKey: snapshot.key })];
+    return (await room.requestReturn(submission, { text: 'Well done', attachments }).expect(201))
+      .body;
+  }
+
+  it("is in the student's export with its comment", async () => {
+    await returnWorksheet();
+
+    const returns = await readExportedJson(room.member, 'returned-work.json');
+
+    expect(returns).toMatchObject([{ homeworkTitle: 'The water cycle', text: 'Well done' }]);
+  });
+
+  it("is in the student's export with its files", async () => {
+    await returnWorksheet();
+
+    const contents = Object.values(await readExport(room.member));
+
+    expect(contents).toEqual(expect.arrayContaining(['Worksheet', 'Corrections']));
+  });
+
+  it("is in the teacher's export as their own comment", async () => {
+    await returnWorksheet();
+
+    const messages = await readExportedJson(room.teacher, 'messages.json');
+
+    expect(messages).toContainEqual(expect.objectContaining({ kind: 'return', text: 'Well done' }));
+  });
+
+  it("is not in a classmate's export", async () => {
+    await returnWorksheet();
+
+    const content = JSON.stringify(await readExport(room.classmate));
+
+    expect(content).not.toMatch(/Well done|Worksheet|Corrections/);
+  });
+
+  it("is not in the student's export after its removal", async () => {
+    const { id } = await returnWorksheet();
+    await server.createClient(room.teacher).delete(`/messages/${id}`);
+
+    const content = JSON.stringify(await readExport(room.member));
+
+    expect(content).not.toMatch(/Well done|Worksheet|Corrections/);
+  });
+});
+
 it('contains the synced library of its owner only', async () => {
   await pushCollection(server, room.member, 'Mine');
   await pushCollection(server, room.classmate, 'Theirs');
@@ -131,4 +188,20 @@ it('returns 429 after too many exports', async () => {
   for (let count = 0; count < LIMITS.exportMaxAttempts; count++) await requestExport(room.member);
 
   await requestExport(room.member).expect(429);
+});
+
+it('reports the limit before a download', async () => {
+  for (let count = 0; count < LIMITS.exportMaxAttempts; count++) await requestExport(room.member);
+
+  const response = await server.createClient(room.member).get('/account/export/availability');
+
+  expect(response.body).toMatchObject({ statusCode: 429, code: 'rate_limited' });
+});
+
+it('does not count an availability check as an export', async () => {
+  for (let count = 0; count < LIMITS.exportMaxAttempts; count++) {
+    await server.createClient(room.member).get('/account/export/availability').expect(204);
+  }
+
+  await requestExport(room.member).expect(200);
 });

@@ -45,6 +45,8 @@ const ACCOUNT_REQUESTS: RequestFactories = {
   }),
   listDevices: ({ teacher }) => ({ user: teacher }),
   revokeSession: ({ teacher }) => ({ user: teacher, path: { id: randomUUID() } }),
+  revokeByTokenHash: () => ({ body: { tokenHash: 'unknown' } }),
+  checkExportAvailability: ({ student }) => ({ user: student }),
   exportAccount: ({ teacher }) => ({ user: teacher }),
   deleteAccount: async ({ server }) => ({
     user: await createAccount(server),

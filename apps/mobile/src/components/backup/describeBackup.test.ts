@@ -7,12 +7,20 @@ const SYNCED: Facts = {
   pendingCount: 0,
   rejections: [],
   isOnline: true,
+  hasSynced: true,
+  hasLoadFailed: false,
   uploadCounts: {},
 };
 
 it.each<[Partial<Facts>, string]>([
   [{}, 'Everything is backed up'],
   [{ phase: 'starting' }, 'Checking your backup…'],
+  [{ hasSynced: false }, 'Checking your backup…'],
+  [{ uploadCounts: undefined }, 'Checking your backup…'],
+  [{ phase: 'failed', isOnline: false, hasSynced: false }, 'Your backup could not be checked'],
+  [{ phase: 'failed' }, 'Your backup could not be checked'],
+  [{ hasLoadFailed: true }, 'Your backup could not be checked'],
+  [{ phase: 'failed', isOnline: false }, 'Everything is backed up'],
   [{ pendingCount: 1 }, 'Backing up…'],
   [{ uploadCounts: { uploading: 1 } }, 'Backing up…'],
   [{ pendingCount: 1, isOnline: false }, 'Waiting for connection'],

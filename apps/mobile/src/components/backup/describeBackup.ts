@@ -11,9 +11,14 @@ export interface BackupStatus {
   color: ColorName;
 }
 
-interface BackupFacts extends SyncStatus {
+interface BackupFacts extends Omit<SyncStatus, 'error'> {
   isOnline: boolean;
-  uploadCounts: Partial<Record<UploadState, number>>;
+  /** This device has fetched the whole library at least once. */
+  hasSynced: boolean;
+  /** `undefined` until they are read. */
+  uploadCounts: Partial<Record<UploadState, number>> | undefined;
+  /** A request for the licences or a read of the database failed. */
+  hasLoadFailed: boolean;
 }
 
 const WARNING = { icon: 'alert-circle-outline', color: 'warning' } as const;
@@ -37,8 +42,8 @@ function describeWaiting({ isOnline, phase }: BackupFacts, waitingCount: number)
 }
 
 export function describeBackup(facts: BackupFacts): BackupStatus {
-  const { phase, pendingCount, rejections, uploadCounts } = facts;
-  const { uploading = 0, failed = 0, local = 0 } = uploadCounts;
+  const { phase, pendingCount, rejections, isOnline, hasSynced, uploadCounts } = facts;
+  const { uploading = 0, failed = 0, local = 0 } = uploadCounts ?? {};
   if (rejections.includes('quota_exceeded')) {
     return {
       ...WARNING,
@@ -55,7 +60,17 @@ export function describeBackup(facts: BackupFacts): BackupStatus {
     return { ...WARNING, label: 'Not everything is backed up', description };
   }
   if (pendingCount + uploading > 0) return describeWaiting(facts, pendingCount + uploading);
-  if (phase === 'starting') {
+  const isKnown = hasSynced && uploadCounts !== undefined;
+  // Offline after an earlier sync, having nothing to send proves that the server has everything.
+  if ((phase === 'failed' || facts.hasLoadFailed) && (isOnline || !isKnown)) {
+    return {
+      label: 'Your backup could not be checked',
+      description: 'Some of your library may not be on this device yet. Deskleaf keeps trying.',
+      icon: 'cloud-offline-outline',
+      color: 'warning',
+    };
+  }
+  if (phase === 'starting' || !isKnown) {
     return {
       label: 'Checking your backup…',
       description: 'Looking for changes from your other devices.',

@@ -4,15 +4,20 @@ import { countUploadStates } from '../../database/fileItemRepository';
 import { handouts, libraryItems, mediaItems } from '../../database/schema/library';
 import { useAccount, useIsOnline } from '../../hooks/useAccount';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useLibraryCompletion } from '../../hooks/useSyncCompletion';
 import { describeBackup, type BackupStatus } from './describeBackup';
 
 export function useBackupStatus(): BackupStatus {
-  const syncStatus = useStore(useAccount().librarySync.store);
+  const { librarySync, licenceMirror } = useAccount();
+  const syncStatus = useStore(librarySync.store);
+  const licenceError = useStore(licenceMirror.status, (state) => state.error);
+  const { isComplete: hasSynced, readError } = useLibraryCompletion();
   const isOnline = useIsOnline();
-  const { data: uploadCounts = {} } = useLocalQuery({
+  const { data: uploadCounts, error } = useLocalQuery({
     queryKey: ['uploadCounts'],
     tables: [libraryItems, handouts, mediaItems],
     read: countUploadStates,
   });
-  return describeBackup({ ...syncStatus, isOnline, uploadCounts });
+  const hasLoadFailed = !!(licenceError ?? readError ?? error);
+  return describeBackup({ ...syncStatus, isOnline, hasSynced, uploadCounts, hasLoadFailed });
 }

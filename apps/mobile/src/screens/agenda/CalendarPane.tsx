@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { MonthCalendar } from '../../components/MonthCalendar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { ClassroomSyncGate } from '../../components/SyncGate';
 import { useIsOnline, useProfile } from '../../hooks/useAccount';
 import { useAgendaEntries, useAgendaFetch } from '../../hooks/useAgenda';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,6 +15,7 @@ import { useToday } from '../../hooks/useToday';
 import type { AgendaEntry, DateRange } from '../../services/homework/agendaEntries';
 import { spacing } from '../../theme';
 import { formatDay, getCalendarDate } from '../../utils/calendarDates';
+import { OfflineBanner } from '../classroom/OfflineBanner';
 import { AgendaRow } from './AgendaRow';
 import { AudienceFilter, matchesAudience, type AudienceSelection } from './AudienceFilter';
 import { getMarksByDate } from './dayMarks';
@@ -73,6 +75,7 @@ export function CalendarPane({
     matchesAudience(thread, audience),
   );
   const failedQuery = [storedEntries, monthFetch].find((query) => query.isError);
+  const hasLoadFailed = storedEntries.isError || (isOnline && monthFetch.isError);
 
   function showMonth(monthStartDate: string) {
     if (monthStartDate === monthRange.startDate) return;
@@ -81,20 +84,14 @@ export function CalendarPane({
 
   const header = (
     <View style={styles.header}>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="You are offline. Showing saved homework."
-        />
-      )}
-      {isOnline && failedQuery && (
+      <OfflineBanner consequence="Showing saved homework." />
+      {hasLoadFailed && (
         <Banner
           tone="error"
           icon="alert-circle-outline"
           message="This month did not load completely."
           action={
-            <Button label="Retry" variant="link" onPress={() => void failedQuery.refetch()} />
+            <Button label="Retry" variant="link" onPress={() => void failedQuery?.refetch()} />
           }
         />
       )}
@@ -132,8 +129,10 @@ export function CalendarPane({
       ListEmptyComponent={
         storedEntries.isPending || monthFetch.isLoading ? (
           <SkeletonRows rowCount={2} />
-        ) : (
-          <EmptyDay onSetHomework={selectedDate > today ? onSetHomework : undefined} />
+        ) : hasLoadFailed ? null : (
+          <ClassroomSyncGate isInline>
+            <EmptyDay onSetHomework={selectedDate > today ? onSetHomework : undefined} />
+          </ClassroomSyncGate>
         )
       }
       ListFooterComponent={

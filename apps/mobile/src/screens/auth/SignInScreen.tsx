@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -21,10 +22,18 @@ const signInSchema = z.object({ email: emailField, password: currentPasswordFiel
 
 export function SignInScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignIn'>) {
   const expiredEmail = useSessionStore((state) => state.expiredEmail);
-  const { control, handleSubmit, setFocus, getValues } = useForm({
+  const { control, handleSubmit, setFocus, getValues, resetField } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
+  useEffect(() => {
+    if (!expiredEmail) return;
+    // The next person must not find the email once its notice has gone.
+    return () => {
+      const { email, password } = getValues();
+      if (email === expiredEmail && password === '') resetField('email', { defaultValue: '' });
+    };
+  }, [expiredEmail, getValues, resetField]);
   const authenticate = useAuthenticate(signIn);
   const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
 

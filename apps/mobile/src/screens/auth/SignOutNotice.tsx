@@ -1,5 +1,12 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
 import { Banner } from '../../components/Banner';
-import { useSessionStore } from '../../stores/sessionStore';
+import { clearSignOutReason, useSessionStore } from '../../stores/sessionStore';
+
+const OUTCOME_DURATION_MS = 30_000;
+// Long enough to fetch a password from another app.
+const EXPIRY_DURATION_MS = 300_000;
 
 const NOTICES = {
   expired: {
@@ -24,10 +31,25 @@ const NOTICES = {
   },
 } as const;
 
-/** Explains why the last session ended, unless its user simply signed out. */
+/** Explains why the last session ended, unless its user simply signed out. It then disappears. */
 export function SignOutNotice() {
   const reason = useSessionStore((state) =>
     state.expiredEmail ? 'expired' : state.removalOutcome,
   );
+  useEffect(() => {
+    if (!reason) return;
+    const isExpired = reason === 'expired';
+    const timer = setTimeout(
+      clearSignOutReason,
+      isExpired ? EXPIRY_DURATION_MS : OUTCOME_DURATION_MS,
+    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background' && !isExpired) clearSignOutReason();
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [reason]);
   return reason && <Banner {...NOTICES[reason]} />;
 }

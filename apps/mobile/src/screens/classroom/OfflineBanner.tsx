@@ -1,18 +1,22 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { useIsOnline } from '../../hooks/useAccount';
+import { useOfflineCause } from '../../hooks/useAccount';
 
 interface OfflineBannerProps {
-  message?: string;
+  /** Follows the sentence that says why the API cannot be reached. */
+  consequence?: string;
+  isFullWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Renders nothing while online. */
+/** Renders nothing while the API answers. */
 export function OfflineBanner({
-  message = 'You are offline. Changes to a class need a connection.',
-  style,
+  consequence = 'Changes to a class need a connection.',
+  ...bannerProps
 }: OfflineBannerProps) {
-  if (useIsOnline()) return null;
-  return <Banner tone="warning" icon="cloud-offline-outline" message={message} style={style} />;
+  const cause = useOfflineCause();
+  if (!cause) return null;
+  const message = `${cause} ${consequence}`;
+  return <Banner tone="warning" icon="cloud-offline-outline" message={message} {...bannerProps} />;
 }

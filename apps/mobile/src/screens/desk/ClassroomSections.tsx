@@ -43,11 +43,12 @@ export function ClassroomSections() {
 
 function ToCorrect() {
   const navigation = useRootNavigation();
-  const { data: submissions } = useSubmissionsToCorrect();
-  if (!submissions) return null;
+  const { data: submissions = [], error, isPending } = useSubmissionsToCorrect();
+  if (isPending) return null;
   return (
     <DeskSection
       title={submissions.length > 0 ? `To correct · ${submissions.length}` : 'To correct'}
+      error={error}
       emptyTitle="Nothing waiting"
       emptyHint="Work that students hand in appears here"
       onSeeAll={() => navigation.navigate('ToCorrect')}
@@ -62,13 +63,14 @@ function ToCorrect() {
 function DueSoon() {
   const navigation = useRootNavigation();
   const isTeacher = useProfile().role === 'teacher';
-  const { overdue } = useOpenHomework();
+  const { overdue, error } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
   const entries = [...(isTeacher ? [] : overdue.slice(-MAX_OVERDUE_ROW_COUNT)), ...dueSoon];
   return (
     <DeskSection
       title="Due soon"
       onSeeAll={() => navigation.navigate('Tabs', { screen: 'Agenda' })}
+      error={error}
       emptyTitle="Nothing due"
       emptyHint="The next seven days are clear"
     >
@@ -88,7 +90,8 @@ function DueSoon() {
 function NewMessages() {
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
-  const unreadThreads = (useThreads().data ?? [])
+  const { data: threads = [], error } = useThreads();
+  const unreadThreads = threads
     .flatMap((thread) =>
       thread.unreadCount > 0 && thread.lastMessage
         ? { thread, sentAt: thread.lastMessage.sentAt }
@@ -99,6 +102,7 @@ function NewMessages() {
     <DeskSection
       title="New messages"
       onSeeAll={() => navigation.navigate('Tabs', { screen: 'Classroom' })}
+      error={error}
       emptyTitle="All caught up"
       emptyHint="You have read every message"
     >

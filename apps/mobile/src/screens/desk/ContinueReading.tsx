@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { SectionHeader } from '../../components/SectionHeader';
+import { LibrarySyncGate } from '../../components/SyncGate';
 import { LIBRARY_TABLES, listRecentItems } from '../../database/libraryRepository';
 import { useCoverGrid } from '../../hooks/useCoverGrid';
 import { useLayout } from '../../hooks/useLayout';
@@ -34,7 +35,7 @@ export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
   });
   if (error)
     return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
-  if (items?.length === 0) return emptyState;
+  if (items?.length === 0) return <LibrarySyncGate isInline>{emptyState}</LibrarySyncGate>;
 
   const coverWidth = grid.coverWidth * (isCompact ? COMPACT_COVER_SCALE : 1);
   const openLibrary = () => navigation.navigate('Tabs', { screen: 'Library' });

@@ -5,12 +5,15 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ClassroomSyncGate } from '../../components/SyncGate';
 import { spacing } from '../../theme';
 
 interface DeskSectionProps {
   title: string;
   emptyTitle: string;
   emptyHint: string;
+  /** The failure of the read behind `children`. */
+  error: unknown;
   children: ReactNode;
   onSeeAll: () => void;
 }
@@ -19,6 +22,7 @@ export function DeskSection({
   title,
   emptyTitle,
   emptyHint,
+  error,
   children,
   onSeeAll,
 }: DeskSectionProps) {
@@ -39,11 +43,13 @@ export function DeskSection({
         {Children.count(children) > 0 ? (
           children
         ) : (
-          <ListRow
-            title={emptyTitle}
-            subtitle={emptyHint}
-            leading={<IconTile icon="checkmark-done" tone="success" />}
-          />
+          <ClassroomSyncGate isInline error={error}>
+            <ListRow
+              title={emptyTitle}
+              subtitle={emptyHint}
+              leading={<IconTile icon="checkmark-done" tone="success" />}
+            />
+          </ClassroomSyncGate>
         )}
       </View>
     </View>

@@ -8,14 +8,10 @@ import { countItemsByType } from '../../database/libraryRepository';
 import { libraryItems } from '../../database/schema/library';
 import { useProfile } from '../../hooks/useAccount';
 import { useOpenHomework } from '../../hooks/useAgenda';
-import {
-  useClasses,
-  useClassroomSyncStatus,
-  useHasNoClass,
-  useUnreadCount,
-} from '../../hooks/useClassroom';
+import { useClasses, useHasNoClass, useUnreadCount } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useClassroomCompletion } from '../../hooks/useSyncCompletion';
 import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing, type Tone } from '../../theme';
@@ -46,16 +42,17 @@ function useClassroomSummary(isTeacher: boolean): string {
   const unreadCount = useUnreadCount();
   const hasClass = !!useClasses().data?.length;
   const hasNoClass = useHasNoClass();
+  const { isComplete } = useClassroomCompletion();
   if (unreadCount > 0) return formatCount(unreadCount, 'unread message');
   if (hasNoClass) return isTeacher ? 'Create a class' : 'Join your class';
-  return hasClass ? 'No unread messages' : 'Classes and messages';
+  return hasClass && isComplete ? 'No unread messages' : 'Classes and messages';
 }
 
 function useHomeworkSummary(isTeacher: boolean): string {
   const today = useToday();
-  const { overdue } = useOpenHomework();
+  const { overdue, error } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
-  const { hasSynced } = useClassroomSyncStatus();
+  const { isComplete } = useClassroomCompletion();
   const countDueOn = (dueDate: string) => dueSoon.filter(({ date }) => date === dueDate).length;
   const counts = [
     { label: 'due today', count: countDueOn(today) },
@@ -65,7 +62,7 @@ function useHomeworkSummary(isTeacher: boolean): string {
   ];
   const mostUrgent = counts.find(({ count }) => count > 0);
   if (mostUrgent) return `${mostUrgent.count} ${mostUrgent.label}`;
-  return hasSynced ? 'Nothing due' : 'Homework by date';
+  return isComplete && !error ? 'Nothing due' : 'Homework by date';
 }
 
 function useIsStacked(): boolean {

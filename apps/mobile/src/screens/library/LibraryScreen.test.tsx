@@ -203,3 +203,13 @@ it('offers Recently deleted after the last notebook is deleted', async () => {
 
   expect(await screen.findByRole('button', { name: 'Recently deleted' })).toBeOnTheScreen();
 });
+
+it('offers New notebook when the first sync has failed', async () => {
+  installBookServer([]).isOnline = false;
+  account = await createTestAccount();
+
+  await renderLibrary('notebooks');
+  await screen.findByText('Your library has not loaded yet');
+
+  expect(screen.getByRole('button', { name: 'New notebook' })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
 import { Screen } from '../../components/Screen';
+import { useLibraryCompletion } from '../../hooks/useSyncCompletion';
 import type { TabRoutes } from '../../navigation/routes';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryTabBar } from './LibraryTabBar';
@@ -11,10 +12,12 @@ import { useTabActions } from './useTabActions';
 export function LibraryScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Library'>) {
   const shelf = useShelf(route.params?.tab ?? 'books');
   const { actions, sheets } = useTabActions(shelf);
+  // The empty state has the actions, but it is shown only after the first sync.
+  const hasEmptyState = useLibraryCompletion().isComplete && shelf.isEmpty;
   return (
     <Screen>
       <LibraryHeader
-        actions={shelf.isEmpty ? [] : actions}
+        actions={hasEmptyState ? [] : actions}
         searchText={shelf.searchText}
         onSearch={shelf.setSearchText}
       />

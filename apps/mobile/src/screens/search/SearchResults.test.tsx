@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createErrorResponse } from '../../../test/fakeServer';
 import { addLicence, createLicence, installBookServer } from '../../../test/libraryFixtures';
 import { createTestContext, renderWithAccount } from '../../../test/testAccount';
 import { replacePageTexts } from '../../database/pageTextRepository';
@@ -40,4 +41,32 @@ it("searches the book's text within handed-in book pages", async () => {
   renderWithAccount(context, <SearchResults query="wat" itemId="pages" onOpen={jest.fn()} />);
 
   expect(await screen.findByText('Page 1')).toBeTruthy();
+});
+
+describe("when the book's text did not load", () => {
+  async function renderFailedSearch() {
+    const context = await createContextWithPages(0);
+    installBookServer([licence]).routes['GET /books/:id/text'] = () =>
+      createErrorResponse(500, 'internal_error');
+    renderWithAccount(
+      context,
+      <SearchResults query="water" itemId={licence.book.id} onOpen={jest.fn()} />,
+    );
+    await screen.findByText('Some pages could not be searched');
+  }
+
+  it('does not say that nothing was found', async () => {
+    await renderFailedSearch();
+
+    expect(screen.queryByText('Nothing found')).toBeNull();
+  });
+
+  it('finds the page after a retry', async () => {
+    await renderFailedSearch();
+    installBookServer([licence]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Page 1')).toBeOnTheScreen();
+  });
 });

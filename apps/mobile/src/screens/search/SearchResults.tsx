@@ -1,5 +1,6 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Cover } from '../../components/Cover';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,13 +10,16 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { LibrarySyncGate } from '../../components/SyncGate';
 import type { LibraryItem } from '../../database/libraryRepository';
 import { spacing } from '../../theme';
 import { describeItem } from '../library/shelf/describeItem';
 import { SearchHitRow } from './SearchHitRow';
 import { useSearchResults, type SearchResult } from './useSearchResults';
+import { useTextDownload } from './useTextDownload';
 
 const COVER_WIDTH = 44;
+const INCOMPLETE_TITLE = 'Some pages could not be searched';
 
 function TitleRow({ item, onPress }: { item: LibraryItem; onPress: () => void }) {
   return (
@@ -45,15 +49,28 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
   const { sections, error, refetch, showMore } = useSearchResults(query, itemId);
+  const textDownload = useTextDownload(itemId);
   if (error) return <ErrorState title="The search failed" error={error} onRetry={refetch} />;
   if (!sections) return <SkeletonRows />;
   if (sections.length === 0) {
+    if (textDownload.error) {
+      return (
+        <ErrorState
+          title={INCOMPLETE_TITLE}
+          error={textDownload.error}
+          onRetry={textDownload.refetch}
+        />
+      );
+    }
+    if (textDownload.isPending) return <SkeletonRows />;
     return (
-      <EmptyState
-        icon="search-outline"
-        title="Nothing found"
-        hint="Try fewer words, or only the start of a word. Handwriting, scanned pages and books that are not downloaded are not searched."
-      />
+      <LibrarySyncGate>
+        <EmptyState
+          icon="search-outline"
+          title="Nothing found"
+          hint="Try fewer words, or only the start of a word. Handwriting, scanned pages and books that are not downloaded are not searched."
+        />
+      </LibrarySyncGate>
     );
   }
   return (
@@ -63,6 +80,11 @@ export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        textDownload.error && (
+          <Banner tone="warning" icon="alert-circle-outline" message={`${INCOMPLETE_TITLE}.`} />
+        )
+      }
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       renderItem={({ item }) => (
         <View style={styles.row}>

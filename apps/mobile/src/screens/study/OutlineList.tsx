@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -19,7 +20,8 @@ export function OutlineList({
   onOpenPage,
 }: PageListProps & { pageIndex: number }) {
   const styles = useStyles();
-  const { outline, getPageLabel } = useBookIndex(itemId);
+  const { outline, error, refetch, getPageLabel } = useBookIndex(itemId);
+  if (error) return <ErrorState title="This did not load" error={error} onRetry={refetch} />;
   if (!outline) return <SkeletonRows />;
   if (outline.length === 0) {
     return (

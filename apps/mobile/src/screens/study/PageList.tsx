@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
 import { SkeletonRows } from '../../components/Skeleton';
+import { LibrarySyncGate } from '../../components/SyncGate';
 import { useBookIndex } from '../../hooks/useBookIndex';
 import { spacing } from '../../theme';
 import { findOutlineIndex } from './outline';
@@ -34,7 +35,7 @@ export function PageList<Entry>(props: PageListProps & PageListContent<Entry>) {
     return <ErrorState title="This did not load" error={query.error} onRetry={query.refetch} />;
   }
   if (!query.data) return <SkeletonRows />;
-  if (query.data.length === 0) return emptyState;
+  if (query.data.length === 0) return <LibrarySyncGate>{emptyState}</LibrarySyncGate>;
   return (
     <FlashList
       data={query.data}

@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { ClassroomSyncGate } from '../../components/SyncGate';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { QueueEntry } from '../../database/sendQueueRepository';
@@ -108,7 +109,13 @@ export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submiss
         </FormScrollView>
       )}
       {data && !submission && (
-        <EmptyState icon="document-outline" title="No longer here" hint="This work was removed." />
+        <ClassroomSyncGate>
+          <EmptyState
+            icon="document-outline"
+            title="No longer here"
+            hint="This work was removed."
+          />
+        </ClassroomSyncGate>
       )}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { ClassroomSyncGate } from '../../components/SyncGate';
 import { useThread } from '../../hooks/useClassroom';
 import { useLayout } from '../../hooks/useLayout';
 import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
@@ -28,21 +29,22 @@ function ToCorrectList() {
     paddingHorizontal: Math.max(screenPadding, (windowWidth - MAX_FORM_WIDTH) / 2),
   };
   if (error) return <ErrorState title="The list did not load" error={error} onRetry={refetch} />;
-  if (!data) {
-    return (
-      <View style={padding}>
-        <SkeletonRows />
-      </View>
-    );
-  }
+  const skeleton = (
+    <View style={padding}>
+      <SkeletonRows />
+    </View>
+  );
+  if (!data) return skeleton;
   if (data.length === 0) {
     return (
-      <EmptyState
-        icon="checkmark-done"
-        tone="success"
-        title="Nothing to correct"
-        hint="Work that students hand in appears here."
-      />
+      <ClassroomSyncGate skeleton={skeleton}>
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title="Nothing to correct"
+          hint="Work that students hand in appears here."
+        />
+      </ClassroomSyncGate>
     );
   }
   return (

@@ -1,4 +1,4 @@
-import { getRequestHeaders } from '@deskleaf/api-client';
+import { getRequestHeaders, unwrap } from '@deskleaf/api-client';
 
 import type { FileDownloadOptions } from '../../platform/fileStore';
 import { UserError } from '../../utils/userError';
@@ -20,6 +20,7 @@ export async function downloadDataExport(
   { signal, onProgress }: Omit<FileDownloadOptions, 'headers'>,
 ): Promise<void> {
   const { serverUrl, token } = context.session;
+  await unwrap(context.api.GET('/account/export/availability'));
   await removeDataExport(context);
   await assertSpaceAvailable(context, (await fetchServerStorage(context)).usedBytes);
   try {

@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '../../platform/adapters';
 import type { SecureStore } from '../../platform/secureStore';
 import { getStorageId, getStoragePaths } from '../accountContext';
 import { loadSession, removeSession, type Session } from '../session';
+import { cancelDeletionCheck } from './deletionChecks';
 
 const SCHEDULED_REMOVAL_KEY = 'deskleaf.scheduledRemoval';
 
@@ -38,5 +39,6 @@ export async function removeAccountData(
   await connection.runScript('PRAGMA journal_mode = DELETE').finally(() => connection.close());
   await sqlite.deleteDatabase(databaseName);
   await files.remove(directoryPath);
+  await cancelDeletionCheck(files, storageId);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

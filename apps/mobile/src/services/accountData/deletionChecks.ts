@@ -2,7 +2,7 @@ import type { FileStore } from '../../platform/fileStore';
 import { getStorageId } from '../accountContext';
 import { fetchIsAccountDeleted, type Session } from '../session';
 
-/** Holds one file per expired session, named by its storage ID. */
+/** Holds one file per signed-out account with data on the device, named by its storage ID. */
 const DIRECTORY_PATH = 'deletion-checks';
 
 interface DeletionCheck {
@@ -15,18 +15,22 @@ export function scheduleDeletionCheck(files: FileStore, session: Session): Promi
   return files.write(`${DIRECTORY_PATH}/${getStorageId(session)}`, JSON.stringify(check));
 }
 
-/** A check stays scheduled until the server has answered and `onDeleted` has succeeded. */
+export function cancelDeletionCheck(files: FileStore, storageId: string): Promise<void> {
+  return files.remove(`${DIRECTORY_PATH}/${storageId}`);
+}
+
+/** Resolves to whether each check completed. Checks repeat until they are cancelled. */
 export async function runDeletionChecks(
   files: FileStore,
   onDeleted: (storageId: string) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   async function runCheck(storageId: string): Promise<void> {
     const path = `${DIRECTORY_PATH}/${storageId}`;
     const { serverUrl, profileId } = JSON.parse(await files.readText(path)) as DeletionCheck;
     if (await fetchIsAccountDeleted(serverUrl, profileId)) await onDeleted(storageId);
-    await files.remove(path);
   }
 
   const storageIds = await files.listFileNames(DIRECTORY_PATH);
-  await Promise.allSettled(storageIds.map(runCheck));
+  const results = await Promise.allSettled(storageIds.map(runCheck));
+  return results.every(({ status }) => status === 'fulfilled');
 }

@@ -1,4 +1,6 @@
-import { countLocalOnlyFiles, listQueuedKinds } from '../../database/storageRepository';
+import type { Queryable } from '../../database/database';
+import { countLocalOnlyFiles, listQueueStates } from '../../database/storageRepository';
+import { countChanges } from '../../database/sync/changeRepository';
 import { formatCount } from '../../utils/format';
 import type { Account } from '../account';
 import { threadReadHandler } from '../classroom/threadReads';
@@ -7,37 +9,58 @@ import { messageHandler } from '../messages/messageHandler';
 
 const SYNC_TIMEOUT_MS = 2000;
 
-export interface UnsentWork {
+interface SendCounts {
+  messageCount: number;
+  /** Every other change. */
+  changeCount: number;
+}
+
+export interface UnsentWork extends SendCounts {
   /** Annotations that could not be written to the database. Closing the account loses them. */
   hasUnsavedWriting: boolean;
-  messageCount: number;
-  /** Other changes that leave by themselves once the server can be reached. */
-  changeCount: number;
+  /** The part of the counts that is sent by itself once the server can be reached. */
+  pending: SendCounts;
+  /** The part of the counts that the server rejected. */
+  rejected: SendCounts;
   draftCount: number;
   localFileCount: number;
 }
 
-/** Returns the number of library changes that remain after a short attempt to send them. */
-async function sendLibraryChanges({ librarySync }: Account): Promise<number> {
-  if ((await librarySync.countPendingChanges()) === 0) return 0;
+/** Makes a short attempt to send the library's changes. */
+async function sendLibraryChanges({ librarySync }: Account): Promise<void> {
+  if ((await librarySync.countPendingChanges()) === 0) return;
   const timeout = new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS));
   await Promise.race([librarySync.syncNow(), timeout]);
-  return librarySync.countPendingChanges();
+}
+
+async function countSends(database: Queryable) {
+  const counts = {
+    pending: { messageCount: 0, changeCount: 0 },
+    rejected: { messageCount: 0, changeCount: 0 },
+  };
+  for (const { kind, failure } of await listQueueStates(database)) {
+    // A read receipt is not the user's work.
+    if (kind === threadReadHandler.kind) continue;
+    const field = kind === messageHandler.kind ? 'messageCount' : 'changeCount';
+    counts[failure ? 'rejected' : 'pending'][field] += 1;
+  }
+  for (const { rejection, recordCount } of await countChanges(database)) {
+    counts[rejection ? 'rejected' : 'pending'].changeCount += recordCount;
+  }
+  return counts;
 }
 
 export async function countUnsentWork(account: Account): Promise<UnsentWork> {
   const hasUnsavedWriting = !(await account.annotationWriter.flush());
-  const libraryChangeCount = await sendLibraryChanges(account);
-  // A read receipt is not the user's work.
-  const queuedKinds = (await listQueuedKinds(account.database)).filter(
-    (kind) => kind !== threadReadHandler.kind,
-  );
-  const messageCount = queuedKinds.filter((kind) => kind === messageHandler.kind).length;
+  await sendLibraryChanges(account);
+  const { pending, rejected } = await countSends(account.database);
   const drafts = Object.values(account.drafts.store.getState());
   return {
     hasUnsavedWriting,
-    messageCount,
-    changeCount: queuedKinds.length - messageCount + libraryChangeCount,
+    pending,
+    rejected,
+    messageCount: pending.messageCount + rejected.messageCount,
+    changeCount: pending.changeCount + rejected.changeCount,
     draftCount: drafts.filter((draft) => draft && hasDraftContent(draft)).length,
     localFileCount: await countLocalOnlyFiles(account.database),
   };

@@ -25,12 +25,20 @@ export async function ensureBookText(
   await database.runTransaction((transaction) => replacePageTexts(transaction, bookId, pages));
 }
 
+/** The files decide, because any account on the device can download or remove them. */
+export async function isBookOnDevice(
+  { adapters }: Pick<AccountContext, 'adapters'>,
+  book: LibraryItem<'book'>,
+): Promise<boolean> {
+  if (book.isDownloadPending) return true;
+  return (await adapters.files.listFileNames(getBookDirectoryPath(book.id))).length > 0;
+}
+
 async function reconcileBookText(context: BookTextContext, book: LibraryItem<'book'>) {
-  const { adapters, database, bookDownloads } = context;
-  // The files decide, because any account on the device can download or remove them.
-  const fileNames = await adapters.files.listFileNames(getBookDirectoryPath(book.id));
+  const { database, bookDownloads } = context;
+  const isOnDevice = await isBookOnDevice(context, book);
   const hasText = await hasPageTexts(database, book.id);
-  if (book.isDownloadPending || fileNames.length > 0) {
+  if (isOnDevice) {
     if (!hasText || !(await hasBookContent(database, book.id))) bookDownloads.requestText(book.id);
   } else if (hasText) {
     await deletePageTexts(database, book.id);

@@ -1,6 +1,8 @@
 import { ApiError, isTransientError, unwrap, type Schemas } from '@deskleaf/api-client';
+import { createStore } from 'zustand/vanilla';
 
 import { insertNewLicences } from '../../database/bookRepository';
+import { markSyncsCompleted } from '../../database/sync/completedSyncRepository';
 import { insertNewUploads } from '../../database/sync/itemRecords';
 import { updateItem } from '../../database/libraryRepository';
 import type { AccountContext } from '../accountContext';
@@ -14,27 +16,35 @@ async function refreshLicences({ api, database }: LicenceContext): Promise<void>
   const library = await unwrap(api.GET('/library'));
   await database.runTransaction((transaction) => insertNewLicences(transaction, library.books));
   await database.runTransaction((transaction) => insertNewUploads(transaction, library));
+  await markSyncsCompleted(database, ['licences']);
 }
 
 /** Copies the server's licences and uploads to the device now, on reconnect and in the foreground. */
-export function mirrorLicences(context: AccountContext): void {
+export function mirrorLicences(context: AccountContext) {
   const { connectivity, signal } = context;
+  /** `error` is why the latest refresh failed, or `null`. */
+  const status = createStore<{ error: unknown }>(() => ({ error: null }));
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startRefresh(failureCount = 0): void {
-    refreshLicences(context).catch((error: unknown) => {
-      // While offline, the reconnect is the retry.
-      if (signal.aborted || !isTransientError(error) || !connectivity.getState().isOnline) return;
-      clearTimeout(retryTimer);
-      const retryRefresh = () => startRefresh(failureCount + 1);
-      retryTimer = setTimeout(retryRefresh, getBackoffDelayMs(failureCount + 1));
-    });
+    refreshLicences(context).then(
+      () => status.setState({ error: null }),
+      (error: unknown) => {
+        status.setState({ error });
+        // While offline, the reconnect is the retry.
+        if (signal.aborted || !isTransientError(error) || !connectivity.getState().isOnline) return;
+        clearTimeout(retryTimer);
+        const retryRefresh = () => startRefresh(failureCount + 1);
+        retryTimer = setTimeout(retryRefresh, getBackoffDelayMs(failureCount + 1));
+      },
+    );
   }
 
   subscribeToReconnect(connectivity, signal, startRefresh);
   subscribeToForeground(signal, startRefresh);
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
   startRefresh();
+  return { status, refresh: () => startRefresh() };
 }
 
 /** A 409 can mean that the user owns a book which this device has hidden or has not heard of. */

@@ -1,14 +1,15 @@
-import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
+import { unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 
 import { upsertClass, type ClassRoom } from '../../database/classRepository';
 import type { AccountContext } from '../accountContext';
+import { assertOnline } from '../connectivity';
 import type { ClassroomSync } from './classroomSync';
 
 type ClassAccount = Pick<AccountContext, 'api' | 'connectivity'> & { classroomSync: ClassroomSync };
 
 /** Class changes are not queued, so they fail at once instead of waiting for a timeout. */
 function getOnlineApi({ api, connectivity }: ClassAccount): ApiClient {
-  if (!connectivity.getState().isOnline) throw new NetworkError('The API is unreachable');
+  assertOnline(connectivity);
   return api;
 }
 

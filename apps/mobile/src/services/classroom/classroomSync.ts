@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { listClasses, replaceClasses } from '../../database/classRepository';
 import type { Queryable } from '../../database/database';
 import { upsertMessages, type Message } from '../../database/messageRepository';
+import { markSyncsCompleted } from '../../database/sync/completedSyncRepository';
 import { listThreadRows, type ThreadRow } from '../../database/threadRepository';
 import { compareIsoDates } from '../../utils/compare';
 import { qualifyThreadTitle } from '../../utils/personNames';
@@ -121,6 +122,7 @@ export class ClassroomSync {
         qualifyThreadTitle(thread, classesById.get(thread.classId), userId),
       );
       await replaceThreads(transaction, userId, titledThreads);
+      await markSyncsCompleted(transaction, ['classroom']);
     });
   }
 

@@ -13,6 +13,14 @@ const HEARTBEAT_TIMEOUT_MS = 60_000;
 const MIN_RESTART_INTERVAL_MS = 5000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const CLASS_EVENTS = new Set(['class.updated', 'group.updated']);
+const ACCOUNT_EVENTS = ['library.updated', 'profile.updated'] as const;
+
+type AccountEvent = (typeof ACCOUNT_EVENTS)[number];
+
+export interface Realtime {
+  /** Calls `listener` on the event, and whenever one can have been missed. Returns its removal. */
+  subscribe(eventName: AccountEvent, listener: () => void): () => void;
+}
 
 const frameSchema = z.object({ event: z.string() });
 
@@ -49,13 +57,17 @@ function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
 }
 
 /** Holds a WebSocket open until sign-out, and runs the catch-up on each connection and event. */
-export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync, 'catchUp'>): void {
+export function startRealtime(
+  context: AccountContext,
+  sync: Pick<ClassroomSync, 'catchUp'>,
+): Realtime {
   const { session, connectivity, signal } = context;
   let socket: WebSocket | null = null;
   // Times out the current socket or, while there is none, delays the next one.
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
+  const listeners = new Map<() => void, AccountEvent>();
 
   function setTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -64,6 +76,11 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
 
   function catchUpFully(): void {
     void sync.catchUp({ includeClasses: true });
+  }
+
+  function recoverMissedEvents(): void {
+    catchUpFully();
+    for (const listener of listeners.keys()) listener();
   }
 
   function closeSocket(): void {
@@ -84,7 +101,7 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
     failureCount += 1;
     setTimer(connectSocket, getBackoffDelayMs(failureCount));
     // On a network that blocks WebSockets, the failed attempts become polling.
-    if (failureCount > 1 && connectivity.getState().isOnline) catchUpFully();
+    if (failureCount > 1 && connectivity.getState().isOnline) recoverMissedEvents();
   }
 
   function handleFrame(frame: unknown): void {
@@ -93,7 +110,11 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
     setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     const eventName = parseEventName(frame);
     if (eventName === null || eventName === 'heartbeat') return;
-    void sync.catchUp({ includeClasses: CLASS_EVENTS.has(eventName) });
+    if (ACCOUNT_EVENTS.some((name) => name === eventName)) {
+      for (const [listener, name] of listeners) if (name === eventName) listener();
+    } else {
+      void sync.catchUp({ includeClasses: CLASS_EVENTS.has(eventName) });
+    }
   }
 
   function handleClose(code: number | undefined): void {
@@ -108,7 +129,7 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
     socket = new WebSocket(getSocketUrl(session));
     socket.onopen = () => {
       setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
-      catchUpFully();
+      recoverMissedEvents();
     };
     socket.onmessage = (event) => handleFrame(event.data);
     socket.onclose = (event) => handleClose(event.code);
@@ -131,4 +152,10 @@ export function startRealtime(context: AccountContext, sync: Pick<ClassroomSync,
   subscribeToForeground(signal, restartSocket);
   signal.addEventListener('abort', stopSocket);
   restartSocket();
+  return {
+    subscribe(eventName, listener) {
+      listeners.set(listener, eventName);
+      return () => void listeners.delete(listener);
+    },
+  };
 }

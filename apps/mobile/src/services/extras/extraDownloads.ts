@@ -1,8 +1,8 @@
-import { NetworkError } from '@deskleaf/api-client';
 import { Semaphore } from 'async-mutex';
 import { createStore } from 'zustand';
 
 import type { AccountContext } from '../accountContext';
+import { assertOnline } from '../connectivity';
 import { downloadFile } from '../downloadFile';
 import { listExtraFiles, type BookExtra, type ExtraFile } from './extraFiles';
 
@@ -40,9 +40,7 @@ export class ExtraDownloads {
   async download(extra: BookExtra): Promise<void> {
     const status = this.store.getState()[extra.id]?.status;
     if (status === 'downloaded' || status === 'downloading') return;
-    if (!this.context.connectivity.getState().isOnline) {
-      throw new NetworkError(`Extra ${extra.id} cannot be downloaded while offline`);
-    }
+    assertOnline(this.context.connectivity);
     const abortController = new AbortController();
     const { signal } = abortController;
     this.abortControllersById.set(extra.id, abortController);

@@ -1,8 +1,9 @@
-import { getRequestHeaders, NetworkError } from '@deskleaf/api-client';
+import { getRequestHeaders } from '@deskleaf/api-client';
 
 import type { MediaSource } from '../../platform/mediaPlayers';
 import { UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
+import { assertOnline } from '../connectivity';
 
 /** Plays from `path` when that file exists, and otherwise streams `fileKey` from the server. */
 export interface MediaFile {
@@ -18,9 +19,7 @@ export async function resolveMediaSource(
   if (!fileKey) throw new UserError('This file is not on this device.');
   const message = updateMessage.getState();
   if (message) throw new UserError(message);
-  if (!connectivity.getState().isOnline) {
-    throw new NetworkError(`fileKey ${fileKey} cannot be streamed while offline`);
-  }
+  assertOnline(connectivity);
   return {
     uri: `${session.serverUrl}/files/${fileKey}`,
     headers: getRequestHeaders(session.token),

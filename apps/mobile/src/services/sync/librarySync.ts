@@ -5,8 +5,9 @@ import { createStore } from 'zustand';
 
 import type { Rejection } from '../../database/schema/sync';
 import { clearRejections, countChanges } from '../../database/sync/changeRepository';
+import { markSyncsCompleted } from '../../database/sync/completedSyncRepository';
 import { TRACKED_TABLES } from '../../database/sync/trackedTables';
-import { UserError } from '../../utils/userError';
+import { getUserMessage, UserError } from '../../utils/userError';
 import type { AccountContext } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { subscribeToReconnect } from '../connectivity';
@@ -24,6 +25,8 @@ export interface SyncStatus {
   /** The changed records that the server does not have, refused ones included. */
   pendingCount: number;
   rejections: Rejection[];
+  /** Why the latest run failed, or `null`. */
+  error: unknown;
 }
 
 type ItemListener = (itemIds: Set<string>) => void;
@@ -34,6 +37,7 @@ export class LibrarySync {
     phase: 'starting',
     pendingCount: 0,
     rejections: [],
+    error: null,
   }));
 
   private readonly replica: LibraryReplica;
@@ -91,7 +95,7 @@ export class LibrarySync {
       await this.replica.fetchAnnotations(itemId);
     } catch (cause) {
       throw new UserError(
-        'Some of the writing in this is not on this device yet. Check your connection.',
+        `Some of the writing in this is not on this device yet. ${getUserMessage(cause)}`,
         { cause },
       );
     }
@@ -135,9 +139,12 @@ export class LibrarySync {
     clearTimeout(this.pollTimer);
     try {
       await this.replica.synchronize();
+      await markSyncsCompleted(this.context.database, ['library']);
       await removePurgedFiles(this.context);
       this.failureCount = 0;
+      this.store.setState({ error: null });
     } catch (error) {
+      this.store.setState({ error });
       this.failureCount += 1;
       this.reportError(error);
     }

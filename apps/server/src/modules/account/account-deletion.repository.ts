@@ -11,15 +11,7 @@ import { eraseMessages, findThreadIds, writeTombstones } from '../messages/messa
 import { attachments, messages } from '../messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
 import { threadMembers, threads } from '../threads/threads.schema.js';
-import { isProgressOfStudent, isThreadOfUser } from './user-threads.sql.js';
-
-function isReturnTo(transaction: Transaction, studentId: string): SQL {
-  const privateThreadIds = transaction
-    .select({ id: threads.id })
-    .from(threads)
-    .where(and(isThreadOfUser(threads.id, studentId), eq(threads.audienceId, studentId)));
-  return and(eq(messages.kind, 'return'), inArray(messages.threadId, privateThreadIds))!;
-}
+import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */
 @Injectable()
@@ -36,7 +28,7 @@ export class AccountDeletionRepository {
       .select({ key: attachments.snapshotKey })
       .from(attachments)
       .innerJoin(messages, eq(messages.id, attachments.messageId))
-      .where(isReturnTo(transaction, studentId));
+      .where(isReturnTo(studentId));
     return rows.flatMap(({ key }) => key ?? []);
   }
 
@@ -51,7 +43,7 @@ export class AccountDeletionRepository {
 
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
     // A return holds a copy of the student's work.
-    const isReturn = isReturnTo(transaction, studentId);
+    const isReturn = isReturnTo(studentId);
     const isOwnMessage = and(eq(messages.senderId, studentId), isNull(messages.purgeAt));
     await this.eraseUserMessages(transaction, studentId, or(isOwnMessage, isReturn)!);
     await this.retainRemovedMessages(transaction, studentId);

@@ -7,8 +7,20 @@ import { files } from '../files/files.schema.js';
 import { homework, homeworkProgress } from '../homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
 import { attachments, messages } from '../messages/messages.schema.js';
+import { submissionMessages } from '../submissions/submissions.schema.js';
 import { threads } from '../threads/threads.schema.js';
-import { isProgressOfStudent, isThreadOfUser } from './user-threads.sql.js';
+import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
+
+const attachmentList = sql<object[]>`(
+  select coalesce(json_agg(json_build_object(
+    'type', type, 'title', title, 'fileKey', file_key, 'snapshotKey', snapshot_key
+  ) order by position), '[]')
+  from ${attachments} where message_id = ${messages.id}
+)`;
+
+function isVisibleReturnTo(userId: string) {
+  return and(isReturnTo(userId), eq(messages.removed, false));
+}
 
 /** Each query lists its columns, so a new column or another person's data is left out by default. */
 @Injectable()
@@ -36,17 +48,12 @@ export class AccountExportRepository {
   }
 
   findSentMessages(userId: string) {
-    const { id, text, sentAt, removed } = messages;
+    const { id, kind, text, sentAt, removed } = messages;
     const { title, dueDate, steps } = homework;
-    const attachmentList = sql<object[]>`(
-      select coalesce(json_agg(json_build_object(
-        'type', type, 'title', title, 'fileKey', file_key, 'snapshotKey', snapshot_key
-      ) order by position), '[]')
-      from ${attachments} where message_id = ${id}
-    )`;
     return this.database
       .select({
         id,
+        kind,
         className: classes.name,
         audienceType: threads.audienceType,
         sentAt,
@@ -54,18 +61,31 @@ export class AccountExportRepository {
         removed,
         attachments: attachmentList,
         homework: { title, dueDate, steps },
+        answeredHomeworkTitle: submissionMessages.homeworkTitle,
       })
       .from(messages)
       .innerJoin(threads, eq(threads.id, messages.threadId))
       .innerJoin(classes, eq(classes.id, threads.classId))
       .leftJoin(homework, eq(homework.messageId, id))
+      .leftJoin(submissionMessages, eq(submissionMessages.messageId, id))
       .where(
         and(
           isThreadOfUser(messages.threadId, userId),
           eq(messages.senderId, userId),
-          inArray(messages.kind, ['message', 'submission']),
+          inArray(messages.kind, ['message', 'submission', 'return']),
         ),
       )
+      .orderBy(sentAt);
+  }
+
+  findReceivedReturns(userId: string) {
+    const { id, text, sentAt } = messages;
+    const { submissionId, homeworkTitle } = submissionMessages;
+    return this.database
+      .select({ id, submissionId, homeworkTitle, sentAt, text, attachments: attachmentList })
+      .from(messages)
+      .innerJoin(submissionMessages, eq(submissionMessages.messageId, id))
+      .where(isVisibleReturnTo(userId))
       .orderBy(sentAt);
   }
 
@@ -84,8 +104,15 @@ export class AccountExportRepository {
       .where(isProgressOfStudent(userId));
   }
 
+  /** Lists the user's uploads, and the files of the work that was returned to them. */
   findFiles(userId: string) {
     const { key, kind, extension, sizeBytes, createdAt } = files;
+    const returnedKeys = this.database
+      .select({ key: sql`unnest(array[${attachments.fileKey}, ${attachments.snapshotKey}])` })
+      .from(attachments)
+      .innerJoin(messages, eq(messages.id, attachments.messageId))
+      .where(isVisibleReturnTo(userId));
+    const isExported = or(eq(files.ownerId, userId), sql`${key} = any(array${returnedKeys})`);
     return this.database
       .select({
         key,
@@ -97,7 +124,7 @@ export class AccountExportRepository {
         title: libraryItems.title,
       })
       .from(files)
-      .leftJoin(libraryItems, eq(libraryItems.fileKey, key))
-      .where(and(eq(files.ownerId, userId), isNull(files.receivedBytes)));
+      .leftJoin(libraryItems, and(eq(libraryItems.fileKey, key), eq(libraryItems.ownerId, userId)))
+      .where(and(isExported, isNull(files.receivedBytes)));
   }
 }

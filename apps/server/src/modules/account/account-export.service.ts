@@ -55,6 +55,12 @@ export class AccountExportService {
     private readonly storage: FileStorage,
   ) {}
 
+  /** Throws what an export would throw for the limit, without counting an export. */
+  async assertExportAvailable(userId: string): Promise<void> {
+    await this.attempts.consumeAttempt(EXPORT_LIMIT, userId);
+    await this.attempts.refundAttempt(EXPORT_LIMIT, userId);
+  }
+
   async listEntries(user: AuthenticatedUser): Promise<ZipEntry[]> {
     await this.attempts.consumeAttempt(EXPORT_LIMIT, user.id);
     const { repository } = this;
@@ -65,6 +71,7 @@ export class AccountExportService {
       createJsonEntry('books.json', () => repository.findBooks(user.id)),
       createJsonEntry('classes.json', () => repository.findClasses(user.id)),
       createJsonEntry('messages.json', () => repository.findSentMessages(user.id)),
+      createJsonEntry('returned-work.json', () => repository.findReceivedReturns(user.id)),
       createJsonEntry('homework-progress.json', () => repository.findHomeworkProgress(user.id)),
       createJsonLinesEntry('library.jsonl', () => this.syncRecords.streamPages(user.id)),
       createJsonEntry('files.json', () => files),

@@ -32,6 +32,15 @@ export class AccountController {
     await writeZip(entries, response);
   }
 
+  /** A phone's native download does not expose the body of an error, so the app asks here first. */
+  @Get('export/availability')
+  @HttpCode(204)
+  @ApiNoContentResponse()
+  @ApiErrors({ 429: ['rate_limited'] })
+  checkExportAvailability(@CurrentUser() user: AuthenticatedUser): Promise<void> {
+    return this.exporter.assertExportAvailable(user.id);
+  }
+
   @Post('deletion')
   @HttpCode(204)
   @ApiNoContentResponse()

@@ -2,11 +2,13 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { MailModule } from '../mail/mail.module.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
 import { CredentialsController } from './credentials.controller.js';
 import { CredentialsService } from './credentials.service.js';
+import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { ResetEmailService } from './reset-email.service.js';
 import { SessionsController } from './sessions.controller.js';
@@ -20,7 +22,10 @@ import { SignInCodesRepository } from './sign-in-codes.repository.js';
   providers: [
     AuthService,
     CredentialsService,
+    ProfileChangePublisher,
     ProfilesRepository,
+    // Provided here because RealtimeModule imports this module. It holds no state.
+    RealtimePublisher,
     ResetEmailService,
     SessionsRepository,
     SessionsService,

@@ -12,6 +12,7 @@ import type {
 import { type AuthSession, type Profile, toProfile } from './dto/profile.dto.js';
 import { hashSecret } from './hash-secret.js';
 import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
+import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 
@@ -22,6 +23,7 @@ export class AuthService {
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
+    private readonly profileChanges: ProfileChangePublisher,
   ) {}
 
   getOptions(): AuthOptions {
@@ -68,7 +70,9 @@ export class AuthService {
   }
 
   async updateProfile(profileId: string, { displayName }: UpdateProfileRequest): Promise<Profile> {
-    return toProfile(await this.profiles.updateProfile(profileId, { displayName }));
+    const profile = await this.profiles.updateProfile(profileId, { displayName });
+    await this.profileChanges.publishChange(profileId);
+    return toProfile(profile);
   }
 
   private async assertTeacherCode(code: string, ipAddress: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from './auth.schema.js';
 
@@ -38,6 +38,18 @@ export class ProfilesRepository {
       .where(eq(profiles.id, id))
       .for('share');
     return profile?.passwordHash;
+  }
+
+  /** Lists the current members of each thread that the profile is or was in, by class. */
+  async findViewersByClass(profileId: string) {
+    const { rows } = await this.database.execute<{ classId: string; viewerIds: string[] }>(sql`
+      select thread.class_id as "classId", array_agg(distinct viewer.user_id) as "viewerIds"
+      from thread_members own
+      join threads thread on thread.id = own.thread_id
+      join thread_members viewer on viewer.thread_id = thread.id and upper_inf(viewer.periods)
+      where own.user_id = ${profileId}
+      group by thread.class_id`);
+    return rows;
   }
 
   async findByEmail(email: string): Promise<ProfileRow | undefined> {

@@ -55,6 +55,12 @@ export class SessionsService {
     return this.repository.findDevices(user);
   }
 
+  /** Has no effect, and does not fail, for an unknown or already revoked `tokenHash`. */
+  async revokeByTokenHash(tokenHash: string): Promise<void> {
+    const user = await this.repository.findUser(tokenHash);
+    if (user) await this.revokeSession(user.id, user.sessionId);
+  }
+
   /** Has no effect on another account's session. */
   revokeSession(profileId: string, sessionId: string): Promise<void> {
     return this.repository.deleteSession(profileId, sessionId);

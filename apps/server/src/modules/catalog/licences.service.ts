@@ -4,6 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { defineAttemptLimit } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { type BookLicence, toBookLicence } from './dto/book-licence.dto.js';
 import { LicencesRepository } from './licences.repository.js';
 
@@ -15,6 +16,7 @@ export class LicencesService {
     private readonly database: Database,
     private readonly licences: LicencesRepository,
     private readonly attempts: AttemptsService,
+    private readonly realtime: RealtimePublisher,
   ) {}
 
   async getLicences(ownerId: string): Promise<BookLicence[]> {
@@ -27,6 +29,7 @@ export class LicencesService {
       this.exchangeCode(transaction, ownerId, code),
     );
     await this.attempts.refundAttempt(REDEEM_LIMIT, ownerId);
+    await this.realtime.publishEvent([ownerId], 'library.updated', {});
     return licence;
   }
 

@@ -13,6 +13,8 @@ export interface RealtimeEvents {
   'thread.updated': { classId: string; threadId: string };
   'group.updated': { classId: string; groupId: string };
   'class.updated': { classId: string };
+  'library.updated': Record<string, never>;
+  'profile.updated': Record<string, never>;
 }
 
 export const EVENT_CHANNEL = 'realtime_event';

@@ -26,6 +26,7 @@ interface RosterImportResult {
   counts: Record<'accounts' | 'classes' | 'memberships' | 'licences' | 'codes', number>;
   codeRows: Record<'name' | 'email' | 'role' | 'classes' | 'code' | 'expires', string>[];
   classChanges: { classId: string; recipientIds: string[] }[];
+  newLicenceOwnerIds: string[];
 }
 
 interface ImportRun {
@@ -61,7 +62,12 @@ export class RosterImportService {
   /** All or nothing. A dry run performs the same writes and rolls them back. */
   async importRoster(rows: RosterRow[], options: RosterImportOptions): Promise<RosterImportResult> {
     const counts = { accounts: 0, classes: 0, memberships: 0, licences: 0, codes: 0 };
-    const result: RosterImportResult = { counts, codeRows: [], classChanges: [] };
+    const result: RosterImportResult = {
+      counts,
+      codeRows: [],
+      classChanges: [],
+      newLicenceOwnerIds: [],
+    };
     try {
       await this.database.transaction(async (transaction) => {
         const repository = new RosterRepository(transaction);
@@ -81,6 +87,7 @@ export class RosterImportService {
     for (const { classId, recipientIds } of result.classChanges) {
       await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
     }
+    await this.realtime.publishEvent(result.newLicenceOwnerIds, 'library.updated', {});
     return result;
   }
 
@@ -110,7 +117,8 @@ export class RosterImportService {
         catalogBookId,
       })),
     );
-    result.counts.licences = await repository.insertLicences(licences);
+    result.newLicenceOwnerIds = await repository.insertLicences(licences);
+    result.counts.licences = result.newLicenceOwnerIds.length;
   }
 
   /** Skips holders of a valid code, so repeating an import does not invalidate printed codes. */

@@ -1,5 +1,4 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 import { buildBulkInsert } from '../../database/bulk-insert.js';
 import type { Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from '../auth/auth.schema.js';
@@ -32,7 +31,11 @@ export class RosterRepository {
       role,
       isFromRoster: true,
     }));
-    return this.insertNewRows(profiles, values);
+    if (values.length === 0) return 0;
+    const { rowCount } = await this.transaction.execute(
+      sql`${buildBulkInsert(profiles, values)} on conflict do nothing`,
+    );
+    return rowCount ?? 0;
   }
 
   findProfiles(emails: string[]): Promise<ProfileRow[]> {
@@ -51,8 +54,13 @@ export class RosterRepository {
       );
   }
 
-  insertLicences(values: { ownerId: string; catalogBookId: string }[]): Promise<number> {
-    return this.insertNewRows(bookLicences, values);
+  /** Returns the owner's ID for each new licence. */
+  async insertLicences(values: { ownerId: string; catalogBookId: string }[]): Promise<string[]> {
+    if (values.length === 0) return [];
+    const { rows } = await this.transaction.execute<{ ownerId: string }>(sql`
+      ${buildBulkInsert(bookLicences, values)}
+      on conflict do nothing returning owner_id as "ownerId"`);
+    return rows.map((row) => row.ownerId);
   }
 
   lockClasses(teacherId: string): Promise<ClassRow[]> {
@@ -87,16 +95,5 @@ export class RosterRepository {
     await this.transaction.execute(sql`
       ${buildBulkInsert(memberships, rows)}
       on conflict (class_id, student_id) do update set is_from_roster = true`);
-  }
-
-  private async insertNewRows<Table extends PgTable>(
-    table: Table,
-    rows: Table['$inferInsert'][],
-  ): Promise<number> {
-    if (rows.length === 0) return 0;
-    const { rowCount } = await this.transaction.execute(
-      sql`${buildBulkInsert(table, rows)} on conflict do nothing`,
-    );
-    return rowCount ?? 0;
   }
 }

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ReadAloudButton } from '../../../components/ReadAloudButton';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
+import { ClassroomSyncGate } from '../../../components/SyncGate';
 import { TeacherBadge } from '../../../components/TeacherBadge';
 import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { useProfile } from '../../../hooks/useAccount';
@@ -48,11 +49,13 @@ export function MessageDetailPane({
         {hasBackButton && <StackHeader title="Details" />}
         {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
         {entry === null && (
-          <EmptyState
-            icon="document-outline"
-            title="No longer here"
-            hint="It was withdrawn, or you are no longer in its class or group."
-          />
+          <ClassroomSyncGate>
+            <EmptyState
+              icon="document-outline"
+              title="No longer here"
+              hint="It was withdrawn, or you are no longer in its class or group."
+            />
+          </ClassroomSyncGate>
         )}
         {entry === undefined && !error && (
           <FormScrollView>

@@ -1,11 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 
 import { Avatar } from '../../../components/Avatar';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { useClass } from '../../../hooks/useClassroom';
-import { useSubmissions } from '../../../hooks/useSubmissions';
+import { useSubmissions, useSubmissionsFetch } from '../../../hooks/useSubmissions';
 import { useToday } from '../../../hooks/useToday';
 import { isReturned, type Submission } from '../../../services/submissions/submissionQueries';
 import {
@@ -43,6 +45,7 @@ export function StudentProgressList({
   const today = useToday();
   const students = useClass(classId)?.students ?? [];
   const submissions = useSubmissions(id).data?.submissions;
+  const submissionsFetch = useSubmissionsFetch(id);
   if (!submissions) return null;
 
   const rows = students
@@ -53,7 +56,7 @@ export function StudentProgressList({
       ),
     }))
     .filter(({ student, submission }) => submission ?? homework.assignedTo.includes(student.id));
-  return SECTIONS.map((section) => {
+  const sections = SECTIONS.map((section) => {
     const sectionRows = rows.filter((row) => getSection(row, homework, today) === section);
     if (sectionRows.length === 0) return null;
     return (
@@ -64,6 +67,21 @@ export function StudentProgressList({
       </SettingsGroup>
     );
   });
+  return (
+    <>
+      {submissionsFetch.isError && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message="Some work that was handed in may be missing here."
+          action={
+            <Button label="Retry" variant="link" onPress={() => void submissionsFetch.refetch()} />
+          }
+        />
+      )}
+      {sections}
+    </>
+  );
 }
 
 function StudentRow({ student, submission, homework }: StudentProgress & { homework: Homework }) {

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { HomeworkFields } from '../../../components/homework/HomeworkFields';
 import { Sheet } from '../../../components/Sheet';
+import { ClassroomSyncGate } from '../../../components/SyncGate';
 import { TextField } from '../../../components/TextField';
 import { useRootNavigation } from '../../../navigation/routes';
 import { AttachmentPicker } from '../../classroom/attachments/AttachmentPicker';
@@ -24,9 +25,15 @@ function NoClassSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title="Set homework" onClose={onClose}>
-      <EmptyState icon="people-outline" title="No class yet" hint="Create one in Classroom first.">
-        <Button label="Go to Classroom" onPress={openClassroom} />
-      </EmptyState>
+      <ClassroomSyncGate>
+        <EmptyState
+          icon="people-outline"
+          title="No class yet"
+          hint="Create one in Classroom first."
+        >
+          <Button label="Go to Classroom" onPress={openClassroom} />
+        </EmptyState>
+      </ClassroomSyncGate>
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { SkeletonRows } from '../../../components/Skeleton';
+import { LibrarySyncGate } from '../../../components/SyncGate';
 import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../../database/libraryRepository';
 import type { DraftAttachment } from '../../../database/schema/messaging';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
@@ -75,7 +76,12 @@ export function AttachableItemList(props: AttachableItemListProps) {
     if (error)
       return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
     if (!data) return <SkeletonRows rowCount={2} />;
-    if (data.length === 0) return <EmptyState {...EMPTY_STATES[type]} />;
+    if (data.length === 0)
+      return (
+        <LibrarySyncGate>
+          <EmptyState {...EMPTY_STATES[type]} />
+        </LibrarySyncGate>
+      );
     return <EmptyState icon="search-outline" title="Nothing found" hint="Try another word." />;
   }
 

@@ -61,7 +61,7 @@ export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
           ))}
         </SettingsGroup>
       )}
-      <OfflineBanner message="You are offline. Leaving a class needs a connection." />
+      <OfflineBanner consequence="Leaving a class needs a connection." />
       <LeaveClassRow classRoom={classRoom} />
     </FormScrollView>
   );

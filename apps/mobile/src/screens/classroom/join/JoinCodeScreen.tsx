@@ -93,7 +93,7 @@ function JoinInstructions({ classRoom, joinCode }: { classRoom: ClassRoom; joinC
         <Text variant={isCompact ? 'label' : 'heading'} aria-live="polite" align="center">
           {formatCount(classRoom.students.length, 'student has', 'students have')} joined
         </Text>
-        <OfflineBanner message="You are offline, so this code and count may be out of date." />
+        <OfflineBanner consequence="This code and count may be out of date." />
       </View>
       <QrCode text={joinCode} size={qrSize} />
     </ScrollView>

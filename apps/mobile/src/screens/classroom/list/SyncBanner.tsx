@@ -14,7 +14,7 @@ export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {
   const { error } = useClassroomSyncStatus();
   const style = { marginHorizontal: horizontalMargin, marginVertical: spacing.xs };
   if (!isOnline || !error || error instanceof NetworkError)
-    return <OfflineBanner message="You are offline. Showing saved messages." style={style} />;
+    return <OfflineBanner consequence="Showing saved messages." style={style} />;
   // The tab's header asks for the update.
   if (isVersionError(error)) return null;
   return (

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ToastArea } from '../../../components/overlay/ToastArea';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
-import { useAccount, useIsOnline, useProfile } from '../../../hooks/useAccount';
+import { useAccount, useProfile } from '../../../hooks/useAccount';
 import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
 import { spacing } from '../../../theme';
 import { KeptItemsRow } from '../kept/KeptItemsRow';
+import { OfflineBanner } from '../OfflineBanner';
 import { describeRecipients } from './audienceText';
 import { Composer } from './composer/Composer';
 import { ReadOnlyNotice } from './composer/ReadOnlyNotice';
@@ -60,7 +60,6 @@ function ThreadBody({ content }: { content: ThreadContent }) {
 
 export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
   const { data: content, error, refetch } = useThreadContent(threadId);
-  const isOnline = useIsOnline();
   if (!content) {
     return (
       <View style={styles.pane}>
@@ -80,15 +79,13 @@ export function ThreadPane({ threadId, hasBackButton }: ThreadPaneProps) {
     );
   }
   const { thread } = content;
-  const offlineMessage = thread.canSend
-    ? 'You are offline. Messages will be sent when you reconnect.'
-    : 'You are offline. New messages will appear when you reconnect.';
+  const offlineConsequence = thread.canSend
+    ? 'Messages will be sent when you reconnect.'
+    : 'New messages will appear when you reconnect.';
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.pane}>
       <ThreadHeader thread={thread} hasBackButton={hasBackButton} />
-      {!isOnline && (
-        <Banner isFullWidth tone="warning" icon="cloud-offline-outline" message={offlineMessage} />
-      )}
+      <OfflineBanner isFullWidth consequence={offlineConsequence} />
       <View style={styles.body}>
         <ToastArea />
         <ThreadBody content={content} />

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { LibrarySyncGate } from '../../../components/SyncGate';
 import {
   deleteCollection,
   type Collection,
@@ -19,7 +20,7 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { LIBRARY_TABS } from '../libraryTabs';
 import { CollectionNameSheet } from './CollectionNameSheet';
-import { useCollections } from './useCollections';
+import { useCollectionsQuery } from './useCollections';
 
 export function CollectionsManagerSheet({
   tab,
@@ -29,7 +30,7 @@ export function CollectionsManagerSheet({
   onClose: () => void;
 }) {
   const { database } = useAccount();
-  const collections = useCollections(tab);
+  const { data: collections = [], error } = useCollectionsQuery(tab);
   const [form, setForm] = useState<{ collection?: Collection } | null>(null);
   const remove = useAction(async ({ id, name }: Collection) => {
     const isConfirmed = await confirmAction({
@@ -53,11 +54,13 @@ export function CollectionsManagerSheet({
       >
         <View style={styles.rows}>
           {collections.length === 0 && (
-            <EmptyState
-              icon="albums-outline"
-              title="No collections yet"
-              hint={`Group your ${tab} by subject, by term or however you like.`}
-            />
+            <LibrarySyncGate error={error}>
+              <EmptyState
+                icon="albums-outline"
+                title="No collections yet"
+                hint={`Group your ${tab} by subject, by term or however you like.`}
+              />
+            </LibrarySyncGate>
           )}
           {collections.map((collection) => (
             <ListRow

@@ -2,12 +2,15 @@ import { listCollections, type CollectionTab } from '../../../database/collectio
 import { collections, libraryItems } from '../../../database/schema/library';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 
-/** Returns no collections while they load, and for `null`. */
-export function useCollections(tab: CollectionTab | null) {
-  const { data = [] } = useLocalQuery({
+export function useCollectionsQuery(tab: CollectionTab | null) {
+  return useLocalQuery({
     queryKey: ['collections', tab],
     tables: [collections, libraryItems],
     read: async (database) => (tab ? listCollections(database, tab) : []),
   });
-  return data;
+}
+
+/** Returns no collections while they load, and for `null`. */
+export function useCollections(tab: CollectionTab | null) {
+  return useCollectionsQuery(tab).data ?? [];
 }

@@ -7,6 +7,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StackHeader } from '../../../components/StackHeader';
+import { LibrarySyncGate } from '../../../components/SyncGate';
 import { Text } from '../../../components/Text';
 import type { Queryable } from '../../../database/database';
 import {
@@ -65,14 +66,18 @@ export function RecentlyDeletedScreen() {
   function renderContent() {
     if (error)
       return <ErrorState title="Your deleted items did not load" error={error} onRetry={refetch} />;
-    if (!items)
-      return (
-        <View style={styles.list}>
-          <SkeletonRows />
-        </View>
-      );
+    const skeleton = (
+      <View style={styles.list}>
+        <SkeletonRows />
+      </View>
+    );
+    if (!items) return skeleton;
     if (items.length === 0) {
-      return <EmptyState icon="trash-outline" title="Nothing deleted" hint={RETENTION_HINT} />;
+      return (
+        <LibrarySyncGate skeleton={skeleton}>
+          <EmptyState icon="trash-outline" title="Nothing deleted" hint={RETENTION_HINT} />
+        </LibrarySyncGate>
+      );
     }
     return (
       <FlatList

@@ -4,8 +4,8 @@ import type { LibraryTab } from '../../../navigation/routes';
 import { LIBRARY_TABS } from '../libraryTabs';
 import { ShelfIllustration } from '../ShelfIllustration';
 import type { TabAction } from '../useTabActions';
-import { FirstSyncNote, RecentlyDeletedLink } from './EmptyShelfNotes';
 import { HiddenBooksButton } from './HiddenBooksButton';
+import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 
 export function EmptyShelf({ tab, actions }: { tab: LibraryTab; actions: TabAction[] }) {
   const { emptyTitle, emptyHint, itemType } = LIBRARY_TABS[tab];
@@ -15,7 +15,6 @@ export function EmptyShelf({ tab, actions }: { tab: LibraryTab; actions: TabActi
         <Button key={action.label} variant={index === 0 ? 'primary' : 'tinted'} {...action} />
       ))}
       {tab === 'books' ? <HiddenBooksButton /> : <RecentlyDeletedLink itemType={itemType} />}
-      <FirstSyncNote />
     </EmptyState>
   );
 }

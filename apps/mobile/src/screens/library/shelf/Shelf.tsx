@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
+import { LibrarySyncGate } from '../../../components/SyncGate';
 import { getColumnCount, getMediaColumnCount, useCoverGrid } from '../../../hooks/useCoverGrid';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import type { TabAction } from '../useTabActions';
@@ -25,11 +26,16 @@ export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabActio
         <ErrorState title="Your library did not load" error={shelf.error} onRetry={shelf.refetch} />
       );
     }
-    if (shelf.isEmpty) return <EmptyShelf tab={tab} actions={actions} />;
+    const skeleton = <ShelfSkeleton grid={isGrid ? grid : null} />;
+    if (shelf.isEmpty)
+      return (
+        <LibrarySyncGate skeleton={skeleton}>
+          <EmptyShelf tab={tab} actions={actions} />
+        </LibrarySyncGate>
+      );
     if (items?.length === 0)
       return <NoMatches searchText={searchText} onShowAll={shelf.clearFilters} />;
-    if (!items || (isGrid && grid.coverWidth === 0))
-      return <ShelfSkeleton grid={isGrid ? grid : null} />;
+    if (!items || (isGrid && grid.coverWidth === 0)) return skeleton;
     // A new key returns the list to its top.
     const listKey = [tab, collectionId, shelf.sortOrder, isGrid].join();
     return (
@@ -48,7 +54,7 @@ export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabActio
       {!shelf.isEmpty && (
         <ShelfToolbar
           tab={tab}
-          itemCount={items?.length ?? 0}
+          itemCount={items?.length}
           collections={collections}
           collectionId={collectionId}
           onSelectCollection={shelf.selectCollection}

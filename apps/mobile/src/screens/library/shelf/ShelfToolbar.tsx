@@ -17,7 +17,8 @@ import { SortButton } from './SortButton';
 
 interface ShelfToolbarProps {
   tab: LibraryTab;
-  itemCount: number;
+  /** `undefined` until the items are read. */
+  itemCount: number | undefined;
   collections: Collection[];
   collectionId: string | null;
   onSelectCollection: (collectionId: string | null) => void;
@@ -55,7 +56,7 @@ export function ShelfToolbar({
             />
           ) : (
             <Text variant="detail" color="mutedText">
-              {formatCount(itemCount, 'item')}
+              {itemCount !== undefined && formatCount(itemCount, 'item')}
             </Text>
           )}
           {hasCollections && !isManageButtonPinned && (

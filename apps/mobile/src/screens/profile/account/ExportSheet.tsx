@@ -37,8 +37,8 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="Export my data" onClose={onClose}>
       <Text color="mutedText">
-        One ZIP file with your profile, notebooks, handouts and shared media, and the messages you
-        sent.
+        One ZIP file with your profile, notebooks, handouts and shared media, the messages you sent
+        and work that was returned to you.
       </Text>
       <ErrorBanner error={download.error} />
       {download.data ? (

@@ -8,7 +8,7 @@ import {
 import { confirmAction } from '../../../stores/overlayStore';
 import { signOut, signOutAndRemoveData } from '../../../stores/sessionStore';
 
-function getSignOutPrompt({ hasUnsavedWriting, messageCount, changeCount }: UnsentWork) {
+function getSignOutPrompt({ hasUnsavedWriting, pending, rejected }: UnsentWork) {
   if (hasUnsavedWriting) {
     return {
       title: 'Sign out and lose your latest writing?',
@@ -16,12 +16,16 @@ function getSignOutPrompt({ hasUnsavedWriting, messageCount, changeCount }: Unse
       isDestructive: true,
     };
   }
-  const unsentText = describeUnsentWork({ messageCount, changeCount });
+  const pendingText = describeUnsentWork(pending);
+  const rejectedText = describeUnsentWork(rejected);
+  const sentences = [
+    pendingText && `Not sent yet: ${pendingText}. That is sent when you next sign in here.`,
+    rejectedText && `Could not be sent: ${rejectedText}. Signing in again does not fix that.`,
+    'Your work stays on this device, hidden from others, until you sign in again.',
+  ];
   return {
-    title: unsentText ? 'Sign out with unsent work?' : 'Sign out?',
-    message: unsentText
-      ? `Not sent yet: ${unsentText}. Your work stays on this device, hidden from others, and is sent when you next sign in here.`
-      : 'Your work stays on this device, hidden from others, until you sign in again.',
+    title: pendingText || rejectedText ? 'Sign out with unsent work?' : 'Sign out?',
+    message: sentences.filter(Boolean).join(' '),
   };
 }
 
@@ -30,7 +34,7 @@ export function useSignOut(): () => void {
   const { mutate } = useAction(async () => {
     const prompt = getSignOutPrompt(await countUnsentWork(account));
     const isConfirmed = await confirmAction({ ...prompt, confirmLabel: 'Sign out' });
-    if (isConfirmed) await signOut(account.adapters.secureStore, account.session);
+    if (isConfirmed) await signOut(account.adapters, account.session);
   });
   return () => mutate();
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BookPage } from '../../../database/readerRepository';
-import { useIsOnline } from '../../../hooks/useAccount';
+import { useOfflineCause } from '../../../hooks/useAccount';
 import { useBookDownloadState, useBookFileUri } from '../../../hooks/useBookDownloads';
 import { PageMessage } from './PageMessage';
 import { setImageUnreadable, useIsImageUnreadable } from './unreadableImages';
@@ -22,12 +22,12 @@ const IMAGE_PROPS = {
 const MISSING_TITLE = 'This page is not downloaded yet';
 
 function MissingPage({ bookId }: { bookId: string }) {
-  const isOnline = useIsOnline();
+  const offlineCause = useOfflineCause();
   const status = useBookDownloadState(bookId)?.status;
   // Until the book's files have been listed, the page may well be on the device.
   if (status === undefined || status === 'downloaded') return null;
-  if (!isOnline) {
-    const hint = 'You are offline. It will appear when you are connected again.';
+  if (offlineCause) {
+    const hint = `${offlineCause} It will appear when you are connected again.`;
     return <PageMessage icon="cloud-offline-outline" title={MISSING_TITLE} hint={hint} />;
   }
   if (status !== 'failed' && status !== 'deviceFull') {

@@ -4,6 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { ClassroomSyncGate } from '../../../components/SyncGate';
 import { findItem, LIBRARY_TABLES } from '../../../database/libraryRepository';
 import { messages } from '../../../database/schema/classroom';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
@@ -44,11 +45,13 @@ export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetPr
   return (
     <Sheet title="Hand in" subtitle="Which homework is this for?" onClose={onClose}>
       {data?.homeworkMessages.length === 0 && (
-        <EmptyState
-          icon="clipboard-outline"
-          title="Nothing is due"
-          hint="To hand in earlier homework, open it in your Diary."
-        />
+        <ClassroomSyncGate>
+          <EmptyState
+            icon="clipboard-outline"
+            title="Nothing is due"
+            hint="To hand in earlier homework, open it in your Diary."
+          />
+        </ClassroomSyncGate>
       )}
       {data?.homeworkMessages.map((message) => (
         <ListRow
