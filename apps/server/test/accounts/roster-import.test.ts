@@ -9,6 +9,7 @@ import { createCliRunner } from '../support/cli.js';
 import { createUser } from '../support/factories.js';
 import { ROSTER_HEADER, writeRosterFile } from '../support/roster.js';
 import { useTestServer } from '../support/test-server.js';
+import { openSocket } from '../support/test-socket.js';
 
 const server = useTestServer();
 const runCli = createCliRunner(server);
@@ -38,6 +39,17 @@ async function importRoster(rows: string[], ...options: string[]) {
 
   return { ...result, codeRows, requestFirstSignIn, signIn };
 }
+
+it('sends class.updated to an enrolled student when a classmate is added', async () => {
+  const { requestFirstSignIn } = await importRoster([buildRow('zoe')]);
+  const { token, profile } = (await requestFirstSignIn('zoe').expect(200)).body;
+  const { drainFrames } = await openSocket(server, { id: profile.id, token });
+  await drainFrames();
+
+  await importRoster([buildRow('zoe'), buildRow('max')]);
+
+  expect(await drainFrames()).toMatchObject([{ event: 'class.updated' }]);
+});
 
 it('gives a student an account, a class with its threads, and books', async () => {
   const book = await createBook(server);

@@ -172,8 +172,10 @@ export class RosterImportService {
       studentIds,
       memberships.map((row) => row.studentId),
     );
-    const studentCount =
-      newIds.length + memberships.filter((row) => row.status === 'active').length;
+    const activeIds = memberships
+      .filter((row) => row.status === 'active')
+      .map((row) => row.studentId);
+    const studentCount = newIds.length + activeIds.length;
 
     const subject = `${firstRow.locateCell('className')}: ${JSON.stringify(classRow.name)}`;
     if (studentCount > LIMITS.classMaxStudents) {
@@ -193,6 +195,6 @@ export class RosterImportService {
     const threadId = await this.threadMembers.openThread(transaction, classAudience, teacherId);
     await this.threadMembers.addStudents(transaction, threadId, newIds);
     result.counts.memberships += newIds.length;
-    result.classChanges.push({ classId, recipientIds: [teacherId, ...newIds] });
+    result.classChanges.push({ classId, recipientIds: [teacherId, ...activeIds, ...newIds] });
   }
 }
