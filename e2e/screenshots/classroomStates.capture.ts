@@ -14,7 +14,7 @@ const TITLE = 'Cloud diary';
 const MESSAGE_STATEMENT = /from "messages" where "messages"\."id" =/;
 const SUBMISSIONS_STATEMENT = /where "messages"\."submission_homework_id" =/;
 const TO_CORRECT_STATEMENT = /from messages later/;
-const KEPT_ITEMS_STATEMENT = /^select .* from "stored_attachments"/;
+const KEPT_ITEMS_STATEMENT = /^select .* from "drafts"/;
 
 async function submitSampleFile(student: Account, id: string, fileName: SampleFileName) {
   const attachments = [await uploadSampleFile(student, fileName)];

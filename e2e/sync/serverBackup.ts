@@ -24,3 +24,19 @@ export async function backUpServer(ownerId: string) {
     }
   };
 }
+
+/** Has the effect of restoring a backup from before the messages and their files existed. */
+export async function loseMessages(threadId: string): Promise<void> {
+  const files = await queryServer(
+    `delete from attachments where message_id in (select id from messages where thread_id = $1)
+     returning file_key, item_id`,
+    [threadId],
+  );
+  const fileKeys = files.map((row) => row.file_key);
+  await queryServer('delete from library_items where file_key = any($1)', [fileKeys]);
+  await queryServer('delete from files where key = any($1)', [fileKeys]);
+  await queryServer('delete from messages where thread_id = $1', [threadId]);
+  await queryServer('update threads set restored_at = now(), clock_at = now() where id = $1', [
+    threadId,
+  ]);
+}

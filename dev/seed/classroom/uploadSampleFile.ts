@@ -16,7 +16,7 @@ const SAMPLE_FILES = {
 /** Returns the new file's key. */
 export async function uploadBytes(
   { api }: Account,
-  kind: 'handout' | 'audio' | 'annotationSnapshot',
+  kind: 'handout' | 'audio' | 'video' | 'annotationSnapshot',
   bytes: Buffer,
 ): Promise<string> {
   const key = randomUUID();
