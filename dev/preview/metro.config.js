@@ -15,5 +15,7 @@ const config = getDefaultConfig(__dirname);
 
 // Skia and PDFium run as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
+// The emoji font of exported notes.
+config.resolver.assetExts.push('woff2');
 
 module.exports = config;

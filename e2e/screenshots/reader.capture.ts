@@ -159,3 +159,16 @@ test('menu of a teacher', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'More' }).click();
   await capture('reader-teacher-menu');
 });
+
+test('ink beside the page and across notes', async ({ device, page, capture }) => {
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await device.signIn(await createAccount('student', { books: ['Science 6'] }));
+  await openBook(page, 'Science 6');
+  await jumpToPage(page, '4');
+  await addNote(page, { x: 0.5, y: 0.6 }, 'Vapour');
+  await addNote(page, { x: 0.4, y: 0.58 }, 'Water → vapour when the sun heats the sea');
+  await selectTool(page, 'Pen');
+  await drawWithStylus(page, createEllipse({ x: -0.2, y: 0.3 }, 0.1, 0.05));
+  await drawWithStylus(page, createLine({ x: -0.1, y: 0.33 }, { x: 0.6, y: 0.62 }));
+  await capture('reader-ink-beside-page');
+});

@@ -12,6 +12,7 @@ import { createFakeSpeech } from './adapters/fakeSpeech';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemoryNotifications } from './adapters/memoryNotifications';
 import { createMemorySecureStore } from './adapters/memorySecureStore';
+import { loadTestPrintFonts } from './adapters/testPrintFonts';
 import { FakeQrScannerView } from './adapters/FakeQrScannerView';
 
 /** Returns the adapters of an empty device. */
@@ -31,6 +32,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     mediaProcessor: createFakeMediaProcessor(),
     QrScannerView: FakeQrScannerView,
     secureStore: createMemorySecureStore(),
+    loadPrintFonts: loadTestPrintFonts,
     shareFile: jest.fn(async () => undefined),
     deviceName: 'Test tablet',
     ...overrides,

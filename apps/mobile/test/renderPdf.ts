@@ -1,4 +1,5 @@
 const OPAQUE_WHITE = 0xffffffff;
+const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const BITMAP_WIDTH = 1000;
 
@@ -10,7 +11,7 @@ function readPageText(pdfium, page) {
   return String.fromCodePoint(...codePoints);
 }
 
-/** Renders a page with PDFium, as a viewer shows it: cropped and rotated, without comments. */
+/** Renders a page with PDFium, as a viewer shows it: cropped, rotated and with its annotations. */
 export async function renderPdfPage(bytes: Uint8Array, pageIndex = 0) {
   const pdfium = await globalThis.loadPdfium();
   const pointer = pdfium.pdfium.wasmExports.malloc(bytes.length);
@@ -22,7 +23,8 @@ export async function renderPdfPage(bytes: Uint8Array, pageIndex = 0) {
   const [width, height] = [BITMAP_WIDTH, Math.round(BITMAP_WIDTH / aspectRatio)];
   const bitmap = pdfium.FPDFBitmap_Create(width, height, 1);
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-  pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, FPDF_REVERSE_BYTE_ORDER);
+  const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+  pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
   const start = pdfium.FPDFBitmap_GetBuffer(bitmap);
   const pixels = pdfium.pdfium.HEAPU8.slice(start, start + 4 * width * height);
   const rendering = { width, height, pixels, text: readPageText(pdfium, page) };

@@ -8,6 +8,7 @@ import { browserFileStore } from './browserFileStore';
 import { browserMediaProcessor } from './browserMediaProcessor';
 import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
+import { createBrowserPrintFontLoader } from './browserPrintFonts';
 import { browserSecureStore } from './browserSecureStore';
 import { shareBrowserFile } from './browserSharing';
 import { browserSqlite } from './browserSqlite';
@@ -31,6 +32,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     mediaProcessor: browserMediaProcessor,
     QrScannerView: SimulatedQrScannerView,
     secureStore: browserSecureStore,
+    loadPrintFonts: createBrowserPrintFontLoader(),
     shareFile: shareBrowserFile,
     deviceName: 'Browser preview',
   };

@@ -8,6 +8,7 @@ import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPla
 import type { MediaProcessor } from './mediaProcessor';
 import type { LocalNotifications } from './notifications';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
+import type { LoadPrintFonts } from './printFonts';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
 import type { ShareFile } from './sharing';
@@ -30,6 +31,7 @@ export interface PlatformAdapters {
   mediaProcessor: MediaProcessor;
   QrScannerView: ComponentType<QrScannerViewProps>;
   secureStore: SecureStore;
+  loadPrintFonts: LoadPrintFonts;
   shareFile: ShareFile;
   /** The model, such as "iPad Air", which identifies the session in the list of signed-in devices. */
   deviceName: string;

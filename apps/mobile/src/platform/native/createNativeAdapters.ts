@@ -9,6 +9,7 @@ import { nativeMediaProcessor } from './nativeMediaProcessor';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
 import { NativeGameView } from './NativeGameView';
+import { loadNativePrintFonts } from './nativePrintFonts';
 import { nativeSecureStore } from './nativeSecureStore';
 import { shareNativeFile } from './nativeSharing';
 import { nativeSqlite } from './nativeSqlite';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): PlatformAdapters {
     mediaProcessor: nativeMediaProcessor,
     QrScannerView: NativeQrScannerView,
     secureStore: nativeSecureStore,
+    loadPrintFonts: loadNativePrintFonts,
     shareFile: shareNativeFile,
     deviceName: modelName ?? '',
   };

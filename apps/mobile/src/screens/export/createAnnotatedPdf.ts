@@ -1,24 +1,25 @@
 import {
-  concatTransformationMatrix,
   PageSizes,
   PDFDocument,
   popGraphicsState,
   pushGraphicsState,
   setGraphicsState,
   StandardFonts,
-  type PDFFont,
-  type PDFOperator,
   type PDFPage,
 } from '@cantoo/pdf-lib';
+import type { SkTypeface } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Annotation } from '../../database/schema/annotations';
+import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '../../database/schema/annotations';
 import type { Paper } from '../../database/schema/library';
 import { A4_SIZE } from '../../utils/paperSize';
 import { UserError } from '../../utils/userError';
+import { getInkBounds, getPaperBounds } from '../reader/ink/inkBounds';
 import { HIGHLIGHTER_OPACITY } from '../reader/ink/strokeDrawing';
 import { getPageHeightUnits } from '../reader/viewport/geometry';
-import { getPageSpace } from './pageSpace';
-import { addNoteComment, createNoteCard } from './pdfNotes';
+import { flattenPage } from './flattenPage';
+import { createTextLayout } from './noteText';
+import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
+import { appendNotePages, drawNotes } from './pdfNotes';
 import { createFilledStroke, createPaperLines } from './pdfOperators';
 
 interface PaperSource {
@@ -29,19 +30,7 @@ interface PaperSource {
 
 export type PdfSource = PaperSource | { bytes: Uint8Array };
 
-/** Appends a compressed stream, so that a long notebook's operators are not all held in memory. */
-function drawInPageUnits(page: PDFPage, operators: PDFOperator[]): void {
-  const { context } = page.doc;
-  const transform = concatTransformationMatrix(...getPageSpace(page).matrix);
-  const content = [pushGraphicsState(), transform, ...operators, popGraphicsState()].join('\n');
-  page.node.addContentStream(context.register(context.flateStream(content)));
-}
-
-function drawAnnotations(page: PDFPage, annotations: Annotation[], font: PDFFont): void {
-  const space = getPageSpace(page);
-  const contents = annotations.map(({ content }) => content);
-  const notes = contents.filter((content) => content.kind === 'note');
-  const strokes = contents.filter((content) => content.kind !== 'note');
+function drawStrokes(page: PDFPage, strokes: Stroke[]): void {
   // As in the Reader, each highlighter stroke lies under all earlier strokes.
   const highlights = strokes.filter(({ kind }) => kind === 'highlighter').reverse();
   const opacity = page.doc.context.obj({ Type: 'ExtGState', ca: HIGHLIGHTER_OPACITY });
@@ -51,9 +40,17 @@ function drawAnnotations(page: PDFPage, annotations: Annotation[], font: PDFFont
     ...highlights.flatMap(createFilledStroke),
     popGraphicsState(),
     ...strokes.filter(({ kind }) => kind === 'pen').flatMap(createFilledStroke),
-    ...notes.flatMap((note) => createNoteCard(page, space, note, font)),
   ]);
-  for (const note of notes) addNoteComment(page, space, note);
+}
+
+/** Enlarges the page to include the ink beside it. That changes its page units, so it comes last. */
+function extendPage(page: PDFPage, annotations: Annotation[]): void {
+  const { size, matrix } = getPageSpace(page);
+  const bounds = getPaperBounds({ ...size, inkBounds: getInkBounds(annotations, size) });
+  if (bounds.width === PAGE_WIDTH_UNITS && bounds.height === getPageHeightUnits(size)) return;
+  const { x, y, width, height } = transformRect(matrix, bounds);
+  page.setMediaBox(x, y, width, height);
+  page.setCropBox(x, y, width, height);
 }
 
 async function createPaperDocument({
@@ -83,14 +80,26 @@ async function loadDocument(bytes: Uint8Array): Promise<PDFDocument> {
 export async function createAnnotatedPdf(
   source: PdfSource,
   listAnnotations: (pageIndex: number) => Promise<Annotation[]>,
+  typefaces: SkTypeface[],
 ): Promise<Uint8Array> {
   const document = await ('bytes' in source
     ? loadDocument(source.bytes)
     : createPaperDocument(source));
   const font = await document.embedFont(StandardFonts.Helvetica);
+  const printer = { font, layOutText: createTextLayout(typefaces) };
+  const appendixTexts: string[] = [];
   for (const [pageIndex, page] of document.getPages().entries()) {
     const annotations = await listAnnotations(pageIndex);
-    if (annotations.length > 0) drawAnnotations(page, annotations, font);
+    if (annotations.length === 0) continue;
+    const contents = annotations.map(({ content }) => content);
+    const notes = contents.filter((content) => content.kind === 'note');
+    const strokes = contents.filter((content) => content.kind !== 'note');
+    if ('bytes' in source) await flattenPage(page);
+    const incompleteTexts = await drawNotes(page, notes, printer);
+    appendixTexts.push(...incompleteTexts.map((text) => `Note on page ${pageIndex + 1}\n${text}`));
+    drawStrokes(page, strokes);
+    extendPage(page, annotations);
   }
+  await appendNotePages(document, appendixTexts, printer);
   return document.save({ updateFieldAppearances: false });
 }

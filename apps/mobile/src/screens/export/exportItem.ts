@@ -59,10 +59,12 @@ export async function exportItem(account: Account, type: ExportableType, itemId:
     ? loadAttachmentContent(account, itemId)
     : loadLibraryContent(account, type, itemId));
   await waitForAnnotations(account, itemId);
-  const bytes = await createAnnotatedPdf(source, async (pageIndex) => [
+  const listAnnotations = async (pageIndex: number) => [
     ...baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
     ...(await listPageAnnotations(account.database, itemId, pageIndex)),
-  ]);
+  ];
+  const typefaces = await account.adapters.loadPrintFonts();
+  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces);
   // The teacher can remove it while a long export is prepared.
   if (type === 'attachment') await requireAttachment(account, itemId);
   const uri = await writeExportFile(account, title, bytes);

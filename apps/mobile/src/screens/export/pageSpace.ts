@@ -1,11 +1,18 @@
-import type { PDFPage } from '@cantoo/pdf-lib';
+import {
+  concatTransformationMatrix,
+  popGraphicsState,
+  pushGraphicsState,
+  type PDFOperator,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 
 import { PAGE_WIDTH_UNITS } from '../../database/schema/annotations';
-import type { Point, Rect, Size } from '../reader/viewport/geometry';
+import { getSampleBounds } from '../reader/ink/strokeGeometry';
+import type { Rect, Size } from '../reader/viewport/geometry';
 
-type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
+export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 
-export interface PageSpace {
+interface PageSpace {
   /** Maps page units to the PDF's user space. */
   matrix: Matrix;
   /** In points, as displayed. */
@@ -22,13 +29,20 @@ function getEdges({ x, y, width, height }: Rect) {
   };
 }
 
-/** A viewer shows the part of the crop box that is inside the media box, turned clockwise. */
-export function getPageSpace(page: PDFPage): PageSpace {
+/** A viewer shows the part of the crop box that is inside the media box. */
+export function getVisibleEdges(page: PDFPage) {
   const [crop, media] = [getEdges(page.getCropBox()), getEdges(page.getMediaBox())];
-  const left = Math.max(crop.left, media.left);
-  const right = Math.min(crop.right, media.right);
-  const bottom = Math.max(crop.bottom, media.bottom);
-  const top = Math.min(crop.top, media.top);
+  return {
+    left: Math.max(crop.left, media.left),
+    right: Math.min(crop.right, media.right),
+    bottom: Math.max(crop.bottom, media.bottom),
+    top: Math.min(crop.top, media.top),
+  };
+}
+
+/** A viewer turns the page clockwise. */
+export function getPageSpace(page: PDFPage): PageSpace {
+  const { left, right, bottom, top } = getVisibleEdges(page);
   const rotation = ((page.getRotation().angle % 360) + 360) % 360;
   const size =
     rotation === 90 || rotation === 270
@@ -47,7 +61,22 @@ export function getPageSpace(page: PDFPage): PageSpace {
   }
 }
 
-export function convertToUserSpace({ matrix }: PageSpace, { x, y }: Point): Point {
-  const [a, b, c, d, e, f] = matrix;
-  return { x: a * x + c * y + e, y: b * x + d * y + f };
+/** Returns the bounding box of the transformed rectangle. */
+export function transformRect([a, b, c, d, e, f]: Matrix, rect: Rect): Rect {
+  const corners = [rect.x, rect.x + rect.width].flatMap((x) =>
+    [rect.y, rect.y + rect.height].map((y) => ({ x: a * x + c * y + e, y: b * x + d * y + f })),
+  );
+  return getSampleBounds(corners, 0);
+}
+
+/** Appends a compressed stream, so that a long notebook's operators are not all held in memory. */
+export function drawTransformed(page: PDFPage, matrix: Matrix, operators: PDFOperator[]): void {
+  const { context } = page.doc;
+  const transform = concatTransformationMatrix(...matrix);
+  const content = [pushGraphicsState(), transform, ...operators, popGraphicsState()].join('\n');
+  page.node.addContentStream(context.register(context.flateStream(content)));
+}
+
+export function drawInPageUnits(page: PDFPage, operators: PDFOperator[]): void {
+  drawTransformed(page, getPageSpace(page).matrix, operators);
 }

@@ -1,88 +1,146 @@
 import {
   beginText,
-  breakTextIntoLines,
+  concatTransformationMatrix,
+  drawObject,
+  endMarkedContent,
   endText,
+  PageSizes,
   PDFHexString,
+  PDFName,
+  PDFOperator,
+  PDFOperatorNames,
   setFontAndSize,
   setTextMatrix,
+  setTextRenderingMode,
   showText,
+  TextRenderingMode,
+  type PDFDocument,
   type PDFFont,
-  type PDFOperator,
   type PDFPage,
 } from '@cantoo/pdf-lib';
+import type { SkParagraph } from '@shopify/react-native-skia';
 
-import type { Note } from '../../database/schema/annotations';
-import { palettes } from '../../theme';
+import { PAGE_WIDTH_UNITS, type Note } from '../../database/schema/annotations';
 import {
   clampNotePosition,
   getNoteLimits,
-  NOTE_COLOR,
   NOTE_METRICS,
+  separateCards,
 } from '../reader/notes/noteLayout';
-import { convertToUserSpace, type PageSpace } from './pageSpace';
-import { createFillColor, createFilledRect } from './pdfOperators';
+import { doRectsIntersect, type Rect } from '../reader/viewport/geometry';
+import { getCardHeight, renderCard, type LayOutText } from './noteText';
+import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 
-const ICON_SIZE = 340;
-const ICON_RGB = [1, 0.85, 0.3];
+/** In page units. */
+const APPENDIX_MARGIN = 700;
 
-/** Adds the note as a PDF comment, which holds the whole text in any script. */
-export function addNoteComment(page: PDFPage, space: PageSpace, note: Note): void {
-  const { x, y } = clampNotePosition(note, space.size);
-  const top = Math.max(0, y - ICON_SIZE);
-  const first = convertToUserSpace(space, { x, y: top });
-  const second = convertToUserSpace(space, { x: x + ICON_SIZE, y: top + ICON_SIZE });
+export interface NotePrinter {
+  layOutText: LayOutText;
+  /** Carries the invisible text that makes a card searchable. */
+  font: PDFFont;
+}
+
+async function drawCard(page: PDFPage, paragraph: SkParagraph, rect: Rect, firstLineIndex = 0) {
+  const { x, y, width, height } = rect;
+  const image = await page.doc.embedJpg(renderCard(paragraph, rect, firstLineIndex));
+  drawInPageUnits(page, [
+    // Page units run downwards, so the image is mirrored back.
+    concatTransformationMatrix(width, 0, 0, -height, x, y + height),
+    drawObject(page.node.newXObject('Note', image.ref)),
+  ]);
+}
+
+/** `ActualText` has the text in any script. A viewer that ignores it gets what `font` can encode. */
+function drawSearchableText(page: PDFPage, font: PDFFont, text: string, card: Rect): void {
+  const { fontSize, padding } = NOTE_METRICS;
+  const codePoints = new Set(font.getCharacterSet());
+  const line = [...text]
+    .map((character) => (codePoints.has(character.codePointAt(0) ?? 0) ? character : ' '))
+    .join('');
+  const scaleX = (card.width - 2 * padding) / Math.max(1, font.widthOfTextAtSize(line, fontSize));
+  drawInPageUnits(page, [
+    PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [
+      PDFName.of('Span'),
+      page.doc.context.obj({ ActualText: PDFHexString.fromText(text) }).toString(),
+    ]),
+    beginText(),
+    setTextRenderingMode(TextRenderingMode.Invisible),
+    setFontAndSize(page.node.newFontDictionary(font.name, font.ref), fontSize),
+    setTextMatrix(scaleX, 0, 0, -1, card.x + padding, card.y + padding + fontSize),
+    showText(font.encodeText(line)),
+    endText(),
+    endMarkedContent(),
+  ]);
+}
+
+/** A borderless square over the card, because viewers position a `Text` comment's icon themselves. */
+function addComment(page: PDFPage, text: string, card: Rect): void {
   const { context } = page.doc;
+  const { x, y, width, height } = transformRect(getPageSpace(page).matrix, card);
+  const appearance = context.formXObject([], { BBox: [0, 0, width, height] });
   const comment = context.obj({
     Type: 'Annot',
-    Subtype: 'Text',
-    Name: 'Comment',
-    C: ICON_RGB,
-    Rect: [
-      Math.min(first.x, second.x),
-      Math.min(first.y, second.y),
-      Math.max(first.x, second.x),
-      Math.max(first.y, second.y),
-    ],
-    Contents: PDFHexString.fromText(note.text),
+    Subtype: 'Square',
+    Rect: [x, y, x + width, y + height],
+    BS: { W: 0 },
+    AP: { N: context.register(appearance) },
+    Contents: PDFHexString.fromText(text),
   });
   page.node.addAnnot(context.register(comment));
 }
 
-function canEncodeText(font: PDFFont, text: string): boolean {
-  const codePoints = new Set(font.getCharacterSet());
-  return [...text.replace(/\n/g, '')].every((character) =>
-    codePoints.has(character.codePointAt(0) ?? 0),
+/** Returns the texts that `page` does not show in full: too long for it, or under another card. */
+export async function drawNotes(page: PDFPage, notes: Note[], printer: NotePrinter) {
+  const { size } = getPageSpace(page);
+  const cards = separateCards(
+    notes.map((note) => {
+      const position = clampNotePosition(note, size);
+      const { maxWidth, lineCount } = getNoteLimits(position, size);
+      const layout = printer.layOutText(note.text, maxWidth, lineCount);
+      return { text: note.text, ...position, ...layout, height: getCardHeight(layout.lineCount) };
+    }),
+    size,
   );
+  for (const card of cards) {
+    await drawCard(page, card.paragraph, card);
+    card.paragraph.dispose();
+    drawSearchableText(page, printer.font, card.text, card);
+    addComment(page, card.text, card);
+  }
+  const isCovered = (card: Rect, index: number) =>
+    cards.slice(index + 1).some((laterCard) => doRectsIntersect(card, laterCard));
+  return cards
+    .filter((card, index) => card.isTruncated || isCovered(card, index))
+    .map(({ text }) => text);
 }
 
-/** Draws the card that the Reader shows, so that it prints, if `font` has all its characters. */
-export function createNoteCard(
-  page: PDFPage,
-  space: PageSpace,
-  note: Note,
-  font: PDFFont,
-): PDFOperator[] {
-  if (!canEncodeText(font, note.text)) return [];
-  const { fontSize, lineHeight, padding } = NOTE_METRICS;
-  const { x, y } = clampNotePosition(note, space.size);
-  const { maxWidth, lineCount } = getNoteLimits({ x, y }, space.size);
-  const measureText = (text: string) => font.widthOfTextAtSize(text, fontSize);
-  const allLines = breakTextIntoLines(note.text, [' '], maxWidth - 2 * padding, measureText);
-  const lines = allLines
-    .slice(0, lineCount)
-    .map((line, index) => (index === lineCount - 1 && allLines[lineCount] ? `${line}…` : line));
-  const width = Math.max(0, ...lines.map(measureText)) + 2 * padding;
-  const height = lines.length * lineHeight + 2 * padding;
-  return [
-    ...createFilledRect(NOTE_COLOR, { x, y, width, height }),
-    createFillColor(palettes.light.text),
-    beginText(),
-    setFontAndSize(page.node.newFontDictionary(font.name, font.ref), fontSize),
-    ...lines.flatMap((line, index) => [
-      // Page units run downwards, so the text is mirrored back.
-      setTextMatrix(1, 0, 0, -1, x + padding, y + padding + fontSize + index * lineHeight),
-      showText(font.encodeText(line)),
-    ]),
-    endText(),
-  ];
+/** Prints each text in full on as many new pages at the end of `document` as they need. */
+export async function appendNotePages(
+  document: PDFDocument,
+  texts: string[],
+  { layOutText }: NotePrinter,
+) {
+  const [pageWidth, pageHeight] = PageSizes.A4;
+  const bottom = (PAGE_WIDTH_UNITS * pageHeight) / pageWidth - APPENDIX_MARGIN;
+  let page: PDFPage | undefined;
+  let y = APPENDIX_MARGIN;
+  for (const text of texts) {
+    const { paragraph, width, lineCount } = layOutText(
+      text,
+      PAGE_WIDTH_UNITS - 2 * APPENDIX_MARGIN,
+    );
+    let lineIndex = 0;
+    while (lineIndex < lineCount) {
+      if (!page || y + getCardHeight(1) > bottom) {
+        page = document.addPage(PageSizes.A4);
+        y = APPENDIX_MARGIN;
+      }
+      const freeLineCount = Math.floor((bottom - y - getCardHeight(0)) / NOTE_METRICS.lineHeight);
+      const height = getCardHeight(Math.min(freeLineCount, lineCount - lineIndex));
+      await drawCard(page, paragraph, { x: APPENDIX_MARGIN, y, width, height }, lineIndex);
+      lineIndex += freeLineCount;
+      y += height + NOTE_METRICS.lineHeight;
+    }
+    paragraph.dispose();
+  }
 }

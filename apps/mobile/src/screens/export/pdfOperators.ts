@@ -19,11 +19,11 @@ import type { Point, Rect, Size } from '../reader/viewport/geometry';
 
 const PAPER_LINE_WIDTH = 12;
 
-export function createFillColor(hexColor: string): PDFOperator {
+function createFillColor(hexColor: string): PDFOperator {
   return setFillingColor(colorString(hexColor).rgb);
 }
 
-export function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFOperator[] {
+function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFOperator[] {
   return [createFillColor(hexColor), rectangle(x, y, width, height), fill()];
 }
 
