@@ -163,7 +163,7 @@ test('menu of a teacher', async ({ device, page, capture }) => {
 test('ink beside the page and across notes', async ({ device, page, capture }) => {
   await page.setViewportSize(VIEWPORTS.landscape);
   await device.signIn(await createAccount('student', { books: ['Science 6'] }));
-  await openBook(page, 'Science 6');
+  await openBook(device, 'Science 6');
   await jumpToPage(page, '4');
   await addNote(page, { x: 0.5, y: 0.6 }, 'Vapour');
   await addNote(page, { x: 0.4, y: 0.58 }, 'Water → vapour when the sun heats the sea');
