@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -13,8 +21,17 @@ const PREBUILD_TIMEOUT_MS = 600_000;
 const projectDirectory = mkdtempSync(join(tmpdir(), 'deskleaf-prebuild-'));
 const androidDirectory = join(projectDirectory, 'android/app/src/main');
 
-function runExpoScript(name: string, parameters: string[], cwd: string) {
-  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', APP_VARIANT: '' };
+// The <application> attributes of Maven libraries, from their source. The others declare none.
+const MAVEN_APPLICATION_ATTRIBUTES = {
+  'com.github.kaushik-naik:TAndroidLame:277c2ab4b0': {
+    'android:allowBackup': 'true',
+    'android:label': '@string/app_name',
+    'android:supportsRtl': 'true',
+  },
+};
+
+function runExpoScript(name: string, parameters: string[], cwd: string, variant = '') {
+  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', APP_VARIANT: variant };
   const script = require.resolve(`expo/bin/${name}`);
   return execFileSync(process.execPath, [script, ...parameters], { cwd, env, encoding: 'utf8' });
 }
@@ -58,6 +75,21 @@ async function listMergedPermissions() {
   return [...names].map((name) => name.replace('android.permission.', '')).sort();
 }
 
+async function listLibraryApplicationAttributes() {
+  const manifests = await Promise.all(listLibraryDirectories().map((path) => readManifest(path)));
+  const attributeSets = manifests.map(({ manifest }) => manifest.application?.[0].$ ?? {});
+  return [...attributeSets, ...Object.values(MAVEN_APPLICATION_ATTRIBUTES)].flatMap(Object.entries);
+}
+
+function listJitPackDependencies() {
+  return listLibraryDirectories()
+    .map((directory) => join(directory, '../../build.gradle'))
+    .filter((path) => existsSync(path))
+    .flatMap(
+      (path) => readFileSync(path, 'utf8').match(/com\.github\.[\w-]+:[\w-]+:[\w.]+/g) ?? [],
+    );
+}
+
 beforeAll(() => {
   for (const name of PREBUILD_INPUTS) {
     cpSync(join(APP_DIRECTORY, name), join(projectDirectory, name), { recursive: true });
@@ -72,6 +104,27 @@ it.each(['android', 'apple'])('links the local PDF module on %s', (platform) => 
   const { modules } = runAutolinking('resolve', platform);
 
   expect(modules.map(({ packageName }) => packageName)).toContain('pdf-inspector');
+});
+
+describe('the development build', () => {
+  it('has its own application ID on both platforms', () => {
+    const parameters = ['config', '--json'];
+
+    const config = JSON.parse(runExpoScript('cli', parameters, projectDirectory, 'development'));
+
+    expect([config.android.package, config.ios.bundleIdentifier]).toEqual([
+      'app.deskleaf.mobile.dev',
+      'app.deskleaf.mobile.dev',
+    ]);
+  });
+
+  it("leaves the store build its ID, without the scheme of Metro's QR code", () => {
+    const schemes = readPlist('Info.plist').CFBundleURLTypes.flatMap(
+      ({ CFBundleURLSchemes }) => CFBundleURLSchemes,
+    );
+
+    expect(schemes).toEqual(['deskleaf', 'app.deskleaf.mobile']);
+  });
 });
 
 describe('the Android project', () => {
@@ -97,6 +150,29 @@ describe('the Android project', () => {
 
   it('disables backups', async () => {
     expect((await readApplication()).$['android:allowBackup']).toBe('false');
+  });
+
+  it('overrides every application attribute that a library sets to another value', async () => {
+    const attributes = (await readApplication()).$;
+
+    const conflicts = (await listLibraryApplicationAttributes())
+      .filter(([name, value]) => name in attributes && attributes[name] !== value)
+      .map(([name]) => name);
+
+    expect(attributes['tools:replace']?.split(',')).toEqual(conflicts);
+  });
+
+  it('uses only the JitPack builds whose manifests and source were checked', () => {
+    expect(listJitPackDependencies().sort()).toEqual([
+      'com.github.kaushik-naik:TAndroidLame:277c2ab4b0',
+      'com.github.zacharee:AndroidPdfViewer:4.0.1',
+    ]);
+  });
+
+  it('resolves dependencies from JitPack', () => {
+    const buildScript = readFileSync(join(projectDirectory, 'android/build.gradle'), 'utf8');
+
+    expect(buildScript).toMatch(/maven \{ url 'https:\/\/(www\.)?jitpack\.io' \}/);
   });
 
   it('excludes every storage domain from a device transfer', async () => {
@@ -133,7 +209,10 @@ describe('the Android project', () => {
   it('compiles the patched Expo modules instead of using their binaries', () => {
     const { configuration } = runAutolinking('resolve', 'android');
 
-    expect(configuration.buildFromSource).toEqual(['expo-audio', 'expo-video']);
+    const patchedModules = readdirSync(join(APP_DIRECTORY, '../../patches'))
+      .filter((fileName) => fileName.startsWith('expo-'))
+      .map((fileName) => fileName.split('+')[0]);
+    expect(configuration.buildFromSource).toEqual(patchedModules);
   });
 });
 

@@ -32,6 +32,9 @@ const withoutAndroidBackup: ConfigPlugin = (config) =>
   withAndroidManifest(withRulesFile(config), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    // TAndroidLame, from react-native-compressor, declares `true`, which fails the manifest merge.
+    AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
+    application.$['tools:replace'] = 'android:allowBackup';
     return modConfig;
   });
 
