@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_PRESSURE } from '../../../database/schema/annotations';
 import { getDistance, type Point } from '../viewport/geometry';
+import type { PointerSample } from '../viewport/pointerTracker';
 import type { LiveStroke } from './inkFrame';
 import type { StrokeStyle } from './strokeGeometry';
 
@@ -15,6 +16,8 @@ const FINGER_PRESSURE = MAX_PRESSURE / 2;
 const PRESSURE_RESPONSE = 0.4;
 /** In page units: under half a point on a tablet at 100%. */
 const MIN_SAMPLE_DISTANCE = 6;
+/** A longer stroke continues as a new one, so that each stays below `LIMITS.syncRecordMaxBytes`. */
+const MAX_SAMPLE_COUNT = 5000;
 
 export interface ActiveStroke extends LiveStroke {
   /** Unique among the strokes of one Reader. */
@@ -50,7 +53,7 @@ export function startStroke(
   });
 }
 
-/** `pressure` is between 0 and 1. It arrives in events of its own, apart from the positions. */
+/** `pressure` is between 0 and 1. It arrives with a sample, or in an event of its own. */
 export function setStylusPressure({ activeStroke }: StrokeContext, pressure: number | undefined) {
   const stroke = activeStroke.get();
   // A stylus without a pressure sensor reports 0, or NaN on iOS.
@@ -67,17 +70,6 @@ function reportErasedPath({ onErase }: StrokeContext, stroke: ActiveStroke): voi
   scheduleOnRN(onErase, { pageIndex, style, samples }, stroke.sequence);
 }
 
-export function extendStroke(context: StrokeContext, point: Point, isConfirmed: boolean): void {
-  const stroke = context.activeStroke.get();
-  const lastSample = stroke?.samples.at(-1);
-  if (!stroke || !lastSample || getDistance(lastSample, point) < MIN_SAMPLE_DISTANCE) return;
-  const pressureChange = (stroke.targetPressure - lastSample.pressure) * PRESSURE_RESPONSE;
-  const pressure = Math.round(lastSample.pressure + pressureChange);
-  stroke.samples.push({ x: point.x, y: point.y, pressure });
-  context.activeStroke.modify();
-  if (stroke.style.kind === 'eraser' && isConfirmed) reportErasedPath(context, stroke);
-}
-
 /** The stroke stays in `finishedStrokes` until its page's picture includes it, so it never blinks. */
 export function finishStroke(context: StrokeContext): void {
   const stroke = context.activeStroke.get();
@@ -88,4 +80,34 @@ export function finishStroke(context: StrokeContext): void {
   const finishedStroke = { pageIndex, style, samples };
   context.finishedStrokes.set([...context.finishedStrokes.get(), finishedStroke]);
   scheduleOnRN(context.onFinishStroke, finishedStroke);
+}
+
+function appendSample(stroke: ActiveStroke, point: Point): void {
+  const lastSample = stroke.samples.at(-1);
+  if (!lastSample || getDistance(lastSample, point) < MIN_SAMPLE_DISTANCE) return;
+  const pressureChange = (stroke.targetPressure - lastSample.pressure) * PRESSURE_RESPONSE;
+  const pressure = Math.round(lastSample.pressure + pressureChange);
+  stroke.samples.push({ x: point.x, y: point.y, pressure });
+}
+
+export function extendStroke(
+  context: StrokeContext,
+  samples: PointerSample[],
+  isConfirmed: boolean,
+): void {
+  const stroke = context.activeStroke.get();
+  if (!stroke) return;
+  const previousSampleCount = stroke.samples.length;
+  for (const sample of samples) {
+    setStylusPressure(context, sample.pressure);
+    appendSample(stroke, sample);
+  }
+  if (stroke.samples.length === previousSampleCount) return;
+  context.activeStroke.modify();
+  if (stroke.style.kind === 'eraser') {
+    if (isConfirmed) reportErasedPath(context, stroke);
+  } else if (stroke.samples.length >= MAX_SAMPLE_COUNT) {
+    finishStroke(context);
+    context.activeStroke.set({ ...stroke, samples: stroke.samples.slice(-1) });
+  }
 }

@@ -22,7 +22,7 @@ import {
   toggleZoom,
   type PageContext,
 } from './navigationActions';
-import type { PointerAction } from './pointerTracker';
+import type { PointerAction, PointerSample } from './pointerTracker';
 
 /** In points on screen, so zooming in makes the eraser finer. */
 const ERASER_DIAMETER = 20;
@@ -67,6 +67,14 @@ function startToolStroke(context: GestureContext, point: Point, isStylus: boolea
   );
 }
 
+function getPageSamples(context: PageContext, samples: PointerSample[]): PointerSample[] {
+  const pageRect = getCurrentPageRect(context);
+  return samples.map((sample) => ({
+    ...convertToPageUnits(sample, pageRect),
+    pressure: sample.pressure,
+  }));
+}
+
 function handleTap(context: GestureContext, point: Point, isDoubleTap: boolean): void {
   if (context.onTap) {
     if (isPointOnPage(context, point)) scheduleOnRN(context.onTap, getPagePoint(context, point));
@@ -80,7 +88,11 @@ function runAction(context: GestureContext, action: PointerAction, velocity: Poi
     case 'startStroke':
       return startToolStroke(context, action.point, action.isStylus);
     case 'extendStroke':
-      return extendStroke(context.strokes, getPagePoint(context, action.point), action.isConfirmed);
+      return extendStroke(
+        context.strokes,
+        getPageSamples(context, action.samples),
+        action.isConfirmed,
+      );
     case 'finishStroke':
       return finishStroke(context.strokes);
     case 'discardStroke':

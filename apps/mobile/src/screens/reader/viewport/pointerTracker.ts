@@ -12,8 +12,15 @@ const DOUBLE_TAP_MAX_DELAY_MS = 350;
 const PINCH_MAX_DELAY_MS = 200;
 const PINCH_MIN_SPREAD_CHANGE = 20;
 
+export interface PointerSample extends Point {
+  /** Between 0 and 1. */
+  pressure?: number;
+}
+
 export interface Pointer extends Point {
   id: number;
+  /** Every position since the previous move event, oldest first. Added by our library patch. */
+  samples?: PointerSample[];
 }
 
 interface PointerInput {
@@ -30,7 +37,7 @@ interface PointerDownInput extends PointerInput {
 export type PointerAction =
   | { type: 'startStroke'; point: Point; isStylus: boolean }
   /** Until `isConfirmed`, the stroke may still turn out to be the first finger of a pinch. */
-  | { type: 'extendStroke'; point: Point; isConfirmed: boolean }
+  | { type: 'extendStroke'; samples: PointerSample[]; isConfirmed: boolean }
   | { type: 'finishStroke' }
   | { type: 'discardStroke' }
   | { type: 'pan'; from: Point; to: Point }
@@ -142,7 +149,8 @@ export function trackPointerMove(tracker: PointerTracker, input: PointerInput): 
 
   if (tracker.mode === 'drawing') {
     const isConfirmed = isStrokeConfirmed(tracker, input.timeMs);
-    return [{ type: 'extendStroke', point: to, isConfirmed }];
+    const samples = tracker.pointers[0]?.samples ?? [to];
+    return [{ type: 'extendStroke', samples, isConfirmed }];
   }
   if (from.spread > 0 && Math.abs(to.spread - tracker.startSpread) > PINCH_MIN_SPREAD_CHANGE) {
     tracker.isPinching = true;
@@ -163,12 +171,22 @@ function trackTap(tracker: PointerTracker, timeMs: number): PointerAction {
   return { type: isDoubleTap ? 'doubleTap' : 'tap', point };
 }
 
-/** A pan stays in `navigating` mode until `endGesture`, whose event carries the velocity. */
-export function trackPointerUp(tracker: PointerTracker, input: PointerInput): PointerAction[] {
-  const pointerCount = tracker.pointers.length;
+function removePointers(tracker: PointerTracker, input: PointerInput): void {
   tracker.pointers = tracker.pointers.filter(
     (pointer) => !input.pointers.some(({ id }) => id === pointer.id),
   );
+}
+
+/** iOS cancels a rejected palm on its own, while the other pointers stay down. */
+export function trackPointerCancel(tracker: PointerTracker, input: PointerInput): PointerAction[] {
+  removePointers(tracker, input);
+  return tracker.pointers.length > 0 ? [] : endGesture(tracker, input.timeMs);
+}
+
+/** A pan stays in `navigating` mode until `endGesture`, whose event carries the velocity. */
+export function trackPointerUp(tracker: PointerTracker, input: PointerInput): PointerAction[] {
+  const pointerCount = tracker.pointers.length;
+  removePointers(tracker, input);
   if (tracker.pointers.length > 0 || pointerCount === 0) return [];
   const isDrawing = tracker.mode === 'drawing';
   const isTap = !tracker.hasMoved && input.timeMs - tracker.startTimeMs < TAP_MAX_DURATION_MS;

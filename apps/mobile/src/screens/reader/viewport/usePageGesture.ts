@@ -10,6 +10,7 @@ import { isPointOnPaper, runPointerActions, type GestureContext } from './pointe
 import {
   createPointerTracker,
   endGesture,
+  trackPointerCancel,
   trackPointerDown,
   trackPointerMove,
   trackPointerUp,
@@ -60,9 +61,9 @@ function createPageGesture(
       'worklet';
       runPointerActions(context, trackPointerUp(tracker.get(), toPointerInput(event)));
     })
-    .onTouchesCancelled(() => {
+    .onTouchesCancelled((event) => {
       'worklet';
-      runPointerActions(context, endGesture(tracker.get(), Date.now()));
+      runPointerActions(context, trackPointerCancel(tracker.get(), toPointerInput(event)));
     })
     .onBegin((event) => {
       'worklet';
