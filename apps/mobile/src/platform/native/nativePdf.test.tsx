@@ -31,3 +31,12 @@ it('reports a load error with its pageIndex', () => {
 
   expect(onError.mock.calls[0][0].message).toBe('Loading pageIndex 2 failed');
 });
+
+it('keeps its native view when pageIndex changes', () => {
+  render(<NativePdfPageView {...PAGE} />);
+  const view = screen.UNSAFE_getByType('Pdf' as never);
+
+  screen.rerender(<NativePdfPageView {...PAGE} pageIndex={5} />);
+
+  expect(screen.UNSAFE_getByType('Pdf' as never) === view).toBe(true);
+});

@@ -16,7 +16,7 @@ export function NativePdfPageView(props: PdfPageViewProps) {
   const { uri, pageIndex, width, height, onLoad, onError } = props;
   return (
     <Pdf
-      key={`${uri}#${pageIndex}`}
+      key={uri}
       source={{ uri }}
       page={pageIndex + 1}
       singlePage

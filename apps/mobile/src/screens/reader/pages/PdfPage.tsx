@@ -6,14 +6,16 @@ import type { PageLayout } from '../viewport/geometry';
 import { PageMessage } from './PageMessage';
 import { SupersampledView } from './SupersampledView';
 
-/** Larger bitmaps exceed the texture limit of some Android tablets. */
+/** Larger bitmaps exceed the texture limit of some Android tablets, and the patched tile limit. */
 const MAX_RENDER_PIXELS = 4096;
 
 export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; scale: number }) {
   const { PdfPageView } = useAdapters();
   const { scale: pixelRatio } = useWindowDimensions();
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <PageMessage icon="alert-circle-outline" title="This page did not open" />;
+  const [failedPageIndex, setFailedPageIndex] = useState<number | null>(null);
+  if (failedPageIndex === page.pageIndex) {
+    return <PageMessage icon="alert-circle-outline" title="This page did not open" />;
+  }
   const maxFactor = MAX_RENDER_PIXELS / (Math.max(page.width, page.height) * pixelRatio);
   // Whole steps keep small changes of zoom from rendering the page again.
   const factor = Math.max(1, Math.min(Math.ceil(scale), maxFactor));
@@ -25,7 +27,7 @@ export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; s
         pageIndex={page.pageIndex}
         width={page.width * factor}
         height={page.height * factor}
-        onError={() => setHasFailed(true)}
+        onError={() => setFailedPageIndex(page.pageIndex)}
       />
     </SupersampledView>
   );

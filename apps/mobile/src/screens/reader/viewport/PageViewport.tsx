@@ -23,6 +23,8 @@ import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';
 import { usePageLayout } from './usePageLayout';
 
+const OPEN_PAGE_COUNT = 3;
+
 interface PageViewportProps {
   document: ReaderDocument;
   editor: AnnotationEditor;
@@ -46,6 +48,22 @@ function useOpenPages({ document, editor, settledZoom }: PageViewportProps, view
     const pages = openPages.map(({ page }) => page);
     return { openPages, pages, currentPage: current?.page };
   }, [previous, current, next]);
+}
+
+/**
+ * A PDF view is costly to mount, so the view of a page that closes shows the page that opens. The
+ * order is by key, because Android detaches a view that moves among its siblings, which reloads it.
+ */
+function assignViewKeys<OpenPage extends { page: PageLayout }>(
+  { source }: ReaderDocument,
+  openPages: OpenPage[],
+) {
+  return openPages
+    .map((openPage) => {
+      const { pageIndex } = openPage.page;
+      return { ...openPage, key: source.kind === 'pdf' ? pageIndex % OPEN_PAGE_COUNT : pageIndex };
+    })
+    .sort((first, second) => first.key - second.key);
 }
 
 function useDrawingTool(tool: Tool, inks: Inks) {
@@ -95,9 +113,9 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const frameProps = { viewport, camera };
   return (
     <>
-      {openPages.map(({ info, page }) => (
+      {assignViewKeys(document, openPages).map(({ key, info, page }) => (
         <PageFrame
-          key={page.pageIndex}
+          key={key}
           {...frameProps}
           page={page}
           role="group"
