@@ -12,8 +12,8 @@ import { runWithDatabase } from './run-with-database.js';
 const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];
 
 export async function runImportRoster(path: string, options: RosterImportOptions): Promise<void> {
-  const rows = await readRosterFile(path);
-  const { counts, codeRows } = await runWithDatabase((database, pool) =>
+  const { rows, ignoredHeadings } = await readRosterFile(path);
+  const { counts, codeRows, renames } = await runWithDatabase((database, pool) =>
     new RosterImportService(
       database,
       new ThreadMembersRepository(database),
@@ -22,9 +22,17 @@ export async function runImportRoster(path: string, options: RosterImportOptions
     ).importRoster(rows, options),
   );
 
+  for (const heading of ignoredHeadings) console.error(`Ignored the column "${heading}".`);
+  for (const { email, previousName, name } of renames) {
+    const change = `from ${JSON.stringify(previousName)} to ${JSON.stringify(name)}`;
+    console.error(`${options.dryRun ? 'Would rename' : 'Renamed'} ${email} ${change}.`);
+  }
   const summary = Object.entries(counts).map(([name, count]) => `${name}: ${count}`);
   console.error(`${options.dryRun ? 'Dry run. Would add' : 'Added'} ${summary.join(', ')}.`);
   if (options.dryRun) return;
+  console.error(
+    'Teachers outside the roster need a code to sign up. See create-teacher-code --help.',
+  );
   // Without a byte order mark, Excel misreads accented names.
   const csvOptions = { columns: CODE_COLUMNS, header: true, bom: true, escape_formulas: true };
   // Quotes keep a name whole in a spreadsheet that also splits cells at semicolons.

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { readRosterFile } from '../../src/modules/roster/roster-file.js';
 import { createRosterPlan } from '../../src/modules/roster/roster-plan.js';
 import { ROSTER_HEADER, writeRosterFile } from '../support/roster.js';
@@ -14,7 +14,7 @@ const CATALOG = [
 ];
 
 async function readRoster(content: string | Buffer) {
-  return readRosterFile(await writeRosterFile(content));
+  return (await readRosterFile(await writeRosterFile(content))).rows;
 }
 
 function mapLines(transform: (cells: string[]) => string) {
@@ -70,4 +70,69 @@ it.each([
   const planning = readRoster(content).then((rows) => createRosterPlan(rows, CATALOG));
 
   await expect(planning).rejects.toThrow(expectedMessage);
+});
+
+describe('split names', () => {
+  function readNames(headings: string, cells: string) {
+    return readRoster(
+      `${headings},Email,Class,School year,Teacher email\n${cells},ada@school.example,6B,2026/27,ugo@school.example`,
+    );
+  }
+
+  it.each([
+    ['Name,Surname', 'Ada,Neri', 'Ada Neri'],
+    ['Surname,Name', 'Neri,Ada', 'Ada Neri'],
+    ['First name,Last name', 'Ada,Neri', 'Ada Neri'],
+    ['LAST_NAME,FIRST_NAME', 'Neri,Ada', 'Ada Neri'],
+    ['Family name,Given name', 'De Neri,Ada', 'Ada De Neri'],
+    ['Name,First name', 'Neri,Ada', 'Ada Neri'],
+    ['Legal surname,Forename,Middle name(s)', 'Neri,Ada,Maria', 'Ada Maria Neri'],
+    ['Name,Surname', 'Ali,Ali', 'Ali Ali'],
+    ['First name,Last name', 'Sukarno,', 'Sukarno'],
+    ['Student name,Surname', 'Ada Neri,Neri', 'Ada Neri'],
+    ['Full name,First name,Last name', '"Neri, Ada",Ada,Neri', 'Ada Neri'],
+    ['Name,Parent surname,Username', 'Ada Neri,Poli,aneri', 'Ada Neri'],
+  ])('reads the columns %s with %s as %s', async (headings, cells, studentName) => {
+    const rows = await readNames(`${headings},Teacher`, `${cells},Ugo Sala`);
+
+    expect(rows).toMatchObject([{ studentName, teacherName: 'Ugo Sala' }]);
+  });
+
+  it.each(['Teacher surname,Teacher name', 'Teacher last name,Teacher first name'])(
+    "reads a teacher's name from %s",
+    async (headings) => {
+      const rows = await readNames(`Name,${headings}`, 'Ada Neri,Sala,Ugo');
+
+      expect(rows).toMatchObject([{ studentName: 'Ada Neri', teacherName: 'Ugo Sala' }]);
+    },
+  );
+
+  it.each([
+    ['Name,Cognome', 'Ada,Neri', 'column "Cognome": may hold part of a name'],
+    ['Name,Surname,Second surname', 'Ada,Neri,Poli', '"Second surname": may hold part of a name'],
+    ['Name,', 'Ada,Neri', 'row 2, column 2: has a value but no heading'],
+    ['First name', 'Ada', 'column "Student last name": is missing'],
+    ['First name,Last name', ',', 'column "First name" + "Last name": is empty'],
+    ['Name,First name,Last name', 'Bea Poli,Ada,Neri', 'hold two different names'],
+  ])('rejects the columns %s with %s', async (headings, cells, expectedMessage) => {
+    const reading = readNames(`${headings},Teacher`, `${cells},Ugo Sala`);
+
+    await expect(reading).rejects.toThrow(expectedMessage);
+  });
+});
+
+it.each([
+  ['Year 1/2', 'Year 12', 2],
+  ['Year 1-2', 'Year 12', 2],
+  ['Set 1 1', 'Set 11', 2],
+  ['Year I/II', 'Year III', 2],
+  ['Year 1/2', 'year 1 - 2', 1],
+  ['6B', '6 b', 1],
+  ['6B', '6-B', 1],
+])('plans "%s" and "%s" as %i classes', async (firstName, secondName, expectedCount) => {
+  const lines = [firstName, secondName].map((name) => ROW.replace('6B', name));
+
+  const plan = createRosterPlan(await readRoster([ROSTER_HEADER, ...lines].join('\n')), CATALOG);
+
+  expect(plan.classes.size).toBe(expectedCount);
 });

@@ -1,31 +1,25 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { mapValues } from 'es-toolkit';
+import type { Role } from '../../common/authenticated-user.js';
 import { assertWithinLimit, InputError } from '../../common/errors/input-error.js';
 import { LIMITS } from '../../common/limits.js';
+import { joinNameParts } from './join-name-parts.js';
+import {
+  type ColumnIndexes,
+  findColumnIndexes,
+  getNameIndexes,
+  isHeader,
+  listIgnoredHeadings,
+} from './roster-columns.js';
 import { assertNoFaults, type RosterField, type RosterRow, rosterRowSchema } from './roster-row.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 20;
 
-/** The first heading of each field is the documented one. */
-const HEADINGS: Record<RosterField, string[]> = {
-  studentName: ['Student name', 'Name', 'Full name', 'Student'],
-  studentEmail: ['Student email', 'Email', 'Email address'],
-  className: ['Class', 'Class name'],
-  schoolYear: ['School year', 'Academic year'],
-  teacherName: ['Teacher name', 'Teacher'],
-  teacherEmail: ['Teacher email'],
-  books: ['Books', 'Book'],
-};
-
-function matchesField(cell: string, field: RosterField): boolean {
-  const normalizeHeading = (heading: string) => heading.toLowerCase().replace(/[^a-z]/g, '');
-  return HEADINGS[field].map(normalizeHeading).includes(normalizeHeading(cell));
-}
-
-function isHeader(cells: string[]): boolean {
-  return cells.some((cell) => matchesField(cell, 'studentEmail'));
+interface RosterFile {
+  rows: RosterRow[];
+  ignoredHeadings: string[];
 }
 
 /** Keeps empty rows, so that a record's index gives its row number. */
@@ -47,36 +41,48 @@ function parseRecords(content: Buffer, delimiter: string, isSample = false): str
   return records.map((cells) => cells.map(cleanCell));
 }
 
-function findColumnIndexes(header: string[], rowNumber: number): Record<RosterField, number> {
-  const faults: string[] = [];
-  const columnIndexes = mapValues(HEADINGS, ([heading], field) => {
-    const matchCount = header.filter((cell) => matchesField(cell, field)).length;
-    const location = `row ${rowNumber}, column "${heading}"`;
-    if (matchCount > 1) faults.push(`${location}: appears ${matchCount} times`);
-    if (matchCount === 0 && field !== 'books') faults.push(`${location}: is missing`);
-    return header.findIndex((cell) => matchesField(cell, field));
-  });
-  assertNoFaults(faults);
-  return columnIndexes;
+function readFields(cells: string[], columnIndexes: ColumnIndexes) {
+  const readCell = (columnIndex = -1) => cells[columnIndex] ?? '';
+  const readName = (role: Role) =>
+    joinNameParts(mapValues(getNameIndexes(columnIndexes, role), readCell));
+  return {
+    ...mapValues(columnIndexes, readCell),
+    studentName: readName('student'),
+    teacherName: readName('teacher'),
+  };
 }
 
-function parseRows(records: string[][]): RosterRow[] {
+/** Text under an empty heading can be half of a name, as under a merged heading. Numbers cannot. */
+function findUnlabelledIndex(cells: string[], header: string[]): number {
+  return cells.findIndex((cell, index) =>
+    index < header.length ? !header[index] && /\p{L}/u.test(cell) : cell !== '',
+  );
+}
+
+function parseRoster(records: string[][]): RosterFile {
   const headerIndex = records.findIndex(isHeader);
   const header = records[headerIndex]!;
   const columnIndexes = findColumnIndexes(header, headerIndex + 1);
+  const getNameHeading = (role: Role) =>
+    Object.values(getNameIndexes(columnIndexes, role))
+      .map((columnIndex) => header[columnIndex])
+      .join('" + "');
+  const headings = {
+    ...mapValues(columnIndexes, (columnIndex) => header[columnIndex]),
+    studentName: getNameHeading('student'),
+    teacherName: getNameHeading('teacher'),
+  };
   const faults: string[] = [];
   const rows: RosterRow[] = [];
 
   for (const [index, cells] of records.entries()) {
     if (index <= headerIndex || !cells.some(Boolean) || cells.join() === header.join()) continue;
     const rowNumber = index + 1;
-    const locateCell = (field: RosterField) =>
-      `row ${rowNumber}, column "${header[columnIndexes[field]]}"`;
-    const result = rosterRowSchema.safeParse(
-      mapValues(columnIndexes, (columnIndex) => cells[columnIndex] ?? ''),
-    );
-    if (cells.slice(header.length).some(Boolean)) {
-      faults.push(`row ${rowNumber}, column ${header.length + 1}: has a value but no heading`);
+    const locateCell = (field: RosterField) => `row ${rowNumber}, column "${headings[field]}"`;
+    const result = rosterRowSchema.safeParse(readFields(cells, columnIndexes));
+    const unlabelledIndex = findUnlabelledIndex(cells, header);
+    if (unlabelledIndex !== -1) {
+      faults.push(`row ${rowNumber}, column ${unlabelledIndex + 1}: has a value but no heading`);
     } else if (result.success) {
       rows.push({ ...result.data, rowNumber, locateCell });
     } else {
@@ -87,7 +93,7 @@ function parseRows(records: string[][]): RosterRow[] {
   }
   assertNoFaults(faults);
   if (rows.length === 0) throw new InputError(['The file has no rows below its header']);
-  return rows;
+  return { rows, ignoredHeadings: listIgnoredHeadings(header) };
 }
 
 /** Legacy encodings cannot be told apart reliably, and a wrong guess would misspell names. */
@@ -100,7 +106,7 @@ function assertUnicode(records: string[][]): void {
   }
 }
 
-export async function readRosterFile(path: string): Promise<RosterRow[]> {
+export async function readRosterFile(path: string): Promise<RosterFile> {
   assertWithinLimit('The file size', (await stat(path)).size, LIMITS.rosterMaxBytes);
   const content = await readFile(path);
   const delimiter = DELIMITERS.find((candidate) =>
@@ -113,5 +119,5 @@ export async function readRosterFile(path: string): Promise<RosterRow[]> {
   }
   const records = parseRecords(content, delimiter);
   assertUnicode(records);
-  return parseRows(records);
+  return parseRoster(records);
 }

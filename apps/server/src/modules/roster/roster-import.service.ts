@@ -1,5 +1,5 @@
 import { TransactionRollbackError } from 'drizzle-orm';
-import { difference, zip } from 'es-toolkit';
+import { difference, groupBy, zip } from 'es-toolkit';
 import { LIMITS } from '../../common/limits.js';
 import type { Database, Transaction } from '../../database/database.js';
 import type { ProfileRow } from '../auth/auth.schema.js';
@@ -7,12 +7,8 @@ import type { SignInCodesRepository } from '../auth/sign-in-codes.repository.js'
 import type { ClassRow } from '../classes/classes.schema.js';
 import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import type { ThreadMembersRepository } from '../threads/thread-members.repository.js';
-import {
-  createRosterPlan,
-  getClassKey,
-  type PlannedClass,
-  type PlannedPerson,
-} from './roster-plan.js';
+import { findImportedLabels, getClassKey } from './class-key.js';
+import { createRosterPlan, type PlannedClass, type PlannedPerson } from './roster-plan.js';
 import { assertNoFaults, type RosterRow } from './roster-row.js';
 import { RosterRepository } from './roster.repository.js';
 
@@ -25,6 +21,7 @@ export interface RosterImportOptions {
 interface RosterImportResult {
   counts: Record<'accounts' | 'classes' | 'memberships' | 'licences' | 'codes', number>;
   codeRows: Record<'name' | 'email' | 'role' | 'classes' | 'code' | 'expires', string>[];
+  renames: { email: string; previousName: string; name: string }[];
   classChanges: { classId: string; recipientIds: string[] }[];
   newLicenceOwnerIds: string[];
 }
@@ -51,6 +48,23 @@ function findAccountFaults(
   ];
 }
 
+/** Finds the class that an earlier import stored for `plannedClass`, whatever its name is now. */
+function findImportedClass(
+  plannedClass: PlannedClass,
+  teacherClasses: PlannedClass[],
+  ownClasses: ClassRow[],
+): ClassRow | undefined {
+  const classRow = ownClasses.find((row) => findImportedLabels(row, [plannedClass]).length > 0);
+  const labels = classRow ? findImportedLabels(classRow, teacherClasses) : [];
+  if (labels.length > 1) {
+    const names = labels.map(({ name }) => JSON.stringify(name)).join(' or ');
+    assertNoFaults([
+      `${plannedClass.firstRow.locateCell('className')}: the class ${JSON.stringify(classRow?.name)} could be ${names}. Ask its teacher to give it that name for this import`,
+    ]);
+  }
+  return classRow;
+}
+
 export class RosterImportService {
   constructor(
     private readonly database: Database,
@@ -65,6 +79,7 @@ export class RosterImportService {
     const result: RosterImportResult = {
       counts,
       codeRows: [],
+      renames: [],
       classChanges: [],
       newLicenceOwnerIds: [],
     };
@@ -97,8 +112,15 @@ export class RosterImportService {
     const people = [...plan.people.values()];
     await this.storePeople(people, run);
     await this.issueCodes(people, run);
-    for (const plannedClass of plan.classes.values()) {
-      await this.enrolStudents(await this.ensureClass(plannedClass, run), plannedClass, run);
+    const classesByTeacher = groupBy(
+      [...plan.classes.values()],
+      ({ firstRow }) => firstRow.teacherEmail,
+    );
+    for (const teacherClasses of Object.values(classesByTeacher)) {
+      for (const plannedClass of teacherClasses) {
+        const classRow = await this.ensureClass(plannedClass, teacherClasses, run);
+        await this.enrolStudents(classRow, plannedClass, run);
+      }
     }
   }
 
@@ -110,6 +132,7 @@ export class RosterImportService {
       profilesByEmail.set(profile.email, profile);
     assertNoFaults(people.flatMap((person) => findAccountFaults(person, run)));
     await repository.confirmProfiles(emails);
+    await this.renamePeople(people, run);
 
     const licences = people.flatMap(({ email, bookIds }) =>
       [...bookIds].map((catalogBookId) => ({
@@ -119,6 +142,16 @@ export class RosterImportService {
     );
     result.newLicenceOwnerIds = await repository.insertLicences(licences);
     result.counts.licences = result.newLicenceOwnerIds.length;
+  }
+
+  /** The app locks a roster account's name, so an import is the only way to correct it. */
+  private async renamePeople(people: PlannedPerson[], run: ImportRun): Promise<void> {
+    for (const { email, displayName } of people) {
+      const profile = run.profilesByEmail.get(email)!;
+      if (profile.displayName === displayName) continue;
+      await run.repository.renameProfile(profile.id, displayName);
+      run.result.renames.push({ email, previousName: profile.displayName, name: displayName });
+    }
   }
 
   /** Skips holders of a valid code, so repeating an import does not invalidate printed codes. */
@@ -131,8 +164,8 @@ export class RosterImportService {
       .filter(({ profile }) => options.newCodes || !holderIds.has(profile.id));
     const profileIds = recipients.map(({ profile }) => profile.id);
     const codes = await this.codes.issueCodes(profileIds, 'roster', transaction);
-    result.codeRows = zip(recipients, codes).map(([{ person, profile }, { code, expiresAt }]) => ({
-      name: profile.displayName,
+    result.codeRows = zip(recipients, codes).map(([{ person }, { code, expiresAt }]) => ({
+      name: person.displayName,
       email: person.email,
       role: person.role,
       classes: [...person.classNames].join(' | '),
@@ -142,21 +175,37 @@ export class RosterImportService {
     result.counts.codes = result.codeRows.length;
   }
 
-  private async ensureClass({ firstRow }: PlannedClass, run: ImportRun): Promise<ClassRow> {
-    const { className: name, schoolYear, teacherEmail } = firstRow;
-    const teacherId = run.profilesByEmail.get(teacherEmail)!.id;
-    const rosterKey = getClassKey(name, schoolYear);
+  private async ensureClass(
+    plannedClass: PlannedClass,
+    teacherClasses: PlannedClass[],
+    run: ImportRun,
+  ): Promise<ClassRow> {
+    const { name, schoolYear, firstRow } = plannedClass;
+    const teacherId = run.profilesByEmail.get(firstRow.teacherEmail)!.id;
+    const rosterKey = getClassKey(plannedClass);
     const ownClasses = await run.repository.lockClasses(teacherId);
-    const existingClass =
-      ownClasses.find((row) => row.rosterKey === rosterKey) ??
-      ownClasses.find((row) => getClassKey(row.name, row.schoolYear) === rosterKey);
-    if (existingClass) {
-      if (!existingClass.rosterKey) await run.repository.setRosterKey(existingClass.id, rosterKey);
-      return existingClass;
+    const importedClass = findImportedClass(plannedClass, teacherClasses, ownClasses);
+    if (importedClass) {
+      await run.repository.setRosterKey(importedClass.id, rosterKey);
+      return importedClass;
+    }
+    const sameNameClass = ownClasses.find(
+      (row) =>
+        getClassKey(row) === rosterKey && findImportedLabels(row, teacherClasses).length === 0,
+    );
+    if (sameNameClass) {
+      if (!sameNameClass.rosterKey) await run.repository.setRosterKey(sameNameClass.id, rosterKey);
+      return sameNameClass;
     }
 
     run.result.counts.classes += 1;
-    return run.repository.insertClass({ teacherId, name, schoolYear, rosterKey });
+    return run.repository.insertClass({
+      teacherId,
+      name,
+      schoolYear,
+      rosterKey,
+      joiningOpen: false,
+    });
   }
 
   private async enrolStudents(

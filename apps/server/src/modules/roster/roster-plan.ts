@@ -1,4 +1,5 @@
 import type { Role } from '../../common/authenticated-user.js';
+import { getClassKey } from './class-key.js';
 import { assertNoFaults, type RosterRow } from './roster-row.js';
 
 export interface PlannedPerson {
@@ -11,6 +12,8 @@ export interface PlannedPerson {
 }
 
 export interface PlannedClass {
+  name: string;
+  schoolYear: string;
   firstRow: RosterRow;
   studentEmails: Set<string>;
 }
@@ -24,12 +27,6 @@ interface RosterPlan {
 interface CatalogEntry {
   id: string;
   title: string;
-}
-
-/** Ignores letter case, spaces and separators, so "6 b" in "2026-27" is "6B" in "2026/27". */
-export function getClassKey(name: string, schoolYear: string): string {
-  const normalizePart = (part: string) => part.toLowerCase().replace(/[\s\p{Dash}/]/gu, '');
-  return `${normalizePart(name)}/${normalizePart(schoolYear)}`;
 }
 
 function resolveBookIds(row: RosterRow, catalog: CatalogEntry[], faults: string[]): string[] {
@@ -83,8 +80,13 @@ export function createRosterPlan(rows: RosterRow[], catalog: CatalogEntry[]): Ro
       person.classNames.add(row.className);
       for (const bookId of bookIds) person.bookIds.add(bookId);
     }
-    const key = `${row.teacherEmail} ${getClassKey(row.className, row.schoolYear)}`;
-    const plannedClass = plan.classes.get(key) ?? { firstRow: row, studentEmails: new Set() };
+    const label = { name: row.className, schoolYear: row.schoolYear };
+    const key = `${row.teacherEmail} ${getClassKey(label)}`;
+    const plannedClass = plan.classes.get(key) ?? {
+      ...label,
+      firstRow: row,
+      studentEmails: new Set(),
+    };
     plannedClass.studentEmails.add(row.studentEmail);
     plan.classes.set(key, plannedClass);
   }

@@ -9,7 +9,10 @@ function createTextSchema(maxLength: number) {
   return z.string().min(1, 'is empty').max(maxLength, `has more than ${maxLength} characters`);
 }
 
-const nameSchema = createTextSchema(LIMITS.displayNameMaxLength);
+// `joinNameParts` returns undefined for cells that contradict each other.
+const nameSchema = z
+  .string({ error: 'hold two different names' })
+  .pipe(createTextSchema(LIMITS.displayNameMaxLength));
 // The sign-in route applies the same check, so every imported address can sign in.
 const emailSchema = z
   .string()

@@ -23,7 +23,7 @@ export class RosterRepository {
       .from(catalogBooks);
   }
 
-  /** Returns the number of new accounts. An existing account keeps its name and password. */
+  /** Returns the number of new accounts. An existing account is not changed. */
   async insertProfiles(people: PlannedPerson[]): Promise<number> {
     const values = people.map(({ email, displayName, role }) => ({
       email,
@@ -52,6 +52,10 @@ export class RosterRepository {
       .where(
         and(sql`${profiles.email} = any(${sql.param(emails)})`, eq(profiles.isFromRoster, false)),
       );
+  }
+
+  async renameProfile(id: string, displayName: string): Promise<void> {
+    await this.transaction.update(profiles).set({ displayName }).where(eq(profiles.id, id));
   }
 
   /** Returns the owner's ID for each new licence. */
