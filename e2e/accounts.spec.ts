@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { LIMITS } from '@deskleaf/api-client';
 import type { Page } from '@playwright/test';
 
 import { createAccount, type Device, expect, test, unwrap } from './support';
@@ -151,6 +152,24 @@ test('a changed name greets the user after an offline restart', async ({ device,
   await device.restart();
 
   await expect(page.getByRole('heading', { name: /Amina/ })).toBeVisible();
+});
+
+test('wrong passwords elsewhere do not block a device that has signed in', async ({
+  device,
+  page,
+}) => {
+  const student = await createAccount('student');
+  await device.signIn(student);
+  await device.openTab('Profile');
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+  const body = { email: student.email, password: 'wrong' };
+  for (let count = 0; count < LIMITS.signInMaxAttempts; count++) {
+    await student.api.POST('/auth/signin', { body });
+  }
+  expect((await student.api.POST('/auth/signin', { body })).response.status).toBe(429);
+
+  await device.signIn(student);
 });
 
 test('a code from the CLI resets a forgotten password', async ({ page }) => {

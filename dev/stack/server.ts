@@ -53,7 +53,13 @@ export function createCodes(data: ServerData, bookId: string, count: number): Pr
 export function spawnServer(data: ServerData, environment: Record<string, string>) {
   return spawn(process.execPath, ['--enable-source-maps', 'dist/main.js'], {
     cwd: SERVER_DIRECTORY,
-    env: { LOG_LEVEL: 'warn', ...process.env, ...getEnvironment(data), ...environment },
+    env: {
+      LOG_LEVEL: 'warn',
+      TEACHER_SIGNUP: 'open',
+      ...process.env,
+      ...getEnvironment(data),
+      ...environment,
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
 }

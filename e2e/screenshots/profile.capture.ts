@@ -97,6 +97,15 @@ test('name and password', async ({ device, page, capture }) => {
   await capture('profile-password');
 });
 
+test('name from a roster', async ({ device, page, capture }) => {
+  const teacher = await createAccount('teacher');
+  await importStudent(teacher.email);
+  await device.signIn(teacher);
+  await device.openTab('Profile');
+  await page.getByText('Set by your school').scrollIntoViewIfNeeded();
+  await capture('profile-name-locked');
+});
+
 test('leaving with unsent work', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await device.goOffline();

@@ -3,18 +3,14 @@ import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { attemptCounters } from '../src/modules/attempts/attempts.schema.js';
 import { profiles, sessions } from '../src/modules/auth/auth.schema.js';
-import { PASSWORD, requestSignIn } from './support/accounts.js';
+import { PASSWORD, requestSignIn, requestSignUp } from './support/accounts.js';
 import { createUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
 function signUp(overrides = {}) {
-  const email = `${randomUUID()}@example.com`;
-  return server
-    .createClient()
-    .post('/auth/signup')
-    .send({ email, password: PASSWORD, displayName: 'Student', role: 'student', ...overrides });
+  return requestSignUp(server, overrides);
 }
 
 function signIn(email: string, password = PASSWORD) {

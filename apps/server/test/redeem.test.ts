@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { createBook, createBookCode, createLicensedBook } from './support/catalog-factories.js';
@@ -6,8 +7,8 @@ import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
-function redeemCode(user: TestUser, code: string) {
-  return server.createClient(user).post('/codes/redeem').send({ code });
+function redeemCode(user: TestUser, code: string, requestId?: string) {
+  return server.createClient(user).post('/codes/redeem').send({ code, requestId });
 }
 
 async function createUnusedCode(code?: string) {
@@ -119,6 +120,43 @@ describe('POST /codes/redeem', () => {
     const response = await redeemCode(student, await createUnusedCode());
 
     expect(response.body).toMatchObject({ statusCode: 429, code: 'rate_limited' });
+  });
+
+  it("is not blocked by another account's failed attempts", async () => {
+    const classmate = await createUser(server);
+    for (let index = 0; index <= LIMITS.redeemMaxAttempts; index++)
+      await redeemCode(classmate, 'X');
+
+    await redeemCode(await createUser(server), await createUnusedCode()).expect(201);
+  });
+
+  it('returns the same licence for a retry', async () => {
+    const [student, code, requestId] = [
+      await createUser(server),
+      await createUnusedCode(),
+      randomUUID(),
+    ];
+    const first = await redeemCode(student, code, requestId);
+
+    const retry = await redeemCode(student, code, requestId).expect(201);
+
+    expect(retry.body).toEqual(first.body);
+  });
+
+  it('returns 409 when its owner enters a used code in a new request', async () => {
+    const [student, code] = [await createUser(server), await createUnusedCode()];
+    await redeemCode(student, code, randomUUID());
+
+    const { body } = await redeemCode(student, code, randomUUID());
+
+    expect(body).toMatchObject({ statusCode: 409, message: 'Code already used' });
+  });
+
+  it("returns 409 for another account's request ID", async () => {
+    const [code, requestId] = [await createUnusedCode(), randomUUID()];
+    await redeemCode(await createUser(server), code, requestId);
+
+    await redeemCode(await createUser(server), code, requestId).expect(409);
   });
 
   it('does not count successful attempts toward the limit', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../test/fakeServer';
 import { installBookServer } from '../../test/libraryFixtures';
@@ -32,4 +32,18 @@ it('says that the device is offline and keeps the code', async () => {
 
   expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Book code')).toHaveDisplayValue('ABCD-EFGH-JKMN');
+});
+
+it('retries with the same request ID after a lost response', async () => {
+  const requestIds: string[] = [];
+  installBookServer([]).routes['POST /codes/redeem'] = async (request) => {
+    requestIds.push((await request.json()).requestId);
+    throw new TypeError('Network request failed');
+  };
+  await submitCode('ABCD-EFGH-JKMN');
+  await screen.findByText(/You are offline/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Redeem' }));
+
+  await waitFor(() => expect(requestIds).toEqual([expect.any(String), requestIds[0]]));
 });

@@ -1,5 +1,6 @@
 import { ApiError, LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -14,6 +15,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { redeemCode } from '../services/books/licences';
 import { showToast } from '../stores/overlayStore';
 import { fontFamilies, LARGE_FONT_SCALE } from '../theme';
+import { createId } from '../utils/createId';
 import { bookCodeField } from '../utils/libraryFields';
 
 const formSchema = z.object({ code: bookCodeField });
@@ -38,8 +40,9 @@ export function RedeemCodeSheet({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
   });
+  const [requestId] = useState(createId);
   const redeem = useGuardedMutation({
-    mutationFn: (code: string) => redeemCode(account, code),
+    mutationFn: (code: string) => redeemCode(account, { code, requestId }),
     onSuccess(book) {
       showToast({ message: `${book.title} is in your library` });
       onClose();

@@ -50,9 +50,12 @@ export async function signInWithCode(
   return { ...(await unwrap(api.POST('/auth/code-signin', { body }))), serverUrl };
 }
 
-export async function requestResetEmail(serverUrl: string, email: string): Promise<void> {
+export async function requestResetEmail(
+  serverUrl: string,
+  body: Schemas['ResetEmailRequest'],
+): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl });
-  await unwrap(api.POST('/auth/reset-email', { body: { email } }));
+  await unwrap(api.POST('/auth/reset-email', { body }));
 }
 
 export function fetchAuthOptions(serverUrl: string): Promise<Schemas['AuthOptions']> {

@@ -1,4 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
+import { ProfileChangePublisher } from '../modules/auth/profile-change.publisher.js';
+import { ProfilesRepository } from '../modules/auth/profiles.repository.js';
 import { SignInCodesRepository } from '../modules/auth/sign-in-codes.repository.js';
 import { RealtimePublisher } from '../modules/realtime/realtime.publisher.js';
 import { readRosterFile } from '../modules/roster/roster-file.js';
@@ -13,14 +15,16 @@ const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];
 
 export async function runImportRoster(path: string, options: RosterImportOptions): Promise<void> {
   const { rows, ignoredHeadings } = await readRosterFile(path);
-  const { counts, codeRows, renames } = await runWithDatabase((database, pool) =>
-    new RosterImportService(
+  const { counts, codeRows, renames } = await runWithDatabase((database, pool) => {
+    const realtime = new RealtimePublisher(pool);
+    return new RosterImportService(
       database,
       new ThreadMembersRepository(database),
       new SignInCodesRepository(database),
-      new RealtimePublisher(pool),
-    ).importRoster(rows, options),
-  );
+      realtime,
+      new ProfileChangePublisher(new ProfilesRepository(database), realtime),
+    ).importRoster(rows, options);
+  });
 
   for (const heading of ignoredHeadings) console.error(`Ignored the column "${heading}".`);
   for (const { email, previousName, name } of renames) {
@@ -31,7 +35,7 @@ export async function runImportRoster(path: string, options: RosterImportOptions
   console.error(`${options.dryRun ? 'Dry run. Would add' : 'Added'} ${summary.join(', ')}.`);
   if (options.dryRun) return;
   console.error(
-    'Teachers outside the roster need a code to sign up. See create-teacher-code --help.',
+    'Other teachers need the school’s code to sign up. create-teacher-code prints one.',
   );
   // Without a byte order mark, Excel misreads accented names.
   const csvOptions = { columns: CODE_COLUMNS, header: true, bom: true, escape_formulas: true };

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { exitWithError } from '../common/exit-with-error.js';
 import { runCreateCodes } from './create-codes.command.js';
 import { runCreateResetCode } from './create-reset-code.command.js';
+import { runCreateTeacherCode } from './create-teacher-code.command.js';
 import { runFinishRestore } from './finish-restore.command.js';
 import { runImportBook } from './import-book.command.js';
 import { runImportRoster } from './import-roster.command.js';
@@ -40,6 +41,11 @@ program
   .description('print a single-use code that sets a new password')
   .argument('<email>', "the account's email address")
   .action(runCreateResetCode);
+
+program
+  .command('create-teacher-code')
+  .description('print a new code that teachers enter to sign up, replacing the earlier one')
+  .action(runCreateTeacherCode);
 
 program
   .command('finish-restore')

@@ -92,11 +92,14 @@ export const LIMITS = {
 
   attemptWindowSec: 15 * 60,
   signInMaxAttempts: 10,
+  knownDeviceMaxAttempts: 20,
+  accountMaxKnownDevices: 30,
   resetEmailMaxAttempts: 3,
   teacherCodeMaxAttemptsPerIp: 50,
   exportMaxAttempts: 5,
   redeemMaxAttempts: 20,
   joinMaxAttempts: 10,
-  // A whole district can share one IP address, so a successful sign-in is not counted.
-  authMaxAttemptsPerIp: 10_000,
+  // A whole district can share one IP address, so sign-ins have no limit per address.
+  signUpMaxCountPerIp: 10_000,
+  resetEmailMaxCountPerIp: 10_000,
 } as const;

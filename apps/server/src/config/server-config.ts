@@ -21,6 +21,8 @@ export abstract class ServerConfig {
   abstract readonly mail?: { smtpUrl: string; from: string };
   /** Normalized like a typed code. */
   abstract readonly teacherSignUpCode?: string;
+  /** Teachers sign up without a code even after a roster import, unless `teacherSignUpCode` is set. */
+  abstract readonly isTeacherSignUpOpen: boolean;
 }
 
 const databaseSchema = z.object({
@@ -55,6 +57,7 @@ const environmentSchema = databaseSchema.extend({
     .url({ protocol: /^smtps?$/, error: 'must be a URL such as smtps://user:password@host:465' })
     .optional(),
   MAIL_FROM: z.string().includes('@', { error: 'must be an email address' }).optional(),
+  TEACHER_SIGNUP: z.enum(['auto', 'open']).default('auto'),
   TEACHER_SIGNUP_CODE: z
     .string()
     .overwrite(normalizeCode)
@@ -98,5 +101,6 @@ export function loadConfig(environment = process.env): ServerConfig {
     studentSharedMessagesPerMinute: variables.STUDENT_SHARED_MESSAGES_PER_MINUTE,
     mail: getMailConfig(variables.SMTP_URL, variables.MAIL_FROM),
     teacherSignUpCode: variables.TEACHER_SIGNUP_CODE,
+    isTeacherSignUpOpen: variables.TEACHER_SIGNUP === 'open',
   };
 }

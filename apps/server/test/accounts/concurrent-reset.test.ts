@@ -35,8 +35,8 @@ it('refuses a sign-in whose password is reset after its verification', async () 
 it('keeps a reset that commits during a password change', async () => {
   const user = await createUserWithPassword(server);
   const credentials = server.app.get(CredentialsService);
-  vi.spyOn(credentials, 'assertPassword').mockImplementationOnce(async (profileId, password) => {
-    await credentials.assertPassword(profileId, password);
+  vi.spyOn(credentials, 'assertPassword').mockImplementationOnce(async (caller, password) => {
+    await credentials.assertPassword(caller, password);
     await resetPassword(user);
   });
 

@@ -78,6 +78,23 @@ describe('joining', () => {
     expect(response.body).toMatchObject({ statusCode: 403, code: 'joining_closed' });
   });
 
+  it('counts no attempt while joining is closed', async () => {
+    const student = await createUser(server);
+    await room.requestUpdate({ joiningOpen: false });
+    for (let count = 0; count < LIMITS.joinMaxAttempts; count++) await room.requestJoin(student);
+    await room.requestUpdate({ joiningOpen: true });
+
+    await room.requestJoin(student).expect(200);
+  });
+
+  it("is not blocked by another account's wrong codes", async () => {
+    for (let count = 0; count <= LIMITS.joinMaxAttempts; count++) {
+      await room.requestJoin(room.classmate, '000000');
+    }
+
+    await room.requestJoin(await createUser(server)).expect(200);
+  });
+
   it('returns 429 for a valid code after too many wrong ones', async () => {
     const student = await createUser(server);
     for (let count = 0; count < LIMITS.joinMaxAttempts; count++) {

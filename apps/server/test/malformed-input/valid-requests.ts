@@ -11,7 +11,8 @@ import type { RouteRequest } from './route-request.js';
 
 type RequestFactories = Record<string, (fixture: Fixture) => RouteRequest | Promise<RouteRequest>>;
 
-const deviceName = 'Tablet';
+const DEVICE = { deviceName: 'Tablet', deviceKey: randomUUID() };
+const requestId = randomUUID();
 const SYNC_DEVICE = { deviceId: 'tablet', knownVersion: 0 };
 
 function buildStudyPlan() {
@@ -24,24 +25,26 @@ const ACCOUNT_REQUESTS: RequestFactories = {
   getOptions: () => ({}),
   signUp: () => {
     const profile = { email: `${randomUUID()}@example.com`, displayName: 'Ada', role: 'teacher' };
-    return { body: { ...profile, password: PASSWORD, deviceName, teacherCode: 'STAFFROOM' } };
+    return {
+      body: { ...profile, password: PASSWORD, ...DEVICE, requestId, teacherCode: 'STAFFROOM' },
+    };
   },
   signIn: async ({ server }) => ({
-    body: { email: (await createAccount(server)).email, password: PASSWORD, deviceName },
+    body: { email: (await createAccount(server)).email, password: PASSWORD, ...DEVICE },
   }),
   signInWithCode: async ({ server }) => {
     const { id, email } = await createUser(server);
     const { code } = await server.app.get(SignInCodesRepository).issueCode(id, 'reset');
-    return { body: { email, code, newPassword: NEW_PASSWORD, deviceName } };
+    return { body: { email, code, newPassword: NEW_PASSWORD, ...DEVICE, requestId } };
   },
   // No account has this address, so no email is sent.
-  requestResetEmail: () => ({ body: { email: 'unknown@example.com' } }),
+  requestResetEmail: () => ({ body: { email: 'unknown@example.com', requestId } }),
   signOut: async ({ server }) => ({ user: await createUser(server) }),
   getProfile: ({ teacher }) => ({ user: teacher }),
   updateProfile: ({ teacher }) => ({ user: teacher, body: { displayName: 'Ada' } }),
   changePassword: async ({ server }) => ({
     user: await createAccount(server),
-    body: { currentPassword: PASSWORD, newPassword: NEW_PASSWORD },
+    body: { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, requestId },
   }),
   listDevices: ({ teacher }) => ({ user: teacher }),
   revokeSession: ({ teacher }) => ({ user: teacher, path: { id: randomUUID() } }),
@@ -63,7 +66,7 @@ const ACCOUNT_REQUESTS: RequestFactories = {
 const LIBRARY_REQUESTS: RequestFactories = {
   redeemCode: async ({ server, book }) => ({
     user: await createUser(server),
-    body: { code: await createBookCode(server, book.id) },
+    body: { code: await createBookCode(server, book.id), requestId },
   }),
   getBook: ({ teacher, book }) => ({ user: teacher, path: { id: book.id } }),
   getBookText: ({ teacher, book }) => ({ user: teacher, path: { id: book.id } }),

@@ -1,6 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -12,6 +13,7 @@ import { useFieldRefusal } from '../../hooks/useFieldRefusal';
 import type { AuthRoutes } from '../../navigation/routes';
 import { signInWithCode } from '../../services/session';
 import { emailField, newPasswordField } from '../../utils/accountFields';
+import { createId } from '../../utils/createId';
 import { createCodeField } from '../../utils/formFields';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
@@ -47,9 +49,11 @@ export function CodeSignInScreen({
     resolver: zodResolver(formSchema),
     defaultValues: { email, code: '', newPassword: '' },
   });
+  const [requestId] = useState(createId);
   const authenticate = useAuthenticate(signInWithCode);
   const formError = useFieldRefusal(authenticate.error, 'sign_in_code_invalid', 'code', setError);
-  const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
+  const submitForm = () =>
+    void handleSubmit((values) => authenticate.mutate({ ...values, requestId }))();
 
   return (
     <AuthLayout

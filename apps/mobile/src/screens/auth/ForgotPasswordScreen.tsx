@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,6 +12,7 @@ import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import type { AuthRoutes } from '../../navigation/routes';
 import { requestResetEmail } from '../../services/session';
 import { emailField } from '../../utils/accountFields';
+import { createId } from '../../utils/createId';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthOptions } from './useAuthOptions';
@@ -28,10 +30,15 @@ export function ForgotPasswordScreen({
     resolver: zodResolver(formSchema),
     defaultValues: route.params,
   });
+  const [requestId, setRequestId] = useState(createId);
   const request = useGuardedMutation({
-    mutationFn: (email: string) => requestResetEmail(requireServerUrl(serverUrl), email),
-    onSuccess: (_result, email) =>
-      navigation.navigate('CodeSignIn', { email, purpose: 'emailReset' }),
+    mutationFn: (email: string) =>
+      requestResetEmail(requireServerUrl(serverUrl), { email, requestId }),
+    onSuccess(_result, email) {
+      // Going back and sending the form again asks for a new code.
+      setRequestId(createId());
+      navigation.navigate('CodeSignIn', { email, purpose: 'emailReset' });
+    },
   });
   const submitForm = () => void handleSubmit(({ email }) => request.mutate(email))();
 

@@ -1,6 +1,7 @@
 import { ApiError } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ import type { AuthRoutes } from '../../navigation/routes';
 import { signUp } from '../../services/session';
 import { spacing } from '../../theme';
 import { displayNameField, emailField, newPasswordField } from '../../utils/accountFields';
+import { createId } from '../../utils/createId';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthenticate } from './useAuthenticate';
@@ -40,6 +42,7 @@ const signUpWithCodeSchema = signUpSchema.refine(
 );
 
 export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 'SignUp'>) {
+  const [requestId] = useState(createId);
   const authenticate = useAuthenticate(signUp);
   const { data: options } = useAuthOptions();
   // The refusal covers a form that was opened offline, when the options could not be fetched.
@@ -64,7 +67,8 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
     'teacherCode',
     setError,
   );
-  const submitForm = () => void handleSubmit((values) => authenticate.mutate(values))();
+  const submitForm = () =>
+    void handleSubmit((values) => authenticate.mutate({ ...values, requestId }))();
 
   return (
     <AuthLayout

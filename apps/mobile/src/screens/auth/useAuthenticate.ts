@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import { useGuardedMutation } from '../../hooks/useGuardedMutation';
+import { getDeviceKey } from '../../services/deviceKey';
 import type { Session } from '../../services/session';
 import { startSession } from '../../stores/sessionStore';
 import { requireServerUrl, useServerUrl } from './useServerUrl';
@@ -15,7 +16,9 @@ export function useAuthenticate<Values>(
   const deviceName = adapters.deviceName.slice(0, LIMITS.deviceNameMaxLength);
   return useGuardedMutation({
     mutationFn: async (values: Values) => {
-      const session = await requestSession(requireServerUrl(serverUrl), { ...values, deviceName });
+      const url = requireServerUrl(serverUrl);
+      const deviceKey = await getDeviceKey(adapters.secureStore, url);
+      const session = await requestSession(url, { ...values, deviceName, deviceKey });
       await startSession(adapters.secureStore, session);
     },
   });

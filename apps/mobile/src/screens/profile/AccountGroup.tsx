@@ -10,7 +10,7 @@ import { PasswordSheet } from './account/PasswordSheet';
 
 export function AccountGroup() {
   const navigation = useRootNavigation();
-  const { displayName } = useCurrentProfile();
+  const { displayName, isNameLocked } = useCurrentProfile();
   const updateProfile = useUpdateProfile();
   const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -21,7 +21,8 @@ export function AccountGroup() {
           icon="person-outline"
           label="Name"
           value={displayName}
-          onPress={() => setOpenSheet('name')}
+          description={isNameLocked ? 'Set by your school' : undefined}
+          onPress={isNameLocked ? undefined : () => setOpenSheet('name')}
         />
         <SettingsRow
           icon="lock-closed-outline"

@@ -50,7 +50,7 @@ describe('redeemCode', () => {
     server.routes['POST /codes/redeem'] = () => licence;
     const account = await createTestAccount();
 
-    await redeemCode(account, 'ABCDEFGHJKMN');
+    await redeemCode(account, { code: 'ABCDEFGHJKMN' });
 
     expect(await listItems(account.database, 'book')).toMatchObject([{ title: 'Science 6' }]);
     await waitFor(() =>
@@ -66,7 +66,7 @@ describe('redeemCode', () => {
     await addLicence(account.database, licence);
     await updateItem(account.database, bookId, { deletedAt: 1 });
 
-    await expect(redeemCode(account, 'ABCDEFGHJKMN')).rejects.toThrow('Owned');
+    await expect(redeemCode(account, { code: 'ABCDEFGHJKMN' })).rejects.toThrow('Owned');
 
     expect(await listItems(account.database, 'book')).toHaveLength(1);
   });

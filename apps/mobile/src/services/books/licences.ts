@@ -54,13 +54,13 @@ async function revealOwnedBook(context: LicenceContext, conflict: ApiError): Pro
   if (typeof bookId === 'string') await updateItem(context.database, bookId, { deletedAt: null });
 }
 
-/** Exchanges `code` for a licence, puts the book on the shelf and starts its download. */
+/** Exchanges a code for a licence, puts the book on the shelf and starts its download. */
 export async function redeemCode(
   account: LicenceContext & { bookDownloads: BookDownloads },
-  code: string,
+  body: Schemas['RedeemCodeRequest'],
 ): Promise<Schemas['BookSummary']> {
   try {
-    const licence = await unwrap(account.api.POST('/codes/redeem', { body: { code } }));
+    const licence = await unwrap(account.api.POST('/codes/redeem', { body }));
     await account.database.runTransaction((transaction) =>
       insertNewLicences(transaction, [licence]),
     );

@@ -18,6 +18,8 @@ export const ERROR_CODES = [
   'wrong_password',
   'sign_in_code_invalid',
   'teacher_code_invalid',
+  'name_taken',
+  'name_locked',
 
   'invalid_code',
   'code_already_used',

@@ -86,6 +86,15 @@ export function UuidField(options: FieldOptions = {}) {
   );
 }
 
+export function RequestIdField() {
+  const description =
+    'A random ID, made when the form opens. A retry with the same ID succeeds if the first request did.';
+  return applyDecorators(
+    UuidField({ optional: true }),
+    ApiProperty({ description, required: false }),
+  );
+}
+
 export function EnumField(
   values: readonly string[],
   { enumName, message, ...options }: FieldOptions & { enumName: string; message?: string },

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
+import { knownDevices } from '../auth/auth.schema.js';
 import { bookLicences } from '../catalog/catalog.schema.js';
 import { classes, mutedStudents } from '../classes/classes.schema.js';
 import { files } from '../files/files.schema.js';
@@ -16,6 +17,10 @@ import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */
 @Injectable()
 export class AccountDeletionRepository {
+  async deleteKnownDevices(transaction: Transaction, userId: string): Promise<void> {
+    await transaction.delete(knownDevices).where(eq(knownDevices.profileId, userId));
+  }
+
   async deleteLibrary(transaction: Transaction, userId: string): Promise<void> {
     await transaction.delete(syncAccounts).where(eq(syncAccounts.ownerId, userId));
     await transaction.delete(bookLicences).where(eq(bookLicences.ownerId, userId));

@@ -41,7 +41,7 @@ export class AccountDeletionService {
   ) {}
 
   async deleteAccount(user: AuthenticatedUser, password: string): Promise<void> {
-    await this.credentials.assertPassword(user.id, password);
+    await this.credentials.assertPassword(user, password);
 
     const { classChanges, expiredFiles } = await this.database.transaction(async (transaction) => {
       const snapshotKeys = await this.repository.findReturnSnapshotKeys(transaction, user.id);
@@ -49,6 +49,7 @@ export class AccountDeletionService {
       await this.repository.deleteLibrary(transaction, user.id);
       const expiredFiles = await this.repository.expireFiles(transaction, user.id, snapshotKeys);
       await this.anonymizeProfile(transaction, user);
+      await this.repository.deleteKnownDevices(transaction, user.id);
       return { classChanges, expiredFiles };
     });
 

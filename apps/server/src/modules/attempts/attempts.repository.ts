@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, lte, or, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor } from '../../database/database.js';
+import type { AttemptLimit } from './attempt-limit.js';
 import { attemptCounters } from './attempts.schema.js';
 
 const { count, expiresAt } = attemptCounters;
@@ -10,14 +11,16 @@ const isExpired = lte(expiresAt, sql`now()`);
 export class AttemptsRepository {
   constructor(private readonly database: Database) {}
 
+  /** Resolves to false, and changes nothing, when `cost` would take the counter over `maxCount`. */
   async incrementCounter(
     key: string,
     cost: number,
-    windowSec: number,
+    { maxCount, windowSec }: AttemptLimit,
     executor: QueryExecutor = this.database,
-  ) {
+  ): Promise<boolean> {
+    if (cost > maxCount) return false;
     const windowEnd = sql`now() + make_interval(secs => ${windowSec})`;
-    const [counter] = await executor
+    const { rowCount } = await executor
       .insert(attemptCounters)
       .values({ key, count: cost, expiresAt: windowEnd })
       .onConflictDoUpdate({
@@ -26,12 +29,19 @@ export class AttemptsRepository {
           count: sql`case when ${isExpired} then ${cost} else ${count} + ${cost} end`,
           expiresAt: sql`case when ${isExpired} then ${windowEnd} else ${expiresAt} end`,
         },
-      })
-      .returning({
-        count,
-        remainingSec: sql<number>`ceil(extract(epoch from ${expiresAt} - now()))::integer`,
+        setWhere: or(isExpired, lte(count, maxCount - cost)),
       });
-    return counter!;
+    return rowCount === 1;
+  }
+
+  async findRemainingSec(key: string, executor: QueryExecutor = this.database): Promise<number> {
+    const [counter] = await executor
+      .select({
+        remainingSec: sql<number>`ceil(extract(epoch from ${expiresAt} - now()))::integer`,
+      })
+      .from(attemptCounters)
+      .where(eq(attemptCounters.key, key));
+    return Math.max(counter?.remainingSec ?? 0, 1);
   }
 
   async decrementCounter(key: string): Promise<void> {

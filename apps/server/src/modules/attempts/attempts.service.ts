@@ -1,8 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
+import { ApiException } from '../../common/errors/api-exception.js';
+import type { ErrorCode } from '../../common/errors/error-codes.js';
 import type { Transaction } from '../../database/database.js';
 import { type AttemptLimit, createRateLimitedError } from './attempt-limit.js';
 import { AttemptsRepository } from './attempts.repository.js';
+
+interface AttemptOptions {
+  cost?: number;
+  transaction?: Transaction;
+}
 
 function getCounterKey(limit: AttemptLimit, subject: string): string {
   return `${limit.name}:${subject}`;
@@ -13,16 +20,48 @@ function getCounterKey(limit: AttemptLimit, subject: string): string {
 export class AttemptsService {
   constructor(private readonly repository: AttemptsRepository) {}
 
+  /** Resolves to false at the limit. A rejected attempt is not counted. */
+  tryAttempt(
+    limit: AttemptLimit,
+    subject: string,
+    { cost = 1, transaction }: AttemptOptions = {},
+  ): Promise<boolean> {
+    return this.repository.incrementCounter(
+      getCounterKey(limit, subject),
+      cost,
+      limit,
+      transaction,
+    );
+  }
+
   /** Call before the guarded work, so that concurrent attempts cannot exceed the limit. */
   async consumeAttempt(
     limit: AttemptLimit,
     subject: string,
-    { cost = 1, transaction }: { cost?: number; transaction?: Transaction } = {},
+    options: AttemptOptions = {},
   ): Promise<void> {
+    if (await this.tryAttempt(limit, subject, options)) return;
+    if (limit.createError) throw limit.createError();
     const key = getCounterKey(limit, subject);
-    const counter = await this.repository.incrementCounter(key, cost, limit.windowSec, transaction);
-    if (counter.count > limit.maxCount) {
-      throw limit.createError?.() ?? createRateLimitedError(counter.remainingSec);
+    throw createRateLimitedError(await this.repository.findRemainingSec(key, options.transaction));
+  }
+
+  /** Runs `checkGuess`, which counts toward the limit only if it rejects with `wrongGuessCode`. */
+  async limitGuesses<T>(
+    limit: AttemptLimit,
+    subject: string,
+    wrongGuessCode: ErrorCode,
+    checkGuess: () => Promise<T>,
+  ): Promise<T> {
+    await this.consumeAttempt(limit, subject);
+    let isWrongGuess = false;
+    try {
+      return await checkGuess();
+    } catch (error) {
+      isWrongGuess = error instanceof ApiException && error.body.code === wrongGuessCode;
+      throw error;
+    } finally {
+      if (!isWrongGuess) await this.refundAttempt(limit, subject);
     }
   }
 

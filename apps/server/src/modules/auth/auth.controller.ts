@@ -19,7 +19,7 @@ export class AuthController {
   @Public()
   @Get('options')
   @ApiOkResponse({ type: AuthOptions })
-  getOptions(): AuthOptions {
+  getOptions(): Promise<AuthOptions> {
     return this.auth.getOptions();
   }
 
@@ -36,8 +36,8 @@ export class AuthController {
   @HttpCode(200)
   @ApiOkResponse({ type: AuthSession })
   @ApiErrors({ 401: ['invalid_credentials'], 429: ['rate_limited'] })
-  signIn(@Body() request: SignInRequest, @Ip() ipAddress: string): Promise<AuthSession> {
-    return this.auth.signIn(request, ipAddress);
+  signIn(@Body() request: SignInRequest): Promise<AuthSession> {
+    return this.auth.signIn(request);
   }
 
   @Post('signout')
@@ -55,6 +55,7 @@ export class AuthController {
 
   @Patch('me')
   @ApiOkResponse({ type: Profile })
+  @ApiErrors({ 403: ['name_locked'], 409: ['name_taken'] })
   updateProfile(
     @CurrentUser() user: AuthenticatedUser,
     @Body() request: UpdateProfileRequest,

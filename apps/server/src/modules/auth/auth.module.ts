@@ -8,6 +8,7 @@ import { AuthGuard } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
 import { CredentialsController } from './credentials.controller.js';
 import { CredentialsService } from './credentials.service.js';
+import { KnownDevicesRepository } from './known-devices.repository.js';
 import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { ResetEmailService } from './reset-email.service.js';
@@ -15,6 +16,8 @@ import { SessionsController } from './sessions.controller.js';
 import { SessionsRepository } from './sessions.repository.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInCodesRepository } from './sign-in-codes.repository.js';
+import { TeacherCodeRepository } from './teacher-code.repository.js';
+import { TeacherCodeService } from './teacher-code.service.js';
 
 @Module({
   imports: [AttemptsModule, MailModule],
@@ -22,6 +25,7 @@ import { SignInCodesRepository } from './sign-in-codes.repository.js';
   providers: [
     AuthService,
     CredentialsService,
+    KnownDevicesRepository,
     ProfileChangePublisher,
     ProfilesRepository,
     // Provided here because RealtimeModule imports this module. It holds no state.
@@ -30,6 +34,8 @@ import { SignInCodesRepository } from './sign-in-codes.repository.js';
     SessionsRepository,
     SessionsService,
     SignInCodesRepository,
+    TeacherCodeRepository,
+    TeacherCodeService,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
   exports: [CredentialsService, ProfilesRepository, SessionsService, SignInCodesRepository],

@@ -1,4 +1,13 @@
-import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ROLES } from '../../common/authenticated-user.js';
 import { createTimestampColumn } from '../../database/columns.js';
 
@@ -11,6 +20,8 @@ export const profiles = pgTable('profiles', {
   email: text().notNull().unique(),
   /** Null before an imported account's first sign-in, and after deletion. */
   passwordHash: text(),
+  /** Recognizes a retry of the request that set the current password. See `hashRequest`. */
+  passwordRequestHash: text(),
   displayName: text().notNull(),
   role: roleEnum().notNull(),
   /** A roster import created the account or confirmed its owner. Sign-up does not verify emails. */
@@ -32,6 +43,25 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.profileId)],
 );
+
+/** Devices that have signed in to the account. Each has its own limit of wrong passwords. */
+export const knownDevices = pgTable(
+  'known_devices',
+  {
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    keyHash: text().notNull(),
+    signedInAt: createTimestampColumn().notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.keyHash] })],
+);
+
+/** The generated code for teacher sign-up. The constant ID limits the table to one row. */
+export const teacherCode = pgTable('teacher_code', {
+  id: integer().primaryKey().default(1),
+  codeHash: text().notNull(),
+});
 
 /** Anyone can request an email, so an emailed code must not replace one that the school issued. */
 export const codeChannelEnum = pgEnum('code_channel', ['email', 'school']);

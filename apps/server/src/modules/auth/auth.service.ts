@@ -2,7 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
-import { IP_ADDRESS_LIMIT, SIGN_IN_LIMIT, TEACHER_CODE_LIMIT } from './auth-limits.js';
+import {
+  getDeviceSubject,
+  KNOWN_DEVICE_LIMIT,
+  SIGN_IN_LIMIT,
+  SIGN_UP_LIMIT,
+} from './auth-limits.js';
 import type { AuthOptions } from './dto/auth-options.dto.js';
 import type {
   SignInRequest,
@@ -10,11 +15,14 @@ import type {
   UpdateProfileRequest,
 } from './dto/auth-requests.dto.js';
 import { type AuthSession, type Profile, toProfile } from './dto/profile.dto.js';
-import { hashSecret } from './hash-secret.js';
+import { hashRequest } from './hash-secret.js';
+import { KnownDevicesRepository } from './known-devices.repository.js';
+import { areNamesSimilar, hasVisibleCharacters } from './name-similarity.js';
 import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
 import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
+import { TeacherCodeService } from './teacher-code.service.js';
 
 @Injectable()
 export class AuthService {
@@ -24,43 +32,65 @@ export class AuthService {
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
     private readonly profileChanges: ProfileChangePublisher,
+    private readonly knownDevices: KnownDevicesRepository,
+    private readonly teacherCode: TeacherCodeService,
   ) {}
 
-  getOptions(): AuthOptions {
+  async getOptions(): Promise<AuthOptions> {
     return {
-      requiresTeacherCode: this.config.teacherSignUpCode !== undefined,
+      requiresTeacherCode: await this.teacherCode.isCodeRequired(),
       sendsResetEmail: this.config.mail !== undefined,
     };
   }
 
   async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
-    const { email, displayName, role } = request;
     assertHashQueueAvailable();
-    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
-    if (role === 'teacher') await this.assertTeacherCode(request.teacherCode ?? '', ipAddress);
-
+    // Hashing first makes the hash queue limit the rate of failed sign-ups, which no counter does.
     const passwordHash = await hashPassword(request.password);
-    const profile = await this.profiles.insertProfile({ email, displayName, role, passwordHash });
-    if (!profile) {
-      throw new ApiException(409, 'email_taken', 'An account with this email already exists.');
+    if (request.role === 'teacher')
+      await this.teacherCode.assertCode(request.teacherCode ?? '', ipAddress);
+
+    await this.attempts.consumeAttempt(SIGN_UP_LIMIT, ipAddress);
+    const { email, displayName, role, requestId } = request;
+    const passwordRequestHash = hashRequest(requestId, role);
+    const profile = await this.profiles.insertProfile({
+      email,
+      displayName,
+      role,
+      passwordHash,
+      passwordRequestHash,
+    });
+    if (profile) return this.sessions.createSession(profile, request);
+
+    await this.attempts.refundAttempt(SIGN_UP_LIMIT, ipAddress);
+    const existingProfile = await this.profiles.findByEmail(email);
+    if (passwordRequestHash && passwordRequestHash === existingProfile?.passwordRequestHash) {
+      return this.signIn(request);
     }
-    return this.sessions.createSession(profile, request.deviceName);
+    throw new ApiException(409, 'email_taken', 'An account with this email already exists.');
   }
 
-  async signIn(
-    { email, password, deviceName }: SignInRequest,
-    ipAddress: string,
-  ): Promise<AuthSession> {
+  async signIn(request: SignInRequest): Promise<AuthSession> {
+    const { email, password, deviceKey } = request;
     assertHashQueueAvailable();
-    await this.attempts.consumeAttempt(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.consumeAttempt(SIGN_IN_LIMIT, email);
+    const [limit, subject] =
+      deviceKey && (await this.knownDevices.hasDevice(email, deviceKey))
+        ? [KNOWN_DEVICE_LIMIT, getDeviceSubject(email, deviceKey)]
+        : [SIGN_IN_LIMIT, email];
 
-    const profile = await this.profiles.findByEmail(email);
-    const isCorrect = await verifyPassword(password, profile?.passwordHash);
-    if (!profile || !isCorrect) throw createInvalidCredentialsError();
-    await this.attempts.refundAttempt(IP_ADDRESS_LIMIT, ipAddress);
-    await this.attempts.resetAttempts(SIGN_IN_LIMIT, email);
-    return this.sessions.createSession(profile, deviceName);
+    const profile = await this.attempts.limitGuesses(
+      limit,
+      subject,
+      'invalid_credentials',
+      async () => {
+        const candidate = await this.profiles.findByEmail(email);
+        const isCorrect = await verifyPassword(password, candidate?.passwordHash);
+        if (!candidate || !isCorrect) throw createInvalidCredentialsError();
+        return candidate;
+      },
+    );
+    await this.attempts.resetAttempts(limit, subject);
+    return this.sessions.createSession(profile, request);
   }
 
   async getProfile(profileId: string): Promise<Profile> {
@@ -70,21 +100,26 @@ export class AuthService {
   }
 
   async updateProfile(profileId: string, { displayName }: UpdateProfileRequest): Promise<Profile> {
-    const profile = await this.profiles.updateProfile(profileId, { displayName });
+    const profile = await this.getProfile(profileId);
+    if (displayName === profile.displayName) return profile;
+    await this.assertRenameAllowed(profile, displayName);
+    const renamedProfile = await this.profiles.updateProfile(profileId, { displayName });
     await this.profileChanges.publishChange(profileId);
-    return toProfile(profile);
+    return toProfile(renamedProfile);
   }
 
-  private async assertTeacherCode(code: string, ipAddress: string): Promise<void> {
-    const expectedCode = this.config.teacherSignUpCode;
-    if (!expectedCode) return;
-
-    await this.attempts.consumeAttempt(TEACHER_CODE_LIMIT, ipAddress);
-    // Comparing hashes keeps the duration from revealing a matching prefix.
-    if (hashSecret(code) !== hashSecret(expectedCode)) {
-      const message = 'Enter the teacher code that your school gave you.';
-      throw new ApiException(403, 'teacher_code_invalid', message);
+  private async assertRenameAllowed(profile: Profile, displayName: string): Promise<void> {
+    if (profile.isNameLocked) {
+      const message = 'Your school sets your name. Ask the school office to change it.';
+      throw new ApiException(403, 'name_locked', message);
     }
-    await this.attempts.refundAttempt(TEACHER_CODE_LIMIT, ipAddress);
+    if (!hasVisibleCharacters(displayName)) {
+      throw ApiException.createInvalidFields({ displayName: 'Use letters in your name.' });
+    }
+    const memberNames = await this.profiles.findClassMemberNames(profile.id);
+    if (memberNames.some((name) => areNamesSimilar(name, displayName))) {
+      const message = 'Someone in your class has this name, or one very like it. Choose another.';
+      throw new ApiException(409, 'name_taken', message);
+    }
   }
 }

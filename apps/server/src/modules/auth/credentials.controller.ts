@@ -35,8 +35,8 @@ export class CredentialsController {
   @HttpCode(204)
   @ApiNoContentResponse({ description: 'The same whether or not the account exists.' })
   @ApiErrors({ 403: ['forbidden'], 429: ['rate_limited'] })
-  requestResetEmail(@Body() { email }: ResetEmailRequest, @Ip() ipAddress: string): Promise<void> {
-    return this.resetEmails.requestEmail(email, ipAddress);
+  requestResetEmail(@Body() request: ResetEmailRequest, @Ip() ipAddress: string): Promise<void> {
+    return this.resetEmails.requestEmail(request, ipAddress);
   }
 
   @Public()
@@ -47,10 +47,7 @@ export class CredentialsController {
     description: 'Sets the password and revokes other sessions.',
   })
   @ApiErrors({ 422: ['sign_in_code_invalid', 'validation_failed'], 429: ['rate_limited'] })
-  signInWithCode(
-    @Body() request: CodeSignInRequest,
-    @Ip() ipAddress: string,
-  ): Promise<AuthSession> {
-    return this.credentials.signInWithCode(request, ipAddress);
+  signInWithCode(@Body() request: CodeSignInRequest): Promise<AuthSession> {
+    return this.credentials.signInWithCode(request);
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
+import { classes, memberships } from '../classes/classes.schema.js';
 import { type ProfileRow, profiles } from './auth.schema.js';
 
 @Injectable()
@@ -30,6 +31,22 @@ export class ProfilesRepository {
     return profile!;
   }
 
+  /** Sets the password again for a retry. Resolves to undefined when another request set the last. */
+  async repeatPasswordChange(
+    transaction: Transaction,
+    email: string,
+    passwordHash: string,
+    requestHash: string | undefined,
+  ): Promise<ProfileRow | undefined> {
+    if (!requestHash) return undefined;
+    const [profile] = await transaction
+      .update(profiles)
+      .set({ passwordHash })
+      .where(and(eq(profiles.email, email), eq(profiles.passwordRequestHash, requestHash)))
+      .returning();
+    return profile;
+  }
+
   /** Returns the current hash, and blocks a password change until the transaction ends. */
   async lockPasswordHash(transaction: Transaction, id: string): Promise<string | null | undefined> {
     const [profile] = await transaction
@@ -50,6 +67,45 @@ export class ProfilesRepository {
       where own.user_id = ${profileId}
       group by thread.class_id`);
     return rows;
+  }
+
+  async hasRosterProfile(): Promise<boolean> {
+    const rows = await this.database
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(eq(profiles.isFromRoster, true))
+      .limit(1);
+    return rows.length > 0;
+  }
+
+  /** Lists the names of the other teachers and students in the user's classes. */
+  async findClassMemberNames(userId: string): Promise<string[]> {
+    const isActive = eq(memberships.status, 'active');
+    const classIds = this.database
+      .select({ id: classes.id })
+      .from(classes)
+      .where(eq(classes.teacherId, userId))
+      .union(
+        this.database
+          .select({ id: memberships.classId })
+          .from(memberships)
+          .where(and(eq(memberships.studentId, userId), isActive)),
+      );
+    const memberIds = this.database
+      .select({ id: classes.teacherId })
+      .from(classes)
+      .where(inArray(classes.id, classIds))
+      .union(
+        this.database
+          .select({ id: memberships.studentId })
+          .from(memberships)
+          .where(and(inArray(memberships.classId, classIds), isActive)),
+      );
+    const rows = await this.database
+      .select({ displayName: profiles.displayName })
+      .from(profiles)
+      .where(and(inArray(profiles.id, memberIds), ne(profiles.id, userId)));
+    return rows.map((row) => row.displayName);
   }
 
   async findByEmail(email: string): Promise<ProfileRow | undefined> {

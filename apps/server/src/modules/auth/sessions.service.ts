@@ -4,13 +4,17 @@ import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { Database, type Transaction } from '../../database/database.js';
 import type { ProfileRow } from './auth.schema.js';
+import type { SessionRequest } from './dto/auth-requests.dto.js';
 import { type AuthSession, toProfile } from './dto/profile.dto.js';
 import type { SignedInDevice } from './dto/signed-in-device.dto.js';
 import { hashSecret } from './hash-secret.js';
+import { KnownDevicesRepository } from './known-devices.repository.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { SessionsRepository } from './sessions.repository.js';
 
 const TOKEN_BYTES = 32;
+
+type Device = Pick<SessionRequest, 'deviceName' | 'deviceKey'>;
 
 export function createInvalidCredentialsError(): ApiException {
   return new ApiException(401, 'invalid_credentials', 'The email or password is not correct.');
@@ -22,6 +26,7 @@ export class SessionsService {
     private readonly database: Database,
     private readonly repository: SessionsRepository,
     private readonly profiles: ProfilesRepository,
+    private readonly knownDevices: KnownDevicesRepository,
   ) {}
 
   async issueToken(
@@ -38,12 +43,22 @@ export class SessionsService {
   }
 
   /** Rejects when a reset or a deletion has replaced `profile.passwordHash` since it was read. */
-  async createSession(profile: ProfileRow, deviceName?: string): Promise<AuthSession> {
-    const token = await this.database.transaction(async (transaction) => {
+  createSession(profile: ProfileRow, device: Device = {}): Promise<AuthSession> {
+    return this.database.transaction(async (transaction) => {
       const passwordHash = await this.profiles.lockPasswordHash(transaction, profile.id);
       if (passwordHash !== profile.passwordHash) throw createInvalidCredentialsError();
-      return this.issueToken(profile.id, deviceName, transaction);
+      return this.storeSession(transaction, profile, device);
     });
+  }
+
+  /** The caller holds a lock on the profile's row. */
+  async storeSession(
+    transaction: Transaction,
+    profile: ProfileRow,
+    { deviceName, deviceKey }: Device,
+  ): Promise<AuthSession> {
+    if (deviceKey) await this.knownDevices.upsertDevice(transaction, profile.id, deviceKey);
+    const token = await this.issueToken(profile.id, deviceName, transaction);
     return { token, profile: toProfile(profile) };
   }
 

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import { type CodeChannel, profiles, signInCodes } from './auth.schema.js';
 import type { SignInCode } from './dto/sign-in-code.dto.js';
+import { formatCode } from './format-code.js';
 import { hashSecret } from './hash-secret.js';
 
 const CODE_KINDS = {
@@ -15,12 +15,6 @@ const CODE_KINDS = {
 } satisfies Record<string, { channel: CodeChannel; expiryMin: number }>;
 
 const isUnexpired = gt(signInCodes.expiresAt, sql`now()`);
-
-function formatCode(code: string): string {
-  return chunk([...code], 4)
-    .map((characters) => characters.join(''))
-    .join('-');
-}
 
 @Injectable()
 export class SignInCodesRepository {

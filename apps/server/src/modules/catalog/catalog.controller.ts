@@ -28,7 +28,7 @@ export class CatalogController {
     @CurrentUser() user: AuthenticatedUser,
     @Body() request: RedeemCodeRequest,
   ): Promise<BookLicence> {
-    return this.licences.redeemCode(user.id, request.code);
+    return this.licences.redeemCode(user.id, request);
   }
 
   @Get('books/:id')

@@ -79,6 +79,8 @@ export const bookCodes = pgTable('book_codes', {
   code: text().primaryKey(),
   catalogBookId: createCatalogBookIdColumn(),
   redeemedBy: uuid().references(() => profiles.id),
+  /** Tells a retry of the redeeming request from a new entry of the code. */
+  redeemRequestId: uuid(),
   createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { Database, type Transaction } from '../../database/database.js';
 import { bookCodes, type BookLicenceRow, bookLicences, catalogBooks } from './catalog.schema.js';
 import type { LicensedBookRow } from './dto/book-licence.dto.js';
@@ -20,9 +20,25 @@ export class LicencesRepository {
       .orderBy(desc(bookLicences.addedAt));
   }
 
+  async findLicence(
+    transaction: Transaction,
+    ownerId: string,
+    catalogBookId: string,
+  ): Promise<BookLicenceRow | undefined> {
+    const [licence] = await transaction
+      .select()
+      .from(bookLicences)
+      .where(and(eq(bookLicences.ownerId, ownerId), eq(bookLicences.catalogBookId, catalogBookId)));
+    return licence;
+  }
+
   async lockCode(transaction: Transaction, code: string) {
     const [bookCode] = await transaction
-      .select({ redeemedBy: bookCodes.redeemedBy, book: bookSummaryColumns })
+      .select({
+        redeemedBy: bookCodes.redeemedBy,
+        redeemRequestId: bookCodes.redeemRequestId,
+        book: bookSummaryColumns,
+      })
       .from(bookCodes)
       .innerJoin(catalogBooks, eq(catalogBooks.id, bookCodes.catalogBookId))
       .where(eq(bookCodes.code, code))
@@ -30,10 +46,15 @@ export class LicencesRepository {
     return bookCode;
   }
 
-  async markCodeRedeemed(transaction: Transaction, code: string, ownerId: string): Promise<void> {
+  async markCodeRedeemed(
+    transaction: Transaction,
+    code: string,
+    ownerId: string,
+    requestId?: string,
+  ): Promise<void> {
     await transaction
       .update(bookCodes)
-      .set({ redeemedBy: ownerId })
+      .set({ redeemedBy: ownerId, redeemRequestId: requestId })
       .where(eq(bookCodes.code, code));
   }
 

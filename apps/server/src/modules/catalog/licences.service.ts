@@ -5,7 +5,7 @@ import { Database, type Transaction } from '../../database/database.js';
 import { defineAttemptLimit } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
-import { type BookLicence, toBookLicence } from './dto/book-licence.dto.js';
+import { type BookLicence, type RedeemCodeRequest, toBookLicence } from './dto/book-licence.dto.js';
 import { LicencesRepository } from './licences.repository.js';
 
 const REDEEM_LIMIT = defineAttemptLimit('redeem', LIMITS.redeemMaxAttempts);
@@ -23,12 +23,10 @@ export class LicencesService {
     return (await this.licences.findByOwner(ownerId)).map(toBookLicence);
   }
 
-  async redeemCode(ownerId: string, code: string): Promise<BookLicence> {
-    await this.attempts.consumeAttempt(REDEEM_LIMIT, ownerId);
-    const licence = await this.database.transaction((transaction) =>
-      this.exchangeCode(transaction, ownerId, code),
+  async redeemCode(ownerId: string, request: RedeemCodeRequest): Promise<BookLicence> {
+    const licence = await this.attempts.limitGuesses(REDEEM_LIMIT, ownerId, 'invalid_code', () =>
+      this.database.transaction((transaction) => this.exchangeCode(transaction, ownerId, request)),
     );
-    await this.attempts.refundAttempt(REDEEM_LIMIT, ownerId);
     await this.realtime.publishEvent([ownerId], 'library.updated', {});
     return licence;
   }
@@ -36,7 +34,7 @@ export class LicencesService {
   private async exchangeCode(
     transaction: Transaction,
     ownerId: string,
-    code: string,
+    { code, requestId }: RedeemCodeRequest,
   ): Promise<BookLicence> {
     const bookCode = await this.licences.lockCode(transaction, code);
     if (!bookCode) {
@@ -46,15 +44,20 @@ export class LicencesService {
         'This code is not valid. Check it and try again.',
       );
     }
-    if (bookCode.redeemedBy) throw new ApiException(409, 'code_already_used', 'Code already used');
+    const { book, redeemedBy, redeemRequestId } = bookCode;
+    if (redeemedBy) {
+      const isRetry = redeemedBy === ownerId && redeemRequestId === requestId;
+      const licence = isRetry && (await this.licences.findLicence(transaction, ownerId, book.id));
+      if (!licence) throw new ApiException(409, 'code_already_used', 'Code already used');
+      return toBookLicence({ licence, book });
+    }
 
-    const { book } = bookCode;
     const licence = await this.licences.insertLicence(transaction, ownerId, book.id);
     if (!licence) {
       const message = 'You already have this book, so the code has not been used.';
       throw new ApiException(409, 'book_already_owned', message, { catalogBookId: book.id });
     }
-    await this.licences.markCodeRedeemed(transaction, code, ownerId);
+    await this.licences.markCodeRedeemed(transaction, code, ownerId, requestId);
     return toBookLicence({ licence, book });
   }
 }

@@ -27,24 +27,12 @@ export class MembershipsService {
 
   /** Returns the class ID. */
   async joinClass(studentId: string, joinCode: string): Promise<string> {
-    await this.attempts.consumeAttempt(JOIN_LIMIT, studentId);
-
-    const { id: classId, teacherId } = await this.database.transaction(async (transaction) => {
-      const row = await this.classes.lockByJoinCode(transaction, joinCode);
-      if (!row) {
-        const message = 'No class has this code. Check it with your teacher.';
-        throw new ApiException(422, 'join_code_invalid', message);
-      }
-      const status = await this.memberships.findStatus(transaction, row.id, studentId);
-      if (status === 'removed') {
-        const message = 'Ask your teacher to let you join this class again.';
-        throw new ApiException(403, 'removed_from_class', message);
-      }
-      if (!status) await this.addStudent(transaction, row, studentId);
-      return row;
-    });
-
-    await this.attempts.refundAttempt(JOIN_LIMIT, studentId);
+    const { id: classId, teacherId } = await this.attempts.limitGuesses(
+      JOIN_LIMIT,
+      studentId,
+      'join_code_invalid',
+      () => this.joinByCode(studentId, joinCode),
+    );
     await this.publishRosterChange(classId, [teacherId, studentId]);
     return classId;
   }
@@ -117,6 +105,23 @@ export class MembershipsService {
     const studentIds = await this.memberships.findActiveStudentIds(this.database, classId);
     await this.realtime.publishEvent([...otherUserIds, ...studentIds], 'class.updated', {
       classId,
+    });
+  }
+
+  private joinByCode(studentId: string, joinCode: string): Promise<ClassRow> {
+    return this.database.transaction(async (transaction) => {
+      const row = await this.classes.lockByJoinCode(transaction, joinCode);
+      if (!row) {
+        const message = 'No class has this code. Check it with your teacher.';
+        throw new ApiException(422, 'join_code_invalid', message);
+      }
+      const status = await this.memberships.findStatus(transaction, row.id, studentId);
+      if (status === 'removed') {
+        const message = 'Ask your teacher to let you join this class again.';
+        throw new ApiException(403, 'removed_from_class', message);
+      }
+      if (!status) await this.addStudent(transaction, row, studentId);
+      return row;
     });
   }
 

@@ -3,6 +3,7 @@ import { difference, groupBy, zip } from 'es-toolkit';
 import { LIMITS } from '../../common/limits.js';
 import type { Database, Transaction } from '../../database/database.js';
 import type { ProfileRow } from '../auth/auth.schema.js';
+import type { ProfileChangePublisher } from '../auth/profile-change.publisher.js';
 import type { SignInCodesRepository } from '../auth/sign-in-codes.repository.js';
 import type { ClassRow } from '../classes/classes.schema.js';
 import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
@@ -21,7 +22,7 @@ export interface RosterImportOptions {
 interface RosterImportResult {
   counts: Record<'accounts' | 'classes' | 'memberships' | 'licences' | 'codes', number>;
   codeRows: Record<'name' | 'email' | 'role' | 'classes' | 'code' | 'expires', string>[];
-  renames: { email: string; previousName: string; name: string }[];
+  renames: { profileId: string; email: string; previousName: string; name: string }[];
   classChanges: { classId: string; recipientIds: string[] }[];
   newLicenceOwnerIds: string[];
 }
@@ -71,6 +72,7 @@ export class RosterImportService {
     private readonly threadMembers: ThreadMembersRepository,
     private readonly codes: SignInCodesRepository,
     private readonly realtime: RealtimePublisher,
+    private readonly profileChanges: ProfileChangePublisher,
   ) {}
 
   /** All or nothing. A dry run performs the same writes and rolls them back. */
@@ -103,6 +105,7 @@ export class RosterImportService {
       await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
     }
     await this.realtime.publishEvent(result.newLicenceOwnerIds, 'library.updated', {});
+    for (const { profileId } of result.renames) await this.profileChanges.publishChange(profileId);
     return result;
   }
 
@@ -150,7 +153,12 @@ export class RosterImportService {
       const profile = run.profilesByEmail.get(email)!;
       if (profile.displayName === displayName) continue;
       await run.repository.renameProfile(profile.id, displayName);
-      run.result.renames.push({ email, previousName: profile.displayName, name: displayName });
+      run.result.renames.push({
+        profileId: profile.id,
+        email,
+        previousName: profile.displayName,
+        name: displayName,
+      });
     }
   }
 

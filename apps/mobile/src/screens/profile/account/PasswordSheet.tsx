@@ -1,5 +1,6 @@
 import { unwrap } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -14,6 +15,7 @@ import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
 import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
 import { showToast } from '../../../stores/overlayStore';
 import { currentPasswordField, newPasswordField } from '../../../utils/accountFields';
+import { createId } from '../../../utils/createId';
 
 const formSchema = z
   .object({
@@ -32,9 +34,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(formSchema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
   });
+  const [requestId] = useState(createId);
   const change = useGuardedMutation({
-    mutationFn: ({ repeatedPassword, ...body }: z.output<typeof formSchema>) =>
-      unwrap(api.POST('/auth/password', { body })),
+    mutationFn: ({ repeatedPassword, ...passwords }: z.output<typeof formSchema>) =>
+      unwrap(api.POST('/auth/password', { body: { ...passwords, requestId } })),
     onSuccess: () => {
       onClose();
       showToast({ message: 'Password changed' });

@@ -6,8 +6,10 @@ import { LIMITS } from '../../../common/limits.js';
 import {
   CodeField,
   EnumField,
+  RequestIdField,
   TextField,
   TransformString,
+  UuidField,
 } from '../../../common/validation/field.decorators.js';
 
 function EmailField() {
@@ -47,15 +49,22 @@ function NewPasswordField() {
 }
 
 function DisplayNameField() {
-  return TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength });
+  return applyDecorators(
+    // A direction override can display a name's letters in reverse, as someone else's name.
+    TransformString((value) => value.replace(/\p{Bidi_Control}/gu, '')),
+    TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength }),
+  );
 }
 
 export class ResetEmailRequest {
   @EmailField()
   email!: string;
+
+  @RequestIdField()
+  requestId?: string;
 }
 
-class SessionRequest {
+export class SessionRequest {
   @EmailField()
   email!: string;
 
@@ -66,6 +75,10 @@ class SessionRequest {
     optional: true,
   })
   deviceName?: string;
+
+  /** A secret of the device, the same at each sign-in. Other devices' failures do not block it. */
+  @UuidField({ optional: true })
+  deviceKey?: string;
 }
 
 export class SignInRequest extends SessionRequest {
@@ -85,6 +98,9 @@ export class SignUpRequest extends SessionRequest {
 
   @CodeField({ optional: true })
   teacherCode?: string;
+
+  @RequestIdField()
+  requestId?: string;
 }
 
 export class CodeSignInRequest extends SessionRequest {
@@ -93,6 +109,9 @@ export class CodeSignInRequest extends SessionRequest {
 
   @NewPasswordField()
   newPassword!: string;
+
+  @RequestIdField()
+  requestId?: string;
 }
 
 export class UpdateProfileRequest {
@@ -108,4 +127,7 @@ export class ConfirmPasswordRequest {
 export class ChangePasswordRequest extends ConfirmPasswordRequest {
   @NewPasswordField()
   newPassword!: string;
+
+  @RequestIdField()
+  requestId?: string;
 }

@@ -20,6 +20,9 @@ export class Profile {
 
   @ApiProperty()
   createdAt!: Date;
+
+  @ApiProperty({ required: false, description: 'True when only a roster import changes the name.' })
+  isNameLocked?: boolean;
 }
 
 export class AuthSession {
@@ -32,5 +35,13 @@ export class AuthSession {
 
 export function toProfile(row: ProfileRow): Profile {
   const { id, authUserId, displayName, role, email, createdAt } = row;
-  return { id, authUserId, displayName, role, email, createdAt };
+  return {
+    id,
+    authUserId,
+    displayName,
+    role,
+    email,
+    createdAt,
+    ...(row.isFromRoster && { isNameLocked: true }),
+  };
 }

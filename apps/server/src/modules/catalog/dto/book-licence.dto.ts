@@ -1,11 +1,14 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { CodeField } from '../../../common/validation/field.decorators.js';
+import { CodeField, RequestIdField } from '../../../common/validation/field.decorators.js';
 import type { BookLicenceRow } from '../catalog.schema.js';
 import { BookSummary, type BookSummaryRow, toBookSummary } from './catalog-book.dto.js';
 
 export class RedeemCodeRequest {
   @CodeField({ message: 'Enter the code from your book.' })
   code!: string;
+
+  @RequestIdField()
+  requestId?: string;
 }
 
 export class BookLicence {
