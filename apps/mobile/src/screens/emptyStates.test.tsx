@@ -21,35 +21,39 @@ function NotebookShelf() {
   return <Shelf shelf={useShelf('notebooks')} actions={[]} />;
 }
 
-it.each([
-  ['No notebooks yet', <NotebookShelf />],
-  ['Set up your desk', <ContinueReading emptyState={<Text>Set up your desk</Text>} />],
-  ['Nothing deleted', <RecentlyDeletedScreen />],
-  ['No collections yet', <CollectionsManagerSheet tab="notebooks" onClose={jest.fn()} />],
-  [
-    'No handouts yet',
+const ELEMENTS_BY_CLAIM = {
+  'No notebooks yet': <NotebookShelf />,
+  'Set up your desk': <ContinueReading emptyState={<Text>Set up your desk</Text>} />,
+  'Nothing deleted': <RecentlyDeletedScreen />,
+  'No collections yet': <CollectionsManagerSheet tab="notebooks" onClose={jest.fn()} />,
+  'No handouts yet': (
     <AttachableItemList
       type="handout"
       attachments={[]}
       isFull={false}
       header={null}
       onToggle={jest.fn()}
-    />,
-  ],
-  ['No bookmarks yet', <BookmarkList itemId="book-1" onOpenPage={jest.fn()} />],
-  ['Nothing found', <SearchResults query="water" onOpen={jest.fn()} />],
-  ['No class yet', <SetHomeworkSheet onClose={jest.fn()} />],
-  ['Nothing to correct', <ToCorrectScreen />],
-  ['Everything is backed up', <BackupStatusRow />],
-])('does not say "%s" when the first sync has failed', async (claim, element) => {
-  installFakeClassroomServer().isOnline = false;
-  const account = await createTestAccount({ session: createTestSession({ role: 'teacher' }) });
+    />
+  ),
+  'No bookmarks yet': <BookmarkList itemId="book-1" onOpenPage={jest.fn()} />,
+  'Nothing found': <SearchResults query="water" onOpen={jest.fn()} />,
+  'No class yet': <SetHomeworkSheet onClose={jest.fn()} />,
+  'Nothing to correct': <ToCorrectScreen />,
+  'Everything is backed up': <BackupStatusRow />,
+};
 
-  renderWithAccount(account, element);
-  await screen.findByText(/not loaded yet|could not be checked/);
+it.each(Object.entries(ELEMENTS_BY_CLAIM))(
+  'does not say "%s" when the first sync has failed',
+  async (claim, element) => {
+    installFakeClassroomServer().isOnline = false;
+    const account = await createTestAccount({ session: createTestSession({ role: 'teacher' }) });
 
-  expect(screen.queryByText(claim)).toBeNull();
-});
+    renderWithAccount(account, element);
+    await screen.findByText(/not loaded yet|could not be checked/);
+
+    expect(screen.queryByText(claim)).toBeNull();
+  },
+);
 
 it('does not call the week clear before the homework has arrived', async () => {
   installFakeClassroomServer().routes['GET /homework'] = () =>
