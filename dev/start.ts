@@ -1,13 +1,13 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
-import { parseArgs } from 'node:util';
 
 import { loadSampleCatalog } from './seed/catalogCache';
 import { describeSchool } from './seed/describeSchool';
 import { importSampleBooks } from './seed/sampleBooks';
 import { seedSchool } from './seed/seedSchool';
 import { createDatabaseIfMissing, dropDatabase } from './stack/database';
+import { parseDevFlags } from './stack/flags';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from './stack/paths';
 import { assertPortFree } from './stack/ports';
 import { EXPO_CLI_PATH, stopProcess, waitUntilServing } from './stack/processes';
@@ -52,9 +52,9 @@ async function prepareDatabase(settings: DevSettings, shouldReset: boolean): Pro
   await (isNewDatabase ? loadSampleCatalog(settings) : importSampleBooks(settings));
 }
 
-async function startApi(settings: DevSettings, isExposed: boolean): Promise<void> {
+async function startApi(settings: DevSettings, host: string): Promise<void> {
   const server = spawnServer(settings, {
-    HOST: isExposed ? '0.0.0.0' : '127.0.0.1',
+    HOST: host,
     PORT: String(settings.apiPort),
     CORS_ORIGINS: `${settings.previewUrl},http://127.0.0.1:${settings.previewPort}`,
   });
@@ -72,9 +72,9 @@ async function startPreview({ apiUrl, previewPort, previewUrl }: DevSettings): P
 }
 
 // Expo shows its QR code and reads its shortcut keys only when it owns the terminal.
-function startPhoneBundler({ apiPort, metroPort }: DevSettings, isExposed: boolean): void {
+function startPhoneBundler({ apiPort, metroPort }: DevSettings, hostFlag: string): void {
   const commandLine = [EXPO_CLI_PATH, 'start', '--dev-client', `--port=${metroPort}`];
-  const bundler = spawn(process.execPath, [...commandLine, isExposed ? '--lan' : '--localhost'], {
+  const bundler = spawn(process.execPath, [...commandLine, hostFlag], {
     cwd: MOBILE_DIRECTORY,
     env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
     stdio: 'inherit',
@@ -83,15 +83,9 @@ function startPhoneBundler({ apiPort, metroPort }: DevSettings, isExposed: boole
 }
 
 async function startDevelopment(): Promise<void> {
-  const { values: flags } = parseArgs({
-    options: {
-      'no-phone': { type: 'boolean' },
-      lan: { type: 'boolean' },
-      reset: { type: 'boolean' },
-    },
-  });
-  const hasPhone = !flags['no-phone'];
-  const isExposed = flags.lan ?? false;
+  const { hasPhone, shouldReset, isExposed, apiHost, expoHostFlag } = parseDevFlags(
+    process.argv.slice(2),
+  );
   const settings = loadDevSettings();
   process.env.EXPO_NO_TELEMETRY = '1';
   // Expo would otherwise wait for its online version check.
@@ -102,8 +96,8 @@ async function startDevelopment(): Promise<void> {
   await assertPortFree(settings.previewPort, 'PREVIEW_PORT');
   if (hasPhone) await assertPortFree(settings.metroPort, 'METRO_PORT');
 
-  await prepareDatabase(settings, flags.reset ?? false);
-  await Promise.all([startApi(settings, isExposed), startPreview(settings)]);
+  await prepareDatabase(settings, shouldReset);
+  await Promise.all([startApi(settings, apiHost), startPreview(settings)]);
   const school = await seedSchool(settings.apiUrl, settings);
   console.log(`
 Deskleaf is running. Press Ctrl-C to stop it.
@@ -114,7 +108,7 @@ Deskleaf is running. Press Ctrl-C to stop it.
 
 ${await describeSchool(school)}
 `);
-  if (hasPhone) startPhoneBundler(settings, isExposed);
+  if (hasPhone) startPhoneBundler(settings, expoHostFlag);
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll(0));

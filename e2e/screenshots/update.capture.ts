@@ -1,7 +1,7 @@
 import { expect, getSampleAccount, test } from '../support';
 
 test('update required', async ({ device, page, capture }) => {
-  await device.signIn(await getSampleAccount('student'));
+  await device.signIn(await getSampleAccount('sofia'));
   await device.sendApiVersion(0);
   await device.restart();
   await expect(page.getByRole('alert')).toContainText('Update Deskleaf');
