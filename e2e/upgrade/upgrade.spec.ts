@@ -9,7 +9,14 @@ import { syncLibrary } from '../support/backup';
 import { getButton } from '../support/classes';
 import { getShelfItem, openLibraryTab } from '../support/library';
 import { getMessage, getMessageInput } from '../support/messages';
-import { expectInk, expectNoInk, expectPage, jumpToPage, PEN_RED } from '../support/reader';
+import {
+  expectInk,
+  expectNoInk,
+  expectPage,
+  getCurrentPage,
+  jumpToPage,
+  PEN_RED,
+} from '../support/reader';
 import {
   BOOK_PAGES_TITLE,
   type Stroke,
@@ -52,6 +59,7 @@ const test = baseTest.extend<{
 async function expectStrokes(page: Page, ...strokes: Stroke[]): Promise<void> {
   for (const pageLabel of new Set(strokes.map((stroke) => stroke.pageLabel))) {
     await jumpToPage(page, pageLabel);
+    await expect(getCurrentPage(page)).toBeInViewport({ ratio: 0.99 });
     for (const stroke of strokes) {
       const expectStroke = stroke.pageLabel === pageLabel ? expectInk : expectNoInk;
       await expectStroke(page, { x: 0.5, y: stroke.y }, stroke.isCorrection ? PEN_RED : undefined);
