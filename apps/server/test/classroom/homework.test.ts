@@ -137,6 +137,65 @@ describe('progress', () => {
   });
 });
 
+describe('step changes', () => {
+  async function sendPlan() {
+    const message = await room.sendHomework({ isStudyPlan: true, steps: ['Read', 'Draw', 'Sing'] });
+    const changeProgress = async (request: object) =>
+      (await room.requestProgress(room.member, message, request).expect(200)).body;
+    const editSteps = async (steps: string[]) =>
+      (await room.requestCorrection(message, { steps }).expect(200)).body.homework;
+    return { stepIds: message.homework.stepIds, changeProgress, editSteps };
+  }
+
+  it("keeps another device's completed step", async () => {
+    const { stepIds, changeProgress } = await sendPlan();
+    await changeProgress({ addedStepIds: [stepIds[0]] });
+
+    const homework = await changeProgress({ addedStepIds: [stepIds[1]] });
+
+    expect(homework).toMatchObject({ completedStepIds: stepIds.slice(0, 2), doneBy: [] });
+  });
+
+  it('completes the homework when two devices complete every step between them', async () => {
+    const { stepIds, changeProgress } = await sendPlan();
+    await changeProgress({ addedStepIds: stepIds.slice(0, 2) });
+
+    const homework = await changeProgress({ addedStepIds: [stepIds[2]] });
+
+    expect(homework.doneBy).toEqual([room.member.id]);
+  });
+
+  it('reopens the homework when a step is cleared', async () => {
+    const { stepIds, changeProgress } = await sendPlan();
+    await changeProgress({ addedStepIds: stepIds });
+
+    const homework = await changeProgress({ removedStepIds: [stepIds[0]] });
+
+    expect(homework).toMatchObject({ completedStepIds: stepIds.slice(1), doneBy: [] });
+  });
+
+  it('reopens the homework when the teacher adds a step', async () => {
+    const { stepIds, changeProgress, editSteps } = await sendPlan();
+    await changeProgress({ done: true, completedStepIds: stepIds });
+
+    expect((await editSteps(['Read', 'Draw', 'Sing', 'Count'])).doneBy).toEqual([]);
+  });
+
+  it('completes the homework when the teacher deletes the last open step', async () => {
+    const { stepIds, changeProgress, editSteps } = await sendPlan();
+    await changeProgress({ done: false, completedStepIds: stepIds.slice(0, 2) });
+
+    expect((await editSteps(['Read', 'Draw'])).doneBy).toEqual([room.member.id]);
+  });
+
+  it('leaves the homework done when the teacher reorders the steps', async () => {
+    const { changeProgress, editSteps } = await sendPlan();
+    await changeProgress({ done: true });
+
+    expect((await editSteps(['Sing', 'Draw', 'Read'])).doneBy).toEqual([room.member.id]);
+  });
+});
+
 describe('correcting', () => {
   it('keeps a tick when its step is reworded and moved', async () => {
     const { message, tickedStepId } = await sendStartedStudyPlan();

@@ -10,6 +10,7 @@ import { createErrorResponse, installFakeServer } from '../../../test/fakeServer
 import { createTestAccount, createTestContext } from '../../../test/testAccount';
 import { upsertMessages } from '../../database/messageRepository';
 import { threads } from '../../database/schema/classroom';
+import { enqueueSend } from '../../database/sendQueueRepository';
 import { findAgendaEntry, listAgendaEntries } from './agendaEntries';
 import {
   homeworkProgressHandler,
@@ -90,6 +91,46 @@ describe('homework progress', () => {
     );
 
     expect((await readHomework(database, message.id)).completedStepIds).toEqual(['read', 'draw']);
+  });
+
+  it('queues only the step that was changed', async () => {
+    const message = createHomeworkMessage({ ...STUDY_PLAN, completedStepIds: ['read'] });
+    const database = await storeMessages(await createTestContext(), [message]);
+
+    await toggleHomeworkStep(database, message.id, 'draw');
+
+    expect(await readPendingProgress(database)).toEqual({
+      [message.id]: { messageId: message.id, addedStepIds: ['draw'], removedStepIds: [] },
+    });
+  });
+
+  it("shows another device's step together with an unsent one", async () => {
+    const message = createHomeworkMessage(STUDY_PLAN);
+    const database = await storeMessages(await createTestContext(), [message]);
+    await toggleHomeworkStep(database, message.id, 'draw');
+
+    const homework = { ...message.homework, completedStepIds: ['read'] };
+    await upsertMessages(database, [{ ...message, homework }]);
+
+    expect(await readHomework(database, message.id)).toMatchObject({
+      completedStepIds: ['read', 'draw'],
+      doneBy: ['student-1'],
+    });
+  });
+
+  it('merges a change into an entry that version 1.0.0 queued', async () => {
+    const message = createHomeworkMessage(STUDY_PLAN);
+    const database = await storeMessages(await createTestContext(), [message]);
+    const id = `homework-progress:${message.id}`;
+    const payload = { messageId: message.id, done: false, completedStepIds: ['read'] };
+    await enqueueSend(database, homeworkProgressHandler, { id, lane: id, payload });
+
+    await toggleHomeworkStep(database, message.id, 'draw');
+
+    expect(await readHomework(database, message.id)).toMatchObject({
+      completedStepIds: ['read', 'draw'],
+      doneBy: ['student-1'],
+    });
   });
 
   it('marks the homework done with its last step', async () => {

@@ -1,4 +1,5 @@
-import { unwrap } from '@deskleaf/api-client';
+import { unwrap, type Schemas } from '@deskleaf/api-client';
+import { difference, intersection, isSubset, union, without } from 'es-toolkit';
 
 import type { Database, Queryable } from '../../database/database';
 import { findMessage, upsertMessages } from '../../database/messageRepository';
@@ -10,15 +11,12 @@ import {
 import { isHomeworkDone, type Homework } from '../../utils/homeworkStatus';
 import type { SendHandler } from '../sendQueue/sendHandler';
 
-interface HomeworkProgress {
-  messageId: string;
-  done: boolean;
-  completedStepIds: string[];
-}
+/** What this device has changed. Only entries queued by version 1.0.0 have `completedStepIds`. */
+type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string };
 
 type ProgressByMessageId = Record<string, HomeworkProgress>;
 
-// One entry and one lane per homework: the latest change replaces any that has not been sent.
+// One entry and one lane per homework: a change is merged into the one that has not been sent.
 function getEntryId(messageId: string): string {
   return `homework-progress:${messageId}`;
 }
@@ -43,21 +41,26 @@ export async function readPendingProgress(database: Queryable): Promise<Progress
   return Object.fromEntries(entries.map(({ payload }) => [payload.messageId, payload]));
 }
 
-/** Returns the student's homework as it will be once their queued change is sent. */
+/** Returns the student's homework as it will be once the server has merged their queued change. */
 export function applyPendingProgress(
   homework: Homework,
   pendingProgress: ProgressByMessageId,
 ): Homework {
   const progress = pendingProgress[homework.messageId];
   if (!progress) return homework;
-  return {
-    ...homework,
-    doneBy: progress.done ? homework.assignedTo : [],
-    completedStepIds: progress.completedStepIds,
-  };
+  const { stepIds } = homework;
+  const { addedStepIds = [], removedStepIds = [] } = progress;
+  const baseIds = progress.completedStepIds ?? homework.completedStepIds;
+  const changedIds = difference(union(baseIds, addedStepIds), removedStepIds);
+  const completedStepIds = intersection(stepIds, changedIds);
+  const isReopened = intersection(stepIds, removedStepIds).length > 0;
+  const isFinished =
+    intersection(stepIds, addedStepIds).length > 0 && isSubset(completedStepIds, stepIds);
+  const isDone = progress.done ?? (isFinished || (isHomeworkDone(homework) && !isReopened));
+  return { ...homework, doneBy: isDone ? homework.assignedTo : [], completedStepIds };
 }
 
-type ProgressChange = (homework: Homework) => Partial<HomeworkProgress>;
+type ProgressChange = (homework: Homework, pending: HomeworkProgress) => Partial<HomeworkProgress>;
 
 export async function enqueueProgress(
   transaction: Queryable,
@@ -66,14 +69,10 @@ export async function enqueueProgress(
 ): Promise<void> {
   const storedHomework = (await findMessage(transaction, messageId))?.homework;
   if (!storedHomework) return;
-  const homework = applyPendingProgress(storedHomework, await readPendingProgress(transaction));
-  const { completedStepIds } = homework;
-  const payload = {
-    messageId,
-    done: isHomeworkDone(homework),
-    completedStepIds,
-    ...getChange(homework),
-  };
+  const pendingProgress = await readPendingProgress(transaction);
+  const homework = applyPendingProgress(storedHomework, pendingProgress);
+  const pending = pendingProgress[messageId] ?? { messageId };
+  const payload = { ...pending, ...getChange(homework, pending) };
   const id = getEntryId(messageId);
   await enqueueSend(transaction, homeworkProgressHandler, { id, lane: id, payload });
 }
@@ -102,15 +101,16 @@ export function toggleHomeworkStep(
   messageId: string,
   stepId: string,
 ): Promise<void> {
-  return changeProgress(database, messageId, (homework) => {
-    if (homework.completedStepIds.includes(stepId)) {
-      return {
-        completedStepIds: homework.completedStepIds.filter((id) => id !== stepId),
-        done: false,
-      };
+  return changeProgress(database, messageId, ({ stepIds, completedStepIds }, pending) => {
+    // Dropping deleted steps keeps both lists within the API's limit.
+    const addedStepIds = without(intersection(stepIds, pending.addedStepIds ?? []), stepId);
+    const removedStepIds = without(intersection(stepIds, pending.removedStepIds ?? []), stepId);
+    // Without `done`, the server derives it from the merged steps.
+    if (completedStepIds.includes(stepId)) {
+      return { addedStepIds, removedStepIds: [...removedStepIds, stepId], done: undefined };
     }
-    const completedStepIds = [...homework.completedStepIds, stepId];
-    const isLastStep = homework.stepIds.every((id) => completedStepIds.includes(id));
-    return { completedStepIds, done: isLastStep || isHomeworkDone(homework) };
+    const isLastStep = isSubset([...completedStepIds, stepId], stepIds);
+    const done = isLastStep ? undefined : pending.done;
+    return { addedStepIds: [...addedStepIds, stepId], removedStepIds, done };
   });
 }

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 import { Pool } from 'pg';
-import { Database } from '../../database/database.js';
+import { Database, type Transaction } from '../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery, VISIBLE_PROGRESS } from '../messages/message-query.sql.js';
 import { messages } from '../messages/messages.schema.js';
@@ -11,6 +12,7 @@ import { IS_ARCHIVED } from '../threads/thread-access.sql.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers } from '../threads/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
+import { mergeProgress } from './homework-progress.js';
 import { homework, type HomeworkContent, homeworkProgress } from './homework.schema.js';
 
 interface HomeworkCorrection extends Partial<HomeworkContent> {
@@ -74,6 +76,10 @@ export class HomeworkRepository {
         .update(messages)
         .set({ text, updatedAt, deliverableUntil: newDeliverableUntil })
         .where(eq(messages.id, messageId));
+      if (content.steps) {
+        const stepIds = content.steps.map((step) => step.id);
+        await this.updateDoneForSteps(transaction, messageId, stepIds);
+      }
       // Drizzle rejects an empty update, so the ID is always set.
       await transaction
         .update(homework)
@@ -85,11 +91,18 @@ export class HomeworkRepository {
   async saveProgress(
     { id: messageId, threadId }: Message,
     studentId: string,
-    { done, completedStepIds }: HomeworkProgressRequest,
+    request: HomeworkProgressRequest,
   ): Promise<void> {
     await this.database.transaction(async (transaction) => {
       const changedAt = await advanceThreadClock(transaction, threadId);
-      const progress = { done, completedStepIds, changedAt };
+      const [stored = { done: false, completedStepIds: [] }] = await transaction
+        .select()
+        .from(homeworkProgress)
+        .where(
+          and(eq(homeworkProgress.messageId, messageId), eq(homeworkProgress.studentId, studentId)),
+        );
+      const stepIds = await this.findStepIds(transaction, messageId);
+      const progress = { ...mergeProgress(stepIds, stored, request), changedAt };
       await transaction
         .insert(homeworkProgress)
         .values({ messageId, studentId, ...progress })
@@ -106,5 +119,33 @@ export class HomeworkRepository {
         .set({ progressChangedAt: changedAt })
         .where(and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, studentId)));
     });
+  }
+
+  private async findStepIds(transaction: Transaction, messageId: string): Promise<string[]> {
+    const rows = await transaction
+      .select({ steps: homework.steps })
+      .from(homework)
+      .where(eq(homework.messageId, messageId));
+    return rows.flatMap(({ steps }) => steps.map((step) => step.id));
+  }
+
+  /**
+   * A new step reopens the homework, and deleting a student's last open step completes it. Call it
+   * before `stepIds` replace the stored steps.
+   */
+  private async updateDoneForSteps(
+    transaction: Transaction,
+    messageId: string,
+    stepIds: string[],
+  ): Promise<void> {
+    const previousIds = await this.findStepIds(transaction, messageId);
+    const hasAddedStep = difference(stepIds, previousIds).length > 0;
+    const hasDeletedStep = difference(previousIds, stepIds).length > 0;
+    if (stepIds.length === 0 || !(hasAddedStep || hasDeletedStep)) return;
+    const isFinished = arrayContains(homeworkProgress.completedStepIds, stepIds);
+    await transaction
+      .update(homeworkProgress)
+      .set({ done: hasAddedStep ? isFinished : sql`${homeworkProgress.done} or ${isFinished}` })
+      .where(eq(homeworkProgress.messageId, messageId));
   }
 }

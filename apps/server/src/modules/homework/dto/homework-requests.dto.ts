@@ -69,15 +69,30 @@ export class CorrectHomeworkRequest extends PartialType(OmitType(HomeworkRequest
 }
 
 export class HomeworkProgressRequest {
-  @BooleanField()
-  done!: boolean;
+  /** When omitted, removing a step reopens the homework and adding the last one completes it. */
+  @BooleanField({ optional: true })
+  done?: boolean;
 
   @UuidListField({
     maxItems: LIMITS.studyPlanMaxSteps,
     optional: true,
-    description: 'The whole set. When omitted, it stays unchanged.',
+    description: 'Replaces the whole set, before addedStepIds and removedStepIds apply.',
   })
   completedStepIds?: string[];
+
+  @UuidListField({
+    maxItems: LIMITS.studyPlanMaxSteps,
+    optional: true,
+    description: 'Steps to mark completed. Other steps stay unchanged.',
+  })
+  addedStepIds?: string[];
+
+  @UuidListField({
+    maxItems: LIMITS.studyPlanMaxSteps,
+    optional: true,
+    description: 'Steps to mark not completed. Other steps stay unchanged.',
+  })
+  removedStepIds?: string[];
 }
 
 export class OpenHomeworkQuery {
