@@ -42,6 +42,8 @@ export type RootRoutes = {
     itemId: string;
     /** Defaults to the page that was open last. */
     pageIndex?: number;
+    /** The attachment that linked to this book. Hand in goes to its homework. */
+    linkId?: string;
   };
 
   // Extras

@@ -17,12 +17,15 @@ export interface Confirmation {
 interface OverlayState {
   /** The content of open sheets by ID, bottom to top. */
   layers: Record<string, ReactNode>;
+  /** See `showDetachedSheet`. */
+  detachedSheet: ReactNode;
   toast: Toast | null;
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   layers: {},
+  detachedSheet: null,
   toast: null,
   confirmation: null,
 }));
@@ -39,6 +42,15 @@ export function removeLayer(layerId: string): void {
   useOverlayStore.setState(({ layers }) => ({
     layers: Object.fromEntries(Object.entries(layers).filter(([id]) => id !== layerId)),
   }));
+}
+
+/** Shows a sheet that outlives its caller, such as a row that a rotation moves or recycles. */
+export function showDetachedSheet(detachedSheet: ReactNode): void {
+  useOverlayStore.setState({ detachedSheet });
+}
+
+export function closeDetachedSheet(): void {
+  useOverlayStore.setState({ detachedSheet: null });
 }
 
 export function showToast(toast: Toast): void {

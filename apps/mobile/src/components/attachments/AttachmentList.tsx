@@ -27,7 +27,7 @@ function AttachmentView({ attachment, caption, style }: AttachmentViewProps) {
   const account = useAccount();
   const navigation = useRootNavigation();
   const { id, type, title } = attachment;
-  const { openAttachment, redeemSheet } = useOpenAttachment(attachment);
+  const openAttachment = useOpenAttachment(attachment);
   const isPlaying = useTrackPlayback(id, (state) => state.isPlaying);
   useEffect(() => {
     if (isPlaying) storeForOffline(account, id);
@@ -36,15 +36,12 @@ function AttachmentView({ attachment, caption, style }: AttachmentViewProps) {
   const contentFile = getContentFile(account, attachment);
   if (!contentFile || type === 'handout') {
     return (
-      <>
-        <AttachmentTile
-          attachment={attachment}
-          caption={caption}
-          style={style}
-          onPress={openAttachment}
-        />
-        {redeemSheet}
-      </>
+      <AttachmentTile
+        attachment={attachment}
+        caption={caption}
+        style={style}
+        onPress={openAttachment}
+      />
     );
   }
 

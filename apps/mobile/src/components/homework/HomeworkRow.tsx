@@ -76,17 +76,14 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
 }
 
 function BookLinkButton({ attachment }: { attachment: Attachment }) {
-  const { openAttachment, redeemSheet } = useOpenAttachment(attachment);
+  const openAttachment = useOpenAttachment(attachment);
   return (
-    <>
-      <IconButton
-        icon="book"
-        label={`Open ${attachment.title}`}
-        variant="tinted"
-        onPress={openAttachment}
-      />
-      {redeemSheet}
-    </>
+    <IconButton
+      icon="book"
+      label={`Open ${attachment.title}`}
+      variant="tinted"
+      onPress={openAttachment}
+    />
   );
 }
 

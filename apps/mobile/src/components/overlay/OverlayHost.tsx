@@ -1,7 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { dismissToast, resolveConfirmation, useOverlayStore } from '../../stores/overlayStore';
+import {
+  closeDetachedSheet,
+  dismissToast,
+  resolveConfirmation,
+  useOverlayStore,
+} from '../../stores/overlayStore';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { IsCoveredContext } from './coveredContext';
 import { ToastBar } from './ToastBar';
@@ -13,9 +18,10 @@ import { ToastBar } from './ToastBar';
 export function OverlayHost({ children }: { children: ReactNode }) {
   const hasLayers = useOverlayStore((state) => Object.keys(state.layers).length > 0);
 
-  // A toast or a question must not outlive the account that caused it.
+  // A sheet, a toast or a question must not outlive the account that caused it.
   useEffect(
     () => () => {
+      closeDetachedSheet();
       dismissToast();
       resolveConfirmation(false);
     },
@@ -28,10 +34,15 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         {children}
       </Layer>
       <LayerStack />
+      <DetachedSheet />
       <ConfirmationSheet />
       <ToastBar isSheetOpen={hasLayers} />
     </>
   );
+}
+
+function DetachedSheet() {
+  return useOverlayStore((state) => state.detachedSheet);
 }
 
 function LayerStack() {

@@ -27,6 +27,8 @@ import { PageViewport } from './viewport/PageViewport';
 interface ReaderProps {
   itemType: ReaderItemType;
   itemId: string;
+  /** The attachment that linked to this book. */
+  linkId?: string;
   document: ReaderDocument;
   initialPageIndex: number;
   isPageRequested: boolean;
@@ -44,6 +46,7 @@ function getInitialTool(itemType: ReaderItemType): Tool {
 export function Reader({
   itemType,
   itemId,
+  linkId,
   document,
   initialPageIndex,
   isPageRequested,
@@ -114,7 +117,12 @@ export function Reader({
         topBar={
           <>
             {topBar}
-            <HomeworkBar itemType={itemType} itemId={itemId} pageIndex={pageIndex} />
+            <HomeworkBar
+              itemType={itemType}
+              itemId={itemId}
+              linkId={linkId}
+              pageIndex={pageIndex}
+            />
           </>
         }
         bottomBar={bottomBar}

@@ -27,7 +27,7 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
     staleTime: Infinity,
     gcTime: 0,
   });
-  const homework = useReaderHomework(params.itemType, params.itemId);
+  const homework = useReaderHomework(params.itemType, params.itemId, params.linkId);
   const isReady = !homework.isPending && !!data;
   const isTeacher = account.session.profile.role === 'teacher';
   return (
@@ -37,6 +37,7 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
           key={params.itemId}
           itemType={params.itemType}
           itemId={params.itemId}
+          linkId={params.linkId}
           {...data}
           isPageRequested={params.pageIndex !== undefined}
           isCorrecting={isTeacher && homework.data?.owner?.kind === 'submission'}

@@ -4,7 +4,7 @@ import { createHomeworkMessage, createMessage } from '../../../test/classroomFix
 import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
 import { addLocalFileItem, addTextNote, createAttachment } from '../../../test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
-import { createDraftAttachment } from '../../services/attachments/freezeAttachments';
+import { createDraftAttachment, writeSnapshot } from '../../services/attachments/freezeAttachments';
 import * as homeworkWork from '../../services/submissions/homeworkWork';
 import { HandInSheet } from './HandInSheet';
 
@@ -97,5 +97,45 @@ describe('when annotations cannot be fetched', () => {
     await renderEnabledSheet(recording);
 
     expect(screen.queryByText(WARNING_PATTERN)).toBeNull();
+  });
+});
+
+describe('after a corrected copy was handed in and returned with only a comment', () => {
+  const correctedCopy = createAttachment({ itemId: WORKSHEET.itemId });
+
+  async function storeAttempt(source, returnedAttachments) {
+    await addTextNote(account, source.id, 'An answer');
+    const snapshotKey = await writeSnapshot(account, source.id);
+    const attempt = createMessage({
+      kind: 'submission',
+      attachments: [createAttachment({ snapshotKey })],
+    });
+    const submission = { id: attempt.id, homeworkId: HOMEWORK.id };
+    await account.classroomSync.storeMessages([
+      { ...attempt, submission },
+      createMessage({ kind: 'return', submission, attachments: returnedAttachments }),
+    ]);
+  }
+
+  beforeEach(async () => {
+    jest.spyOn(account.librarySync, 'ensureAnnotations').mockResolvedValue();
+    await storeAttempt(WORKSHEET, [correctedCopy]);
+    await storeAttempt(correctedCopy, []);
+  });
+
+  it('preselects only the original when the new writing is on it', async () => {
+    await addTextNote(account, WORKSHEET.id, 'A better answer');
+
+    await renderEnabledSheet();
+
+    expect(screen.getByRole('checkbox', { checked: true })).not.toHaveTextContent(/Corrected copy/);
+  });
+
+  it('preselects only the corrected copy when the new writing is on it', async () => {
+    await addTextNote(account, correctedCopy.id, 'A better answer');
+
+    await renderEnabledSheet();
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Corrected copy/);
   });
 });

@@ -29,19 +29,16 @@ export function WorkCheckbox({
 }
 
 export function BlankWorkRow({ attachment, caption, onOpen }: BlankRow & { onOpen: () => void }) {
-  const { openAttachment, redeemSheet } = useOpenAttachment(attachment, onOpen);
+  const openAttachment = useOpenAttachment(attachment, onOpen);
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
   return (
-    <>
-      <ListRow
-        accessibilityHint="Opens it to write on"
-        title={attachment.title}
-        subtitle={caption}
-        leading={<IconTile icon={icon} tone={tone} />}
-        trailing={<Icon name="create-outline" color="primary" />}
-        onPress={openAttachment}
-      />
-      {redeemSheet}
-    </>
+    <ListRow
+      accessibilityHint="Opens it to write on"
+      title={attachment.title}
+      subtitle={caption}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Icon name="create-outline" color="primary" />}
+      onPress={openAttachment}
+    />
   );
 }

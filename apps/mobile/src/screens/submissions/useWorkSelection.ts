@@ -4,9 +4,11 @@ import type { Attachment } from '../../database/attachmentRepository';
 import { annotations } from '../../database/schema/annotations';
 import { messages } from '../../database/schema/classroom';
 import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
+import { useAccount } from '../../hooks/useAccount';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import {
   getAnnotatedItemId,
+  listIdsWithNewWriting,
   listWorkOptions,
   type WorkOption,
 } from '../../services/submissions/homeworkWork';
@@ -39,15 +41,16 @@ function describeOption({ isCorrectedCopy, hasWriting }: WorkOption, status: Ref
   return isCorrectedCopy ? `Corrected copy · ${writing}` : writing;
 }
 
-/** A corrected copy that the student has written on replaces its original, unless that is open. */
-function isSelectedByDefault(option: WorkOption, options: WorkOption[], openAttachmentId?: string) {
+/**
+ * Of an original and its corrected copies, selects the one that is open and those with new writing.
+ * When there is none, it selects the newest one with writing.
+ */
+function isSelectedByDefault(option: WorkOption, options: WorkOption[], preferredIds: string[]) {
   const versions = options.filter(
     ({ attachment, hasWriting }) => hasWriting && attachment.itemId === option.attachment.itemId,
   );
-  return (
-    option ===
-    (versions.find(({ attachment }) => attachment.id === openAttachmentId) ?? versions[0])
-  );
+  const preferred = versions.filter(({ attachment }) => preferredIds.includes(attachment.id));
+  return preferred.length > 0 ? preferred.includes(option) : option === versions[0];
 }
 
 /** Unlike a message's handout, handed-in work always carries the student's writing. */
@@ -59,17 +62,22 @@ export function useWorkSelection(
   message: HomeworkMessage,
   { openItem, openAttachmentId }: { openItem?: DraftAttachment; openAttachmentId?: string },
 ) {
+  const account = useAccount();
   const [own, setOwn] = useState(openItem ? [openItem] : []);
   const [choicesById, setChoicesById] = useState<Record<string, boolean>>({});
   const { data, isFetching } = useLocalQuery({
     queryKey: ['workOptions', message.id],
     tables: [annotations, messages],
-    read: (database) => listWorkOptions(database, message),
+    read: async (database) => {
+      const options = await listWorkOptions(database, message);
+      return { options, newWritingIds: await listIdsWithNewWriting(account, message.id, options) };
+    },
     gcTime: 0,
   });
-  const options = data ?? [];
+  const { options = [], newWritingIds = [] } = data ?? {};
+  const preferredIds = newWritingIds.concat(openAttachmentId ?? []);
   const refreshStatus = useAnnotationRefresh(
-    data?.map(({ attachment }) => getAnnotatedItemId(attachment)),
+    data?.options.map(({ attachment }) => getAnnotatedItemId(attachment)),
   );
   // The fetched annotations count only once the options have been read again. The status never
   // returns to `pending`, which disables Hand in and would drop a press that is under way.
@@ -85,7 +93,7 @@ export function useWorkSelection(
     .map((option) => {
       const { attachment } = option;
       const isSelected =
-        choicesById[attachment.id] ?? isSelectedByDefault(option, options, openAttachmentId);
+        choicesById[attachment.id] ?? isSelectedByDefault(option, options, preferredIds);
       const toggleSelection = () =>
         setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
       const caption = describeOption(option, status);

@@ -1,15 +1,17 @@
 import { eq } from 'drizzle-orm';
+import { unionBy } from 'es-toolkit';
 
-import { listAnnotatedPageIndexes } from '../../database/annotationRepository';
+import { listAnnotatedPageIndexes, listItemAnnotations } from '../../database/annotationRepository';
 import { findAttachmentMessage, type Attachment } from '../../database/attachmentRepository';
 import type { Queryable } from '../../database/database';
 import { listMessages } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
 import { isInPageRange } from '../../utils/bookPages';
 import type { HomeworkMessage } from '../../utils/homeworkStatus';
-import { isBookLink } from '../attachments/attachmentFiles';
+import type { AccountContext } from '../accountContext';
+import { isBookLink, readSnapshot } from '../attachments/attachmentFiles';
 import { listCurrentHomework } from '../homework/agendaEntries';
-import { isPagedAttachment } from './submissionQueries';
+import { isPagedAttachment, listQueuedEntries } from './submissionQueries';
 
 export interface WorkOption {
   attachment: Attachment;
@@ -27,9 +29,13 @@ export function getAnnotatedItemId(attachment: Attachment): string {
   return isBookLink(attachment) ? attachment.itemId : attachment.id;
 }
 
+function includesPage(attachment: Attachment, pageIndex: number): boolean {
+  return !isBookLink(attachment) || isInPageRange(attachment, pageIndex);
+}
+
 async function hasWriting(database: Queryable, attachment: Attachment): Promise<boolean> {
   const pageIndexes = await listAnnotatedPageIndexes(database, getAnnotatedItemId(attachment));
-  return pageIndexes.some((index) => !isBookLink(attachment) || isInPageRange(attachment, index));
+  return pageIndexes.some((index) => includesPage(attachment, index));
 }
 
 /**
@@ -59,6 +65,37 @@ export async function listWorkOptions(
   return options;
 }
 
+/** Reads the snapshots that are on the device. A corrected copy's includes the work it corrects. */
+async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: string) {
+  const { database } = context;
+  const queued = (await listQueuedEntries(database, homeworkId)).filter(({ failure }) => !failure);
+  const stored = await listMessages(database, eq(messages.submissionHomeworkId, homeworkId));
+  const snapshots = await Promise.all(
+    [...queued.map(({ payload }) => payload), ...stored]
+      .flatMap(({ attachments }) => attachments)
+      .map((attachment) => readSnapshot(context, attachment).catch(() => [])),
+  );
+  return new Set(snapshots.flat().map(({ id }) => id));
+}
+
+/** Returns the attachment IDs of the options with writing that is not known to be handed in. */
+export async function listIdsWithNewWriting(
+  context: AccountContext,
+  homeworkId: string,
+  options: WorkOption[],
+): Promise<string[]> {
+  const submittedIds = await listSubmittedAnnotationIds(context, homeworkId);
+  const attachmentIds: string[] = [];
+  for (const { attachment } of options) {
+    const annotations = await listItemAnnotations(context.database, getAnnotatedItemId(attachment));
+    const hasNewWriting = annotations.some(
+      ({ id, pageIndex }) => !submittedIds.has(id) && includesPage(attachment, pageIndex),
+    );
+    if (hasNewWriting) attachmentIds.push(attachment.id);
+  }
+  return attachmentIds;
+}
+
 /** Returns the homework that an open attachment belongs to, with the kind of its message. */
 export async function findAttachmentHomework(database: Queryable, attachmentId: string) {
   const message = await findAttachmentMessage(database, attachmentId);
@@ -66,13 +103,22 @@ export async function findAttachmentHomework(database: Queryable, attachmentId: 
   return message && homeworkId ? { homeworkId, kind: message.kind } : null;
 }
 
-/** Returns the current homework's links to pages of the book, by due date. */
+/**
+ * Returns homework's links to pages of the book: those of the homework that has `openedLinkId`,
+ * however old it is, and then those of the current homework by due date.
+ */
 export async function listBookLinks(
   database: Queryable,
   bookId: string,
-  today: string,
+  { today, openedLinkId }: { today: string; openedLinkId?: string },
 ): Promise<BookLink[]> {
-  return (await listCurrentHomework(database, today)).flatMap(({ id, attachments }) =>
+  const openedMessage = openedLinkId ? await findAttachmentMessage(database, openedLinkId) : null;
+  const homeworkMessages = unionBy(
+    openedMessage?.homework ? [openedMessage] : [],
+    await listCurrentHomework(database, today),
+    ({ id }) => id,
+  );
+  return homeworkMessages.flatMap(({ id, attachments }) =>
     attachments
       .filter((attachment) => isBookLink(attachment) && attachment.itemId === bookId)
       .map((attachment) => ({ homeworkId: id, attachment })),

@@ -5,13 +5,14 @@ import { createHomeworkMessage } from '../../../../test/classroomFixtures';
 import { installFakeClassroomServer } from '../../../../test/fakeClassroomServer';
 import { createAttachment } from '../../../../test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
+import { getReaderParams } from '../../../components/attachments/useOpenAttachment';
 import { addDays, getToday } from '../../../utils/calendarDates';
 import { HomeworkBar } from './HomeworkBar';
 import { useReaderHomework } from './useReaderHomework';
 
 const BOOK_ID = 'book-1';
 
-function createBookHomework(title: string, dayOffset: number) {
+function createBookHomework(title: string, dayOffset: number, fields = {}) {
   const link = createAttachment({
     type: 'book',
     itemId: BOOK_ID,
@@ -19,7 +20,7 @@ function createBookHomework(title: string, dayOffset: number) {
     firstPageIndex: 0,
   });
   const dueDate = addDays(getToday(), dayOffset);
-  return createHomeworkMessage({ title, dueDate }, { attachments: [link] });
+  return createHomeworkMessage({ title, dueDate, ...fields }, { attachments: [link] });
 }
 
 /** Shares the bar's query, so its text shows when the bar has received new links. */
@@ -54,4 +55,18 @@ describe('when homework with an earlier due date arrives for the page', () => {
 
     expect(await screen.findByText('Clouds')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['is due later', createBookHomework('Rivers', 5)],
+  ['is done and past its due date', createBookHomework('Rivers', -3, { doneBy: ['student-1'] })],
+])('hands in to the opened homework when it %s', async (_description, openedHomework) => {
+  installFakeClassroomServer().state.messages.push(createBookHomework('Clouds', 1), openedHomework);
+  const account = await createTestAccount();
+  await account.classroomSync.catchUp();
+  renderWithAccount(account, <HomeworkBar {...getReaderParams(openedHomework.attachments[0])} />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Hand in' }));
+
+  expect(screen.getByText('Rivers · Only your teacher sees it')).toBeOnTheScreen();
 });

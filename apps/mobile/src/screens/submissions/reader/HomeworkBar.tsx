@@ -11,12 +11,14 @@ interface HomeworkBarProps {
   itemType: ReaderItemType;
   itemId: string;
   pageIndex: number;
+  /** The attachment that linked to this book. */
+  linkId?: string;
 }
 
 /** "Hand in" for a student on a homework's pages, and "Return" for a teacher on a student's. */
-export function HomeworkBar({ itemType, itemId, pageIndex }: HomeworkBarProps) {
+export function HomeworkBar({ itemType, itemId, pageIndex, linkId }: HomeworkBarProps) {
   const isTeacher = useProfile().role === 'teacher';
-  const { owner, bookLinks } = useReaderHomework(itemType, itemId).data ?? {};
+  const { owner, bookLinks } = useReaderHomework(itemType, itemId, linkId).data ?? {};
   const [sheetAttachmentId, setSheetAttachmentId] = useState<string | null>(null);
   if (owner?.kind === 'submission') {
     return isTeacher && <CorrectionBar homeworkId={owner.homeworkId} attachmentId={itemId} />;

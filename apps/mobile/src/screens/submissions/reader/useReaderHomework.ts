@@ -5,13 +5,16 @@ import { getToday } from '../../../utils/calendarDates';
 import type { ReaderItemType } from '../../reader/document/readerDocument';
 
 /** The Reader waits for this: a bar that appeared later would move the page under the pen. */
-export function useReaderHomework(itemType: ReaderItemType, itemId: string) {
+export function useReaderHomework(itemType: ReaderItemType, itemId: string, openedLinkId?: string) {
   return useLocalQuery({
-    queryKey: ['readerHomework', itemType, itemId],
+    queryKey: ['readerHomework', itemType, itemId, openedLinkId],
     tables: [messages, threads],
     read: async (database) => ({
       owner: itemType === 'attachment' ? await findAttachmentHomework(database, itemId) : null,
-      bookLinks: itemType === 'book' ? await listBookLinks(database, itemId, getToday()) : [],
+      bookLinks:
+        itemType === 'book'
+          ? await listBookLinks(database, itemId, { today: getToday(), openedLinkId })
+          : [],
     }),
     gcTime: 0,
   });
