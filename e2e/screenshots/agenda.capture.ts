@@ -38,7 +38,6 @@ test('agenda', async ({ device, page, capture }) => {
   await capture('agenda');
 
   await page.setViewportSize(VIEWPORTS.phone);
-  await getHomeworkRow(page, STUDY_PLAN_TITLE).click();
   await getButton(page, 'Copy to classes').click();
   await page.getByRole('dialog').getByRole('checkbox').first().click();
   await capture('homework-copy');

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../hooks/useLayout';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '../theme';
+import { CloseDetailContext } from './closeDetailContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,11 +31,10 @@ export function StackHeader({
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   const navigation = useNavigation();
+  const goBack = use(CloseDetailContext) ?? (() => navigation.goBack());
   return (
     <View style={[styles.header, !hasBackButton && styles.paneHeader]}>
-      {hasBackButton && (
-        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      )}
+      {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
       {leading}
       <View style={styles.titles}>
         <Text

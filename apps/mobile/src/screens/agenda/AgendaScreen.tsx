@@ -1,25 +1,26 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
 import { TabHeader } from '../../components/TabHeader';
 import { useProfile } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { createStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useAudienceSelection } from './AudienceFilter';
 import { CalendarPane } from './CalendarPane';
 import { MessageDetailPane } from './detail/MessageDetailPane';
 import { SetHomeworkSheet } from './set/SetHomeworkSheet';
 import { UpcomingPane } from './UpcomingHomework';
 
+const CALENDAR_PANE_WIDTH = 420;
+
 /** The teacher's Agenda and the student's Diary. */
 export function AgendaScreen() {
-  const styles = useStyles();
   const navigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
   const today = useToday();
@@ -31,10 +32,11 @@ export function AgendaScreen() {
   const [isSettingHomework, setIsSettingHomework] = useState(false);
   const selectedDate = pickedDate ?? today;
   const horizontalPadding = isWide ? spacing.lg : screenPadding;
+  const closeDetail = () => setMessageId(undefined);
 
   function selectDate(date: string) {
     setPickedDate(date === today ? null : date);
-    setMessageId(undefined);
+    closeDetail();
   }
 
   function openEntry({ date, message }: AgendaEntry) {
@@ -45,49 +47,46 @@ export function AgendaScreen() {
 
   return (
     <Screen>
-      <View style={styles.panes}>
-        <View style={isWide ? styles.sidePane : styles.mainPane}>
-          <TabHeader title={isTeacher ? 'Agenda' : 'Diary'} horizontalPadding={horizontalPadding}>
-            <Chip label="Today" onPress={() => selectDate(today)} />
-            {isTeacher && (
-              <IconButton
-                icon="add"
-                label="New homework"
-                variant="tinted"
-                onPress={() => setIsSettingHomework(true)}
-              />
-            )}
-          </TabHeader>
-          <CalendarPane
-            selectedDate={selectedDate}
-            audience={audience}
-            selectedMessageId={isWide ? messageId : undefined}
-            horizontalPadding={horizontalPadding}
-            onSelectDate={selectDate}
-            onSelectAudience={setAudience}
-            onOpenEntry={openEntry}
-            onSetHomework={() => setIsSettingHomework(true)}
-          />
-        </View>
-        {isWide && (
-          <View style={styles.mainPane}>
-            {messageId ? (
-              <MessageDetailPane
-                key={messageId}
-                messageId={messageId}
-                hasBackButton={false}
-                onWithdrawn={() => setMessageId(undefined)}
-              />
-            ) : (
-              <UpcomingPane
-                selectedDate={selectedDate}
-                audience={audience}
-                onOpenEntry={openEntry}
-              />
-            )}
-          </View>
-        )}
-      </View>
+      <SplitView
+        isSplit={isWide}
+        listWidth={CALENDAR_PANE_WIDTH}
+        detail={
+          messageId && (
+            <MessageDetailPane
+              key={messageId}
+              messageId={messageId}
+              hasBackButton={!isWide}
+              onWithdrawn={closeDetail}
+            />
+          )
+        }
+        placeholder={
+          <UpcomingPane selectedDate={selectedDate} audience={audience} onOpenEntry={openEntry} />
+        }
+        onCloseDetail={closeDetail}
+      >
+        <TabHeader title={isTeacher ? 'Agenda' : 'Diary'} horizontalPadding={horizontalPadding}>
+          <Chip label="Today" onPress={() => selectDate(today)} />
+          {isTeacher && (
+            <IconButton
+              icon="add"
+              label="New homework"
+              variant="tinted"
+              onPress={() => setIsSettingHomework(true)}
+            />
+          )}
+        </TabHeader>
+        <CalendarPane
+          selectedDate={selectedDate}
+          audience={audience}
+          selectedMessageId={messageId}
+          horizontalPadding={horizontalPadding}
+          onSelectDate={selectDate}
+          onSelectAudience={setAudience}
+          onOpenEntry={openEntry}
+          onSetHomework={() => setIsSettingHomework(true)}
+        />
+      </SplitView>
       {isSettingHomework && (
         <SetHomeworkSheet
           audienceId={audience.groupId ?? audience.classId}
@@ -98,9 +97,3 @@ export function AgendaScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  sidePane: { width: 420, borderRightWidth: 1, borderColor: colors.border },
-  mainPane: { flex: 1 },
-}));

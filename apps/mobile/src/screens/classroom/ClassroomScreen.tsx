@@ -1,16 +1,17 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { SplitView } from '../../components/SplitView';
 import { TabHeader } from '../../components/TabHeader';
 import { useProfile } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { useRootNavigation, type TabRoutes } from '../../navigation/routes';
-import { createStyles, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { ClassFormSheet } from './ClassFormSheet';
 import { ClassroomIllustration } from './ClassroomIllustration';
 import { JoinClassSheet } from './join/JoinClassSheet';
@@ -27,7 +28,6 @@ export function ClassroomScreen({
   route: { params = {} },
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Classroom'>) {
-  const styles = useStyles();
   const rootNavigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
   const isTeacher = useProfile().role === 'teacher';
@@ -36,7 +36,7 @@ export function ClassroomScreen({
   const entry = selectClassEntry(entries ?? [], params);
   const isSplit = isWide && (!!entry || isLoading);
   const padding = isSplit ? spacing.lg : screenPadding;
-  const openThread = entry?.threads.find(({ id }) => isSplit && id === params.threadId);
+  const openThread = entry?.threads.find(({ id }) => id === params.threadId);
   const addLabel = isTeacher ? 'New class' : 'Join class';
   const AddClassSheet = isTeacher ? ClassFormSheet : JoinClassSheet;
 
@@ -51,62 +51,65 @@ export function ClassroomScreen({
 
   return (
     <Screen>
-      <View style={styles.panes}>
-        <View style={isSplit ? styles.listPane : styles.fill}>
-          <TabHeader title="Classroom" horizontalPadding={padding}>
-            {entry?.classRoom && (
-              <IconButton
-                icon={isTeacher ? 'settings-outline' : 'information-circle-outline'}
-                label={isTeacher ? 'Manage class' : 'Class info'}
-                onPress={() => rootNavigation.navigate('ClassDetail', { classId: entry.id })}
-              />
-            )}
-            {entry && (
-              <IconButton
-                icon="add"
-                label={addLabel}
-                variant="tinted"
-                onPress={() => setIsAddingClass(true)}
-              />
-            )}
-          </TabHeader>
-          {!!entries?.length && (
-            <ClassChips
-              entries={entries}
-              selectedId={entry?.id}
-              horizontalPadding={padding}
-              onSelect={selectClass}
+      <SplitView
+        isSplit={isSplit}
+        listWidth={LIST_PANE_WIDTH}
+        detail={
+          openThread && (
+            <ThreadPane key={openThread.id} threadId={openThread.id} hasBackButton={!isSplit} />
+          )
+        }
+        placeholder={isLoading ? <DetailSkeleton /> : <NoThreadSelected />}
+        onCloseDetail={() => navigation.setParams({ classId: entry?.id, threadId: undefined })}
+      >
+        <TabHeader title="Classroom" horizontalPadding={padding}>
+          {entry?.classRoom && (
+            <IconButton
+              icon={isTeacher ? 'settings-outline' : 'information-circle-outline'}
+              label={isTeacher ? 'Manage class' : 'Class info'}
+              onPress={() => rootNavigation.navigate('ClassDetail', { classId: entry.id })}
             />
           )}
           {entry && (
-            <>
-              {/* An open thread has an offline banner of its own. */}
-              {!openThread && <SyncBanner horizontalMargin={padding} />}
-              <ClassThreads
-                key={entry.id}
-                entry={entry}
-                selectedThreadId={openThread?.id}
-                horizontalPadding={padding}
-                onSelectThread={selectThread}
-              />
-            </>
+            <IconButton
+              icon="add"
+              label={addLabel}
+              variant="tinted"
+              onPress={() => setIsAddingClass(true)}
+            />
           )}
-          {entries && !entry && (
-            <NoClasses addLabel={addLabel} onAddClass={() => setIsAddingClass(true)} />
-          )}
-          {!entries && !isLoading && <ClassesError error={error} isReadError={isReadError} />}
-          {isLoading && (
-            <View style={{ padding }}>
-              <SkeletonRows />
-            </View>
-          )}
-        </View>
-        {isSplit && (
-          <View style={styles.fill}>
-            {isLoading ? <DetailSkeleton /> : <DetailPane threadId={openThread?.id} />}
+        </TabHeader>
+        {!!entries?.length && (
+          <ClassChips
+            entries={entries}
+            selectedId={entry?.id}
+            horizontalPadding={padding}
+            onSelect={selectClass}
+          />
+        )}
+        {entry && (
+          <>
+            {/* An open thread has an offline banner of its own. */}
+            {!openThread && <SyncBanner horizontalMargin={padding} />}
+            <ClassThreads
+              key={entry.id}
+              entry={entry}
+              selectedThreadId={openThread?.id}
+              horizontalPadding={padding}
+              onSelectThread={selectThread}
+            />
+          </>
+        )}
+        {entries && !entry && (
+          <NoClasses addLabel={addLabel} onAddClass={() => setIsAddingClass(true)} />
+        )}
+        {!entries && !isLoading && <ClassesError error={error} isReadError={isReadError} />}
+        {isLoading && (
+          <View style={{ padding }}>
+            <SkeletonRows />
           </View>
         )}
-      </View>
+      </SplitView>
       {isAddingClass && (
         <AddClassSheet onSaved={selectClass} onClose={() => setIsAddingClass(false)} />
       )}
@@ -115,8 +118,7 @@ export function ClassroomScreen({
 }
 
 // No thread opens by itself: that would mark it read, and show it to whoever sees the tablet.
-function DetailPane({ threadId }: { threadId: string | undefined }) {
-  if (threadId) return <ThreadPane key={threadId} threadId={threadId} hasBackButton={false} />;
+function NoThreadSelected() {
   return (
     <EmptyState
       illustration={<ClassroomIllustration />}
@@ -127,7 +129,6 @@ function DetailPane({ threadId }: { threadId: string | undefined }) {
 }
 
 function DetailSkeleton() {
-  const styles = useStyles();
   return (
     <View aria-hidden style={styles.skeletonPane}>
       <Skeleton style={styles.skeletonIllustration} />
@@ -136,11 +137,8 @@ function DetailSkeleton() {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
-  fill: { flex: 1 },
+const styles = StyleSheet.create({
   skeletonPane: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   skeletonIllustration: { width: 180, height: 180, borderRadius: radii.pill },
   skeletonTitle: { width: 240, height: 20 },
-}));
+});

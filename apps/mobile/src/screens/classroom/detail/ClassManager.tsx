@@ -56,7 +56,12 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
           {renderChip('groups', `Groups · ${classRoom.groups.length}`)}
           {!isSplit && renderChip('settings', 'Settings')}
         </ChipRow>
-        {section === 'students' && <Roster classRoom={classRoom} />}
+        {/* A rotation can change the section to the settings while the roster has a sheet open. */}
+        {section !== 'groups' && (
+          <View style={section === 'students' ? styles.roster : styles.hidden}>
+            <Roster classRoom={classRoom} />
+          </View>
+        )}
         {section === 'groups' && <GroupList classRoom={classRoom} />}
         {section === 'settings' && (
           <ScrollView
@@ -94,5 +99,7 @@ const useStyles = createStyles((colors) => ({
   settingsContent: { gap: spacing.md, padding: spacing.lg },
   settingsSection: { gap: spacing.md, paddingBottom: spacing.lg },
   listPane: { flex: 1, gap: spacing.sm, paddingTop: spacing.md },
+  roster: { flex: 1, gap: spacing.sm },
+  hidden: { display: 'none' },
   status: { gap: spacing.sm },
 }));
