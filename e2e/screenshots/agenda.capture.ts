@@ -34,6 +34,7 @@ test('agenda', async ({ device, page, capture }) => {
 
   await openCalendarDay(page);
   await page.getByRole('radio', { name: /6B/ }).click();
+  await capture('agenda-calendar');
   await getHomeworkRow(page, STUDY_PLAN_TITLE).click();
   await capture('agenda');
 
