@@ -14,6 +14,7 @@ import {
   drawWithStylus,
   expectInk,
   expectPage,
+  getCurrentPage,
   jumpToPage,
   waitUntilSaved,
 } from './support/reader';
@@ -91,4 +92,30 @@ test('restores one deleted notebook and deletes another for good', async ({ devi
   await syncLibrary(page);
   await expect(getShelfItem(page, 'Restored')).toBeVisible();
   await expect(getShelfItem(page, 'Purged')).toBeHidden();
+});
+
+test('moves a book that is opened before the first pull to the saved page', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  // The failed pull is repeated after its backoff.
+  test.slow();
+  const account = await createAccount('student', { books: ['Science 6'] });
+  await device.signIn(account);
+  await openLibraryTab(page, 'Books');
+  await getShelfItem(page, 'Science 6').click();
+  await jumpToPage(page, '6');
+  await goBack(page);
+  await syncLibrary(page);
+  const second = await createDevice();
+  await second.failRequests(/\/sync\/pull/, 503);
+  await second.signIn(account);
+  await openLibraryTab(second.page, 'Books');
+  await getShelfItem(second.page, 'Science 6').click();
+  await expectPage(second.page, '1');
+
+  await second.clearFaults();
+
+  await expect(getCurrentPage(second.page)).toHaveAccessibleName('Page 6', { timeout: 45_000 });
 });

@@ -25,6 +25,14 @@ export async function renderPdfPage(bytes: Uint8Array, pageIndex = 0) {
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
   const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
   pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
+  // PDFium draws form fields only in a form-fill environment.
+  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+  const form = pdfium.PDFiumExt_InitFormFillEnvironment(document, formInfo);
+  pdfium.FORM_OnAfterLoadPage(page, form);
+  pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, 0, flags);
+  pdfium.FORM_OnBeforeClosePage(page, form);
+  pdfium.PDFiumExt_ExitFormFillEnvironment(form);
+  pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
   const start = pdfium.FPDFBitmap_GetBuffer(bitmap);
   const pixels = pdfium.pdfium.HEAPU8.slice(start, start + 4 * width * height);
   const rendering = { width, height, pixels, text: readPageText(pdfium, page) };

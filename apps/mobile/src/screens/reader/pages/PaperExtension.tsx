@@ -2,17 +2,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
 import { getPaperBounds } from '../ink/inkBounds';
-import type { PageLayout } from '../viewport/geometry';
+import type { PageLayout, Size } from '../viewport/geometry';
 import { PAGE_COLOR } from './PaperBackground';
 
 /** Extends the paper under ink beside the page, which a dark theme's background would hide. */
-export function PaperExtension({ page }: { page: PageLayout }) {
+export function PaperExtension({ page, viewport }: { page: PageLayout; viewport: Size }) {
   const { x, y, width, height } = getPaperBounds(page);
   const pointsPerUnit = page.width / PAGE_WIDTH_UNITS;
+  // Wider paper would show at the edge of the adjacent page's viewport.
+  const maxOverflow = (viewport.width - page.width) / 2;
+  const left = Math.max(x * pointsPerUnit, -maxOverflow);
+  const right = Math.min((x + width) * pointsPerUnit, page.width + maxOverflow);
   const frame = {
-    left: x * pointsPerUnit,
+    left,
     top: y * pointsPerUnit,
-    width: width * pointsPerUnit,
+    width: right - left,
     height: height * pointsPerUnit,
   };
   return <View style={[styles.paper, frame]} />;

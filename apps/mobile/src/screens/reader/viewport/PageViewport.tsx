@@ -123,7 +123,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           aria-hidden={page !== currentPage}
           style={styles.page}
         >
-          <PaperExtension page={page} />
+          <PaperExtension page={page} viewport={viewport} />
           <PageContent source={document.source} info={info} page={page} scale={getScale(page)} />
           {page === currentPage && props.pageText}
         </PageFrame>
