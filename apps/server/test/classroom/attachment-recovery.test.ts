@@ -83,6 +83,31 @@ describe('a worksheet inside a submission', () => {
     expect(await getFileStatus(fileKey)).toBe(404);
   });
 
+  it("reaches the student's catch-up when it is withdrawn", async () => {
+    const { submission } = await withdrawSubmittedWorksheet();
+    const path = `/threads/${submission.threadId}/messages`;
+
+    const { body } = await server
+      .createClient(room.member)
+      .get(path)
+      .query({ since: submission.changedAt });
+
+    expect(body.items).toMatchObject([{ id: submission.id, attachments: [{ fileKey: null }] }]);
+  });
+
+  it("leaves the student's own file in the submission", async () => {
+    const { message } = await sendWorksheet();
+    const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+    const attachments = [buildAttachment({ fileKey })];
+    const submission = await room.submitHomework(room.member, message, { attachments });
+
+    await room.removeMessage(message);
+
+    expect((await room.getMessage(room.member, submission)).attachments).toMatchObject([
+      { fileKey },
+    ]);
+  });
+
   it('stays for the teacher', async () => {
     const { submission, fileKey } = await withdrawSubmittedWorksheet();
 

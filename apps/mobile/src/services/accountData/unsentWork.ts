@@ -1,6 +1,7 @@
 import type { Queryable } from '../../database/database';
 import { countLocalOnlyFiles, listQueueStates } from '../../database/storageRepository';
 import { countChanges } from '../../database/sync/changeRepository';
+import { listLostMessages } from '../../database/unconfirmedMessageRepository';
 import { formatCount } from '../../utils/format';
 import type { Account } from '../account';
 import { threadReadHandler } from '../classroom/threadReads';
@@ -20,7 +21,7 @@ export interface UnsentWork extends SendCounts {
   hasUnsavedWriting: boolean;
   /** The part of the counts that is sent by itself once the server can be reached. */
   pending: SendCounts;
-  /** The part of the counts that the server rejected. */
+  /** The part of the counts that the server rejected, or lost in a restore. */
   rejected: SendCounts;
   draftCount: number;
   localFileCount: number;
@@ -47,6 +48,7 @@ async function countSends(database: Queryable) {
   for (const { rejection, recordCount } of await countChanges(database)) {
     counts[rejection ? 'rejected' : 'pending'].changeCount += recordCount;
   }
+  counts.rejected.messageCount += (await listLostMessages(database)).length;
   return counts;
 }
 

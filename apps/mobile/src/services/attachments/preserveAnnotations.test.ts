@@ -10,6 +10,7 @@ import {
 import { listItemAnnotations } from '../../database/annotationRepository';
 import { listStoredAttachments } from '../../database/attachmentRepository';
 import { findItem, listItems } from '../../database/libraryRepository';
+import { annotatedAttachments } from '../../database/schema/messaging';
 import type { Account } from '../account';
 import { writeExportFile } from '../exportFiles';
 import { getHandoutPath } from '../library/itemFiles';
@@ -139,6 +140,27 @@ describe('after a removal', () => {
 });
 
 describe('after leaving the class', () => {
+  it('syncs the record of a worksheet that only this device had', async () => {
+    const { server, account, attachment, leaveClass } = await annotateWorksheet();
+    await leaveClass();
+    await account.database.delete(annotatedAttachments);
+    await account.close();
+    const onChange = jest.fn();
+    const push = server.routes['POST /sync/push']!;
+    server.routes['POST /sync/push'] = async (request) => {
+      for (const change of (await request.clone().json()).changes) onChange(change);
+      return push(request);
+    };
+
+    await createTestAccount({ session: account.session, adapters: account.adapters });
+
+    const record = { type: 'annotatedAttachment', id: attachment.id, data: expect.any(String) };
+    await waitFor(
+      () => expect(onChange).toHaveBeenCalledWith(expect.objectContaining(record)),
+      WAIT_OPTIONS,
+    );
+  });
+
   it('deletes a file that was removed while the device was offline', async () => {
     const { account, message, attachment, removeMessage, leaveClass } = await annotateWorksheet();
     removeMessage(message);

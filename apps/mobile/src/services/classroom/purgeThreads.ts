@@ -2,11 +2,14 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/database';
 import { setDraftThreadTitle } from '../../database/draftRepository';
-import { deleteThreadMessages, listMessages } from '../../database/messageRepository';
+import { deleteThreadMessages, listMessages, type Message } from '../../database/messageRepository';
 import { messages } from '../../database/schema/classroom';
 import { deleteThreads, findThreadRow } from '../../database/threadRepository';
 import { insertUnconfirmedMessage } from '../../database/unconfirmedMessageRepository';
 import { preserveAnnotations } from '../attachments/preserveAnnotations';
+
+// The server writes the other kinds, such as the notice that a student has left.
+const SENDABLE_KINDS: Message['kind'][] = ['message', 'submission', 'return'];
 
 interface ThreadPurge {
   userId: string;
@@ -25,7 +28,7 @@ async function saveOwnContent(transaction: Queryable, userId: string, threadId: 
     and(eq(messages.threadId, threadId), sql`${messages.data} ->> 'senderId' = ${userId}`),
   );
   for (const data of ownMessages) {
-    if (data.removed || data.kind === 'studentLeft') continue;
+    if (data.removed || !SENDABLE_KINDS.includes(data.kind)) continue;
     await insertUnconfirmedMessage(transaction, { id: data.id, threadTitle, data });
   }
 }

@@ -14,8 +14,8 @@ export function isWithdrawnFile(member: string): string {
   return `(not ${member}.is_teacher and message.kind <> 'message' and exists (
     select from submission_messages work
     join messages source on source.id = work.homework_id and source.removed
-    join attachments source_attachment on source_attachment.message_id = source.id
-    where work.message_id = message.id and source_attachment.file_key = attachment.file_key
+    join files source_file on source_file.owner_id = source.sender_id
+    where work.message_id = message.id and source_file.key = attachment.file_key
   ))`;
 }
 

@@ -4,6 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
 import { eraseMessages, findThreadIds, writeTombstones } from './message-tombstones.js';
 import { messages } from './messages.schema.js';
+import { markFilesWithdrawn } from './withdrawn-files.js';
 
 const IS_DUE_FOR_PURGE = lte(messages.purgeAt, sql`now()`);
 
@@ -20,9 +21,10 @@ export class ModerationRepository {
         then least(deliverable_until, numbered.changed_at) end,
       purge_at = case when sender_id <> ${teacherId}
         then now() + make_interval(days => ${LIMITS.removedMessageRetentionDays}) end`;
-    await this.database.transaction((transaction) =>
-      writeTombstones(transaction, threadId, condition, assignments),
-    );
+    await this.database.transaction(async (transaction) => {
+      const removedIds = await writeTombstones(transaction, threadId, condition, assignments);
+      await markFilesWithdrawn(transaction, teacherId, removedIds);
+    });
   }
 
   findThreadIdsToPurge(): Promise<string[]> {

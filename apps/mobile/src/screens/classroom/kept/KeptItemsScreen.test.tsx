@@ -8,6 +8,7 @@ import { getDraftsByThreadId } from '../../../database/draftRepository';
 import { listUnconfirmedMessageIds } from '../../../database/unconfirmedMessageRepository';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Account } from '../../../services/account';
+import { countUnsentWork } from '../../../services/accountData/unsentWork';
 import { downloadAttachment } from '../../../services/attachments/attachmentFiles';
 import { KeptItemsScreen } from './KeptItemsScreen';
 
@@ -52,6 +53,16 @@ describe('after a restore', () => {
       expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ id: 'work', submittedAt })),
     );
     expect([...server.filesByKey.keys()]).toEqual(['snapshot']);
+  });
+
+  it('counts a lost message as unsent work', async () => {
+    const { server, account, restoreServer } = await createAttachmentScenario();
+    server.saveMessage({ senderId: account.session.profile.id });
+    await account.classroomSync.catchUp();
+
+    await restoreServer();
+
+    await waitFor(async () => expect((await countUnsentWork(account)).messageCount).toBe(1));
   });
 
   it("offers neither a message that the backup has nor somebody else's", async () => {
