@@ -82,3 +82,19 @@ describe.each([
     expect(await screen.findByText('Empty')).toBeOnTheScreen();
   });
 });
+
+it('shows the empty state of a synced classroom after a 426', async () => {
+  const account = await createTestAccount();
+  await account.classroomSync.catchUp();
+  server.routes['GET /threads'] = () => createErrorResponse(426, 'app_update_required');
+  await account.classroomSync.catchUp();
+
+  renderWithAccount(
+    account,
+    <ClassroomSyncGate>
+      <Text>Empty</Text>
+    </ClassroomSyncGate>,
+  );
+
+  expect(await screen.findByText('Empty')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { NetworkError } from '@deskleaf/api-client';
+import { isVersionError, NetworkError } from '@deskleaf/api-client';
 import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -50,8 +50,9 @@ export function useClassroomCompletion(): SyncCompletion {
     tables: [completedSyncs, threads],
     read: readIsClassroomStored,
   });
-  // Offline, the stored data is the best answer. Online, a failed catch-up leaves it in doubt.
+  // Offline or after a 426, the stored data is the best answer. Other failures leave it in doubt.
   const { error: syncError } = useClassroomSyncStatus();
-  const hasFailed = !!syncError && !(syncError instanceof NetworkError);
+  const hasFailed =
+    !!syncError && !(syncError instanceof NetworkError) && !isVersionError(syncError);
   return { isComplete: useAfterLocalReads(data && !hasFailed), readError: error };
 }
