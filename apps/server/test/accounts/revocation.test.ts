@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { it } from 'vitest';
 import { createUser, type TestUser } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';
 

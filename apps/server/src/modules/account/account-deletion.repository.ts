@@ -11,7 +11,7 @@ import { libraryItems } from '../library/library.schema.js';
 import { eraseMessages, findThreadIds, writeTombstones } from '../messages/message-tombstones.js';
 import { attachments, messages } from '../messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
-import { threadMembers, threads } from '../threads/threads.schema.js';
+import { threadMembers } from '../threads/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */
