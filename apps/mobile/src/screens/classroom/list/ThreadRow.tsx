@@ -9,6 +9,7 @@ import { ThreadAvatar } from '../../../components/ThreadAvatar';
 import { Touchable } from '../../../components/Touchable';
 import type { Thread } from '../../../database/threadRepository';
 import { useAccount } from '../../../hooks/useAccount';
+import { useLayout } from '../../../hooks/useLayout';
 import { useThreadPreview } from '../../../hooks/useThreadPreview';
 import { hasDraftContent } from '../../../services/messages/draftService';
 import { createStyles, radii, spacing } from '../../../theme';
@@ -36,6 +37,7 @@ function useHasDraft({ id, canSend }: Thread): boolean {
 
 export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const { lastMessage, unreadCount } = thread;
   const title = getThreadTitle(thread);
   const sentPreview = useThreadPreview(thread);
@@ -64,7 +66,7 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
       <ThreadAvatar thread={thread} />
       <View style={styles.fill}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+          <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2} style={styles.fill}>
             {title}
           </Text>
           <Text

@@ -15,6 +15,7 @@ import { useSender } from '../../../../hooks/useSender';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../../theme';
 import { formatTime } from '../../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../../utils/homeworkStatus';
+import { isMembershipNotice } from '../../../../utils/messageKinds';
 import type { Sender } from '../../../../utils/personNames';
 import { getBubbleText } from '../../../../utils/threadText';
 import { HomeworkSummary } from './HomeworkSummary';
@@ -98,7 +99,7 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
   const isOwn = message.senderId === profile.id;
   const sender = useSender(message);
   const { id, kind, removed, homework, sentAt } = message;
-  if (kind === 'studentLeft' || kind === 'studentRejoined') {
+  if (isMembershipNotice(kind)) {
     const { icon, action } = MEMBERSHIP_NOTICES[kind];
     return <Notice icon={icon} text={`${isOwn ? 'You' : sender.name} ${action} the class`} />;
   }

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ClassRoom } from '../../../../database/classRepository';
 import type { Message } from '../../../../database/messageRepository';
+import { isMembershipNotice } from '../../../../utils/messageKinds';
 import { getSender } from '../../../../utils/personNames';
 
 /** Tells a screen reader about each message that joins the end of the open thread. */
@@ -18,7 +19,7 @@ export function useMessageAnnouncements(
     if (!lastMessage || lastMessage.id === lastMessageIdRef.current) return;
     lastMessageIdRef.current = lastMessage.id;
     const { senderId, kind, removed } = lastMessage;
-    if (!isFocused || removed || kind === 'studentLeft' || kind === 'studentRejoined') return;
+    if (!isFocused || removed || isMembershipNotice(kind)) return;
     const { name, isTeacher } = getSender(lastMessage, classRoom);
     // The teacher's announcement starts differently, so no name can imitate it.
     const receivedText = isTeacher ? 'Your teacher sent a message' : `New message from ${name}`;
