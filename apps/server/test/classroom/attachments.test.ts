@@ -35,7 +35,13 @@ it('describes a handout from its file', async () => {
 });
 
 it("describes a student's audio from its file", async () => {
-  const audio = { kind: 'audio', pages: null, durationSec: 42, mimeType: 'audio/mp4' } as const;
+  const audio = {
+    kind: 'audio',
+    pages: null,
+    durationSec: 42,
+    mimeType: 'audio/mp4',
+    extension: 'm4a',
+  } as const;
   const file = await createFile(server, { ownerId: room.member.id, ...audio });
 
   const { body } = await requestSendAttachment({ type: 'audio', fileKey: file.key }, room.member);
