@@ -43,6 +43,16 @@ it('sends no event about a rename to a user outside the class', async () => {
   expect(await drainFrames()).toEqual([]);
 });
 
+it('sends profile.updated when a roster import changes a name', async () => {
+  const row = `Zoe,${room.member.email},6B,2026/27,Neri,${room.teacher.email},`;
+  const path = await writeRosterFile([ROSTER_HEADER, row].join('\n'));
+  const { drainFrames } = await openSocket(server, room.member);
+
+  await runCli(['import-roster', path, '--include-existing']);
+
+  expect(await drainFrames()).toContainEqual({ event: 'profile.updated', data: {} });
+});
+
 it('sends library.updated when a roster import grants a book', async () => {
   const book = await createBook(server);
   const row = `Zoe,${room.member.email},6B,2026/27,Neri,${room.teacher.email},${book.id}`;
