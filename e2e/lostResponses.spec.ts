@@ -25,7 +25,7 @@ async function retryAfterFailure(page: Page, buttonName: string) {
 
 test('a sign-up succeeds when it is retried', async ({ page }) => {
   await dropNextResponse(page, /auth\/signup/);
-  await getButton(page, 'Create an account').click();
+  await getButton(page, /Create an account/).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Ada');
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@school.example`);
   await page.getByRole('textbox', { name: 'Password' }).fill(NEW_PASSWORD);
