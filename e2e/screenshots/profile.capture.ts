@@ -102,7 +102,9 @@ test('name from a roster', async ({ device, page, capture }) => {
   await importStudent(teacher.email);
   await device.signIn(teacher);
   await device.openTab('Profile');
-  await page.getByText('Set by your school').scrollIntoViewIfNeeded();
+  await page
+    .getByText('Set by your school')
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await capture('profile-name-locked');
 });
 
