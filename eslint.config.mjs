@@ -1,8 +1,10 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import formatjs from 'eslint-plugin-formatjs';
 import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
+import bareTextRule from './apps/mobile/lint/bareTextRule.js';
 import workletRule from './apps/mobile/lint/workletRule.js';
 
 const APP = 'apps/mobile/src';
@@ -20,6 +22,7 @@ const LAYERS = [
   ['services'],
   ['database', 'platform'],
   ['utils'],
+  ['i18n'],
 ];
 
 const layerZones = LAYERS.slice(1).map((names, index) => ({
@@ -46,7 +49,7 @@ const hermesRestrictions = [
   { object: 'Array', property: 'fromAsync' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Object', property: 'groupBy' },
-  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'Locale', 'NumberFormat'] },
 ].map((restriction) => ({ ...restriction, message: 'Hermes may not implement it.' }));
 
 function restrictPaths(zones) {
@@ -117,9 +120,16 @@ export default defineConfig(
   {
     files: [`${APP}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    plugins: { deskleaf: { rules: { worklets: workletRule } } },
+    plugins: {
+      deskleaf: { rules: { 'no-bare-text': bareTextRule, worklets: workletRule } },
+      formatjs,
+    },
     rules: {
+      'deskleaf/no-bare-text': 'error',
       'deskleaf/worklets': 'error',
+      'formatjs/enforce-default-message': ['error', 'literal'],
+      'formatjs/enforce-placeholders': 'error',
+      'formatjs/no-invalid-icu': 'error',
       'no-restricted-imports': [
         'error',
         {
@@ -130,6 +140,11 @@ export default defineConfig(
       ],
       'no-restricted-properties': ['error', ...hermesRestrictions],
     },
+  },
+  {
+    // These hold SQL, font names and HTML for games, and no text for users.
+    files: [`${APP}/{database,theme}/**`],
+    rules: { 'deskleaf/no-bare-text': 'off' },
   },
   {
     // The factory of jest.mock() cannot use a static import.

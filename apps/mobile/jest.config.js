@@ -2,9 +2,11 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@formatjs',
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  'intl-messageformat',
   'react-error-boundary',
   'standard-navigation',
   'uuid',

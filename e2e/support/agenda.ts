@@ -36,7 +36,7 @@ export async function openCalendarDay(page: Page, date = getDateFromToday(1)): P
   const monthButtonName = date < getDateFromToday(0) ? 'Previous month' : 'Next month';
   const monthButton = page.getByRole('button', { name: monthButtonName });
   await expect(monthButton).toBeVisible();
-  const day = page.getByRole('radio', { name: dayjs(date).format('dddd D MMMM YYYY') });
+  const day = page.getByRole('radio', { name: new RegExp(dayjs(date).format(' D MMMM YYYY')) });
   if (await day.isHidden()) await monthButton.click();
   await day.click();
 }

@@ -3,9 +3,11 @@ import { join } from 'node:path';
 
 import { type Browser, type CDPSession, expect, type Page } from '@playwright/test';
 
+import { LANGUAGES, type Language } from '../../apps/mobile/src/i18n/languages';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { findAccessibilityViolations } from './accessibility';
 import { VIEWPORTS } from './device';
+import { findTranslationViolations, listVisibleTexts, setDeviceLanguage } from './language';
 import { runWithTextScale } from './textScale';
 
 type Size = keyof typeof VIEWPORTS;
@@ -66,6 +68,22 @@ async function takeLargeTextScreenshot(page: Page, name: string): Promise<Buffer
   return image;
 }
 
+/** Scenarios find controls by their English text, so the language changes only for the image. */
+async function takeTranslatedScreenshot(page: Page, name: string, language: Language) {
+  const englishTexts = await listVisibleTexts(page);
+  await setDeviceLanguage(page, language);
+  const image = await takeSettledScreenshot(page);
+  await writeFile(join(OUTPUT_DIRECTORY, name, `phone-${language}.png`), image);
+  const violations = findTranslationViolations(
+    language,
+    englishTexts,
+    await listVisibleTexts(page),
+  );
+  expect.soft(violations, `${language} translation of "${name}"`).toEqual([]);
+  await setDeviceLanguage(page, 'en');
+  return image;
+}
+
 /**
  * Writes screenshots/<name>/<size>-<scheme>.png, and all of them in screenshots/<name>.png.
  * An accessibility violation in any of them fails the scenario, which still runs to its end.
@@ -73,12 +91,13 @@ async function takeLargeTextScreenshot(page: Page, name: string): Promise<Buffer
 export async function captureScreenshots(browser: Browser, page: Page, name: string) {
   const sizes = selectValues('SIZES', Object.keys(VIEWPORTS) as Size[]);
   const schemes = selectValues('SCHEMES', ['light', 'dark']);
+  const languages = selectValues('LANGUAGES', Object.keys(LANGUAGES) as Language[]);
   const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
   const session = await page.context().newCDPSession(page);
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
 
   const rows = schemes.map((): Buffer[] => []);
-  const largeTextImages: Buffer[] = [];
+  const phoneVariantImages: Buffer[] = [];
   const violations = new Set<string>();
   for (const size of sizes) {
     await emulateSize(page, session, size);
@@ -89,9 +108,13 @@ export async function captureScreenshots(browser: Browser, page: Page, name: str
       rows[rowIndex]?.push(image);
       for (const violation of await findAccessibilityViolations(page)) violations.add(violation);
     }
-    if (size === 'phone') largeTextImages.push(await takeLargeTextScreenshot(page, name));
+    if (size !== 'phone') continue;
+    for (const language of languages.filter((candidate) => candidate !== 'en')) {
+      phoneVariantImages.push(await takeTranslatedScreenshot(page, name, language));
+    }
+    phoneVariantImages.push(await takeLargeTextScreenshot(page, name));
   }
-  rows.at(-1)?.push(...largeTextImages);
+  rows.at(-1)?.push(...phoneVariantImages);
   expect.soft([...violations], `accessibility violations in "${name}"`).toEqual([]);
 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });

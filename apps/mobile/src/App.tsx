@@ -15,6 +15,7 @@ import { clearReminders } from './services/reminders/homeworkReminders';
 import { usePreferencesStore } from './stores/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/sessionStore';
 import { fontAssets } from './theme/fontAssets';
+import { useLocaleSelection } from './hooks/useLocaleSelection';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,6 +32,7 @@ async function prepareApp(adapters: PlatformAdapters): Promise<void> {
 export function App({ adapters }: { adapters: PlatformAdapters }) {
   const [isReady, setIsReady] = useState(false);
   const session = useSessionStore((state) => state.session);
+  useLocaleSelection();
 
   useEffect(() => {
     void prepareApp(adapters).then(() => setIsReady(true));

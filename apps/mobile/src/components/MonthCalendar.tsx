@@ -8,6 +8,8 @@ import { createStyles, radii, spacing, useTheme, type Tone } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { capitalizeDate, formatDate } from '../utils/dateFormats';
+import { useIntl } from '../hooks/useIntl';
 
 export interface DayMarks {
   /** One dot each. */
@@ -27,7 +29,6 @@ interface MonthCalendarProps {
   dimsPastDates?: boolean;
 }
 
-const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const MAX_FONT_SCALE = 1.4;
 
@@ -41,8 +42,13 @@ interface MonthHeaderProps {
 
 function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   const styles = useStyles();
+  const { firstWeekdayIndex } = useIntl();
   // The library keeps dates in UTC.
-  const title = dayjs(new Date(month.getTime()).toISOString().slice(0, 10)).format('MMMM YYYY');
+  const monthDate = new Date(month.getTime()).toISOString().slice(0, 10);
+  const title = capitalizeDate(formatDate(monthDate, 'month'));
+  const weekdayNames = Array.from({ length: 7 }, (_, index) =>
+    formatDate(dayjs().day(firstWeekdayIndex + index), 'weekday'),
+  );
   return (
     <View>
       <View style={styles.row}>
@@ -53,7 +59,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
         <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
       </View>
       <View aria-hidden style={styles.row}>
-        {WEEKDAY_NAMES.map((name) => (
+        {weekdayNames.map((name) => (
           <Text
             key={name}
             variant="captionStrong"
@@ -81,7 +87,7 @@ function DayCell({ date }: { date?: DateData }) {
   const marks = calendar.marksByDate?.[dateString];
   const isDimmed = calendar.dimsPastDates && dateString < calendar.today;
   const label = [
-    dayjs(dateString).format('dddd D MMMM YYYY'),
+    formatDate(dateString, 'fullDate'),
     isToday && 'today',
     isDimmed && 'in the past',
     marks?.label,
@@ -119,11 +125,12 @@ function DayCell({ date }: { date?: DateData }) {
 export function MonthCalendar(props: MonthCalendarProps) {
   const styles = useStyles();
   const today = useToday();
+  const { firstWeekdayIndex } = useIntl();
   return (
     <DayContext value={{ ...props, today }}>
       <Calendar
         hideExtraDays
-        firstDay={1}
+        firstDay={firstWeekdayIndex}
         initialDate={props.selectedDate}
         theme={CALENDAR_THEME}
         style={styles.calendar}

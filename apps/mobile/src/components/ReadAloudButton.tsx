@@ -3,9 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { Message } from '../database/messageRepository';
 import { useSpeech } from '../hooks/useSpeech';
-import { formatDueDate } from '../utils/calendarDates';
 import { splitSentences } from '../utils/splitSentences';
 import { IconButton } from './IconButton';
+import { formatDueDate } from '../utils/dateFormats';
 
 function getSpokenText({ homework, text }: Message): string {
   if (!homework) return text.trim();

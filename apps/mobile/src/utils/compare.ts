@@ -1,8 +1,8 @@
-// On Hermes, each `localeCompare` call creates a native collator.
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
+import { getIntl } from '../i18n/intl';
 
+// On Hermes, each `localeCompare` call would create a native collator.
 export function compareNames(first: string, second: string): number {
-  return nameCollator.compare(first, second);
+  return getIntl().collator.compare(first, second);
 }
 
 /** Orders two calendar dates, or two UTC instants, in ISO 8601 format. */

@@ -1,3 +1,5 @@
+import { getIntl } from '../i18n/intl';
+
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 
 /** Formats a size in binary units, the same units as the server's limits: 3 KB, 2.5 MB, 1.95 GB. */
@@ -9,7 +11,7 @@ export function formatBytes(byteCount: number): string {
     unitIndex += 1;
   }
   const rounded = unitIndex === 0 ? Math.ceil(value) : Number(value.toFixed(unitIndex));
-  return `${rounded} ${BYTE_UNITS[unitIndex]}`;
+  return `${getIntl().formatNumber(rounded, { useGrouping: false })} ${BYTE_UNITS[unitIndex]}`;
 }
 
 /** Formats a duration as `m:ss`, or `h:mm:ss` from one hour. */

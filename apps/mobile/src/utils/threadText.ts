@@ -1,5 +1,4 @@
 import type { Schemas } from '@deskleaf/api-client';
-import dayjs from 'dayjs';
 
 /** The title of a thread where its class is already named. */
 export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>): string {
@@ -46,14 +45,6 @@ export function getThreadPreview(
   const description = describeMessage(lastMessage);
   if (lastMessage.senderId === userId) return `You: ${description}`;
   return audienceType === 'student' ? description : `${lastMessage.senderName}: ${description}`;
-}
-
-/** The time for today, the weekday for the past week, and the date before that. */
-export function formatRecentTime(instant: string, now = dayjs()): string {
-  const time = dayjs(instant);
-  if (time.isSame(now, 'day')) return time.format('H:mm');
-  if (time.isAfter(now.subtract(7, 'day'), 'day')) return time.format('ddd');
-  return time.format(time.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
 /** Names a thread's audience and its class, for lists that mix classes. */

@@ -15,6 +15,11 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en', regionCode: 'GB' }];
+  return { useLocales: () => locales };
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

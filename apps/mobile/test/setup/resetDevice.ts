@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { setLocale } from '../../src/i18n/intl';
 import { FakeWebSocket } from '../fakeWebSocket';
 import { deleteAllDatabases } from './sqlite';
 
@@ -7,5 +8,6 @@ beforeEach(async () => {
   FakeWebSocket.instances = [];
   Object.assign(globalThis, { WebSocket: FakeWebSocket });
   deleteAllDatabases();
+  setLocale({ language: 'en', locale: 'en-GB' });
   await AsyncStorage.clear();
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import { installFakeServer } from '../../../test/fakeServer';
 import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
 import { addDays, getToday } from '../../utils/calendarDates';
 import { DueDateField } from './DueDateField';
+import { formatDate } from '../../utils/dateFormats';
 
 it.each([
   ['yesterday as past', -1, ', in the past'],
@@ -17,6 +17,6 @@ it.each([
   fireEvent.press(await screen.findByRole('button', { name: /^Due date/ }));
 
   expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName(
-    dayjs(date).format('dddd D MMMM YYYY') + expectedSuffix,
+    formatDate(date, 'fullDate') + expectedSuffix,
   );
 });

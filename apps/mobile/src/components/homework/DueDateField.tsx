@@ -3,13 +3,13 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { formatDay } from '../../utils/calendarDates';
 import { FieldLayout, useFieldBoxStyle } from '../FieldLayout';
 import { Icon } from '../Icon';
 import { MonthCalendar } from '../MonthCalendar';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { formatDay } from '../../utils/dateFormats';
 
 interface DueDateFieldProps {
   label?: string;

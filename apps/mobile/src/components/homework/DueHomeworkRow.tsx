@@ -1,18 +1,17 @@
-import dayjs from 'dayjs';
-
 import { useToday } from '../../hooks/useToday';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { addDays, formatDay } from '../../utils/calendarDates';
+import { addDays } from '../../utils/calendarDates';
 import { isHomeworkMessage } from '../../utils/homeworkStatus';
 import { Tag } from '../Tag';
 import { HomeworkRow } from './HomeworkRow';
+import { formatDate, formatDay } from '../../utils/dateFormats';
 
 function DueDateTag({ dueDate }: { dueDate: string }) {
   const today = useToday();
   return dueDate <= addDays(today, 1) ? (
     <Tag tone="warning" label={formatDay(dueDate, today)} />
   ) : (
-    <Tag tone="primary" label={dayjs(dueDate).format('ddd D')} />
+    <Tag tone="primary" label={formatDate(dueDate, 'weekdayAndDay')} />
   );
 }
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { formatDueDate } from '../../utils/calendarDates';
 import type { Homework } from '../../utils/homeworkStatus';
 import { OutlinedCard } from '../OutlinedCard';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { formatDueDate } from '../../utils/dateFormats';
 
 export interface HomeworkLayoutProps {
   homework: Pick<Homework, 'title' | 'dueDate' | 'isStudyPlan'>;

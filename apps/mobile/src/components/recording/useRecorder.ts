@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { RecordedAudio, Recording } from '../../platform/audioRecorder';
 import { assertSpaceAvailable } from '../../services/downloadFile';
 import { importRecording } from '../../services/imports/importFile';
+import { formatDate } from '../../utils/dateFormats';
 
 const MAX_DURATION_SEC = 60 * 60;
 const STATUS_INTERVAL_MS = 100;
@@ -84,7 +84,7 @@ export function useRecorder() {
   async function saveRecording(audio: RecordedAudio) {
     setState({ phase: 'busy' });
     try {
-      const title = `Recording ${dayjs().format('D MMM, HH:mm')}`;
+      const title = `Recording ${formatDate(Date.now(), 'shortDayAndTime')}`;
       setState({ phase: 'saved', item: await importRecording(account, audio, title) });
     } catch (error) {
       setState({ phase: 'unsaved', audio, error });

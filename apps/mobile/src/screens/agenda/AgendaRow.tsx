@@ -6,9 +6,9 @@ import { ThreadPreview } from '../../components/ThreadPreview';
 import { createMessagePreview } from '../../database/messageRepository';
 import type { AgendaEntry } from '../../services/homework/agendaEntries';
 import { createStyles, spacing } from '../../theme';
-import { formatTime } from '../../utils/calendarDates';
 import { isHomeworkMessage } from '../../utils/homeworkStatus';
 import { getAudienceLabel } from '../../utils/threadText';
+import { formatTime } from '../../utils/dateFormats';
 
 interface AgendaRowProps {
   entry: AgendaEntry;

@@ -14,7 +14,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import type { AgendaEntry, DateRange } from '../../services/homework/agendaEntries';
 import { spacing } from '../../theme';
-import { formatDay, getCalendarDate } from '../../utils/calendarDates';
+import { getCalendarDate } from '../../utils/calendarDates';
 import { OfflineBanner } from '../classroom/OfflineBanner';
 import { AgendaRow } from './AgendaRow';
 import { AudienceFilter, matchesAudience, type AudienceSelection } from './AudienceFilter';
@@ -24,6 +24,7 @@ import { OverdueNotice } from './OverdueNotice';
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import { UpcomingList } from './UpcomingHomework';
 import { getEntryId, useUnsentHomework } from './useUnsentHomework';
+import { formatDate, formatDay } from '../../utils/dateFormats';
 
 interface CalendarPaneProps {
   selectedDate: string;
@@ -48,7 +49,7 @@ function getMonthRange(date: string): DateRange {
 function formatDayHeading(date: string, today: string): string {
   const isNamedRelatively = Math.abs(dayjs(date).diff(today, 'day')) <= 1;
   const dayName = formatDay(date, today);
-  return isNamedRelatively ? `${dayName}, ${dayjs(date).format('D MMMM')}` : dayName;
+  return isNamedRelatively ? `${dayName}, ${formatDate(date, 'longDay')}` : dayName;
 }
 
 /** The month view, and the selected day's list below it. */

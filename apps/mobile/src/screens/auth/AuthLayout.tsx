@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { useServerUrl } from './useServerUrl';
 import { WelcomeBanner, WelcomePanel } from './WelcomePanel';
+import { LanguageButton } from './LanguageButton';
 
 const MIN_HEIGHT_FOR_BANNER = 1000;
 
@@ -36,7 +37,10 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
       <Screen>
         <FormScrollView isVerticallyCentered>
           <View style={styles.form}>
-            <Logo size={56} />
+            <View style={styles.header}>
+              <Logo size={56} />
+              <LanguageButton />
+            </View>
             <View>
               <Text role="heading" variant="title">
                 {title}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   server: { flexShrink: 1 },
 });

@@ -14,11 +14,12 @@ import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { compareIsoDates } from '../../utils/compare';
-import { formatRecentTime, getAudienceLabel } from '../../utils/threadText';
+import { getAudienceLabel } from '../../utils/threadText';
 import { DueSoonRow } from '../agenda/DueSoonRow';
 import { getEntryId, useDueSoonEntries } from '../agenda/useUnsentHomework';
 import { ToCorrectRow } from '../submissions/ToCorrectScreen';
 import { DeskSection } from './DeskSection';
+import { formatRecentTime } from '../../utils/dateFormats';
 
 const MAX_ROW_COUNT = 4;
 // Old homework must not push tomorrow's off the Desk.

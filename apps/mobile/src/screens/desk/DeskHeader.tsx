@@ -5,6 +5,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useCurrentProfile } from '../../hooks/useCurrentProfile';
 import { SearchButton } from '../search/SearchButton';
 import { getGreeting } from './greeting';
+import { capitalizeDate, formatDate } from '../../utils/dateFormats';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
@@ -16,7 +17,10 @@ export function DeskHeader() {
     return () => clearInterval(timer);
   }, []);
   return (
-    <TabHeader overline={now.format('dddd D MMMM')} title={getGreeting(profile, now.hour())}>
+    <TabHeader
+      overline={capitalizeDate(formatDate(now, 'fullDay'))}
+      title={getGreeting(profile, now.hour())}
+    >
       <SearchButton />
     </TabHeader>
   );

@@ -7,6 +7,7 @@ import { useProfile } from '../../hooks/useAccount';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { ReadingSettingsRow } from '../reading/ReadingSettingsRow';
 import { RemindersRow } from './RemindersRow';
+import { LanguageRow } from './LanguageRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic', icon: 'contrast-outline' },
@@ -46,6 +47,7 @@ export function PreferencesGroup() {
   return (
     <SettingsGroup caption="Preferences">
       <AppearanceRow />
+      <LanguageRow />
       <ReadingSettingsRow />
       {isStudent && <RemindersRow />}
     </SettingsGroup>

@@ -12,8 +12,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
 import type { Submission } from '../../services/submissions/submissionQueries';
 import { MAX_FORM_WIDTH, spacing } from '../../theme';
-import { formatRecentTime } from '../../utils/threadText';
 import { SubmissionRow } from './SubmissionRow';
+import { formatRecentTime } from '../../utils/dateFormats';
 
 export function ToCorrectRow({ submission }: { submission: Submission }) {
   const className = useThread(submission.threadId).data?.className;

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
 import type { Submission } from '../../services/submissions/submissionQueries';
-import { formatTime } from '../../utils/calendarDates';
+import { formatDate, formatTime } from '../../utils/dateFormats';
 
 export function formatInstant(instant: string): string {
-  return dayjs(instant).format('ddd D MMM, H:mm');
+  return formatDate(instant, 'weekdayAndTime');
 }
 
 /** The two times differ when the student handed in offline. */

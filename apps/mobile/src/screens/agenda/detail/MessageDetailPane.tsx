@@ -17,7 +17,7 @@ import { useClass } from '../../../hooks/useClassroom';
 import { useOpenThread } from '../../../hooks/useOpenThread';
 import type { AgendaEntry } from '../../../services/homework/agendaEntries';
 import { spacing } from '../../../theme';
-import { formatDay, formatTime, getCalendarDate } from '../../../utils/calendarDates';
+import { getCalendarDate } from '../../../utils/calendarDates';
 import { isHomeworkDone, isHomeworkMessage } from '../../../utils/homeworkStatus';
 import { getSender } from '../../../utils/personNames';
 import { getAudienceLabel } from '../../../utils/threadText';
@@ -27,6 +27,7 @@ import { MessageDetail } from './MessageDetail';
 import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
+import { formatDay, formatTime } from '../../../utils/dateFormats';
 
 interface MessageDetailPaneProps {
   messageId: string;

@@ -1,5 +1,4 @@
 import type { Schemas } from '@deskleaf/api-client';
-import dayjs from 'dayjs';
 
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { useAccount } from '../../../hooks/useAccount';
@@ -8,6 +7,7 @@ import { showToast } from '../../../stores/overlayStore';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useStudentMuting } from '../useStudentMuting';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
+import { formatDate } from '../../../utils/dateFormats';
 
 interface StudentMenuProps {
   classId: string;
@@ -46,7 +46,7 @@ export function StudentMenu({ classId, student, onIssueResetCode, onClose }: Stu
   return (
     <MenuSheet
       title={displayName}
-      subtitle={`Joined on ${dayjs(joinedAt).format('D MMMM YYYY')}`}
+      subtitle={`Joined on ${formatDate(joinedAt, 'longDate')}`}
       items={[
         {
           label: 'Send a message',

@@ -13,8 +13,9 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useThreadPreview } from '../../../hooks/useThreadPreview';
 import { hasDraftContent } from '../../../services/messages/draftService';
 import { createStyles, radii, spacing } from '../../../theme';
-import { appendUnreadCount, formatRecentTime, getThreadTitle } from '../../../utils/threadText';
+import { appendUnreadCount, getThreadTitle } from '../../../utils/threadText';
 import type { UnsentSummary } from './useUnsentMessages';
+import { formatRecentTime } from '../../../utils/dateFormats';
 
 const SEND_STATES = {
   waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },

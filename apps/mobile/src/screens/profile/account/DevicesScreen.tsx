@@ -1,6 +1,5 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -17,6 +16,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { confirmAction, showToast } from '../../../stores/overlayStore';
 import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormats';
 
 function DeviceRow({
   device,
@@ -43,11 +43,11 @@ function DeviceRow({
   return (
     <ListRow
       title={name}
-      subtitle={isCurrent ? 'This device' : `Last used ${dayjs(lastUsedAt).format('D MMM YYYY')}`}
+      subtitle={isCurrent ? 'This device' : `Last used ${formatDate(lastUsedAt, 'shortDate')}`}
       leading={<IconTile icon="tablet-portrait-outline" tone={isCurrent ? 'success' : 'primary'} />}
       footer={
         <Text variant="caption" color="mutedText">
-          Signed in {dayjs(createdAt).format('D MMM YYYY, H:mm')}
+          Signed in {formatDate(createdAt, 'shortDateAndTime')}
         </Text>
       }
       trailingAction={

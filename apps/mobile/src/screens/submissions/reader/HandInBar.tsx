@@ -4,11 +4,11 @@ import { useAgendaEntry } from '../../../hooks/useAgenda';
 import { useSubmissions } from '../../../hooks/useSubmissions';
 import { useToday } from '../../../hooks/useToday';
 import { useRootNavigation } from '../../../navigation/routes';
-import { formatDueDate } from '../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../utils/homeworkStatus';
 import { HandInSheet } from '../HandInSheet';
 import { formatInstant } from '../submissionText';
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+import { formatDueDate } from '../../../utils/dateFormats';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 

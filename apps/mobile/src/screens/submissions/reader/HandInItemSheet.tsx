@@ -11,9 +11,9 @@ import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useToday } from '../../../hooks/useToday';
 import { createDraftAttachment } from '../../../services/attachments/freezeAttachments';
 import { listCurrentHomework } from '../../../services/homework/agendaEntries';
-import { formatDueDate } from '../../../utils/calendarDates';
 import type { HomeworkMessage } from '../../../utils/homeworkStatus';
 import { HandInSheet } from '../HandInSheet';
+import { formatDueDate } from '../../../utils/dateFormats';
 
 interface HandInItemSheetProps {
   itemType: 'notebook' | 'handout';

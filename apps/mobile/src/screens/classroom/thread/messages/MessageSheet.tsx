@@ -11,11 +11,12 @@ import { useClass } from '../../../../hooks/useClassroom';
 import { useGuardedMutation } from '../../../../hooks/useGuardedMutation';
 import { removeMessage } from '../../../../services/messages/moderation';
 import { confirmAction } from '../../../../stores/overlayStore';
-import { formatDay, formatTime, getCalendarDate } from '../../../../utils/calendarDates';
+import { getCalendarDate } from '../../../../utils/calendarDates';
 import { getSender } from '../../../../utils/personNames';
 import { useStudentMuting } from '../../useStudentMuting';
 import { PeopleList } from '../PeopleList';
 import { getReadReceipts } from './readReceipts';
+import { formatDay, formatTime } from '../../../../utils/dateFormats';
 
 interface MessageSheetProps {
   message: Message;

@@ -13,7 +13,6 @@ import type { Thread } from '../../../../database/threadRepository';
 import { useProfile } from '../../../../hooks/useAccount';
 import { useSender } from '../../../../hooks/useSender';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../../theme';
-import { formatTime } from '../../../../utils/calendarDates';
 import { isHomeworkMessage } from '../../../../utils/homeworkStatus';
 import { isMembershipNotice } from '../../../../utils/messageKinds';
 import type { Sender } from '../../../../utils/personNames';
@@ -24,6 +23,7 @@ import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
 import { describeReadReceipts } from './readReceipts';
 import { Notice } from './Separators';
 import { SubmissionLink } from './SubmissionLink';
+import { formatTime } from '../../../../utils/dateFormats';
 
 interface SentMessageProps {
   message: Message;
