@@ -66,7 +66,10 @@ export default defineConfig(
   ]),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
+    },
     rules: {
       ...restrictPaths([toolingZone]),
       'no-restricted-syntax': [
@@ -115,7 +118,31 @@ export default defineConfig(
   {
     files: [`${APP}/**`],
     ignores: TEST_FILES,
-    rules: restrictPaths([...layerZones, nativeAdapterZone, toolingZone]),
+    rules: {
+      ...restrictPaths([...layerZones, nativeAdapterZone, toolingZone]),
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: [`${APP}/**`],
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['internal', 'sibling', 'index'],
+          ],
+          pathGroups: [{ pattern: '{@,@test}/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^\\.\\./(?!.*\\bassets/)', message: 'Import it from @/.' }] },
+      ],
+    },
   },
   {
     files: [`${APP}/**/*.{ts,tsx}`],

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../test/createTestAdapters';
-import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '../test/fakeServer';
-import { createTestSession } from '../test/testAccount';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
+import { createTestSession } from '@test/testAccount';
 import { App } from './App';
 import { scheduleRevocation } from './services/accountData/pendingRevocations';
 import { loadSession, saveSession } from './services/session';

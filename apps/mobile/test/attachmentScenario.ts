@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import type { Account } from '../src/services/account';
-import { downloadAttachment } from '../src/services/attachments/attachmentFiles';
-import { getHandoutPath } from '../src/services/library/itemFiles';
+import type { Account } from '@/services/account';
+import { downloadAttachment } from '@/services/attachments/attachmentFiles';
+import { getHandoutPath } from '@/services/library/itemFiles';
 import { getInstant } from './classroomFixtures';
 import { createAttachment, installFakeMessageServer } from './fakeMessageServer';
 import { createTestAccount } from './testAccount';

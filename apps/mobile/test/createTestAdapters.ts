@@ -1,5 +1,5 @@
-import type { PlatformAdapters } from '../src/platform/adapters';
-import { nativeSqlite } from '../src/platform/native/nativeSqlite';
+import type { PlatformAdapters } from '@/platform/adapters';
+import { nativeSqlite } from '@/platform/native/nativeSqlite';
 import { FakeGameView } from './adapters/FakeGameView';
 import {
   createFakeAudioRecorder,

@@ -2,7 +2,7 @@ import type { Schemas } from '@deskleaf/api-client';
 import JSZip from 'jszip';
 import { randomUUID } from 'node:crypto';
 
-import type { BookExtra } from '../src/services/extras/extraFiles';
+import type { BookExtra } from '@/services/extras/extraFiles';
 
 export function createExtraMedia(
   overrides: Partial<Schemas['ExtraMedia']> = {},

@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { createMessagePreview } from '../src/database/messageRepository';
+import { createMessagePreview } from '@/database/messageRepository';
 import { createClassRoom, createMessage, createThread, getInstant } from './classroomFixtures';
 import { installFakeServer } from './fakeServer';
 

@@ -1,10 +1,10 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { randomUUID } from 'node:crypto';
 
-import { insertFileItem, type FileItem } from '../src/database/fileItemRepository';
-import { saveAnnotationChange } from '../src/database/annotationRepository';
-import type { Account } from '../src/services/account';
-import { getItemFilePath } from '../src/services/library/itemFiles';
+import { insertFileItem, type FileItem } from '@/database/fileItemRepository';
+import { saveAnnotationChange } from '@/database/annotationRepository';
+import type { Account } from '@/services/account';
+import { getItemFilePath } from '@/services/library/itemFiles';
 import { createClassRoom, createMessage, createThread, getInstant } from './classroomFixtures';
 import { createErrorResponse, createRangeResponse } from './fakeServer';
 import { installFakeUploadServer } from './fakeUploadServer';

@@ -1,9 +1,9 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { randomUUID } from 'node:crypto';
 
-import { insertNewLicences } from '../src/database/bookRepository';
-import type { Database } from '../src/database/database';
-import { insertNotebook, type NewNotebook } from '../src/database/notebookRepository';
+import { insertNewLicences } from '@/database/bookRepository';
+import type { Database } from '@/database/database';
+import { insertNotebook, type NewNotebook } from '@/database/notebookRepository';
 import { createRangeResponse, installFakeServer } from './fakeServer';
 
 export const BOOK_FILE_BYTES = 100;

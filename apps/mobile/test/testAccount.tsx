@@ -3,19 +3,19 @@ import { render } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { ReactNode } from 'react';
 
-import { SYNC_SCOPES } from '../src/database/schema/sync';
-import { markSyncsCompleted } from '../src/database/sync/completedSyncRepository';
-import { CurrentAccountContext } from '../src/hooks/useAccount';
-import { NavigationRoot } from '../src/navigation/NavigationRoot';
-import { PlatformProviders } from '../src/providers/PlatformProviders';
-import { QueryProvider } from '../src/providers/QueryProvider';
-import { openAccount, type Account } from '../src/services/account';
+import { SYNC_SCOPES } from '@/database/schema/sync';
+import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
+import { CurrentAccountContext } from '@/hooks/useAccount';
+import { NavigationRoot } from '@/navigation/NavigationRoot';
+import { PlatformProviders } from '@/providers/PlatformProviders';
+import { QueryProvider } from '@/providers/QueryProvider';
+import { openAccount, type Account } from '@/services/account';
 import {
   createAccountContext,
   type AccountContext,
   type AccountOptions,
-} from '../src/services/accountContext';
-import type { Session } from '../src/services/session';
+} from '@/services/accountContext';
+import type { Session } from '@/services/session';
 import { createTestAdapters } from './createTestAdapters';
 import { FAKE_SERVER_URL } from './fakeServer';
 

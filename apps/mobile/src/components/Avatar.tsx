@@ -1,5 +1,5 @@
-import { removeNameQualifier } from '../utils/personNames';
-import { pickByText } from '../utils/pickByText';
+import { removeNameQualifier } from '@/utils/personNames';
+import { pickByText } from '@/utils/pickByText';
 import { IconTile } from './IconTile';
 
 const TONES = ['primary', 'success', 'listen', 'watch'] as const;

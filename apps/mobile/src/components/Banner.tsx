@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
-import { radii, spacing, useTheme, type Tone } from '../theme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

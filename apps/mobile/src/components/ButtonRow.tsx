@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing } from '@/theme';
 
 /** Two buttons side by side, or stacked when their labels need more room. */
 export function ButtonRow({ children }: { children: ReactNode }) {

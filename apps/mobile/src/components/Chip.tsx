@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '../theme';
+import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

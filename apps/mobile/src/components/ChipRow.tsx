@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing } from '@/theme';
 
 interface ChipRowProps {
   children: ReactNode;

@@ -3,12 +3,12 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LibraryItem } from '../database/libraryRepository';
-import { useAccount, useIsOnline } from '../hooks/useAccount';
-import { useBookCoverUri } from '../hooks/useBookDownloads';
-import { getPreviewImagePath } from '../services/filePaths';
-import { ensureHandoutCover } from '../services/library/handoutCovers';
-import { coverColors, createStyles, radii } from '../theme';
+import type { LibraryItem } from '@/database/libraryRepository';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useBookCoverUri } from '@/hooks/useBookDownloads';
+import { getPreviewImagePath } from '@/services/filePaths';
+import { ensureHandoutCover } from '@/services/library/handoutCovers';
+import { coverColors, createStyles, radii } from '@/theme';
 import { BookArt, HandoutArt, NotebookArt } from './CoverArt';
 
 export const COVER_ASPECT_RATIO = 3 / 4;

@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import type { Paper } from '../database/schema/library';
-import { coverColors, fontFamilies } from '../theme';
-import { pickByText } from '../utils/pickByText';
+import type { Paper } from '@/database/schema/library';
+import { coverColors, fontFamilies } from '@/theme';
+import { pickByText } from '@/utils/pickByText';
 import { Icon, type IconName } from './Icon';
 
 // The drawings use a 120 × 160 grid. Text is part of the picture, so it ignores the font scale.

@@ -1,6 +1,6 @@
 import { NetworkError } from '@deskleaf/api-client';
 
-import { getUserMessage } from '../utils/userError';
+import { getUserMessage } from '@/utils/userError';
 import { Banner } from './Banner';
 
 /** Shows why a form's request failed; renders nothing without an error. */

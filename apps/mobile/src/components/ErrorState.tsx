@@ -1,6 +1,6 @@
 import { NetworkError } from '@deskleaf/api-client';
 
-import { getUserMessage } from '../utils/userError';
+import { getUserMessage } from '@/utils/userError';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

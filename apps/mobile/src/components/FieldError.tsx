@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
-import { spacing } from '../theme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+import { spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

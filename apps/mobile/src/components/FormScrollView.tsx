@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useLayout } from '../hooks/useLayout';
-import { MAX_FORM_WIDTH, spacing } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { MAX_FORM_WIDTH, spacing } from '@/theme';
 
 interface FormScrollViewProps {
   children: ReactNode;

@@ -1,7 +1,7 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 import { Lucide } from '@react-native-vector-icons/lucide';
 
-import { useTheme, type ColorName } from '../theme';
+import { useTheme, type ColorName } from '@/theme';
 
 // Ionicons has no recognisable drawing tools, so these come from Lucide.
 const TOOL_GLYPHS = {

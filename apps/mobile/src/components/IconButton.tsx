@@ -1,4 +1,4 @@
-import { createStyles, radii, type ColorName } from '../theme';
+import { createStyles, radii, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 

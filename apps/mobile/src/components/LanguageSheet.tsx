@@ -1,6 +1,6 @@
-import { useIntl } from '../hooks/useIntl';
-import { isLanguage, LANGUAGES, type Language } from '../i18n/languages';
-import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
+import { useIntl } from '@/hooks/useIntl';
+import { isLanguage, LANGUAGES, type Language } from '@/i18n/languages';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { MenuSheet, type MenuItem } from './MenuSheet';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }) {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout';
-import { createStyles, radii, spacing, type ColorName } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, radii, spacing, type ColorName } from '@/theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 

@@ -3,13 +3,13 @@ import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { useToday } from '../hooks/useToday';
-import { createStyles, radii, spacing, useTheme, type Tone } from '../theme';
+import { useToday } from '@/hooks/useToday';
+import { createStyles, radii, spacing, useTheme, type Tone } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { capitalizeDate, formatDate } from '../utils/dateFormats';
-import { useIntl } from '../hooks/useIntl';
+import { capitalizeDate, formatDate } from '@/utils/dateFormats';
+import { useIntl } from '@/hooks/useIntl';
 
 export interface DayMarks {
   /** One dot each. */

@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../hooks/useGuardedMutation';
-import { getUserMessage } from '../utils/userError';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { getUserMessage } from '@/utils/userError';
 
 interface NameSheetProps {
   title: string;

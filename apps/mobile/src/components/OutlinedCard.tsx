@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, spacing } from '@/theme';
 
 export function OutlinedCard({ style, ...props }: ViewProps) {
   return <View style={[useStyles().card, style]} {...props} />;

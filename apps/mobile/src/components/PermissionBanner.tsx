@@ -1,7 +1,7 @@
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { useAction } from '../hooks/useAction';
-import { spacing } from '../theme';
+import { useAction } from '@/hooks/useAction';
+import { spacing } from '@/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, radii, useTheme, type Tone } from '../theme';
+import { createStyles, radii, useTheme, type Tone } from '@/theme';
 
 interface ProgressBarProps {
   label: string;

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Message } from '../database/messageRepository';
-import { useSpeech } from '../hooks/useSpeech';
-import { splitSentences } from '../utils/splitSentences';
+import type { Message } from '@/database/messageRepository';
+import { useSpeech } from '@/hooks/useSpeech';
+import { splitSentences } from '@/utils/splitSentences';
 import { IconButton } from './IconButton';
-import { formatDueDate } from '../utils/dateFormats';
+import { formatDueDate } from '@/utils/dateFormats';
 
 function getSpokenText({ homework, text }: Message): string {
   if (!homework) return text.trim();

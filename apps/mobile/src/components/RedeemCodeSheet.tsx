@@ -5,18 +5,18 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { useGuardedMutation } from '../hooks/useGuardedMutation';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
-import { useAccount } from '../hooks/useAccount';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { redeemCode } from '../services/books/licences';
-import { showToast } from '../stores/overlayStore';
-import { fontFamilies, LARGE_FONT_SCALE } from '../theme';
-import { createId } from '../utils/createId';
-import { bookCodeField } from '../utils/libraryFields';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { redeemCode } from '@/services/books/licences';
+import { showToast } from '@/stores/overlayStore';
+import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';
+import { createId } from '@/utils/createId';
+import { bookCodeField } from '@/utils/libraryFields';
 
 const formSchema = z.object({ code: bookCodeField });
 

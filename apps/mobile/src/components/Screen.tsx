@@ -3,8 +3,8 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '../hooks/useLayout';
-import { createStyles } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles } from '@/theme';
 import { ToastArea } from './overlay/ToastArea';
 import { MiniPlayerSlot } from './playback/MiniPlayerSlot';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout';
-import { spacing } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

@@ -5,10 +5,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '../hooks/useBackButton';
-import { useLayout } from '../hooks/useLayout';
-import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
-import { createStyles, MOTION_DURATION_MS, radii, spacing } from '../theme';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useLayout } from '@/hooks/useLayout';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
+import { createStyles, MOTION_DURATION_MS, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { IsCoveredContext } from './overlay/coveredContext';
 import { OverlayLayer } from './overlay/OverlayLayer';

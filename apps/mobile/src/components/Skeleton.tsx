@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, spacing } from '@/theme';
 
 /** A grey block in the shape of content that is still loading. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {

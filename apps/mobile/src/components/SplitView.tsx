@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useBackButton } from '../hooks/useBackButton';
-import { createStyles } from '../theme';
+import { useBackButton } from '@/hooks/useBackButton';
+import { createStyles } from '@/theme';
 import { CloseDetailContext } from './closeDetailContext';
 import { IsCoveredContext } from './overlay/coveredContext';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import { CloseDetailContext } from './closeDetailContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii } from '../theme';
+import { createStyles, radii } from '@/theme';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
 interface SwitchRowProps extends Pick<

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../../test/createTestAdapters';
-import { installFakeClassroomServer } from '../../test/fakeClassroomServer';
-import { createErrorResponse } from '../../test/fakeServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../test/testAccount';
-import { migrateDatabase } from '../database/migrate';
-import migrations from '../database/migrations/statements.json';
-import type { Account } from '../services/account';
-import { getStorageId, getStoragePaths } from '../services/accountContext';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { migrateDatabase } from '@/database/migrate';
+import migrations from '@/database/migrations/statements.json';
+import type { Account } from '@/services/account';
+import { getStorageId, getStoragePaths } from '@/services/accountContext';
 import { ClassroomSyncGate, LibrarySyncGate } from './SyncGate';
 import { Text } from './Text';
 

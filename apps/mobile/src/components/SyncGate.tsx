@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '../hooks/useAccount';
-import { useClassroomSyncStatus } from '../hooks/useClassroom';
-import { useClassroomCompletion, useLibraryCompletion } from '../hooks/useSyncCompletion';
+import { useAccount } from '@/hooks/useAccount';
+import { useClassroomSyncStatus } from '@/hooks/useClassroom';
+import { useClassroomCompletion, useLibraryCompletion } from '@/hooks/useSyncCompletion';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout';
-import { LARGE_FONT_SCALE, spacing } from '../theme';
+import { useLayout } from '@/hooks/useLayout';
+import { LARGE_FONT_SCALE, spacing } from '@/theme';
 import { Text } from './Text';
 import { UpdateBanner } from './UpdateBanner';
 

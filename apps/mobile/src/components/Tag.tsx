@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme, type Tone } from '../theme';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Text } from './Text';
 
 /** A short status such as "Overdue". */

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, textVariants, useTheme, type ColorName, type TextVariant } from '../theme';
+import { MAX_FONT_SCALE, textVariants, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { pickByText } from '../utils/pickByText';
+import { pickByText } from '@/utils/pickByText';
 import { Avatar } from './Avatar';
 import { IconTile } from './IconTile';
 

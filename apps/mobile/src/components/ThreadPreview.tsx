@@ -1,6 +1,6 @@
-import type { Thread } from '../database/threadRepository';
-import { useLayout } from '../hooks/useLayout';
-import { useThreadPreview } from '../hooks/useThreadPreview';
+import type { Thread } from '@/database/threadRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { useThreadPreview } from '@/hooks/useThreadPreview';
 import { SenderLine } from './SenderLine';
 
 /** The thread's `lastMessage` as the second line of a `ListRow`. */

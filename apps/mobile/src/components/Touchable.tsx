@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../theme';
+import { MIN_TOUCH_SIZE } from '@/theme';
 import { IsCoveredContext } from './overlay/coveredContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

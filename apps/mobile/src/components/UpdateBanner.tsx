@@ -1,5 +1,5 @@
-import { useUpdateMessage } from '../hooks/useAccount';
-import { spacing } from '../theme';
+import { useUpdateMessage } from '@/hooks/useAccount';
+import { spacing } from '@/theme';
 import { Banner } from './Banner';
 
 /** Renders nothing while the server serves this version of the app. */

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { eq, notInArray } from 'drizzle-orm';
 
-import { compareNames } from '../utils/compare';
-import { qualifyDuplicateNames } from '../utils/personNames';
+import { compareNames } from '@/utils/compare';
+import { qualifyDuplicateNames } from '@/utils/personNames';
 import type { Queryable } from './database';
 import { renameSender } from './messageRepository';
 import { classes } from './schema/classroom';

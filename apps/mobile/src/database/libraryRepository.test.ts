@@ -1,5 +1,5 @@
-import { addLicence, addNotebook, createLicence } from '../../test/libraryFixtures';
-import { createTestContext } from '../../test/testAccount';
+import { addLicence, addNotebook, createLicence } from '@test/libraryFixtures';
+import { createTestContext } from '@test/testAccount';
 import { countItemsByType, listRecentItems, updateItem } from './libraryRepository';
 import { readingPositions } from './schema/library';
 

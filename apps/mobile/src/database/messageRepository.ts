@@ -1,7 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, asc, desc, eq, gt, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
-import { isUnread } from '../utils/unreadMessages';
+import { isUnread } from '@/utils/unreadMessages';
 import type { Queryable } from './database';
 import { messages } from './schema/classroom';
 import { findThreadRow, updateThreadRow, type ThreadRow } from './threadRepository';

@@ -1,4 +1,4 @@
-import type { SqliteConnection } from '../platform/sqlite';
+import type { SqliteConnection } from '@/platform/sqlite';
 
 /** Applies each migration after `PRAGMA user_version`, one transaction per migration. */
 export async function migrateDatabase(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addLicence, addNotebook, createLicence } from '../../test/libraryFixtures';
-import { createTestContext } from '../../test/testAccount';
+import { addLicence, addNotebook, createLicence } from '@test/libraryFixtures';
+import { createTestContext } from '@test/testAccount';
 import { saveAnnotationChange } from './annotationRepository';
 import { updateItem } from './libraryRepository';
 import { replacePageTexts } from './pageTextRepository';

@@ -2,8 +2,8 @@ import type { Schemas } from '@deskleaf/api-client';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { Account } from '../services/account';
-import { OFFLINE_CAUSE, SERVER_UNAVAILABLE_CAUSE } from '../utils/userError';
+import type { Account } from '@/services/account';
+import { OFFLINE_CAUSE, SERVER_UNAVAILABLE_CAUSE } from '@/utils/userError';
 
 export const CurrentAccountContext = createContext<Account | null>(null);
 

@@ -1,5 +1,5 @@
-import { showToast } from '../stores/overlayStore';
-import { getUserMessage } from '../utils/userError';
+import { showToast } from '@/stores/overlayStore';
+import { getUserMessage } from '@/utils/userError';
 import { useGuardedMutation, type GuardOptions } from './useGuardedMutation';
 
 export function showErrorToast(error: unknown): void {

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { PlatformAdapters } from '../platform/adapters';
+import type { PlatformAdapters } from '@/platform/adapters';
 
 export const AdaptersContext = createContext<PlatformAdapters | null>(null);
 

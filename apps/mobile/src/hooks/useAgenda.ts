@@ -1,15 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { messages, threads } from '../database/schema/classroom';
-import { sendQueueEntries } from '../database/schema/sendQueue';
+import { messages, threads } from '@/database/schema/classroom';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
 import {
   findAgendaEntry,
   listAgendaEntries,
   listOpenHomework,
   type DateRange,
-} from '../services/homework/agendaEntries';
-import { readPendingProgress } from '../services/homework/homeworkProgress';
-import { addDays, getTimeZone } from '../utils/calendarDates';
+} from '@/services/homework/agendaEntries';
+import { readPendingProgress } from '@/services/homework/homeworkProgress';
+import { addDays, getTimeZone } from '@/utils/calendarDates';
 import { useAccount, useIsOnline } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 import { useToday } from './useToday';

@@ -1,6 +1,6 @@
-import { ATTACHMENT_TABLES, findAttachment } from '../database/attachmentRepository';
-import type { Queryable } from '../database/database';
-import { findItem } from '../database/libraryRepository';
+import { ATTACHMENT_TABLES, findAttachment } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { findItem } from '@/database/libraryRepository';
 import { useLocalQuery } from './useLocalQuery';
 
 async function readAttachmentState(database: Queryable, attachmentId: string) {

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import type { BookDownloadState } from '../services/books/bookDownloads';
-import type { PublisherFile } from '../services/books/bookFiles';
-import { getBookCoverPath, getBookFilePath } from '../services/filePaths';
+import type { BookDownloadState } from '@/services/books/bookDownloads';
+import type { PublisherFile } from '@/services/books/bookFiles';
+import { getBookCoverPath, getBookFilePath } from '@/services/filePaths';
 import { useAccount } from './useAccount';
 
 function usePublisherFileUri({ bookId, fileKey, path }: PublisherFile): string | null {

@@ -1,7 +1,7 @@
-import { getPageSourceId } from '../database/attachmentRepository';
-import { findBookContent } from '../database/bookRepository';
-import type { Queryable } from '../database/database';
-import { bookContents } from '../database/schema/library';
+import { getPageSourceId } from '@/database/attachmentRepository';
+import { findBookContent } from '@/database/bookRepository';
+import type { Queryable } from '@/database/database';
+import { bookContents } from '@/database/schema/library';
 import { useLocalQuery } from './useLocalQuery';
 
 async function readBookIndex(database: Queryable, itemId: string) {

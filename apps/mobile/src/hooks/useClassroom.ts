@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { listClasses } from '../database/classRepository';
-import { classes, threads } from '../database/schema/classroom';
-import { findThreadRow, listThreadRows } from '../database/threadRepository';
+import { listClasses } from '@/database/classRepository';
+import { classes, threads } from '@/database/schema/classroom';
+import { findThreadRow, listThreadRows } from '@/database/threadRepository';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { breakpoints, spacing } from '../theme';
+import { breakpoints, spacing } from '@/theme';
 import { useLayout } from './useLayout';
 
 const COLUMN_COUNTS = [

@@ -2,8 +2,8 @@ import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Account } from '../services/account';
-import { storeProfile } from '../stores/sessionStore';
+import type { Account } from '@/services/account';
+import { storeProfile } from '@/stores/sessionStore';
 import { useAccount } from './useAccount';
 import { useGuardedMutation } from './useGuardedMutation';
 

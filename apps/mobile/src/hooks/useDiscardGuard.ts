@@ -1,4 +1,4 @@
-import { confirmAction } from '../stores/overlayStore';
+import { confirmAction } from '@/stores/overlayStore';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import type { PlatformAdapters } from '../platform/adapters';
-import { sendPendingRevocations } from '../services/accountData/pendingRevocations';
-import { subscribeToForeground } from '../services/connectivity';
-import { removeDeletedAccounts, useSessionStore } from '../stores/sessionStore';
+import type { PlatformAdapters } from '@/platform/adapters';
+import { sendPendingRevocations } from '@/services/accountData/pendingRevocations';
+import { subscribeToForeground } from '@/services/connectivity';
+import { removeDeletedAccounts, useSessionStore } from '@/stores/sessionStore';
 
 const RETRY_DELAY_MS = 30_000;
 const CHECK_INTERVAL_MS = 3_600_000;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { breakpoints, LARGE_FONT_SCALE, spacing } from '../theme';
+import { breakpoints, LARGE_FONT_SCALE, spacing } from '@/theme';
 
 /** Layout decisions follow the window width, so split screen behaves like a smaller device. */
 export function useLayout() {

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 
-import type { Queryable } from '../database/database';
+import type { Queryable } from '@/database/database';
 import { useAccount } from './useAccount';
 
 declare module '@tanstack/react-query' {

@@ -1,9 +1,9 @@
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 
-import { setLocale } from '../i18n/intl';
-import { selectLocale } from '../i18n/languages';
-import { usePreferencesStore } from '../stores/preferencesStore';
+import { setLocale } from '@/i18n/intl';
+import { selectLocale } from '@/i18n/languages';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 /** Keeps the app's locale in step with the chosen language and the device's settings. */
 export function useLocaleSelection(): void {

@@ -1,5 +1,5 @@
-import type { ReadableItem } from '../database/libraryRepository';
-import { useRootNavigation } from '../navigation/routes';
+import type { ReadableItem } from '@/database/libraryRepository';
+import { useRootNavigation } from '@/navigation/routes';
 
 export function useOpenItem() {
   const navigation = useRootNavigation();

@@ -1,4 +1,4 @@
-import { useRootNavigation } from '../navigation/routes';
+import { useRootNavigation } from '@/navigation/routes';
 import { useLayout } from './useLayout';
 
 /** Opens a thread from any screen: beside the thread list in a wide window, else on its own. */

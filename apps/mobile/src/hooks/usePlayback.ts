@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { IDLE_PLAYBACK_STATE, type PlaybackState } from '../services/playback/playbackStore';
+import { IDLE_PLAYBACK_STATE, type PlaybackState } from '@/services/playback/playbackStore';
 import { useAccount } from './useAccount';
 
 /** Select one field at a time: the position changes four times a second. */

@@ -3,9 +3,9 @@ import {
   getReadingPreferences,
   updateReadingPreferences,
   type ReadingPreferences,
-} from '../database/readingPreferenceRepository';
-import { readingPreferences } from '../database/schema/reading';
-import { fontFamilies, useTheme } from '../theme';
+} from '@/database/readingPreferenceRepository';
+import { readingPreferences } from '@/database/schema/reading';
+import { fontFamilies, useTheme } from '@/theme';
 import { useAccount } from './useAccount';
 import { showErrorToast } from './useAction';
 import { useLocalQuery } from './useLocalQuery';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
-import { areRemindersEnabled, saveRemindersEnabled } from '../database/reminderRepository';
-import { reminderSettings } from '../database/schema/reminders';
-import { showToast } from '../stores/overlayStore';
+import { areRemindersEnabled, saveRemindersEnabled } from '@/database/reminderRepository';
+import { reminderSettings } from '@/database/schema/reminders';
+import { showToast } from '@/stores/overlayStore';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useIsForeground } from './useIsForeground';

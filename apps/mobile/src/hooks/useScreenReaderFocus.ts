@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, type Text } from 'react-native';
 
-import { MOTION_DURATION_MS } from '../theme';
+import { MOTION_DURATION_MS } from '@/theme';
 
 /** Moves the screen reader to the referenced title once its panel has finished appearing. */
 export function useScreenReaderFocus() {

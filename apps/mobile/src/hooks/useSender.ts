@@ -1,4 +1,4 @@
-import { getSender, type Sender, type SenderFields } from '../utils/personNames';
+import { getSender, type Sender, type SenderFields } from '@/utils/personNames';
 import { useClass } from './useClassroom';
 
 export function useSender(message: SenderFields): Sender {

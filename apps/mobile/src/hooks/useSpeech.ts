@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { readSentences } from '../services/reading/readSentences';
+import { readSentences } from '@/services/reading/readSentences';
 import { useAccount } from './useAccount';
 import { showErrorToast } from './useAction';
 import { useReadingPreferences } from './useReadingPreferences';

@@ -1,14 +1,14 @@
 import { unwrap } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
 
-import { messages, threads } from '../database/schema/classroom';
-import { sendQueueEntries } from '../database/schema/sendQueue';
+import { messages, threads } from '@/database/schema/classroom';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
 import {
   findHandInStatus,
   listQueuedEntries,
   listSubmissions,
   listSubmissionsToCorrect,
-} from '../services/submissions/submissionQueries';
+} from '@/services/submissions/submissionQueries';
 import { useAccount, useIsOnline } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
 

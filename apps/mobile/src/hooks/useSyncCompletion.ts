@@ -2,11 +2,11 @@ import { isVersionError, NetworkError } from '@deskleaf/api-client';
 import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Queryable } from '../database/database';
-import { threads } from '../database/schema/classroom';
-import { completedSyncs } from '../database/schema/sync';
-import { hasCompletedSyncs } from '../database/sync/completedSyncRepository';
-import { listThreadRows } from '../database/threadRepository';
+import type { Queryable } from '@/database/database';
+import { threads } from '@/database/schema/classroom';
+import { completedSyncs } from '@/database/schema/sync';
+import { hasCompletedSyncs } from '@/database/sync/completedSyncRepository';
+import { listThreadRows } from '@/database/threadRepository';
 import { useClassroomSyncStatus } from './useClassroom';
 import { useLocalQuery } from './useLocalQuery';
 

@@ -1,6 +1,6 @@
-import type { Thread } from '../database/threadRepository';
-import { getSender } from '../utils/personNames';
-import { getThreadPreview } from '../utils/threadText';
+import type { Thread } from '@/database/threadRepository';
+import { getSender } from '@/utils/personNames';
+import { getThreadPreview } from '@/utils/threadText';
 import { useProfile } from './useAccount';
 import { useClass } from './useClassroom';
 

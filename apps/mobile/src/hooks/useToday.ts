@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getToday } from '../utils/calendarDates';
+import { getToday } from '@/utils/calendarDates';
 
 const CHECK_INTERVAL_MS = 60_000;
 

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { OverlayHost } from '../components/overlay/OverlayHost';
-import { useTheme } from '../theme';
+import { OverlayHost } from '@/components/overlay/OverlayHost';
+import { useTheme } from '@/theme';
 
 const DOCUMENT_TITLE = { enabled: false };
 

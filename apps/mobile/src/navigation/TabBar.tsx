@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CountBadge } from '../components/CountBadge';
-import { Icon } from '../components/Icon';
-import { Logo } from '../components/Logo';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
-import { createStyles, radii, spacing } from '../theme';
+import { CountBadge } from '@/components/CountBadge';
+import { Icon } from '@/components/Icon';
+import { Logo } from '@/components/Logo';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { createStyles, radii, spacing } from '@/theme';
 import type { TabRoutes } from './routes';
 
 const RAIL_WIDTH = 96;

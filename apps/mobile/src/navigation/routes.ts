@@ -4,8 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { BookExtra } from '../services/extras/extraFiles';
-import type { MediaFile } from '../services/playback/mediaFile';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import type { MediaFile } from '@/services/playback/mediaFile';
 
 export type AuthRoutes = {
   SignIn: undefined;

@@ -1,4 +1,4 @@
-import type { PageSize } from '../database/schema/library';
+import type { PageSize } from '@/database/schema/library';
 
 export interface PdfPageViewProps {
   uri: string;

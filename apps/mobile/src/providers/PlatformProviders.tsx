@@ -3,8 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AdaptersContext } from '../hooks/useAdapters';
-import type { PlatformAdapters } from '../platform/adapters';
+import { AdaptersContext } from '@/hooks/useAdapters';
+import type { PlatformAdapters } from '@/platform/adapters';
 import { ThemeProvider } from './ThemeProvider';
 
 /** The contexts that exist whether or not anyone is signed in. */

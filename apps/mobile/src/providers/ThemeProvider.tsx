@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
-import { usePreferencesStore } from '../stores/preferencesStore';
-import { ThemeContext, themes } from '../theme';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { ThemeContext, themes } from '@/theme';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const appearance = usePreferencesStore((state) => state.appearance);

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createHomeworkMessage, createThread } from '../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../test/fakeClassroomServer';
-import { addLocalFileItem } from '../../test/fakeMessageServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../test/testAccount';
-import { listQueueEntries } from '../database/sendQueueRepository';
-import { createDraftAttachment } from '../services/attachments/freezeAttachments';
-import { messageHandler } from '../services/messages/messageHandler';
+import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { addLocalFileItem } from '@test/fakeMessageServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
+import { messageHandler } from '@/services/messages/messageHandler';
 import { CopyHomeworkSheet } from './agenda/detail/CopyHomeworkSheet';
 import { SetHomeworkSheet } from './agenda/set/SetHomeworkSheet';
 import { HandInSheet } from './submissions/HandInSheet';

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { createClassRoom, createHomeworkMessage } from '../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../test/fakeClassroomServer';
-import { createErrorResponse } from '../../test/fakeServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../test/testAccount';
-import { NameSheet } from '../components/NameSheet';
-import { getTimeZone } from '../utils/calendarDates';
+import { createClassRoom, createHomeworkMessage } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { NameSheet } from '@/components/NameSheet';
+import { getTimeZone } from '@/utils/calendarDates';
 import { EditHomeworkSheet } from './agenda/detail/EditHomeworkSheet';
 import { ClassFormSheet } from './classroom/ClassFormSheet';
 import { GroupFormScreen } from './classroom/groups/GroupFormScreen';

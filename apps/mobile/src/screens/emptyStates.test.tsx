@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { installFakeClassroomServer } from '../../test/fakeClassroomServer';
-import { createErrorResponse } from '../../test/fakeServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../test/testAccount';
-import { BackupStatusRow } from '../components/backup/BackupStatusRow';
-import { Text } from '../components/Text';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { BackupStatusRow } from '@/components/backup/BackupStatusRow';
+import { Text } from '@/components/Text';
 import { SetHomeworkSheet } from './agenda/set/SetHomeworkSheet';
 import { AttachableItemList } from './classroom/attachments/AttachableItemList';
 import { ClassroomSections } from './desk/ClassroomSections';

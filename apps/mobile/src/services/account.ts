@@ -1,5 +1,5 @@
-import { SYNC_SCOPES } from '../database/schema/sync';
-import { markSyncsCompleted } from '../database/sync/completedSyncRepository';
+import { SYNC_SCOPES } from '@/database/schema/sync';
+import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { createAccountContext, type AccountContext, type AccountOptions } from './accountContext';
 import { removeDataExport } from './accountData/dataExport';
 import { createAnnotationWriter } from './annotations/annotationWriter';

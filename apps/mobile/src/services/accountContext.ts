@@ -7,8 +7,8 @@ import {
 import { v5 } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { openDatabase, type Database } from '../database/database';
-import type { PlatformAdapters } from '../platform/adapters';
+import { openDatabase, type Database } from '@/database/database';
+import type { PlatformAdapters } from '@/platform/adapters';
 import { createConnectivityStore, type ConnectivityStore } from './connectivity';
 import type { Session } from './session';
 

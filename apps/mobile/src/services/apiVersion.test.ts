@@ -1,9 +1,9 @@
 import { API_VERSION, API_VERSION_HEADER, unwrap } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '../../test/fakeServer';
-import { createTestContext } from '../../test/testAccount';
-import { enqueueSend, listQueueEntries } from '../database/sendQueueRepository';
+import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+import { enqueueSend, listQueueEntries } from '@/database/sendQueueRepository';
 import { startSendQueue } from './sendQueue/sendQueue';
 import { checkServerUrl } from './serverAddress';
 

@@ -1,4 +1,4 @@
-import { createTestAdapters } from '../../test/createTestAdapters';
+import { createTestAdapters } from '@test/createTestAdapters';
 import { getDeviceKey } from './deviceKey';
 
 const SERVER_URL = 'https://school.example';

@@ -1,7 +1,7 @@
 import { v5 } from 'uuid';
 
-import type { SecureStore } from '../platform/secureStore';
-import { createId } from '../utils/createId';
+import type { SecureStore } from '@/platform/secureStore';
+import { createId } from '@/utils/createId';
 
 const DEVICE_SECRET_KEY = 'deskleaf.deviceSecret';
 

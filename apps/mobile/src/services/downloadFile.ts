@@ -1,8 +1,8 @@
 import { ApiError, NetworkError, unwrapResponse } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 
-import type { FileStore } from '../platform/fileStore';
-import { UserError } from '../utils/userError';
+import type { FileStore } from '@/platform/fileStore';
+import { UserError } from '@/utils/userError';
 import type { AccountContext } from './accountContext';
 
 const CHUNK_BYTES = 1024 ** 2;

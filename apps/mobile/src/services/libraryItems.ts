@@ -1,5 +1,5 @@
-import { updateItem, type LibraryItem } from '../database/libraryRepository';
-import { requestPurge } from '../database/purgeRepository';
+import { updateItem, type LibraryItem } from '@/database/libraryRepository';
+import { requestPurge } from '@/database/purgeRepository';
 import type { Account } from './account';
 import { removePurgedFiles } from './library/fileItemCleanup';
 import { enqueueItemUpdate } from './library/itemUpdates';

@@ -6,7 +6,7 @@ import {
   type Schemas,
 } from '@deskleaf/api-client';
 
-import type { SecureStore } from '../platform/secureStore';
+import type { SecureStore } from '@/platform/secureStore';
 
 const SESSION_KEY = 'deskleaf.session';
 // The server deletes the account's files before it answers.

@@ -1,9 +1,9 @@
 import { LIMITS, NetworkError } from '@deskleaf/api-client';
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { createErrorResponse } from '../../test/fakeServer';
-import { installFakeUploadServer } from '../../test/fakeUploadServer';
-import { createTestContext } from '../../test/testAccount';
+import { createErrorResponse } from '@test/fakeServer';
+import { installFakeUploadServer } from '@test/fakeUploadServer';
+import { createTestContext } from '@test/testAccount';
 import { createFileUploader } from './uploadFile';
 
 const CHUNK_BYTES = LIMITS.uploadChunkBytes;

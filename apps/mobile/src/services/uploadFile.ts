@@ -1,8 +1,8 @@
 import { ApiError, LIMITS, NetworkError, unwrap, type ApiClient } from '@deskleaf/api-client';
 import { Mutex, Semaphore } from 'async-mutex';
 
-import type { QueuedFile } from '../database/schema/sendQueue';
-import type { FileStore } from '../platform/fileStore';
+import type { QueuedFile } from '@/database/schema/sendQueue';
+import type { FileStore } from '@/platform/fileStore';
 
 const MAX_CONCURRENT_CHUNKS = 2;
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Language } from '../i18n/languages';
+import type { Language } from '@/i18n/languages';
 
 type Appearance = 'system' | 'light' | 'dark';
 type LibraryViewMode = 'grid' | 'list';

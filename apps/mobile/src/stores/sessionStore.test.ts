@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { createHash } from 'node:crypto';
 
-import { createTestAdapters } from '../../test/createTestAdapters';
-import { createErrorResponse, installFakeServer } from '../../test/fakeServer';
-import { createTestAccount, createTestContext, createTestSession } from '../../test/testAccount';
-import { collections } from '../database/schema/library';
-import { scheduleDataRemoval } from '../services/accountData/dataRemoval';
-import { sendPendingRevocations } from '../services/accountData/pendingRevocations';
-import { loadSession } from '../services/session';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createErrorResponse, installFakeServer } from '@test/fakeServer';
+import { createTestAccount, createTestContext, createTestSession } from '@test/testAccount';
+import { collections } from '@/database/schema/library';
+import { scheduleDataRemoval } from '@/services/accountData/dataRemoval';
+import { sendPendingRevocations } from '@/services/accountData/pendingRevocations';
+import { loadSession } from '@/services/session';
 import {
   expireSession,
   removeDeletedAccounts,

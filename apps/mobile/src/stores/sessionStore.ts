@@ -2,18 +2,18 @@ import type { Schemas } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
-import type { PlatformAdapters } from '../platform/adapters';
-import type { SecureStore } from '../platform/secureStore';
-import type { Account } from '../services/account';
-import { getStorageId } from '../services/accountContext';
+import type { PlatformAdapters } from '@/platform/adapters';
+import type { SecureStore } from '@/platform/secureStore';
+import type { Account } from '@/services/account';
+import { getStorageId } from '@/services/accountContext';
 import {
   cancelDataRemoval,
   removeAccountData,
   runScheduledDataRemoval,
   scheduleDataRemoval,
-} from '../services/accountData/dataRemoval';
-import { runDeletionChecks, scheduleDeletionCheck } from '../services/accountData/deletionChecks';
-import { scheduleRevocation } from '../services/accountData/pendingRevocations';
+} from '@/services/accountData/dataRemoval';
+import { runDeletionChecks, scheduleDeletionCheck } from '@/services/accountData/deletionChecks';
+import { scheduleRevocation } from '@/services/accountData/pendingRevocations';
 import {
   fetchIsAccountDeleted,
   loadSession,
@@ -21,7 +21,7 @@ import {
   revokeSession,
   saveSession,
   type Session,
-} from '../services/session';
+} from '@/services/session';
 
 type RemovalOutcome = 'dataRemoved' | 'accountDeleted' | 'removalFailed';
 

@@ -1,4 +1,4 @@
-import { getIntl } from '../i18n/intl';
+import { getIntl } from '@/i18n/intl';
 
 // On Hermes, each `localeCompare` call would create a native collator.
 export function compareNames(first: string, second: string): number {

@@ -1,4 +1,4 @@
-import { setLocale } from '../i18n/intl';
+import { setLocale } from '@/i18n/intl';
 import { formatDay, formatDueDate, formatTime } from './dateFormats';
 
 const TODAY = '2027-01-11';

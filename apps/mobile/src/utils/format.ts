@@ -1,4 +1,4 @@
-import { getIntl } from '../i18n/intl';
+import { getIntl } from '@/i18n/intl';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
 

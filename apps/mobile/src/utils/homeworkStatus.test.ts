@@ -1,4 +1,4 @@
-import { createHomeworkMessage } from '../../test/classroomFixtures';
+import { createHomeworkMessage } from '@test/classroomFixtures';
 import { getHomeworkStatus } from './homeworkStatus';
 
 const TODAY = '2027-01-12';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { QrScannerViewProps } from '../../src/platform/qrScanner';
+import type { QrScannerViewProps } from '@/platform/qrScanner';
 
 /** Tests drive it with `fireEvent(screen.getByTestId('qr-scanner'), 'scan', text)`. */
 export function FakeQrScannerView(props: QrScannerViewProps) {

@@ -1,6 +1,6 @@
-import type { AudioRecorder } from '../../src/platform/audioRecorder';
-import type { FilePicker } from '../../src/platform/filePicker';
-import type { MediaProcessor } from '../../src/platform/mediaProcessor';
+import type { AudioRecorder } from '@/platform/audioRecorder';
+import type { FilePicker } from '@/platform/filePicker';
+import type { MediaProcessor } from '@/platform/mediaProcessor';
 
 /** A picker that the user cancels. */
 export function createFakeFilePicker(): FilePicker {

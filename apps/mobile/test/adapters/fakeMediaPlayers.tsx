@@ -5,7 +5,7 @@ import type {
   AudioPlayerOptions,
   AudioPlayerStatus,
   VideoViewProps,
-} from '../../src/platform/mediaPlayers';
+} from '@/platform/mediaPlayers';
 
 function createFakeAudioPlayer(options: AudioPlayerOptions) {
   const player = {

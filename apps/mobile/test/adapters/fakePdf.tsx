@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import type { PdfInspection, PdfInspector, PdfPageViewProps } from '../../src/platform/pdf';
+import type { PdfInspection, PdfInspector, PdfPageViewProps } from '@/platform/pdf';
 
 export function FakePdfPageView({ pageIndex, width, height, onLoad }: PdfPageViewProps) {
   const reportLoad = useEffectEvent(() => onLoad?.());

@@ -1,4 +1,4 @@
-import type { Speech, UtteranceOptions } from '../../src/platform/speech';
+import type { Speech, UtteranceOptions } from '@/platform/speech';
 
 /** Records each utterance, which lasts until its `finish` is called or its signal aborts. */
 export function createFakeSpeech() {

@@ -1,4 +1,4 @@
-import type { FileStore } from '../../src/platform/fileStore';
+import type { FileStore } from '@/platform/fileStore';
 
 const DOCUMENT_URI = 'file:///documents/';
 

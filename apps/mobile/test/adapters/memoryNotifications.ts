@@ -2,7 +2,7 @@ import type {
   LocalNotification,
   LocalNotifications,
   NotificationPermission,
-} from '../../src/platform/notifications';
+} from '@/platform/notifications';
 
 /** Keeps notifications in memory and never shows them. A request for permission is granted. */
 export function createMemoryNotifications() {

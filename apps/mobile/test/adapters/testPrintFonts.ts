@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 
-import type { LoadPrintFonts } from '../../src/platform/printFonts';
+import type { LoadPrintFonts } from '@/platform/printFonts';
 
 // CanvasKit has no system fonts, so the last two stand in for a phone's.
 const FONT_MODULES = [

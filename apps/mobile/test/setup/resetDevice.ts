@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { setLocale } from '../../src/i18n/intl';
-import { FakeWebSocket } from '../fakeWebSocket';
+import { setLocale } from '@/i18n/intl';
+import { FakeWebSocket } from '@test/fakeWebSocket';
 import { deleteAllDatabases } from './sqlite';
 
 beforeEach(async () => {

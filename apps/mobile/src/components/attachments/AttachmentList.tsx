@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Attachment } from '../../database/attachmentRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { useTrackPlayback } from '../../hooks/usePlayback';
-import { useRootNavigation } from '../../navigation/routes';
-import type { Account } from '../../services/account';
-import { downloadAttachment, getContentFile } from '../../services/attachments/attachmentFiles';
-import { spacing } from '../../theme';
-import { AudioControl } from '../playback/AudioControl';
+import type { Attachment } from '@/database/attachmentRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useTrackPlayback } from '@/hooks/usePlayback';
+import { useRootNavigation } from '@/navigation/routes';
+import type { Account } from '@/services/account';
+import { downloadAttachment, getContentFile } from '@/services/attachments/attachmentFiles';
+import { spacing } from '@/theme';
+import { AudioControl } from '@/components/playback/AudioControl';
 import { AttachmentTile } from './AttachmentTile';
 import { useOpenAttachment } from './useOpenAttachment';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { AttachmentContent } from '../../database/schema/messaging';
-import { createStyles, radii, spacing } from '../../theme';
-import { IconTile } from '../IconTile';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import { createStyles, radii, spacing } from '@/theme';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { ATTACHMENT_FORMATS, describeAttachment } from './attachmentFormats';
 
 interface AttachmentTileProps {

@@ -1,7 +1,7 @@
-import type { AttachmentContent } from '../../database/schema/messaging';
-import type { Tone } from '../../theme';
-import { formatCount, formatDuration } from '../../utils/format';
-import type { IconName } from '../Icon';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import type { Tone } from '@/theme';
+import { formatCount, formatDuration } from '@/utils/format';
+import type { IconName } from '@/components/Icon';
 
 export const ATTACHMENT_FORMATS = {
   notebook: { name: 'Notebook', icon: 'journal', tone: 'primary' },

@@ -1,11 +1,11 @@
-import type { Attachment } from '../../database/attachmentRepository';
-import { findItem } from '../../database/libraryRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useRootNavigation, type RootRoutes } from '../../navigation/routes';
-import { isBookLink } from '../../services/attachments/attachmentFiles';
-import { closeDetachedSheet, showDetachedSheet } from '../../stores/overlayStore';
-import { RedeemCodeSheet } from '../RedeemCodeSheet';
+import type { Attachment } from '@/database/attachmentRepository';
+import { findItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useRootNavigation, type RootRoutes } from '@/navigation/routes';
+import { isBookLink } from '@/services/attachments/attachmentFiles';
+import { closeDetachedSheet, showDetachedSheet } from '@/stores/overlayStore';
+import { RedeemCodeSheet } from '@/components/RedeemCodeSheet';
 
 export function getReaderParams(attachment: Attachment): RootRoutes['Reader'] {
   const pageIndex = attachment.firstPageIndex ?? undefined;

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useTheme } from '../../theme';
-import { Icon } from '../Icon';
-import { SettingsRow } from '../SettingsRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useTheme } from '@/theme';
+import { Icon } from '@/components/Icon';
+import { SettingsRow } from '@/components/SettingsRow';
 import { useBackupStatus } from './useBackupStatus';
 
 /** Says whether the library is backed up. Pressing it syncs at once. */

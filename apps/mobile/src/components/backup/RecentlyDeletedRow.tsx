@@ -1,5 +1,5 @@
-import { useRootNavigation } from '../../navigation/routes';
-import { SettingsRow } from '../SettingsRow';
+import { useRootNavigation } from '@/navigation/routes';
+import { SettingsRow } from '@/components/SettingsRow';
 
 export function RecentlyDeletedRow({ onOpen }: { onOpen?: () => void }) {
   const navigation = useRootNavigation();

@@ -1,8 +1,8 @@
-import type { UploadState } from '../../database/schema/library';
-import type { SyncStatus } from '../../services/sync/librarySync';
-import type { ColorName } from '../../theme';
-import { formatCount } from '../../utils/format';
-import type { IconName } from '../Icon';
+import type { UploadState } from '@/database/schema/library';
+import type { SyncStatus } from '@/services/sync/librarySync';
+import type { ColorName } from '@/theme';
+import { formatCount } from '@/utils/format';
+import type { IconName } from '@/components/Icon';
 
 export interface BackupStatus {
   label: string;

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { countUploadStates } from '../../database/fileItemRepository';
-import { handouts, libraryItems, mediaItems } from '../../database/schema/library';
-import { useAccount, useIsOnline } from '../../hooks/useAccount';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useLibraryCompletion } from '../../hooks/useSyncCompletion';
+import { countUploadStates } from '@/database/fileItemRepository';
+import { handouts, libraryItems, mediaItems } from '@/database/schema/library';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLibraryCompletion } from '@/hooks/useSyncCompletion';
 import { describeBackup, type BackupStatus } from './describeBackup';
 
 export function useBackupStatus(): BackupStatus {

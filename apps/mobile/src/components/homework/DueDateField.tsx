@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
-import { FieldLayout, useFieldBoxStyle } from '../FieldLayout';
-import { Icon } from '../Icon';
-import { MonthCalendar } from '../MonthCalendar';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { formatDay } from '../../utils/dateFormats';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+import { FieldLayout, useFieldBoxStyle } from '@/components/FieldLayout';
+import { Icon } from '@/components/Icon';
+import { MonthCalendar } from '@/components/MonthCalendar';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDay } from '@/utils/dateFormats';
 
 interface DueDateFieldProps {
   label?: string;

@@ -1,10 +1,10 @@
-import { useProfile } from '../../hooks/useAccount';
-import { usePendingProgress } from '../../hooks/useAgenda';
-import { useThread } from '../../hooks/useClassroom';
-import { useRootNavigation } from '../../navigation/routes';
-import { applyPendingProgress } from '../../services/homework/homeworkProgress';
-import type { HomeworkMessage } from '../../utils/homeworkStatus';
-import { Button } from '../Button';
+import { useProfile } from '@/hooks/useAccount';
+import { usePendingProgress } from '@/hooks/useAgenda';
+import { useThread } from '@/hooks/useClassroom';
+import { useRootNavigation } from '@/navigation/routes';
+import { applyPendingProgress } from '@/services/homework/homeworkProgress';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import { Button } from '@/components/Button';
 import { HomeworkContent } from './HomeworkContent';
 
 /** Homework in a thread. */

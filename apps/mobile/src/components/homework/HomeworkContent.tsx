@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProfile } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
-import {
-  formatDoneCount,
-  getHomeworkStatus,
-  type HomeworkMessage,
-} from '../../utils/homeworkStatus';
-import { AttachmentList } from '../attachments/AttachmentList';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { useProfile } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+import { formatDoneCount, getHomeworkStatus, type HomeworkMessage } from '@/utils/homeworkStatus';
+import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
 import { HomeworkLayout, type HomeworkLayoutProps } from './HomeworkLayout';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 import { HomeworkSteps } from './HomeworkSteps';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { createId } from '../../utils/createId';
-import type { HomeworkErrors, HomeworkValues } from '../../utils/homeworkValues';
-import { SettingsGroup } from '../SettingsGroup';
-import { SwitchRow } from '../SwitchRow';
-import { TextField } from '../TextField';
+import { spacing } from '@/theme';
+import { createId } from '@/utils/createId';
+import type { HomeworkErrors, HomeworkValues } from '@/utils/homeworkValues';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextField } from '@/components/TextField';
 import { DueDateField } from './DueDateField';
 import { StepFields } from './StepFields';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
-import type { Homework } from '../../utils/homeworkStatus';
-import { OutlinedCard } from '../OutlinedCard';
-import { Tag } from '../Tag';
-import { Text } from '../Text';
-import { formatDueDate } from '../../utils/dateFormats';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+import type { Homework } from '@/utils/homeworkStatus';
+import { OutlinedCard } from '@/components/OutlinedCard';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { formatDueDate } from '@/utils/dateFormats';
 
 export interface HomeworkLayoutProps {
   homework: Pick<Homework, 'title' | 'dueDate' | 'isStudyPlan'>;

@@ -1,30 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Attachment } from '../../database/attachmentRepository';
-import type { Thread } from '../../database/threadRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { showErrorToast, useAction } from '../../hooks/useAction';
-import { useHandInStatus } from '../../hooks/useSubmissions';
-import { useToday } from '../../hooks/useToday';
-import { isBookLink } from '../../services/attachments/attachmentFiles';
-import { setHomeworkDone } from '../../services/homework/homeworkProgress';
-import { showToast } from '../../stores/overlayStore';
-import { spacing } from '../../theme';
+import type { Attachment } from '@/database/attachmentRepository';
+import type { Thread } from '@/database/threadRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast, useAction } from '@/hooks/useAction';
+import { useHandInStatus } from '@/hooks/useSubmissions';
+import { useToday } from '@/hooks/useToday';
+import { isBookLink } from '@/services/attachments/attachmentFiles';
+import { setHomeworkDone } from '@/services/homework/homeworkProgress';
+import { showToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
 import {
   formatDoneCount,
   formatStepCount,
   getHomeworkStatus,
   type HomeworkMessage,
-} from '../../utils/homeworkStatus';
-import { getAudienceLabel } from '../../utils/threadText';
-import { useOpenAttachment } from '../attachments/useOpenAttachment';
-import { CheckMark } from '../CheckMark';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { Touchable } from '../Touchable';
+} from '@/utils/homeworkStatus';
+import { getAudienceLabel } from '@/utils/threadText';
+import { useOpenAttachment } from '@/components/attachments/useOpenAttachment';
+import { CheckMark } from '@/components/CheckMark';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 interface HomeworkRowProps {

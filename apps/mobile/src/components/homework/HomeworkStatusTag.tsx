@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useHandInStatus } from '../../hooks/useSubmissions';
-import type { HomeworkStatus } from '../../utils/homeworkStatus';
-import { Tag } from '../Tag';
+import { useHandInStatus } from '@/hooks/useSubmissions';
+import type { HomeworkStatus } from '@/utils/homeworkStatus';
+import { Tag } from '@/components/Tag';
 
 const TAGS = {
   overdue: { tone: 'error', label: 'Overdue' },

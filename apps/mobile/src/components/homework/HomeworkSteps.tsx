@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { toggleHomeworkStep } from '../../services/homework/homeworkProgress';
-import { createStyles, radii, spacing } from '../../theme';
-import type { Homework } from '../../utils/homeworkStatus';
-import { CheckMark } from '../CheckMark';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { toggleHomeworkStep } from '@/services/homework/homeworkProgress';
+import { createStyles, radii, spacing } from '@/theme';
+import type { Homework } from '@/utils/homeworkStatus';
+import { CheckMark } from '@/components/CheckMark';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 
 interface HomeworkStepsProps {
   homework: Pick<Homework, 'messageId' | 'steps' | 'stepIds' | 'completedStepIds'>;

@@ -2,14 +2,14 @@ import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { createId } from '../../utils/createId';
-import type { HomeworkValues } from '../../utils/homeworkValues';
-import { Button } from '../Button';
-import { FieldError } from '../FieldError';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { spacing } from '@/theme';
+import { createId } from '@/utils/createId';
+import type { HomeworkValues } from '@/utils/homeworkValues';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
 
 type Steps = HomeworkValues['steps'];
 

@@ -1,8 +1,8 @@
-import { resolveConfirmation, useOverlayStore } from '../../stores/overlayStore';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { resolveConfirmation, useOverlayStore } from '@/stores/overlayStore';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 
 export function ConfirmationSheet() {
   const confirmation = useOverlayStore((state) => state.confirmation);

@@ -6,7 +6,7 @@ import {
   dismissToast,
   resolveConfirmation,
   useOverlayStore,
-} from '../../stores/overlayStore';
+} from '@/stores/overlayStore';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { IsCoveredContext } from './coveredContext';
 import { ToastBar } from './ToastBar';

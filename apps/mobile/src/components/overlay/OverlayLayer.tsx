@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 
-import { removeLayer, setLayer } from '../../stores/overlayStore';
+import { removeLayer, setLayer } from '@/stores/overlayStore';
 
 /**
  * Renders its children in `OverlayHost`, so they see only the contexts above the host. The update

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '@/theme';
 
 export function SheetHandle() {
   return <View style={useStyles().handle} />;

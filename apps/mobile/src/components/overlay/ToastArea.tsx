@@ -2,8 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFrameReport } from '../../hooks/useFrameReport';
-import { removeToastArea, setToastArea } from '../../stores/toastAreaStore';
+import { useFrameReport } from '@/hooks/useFrameReport';
+import { removeToastArea, setToastArea } from '@/stores/toastAreaStore';
 
 /** Keeps toasts above its parent's bottom edge, and so clear of the bars below that parent. */
 export function ToastArea() {

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ThemeProvider } from '../../providers/ThemeProvider';
-import { showToast } from '../../stores/overlayStore';
-import { setToastArea } from '../../stores/toastAreaStore';
-import { spacing } from '../../theme';
+import { ThemeProvider } from '@/providers/ThemeProvider';
+import { showToast } from '@/stores/overlayStore';
+import { setToastArea } from '@/stores/toastAreaStore';
+import { spacing } from '@/theme';
 import { ToastBar } from './ToastBar';
 
 it('shows the toast at the top while the keyboard covers the bottom', () => {

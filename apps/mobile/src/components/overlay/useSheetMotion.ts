@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MOTION_DURATION_MS } from '../../theme';
+import { MOTION_DURATION_MS } from '@/theme';
 
 const TIMING = { duration: MOTION_DURATION_MS };
 const ENTRANCE_DISTANCE = 24;

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { installFakeServer } from '../../../test/fakeServer';
-import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { AudioControl } from './AudioControl';
 
 function createTrack(id: string) {

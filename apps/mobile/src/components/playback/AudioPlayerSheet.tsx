@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { usePlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../services/playback/playbackStore';
-import { createStyles, radii, spacing } from '../../theme';
-import { Banner } from '../Banner';
-import { Icon } from '../Icon';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { usePlayback } from '@/hooks/usePlayback';
+import type { AudioTrack } from '@/services/playback/playbackStore';
+import { createStyles, radii, spacing } from '@/theme';
+import { Banner } from '@/components/Banner';
+import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { formatRate, PLAYBACK_RATES } from './playbackRates';
 import { PlayButton } from './PlayButton';
 import { SeekBar } from './SeekBar';

@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { MediaFile } from '../../services/playback/mediaFile';
-import { coverColors, createStyles, radii, spacing } from '../../theme';
-import { formatDuration } from '../../utils/format';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import type { MediaFile } from '@/services/playback/mediaFile';
+import { coverColors, createStyles, radii, spacing } from '@/theme';
+import { formatDuration } from '@/utils/format';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { VideoPlayer } from './VideoPlayer';
 
 interface InlineVideoProps {

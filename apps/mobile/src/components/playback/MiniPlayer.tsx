@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { usePlayback } from '../../hooks/usePlayback';
-import { useMiniPlayerStore } from '../../stores/miniPlayerStore';
-import type { AudioTrack } from '../../services/playback/playbackStore';
-import { createStyles, radii, spacing } from '../../theme';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { usePlayback } from '@/hooks/usePlayback';
+import { useMiniPlayerStore } from '@/stores/miniPlayerStore';
+import type { AudioTrack } from '@/services/playback/playbackStore';
+import { createStyles, radii, spacing } from '@/theme';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { AudioPlayerSheet } from './AudioPlayerSheet';
 import { formatRate, getNextRate } from './playbackRates';
 import { PlayButton } from './PlayButton';

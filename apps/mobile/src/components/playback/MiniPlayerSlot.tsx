@@ -1,11 +1,11 @@
 import { use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CurrentAccountContext } from '../../hooks/useAccount';
-import { useFrameReport } from '../../hooks/useFrameReport';
-import { usePlayback } from '../../hooks/usePlayback';
-import { removeMiniPlayerSlot, setMiniPlayerSlot } from '../../stores/miniPlayerStore';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { CurrentAccountContext } from '@/hooks/useAccount';
+import { useFrameReport } from '@/hooks/useFrameReport';
+import { usePlayback } from '@/hooks/usePlayback';
+import { removeMiniPlayerSlot, setMiniPlayerSlot } from '@/stores/miniPlayerStore';
+import { MAX_FONT_SCALE, spacing } from '@/theme';
 
 const BASE_HEIGHT = 60;
 

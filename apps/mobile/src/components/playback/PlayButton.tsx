@@ -1,11 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { useTrackPlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../services/playback/playbackStore';
-import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '../../theme';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { useTrackPlayback } from '@/hooks/usePlayback';
+import type { AudioTrack } from '@/services/playback/playbackStore';
+import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 
 export function PlayButton({ track, size = MIN_TOUCH_SIZE }: { track: AudioTrack; size?: number }) {
   const styles = useStyles();

@@ -2,11 +2,11 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import { usePlayback } from '../../hooks/usePlayback';
-import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
-import { formatDuration } from '../../utils/format';
-import { Text } from '../Text';
+import { useAccount } from '@/hooks/useAccount';
+import { usePlayback } from '@/hooks/usePlayback';
+import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { formatDuration } from '@/utils/format';
+import { Text } from '@/components/Text';
 
 export function SeekBar() {
   const { colors } = useTheme();

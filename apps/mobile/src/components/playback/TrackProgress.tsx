@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { useTrackPlayback } from '../../hooks/usePlayback';
-import type { AudioTrack } from '../../services/playback/playbackStore';
-import { createStyles, spacing } from '../../theme';
-import { formatDuration } from '../../utils/format';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { useTrackPlayback } from '@/hooks/usePlayback';
+import type { AudioTrack } from '@/services/playback/playbackStore';
+import { createStyles, spacing } from '@/theme';
+import { formatDuration } from '@/utils/format';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
 
 /** A track's title over its progress, or over the reason why it does not play. */
 export function TrackProgress({ track }: { track: AudioTrack }) {

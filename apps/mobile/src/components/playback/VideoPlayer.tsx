@@ -3,18 +3,18 @@ import { useQuery } from '@tanstack/react-query';
 import { use, useCallback, useEffect, useId, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../hooks/useAccount';
-import type { VideoViewHandle } from '../../platform/mediaPlayers';
+import { useAccount } from '@/hooks/useAccount';
+import type { VideoViewHandle } from '@/platform/mediaPlayers';
 import {
   createPlaybackError,
   resolveMediaSource,
   type MediaFile,
-} from '../../services/playback/mediaFile';
-import { palettes, spacing, ThemeContext, themes } from '../../theme';
-import { getUserMessage } from '../../utils/userError';
-import { Button } from '../Button';
-import { ErrorState } from '../ErrorState';
-import { Text } from '../Text';
+} from '@/services/playback/mediaFile';
+import { palettes, spacing, ThemeContext, themes } from '@/theme';
+import { getUserMessage } from '@/utils/userError';
+import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
+import { Text } from '@/components/Text';
 
 interface VideoPlayerProps {
   title: string;

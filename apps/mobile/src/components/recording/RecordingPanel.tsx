@@ -1,10 +1,10 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { createStyles, radii, spacing, useTheme } from '../../theme';
-import { formatDuration } from '../../utils/format';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { formatDuration } from '@/utils/format';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 
 const BUTTON_SIZE = 80;
 const BAR_WIDTH = 4;

@@ -1,14 +1,14 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useEffect, useState } from 'react';
 
-import { updateItem, type LibraryItem } from '../../database/libraryRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { getAudioTrack } from '../../services/library/itemFiles';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { AudioControl } from '../playback/AudioControl';
-import { TextField } from '../TextField';
+import { updateItem, type LibraryItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { getAudioTrack } from '@/services/library/itemFiles';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { AudioControl } from '@/components/playback/AudioControl';
+import { TextField } from '@/components/TextField';
 
 interface RecordingReviewProps {
   item: LibraryItem<'media'>;

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { LibraryItem } from '../../database/libraryRepository';
-import { useAccount } from '../../hooks/useAccount';
-import type { RecordedAudio, Recording } from '../../platform/audioRecorder';
-import { assertSpaceAvailable } from '../../services/downloadFile';
-import { importRecording } from '../../services/imports/importFile';
-import { formatDate } from '../../utils/dateFormats';
+import type { LibraryItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import type { RecordedAudio, Recording } from '@/platform/audioRecorder';
+import { assertSpaceAvailable } from '@/services/downloadFile';
+import { importRecording } from '@/services/imports/importFile';
+import { formatDate } from '@/utils/dateFormats';
 
 const MAX_DURATION_SEC = 60 * 60;
 const STATUS_INTERVAL_MS = 100;

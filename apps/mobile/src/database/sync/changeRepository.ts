@@ -1,9 +1,9 @@
 import { and, countDistinct, eq, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 
-import type { Queryable } from '../database';
-import { annotations } from '../schema/annotations';
-import { libraryItems, PURGE_REQUESTED } from '../schema/library';
-import { ALL_FIELDS, syncChanges, type RecordType, type Rejection } from '../schema/sync';
+import type { Queryable } from '@/database/database';
+import { annotations } from '@/database/schema/annotations';
+import { libraryItems, PURGE_REQUESTED } from '@/database/schema/library';
+import { ALL_FIELDS, syncChanges, type RecordType, type Rejection } from '@/database/schema/sync';
 import { getChangeSql, TRACKED_TABLES } from './trackedTables';
 
 export type ChangeRow = typeof syncChanges.$inferSelect;

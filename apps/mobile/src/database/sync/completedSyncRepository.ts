@@ -1,5 +1,5 @@
-import type { Queryable } from '../database';
-import { completedSyncs, type SyncScope } from '../schema/sync';
+import type { Queryable } from '@/database/database';
+import { completedSyncs, type SyncScope } from '@/database/schema/sync';
 
 export async function hasCompletedSyncs(
   database: Queryable,

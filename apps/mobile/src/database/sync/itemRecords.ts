@@ -1,9 +1,14 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { eq } from 'drizzle-orm';
 
-import type { Queryable } from '../database';
-import { findItem, purgeItemRows, updateItem, type LibraryItem } from '../libraryRepository';
-import { recordPurgedFile } from '../purgeRepository';
+import type { Queryable } from '@/database/database';
+import {
+  findItem,
+  purgeItemRows,
+  updateItem,
+  type LibraryItem,
+} from '@/database/libraryRepository';
+import { recordPurgedFile } from '@/database/purgeRepository';
 import {
   collections,
   handouts,
@@ -11,7 +16,7 @@ import {
   mediaItems,
   notebooks,
   PURGE_REQUESTED,
-} from '../schema/library';
+} from '@/database/schema/library';
 import { deleteItemChanges, hasUnsentWork, resendItem } from './changeRepository';
 import type { RecordAdapter } from './recordAdapter';
 

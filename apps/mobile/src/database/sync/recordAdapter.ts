@@ -2,7 +2,7 @@ import type { Schemas } from '@deskleaf/api-client';
 import { inArray, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Queryable } from '../database';
+import type { Queryable } from '@/database/database';
 
 export type SyncRecord = Schemas['SyncRecord'];
 

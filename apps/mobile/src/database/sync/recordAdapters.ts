@@ -1,8 +1,8 @@
-import { deleteCollection } from '../collectionRepository';
-import { collections, readingPositions } from '../schema/library';
-import { annotatedAttachments } from '../schema/messaging';
-import { bookmarks } from '../schema/study';
-import type { RecordType } from '../schema/sync';
+import { deleteCollection } from '@/database/collectionRepository';
+import { collections, readingPositions } from '@/database/schema/library';
+import { annotatedAttachments } from '@/database/schema/messaging';
+import { bookmarks } from '@/database/schema/study';
+import type { RecordType } from '@/database/schema/sync';
 import { annotationAdapter } from './annotationRecords';
 import { itemAdapter } from './itemRecords';
 import { createRowAdapter, type RecordAdapter } from './recordAdapter';

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { eq, lte, sql } from 'drizzle-orm';
 
-import type { Database, Queryable } from '../database';
-import { incompleteItems, syncChanges, syncState } from '../schema/sync';
+import type { Database, Queryable } from '@/database/database';
+import { incompleteItems, syncChanges, syncState } from '@/database/schema/sync';
 
 type SyncState = typeof syncState.$inferSelect;
 

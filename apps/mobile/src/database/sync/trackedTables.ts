@@ -1,4 +1,4 @@
-import { ALL_FIELDS, type RecordType } from '../schema/sync';
+import { ALL_FIELDS, type RecordType } from '@/database/schema/sync';
 
 interface TrackedTable {
   name: string;

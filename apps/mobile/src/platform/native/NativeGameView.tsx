@@ -1,6 +1,6 @@
 import { WebView } from 'react-native-webview';
 
-import type { GameViewProps } from '../gameView';
+import type { GameViewProps } from '@/platform/gameView';
 
 // A URL outside the whitelist opens in the system browser, so every URL has to pass it.
 const ORIGIN_WHITELIST = ['*'];

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 
-import { PermissionDeniedError } from '../permissions';
+import { PermissionDeniedError } from '@/platform/permissions';
 import { NativeQrScannerView } from './NativeQrScannerView';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));

@@ -2,8 +2,8 @@ import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-cam
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PermissionDeniedError } from '../permissions';
-import type { QrScannerViewProps } from '../qrScanner';
+import { PermissionDeniedError } from '@/platform/permissions';
+import type { QrScannerViewProps } from '@/platform/qrScanner';
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 

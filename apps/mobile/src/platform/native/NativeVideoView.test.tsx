@@ -3,7 +3,7 @@ import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { createRef } from 'react';
 
-import type { VideoViewHandle } from '../mediaPlayers';
+import type { VideoViewHandle } from '@/platform/mediaPlayers';
 import { NativeVideoView } from './NativeVideoView';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));

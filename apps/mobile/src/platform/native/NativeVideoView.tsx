@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView, type StatusChangeEventPayload } from 'expo-v
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { VideoViewProps } from '../mediaPlayers';
+import type { VideoViewProps } from '@/platform/mediaPlayers';
 
 export function NativeVideoView({
   ref,

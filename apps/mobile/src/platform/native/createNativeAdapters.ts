@@ -1,6 +1,6 @@
 import { modelName } from 'expo-device';
 
-import type { PlatformAdapters } from '../adapters';
+import type { PlatformAdapters } from '@/platform/adapters';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeAudioRecorder } from './nativeAudioRecorder';
 import { nativeFilePicker } from './nativeFilePicker';

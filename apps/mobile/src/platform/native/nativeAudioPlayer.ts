@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
-import type { AudioPlayer, AudioPlayerOptions, AudioPlayerStatus } from '../mediaPlayers';
+import type { AudioPlayer, AudioPlayerOptions, AudioPlayerStatus } from '@/platform/mediaPlayers';
 import { configureAudioSession } from './audioSession';
 
 const STATUS_INTERVAL_MS = 250;

@@ -1,7 +1,7 @@
 import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { PermissionDeniedError } from '../permissions';
+import { PermissionDeniedError } from '@/platform/permissions';
 import { nativeAudioRecorder } from './nativeAudioRecorder';
 
 jest.mock('expo-audio', () => ({

@@ -6,8 +6,8 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import type { AudioRecorder, RecordingStatus } from '../audioRecorder';
-import { PermissionDeniedError } from '../permissions';
+import type { AudioRecorder, RecordingStatus } from '@/platform/audioRecorder';
+import { PermissionDeniedError } from '@/platform/permissions';
 import { configureAudioSession } from './audioSession';
 
 const SILENCE_DECIBELS = -50;

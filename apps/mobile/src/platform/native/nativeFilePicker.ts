@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import type { FilePicker, PickedFile } from '../filePicker';
+import type { FilePicker, PickedFile } from '@/platform/filePicker';
 
 const MIME_TYPES = { handout: 'application/pdf', audio: 'audio/*' };
 

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStore } from '../fileStore';
+import type { FileStore } from '@/platform/fileStore';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);

@@ -2,7 +2,7 @@ import { createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 
-import type { CompressionOptions, MediaProcessor } from '../mediaProcessor';
+import type { CompressionOptions, MediaProcessor } from '@/platform/mediaProcessor';
 
 const MAX_VIDEO_SIDE_PIXELS = 1280;
 const AUDIO_LOAD_TIMEOUT_MS = 15_000;

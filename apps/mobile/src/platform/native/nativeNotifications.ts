@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import type { LocalNotifications, NotificationPermission } from '../notifications';
+import type { LocalNotifications, NotificationPermission } from '@/platform/notifications';
 
 const CHANNEL_ID = 'homework';
 

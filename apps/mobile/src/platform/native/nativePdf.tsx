@@ -2,7 +2,7 @@ import { requireNativeModule } from 'expo';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
-import type { PdfInspector, PdfPageViewProps } from '../pdf';
+import type { PdfInspector, PdfPageViewProps } from '@/platform/pdf';
 
 const FIT_BOTH = 2;
 

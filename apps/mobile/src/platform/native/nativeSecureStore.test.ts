@@ -11,9 +11,7 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 }));
 
 jest.mock('./nativeFileStore', () => ({
-  nativeFileStore: jest
-    .requireActual('../../../test/adapters/memoryFileStore')
-    .createMemoryFileStore(),
+  nativeFileStore: jest.requireActual('@test/adapters/memoryFileStore').createMemoryFileStore(),
 }));
 
 beforeEach(() => mockKeychain.clear());

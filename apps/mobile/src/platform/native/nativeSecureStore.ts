@@ -1,6 +1,6 @@
 import * as ExpoSecureStore from 'expo-secure-store';
 
-import type { SecureStore } from '../secureStore';
+import type { SecureStore } from '@/platform/secureStore';
 import { nativeFileStore } from './nativeFileStore';
 
 // The token must be readable during background playback and must not move to another device.

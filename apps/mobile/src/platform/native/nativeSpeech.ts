@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
-import type { Speech } from '../speech';
+import type { Speech } from '@/platform/speech';
 import { configureAudioSession } from './audioSession';
 
 const KEEP_AWAKE_TAG = 'speech';

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Sqlite } from '../sqlite';
+import type { Sqlite } from '@/platform/sqlite';
 
 export const nativeSqlite: Sqlite = {
   async openConnection(fileName) {

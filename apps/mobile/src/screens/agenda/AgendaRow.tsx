@@ -1,14 +1,14 @@
-import { HomeworkRow } from '../../components/homework/HomeworkRow';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
-import { ThreadAvatar } from '../../components/ThreadAvatar';
-import { ThreadPreview } from '../../components/ThreadPreview';
-import { createMessagePreview } from '../../database/messageRepository';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { createStyles, spacing } from '../../theme';
-import { isHomeworkMessage } from '../../utils/homeworkStatus';
-import { getAudienceLabel } from '../../utils/threadText';
-import { formatTime } from '../../utils/dateFormats';
+import { HomeworkRow } from '@/components/homework/HomeworkRow';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { ThreadAvatar } from '@/components/ThreadAvatar';
+import { ThreadPreview } from '@/components/ThreadPreview';
+import { createMessagePreview } from '@/database/messageRepository';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { createStyles, spacing } from '@/theme';
+import { isHomeworkMessage } from '@/utils/homeworkStatus';
+import { getAudienceLabel } from '@/utils/threadText';
+import { formatTime } from '@/utils/dateFormats';
 
 interface AgendaRowProps {
   entry: AgendaEntry;

@@ -1,17 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createClassRoom,
-  createHomeworkMessage,
-  createThread,
-} from '../../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
-import { createErrorResponse } from '../../../test/fakeServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../../test/testAccount';
-import { upsertClass } from '../../database/classRepository';
-import { sendMessage } from '../../services/messages/sendMessage';
-import { addDays, getToday } from '../../utils/calendarDates';
-import { ClassroomSections } from '../desk/ClassroomSections';
+import { createClassRoom, createHomeworkMessage, createThread } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { upsertClass } from '@/database/classRepository';
+import { sendMessage } from '@/services/messages/sendMessage';
+import { addDays, getToday } from '@/utils/calendarDates';
+import { ClassroomSections } from '@/screens/desk/ClassroomSections';
 import { AgendaScreen } from './AgendaScreen';
 import { UpcomingList } from './UpcomingHomework';
 

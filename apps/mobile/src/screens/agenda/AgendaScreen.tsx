@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { SplitView } from '../../components/SplitView';
-import { TabHeader } from '../../components/TabHeader';
-import { useProfile } from '../../hooks/useAccount';
-import { useLayout } from '../../hooks/useLayout';
-import { useToday } from '../../hooks/useToday';
-import { useRootNavigation } from '../../navigation/routes';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { spacing } from '../../theme';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SplitView } from '@/components/SplitView';
+import { TabHeader } from '@/components/TabHeader';
+import { useProfile } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useToday';
+import { useRootNavigation } from '@/navigation/routes';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { spacing } from '@/theme';
 import { useAudienceSelection } from './AudienceFilter';
 import { CalendarPane } from './CalendarPane';
 import { MessageDetailPane } from './detail/MessageDetailPane';

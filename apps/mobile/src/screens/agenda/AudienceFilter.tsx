@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import type { Message } from '../../database/messageRepository';
-import { useClasses } from '../../hooks/useClassroom';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import type { Message } from '@/database/messageRepository';
+import { useClasses } from '@/hooks/useClassroom';
 
 export interface AudienceSelection {
   classId?: string;

@@ -1,9 +1,9 @@
-import { DueHomeworkRow } from '../../components/homework/DueHomeworkRow';
-import { useToday } from '../../hooks/useToday';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
+import { DueHomeworkRow } from '@/components/homework/DueHomeworkRow';
+import { useToday } from '@/hooks/useToday';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import type { ListedEntry } from './useUnsentHomework';
-import { formatDay } from '../../utils/dateFormats';
+import { formatDay } from '@/utils/dateFormats';
 
 interface DueSoonRowProps {
   entry: ListedEntry;

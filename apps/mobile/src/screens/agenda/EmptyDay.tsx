@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import { useProfile } from '../../hooks/useAccount';
-import { useClasses } from '../../hooks/useClassroom';
-import { useRootNavigation } from '../../navigation/routes';
-import { createStyles, radii, spacing } from '../../theme';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { useProfile } from '@/hooks/useAccount';
+import { useClasses } from '@/hooks/useClassroom';
+import { useRootNavigation } from '@/navigation/routes';
+import { createStyles, radii, spacing } from '@/theme';
 
 const HINTS = {
   teacher: {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { useOpenHomework } from '../../hooks/useAgenda';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { formatCount } from '../../utils/format';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { useOpenHomework } from '@/hooks/useAgenda';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { formatCount } from '@/utils/format';
 import { AgendaRow } from './AgendaRow';
 
 /** Leads a student to overdue homework, which may be in a month that is not on screen. */

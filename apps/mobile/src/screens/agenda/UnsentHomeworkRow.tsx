@@ -1,10 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Tag } from '../../components/Tag';
-import { useOpenThread } from '../../hooks/useOpenThread';
-import { getAudienceLabel } from '../../utils/threadText';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { useOpenThread } from '@/hooks/useOpenThread';
+import { getAudienceLabel } from '@/utils/threadText';
 import type { UnsentHomework } from './useUnsentHomework';
 
 interface UnsentHomeworkRowProps {

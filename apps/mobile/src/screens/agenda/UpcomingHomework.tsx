@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { FormScrollView } from '../../components/FormScrollView';
-import { SectionHeader } from '../../components/SectionHeader';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { spacing } from '../../theme';
+import { EmptyState } from '@/components/EmptyState';
+import { FormScrollView } from '@/components/FormScrollView';
+import { SectionHeader } from '@/components/SectionHeader';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { spacing } from '@/theme';
 import { matchesAudience, type AudienceSelection } from './AudienceFilter';
 import { DueSoonRow } from './DueSoonRow';
 import { getEntryId, useDueSoonEntries, type ListedEntry } from './useUnsentHomework';

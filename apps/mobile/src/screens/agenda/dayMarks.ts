@@ -1,8 +1,8 @@
-import type { DayMarks } from '../../components/MonthCalendar';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import type { Tone } from '../../theme';
-import { formatCount } from '../../utils/format';
-import { getHomeworkStatus, type HomeworkStatus } from '../../utils/homeworkStatus';
+import type { DayMarks } from '@/components/MonthCalendar';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import type { Tone } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { getHomeworkStatus, type HomeworkStatus } from '@/utils/homeworkStatus';
 import type { UnsentHomework } from './useUnsentHomework';
 
 type MarkKind = HomeworkStatus | 'unsent' | 'message';

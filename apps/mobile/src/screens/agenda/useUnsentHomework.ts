@@ -1,15 +1,15 @@
-import type { Queryable } from '../../database/database';
-import { threads } from '../../database/schema/classroom';
-import { sendQueueEntries } from '../../database/schema/sendQueue';
-import { listQueueEntries } from '../../database/sendQueueRepository';
-import { listThreadRows, type Thread } from '../../database/threadRepository';
-import { DUE_SOON_DAY_COUNT, useOpenHomework } from '../../hooks/useAgenda';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useToday } from '../../hooks/useToday';
-import type { AgendaEntry } from '../../services/homework/agendaEntries';
-import { messageHandler } from '../../services/messages/messageHandler';
-import { addDays } from '../../utils/calendarDates';
-import { compareIsoDates } from '../../utils/compare';
+import type { Queryable } from '@/database/database';
+import { threads } from '@/database/schema/classroom';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { listThreadRows, type Thread } from '@/database/threadRepository';
+import { DUE_SOON_DAY_COUNT, useOpenHomework } from '@/hooks/useAgenda';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useToday } from '@/hooks/useToday';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { messageHandler } from '@/services/messages/messageHandler';
+import { addDays } from '@/utils/calendarDates';
+import { compareIsoDates } from '@/utils/compare';
 
 /** Homework in the send queue. `id` is also the ID of its message once the server accepts it. */
 export interface UnsentHomework {

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FormScrollView } from '../../components/FormScrollView';
-import { Icon } from '../../components/Icon';
-import { Logo } from '../../components/Logo';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { FormScrollView } from '@/components/FormScrollView';
+import { Icon } from '@/components/Icon';
+import { Logo } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { useServerUrl } from './useServerUrl';
 import { WelcomeBanner, WelcomePanel } from './WelcomePanel';

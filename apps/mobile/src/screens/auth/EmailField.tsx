@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { FormTextField, type FormTextFieldProps } from '../../components/FormTextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/FormTextField';
 
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<FormTextFieldProps<Values, Output>, 'label'>,

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { LanguageSheet } from '../../components/LanguageSheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useIntl } from '../../hooks/useIntl';
-import { LANGUAGES } from '../../i18n/languages';
-import { spacing } from '../../theme';
+import { Icon } from '@/components/Icon';
+import { LanguageSheet } from '@/components/LanguageSheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useIntl } from '@/hooks/useIntl';
+import { LANGUAGES } from '@/i18n/languages';
+import { spacing } from '@/theme';
 
 export function LanguageButton() {
   const { formatMessage, language } = useIntl();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
-import { checkServerUrl, getDefaultServerUrl, parseServerUrl } from '../../services/serverAddress';
-import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { getUserMessage, UserError } from '../../utils/userError';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { checkServerUrl, getDefaultServerUrl, parseServerUrl } from '@/services/serverAddress';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
+import { getUserMessage, UserError } from '@/utils/userError';
 import { useServerUrl } from './useServerUrl';
 
 async function saveServerAddress(address: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { clearSignOutReason, useSessionStore } from '../../stores/sessionStore';
+import { Banner } from '@/components/Banner';
+import { clearSignOutReason, useSessionStore } from '@/stores/sessionStore';
 
 const OUTCOME_DURATION_MS = 30_000;
 // Long enough to fetch a password from another app.

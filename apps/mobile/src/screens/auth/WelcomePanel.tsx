@@ -1,11 +1,11 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
-import { createStyles, spacing } from '../../theme';
-import { ShelfIllustration } from '../library/ShelfIllustration';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { createStyles, spacing } from '@/theme';
+import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 
 const FEATURES = [
   {

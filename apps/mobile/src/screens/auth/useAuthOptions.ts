@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchAuthOptions } from '../../services/session';
+import { fetchAuthOptions } from '@/services/session';
 import { requireServerUrl, useServerUrl } from './useServerUrl';
 
 export function useAuthOptions() {

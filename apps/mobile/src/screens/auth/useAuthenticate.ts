@@ -1,10 +1,10 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { useAdapters } from '../../hooks/useAdapters';
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
-import { getDeviceKey } from '../../services/deviceKey';
-import type { Session } from '../../services/session';
-import { startSession } from '../../stores/sessionStore';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { getDeviceKey } from '@/services/deviceKey';
+import type { Session } from '@/services/session';
+import { startSession } from '@/stores/sessionStore';
 import { requireServerUrl, useServerUrl } from './useServerUrl';
 
 /** Sends a form to the school's server and starts the session that it returns. */

@@ -1,6 +1,6 @@
-import { getDefaultServerUrl } from '../../services/serverAddress';
-import { usePreferencesStore } from '../../stores/preferencesStore';
-import { UserError } from '../../utils/userError';
+import { getDefaultServerUrl } from '@/services/serverAddress';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { UserError } from '@/utils/userError';
 
 export function useServerUrl(): string | null {
   return usePreferencesStore((state) => state.serverUrl) ?? getDefaultServerUrl();

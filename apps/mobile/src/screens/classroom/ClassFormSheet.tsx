@@ -3,17 +3,17 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormTextField } from '../../components/FormTextField';
-import { Sheet } from '../../components/Sheet';
-import type { ClassRoom } from '../../database/classRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
-import { createClass, updateClass } from '../../services/classroom/classManagement';
-import { createId } from '../../utils/createId';
-import { pickChangedFields } from '../../utils/pickChangedFields';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormTextField } from '@/components/FormTextField';
+import { Sheet } from '@/components/Sheet';
+import type { ClassRoom } from '@/database/classRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { createClass, updateClass } from '@/services/classroom/classManagement';
+import { createId } from '@/utils/createId';
+import { pickChangedFields } from '@/utils/pickChangedFields';
 import { classSchema, getDefaultSchoolYear } from './classFields';
 import { OfflineBanner } from './OfflineBanner';
 

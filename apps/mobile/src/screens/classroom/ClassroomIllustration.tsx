@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 
 const STUDENTS = [
   { x: 36, y: 96, tone: 'listen' },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { StackHeader } from '../../components/StackHeader';
-import { spacing } from '../../theme';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { spacing } from '@/theme';
 
 /** Stands in for a class's screen while the class loads, or after it has left the device. */
 export function MissingClassScreen({ isLoading }: { isLoading: boolean }) {

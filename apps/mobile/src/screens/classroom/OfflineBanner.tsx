@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { useOfflineCause } from '../../hooks/useAccount';
+import { Banner } from '@/components/Banner';
+import { useOfflineCause } from '@/hooks/useAccount';
 
 interface OfflineBannerProps {
   /** Follows the sentence that says why the API cannot be reached. */

@@ -1,5 +1,5 @@
-import { Screen } from '../../components/Screen';
-import type { RootScreenProps } from '../../navigation/routes';
+import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/navigation/routes';
 import { ThreadPane } from './thread/ThreadPane';
 
 export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {

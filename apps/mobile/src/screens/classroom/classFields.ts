@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { z } from 'zod';
 
-import { createCodeField, createNameField } from '../../utils/formFields';
+import { createCodeField, createNameField } from '@/utils/formFields';
 
 // From July, teachers are preparing the year that starts after the summer.
 const FIRST_MONTH_INDEX = 6;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
 
 /** A shorter list fits on about one screen. */
 export const MIN_ROW_COUNT_FOR_SEARCH = 12;

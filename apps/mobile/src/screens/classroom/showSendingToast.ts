@@ -1,5 +1,5 @@
-import type { Account } from '../../services/account';
-import { showToast } from '../../stores/overlayStore';
+import type { Account } from '@/services/account';
+import { showToast } from '@/stores/overlayStore';
 
 /** Confirms a queued send that the current screen does not show. */
 export function showSendingToast({ connectivity }: Account, recipientName: string): void {

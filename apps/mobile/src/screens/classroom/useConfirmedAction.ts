@@ -1,5 +1,5 @@
-import { useAction } from '../../hooks/useAction';
-import { confirmAction, type Confirmation } from '../../stores/overlayStore';
+import { useAction } from '@/hooks/useAction';
+import { confirmAction, type Confirmation } from '@/stores/overlayStore';
 
 /** An action that runs only after the user confirms it. A failure is shown as a toast. */
 export function useConfirmedAction() {

@@ -1,4 +1,4 @@
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '@/hooks/useLayout';
 
 // A pushed screen has no navigation rail, so two panes fit a tablet in portrait too.
 const MIN_WINDOW_WIDTH = 740;

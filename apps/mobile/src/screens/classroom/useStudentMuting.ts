@@ -1,10 +1,10 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import type { MenuItem } from '../../components/MenuSheet';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { setStudentMuted } from '../../services/classroom/classManagement';
-import { showToast } from '../../stores/overlayStore';
+import type { MenuItem } from '@/components/MenuSheet';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { setStudentMuted } from '@/services/classroom/classManagement';
+import { showToast } from '@/stores/overlayStore';
 
 type Student = Schemas['ClassStudent'];
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { useProfile } from '../../hooks/useAccount';
-import { useHasNoClass } from '../../hooks/useClassroom';
-import { useRootNavigation } from '../../navigation/routes';
-import { createStyles, radii, spacing } from '../../theme';
-import { ClassFormSheet } from '../classroom/ClassFormSheet';
-import { JoinClassSheet } from '../classroom/join/JoinClassSheet';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { useProfile } from '@/hooks/useAccount';
+import { useHasNoClass } from '@/hooks/useClassroom';
+import { useRootNavigation } from '@/navigation/routes';
+import { createStyles, radii, spacing } from '@/theme';
+import { ClassFormSheet } from '@/screens/classroom/ClassFormSheet';
+import { JoinClassSheet } from '@/screens/classroom/join/JoinClassSheet';
 import { SetupCard } from './SetupCard';
 
 const STEPS = {

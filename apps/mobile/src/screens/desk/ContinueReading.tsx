@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/ErrorState';
-import { SectionHeader } from '../../components/SectionHeader';
-import { LibrarySyncGate } from '../../components/SyncGate';
-import { LIBRARY_TABLES, listRecentItems } from '../../database/libraryRepository';
-import { useCoverGrid } from '../../hooks/useCoverGrid';
-import { useLayout } from '../../hooks/useLayout';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useRootNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme';
-import { describePosition } from '../library/shelf/describeItem';
-import { ItemTile } from '../library/shelf/ItemTile';
-import { ShelfSkeleton } from '../library/shelf/ShelfList';
+import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
+import { SectionHeader } from '@/components/SectionHeader';
+import { LibrarySyncGate } from '@/components/SyncGate';
+import { LIBRARY_TABLES, listRecentItems } from '@/database/libraryRepository';
+import { useCoverGrid } from '@/hooks/useCoverGrid';
+import { useLayout } from '@/hooks/useLayout';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useRootNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import { describePosition } from '@/screens/library/shelf/describeItem';
+import { ItemTile } from '@/screens/library/shelf/ItemTile';
+import { ShelfSkeleton } from '@/screens/library/shelf/ShelfList';
 
 const MAX_ITEM_COUNT = 10;
 // On a phone, narrower covers leave the edge of the next one visible, which shows that they scroll.

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
 
-import { TabHeader } from '../../components/TabHeader';
-import { useCurrentProfile } from '../../hooks/useCurrentProfile';
-import { SearchButton } from '../search/SearchButton';
+import { TabHeader } from '@/components/TabHeader';
+import { useCurrentProfile } from '@/hooks/useCurrentProfile';
+import { SearchButton } from '@/screens/search/SearchButton';
 import { getGreeting } from './greeting';
-import { capitalizeDate, formatDate } from '../../utils/dateFormats';
+import { capitalizeDate, formatDate } from '@/utils/dateFormats';
 
 const CLOCK_INTERVAL_MS = 30_000;
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RedeemCodeSheet } from '../../components/RedeemCodeSheet';
-import { Screen } from '../../components/Screen';
-import { useLayout } from '../../hooks/useLayout';
-import { useOpenItem } from '../../hooks/useOpenItem';
-import { spacing } from '../../theme';
-import { NewNotebookSheet } from '../library/forms/NewNotebookSheet';
+import { RedeemCodeSheet } from '@/components/RedeemCodeSheet';
+import { Screen } from '@/components/Screen';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import { spacing } from '@/theme';
+import { NewNotebookSheet } from '@/screens/library/forms/NewNotebookSheet';
 import { ClassroomSections } from './ClassroomSections';
 import { ClassSetupCard } from './ClassSetupCard';
 import { ContinueReading } from './ContinueReading';

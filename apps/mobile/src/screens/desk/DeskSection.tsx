@@ -1,12 +1,12 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
-import { ClassroomSyncGate } from '../../components/SyncGate';
-import { spacing } from '../../theme';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ClassroomSyncGate } from '@/components/SyncGate';
+import { spacing } from '@/theme';
 
 interface DeskSectionProps {
   title: string;

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '../../components/CountBadge';
-import { Icon, type IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { countItemsByType } from '../../database/libraryRepository';
-import { libraryItems } from '../../database/schema/library';
-import { useProfile } from '../../hooks/useAccount';
-import { useOpenHomework } from '../../hooks/useAgenda';
-import { useClasses, useHasNoClass, useUnreadCount } from '../../hooks/useClassroom';
-import { useLayout } from '../../hooks/useLayout';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useClassroomCompletion } from '../../hooks/useSyncCompletion';
-import { useToday } from '../../hooks/useToday';
-import { useRootNavigation } from '../../navigation/routes';
-import { spacing, type Tone } from '../../theme';
-import { addDays } from '../../utils/calendarDates';
-import { formatCount } from '../../utils/format';
-import { useDueSoonEntries } from '../agenda/useUnsentHomework';
+import { CountBadge } from '@/components/CountBadge';
+import { Icon, type IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { countItemsByType } from '@/database/libraryRepository';
+import { libraryItems } from '@/database/schema/library';
+import { useProfile } from '@/hooks/useAccount';
+import { useOpenHomework } from '@/hooks/useAgenda';
+import { useClasses, useHasNoClass, useUnreadCount } from '@/hooks/useClassroom';
+import { useLayout } from '@/hooks/useLayout';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useClassroomCompletion } from '@/hooks/useSyncCompletion';
+import { useToday } from '@/hooks/useToday';
+import { useRootNavigation } from '@/navigation/routes';
+import { spacing, type Tone } from '@/theme';
+import { addDays } from '@/utils/calendarDates';
+import { formatCount } from '@/utils/format';
+import { useDueSoonEntries } from '@/screens/agenda/useUnsentHomework';
 
 const ITEM_NOUNS = [
   ['book', 'book'],

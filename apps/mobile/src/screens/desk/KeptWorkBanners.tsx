@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import {
   dismissConversionNotice,
   listConvertedNotebooks,
-} from '../../database/annotatedAttachmentRepository';
-import { libraryItems } from '../../database/schema/library';
-import { annotatedAttachments, unconfirmedMessages } from '../../database/schema/messaging';
-import { listLostMessages } from '../../database/unconfirmedMessageRepository';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useOpenItem } from '../../hooks/useOpenItem';
-import { useRootNavigation } from '../../navigation/routes';
-import { formatCount } from '../../utils/format';
+} from '@/database/annotatedAttachmentRepository';
+import { libraryItems } from '@/database/schema/library';
+import { annotatedAttachments, unconfirmedMessages } from '@/database/schema/messaging';
+import { listLostMessages } from '@/database/unconfirmedMessageRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import { useRootNavigation } from '@/navigation/routes';
+import { formatCount } from '@/utils/format';
 
 function ConversionBanner({ id, title }: { id: string; title: string }) {
   const { database } = useAccount();

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { useTheme } from '../../theme';
-import { ShelfIllustration } from '../library/ShelfIllustration';
+import { Button } from '@/components/Button';
+import { useTheme } from '@/theme';
+import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 import { SetupCard } from './SetupCard';
 
 interface LibrarySetupCardProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { useLayout } from '../../hooks/useLayout';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/useLayout';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 
 interface SetupCardProps {
   title: string;

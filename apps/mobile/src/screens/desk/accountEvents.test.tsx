@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
-import { FakeWebSocket } from '../../../test/fakeWebSocket';
-import { createLicence, installBookServer } from '../../../test/libraryFixtures';
-import { createTestAccount, createTestSession, renderWithAccount } from '../../../test/testAccount';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { FakeWebSocket } from '@test/fakeWebSocket';
+import { createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
 import { DeskHeader } from './DeskHeader';
 import { DeskTiles } from './DeskTiles';
 

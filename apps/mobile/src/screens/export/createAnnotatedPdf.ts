@@ -9,13 +9,13 @@ import {
 } from '@cantoo/pdf-lib';
 import type { SkTypeface } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '../../database/schema/annotations';
-import type { Paper } from '../../database/schema/library';
-import { A4_SIZE } from '../../utils/paperSize';
-import { UserError } from '../../utils/userError';
-import { getInkBounds, getPaperBounds } from '../reader/ink/inkBounds';
-import { HIGHLIGHTER_OPACITY } from '../reader/ink/strokeDrawing';
-import { getPageHeightUnits } from '../reader/viewport/geometry';
+import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
+import type { Paper } from '@/database/schema/library';
+import { A4_SIZE } from '@/utils/paperSize';
+import { UserError } from '@/utils/userError';
+import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
+import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
+import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
 import { flattenPage } from './flattenPage';
 import { createTextLayout } from './noteText';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';

@@ -1,13 +1,13 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { randomUUID } from 'node:crypto';
 
-import { createMessage, createThread } from '../../../test/classroomFixtures';
-import { addTextNote, createAttachment } from '../../../test/fakeMessageServer';
-import { renderPdfPage } from '../../../test/renderPdf';
-import { createTestContext } from '../../../test/testAccount';
-import { upsertMessages } from '../../database/messageRepository';
-import { threads } from '../../database/schema/classroom';
-import { getContentFile, getSnapshotPath } from '../../services/attachments/attachmentFiles';
+import { createMessage, createThread } from '@test/classroomFixtures';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { renderPdfPage } from '@test/renderPdf';
+import { createTestContext } from '@test/testAccount';
+import { upsertMessages } from '@/database/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { getContentFile, getSnapshotPath } from '@/services/attachments/attachmentFiles';
 import { exportItem } from './exportItem';
 
 async function receiveAttachment(attachment) {

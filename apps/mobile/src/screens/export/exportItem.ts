@@ -1,19 +1,19 @@
-import { listPageAnnotations } from '../../database/annotationRepository';
-import { findItem } from '../../database/libraryRepository';
-import type { Annotation } from '../../database/schema/annotations';
-import type { Account } from '../../services/account';
+import { listPageAnnotations } from '@/database/annotationRepository';
+import { findItem } from '@/database/libraryRepository';
+import type { Annotation } from '@/database/schema/annotations';
+import type { Account } from '@/services/account';
 import {
   downloadAttachment,
   getContentFile,
   readSnapshot,
   requireAttachment,
-} from '../../services/attachments/attachmentFiles';
-import { waitForAnnotations } from '../../services/attachments/freezeAttachments';
-import { writeExportFile } from '../../services/exportFiles';
-import { ensureHandoutFile, getHandoutPath } from '../../services/library/itemFiles';
-import { getPaperHeight } from '../../utils/paperSize';
-import { UserError } from '../../utils/userError';
-import { requireItem } from '../reader/document/requireItem';
+} from '@/services/attachments/attachmentFiles';
+import { waitForAnnotations } from '@/services/attachments/freezeAttachments';
+import { writeExportFile } from '@/services/exportFiles';
+import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
+import { getPaperHeight } from '@/utils/paperSize';
+import { UserError } from '@/utils/userError';
+import { requireItem } from '@/screens/reader/document/requireItem';
 import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
 
 export type ExportableType = 'notebook' | 'handout' | 'attachment';

@@ -6,9 +6,9 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 
-import { PAGE_WIDTH_UNITS } from '../../database/schema/annotations';
-import { getSampleBounds } from '../reader/ink/strokeGeometry';
-import type { Rect, Size } from '../reader/viewport/geometry';
+import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
+import { getSampleBounds } from '@/screens/reader/ink/strokeGeometry';
+import type { Rect, Size } from '@/screens/reader/viewport/geometry';
 
 export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 

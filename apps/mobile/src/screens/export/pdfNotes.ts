@@ -20,14 +20,14 @@ import {
 } from '@cantoo/pdf-lib';
 import type { SkParagraph } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Note } from '../../database/schema/annotations';
+import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
 import {
   clampNotePosition,
   getNoteLimits,
   NOTE_METRICS,
   separateCards,
-} from '../reader/notes/noteLayout';
-import { doRectsIntersect, type Rect } from '../reader/viewport/geometry';
+} from '@/screens/reader/notes/noteLayout';
+import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
 import { getCardHeight, renderCard, type LayOutText } from './noteText';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 

@@ -9,11 +9,15 @@ import {
   type PDFOperator,
 } from '@cantoo/pdf-lib';
 
-import type { Stroke } from '../../database/schema/annotations';
-import type { Paper } from '../../database/schema/library';
-import { createStrokeOutlines, decodeSamples } from '../reader/ink/strokeGeometry';
-import { getPaperLines, MARGIN_LINE_COLOR, PAPER_LINE_COLOR } from '../reader/pages/paperLines';
-import type { Point, Rect, Size } from '../reader/viewport/geometry';
+import type { Stroke } from '@/database/schema/annotations';
+import type { Paper } from '@/database/schema/library';
+import { createStrokeOutlines, decodeSamples } from '@/screens/reader/ink/strokeGeometry';
+import {
+  getPaperLines,
+  MARGIN_LINE_COLOR,
+  PAPER_LINE_COLOR,
+} from '@/screens/reader/pages/paperLines';
+import type { Point, Rect, Size } from '@/screens/reader/viewport/geometry';
 
 // Every coordinate in this file is in page units.
 

@@ -1,10 +1,10 @@
 import { useIsMutating } from '@tanstack/react-query';
 
-import type { MenuItem } from '../../components/MenuSheet';
-import { useAccount } from '../../hooks/useAccount';
-import { showErrorToast } from '../../hooks/useAction';
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
-import { dismissToast, showToast } from '../../stores/overlayStore';
+import type { MenuItem } from '@/components/MenuSheet';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { dismissToast, showToast } from '@/stores/overlayStore';
 import { exportItem, type ExportableType } from './exportItem';
 
 const MUTATION_KEY = ['exportItem'];

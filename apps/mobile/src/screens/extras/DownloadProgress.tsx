@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
-import { formatBytes } from '../../utils/format';
+import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+import { formatBytes } from '@/utils/format';
 
 interface DownloadProgressProps {
   receivedBytes: number;

@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../hooks/useLayout';
-import { useTrackPlayback } from '../../hooks/usePlayback';
-import type { BookExtra } from '../../services/extras/extraFiles';
-import { palettes, radii } from '../../theme';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import { useTrackPlayback } from '@/hooks/usePlayback';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { palettes, radii } from '@/theme';
 import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';
 
 // More would not fit beside a page on a phone. The list shows them all.

@@ -1,7 +1,7 @@
-import { EmptyState } from '../../components/EmptyState';
-import { VideoPlayer } from '../../components/playback/VideoPlayer';
-import { useAttachmentState } from '../../hooks/useAttachmentState';
-import type { RootScreenProps } from '../../navigation/routes';
+import { EmptyState } from '@/components/EmptyState';
+import { VideoPlayer } from '@/components/playback/VideoPlayer';
+import { useAttachmentState } from '@/hooks/useAttachmentState';
+import type { RootScreenProps } from '@/navigation/routes';
 import { ViewerScreen } from './ViewerScreen';
 
 export function VideoScreen({ route }: RootScreenProps<'Video'>) {

@@ -3,10 +3,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useAccount } from '../../hooks/useAccount';
-import { showErrorToast } from '../../hooks/useAction';
-import type { Account } from '../../services/account';
-import type { BookExtra } from '../../services/extras/extraFiles';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import type { Account } from '@/services/account';
+import type { BookExtra } from '@/services/extras/extraFiles';
 
 export interface BookExtras {
   /** In page order. */

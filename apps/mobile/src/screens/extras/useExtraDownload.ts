@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useAccount } from '../../hooks/useAccount';
-import type { ExtraDownloadState } from '../../services/extras/extraDownloads';
+import { useAccount } from '@/hooks/useAccount';
+import type { ExtraDownloadState } from '@/services/extras/extraDownloads';
 
 /** Returns `undefined` until the extra's files have been inspected. */
 export function useExtraDownload(extraId: string): ExtraDownloadState | undefined {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { MiniPlayerSlot } from '../../components/playback/MiniPlayerSlot';
-import { useLayout } from '../../hooks/useLayout';
-import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
+import { MiniPlayerSlot } from '@/components/playback/MiniPlayerSlot';
+import { useLayout } from '@/hooks/useLayout';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
 import { BeyondTheTextButton } from './BeyondTheTextButton';
 import { ExtraMarkers } from './ExtraMarkers';
 import { BeyondTheTextPanel } from './list/BeyondTheTextPanel';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { SearchField } from '../../components/SearchField';
-import { TabHeader } from '../../components/TabHeader';
-import { useLayout } from '../../hooks/useLayout';
-import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { spacing } from '../../theme';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import { TabHeader } from '@/components/TabHeader';
+import { useLayout } from '@/hooks/useLayout';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
+import { spacing } from '@/theme';
 import type { TabAction } from './useTabActions';
 
 // Narrower windows have no room for a search field between the title and the buttons.

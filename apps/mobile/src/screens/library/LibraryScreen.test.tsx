@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addNotebook, createLicence, installBookServer } from '../../../test/libraryFixtures';
-import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
-import { insertFileItem } from '../../database/fileItemRepository';
-import { listItems } from '../../database/libraryRepository';
-import type { LibraryTab, TabRoutes } from '../../navigation/routes';
-import type { Account } from '../../services/account';
-import { saveCollection } from '../../services/library/collections';
-import { updatePreferences } from '../../stores/preferencesStore';
+import { addNotebook, createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { insertFileItem } from '@/database/fileItemRepository';
+import { listItems } from '@/database/libraryRepository';
+import type { LibraryTab, TabRoutes } from '@/navigation/routes';
+import type { Account } from '@/services/account';
+import { saveCollection } from '@/services/library/collections';
+import { updatePreferences } from '@/stores/preferencesStore';
 import { LibraryScreen } from './LibraryScreen';
 import * as itemDescriptions from './shelf/describeItem';
 

@@ -1,8 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
-import { Screen } from '../../components/Screen';
-import { useLibraryCompletion } from '../../hooks/useSyncCompletion';
-import type { TabRoutes } from '../../navigation/routes';
+import { Screen } from '@/components/Screen';
+import { useLibraryCompletion } from '@/hooks/useSyncCompletion';
+import type { TabRoutes } from '@/navigation/routes';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryTabBar } from './LibraryTabBar';
 import { Shelf } from './shelf/Shelf';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../hooks/useLayout';
-import type { LibraryTab } from '../../navigation/routes';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '../../theme';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import type { LibraryTab } from '@/navigation/routes';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';
 
 // The largest scale at which the four labels fit on one line of a phone.

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverFrame } from '../../components/Cover';
-import { BookArt, HandoutArt, NotebookArt, PaperArt } from '../../components/CoverArt';
-import type { LibraryTab } from '../../navigation/routes';
+import { CoverFrame } from '@/components/Cover';
+import { BookArt, HandoutArt, NotebookArt, PaperArt } from '@/components/CoverArt';
+import type { LibraryTab } from '@/navigation/routes';
 
 const FRONT_WIDTH = 84;
 const BACK_WIDTH = 78;

@@ -1,5 +1,5 @@
-import type { LibraryItemType } from '../../database/schema/library';
-import type { LibraryTab } from '../../navigation/routes';
+import type { LibraryItemType } from '@/database/schema/library';
+import type { LibraryTab } from '@/navigation/routes';
 
 interface LibraryTabDefinition {
   label: string;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { IconName } from '../../components/Icon';
-import { RedeemCodeSheet } from '../../components/RedeemCodeSheet';
-import type { LibraryTab } from '../../navigation/routes';
+import type { IconName } from '@/components/Icon';
+import { RedeemCodeSheet } from '@/components/RedeemCodeSheet';
+import type { LibraryTab } from '@/navigation/routes';
 import { NewNotebookSheet } from './forms/NewNotebookSheet';
 import { useImportActions } from './imports/useImportActions';
 import type { ShelfState } from './shelf/useShelf';

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useAccount } from '../../hooks/useAccount';
-import { useRootNavigation } from '../../navigation/routes';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useRootNavigation } from '@/navigation/routes';
 
 export function AboutGroup() {
   const navigation = useRootNavigation();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { NameSheet } from '../../components/NameSheet';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useCurrentProfile, useUpdateProfile } from '../../hooks/useCurrentProfile';
-import { useRootNavigation } from '../../navigation/routes';
-import { displayNameField } from '../../utils/accountFields';
+import { NameSheet } from '@/components/NameSheet';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useCurrentProfile, useUpdateProfile } from '@/hooks/useCurrentProfile';
+import { useRootNavigation } from '@/navigation/routes';
+import { displayNameField } from '@/utils/accountFields';
 import { PasswordSheet } from './account/PasswordSheet';
 
 export function AccountGroup() {

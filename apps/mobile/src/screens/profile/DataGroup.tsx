@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useRootNavigation } from '../../navigation/routes';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useRootNavigation } from '@/navigation/routes';
 import { ExportSheet } from './account/ExportSheet';
 import { useRemoveDeviceData } from './account/useSignOut';
 

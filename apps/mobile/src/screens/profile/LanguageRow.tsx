@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { LanguageSheet } from '../../components/LanguageSheet';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useIntl } from '../../hooks/useIntl';
-import { LANGUAGES } from '../../i18n/languages';
+import { LanguageSheet } from '@/components/LanguageSheet';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useIntl } from '@/hooks/useIntl';
+import { LANGUAGES } from '@/i18n/languages';
 
 export function LanguageRow() {
   const { formatMessage, language } = useIntl();

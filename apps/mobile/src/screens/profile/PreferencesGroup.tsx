@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { MenuSheet } from '../../components/MenuSheet';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useProfile } from '../../hooks/useAccount';
-import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { ReadingSettingsRow } from '../reading/ReadingSettingsRow';
+import { MenuSheet } from '@/components/MenuSheet';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useProfile } from '@/hooks/useAccount';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
+import { ReadingSettingsRow } from '@/screens/reading/ReadingSettingsRow';
 import { RemindersRow } from './RemindersRow';
 import { LanguageRow } from './LanguageRow';
 

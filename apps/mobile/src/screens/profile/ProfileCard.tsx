@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { OutlinedCard } from '../../components/OutlinedCard';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { useCurrentProfile } from '../../hooks/useCurrentProfile';
-import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { OutlinedCard } from '@/components/OutlinedCard';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useCurrentProfile } from '@/hooks/useCurrentProfile';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import { useSignOut } from './account/useSignOut';
 
 /** Sign-out is here, at the top, because a shared tablet changes hands several times a day. */

@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
-import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import { AboutGroup } from './AboutGroup';
 import { AccountGroup } from './AccountGroup';
 import { DataGroup } from './DataGroup';

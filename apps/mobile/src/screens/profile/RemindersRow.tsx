@@ -1,6 +1,6 @@
-import { SwitchRow } from '../../components/SwitchRow';
-import { useReminders } from '../../hooks/useReminders';
-import { REMINDER_HOUR } from '../../services/reminders/homeworkReminders';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useReminders } from '@/hooks/useReminders';
+import { REMINDER_HOUR } from '@/services/reminders/homeworkReminders';
 
 export function RemindersRow() {
   const { isOn, setEnabled } = useReminders();

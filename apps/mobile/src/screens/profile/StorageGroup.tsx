@@ -1,8 +1,8 @@
-import { BackupStatusRow } from '../../components/backup/BackupStatusRow';
-import { RecentlyDeletedRow } from '../../components/backup/RecentlyDeletedRow';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { useRootNavigation } from '../../navigation/routes';
+import { BackupStatusRow } from '@/components/backup/BackupStatusRow';
+import { RecentlyDeletedRow } from '@/components/backup/RecentlyDeletedRow';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useRootNavigation } from '@/navigation/routes';
 
 export function StorageGroup() {
   const navigation = useRootNavigation();

@@ -1,9 +1,9 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { useAttachmentState } from '../../hooks/useAttachmentState';
-import type { RootScreenProps } from '../../navigation/routes';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { useAttachmentState } from '@/hooks/useAttachmentState';
+import type { RootScreenProps } from '@/navigation/routes';
 import { ReaderPlaceholder } from './ReaderPlaceholder';
 import { ReaderScreen } from './ReaderScreen';
 

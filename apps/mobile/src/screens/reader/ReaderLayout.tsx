@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, MAX_FORM_WIDTH } from '../../theme';
+import { createStyles, MAX_FORM_WIDTH } from '@/theme';
 
 interface ReaderLayoutProps {
   areBarsHidden?: boolean;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '../../components/ErrorState';
-import { IconButton } from '../../components/IconButton';
-import { Skeleton } from '../../components/Skeleton';
-import { radii, spacing } from '../../theme';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { Skeleton } from '@/components/Skeleton';
+import { radii, spacing } from '@/theme';
 import { PageMessage } from './pages/PageMessage';
 import { PAGE_COLOR } from './pages/PaperBackground';
 import { ReaderLayout } from './ReaderLayout';

@@ -2,15 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { installFakeServer } from '../../../test/fakeServer';
-import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
-import { listPageAnnotations, saveAnnotationChange } from '../../database/annotationRepository';
-import { insertBookContent, insertNewLicences } from '../../database/bookRepository';
-import { insertNotebook } from '../../database/notebookRepository';
-import { findItem } from '../../database/libraryRepository';
-import { getLastPageIndex, saveReadingPosition } from '../../database/readingPositionRepository';
-import { getChangedIds } from '../../database/sync/changeRepository';
-import { notebooks } from '../../database/schema/library';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { listPageAnnotations, saveAnnotationChange } from '@/database/annotationRepository';
+import { insertBookContent, insertNewLicences } from '@/database/bookRepository';
+import { insertNotebook } from '@/database/notebookRepository';
+import { findItem } from '@/database/libraryRepository';
+import { getLastPageIndex, saveReadingPosition } from '@/database/readingPositionRepository';
+import { getChangedIds } from '@/database/sync/changeRepository';
+import { notebooks } from '@/database/schema/library';
 import { ReaderScreen } from './ReaderScreen';
 
 const NOTE = { kind: 'note', x: 100, y: 100, text: 'First draft' };

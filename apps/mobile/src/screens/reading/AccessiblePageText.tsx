@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { TextSource } from '../../services/reading/loadPageText';
+import type { TextSource } from '@/services/reading/loadPageText';
 import { MISSING_TEXT_MESSAGES, usePageText } from './usePageText';
 
 interface AccessiblePageTextProps {

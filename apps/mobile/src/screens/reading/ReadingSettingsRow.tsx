@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsRow } from '@/components/SettingsRow';
 import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 
 export function ReadingSettingsRow() {

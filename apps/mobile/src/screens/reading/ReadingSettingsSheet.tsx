@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { formatRate } from '../../components/playback/playbackRates';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { DEFAULT_READING_PREFERENCES } from '../../database/readingPreferenceRepository';
-import { useLayout } from '../../hooks/useLayout';
-import { useReadingPreferences } from '../../hooks/useReadingPreferences';
-import { LARGE_FONT_SCALE, radii, readingThemes, spacing, useTheme } from '../../theme';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { formatRate } from '@/components/playback/playbackRates';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { DEFAULT_READING_PREFERENCES } from '@/database/readingPreferenceRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { useReadingPreferences } from '@/hooks/useReadingPreferences';
+import { LARGE_FONT_SCALE, radii, readingThemes, spacing, useTheme } from '@/theme';
 import {
   BACKGROUND_OPTIONS,
   FONT_OPTIONS,

@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Text } from '../../components/Text';
-import { useLayout } from '../../hooks/useLayout';
-import { useReadingPreferences } from '../../hooks/useReadingPreferences';
-import { spacing } from '../../theme';
+import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/useLayout';
+import { useReadingPreferences } from '@/hooks/useReadingPreferences';
+import { spacing } from '@/theme';
 import type { PageSpeech, Paragraph } from './usePageSpeech';
 
 /** In multiples of the font size: about 70 characters a line. */

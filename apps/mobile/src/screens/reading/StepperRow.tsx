@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { SettingsRow } from '../../components/SettingsRow';
-import { Text } from '../../components/Text';
+import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Text } from '@/components/Text';
 
 interface StepperRowProps {
   icon: IconName;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
-import { formatRate } from '../../components/playback/playbackRates';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useReadingPreferences } from '../../hooks/useReadingPreferences';
-import { radii, spacing, useTheme } from '../../theme';
-import { JumpToPageSheet } from '../reader/bars/JumpToPageSheet';
-import type { ReaderSlotContext } from '../reader/useReaderSlots';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { MenuSheet } from '@/components/MenuSheet';
+import { formatRate } from '@/components/playback/playbackRates';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useReadingPreferences } from '@/hooks/useReadingPreferences';
+import { radii, spacing, useTheme } from '@/theme';
+import { JumpToPageSheet } from '@/screens/reader/bars/JumpToPageSheet';
+import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
 import { SPEECH_RATES } from './readingOptions';
 import type { PageSpeech } from './usePageSpeech';
 

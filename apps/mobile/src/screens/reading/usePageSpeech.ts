@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { useSpeech } from '../../hooks/useSpeech';
-import type { PageText } from '../../services/reading/loadPageText';
-import { splitSentences } from '../../utils/splitSentences';
-import type { ReaderSlotContext } from '../reader/useReaderSlots';
+import { useSpeech } from '@/hooks/useSpeech';
+import type { PageText } from '@/services/reading/loadPageText';
+import { splitSentences } from '@/utils/splitSentences';
+import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
 import { MISSING_TEXT_MESSAGES } from './usePageText';
 
 export interface Paragraph {

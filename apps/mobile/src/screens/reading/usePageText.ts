@@ -1,12 +1,12 @@
-import { handouts } from '../../database/schema/library';
-import { pageTexts } from '../../database/schema/study';
-import { useAccount } from '../../hooks/useAccount';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { handouts } from '@/database/schema/library';
+import { pageTexts } from '@/database/schema/study';
+import { useAccount } from '@/hooks/useAccount';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import {
   loadPageText,
   type MissingTextReason,
   type TextSource,
-} from '../../services/reading/loadPageText';
+} from '@/services/reading/loadPageText';
 
 const UNUSED_TEXT_TIMEOUT_MS = 10_000;
 

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/MenuSheet';
-import { useLayout } from '../../hooks/useLayout';
-import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
-import type { TextSource } from '../../services/reading/loadPageText';
-import type { PageSource } from '../reader/document/readerDocument';
-import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
+import { IconButton } from '@/components/IconButton';
+import type { MenuItem } from '@/components/MenuSheet';
+import { useLayout } from '@/hooks/useLayout';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+import type { TextSource } from '@/services/reading/loadPageText';
+import type { PageSource } from '@/screens/reader/document/readerDocument';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
 import { AccessiblePageText } from './AccessiblePageText';
 import { TextView } from './TextView';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
-import { QUERY_MAX_LENGTH } from '../../database/searchRepository';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/SearchField';
+import { Sheet } from '@/components/Sheet';
+import { QUERY_MAX_LENGTH } from '@/database/searchRepository';
 import { SearchResults } from './SearchResults';
 
 interface ItemSearchProps {

@@ -1,10 +1,10 @@
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../hooks/useLayout';
-import { useRootNavigation } from '../../navigation/routes';
-import { createStyles, radii, spacing } from '../../theme';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import { useRootNavigation } from '@/navigation/routes';
+import { createStyles, radii, spacing } from '@/theme';
 import { SEARCH_LABEL } from './SearchScreen';
 
 /** Opens the search. It looks like a search field wherever there is room for one. */

@@ -1,9 +1,9 @@
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
-import type { SearchHit } from '../../database/searchRepository';
-import { useBookIndex } from '../../hooks/useBookIndex';
-import { createStyles } from '../../theme';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import type { SearchHit } from '@/database/searchRepository';
+import { useBookIndex } from '@/hooks/useBookIndex';
+import { createStyles } from '@/theme';
 
 const ITEM_TILES = {
   book: { icon: 'book-outline', tone: 'primary' },

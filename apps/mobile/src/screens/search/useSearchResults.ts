@@ -1,18 +1,18 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getPageSourceId } from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../database/libraryRepository';
+import { getPageSourceId } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/libraryRepository';
 import {
   SEARCH_TABLES,
   searchNotes,
   searchPages,
   type SearchHit,
   type SearchRequest,
-} from '../../database/searchRepository';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { createTextMatcher } from '../../utils/searchText';
+} from '@/database/searchRepository';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { createTextMatcher } from '@/utils/searchText';
 
 const RESULTS_PER_BATCH = 30;
 const ITEM_TYPES = ['book', 'notebook', 'handout', 'media'] as const;

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { listAnnotatedPages, type AnnotatedPage } from '../../database/annotationRepository';
-import { annotations } from '../../database/schema/annotations';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { createStyles, radii, spacing } from '../../theme';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { listAnnotatedPages, type AnnotatedPage } from '@/database/annotationRepository';
+import { annotations } from '@/database/schema/annotations';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { createStyles, radii, spacing } from '@/theme';
 import { PageList, type PageListProps } from './PageList';
 
 function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {

@@ -1,4 +1,4 @@
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '@/components/IconButton';
 import { useBookmarks } from './useBookmarks';
 
 export function BookmarkButton({ itemId, pageIndex }: { itemId: string; pageIndex: number }) {

@@ -1,8 +1,8 @@
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
-import { useBookIndex } from '../../hooks/useBookIndex';
-import { showToast } from '../../stores/overlayStore';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { useBookIndex } from '@/hooks/useBookIndex';
+import { showToast } from '@/stores/overlayStore';
 import { PageList, type PageListProps } from './PageList';
 import { useBookmarks } from './useBookmarks';
 

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { SkeletonRows } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useBookIndex } from '../../hooks/useBookIndex';
-import { createStyles, radii, spacing } from '../../theme';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { SkeletonRows } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useBookIndex } from '@/hooks/useBookIndex';
+import { createStyles, radii, spacing } from '@/theme';
 import { findOutlineIndex } from './outline';
 import type { PageListProps } from './PageList';
 

@@ -3,12 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '../../components/ErrorState';
-import { ListRow } from '../../components/ListRow';
-import { SkeletonRows } from '../../components/Skeleton';
-import { LibrarySyncGate } from '../../components/SyncGate';
-import { useBookIndex } from '../../hooks/useBookIndex';
-import { spacing } from '../../theme';
+import { ErrorState } from '@/components/ErrorState';
+import { ListRow } from '@/components/ListRow';
+import { SkeletonRows } from '@/components/Skeleton';
+import { LibrarySyncGate } from '@/components/SyncGate';
+import { useBookIndex } from '@/hooks/useBookIndex';
+import { spacing } from '@/theme';
 import { findOutlineIndex } from './outline';
 
 export interface PageListProps {

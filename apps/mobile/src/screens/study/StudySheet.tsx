@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { Sheet } from '../../components/Sheet';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Sheet } from '@/components/Sheet';
 import { AnnotatedPageList } from './AnnotatedPageList';
 import { BookmarkList } from './BookmarkList';
 import { OutlineList } from './OutlineList';

@@ -1,12 +1,8 @@
-import {
-  addBookmark,
-  listBookmarkedPages,
-  removeBookmark,
-} from '../../database/bookmarkRepository';
-import { bookmarks } from '../../database/schema/study';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { addBookmark, listBookmarkedPages, removeBookmark } from '@/database/bookmarkRepository';
+import { bookmarks } from '@/database/schema/study';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 
 export function useBookmarks(itemId: string) {
   const { database } = useAccount();

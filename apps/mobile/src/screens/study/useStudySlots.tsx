@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/MenuSheet';
-import { useLayout } from '../../hooks/useLayout';
-import { useExportMenuItems } from '../export/useExportMenuItems';
-import type { ReaderSlotContext, ReaderSlots } from '../reader/useReaderSlots';
-import { ItemSearchSheet } from '../search/ItemSearchSheet';
+import { IconButton } from '@/components/IconButton';
+import type { MenuItem } from '@/components/MenuSheet';
+import { useLayout } from '@/hooks/useLayout';
+import { useExportMenuItems } from '@/screens/export/useExportMenuItems';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
+import { ItemSearchSheet } from '@/screens/search/ItemSearchSheet';
 import { BookmarkButton } from './BookmarkButton';
 import { StudySheet } from './StudySheet';
 

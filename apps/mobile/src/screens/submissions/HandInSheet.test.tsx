@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createHomeworkMessage, createMessage } from '../../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
-import { addLocalFileItem, addTextNote, createAttachment } from '../../../test/fakeMessageServer';
-import { createTestAccount, renderWithAccount } from '../../../test/testAccount';
-import { createDraftAttachment, writeSnapshot } from '../../services/attachments/freezeAttachments';
-import * as homeworkWork from '../../services/submissions/homeworkWork';
+import { createHomeworkMessage, createMessage } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { createDraftAttachment, writeSnapshot } from '@/services/attachments/freezeAttachments';
+import * as homeworkWork from '@/services/submissions/homeworkWork';
 import { HandInSheet } from './HandInSheet';
 
 const WORKSHEET = createAttachment();

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { AttachmentList } from '../../components/attachments/AttachmentList';
-import { Icon } from '../../components/Icon';
-import { SenderLine } from '../../components/SenderLine';
-import { Text } from '../../components/Text';
-import type { Message } from '../../database/messageRepository';
-import { createStyles, radii, spacing } from '../../theme';
+import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { Icon } from '@/components/Icon';
+import { SenderLine } from '@/components/SenderLine';
+import { Text } from '@/components/Text';
+import type { Message } from '@/database/messageRepository';
+import { createStyles, radii, spacing } from '@/theme';
 import { formatInstant } from './submissionText';
 
 /** The teacher's comment and the corrected pages. */

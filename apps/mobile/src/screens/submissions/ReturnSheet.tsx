@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { useAccount } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
-import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
-import { returnSubmission } from '../../services/submissions/submissionSends';
-import { createId } from '../../utils/createId';
-import { showSendingToast } from '../classroom/showSendingToast';
-import { getLengthError } from '../classroom/thread/composer/validateDraft';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { isPagedAttachment, type Submission } from '@/services/submissions/submissionQueries';
+import { returnSubmission } from '@/services/submissions/submissionSends';
+import { createId } from '@/utils/createId';
+import { showSendingToast } from '@/screens/classroom/showSendingToast';
+import { getLengthError } from '@/screens/classroom/thread/composer/validateDraft';
 
 interface ReturnSheetProps {
   submission: Submission;

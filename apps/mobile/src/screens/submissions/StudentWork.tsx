@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '../../components/attachments/AttachmentList';
-import { Button } from '../../components/Button';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
-import { useSubmissions } from '../../hooks/useSubmissions';
-import { spacing } from '../../theme';
-import { isHomeworkDone, type HomeworkMessage } from '../../utils/homeworkStatus';
-import { DoneControl } from '../agenda/detail/DoneControl';
+import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { Button } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { useSubmissions } from '@/hooks/useSubmissions';
+import { spacing } from '@/theme';
+import { isHomeworkDone, type HomeworkMessage } from '@/utils/homeworkStatus';
+import { DoneControl } from '@/screens/agenda/detail/DoneControl';
 import { HandInSheet } from './HandInSheet';
 import { ReturnCard } from './ReturnCard';
 import { formatSubmissionTimes } from './submissionText';

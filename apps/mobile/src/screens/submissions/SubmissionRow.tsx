@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getReaderParams } from '../../components/attachments/useOpenAttachment';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { useRootNavigation } from '../../navigation/routes';
-import { isPagedAttachment, type Submission } from '../../services/submissions/submissionQueries';
-import { spacing } from '../../theme';
+import { getReaderParams } from '@/components/attachments/useOpenAttachment';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useRootNavigation } from '@/navigation/routes';
+import { isPagedAttachment, type Submission } from '@/services/submissions/submissionQueries';
+import { spacing } from '@/theme';
 
 interface SubmissionRowProps {
   submission: Submission;

@@ -1,19 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { StackHeader } from '../../components/StackHeader';
-import { ClassroomSyncGate } from '../../components/SyncGate';
-import { useThread } from '../../hooks/useClassroom';
-import { useLayout } from '../../hooks/useLayout';
-import { useSubmissionsToCorrect } from '../../hooks/useSubmissions';
-import type { Submission } from '../../services/submissions/submissionQueries';
-import { MAX_FORM_WIDTH, spacing } from '../../theme';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { ClassroomSyncGate } from '@/components/SyncGate';
+import { useThread } from '@/hooks/useClassroom';
+import { useLayout } from '@/hooks/useLayout';
+import { useSubmissionsToCorrect } from '@/hooks/useSubmissions';
+import type { Submission } from '@/services/submissions/submissionQueries';
+import { MAX_FORM_WIDTH, spacing } from '@/theme';
 import { SubmissionRow } from './SubmissionRow';
-import { formatRecentTime } from '../../utils/dateFormats';
+import { formatRecentTime } from '@/utils/dateFormats';
 
 export function ToCorrectRow({ submission }: { submission: Submission }) {
   const className = useThread(submission.threadId).data?.className;

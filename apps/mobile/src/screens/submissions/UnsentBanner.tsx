@@ -1,9 +1,9 @@
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { retryQueueEntry, type QueueEntry } from '../../database/sendQueueRepository';
-import { useAccount, useIsOnline } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useUploadProgress } from '../../hooks/useUploadProgress';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { retryQueueEntry, type QueueEntry } from '@/database/sendQueueRepository';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useUploadProgress } from '@/hooks/useUploadProgress';
 
 /** A submission or a return that the server has not accepted: on its way, or refused. */
 export function UnsentBanner({ entry: { id, failure } }: { entry: QueueEntry }) {

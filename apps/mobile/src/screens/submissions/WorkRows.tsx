@@ -1,12 +1,9 @@
-import {
-  ATTACHMENT_FORMATS,
-  describeAttachment,
-} from '../../components/attachments/attachmentFormats';
-import { useOpenAttachment } from '../../components/attachments/useOpenAttachment';
-import { CheckMark } from '../../components/CheckMark';
-import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
+import { ATTACHMENT_FORMATS, describeAttachment } from '@/components/attachments/attachmentFormats';
+import { useOpenAttachment } from '@/components/attachments/useOpenAttachment';
+import { CheckMark } from '@/components/CheckMark';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import type { BlankRow, WorkRow } from './useWorkSelection';
 
 export function WorkCheckbox({

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
-import type { Submission } from '../../services/submissions/submissionQueries';
-import { formatDate, formatTime } from '../../utils/dateFormats';
+import type { Submission } from '@/services/submissions/submissionQueries';
+import { formatDate, formatTime } from '@/utils/dateFormats';
 
 export function formatInstant(instant: string): string {
   return formatDate(instant, 'weekdayAndTime');

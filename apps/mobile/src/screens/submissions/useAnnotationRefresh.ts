@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useAccount, useIsOnline } from '../../hooks/useAccount';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
 
 // A stalled network must not keep a student from handing in what is on this device.
 const REFRESH_TIMEOUT_MS = 6000;

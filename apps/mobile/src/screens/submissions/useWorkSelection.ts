@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
-import type { Attachment } from '../../database/attachmentRepository';
-import { annotations } from '../../database/schema/annotations';
-import { messages } from '../../database/schema/classroom';
-import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
-import { useAccount } from '../../hooks/useAccount';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { Attachment } from '@/database/attachmentRepository';
+import { annotations } from '@/database/schema/annotations';
+import { messages } from '@/database/schema/classroom';
+import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/useAccount';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import {
   getAnnotatedItemId,
   listIdsWithNewWriting,
   listWorkOptions,
   type WorkOption,
-} from '../../services/submissions/homeworkWork';
-import type { SubmittedWork } from '../../services/submissions/submissionSends';
-import type { HomeworkMessage } from '../../utils/homeworkStatus';
+} from '@/services/submissions/homeworkWork';
+import type { SubmittedWork } from '@/services/submissions/submissionSends';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
 import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
 
 const NO_WRITING_CAPTIONS: Record<RefreshStatus, string> = {

@@ -1,9 +1,9 @@
 import { getRequestHeaders, unwrap } from '@deskleaf/api-client';
 
-import type { FileDownloadOptions } from '../../platform/fileStore';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { assertSpaceAvailable } from '../downloadFile';
+import type { FileDownloadOptions } from '@/platform/fileStore';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { assertSpaceAvailable } from '@/services/downloadFile';
 import { fetchServerStorage } from './storageUsage';
 
 function getArchivePath({ directoryPath }: AccountContext): string {

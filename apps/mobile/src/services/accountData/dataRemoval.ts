@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 
-import type { PlatformAdapters } from '../../platform/adapters';
-import type { SecureStore } from '../../platform/secureStore';
-import { getStorageId, getStoragePaths } from '../accountContext';
-import { loadSession, removeSession, type Session } from '../session';
+import type { PlatformAdapters } from '@/platform/adapters';
+import type { SecureStore } from '@/platform/secureStore';
+import { getStorageId, getStoragePaths } from '@/services/accountContext';
+import { loadSession, removeSession, type Session } from '@/services/session';
 import { cancelDeletionCheck } from './deletionChecks';
 
 const SCHEDULED_REMOVAL_KEY = 'deskleaf.scheduledRemoval';

@@ -1,6 +1,6 @@
-import type { FileStore } from '../../platform/fileStore';
-import { getStorageId } from '../accountContext';
-import { fetchIsAccountDeleted, type Session } from '../session';
+import type { FileStore } from '@/platform/fileStore';
+import { getStorageId } from '@/services/accountContext';
+import { fetchIsAccountDeleted, type Session } from '@/services/session';
 
 /** Holds one file per signed-out account with data on the device, named by its storage ID. */
 const DIRECTORY_PATH = 'deletion-checks';

@@ -1,7 +1,7 @@
-import { installFakeServer } from '../../../test/fakeServer';
-import { createTestContext } from '../../../test/testAccount';
-import { enqueueSend } from '../../database/sendQueueRepository';
-import { importRecording } from '../imports/importFile';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+import { enqueueSend } from '@/database/sendQueueRepository';
+import { importRecording } from '@/services/imports/importFile';
 import { measureDeviceStorage, removeBackedUpFiles } from './storageUsage';
 
 async function setUpRecording({ isOnServer }) {

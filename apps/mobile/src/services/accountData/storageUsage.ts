@@ -1,11 +1,11 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import { listItems, type LibraryItem } from '../../database/libraryRepository';
-import { getQueuedFileKeys } from '../../database/sendQueueRepository';
-import { getDatabaseBytes } from '../../database/storageRepository';
-import type { AccountContext } from '../accountContext';
-import { getBookDirectoryPath } from '../filePaths';
-import { getItemFilePath } from '../library/itemFiles';
+import { listItems, type LibraryItem } from '@/database/libraryRepository';
+import { getQueuedFileKeys } from '@/database/sendQueueRepository';
+import { getDatabaseBytes } from '@/database/storageRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getBookDirectoryPath } from '@/services/filePaths';
+import { getItemFilePath } from '@/services/library/itemFiles';
 
 export interface DownloadedBook {
   book: LibraryItem<'book'>;

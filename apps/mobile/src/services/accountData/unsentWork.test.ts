@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
-import { installFakeServer } from '../../../test/fakeServer';
-import { createTestAccount } from '../../../test/testAccount';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestAccount } from '@test/testAccount';
 import { countUnsentWork, describeUnsentWork } from './unsentWork';
 
 it('reports annotations that could not be written to the database', async () => {

@@ -1,12 +1,12 @@
-import type { Queryable } from '../../database/database';
-import { countLocalOnlyFiles, listQueueStates } from '../../database/storageRepository';
-import { countChanges } from '../../database/sync/changeRepository';
-import { listLostMessages } from '../../database/unconfirmedMessageRepository';
-import { formatCount } from '../../utils/format';
-import type { Account } from '../account';
-import { threadReadHandler } from '../classroom/threadReads';
-import { hasDraftContent } from '../messages/draftService';
-import { messageHandler } from '../messages/messageHandler';
+import type { Queryable } from '@/database/database';
+import { countLocalOnlyFiles, listQueueStates } from '@/database/storageRepository';
+import { countChanges } from '@/database/sync/changeRepository';
+import { listLostMessages } from '@/database/unconfirmedMessageRepository';
+import { formatCount } from '@/utils/format';
+import type { Account } from '@/services/account';
+import { threadReadHandler } from '@/services/classroom/threadReads';
+import { hasDraftContent } from '@/services/messages/draftService';
+import { messageHandler } from '@/services/messages/messageHandler';
 
 const SYNC_TIMEOUT_MS = 2000;
 

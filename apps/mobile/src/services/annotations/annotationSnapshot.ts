@@ -1,11 +1,11 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { z } from 'zod';
 
-import { listItemAnnotations } from '../../database/annotationRepository';
-import type { Queryable } from '../../database/database';
-import { annotationSchema, type Annotation } from '../../database/schema/annotations';
-import { isInPageRange, type PageRange } from '../../utils/bookPages';
-import { UserError } from '../../utils/userError';
+import { listItemAnnotations } from '@/database/annotationRepository';
+import type { Queryable } from '@/database/database';
+import { annotationSchema, type Annotation } from '@/database/schema/annotations';
+import { isInPageRange, type PageRange } from '@/utils/bookPages';
+import { UserError } from '@/utils/userError';
 
 const SNAPSHOT_VERSION = 1;
 

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import { saveAnnotationChange, type AnnotationChange } from '../../database/annotationRepository';
-import type { AccountContext } from '../accountContext';
-import { getBackoffDelayMs } from '../backoff';
-import { subscribeToForeground } from '../connectivity';
+import { saveAnnotationChange, type AnnotationChange } from '@/database/annotationRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getBackoffDelayMs } from '@/services/backoff';
+import { subscribeToForeground } from '@/services/connectivity';
 
 type SaveStatus = 'saved' | 'saving' | 'failed';
 

@@ -1,9 +1,9 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import type { Attachment } from '../../database/attachmentRepository';
-import { discardQueueEntry, enqueueSend } from '../../database/sendQueueRepository';
-import type { AccountContext } from '../accountContext';
-import type { SendHandler } from '../sendQueue/sendHandler';
+import type { Attachment } from '@/database/attachmentRepository';
+import { discardQueueEntry, enqueueSend } from '@/database/sendQueueRepository';
+import type { AccountContext } from '@/services/accountContext';
+import type { SendHandler } from '@/services/sendQueue/sendHandler';
 import { getBackupKey, listAttachmentFiles } from './attachmentFiles';
 
 export const attachmentBackupHandler: SendHandler<{ fileKey: string }> = {

@@ -3,12 +3,12 @@ import {
   listLibraryFileKeys,
   listRevokedAttachments,
   listStoredAttachments,
-} from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import { getDraftsByThreadId } from '../../database/draftRepository';
-import { getQueuedFileKeys } from '../../database/sendQueueRepository';
-import type { AccountContext } from '../accountContext';
-import { removeExportFile } from '../exportFiles';
+} from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { getDraftsByThreadId } from '@/database/draftRepository';
+import { getQueuedFileKeys } from '@/database/sendQueueRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { removeExportFile } from '@/services/exportFiles';
 import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
 
 /** Returns the keys that anything refers to, other than the attachments in `ignoredIds`. */

@@ -1,20 +1,16 @@
 import { ApiError } from '@deskleaf/api-client';
 import { v5 } from 'uuid';
 
-import {
-  claimAttachment,
-  findAttachment,
-  type Attachment,
-} from '../../database/attachmentRepository';
-import type { Annotation } from '../../database/schema/annotations';
-import type { AttachmentContent } from '../../database/schema/messaging';
-import type { QueuedFile } from '../../database/schema/sendQueue';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { parseAnnotationSnapshot } from '../annotations/annotationSnapshot';
-import { downloadFile } from '../downloadFile';
-import { getAccountFilePath } from '../filePaths';
-import { getHandoutPath } from '../library/itemFiles';
+import { claimAttachment, findAttachment, type Attachment } from '@/database/attachmentRepository';
+import type { Annotation } from '@/database/schema/annotations';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import type { QueuedFile } from '@/database/schema/sendQueue';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { parseAnnotationSnapshot } from '@/services/annotations/annotationSnapshot';
+import { downloadFile } from '@/services/downloadFile';
+import { getAccountFilePath } from '@/services/filePaths';
+import { getHandoutPath } from '@/services/library/itemFiles';
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;
 

@@ -1,12 +1,12 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario, isOnDevice } from '../../../test/attachmentScenario';
-import { addLocalFileItem, addTextNote, createAttachment } from '../../../test/fakeMessageServer';
-import { createTestAccount } from '../../../test/testAccount';
-import { listKeptAttachments } from '../../database/annotatedAttachmentRepository';
-import { listStoredAttachments } from '../../database/attachmentRepository';
-import type { Account } from '../account';
+import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
+import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount } from '@test/testAccount';
+import { listKeptAttachments } from '@/database/annotatedAttachmentRepository';
+import { listStoredAttachments } from '@/database/attachmentRepository';
+import type { Account } from '@/services/account';
 import { downloadAttachment, getSnapshotPath } from './attachmentFiles';
 
 const HOMEWORK: Schemas['Homework'] = {

@@ -1,10 +1,13 @@
-import { findItem, type LibraryItem } from '../../database/libraryRepository';
-import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
-import { createId } from '../../utils/createId';
-import { getPaperSize } from '../../utils/paperSize';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { createAnnotationSnapshot, type SnapshotOptions } from '../annotations/annotationSnapshot';
+import { findItem, type LibraryItem } from '@/database/libraryRepository';
+import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { createId } from '@/utils/createId';
+import { getPaperSize } from '@/utils/paperSize';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import {
+  createAnnotationSnapshot,
+  type SnapshotOptions,
+} from '@/services/annotations/annotationSnapshot';
 import { getSnapshotPath } from './attachmentFiles';
 
 export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;

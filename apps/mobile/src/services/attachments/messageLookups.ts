@@ -5,16 +5,16 @@ import {
   listDetachedAttachments,
   listOrphanedItemIds,
   setAttachmentAccess,
-} from '../../database/annotatedAttachmentRepository';
-import type { StoredAttachment } from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import { listThreadRows } from '../../database/threadRepository';
+} from '@/database/annotatedAttachmentRepository';
+import type { StoredAttachment } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { listThreadRows } from '@/database/threadRepository';
 import {
   deleteUnconfirmedMessage,
   listUnconfirmedMessageIds,
   markMessageLost,
-} from '../../database/unconfirmedMessageRepository';
-import type { AccountContext } from '../accountContext';
+} from '@/database/unconfirmedMessageRepository';
+import type { AccountContext } from '@/services/accountContext';
 import { enqueueBackup } from './attachmentBackups';
 
 type Lookup = Schemas['MessageLookup'];

@@ -1,19 +1,19 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario, isOnDevice } from '../../../test/attachmentScenario';
-import { addTextNote, createAttachment } from '../../../test/fakeMessageServer';
-import { createTestAccount } from '../../../test/testAccount';
+import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount } from '@test/testAccount';
 import {
   listConvertedNotebooks,
   listKeptAttachments,
-} from '../../database/annotatedAttachmentRepository';
-import { listItemAnnotations } from '../../database/annotationRepository';
-import { listStoredAttachments } from '../../database/attachmentRepository';
-import { findItem, listItems } from '../../database/libraryRepository';
-import { annotatedAttachments } from '../../database/schema/messaging';
-import type { Account } from '../account';
-import { writeExportFile } from '../exportFiles';
-import { getHandoutPath } from '../library/itemFiles';
+} from '@/database/annotatedAttachmentRepository';
+import { listItemAnnotations } from '@/database/annotationRepository';
+import { listStoredAttachments } from '@/database/attachmentRepository';
+import { findItem, listItems } from '@/database/libraryRepository';
+import { annotatedAttachments } from '@/database/schema/messaging';
+import type { Account } from '@/services/account';
+import { writeExportFile } from '@/services/exportFiles';
+import { getHandoutPath } from '@/services/library/itemFiles';
 import { downloadAttachment, getBackupKey } from './attachmentFiles';
 
 const WAIT_OPTIONS = { timeout: 4000 };

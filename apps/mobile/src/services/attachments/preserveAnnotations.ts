@@ -3,14 +3,14 @@ import {
   listUnconvertedAttachments,
   listUnrecordedAttachments,
   updateAccessFromMessages,
-} from '../../database/annotatedAttachmentRepository';
-import { listAnnotatedPageIndexes } from '../../database/annotationRepository';
-import type { Attachment } from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import { findItem } from '../../database/libraryRepository';
-import { insertNotebook } from '../../database/notebookRepository';
-import { listBookPages } from '../../database/readerRepository';
-import { getPaperHeight } from '../../utils/paperSize';
+} from '@/database/annotatedAttachmentRepository';
+import { listAnnotatedPageIndexes } from '@/database/annotationRepository';
+import type { Attachment } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { findItem } from '@/database/libraryRepository';
+import { insertNotebook } from '@/database/notebookRepository';
+import { listBookPages } from '@/database/readerRepository';
+import { getPaperHeight } from '@/utils/paperSize';
 
 /** Attached book pages open as the whole book, so any of its pages can have annotations. */
 async function getPages(database: Queryable, attachment: Attachment) {

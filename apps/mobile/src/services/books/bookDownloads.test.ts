@@ -1,17 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { createErrorResponse } from '../../../test/fakeServer';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createErrorResponse } from '@test/fakeServer';
 import {
   addLicence,
   BOOK_FILE_BYTES,
   createLicence,
   installBookServer,
-} from '../../../test/libraryFixtures';
-import { createTestContext, createTestSession } from '../../../test/testAccount';
-import { listPendingDownloadIds } from '../../database/bookRepository';
-import type { AccountOptions } from '../accountContext';
-import { getBookCoverPath, getBookDirectoryPath, getBookFilePath } from '../filePaths';
+} from '@test/libraryFixtures';
+import { createTestContext, createTestSession } from '@test/testAccount';
+import { listPendingDownloadIds } from '@/database/bookRepository';
+import type { AccountOptions } from '@/services/accountContext';
+import { getBookCoverPath, getBookDirectoryPath, getBookFilePath } from '@/services/filePaths';
 import type { BookDownloadState } from './bookDownloads';
 import { MAX_CONCURRENT_DOWNLOADS } from './downloadQueue';
 import { startBookDownloads } from './startBookDownloads';

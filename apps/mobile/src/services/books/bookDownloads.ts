@@ -7,9 +7,9 @@ import {
   listPendingDownloadIds,
   setDownloadPending,
   type BookContent,
-} from '../../database/bookRepository';
-import type { AccountContext } from '../accountContext';
-import { getBookDirectoryPath } from '../filePaths';
+} from '@/database/bookRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getBookDirectoryPath } from '@/services/filePaths';
 import {
   getPageFileRank,
   listPageFiles,

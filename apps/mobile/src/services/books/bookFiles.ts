@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import type { BookContent } from '../../database/bookRepository';
-import { getBookFilePath } from '../filePaths';
+import type { BookContent } from '@/database/bookRepository';
+import { getBookFilePath } from '@/services/filePaths';
 import { URGENT_RANK } from './downloadQueue';
 
 /** A publisher's file that is cached on the device. */

@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { addLicence, createLicence, installBookServer } from '../../../test/libraryFixtures';
-import { createTestContext } from '../../../test/testAccount';
-import { findPageText } from '../../database/pageTextRepository';
-import { hasBookContent } from '../../database/readerRepository';
-import { getBookFilePath } from '../filePaths';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestContext } from '@test/testAccount';
+import { findPageText } from '@/database/pageTextRepository';
+import { hasBookContent } from '@/database/readerRepository';
+import { getBookFilePath } from '@/services/filePaths';
 import { startBookTextDownloads } from './bookTexts';
 import { startBookDownloads } from './startBookDownloads';
 

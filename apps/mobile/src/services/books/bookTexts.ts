@@ -1,13 +1,13 @@
 import { unwrap } from '@deskleaf/api-client';
 import { getTableName } from 'drizzle-orm';
 
-import { listItems, type LibraryItem } from '../../database/libraryRepository';
-import { deletePageTexts, hasPageTexts, replacePageTexts } from '../../database/pageTextRepository';
-import { hasBookContent } from '../../database/readerRepository';
-import { books, libraryItems } from '../../database/schema/library';
-import type { AccountContext } from '../accountContext';
-import { createTrigger } from '../createTrigger';
-import { getBookDirectoryPath } from '../filePaths';
+import { listItems, type LibraryItem } from '@/database/libraryRepository';
+import { deletePageTexts, hasPageTexts, replacePageTexts } from '@/database/pageTextRepository';
+import { hasBookContent } from '@/database/readerRepository';
+import { books, libraryItems } from '@/database/schema/library';
+import type { AccountContext } from '@/services/accountContext';
+import { createTrigger } from '@/services/createTrigger';
+import { getBookDirectoryPath } from '@/services/filePaths';
 
 type BookTextContext = AccountContext & { bookDownloads: { requestText(bookId: string): void } };
 

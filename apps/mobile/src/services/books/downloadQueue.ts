@@ -1,8 +1,8 @@
 import { isTransientError } from '@deskleaf/api-client';
 
-import type { AccountContext } from '../accountContext';
-import { getBackoffDelayMs } from '../backoff';
-import { DeviceFullError } from '../downloadFile';
+import type { AccountContext } from '@/services/accountContext';
+import { getBackoffDelayMs } from '@/services/backoff';
+import { DeviceFullError } from '@/services/downloadFile';
 
 // iOS opens 4 connections per host and Android 5; the rest stay free for messages and uploads.
 export const MAX_CONCURRENT_DOWNLOADS = 2;

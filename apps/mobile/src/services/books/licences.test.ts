@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../test/fakeServer';
-import { addLicence, createLicence, installBookServer } from '../../../test/libraryFixtures';
-import { createTestAccount, createTestContext } from '../../../test/testAccount';
-import { findItem, listItems, updateItem } from '../../database/libraryRepository';
-import { saveCollection } from '../library/collections';
+import { createErrorResponse } from '@test/fakeServer';
+import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestAccount, createTestContext } from '@test/testAccount';
+import { findItem, listItems, updateItem } from '@/database/libraryRepository';
+import { saveCollection } from '@/services/library/collections';
 import { mirrorLicences, redeemCode } from './licences';
 
 const licence = createLicence();

@@ -1,13 +1,13 @@
 import { ApiError, isTransientError, unwrap, type Schemas } from '@deskleaf/api-client';
 import { createStore } from 'zustand/vanilla';
 
-import { insertNewLicences } from '../../database/bookRepository';
-import { markSyncsCompleted } from '../../database/sync/completedSyncRepository';
-import { insertNewUploads } from '../../database/sync/itemRecords';
-import { updateItem } from '../../database/libraryRepository';
-import type { AccountContext } from '../accountContext';
-import { getBackoffDelayMs } from '../backoff';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import { insertNewLicences } from '@/database/bookRepository';
+import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
+import { insertNewUploads } from '@/database/sync/itemRecords';
+import { updateItem } from '@/database/libraryRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getBackoffDelayMs } from '@/services/backoff';
+import { subscribeToForeground, subscribeToReconnect } from '@/services/connectivity';
 import type { BookDownloads } from './bookDownloads';
 
 type LicenceContext = Pick<AccountContext, 'api' | 'database'>;

@@ -1,5 +1,5 @@
-import type { AccountContext } from '../accountContext';
-import { downloadFile } from '../downloadFile';
+import type { AccountContext } from '@/services/accountContext';
+import { downloadFile } from '@/services/downloadFile';
 import type { PublisherFile } from './bookFiles';
 
 /**

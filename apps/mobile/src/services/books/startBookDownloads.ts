@@ -1,5 +1,5 @@
-import type { AccountContext } from '../accountContext';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import type { AccountContext } from '@/services/accountContext';
+import { subscribeToForeground, subscribeToReconnect } from '@/services/connectivity';
 import { BookDownloads } from './bookDownloads';
 
 /** Adds the device's events, which keeps `BookDownloads` free of React Native modules. */

@@ -1,8 +1,8 @@
 import { unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 
-import { upsertClass, type ClassRoom } from '../../database/classRepository';
-import type { AccountContext } from '../accountContext';
-import { assertOnline } from '../connectivity';
+import { upsertClass, type ClassRoom } from '@/database/classRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { assertOnline } from '@/services/connectivity';
 import type { ClassroomSync } from './classroomSync';
 
 type ClassAccount = Pick<AccountContext, 'api' | 'connectivity'> & { classroomSync: ClassroomSync };

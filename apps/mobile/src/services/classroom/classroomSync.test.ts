@@ -1,13 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createThread, getInstant } from '../../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
-import { createErrorResponse } from '../../../test/fakeServer';
-import { createTestContext } from '../../../test/testAccount';
-import { listClasses } from '../../database/classRepository';
-import { findMessage, listMessages, listThreadMessages } from '../../database/messageRepository';
-import { listQueueEntries } from '../../database/sendQueueRepository';
-import { findThreadRow, listThreadRows } from '../../database/threadRepository';
+import { createThread, getInstant } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+import { listClasses } from '@/database/classRepository';
+import { findMessage, listMessages, listThreadMessages } from '@/database/messageRepository';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { findThreadRow, listThreadRows } from '@/database/threadRepository';
 import { ClassroomSync } from './classroomSync';
 import { threadReadHandler } from './threadReads';
 

@@ -1,14 +1,14 @@
 import { ApiError, LIMITS, unwrap } from '@deskleaf/api-client';
 
-import { upsertMessages, type Message } from '../../database/messageRepository';
+import { upsertMessages, type Message } from '@/database/messageRepository';
 import {
   clearStaleHomeworkFlags,
   findThreadRow,
   updateThreadRow,
   type ThreadRow,
-} from '../../database/threadRepository';
-import { includesFirstUnread } from '../../utils/unreadMessages';
-import type { AccountContext } from '../accountContext';
+} from '@/database/threadRepository';
+import { includesFirstUnread } from '@/utils/unreadMessages';
+import type { AccountContext } from '@/services/accountContext';
 
 // Bounds a thread's first fetch. Beyond it, the unread divider appears as older pages load.
 const MAX_INITIAL_MESSAGE_COUNT = 1000;

@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Queryable } from '../../database/database';
-import { setDraftThreadTitle } from '../../database/draftRepository';
-import { deleteThreadMessages, listMessages, type Message } from '../../database/messageRepository';
-import { messages } from '../../database/schema/classroom';
-import { deleteThreads, findThreadRow } from '../../database/threadRepository';
-import { insertUnconfirmedMessage } from '../../database/unconfirmedMessageRepository';
-import { preserveAnnotations } from '../attachments/preserveAnnotations';
+import type { Queryable } from '@/database/database';
+import { setDraftThreadTitle } from '@/database/draftRepository';
+import { deleteThreadMessages, listMessages, type Message } from '@/database/messageRepository';
+import { messages } from '@/database/schema/classroom';
+import { deleteThreads, findThreadRow } from '@/database/threadRepository';
+import { insertUnconfirmedMessage } from '@/database/unconfirmedMessageRepository';
+import { preserveAnnotations } from '@/services/attachments/preserveAnnotations';
 
 // The server writes the other kinds, such as the notice that a student has left.
 const SENDABLE_KINDS: Message['kind'][] = ['message', 'submission', 'return'];

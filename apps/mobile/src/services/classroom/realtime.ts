@@ -1,9 +1,9 @@
 import { API_VERSION } from '@deskleaf/api-client';
 import { z } from 'zod';
 
-import type { AccountContext } from '../accountContext';
-import { getBackoffDelayMs } from '../backoff';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import type { AccountContext } from '@/services/accountContext';
+import { getBackoffDelayMs } from '@/services/backoff';
+import { subscribeToForeground, subscribeToReconnect } from '@/services/connectivity';
 import type { ClassroomSync } from './classroomSync';
 
 const CONNECT_TIMEOUT_MS = 15_000;

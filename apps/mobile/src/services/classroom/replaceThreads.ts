@@ -1,11 +1,11 @@
-import type { Queryable } from '../../database/database';
-import { countUnreadMessages } from '../../database/messageRepository';
+import type { Queryable } from '@/database/database';
+import { countUnreadMessages } from '@/database/messageRepository';
 import {
   listThreadRows,
   upsertThreadRow,
   type Thread,
   type ThreadRow,
-} from '../../database/threadRepository';
+} from '@/database/threadRepository';
 import { purgeThreads } from './purgeThreads';
 
 function createThreadRow(data: Thread): ThreadRow {

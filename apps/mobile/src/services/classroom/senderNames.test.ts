@@ -1,6 +1,6 @@
-import { installFakeClassroomServer } from '../../../test/fakeClassroomServer';
-import { createTestContext } from '../../../test/testAccount';
-import { findMessage } from '../../database/messageRepository';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createTestContext } from '@test/testAccount';
+import { findMessage } from '@/database/messageRepository';
 import { ClassroomSync } from './classroomSync';
 
 it("applies a sender's new name to their stored messages", async () => {

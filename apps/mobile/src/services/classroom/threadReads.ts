@@ -1,10 +1,10 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import type { Queryable } from '../../database/database';
-import { findNewestSyncedSentAt } from '../../database/messageRepository';
-import { discardQueueEntry, enqueueSend } from '../../database/sendQueueRepository';
-import { findThreadRow, updateThreadRow } from '../../database/threadRepository';
-import type { SendHandler } from '../sendQueue/sendHandler';
+import type { Queryable } from '@/database/database';
+import { findNewestSyncedSentAt } from '@/database/messageRepository';
+import { discardQueueEntry, enqueueSend } from '@/database/sendQueueRepository';
+import { findThreadRow, updateThreadRow } from '@/database/threadRepository';
+import type { SendHandler } from '@/services/sendQueue/sendHandler';
 
 function getEntryId(threadId: string): string {
   return `read:${threadId}`;

@@ -1,9 +1,9 @@
 import { Semaphore } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { AccountContext } from '../accountContext';
-import { assertOnline } from '../connectivity';
-import { downloadFile } from '../downloadFile';
+import type { AccountContext } from '@/services/accountContext';
+import { assertOnline } from '@/services/connectivity';
+import { downloadFile } from '@/services/downloadFile';
 import { listExtraFiles, type BookExtra, type ExtraFile } from './extraFiles';
 
 const MAX_CONCURRENT_DOWNLOADS = 2;

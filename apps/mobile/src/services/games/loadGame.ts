@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import type { FileStore } from '../../platform/fileStore';
-import { UserError } from '../../utils/userError';
+import type { FileStore } from '@/platform/fileStore';
+import { UserError } from '@/utils/userError';
 import { createHostDocument } from './gameSandbox';
 import { inlineGame } from './inlineGame';
 import { assertWithinLimit, unpackGame } from './unpackGame';

@@ -1,17 +1,13 @@
 import dayjs from 'dayjs';
 import { and, between, eq, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 
-import type { Queryable } from '../../database/database';
-import { listMessages, type Message } from '../../database/messageRepository';
-import { messages } from '../../database/schema/classroom';
-import { listThreadRows, type Thread } from '../../database/threadRepository';
-import { getCalendarDate } from '../../utils/calendarDates';
-import { compareIsoDates } from '../../utils/compare';
-import {
-  isHomeworkDone,
-  isHomeworkMessage,
-  type HomeworkMessage,
-} from '../../utils/homeworkStatus';
+import type { Queryable } from '@/database/database';
+import { listMessages, type Message } from '@/database/messageRepository';
+import { messages } from '@/database/schema/classroom';
+import { listThreadRows, type Thread } from '@/database/threadRepository';
+import { getCalendarDate } from '@/utils/calendarDates';
+import { compareIsoDates } from '@/utils/compare';
+import { isHomeworkDone, isHomeworkMessage, type HomeworkMessage } from '@/utils/homeworkStatus';
 import { applyPendingProgress, readPendingProgress } from './homeworkProgress';
 
 export interface AgendaEntry {

@@ -5,12 +5,12 @@ import {
   createMessage,
   createThread,
   getInstant,
-} from '../../../test/classroomFixtures';
-import { createErrorResponse, installFakeServer } from '../../../test/fakeServer';
-import { createTestAccount, createTestContext } from '../../../test/testAccount';
-import { upsertMessages } from '../../database/messageRepository';
-import { threads } from '../../database/schema/classroom';
-import { enqueueSend } from '../../database/sendQueueRepository';
+} from '@test/classroomFixtures';
+import { createErrorResponse, installFakeServer } from '@test/fakeServer';
+import { createTestAccount, createTestContext } from '@test/testAccount';
+import { upsertMessages } from '@/database/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { enqueueSend } from '@/database/sendQueueRepository';
 import { findAgendaEntry, listAgendaEntries } from './agendaEntries';
 import {
   homeworkProgressHandler,

@@ -1,17 +1,17 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import type { Thread } from '../../database/threadRepository';
-import { getTimeZone } from '../../utils/calendarDates';
-import type { HomeworkMessage } from '../../utils/homeworkStatus';
+import type { Thread } from '@/database/threadRepository';
+import { getTimeZone } from '@/utils/calendarDates';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
 import {
   createHomeworkRequest,
   getHomeworkValues,
   type HomeworkValues,
-} from '../../utils/homeworkValues';
-import { pickChangedFields } from '../../utils/pickChangedFields';
-import type { Account } from '../account';
-import { enqueueMessage } from '../messages/messageHandler';
-import { prepareMessage } from '../messages/sendMessage';
+} from '@/utils/homeworkValues';
+import { pickChangedFields } from '@/utils/pickChangedFields';
+import type { Account } from '@/services/account';
+import { enqueueMessage } from '@/services/messages/messageHandler';
+import { prepareMessage } from '@/services/messages/sendMessage';
 
 interface HomeworkEdit {
   homework: HomeworkValues;

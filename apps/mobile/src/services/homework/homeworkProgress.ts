@@ -1,15 +1,11 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { difference, intersection, isSubset, union, without } from 'es-toolkit';
 
-import type { Database, Queryable } from '../../database/database';
-import { findMessage, upsertMessages } from '../../database/messageRepository';
-import {
-  discardQueueEntry,
-  enqueueSend,
-  listQueueEntries,
-} from '../../database/sendQueueRepository';
-import { isHomeworkDone, type Homework } from '../../utils/homeworkStatus';
-import type { SendHandler } from '../sendQueue/sendHandler';
+import type { Database, Queryable } from '@/database/database';
+import { findMessage, upsertMessages } from '@/database/messageRepository';
+import { discardQueueEntry, enqueueSend, listQueueEntries } from '@/database/sendQueueRepository';
+import { isHomeworkDone, type Homework } from '@/utils/homeworkStatus';
+import type { SendHandler } from '@/services/sendQueue/sendHandler';
 
 /** What this device has changed. Only entries queued by version 1.0.0 have `completedStepIds`. */
 type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string };

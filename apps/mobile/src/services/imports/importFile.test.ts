@@ -1,12 +1,12 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { installFakeUploadServer } from '../../../test/fakeUploadServer';
-import { createTestContext } from '../../../test/testAccount';
-import { libraryItems } from '../../database/schema/library';
-import { sendQueueEntries } from '../../database/schema/sendQueue';
-import { getPreviewImagePath } from '../filePaths';
-import { getItemFilePath } from '../library/itemFiles';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeUploadServer } from '@test/fakeUploadServer';
+import { createTestContext } from '@test/testAccount';
+import { libraryItems } from '@/database/schema/library';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { getPreviewImagePath } from '@/services/filePaths';
+import { getItemFilePath } from '@/services/library/itemFiles';
 import { importFile } from './importFile';
 import { removeInterruptedImports } from './importJournal';
 import { getUsedBytes } from './importLimits';

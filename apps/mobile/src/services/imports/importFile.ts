@@ -1,13 +1,13 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import type { FileItem } from '../../database/fileItemRepository';
-import type { LibraryItem } from '../../database/libraryRepository';
-import type { RecordedAudio } from '../../platform/audioRecorder';
-import type { ImportKind, PickedFile } from '../../platform/filePicker';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { COVER_LONG_SIDE_PIXELS } from '../library/handoutCovers';
-import { assertSpaceAvailable } from '../downloadFile';
+import type { FileItem } from '@/database/fileItemRepository';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { RecordedAudio } from '@/platform/audioRecorder';
+import type { ImportKind, PickedFile } from '@/platform/filePicker';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { COVER_LONG_SIDE_PIXELS } from '@/services/library/handoutCovers';
+import { assertSpaceAvailable } from '@/services/downloadFile';
 import { getExtension, getTitleFromFileName } from './fileNames';
 import { assertSizeAllowed, UnreadableFileError } from './importLimits';
 import { assertNotAborted, storeItem } from './storeItem';

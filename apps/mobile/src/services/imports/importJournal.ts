@@ -1,6 +1,6 @@
-import { isFileKeyInUse } from '../../database/fileItemRepository';
-import type { AccountContext } from '../accountContext';
-import { getAccountFilePath, getPreviewImagePath } from '../filePaths';
+import { isFileKeyInUse } from '@/database/fileItemRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getAccountFilePath, getPreviewImagePath } from '@/services/filePaths';
 
 // Files and rows cannot be written atomically. An empty journal file named `<fileKey>.<extension>`
 // exists from before the first byte is copied until the import ends, so a kill leaves a record.

@@ -1,10 +1,10 @@
 import { LIMITS, unwrap } from '@deskleaf/api-client';
 
-import { getCloudBytes } from '../../database/fileItemRepository';
-import type { ImportKind } from '../../platform/filePicker';
-import { formatBytes } from '../../utils/format';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
+import { getCloudBytes } from '@/database/fileItemRepository';
+import type { ImportKind } from '@/platform/filePicker';
+import { formatBytes } from '@/utils/format';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
 
 // A slow connection must not delay an import: the server checks the quota again at upload.
 const USAGE_TIMEOUT_MS = 3000;

@@ -1,9 +1,9 @@
-import { insertFileItem, type FileItem } from '../../database/fileItemRepository';
-import { createId } from '../../utils/createId';
-import type { AccountContext } from '../accountContext';
-import { assertSpaceAvailable } from '../downloadFile';
-import { getAccountFilePath, getPreviewImagePath } from '../filePaths';
-import { enqueueItemUpload } from '../library/itemUpdates';
+import { insertFileItem, type FileItem } from '@/database/fileItemRepository';
+import { createId } from '@/utils/createId';
+import type { AccountContext } from '@/services/accountContext';
+import { assertSpaceAvailable } from '@/services/downloadFile';
+import { getAccountFilePath, getPreviewImagePath } from '@/services/filePaths';
+import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import { runJournaledImport } from './importJournal';
 
 /** The columns that handouts and media items have in common. */

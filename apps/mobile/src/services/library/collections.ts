@@ -3,10 +3,10 @@ import {
   listCollections,
   renameCollection,
   type CollectionTab,
-} from '../../database/collectionRepository';
-import type { Database, Queryable } from '../../database/database';
-import { createId } from '../../utils/createId';
-import { UserError } from '../../utils/userError';
+} from '@/database/collectionRepository';
+import type { Database, Queryable } from '@/database/database';
+import { createId } from '@/utils/createId';
+import { UserError } from '@/utils/userError';
 
 interface CollectionInput {
   tab: CollectionTab;

@@ -1,7 +1,7 @@
-import type { LibraryItem } from '../../database/libraryRepository';
-import type { AccountContext } from '../accountContext';
-import { getPreviewImagePath } from '../filePaths';
-import { storePreview } from '../imports/storeItem';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { AccountContext } from '@/services/accountContext';
+import { getPreviewImagePath } from '@/services/filePaths';
+import { storePreview } from '@/services/imports/storeItem';
 import { ensureHandoutFile, getHandoutPath } from './itemFiles';
 
 export const COVER_LONG_SIDE_PIXELS = 640;

@@ -1,9 +1,9 @@
-import type { FileItem } from '../../database/fileItemRepository';
-import type { LibraryItem } from '../../database/libraryRepository';
-import type { AudioTrack } from '../playback/playbackStore';
-import type { AccountContext } from '../accountContext';
-import { downloadFile } from '../downloadFile';
-import { getAccountFilePath } from '../filePaths';
+import type { FileItem } from '@/database/fileItemRepository';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { AudioTrack } from '@/services/playback/playbackStore';
+import type { AccountContext } from '@/services/accountContext';
+import { downloadFile } from '@/services/downloadFile';
+import { getAccountFilePath } from '@/services/filePaths';
 
 export function getHandoutPath(
   context: Pick<AccountContext, 'directoryPath'>,

@@ -1,18 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createThread } from '../../../test/classroomFixtures';
-import {
-  addLocalFileItem,
-  addTextNote,
-  installFakeMessageServer,
-} from '../../../test/fakeMessageServer';
-import { createErrorResponse } from '../../../test/fakeServer';
-import { createTestAccount } from '../../../test/testAccount';
-import { getDraftsByThreadId } from '../../database/draftRepository';
-import { updateItem } from '../../database/libraryRepository';
-import { listQueueEntries } from '../../database/sendQueueRepository';
-import type { Account } from '../account';
-import { createDraftAttachment } from '../attachments/freezeAttachments';
+import { createThread } from '@test/classroomFixtures';
+import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/fakeMessageServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount } from '@test/testAccount';
+import { getDraftsByThreadId } from '@/database/draftRepository';
+import { updateItem } from '@/database/libraryRepository';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import type { Account } from '@/services/account';
+import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
 import { messageHandler } from './messageHandler';
 
 const thread = createThread();

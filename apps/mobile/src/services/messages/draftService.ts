@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { Queryable } from '../../database/database';
-import { getDraftsByThreadId, saveDraft } from '../../database/draftRepository';
-import type { Draft } from '../../database/schema/messaging';
-import { discardQueueEntry, listQueueEntries } from '../../database/sendQueueRepository';
-import { getHomeworkValues } from '../../utils/homeworkValues';
-import type { FreezeContext } from '../attachments/freezeAttachments';
+import type { Queryable } from '@/database/database';
+import { getDraftsByThreadId, saveDraft } from '@/database/draftRepository';
+import type { Draft } from '@/database/schema/messaging';
+import { discardQueueEntry, listQueueEntries } from '@/database/sendQueueRepository';
+import { getHomeworkValues } from '@/utils/homeworkValues';
+import type { FreezeContext } from '@/services/attachments/freezeAttachments';
 import {
   enqueueMessage,
   messageHandler,

@@ -1,11 +1,11 @@
-import { listLibraryFileKeys } from '../../database/attachmentRepository';
+import { listLibraryFileKeys } from '@/database/attachmentRepository';
 import {
   deleteUnconfirmedMessage,
   listLostMessages,
   type UnconfirmedMessage,
-} from '../../database/unconfirmedMessageRepository';
-import { createHomeworkRequest, getHomeworkValues } from '../../utils/homeworkValues';
-import type { AccountContext } from '../accountContext';
+} from '@/database/unconfirmedMessageRepository';
+import { createHomeworkRequest, getHomeworkValues } from '@/utils/homeworkValues';
+import type { AccountContext } from '@/services/accountContext';
 import { enqueueMessage, type OutgoingMessage } from './messageHandler';
 
 function createOutgoingMessage(

@@ -1,20 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createThread } from '../../../test/classroomFixtures';
-import {
-  addLocalFileItem,
-  addTextNote,
-  installFakeMessageServer,
-} from '../../../test/fakeMessageServer';
-import { createErrorResponse } from '../../../test/fakeServer';
-import { addNotebook } from '../../../test/libraryFixtures';
-import { createTestAccount } from '../../../test/testAccount';
-import { findItem } from '../../database/libraryRepository';
-import { listThreadMessages } from '../../database/messageRepository';
-import { listQueueEntries } from '../../database/sendQueueRepository';
-import type { Account } from '../account';
-import { createDraftAttachment } from '../attachments/freezeAttachments';
-import { deleteItem } from '../libraryItems';
+import { createThread } from '@test/classroomFixtures';
+import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/fakeMessageServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount } from '@test/testAccount';
+import { findItem } from '@/database/libraryRepository';
+import { listThreadMessages } from '@/database/messageRepository';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import type { Account } from '@/services/account';
+import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
+import { deleteItem } from '@/services/libraryItems';
 import { messageHandler } from './messageHandler';
 import { sendMessage, type NewMessage } from './sendMessage';
 

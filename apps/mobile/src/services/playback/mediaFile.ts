@@ -1,9 +1,9 @@
 import { getRequestHeaders } from '@deskleaf/api-client';
 
-import type { MediaSource } from '../../platform/mediaPlayers';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { assertOnline } from '../connectivity';
+import type { MediaSource } from '@/platform/mediaPlayers';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { assertOnline } from '@/services/connectivity';
 
 /** Plays from `path` when that file exists, and otherwise streams `fileKey` from the server. */
 export interface MediaFile {

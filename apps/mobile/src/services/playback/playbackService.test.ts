@@ -1,11 +1,11 @@
 import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { createFakeAudioPlayerFactory } from '../../../test/adapters/fakeMediaPlayers';
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { createTestContext } from '../../../test/testAccount';
+import { createFakeAudioPlayerFactory } from '@test/adapters/fakeMediaPlayers';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createTestContext } from '@test/testAccount';
 import { IDLE_PLAYBACK_STATE } from './playbackStore';
-import { OFFLINE_CAUSE } from '../../utils/userError';
+import { OFFLINE_CAUSE } from '@/utils/userError';
 import { PlaybackService } from './playbackService';
 
 const READING = { id: 'reading', title: 'Reading', file: { path: 'a.mp3', fileKey: 'key-a' } };

@@ -1,6 +1,6 @@
-import type { AudioPlayer, AudioPlayerStatus, MediaSource } from '../../platform/mediaPlayers';
-import { getUserMessage } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
+import type { AudioPlayer, AudioPlayerStatus, MediaSource } from '@/platform/mediaPlayers';
+import { getUserMessage } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
 import { createPlaybackError, resolveMediaSource } from './mediaFile';
 import { createPlaybackFocus } from './playbackFocus';
 import { createPlaybackStore, IDLE_PLAYBACK_STATE, type AudioTrack } from './playbackStore';

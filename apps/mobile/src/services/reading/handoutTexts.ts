@@ -7,12 +7,12 @@ import {
   listHandoutFiles,
   listHandoutTextIds,
   type HandoutFile,
-} from '../../database/handoutTextRepository';
-import { handouts } from '../../database/schema/library';
-import { storedAttachments } from '../../database/schema/messaging';
-import type { AccountContext } from '../accountContext';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
-import { createTrigger } from '../createTrigger';
+} from '@/database/handoutTextRepository';
+import { handouts } from '@/database/schema/library';
+import { storedAttachments } from '@/database/schema/messaging';
+import type { AccountContext } from '@/services/accountContext';
+import { subscribeToForeground, subscribeToReconnect } from '@/services/connectivity';
+import { createTrigger } from '@/services/createTrigger';
 
 const WATCHED_TABLE_NAMES = [handouts, storedAttachments].map(getTableName);
 

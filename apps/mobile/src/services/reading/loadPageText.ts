@@ -1,12 +1,12 @@
-import { findHandoutText, listHandoutFiles } from '../../database/handoutTextRepository';
-import { findItem } from '../../database/libraryRepository';
-import { findPageText } from '../../database/pageTextRepository';
-import { listBookPages, listOutlineTitles } from '../../database/readerRepository';
-import { findHeadingIndexes } from '../../utils/pageHeadings';
-import { reflowText } from '../../utils/reflowText';
-import { removePageNumber } from '../../utils/removePageNumber';
-import type { AccountContext } from '../accountContext';
-import { ensureBookText } from '../books/bookTexts';
+import { findHandoutText, listHandoutFiles } from '@/database/handoutTextRepository';
+import { findItem } from '@/database/libraryRepository';
+import { findPageText } from '@/database/pageTextRepository';
+import { listBookPages, listOutlineTitles } from '@/database/readerRepository';
+import { findHeadingIndexes } from '@/utils/pageHeadings';
+import { reflowText } from '@/utils/reflowText';
+import { removePageNumber } from '@/utils/removePageNumber';
+import type { AccountContext } from '@/services/accountContext';
+import { ensureBookText } from '@/services/books/bookTexts';
 import { downloadHandoutText } from './handoutTexts';
 
 export interface TextSource {

@@ -1,11 +1,11 @@
-import { getPageSourceId } from '../../database/attachmentRepository';
-import { listHandoutFiles, listHandoutTextIds } from '../../database/handoutTextRepository';
-import { findItem, listItems } from '../../database/libraryRepository';
-import { hasPageTexts } from '../../database/pageTextRepository';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { ensureBookText, isBookOnDevice } from '../books/bookTexts';
-import { assertOnline } from '../connectivity';
+import { getPageSourceId } from '@/database/attachmentRepository';
+import { listHandoutFiles, listHandoutTextIds } from '@/database/handoutTextRepository';
+import { findItem, listItems } from '@/database/libraryRepository';
+import { hasPageTexts } from '@/database/pageTextRepository';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { ensureBookText, isBookOnDevice } from '@/services/books/bookTexts';
+import { assertOnline } from '@/services/connectivity';
 import { downloadHandoutText } from './handoutTexts';
 
 async function listBooksToSearch(context: AccountContext, sourceId: string | undefined) {

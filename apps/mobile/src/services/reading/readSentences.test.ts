@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/testAccount';
-import { createPlaybackFocus } from '../playback/playbackFocus';
+import { createTestContext } from '@test/testAccount';
+import { createPlaybackFocus } from '@/services/playback/playbackFocus';
 import { readSentences } from './readSentences';
 
 async function startReading(sentences, focus = createPlaybackFocus()) {

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
-import type { UtteranceOptions } from '../../platform/speech';
-import { UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import type { PlaybackFocus } from '../playback/playbackFocus';
+import type { UtteranceOptions } from '@/platform/speech';
+import { UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import type { PlaybackFocus } from '@/services/playback/playbackFocus';
 
 type SpeechContext = Pick<AccountContext, 'adapters' | 'signal'> & {
   playback: { focus: PlaybackFocus };

@@ -1,13 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { createHomeworkMessage, createThread } from '../../../test/classroomFixtures';
-import { createTestContext } from '../../../test/testAccount';
-import { upsertMessages } from '../../database/messageRepository';
-import { saveRemindersEnabled } from '../../database/reminderRepository';
-import { threads } from '../../database/schema/classroom';
-import { addDays, getToday } from '../../utils/calendarDates';
-import { setHomeworkDone } from '../homework/homeworkProgress';
+import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
+import { createTestContext } from '@test/testAccount';
+import { upsertMessages } from '@/database/messageRepository';
+import { saveRemindersEnabled } from '@/database/reminderRepository';
+import { threads } from '@/database/schema/classroom';
+import { addDays, getToday } from '@/utils/calendarDates';
+import { setHomeworkDone } from '@/services/homework/homeworkProgress';
 import { clearReminders, startHomeworkReminders } from './homeworkReminders';
 
 function createHomework(dueInDays: number, id = 'homework-1') {

@@ -2,16 +2,16 @@ import { Mutex } from 'async-mutex';
 import dayjs from 'dayjs';
 import { getTableName } from 'drizzle-orm';
 
-import { areRemindersEnabled } from '../../database/reminderRepository';
-import { messages, threads } from '../../database/schema/classroom';
-import { reminderSettings } from '../../database/schema/reminders';
-import { sendQueueEntries } from '../../database/schema/sendQueue';
-import type { LocalNotification, LocalNotifications } from '../../platform/notifications';
-import { addDays, getToday } from '../../utils/calendarDates';
-import type { AccountContext } from '../accountContext';
-import { subscribeToForeground } from '../connectivity';
-import { createTrigger } from '../createTrigger';
-import { listOpenHomework } from '../homework/agendaEntries';
+import { areRemindersEnabled } from '@/database/reminderRepository';
+import { messages, threads } from '@/database/schema/classroom';
+import { reminderSettings } from '@/database/schema/reminders';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import type { LocalNotification, LocalNotifications } from '@/platform/notifications';
+import { addDays, getToday } from '@/utils/calendarDates';
+import type { AccountContext } from '@/services/accountContext';
+import { subscribeToForeground } from '@/services/connectivity';
+import { createTrigger } from '@/services/createTrigger';
+import { listOpenHomework } from '@/services/homework/agendaEntries';
 
 export const REMINDER_HOUR = 16;
 // iOS keeps 64 pending notifications for an app.

@@ -1,5 +1,5 @@
-import type { AccountContext } from '../accountContext';
-import { subscribeToForeground, subscribeToReconnect } from '../connectivity';
+import type { AccountContext } from '@/services/accountContext';
+import { subscribeToForeground, subscribeToReconnect } from '@/services/connectivity';
 import { SEND_HANDLERS } from './sendHandlers';
 import { startSendQueue, type SendQueue } from './sendQueue';
 

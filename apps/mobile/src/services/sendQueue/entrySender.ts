@@ -1,15 +1,15 @@
 import { ApiError, isTransientError } from '@deskleaf/api-client';
 import { Semaphore } from 'async-mutex';
 
-import type { Queryable } from '../../database/database';
+import type { Queryable } from '@/database/database';
 import {
   discardQueueEntry,
   isEntryPending,
   markEntryFailed,
   type QueueEntry,
-} from '../../database/sendQueueRepository';
-import { getUserMessage } from '../../utils/userError';
-import { createFileUploader } from '../uploadFile';
+} from '@/database/sendQueueRepository';
+import { getUserMessage } from '@/utils/userError';
+import { createFileUploader } from '@/services/uploadFile';
 import type { SendContext, SendHandler } from './sendHandler';
 
 // Uploads have their own limit, so they never delay a plain request.

@@ -1,8 +1,8 @@
 import type { ApiClient } from '@deskleaf/api-client';
 
-import type { Database, Queryable } from '../../database/database';
-import type { SendFailure } from '../../database/schema/sendQueue';
-import type { FileStore } from '../../platform/fileStore';
+import type { Database, Queryable } from '@/database/database';
+import type { SendFailure } from '@/database/schema/sendQueue';
+import type { FileStore } from '@/platform/fileStore';
 
 /** The part of an account that the queue uses. It needs nothing from React Native. */
 export interface SendContext {

@@ -1,8 +1,8 @@
-import { attachmentBackupHandler } from '../attachments/attachmentBackups';
-import { threadReadHandler } from '../classroom/threadReads';
-import { homeworkProgressHandler } from '../homework/homeworkProgress';
-import { deleteItemHandler, saveItemHandler } from '../library/itemSendHandlers';
-import { messageHandler } from '../messages/messageHandler';
+import { attachmentBackupHandler } from '@/services/attachments/attachmentBackups';
+import { threadReadHandler } from '@/services/classroom/threadReads';
+import { homeworkProgressHandler } from '@/services/homework/homeworkProgress';
+import { deleteItemHandler, saveItemHandler } from '@/services/library/itemSendHandlers';
+import { messageHandler } from '@/services/messages/messageHandler';
 import type { SendHandler } from './sendHandler';
 
 /** Every kind of queued write. */

@@ -1,19 +1,19 @@
 import { ApiError, LIMITS, NetworkError } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { installFakeUploadServer } from '../../../test/fakeUploadServer';
-import { createTestContext } from '../../../test/testAccount';
+import { installFakeUploadServer } from '@test/fakeUploadServer';
+import { createTestContext } from '@test/testAccount';
 import {
   discardQueueEntry,
   enqueueSend,
   getQueuedFileKeys,
   listQueueEntries,
   retryQueueEntry,
-} from '../../database/sendQueueRepository';
-import { getBackoffDelayMs } from '../backoff';
+} from '@/database/sendQueueRepository';
+import { getBackoffDelayMs } from '@/services/backoff';
 import { startSendQueue } from './sendQueue';
 
-jest.mock('../backoff');
+jest.mock('@/services/backoff');
 
 const VIDEO = { key: 'video', kind: 'video', path: 'video.mp4' } as const;
 

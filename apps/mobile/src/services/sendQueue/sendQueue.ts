@@ -3,9 +3,9 @@ import { Mutex } from 'async-mutex';
 import { getTableName } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { sendQueueEntries } from '../../database/schema/sendQueue';
-import { isEntryPending, listLaneHeads, type QueueEntry } from '../../database/sendQueueRepository';
-import { getBackoffDelayMs } from '../backoff';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { isEntryPending, listLaneHeads, type QueueEntry } from '@/database/sendQueueRepository';
+import { getBackoffDelayMs } from '@/services/backoff';
 import { createEntrySender, isUnauthenticatedError } from './entrySender';
 import type { SendContext, SendHandler } from './sendHandler';
 

@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { unionBy } from 'es-toolkit';
 
-import { listAnnotatedPageIndexes, listItemAnnotations } from '../../database/annotationRepository';
-import { findAttachmentMessage, type Attachment } from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import { listMessages } from '../../database/messageRepository';
-import { messages } from '../../database/schema/classroom';
-import { isInPageRange } from '../../utils/bookPages';
-import type { HomeworkMessage } from '../../utils/homeworkStatus';
-import type { AccountContext } from '../accountContext';
-import { isBookLink, readSnapshot } from '../attachments/attachmentFiles';
-import { listCurrentHomework } from '../homework/agendaEntries';
+import { listAnnotatedPageIndexes, listItemAnnotations } from '@/database/annotationRepository';
+import { findAttachmentMessage, type Attachment } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { listMessages } from '@/database/messageRepository';
+import { messages } from '@/database/schema/classroom';
+import { isInPageRange } from '@/utils/bookPages';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import type { AccountContext } from '@/services/accountContext';
+import { isBookLink, readSnapshot } from '@/services/attachments/attachmentFiles';
+import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import { isPagedAttachment, listQueuedEntries } from './submissionQueries';
 
 export interface WorkOption {

@@ -1,16 +1,16 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { Attachment } from '../../database/attachmentRepository';
-import { listClasses } from '../../database/classRepository';
-import type { Queryable } from '../../database/database';
-import { findMessage, listMessages, type Message } from '../../database/messageRepository';
-import { messages } from '../../database/schema/classroom';
-import { listQueueEntries, type QueueEntry } from '../../database/sendQueueRepository';
-import { listThreadRows } from '../../database/threadRepository';
-import { getCalendarDate } from '../../utils/calendarDates';
-import { compareIsoDates } from '../../utils/compare';
-import { getSender } from '../../utils/personNames';
-import { messageHandler, type OutgoingMessage } from '../messages/messageHandler';
+import type { Attachment } from '@/database/attachmentRepository';
+import { listClasses } from '@/database/classRepository';
+import type { Queryable } from '@/database/database';
+import { findMessage, listMessages, type Message } from '@/database/messageRepository';
+import { messages } from '@/database/schema/classroom';
+import { listQueueEntries, type QueueEntry } from '@/database/sendQueueRepository';
+import { listThreadRows } from '@/database/threadRepository';
+import { getCalendarDate } from '@/utils/calendarDates';
+import { compareIsoDates } from '@/utils/compare';
+import { getSender } from '@/utils/personNames';
+import { messageHandler, type OutgoingMessage } from '@/services/messages/messageHandler';
 
 export interface Submission {
   id: string;

@@ -1,21 +1,25 @@
-import { hasAnnotations } from '../../database/annotationRepository';
-import type { Attachment } from '../../database/attachmentRepository';
-import type { Queryable } from '../../database/database';
-import type { AttachmentContent, DraftAttachment } from '../../database/schema/messaging';
-import { discardQueueEntry } from '../../database/sendQueueRepository';
-import { listThreadRows, type Thread } from '../../database/threadRepository';
-import type { HomeworkMessage } from '../../utils/homeworkStatus';
-import { UserError } from '../../utils/userError';
-import { downloadAttachment, isBookLink, readSnapshot } from '../attachments/attachmentFiles';
+import { hasAnnotations } from '@/database/annotationRepository';
+import type { Attachment } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { discardQueueEntry } from '@/database/sendQueueRepository';
+import { listThreadRows, type Thread } from '@/database/threadRepository';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import { UserError } from '@/utils/userError';
+import {
+  downloadAttachment,
+  isBookLink,
+  readSnapshot,
+} from '@/services/attachments/attachmentFiles';
 import {
   waitForAnnotations,
   freezeAttachments,
   writeSnapshot,
   type FreezeContext,
-} from '../attachments/freezeAttachments';
-import { enqueueProgress } from '../homework/homeworkProgress';
-import { enqueueMessage, type OutgoingMessage } from '../messages/messageHandler';
-import { prepareMessage, type NewMessage } from '../messages/sendMessage';
+} from '@/services/attachments/freezeAttachments';
+import { enqueueProgress } from '@/services/homework/homeworkProgress';
+import { enqueueMessage, type OutgoingMessage } from '@/services/messages/messageHandler';
+import { prepareMessage, type NewMessage } from '@/services/messages/sendMessage';
 import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
 
 export interface SubmittedWork {

@@ -5,16 +5,20 @@ import {
   createMessage,
   createThread,
   getInstant,
-} from '../../../test/classroomFixtures';
-import { addTextNote, createAttachment } from '../../../test/fakeMessageServer';
-import { createTestContext } from '../../../test/testAccount';
-import { saveAnnotationChange } from '../../database/annotationRepository';
-import { upsertMessages } from '../../database/messageRepository';
-import { threads } from '../../database/schema/classroom';
-import { listQueueEntries } from '../../database/sendQueueRepository';
-import { getContentFile, getSnapshotPath, readSnapshot } from '../attachments/attachmentFiles';
-import { readPendingProgress } from '../homework/homeworkProgress';
-import { discardMessage, messageHandler } from '../messages/messageHandler';
+} from '@test/classroomFixtures';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestContext } from '@test/testAccount';
+import { saveAnnotationChange } from '@/database/annotationRepository';
+import { upsertMessages } from '@/database/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import {
+  getContentFile,
+  getSnapshotPath,
+  readSnapshot,
+} from '@/services/attachments/attachmentFiles';
+import { readPendingProgress } from '@/services/homework/homeworkProgress';
+import { discardMessage, messageHandler } from '@/services/messages/messageHandler';
 import { listWorkOptions } from './homeworkWork';
 import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';

@@ -1,12 +1,12 @@
 import { ApiError, unwrap, type Schemas } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 
-import type { Queryable } from '../../database/database';
-import { listExpiredLocalItemIds, requestPurge } from '../../database/purgeRepository';
-import { annotationAdapter } from '../../database/sync/annotationRecords';
-import { getChangedIds, markRecordsChanged } from '../../database/sync/changeRepository';
-import type { SyncRecord } from '../../database/sync/recordAdapter';
-import { RECORD_ADAPTERS } from '../../database/sync/recordAdapters';
+import type { Queryable } from '@/database/database';
+import { listExpiredLocalItemIds, requestPurge } from '@/database/purgeRepository';
+import { annotationAdapter } from '@/database/sync/annotationRecords';
+import { getChangedIds, markRecordsChanged } from '@/database/sync/changeRepository';
+import type { SyncRecord } from '@/database/sync/recordAdapter';
+import { RECORD_ADAPTERS } from '@/database/sync/recordAdapters';
 import {
   findItemCursor,
   getSyncState,
@@ -14,8 +14,8 @@ import {
   runUntracked,
   saveAnnotationCursor,
   saveLibraryCursor,
-} from '../../database/sync/stateRepository';
-import type { AccountContext } from '../accountContext';
+} from '@/database/sync/stateRepository';
+import type { AccountContext } from '@/services/accountContext';
 import { readBatch } from './readBatch';
 import { settleBatch } from './settleBatch';
 

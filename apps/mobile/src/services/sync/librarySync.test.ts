@@ -1,16 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../../../test/createTestAdapters';
-import { installFakeServer } from '../../../test/fakeServer';
-import { addNotebook } from '../../../test/libraryFixtures';
-import { createTestAccount, createTestContext } from '../../../test/testAccount';
-import { findFileItem, setUploadState } from '../../database/fileItemRepository';
-import { listDeletedItems, updateItem } from '../../database/libraryRepository';
-import { DAY_MS } from '../../database/purgeRepository';
-import { incompleteItems } from '../../database/schema/sync';
-import { itemAdapter } from '../../database/sync/itemRecords';
-import { writeSnapshot } from '../attachments/freezeAttachments';
-import { importRecording } from '../imports/importFile';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeServer } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount, createTestContext } from '@test/testAccount';
+import { findFileItem, setUploadState } from '@/database/fileItemRepository';
+import { listDeletedItems, updateItem } from '@/database/libraryRepository';
+import { DAY_MS } from '@/database/purgeRepository';
+import { incompleteItems } from '@/database/schema/sync';
+import { itemAdapter } from '@/database/sync/itemRecords';
+import { writeSnapshot } from '@/services/attachments/freezeAttachments';
+import { importRecording } from '@/services/imports/importFile';
 import { LibrarySync } from './librarySync';
 
 let server: ReturnType<typeof installFakeServer>;

@@ -3,15 +3,15 @@ import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
-import type { Rejection } from '../../database/schema/sync';
-import { clearRejections, countChanges } from '../../database/sync/changeRepository';
-import { markSyncsCompleted } from '../../database/sync/completedSyncRepository';
-import { TRACKED_TABLES } from '../../database/sync/trackedTables';
-import { getUserMessage, UserError } from '../../utils/userError';
-import type { AccountContext } from '../accountContext';
-import { getBackoffDelayMs } from '../backoff';
-import { subscribeToReconnect } from '../connectivity';
-import { removePurgedFiles } from '../library/fileItemCleanup';
+import type { Rejection } from '@/database/schema/sync';
+import { clearRejections, countChanges } from '@/database/sync/changeRepository';
+import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
+import { TRACKED_TABLES } from '@/database/sync/trackedTables';
+import { getUserMessage, UserError } from '@/utils/userError';
+import type { AccountContext } from '@/services/accountContext';
+import { getBackoffDelayMs } from '@/services/backoff';
+import { subscribeToReconnect } from '@/services/connectivity';
+import { removePurgedFiles } from '@/services/library/fileItemCleanup';
 import { LibraryReplica } from './libraryReplica';
 
 // Strokes that follow each other closely share one request.

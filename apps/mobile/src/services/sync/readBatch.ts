@@ -1,9 +1,9 @@
 import { LIMITS, type Schemas } from '@deskleaf/api-client';
 
-import type { Queryable } from '../../database/database';
-import { listPendingChanges, type ChangeRow } from '../../database/sync/changeRepository';
-import { findAnyItem, isAwaitingUpload } from '../../database/sync/itemRecords';
-import { RECORD_ADAPTERS } from '../../database/sync/recordAdapters';
+import type { Queryable } from '@/database/database';
+import { listPendingChanges, type ChangeRow } from '@/database/sync/changeRepository';
+import { findAnyItem, isAwaitingUpload } from '@/database/sync/itemRecords';
+import { RECORD_ADAPTERS } from '@/database/sync/recordAdapters';
 
 // Leaves room for the request's own fields.
 const BATCH_MAX_BYTES = LIMITS.jsonBodyMaxBytes - 1024;

@@ -1,21 +1,21 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import type { Queryable } from '../../database/database';
-import { findFileItem } from '../../database/fileItemRepository';
-import { setDeletionTime } from '../../database/purgeRepository';
-import { PURGE_REQUESTED } from '../../database/schema/library';
-import { ALL_FIELDS } from '../../database/schema/sync';
-import { deleteAnnotations } from '../../database/sync/annotationRecords';
+import type { Queryable } from '@/database/database';
+import { findFileItem } from '@/database/fileItemRepository';
+import { setDeletionTime } from '@/database/purgeRepository';
+import { PURGE_REQUESTED } from '@/database/schema/library';
+import { ALL_FIELDS } from '@/database/schema/sync';
+import { deleteAnnotations } from '@/database/sync/annotationRecords';
 import {
   clearRejections,
   deleteChanges,
   isItemRejected,
   rejectChanges,
   resendItem,
-} from '../../database/sync/changeRepository';
-import { findAnyItem, isAwaitingUpload } from '../../database/sync/itemRecords';
-import type { AccountContext } from '../accountContext';
-import { enqueueItemUpload } from '../library/itemUpdates';
+} from '@/database/sync/changeRepository';
+import { findAnyItem, isAwaitingUpload } from '@/database/sync/itemRecords';
+import type { AccountContext } from '@/services/accountContext';
+import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import type { Batch, BatchEntry } from './readBatch';
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;

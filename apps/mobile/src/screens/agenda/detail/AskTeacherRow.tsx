@@ -1,8 +1,8 @@
-import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { useThreads } from '../../../hooks/useClassroom';
-import { useOpenThread } from '../../../hooks/useOpenThread';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { useThreads } from '@/hooks/useClassroom';
+import { useOpenThread } from '@/hooks/useOpenThread';
 
 /** Leads a student to their private thread, so that a question need not go to the class. */
 export function AskTeacherRow({ classId }: { classId: string }) {

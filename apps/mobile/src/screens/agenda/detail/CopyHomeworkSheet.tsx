@@ -2,26 +2,26 @@ import { memoize } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { CheckMark } from '../../../components/CheckMark';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { DueDateField } from '../../../components/homework/DueDateField';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { ThreadAvatar } from '../../../components/ThreadAvatar';
-import { useAccount } from '../../../hooks/useAccount';
-import { useThreads } from '../../../hooks/useClassroom';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { useToday } from '../../../hooks/useToday';
-import { copyHomework } from '../../../services/homework/homeworkChanges';
-import { spacing } from '../../../theme';
-import { addDays } from '../../../utils/calendarDates';
-import { createId } from '../../../utils/createId';
-import { formatCount } from '../../../utils/format';
-import type { HomeworkMessage } from '../../../utils/homeworkStatus';
-import { createDueDateSchema } from '../../../utils/homeworkValues';
-import { showSendingToast } from '../../classroom/showSendingToast';
+import { Button } from '@/components/Button';
+import { CheckMark } from '@/components/CheckMark';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { DueDateField } from '@/components/homework/DueDateField';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { ThreadAvatar } from '@/components/ThreadAvatar';
+import { useAccount } from '@/hooks/useAccount';
+import { useThreads } from '@/hooks/useClassroom';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useToday } from '@/hooks/useToday';
+import { copyHomework } from '@/services/homework/homeworkChanges';
+import { spacing } from '@/theme';
+import { addDays } from '@/utils/calendarDates';
+import { createId } from '@/utils/createId';
+import { formatCount } from '@/utils/format';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import { createDueDateSchema } from '@/utils/homeworkValues';
+import { showSendingToast } from '@/screens/classroom/showSendingToast';
 
 export function CopyHomeworkSheet({
   message,

@@ -1,13 +1,13 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { useAccount, useIsOnline } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { usePendingProgress } from '../../../hooks/useAgenda';
-import { DOUBLE_TAP_MS } from '../../../hooks/useGuardedMutation';
-import { setHomeworkDone } from '../../../services/homework/homeworkProgress';
-import { isHomeworkDone, type Homework } from '../../../utils/homeworkStatus';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { usePendingProgress } from '@/hooks/useAgenda';
+import { DOUBLE_TAP_MS } from '@/hooks/useGuardedMutation';
+import { setHomeworkDone } from '@/services/homework/homeworkProgress';
+import { isHomeworkDone, type Homework } from '@/utils/homeworkStatus';
 
 interface DoneControlProps {
   homework: Homework;

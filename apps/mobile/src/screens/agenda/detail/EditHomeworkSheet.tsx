@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { HomeworkFields } from '../../../components/homework/HomeworkFields';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import { useAccount } from '../../../hooks/useAccount';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { useToday } from '../../../hooks/useToday';
-import { correctHomework } from '../../../services/homework/homeworkChanges';
-import type { HomeworkMessage } from '../../../utils/homeworkStatus';
-import { getHomeworkErrors, getHomeworkValues } from '../../../utils/homeworkValues';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useToday } from '@/hooks/useToday';
+import { correctHomework } from '@/services/homework/homeworkChanges';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import { getHomeworkErrors, getHomeworkValues } from '@/utils/homeworkValues';
 
 export function EditHomeworkSheet({
   message,

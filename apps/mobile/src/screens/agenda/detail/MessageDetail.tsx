@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '../../../components/attachments/AttachmentList';
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { OutlinedCard } from '../../../components/OutlinedCard';
-import { SenderLine } from '../../../components/SenderLine';
-import { Text } from '../../../components/Text';
-import { useOpenThread } from '../../../hooks/useOpenThread';
-import { useSender } from '../../../hooks/useSender';
-import type { AgendaEntry } from '../../../services/homework/agendaEntries';
-import { spacing } from '../../../theme';
+import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { OutlinedCard } from '@/components/OutlinedCard';
+import { SenderLine } from '@/components/SenderLine';
+import { Text } from '@/components/Text';
+import { useOpenThread } from '@/hooks/useOpenThread';
+import { useSender } from '@/hooks/useSender';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { spacing } from '@/theme';
 
 /** A message that is not homework. */
 export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEntry }) {

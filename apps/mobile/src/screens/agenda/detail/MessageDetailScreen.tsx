@@ -1,5 +1,5 @@
-import { Screen } from '../../../components/Screen';
-import type { RootScreenProps } from '../../../navigation/routes';
+import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/navigation/routes';
 import { MessageDetailPane } from './MessageDetailPane';
 
 export function MessageDetailScreen({ route, navigation }: RootScreenProps<'MessageDetail'>) {

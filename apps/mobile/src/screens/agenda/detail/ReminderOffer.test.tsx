@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { installFakeClassroomServer } from '../../../../test/fakeClassroomServer';
-import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { ReminderOffer } from './ReminderOffer';
 
 const OFFER_TITLE = 'Turn on reminders';

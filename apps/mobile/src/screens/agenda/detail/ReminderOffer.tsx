@@ -1,7 +1,7 @@
-import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { useReminders } from '../../../hooks/useReminders';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { useReminders } from '@/hooks/useReminders';
 
 /** Leads to the system's permission prompt while the student is looking at homework to do. */
 export function ReminderOffer() {

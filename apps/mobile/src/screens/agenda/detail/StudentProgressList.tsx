@@ -1,22 +1,18 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { Avatar } from '../../../components/Avatar';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { useClass } from '../../../hooks/useClassroom';
-import { useSubmissions, useSubmissionsFetch } from '../../../hooks/useSubmissions';
-import { useToday } from '../../../hooks/useToday';
-import { isReturned, type Submission } from '../../../services/submissions/submissionQueries';
-import {
-  formatStepCount,
-  type Homework,
-  type HomeworkMessage,
-} from '../../../utils/homeworkStatus';
-import { SubmissionRow } from '../../submissions/SubmissionRow';
-import { formatSubmissionTimes } from '../../submissions/submissionText';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { useClass } from '@/hooks/useClassroom';
+import { useSubmissions, useSubmissionsFetch } from '@/hooks/useSubmissions';
+import { useToday } from '@/hooks/useToday';
+import { isReturned, type Submission } from '@/services/submissions/submissionQueries';
+import { formatStepCount, type Homework, type HomeworkMessage } from '@/utils/homeworkStatus';
+import { SubmissionRow } from '@/screens/submissions/SubmissionRow';
+import { formatSubmissionTimes } from '@/screens/submissions/submissionText';
 
 const AVATAR_SIZE = 32;
 const SECTIONS = ['Handed in', 'Missing', 'Not done', 'Done', 'Returned'] as const;

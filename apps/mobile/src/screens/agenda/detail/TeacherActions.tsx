@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { removeMessage } from '../../../services/messages/moderation';
-import { confirmAction, showToast } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
-import type { HomeworkMessage } from '../../../utils/homeworkStatus';
+import { Chip } from '@/components/Chip';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { removeMessage } from '@/services/messages/moderation';
+import { confirmAction, showToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
 import { CopyHomeworkSheet } from './CopyHomeworkSheet';
 import { EditHomeworkSheet } from './EditHomeworkSheet';
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { FieldError } from '../../../components/FieldError';
-import { Text } from '../../../components/Text';
-import type { Thread } from '../../../database/threadRepository';
-import { compareNames } from '../../../utils/compare';
-import { getThreadTitle } from '../../../utils/threadText';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { FieldError } from '@/components/FieldError';
+import { Text } from '@/components/Text';
+import type { Thread } from '@/database/threadRepository';
+import { compareNames } from '@/utils/compare';
+import { getThreadTitle } from '@/utils/threadText';
 
 const AUDIENCE_ORDER = ['class', 'group', 'student'];
 

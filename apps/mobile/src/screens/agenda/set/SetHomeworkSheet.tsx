@@ -1,17 +1,17 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { HomeworkFields } from '../../../components/homework/HomeworkFields';
-import { Sheet } from '../../../components/Sheet';
-import { ClassroomSyncGate } from '../../../components/SyncGate';
-import { TextField } from '../../../components/TextField';
-import { useRootNavigation } from '../../../navigation/routes';
-import { AttachmentPicker } from '../../classroom/attachments/AttachmentPicker';
-import { DraftAttachmentList } from '../../classroom/attachments/DraftAttachmentList';
-import { PageRangeFields } from '../../classroom/attachments/PageRangeFields';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
+import { Sheet } from '@/components/Sheet';
+import { ClassroomSyncGate } from '@/components/SyncGate';
+import { TextField } from '@/components/TextField';
+import { useRootNavigation } from '@/navigation/routes';
+import { AttachmentPicker } from '@/screens/classroom/attachments/AttachmentPicker';
+import { DraftAttachmentList } from '@/screens/classroom/attachments/DraftAttachmentList';
+import { PageRangeFields } from '@/screens/classroom/attachments/PageRangeFields';
 import { AudienceField } from './AudienceField';
 import { useSetHomeworkForm, type SetHomeworkOptions } from './useSetHomeworkForm';
 

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
-import type { DraftAttachment } from '../../../database/schema/messaging';
-import { useAccount } from '../../../hooks/useAccount';
-import { useThreads } from '../../../hooks/useClassroom';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { useToday } from '../../../hooks/useToday';
-import { sendMessage } from '../../../services/messages/sendMessage';
-import { createId } from '../../../utils/createId';
-import { createEmptyHomework, getHomeworkErrors } from '../../../utils/homeworkValues';
-import { getAudienceLabel } from '../../../utils/threadText';
-import { linkBookPages } from '../../classroom/attachments/linkBookPages';
-import { showSendingToast } from '../../classroom/showSendingToast';
-import { getLengthError } from '../../classroom/thread/composer/validateDraft';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/useAccount';
+import { useThreads } from '@/hooks/useClassroom';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useToday } from '@/hooks/useToday';
+import { sendMessage } from '@/services/messages/sendMessage';
+import { createId } from '@/utils/createId';
+import { createEmptyHomework, getHomeworkErrors } from '@/utils/homeworkValues';
+import { getAudienceLabel } from '@/utils/threadText';
+import { linkBookPages } from '@/screens/classroom/attachments/linkBookPages';
+import { showSendingToast } from '@/screens/classroom/showSendingToast';
+import { getLengthError } from '@/screens/classroom/thread/composer/validateDraft';
 
 export interface SetHomeworkOptions {
   /** The page that is open in the Reader. The homework then links a range of that book. */

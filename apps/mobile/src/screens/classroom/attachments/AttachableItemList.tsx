@@ -2,28 +2,25 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ATTACHMENT_FORMATS,
-  describeAttachment,
-} from '../../../components/attachments/attachmentFormats';
-import { CheckMark } from '../../../components/CheckMark';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { SearchField } from '../../../components/SearchField';
-import { SkeletonRows } from '../../../components/Skeleton';
-import { LibrarySyncGate } from '../../../components/SyncGate';
-import { LIBRARY_TABLES, listItems, type LibraryItem } from '../../../database/libraryRepository';
-import type { DraftAttachment } from '../../../database/schema/messaging';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { ATTACHMENT_FORMATS, describeAttachment } from '@/components/attachments/attachmentFormats';
+import { CheckMark } from '@/components/CheckMark';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { SkeletonRows } from '@/components/Skeleton';
+import { LibrarySyncGate } from '@/components/SyncGate';
+import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/libraryRepository';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import {
   createDraftAttachment,
   type AttachableItem,
-} from '../../../services/attachments/freezeAttachments';
-import { spacing } from '../../../theme';
-import { createTextMatcher } from '../../../utils/searchText';
-import { SEARCHABLE_LIST_PROPS } from '../searchableList';
+} from '@/services/attachments/freezeAttachments';
+import { spacing } from '@/theme';
+import { createTextMatcher } from '@/utils/searchText';
+import { SEARCHABLE_LIST_PROPS } from '@/screens/classroom/searchableList';
 
 const SEARCH_MIN_ITEM_COUNT = 7;
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { installFakeServer } from '../../../../test/fakeServer';
-import { addNotebook } from '../../../../test/libraryFixtures';
-import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
-import { listItems } from '../../../database/libraryRepository';
-import { createDraftAttachment } from '../../../services/attachments/freezeAttachments';
-import * as imports from '../../../services/imports/importFile';
+import { installFakeServer } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { listItems } from '@/database/libraryRepository';
+import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
+import * as imports from '@/services/imports/importFile';
 import { AttachmentPicker } from './AttachmentPicker';
 
 let account;

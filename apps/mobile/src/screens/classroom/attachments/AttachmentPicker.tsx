@@ -2,23 +2,23 @@ import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { RecordAudioSheet } from '../../../components/recording/RecordAudioSheet';
-import { Sheet } from '../../../components/Sheet';
-import type { LibraryItem } from '../../../database/libraryRepository';
-import type { DraftAttachment } from '../../../database/schema/messaging';
-import { useProfile } from '../../../hooks/useAccount';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { RecordAudioSheet } from '@/components/recording/RecordAudioSheet';
+import { Sheet } from '@/components/Sheet';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useProfile } from '@/hooks/useAccount';
 import {
   createDraftAttachment,
   type AttachableItem,
-} from '../../../services/attachments/freezeAttachments';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { ImportSheet } from '../../library/imports/ImportSheet';
-import { useImportBatch } from '../../library/imports/useImportBatch';
+} from '@/services/attachments/freezeAttachments';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { ImportSheet } from '@/screens/library/imports/ImportSheet';
+import { useImportBatch } from '@/screens/library/imports/useImportBatch';
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Sheet } from '../../../components/Sheet';
-import type { AttachmentContent } from '../../../database/schema/messaging';
-import { useAccount } from '../../../hooks/useAccount';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Sheet } from '@/components/Sheet';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/useAccount';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { linkBookPages } from './linkBookPages';
 import { PageRangeFields } from './PageRangeFields';
 

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
-import { IconButton } from '../../../components/IconButton';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { hasAnnotations } from '../../../database/annotationRepository';
-import { annotations } from '../../../database/schema/annotations';
-import type { DraftAttachment } from '../../../database/schema/messaging';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { createStyles, radii, spacing } from '../../../theme';
+import { AttachmentTile } from '@/components/attachments/AttachmentTile';
+import { IconButton } from '@/components/IconButton';
+import { SwitchRow } from '@/components/SwitchRow';
+import { hasAnnotations } from '@/database/annotationRepository';
+import { annotations } from '@/database/schema/annotations';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { createStyles, radii, spacing } from '@/theme';
 
 interface DraftAttachmentCardProps {
   attachment: DraftAttachment;

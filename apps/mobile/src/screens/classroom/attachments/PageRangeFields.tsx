@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { TextField } from '../../../components/TextField';
-import { spacing } from '../../../theme';
+import { TextField } from '@/components/TextField';
+import { spacing } from '@/theme';
 import type { PageRangeValues } from './linkBookPages';
 
 interface PageRangeFieldsProps {

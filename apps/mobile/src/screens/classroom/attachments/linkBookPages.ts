@@ -1,10 +1,10 @@
-import { listBookPages } from '../../../database/readerRepository';
-import type { AttachmentContent } from '../../../database/schema/messaging';
-import type { Account } from '../../../services/account';
-import { formatBookPagesTitle } from '../../../utils/bookPages';
-import { UserError } from '../../../utils/userError';
-import { loadBook } from '../../reader/document/loadBook';
-import { findPageIndex } from '../../reader/document/pageLabels';
+import { listBookPages } from '@/database/readerRepository';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import type { Account } from '@/services/account';
+import { formatBookPagesTitle } from '@/utils/bookPages';
+import { UserError } from '@/utils/userError';
+import { loadBook } from '@/screens/reader/document/loadBook';
+import { findPageIndex } from '@/screens/reader/document/pageLabels';
 
 export interface PageRangeValues {
   firstLabel: string;

@@ -1,9 +1,9 @@
-import { Screen } from '../../../components/Screen';
-import { StackHeader } from '../../../components/StackHeader';
-import { useProfile } from '../../../hooks/useAccount';
-import { useClass } from '../../../hooks/useClassroom';
-import type { RootScreenProps } from '../../../navigation/routes';
-import { MissingClassScreen } from '../MissingClassScreen';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { useProfile } from '@/hooks/useAccount';
+import { useClass } from '@/hooks/useClassroom';
+import type { RootScreenProps } from '@/navigation/routes';
+import { MissingClassScreen } from '@/screens/classroom/MissingClassScreen';
 import { ClassInfo } from './ClassInfo';
 import { ClassManager } from './ClassManager';
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useLayout } from '../../../hooks/useLayout';
-import { createStyles, spacing } from '../../../theme';
-import { ClassFormSheet } from '../ClassFormSheet';
-import { JoinCodeCard } from '../join/JoinCodeCard';
-import { OfflineBanner } from '../OfflineBanner';
-import { useSidePaneWidth } from '../useSidePaneWidth';
+import { Banner } from '@/components/Banner';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import type { ClassRoom } from '@/database/classRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, spacing } from '@/theme';
+import { ClassFormSheet } from '@/screens/classroom/ClassFormSheet';
+import { JoinCodeCard } from '@/screens/classroom/join/JoinCodeCard';
+import { OfflineBanner } from '@/screens/classroom/OfflineBanner';
+import { useSidePaneWidth } from '@/screens/classroom/useSidePaneWidth';
 import { ClassSettings } from './ClassSettings';
 import { GroupList } from './GroupList';
 import { Roster } from './Roster';

@@ -1,13 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { SwitchRow } from '../../../components/SwitchRow';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { resetJoinCode, updateClass } from '../../../services/classroom/classManagement';
-import { useConfirmedAction } from '../useConfirmedAction';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { ClassRoom } from '@/database/classRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { resetJoinCode, updateClass } from '@/services/classroom/classManagement';
+import { useConfirmedAction } from '@/screens/classroom/useConfirmedAction';
 
 const RESET_CONFIRMATION = {
   title: 'Reset the join code?',

@@ -1,12 +1,12 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { ThreadAvatar } from '../../../components/ThreadAvatar';
-import { Touchable } from '../../../components/Touchable';
-import { createStyles, radii, spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { ThreadAvatar } from '@/components/ThreadAvatar';
+import { Touchable } from '@/components/Touchable';
+import { createStyles, radii, spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
 
 interface GroupCardProps {
   group: Schemas['Group'];

@@ -1,13 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useLayout } from '../../../hooks/useLayout';
-import { useOpenThread } from '../../../hooks/useOpenThread';
-import { useRootNavigation } from '../../../navigation/routes';
-import { spacing } from '../../../theme';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { ClassRoom } from '@/database/classRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenThread } from '@/hooks/useOpenThread';
+import { useRootNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
 import { GroupCard } from './GroupCard';
 
 export function GroupList({ classRoom }: { classRoom: ClassRoom }) {

@@ -1,15 +1,15 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { allowRejoin } from '../../../services/classroom/classManagement';
-import { showToast } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { allowRejoin } from '@/services/classroom/classManagement';
+import { showToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
 
 interface RemovedStudentsProps {
   classId: string;

@@ -2,13 +2,13 @@ import { unwrap, type Schemas } from '@deskleaf/api-client';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useAccount } from '../../../hooks/useAccount';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { createStyles, radii, spacing } from '../../../theme';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { createStyles, radii, spacing } from '@/theme';
 
 interface ResetCodeSheetProps {
   classId: string;

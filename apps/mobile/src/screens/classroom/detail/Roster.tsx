@@ -3,19 +3,23 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '../../../components/Avatar';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { SearchField } from '../../../components/SearchField';
-import { Tag } from '../../../components/Tag';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../theme';
-import { createTextMatcher } from '../../../utils/searchText';
-import { ClassroomIllustration } from '../ClassroomIllustration';
-import { ShowJoinCodeButton } from '../join/ShowJoinCodeButton';
-import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
+import { Avatar } from '@/components/Avatar';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { Tag } from '@/components/Tag';
+import type { ClassRoom } from '@/database/classRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
+import { createTextMatcher } from '@/utils/searchText';
+import { ClassroomIllustration } from '@/screens/classroom/ClassroomIllustration';
+import { ShowJoinCodeButton } from '@/screens/classroom/join/ShowJoinCodeButton';
+import {
+  ListHint,
+  MIN_ROW_COUNT_FOR_SEARCH,
+  SEARCHABLE_LIST_PROPS,
+} from '@/screens/classroom/searchableList';
 import { RemovedStudents } from './RemovedStudents';
 import { ResetCodeSheet } from './ResetCodeSheet';
 import { StudentMenu } from './StudentMenu';

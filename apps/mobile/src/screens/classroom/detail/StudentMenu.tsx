@@ -1,13 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { useAccount } from '../../../hooks/useAccount';
-import { removeStudent } from '../../../services/classroom/classManagement';
-import { showToast } from '../../../stores/overlayStore';
-import { useConfirmedAction } from '../useConfirmedAction';
-import { useStudentMuting } from '../useStudentMuting';
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { useAccount } from '@/hooks/useAccount';
+import { removeStudent } from '@/services/classroom/classManagement';
+import { showToast } from '@/stores/overlayStore';
+import { useConfirmedAction } from '@/screens/classroom/useConfirmedAction';
+import { useStudentMuting } from '@/screens/classroom/useStudentMuting';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
-import { formatDate } from '../../../utils/dateFormats';
+import { formatDate } from '@/utils/dateFormats';
 
 interface StudentMenuProps {
   classId: string;

@@ -1,5 +1,5 @@
-import { useThreads } from '../../../hooks/useClassroom';
-import { useOpenThread } from '../../../hooks/useOpenThread';
+import { useThreads } from '@/hooks/useClassroom';
+import { useOpenThread } from '@/hooks/useOpenThread';
 
 /** Returns a function that opens the thread between a student and the class's teacher. */
 export function useOpenPrivateThread(classId: string) {

@@ -3,14 +3,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../../components/Avatar';
-import { CheckMark } from '../../../components/CheckMark';
-import { ListRow } from '../../../components/ListRow';
-import { SearchField } from '../../../components/SearchField';
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../theme';
-import { createTextMatcher } from '../../../utils/searchText';
-import { ListHint, SEARCHABLE_LIST_PROPS } from '../searchableList';
+import { Avatar } from '@/components/Avatar';
+import { CheckMark } from '@/components/CheckMark';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
+import { createTextMatcher } from '@/utils/searchText';
+import { ListHint, SEARCHABLE_LIST_PROPS } from '@/screens/classroom/searchableList';
 
 interface StudentSelectorProps {
   students: Schemas['ClassStudent'][];

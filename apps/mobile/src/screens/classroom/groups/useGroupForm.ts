@@ -5,16 +5,16 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { ClassRoom } from '../../../database/classRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { useRootNavigation } from '../../../navigation/routes';
-import { createGroup, deleteGroup, updateGroup } from '../../../services/classroom/classManagement';
-import { confirmAction, showToast } from '../../../stores/overlayStore';
-import { createId } from '../../../utils/createId';
-import { pickChangedFields } from '../../../utils/pickChangedFields';
-import { groupSchema } from '../classFields';
+import type { ClassRoom } from '@/database/classRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useRootNavigation } from '@/navigation/routes';
+import { createGroup, deleteGroup, updateGroup } from '@/services/classroom/classManagement';
+import { confirmAction, showToast } from '@/stores/overlayStore';
+import { createId } from '@/utils/createId';
+import { pickChangedFields } from '@/utils/pickChangedFields';
+import { groupSchema } from '@/screens/classroom/classFields';
 
 export type GroupValues = z.output<typeof groupSchema>;
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createClassRoom } from '../../../../test/classroomFixtures';
-import { installFakeClassroomServer } from '../../../../test/fakeClassroomServer';
-import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
-import { PermissionDeniedError } from '../../../platform/permissions';
+import { createClassRoom } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { PermissionDeniedError } from '@/platform/permissions';
 import { JoinClassSheet } from './JoinClassSheet';
 
 async function renderSheet() {

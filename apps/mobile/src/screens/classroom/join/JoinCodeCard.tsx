@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useRootNavigation } from '../../../navigation/routes';
-import { createStyles, radii, spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { ClassRoom } from '@/database/classRepository';
+import { useRootNavigation } from '@/navigation/routes';
+import { createStyles, radii, spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
 
 export function JoinCodeCard({ classRoom }: { classRoom: ClassRoom }) {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { useAdapters } from '../../../hooks/useAdapters';
-import type { QrScannerViewProps } from '../../../platform/qrScanner';
-import { palettes, radii } from '../../../theme';
+import { Text } from '@/components/Text';
+import { useAdapters } from '@/hooks/useAdapters';
+import type { QrScannerViewProps } from '@/platform/qrScanner';
+import { palettes, radii } from '@/theme';
 
 export function JoinCodeScanner(props: QrScannerViewProps) {
   const { QrScannerView } = useAdapters();

@@ -1,22 +1,22 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { MiniPlayerSlot } from '../../../components/playback/MiniPlayerSlot';
-import { Text } from '../../../components/Text';
-import type { ClassRoom } from '../../../database/classRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useClass } from '../../../hooks/useClassroom';
-import { useLayout } from '../../../hooks/useLayout';
-import type { RootScreenProps } from '../../../navigation/routes';
-import { updateClass } from '../../../services/classroom/classManagement';
-import { createStyles, radii, spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { MissingClassScreen } from '../MissingClassScreen';
-import { OfflineBanner } from '../OfflineBanner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { MiniPlayerSlot } from '@/components/playback/MiniPlayerSlot';
+import { Text } from '@/components/Text';
+import type { ClassRoom } from '@/database/classRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useClass } from '@/hooks/useClassroom';
+import { useLayout } from '@/hooks/useLayout';
+import type { RootScreenProps } from '@/navigation/routes';
+import { updateClass } from '@/services/classroom/classManagement';
+import { createStyles, radii, spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { MissingClassScreen } from '@/screens/classroom/MissingClassScreen';
+import { OfflineBanner } from '@/screens/classroom/OfflineBanner';
 import { QrCode } from './QrCode';
 
 /** Made for a projector: it shows no message and no student's name. */

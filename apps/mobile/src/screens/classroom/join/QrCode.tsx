@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { palettes, radii } from '../../../theme';
+import { palettes, radii } from '@/theme';
 
 // The QR standard requires a margin of four modules.
 const QUIET_ZONE = 4;

@@ -1,5 +1,5 @@
-import { Button } from '../../../components/Button';
-import { useRootNavigation } from '../../../navigation/routes';
+import { Button } from '@/components/Button';
+import { useRootNavigation } from '@/navigation/routes';
 
 interface ShowJoinCodeButtonProps {
   classId: string;

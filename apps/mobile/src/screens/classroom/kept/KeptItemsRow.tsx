@@ -1,10 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { useRootNavigation } from '../../../navigation/routes';
-import { formatCount } from '../../../utils/format';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { useRootNavigation } from '@/navigation/routes';
+import { formatCount } from '@/utils/format';
 import { useKeptItems } from './useKeptItems';
 
 /** Leads to the kept items, and renders nothing when there are none. */

@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario } from '../../../../test/attachmentScenario';
-import { createThread } from '../../../../test/classroomFixtures';
-import { createAttachment } from '../../../../test/fakeMessageServer';
-import { renderWithAccount } from '../../../../test/testAccount';
-import { getDraftsByThreadId } from '../../../database/draftRepository';
-import { listUnconfirmedMessageIds } from '../../../database/unconfirmedMessageRepository';
-import type { RootScreenProps } from '../../../navigation/routes';
-import type { Account } from '../../../services/account';
-import { countUnsentWork } from '../../../services/accountData/unsentWork';
-import { downloadAttachment } from '../../../services/attachments/attachmentFiles';
+import { createAttachmentScenario } from '@test/attachmentScenario';
+import { createThread } from '@test/classroomFixtures';
+import { createAttachment } from '@test/fakeMessageServer';
+import { renderWithAccount } from '@test/testAccount';
+import { getDraftsByThreadId } from '@/database/draftRepository';
+import { listUnconfirmedMessageIds } from '@/database/unconfirmedMessageRepository';
+import type { RootScreenProps } from '@/navigation/routes';
+import type { Account } from '@/services/account';
+import { countUnsentWork } from '@/services/accountData/unsentWork';
+import { downloadAttachment } from '@/services/attachments/attachmentFiles';
 import { KeptItemsScreen } from './KeptItemsScreen';
 
 function renderScreen(account: Account) {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
-import { Chip } from '../../../components/Chip';
-import { Text } from '../../../components/Text';
-import type { AttachmentContent } from '../../../database/schema/messaging';
-import { spacing } from '../../../theme';
-import { MessageBubble } from '../thread/messages/MessageBubble';
-import { getContentType, MessageLayout } from '../thread/messages/MessageLayout';
-import { useConfirmedAction } from '../useConfirmedAction';
+import { AttachmentTile } from '@/components/attachments/AttachmentTile';
+import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import { spacing } from '@/theme';
+import { MessageBubble } from '@/screens/classroom/thread/messages/MessageBubble';
+import { getContentType, MessageLayout } from '@/screens/classroom/thread/messages/MessageLayout';
+import { useConfirmedAction } from '@/screens/classroom/useConfirmedAction';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard this message?',

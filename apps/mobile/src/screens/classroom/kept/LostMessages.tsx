@@ -1,17 +1,17 @@
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
 import {
   deleteUnconfirmedMessage,
   type UnconfirmedMessage,
-} from '../../../database/unconfirmedMessageRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { resendLostMessages } from '../../../services/messages/lostMessages';
-import { showToast } from '../../../stores/overlayStore';
-import { formatCount } from '../../../utils/format';
-import { getBubbleText } from '../../../utils/threadText';
+} from '@/database/unconfirmedMessageRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { resendLostMessages } from '@/services/messages/lostMessages';
+import { showToast } from '@/stores/overlayStore';
+import { formatCount } from '@/utils/format';
+import { getBubbleText } from '@/utils/threadText';
 import { KeptMessage } from './KeptMessage';
 
 /** Offers to send again what a server restore has lost. */

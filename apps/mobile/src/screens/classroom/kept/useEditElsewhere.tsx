@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import type { Thread } from '../../../database/threadRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useThreads } from '../../../hooks/useClassroom';
-import { useOpenThread } from '../../../hooks/useOpenThread';
-import type { OutgoingMessage } from '../../../services/messages/messageHandler';
-import { getThreadTitle } from '../../../utils/threadText';
-import { UserError } from '../../../utils/userError';
-import { useEditRefusedMessage } from '../thread/messages/useEditRefusedMessage';
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import type { Thread } from '@/database/threadRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useThreads } from '@/hooks/useClassroom';
+import { useOpenThread } from '@/hooks/useOpenThread';
+import type { OutgoingMessage } from '@/services/messages/messageHandler';
+import { getThreadTitle } from '@/utils/threadText';
+import { UserError } from '@/utils/userError';
+import { useEditRefusedMessage } from '@/screens/classroom/thread/messages/useEditRefusedMessage';
 
 type EditedContent = { message: OutgoingMessage } | { draftThreadId: string };
 

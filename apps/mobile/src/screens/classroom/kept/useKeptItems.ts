@@ -1,17 +1,17 @@
-import { listKeptAttachments } from '../../../database/annotatedAttachmentRepository';
-import { ATTACHMENT_TABLES } from '../../../database/attachmentRepository';
-import type { Queryable } from '../../../database/database';
-import { listDraftRows } from '../../../database/draftRepository';
-import { threads } from '../../../database/schema/classroom';
-import { drafts, unconfirmedMessages } from '../../../database/schema/messaging';
-import { sendQueueEntries } from '../../../database/schema/sendQueue';
-import { incompleteItems } from '../../../database/schema/sync';
-import { listQueueEntries } from '../../../database/sendQueueRepository';
-import { listThreadRows } from '../../../database/threadRepository';
-import { listLostMessages } from '../../../database/unconfirmedMessageRepository';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { hasDraftContent } from '../../../services/messages/draftService';
-import { messageHandler } from '../../../services/messages/messageHandler';
+import { listKeptAttachments } from '@/database/annotatedAttachmentRepository';
+import { ATTACHMENT_TABLES } from '@/database/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { listDraftRows } from '@/database/draftRepository';
+import { threads } from '@/database/schema/classroom';
+import { drafts, unconfirmedMessages } from '@/database/schema/messaging';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { incompleteItems } from '@/database/schema/sync';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { listThreadRows } from '@/database/threadRepository';
+import { listLostMessages } from '@/database/unconfirmedMessageRepository';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { hasDraftContent } from '@/services/messages/draftService';
+import { messageHandler } from '@/services/messages/messageHandler';
 
 async function readKeptItems(database: Queryable) {
   const threadsById = new Map((await listThreadRows(database)).map(({ id, data }) => [id, data]));

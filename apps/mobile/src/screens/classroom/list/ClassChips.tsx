@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { sumUnreadCounts } from '../../../hooks/useClassroom';
-import { appendUnreadCount } from '../../../utils/threadText';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { sumUnreadCounts } from '@/hooks/useClassroom';
+import { appendUnreadCount } from '@/utils/threadText';
 import type { ClassEntry } from './classEntries';
 
 const PREVIOUS_CHIP_PEEK_WIDTH = 96;

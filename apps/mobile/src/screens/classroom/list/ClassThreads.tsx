@@ -2,17 +2,21 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { SearchField } from '../../../components/SearchField';
-import { useProfile } from '../../../hooks/useAccount';
-import { useLayout } from '../../../hooks/useLayout';
-import { useRootNavigation } from '../../../navigation/routes';
-import { spacing } from '../../../theme';
-import { JoinCodeCard } from '../join/JoinCodeCard';
-import { ShowJoinCodeButton } from '../join/ShowJoinCodeButton';
-import { KeptItemsRow } from '../kept/KeptItemsRow';
-import { ListHint, MIN_ROW_COUNT_FOR_SEARCH, SEARCHABLE_LIST_PROPS } from '../searchableList';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { SearchField } from '@/components/SearchField';
+import { useProfile } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useRootNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import { JoinCodeCard } from '@/screens/classroom/join/JoinCodeCard';
+import { ShowJoinCodeButton } from '@/screens/classroom/join/ShowJoinCodeButton';
+import { KeptItemsRow } from '@/screens/classroom/kept/KeptItemsRow';
+import {
+  ListHint,
+  MIN_ROW_COUNT_FOR_SEARCH,
+  SEARCHABLE_LIST_PROPS,
+} from '@/screens/classroom/searchableList';
 import type { ClassEntry } from './classEntries';
 import { createThreadListItems, type SectionName, type ThreadListItem } from './threadListItems';
 import { ThreadRow } from './ThreadRow';

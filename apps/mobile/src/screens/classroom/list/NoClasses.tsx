@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { useAccount, useProfile } from '../../../hooks/useAccount';
-import { useLayout } from '../../../hooks/useLayout';
-import { ClassroomIllustration } from '../ClassroomIllustration';
-import { KeptItemsRow } from '../kept/KeptItemsRow';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { ClassroomIllustration } from '@/screens/classroom/ClassroomIllustration';
+import { KeptItemsRow } from '@/screens/classroom/kept/KeptItemsRow';
 
 const TEXTS = {
   teacher: {

@@ -1,11 +1,11 @@
 import { isVersionError, NetworkError } from '@deskleaf/api-client';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { useAccount, useIsOnline } from '../../../hooks/useAccount';
-import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
-import { spacing } from '../../../theme';
-import { OfflineBanner } from '../OfflineBanner';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useClassroomSyncStatus } from '@/hooks/useClassroom';
+import { spacing } from '@/theme';
+import { OfflineBanner } from '@/screens/classroom/OfflineBanner';
 
 /** Says why the list may be out of date. */
 export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {

@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CountBadge } from '../../../components/CountBadge';
-import { Icon } from '../../../components/Icon';
-import { TeacherBadge } from '../../../components/TeacherBadge';
-import { Text } from '../../../components/Text';
-import { ThreadAvatar } from '../../../components/ThreadAvatar';
-import { Touchable } from '../../../components/Touchable';
-import type { Thread } from '../../../database/threadRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useLayout } from '../../../hooks/useLayout';
-import { useThreadPreview } from '../../../hooks/useThreadPreview';
-import { hasDraftContent } from '../../../services/messages/draftService';
-import { createStyles, radii, spacing } from '../../../theme';
-import { appendUnreadCount, getThreadTitle } from '../../../utils/threadText';
+import { CountBadge } from '@/components/CountBadge';
+import { Icon } from '@/components/Icon';
+import { TeacherBadge } from '@/components/TeacherBadge';
+import { Text } from '@/components/Text';
+import { ThreadAvatar } from '@/components/ThreadAvatar';
+import { Touchable } from '@/components/Touchable';
+import type { Thread } from '@/database/threadRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useThreadPreview } from '@/hooks/useThreadPreview';
+import { hasDraftContent } from '@/services/messages/draftService';
+import { createStyles, radii, spacing } from '@/theme';
+import { appendUnreadCount, getThreadTitle } from '@/utils/threadText';
 import type { UnsentSummary } from './useUnsentMessages';
-import { formatRecentTime } from '../../../utils/dateFormats';
+import { formatRecentTime } from '@/utils/dateFormats';
 
 const SEND_STATES = {
   waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },

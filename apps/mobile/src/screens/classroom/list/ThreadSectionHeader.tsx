@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
+import { Text } from '@/components/Text';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import type { SectionName } from './threadListItems';
 
 const SECTIONS: Record<SectionName, { title: string; emptyHint?: string }> = {

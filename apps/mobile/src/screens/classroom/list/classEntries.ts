@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import type { ClassRoom } from '../../../database/classRepository';
-import type { Thread } from '../../../database/threadRepository';
+import type { ClassRoom } from '@/database/classRepository';
+import type { Thread } from '@/database/threadRepository';
 import {
   sumUnreadCounts,
   useClasses,
   useClassroomSyncStatus,
   useThreads,
-} from '../../../hooks/useClassroom';
+} from '@/hooks/useClassroom';
 
 export interface ClassEntry {
   id: string;

@@ -1,9 +1,9 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import type { Thread } from '../../../database/threadRepository';
-import { compareIsoDates, compareNames } from '../../../utils/compare';
-import { createTextMatcher } from '../../../utils/searchText';
-import { getThreadTitle } from '../../../utils/threadText';
+import type { Thread } from '@/database/threadRepository';
+import { compareIsoDates, compareNames } from '@/utils/compare';
+import { createTextMatcher } from '@/utils/searchText';
+import { getThreadTitle } from '@/utils/threadText';
 import type { ClassEntry } from './classEntries';
 
 export type SectionName = 'groups' | 'students' | 'teacher' | 'past';

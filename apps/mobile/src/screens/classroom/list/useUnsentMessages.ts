@@ -1,8 +1,8 @@
-import { sendQueueEntries } from '../../../database/schema/sendQueue';
-import { listQueueEntries } from '../../../database/sendQueueRepository';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { messageHandler } from '../../../services/messages/messageHandler';
-import { describeMessage } from '../../../utils/threadText';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { messageHandler } from '@/services/messages/messageHandler';
+import { describeMessage } from '@/utils/threadText';
 
 export interface UnsentSummary {
   /** `failed` when any of the thread's messages was refused. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../../components/Avatar';
-import { Text } from '../../../components/Text';
-import { spacing } from '../../../theme';
+import { Avatar } from '@/components/Avatar';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
 
 interface PeopleListProps {
   title: string;

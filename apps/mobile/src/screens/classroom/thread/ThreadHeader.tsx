@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { IconButton } from '../../../components/IconButton';
-import { StackHeader } from '../../../components/StackHeader';
-import { ThreadAvatar } from '../../../components/ThreadAvatar';
-import type { Thread } from '../../../database/threadRepository';
-import { useClass } from '../../../hooks/useClassroom';
-import { getThreadTitle } from '../../../utils/threadText';
+import { IconButton } from '@/components/IconButton';
+import { StackHeader } from '@/components/StackHeader';
+import { ThreadAvatar } from '@/components/ThreadAvatar';
+import type { Thread } from '@/database/threadRepository';
+import { useClass } from '@/hooks/useClassroom';
+import { getThreadTitle } from '@/utils/threadText';
 import { getThreadSubtitle } from './audienceText';
 import { ThreadInfoSheet } from './ThreadInfoSheet';
 

@@ -1,14 +1,14 @@
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { Sheet } from '../../../components/Sheet';
-import { SwitchRow } from '../../../components/SwitchRow';
-import type { Thread } from '../../../database/threadRepository';
-import { useAccount, useProfile } from '../../../hooks/useAccount';
-import { useClass } from '../../../hooks/useClassroom';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { setRepliesEnabled } from '../../../services/messages/moderation';
-import { getThreadTitle } from '../../../utils/threadText';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { Thread } from '@/database/threadRepository';
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useClass } from '@/hooks/useClassroom';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { setRepliesEnabled } from '@/services/messages/moderation';
+import { getThreadTitle } from '@/utils/threadText';
 import { describeRecipients, getThreadSubtitle, listThreadStudents } from './audienceText';
 import { PeopleList } from './PeopleList';
 

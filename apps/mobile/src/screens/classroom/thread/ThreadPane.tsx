@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { ToastArea } from '../../../components/overlay/ToastArea';
-import { Skeleton } from '../../../components/Skeleton';
-import { StackHeader } from '../../../components/StackHeader';
-import { useAccount, useProfile } from '../../../hooks/useAccount';
-import { useClassroomSyncStatus } from '../../../hooks/useClassroom';
-import { spacing } from '../../../theme';
-import { KeptItemsRow } from '../kept/KeptItemsRow';
-import { OfflineBanner } from '../OfflineBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { ToastArea } from '@/components/overlay/ToastArea';
+import { Skeleton } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useClassroomSyncStatus } from '@/hooks/useClassroom';
+import { spacing } from '@/theme';
+import { KeptItemsRow } from '@/screens/classroom/kept/KeptItemsRow';
+import { OfflineBanner } from '@/screens/classroom/OfflineBanner';
 import { describeRecipients } from './audienceText';
 import { Composer } from './composer/Composer';
 import { ReadOnlyNotice } from './composer/ReadOnlyNotice';

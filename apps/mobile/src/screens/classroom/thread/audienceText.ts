@@ -1,6 +1,6 @@
-import type { ClassRoom } from '../../../database/classRepository';
-import type { Thread } from '../../../database/threadRepository';
-import { formatCount } from '../../../utils/format';
+import type { ClassRoom } from '@/database/classRepository';
+import type { Thread } from '@/database/threadRepository';
+import { formatCount } from '@/utils/format';
 
 /** Returns the students who are in the thread now, by name. */
 export function listThreadStudents({ audienceType, audienceId }: Thread, classRoom: ClassRoom) {

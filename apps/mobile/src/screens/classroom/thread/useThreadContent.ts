@@ -1,11 +1,11 @@
-import type { Queryable } from '../../../database/database';
-import { listThreadMessages } from '../../../database/messageRepository';
-import { messages, threads } from '../../../database/schema/classroom';
-import { sendQueueEntries } from '../../../database/schema/sendQueue';
-import { listQueueEntries } from '../../../database/sendQueueRepository';
-import { findThreadRow } from '../../../database/threadRepository';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { messageHandler } from '../../../services/messages/messageHandler';
+import type { Queryable } from '@/database/database';
+import { listThreadMessages } from '@/database/messageRepository';
+import { messages, threads } from '@/database/schema/classroom';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { findThreadRow } from '@/database/threadRepository';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { messageHandler } from '@/services/messages/messageHandler';
 
 async function readThreadContent(database: Queryable, threadId: string) {
   // The queue is read first, so a message that is acknowledged in between is in both lists.

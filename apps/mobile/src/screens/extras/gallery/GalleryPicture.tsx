@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '../../../components/ErrorState';
-import { useTheme } from '../../../theme';
+import { ErrorState } from '@/components/ErrorState';
+import { useTheme } from '@/theme';
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import { ZoomableView, type ZoomProps } from './ZoomableView';
 

@@ -8,11 +8,11 @@ import {
 } from 'react-native';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import type { RootScreenProps } from '../../../navigation/routes';
-import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '../../../theme';
-import { ViewerScreen } from '../ViewerScreen';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import type { RootScreenProps } from '@/navigation/routes';
+import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '@/theme';
+import { ViewerScreen } from '@/screens/extras/ViewerScreen';
 import { GalleryPicture } from './GalleryPicture';
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import type { ZoomProps } from './ZoomableView';

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MOTION_DURATION_MS } from '../../../theme';
+import { MOTION_DURATION_MS } from '@/theme';
 
 const STEP_SCALE = 2.5;
 const MAX_SCALE = 4;

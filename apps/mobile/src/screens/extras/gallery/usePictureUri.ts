@@ -1,9 +1,9 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '../../../hooks/useAccount';
-import { downloadFile } from '../../../services/downloadFile';
-import { getMediaFile } from '../../../services/extras/extraFiles';
+import { useAccount } from '@/hooks/useAccount';
+import { downloadFile } from '@/services/downloadFile';
+import { getMediaFile } from '@/services/extras/extraFiles';
 
 export interface PictureProps {
   bookId: string;

@@ -1,12 +1,12 @@
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { useAccount } from '../../../hooks/useAccount';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import type { BookExtra } from '../../../services/extras/extraFiles';
-import { formatBytes } from '../../../utils/format';
-import { DownloadProgress } from '../DownloadProgress';
-import { useExtraDownload } from '../useExtraDownload';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { useAccount } from '@/hooks/useAccount';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { formatBytes } from '@/utils/format';
+import { DownloadProgress } from '@/screens/extras/DownloadProgress';
+import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 
 export function GameDownloadPrompt({ extra }: { extra: BookExtra }) {
   const { extraDownloads } = useAccount();

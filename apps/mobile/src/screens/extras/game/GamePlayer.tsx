@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { getMainFile, type BookExtra } from '../../../services/extras/extraFiles';
-import { loadGame } from '../../../services/games/loadGame';
-import { useTheme } from '../../../theme';
-import { getUserMessage } from '../../../utils/userError';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { getMainFile, type BookExtra } from '@/services/extras/extraFiles';
+import { loadGame } from '@/services/games/loadGame';
+import { useTheme } from '@/theme';
+import { getUserMessage } from '@/utils/userError';
 
 /** A game cannot be paused from outside, so it takes the playback focus back until it closes. */
 function useExclusivePlaybackFocus(): void {

@@ -1,8 +1,8 @@
 import { FlatList, View } from 'react-native';
 
-import { MiniPlayerSlot } from '../../../components/playback/MiniPlayerSlot';
-import { createStyles, spacing } from '../../../theme';
-import { BEYOND_THE_TEXT } from '../extraFormats';
+import { MiniPlayerSlot } from '@/components/playback/MiniPlayerSlot';
+import { createStyles, spacing } from '@/theme';
+import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 
 const PANEL_WIDTH = 380;

@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import type { BookExtra } from '../../../services/extras/extraFiles';
-import { formatBytes } from '../../../utils/format';
-import { DownloadProgress } from '../DownloadProgress';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { formatBytes } from '@/utils/format';
+import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 
 export function DownloadAllRow({ extras }: { extras: BookExtra[] }) {
   const { extraDownloads } = useAccount();

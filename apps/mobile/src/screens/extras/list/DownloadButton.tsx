@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
-import { IconButton } from '../../../components/IconButton';
-import { Touchable } from '../../../components/Touchable';
-import { useAccount } from '../../../hooks/useAccount';
-import { showErrorToast } from '../../../hooks/useAction';
-import type { BookExtra } from '../../../services/extras/extraFiles';
-import { confirmAction } from '../../../stores/overlayStore';
-import { useTheme } from '../../../theme';
-import { formatBytes } from '../../../utils/format';
-import { useExtraDownload } from '../useExtraDownload';
+import { IconButton } from '@/components/IconButton';
+import { Touchable } from '@/components/Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { confirmAction } from '@/stores/overlayStore';
+import { useTheme } from '@/theme';
+import { formatBytes } from '@/utils/format';
+import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 
 const RING = { cx: 12, cy: 12, r: 10, strokeWidth: 2.5, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
-import { useTrackPlayback } from '../../../hooks/usePlayback';
-import type { BookExtra } from '../../../services/extras/extraFiles';
-import { spacing } from '../../../theme';
-import { formatBytes } from '../../../utils/format';
-import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '../extraFormats';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { useTrackPlayback } from '@/hooks/usePlayback';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { spacing } from '@/theme';
+import { formatBytes } from '@/utils/format';
+import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '@/screens/extras/extraFormats';
 import { DownloadButton } from './DownloadButton';
 
 interface ExtraRowProps {

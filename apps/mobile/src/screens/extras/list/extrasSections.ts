@@ -1,6 +1,6 @@
-import type { BookExtra } from '../../../services/extras/extraFiles';
-import { EXTRA_KIND_TITLES } from '../extraFormats';
-import type { BookExtras } from '../useBookExtras';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { EXTRA_KIND_TITLES } from '@/screens/extras/extraFormats';
+import type { BookExtras } from '@/screens/extras/useBookExtras';
 
 export interface ExtrasSection {
   title: string;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { Text } from '../../../components/Text';
-import type { CollectionTab } from '../../../database/collectionRepository';
-import { spacing } from '../../../theme';
+import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
+import type { CollectionTab } from '@/database/collectionRepository';
+import { spacing } from '@/theme';
 import { CollectionChips } from './CollectionChips';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';

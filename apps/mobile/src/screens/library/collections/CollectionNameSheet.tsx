@@ -1,8 +1,8 @@
-import { NameSheet } from '../../../components/NameSheet';
-import type { Collection, CollectionTab } from '../../../database/collectionRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { saveCollection } from '../../../services/library/collections';
-import { collectionNameField } from '../../../utils/libraryFields';
+import { NameSheet } from '@/components/NameSheet';
+import type { Collection, CollectionTab } from '@/database/collectionRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { saveCollection } from '@/services/library/collections';
+import { collectionNameField } from '@/utils/libraryFields';
 
 interface CollectionNameSheetProps {
   tab: CollectionTab;

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { LibrarySyncGate } from '../../../components/SyncGate';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { LibrarySyncGate } from '@/components/SyncGate';
 import {
   deleteCollection,
   type Collection,
   type CollectionTab,
-} from '../../../database/collectionRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { confirmAction } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { LIBRARY_TABS } from '../libraryTabs';
+} from '@/database/collectionRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { confirmAction } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollectionsQuery } from './useCollections';
 

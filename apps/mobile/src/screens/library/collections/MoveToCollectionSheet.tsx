@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { Sheet } from '../../../components/Sheet';
-import { updateItem, type ReadableItem } from '../../../database/libraryRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { showToast } from '../../../stores/overlayStore';
-import { COLLECTION_TABS } from '../libraryTabs';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import { updateItem, type ReadableItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { showToast } from '@/stores/overlayStore';
+import { COLLECTION_TABS } from '@/screens/library/libraryTabs';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';
 

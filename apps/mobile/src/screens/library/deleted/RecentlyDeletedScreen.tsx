@@ -1,27 +1,23 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { Screen } from '../../../components/Screen';
-import { SkeletonRows } from '../../../components/Skeleton';
-import { StackHeader } from '../../../components/StackHeader';
-import { LibrarySyncGate } from '../../../components/SyncGate';
-import { Text } from '../../../components/Text';
-import type { Queryable } from '../../../database/database';
-import {
-  LIBRARY_TABLES,
-  listDeletedItems,
-  type LibraryItem,
-} from '../../../database/libraryRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { purgeItems, restoreItem } from '../../../services/libraryItems';
-import { confirmAction, dismissToast, showToast } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { LibrarySyncGate } from '@/components/SyncGate';
+import { Text } from '@/components/Text';
+import type { Queryable } from '@/database/database';
+import { LIBRARY_TABLES, listDeletedItems, type LibraryItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { purgeItems, restoreItem } from '@/services/libraryItems';
+import { confirmAction, dismissToast, showToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
 import { DeletedItemRow } from './DeletedItemRow';
 
 const RETENTION_HINT = `Notebooks, handouts and media that you delete stay here for ${LIMITS.deletedItemRetentionDays} days. They do not use your cloud storage.`;

@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
-import { KeepAwake } from '../../../components/KeepAwake';
-import { PermissionBanner } from '../../../components/PermissionBanner';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import type { ImportKind } from '../../../platform/filePicker';
-import { isPermissionError } from '../../../platform/permissions';
-import { confirmAction, resolveConfirmation } from '../../../stores/overlayStore';
-import { createStyles, radii, spacing, useTheme } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { getUserMessage } from '../../../utils/userError';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { KeepAwake } from '@/components/KeepAwake';
+import { PermissionBanner } from '@/components/PermissionBanner';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import type { ImportKind } from '@/platform/filePicker';
+import { isPermissionError } from '@/platform/permissions';
+import { confirmAction, resolveConfirmation } from '@/stores/overlayStore';
+import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { getUserMessage } from '@/utils/userError';
 import type { FileStatus, ImportBatch } from './useImportBatch';
 
 const KINDS = {

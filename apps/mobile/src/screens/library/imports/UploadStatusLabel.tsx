@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Text } from '../../../components/Text';
-import type { FileItem } from '../../../database/fileItemRepository';
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../theme';
+import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import type { FileItem } from '@/database/fileItemRepository';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import { useUploadStatus } from './useUploadStatus';
 
 export function UploadStatusLabel({ item }: { item: FileItem }) {

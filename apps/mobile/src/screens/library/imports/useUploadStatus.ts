@@ -1,14 +1,14 @@
-import type { IconName } from '../../../components/Icon';
-import type { FileItem } from '../../../database/fileItemRepository';
-import { sendQueueEntries } from '../../../database/schema/sendQueue';
-import { listQueueEntries } from '../../../database/sendQueueRepository';
-import { useAccount, useIsOnline } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useUploadProgress } from '../../../hooks/useUploadProgress';
-import { saveItemHandler } from '../../../services/library/itemSendHandlers';
-import { enqueueItemUpload } from '../../../services/library/itemUpdates';
-import type { ColorName } from '../../../theme';
+import type { IconName } from '@/components/Icon';
+import type { FileItem } from '@/database/fileItemRepository';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { listQueueEntries } from '@/database/sendQueueRepository';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { saveItemHandler } from '@/services/library/itemSendHandlers';
+import { enqueueItemUpload } from '@/services/library/itemUpdates';
+import type { ColorName } from '@/theme';
 
 interface UploadStatus {
   label: string;

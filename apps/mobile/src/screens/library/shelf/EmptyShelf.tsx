@@ -1,9 +1,9 @@
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import type { LibraryTab } from '../../../navigation/routes';
-import { LIBRARY_TABS } from '../libraryTabs';
-import { ShelfIllustration } from '../ShelfIllustration';
-import type { TabAction } from '../useTabActions';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { LibraryTab } from '@/navigation/routes';
+import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
+import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
+import type { TabAction } from '@/screens/library/useTabActions';
 import { HiddenBooksButton } from './HiddenBooksButton';
 import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 

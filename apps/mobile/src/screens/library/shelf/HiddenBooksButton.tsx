@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Cover } from '../../../components/Cover';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { listDeletedItems, type LibraryItem } from '../../../database/libraryRepository';
-import { libraryItems } from '../../../database/schema/library';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { restoreItem } from '../../../services/libraryItems';
-import { dismissToast } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
+import { Button } from '@/components/Button';
+import { Cover } from '@/components/Cover';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { listDeletedItems, type LibraryItem } from '@/database/libraryRepository';
+import { libraryItems } from '@/database/schema/library';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { restoreItem } from '@/services/libraryItems';
+import { dismissToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
 import { describeItem } from './describeItem';
 import { ROW_COVER_WIDTH } from './ItemRow';
 

@@ -1,15 +1,15 @@
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { NameSheet } from '../../../components/NameSheet';
-import type { LibraryItem } from '../../../database/libraryRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { showErrorToast, useAction } from '../../../hooks/useAction';
-import { deleteItem, renameItem, restoreItem } from '../../../services/libraryItems';
-import { showToast } from '../../../stores/overlayStore';
-import { titleField } from '../../../utils/libraryFields';
-import { useExportMenuItems } from '../../export/useExportMenuItems';
-import { MoveToCollectionSheet } from '../collections/MoveToCollectionSheet';
-import { UploadFailureSheet } from '../imports/UploadFailureSheet';
-import { useUploadAction } from '../imports/useUploadStatus';
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { NameSheet } from '@/components/NameSheet';
+import type { LibraryItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast, useAction } from '@/hooks/useAction';
+import { deleteItem, renameItem, restoreItem } from '@/services/libraryItems';
+import { showToast } from '@/stores/overlayStore';
+import { titleField } from '@/utils/libraryFields';
+import { useExportMenuItems } from '@/screens/export/useExportMenuItems';
+import { MoveToCollectionSheet } from '@/screens/library/collections/MoveToCollectionSheet';
+import { UploadFailureSheet } from '@/screens/library/imports/UploadFailureSheet';
+import { useUploadAction } from '@/screens/library/imports/useUploadStatus';
 import { describeItem } from './describeItem';
 import { useDownloadMenuItems } from './useDownloadMenuItems';
 

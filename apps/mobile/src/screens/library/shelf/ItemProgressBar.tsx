@@ -1,6 +1,6 @@
-import { ProgressBar } from '../../../components/ProgressBar';
-import type { ReadableItem } from '../../../database/libraryRepository';
-import type { BookDownloadState } from '../../../services/books/bookDownloads';
+import { ProgressBar } from '@/components/ProgressBar';
+import type { ReadableItem } from '@/database/libraryRepository';
+import type { BookDownloadState } from '@/services/books/bookDownloads';
 import { getReadFraction } from './describeItem';
 
 interface ItemProgressBarProps {

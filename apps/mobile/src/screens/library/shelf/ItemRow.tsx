@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Cover } from '../../../components/Cover';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
-import type { ReadableItem } from '../../../database/libraryRepository';
-import { useBookDownloadState } from '../../../hooks/useBookDownloads';
-import { useLayout } from '../../../hooks/useLayout';
-import { useOpenItem } from '../../../hooks/useOpenItem';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { Cover } from '@/components/Cover';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import type { ReadableItem } from '@/database/libraryRepository';
+import { useBookDownloadState } from '@/hooks/useBookDownloads';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { describeDownload, describeItem, describePosition } from './describeItem';
 import { ItemProgressBar } from './ItemProgressBar';
 

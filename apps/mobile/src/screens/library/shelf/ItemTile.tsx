@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Cover, COVER_ASPECT_RATIO } from '../../../components/Cover';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import type { ReadableItem } from '../../../database/libraryRepository';
-import { useBookDownloadState } from '../../../hooks/useBookDownloads';
-import { useLayout } from '../../../hooks/useLayout';
-import { useOpenItem } from '../../../hooks/useOpenItem';
-import { coverColors, radii, spacing } from '../../../theme';
+import { Cover, COVER_ASPECT_RATIO } from '@/components/Cover';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { ReadableItem } from '@/database/libraryRepository';
+import { useBookDownloadState } from '@/hooks/useBookDownloads';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import { coverColors, radii, spacing } from '@/theme';
 import { describeDownload } from './describeItem';
 import { ItemProgressBar } from './ItemProgressBar';
 

@@ -1,8 +1,8 @@
-import { Button } from '../../../components/Button';
-import { listDeletedItems } from '../../../database/libraryRepository';
-import { libraryItems, type LibraryItemType } from '../../../database/schema/library';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useRootNavigation } from '../../../navigation/routes';
+import { Button } from '@/components/Button';
+import { listDeletedItems } from '@/database/libraryRepository';
+import { libraryItems, type LibraryItemType } from '@/database/schema/library';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useRootNavigation } from '@/navigation/routes';
 
 /** Renders nothing while no item of `itemType` is deleted. */
 export function RecentlyDeletedLink({ itemType }: { itemType: LibraryItemType }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '../../../components/ErrorState';
-import { LibrarySyncGate } from '../../../components/SyncGate';
-import { getColumnCount, getMediaColumnCount, useCoverGrid } from '../../../hooks/useCoverGrid';
-import { usePreferencesStore } from '../../../stores/preferencesStore';
-import type { TabAction } from '../useTabActions';
+import { ErrorState } from '@/components/ErrorState';
+import { LibrarySyncGate } from '@/components/SyncGate';
+import { getColumnCount, getMediaColumnCount, useCoverGrid } from '@/hooks/useCoverGrid';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import type { TabAction } from '@/screens/library/useTabActions';
 import { EmptyShelf, NoMatches } from './EmptyShelf';
 import { HiddenBooksButton } from './HiddenBooksButton';
 import { ItemDialogSheet, type ItemDialog } from './ItemDialogSheet';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 
-import type { LibraryItem } from '../../../database/libraryRepository';
-import { UploadButton } from '../imports/UploadButton';
-import { UploadStatusLabel } from '../imports/UploadStatusLabel';
-import { MediaCard } from '../media/MediaCard';
+import type { LibraryItem } from '@/database/libraryRepository';
+import { UploadButton } from '@/screens/library/imports/UploadButton';
+import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
+import { MediaCard } from '@/screens/library/media/MediaCard';
 import { describeItem } from './describeItem';
 import type { ItemDialog } from './ItemDialogSheet';
 import { ItemRow } from './ItemRow';

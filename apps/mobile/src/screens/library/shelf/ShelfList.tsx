@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_ASPECT_RATIO } from '../../../components/Cover';
-import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
-import type { LibraryItem } from '../../../database/libraryRepository';
-import type { CoverGrid } from '../../../hooks/useCoverGrid';
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../theme';
+import { COVER_ASPECT_RATIO } from '@/components/Cover';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { CoverGrid } from '@/hooks/useCoverGrid';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 import type { ItemDialog } from './ItemDialogSheet';
 import { ShelfItem } from './ShelfItem';
 

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ChipRow } from '../../../components/ChipRow';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import type { Collection } from '../../../database/collectionRepository';
-import { useLayout } from '../../../hooks/useLayout';
-import type { LibraryTab } from '../../../navigation/routes';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/format';
-import { CollectionChips } from '../collections/CollectionChips';
-import { CollectionsManagerSheet } from '../collections/CollectionsManagerSheet';
+import { Button } from '@/components/Button';
+import { ChipRow } from '@/components/ChipRow';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import type { Collection } from '@/database/collectionRepository';
+import { useLayout } from '@/hooks/useLayout';
+import type { LibraryTab } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { CollectionChips } from '@/screens/library/collections/CollectionChips';
+import { CollectionsManagerSheet } from '@/screens/library/collections/CollectionsManagerSheet';
 import { BackupButton } from './BackupButton';
 import { SortButton } from './SortButton';
 

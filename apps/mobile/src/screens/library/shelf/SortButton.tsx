@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet } from '../../../components/MenuSheet';
-import { useLayout } from '../../../hooks/useLayout';
-import { updatePreferences, usePreferencesStore } from '../../../stores/preferencesStore';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { MenuSheet } from '@/components/MenuSheet';
+import { useLayout } from '@/hooks/useLayout';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
 
 const SORT_OPTIONS = {
   added: { label: 'Recently added', icon: 'add-circle-outline' },

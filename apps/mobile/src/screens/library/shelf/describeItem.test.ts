@@ -1,7 +1,7 @@
-import { createTestContext } from '../../../../test/testAccount';
-import { insertBookContent, insertNewLicences } from '../../../database/bookRepository';
-import { listRecentItems } from '../../../database/libraryRepository';
-import { saveReadingPosition } from '../../../database/readingPositionRepository';
+import { createTestContext } from '@test/testAccount';
+import { insertBookContent, insertNewLicences } from '@/database/bookRepository';
+import { listRecentItems } from '@/database/libraryRepository';
+import { saveReadingPosition } from '@/database/readingPositionRepository';
 import { describePosition } from './describeItem';
 
 it.each([

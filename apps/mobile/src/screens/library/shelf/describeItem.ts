@@ -1,7 +1,7 @@
-import type { LibraryItem, ReadableItem } from '../../../database/libraryRepository';
-import type { Paper } from '../../../database/schema/library';
-import type { BookDownloadState } from '../../../services/books/bookDownloads';
-import { formatBytes, formatCount, formatDuration } from '../../../utils/format';
+import type { LibraryItem, ReadableItem } from '@/database/libraryRepository';
+import type { Paper } from '@/database/schema/library';
+import type { BookDownloadState } from '@/services/books/bookDownloads';
+import { formatBytes, formatCount, formatDuration } from '@/utils/format';
 
 export const PAPER_LABELS: Record<Paper, string> = { ruled: 'Ruled', squared: 'Squared' };
 

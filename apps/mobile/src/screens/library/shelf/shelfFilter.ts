@@ -1,6 +1,6 @@
-import type { LibraryItem } from '../../../database/libraryRepository';
-import type { LibrarySortOrder } from '../../../stores/preferencesStore';
-import { createTextMatcher } from '../../../utils/searchText';
+import type { LibraryItem } from '@/database/libraryRepository';
+import type { LibrarySortOrder } from '@/stores/preferencesStore';
+import { createTextMatcher } from '@/utils/searchText';
 
 interface ShelfFilter {
   searchText: string;

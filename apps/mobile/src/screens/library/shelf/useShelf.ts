@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { LIBRARY_TABLES, listItems } from '../../../database/libraryRepository';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import type { LibraryTab } from '../../../navigation/routes';
-import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { useCollections } from '../collections/useCollections';
-import { LIBRARY_TABS } from '../libraryTabs';
+import { LIBRARY_TABLES, listItems } from '@/database/libraryRepository';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import type { LibraryTab } from '@/navigation/routes';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useCollections } from '@/screens/library/collections/useCollections';
+import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { filterAndSortItems } from './shelfFilter';
 
 /** A tab's items, narrowed by the search text and the selected collection. */

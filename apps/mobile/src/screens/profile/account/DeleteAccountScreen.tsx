@@ -3,21 +3,21 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { FormPasswordField } from '../../../components/FormPasswordField';
-import { FormScrollView } from '../../../components/FormScrollView';
-import { Screen } from '../../../components/Screen';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { StackHeader } from '../../../components/StackHeader';
-import { useAccount } from '../../../hooks/useAccount';
-import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { deleteAccount } from '../../../services/session';
-import { confirmAction } from '../../../stores/overlayStore';
-import { signOutAndRemoveData } from '../../../stores/sessionStore';
-import { currentPasswordField } from '../../../utils/accountFields';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormPasswordField } from '@/components/FormPasswordField';
+import { FormScrollView } from '@/components/FormScrollView';
+import { Screen } from '@/components/Screen';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { StackHeader } from '@/components/StackHeader';
+import { useAccount } from '@/hooks/useAccount';
+import { useFieldRefusal } from '@/hooks/useFieldRefusal';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { deleteAccount } from '@/services/session';
+import { confirmAction } from '@/stores/overlayStore';
+import { signOutAndRemoveData } from '@/stores/sessionStore';
+import { currentPasswordField } from '@/utils/accountFields';
 import { ExportSheet } from './ExportSheet';
 
 const CLASS_EFFECTS = {

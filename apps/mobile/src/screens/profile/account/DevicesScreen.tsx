@@ -2,21 +2,21 @@ import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ErrorState } from '../../../components/ErrorState';
-import { FormScrollView } from '../../../components/FormScrollView';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { Screen } from '../../../components/Screen';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SkeletonRows } from '../../../components/Skeleton';
-import { StackHeader } from '../../../components/StackHeader';
-import { Text } from '../../../components/Text';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { confirmAction, showToast } from '../../../stores/overlayStore';
-import { spacing } from '../../../theme';
-import { formatDate } from '../../../utils/dateFormats';
+import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
+import { FormScrollView } from '@/components/FormScrollView';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SkeletonRows } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { confirmAction, showToast } from '@/stores/overlayStore';
+import { spacing } from '@/theme';
+import { formatDate } from '@/utils/dateFormats';
 
 function DeviceRow({
   device,

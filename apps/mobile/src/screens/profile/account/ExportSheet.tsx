@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { downloadDataExport, shareDataExport } from '../../../services/accountData/dataExport';
-import { countUnsentWork, describeUnsentWork } from '../../../services/accountData/unsentWork';
-import { formatBytes } from '../../../utils/format';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { downloadDataExport, shareDataExport } from '@/services/accountData/dataExport';
+import { countUnsentWork, describeUnsentWork } from '@/services/accountData/unsentWork';
+import { formatBytes } from '@/utils/format';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();

@@ -4,18 +4,18 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { FormPasswordField } from '../../../components/FormPasswordField';
-import { NewPasswordField } from '../../../components/NewPasswordField';
-import { Sheet } from '../../../components/Sheet';
-import { useAccount } from '../../../hooks/useAccount';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useFieldRefusal } from '../../../hooks/useFieldRefusal';
-import { useGuardedMutation } from '../../../hooks/useGuardedMutation';
-import { showToast } from '../../../stores/overlayStore';
-import { currentPasswordField, newPasswordField } from '../../../utils/accountFields';
-import { createId } from '../../../utils/createId';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormPasswordField } from '@/components/FormPasswordField';
+import { NewPasswordField } from '@/components/NewPasswordField';
+import { Sheet } from '@/components/Sheet';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFieldRefusal } from '@/hooks/useFieldRefusal';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { showToast } from '@/stores/overlayStore';
+import { currentPasswordField, newPasswordField } from '@/utils/accountFields';
+import { createId } from '@/utils/createId';
 
 const formSchema = z
   .object({

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { installFakeServer } from '../../../../test/fakeServer';
-import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
-import { Button } from '../../../components/Button';
-import { sendQueueEntries } from '../../../database/schema/sendQueue';
-import { messageHandler } from '../../../services/messages/messageHandler';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { Button } from '@/components/Button';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { messageHandler } from '@/services/messages/messageHandler';
 import { useSignOut } from './useSignOut';
 
 function SignOutButton() {

@@ -1,12 +1,12 @@
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
 import {
   countUnsentWork,
   describeUnsentWork,
   type UnsentWork,
-} from '../../../services/accountData/unsentWork';
-import { confirmAction } from '../../../stores/overlayStore';
-import { signOut, signOutAndRemoveData } from '../../../stores/sessionStore';
+} from '@/services/accountData/unsentWork';
+import { confirmAction } from '@/stores/overlayStore';
+import { signOut, signOutAndRemoveData } from '@/stores/sessionStore';
 
 function getSignOutPrompt({ hasUnsavedWriting, pending, rejected }: UnsentWork) {
   if (hasUnsavedWriting) {

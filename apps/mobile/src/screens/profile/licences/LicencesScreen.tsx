@@ -3,16 +3,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '../../../components/ErrorState';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Screen } from '../../../components/Screen';
-import { Sheet } from '../../../components/Sheet';
-import { SkeletonRows } from '../../../components/Skeleton';
-import { StackHeader } from '../../../components/StackHeader';
-import { Text } from '../../../components/Text';
-import { useLayout } from '../../../hooks/useLayout';
-import { MAX_FORM_WIDTH, spacing } from '../../../theme';
+import { ErrorState } from '@/components/ErrorState';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { SkeletonRows } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/useLayout';
+import { MAX_FORM_WIDTH, spacing } from '@/theme';
 
 interface Library {
   name: string;

@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { Icon } from '../../../components/Icon';
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
+import { Icon } from '@/components/Icon';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
 import {
   measureDeviceStorage,
   removeBackedUpFiles,
   type DownloadedBook,
-} from '../../../services/accountData/storageUsage';
-import { confirmAction, showToast } from '../../../stores/overlayStore';
-import { formatBytes } from '../../../utils/format';
+} from '@/services/accountData/storageUsage';
+import { confirmAction, showToast } from '@/stores/overlayStore';
+import { formatBytes } from '@/utils/format';
 import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
 

@@ -1,12 +1,12 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
 
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { useAccount } from '../../../hooks/useAccount';
-import { useRootNavigation, type LibraryTab } from '../../../navigation/routes';
-import { fetchServerStorage } from '../../../services/accountData/storageUsage';
-import { formatBytes } from '../../../utils/format';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { useAccount } from '@/hooks/useAccount';
+import { useRootNavigation, type LibraryTab } from '@/navigation/routes';
+import { fetchServerStorage } from '@/services/accountData/storageUsage';
+import { formatBytes } from '@/utils/format';
 import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { SettingsRow } from '../../../components/SettingsRow';
-import { getUserMessage } from '../../../utils/userError';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { getUserMessage } from '@/utils/userError';
 
 interface StoragePlaceholderProps {
   caption: string;

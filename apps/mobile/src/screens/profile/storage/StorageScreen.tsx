@@ -1,6 +1,6 @@
-import { FormScrollView } from '../../../components/FormScrollView';
-import { Screen } from '../../../components/Screen';
-import { StackHeader } from '../../../components/StackHeader';
+import { FormScrollView } from '@/components/FormScrollView';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
 import { DeviceStorage } from './DeviceStorage';
 import { ServerStorage } from './ServerStorage';
 

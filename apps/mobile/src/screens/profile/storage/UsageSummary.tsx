@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Text } from '../../../components/Text';
-import { spacing } from '../../../theme';
-import { formatBytes } from '../../../utils/format';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+import { formatBytes } from '@/utils/format';
 
 const WARNING_FRACTION = 0.9;
 

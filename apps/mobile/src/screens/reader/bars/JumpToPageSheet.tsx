@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../../components/Button';
-import { FormTextField } from '../../../components/FormTextField';
-import { Sheet } from '../../../components/Sheet';
-import { useAccount } from '../../../hooks/useAccount';
-import { showErrorToast } from '../../../hooks/useAction';
-import { findPageIndex } from '../document/pageLabels';
-import type { ReaderDocument } from '../document/readerDocument';
-import { usePageInfo } from '../document/usePageInfo';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { Sheet } from '@/components/Sheet';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import { findPageIndex } from '@/screens/reader/document/pageLabels';
+import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
+import { usePageInfo } from '@/screens/reader/document/usePageInfo';
 
 const formSchema = z.object({ page: z.string().trim().min(1, 'Enter a page number.') });
 

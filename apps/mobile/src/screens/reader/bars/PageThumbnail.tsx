@@ -2,13 +2,13 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useBookFileUri } from '../../../hooks/useBookDownloads';
-import { createStyles, radii } from '../../../theme';
-import type { PageSource, ReaderDocument } from '../document/readerDocument';
-import { usePageInfo, type PageInfo } from '../document/usePageInfo';
-import { PAGE_COLOR, PaperBackground } from '../pages/PaperBackground';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useBookFileUri } from '@/hooks/useBookDownloads';
+import { createStyles, radii } from '@/theme';
+import type { PageSource, ReaderDocument } from '@/screens/reader/document/readerDocument';
+import { usePageInfo, type PageInfo } from '@/screens/reader/document/usePageInfo';
+import { PAGE_COLOR, PaperBackground } from '@/screens/reader/pages/PaperBackground';
 import { PdfThumbnail } from './PdfThumbnail';
 
 export const THUMBNAIL_CELL_WIDTH = 48;

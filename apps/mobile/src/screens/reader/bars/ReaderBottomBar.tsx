@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
-import { IconButton } from '../../../components/IconButton';
-import { MenuSheet } from '../../../components/MenuSheet';
-import { useLayout } from '../../../hooks/useLayout';
-import { createStyles, spacing } from '../../../theme';
-import type { ReaderSlotContext } from '../useReaderSlots';
-import { MAX_SCALE, MIN_SCALE } from '../viewport/geometry';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { MenuSheet } from '@/components/MenuSheet';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, spacing } from '@/theme';
+import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';
 import { JumpToPageSheet } from './JumpToPageSheet';
 import { PageStrip } from './PageStrip';
 

@@ -3,17 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton } from '../../../components/IconButton';
-import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
-import { useAccount } from '../../../hooks/useAccount';
-import { useLayout } from '../../../hooks/useLayout';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '../../../theme';
-import type { AnnotationEditor } from '../editing/annotationEditor';
-import { InkOptionsSheet } from '../tools/InkOptionsSheet';
-import { isInkTool, type Tool } from '../tools/tool';
-import { ToolPicker } from '../tools/ToolPicker';
-import type { Inks } from '../tools/useInks';
+import { IconButton } from '@/components/IconButton';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
+import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import { InkOptionsSheet } from '@/screens/reader/tools/InkOptionsSheet';
+import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
+import { ToolPicker } from '@/screens/reader/tools/ToolPicker';
+import type { Inks } from '@/screens/reader/tools/useInks';
 
 const SINGLE_ROW_MIN_WIDTH = 780;
 

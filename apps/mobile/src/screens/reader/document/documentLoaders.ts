@@ -1,6 +1,6 @@
-import { findItem } from '../../../database/libraryRepository';
-import type { Account } from '../../../services/account';
-import { ensureHandoutFile } from '../../../services/library/itemFiles';
+import { findItem } from '@/database/libraryRepository';
+import type { Account } from '@/services/account';
+import { ensureHandoutFile } from '@/services/library/itemFiles';
 import { loadAttachment } from './loadAttachment';
 import { loadBook } from './loadBook';
 import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './readerDocument';

@@ -1,8 +1,8 @@
-import { createMessage, createThread } from '../../../../test/classroomFixtures';
-import { createAttachment } from '../../../../test/fakeMessageServer';
-import { createTestContext } from '../../../../test/testAccount';
-import { upsertMessages } from '../../../database/messageRepository';
-import { threads } from '../../../database/schema/classroom';
+import { createMessage, createThread } from '@test/classroomFixtures';
+import { createAttachment } from '@test/fakeMessageServer';
+import { createTestContext } from '@test/testAccount';
+import { upsertMessages } from '@/database/messageRepository';
+import { threads } from '@/database/schema/classroom';
 import { loadAttachment } from './loadAttachment';
 
 const SUBMISSION = { id: 'submission', homeworkId: 'homework' };

@@ -1,5 +1,5 @@
-import { findItem } from '../../../database/libraryRepository';
-import { hasBookContent } from '../../../database/readerRepository';
+import { findItem } from '@/database/libraryRepository';
+import { hasBookContent } from '@/database/readerRepository';
 import type { ReaderDocumentLoader } from './readerDocument';
 import { requireItem } from './requireItem';
 

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand';
 
-import { listPageAnnotations, type AnnotationChange } from '../../../database/annotationRepository';
-import type { Annotation, Note, Stroke } from '../../../database/schema/annotations';
-import type { Account } from '../../../services/account';
-import { createId } from '../../../utils/createId';
-import { createStrokeHitTest } from '../ink/strokeHitTest';
-import type { Point } from '../viewport/geometry';
+import { listPageAnnotations, type AnnotationChange } from '@/database/annotationRepository';
+import type { Annotation, Note, Stroke } from '@/database/schema/annotations';
+import type { Account } from '@/services/account';
+import { createId } from '@/utils/createId';
+import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
+import type { Point } from '@/screens/reader/viewport/geometry';
 import { applyChange, EMPTY_HISTORY, recordChange, revertChange, type History } from './history';
 
 export interface PageAnnotations {

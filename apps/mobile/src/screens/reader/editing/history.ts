@@ -1,5 +1,5 @@
-import type { AnnotationChange } from '../../../database/annotationRepository';
-import type { Annotation } from '../../../database/schema/annotations';
+import type { AnnotationChange } from '@/database/annotationRepository';
+import type { Annotation } from '@/database/schema/annotations';
 
 const MAX_ENTRY_COUNT = 200;
 

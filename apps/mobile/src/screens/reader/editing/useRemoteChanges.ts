@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { findItem } from '../../../database/libraryRepository';
-import { useAccount } from '../../../hooks/useAccount';
-import { showErrorToast } from '../../../hooks/useAction';
-import { useRootNavigation } from '../../../navigation/routes';
-import { showToast } from '../../../stores/overlayStore';
-import type { ReaderItemType } from '../document/readerDocument';
+import { findItem } from '@/database/libraryRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import { useRootNavigation } from '@/navigation/routes';
+import { showToast } from '@/stores/overlayStore';
+import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 import type { AnnotationEditor } from './annotationEditor';
 
 interface OpenItem {

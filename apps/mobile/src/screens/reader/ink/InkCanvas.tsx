@@ -9,9 +9,14 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { AnnotationEditor } from '../editing/annotationEditor';
-import { getPageRect, type PageLayout, type Size, type Zoom } from '../viewport/geometry';
-import type { Camera } from '../viewport/useCamera';
+import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import {
+  getPageRect,
+  type PageLayout,
+  type Size,
+  type Zoom,
+} from '@/screens/reader/viewport/geometry';
+import type { Camera } from '@/screens/reader/viewport/useCamera';
 import { createInkCache, type InkView } from './inkCache';
 import { recordInkFrame } from './inkFrame';
 import type { StrokeContext } from './strokeActions';

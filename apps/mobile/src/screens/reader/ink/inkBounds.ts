@@ -1,7 +1,12 @@
 import { clamp } from 'react-native-reanimated';
 
-import { PAGE_WIDTH_UNITS, type Annotation } from '../../../database/schema/annotations';
-import { getPageHeightUnits, type Point, type Rect, type Size } from '../viewport/geometry';
+import { PAGE_WIDTH_UNITS, type Annotation } from '@/database/schema/annotations';
+import {
+  getPageHeightUnits,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/screens/reader/viewport/geometry';
 import { getSampleBounds } from './strokeGeometry';
 import { getStrokeBounds, getStrokePadding } from './strokeHitTest';
 

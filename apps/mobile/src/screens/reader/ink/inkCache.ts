@@ -1,7 +1,7 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Stroke } from '../../../database/schema/annotations';
-import type { PageAnnotations } from '../editing/annotationEditor';
+import { PAGE_WIDTH_UNITS, type Stroke } from '@/database/schema/annotations';
+import type { PageAnnotations } from '@/screens/reader/editing/annotationEditor';
 import {
   convertToPageUnits,
   getPageRect,
@@ -9,7 +9,7 @@ import {
   type PageLayout,
   type Size,
   type Zoom,
-} from '../viewport/geometry';
+} from '@/screens/reader/viewport/geometry';
 import { getPaperBounds } from './inkBounds';
 import { createPageInk, type InkRegion, type PageInk } from './pageInk';
 

@@ -1,7 +1,7 @@
 import { ClipOp, Skia, type SkPath, type SkPicture } from '@shopify/react-native-skia';
 
-import type { Stroke } from '../../../database/schema/annotations';
-import type { Rect } from '../viewport/geometry';
+import type { Stroke } from '@/database/schema/annotations';
+import type { Rect } from '@/screens/reader/viewport/geometry';
 import { createStrokePath, drawStrokePath } from './strokeDrawing';
 import { decodeSamples } from './strokeGeometry';
 import { alignToTiles, createTileLayer, type StrokePainter, type TileLayer } from './tileLayer';

@@ -5,9 +5,9 @@
 import { clamp, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MAX_PRESSURE } from '../../../database/schema/annotations';
-import { getDistance, type Point } from '../viewport/geometry';
-import type { PointerSample } from '../viewport/pointerTracker';
+import { MAX_PRESSURE } from '@/database/schema/annotations';
+import { getDistance, type Point } from '@/screens/reader/viewport/geometry';
+import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
 import type { LiveStroke } from './inkFrame';
 import type { StrokeStyle } from './strokeGeometry';
 

@@ -4,8 +4,8 @@
 
 import { clamp } from 'react-native-reanimated';
 
-import { MAX_PRESSURE, type Stroke } from '../../../database/schema/annotations';
-import { getDistance, type Point, type Rect } from '../viewport/geometry';
+import { MAX_PRESSURE, type Stroke } from '@/database/schema/annotations';
+import { getDistance, type Point, type Rect } from '@/screens/reader/viewport/geometry';
 
 /** The pen's width at no pressure and at full pressure, relative to `Stroke.width`. */
 const MIN_WIDTH_RATIO = 0.45;

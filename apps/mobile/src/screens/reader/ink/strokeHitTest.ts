@@ -1,7 +1,12 @@
 import { clamp } from 'react-native-reanimated';
 
-import type { Stroke } from '../../../database/schema/annotations';
-import { doRectsIntersect, getDistance, type Point, type Rect } from '../viewport/geometry';
+import type { Stroke } from '@/database/schema/annotations';
+import {
+  doRectsIntersect,
+  getDistance,
+  type Point,
+  type Rect,
+} from '@/screens/reader/viewport/geometry';
 import { decodeSamples, getSampleBounds } from './strokeGeometry';
 
 type Segment = [Point, Point];

@@ -7,8 +7,8 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
-import type { Stroke } from '../../../database/schema/annotations';
-import { doRectsIntersect, type Rect } from '../viewport/geometry';
+import type { Stroke } from '@/database/schema/annotations';
+import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
 import { getStrokeBounds } from './strokeHitTest';
 
 const TILE_PIXELS = 512;

@@ -3,11 +3,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { PAGE_WIDTH_UNITS, type Note } from '../../../database/schema/annotations';
-import { palettes } from '../../../theme';
-import type { Point, Size } from '../viewport/geometry';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
+import { palettes } from '@/theme';
+import type { Point, Size } from '@/screens/reader/viewport/geometry';
 import { clampNotePosition, getNoteLimits, NOTE_COLOR, NOTE_METRICS } from './noteLayout';
 
 const NOTE_COLORS = { own: NOTE_COLOR, readOnly: palettes.light.primaryTint };

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { isNote, type AnnotationEditor } from '../editing/annotationEditor';
-import { SupersampledView } from '../pages/SupersampledView';
-import type { PageLayout, Size } from '../viewport/geometry';
+import { isNote, type AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
+import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
 import { NoteCard } from './NoteCard';
 import { clampNotePosition, NOTE_METRICS, separateCards } from './noteLayout';
 import type { OpenNote } from './NoteSheet';

@@ -1,6 +1,6 @@
 import { clamp } from 'react-native-reanimated';
 
-import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
+import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import {
   doRectsIntersect,
   getDistance,
@@ -8,7 +8,7 @@ import {
   type Point,
   type Rect,
   type Size,
-} from '../viewport/geometry';
+} from '@/screens/reader/viewport/geometry';
 
 /** In page units, so a note covers the same part of the page on every device. */
 export const NOTE_METRICS = {

@@ -1,9 +1,9 @@
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import type { BookPage } from '../../../database/readerRepository';
-import { useAccount, useIsOnline } from '../../../hooks/useAccount';
-import { showErrorToast } from '../../../hooks/useAction';
-import { useBookDownloadState, useBookFileUri } from '../../../hooks/useBookDownloads';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import type { BookPage } from '@/database/readerRepository';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { showErrorToast } from '@/hooks/useAction';
+import { useBookDownloadState, useBookFileUri } from '@/hooks/useBookDownloads';
 
 /** Offers Retry for a page that failed to download. The page itself takes no presses. */
 export function DownloadFailureBanner({ bookId, page }: { bookId: string; page: BookPage }) {

@@ -1,6 +1,6 @@
-import type { PageSource } from '../document/readerDocument';
-import type { PageInfo } from '../document/usePageInfo';
-import { MIN_SCALE, type PageLayout } from '../viewport/geometry';
+import type { PageSource } from '@/screens/reader/document/readerDocument';
+import type { PageInfo } from '@/screens/reader/document/usePageInfo';
+import { MIN_SCALE, type PageLayout } from '@/screens/reader/viewport/geometry';
 import { BookPageImage } from './BookPageImage';
 import { PaperBackground } from './PaperBackground';
 import { PdfPage } from './PdfPage';

@@ -1,8 +1,8 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPageRect, type PageLayout, type Size } from '../viewport/geometry';
-import type { Camera } from '../viewport/useCamera';
+import { getPageRect, type PageLayout, type Size } from '@/screens/reader/viewport/geometry';
+import type { Camera } from '@/screens/reader/viewport/useCamera';
 
 interface PageFrameProps extends ViewProps {
   page: PageLayout;

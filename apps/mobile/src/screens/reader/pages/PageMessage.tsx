@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '../../../theme';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '@/theme';
 
 interface PageMessageProps {
   title: string;

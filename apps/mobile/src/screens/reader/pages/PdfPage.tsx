@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useAdapters } from '../../../hooks/useAdapters';
-import type { PageLayout } from '../viewport/geometry';
+import { useAdapters } from '@/hooks/useAdapters';
+import type { PageLayout } from '@/screens/reader/viewport/geometry';
 import { PageMessage } from './PageMessage';
 import { SupersampledView } from './SupersampledView';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../viewport/geometry';
+import type { Size } from '@/screens/reader/viewport/geometry';
 
 interface SupersampledViewProps {
   size: Size;

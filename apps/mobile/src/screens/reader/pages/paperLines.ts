@@ -1,5 +1,5 @@
-import type { Paper } from '../../../database/schema/library';
-import type { Size } from '../viewport/geometry';
+import type { Paper } from '@/database/schema/library';
+import type { Size } from '@/screens/reader/viewport/geometry';
 
 export const PAPER_LINE_COLOR = '#C9DAEE';
 export const MARGIN_LINE_COLOR = '#F2B8B5';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Touchable } from '../../../components/Touchable';
-import { createStyles, radii } from '../../../theme';
-import { PAGE_COLOR } from '../pages/PaperBackground';
+import { Touchable } from '@/components/Touchable';
+import { createStyles, radii } from '@/theme';
+import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 
 interface ColorSwatchProps {
   label: string;

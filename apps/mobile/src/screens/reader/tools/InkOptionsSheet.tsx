@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { SettingsGroup } from '../../../components/SettingsGroup';
-import { Sheet } from '../../../components/Sheet';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import {
   INK_OPTIONS,
   updateToolSettings,
   useReaderToolStore,
   type InkSettings,
   type InkTool,
-} from '../../../stores/readerToolStore';
-import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '../../../theme';
-import { HIGHLIGHTER_OPACITY } from '../ink/strokeDrawing';
-import { PAGE_COLOR } from '../pages/PaperBackground';
+} from '@/stores/readerToolStore';
+import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
+import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
+import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { ColorSwatch } from './ColorSwatch';
 import type { Inks } from './useInks';
 

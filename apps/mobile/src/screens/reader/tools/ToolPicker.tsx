@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { INK_OPTIONS, type InkTool } from '../../../stores/readerToolStore';
-import { createStyles, spacing } from '../../../theme';
+import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { INK_OPTIONS, type InkTool } from '@/stores/readerToolStore';
+import { createStyles, spacing } from '@/theme';
 import { ColorSwatch } from './ColorSwatch';
 import { isInkTool, type Tool } from './tool';
 import type { Inks } from './useInks';

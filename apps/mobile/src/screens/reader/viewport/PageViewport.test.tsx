@@ -2,16 +2,16 @@ import { LIMITS } from '@deskleaf/api-client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 
-import { FakePdfPageView } from '../../../../test/adapters/fakePdf';
-import { installFakeServer } from '../../../../test/fakeServer';
-import { addNotebook } from '../../../../test/libraryFixtures';
-import { createTestAccount, renderWithAccount } from '../../../../test/testAccount';
-import { listPageAnnotations } from '../../../database/annotationRepository';
-import { loadReaderDocument } from '../document/documentLoaders';
-import { decodeSamples } from '../ink/strokeGeometry';
-import { ReaderScreen } from '../ReaderScreen';
+import { FakePdfPageView } from '@test/adapters/fakePdf';
+import { installFakeServer } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { listPageAnnotations } from '@/database/annotationRepository';
+import { loadReaderDocument } from '@/screens/reader/document/documentLoaders';
+import { decodeSamples } from '@/screens/reader/ink/strokeGeometry';
+import { ReaderScreen } from '@/screens/reader/ReaderScreen';
 
-jest.mock('../document/documentLoaders');
+jest.mock('@/screens/reader/document/documentLoaders');
 
 // A square page lies at (12, 12) and is 1000 points wide, so one point is 10 page units.
 const VIEWPORT = { width: 1024, height: 1024 };

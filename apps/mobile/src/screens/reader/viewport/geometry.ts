@@ -4,7 +4,7 @@
 
 import { clamp } from 'react-native-reanimated';
 
-import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
+import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 4;

@@ -4,9 +4,14 @@
 
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PAGE_WIDTH_UNITS } from '../../../database/schema/annotations';
-import { extendStroke, finishStroke, startStroke, type StrokeContext } from '../ink/strokeActions';
-import type { StrokeStyle } from '../ink/strokeGeometry';
+import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
+import {
+  extendStroke,
+  finishStroke,
+  startStroke,
+  type StrokeContext,
+} from '@/screens/reader/ink/strokeActions';
+import type { StrokeStyle } from '@/screens/reader/ink/strokeGeometry';
 import {
   convertToPageUnits,
   doRectsIntersect,

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { MOTION_DURATION_MS } from '../../../theme';
+import { MOTION_DURATION_MS } from '@/theme';
 import { getPageZoom, type Zoom } from './geometry';
 
 const TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };

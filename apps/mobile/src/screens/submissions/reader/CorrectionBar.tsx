@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { getReaderParams } from '../../../components/attachments/useOpenAttachment';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { useThread } from '../../../hooks/useClassroom';
-import { useSubmissions } from '../../../hooks/useSubmissions';
-import { useRootNavigation } from '../../../navigation/routes';
-import { ReturnSheet } from '../ReturnSheet';
-import { formatSubmissionTimes } from '../submissionText';
-import { isPagedAttachment, isReturned } from '../../../services/submissions/submissionQueries';
+import { getReaderParams } from '@/components/attachments/useOpenAttachment';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { useThread } from '@/hooks/useClassroom';
+import { useSubmissions } from '@/hooks/useSubmissions';
+import { useRootNavigation } from '@/navigation/routes';
+import { ReturnSheet } from '@/screens/submissions/ReturnSheet';
+import { formatSubmissionTimes } from '@/screens/submissions/submissionText';
+import { isPagedAttachment, isReturned } from '@/services/submissions/submissionQueries';
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 

@@ -1,14 +1,14 @@
-import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
-import { useAgendaEntry } from '../../../hooks/useAgenda';
-import { useSubmissions } from '../../../hooks/useSubmissions';
-import { useToday } from '../../../hooks/useToday';
-import { useRootNavigation } from '../../../navigation/routes';
-import { isHomeworkMessage } from '../../../utils/homeworkStatus';
-import { HandInSheet } from '../HandInSheet';
-import { formatInstant } from '../submissionText';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { useAgendaEntry } from '@/hooks/useAgenda';
+import { useSubmissions } from '@/hooks/useSubmissions';
+import { useToday } from '@/hooks/useToday';
+import { useRootNavigation } from '@/navigation/routes';
+import { isHomeworkMessage } from '@/utils/homeworkStatus';
+import { HandInSheet } from '@/screens/submissions/HandInSheet';
+import { formatInstant } from '@/screens/submissions/submissionText';
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
-import { formatDueDate } from '../../../utils/dateFormats';
+import { formatDueDate } from '@/utils/dateFormats';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { ClassroomSyncGate } from '../../../components/SyncGate';
-import { findItem, LIBRARY_TABLES } from '../../../database/libraryRepository';
-import { messages } from '../../../database/schema/classroom';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useToday } from '../../../hooks/useToday';
-import { createDraftAttachment } from '../../../services/attachments/freezeAttachments';
-import { listCurrentHomework } from '../../../services/homework/agendaEntries';
-import type { HomeworkMessage } from '../../../utils/homeworkStatus';
-import { HandInSheet } from '../HandInSheet';
-import { formatDueDate } from '../../../utils/dateFormats';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { ClassroomSyncGate } from '@/components/SyncGate';
+import { findItem, LIBRARY_TABLES } from '@/database/libraryRepository';
+import { messages } from '@/database/schema/classroom';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useToday } from '@/hooks/useToday';
+import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
+import { listCurrentHomework } from '@/services/homework/agendaEntries';
+import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import { HandInSheet } from '@/screens/submissions/HandInSheet';
+import { formatDueDate } from '@/utils/dateFormats';
 
 interface HandInItemSheetProps {
   itemType: 'notebook' | 'handout';

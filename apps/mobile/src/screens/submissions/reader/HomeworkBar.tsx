@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useProfile } from '../../../hooks/useAccount';
-import { isInPageRange } from '../../../utils/bookPages';
-import type { ReaderItemType } from '../../reader/document/readerDocument';
+import { useProfile } from '@/hooks/useAccount';
+import { isInPageRange } from '@/utils/bookPages';
+import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 import { CorrectionBar } from './CorrectionBar';
 import { HandInBar } from './HandInBar';
 import { useReaderHomework } from './useReaderHomework';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useLayout } from '../../../hooks/useLayout';
-import { createStyles, spacing } from '../../../theme';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
+import { createStyles, spacing } from '@/theme';
 
 interface WorkBarProps {
   title: string;

@@ -1,10 +1,10 @@
-import type { Attachment } from '../../../database/attachmentRepository';
+import type { Attachment } from '@/database/attachmentRepository';
 import {
   isPagedAttachment,
   isReturned,
   type Submission,
-} from '../../../services/submissions/submissionQueries';
-import { compareNames } from '../../../utils/compare';
+} from '@/services/submissions/submissionQueries';
+import { compareNames } from '@/utils/compare';
 
 export interface CorrectionStep {
   submission: Submission;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useProfile } from '../../../hooks/useAccount';
-import { SetHomeworkSheet } from '../../agenda/set/SetHomeworkSheet';
-import type { ReaderSlotContext, ReaderSlots } from '../../reader/useReaderSlots';
+import { useProfile } from '@/hooks/useAccount';
+import { SetHomeworkSheet } from '@/screens/agenda/set/SetHomeworkSheet';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
 import { HandInItemSheet } from './HandInItemSheet';
 
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */

@@ -1,8 +1,8 @@
-import { messages, threads } from '../../../database/schema/classroom';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { findAttachmentHomework, listBookLinks } from '../../../services/submissions/homeworkWork';
-import { getToday } from '../../../utils/calendarDates';
-import type { ReaderItemType } from '../../reader/document/readerDocument';
+import { messages, threads } from '@/database/schema/classroom';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { findAttachmentHomework, listBookLinks } from '@/services/submissions/homeworkWork';
+import { getToday } from '@/utils/calendarDates';
+import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 
 /** The Reader waits for this: a bar that appeared later would move the page under the pen. */
 export function useReaderHomework(itemType: ReaderItemType, itemId: string, openedLinkId?: string) {

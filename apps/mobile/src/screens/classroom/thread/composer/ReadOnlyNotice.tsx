@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Button } from '../../../../components/Button';
-import { Text } from '../../../../components/Text';
-import type { Thread } from '../../../../database/threadRepository';
-import { useClass, useThreads } from '../../../../hooks/useClassroom';
-import { useOpenThread } from '../../../../hooks/useOpenThread';
-import { createStyles, spacing } from '../../../../theme';
-import { Notice } from '../messages/Separators';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import type { Thread } from '@/database/threadRepository';
+import { useClass, useThreads } from '@/hooks/useClassroom';
+import { useOpenThread } from '@/hooks/useOpenThread';
+import { createStyles, spacing } from '@/theme';
+import { Notice } from '@/screens/classroom/thread/messages/Separators';
 import { useDraft } from './useDraft';
 
 function getArchiveReason({ audienceType }: Thread, isClassArchived: boolean): string {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import type { Thread } from '../../../../database/threadRepository';
-import { useProfile } from '../../../../hooks/useAccount';
-import { useLayout } from '../../../../hooks/useLayout';
-import { LARGE_FONT_SCALE, spacing } from '../../../../theme';
-import { describeRecipients } from '../audienceText';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Thread } from '@/database/threadRepository';
+import { useProfile } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { LARGE_FONT_SCALE, spacing } from '@/theme';
+import { describeRecipients } from '@/screens/classroom/thread/audienceText';
 
 export function RecipientsLine({ thread }: { thread: Thread }) {
   const isTeacher = useProfile().role === 'teacher';

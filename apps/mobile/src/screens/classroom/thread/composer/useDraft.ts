@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import type { Draft } from '../../../../database/schema/messaging';
-import { useAccount } from '../../../../hooks/useAccount';
-import { EMPTY_DRAFT } from '../../../../services/messages/draftService';
-import { showToast } from '../../../../stores/overlayStore';
+import type { Draft } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/useAccount';
+import { EMPTY_DRAFT } from '@/services/messages/draftService';
+import { showToast } from '@/stores/overlayStore';
 
 export function useDraft(threadId: string) {
   const { drafts } = useAccount();

@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT } from '../../../../services/messages/draftService';
+import { EMPTY_DRAFT } from '@/services/messages/draftService';
 import { validateDraft } from './validateDraft';
 
 describe('validateDraft', () => {

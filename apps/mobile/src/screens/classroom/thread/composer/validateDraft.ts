@@ -1,9 +1,9 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import type { Draft } from '../../../../database/schema/messaging';
-import { hasDraftContent } from '../../../../services/messages/draftService';
-import { formatCount } from '../../../../utils/format';
-import { getHomeworkErrors } from '../../../../utils/homeworkValues';
+import type { Draft } from '@/database/schema/messaging';
+import { hasDraftContent } from '@/services/messages/draftService';
+import { formatCount } from '@/utils/format';
+import { getHomeworkErrors } from '@/utils/homeworkValues';
 
 const HINT_MAX_REMAINING_COUNT = 200;
 

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 import type { ReactNode } from 'react';
 
-import { HomeworkLayout } from '../../../../components/homework/HomeworkLayout';
-import { HomeworkSteps } from '../../../../components/homework/HomeworkSteps';
+import { HomeworkLayout } from '@/components/homework/HomeworkLayout';
+import { HomeworkSteps } from '@/components/homework/HomeworkSteps';
 
 interface HomeworkSummaryProps {
   homework: Pick<Schemas['Homework'], 'title' | 'dueDate' | 'isStudyPlan' | 'steps' | 'stepIds'>;

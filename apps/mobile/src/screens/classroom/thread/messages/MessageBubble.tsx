@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../../components/Text';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { Text } from '@/components/Text';
+import { createStyles, radii, spacing } from '@/theme';
 
 interface MessageBubbleProps {
   variant: 'own' | 'received' | 'muted';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../../../components/Avatar';
-import { Icon, type IconName } from '../../../../components/Icon';
-import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
-import { useLayout } from '../../../../hooks/useLayout';
-import { spacing, type ColorName } from '../../../../theme';
+import { Avatar } from '@/components/Avatar';
+import { Icon, type IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing, type ColorName } from '@/theme';
 
 const AVATAR_SIZE = 32;
 const CONTENT_WIDTHS = { text: undefined, attachments: 320, homework: 440 };

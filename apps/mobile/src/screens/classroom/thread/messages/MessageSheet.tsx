@@ -1,22 +1,22 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { ErrorBanner } from '../../../../components/ErrorBanner';
-import { SettingsGroup } from '../../../../components/SettingsGroup';
-import { SettingsRow } from '../../../../components/SettingsRow';
-import { Sheet } from '../../../../components/Sheet';
-import type { Message } from '../../../../database/messageRepository';
-import type { Thread } from '../../../../database/threadRepository';
-import { useAccount } from '../../../../hooks/useAccount';
-import { useClass } from '../../../../hooks/useClassroom';
-import { useGuardedMutation } from '../../../../hooks/useGuardedMutation';
-import { removeMessage } from '../../../../services/messages/moderation';
-import { confirmAction } from '../../../../stores/overlayStore';
-import { getCalendarDate } from '../../../../utils/calendarDates';
-import { getSender } from '../../../../utils/personNames';
-import { useStudentMuting } from '../../useStudentMuting';
-import { PeopleList } from '../PeopleList';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import type { Message } from '@/database/messageRepository';
+import type { Thread } from '@/database/threadRepository';
+import { useAccount } from '@/hooks/useAccount';
+import { useClass } from '@/hooks/useClassroom';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { removeMessage } from '@/services/messages/moderation';
+import { confirmAction } from '@/stores/overlayStore';
+import { getCalendarDate } from '@/utils/calendarDates';
+import { getSender } from '@/utils/personNames';
+import { useStudentMuting } from '@/screens/classroom/useStudentMuting';
+import { PeopleList } from '@/screens/classroom/thread/PeopleList';
 import { getReadReceipts } from './readReceipts';
-import { formatDay, formatTime } from '../../../../utils/dateFormats';
+import { formatDay, formatTime } from '@/utils/dateFormats';
 
 interface MessageSheetProps {
   message: Message;

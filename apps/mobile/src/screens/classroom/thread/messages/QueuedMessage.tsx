@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AttachmentTile } from '../../../../components/attachments/AttachmentTile';
-import { Chip } from '../../../../components/Chip';
-import { ProgressBar } from '../../../../components/ProgressBar';
-import { retryQueueEntry, type QueueEntry } from '../../../../database/sendQueueRepository';
-import { useAccount, useIsOnline } from '../../../../hooks/useAccount';
-import { useAction } from '../../../../hooks/useAction';
-import { useUploadProgress } from '../../../../hooks/useUploadProgress';
+import { AttachmentTile } from '@/components/attachments/AttachmentTile';
+import { Chip } from '@/components/Chip';
+import { ProgressBar } from '@/components/ProgressBar';
+import { retryQueueEntry, type QueueEntry } from '@/database/sendQueueRepository';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useUploadProgress } from '@/hooks/useUploadProgress';
 import {
   discardMessage,
   getOutgoingKind,
   type OutgoingMessage,
-} from '../../../../services/messages/messageHandler';
-import { spacing, useTheme } from '../../../../theme';
-import { getBubbleText } from '../../../../utils/threadText';
-import { useConfirmedAction } from '../../useConfirmedAction';
+} from '@/services/messages/messageHandler';
+import { spacing, useTheme } from '@/theme';
+import { getBubbleText } from '@/utils/threadText';
+import { useConfirmedAction } from '@/screens/classroom/useConfirmedAction';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Button } from '../../../../components/Button';
-import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
-import { useAccount } from '../../../../hooks/useAccount';
-import { removeMessages } from '../../../../services/messages/moderation';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '../../../../theme';
-import { formatCount } from '../../../../utils/format';
-import { useConfirmedAction } from '../../useConfirmedAction';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { removeMessages } from '@/services/messages/moderation';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
+import { formatCount } from '@/utils/format';
+import { useConfirmedAction } from '@/screens/classroom/useConfirmedAction';
 
 interface SelectionBarProps {
   threadId: string;

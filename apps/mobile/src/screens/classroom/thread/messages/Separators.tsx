@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { createStyles, spacing } from '../../../../theme';
-import { formatDay } from '../../../../utils/dateFormats';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { createStyles, spacing } from '@/theme';
+import { formatDay } from '@/utils/dateFormats';
 
 export function DaySeparator({ date, today }: { date: string; today: string }) {
   const styles = useStyles();

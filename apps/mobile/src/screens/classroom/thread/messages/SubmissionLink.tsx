@@ -1,7 +1,7 @@
-import { Button } from '../../../../components/Button';
-import type { Message } from '../../../../database/messageRepository';
-import { useProfile } from '../../../../hooks/useAccount';
-import { useRootNavigation } from '../../../../navigation/routes';
+import { Button } from '@/components/Button';
+import type { Message } from '@/database/messageRepository';
+import { useProfile } from '@/hooks/useAccount';
+import { useRootNavigation } from '@/navigation/routes';
 
 /** Leads from a received hand-in to its Return button, and from a return to "Hand in again". */
 export function SubmissionLink({ submission }: { submission: NonNullable<Message['submission']> }) {

@@ -1,4 +1,4 @@
-import { createMessage, createThread, getInstant } from '../../../../../test/classroomFixtures';
+import { createMessage, createThread, getInstant } from '@test/classroomFixtures';
 import { getReadReceipts } from './readReceipts';
 
 function createCursor(studentId: string, joinedSecond: number, readSecond: number) {

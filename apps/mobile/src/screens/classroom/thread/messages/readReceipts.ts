@@ -1,5 +1,5 @@
-import type { Message } from '../../../../database/messageRepository';
-import type { Thread } from '../../../../database/threadRepository';
+import type { Message } from '@/database/messageRepository';
+import type { Thread } from '@/database/threadRepository';
 
 function wasMemberAt(
   { joinedAt, earlierMemberships }: Thread['readCursors'][number],

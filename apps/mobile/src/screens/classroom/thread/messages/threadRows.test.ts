@@ -1,4 +1,4 @@
-import { createMessage, createThread, getInstant } from '../../../../../test/classroomFixtures';
+import { createMessage, createThread, getInstant } from '@test/classroomFixtures';
 import { createThreadRows } from './threadRows';
 
 function listRowTypes(input: object) {

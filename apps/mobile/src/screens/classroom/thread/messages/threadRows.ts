@@ -1,12 +1,12 @@
-import type { Message } from '../../../../database/messageRepository';
-import type { QueueEntry } from '../../../../database/sendQueueRepository';
-import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
-import { getCalendarDate } from '../../../../utils/calendarDates';
+import type { Message } from '@/database/messageRepository';
+import type { QueueEntry } from '@/database/sendQueueRepository';
+import type { OutgoingMessage } from '@/services/messages/messageHandler';
+import { getCalendarDate } from '@/utils/calendarDates';
 import {
   includesFirstUnread,
   listUnreadMessages,
   type ThreadReadState,
-} from '../../../../utils/unreadMessages';
+} from '@/utils/unreadMessages';
 
 export type ThreadRow = { key: string } & (
   | { type: 'day'; date: string }

@@ -1,7 +1,7 @@
-import { useAccount } from '../../../../hooks/useAccount';
-import { useAction } from '../../../../hooks/useAction';
-import type { OutgoingMessage } from '../../../../services/messages/messageHandler';
-import { UserError } from '../../../../utils/userError';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import type { OutgoingMessage } from '@/services/messages/messageHandler';
+import { UserError } from '@/utils/userError';
 
 /** Moves a refused message into a thread's composer, beside what is already typed there. */
 export function useEditRefusedMessage() {

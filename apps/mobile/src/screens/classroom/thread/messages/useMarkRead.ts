@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAccount } from '../../../../hooks/useAccount';
-import { useIsForeground } from '../../../../hooks/useIsForeground';
-import type { ThreadContent } from '../useThreadContent';
+import { useAccount } from '@/hooks/useAccount';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import type { ThreadContent } from '@/screens/classroom/thread/useThreadContent';
 
 /** Marks the thread read while its newest message is on the screen of an app that is in use. */
 export function useMarkRead({ thread, syncCursor }: ThreadContent, isAtEnd: boolean): void {

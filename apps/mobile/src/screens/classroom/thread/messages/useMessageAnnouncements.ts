@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { ClassRoom } from '../../../../database/classRepository';
-import type { Message } from '../../../../database/messageRepository';
-import { isMembershipNotice } from '../../../../utils/messageKinds';
-import { getSender } from '../../../../utils/personNames';
+import type { ClassRoom } from '@/database/classRepository';
+import type { Message } from '@/database/messageRepository';
+import { isMembershipNotice } from '@/utils/messageKinds';
+import { getSender } from '@/utils/personNames';
 
 /** Tells a screen reader about each message that joins the end of the open thread. */
 export function useMessageAnnouncements(

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { Message } from '../../../../database/messageRepository';
+import type { Message } from '@/database/messageRepository';
 
 /** The messages that the teacher has selected for removal. `selectedIds` is `null` when not selecting. */
 export function useMessageSelection(messages: Message[]) {
