@@ -3,11 +3,14 @@ import { createApiClient } from '@deskleaf/api-client';
 import { WebSocket } from 'ws';
 
 import type { Database } from '../../apps/mobile/src/database/database';
-import { listMessages } from '../../apps/mobile/src/database/messageRepository';
+import { listMessages } from '../../apps/mobile/src/database/messages/messageRepository';
 import { sendQueueEntries } from '../../apps/mobile/src/database/schema/sendQueue';
-import { ClassroomSync } from '../../apps/mobile/src/services/classroom/classroomSync';
-import { SEND_HANDLERS } from '../../apps/mobile/src/services/sendQueue/sendHandlers';
-import { type SendQueue, startSendQueue } from '../../apps/mobile/src/services/sendQueue/sendQueue';
+import { ClassroomSync } from '../../apps/mobile/src/services/messages/catchUp/classroomSync';
+import { SEND_HANDLERS } from '../../apps/mobile/src/services/sync/sendQueue/sendHandlers';
+import {
+  type SendQueue,
+  startSendQueue,
+} from '../../apps/mobile/src/services/sync/sendQueue/sendQueue';
 import { createMemoryFileStore } from '../../apps/mobile/test/adapters/memoryFileStore';
 import type { Account } from '../../dev/stack/api';
 import { createMemoryDatabase } from '../support/memoryDatabase';

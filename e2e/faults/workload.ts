@@ -3,8 +3,8 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { LIMITS, type Schemas } from '@deskleaf/api-client';
 import { expect } from '@playwright/test';
 
-import { insertFileItem } from '../../apps/mobile/src/database/fileItemRepository';
-import type { LibraryItem } from '../../apps/mobile/src/database/libraryRepository';
+import { insertFileItem } from '../../apps/mobile/src/database/library/fileItemRepository';
+import type { LibraryItem } from '../../apps/mobile/src/database/library/libraryRepository';
 import type { AttachmentContent } from '../../apps/mobile/src/database/schema/messaging';
 import { getItemFilePath } from '../../apps/mobile/src/services/library/itemFiles';
 import { enqueueItemUpload } from '../../apps/mobile/src/services/library/itemUpdates';

@@ -5,20 +5,23 @@ import { expect, test } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
-import { addBookmark, removeBookmark } from '../../apps/mobile/src/database/bookmarkRepository';
+import {
+  addBookmark,
+  removeBookmark,
+} from '../../apps/mobile/src/database/reader/bookmarkRepository';
 import {
   deleteCollection,
   insertCollection,
   listCollections,
   renameCollection,
-} from '../../apps/mobile/src/database/collectionRepository';
+} from '../../apps/mobile/src/database/library/collectionRepository';
 import {
   listDeletedItems,
   listItems,
   updateItem,
-} from '../../apps/mobile/src/database/libraryRepository';
-import { appendNotebookPage } from '../../apps/mobile/src/database/readerRepository';
-import { saveReadingPosition } from '../../apps/mobile/src/database/readingPositionRepository';
+} from '../../apps/mobile/src/database/library/libraryRepository';
+import { appendNotebookPage } from '../../apps/mobile/src/database/reader/readerRepository';
+import { saveReadingPosition } from '../../apps/mobile/src/database/reader/readingPositionRepository';
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
 import { TRACKED_TABLES } from '../../apps/mobile/src/database/sync/trackedTables';
 import { createAccount } from '../support/accounts';

@@ -6,9 +6,9 @@ import { expect, test } from '@playwright/test';
 import {
   deleteCollection,
   insertCollection,
-} from '../../apps/mobile/src/database/collectionRepository';
-import { updateItem } from '../../apps/mobile/src/database/libraryRepository';
-import { appendNotebookPage } from '../../apps/mobile/src/database/readerRepository';
+} from '../../apps/mobile/src/database/library/collectionRepository';
+import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
+import { appendNotebookPage } from '../../apps/mobile/src/database/reader/readerRepository';
 import { createAccount } from '../support/accounts';
 import { backUpServer, queryServer } from './serverBackup';
 import { createStroke, SyncDevice, synchronizeAll } from './syncDevice';

@@ -7,9 +7,9 @@ import {
   insertAnnotatedAttachment,
   listConvertedNotebooks,
   setAttachmentAccess,
-} from '../../apps/mobile/src/database/annotatedAttachmentRepository';
-import { listItems, updateItem } from '../../apps/mobile/src/database/libraryRepository';
-import { preserveAnnotations } from '../../apps/mobile/src/services/attachments/preserveAnnotations';
+} from '../../apps/mobile/src/database/messages/annotatedAttachmentRepository';
+import { listItems, updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
+import { preserveAnnotations } from '../../apps/mobile/src/services/messages/attachments/preserveAnnotations';
 import { createAccount } from '../support/accounts';
 import { SyncDevice, synchronizeAll } from './syncDevice';
 

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '@deskleaf/api-client';
 
-import { saveAnnotationChange } from '../../apps/mobile/src/database/annotationRepository';
-import { updateItem } from '../../apps/mobile/src/database/libraryRepository';
-import { insertNotebook } from '../../apps/mobile/src/database/notebookRepository';
-import { requestPurge } from '../../apps/mobile/src/database/purgeRepository';
+import { saveAnnotationChange } from '../../apps/mobile/src/database/reader/annotationRepository';
+import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
+import { insertNotebook } from '../../apps/mobile/src/database/library/notebookRepository';
+import { requestPurge } from '../../apps/mobile/src/database/library/purgeRepository';
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
 import { syncChanges } from '../../apps/mobile/src/database/schema/sync';
 import { findAnyItem } from '../../apps/mobile/src/database/sync/itemRecords';

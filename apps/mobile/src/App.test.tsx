@@ -4,10 +4,10 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
 import { createTestSession } from '@test/testAccount';
 import { App } from './App';
-import { scheduleRevocation } from './services/accountData/pendingRevocations';
-import { loadSession, saveSession } from './services/session';
-import { updatePreferences } from './stores/preferencesStore';
-import { clearSignOutReason } from './stores/sessionStore';
+import { scheduleRevocation } from './services/account/pendingRevocations';
+import { loadSession, saveSession } from './services/account/session';
+import { updatePreferences } from './stores/common/preferencesStore';
+import { clearSignOutReason } from './stores/account/sessionStore';
 
 beforeEach(() => updatePreferences({ serverUrl: FAKE_SERVER_URL }));
 

@@ -3,19 +3,19 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { CrashFallback } from './components/CrashFallback';
-import { useEndedSessionCleanup } from './hooks/useEndedSessionCleanup';
+import { CrashFallback } from './components/common/CrashFallback';
+import { useEndedSessionCleanup } from './hooks/account/useEndedSessionCleanup';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/adapters';
 import { AccountProvider } from './providers/AccountProvider';
 import { PlatformProviders } from './providers/PlatformProviders';
 import { QueryProvider } from './providers/QueryProvider';
-import { clearReminders } from './services/reminders/homeworkReminders';
-import { usePreferencesStore } from './stores/preferencesStore';
-import { restoreSession, useSessionStore } from './stores/sessionStore';
+import { clearReminders } from './services/homework/reminders/homeworkReminders';
+import { usePreferencesStore } from './stores/common/preferencesStore';
+import { restoreSession, useSessionStore } from './stores/account/sessionStore';
 import { fontAssets } from './theme/fontAssets';
-import { useLocaleSelection } from './hooks/useLocaleSelection';
+import { useLocaleSelection } from './hooks/account/useLocaleSelection';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import type { Account } from '@/services/account';
-import { downloadAttachment } from '@/services/attachments/attachmentFiles';
+import type { Account } from '@/services/account/account';
+import { downloadAttachment } from '@/services/messages/attachments/attachmentFiles';
 import { getHandoutPath } from '@/services/library/itemFiles';
 import { getInstant } from './classroomFixtures';
 import { createAttachment, installFakeMessageServer } from './fakeMessageServer';

@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { createMessagePreview } from '@/database/messageRepository';
+import { createMessagePreview } from '@/database/messages/messageRepository';
 import { createClassRoom, createMessage, createThread, getInstant } from './classroomFixtures';
 import { installFakeServer } from './fakeServer';
 

@@ -1,9 +1,9 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { randomUUID } from 'node:crypto';
 
-import { insertFileItem, type FileItem } from '@/database/fileItemRepository';
-import { saveAnnotationChange } from '@/database/annotationRepository';
-import type { Account } from '@/services/account';
+import { insertFileItem, type FileItem } from '@/database/library/fileItemRepository';
+import { saveAnnotationChange } from '@/database/reader/annotationRepository';
+import type { Account } from '@/services/account/account';
 import { getItemFilePath } from '@/services/library/itemFiles';
 import { createClassRoom, createMessage, createThread, getInstant } from './classroomFixtures';
 import { createErrorResponse, createRangeResponse } from './fakeServer';

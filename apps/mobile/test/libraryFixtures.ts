@@ -1,9 +1,9 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { randomUUID } from 'node:crypto';
 
-import { insertNewLicences } from '@/database/bookRepository';
+import { insertNewLicences } from '@/database/library/bookRepository';
 import type { Database } from '@/database/database';
-import { insertNotebook, type NewNotebook } from '@/database/notebookRepository';
+import { insertNotebook, type NewNotebook } from '@/database/library/notebookRepository';
 import { createRangeResponse, installFakeServer } from './fakeServer';
 
 export const BOOK_FILE_BYTES = 100;

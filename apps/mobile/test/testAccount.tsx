@@ -5,17 +5,17 @@ import type { ReactNode } from 'react';
 
 import { SYNC_SCOPES } from '@/database/schema/sync';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
-import { CurrentAccountContext } from '@/hooks/useAccount';
+import { CurrentAccountContext } from '@/hooks/common/useAccount';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { PlatformProviders } from '@/providers/PlatformProviders';
 import { QueryProvider } from '@/providers/QueryProvider';
-import { openAccount, type Account } from '@/services/account';
+import { openAccount, type Account } from '@/services/account/account';
 import {
   createAccountContext,
   type AccountContext,
   type AccountOptions,
-} from '@/services/accountContext';
-import type { Session } from '@/services/session';
+} from '@/services/common/accountContext';
+import type { Session } from '@/services/account/session';
 import { createTestAdapters } from './createTestAdapters';
 import { FAKE_SERVER_URL } from './fakeServer';
 

@@ -4,7 +4,7 @@ import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle
 import type { Sqlite, SqliteConnection, SqliteValue } from '@/platform/sqlite';
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
-import { CREATE_SEARCH_INDEX_SCRIPT } from './searchIndex';
+import { CREATE_SEARCH_INDEX_SCRIPT } from './search/searchIndex';
 import { createTrackingTriggers } from './sync/trackedTables';
 
 /** What repositories take: the database or one of its transactions. */

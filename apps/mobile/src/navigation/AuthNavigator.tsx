@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { CodeSignInScreen } from '@/screens/auth/CodeSignInScreen';
-import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { CodeSignInScreen } from '@/screens/account/auth/CodeSignInScreen';
+import { ForgotPasswordScreen } from '@/screens/account/auth/ForgotPasswordScreen';
+import { SignInScreen } from '@/screens/account/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/account/auth/SignUpScreen';
 import { NavigationRoot } from './NavigationRoot';
 import type { AuthRoutes } from './routes';
 

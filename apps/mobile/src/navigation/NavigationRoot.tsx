@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { OverlayHost } from '@/components/overlay/OverlayHost';
+import { OverlayHost } from '@/components/common/overlay/OverlayHost';
 import { useTheme } from '@/theme';
 
 const DOCUMENT_TITLE = { enabled: false };

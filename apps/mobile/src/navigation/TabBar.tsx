@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CountBadge } from '@/components/CountBadge';
-import { Icon } from '@/components/Icon';
-import { Logo } from '@/components/Logo';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { CountBadge } from '@/components/common/CountBadge';
+import { Icon } from '@/components/common/Icon';
+import { Logo } from '@/components/common/Logo';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { createStyles, radii, spacing } from '@/theme';
 import type { TabRoutes } from './routes';
 

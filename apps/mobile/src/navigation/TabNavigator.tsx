@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useProfile } from '@/hooks/useAccount';
-import { useUnreadCount } from '@/hooks/useClassroom';
-import { useLayout } from '@/hooks/useLayout';
-import { AgendaScreen } from '@/screens/agenda/AgendaScreen';
-import { ClassroomScreen } from '@/screens/classroom/ClassroomScreen';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useUnreadCount } from '@/hooks/messages/useClassroom';
+import { useLayout } from '@/hooks/common/useLayout';
+import { AgendaScreen } from '@/screens/homework/agenda/AgendaScreen';
+import { ClassroomScreen } from '@/screens/messages/ClassroomScreen';
 import { DeskScreen } from '@/screens/desk/DeskScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
-import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ProfileScreen } from '@/screens/account/profile/ProfileScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

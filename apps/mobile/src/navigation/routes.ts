@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { BookExtra } from '@/services/extras/extraFiles';
-import type { MediaFile } from '@/services/playback/mediaFile';
+import type { MediaFile } from '@/services/media/mediaFile';
 
 export type AuthRoutes = {
   SignIn: undefined;

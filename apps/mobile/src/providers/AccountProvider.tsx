@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { CurrentAccountContext } from '@/hooks/useAccount';
-import { useAdapters } from '@/hooks/useAdapters';
-import { openAccount, type Account } from '@/services/account';
-import type { Session } from '@/services/session';
-import { expireSession, signOut } from '@/stores/sessionStore';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { CurrentAccountContext } from '@/hooks/common/useAccount';
+import { useAdapters } from '@/hooks/common/useAdapters';
+import { openAccount, type Account } from '@/services/account/account';
+import type { Session } from '@/services/account/session';
+import { expireSession, signOut } from '@/stores/account/sessionStore';
 import { QueryProvider } from './QueryProvider';
 
 /** Opens the session's database and services, and closes them when it unmounts. */

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AdaptersContext } from '@/hooks/useAdapters';
+import { AdaptersContext } from '@/hooks/common/useAdapters';
 import type { PlatformAdapters } from '@/platform/adapters';
 import { ThemeProvider } from './ThemeProvider';
 

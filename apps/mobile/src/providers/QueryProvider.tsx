@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { Database } from '@/database/database';
-import { invalidateLocalQueries } from '@/hooks/useLocalQuery';
+import { invalidateLocalQueries } from '@/hooks/common/useLocalQuery';
 
 // Local reads work offline and the services own their retries, so react-query never pauses or retries.
 const DEFAULT_OPTIONS = {

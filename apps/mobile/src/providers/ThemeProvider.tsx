@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
-import { usePreferencesStore } from '@/stores/preferencesStore';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import { ThemeContext, themes } from '@/theme';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {

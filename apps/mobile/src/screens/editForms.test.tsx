@@ -5,11 +5,11 @@ import { createClassRoom, createHomeworkMessage } from '@test/classroomFixtures'
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { NameSheet } from '@/components/NameSheet';
-import { getTimeZone } from '@/utils/calendarDates';
-import { EditHomeworkSheet } from './agenda/detail/EditHomeworkSheet';
-import { ClassFormSheet } from './classroom/ClassFormSheet';
-import { GroupFormScreen } from './classroom/groups/GroupFormScreen';
+import { NameSheet } from '@/components/common/NameSheet';
+import { getTimeZone } from '@/utils/common/calendarDates';
+import { EditHomeworkSheet } from './homework/detail/EditHomeworkSheet';
+import { ClassFormSheet } from './classes/ClassFormSheet';
+import { GroupFormScreen } from './classes/groups/GroupFormScreen';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),

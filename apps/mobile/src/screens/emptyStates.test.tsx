@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { BackupStatusRow } from '@/components/backup/BackupStatusRow';
-import { Text } from '@/components/Text';
-import { SetHomeworkSheet } from './agenda/set/SetHomeworkSheet';
-import { AttachableItemList } from './classroom/attachments/AttachableItemList';
+import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
+import { Text } from '@/components/common/Text';
+import { SetHomeworkSheet } from './homework/compose/SetHomeworkSheet';
+import { AttachableItemList } from '@/components/messages/attachmentPicker/AttachableItemList';
 import { ClassroomSections } from './desk/ClassroomSections';
 import { ContinueReading } from './desk/ContinueReading';
 import { CollectionsManagerSheet } from './library/collections/CollectionsManagerSheet';
@@ -14,8 +14,8 @@ import { RecentlyDeletedScreen } from './library/deleted/RecentlyDeletedScreen';
 import { Shelf } from './library/shelf/Shelf';
 import { useShelf } from './library/shelf/useShelf';
 import { SearchResults } from './search/SearchResults';
-import { BookmarkList } from './study/BookmarkList';
-import { ToCorrectScreen } from './submissions/ToCorrectScreen';
+import { BookmarkList } from './reader/study/BookmarkList';
+import { ToCorrectScreen } from './homework/submissions/ToCorrectScreen';
 
 function NotebookShelf() {
   return <Shelf shelf={useShelf('notebooks')} actions={[]} />;

@@ -1,10 +1,10 @@
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/common/useToday';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
-import { addDays } from '@/utils/calendarDates';
-import { isHomeworkMessage } from '@/utils/homeworkStatus';
-import { Tag } from '@/components/Tag';
+import { addDays } from '@/utils/common/calendarDates';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { Tag } from '@/components/common/Tag';
 import { HomeworkRow } from './HomeworkRow';
-import { formatDate, formatDay } from '@/utils/dateFormats';
+import { formatDate, formatDay } from '@/utils/common/dateFormats';
 
 function DueDateTag({ dueDate }: { dueDate: string }) {
   const today = useToday();

@@ -1,10 +1,10 @@
-import { useProfile } from '@/hooks/useAccount';
-import { usePendingProgress } from '@/hooks/useAgenda';
-import { useThread } from '@/hooks/useClassroom';
+import { useProfile } from '@/hooks/common/useAccount';
+import { usePendingProgress } from '@/hooks/homework/useAgenda';
+import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { applyPendingProgress } from '@/services/homework/homeworkProgress';
-import type { HomeworkMessage } from '@/utils/homeworkStatus';
-import { Button } from '@/components/Button';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { Button } from '@/components/common/Button';
 import { HomeworkContent } from './HomeworkContent';
 
 /** Homework in a thread. */

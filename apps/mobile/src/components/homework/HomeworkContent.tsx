@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useProfile } from '@/hooks/useAccount';
-import { useToday } from '@/hooks/useToday';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
-import { formatDoneCount, getHomeworkStatus, type HomeworkMessage } from '@/utils/homeworkStatus';
-import { AttachmentList } from '@/components/attachments/AttachmentList';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import {
+  formatDoneCount,
+  getHomeworkStatus,
+  type HomeworkMessage,
+} from '@/utils/homework/homeworkStatus';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
 import { HomeworkLayout, type HomeworkLayoutProps } from './HomeworkLayout';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 import { HomeworkSteps } from './HomeworkSteps';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
-import { createId } from '@/utils/createId';
-import type { HomeworkErrors, HomeworkValues } from '@/utils/homeworkValues';
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { SwitchRow } from '@/components/SwitchRow';
-import { TextField } from '@/components/TextField';
+import { createId } from '@/utils/common/createId';
+import type { HomeworkErrors, HomeworkValues } from '@/utils/homework/homeworkValues';
+import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { TextField } from '@/components/common/TextField';
 import { DueDateField } from './DueDateField';
 import { StepFields } from './StepFields';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
-import type { Homework } from '@/utils/homeworkStatus';
-import { OutlinedCard } from '@/components/OutlinedCard';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { formatDueDate } from '@/utils/dateFormats';
+import type { Homework } from '@/utils/homework/homeworkStatus';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
+import { formatDueDate } from '@/utils/common/dateFormats';
 
 export interface HomeworkLayoutProps {
   homework: Pick<Homework, 'title' | 'dueDate' | 'isStudyPlan'>;

@@ -1,30 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Attachment } from '@/database/attachmentRepository';
-import type { Thread } from '@/database/threadRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast, useAction } from '@/hooks/useAction';
-import { useHandInStatus } from '@/hooks/useSubmissions';
-import { useToday } from '@/hooks/useToday';
-import { isBookLink } from '@/services/attachments/attachmentFiles';
+import type { Attachment } from '@/database/messages/attachmentRepository';
+import type { Thread } from '@/database/messages/threadRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast, useAction } from '@/hooks/common/useAction';
+import { useHandInStatus } from '@/hooks/homework/useSubmissions';
+import { useToday } from '@/hooks/common/useToday';
+import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
-import { showToast } from '@/stores/overlayStore';
+import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import {
   formatDoneCount,
   formatStepCount,
   getHomeworkStatus,
   type HomeworkMessage,
-} from '@/utils/homeworkStatus';
-import { getAudienceLabel } from '@/utils/threadText';
-import { useOpenAttachment } from '@/components/attachments/useOpenAttachment';
-import { CheckMark } from '@/components/CheckMark';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Touchable } from '@/components/Touchable';
+} from '@/utils/homework/homeworkStatus';
+import { getAudienceLabel } from '@/utils/messages/threadText';
+import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
+import { CheckMark } from '@/components/common/CheckMark';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Touchable } from '@/components/common/Touchable';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 interface HomeworkRowProps {

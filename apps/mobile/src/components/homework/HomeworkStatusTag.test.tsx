@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import * as submissionQueries from '@/services/submissions/submissionQueries';
+import * as submissionQueries from '@/services/homework/submissions/submissionQueries';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 it.each([

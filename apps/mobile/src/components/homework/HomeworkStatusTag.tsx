@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useHandInStatus } from '@/hooks/useSubmissions';
-import type { HomeworkStatus } from '@/utils/homeworkStatus';
-import { Tag } from '@/components/Tag';
+import { useHandInStatus } from '@/hooks/homework/useSubmissions';
+import type { HomeworkStatus } from '@/utils/homework/homeworkStatus';
+import { Tag } from '@/components/common/Tag';
 
 const TAGS = {
   overdue: { tone: 'error', label: 'Overdue' },

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
 import { toggleHomeworkStep } from '@/services/homework/homeworkProgress';
 import { createStyles, radii, spacing } from '@/theme';
-import type { Homework } from '@/utils/homeworkStatus';
-import { CheckMark } from '@/components/CheckMark';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import type { Homework } from '@/utils/homework/homeworkStatus';
+import { CheckMark } from '@/components/common/CheckMark';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 
 interface HomeworkStepsProps {
   homework: Pick<Homework, 'messageId' | 'steps' | 'stepIds' | 'completedStepIds'>;

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
-import { createId } from '@/utils/createId';
-import type { HomeworkValues } from '@/utils/homeworkValues';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { createId } from '@/utils/common/createId';
+import type { HomeworkValues } from '@/utils/homework/homeworkValues';
+import { Button } from '@/components/common/Button';
+import { FieldError } from '@/components/common/FieldError';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/common/TextField';
 
 type Steps = HomeworkValues['steps'];
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { HomeworkValues } from '@/utils/homeworkValues';
+import type { HomeworkValues } from '@/utils/homework/homeworkValues';
 
 /** What a sent attachment and one that is still on the device have in common. */
 export type AttachmentContent = Omit<

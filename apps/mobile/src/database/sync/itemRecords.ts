@@ -7,8 +7,8 @@ import {
   purgeItemRows,
   updateItem,
   type LibraryItem,
-} from '@/database/libraryRepository';
-import { recordPurgedFile } from '@/database/purgeRepository';
+} from '@/database/library/libraryRepository';
+import { recordPurgedFile } from '@/database/library/purgeRepository';
 import {
   collections,
   handouts,

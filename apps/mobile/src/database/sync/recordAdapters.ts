@@ -1,4 +1,4 @@
-import { deleteCollection } from '@/database/collectionRepository';
+import { deleteCollection } from '@/database/library/collectionRepository';
 import { collections, readingPositions } from '@/database/schema/library';
 import { annotatedAttachments } from '@/database/schema/messaging';
 import { bookmarks } from '@/database/schema/study';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { useProfile } from '@/hooks/useAccount';
-import { useHasNoClass } from '@/hooks/useClassroom';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useHasNoClass } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { createStyles, radii, spacing } from '@/theme';
-import { ClassFormSheet } from '@/screens/classroom/ClassFormSheet';
-import { JoinClassSheet } from '@/screens/classroom/join/JoinClassSheet';
+import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
+import { JoinClassSheet } from '@/screens/classes/join/JoinClassSheet';
 import { SetupCard } from './SetupCard';
 
 const STEPS = {

@@ -1,25 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '@/components/CountBadge';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
-import { ThreadAvatar } from '@/components/ThreadAvatar';
-import { ThreadPreview } from '@/components/ThreadPreview';
-import { useProfile } from '@/hooks/useAccount';
-import { useOpenHomework } from '@/hooks/useAgenda';
-import { useClasses, useThreads } from '@/hooks/useClassroom';
-import { useLayout } from '@/hooks/useLayout';
-import { useOpenThread } from '@/hooks/useOpenThread';
-import { useSubmissionsToCorrect } from '@/hooks/useSubmissions';
+import { CountBadge } from '@/components/common/CountBadge';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
+import { ThreadPreview } from '@/components/messages/ThreadPreview';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useOpenHomework } from '@/hooks/homework/useAgenda';
+import { useClasses, useThreads } from '@/hooks/messages/useClassroom';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useOpenThread } from '@/hooks/messages/useOpenThread';
+import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
 import { useRootNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { compareIsoDates } from '@/utils/compare';
-import { getAudienceLabel } from '@/utils/threadText';
-import { DueSoonRow } from '@/screens/agenda/DueSoonRow';
-import { getEntryId, useDueSoonEntries } from '@/screens/agenda/useUnsentHomework';
-import { ToCorrectRow } from '@/screens/submissions/ToCorrectScreen';
+import { compareIsoDates } from '@/utils/common/compare';
+import { getAudienceLabel } from '@/utils/messages/threadText';
+import { DueSoonRow } from '@/screens/homework/agenda/DueSoonRow';
+import { getEntryId, useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
+import { ToCorrectRow } from '@/screens/homework/submissions/ToCorrectScreen';
 import { DeskSection } from './DeskSection';
-import { formatRecentTime } from '@/utils/dateFormats';
+import { formatRecentTime } from '@/utils/common/dateFormats';
 
 const MAX_ROW_COUNT = 4;
 // Old homework must not push tomorrow's off the Desk.

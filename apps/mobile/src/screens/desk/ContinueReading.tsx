@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
-import { SectionHeader } from '@/components/SectionHeader';
-import { LibrarySyncGate } from '@/components/SyncGate';
-import { LIBRARY_TABLES, listRecentItems } from '@/database/libraryRepository';
-import { useCoverGrid } from '@/hooks/useCoverGrid';
-import { useLayout } from '@/hooks/useLayout';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { Button } from '@/components/common/Button';
+import { ErrorState } from '@/components/common/ErrorState';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { LibrarySyncGate } from '@/components/sync/SyncGate';
+import { LIBRARY_TABLES, listRecentItems } from '@/database/library/libraryRepository';
+import { useCoverGrid } from '@/hooks/library/useCoverGrid';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useRootNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { describePosition } from '@/screens/library/shelf/describeItem';
+import { describePosition } from '@/components/library/describeItem';
 import { ItemTile } from '@/screens/library/shelf/ItemTile';
 import { ShelfSkeleton } from '@/screens/library/shelf/ShelfList';
 

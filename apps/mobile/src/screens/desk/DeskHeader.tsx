@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
 
-import { TabHeader } from '@/components/TabHeader';
-import { useCurrentProfile } from '@/hooks/useCurrentProfile';
+import { TabHeader } from '@/components/common/TabHeader';
+import { useCurrentProfile } from '@/hooks/account/useCurrentProfile';
 import { SearchButton } from '@/screens/search/SearchButton';
 import { getGreeting } from './greeting';
-import { capitalizeDate, formatDate } from '@/utils/dateFormats';
+import { capitalizeDate, formatDate } from '@/utils/common/dateFormats';
 
 const CLOCK_INTERVAL_MS = 30_000;
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RedeemCodeSheet } from '@/components/RedeemCodeSheet';
-import { Screen } from '@/components/Screen';
-import { useLayout } from '@/hooks/useLayout';
-import { useOpenItem } from '@/hooks/useOpenItem';
+import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
+import { Screen } from '@/components/common/Screen';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { spacing } from '@/theme';
 import { NewNotebookSheet } from '@/screens/library/forms/NewNotebookSheet';
 import { ClassroomSections } from './ClassroomSections';

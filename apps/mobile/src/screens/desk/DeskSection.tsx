@@ -1,11 +1,11 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
-import { ClassroomSyncGate } from '@/components/SyncGate';
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { spacing } from '@/theme';
 
 interface DeskSectionProps {

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '@/components/CountBadge';
-import { Icon, type IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { countItemsByType } from '@/database/libraryRepository';
+import { CountBadge } from '@/components/common/CountBadge';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { countItemsByType } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
-import { useProfile } from '@/hooks/useAccount';
-import { useOpenHomework } from '@/hooks/useAgenda';
-import { useClasses, useHasNoClass, useUnreadCount } from '@/hooks/useClassroom';
-import { useLayout } from '@/hooks/useLayout';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useClassroomCompletion } from '@/hooks/useSyncCompletion';
-import { useToday } from '@/hooks/useToday';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useOpenHomework } from '@/hooks/homework/useAgenda';
+import { useClasses, useHasNoClass, useUnreadCount } from '@/hooks/messages/useClassroom';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useClassroomCompletion } from '@/hooks/sync/useSyncCompletion';
+import { useToday } from '@/hooks/common/useToday';
 import { useRootNavigation } from '@/navigation/routes';
 import { spacing, type Tone } from '@/theme';
-import { addDays } from '@/utils/calendarDates';
-import { formatCount } from '@/utils/format';
-import { useDueSoonEntries } from '@/screens/agenda/useUnsentHomework';
+import { addDays } from '@/utils/common/calendarDates';
+import { formatCount } from '@/utils/common/format';
+import { useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
 
 const ITEM_NOUNS = [
   ['book', 'book'],

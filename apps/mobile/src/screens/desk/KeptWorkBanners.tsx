@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import {
   dismissConversionNotice,
   listConvertedNotebooks,
-} from '@/database/annotatedAttachmentRepository';
+} from '@/database/messages/annotatedAttachmentRepository';
 import { libraryItems } from '@/database/schema/library';
 import { annotatedAttachments, unconfirmedMessages } from '@/database/schema/messaging';
-import { listLostMessages } from '@/database/unconfirmedMessageRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useOpenItem } from '@/hooks/useOpenItem';
+import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { useRootNavigation } from '@/navigation/routes';
-import { formatCount } from '@/utils/format';
+import { formatCount } from '@/utils/common/format';
 
 function ConversionBanner({ id, title }: { id: string; title: string }) {
   const { database } = useAccount();

@@ -1,4 +1,4 @@
-import { Button } from '@/components/Button';
+import { Button } from '@/components/common/Button';
 import { useTheme } from '@/theme';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 import { SetupCard } from './SetupCard';

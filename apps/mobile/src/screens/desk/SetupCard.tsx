@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { Text } from '@/components/common/Text';
+import { useLayout } from '@/hooks/common/useLayout';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 
 interface SetupCardProps {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/common/Button';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
 import { spacing } from '@/theme';
-import { formatBytes } from '@/utils/format';
+import { formatBytes } from '@/utils/common/format';
 
 interface DownloadProgressProps {
   receivedBytes: number;

@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { useLayout } from '@/hooks/useLayout';
-import { useTrackPlayback } from '@/hooks/usePlayback';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { palettes, radii } from '@/theme';
 import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';

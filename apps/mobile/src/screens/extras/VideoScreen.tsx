@@ -1,6 +1,6 @@
-import { EmptyState } from '@/components/EmptyState';
-import { VideoPlayer } from '@/components/playback/VideoPlayer';
-import { useAttachmentState } from '@/hooks/useAttachmentState';
+import { EmptyState } from '@/components/common/EmptyState';
+import { VideoPlayer } from '@/components/media/playback/VideoPlayer';
+import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ViewerScreen } from './ViewerScreen';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
 import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '@/theme';
 
 interface ViewerScreenProps {

@@ -1,7 +1,7 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/common/Icon';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import type { Tone } from '@/theme';
-import { formatCount, formatDuration } from '@/utils/format';
+import { formatCount, formatDuration } from '@/utils/common/format';
 
 export const BEYOND_THE_TEXT = 'Beyond the text';
 

@@ -3,9 +3,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
-import type { Account } from '@/services/account';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
+import type { Account } from '@/services/account/account';
 import type { BookExtra } from '@/services/extras/extraFiles';
 
 export interface BookExtras {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/common/useAccount';
 import type { ExtraDownloadState } from '@/services/extras/extraDownloads';
 
 /** Returns `undefined` until the extra's files have been inspected. */

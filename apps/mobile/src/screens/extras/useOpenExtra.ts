@@ -1,4 +1,4 @@
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/common/useAccount';
 import { useRootNavigation } from '@/navigation/routes';
 import { getMainFile, type BookExtra } from '@/services/extras/extraFiles';
 import { getExtraFormat } from './extraFormats';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { SearchField } from '@/components/SearchField';
-import { TabHeader } from '@/components/TabHeader';
-import { useLayout } from '@/hooks/useLayout';
-import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { SearchField } from '@/components/common/SearchField';
+import { TabHeader } from '@/components/common/TabHeader';
+import { useLayout } from '@/hooks/common/useLayout';
+import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 import { spacing } from '@/theme';
 import type { TabAction } from './useTabActions';
 

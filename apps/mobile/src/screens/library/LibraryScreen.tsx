@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
-import { Screen } from '@/components/Screen';
-import { useLibraryCompletion } from '@/hooks/useSyncCompletion';
+import { Screen } from '@/components/common/Screen';
+import { useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 import type { TabRoutes } from '@/navigation/routes';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryTabBar } from './LibraryTabBar';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useLayout } from '@/hooks/useLayout';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverFrame } from '@/components/Cover';
-import { BookArt, HandoutArt, NotebookArt, PaperArt } from '@/components/CoverArt';
+import { CoverFrame } from '@/components/library/Cover';
+import { BookArt, HandoutArt, NotebookArt, PaperArt } from '@/components/library/CoverArt';
 import type { LibraryTab } from '@/navigation/routes';
 
 const FRONT_WIDTH = 84;

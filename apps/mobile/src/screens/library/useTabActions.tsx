@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { IconName } from '@/components/Icon';
-import { RedeemCodeSheet } from '@/components/RedeemCodeSheet';
+import type { IconName } from '@/components/common/Icon';
+import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 import type { LibraryTab } from '@/navigation/routes';
 import { NewNotebookSheet } from './forms/NewNotebookSheet';
 import { useImportActions } from './imports/useImportActions';

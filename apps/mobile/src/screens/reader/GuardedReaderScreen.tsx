@@ -1,8 +1,8 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
-import { useAttachmentState } from '@/hooks/useAttachmentState';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ReaderPlaceholder } from './ReaderPlaceholder';
 import { ReaderScreen } from './ReaderScreen';

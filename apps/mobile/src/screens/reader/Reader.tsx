@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { showToast } from '@/stores/overlayStore';
-import { useReaderToolStore } from '@/stores/readerToolStore';
+import { IconButton } from '@/components/common/IconButton';
+import { showToast } from '@/stores/common/overlayStore';
+import { useReaderToolStore } from '@/stores/reader/readerToolStore';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
-import { HomeworkBar } from '@/screens/submissions/reader/HomeworkBar';
+import { HomeworkBar } from './homeworkBars/HomeworkBar';
 import { AddPageButton } from './bars/AddPageButton';
 import { ReaderBottomBar } from './bars/ReaderBottomBar';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';

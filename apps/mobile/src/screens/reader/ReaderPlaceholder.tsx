@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
-import { Skeleton } from '@/components/Skeleton';
+import { ErrorState } from '@/components/common/ErrorState';
+import { IconButton } from '@/components/common/IconButton';
+import { Skeleton } from '@/components/common/Skeleton';
 import { radii, spacing } from '@/theme';
 import { PageMessage } from './pages/PageMessage';
 import { PAGE_COLOR } from './pages/PaperBackground';

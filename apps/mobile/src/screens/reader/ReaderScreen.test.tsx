@@ -4,11 +4,11 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { listPageAnnotations, saveAnnotationChange } from '@/database/annotationRepository';
-import { insertBookContent, insertNewLicences } from '@/database/bookRepository';
-import { insertNotebook } from '@/database/notebookRepository';
-import { findItem } from '@/database/libraryRepository';
-import { getLastPageIndex, saveReadingPosition } from '@/database/readingPositionRepository';
+import { listPageAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { insertBookContent, insertNewLicences } from '@/database/library/bookRepository';
+import { insertNotebook } from '@/database/library/notebookRepository';
+import { findItem } from '@/database/library/libraryRepository';
+import { getLastPageIndex, saveReadingPosition } from '@/database/reader/readingPositionRepository';
 import { getChangedIds } from '@/database/sync/changeRepository';
 import { notebooks } from '@/database/schema/library';
 import { ReaderScreen } from './ReaderScreen';

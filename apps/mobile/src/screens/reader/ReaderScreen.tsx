@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { clamp } from 'react-native-reanimated';
 
-import { Screen } from '@/components/Screen';
-import { getLastPageIndex } from '@/database/readingPositionRepository';
-import { useAccount } from '@/hooks/useAccount';
+import { Screen } from '@/components/common/Screen';
+import { getLastPageIndex } from '@/database/reader/readingPositionRepository';
+import { useAccount } from '@/hooks/common/useAccount';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
-import type { Account } from '@/services/account';
-import { useReaderHomework } from '@/screens/submissions/reader/useReaderHomework';
+import type { Account } from '@/services/account/account';
+import { useReaderHomework } from './homeworkBars/useReaderHomework';
 import { loadReaderDocument } from './document/documentLoaders';
 import { Reader } from './Reader';
 import { ReaderPlaceholder } from './ReaderPlaceholder';

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type { MenuItem } from '@/components/MenuSheet';
-import { useExtrasSlots } from '@/screens/extras/useExtrasSlots';
-import { useReadingSlots } from '@/screens/reading/useReadingSlots';
-import { useStudySlots } from '@/screens/study/useStudySlots';
-import { useHomeworkSlots } from '@/screens/submissions/reader/useHomeworkSlots';
+import type { MenuItem } from '@/components/common/MenuSheet';
+import { useExtrasSlots } from './useExtrasSlots';
+import { useReadingSlots } from './readingSupport/useReadingSlots';
+import { useStudySlots } from './study/useStudySlots';
+import { useHomeworkSlots } from './homeworkBars/useHomeworkSlots';
 import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 
 export interface ReaderSlotContext {

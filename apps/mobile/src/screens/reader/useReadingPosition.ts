@@ -5,10 +5,10 @@ import {
   getLastPageIndex,
   markItemOpened,
   saveReadingPosition,
-} from '@/database/readingPositionRepository';
+} from '@/database/reader/readingPositionRepository';
 import { readingPositions } from '@/database/schema/library';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
 import type { ReaderDocument } from './document/readerDocument';
 import type { AnnotationEditor } from './editing/annotationEditor';
 import { useCamera } from './viewport/useCamera';

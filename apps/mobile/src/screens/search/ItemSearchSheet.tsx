@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { SearchField } from '@/components/SearchField';
-import { Sheet } from '@/components/Sheet';
-import { QUERY_MAX_LENGTH } from '@/database/searchRepository';
+import { EmptyState } from '@/components/common/EmptyState';
+import { SearchField } from '@/components/common/SearchField';
+import { Sheet } from '@/components/common/Sheet';
+import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
 import { SearchResults } from './SearchResults';
 
 interface ItemSearchProps {

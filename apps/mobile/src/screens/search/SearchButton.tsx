@@ -1,8 +1,8 @@
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useLayout } from '@/hooks/useLayout';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/navigation/routes';
 import { createStyles, radii, spacing } from '@/theme';
 import { SEARCH_LABEL } from './SearchScreen';

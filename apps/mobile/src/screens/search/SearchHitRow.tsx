@@ -1,8 +1,8 @@
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
-import type { SearchHit } from '@/database/searchRepository';
-import { useBookIndex } from '@/hooks/useBookIndex';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import type { SearchHit } from '@/database/search/searchRepository';
+import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { createStyles } from '@/theme';
 
 const ITEM_TILES = {

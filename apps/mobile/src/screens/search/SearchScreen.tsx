@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
-import { QUERY_MAX_LENGTH } from '@/database/searchRepository';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
+import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import { SearchResults } from './SearchResults';

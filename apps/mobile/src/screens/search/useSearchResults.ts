@@ -1,18 +1,18 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getPageSourceId } from '@/database/attachmentRepository';
+import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
-import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/libraryRepository';
+import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/library/libraryRepository';
 import {
   SEARCH_TABLES,
   searchNotes,
   searchPages,
   type SearchHit,
   type SearchRequest,
-} from '@/database/searchRepository';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { createTextMatcher } from '@/utils/searchText';
+} from '@/database/search/searchRepository';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { createTextMatcher } from '@/utils/search/searchText';
 
 const RESULTS_PER_BATCH = 30;
 const ITEM_TYPES = ['book', 'notebook', 'handout', 'media'] as const;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAccount, useIsOnline } from '@/hooks/useAccount';
-import { downloadMissingTexts } from '@/services/reading/missingTexts';
+import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { downloadMissingTexts } from '@/services/reader/readingSupport/missingTexts';
 
 /** Succeeds once the device has every text that a search covers. It runs again on reconnect. */
 export function useTextDownload(itemId: string | undefined) {

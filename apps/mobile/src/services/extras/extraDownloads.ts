@@ -1,9 +1,9 @@
 import { Semaphore } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { AccountContext } from '@/services/accountContext';
-import { assertOnline } from '@/services/connectivity';
-import { downloadFile } from '@/services/downloadFile';
+import type { AccountContext } from '@/services/common/accountContext';
+import { assertOnline } from '@/services/common/connectivity';
+import { downloadFile } from '@/services/common/downloadFile';
 import { listExtraFiles, type BookExtra, type ExtraFile } from './extraFiles';
 
 const MAX_CONCURRENT_DOWNLOADS = 2;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { getBookFilePath } from '@/services/filePaths';
+import { getBookFilePath } from '@/services/common/filePaths';
 
 /** An extra together with the book whose directory holds its files. */
 export type BookExtra = Schemas['Extra'] & { bookId: string };

@@ -2,12 +2,16 @@ import dayjs from 'dayjs';
 import { and, between, eq, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
-import { listMessages, type Message } from '@/database/messageRepository';
+import { listMessages, type Message } from '@/database/messages/messageRepository';
 import { messages } from '@/database/schema/classroom';
-import { listThreadRows, type Thread } from '@/database/threadRepository';
-import { getCalendarDate } from '@/utils/calendarDates';
-import { compareIsoDates } from '@/utils/compare';
-import { isHomeworkDone, isHomeworkMessage, type HomeworkMessage } from '@/utils/homeworkStatus';
+import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
+import { getCalendarDate } from '@/utils/common/calendarDates';
+import { compareIsoDates } from '@/utils/common/compare';
+import {
+  isHomeworkDone,
+  isHomeworkMessage,
+  type HomeworkMessage,
+} from '@/utils/homework/homeworkStatus';
 import { applyPendingProgress, readPendingProgress } from './homeworkProgress';
 
 export interface AgendaEntry {

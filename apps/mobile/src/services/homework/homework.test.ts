@@ -8,9 +8,9 @@ import {
 } from '@test/classroomFixtures';
 import { createErrorResponse, installFakeServer } from '@test/fakeServer';
 import { createTestAccount, createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messageRepository';
+import { upsertMessages } from '@/database/messages/messageRepository';
 import { threads } from '@/database/schema/classroom';
-import { enqueueSend } from '@/database/sendQueueRepository';
+import { enqueueSend } from '@/database/sync/sendQueueRepository';
 import { findAgendaEntry, listAgendaEntries } from './agendaEntries';
 import {
   homeworkProgressHandler,

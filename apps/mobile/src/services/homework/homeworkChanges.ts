@@ -1,15 +1,15 @@
 import { unwrap } from '@deskleaf/api-client';
 
-import type { Thread } from '@/database/threadRepository';
-import { getTimeZone } from '@/utils/calendarDates';
-import type { HomeworkMessage } from '@/utils/homeworkStatus';
+import type { Thread } from '@/database/messages/threadRepository';
+import { getTimeZone } from '@/utils/common/calendarDates';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import {
   createHomeworkRequest,
   getHomeworkValues,
   type HomeworkValues,
-} from '@/utils/homeworkValues';
-import { pickChangedFields } from '@/utils/pickChangedFields';
-import type { Account } from '@/services/account';
+} from '@/utils/homework/homeworkValues';
+import { pickChangedFields } from '@/utils/common/pickChangedFields';
+import type { Account } from '@/services/account/account';
 import { enqueueMessage } from '@/services/messages/messageHandler';
 import { prepareMessage } from '@/services/messages/sendMessage';
 

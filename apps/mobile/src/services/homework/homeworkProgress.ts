@@ -2,10 +2,14 @@ import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { difference, intersection, isSubset, union, without } from 'es-toolkit';
 
 import type { Database, Queryable } from '@/database/database';
-import { findMessage, upsertMessages } from '@/database/messageRepository';
-import { discardQueueEntry, enqueueSend, listQueueEntries } from '@/database/sendQueueRepository';
-import { isHomeworkDone, type Homework } from '@/utils/homeworkStatus';
-import type { SendHandler } from '@/services/sendQueue/sendHandler';
+import { findMessage, upsertMessages } from '@/database/messages/messageRepository';
+import {
+  discardQueueEntry,
+  enqueueSend,
+  listQueueEntries,
+} from '@/database/sync/sendQueueRepository';
+import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
+import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 /** What this device has changed. Only entries queued by version 1.0.0 have `completedStepIds`. */
 type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string };

@@ -3,10 +3,10 @@ import {
   listCollections,
   renameCollection,
   type CollectionTab,
-} from '@/database/collectionRepository';
+} from '@/database/library/collectionRepository';
 import type { Database, Queryable } from '@/database/database';
-import { createId } from '@/utils/createId';
-import { UserError } from '@/utils/userError';
+import { createId } from '@/utils/common/createId';
+import { UserError } from '@/utils/common/userError';
 
 interface CollectionInput {
   tab: CollectionTab;

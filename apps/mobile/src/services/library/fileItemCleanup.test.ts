@@ -1,9 +1,9 @@
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createTestContext } from '@test/testAccount';
-import { updateItem } from '@/database/libraryRepository';
-import { requestPurge } from '@/database/purgeRepository';
-import { enqueueSend } from '@/database/sendQueueRepository';
-import { importRecording } from '@/services/imports/importFile';
+import { updateItem } from '@/database/library/libraryRepository';
+import { requestPurge } from '@/database/library/purgeRepository';
+import { enqueueSend } from '@/database/sync/sendQueueRepository';
+import { importRecording } from './imports/importFile';
 import { removePurgedFiles } from './fileItemCleanup';
 
 async function setUpPurgedItem() {

@@ -1,9 +1,9 @@
-import { findFileItem } from '@/database/fileItemRepository';
-import { deletePurgedFile, listPurgedFiles } from '@/database/purgeRepository';
+import { findFileItem } from '@/database/library/fileItemRepository';
+import { deletePurgedFile, listPurgedFiles } from '@/database/library/purgeRepository';
 import { PURGE_REQUESTED } from '@/database/schema/library';
-import { getQueuedFileKeys } from '@/database/sendQueueRepository';
-import type { AccountContext } from '@/services/accountContext';
-import { removeInterruptedImports, removeItemFiles } from '@/services/imports/importJournal';
+import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
+import type { AccountContext } from '@/services/common/accountContext';
+import { removeInterruptedImports, removeItemFiles } from './imports/importJournal';
 
 /** A file stays while a queued message has to upload it, and when its item has come back. */
 export async function removePurgedFiles(context: AccountContext): Promise<void> {

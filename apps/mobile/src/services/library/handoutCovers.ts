@@ -1,7 +1,7 @@
-import type { LibraryItem } from '@/database/libraryRepository';
-import type { AccountContext } from '@/services/accountContext';
-import { getPreviewImagePath } from '@/services/filePaths';
-import { storePreview } from '@/services/imports/storeItem';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import type { AccountContext } from '@/services/common/accountContext';
+import { getPreviewImagePath } from '@/services/common/filePaths';
+import { storePreview } from './imports/storeItem';
 import { ensureHandoutFile, getHandoutPath } from './itemFiles';
 
 export const COVER_LONG_SIDE_PIXELS = 640;

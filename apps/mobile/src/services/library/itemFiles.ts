@@ -1,9 +1,9 @@
-import type { FileItem } from '@/database/fileItemRepository';
-import type { LibraryItem } from '@/database/libraryRepository';
-import type { AudioTrack } from '@/services/playback/playbackStore';
-import type { AccountContext } from '@/services/accountContext';
-import { downloadFile } from '@/services/downloadFile';
-import { getAccountFilePath } from '@/services/filePaths';
+import type { FileItem } from '@/database/library/fileItemRepository';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import type { AudioTrack } from '@/services/media/playbackStore';
+import type { AccountContext } from '@/services/common/accountContext';
+import { downloadFile } from '@/services/common/downloadFile';
+import { getAccountFilePath } from '@/services/common/filePaths';
 
 export function getHandoutPath(
   context: Pick<AccountContext, 'directoryPath'>,

@@ -1,7 +1,7 @@
 import { NetworkError, unwrap, type ApiClient } from '@deskleaf/api-client';
 
-import { setUploadState, type FileItem } from '@/database/fileItemRepository';
-import type { SendHandler } from '@/services/sendQueue/sendHandler';
+import { setUploadState, type FileItem } from '@/database/library/fileItemRepository';
+import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 type ItemReference = Pick<FileItem, 'id' | 'type' | 'fileKey'>;
 type ItemPayload = ItemReference & { title: string; durationSec?: number };

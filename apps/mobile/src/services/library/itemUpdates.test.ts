@@ -4,10 +4,10 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { createErrorResponse } from '@test/fakeServer';
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestAccount } from '@test/testAccount';
-import { findFileItem } from '@/database/fileItemRepository';
+import { findFileItem } from '@/database/library/fileItemRepository';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
-import { importFile } from '@/services/imports/importFile';
-import { deleteItem, renameItem, restoreItem } from '@/services/libraryItems';
+import { importFile } from './imports/importFile';
+import { deleteItem, renameItem, restoreItem } from './libraryItems';
 import { getItemFilePath } from './itemFiles';
 import { enqueueItemUpload } from './itemUpdates';
 

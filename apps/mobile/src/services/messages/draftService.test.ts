@@ -4,11 +4,11 @@ import { createThread } from '@test/classroomFixtures';
 import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/fakeMessageServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount } from '@test/testAccount';
-import { getDraftsByThreadId } from '@/database/draftRepository';
-import { updateItem } from '@/database/libraryRepository';
-import { listQueueEntries } from '@/database/sendQueueRepository';
-import type { Account } from '@/services/account';
-import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
+import { getDraftsByThreadId } from '@/database/messages/draftRepository';
+import { updateItem } from '@/database/library/libraryRepository';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import type { Account } from '@/services/account/account';
+import { createDraftAttachment } from './attachments/freezeAttachments';
 import { messageHandler } from './messageHandler';
 
 const thread = createThread();

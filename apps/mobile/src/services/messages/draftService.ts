@@ -2,11 +2,11 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { Queryable } from '@/database/database';
-import { getDraftsByThreadId, saveDraft } from '@/database/draftRepository';
+import { getDraftsByThreadId, saveDraft } from '@/database/messages/draftRepository';
 import type { Draft } from '@/database/schema/messaging';
-import { discardQueueEntry, listQueueEntries } from '@/database/sendQueueRepository';
-import { getHomeworkValues } from '@/utils/homeworkValues';
-import type { FreezeContext } from '@/services/attachments/freezeAttachments';
+import { discardQueueEntry, listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { getHomeworkValues } from '@/utils/homework/homeworkValues';
+import type { FreezeContext } from './attachments/freezeAttachments';
 import {
   enqueueMessage,
   messageHandler,

@@ -1,11 +1,11 @@
-import { listLibraryFileKeys } from '@/database/attachmentRepository';
+import { listLibraryFileKeys } from '@/database/messages/attachmentRepository';
 import {
   deleteUnconfirmedMessage,
   listLostMessages,
   type UnconfirmedMessage,
-} from '@/database/unconfirmedMessageRepository';
-import { createHomeworkRequest, getHomeworkValues } from '@/utils/homeworkValues';
-import type { AccountContext } from '@/services/accountContext';
+} from '@/database/messages/unconfirmedMessageRepository';
+import { createHomeworkRequest, getHomeworkValues } from '@/utils/homework/homeworkValues';
+import type { AccountContext } from '@/services/common/accountContext';
 import { enqueueMessage, type OutgoingMessage } from './messageHandler';
 
 function createOutgoingMessage(

@@ -1,18 +1,18 @@
 import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 import { eq } from 'drizzle-orm';
 
-import { storeAttachments } from '@/database/attachmentRepository';
+import { storeAttachments } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
-import { findItem } from '@/database/libraryRepository';
-import { listMessages, upsertMessages, type Message } from '@/database/messageRepository';
+import { findItem } from '@/database/library/libraryRepository';
+import { listMessages, upsertMessages, type Message } from '@/database/messages/messageRepository';
 import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent } from '@/database/schema/messaging';
-import { discardQueueEntry, enqueueSend } from '@/database/sendQueueRepository';
-import type { Thread } from '@/database/threadRepository';
-import { listAttachmentFiles } from '@/services/attachments/attachmentFiles';
+import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
+import type { Thread } from '@/database/messages/threadRepository';
+import { listAttachmentFiles } from './attachments/attachmentFiles';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
-import type { SendHandler } from '@/services/sendQueue/sendHandler';
+import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 export type MessageAudience = Pick<
   Thread,

@@ -1,6 +1,6 @@
 import { LIMITS, unwrap } from '@deskleaf/api-client';
 
-import type { Account } from '@/services/account';
+import type { Account } from '@/services/account/account';
 
 // These need the network: a teacher must know at once whether students can still see a message.
 

@@ -5,12 +5,12 @@ import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/f
 import { createErrorResponse } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount } from '@test/testAccount';
-import { findItem } from '@/database/libraryRepository';
-import { listThreadMessages } from '@/database/messageRepository';
-import { listQueueEntries } from '@/database/sendQueueRepository';
-import type { Account } from '@/services/account';
-import { createDraftAttachment } from '@/services/attachments/freezeAttachments';
-import { deleteItem } from '@/services/libraryItems';
+import { findItem } from '@/database/library/libraryRepository';
+import { listThreadMessages } from '@/database/messages/messageRepository';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import type { Account } from '@/services/account/account';
+import { createDraftAttachment } from './attachments/freezeAttachments';
+import { deleteItem } from '@/services/library/libraryItems';
 import { messageHandler } from './messageHandler';
 import { sendMessage, type NewMessage } from './sendMessage';
 

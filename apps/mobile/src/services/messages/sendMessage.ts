@@ -1,7 +1,7 @@
 import type { DraftAttachment } from '@/database/schema/messaging';
-import { createId } from '@/utils/createId';
-import { createHomeworkRequest, type HomeworkValues } from '@/utils/homeworkValues';
-import { freezeAttachments, type FreezeContext } from '@/services/attachments/freezeAttachments';
+import { createId } from '@/utils/common/createId';
+import { createHomeworkRequest, type HomeworkValues } from '@/utils/homework/homeworkValues';
+import { freezeAttachments, type FreezeContext } from './attachments/freezeAttachments';
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {

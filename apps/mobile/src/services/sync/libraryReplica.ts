@@ -2,7 +2,7 @@ import { ApiError, unwrap, type Schemas } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 
 import type { Queryable } from '@/database/database';
-import { listExpiredLocalItemIds, requestPurge } from '@/database/purgeRepository';
+import { listExpiredLocalItemIds, requestPurge } from '@/database/library/purgeRepository';
 import { annotationAdapter } from '@/database/sync/annotationRecords';
 import { getChangedIds, markRecordsChanged } from '@/database/sync/changeRepository';
 import type { SyncRecord } from '@/database/sync/recordAdapter';
@@ -15,7 +15,7 @@ import {
   saveAnnotationCursor,
   saveLibraryCursor,
 } from '@/database/sync/stateRepository';
-import type { AccountContext } from '@/services/accountContext';
+import type { AccountContext } from '@/services/common/accountContext';
 import { readBatch } from './readBatch';
 import { settleBatch } from './settleBatch';
 

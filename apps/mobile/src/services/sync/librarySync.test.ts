@@ -4,13 +4,13 @@ import { createTestAdapters } from '@test/createTestAdapters';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, createTestContext } from '@test/testAccount';
-import { findFileItem, setUploadState } from '@/database/fileItemRepository';
-import { listDeletedItems, updateItem } from '@/database/libraryRepository';
-import { DAY_MS } from '@/database/purgeRepository';
+import { findFileItem, setUploadState } from '@/database/library/fileItemRepository';
+import { listDeletedItems, updateItem } from '@/database/library/libraryRepository';
+import { DAY_MS } from '@/database/library/purgeRepository';
 import { incompleteItems } from '@/database/schema/sync';
 import { itemAdapter } from '@/database/sync/itemRecords';
-import { writeSnapshot } from '@/services/attachments/freezeAttachments';
-import { importRecording } from '@/services/imports/importFile';
+import { writeSnapshot } from '@/services/messages/attachments/freezeAttachments';
+import { importRecording } from '@/services/library/imports/importFile';
 import { LibrarySync } from './librarySync';
 
 let server: ReturnType<typeof installFakeServer>;

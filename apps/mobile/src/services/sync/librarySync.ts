@@ -7,10 +7,10 @@ import type { Rejection } from '@/database/schema/sync';
 import { clearRejections, countChanges } from '@/database/sync/changeRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { TRACKED_TABLES } from '@/database/sync/trackedTables';
-import { getUserMessage, UserError } from '@/utils/userError';
-import type { AccountContext } from '@/services/accountContext';
-import { getBackoffDelayMs } from '@/services/backoff';
-import { subscribeToReconnect } from '@/services/connectivity';
+import { getUserMessage, UserError } from '@/utils/common/userError';
+import type { AccountContext } from '@/services/common/accountContext';
+import { getBackoffDelayMs } from '@/services/common/backoff';
+import { subscribeToReconnect } from '@/services/common/connectivity';
 import { removePurgedFiles } from '@/services/library/fileItemCleanup';
 import { LibraryReplica } from './libraryReplica';
 

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 
 import type { Queryable } from '@/database/database';
-import { findFileItem } from '@/database/fileItemRepository';
-import { setDeletionTime } from '@/database/purgeRepository';
+import { findFileItem } from '@/database/library/fileItemRepository';
+import { setDeletionTime } from '@/database/library/purgeRepository';
 import { PURGE_REQUESTED } from '@/database/schema/library';
 import { ALL_FIELDS } from '@/database/schema/sync';
 import { deleteAnnotations } from '@/database/sync/annotationRecords';
@@ -14,7 +14,7 @@ import {
   resendItem,
 } from '@/database/sync/changeRepository';
 import { findAnyItem, isAwaitingUpload } from '@/database/sync/itemRecords';
-import type { AccountContext } from '@/services/accountContext';
+import type { AccountContext } from '@/services/common/accountContext';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import type { Batch, BatchEntry } from './readBatch';
 

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorState } from '@/components/common/ErrorState';
 import { useTheme } from '@/theme';
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import { ZoomableView, type ZoomProps } from './ZoomableView';

@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '@/theme';
 import { ViewerScreen } from '@/screens/extras/ViewerScreen';

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/hooks/useAccount';
-import { downloadFile } from '@/services/downloadFile';
+import { useAccount } from '@/hooks/common/useAccount';
+import { downloadFile } from '@/services/common/downloadFile';
 import { getMediaFile } from '@/services/extras/extraFiles';
 
 export interface PictureProps {

@@ -1,10 +1,10 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { useAccount } from '@/hooks/useAccount';
-import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import type { BookExtra } from '@/services/extras/extraFiles';
-import { formatBytes } from '@/utils/format';
+import { formatBytes } from '@/utils/common/format';
 import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
 import { getMainFile, type BookExtra } from '@/services/extras/extraFiles';
-import { loadGame } from '@/services/games/loadGame';
+import { loadGame } from '@/services/extras/games/loadGame';
 import { useTheme } from '@/theme';
-import { getUserMessage } from '@/utils/userError';
+import { getUserMessage } from '@/utils/common/userError';
 
 /** A game cannot be paused from outside, so it takes the playback focus back until it closes. */
 function useExclusivePlaybackFocus(): void {

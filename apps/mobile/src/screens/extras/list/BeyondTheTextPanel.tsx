@@ -1,6 +1,6 @@
 import { FlatList, View } from 'react-native';
 
-import { MiniPlayerSlot } from '@/components/playback/MiniPlayerSlot';
+import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
 import { createStyles, spacing } from '@/theme';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';

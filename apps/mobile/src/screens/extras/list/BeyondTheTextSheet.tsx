@@ -9,9 +9,9 @@ import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayLayer } from '@/components/overlay/OverlayLayer';
-import { SheetHandle } from '@/components/overlay/SheetHandle';
-import { useBackButton } from '@/hooks/useBackButton';
+import { OverlayLayer } from '@/components/common/overlay/OverlayLayer';
+import { SheetHandle } from '@/components/common/overlay/SheetHandle';
+import { useBackButton } from '@/hooks/common/useBackButton';
 import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from '@/theme';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
 import type { BookExtra } from '@/services/extras/extraFiles';
-import { formatBytes } from '@/utils/format';
+import { formatBytes } from '@/utils/common/format';
 import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 
 export function DownloadAllRow({ extras }: { extras: BookExtra[] }) {

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
-import { IconButton } from '@/components/IconButton';
-import { Touchable } from '@/components/Touchable';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
+import { IconButton } from '@/components/common/IconButton';
+import { Touchable } from '@/components/common/Touchable';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
 import type { BookExtra } from '@/services/extras/extraFiles';
-import { confirmAction } from '@/stores/overlayStore';
+import { confirmAction } from '@/stores/common/overlayStore';
 import { useTheme } from '@/theme';
-import { formatBytes } from '@/utils/format';
+import { formatBytes } from '@/utils/common/format';
 import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 
 const RING = { cx: 12, cy: 12, r: 10, strokeWidth: 2.5, fill: 'none' };

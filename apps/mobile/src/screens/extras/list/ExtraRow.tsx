@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
-import { useTrackPlayback } from '@/hooks/usePlayback';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
-import { formatBytes } from '@/utils/format';
+import { formatBytes } from '@/utils/common/format';
 import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '@/screens/extras/extraFormats';
 import { DownloadButton } from './DownloadButton';
 

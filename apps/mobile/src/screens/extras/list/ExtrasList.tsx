@@ -1,16 +1,16 @@
 import type { ComponentType } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
-import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { ChipRow } from '@/components/common/ChipRow';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { Text } from '@/components/common/Text';
+import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/format';
+import { formatCount } from '@/utils/common/format';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import type { BookExtras } from '@/screens/extras/useBookExtras';
 import { DownloadAllRow } from './DownloadAllRow';

@@ -1,5 +1,5 @@
-import { Chip } from '@/components/Chip';
-import type { Collection } from '@/database/collectionRepository';
+import { Chip } from '@/components/common/Chip';
+import type { Collection } from '@/database/library/collectionRepository';
 
 interface CollectionChipsProps {
   collections: Collection[];

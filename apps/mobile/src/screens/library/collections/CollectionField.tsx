@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { Text } from '@/components/Text';
-import type { CollectionTab } from '@/database/collectionRepository';
+import { Chip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
+import type { CollectionTab } from '@/database/library/collectionRepository';
 import { spacing } from '@/theme';
 import { CollectionChips } from './CollectionChips';
 import { CollectionNameSheet } from './CollectionNameSheet';

@@ -1,8 +1,8 @@
-import { NameSheet } from '@/components/NameSheet';
-import type { Collection, CollectionTab } from '@/database/collectionRepository';
-import { useAccount } from '@/hooks/useAccount';
+import { NameSheet } from '@/components/common/NameSheet';
+import type { Collection, CollectionTab } from '@/database/library/collectionRepository';
+import { useAccount } from '@/hooks/common/useAccount';
 import { saveCollection } from '@/services/library/collections';
-import { collectionNameField } from '@/utils/libraryFields';
+import { collectionNameField } from '@/utils/library/libraryFields';
 
 interface CollectionNameSheetProps {
   tab: CollectionTab;

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { LibrarySyncGate } from '@/components/SyncGate';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import {
   deleteCollection,
   type Collection,
   type CollectionTab,
-} from '@/database/collectionRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { confirmAction } from '@/stores/overlayStore';
+} from '@/database/library/collectionRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { confirmAction } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/format';
+import { formatCount } from '@/utils/common/format';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollectionsQuery } from './useCollections';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { SettingsRow } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
-import { updateItem, type ReadableItem } from '@/database/libraryRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { showToast } from '@/stores/overlayStore';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { Sheet } from '@/components/common/Sheet';
+import { updateItem, type ReadableItem } from '@/database/library/libraryRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { showToast } from '@/stores/common/overlayStore';
 import { COLLECTION_TABS } from '@/screens/library/libraryTabs';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';

@@ -1,6 +1,6 @@
-import { listCollections, type CollectionTab } from '@/database/collectionRepository';
+import { listCollections, type CollectionTab } from '@/database/library/collectionRepository';
 import { collections, libraryItems } from '@/database/schema/library';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 
 export function useCollectionsQuery(tab: CollectionTab | null) {
   return useLocalQuery({

@@ -1,23 +1,27 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { SkeletonRows } from '@/components/Skeleton';
-import { StackHeader } from '@/components/StackHeader';
-import { LibrarySyncGate } from '@/components/SyncGate';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { Screen } from '@/components/common/Screen';
+import { SkeletonRows } from '@/components/common/Skeleton';
+import { StackHeader } from '@/components/common/StackHeader';
+import { LibrarySyncGate } from '@/components/sync/SyncGate';
+import { Text } from '@/components/common/Text';
 import type { Queryable } from '@/database/database';
-import { LIBRARY_TABLES, listDeletedItems, type LibraryItem } from '@/database/libraryRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { purgeItems, restoreItem } from '@/services/libraryItems';
-import { confirmAction, dismissToast, showToast } from '@/stores/overlayStore';
+import {
+  LIBRARY_TABLES,
+  listDeletedItems,
+  type LibraryItem,
+} from '@/database/library/libraryRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { purgeItems, restoreItem } from '@/services/library/libraryItems';
+import { confirmAction, dismissToast, showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/format';
+import { formatCount } from '@/utils/common/format';
 import { DeletedItemRow } from './DeletedItemRow';
 
 const RETENTION_HINT = `Notebooks, handouts and media that you delete stay here for ${LIMITS.deletedItemRetentionDays} days. They do not use your cloud storage.`;

@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ErrorBanner } from '@/components/ErrorBanner';
-import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { KeepAwake } from '@/components/KeepAwake';
-import { PermissionBanner } from '@/components/PermissionBanner';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/common/Button';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { KeepAwake } from '@/components/common/KeepAwake';
+import { PermissionBanner } from '@/components/common/PermissionBanner';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
 import type { ImportKind } from '@/platform/filePicker';
 import { isPermissionError } from '@/platform/permissions';
-import { confirmAction, resolveConfirmation } from '@/stores/overlayStore';
+import { confirmAction, resolveConfirmation } from '@/stores/common/overlayStore';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
-import { formatCount } from '@/utils/format';
-import { getUserMessage } from '@/utils/userError';
+import { formatCount } from '@/utils/common/format';
+import { getUserMessage } from '@/utils/common/userError';
 import type { FileStatus, ImportBatch } from './useImportBatch';
 
 const KINDS = {

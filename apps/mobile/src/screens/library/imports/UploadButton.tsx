@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import type { FileItem } from '@/database/fileItemRepository';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import type { FileItem } from '@/database/library/fileItemRepository';
 import { useUploadAction } from './useUploadStatus';
 
 interface UploadButtonProps {

@@ -1,8 +1,8 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import type { FileItem } from '@/database/fileItemRepository';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import type { FileItem } from '@/database/library/fileItemRepository';
 import { useUploadAction, useUploadFailureMessage } from './useUploadStatus';
 
 export function UploadFailureSheet({ item, onClose }: { item: FileItem; onClose: () => void }) {

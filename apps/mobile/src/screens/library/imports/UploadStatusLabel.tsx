@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
-import type { FileItem } from '@/database/fileItemRepository';
-import { useLayout } from '@/hooks/useLayout';
+import { Icon } from '@/components/common/Icon';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
+import type { FileItem } from '@/database/library/fileItemRepository';
+import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 import { useUploadStatus } from './useUploadStatus';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
-import { RecordAudioSheet } from '@/components/recording/RecordAudioSheet';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { ImportSheet } from './ImportSheet';
 import { useImportBatch } from './useImportBatch';
 

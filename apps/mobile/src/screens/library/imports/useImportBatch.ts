@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 
-import type { FileItem } from '@/database/fileItemRepository';
-import { useAccount } from '@/hooks/useAccount';
+import type { FileItem } from '@/database/library/fileItemRepository';
+import { useAccount } from '@/hooks/common/useAccount';
 import type { ImportKind, PickedFile } from '@/platform/filePicker';
-import { importFile } from '@/services/imports/importFile';
-import { getUsedBytes } from '@/services/imports/importLimits';
-import { showToast } from '@/stores/overlayStore';
-import { formatCount } from '@/utils/format';
+import { importFile } from '@/services/library/imports/importFile';
+import { getUsedBytes } from '@/services/library/imports/importLimits';
+import { showToast } from '@/stores/common/overlayStore';
+import { formatCount } from '@/utils/common/format';
 
 export type FileStatus =
   | { phase: 'waiting' | 'copying' | 'imported' }

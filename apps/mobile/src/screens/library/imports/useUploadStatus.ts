@@ -1,11 +1,11 @@
-import type { IconName } from '@/components/Icon';
-import type { FileItem } from '@/database/fileItemRepository';
+import type { IconName } from '@/components/common/Icon';
+import type { FileItem } from '@/database/library/fileItemRepository';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
-import { listQueueEntries } from '@/database/sendQueueRepository';
-import { useAccount, useIsOnline } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import { saveItemHandler } from '@/services/library/itemSendHandlers';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import type { ColorName } from '@/theme';

@@ -1,17 +1,17 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { PlayButton } from '@/components/playback/PlayButton';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { LibraryItem } from '@/database/libraryRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useLayout } from '@/hooks/useLayout';
-import { useTrackPlayback } from '@/hooks/usePlayback';
-import { getPreviewImagePath } from '@/services/filePaths';
+import { Icon } from '@/components/common/Icon';
+import { PlayButton } from '@/components/media/playback/PlayButton';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { getPreviewImagePath } from '@/services/common/filePaths';
 import { getItemFilePath } from '@/services/library/itemFiles';
-import type { AudioTrack } from '@/services/playback/playbackStore';
+import type { AudioTrack } from '@/services/media/playbackStore';
 import { coverColors, createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 const BAR_COUNT = 28;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { BackupStatusRow } from '@/components/backup/BackupStatusRow';
-import { RecentlyDeletedRow } from '@/components/backup/RecentlyDeletedRow';
-import { useBackupStatus } from '@/components/backup/useBackupStatus';
-import { IconButton } from '@/components/IconButton';
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { Sheet } from '@/components/Sheet';
+import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
+import { useBackupStatus } from '@/components/sync/useBackupStatus';
+import { IconButton } from '@/components/common/IconButton';
+import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { Sheet } from '@/components/common/Sheet';
 
 export function BackupButton() {
   const { label, icon, color } = useBackupStatus();

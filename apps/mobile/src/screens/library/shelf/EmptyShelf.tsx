@@ -1,5 +1,5 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
 import type { LibraryTab } from '@/navigation/routes';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';

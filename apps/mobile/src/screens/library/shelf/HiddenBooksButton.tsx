@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Cover } from '@/components/Cover';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { listDeletedItems, type LibraryItem } from '@/database/libraryRepository';
+import { Button } from '@/components/common/Button';
+import { Cover } from '@/components/library/Cover';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { listDeletedItems, type LibraryItem } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { restoreItem } from '@/services/libraryItems';
-import { dismissToast } from '@/stores/overlayStore';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { restoreItem } from '@/services/library/libraryItems';
+import { dismissToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/format';
-import { describeItem } from './describeItem';
+import { formatCount } from '@/utils/common/format';
+import { describeItem } from '@/components/library/describeItem';
 import { ROW_COVER_WIDTH } from './ItemRow';
 
 /** Opens the list of hidden books. Renders nothing while there are none. */

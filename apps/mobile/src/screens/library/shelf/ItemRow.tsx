@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Cover } from '@/components/Cover';
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
-import type { ReadableItem } from '@/database/libraryRepository';
-import { useBookDownloadState } from '@/hooks/useBookDownloads';
-import { useLayout } from '@/hooks/useLayout';
-import { useOpenItem } from '@/hooks/useOpenItem';
+import { Cover } from '@/components/library/Cover';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import type { ReadableItem } from '@/database/library/libraryRepository';
+import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
-import { describeDownload, describeItem, describePosition } from './describeItem';
+import {
+  describeDownload,
+  describeItem,
+  describePosition,
+} from '@/components/library/describeItem';
 import { ItemProgressBar } from './ItemProgressBar';
 
 export const ROW_COVER_WIDTH = 45;

@@ -1,7 +1,7 @@
-import { Button } from '@/components/Button';
-import { listDeletedItems } from '@/database/libraryRepository';
+import { Button } from '@/components/common/Button';
+import { listDeletedItems } from '@/database/library/libraryRepository';
 import { libraryItems, type LibraryItemType } from '@/database/schema/library';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useRootNavigation } from '@/navigation/routes';
 
 /** Renders nothing while no item of `itemType` is deleted. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ErrorState';
-import { LibrarySyncGate } from '@/components/SyncGate';
-import { getColumnCount, getMediaColumnCount, useCoverGrid } from '@/hooks/useCoverGrid';
-import { usePreferencesStore } from '@/stores/preferencesStore';
+import { ErrorState } from '@/components/common/ErrorState';
+import { LibrarySyncGate } from '@/components/sync/SyncGate';
+import { getColumnCount, getMediaColumnCount, useCoverGrid } from '@/hooks/library/useCoverGrid';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import type { TabAction } from '@/screens/library/useTabActions';
 import { EmptyShelf, NoMatches } from './EmptyShelf';
 import { HiddenBooksButton } from './HiddenBooksButton';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
-import type { LibraryItem } from '@/database/libraryRepository';
+import type { LibraryItem } from '@/database/library/libraryRepository';
 import { UploadButton } from '@/screens/library/imports/UploadButton';
 import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
 import { MediaCard } from '@/screens/library/media/MediaCard';
-import { describeItem } from './describeItem';
+import { describeItem } from '@/components/library/describeItem';
 import type { ItemDialog } from './ItemDialogSheet';
 import { ItemRow } from './ItemRow';
 import { ItemTile } from './ItemTile';

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_ASPECT_RATIO } from '@/components/Cover';
-import { Skeleton, SkeletonRows } from '@/components/Skeleton';
-import type { LibraryItem } from '@/database/libraryRepository';
-import type { CoverGrid } from '@/hooks/useCoverGrid';
-import { useLayout } from '@/hooks/useLayout';
+import { COVER_ASPECT_RATIO } from '@/components/library/Cover';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import type { CoverGrid } from '@/hooks/library/useCoverGrid';
+import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 import type { ItemDialog } from './ItemDialogSheet';
 import { ShelfItem } from './ShelfItem';

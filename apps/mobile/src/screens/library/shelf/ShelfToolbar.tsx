@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ChipRow } from '@/components/ChipRow';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
-import type { Collection } from '@/database/collectionRepository';
-import { useLayout } from '@/hooks/useLayout';
+import { Button } from '@/components/common/Button';
+import { ChipRow } from '@/components/common/ChipRow';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import type { Collection } from '@/database/library/collectionRepository';
+import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/format';
+import { formatCount } from '@/utils/common/format';
 import { CollectionChips } from '@/screens/library/collections/CollectionChips';
 import { CollectionsManagerSheet } from '@/screens/library/collections/CollectionsManagerSheet';
 import { BackupButton } from './BackupButton';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { MenuSheet } from '@/components/MenuSheet';
-import { useLayout } from '@/hooks/useLayout';
-import { updatePreferences, usePreferencesStore } from '@/stores/preferencesStore';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/common/MenuSheet';
+import { useLayout } from '@/hooks/common/useLayout';
+import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 
 const SORT_OPTIONS = {
   added: { label: 'Recently added', icon: 'add-circle-outline' },

@@ -1,6 +1,6 @@
-import type { LibraryItem } from '@/database/libraryRepository';
-import type { LibrarySortOrder } from '@/stores/preferencesStore';
-import { createTextMatcher } from '@/utils/searchText';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import type { LibrarySortOrder } from '@/stores/common/preferencesStore';
+import { createTextMatcher } from '@/utils/search/searchText';
 
 interface ShelfFilter {
   searchText: string;

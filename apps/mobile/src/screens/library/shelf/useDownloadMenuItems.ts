@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { MenuItem } from '@/components/MenuSheet';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useBookDownloadState } from '@/hooks/useBookDownloads';
-import { confirmAction, showToast } from '@/stores/overlayStore';
-import { formatBytes } from '@/utils/format';
+import type { MenuItem } from '@/components/common/MenuSheet';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
+import { confirmAction, showToast } from '@/stores/common/overlayStore';
+import { formatBytes } from '@/utils/common/format';
 
 function useDownloadSizes(bookId: string | null) {
   const { bookDownloads } = useAccount();

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { LIBRARY_TABLES, listItems } from '@/database/libraryRepository';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { LIBRARY_TABLES, listItems } from '@/database/library/libraryRepository';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import type { LibraryTab } from '@/navigation/routes';
-import { usePreferencesStore } from '@/stores/preferencesStore';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import { useCollections } from '@/screens/library/collections/useCollections';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { filterAndSortItems } from './shelfFilter';

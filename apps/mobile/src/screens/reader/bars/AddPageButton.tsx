@@ -1,13 +1,13 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { appendNotebookPage } from '@/database/readerRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { DOUBLE_TAP_MS } from '@/hooks/useGuardedMutation';
-import { useLayout } from '@/hooks/useLayout';
-import { UserError } from '@/utils/userError';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { appendNotebookPage } from '@/database/reader/readerRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
+import { useLayout } from '@/hooks/common/useLayout';
+import { UserError } from '@/utils/common/userError';
 
 interface AddPageButtonProps {
   notebookId: string;

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
-import { Sheet } from '@/components/Sheet';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
+import { Button } from '@/components/common/Button';
+import { FormTextField } from '@/components/common/FormTextField';
+import { Sheet } from '@/components/common/Sheet';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
 import { findPageIndex } from '@/screens/reader/document/pageLabels';
 import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
 import { usePageInfo } from '@/screens/reader/document/usePageInfo';

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useBookFileUri } from '@/hooks/useBookDownloads';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useBookFileUri } from '@/hooks/library/useBookDownloads';
 import { createStyles, radii } from '@/theme';
 import type { PageSource, ReaderDocument } from '@/screens/reader/document/readerDocument';
 import { usePageInfo, type PageInfo } from '@/screens/reader/document/usePageInfo';

@@ -1,7 +1,7 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from '@test/createTestAdapters';
-import { AdaptersContext } from '@/hooks/useAdapters';
+import { AdaptersContext } from '@/hooks/common/useAdapters';
 import { PdfThumbnail } from './PdfThumbnail';
 
 function renderThumbnail(adapters, pageIndex) {

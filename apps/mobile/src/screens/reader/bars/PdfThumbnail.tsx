@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { useAdapters } from '@/hooks/useAdapters';
+import { Icon } from '@/components/common/Icon';
+import { useAdapters } from '@/hooks/common/useAdapters';
 import { PAPER_LINE_COLOR } from '@/screens/reader/pages/paperLines';
 
 const LONG_SIDE_PIXELS = 144;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
-import { MenuSheet } from '@/components/MenuSheet';
-import { useLayout } from '@/hooks/useLayout';
+import { Chip } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/common/MenuSheet';
+import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, spacing } from '@/theme';
 import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
 import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';

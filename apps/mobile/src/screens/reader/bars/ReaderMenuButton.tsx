@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { IconButton } from '@/components/IconButton';
-import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
-import { updateToolSettings, useReaderToolStore } from '@/stores/readerToolStore';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
 
 interface ReaderMenuButtonProps {
   title: string;

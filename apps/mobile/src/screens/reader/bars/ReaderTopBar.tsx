@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components/IconButton';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useLayout } from '@/hooks/useLayout';
+import { IconButton } from '@/components/common/IconButton';
+import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkOptionsSheet } from '@/screens/reader/tools/InkOptionsSheet';

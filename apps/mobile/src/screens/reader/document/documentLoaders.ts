@@ -1,5 +1,5 @@
-import { findItem } from '@/database/libraryRepository';
-import type { Account } from '@/services/account';
+import { findItem } from '@/database/library/libraryRepository';
+import type { Account } from '@/services/account/account';
 import { ensureHandoutFile } from '@/services/library/itemFiles';
 import { loadAttachment } from './loadAttachment';
 import { loadBook } from './loadBook';

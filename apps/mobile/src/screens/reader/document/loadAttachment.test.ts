@@ -1,7 +1,7 @@
 import { createMessage, createThread } from '@test/classroomFixtures';
 import { createAttachment } from '@test/fakeMessageServer';
 import { createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messageRepository';
+import { upsertMessages } from '@/database/messages/messageRepository';
 import { threads } from '@/database/schema/classroom';
 import { loadAttachment } from './loadAttachment';
 

@@ -1,12 +1,12 @@
-import { listKeptAttachments } from '@/database/annotatedAttachmentRepository';
-import { findAttachmentMessage, type Attachment } from '@/database/attachmentRepository';
-import type { Account } from '@/services/account';
+import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
+import { findAttachmentMessage, type Attachment } from '@/database/messages/attachmentRepository';
+import type { Account } from '@/services/account/account';
 import {
   downloadAttachment,
   getContentFile,
   readSnapshot,
-} from '@/services/attachments/attachmentFiles';
-import { getPaperHeight } from '@/utils/paperSize';
+} from '@/services/messages/attachments/attachmentFiles';
+import { getPaperHeight } from '@/utils/reader/paperSize';
 import { loadBook } from './loadBook';
 import type { PageSource, ReaderDocumentLoader } from './readerDocument';
 

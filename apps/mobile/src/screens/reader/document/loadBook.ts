@@ -1,5 +1,5 @@
-import { findItem } from '@/database/libraryRepository';
-import { hasBookContent } from '@/database/readerRepository';
+import { findItem } from '@/database/library/libraryRepository';
+import { hasBookContent } from '@/database/reader/readerRepository';
 import type { ReaderDocumentLoader } from './readerDocument';
 import { requireItem } from './requireItem';
 

@@ -1,7 +1,7 @@
 import type { Annotation } from '@/database/schema/annotations';
 import type { PageSize, Paper } from '@/database/schema/library';
 import type { RootRoutes } from '@/navigation/routes';
-import type { Account } from '@/services/account';
+import type { Account } from '@/services/account/account';
 
 export type ReaderItemType = RootRoutes['Reader']['itemType'];
 

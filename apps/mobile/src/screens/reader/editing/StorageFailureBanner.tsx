@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { useAccount } from '@/hooks/useAccount';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { useAccount } from '@/hooks/common/useAccount';
 import type { AnnotationEditor } from './annotationEditor';
 
 interface StorageFailureBannerProps {

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
 
-import { listPageAnnotations, type AnnotationChange } from '@/database/annotationRepository';
+import { listPageAnnotations, type AnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation, Note, Stroke } from '@/database/schema/annotations';
-import type { Account } from '@/services/account';
-import { createId } from '@/utils/createId';
+import type { Account } from '@/services/account/account';
+import { createId } from '@/utils/common/createId';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import { applyChange, EMPTY_HISTORY, recordChange, revertChange, type History } from './history';

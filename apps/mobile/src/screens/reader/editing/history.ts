@@ -1,4 +1,4 @@
-import type { AnnotationChange } from '@/database/annotationRepository';
+import type { AnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
 
 const MAX_ENTRY_COUNT = 200;

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { markNotebookUpdated } from '@/database/readerRepository';
+import { markNotebookUpdated } from '@/database/reader/readerRepository';
 import type { Annotation } from '@/database/schema/annotations';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
-import type { Account } from '@/services/account';
-import { showToast } from '@/stores/overlayStore';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
+import type { Account } from '@/services/account/account';
+import { showToast } from '@/stores/common/overlayStore';
 import { createAnnotationEditor, type AnnotationEditor } from './annotationEditor';
 import { EMPTY_HISTORY } from './history';
 

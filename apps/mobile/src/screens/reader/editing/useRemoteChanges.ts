@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { findItem } from '@/database/libraryRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
+import { findItem } from '@/database/library/libraryRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/navigation/routes';
-import { showToast } from '@/stores/overlayStore';
+import { showToast } from '@/stores/common/overlayStore';
 import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 import type { AnnotationEditor } from './annotationEditor';
 

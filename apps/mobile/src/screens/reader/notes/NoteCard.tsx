@@ -3,8 +3,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
 import { palettes } from '@/theme';
 import type { Point, Size } from '@/screens/reader/viewport/geometry';

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/common/TextField';
 import { NOTE_MAX_LENGTH, type Annotation, type Note } from '@/database/schema/annotations';
 import { spacing } from '@/theme';
-import { createId } from '@/utils/createId';
+import { createId } from '@/utils/common/createId';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 
 const AUTOSAVE_DELAY_MS = 1000;

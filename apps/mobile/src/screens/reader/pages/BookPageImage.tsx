@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BookPage } from '@/database/readerRepository';
-import { useOfflineCause } from '@/hooks/useAccount';
-import { useBookDownloadState, useBookFileUri } from '@/hooks/useBookDownloads';
+import type { BookPage } from '@/database/reader/readerRepository';
+import { useOfflineCause } from '@/hooks/common/useAccount';
+import { useBookDownloadState, useBookFileUri } from '@/hooks/library/useBookDownloads';
 import { PageMessage } from './PageMessage';
 import { setImageUnreadable, useIsImageUnreadable } from './unreadableImages';
 

@@ -1,9 +1,9 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import type { BookPage } from '@/database/readerRepository';
-import { useAccount, useIsOnline } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
-import { useBookDownloadState, useBookFileUri } from '@/hooks/useBookDownloads';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import type { BookPage } from '@/database/reader/readerRepository';
+import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
+import { useBookDownloadState, useBookFileUri } from '@/hooks/library/useBookDownloads';
 
 /** Offers Retry for a page that failed to download. The page itself takes no presses. */
 export function DownloadFailureBanner({ bookId, page }: { bookId: string; page: BookPage }) {

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
 import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '@/theme';
 
 interface PageMessageProps {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useAdapters } from '@/hooks/useAdapters';
+import { useAdapters } from '@/hooks/common/useAdapters';
 import type { PageLayout } from '@/screens/reader/viewport/geometry';
 import { PageMessage } from './PageMessage';
 import { SupersampledView } from './SupersampledView';

@@ -1,8 +1,8 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import type { BookPage } from '@/database/readerRepository';
-import { useAccount } from '@/hooks/useAccount';
-import { showErrorToast } from '@/hooks/useAction';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import type { BookPage } from '@/database/reader/readerRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
 import { useIsImageUnreadable } from './unreadableImages';
 
 /** Offers a new download of a page whose image is corrupt. The page itself takes no presses. */

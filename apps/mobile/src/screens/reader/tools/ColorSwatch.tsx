@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/common/Touchable';
 import { createStyles, radii } from '@/theme';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { Sheet } from '@/components/Sheet';
-import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { Sheet } from '@/components/common/Sheet';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import {
   INK_OPTIONS,
   updateToolSettings,
   useReaderToolStore,
   type InkSettings,
   type InkTool,
-} from '@/stores/readerToolStore';
+} from '@/stores/reader/readerToolStore';
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';

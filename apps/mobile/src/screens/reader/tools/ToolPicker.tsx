@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import type { IconName } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { INK_OPTIONS, type InkTool } from '@/stores/readerToolStore';
+import type { IconName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { INK_OPTIONS, type InkTool } from '@/stores/reader/readerToolStore';
 import { createStyles, spacing } from '@/theme';
 import { ColorSwatch } from './ColorSwatch';
 import { isInkTool, type Tool } from './tool';

@@ -1,4 +1,4 @@
-import type { InkTool } from '@/stores/readerToolStore';
+import type { InkTool } from '@/stores/reader/readerToolStore';
 
 export type Tool = 'hand' | InkTool | 'eraser' | 'note';
 

@@ -3,7 +3,7 @@ import {
   useReaderToolStore,
   type InkSettings,
   type InkTool,
-} from '@/stores/readerToolStore';
+} from '@/stores/reader/readerToolStore';
 
 export interface Inks extends Record<InkTool, InkSettings> {
   updateInk: (tool: InkTool, changes: Partial<InkSettings>) => void;

@@ -6,7 +6,7 @@ import { FakePdfPageView } from '@test/adapters/fakePdf';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { listPageAnnotations } from '@/database/annotationRepository';
+import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import { loadReaderDocument } from '@/screens/reader/document/documentLoaders';
 import { decodeSamples } from '@/screens/reader/ink/strokeGeometry';
 import { ReaderScreen } from '@/screens/reader/ReaderScreen';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { ToastArea } from '@/components/overlay/ToastArea';
+import { ToastArea } from '@/components/common/overlay/ToastArea';
 import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
 import type { PageInfo } from '@/screens/reader/document/usePageInfo';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';

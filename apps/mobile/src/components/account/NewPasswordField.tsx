@@ -1,0 +1,17 @@
+import { LIMITS } from '@deskleaf/api-client';
+import type { FieldValues } from 'react-hook-form';
+
+import { FormPasswordField } from './FormPasswordField';
+import type { FormTextFieldProps } from '@/components/common/FormTextField';
+
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return (
+    <FormPasswordField
+      placeholder={`At least ${LIMITS.passwordMinLength} characters`}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}

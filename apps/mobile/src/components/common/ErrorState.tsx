@@ -1,0 +1,25 @@
+import { NetworkError } from '@deskleaf/api-client';
+
+import { getUserMessage } from '@/utils/common/userError';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
+  const isOffline = error instanceof NetworkError;
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'error'}
+      title={title}
+      hint={getUserMessage(error)}
+    >
+      <Button label="Retry" icon="refresh" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,28 @@
+import { resolveConfirmation, useOverlayStore } from '@/stores/common/overlayStore';
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+
+export function ConfirmationSheet() {
+  const confirmation = useOverlayStore((state) => state.confirmation);
+  if (!confirmation) return null;
+  const cancelConfirmation = () => resolveConfirmation(false);
+  return (
+    <Sheet title={confirmation.title} onClose={cancelConfirmation}>
+      <Text color="mutedText">{confirmation.message}</Text>
+      <ButtonRow>
+        <Button
+          label={confirmation.cancelLabel ?? 'Cancel'}
+          variant="neutral"
+          onPress={cancelConfirmation}
+        />
+        <Button
+          label={confirmation.confirmLabel}
+          variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+          onPress={() => resolveConfirmation(true)}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from './Text';
+import { spacing } from '@/theme';
+
+/** A shorter list fits on about one screen. */
+export const MIN_ROW_COUNT_FOR_SEARCH = 12;
+
+export const SEARCHABLE_LIST_PROPS = {
+  keyExtractor: ({ id }: { id: string }) => id,
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+  // Anchoring would follow a row that a search or a new message moves.
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
+/** Explains a list without rows. */
+export function ListHint({
+  searchText = '',
+  emptyText,
+}: {
+  searchText?: string;
+  emptyText?: string;
+}) {
+  return (
+    <Text color="mutedText" align="center" style={styles.hint}>
+      {searchText.trim() === '' ? emptyText : `No name matches “${searchText.trim()}”.`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { padding: spacing.xl },
+});

@@ -1,0 +1,86 @@
+import { ApiError, LIMITS } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { Button } from '@/components/common/Button';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { FormTextField } from '@/components/common/FormTextField';
+import { Sheet } from '@/components/common/Sheet';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { redeemCode } from '@/services/library/books/licences';
+import { showToast } from '@/stores/common/overlayStore';
+import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';
+import { createId } from '@/utils/common/createId';
+import { bookCodeField } from '@/utils/library/libraryFields';
+
+const formSchema = z.object({ code: bookCodeField });
+
+function isCodeRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && [409, 422].includes(error.statusCode);
+}
+
+interface RedeemCodeSheetProps {
+  subtitle?: string;
+  onRedeemed?: (bookId: string) => void;
+  onClose: () => void;
+}
+
+export function RedeemCodeSheet({
+  subtitle = 'Look inside the cover of your textbook, or ask your school.',
+  onRedeemed,
+  onClose,
+}: RedeemCodeSheetProps) {
+  const account = useAccount();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: '' },
+  });
+  const [requestId] = useState(createId);
+  const redeem = useGuardedMutation({
+    mutationFn: (code: string) => redeemCode(account, { code, requestId }),
+    onSuccess(book) {
+      showToast({ message: `${book.title} is in your library` });
+      onClose();
+      onRedeemed?.(book.id);
+    },
+    onError(error) {
+      if (isCodeRefusal(error)) setError('code', { message: error.message });
+    },
+  });
+  const requestClose = useDiscardGuard(formState.isDirty && !isCodeRefusal(redeem.error), onClose);
+  // The keyboard's return key stays active while the button is disabled.
+  const submitForm = handleSubmit(({ code }) => redeem.mutate(code));
+
+  return (
+    <Sheet title="Redeem code" subtitle={subtitle} onClose={requestClose}>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="code"
+        label="Book code"
+        icon="ticket-outline"
+        placeholder="XXXX-XXXX-XXXX"
+        hint={`${LIMITS.bookCodeLength} letters and numbers. Dashes and spaces don’t matter.`}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="go"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        style={styles.code}
+        onSubmitEditing={() => submitForm()}
+      />
+      {!isCodeRefusal(redeem.error) && <ErrorBanner error={redeem.error} />}
+      <Button label="Redeem" isLoading={redeem.isPending} onPress={() => submitForm()} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 52, fontFamily: fontFamilies.semibold, fontSize: 20, letterSpacing: 1.5 },
+});

@@ -1,0 +1,40 @@
+import { ActivityIndicator } from 'react-native';
+
+import { useAccount } from '@/hooks/common/useAccount';
+import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import type { AudioTrack } from '@/services/media/playbackStore';
+import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+
+export function PlayButton({ track, size = MIN_TOUCH_SIZE }: { track: AudioTrack; size?: number }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { playback } = useAccount();
+  const isPlaying = useTrackPlayback(track.id, (state) => state.isPlaying);
+  const isWaiting = useTrackPlayback(track.id, (state) => state.isPlaying && state.isBuffering);
+  return (
+    <Touchable
+      aria-label={`${isPlaying ? 'Pause' : 'Play'} ${track.title}`}
+      aria-busy={isWaiting}
+      // The triangle looks centred only when it sits slightly to the right.
+      style={[styles.button, { width: size, height: size, paddingLeft: isPlaying ? 0 : size / 14 }]}
+      onPress={() => playback.toggle(track)}
+    >
+      {isWaiting ? (
+        <ActivityIndicator aria-hidden color={colors.onPrimary} />
+      ) : (
+        <Icon name={isPlaying ? 'pause' : 'play'} size={size / 2} color="onPrimary" />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.listen,
+  },
+}));

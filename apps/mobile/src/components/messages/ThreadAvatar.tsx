@@ -1,0 +1,18 @@
+import type { Schemas } from '@deskleaf/api-client';
+
+import { pickByText } from '@/utils/common/pickByText';
+import { Avatar } from '@/components/common/Avatar';
+import { IconTile } from '@/components/common/IconTile';
+
+const GROUP_TONES = ['watch', 'success', 'listen'] as const;
+
+interface ThreadAvatarProps {
+  thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>;
+  size?: number;
+}
+
+export function ThreadAvatar({ thread: { audienceType, title }, size }: ThreadAvatarProps) {
+  if (audienceType === 'student') return <Avatar name={title} size={size} />;
+  if (audienceType === 'class') return <IconTile icon="school" tone="primary" size={size} />;
+  return <IconTile icon="people" tone={pickByText(GROUP_TONES, title)} size={size} />;
+}

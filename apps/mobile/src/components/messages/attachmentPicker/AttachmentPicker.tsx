@@ -1,0 +1,150 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { ChipRow } from '@/components/common/ChipRow';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
+import { Sheet } from '@/components/common/Sheet';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useProfile } from '@/hooks/common/useAccount';
+import {
+  createDraftAttachment,
+  type AttachableItem,
+} from '@/services/messages/attachments/freezeAttachments';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/common/format';
+import { ImportSheet } from '@/screens/library/imports/ImportSheet';
+import { useImportBatch } from '@/screens/library/imports/useImportBatch';
+import { AttachableItemList, type PickableItem } from './AttachableItemList';
+import { BookPagesSheet } from './BookPagesSheet';
+
+const TAB_LABELS = { book: 'Books', notebook: 'Notebooks', handout: 'Handouts', media: 'Media' };
+const TABS_BY_ROLE = {
+  teacher: ['handout', 'book', 'notebook', 'media'],
+  student: ['notebook', 'handout', 'media'],
+} as const;
+
+interface AttachmentPickerProps {
+  attachments: DraftAttachment[];
+  maxCount?: number;
+  /** Called with each change, so closing the sheet in any way keeps the selection. */
+  onChange: (attachments: DraftAttachment[]) => void;
+  onClose: () => void;
+}
+
+/** Selects items from the library, imports a PDF or records audio. A teacher can link book pages. */
+export function AttachmentPicker(props: AttachmentPickerProps) {
+  const { attachments, maxCount = LIMITS.messageMaxAttachments, onChange, onClose } = props;
+  const tabs = TABS_BY_ROLE[useProfile().role];
+  const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
+  const [isRecording, setIsRecording] = useState(false);
+  const [linkedBook, setLinkedBook] = useState<LibraryItem<'book'> | null>(null);
+  const [excessFileCount, setExcessFileCount] = useState(0);
+  const { batch, startImport, closeBatch } = useImportBatch((_collectionId, items) => {
+    setSelectedType('handout');
+    setExcessFileCount(Math.max(0, attachments.length + items.length - maxCount));
+    attachItems(items);
+  });
+  const isFull = attachments.length >= maxCount;
+
+  function attachItems(items: AttachableItem[]) {
+    onChange([...attachments, ...items.map(createDraftAttachment)].slice(0, maxCount));
+  }
+
+  function toggleItem(item: PickableItem) {
+    setExcessFileCount(0);
+    const others = attachments.filter(({ itemId }) => itemId !== item.id);
+    if (others.length < attachments.length) onChange(others);
+    else if (item.type === 'book') setLinkedBook(item);
+    else attachItems([item]);
+  }
+
+  if (batch) return <ImportSheet batch={batch} onClose={closeBatch} />;
+  if (isRecording) {
+    return (
+      <RecordAudioSheet
+        submitLabel="Attach"
+        onRecorded={(item) => attachItems([item])}
+        onClose={onClose}
+      />
+    );
+  }
+  if (linkedBook) {
+    return (
+      <BookPagesSheet
+        book={linkedBook}
+        onLinked={(attachment) => onChange([...attachments, attachment])}
+        onClose={() => setLinkedBook(null)}
+      />
+    );
+  }
+
+  const sourceButtonProps = { variant: 'tinted', disabled: isFull, style: styles.button } as const;
+  // It scrolls with the list, which fixed buttons would crowd out at large text sizes.
+  const listHeader = (
+    <>
+      {excessFileCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          message={`${formatCount(excessFileCount, 'PDF')} not attached: the limit is ${formatCount(maxCount, 'attachment')}. Everything you imported is saved in Handouts.`}
+        />
+      )}
+      <View style={styles.sources}>
+        <Button
+          {...sourceButtonProps}
+          icon="document-attach-outline"
+          label="Import PDF"
+          onPress={() => void startImport('handout')}
+        />
+        <Button
+          {...sourceButtonProps}
+          icon="mic-outline"
+          label="Record audio"
+          onPress={() => setIsRecording(true)}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet
+      hasOwnList
+      title="Attach"
+      subtitle={`${attachments.length} of ${maxCount} chosen. You send a copy.`}
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
+      <View style={styles.tabs}>
+        <ChipRow horizontalPadding={spacing.md}>
+          {tabs.map((type) => (
+            <Chip
+              key={type}
+              label={TAB_LABELS[type]}
+              isSelected={type === selectedType}
+              onPress={() => setSelectedType(type)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <AttachableItemList
+        key={selectedType}
+        type={selectedType}
+        attachments={attachments}
+        isFull={isFull}
+        header={listHeader}
+        onToggle={toggleItem}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the sheet's padding, so the chips scroll to its edge.
+  tabs: { marginHorizontal: -spacing.md },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.gap },
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { Sheet } from '@/components/common/Sheet';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { linkBookPages } from './linkBookPages';
+import { PageRangeFields } from './PageRangeFields';
+
+interface BookPagesSheetProps {
+  book: { id: string; title: string };
+  onLinked: (attachment: AttachmentContent) => void;
+  onClose: () => void;
+}
+
+export function BookPagesSheet({ book, onLinked, onClose }: BookPagesSheetProps) {
+  const account = useAccount();
+  const [pageRange, setPageRange] = useState({ firstLabel: '', lastLabel: '' });
+  const link = useGuardedMutation({
+    mutationFn: () => linkBookPages(account, book.id, pageRange),
+    onSuccess(attachment) {
+      onLinked(attachment);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={book.title}
+      subtitle="Students open these pages in their own copy."
+      onClose={onClose}
+    >
+      <PageRangeFields values={pageRange} onChange={setPageRange} />
+      <ErrorBanner error={link.error} />
+      <Button label="Attach pages" isLoading={link.isPending} onPress={() => link.mutate()} />
+    </Sheet>
+  );
+}

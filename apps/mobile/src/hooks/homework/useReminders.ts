@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+
+import { areRemindersEnabled, saveRemindersEnabled } from '@/database/homework/reminderRepository';
+import { reminderSettings } from '@/database/schema/reminders';
+import { showToast } from '@/stores/common/overlayStore';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useIsForeground } from '@/hooks/common/useIsForeground';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+
+/** The student's choice combined with the device's permission, which turning them on requests. */
+export function useReminders() {
+  const { database, adapters } = useAccount();
+  const isForeground = useIsForeground();
+  const { data, refetch } = useLocalQuery({
+    queryKey: ['reminders'],
+    tables: [reminderSettings],
+    read: async (queryable) => ({
+      isEnabled: await areRemindersEnabled(queryable),
+      permission: await adapters.notifications.getPermission(),
+    }),
+    gcTime: 0,
+  });
+  // The permission can change in the system's settings.
+  useEffect(() => {
+    if (isForeground) void refetch();
+  }, [isForeground, refetch]);
+
+  const setEnabled = useAction(async (isEnabled: boolean) => {
+    const permission = isEnabled ? await adapters.notifications.requestPermission() : null;
+    // After a refusal that can be repeated, staying enabled would offer reminders again.
+    await saveRemindersEnabled(database, isEnabled && permission !== 'undetermined');
+    if (permission !== 'denied') return;
+    showToast({
+      message: 'Allow notifications for Deskleaf to get reminders.',
+      action: { label: 'Open settings', onPress: () => Linking.openSettings() },
+    });
+  });
+  return {
+    isOn: !!data?.isEnabled && data.permission === 'granted',
+    shouldOffer: !!data?.isEnabled && data.permission === 'undetermined',
+    setEnabled: setEnabled.mutate,
+  };
+}

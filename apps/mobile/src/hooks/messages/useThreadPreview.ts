@@ -1,0 +1,18 @@
+import type { Thread } from '@/database/messages/threadRepository';
+import { getSender } from '@/utils/classes/personNames';
+import { getThreadPreview } from '@/utils/messages/threadText';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useClass } from './useClassroom';
+
+/** Returns one line about the thread's `lastMessage`, and whether it needs the teacher's badge. */
+export function useThreadPreview(thread: Thread): { text: string; isFromTeacher: boolean } {
+  const userId = useProfile().id;
+  const classRoom = useClass(thread.classId);
+  const { lastMessage } = thread;
+  if (!lastMessage) return { text: 'No messages yet', isFromTeacher: false };
+  const { name, isTeacher } = getSender({ ...thread, ...lastMessage }, classRoom);
+  return {
+    text: getThreadPreview({ ...lastMessage, senderName: name }, thread.audienceType, userId),
+    isFromTeacher: isTeacher && lastMessage.senderId !== userId,
+  };
+}

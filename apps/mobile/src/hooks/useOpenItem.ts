@@ -1,8 +1,0 @@
-import type { ReadableItem } from '@/database/libraryRepository';
-import { useRootNavigation } from '@/navigation/routes';
-
-export function useOpenItem() {
-  const navigation = useRootNavigation();
-  return ({ type, id }: Pick<ReadableItem, 'type' | 'id'>) =>
-    navigation.navigate('Reader', { itemType: type, itemId: id });
-}

@@ -1,6 +1,0 @@
-import { getSender, type Sender, type SenderFields } from '@/utils/personNames';
-import { useClass } from './useClassroom';
-
-export function useSender(message: SenderFields): Sender {
-  return getSender(message, useClass(message.classId));
-}

@@ -1,0 +1,12 @@
+import { getDefaultServerUrl } from '@/services/common/serverAddress';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
+import { UserError } from '@/utils/common/userError';
+
+export function useServerUrl(): string | null {
+  return usePreferencesStore((state) => state.serverUrl) ?? getDefaultServerUrl();
+}
+
+export function requireServerUrl(serverUrl: string | null): string {
+  if (!serverUrl) throw new UserError('Set your school server below first.');
+  return serverUrl;
+}

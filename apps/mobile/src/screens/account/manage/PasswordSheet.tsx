@@ -1,0 +1,86 @@
+import { unwrap } from '@deskleaf/api-client';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/common/Button';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { FormPasswordField } from '@/components/account/FormPasswordField';
+import { NewPasswordField } from '@/components/account/NewPasswordField';
+import { Sheet } from '@/components/common/Sheet';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useFieldRefusal } from '@/hooks/common/useFieldRefusal';
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { showToast } from '@/stores/common/overlayStore';
+import { currentPasswordField, newPasswordField } from '@/utils/account/accountFields';
+import { createId } from '@/utils/common/createId';
+
+const formSchema = z
+  .object({
+    currentPassword: currentPasswordField,
+    newPassword: newPasswordField,
+    repeatedPassword: z.string(),
+  })
+  .refine((values) => values.repeatedPassword === values.newPassword, {
+    path: ['repeatedPassword'],
+    error: 'The two new passwords are not the same.',
+  });
+
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const { api } = useAccount();
+  const { control, handleSubmit, formState, setFocus, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+  });
+  const [requestId] = useState(createId);
+  const change = useGuardedMutation({
+    mutationFn: ({ repeatedPassword, ...passwords }: z.output<typeof formSchema>) =>
+      unwrap(api.POST('/auth/password', { body: { ...passwords, requestId } })),
+    onSuccess: () => {
+      onClose();
+      showToast({ message: 'Password changed' });
+    },
+  });
+  const formError = useFieldRefusal(change.error, 'wrong_password', 'currentPassword', setError);
+  const requestClose = useDiscardGuard(formState.isDirty, onClose);
+  const submitForm = () => void handleSubmit((values) => change.mutate(values))();
+
+  return (
+    <Sheet
+      title="Change password"
+      subtitle="Your other devices will ask for the new one."
+      onClose={requestClose}
+    >
+      <FormPasswordField
+        autoFocus
+        control={control}
+        name="currentPassword"
+        label="Current password"
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={control}
+        name="newPassword"
+        label="New password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('repeatedPassword')}
+      />
+      <FormPasswordField
+        control={control}
+        name="repeatedPassword"
+        label="New password again"
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorBanner error={formError} />
+      <Button label="Save" isLoading={change.isPending} onPress={submitForm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { z } from 'zod';
+
+import { createCodeField, createNameField } from '@/utils/common/formFields';
+
+// From July, teachers are preparing the year that starts after the summer.
+const FIRST_MONTH_INDEX = 6;
+
+export const classSchema = z.object({
+  name: createNameField('name', LIMITS.classNameMaxLength),
+  schoolYear: createNameField('school year', LIMITS.schoolYearMaxLength),
+});
+
+export const groupSchema = z.object({
+  name: createNameField('name', LIMITS.groupNameMaxLength),
+  focusNote: z
+    .string()
+    .trim()
+    .max(LIMITS.focusNoteMaxLength, `Use ${LIMITS.focusNoteMaxLength} characters or fewer.`),
+  studentIds: z.array(z.string()).min(1, 'Choose at least one student.'),
+});
+
+export const joinCodeField = createCodeField(
+  LIMITS.joinCodeLength,
+  'Enter the code from your teacher.',
+);
+
+export function getDefaultSchoolYear(today = new Date()): string {
+  const startYear = today.getFullYear() - (today.getMonth() < FIRST_MONTH_INDEX ? 1 : 0);
+  return `${startYear}/${String(startYear + 1).slice(2)}`;
+}

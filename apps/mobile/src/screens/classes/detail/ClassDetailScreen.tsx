@@ -1,0 +1,29 @@
+import { Screen } from '@/components/common/Screen';
+import { StackHeader } from '@/components/common/StackHeader';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useClass } from '@/hooks/messages/useClassroom';
+import type { RootScreenProps } from '@/navigation/routes';
+import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
+import { ClassInfo } from './ClassInfo';
+import { ClassManager } from './ClassManager';
+
+export function ClassDetailScreen({ route }: RootScreenProps<'ClassDetail'>) {
+  const { role } = useProfile();
+  const classRoom = useClass(route.params.classId);
+  if (!classRoom) return <MissingClassScreen isLoading={classRoom === undefined} />;
+  return (
+    <Screen>
+      {role === 'teacher' ? (
+        <>
+          <StackHeader title={classRoom.name} subtitle={`School year ${classRoom.schoolYear}`} />
+          <ClassManager classRoom={classRoom} />
+        </>
+      ) : (
+        <>
+          <StackHeader title="Class info" />
+          <ClassInfo classRoom={classRoom} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { HomeworkRow } from '@/components/homework/HomeworkRow';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
+import { ThreadPreview } from '@/components/messages/ThreadPreview';
+import { createMessagePreview } from '@/database/messages/messageRepository';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { createStyles, spacing } from '@/theme';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { getAudienceLabel } from '@/utils/messages/threadText';
+import { formatTime } from '@/utils/common/dateFormats';
+
+interface AgendaRowProps {
+  entry: AgendaEntry;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function AgendaRow({ entry: { message, thread }, isSelected, onPress }: AgendaRowProps) {
+  const styles = useStyles();
+  const style = [styles.row, isSelected && styles.selectedRow];
+  if (isHomeworkMessage(message)) {
+    return <HomeworkRow message={message} thread={thread} style={style} onPress={onPress} />;
+  }
+  return (
+    <ListRow
+      title={getAudienceLabel(thread)}
+      footer={<ThreadPreview thread={{ ...thread, lastMessage: createMessagePreview(message) }} />}
+      leading={<ThreadAvatar thread={thread} />}
+      trailing={
+        <Text variant="caption" color="mutedText">
+          {formatTime(message.sentAt)}
+        </Text>
+      }
+      style={style}
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { marginBottom: spacing.sm },
+  selectedRow: { backgroundColor: colors.primaryTint },
+}));

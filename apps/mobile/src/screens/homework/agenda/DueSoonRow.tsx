@@ -1,0 +1,21 @@
+import { DueHomeworkRow } from '@/components/homework/DueHomeworkRow';
+import { useToday } from '@/hooks/common/useToday';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { UnsentHomeworkRow } from './UnsentHomeworkRow';
+import type { ListedEntry } from './useUnsentHomework';
+import { formatDay } from '@/utils/common/dateFormats';
+
+interface DueSoonRowProps {
+  entry: ListedEntry;
+  /** Not called for queued homework, which opens its thread. */
+  onOpenEntry: (entry: AgendaEntry) => void;
+}
+
+export function DueSoonRow({ entry, onOpenEntry }: DueSoonRowProps) {
+  const today = useToday();
+  return 'message' in entry ? (
+    <DueHomeworkRow entry={entry} onPress={() => onOpenEntry(entry)} />
+  ) : (
+    <UnsentHomeworkRow homework={entry} dueDateText={formatDay(entry.date, today)} />
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { useOpenHomework } from '@/hooks/homework/useAgenda';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { formatCount } from '@/utils/common/format';
+import { AgendaRow } from './AgendaRow';
+
+/** Leads a student to overdue homework, which may be in a month that is not on screen. */
+export function OverdueNotice({ onOpenEntry }: { onOpenEntry: (entry: AgendaEntry) => void }) {
+  const { overdue } = useOpenHomework();
+  const [isListOpen, setIsListOpen] = useState(false);
+  if (overdue.length === 0) {
+    if (isListOpen) setIsListOpen(false);
+    return null;
+  }
+
+  function openEntry(entry: AgendaEntry) {
+    setIsListOpen(false);
+    onOpenEntry(entry);
+  }
+
+  return (
+    <>
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={`${formatCount(overdue.length, 'task is', 'tasks are')} overdue`}
+        action={<Button label="Show" variant="link" onPress={() => setIsListOpen(true)} />}
+      />
+      {isListOpen && (
+        <Sheet title="Overdue homework" onClose={() => setIsListOpen(false)}>
+          <View>
+            {overdue.map((entry) => (
+              <AgendaRow key={entry.message.id} entry={entry} onPress={() => openEntry(entry)} />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { FormScrollView } from '@/components/common/FormScrollView';
+import { HomeworkContent } from '@/components/homework/HomeworkContent';
+import { IconButton } from '@/components/common/IconButton';
+import { ReadAloudButton } from '@/components/media/ReadAloudButton';
+import { SkeletonRows } from '@/components/common/Skeleton';
+import { StackHeader } from '@/components/common/StackHeader';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { TeacherBadge } from '@/components/messages/TeacherBadge';
+import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useAgendaEntry } from '@/hooks/homework/useAgenda';
+import { useClass } from '@/hooks/messages/useClassroom';
+import { useOpenThread } from '@/hooks/messages/useOpenThread';
+import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { spacing } from '@/theme';
+import { getCalendarDate } from '@/utils/common/calendarDates';
+import { isHomeworkDone, isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { getSender } from '@/utils/classes/personNames';
+import { getAudienceLabel } from '@/utils/messages/threadText';
+import { StudentWork } from '@/screens/homework/submissions/StudentWork';
+import { AskTeacherRow } from './AskTeacherRow';
+import { MessageDetail } from './MessageDetail';
+import { ReminderOffer } from './ReminderOffer';
+import { StudentProgressList } from './StudentProgressList';
+import { TeacherActions } from './TeacherActions';
+import { formatDay, formatTime } from '@/utils/common/dateFormats';
+
+interface MessageDetailPaneProps {
+  messageId: string;
+  hasBackButton: boolean;
+  onWithdrawn: () => void;
+}
+
+export function MessageDetailPane({
+  messageId,
+  hasBackButton,
+  onWithdrawn,
+}: MessageDetailPaneProps) {
+  const openThread = useOpenThread();
+  const { data: entry, error, refetch } = useAgendaEntry(messageId);
+  const classRoom = useClass(entry?.thread.classId);
+
+  if (!entry) {
+    return (
+      <>
+        {hasBackButton && <StackHeader title="Details" />}
+        {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+        {entry === null && (
+          <ClassroomSyncGate>
+            <EmptyState
+              icon="document-outline"
+              title="No longer here"
+              hint="It was withdrawn, or you are no longer in its class or group."
+            />
+          </ClassroomSyncGate>
+        )}
+        {entry === undefined && !error && (
+          <FormScrollView>
+            <SkeletonRows rowCount={3} />
+          </FormScrollView>
+        )}
+      </>
+    );
+  }
+
+  const { message, thread } = entry;
+  const sender = getSender(message, classRoom);
+  return (
+    <>
+      <StackHeader
+        title={getAudienceLabel(thread)}
+        subtitle={`${sender.name} · ${formatDay(getCalendarDate(message.sentAt))}, ${formatTime(message.sentAt)}`}
+        subtitleLeading={sender.isTeacher && <TeacherBadge />}
+        leading={!hasBackButton && <ThreadAvatar thread={thread} />}
+        hasBackButton={hasBackButton}
+      >
+        <ReadAloudButton message={message} />
+        <IconButton
+          icon="chatbubbles-outline"
+          label="Open conversation"
+          onPress={() => openThread(thread.id)}
+        />
+      </StackHeader>
+      <FormScrollView>
+        <EntryBody entry={entry} onWithdrawn={onWithdrawn} />
+      </FormScrollView>
+    </>
+  );
+}
+
+function EntryBody({ entry, onWithdrawn }: { entry: AgendaEntry; onWithdrawn: () => void }) {
+  const { message, thread } = entry;
+  const isTeacher = useProfile().role === 'teacher';
+  if (!isHomeworkMessage(message)) return <MessageDetail entry={entry} />;
+  return (
+    <>
+      <HomeworkContent message={message} isArchived={thread.archived} variant="page" />
+      {isTeacher && (
+        <TeacherActions message={message} isArchived={thread.archived} onWithdrawn={onWithdrawn} />
+      )}
+      {isTeacher && <StudentProgressList message={message} />}
+      {!isTeacher && <StudentWork message={message} isArchived={thread.archived} />}
+      {!isTeacher && (
+        <View style={styles.help}>
+          <AskTeacherRow classId={message.classId} />
+          {!isHomeworkDone(message.homework) && <ReminderOffer />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  help: { gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,124 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
+import { FieldError } from '@/components/common/FieldError';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import type { DraftAttachment } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { isPagedAttachment } from '@/services/homework/submissions/submissionQueries';
+import { submitHomework } from '@/services/homework/submissions/submissionSends';
+import { spacing } from '@/theme';
+import { createId } from '@/utils/common/createId';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
+import { showSendingToast } from '@/components/messages/showSendingToast';
+import { useWorkSelection } from './useWorkSelection';
+import { BlankWorkRow, WorkCheckbox } from './WorkRows';
+
+interface HandInSheetProps {
+  message: HomeworkMessage;
+  /** The library item that is open in the Reader. */
+  openItem?: DraftAttachment;
+  /** The attachment that is open in the Reader. */
+  openAttachmentId?: string;
+  onClose: () => void;
+}
+
+export function HandInSheet({ message, openItem, openAttachmentId, onClose }: HandInSheetProps) {
+  const account = useAccount();
+  const [submissionId] = useState(createId);
+  const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
+  const showReview = () => setStep('review');
+  const { rows, blankRows, work, setOwn, status } = useWorkSelection(message, {
+    openItem,
+    openAttachmentId,
+  });
+  const submit = useGuardedMutation({
+    mutationFn: () => submitHomework(account, message, { ...work, id: submissionId }),
+    onSuccess: () => {
+      onClose();
+      showSendingToast(account, 'your teacher');
+    },
+  });
+
+  if (step === 'pick')
+    return <AttachmentPicker attachments={work.own} onChange={setOwn} onClose={showReview} />;
+  if (step === 'record') {
+    return (
+      <RecordAudioSheet
+        submitLabel="Add"
+        onRecorded={(item) => setOwn([...work.own, createDraftAttachment(item)])}
+        onClose={showReview}
+      />
+    );
+  }
+
+  const itemCount = work.received.length + work.own.length;
+  const isOverLimit = itemCount > LIMITS.messageMaxAttachments;
+  const involvesWriting =
+    rows.length > 0
+      ? rows.some(({ attachment }) => isPagedAttachment(attachment))
+      : blankRows.length > 0;
+  const footer = (
+    <>
+      <ErrorBanner error={submit.error} />
+      {isOverLimit && (
+        <FieldError message={`Choose up to ${LIMITS.messageMaxAttachments} things.`} />
+      )}
+      <Button
+        label="Hand in"
+        icon="paper-plane"
+        disabled={itemCount === 0 || isOverLimit}
+        isLoading={submit.isPending || status === 'pending'}
+        onPress={() => submit.mutate()}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Hand in"
+      subtitle={`${message.homework.title} · Only your teacher sees it`}
+      footer={footer}
+      onClose={onClose}
+    >
+      {status === 'unavailable' && involvesWriting && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="No connection. Writing that you did on another device may be missing here."
+        />
+      )}
+      {!message.attachments.some(isPagedAttachment) && rows.length === 0 && (
+        <Text color="mutedText">Add the notebook that you worked in, or record your answer.</Text>
+      )}
+      {rows.length + blankRows.length > 0 && (
+        <View style={styles.rows}>
+          {rows.map((row) => (
+            <WorkCheckbox key={row.key} row={row} />
+          ))}
+          {blankRows.map((row) => (
+            <BlankWorkRow key={row.attachment.id} {...row} onOpen={onClose} />
+          ))}
+        </View>
+      )}
+      <View style={styles.sources}>
+        <Chip icon="journal-outline" label="Add from library" onPress={() => setStep('pick')} />
+        <Chip icon="mic-outline" label="Record answer" onPress={() => setStep('record')} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { Button } from '@/components/common/Button';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { Text } from '@/components/common/Text';
+import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { spacing } from '@/theme';
+import { isHomeworkDone, type HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { DoneControl } from '@/screens/homework/detail/DoneControl';
+import { HandInSheet } from './HandInSheet';
+import { ReturnCard } from './ReturnCard';
+import { formatSubmissionTimes } from './submissionText';
+import { UnsentBanner } from './UnsentBanner';
+
+interface StudentWorkProps {
+  message: HomeworkMessage;
+  isArchived: boolean;
+}
+
+/** What the student has handed in and got back, and the controls to finish the homework. */
+export function StudentWork({ message, isArchived }: StudentWorkProps) {
+  const [isHandingIn, setIsHandingIn] = useState(false);
+  const { data } = useSubmissions(message.id);
+  if (!data) return null;
+
+  const queuedEntry = data.queuedEntries.at(-1);
+  const submission = data.submissions.at(-1);
+  const returnMessage = data.submissions.filter((item) => item.returnMessage).at(-1)?.returnMessage;
+  const hasHandedIn = !!(queuedEntry ?? submission);
+  return (
+    <>
+      {(hasHandedIn || !isArchived) && (
+        <View style={styles.header}>
+          <SectionHeader title="Your work" />
+        </View>
+      )}
+      {queuedEntry && <UnsentBanner entry={queuedEntry} />}
+      {returnMessage && <ReturnCard message={returnMessage} />}
+      {submission && (
+        <>
+          <Text variant="detail" color="mutedText">
+            {formatSubmissionTimes(submission)}
+          </Text>
+          <AttachmentList attachments={submission.attachments} caption="As you handed it in" />
+        </>
+      )}
+      {!isArchived && (
+        <View style={styles.actions}>
+          <Button
+            label={hasHandedIn ? 'Hand in again' : 'Hand in'}
+            icon="paper-plane"
+            variant={hasHandedIn ? 'tinted' : 'primary'}
+            style={styles.action}
+            onPress={() => setIsHandingIn(true)}
+          />
+          {!(hasHandedIn && isHomeworkDone(message.homework)) && (
+            <DoneControl homework={message.homework} style={styles.action} />
+          )}
+        </View>
+      )}
+      {isHandingIn && <HandInSheet message={message} onClose={() => setIsHandingIn(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: -spacing.gap },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 240 },
+});

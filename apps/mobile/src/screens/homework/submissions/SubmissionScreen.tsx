@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { Avatar } from '@/components/common/Avatar';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { FormScrollView } from '@/components/common/FormScrollView';
+import { HomeworkCard } from '@/components/homework/HomeworkCard';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { Screen } from '@/components/common/Screen';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { SkeletonRows } from '@/components/common/Skeleton';
+import { StackHeader } from '@/components/common/StackHeader';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
+import type { QueueEntry } from '@/database/sync/sendQueueRepository';
+import { useAgendaEntry } from '@/hooks/homework/useAgenda';
+import { useThread } from '@/hooks/messages/useClassroom';
+import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import type { RootScreenProps } from '@/navigation/routes';
+import { isReturned, type Submission } from '@/services/homework/submissions/submissionQueries';
+import { spacing } from '@/theme';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { ReturnCard } from './ReturnCard';
+import { ReturnSheet } from './ReturnSheet';
+import { formatSubmissionTimes } from './submissionText';
+import { UnsentBanner } from './UnsentBanner';
+
+function WorkCard({ submission }: { submission: Submission }) {
+  return (
+    <OutlinedCard>
+      <View style={styles.student}>
+        <Avatar name={submission.studentName} size={40} />
+        <Text role="heading" variant="heading" style={styles.title}>
+          Their work
+        </Text>
+        {submission.isLate && <Tag tone="warning" label="Late" />}
+      </View>
+      <AttachmentList attachments={submission.attachments} />
+      <Text variant="detail" color="mutedText">
+        {formatSubmissionTimes(submission)}
+      </Text>
+    </OutlinedCard>
+  );
+}
+
+/** The task that the work answers. */
+function HomeworkSection({ homeworkId }: { homeworkId: string }) {
+  const message = useAgendaEntry(homeworkId).data?.message;
+  if (!message || !isHomeworkMessage(message)) return null;
+  return (
+    <View>
+      <SectionHeader title="What you set" />
+      <HomeworkCard message={message} />
+    </View>
+  );
+}
+
+function SubmissionBody({
+  submission,
+  queuedReturn,
+}: {
+  submission: Submission;
+  queuedReturn?: QueueEntry;
+}) {
+  const [isReturning, setIsReturning] = useState(false);
+  const canReturn = useThread(submission.threadId).data?.canSend;
+  return (
+    <FormScrollView>
+      {!submission.isLatest && (
+        <Banner tone="warning" icon="time-outline" message="A newer version has been handed in." />
+      )}
+      <WorkCard submission={submission} />
+      {submission.returnMessage && <ReturnCard message={submission.returnMessage} />}
+      {queuedReturn && <UnsentBanner entry={queuedReturn} />}
+      {canReturn && (
+        <Button
+          label={isReturned(submission) ? 'Give more feedback' : 'Give feedback'}
+          icon="chatbox-ellipses"
+          variant={isReturned(submission) ? 'tinted' : 'primary'}
+          onPress={() => setIsReturning(true)}
+        />
+      )}
+      <HomeworkSection homeworkId={submission.homeworkId} />
+      {isReturning && <ReturnSheet submission={submission} onClose={() => setIsReturning(false)} />}
+    </FormScrollView>
+  );
+}
+
+/** One student's work, for the teacher. */
+export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submission'>) {
+  const { data, error, refetch } = useSubmissions(params.homeworkId);
+  const submission = data?.submissions.find(({ id }) => id === params.submissionId);
+  const queuedReturn = data?.queuedEntries.find(
+    ({ payload }) => payload.submission?.id === params.submissionId,
+  );
+  return (
+    <Screen>
+      <StackHeader title={submission?.studentName ?? 'Work'} subtitle={submission?.homeworkTitle} />
+      {submission && <SubmissionBody submission={submission} queuedReturn={queuedReturn} />}
+      {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+      {!data && !error && (
+        <FormScrollView>
+          <SkeletonRows rowCount={2} />
+        </FormScrollView>
+      )}
+      {data && !submission && (
+        <ClassroomSyncGate>
+          <EmptyState
+            icon="document-outline"
+            title="No longer here"
+            hint="This work was removed."
+          />
+        </ClassroomSyncGate>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  student: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  title: { flex: 1 },
+});

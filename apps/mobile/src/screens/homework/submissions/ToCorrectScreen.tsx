@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { Screen } from '@/components/common/Screen';
+import { SkeletonRows } from '@/components/common/Skeleton';
+import { StackHeader } from '@/components/common/StackHeader';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { useThread } from '@/hooks/messages/useClassroom';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
+import type { Submission } from '@/services/homework/submissions/submissionQueries';
+import { MAX_FORM_WIDTH, spacing } from '@/theme';
+import { SubmissionRow } from './SubmissionRow';
+import { formatRecentTime } from '@/utils/common/dateFormats';
+
+export function ToCorrectRow({ submission }: { submission: Submission }) {
+  const className = useThread(submission.threadId).data?.className;
+  const details = [submission.homeworkTitle, className, formatRecentTime(submission.receivedAt)];
+  return <SubmissionRow submission={submission} details={details.filter(Boolean).join(' · ')} />;
+}
+
+function ToCorrectList() {
+  const { windowWidth, screenPadding } = useLayout();
+  const { data, error, refetch } = useSubmissionsToCorrect();
+  const padding = {
+    paddingVertical: screenPadding,
+    paddingHorizontal: Math.max(screenPadding, (windowWidth - MAX_FORM_WIDTH) / 2),
+  };
+  if (error) return <ErrorState title="The list did not load" error={error} onRetry={refetch} />;
+  const skeleton = (
+    <View style={padding}>
+      <SkeletonRows />
+    </View>
+  );
+  if (!data) return skeleton;
+  if (data.length === 0) {
+    return (
+      <ClassroomSyncGate skeleton={skeleton}>
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title="Nothing to correct"
+          hint="Work that students hand in appears here."
+        />
+      </ClassroomSyncGate>
+    );
+  }
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={padding}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <ToCorrectRow submission={item} />
+        </View>
+      )}
+    />
+  );
+}
+
+export function ToCorrectScreen() {
+  return (
+    <Screen>
+      <StackHeader title="To correct" subtitle="Longest waiting first" />
+      <ToCorrectList />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,44 @@
+import {
+  ATTACHMENT_FORMATS,
+  describeAttachment,
+} from '@/components/messages/attachments/attachmentFormats';
+import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
+import { CheckMark } from '@/components/common/CheckMark';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import type { BlankRow, WorkRow } from './useWorkSelection';
+
+export function WorkCheckbox({
+  row: { attachment, caption, isSelected, toggle },
+}: {
+  row: WorkRow;
+}) {
+  const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      title={attachment.title}
+      subtitle={caption ?? describeAttachment(attachment)}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<CheckMark isChecked={isSelected} />}
+      onPress={toggle}
+    />
+  );
+}
+
+export function BlankWorkRow({ attachment, caption, onOpen }: BlankRow & { onOpen: () => void }) {
+  const openAttachment = useOpenAttachment(attachment, onOpen);
+  const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
+  return (
+    <ListRow
+      accessibilityHint="Opens it to write on"
+      title={attachment.title}
+      subtitle={caption}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={<Icon name="create-outline" color="primary" />}
+      onPress={openAttachment}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import dayjs from 'dayjs';
+
+import type { Submission } from '@/services/homework/submissions/submissionQueries';
+import { formatDate, formatTime } from '@/utils/common/dateFormats';
+
+export function formatInstant(instant: string): string {
+  return formatDate(instant, 'weekdayAndTime');
+}
+
+/** The two times differ when the student handed in offline. */
+export function formatSubmissionTimes({ submittedAt, receivedAt }: Submission): string {
+  const isSameDay = dayjs(receivedAt).isSame(submittedAt, 'day');
+  const received = isSameDay ? formatTime(receivedAt) : formatInstant(receivedAt);
+  return `Handed in ${formatInstant(submittedAt)} · received ${received}`;
+}

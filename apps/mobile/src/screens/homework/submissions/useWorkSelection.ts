@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import type { Attachment } from '@/database/messages/attachmentRepository';
+import { annotations } from '@/database/schema/annotations';
+import { messages } from '@/database/schema/classroom';
+import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import {
+  getAnnotatedItemId,
+  listIdsWithNewWriting,
+  listWorkOptions,
+  type WorkOption,
+} from '@/services/homework/submissions/homeworkWork';
+import type { SubmittedWork } from '@/services/homework/submissions/submissionSends';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
+
+const NO_WRITING_CAPTIONS: Record<RefreshStatus, string> = {
+  pending: 'Looking for your writing…',
+  current: 'You have not written on it yet',
+  unavailable: 'No writing on this device',
+};
+
+export interface WorkRow {
+  key: string;
+  attachment: AttachmentContent;
+  caption?: string;
+  isSelected: boolean;
+  toggle: () => void;
+}
+
+/** Received pages with nothing on them to hand in. */
+export interface BlankRow {
+  attachment: Attachment;
+  caption: string;
+}
+
+function describeOption({ isCorrectedCopy, hasWriting }: WorkOption, status: RefreshStatus) {
+  const writing = hasWriting ? 'With your writing' : NO_WRITING_CAPTIONS[status];
+  return isCorrectedCopy ? `Corrected copy · ${writing}` : writing;
+}
+
+/**
+ * Of an original and its corrected copies, selects the one that is open and those with new writing.
+ * When there is none, it selects the newest one with writing.
+ */
+function isSelectedByDefault(option: WorkOption, options: WorkOption[], preferredIds: string[]) {
+  const versions = options.filter(
+    ({ attachment, hasWriting }) => hasWriting && attachment.itemId === option.attachment.itemId,
+  );
+  const preferred = versions.filter(({ attachment }) => preferredIds.includes(attachment.id));
+  return preferred.length > 0 ? preferred.includes(option) : option === versions[0];
+}
+
+/** Unlike a message's handout, handed-in work always carries the student's writing. */
+function includeAnnotations(attachment: DraftAttachment): DraftAttachment {
+  return { ...attachment, selection: { includesAnnotations: true } };
+}
+
+export function useWorkSelection(
+  message: HomeworkMessage,
+  { openItem, openAttachmentId }: { openItem?: DraftAttachment; openAttachmentId?: string },
+) {
+  const account = useAccount();
+  const [own, setOwn] = useState(openItem ? [openItem] : []);
+  const [choicesById, setChoicesById] = useState<Record<string, boolean>>({});
+  const { data, isFetching } = useLocalQuery({
+    queryKey: ['workOptions', message.id],
+    tables: [annotations, messages],
+    read: async (database) => {
+      const options = await listWorkOptions(database, message);
+      return { options, newWritingIds: await listIdsWithNewWriting(account, message.id, options) };
+    },
+    gcTime: 0,
+  });
+  const { options = [], newWritingIds = [] } = data ?? {};
+  const preferredIds = newWritingIds.concat(openAttachmentId ?? []);
+  const refreshStatus = useAnnotationRefresh(
+    data?.options.map(({ attachment }) => getAnnotatedItemId(attachment)),
+  );
+  // The fetched annotations count only once the options have been read again. The status never
+  // returns to `pending`, which disables Hand in and would drop a press that is under way.
+  const [status, setStatus] = useState<RefreshStatus>('pending');
+  const isSettled = !isFetching && refreshStatus !== 'pending';
+  if (isSettled && status !== refreshStatus) setStatus(refreshStatus);
+
+  const blankRows: BlankRow[] = options
+    .filter(({ hasWriting }) => !hasWriting)
+    .map((option) => ({ attachment: option.attachment, caption: describeOption(option, status) }));
+  const receivedRows = options
+    .filter(({ hasWriting }) => hasWriting)
+    .map((option) => {
+      const { attachment } = option;
+      const isSelected =
+        choicesById[attachment.id] ?? isSelectedByDefault(option, options, preferredIds);
+      const toggleSelection = () =>
+        setChoicesById({ ...choicesById, [attachment.id]: !isSelected });
+      const caption = describeOption(option, status);
+      return { key: attachment.id, attachment, caption, isSelected, toggle: toggleSelection };
+    });
+  const ownRows = own.map((attachment) => ({
+    key: attachment.itemId,
+    attachment,
+    isSelected: true,
+    toggle: () => setOwn(own.filter((other) => other !== attachment)),
+  }));
+  const rows: WorkRow[] = [...receivedRows, ...ownRows];
+  const work: SubmittedWork = {
+    received: receivedRows.filter((row) => row.isSelected).map((row) => row.attachment),
+    own: own.map(includeAnnotations),
+  };
+  return { rows, blankRows, work, setOwn, status };
+}

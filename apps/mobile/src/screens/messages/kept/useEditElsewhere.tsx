@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import type { Thread } from '@/database/messages/threadRepository';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useAction } from '@/hooks/common/useAction';
+import { useThreads } from '@/hooks/messages/useClassroom';
+import { useOpenThread } from '@/hooks/messages/useOpenThread';
+import type { OutgoingMessage } from '@/services/messages/messageHandler';
+import { getThreadTitle } from '@/utils/messages/threadText';
+import { UserError } from '@/utils/common/userError';
+import { useEditRefusedMessage } from '@/screens/messages/thread/messages/useEditRefusedMessage';
+
+type EditedContent = { message: OutgoingMessage } | { draftThreadId: string };
+
+function useMoveDraft() {
+  const { drafts } = useAccount();
+  return useAction(async (input: { draftThreadId: string; threadId: string }) => {
+    const threadIds = [input.draftThreadId, input.threadId];
+    if (threadIds.every((threadId) => drafts.getDraft(threadId).isHomework)) {
+      throw new UserError('Send the homework that you are writing first.');
+    }
+    await drafts.moveDraft(input.draftThreadId, input.threadId);
+  });
+}
+
+/** Moves a refused message or a draft into the composer of a thread chosen in `sheet`. */
+export function useEditElsewhere() {
+  const writableThreads = useThreads().data?.filter(({ canSend }) => canSend) ?? [];
+  const [editedContent, setEditedContent] = useState<EditedContent>();
+  const editRefused = useEditRefusedMessage();
+  const moveDraft = useMoveDraft();
+  const openThread = useOpenThread();
+
+  function moveContent(content: EditedContent, threadId: string): void {
+    const options = { onSuccess: () => openThread(threadId) };
+    if ('message' in content) editRefused.mutate({ ...content, threadId }, options);
+    else moveDraft.mutate({ ...content, threadId }, options);
+  }
+
+  function createThreadOption(thread: Thread, content: EditedContent): MenuItem {
+    return {
+      label: getThreadTitle(thread),
+      description: thread.className,
+      icon: thread.audienceType === 'student' ? 'lock-closed-outline' : 'people-outline',
+      onPress: () => moveContent(content, thread.id),
+    };
+  }
+
+  const canEdit = writableThreads.length > 0;
+  return {
+    editMessage: canEdit ? (message: OutgoingMessage) => setEditedContent({ message }) : undefined,
+    editDraft: canEdit ? (draftThreadId: string) => setEditedContent({ draftThreadId }) : undefined,
+    sheet: editedContent && (
+      <MenuSheet
+        title="Who is it for?"
+        subtitle="You can edit your message before you send it."
+        items={writableThreads.map((thread) => createThreadOption(thread, editedContent))}
+        onClose={() => setEditedContent(undefined)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,144 @@
+import { useRef, useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/common/Chip';
+import { FieldError } from '@/components/common/FieldError';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/common/TextField';
+import type { Thread } from '@/database/messages/threadRepository';
+import { useAccount, useProfile } from '@/hooks/common/useAccount';
+import { showErrorToast } from '@/hooks/common/useAction';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useToday } from '@/hooks/common/useToday';
+import { createStyles, spacing } from '@/theme';
+import { createEmptyHomework } from '@/utils/homework/homeworkValues';
+import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
+import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
+import { RecipientsLine } from './RecipientsLine';
+import { useDraft } from './useDraft';
+import { validateDraft } from '@/services/messages/validateDraft';
+
+export function Composer({ thread }: { thread: Thread }) {
+  const styles = useStyles();
+  const { drafts } = useAccount();
+  const { isCompact } = useLayout();
+  const isTeacher = useProfile().role === 'teacher';
+  const { draft, updateDraft } = useDraft(thread.id);
+  const detailsRef = useRef<ScrollView>(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const { limitError, lengthHint, homeworkErrors, isSendEnabled } = validateDraft(
+    draft,
+    useToday(),
+  );
+  const { text, attachments, isHomework, homework } = draft;
+
+  function sendDraft() {
+    const isComplete = Object.keys(homeworkErrors).length === 0;
+    setHasTriedToSend(!isComplete);
+    if (isComplete) drafts.sendDraft(thread).catch(showErrorToast);
+    else detailsRef.current?.scrollTo({ y: 0 });
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  const homeworkToggle = isTeacher && (
+    <Chip
+      role="switch"
+      icon="clipboard-outline"
+      label="Homework"
+      isSelected={isHomework}
+      style={!isCompact && styles.toggle}
+      onPress={() =>
+        updateDraft({ isHomework: !isHomework, homework: homework ?? createEmptyHomework() })
+      }
+    />
+  );
+  return (
+    <View style={[styles.composer, !isCompact && styles.wideComposer]}>
+      {(isHomework || attachments.length > 0) && (
+        <ScrollView
+          ref={detailsRef}
+          keyboardShouldPersistTaps="handled"
+          style={styles.details}
+          contentContainerStyle={styles.detailsContent}
+        >
+          {isHomework && homework && (
+            <HomeworkFields
+              values={homework}
+              errors={hasTriedToSend ? homeworkErrors : { dueDate: homeworkErrors.dueDate }}
+              onChange={(values) => updateDraft({ homework: values })}
+            />
+          )}
+          <DraftAttachmentList
+            attachments={attachments}
+            onChange={(changed) => updateDraft({ attachments: changed })}
+          />
+        </ScrollView>
+      )}
+      <FieldError message={limitError} />
+      {lengthHint && (
+        <Text variant="caption" color="mutedText" align="right">
+          {lengthHint}
+        </Text>
+      )}
+      <View style={styles.recipientsRow}>
+        <RecipientsLine thread={thread} />
+        {isCompact && homeworkToggle}
+      </View>
+      <View style={styles.inputRow}>
+        <IconButton icon="attach" label="Attach" style={styles.button} onPress={openPicker} />
+        <TextField
+          multiline
+          isLabelHidden
+          label="Message"
+          placeholder={isHomework ? 'Instructions (optional)' : 'Write a message'}
+          value={text}
+          containerStyle={styles.field}
+          style={styles.input}
+          onChangeText={(newText) => updateDraft({ text: newText })}
+        />
+        {!isCompact && homeworkToggle}
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          disabled={!isSendEnabled}
+          style={styles.button}
+          onPress={sendDraft}
+        />
+      </View>
+      {isPicking && (
+        <AttachmentPicker
+          attachments={attachments}
+          onChange={(changed) => updateDraft({ attachments: changed })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  composer: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  wideComposer: { paddingHorizontal: spacing.md, paddingBottom: spacing.gap },
+  details: { flexGrow: 0 },
+  detailsContent: { gap: spacing.gap, padding: spacing.xs },
+  recipientsRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  button: { width: 48, height: 48 },
+  toggle: { minHeight: 48 },
+  field: { flex: 1 },
+  input: { maxHeight: 140 },
+}));

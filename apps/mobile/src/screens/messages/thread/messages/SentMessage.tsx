@@ -1,0 +1,161 @@
+import { LIMITS } from '@deskleaf/api-client';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { CheckMark } from '@/components/common/CheckMark';
+import { HomeworkCard } from '@/components/homework/HomeworkCard';
+import { ReadAloudButton } from '@/components/media/ReadAloudButton';
+import { SenderLine } from '@/components/messages/SenderLine';
+import { Touchable } from '@/components/common/Touchable';
+import type { Message } from '@/database/messages/messageRepository';
+import type { Thread } from '@/database/messages/threadRepository';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useSender } from '@/hooks/messages/useSender';
+import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { isMembershipNotice } from '@/utils/messages/messageKinds';
+import type { Sender } from '@/utils/classes/personNames';
+import { getBubbleText } from '@/utils/messages/threadText';
+import { HomeworkSummary } from './HomeworkSummary';
+import { MessageBubble } from './MessageBubble';
+import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
+import { describeReadReceipts } from './readReceipts';
+import { Notice } from './Separators';
+import { SubmissionLink } from './SubmissionLink';
+import { formatTime } from '@/utils/common/dateFormats';
+
+interface SentMessageProps {
+  message: Message;
+  thread: Thread;
+  /** `undefined` unless the teacher is selecting messages. */
+  isSelected?: boolean;
+  onToggleSelection: (messageId: string) => void;
+  onOpenMenu: (messageId: string) => void;
+}
+
+const MEMBERSHIP_NOTICES = {
+  studentLeft: { icon: 'exit-outline', action: 'left' },
+  studentRejoined: { icon: 'enter-outline', action: 'rejoined' },
+} as const;
+
+function MessageContent({
+  message,
+  sender,
+  isOwn,
+}: {
+  message: Message;
+  sender: Sender;
+  isOwn: boolean;
+}) {
+  const { colors } = useTheme();
+  const { text, homework, attachments, submission, removed, sentAt } = message;
+  if (isHomeworkMessage(message) && !removed) return <HomeworkCard message={message} />;
+  if (homework) {
+    return (
+      <HomeworkSummary messageId={message.id} homework={homework} text={text}>
+        <AttachmentList attachments={attachments} />
+      </HomeworkSummary>
+    );
+  }
+  const variant = isOwn ? 'own' : 'received';
+  return (
+    <MessageBubble
+      variant={removed ? 'muted' : variant}
+      heading={
+        !isOwn && (
+          <SenderLine isTeacher={sender.isTeacher} variant="captionStrong" color="mutedText">
+            {`${sender.name} · ${formatTime(sentAt)}`}
+          </SenderLine>
+        )
+      }
+      text={getBubbleText(message)}
+    >
+      <AttachmentList
+        attachments={attachments}
+        itemStyle={!removed && { backgroundColor: colors.background }}
+      />
+      {submission && !isOwn && !removed && <SubmissionLink submission={submission} />}
+    </MessageBubble>
+  );
+}
+
+function getStatusText(message: Message, thread: Thread, sender: Sender, isOwn: boolean): string {
+  const { homework, sentAt, updatedAt } = message;
+  return [
+    !isOwn && homework && sender.name,
+    (isOwn || homework) && formatTime(sentAt),
+    updatedAt !== sentAt && 'Edited',
+    isOwn && describeReadReceipts(message, thread),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
+  const { message, thread, isSelected, onToggleSelection, onOpenMenu } = props;
+  const profile = useProfile();
+  const isTeacher = profile.role === 'teacher';
+  const isOwn = message.senderId === profile.id;
+  const sender = useSender(message);
+  const { id, kind, removed, homework, sentAt } = message;
+  if (isMembershipNotice(kind)) {
+    const { icon, action } = MEMBERSHIP_NOTICES[kind];
+    return <Notice icon={icon} text={`${isOwn ? 'You' : sender.name} ${action} the class`} />;
+  }
+  // A purged message, or one of a deleted account, has no content, even for the teacher.
+  const hasContent = message.text !== '' || message.attachments.length > 0 || !!homework;
+  if (removed && !(isTeacher && hasContent)) {
+    return <Notice icon="remove-circle-outline" text="A message was removed" />;
+  }
+
+  const statusText = getStatusText(message, thread, sender, isOwn);
+  const removalText = isOwn
+    ? 'Removed. Only you can see it.'
+    : `Removed. Only you can see it, for ${LIMITS.removedMessageRetentionDays} days.`;
+  const footer = removed ? (
+    <MessageStatus icon="eye-off-outline" color="error" text={removalText} />
+  ) : (
+    statusText !== '' && (
+      <SenderLine isTeacher={!isOwn && !!homework} variant="caption" color="mutedText">
+        {statusText}
+      </SenderLine>
+    )
+  );
+  const description = `the message from ${sender.name} at ${formatTime(sentAt)}`;
+  const menu = { label: `Options for ${description}`, open: () => onOpenMenu(id) };
+  const isSelecting = isSelected !== undefined;
+  const accessory = isSelecting ? (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`Select ${description}`}
+      style={styles.checkbox}
+      onPress={() => onToggleSelection(id)}
+    >
+      <CheckMark isChecked={isSelected} />
+    </Touchable>
+  ) : (
+    !isOwn && <ReadAloudButton message={message} />
+  );
+  return (
+    <MessageLayout
+      senderName={isOwn ? undefined : sender.name}
+      contentType={getContentType(message)}
+      menu={isTeacher && !removed && !isSelecting ? menu : undefined}
+      accessory={!removed && accessory}
+      footer={footer}
+    >
+      <MessageContent message={message} sender={sender} isOwn={isOwn} />
+    </MessageLayout>
+  );
+});
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ClassRoom } from '@/database/classes/classRepository';
+import type { Message } from '@/database/messages/messageRepository';
+import { isMembershipNotice } from '@/utils/messages/messageKinds';
+import { getSender } from '@/utils/classes/personNames';
+
+/** Tells a screen reader about each message that joins the end of the open thread. */
+export function useMessageAnnouncements(
+  lastMessage: Message | undefined,
+  userId: string,
+  classRoom?: ClassRoom | null,
+): void {
+  const isFocused = useIsFocused();
+  const lastMessageIdRef = useRef(lastMessage?.id);
+  useEffect(() => {
+    if (!lastMessage || lastMessage.id === lastMessageIdRef.current) return;
+    lastMessageIdRef.current = lastMessage.id;
+    const { senderId, kind, removed } = lastMessage;
+    if (!isFocused || removed || isMembershipNotice(kind)) return;
+    const { name, isTeacher } = getSender(lastMessage, classRoom);
+    // The teacher's announcement starts differently, so no name can imitate it.
+    const receivedText = isTeacher ? 'Your teacher sent a message' : `New message from ${name}`;
+    AccessibilityInfo.announceForAccessibility(senderId === userId ? 'Message sent' : receivedText);
+  }, [lastMessage, userId, classRoom, isFocused]);
+}

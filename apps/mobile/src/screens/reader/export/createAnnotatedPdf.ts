@@ -1,0 +1,105 @@
+import {
+  PageSizes,
+  PDFDocument,
+  popGraphicsState,
+  pushGraphicsState,
+  setGraphicsState,
+  StandardFonts,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
+import type { SkTypeface } from '@shopify/react-native-skia';
+
+import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
+import type { Paper } from '@/database/schema/library';
+import { A4_SIZE } from '@/utils/reader/paperSize';
+import { UserError } from '@/utils/common/userError';
+import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
+import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
+import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
+import { flattenPage } from './flattenPage';
+import { createTextLayout } from './noteText';
+import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
+import { appendNotePages, drawNotes } from './pdfNotes';
+import { createFilledStroke, createPaperLines } from './pdfOperators';
+
+interface PaperSource {
+  paper: Paper;
+  pageCount: number;
+  pageHeight?: number | null;
+}
+
+export type PdfSource = PaperSource | { bytes: Uint8Array };
+
+function drawStrokes(page: PDFPage, strokes: Stroke[]): void {
+  // As in the Reader, each highlighter stroke lies under all earlier strokes.
+  const highlights = strokes.filter(({ kind }) => kind === 'highlighter').reverse();
+  const opacity = page.doc.context.obj({ Type: 'ExtGState', ca: HIGHLIGHTER_OPACITY });
+  drawInPageUnits(page, [
+    pushGraphicsState(),
+    setGraphicsState(page.node.newExtGState('Highlighter', opacity)),
+    ...highlights.flatMap(createFilledStroke),
+    popGraphicsState(),
+    ...strokes.filter(({ kind }) => kind === 'pen').flatMap(createFilledStroke),
+  ]);
+}
+
+/** Enlarges the page to include the ink beside it. That changes its page units, so it comes last. */
+function extendPage(page: PDFPage, annotations: Annotation[]): void {
+  const { size, matrix } = getPageSpace(page);
+  const bounds = getPaperBounds({ ...size, inkBounds: getInkBounds(annotations, size) });
+  if (bounds.width === PAGE_WIDTH_UNITS && bounds.height === getPageHeightUnits(size)) return;
+  const { x, y, width, height } = transformRect(matrix, bounds);
+  page.setMediaBox(x, y, width, height);
+  page.setCropBox(x, y, width, height);
+}
+
+async function createPaperDocument({
+  paper,
+  pageCount,
+  pageHeight,
+}: PaperSource): Promise<PDFDocument> {
+  const document = await PDFDocument.create({ updateMetadata: false });
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const page = document.addPage(pageHeight ? [A4_SIZE.width, pageHeight] : PageSizes.A4);
+    const size = { width: PAGE_WIDTH_UNITS, height: getPageHeightUnits(page.getSize()) };
+    drawInPageUnits(page, createPaperLines(paper, size));
+  }
+  return document;
+}
+
+async function loadDocument(bytes: Uint8Array): Promise<PDFDocument> {
+  try {
+    // The empty password opens a PDF that has only an owner password.
+    return await PDFDocument.load(bytes, { password: '', updateMetadata: false });
+  } catch (cause) {
+    throw new UserError('This PDF is locked or damaged, so it cannot be exported.', { cause });
+  }
+}
+
+/** `listAnnotations` returns one page's annotations in drawing order. */
+export async function createAnnotatedPdf(
+  source: PdfSource,
+  listAnnotations: (pageIndex: number) => Promise<Annotation[]>,
+  typefaces: SkTypeface[],
+): Promise<Uint8Array> {
+  const document = await ('bytes' in source
+    ? loadDocument(source.bytes)
+    : createPaperDocument(source));
+  const font = await document.embedFont(StandardFonts.Helvetica);
+  const printer = { font, layOutText: createTextLayout(typefaces) };
+  const appendixTexts: string[] = [];
+  for (const [pageIndex, page] of document.getPages().entries()) {
+    const annotations = await listAnnotations(pageIndex);
+    if (annotations.length === 0) continue;
+    const contents = annotations.map(({ content }) => content);
+    const notes = contents.filter((content) => content.kind === 'note');
+    const strokes = contents.filter((content) => content.kind !== 'note');
+    if ('bytes' in source) await flattenPage(page);
+    const incompleteTexts = await drawNotes(page, notes, printer);
+    appendixTexts.push(...incompleteTexts.map((text) => `Note on page ${pageIndex + 1}\n${text}`));
+    drawStrokes(page, strokes);
+    extendPage(page, annotations);
+  }
+  await appendNotePages(document, appendixTexts, printer);
+  return document.save({ updateFieldAppearances: false });
+}

@@ -1,0 +1,72 @@
+import { listPageAnnotations } from '@/database/reader/annotationRepository';
+import { findItem } from '@/database/library/libraryRepository';
+import type { Annotation } from '@/database/schema/annotations';
+import type { Account } from '@/services/account/account';
+import {
+  downloadAttachment,
+  getContentFile,
+  readSnapshot,
+  requireAttachment,
+} from '@/services/messages/attachments/attachmentFiles';
+import { waitForAnnotations } from '@/services/messages/attachments/freezeAttachments';
+import { writeExportFile } from '@/services/common/exportFiles';
+import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
+import { getPaperHeight } from '@/utils/reader/paperSize';
+import { UserError } from '@/utils/common/userError';
+import { requireItem } from '@/screens/reader/document/requireItem';
+import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
+
+export type ExportableType = 'notebook' | 'handout' | 'attachment';
+
+interface ExportContent {
+  title: string;
+  source: PdfSource;
+  /** The sender's annotations, which go under the user's own. */
+  baseAnnotations?: Annotation[];
+}
+
+async function loadLibraryContent(
+  account: Account,
+  type: 'notebook' | 'handout',
+  itemId: string,
+): Promise<ExportContent> {
+  const item = requireItem(await findItem(account.database, type, itemId));
+  if (item.type === 'notebook') return { title: item.title, source: item };
+  await ensureHandoutFile(account, item.fileKey);
+  const path = getHandoutPath(account, item.fileKey);
+  const bytes = await account.adapters.files.readBytes(path, 0, item.sizeBytes);
+  return { title: item.title, source: { bytes } };
+}
+
+async function loadAttachmentContent(account: Account, id: string): Promise<ExportContent> {
+  const attachment = await downloadAttachment(account, id);
+  const { type, title, paper, pageCount, pageSizes, sizeBytes } = attachment;
+  if (type === 'book') throw new UserError('Textbooks cannot be exported.');
+  const pdfFile = getContentFile(account, attachment);
+  const source: PdfSource = pdfFile
+    ? { bytes: await account.adapters.files.readBytes(pdfFile.path, 0, sizeBytes ?? 0) }
+    : { paper: paper ?? 'ruled', pageCount: pageCount ?? 1, pageHeight: getPaperHeight(pageSizes) };
+  return { title, source, baseAnnotations: await readSnapshot(account, attachment) };
+}
+
+/** Opens the share sheet with the item as a PDF file that includes its annotations. */
+export async function exportItem(account: Account, type: ExportableType, itemId: string) {
+  const {
+    title,
+    source,
+    baseAnnotations = [],
+  } = await (type === 'attachment'
+    ? loadAttachmentContent(account, itemId)
+    : loadLibraryContent(account, type, itemId));
+  await waitForAnnotations(account, itemId);
+  const listAnnotations = async (pageIndex: number) => [
+    ...baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
+    ...(await listPageAnnotations(account.database, itemId, pageIndex)),
+  ];
+  const typefaces = await account.adapters.loadPrintFonts();
+  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces);
+  // The teacher can remove it while a long export is prepared.
+  if (type === 'attachment') await requireAttachment(account, itemId);
+  const uri = await writeExportFile(account, title, bytes);
+  await account.adapters.shareFile({ uri, mimeType: 'application/pdf', title });
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { useThread } from '@/hooks/messages/useClassroom';
+import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { useRootNavigation } from '@/navigation/routes';
+import { ReturnSheet } from '@/screens/homework/submissions/ReturnSheet';
+import { formatSubmissionTimes } from '@/screens/homework/submissions/submissionText';
+import { isPagedAttachment, isReturned } from '@/services/homework/submissions/submissionQueries';
+import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
+import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+
+export function CorrectionBar({
+  homeworkId,
+  attachmentId,
+}: {
+  homeworkId: string;
+  attachmentId: string;
+}) {
+  const navigation = useRootNavigation();
+  const [isReturning, setIsReturning] = useState(false);
+  const submissions = useSubmissions(homeworkId).data?.submissions;
+  const { current, previous, next, nextToCorrect, position } = getCorrectionSteps(
+    submissions ?? [],
+    attachmentId,
+  );
+  const canReturn = useThread(current?.submission.threadId ?? '').data?.canSend;
+  if (!submissions) return <WorkBarPlaceholder />;
+  if (!current) return null;
+
+  function openStep(step: CorrectionStep | undefined) {
+    if (step) navigation.setParams(getReaderParams(step.attachment));
+  }
+
+  const { submission } = current;
+  const status = [
+    submission.isLate && 'Late',
+    !submission.isLatest && 'Earlier version',
+    submission.isReturnQueued ? 'Return not sent yet' : submission.returnMessage && 'Returned',
+    !submission.attachments.every(isPagedAttachment) && 'Tap for the recording',
+    formatSubmissionTimes(submission),
+  ];
+  return (
+    <WorkBar
+      title={`${submission.studentName} · ${position}`}
+      status={status.filter(Boolean).join(' · ')}
+      leading={
+        <IconButton
+          icon="arrow-back"
+          label="Previous work"
+          disabled={!previous}
+          onPress={() => openStep(previous)}
+        />
+      }
+      onOpenDetails={() =>
+        navigation.popTo('Submission', { homeworkId, submissionId: submission.id })
+      }
+    >
+      <IconButton
+        icon="arrow-forward"
+        label="Next work"
+        disabled={!next}
+        onPress={() => openStep(next)}
+      />
+      {canReturn && (
+        <Button
+          label="Return"
+          variant={isReturned(submission) ? 'tinted' : 'primary'}
+          onPress={() => setIsReturning(true)}
+        />
+      )}
+      {isReturning && (
+        <ReturnSheet
+          submission={submission}
+          onReturned={() => openStep(nextToCorrect)}
+          onClose={() => setIsReturning(false)}
+        />
+      )}
+    </WorkBar>
+  );
+}

@@ -1,0 +1,65 @@
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/IconTile';
+import { useAgendaEntry } from '@/hooks/homework/useAgenda';
+import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { useToday } from '@/hooks/common/useToday';
+import { useRootNavigation } from '@/navigation/routes';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
+import { formatInstant } from '@/screens/homework/submissions/submissionText';
+import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+import { formatDueDate } from '@/utils/common/dateFormats';
+
+type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
+
+function describeState({ queuedEntries, submissions }: SubmissionState): string | null {
+  const queuedEntry = queuedEntries.at(-1);
+  if (queuedEntry)
+    return queuedEntry.failure ? `Not sent. ${queuedEntry.failure.message}` : 'Not sent yet';
+  const submission = submissions.at(-1);
+  if (!submission) return null;
+  if (!submission.returnMessage) return `Handed in ${formatInstant(submission.submittedAt)}`;
+  return submission.returnMessage.text ? `Returned: ${submission.returnMessage.text}` : 'Returned';
+}
+
+interface HandInBarProps {
+  homeworkId: string;
+  attachmentId: string;
+  isSheetOpen: boolean;
+  onOpenSheet: () => void;
+  onCloseSheet: () => void;
+}
+
+export function HandInBar(props: HandInBarProps) {
+  const { homeworkId, attachmentId, isSheetOpen, onOpenSheet, onCloseSheet } = props;
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const entry = useAgendaEntry(homeworkId).data;
+  const state = useSubmissions(homeworkId).data;
+  if (entry === undefined || !state) return <WorkBarPlaceholder />;
+  if (!entry || entry.thread.archived || !isHomeworkMessage(entry.message)) return null;
+
+  const { homework } = entry.message;
+  const status = describeState(state);
+  return (
+    <WorkBar
+      title={homework.title}
+      status={status ?? formatDueDate(homework.dueDate, today)}
+      leading={<IconTile icon="clipboard" tone="primary" />}
+      onOpenDetails={() => navigation.popTo('MessageDetail', { messageId: homeworkId })}
+    >
+      <Button
+        label={status ? 'Hand in again' : 'Hand in'}
+        variant={status ? 'tinted' : 'primary'}
+        onPress={onOpenSheet}
+      />
+      {isSheetOpen && (
+        <HandInSheet
+          message={entry.message}
+          openAttachmentId={attachmentId}
+          onClose={onCloseSheet}
+        />
+      )}
+    </WorkBar>
+  );
+}

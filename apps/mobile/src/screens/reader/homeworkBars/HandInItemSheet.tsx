@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { findItem, LIBRARY_TABLES } from '@/database/library/libraryRepository';
+import { messages } from '@/database/schema/classroom';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useToday } from '@/hooks/common/useToday';
+import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { listCurrentHomework } from '@/services/homework/agendaEntries';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
+import { formatDueDate } from '@/utils/common/dateFormats';
+
+interface HandInItemSheetProps {
+  itemType: 'notebook' | 'handout';
+  itemId: string;
+  onClose: () => void;
+}
+
+/** Asks which homework a library item answers, then hands it in. */
+export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetProps) {
+  const today = useToday();
+  const [selectedMessage, setSelectedMessage] = useState<HomeworkMessage | null>(null);
+  const { data } = useLocalQuery({
+    queryKey: ['handInItem', itemId, today],
+    tables: [...LIBRARY_TABLES, messages],
+    read: async (database) => ({
+      item: await findItem(database, itemType, itemId),
+      homeworkMessages: await listCurrentHomework(database, today),
+    }),
+  });
+  if (selectedMessage && data?.item) {
+    return (
+      <HandInSheet
+        message={selectedMessage}
+        openItem={createDraftAttachment(data.item)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title="Hand in" subtitle="Which homework is this for?" onClose={onClose}>
+      {data?.homeworkMessages.length === 0 && (
+        <ClassroomSyncGate>
+          <EmptyState
+            icon="clipboard-outline"
+            title="Nothing is due"
+            hint="To hand in earlier homework, open it in your Diary."
+          />
+        </ClassroomSyncGate>
+      )}
+      {data?.homeworkMessages.map((message) => (
+        <ListRow
+          key={message.id}
+          title={message.homework.title}
+          subtitle={formatDueDate(message.homework.dueDate, today)}
+          leading={<IconTile icon="clipboard" tone="primary" />}
+          onPress={() => setSelectedMessage(message)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useProfile } from '@/hooks/common/useAccount';
+import { isInPageRange } from '@/utils/library/bookPages';
+import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
+import { CorrectionBar } from './CorrectionBar';
+import { HandInBar } from './HandInBar';
+import { useReaderHomework } from './useReaderHomework';
+
+interface HomeworkBarProps {
+  itemType: ReaderItemType;
+  itemId: string;
+  pageIndex: number;
+  /** The attachment that linked to this book. */
+  linkId?: string;
+}
+
+/** "Hand in" for a student on a homework's pages, and "Return" for a teacher on a student's. */
+export function HomeworkBar({ itemType, itemId, pageIndex, linkId }: HomeworkBarProps) {
+  const isTeacher = useProfile().role === 'teacher';
+  const { owner, bookLinks } = useReaderHomework(itemType, itemId, linkId).data ?? {};
+  const [sheetAttachmentId, setSheetAttachmentId] = useState<string | null>(null);
+  if (owner?.kind === 'submission') {
+    return isTeacher && <CorrectionBar homeworkId={owner.homeworkId} attachmentId={itemId} />;
+  }
+  if (isTeacher) return null;
+
+  // An open sheet keeps its homework when other homework arrives for the page.
+  const link =
+    bookLinks?.find(({ attachment }) => attachment.id === sheetAttachmentId) ??
+    bookLinks?.find(({ attachment }) => isInPageRange(attachment, pageIndex));
+  const homeworkId = (owner ?? link)?.homeworkId;
+  if (!homeworkId) return null;
+
+  const attachmentId = link?.attachment.id ?? itemId;
+  return (
+    <HandInBar
+      key={homeworkId}
+      homeworkId={homeworkId}
+      attachmentId={attachmentId}
+      isSheetOpen={attachmentId === sheetAttachmentId}
+      onOpenSheet={() => setSheetAttachmentId(attachmentId)}
+      onCloseSheet={() => setSheetAttachmentId(null)}
+    />
+  );
+}

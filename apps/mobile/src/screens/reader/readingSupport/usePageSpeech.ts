@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react';
+
+import { useSpeech } from '@/hooks/media/useSpeech';
+import type { PageText } from '@/services/reader/readingSupport/loadPageText';
+import { splitSentences } from '@/utils/reader/splitSentences';
+import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import { MISSING_TEXT_MESSAGES } from './usePageText';
+
+export interface Paragraph {
+  /** The index of its first sentence among the page's sentences. */
+  startIndex: number;
+  sentences: string[];
+  isHeading: boolean;
+}
+
+export type PageSpeech = ReturnType<typeof usePageSpeech>;
+
+function splitPage(pageText: PageText | undefined) {
+  const sentences: string[] = [];
+  const paragraphs = (pageText?.paragraphs ?? []).map((text, index): Paragraph => {
+    const paragraph = {
+      startIndex: sentences.length,
+      sentences: splitSentences(text),
+      isHeading: !!pageText?.headingIndexes.includes(index),
+    };
+    sentences.push(...paragraph.sentences);
+    return paragraph;
+  });
+  if (pageText?.missingReason) sentences.push(MISSING_TEXT_MESSAGES[pageText.missingReason].title);
+  return { paragraphs, sentences };
+}
+
+/** Reads the page aloud and then turns it. A page without text is announced and passed. */
+export function usePageSpeech(
+  { document, pageIndex, goToPage }: ReaderSlotContext,
+  pageText: PageText | undefined,
+  startsReading: boolean,
+) {
+  const [isReading, setIsReading] = useState(startsReading);
+  const { paragraphs, sentences } = useMemo(() => splitPage(pageText), [pageText]);
+  const hasNextText =
+    pageIndex < document.pageCount - 1 && pageText?.missingReason !== 'notUploaded';
+  const speech = useSpeech({
+    sentences,
+    language: pageText?.language ?? null,
+    isActive: isReading,
+    onEnd: (isFinished) =>
+      isFinished && hasNextText ? goToPage(pageIndex + 1) : setIsReading(false),
+  });
+  return { ...speech, paragraphs, sentenceCount: sentences.length, isReading, setIsReading };
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { listAnnotatedPages, type AnnotatedPage } from '@/database/reader/annotationRepository';
+import { annotations } from '@/database/schema/annotations';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { createStyles, radii, spacing } from '@/theme';
+import { PageList, type PageListProps } from './PageList';
+
+function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      {noteTexts.map((text, index) => (
+        <Text key={index} variant="detail" numberOfLines={4} style={styles.note}>
+          {text}
+        </Text>
+      ))}
+      {strokeCount > 0 && (
+        <View style={styles.ink}>
+          <Icon name="tool-pen" size={14} color="primary" />
+          <Text variant="captionStrong" color="primary">
+            Pen or highlighter
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function AnnotatedPageList(props: PageListProps) {
+  const query = useLocalQuery({
+    queryKey: ['annotatedPages', props.itemId],
+    tables: [annotations],
+    read: (database) => listAnnotatedPages(database, props.itemId),
+    gcTime: 0,
+  });
+  return (
+    <PageList
+      {...props}
+      query={query}
+      emptyState={
+        <EmptyState
+          icon="tool-note"
+          tone="warning"
+          title="No notes yet"
+          hint="Pages that you write on, highlight or add a note to are listed here."
+        />
+      }
+      createRow={(page) => ({ pageIndex: page.pageIndex, footer: <AnnotationSummary {...page} /> })}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  summary: { gap: spacing.sm, marginTop: spacing.sm },
+  note: { padding: spacing.sm, borderRadius: radii.md, backgroundColor: colors.warningTint },
+  ink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
+import { useLayout } from '@/hooks/common/useLayout';
+import type { ReaderSlotContext, ReaderSlots } from './useReaderSlots';
+import { BeyondTheTextButton } from '@/screens/extras/BeyondTheTextButton';
+import { ExtraMarkers } from '@/screens/extras/ExtraMarkers';
+import { BeyondTheTextPanel } from '@/screens/extras/list/BeyondTheTextPanel';
+import { BeyondTheTextSheet } from '@/screens/extras/list/BeyondTheTextSheet';
+import { useBookExtras } from '@/screens/extras/useBookExtras';
+import { useOpenExtra } from '@/screens/extras/useOpenExtra';
+
+/** Returns the parts of the Reader that show a book's extras and the mini player. */
+export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotContext): ReaderSlots {
+  const { isWide } = useLayout();
+  const book = useBookExtras(document.source.kind === 'book' ? document.source.bookId : null);
+  const openExtra = useOpenExtra(document.title);
+  const [isOpen, setIsOpen] = useState(false);
+  // Rotation swaps the sheet for the panel, so the scope cannot be their state.
+  const [isWholeBook, setIsWholeBook] = useState(false);
+  if (!book?.extras.length) return { pageFooter: <MiniPlayerSlot /> };
+
+  function toggleList(): void {
+    if (!isOpen) setIsWholeBook(false);
+    setIsOpen(!isOpen);
+  }
+
+  function showPage(targetIndex: number): void {
+    goToPage(targetIndex);
+    // The sheet would cover the page without any sign that it has turned.
+    if (isWholeBook && !isWide) setIsOpen(false);
+  }
+
+  const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
+  const listProps = {
+    book,
+    pageIndex,
+    isWholeBook,
+    onScopeChange: setIsWholeBook,
+    onOpenExtra: openExtra,
+    onGoToPage: showPage,
+    onClose: () => setIsOpen(false),
+  };
+  const isDocked = isOpen && isWide;
+  return {
+    pageMarkers: pageExtras.length > 0 && <ExtraMarkers extras={pageExtras} onOpen={openExtra} />,
+    bottomBarButton: (
+      <BeyondTheTextButton
+        hasPageExtras={pageExtras.length > 0}
+        isOpen={isOpen}
+        onPress={toggleList}
+      />
+    ),
+    pageFooter: !isDocked && <MiniPlayerSlot />,
+    sidePanel: isDocked && <BeyondTheTextPanel {...listProps} />,
+    overlay: isOpen && !isWide && <BeyondTheTextSheet {...listProps} />,
+  };
+}

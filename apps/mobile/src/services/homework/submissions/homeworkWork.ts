@@ -1,0 +1,129 @@
+import { eq } from 'drizzle-orm';
+import { unionBy } from 'es-toolkit';
+
+import {
+  listAnnotatedPageIndexes,
+  listItemAnnotations,
+} from '@/database/reader/annotationRepository';
+import { findAttachmentMessage, type Attachment } from '@/database/messages/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { listMessages } from '@/database/messages/messageRepository';
+import { messages } from '@/database/schema/classroom';
+import { isInPageRange } from '@/utils/library/bookPages';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import type { AccountContext } from '@/services/common/accountContext';
+import { isBookLink, readSnapshot } from '@/services/messages/attachments/attachmentFiles';
+import { listCurrentHomework } from '@/services/homework/agendaEntries';
+import { isPagedAttachment, listQueuedEntries } from './submissionQueries';
+
+export interface WorkOption {
+  attachment: Attachment;
+  isCorrectedCopy: boolean;
+  hasWriting: boolean;
+}
+
+interface BookLink {
+  homeworkId: string;
+  attachment: Attachment;
+}
+
+/** Returns the ID under which the user's own annotations of the attachment are stored. */
+export function getAnnotatedItemId(attachment: Attachment): string {
+  return isBookLink(attachment) ? attachment.itemId : attachment.id;
+}
+
+function includesPage(attachment: Attachment, pageIndex: number): boolean {
+  return !isBookLink(attachment) || isInPageRange(attachment, pageIndex);
+}
+
+async function hasWriting(database: Queryable, attachment: Attachment): Promise<boolean> {
+  const pageIndexes = await listAnnotatedPageIndexes(database, getAnnotatedItemId(attachment));
+  return pageIndexes.some((index) => includesPage(attachment, index));
+}
+
+/**
+ * Returns the pages to write on and hand in, newest first: those of the latest return, those of
+ * earlier returns that the student has written on, and those of the homework.
+ */
+export async function listWorkOptions(
+  database: Queryable,
+  message: HomeworkMessage,
+): Promise<WorkOption[]> {
+  const returns = (await listMessages(database, eq(messages.submissionHomeworkId, message.id)))
+    .filter(({ kind }) => kind === 'return')
+    .reverse();
+  const options: WorkOption[] = [];
+  for (const source of [...returns, message]) {
+    const isCorrectedCopy = source !== message;
+    const isSuperseded = isCorrectedCopy && source !== returns[0];
+    for (const attachment of source.attachments.filter(isPagedAttachment)) {
+      const option = {
+        attachment,
+        isCorrectedCopy,
+        hasWriting: await hasWriting(database, attachment),
+      };
+      if (option.hasWriting || !isSuperseded) options.push(option);
+    }
+  }
+  return options;
+}
+
+/** Reads the snapshots that are on the device. A corrected copy's includes the work it corrects. */
+async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: string) {
+  const { database } = context;
+  const queued = (await listQueuedEntries(database, homeworkId)).filter(({ failure }) => !failure);
+  const stored = await listMessages(database, eq(messages.submissionHomeworkId, homeworkId));
+  const snapshots = await Promise.all(
+    [...queued.map(({ payload }) => payload), ...stored]
+      .flatMap(({ attachments }) => attachments)
+      .map((attachment) => readSnapshot(context, attachment).catch(() => [])),
+  );
+  return new Set(snapshots.flat().map(({ id }) => id));
+}
+
+/** Returns the attachment IDs of the options with writing that is not known to be handed in. */
+export async function listIdsWithNewWriting(
+  context: AccountContext,
+  homeworkId: string,
+  options: WorkOption[],
+): Promise<string[]> {
+  const submittedIds = await listSubmittedAnnotationIds(context, homeworkId);
+  const attachmentIds: string[] = [];
+  for (const { attachment } of options) {
+    const annotations = await listItemAnnotations(context.database, getAnnotatedItemId(attachment));
+    const hasNewWriting = annotations.some(
+      ({ id, pageIndex }) => !submittedIds.has(id) && includesPage(attachment, pageIndex),
+    );
+    if (hasNewWriting) attachmentIds.push(attachment.id);
+  }
+  return attachmentIds;
+}
+
+/** Returns the homework that an open attachment belongs to, with the kind of its message. */
+export async function findAttachmentHomework(database: Queryable, attachmentId: string) {
+  const message = await findAttachmentMessage(database, attachmentId);
+  const homeworkId = message?.submission?.homeworkId ?? message?.homework?.messageId;
+  return message && homeworkId ? { homeworkId, kind: message.kind } : null;
+}
+
+/**
+ * Returns homework's links to pages of the book: those of the homework that has `openedLinkId`,
+ * however old it is, and then those of the current homework by due date.
+ */
+export async function listBookLinks(
+  database: Queryable,
+  bookId: string,
+  { today, openedLinkId }: { today: string; openedLinkId?: string },
+): Promise<BookLink[]> {
+  const openedMessage = openedLinkId ? await findAttachmentMessage(database, openedLinkId) : null;
+  const homeworkMessages = unionBy(
+    openedMessage?.homework ? [openedMessage] : [],
+    await listCurrentHomework(database, today),
+    ({ id }) => id,
+  );
+  return homeworkMessages.flatMap(({ id, attachments }) =>
+    attachments
+      .filter((attachment) => isBookLink(attachment) && attachment.itemId === bookId)
+      .map((attachment) => ({ homeworkId: id, attachment })),
+  );
+}

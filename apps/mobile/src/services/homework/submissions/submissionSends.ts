@@ -1,0 +1,136 @@
+import { hasAnnotations } from '@/database/reader/annotationRepository';
+import type { Attachment } from '@/database/messages/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { discardQueueEntry } from '@/database/sync/sendQueueRepository';
+import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { UserError } from '@/utils/common/userError';
+import {
+  downloadAttachment,
+  isBookLink,
+  readSnapshot,
+} from '@/services/messages/attachments/attachmentFiles';
+import {
+  waitForAnnotations,
+  freezeAttachments,
+  writeSnapshot,
+  type FreezeContext,
+} from '@/services/messages/attachments/freezeAttachments';
+import { enqueueProgress } from '@/services/homework/homeworkProgress';
+import { enqueueMessage, type OutgoingMessage } from '@/services/messages/messageHandler';
+import { prepareMessage, type NewMessage } from '@/services/messages/sendMessage';
+import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
+
+export interface SubmittedWork {
+  /** Attachments of the homework or of a return, which go with the student's writing on them. */
+  received: Attachment[];
+  /** Items of the student's own library. */
+  own: DraftAttachment[];
+}
+
+/** Returns the attachment with the user's writing over what it already shows. */
+async function freezeReceived(
+  context: FreezeContext,
+  attachment: Attachment,
+): Promise<AttachmentContent> {
+  if (isBookLink(attachment)) {
+    const snapshotKey = await writeSnapshot(context, attachment.itemId, { pageRange: attachment });
+    return { ...attachment, snapshotKey };
+  }
+  await downloadAttachment(context, attachment.id);
+  const baseAnnotations = await readSnapshot(context, attachment);
+  return {
+    ...attachment,
+    snapshotKey: await writeSnapshot(context, attachment.id, { baseAnnotations }),
+  };
+}
+
+async function getWritableThread(database: Queryable, isMatch: (thread: Thread) => boolean) {
+  const thread = (await listThreadRows(database)).map(({ data }) => data).find(isMatch);
+  if (!thread?.canSend) throw new UserError('This conversation is now read-only.');
+  return thread;
+}
+
+/** The new entry takes the place of refused ones for the same student and homework. */
+async function enqueueReplacing(
+  transaction: Queryable,
+  message: OutgoingMessage,
+  homeworkId: string,
+) {
+  for (const { id, lane, failure } of await listQueuedEntries(transaction, homeworkId)) {
+    if (failure && lane === message.thread.id) await discardQueueEntry(transaction, id);
+  }
+  await enqueueMessage(transaction, message);
+}
+
+function listFileKeys(attachments: AttachmentContent[]): string[] {
+  return attachments.flatMap(({ fileKey }) => fileKey ?? []);
+}
+
+function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
+  if (!snapshotKey) throw new UserError(`You have not written on “${title}” yet.`);
+}
+
+/** The student's own handout or recording is work in itself. Other pages need writing on them. */
+async function freezeWork(context: FreezeContext, { received, own }: SubmittedWork) {
+  const receivedItems = await Promise.all(received.map((item) => freezeReceived(context, item)));
+  const ownItems = await freezeAttachments(context, own);
+  receivedItems.forEach(assertHasWriting);
+  ownItems.filter(({ type }) => type === 'notebook').forEach(assertHasWriting);
+  return [...receivedItems, ...ownItems];
+}
+
+/** Queues the work for the student's private thread, and marks the homework done. */
+export async function submitHomework(
+  context: FreezeContext,
+  { id: homeworkId, classId, homework }: HomeworkMessage,
+  { id, ...work }: SubmittedWork & Pick<NewMessage, 'id'>,
+): Promise<void> {
+  const submittedAt = new Date().toISOString();
+  const thread = await getWritableThread(
+    context.database,
+    (candidate) => candidate.classId === classId && candidate.audienceType === 'student',
+  );
+  const attachments = await freezeWork(context, work);
+  const message = await prepareMessage(context, {
+    id,
+    thread,
+    text: '',
+    attachments,
+    homework: null,
+  });
+  const submission = { id: message.id, homeworkId, homeworkTitle: homework.title, submittedAt };
+  await context.database.runTransaction(async (transaction) => {
+    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(work.received) };
+    await enqueueReplacing(transaction, outgoing, homeworkId);
+    await enqueueProgress(transaction, homeworkId, () => ({ done: true }));
+  });
+}
+
+/** Queues the comment, with each attachment that the teacher has written on. */
+export async function returnSubmission(
+  context: FreezeContext,
+  { id, homeworkId, homeworkTitle, submittedAt, threadId, ...work }: Submission,
+  comment: Pick<NewMessage, 'id' | 'text'>,
+): Promise<void> {
+  const thread = await getWritableThread(
+    context.database,
+    (candidate) => candidate.id === threadId,
+  );
+  const attachments: AttachmentContent[] = [];
+  for (const attachment of work.attachments.filter(isPagedAttachment)) {
+    await waitForAnnotations(context, attachment.id);
+    if (await hasAnnotations(context.database, attachment.id)) {
+      attachments.push(await freezeReceived(context, attachment));
+    }
+  }
+  const outgoing = {
+    ...(await prepareMessage(context, { ...comment, thread, attachments, homework: null })),
+    submission: { id, homeworkId, homeworkTitle, submittedAt },
+    receivedFileKeys: listFileKeys(attachments),
+  };
+  await context.database.runTransaction((transaction) =>
+    enqueueReplacing(transaction, outgoing, homeworkId),
+  );
+}

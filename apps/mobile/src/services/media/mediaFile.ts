@@ -1,0 +1,35 @@
+import { getRequestHeaders } from '@deskleaf/api-client';
+
+import type { MediaSource } from '@/platform/mediaPlayers';
+import { UserError } from '@/utils/common/userError';
+import type { AccountContext } from '@/services/common/accountContext';
+import { assertOnline } from '@/services/common/connectivity';
+
+/** Plays from `path` when that file exists, and otherwise streams `fileKey` from the server. */
+export interface MediaFile {
+  path: string;
+  fileKey?: string;
+}
+
+export async function resolveMediaSource(
+  { adapters, session, connectivity, updateMessage }: AccountContext,
+  { path, fileKey }: MediaFile,
+): Promise<MediaSource> {
+  if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
+  if (!fileKey) throw new UserError('This file is not on this device.');
+  const message = updateMessage.getState();
+  if (message) throw new UserError(message);
+  assertOnline(connectivity);
+  return {
+    uri: `${session.serverUrl}/files/${fileKey}`,
+    headers: getRequestHeaders(session.token),
+  };
+}
+
+/** Players report a lost connection and a damaged file alike, so the source decides the message. */
+export function createPlaybackError(source: MediaSource, cause: unknown): UserError {
+  const message = source.headers
+    ? 'This could not be played. Check your connection and try again.'
+    : 'This file cannot be played.';
+  return new UserError(message, { cause });
+}

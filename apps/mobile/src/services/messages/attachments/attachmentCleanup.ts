@@ -1,0 +1,59 @@
+import {
+  deleteStoredAttachment,
+  listLibraryFileKeys,
+  listRevokedAttachments,
+  listStoredAttachments,
+} from '@/database/messages/attachmentRepository';
+import type { Queryable } from '@/database/database';
+import { getDraftsByThreadId } from '@/database/messages/draftRepository';
+import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
+import type { AccountContext } from '@/services/common/accountContext';
+import { removeExportFile } from '@/services/common/exportFiles';
+import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
+
+/** Returns the keys that anything refers to, other than the attachments in `ignoredIds`. */
+async function getReferencedKeys(transaction: Queryable, ignoredIds: string[] = []) {
+  const stored = await listStoredAttachments(transaction);
+  const drafts = Object.values(await getDraftsByThreadId(transaction));
+  const attachments = [
+    ...stored.filter(({ id }) => !ignoredIds.includes(id)).map(({ data }) => data),
+    ...drafts.flatMap((draft) => draft.attachments),
+  ];
+  return new Set([
+    ...attachments.flatMap(({ fileKey, snapshotKey }) => [fileKey, snapshotKey]),
+    ...(await getQueuedFileKeys(transaction)),
+    ...(await listLibraryFileKeys(transaction)),
+  ]);
+}
+
+/** Removes the files of attachments that the user has lost access to, and returns their IDs. */
+export async function removeRevokedAttachments(context: AccountContext): Promise<string[]> {
+  const { database, adapters } = context;
+  const revoked = await listRevokedAttachments(database);
+  if (revoked.length === 0) return [];
+  const revokedIds = revoked.map(({ id }) => id);
+  const referencedKeys = await database.runTransaction((transaction) =>
+    getReferencedKeys(transaction, revokedIds),
+  );
+  for (const { id, data } of revoked) {
+    for (const { key, path } of listAttachmentFiles(context, data)) {
+      if (referencedKeys.has(key)) continue;
+      await adapters.files.remove(path);
+      await adapters.files.remove(`${path}.part`);
+    }
+    await removeExportFile(context, data.title);
+    // Last, so that an interrupted removal is repeated.
+    await deleteStoredAttachment(database, id);
+  }
+  return revokedIds;
+}
+
+/** Removes the snapshots of discarded sends. Run it at start-up, when no send is being prepared. */
+export async function removeUnusedSnapshots(context: AccountContext): Promise<void> {
+  const { files } = context.adapters;
+  const fileNames = await files.listFileNames(getSnapshotDirectoryPath(context));
+  const referencedKeys = await context.database.runTransaction(getReferencedKeys);
+  for (const fileName of fileNames) {
+    if (!referencedKeys.has(fileName)) await files.remove(getSnapshotPath(context, fileName));
+  }
+}

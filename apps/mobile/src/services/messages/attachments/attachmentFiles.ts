@@ -1,0 +1,122 @@
+import { ApiError } from '@deskleaf/api-client';
+import { v5 } from 'uuid';
+
+import {
+  claimAttachment,
+  findAttachment,
+  type Attachment,
+} from '@/database/messages/attachmentRepository';
+import type { Annotation } from '@/database/schema/annotations';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import type { QueuedFile } from '@/database/schema/sendQueue';
+import { UserError } from '@/utils/common/userError';
+import type { AccountContext } from '@/services/common/accountContext';
+import { parseAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
+import { downloadFile } from '@/services/common/downloadFile';
+import { getAccountFilePath } from '@/services/common/filePaths';
+import { getHandoutPath } from '@/services/library/itemFiles';
+
+type PathContext = Pick<AccountContext, 'directoryPath'>;
+
+export function getSnapshotDirectoryPath({ directoryPath }: PathContext): string {
+  return `${directoryPath}/snapshots`;
+}
+
+export function getSnapshotPath(context: PathContext, snapshotKey: string): string {
+  return `${getSnapshotDirectoryPath(context)}/${snapshotKey}`;
+}
+
+/** Linked pages open the user's own book. Pages that carry writing open as a copy of their own. */
+export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
+  return type === 'book' && snapshotKey === null;
+}
+
+/** Returns the sender's annotations of a downloaded attachment. */
+export async function readSnapshot(
+  context: AccountContext,
+  { snapshotKey }: AttachmentContent,
+): Promise<Annotation[]> {
+  if (!snapshotKey) return [];
+  return parseAnnotationSnapshot(
+    await context.adapters.files.readText(getSnapshotPath(context, snapshotKey)),
+  );
+}
+
+/** Returns the PDF, audio or video file. It has the path of the library item with the same key. */
+export function getContentFile(
+  context: PathContext,
+  { type, fileKey, extension }: AttachmentContent,
+): QueuedFile | null {
+  if (type === 'notebook' || type === 'book' || !fileKey) return null;
+  const path =
+    type === 'handout'
+      ? getHandoutPath(context, fileKey)
+      : getAccountFilePath(context, fileKey, extension ?? type);
+  return { key: fileKey, kind: type, path };
+}
+
+export function listAttachmentFiles(
+  context: PathContext,
+  attachment: AttachmentContent,
+): QueuedFile[] {
+  const { snapshotKey: key } = attachment;
+  const snapshotFile: QueuedFile | null = key
+    ? { key, kind: 'annotationSnapshot', path: getSnapshotPath(context, key) }
+    : null;
+  return [getContentFile(context, attachment), snapshotFile].filter((file) => file !== null);
+}
+
+/** The original key stays free for the sender, who may upload the file again. */
+export function getBackupKey({ session }: AccountContext, fileKey: string): string {
+  return v5(fileKey, session.profile.authUserId);
+}
+
+/** Resolves to false when the server has neither the file nor the user's backup of it. */
+async function downloadKeptFile(context: AccountContext, { key, path }: QueuedFile) {
+  for (const fileKey of [key, getBackupKey(context, key)]) {
+    try {
+      await downloadFile(context, { fileKey, path });
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError && error.statusCode === 404)) throw error;
+    }
+  }
+  return false;
+}
+
+/** The annotations of a kept attachment still open when its files are gone, on paper. */
+async function downloadKeptFiles(context: AccountContext, attachment: Attachment) {
+  const keys: (string | null)[] = [];
+  for (const file of listAttachmentFiles(context, attachment)) {
+    if (await downloadKeptFile(context, file)) keys.push(file.key);
+  }
+  const getKey = (key: string | null) => (keys.includes(key) ? key : null);
+  const { fileKey, snapshotKey } = attachment;
+  return { ...attachment, fileKey: getKey(fileKey), snapshotKey: getKey(snapshotKey) };
+}
+
+/** Throws a `UserError` when the user can no longer open the attachment. */
+export async function requireAttachment({ database }: AccountContext, attachmentId: string) {
+  const row = await findAttachment(database, attachmentId);
+  if (!row) throw new UserError('This attachment is no longer available.');
+  return row;
+}
+
+/** Returns a sent or received attachment once all its files are on the device. */
+export async function downloadAttachment(
+  context: AccountContext,
+  attachmentId: string,
+): Promise<Attachment> {
+  const row = await requireAttachment(context, attachmentId);
+  await claimAttachment(context.database, row);
+  try {
+    if (row.isKept) return await downloadKeptFiles(context, row.data);
+    for (const { key, path } of listAttachmentFiles(context, row.data)) {
+      await downloadFile(context, { fileKey: key, path });
+    }
+    return row.data;
+  } finally {
+    // A removal during the download has deleted the row before the last bytes were written.
+    await claimAttachment(context.database, row);
+  }
+}

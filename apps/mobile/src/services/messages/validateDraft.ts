@@ -1,0 +1,44 @@
+import { LIMITS } from '@deskleaf/api-client';
+
+import type { Draft } from '@/database/schema/messaging';
+import { hasDraftContent } from './draftService';
+import { formatCount } from '@/utils/common/format';
+import { getHomeworkErrors } from '@/utils/homework/homeworkValues';
+
+const HINT_MAX_REMAINING_COUNT = 200;
+
+/** Counts code points after trimming, as the server does. */
+function countRemainingCharacters(text: string): number {
+  return LIMITS.messageMaxLength - [...text.trim()].length;
+}
+
+function getLengthHint(text: string): string | undefined {
+  const remainingCount = countRemainingCharacters(text);
+  if (remainingCount < 0 || remainingCount > HINT_MAX_REMAINING_COUNT) return undefined;
+  return `${formatCount(remainingCount, 'character')} left`;
+}
+
+export function getLengthError(text: string): string | undefined {
+  const excessCount = -countRemainingCharacters(text);
+  if (excessCount > 0) return `This message is ${formatCount(excessCount, 'character')} too long.`;
+}
+
+function getLimitError({ text, attachments }: Draft): string | undefined {
+  if (attachments.length > LIMITS.messageMaxAttachments) {
+    return `A message can have up to ${LIMITS.messageMaxAttachments} attachments.`;
+  }
+  return getLengthError(text);
+}
+
+export function validateDraft(draft: Draft, today: string) {
+  const limitError = getLimitError(draft);
+  const homeworkErrors =
+    draft.isHomework && draft.homework ? getHomeworkErrors(draft.homework, { today }) : {};
+  return {
+    limitError,
+    lengthHint: getLengthHint(draft.text),
+    homeworkErrors,
+    /** An empty title or step leaves Send enabled, so that pressing it points them out. */
+    isSendEnabled: hasDraftContent(draft) && !limitError && !homeworkErrors.dueDate,
+  };
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { createTestContext } from '@test/testAccount';
+import { saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { createAnnotationSnapshot, parseAnnotationSnapshot } from './annotationSnapshot';
+
+const STROKE = { kind: 'pen', color: '#1D4ED8', width: 38, points: [10, 20, 50] };
+
+function createAnnotation(content = STROKE) {
+  return { id: randomUUID(), pageIndex: 2, zIndex: 1, content };
+}
+
+function createSnapshot(changes) {
+  return JSON.stringify({ version: 1, annotations: [createAnnotation({ ...STROKE, ...changes })] });
+}
+
+it("round-trips the annotations of one item, without another item's", async () => {
+  const { database } = await createTestContext();
+  const added = [createAnnotation()];
+  await saveAnnotationChange(database, 'sent', { added, removed: [] });
+  await saveAnnotationChange(database, 'private', { added: [createAnnotation()], removed: [] });
+
+  const snapshot = await createAnnotationSnapshot(database, 'sent');
+
+  expect(parseAnnotationSnapshot(snapshot)).toEqual(added);
+});
+
+it('returns null for an item without annotations', async () => {
+  const { database } = await createTestContext();
+
+  expect(await createAnnotationSnapshot(database, 'blank')).toBeNull();
+});
+
+it.each([
+  ['truncated JSON', createSnapshot({}).slice(0, -5)],
+  ['an incomplete point', createSnapshot({ points: [1, 2, 3, 4] })],
+  ['an invalid colour', createSnapshot({ color: 'blue' })],
+  ['an oversized width', createSnapshot({ width: 1e9 })],
+])('rejects %s', (_, snapshot) => {
+  expect(() => parseAnnotationSnapshot(snapshot)).toThrow('The writing on this copy is damaged');
+});
+
+it('asks for an update when the version is newer', () => {
+  expect(() => parseAnnotationSnapshot('{"version":2}')).toThrow('Update Deskleaf');
+});

@@ -1,0 +1,77 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
+
+import {
+  saveAnnotationChange,
+  type AnnotationChange,
+} from '@/database/reader/annotationRepository';
+import type { AccountContext } from '@/services/common/accountContext';
+import { getBackoffDelayMs } from '@/services/common/backoff';
+import { subscribeToForeground } from '@/services/common/connectivity';
+
+type SaveStatus = 'saved' | 'saving' | 'failed';
+
+/**
+ * Commits annotation changes in order. It belongs to the account, so a change that could not be
+ * written is retried after its page or the Reader has closed.
+ */
+export function createAnnotationWriter({ database, signal }: AccountContext) {
+  const store = createStore(() => ({ status: 'saved' as SaveStatus }));
+  const unsavedEntries: { itemId: string; change: AnnotationChange }[] = [];
+  const mutex = new Mutex();
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function commitEntries(): Promise<number> {
+    const entries = [...unsavedEntries];
+    await database.runTransaction(async (transaction) => {
+      for (const { itemId, change } of entries) {
+        await saveAnnotationChange(transaction, itemId, change);
+      }
+    });
+    return entries.length;
+  }
+
+  async function drainEntries(): Promise<boolean> {
+    clearTimeout(retryTimer);
+    try {
+      while (unsavedEntries.length > 0) unsavedEntries.splice(0, await commitEntries());
+      failureCount = 0;
+    } catch {
+      failureCount += 1;
+      if (!signal.aborted)
+        retryTimer = setTimeout(() => void flushWrites(), getBackoffDelayMs(failureCount));
+    }
+    store.setState({ status: failureCount === 0 ? 'saved' : 'failed' });
+    return failureCount === 0;
+  }
+
+  /** Resolves to whether every change so far is in the database. */
+  function flushWrites(): Promise<boolean> {
+    return mutex.runExclusive(drainEntries);
+  }
+
+  subscribeToForeground(signal, () => void flushWrites());
+  signal.addEventListener('abort', () => {
+    clearTimeout(retryTimer);
+    // The database closes after the statements that are already waiting, so this bypasses `mutex`.
+    if (unsavedEntries.length > 0) {
+      commitEntries().catch((error: unknown) => console.error('Saving annotations failed', error));
+    }
+  });
+
+  return {
+    store,
+    flush: flushWrites,
+    saveChange(itemId: string, change: AnnotationChange): void {
+      unsavedEntries.push({ itemId, change });
+      if (failureCount === 0) store.setState({ status: 'saving' });
+      void flushWrites();
+    },
+    listUnsavedChanges(itemId: string, pageIndex: number): AnnotationChange[] {
+      return unsavedEntries
+        .filter((entry) => entry.itemId === itemId && entry.change.pageIndex === pageIndex)
+        .map((entry) => entry.change);
+    },
+  };
+}

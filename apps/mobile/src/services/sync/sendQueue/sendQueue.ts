@@ -1,0 +1,142 @@
+import { ApiError } from '@deskleaf/api-client';
+import { Mutex } from 'async-mutex';
+import { getTableName } from 'drizzle-orm';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { sendQueueEntries } from '@/database/schema/sendQueue';
+import {
+  isEntryPending,
+  listLaneHeads,
+  type QueueEntry,
+} from '@/database/sync/sendQueueRepository';
+import { getBackoffDelayMs } from '@/services/common/backoff';
+import { createEntrySender, isUnauthenticatedError } from './entrySender';
+import type { SendContext, SendHandler } from './sendHandler';
+
+const TABLE_NAME = getTableName(sendQueueEntries);
+
+export interface SendQueue {
+  /** The uploaded fraction, 0 to 1, by entry ID. An entry has one only while it is uploading. */
+  uploadProgress: StoreApi<Record<string, number>>;
+  /** True for a lane that is waiting for the end of a rate limit. */
+  rateLimitedLanes: StoreApi<Record<string, boolean>>;
+  /** Tries every lane now, without waiting for its backoff. */
+  drain(): void;
+}
+
+/** The entry that a lane is sending, or waiting to send again. */
+interface LaneWorker {
+  sequence: number;
+  abortController: AbortController;
+  endBackoff?: () => void;
+}
+
+function getRetryDelayMs(error: unknown, failureCount: number): number {
+  const retryAfterSec = error instanceof ApiError ? error.details?.retryAfterSec : undefined;
+  return Math.max(getBackoffDelayMs(failureCount), (retryAfterSec ?? 0) * 1000);
+}
+
+function waitForBackoff(worker: LaneWorker, delayMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, delayMs);
+    worker.endBackoff = () => {
+      clearTimeout(timer);
+      resolve();
+    };
+  });
+}
+
+function stopWorker(worker: LaneWorker): void {
+  worker.abortController.abort();
+  worker.endBackoff?.();
+}
+
+/** Sends the stored entries, and each one that is enqueued later, until `context.signal` aborts. */
+export function startSendQueue(context: SendContext, handlers: SendHandler[]): SendQueue {
+  const { database } = context;
+  const sendEntry = createEntrySender(context, handlers);
+  const uploadProgress = createStore<Record<string, number>>(() => ({}));
+  const rateLimitedLanes = createStore<Record<string, boolean>>(() => ({}));
+  const workersByLane = new Map<string, LaneWorker>();
+  const schedulingMutex = new Mutex();
+  let isStopped = false;
+
+  function clearProgress(entryId: string): void {
+    const entries = Object.entries(uploadProgress.getState()).filter(([id]) => id !== entryId);
+    uploadProgress.setState(Object.fromEntries(entries), true);
+  }
+
+  async function sendWithRetries(entry: QueueEntry, worker: LaneWorker): Promise<void> {
+    const { signal } = worker.abortController;
+    const onProgress = (fraction: number) => uploadProgress.setState({ [entry.id]: fraction });
+    for (let failureCount = 1; !signal.aborted; failureCount += 1) {
+      try {
+        return await sendEntry({ entry, signal, onProgress }).finally(() =>
+          clearProgress(entry.id),
+        );
+      } catch (error) {
+        // The entries stay stored, and the account's next session sends them.
+        if (isUnauthenticatedError(error)) stopQueue();
+        if (signal.aborted) return;
+        rateLimitedLanes.setState({
+          [entry.lane]: error instanceof ApiError && error.statusCode === 429,
+        });
+        await waitForBackoff(worker, getRetryDelayMs(error, failureCount));
+        rateLimitedLanes.setState({ [entry.lane]: false });
+      }
+    }
+  }
+
+  function startWorker(entry: QueueEntry): void {
+    const worker = { sequence: entry.sequence, abortController: new AbortController() };
+    workersByLane.set(entry.lane, worker);
+    void sendWithRetries(entry, worker).then(() =>
+      // Released under the mutex, so that no earlier read of the table starts the entry again.
+      scheduleLanes(() => workersByLane.delete(entry.lane)),
+    );
+  }
+
+  async function updateWorkers(): Promise<void> {
+    const heads = await listLaneHeads(database);
+    const headSequences = new Set(heads.map(({ sequence }) => sequence));
+    for (const worker of workersByLane.values()) {
+      const isCurrent =
+        headSequences.has(worker.sequence) || (await isEntryPending(database, worker.sequence));
+      if (!isCurrent) stopWorker(worker);
+    }
+    if (!isStopped) heads.filter(({ lane }) => !workersByLane.has(lane)).forEach(startWorker);
+  }
+
+  function scheduleLanes(prepare?: () => void): void {
+    schedulingMutex
+      .runExclusive(async () => {
+        prepare?.();
+        if (!isStopped) await updateWorkers();
+      })
+      .catch((error: unknown) => {
+        if (!isStopped) console.error('Reading the send queue failed', error);
+      });
+  }
+
+  const unsubscribe = database.subscribe((tableNames) => {
+    if (tableNames.has(TABLE_NAME)) scheduleLanes();
+  });
+
+  function stopQueue(): void {
+    isStopped = true;
+    unsubscribe();
+    workersByLane.forEach(stopWorker);
+  }
+
+  context.signal.addEventListener('abort', stopQueue);
+  scheduleLanes();
+
+  return {
+    uploadProgress,
+    rateLimitedLanes,
+    drain() {
+      workersByLane.forEach((worker) => worker.endBackoff?.());
+      scheduleLanes();
+    },
+  };
+}

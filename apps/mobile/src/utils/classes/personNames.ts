@@ -1,0 +1,87 @@
+import type { Schemas } from '@deskleaf/api-client';
+
+import { normalizeSearchText } from '@/utils/search/searchText';
+
+type ClassRoom = Schemas['ClassRoom'];
+type Student = Schemas['ClassStudent'];
+
+export interface Sender {
+  name: string;
+  isTeacher: boolean;
+}
+
+/** Removes what follows a name in brackets, as in "Sofia Rossi (srossi2)". */
+export function removeNameQualifier(name: string): string {
+  return name.replace(/\s+\(.*\)$/, '');
+}
+
+// A qualifier is ignored, so a student who types a classmate's gets their own added to it.
+function getNameKey(name: string): string {
+  return normalizeSearchText(removeNameQualifier(name)).replace(/[\s\u200b-\u200f\u2060]/g, '');
+}
+
+function getEmailLocalPart({ email = '' }: Student): string {
+  return email.slice(0, email.lastIndexOf('@'));
+}
+
+function listAllStudents({ students, removedStudents = [] }: ClassRoom): Student[] {
+  return [...students, ...removedStudents];
+}
+
+/** Adds the email to each name that two students share. Only the teacher's copy has emails. */
+export function qualifyDuplicateNames(classRoom: ClassRoom): ClassRoom {
+  const studentsByNameKey = new Map<string, Student[]>();
+  for (const student of listAllStudents(classRoom)) {
+    const nameKey = getNameKey(student.displayName);
+    studentsByNameKey.set(nameKey, [...(studentsByNameKey.get(nameKey) ?? []), student]);
+  }
+
+  function qualifyName(student: Student): Student {
+    const namesakes = studentsByNameKey.get(getNameKey(student.displayName)) ?? [];
+    if (!student.email || namesakes.length < 2) return student;
+    const areLocalPartsUnique = new Set(namesakes.map(getEmailLocalPart)).size === namesakes.length;
+    const qualifier = areLocalPartsUnique ? getEmailLocalPart(student) : student.email;
+    return { ...student, displayName: `${student.displayName} (${qualifier})` };
+  }
+
+  return {
+    ...classRoom,
+    students: classRoom.students.map(qualifyName),
+    removedStudents: classRoom.removedStudents?.map(qualifyName),
+  };
+}
+
+/** Returns the name in the roster. `storedName` serves for a student who is no longer in it. */
+function getStudentName(classRoom: ClassRoom, studentId: string, storedName: string): string {
+  const students = listAllStudents(classRoom);
+  const student = students.find(({ id }) => id === studentId);
+  if (student) return student.displayName;
+  const nameKey = getNameKey(storedName);
+  const hasNamesake = students.some(({ displayName }) => getNameKey(displayName) === nameKey);
+  return hasNamesake ? `${storedName} (former student)` : storedName;
+}
+
+/** Gives a private thread of the teacher the name that its student has in the roster. */
+export function qualifyThreadTitle(
+  thread: Schemas['Thread'],
+  classRoom: ClassRoom | undefined,
+  userId: string,
+): Schemas['Thread'] {
+  if (thread.audienceType !== 'student' || classRoom?.teacherId !== userId) return thread;
+  return { ...thread, title: getStudentName(classRoom, thread.audienceId, thread.title) };
+}
+
+export type SenderFields = Pick<
+  Schemas['Message'],
+  'senderId' | 'senderName' | 'classId' | 'audienceType' | 'audienceId'
+>;
+
+/** The role comes from IDs, never from the name. A student who has left has no `classRoom`. */
+export function getSender(message: SenderFields, classRoom?: ClassRoom | null): Sender {
+  const { senderId, senderName, audienceType, audienceId } = message;
+  if (!classRoom) {
+    return { name: senderName, isTeacher: audienceType === 'student' && senderId !== audienceId };
+  }
+  if (senderId === classRoom.teacherId) return { name: classRoom.teacherName, isTeacher: true };
+  return { name: getStudentName(classRoom, senderId, senderName), isTeacher: false };
+}
