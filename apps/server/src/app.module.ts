@@ -7,21 +7,21 @@ import { ConfigModule } from './config/config.module.js';
 import type { ServerConfig } from './config/server-config.js';
 import { DatabaseModule } from './database/database.module.js';
 import { AccountModule } from './modules/account/account.module.js';
-import { AgendaModule } from './modules/agenda/agenda.module.js';
+import { AgendaModule } from './modules/classroom/agenda/agenda.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { CatalogModule } from './modules/catalog/catalog.module.js';
-import { ClassesModule } from './modules/classes/classes.module.js';
+import { ClassesModule } from './modules/classroom/classes/classes.module.js';
 import { FilesModule } from './modules/files/files.module.js';
-import { GroupsModule } from './modules/groups/groups.module.js';
+import { GroupsModule } from './modules/classroom/groups/groups.module.js';
 import { HealthModule } from './modules/health/health.module.js';
-import { HomeworkModule } from './modules/homework/homework.module.js';
+import { HomeworkModule } from './modules/classroom/homework/homework.module.js';
 import { LibraryModule } from './modules/library/library.module.js';
-import { MessagesModule } from './modules/messages/messages.module.js';
+import { MessagesModule } from './modules/classroom/messages/messages.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
 import { RecoveryModule } from './modules/recovery/recovery.module.js';
-import { SubmissionsModule } from './modules/submissions/submissions.module.js';
+import { SubmissionsModule } from './modules/classroom/submissions/submissions.module.js';
 import { SyncModule } from './modules/sync/sync.module.js';
-import { ThreadsModule } from './modules/threads/threads.module.js';
+import { ThreadsModule } from './modules/classroom/threads/threads.module.js';
 import { StorageModule } from './storage/storage.module.js';
 
 @Module({

@@ -7,7 +7,7 @@ import { LIMITS } from '../src/common/limits.js';
 import { FileVerificationService } from '../src/modules/files/file-verification.service.js';
 import { files, type UploadKind } from '../src/modules/files/files.schema.js';
 import { runInspector } from '../src/modules/files/inspection/inspect-file.js';
-import { AttachmentsService } from '../src/modules/messages/attachments.service.js';
+import { AttachmentsService } from '../src/modules/classroom/messages/attachments.service.js';
 import { createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 import {

@@ -8,7 +8,7 @@ import {
   type RosterImportOptions,
   RosterImportService,
 } from '../modules/roster/roster-import.service.js';
-import { ThreadMembersRepository } from '../modules/threads/thread-members.repository.js';
+import { ThreadMembersRepository } from '../modules/classroom/threads/thread-members.repository.js';
 import { runWithDatabase } from './run-with-database.js';
 
 const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { profiles } from '../../src/modules/auth/auth.schema.js';
-import { classes } from '../../src/modules/classes/classes.schema.js';
+import { classes } from '../../src/modules/classroom/classes/classes.schema.js';
 import { requestCodeSignIn, requestSignIn } from '../support/accounts.js';
 import { createBook } from '../support/catalog-factories.js';
 import { createCliRunner } from '../support/cli.js';

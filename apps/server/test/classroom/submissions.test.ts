@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { Message } from '../../src/modules/messages/dto/message.dto.js';
+import type { Message } from '../../src/modules/classroom/messages/dto/message.dto.js';
 import { createBook, createLicensedBook } from '../support/catalog-factories.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
 import { createFile, type TestUser } from '../support/factories.js';

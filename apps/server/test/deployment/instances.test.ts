@@ -5,7 +5,7 @@ import { LIMITS } from '../../src/common/limits.js';
 import { attemptCounters } from '../../src/modules/attempts/attempts.schema.js';
 import { FileCleanupService } from '../../src/modules/files/file-cleanup.service.js';
 import { files } from '../../src/modules/files/files.schema.js';
-import { SendRateLimiter } from '../../src/modules/messages/send-rate-limiter.js';
+import { SendRateLimiter } from '../../src/modules/classroom/messages/send-rate-limiter.js';
 import { syncRecords } from '../../src/modules/sync/sync.schema.js';
 import { SyncService } from '../../src/modules/sync/sync.service.js';
 import { requestSignIn } from '../support/accounts.js';

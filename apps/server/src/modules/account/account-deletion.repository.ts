@@ -3,15 +3,19 @@ import { and, eq, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-
 import type { Transaction } from '../../database/database.js';
 import { knownDevices } from '../auth/auth.schema.js';
 import { bookLicences } from '../catalog/catalog.schema.js';
-import { classes, mutedStudents } from '../classes/classes.schema.js';
+import { classes, mutedStudents } from '../classroom/classes/classes.schema.js';
 import { files } from '../files/files.schema.js';
-import { groups } from '../groups/groups.schema.js';
-import { homeworkProgress } from '../homework/homework.schema.js';
+import { groups } from '../classroom/groups/groups.schema.js';
+import { homeworkProgress } from '../classroom/homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
-import { eraseMessages, findThreadIds, writeTombstones } from '../messages/message-tombstones.js';
-import { attachments, messages } from '../messages/messages.schema.js';
+import {
+  eraseMessages,
+  findThreadIds,
+  writeTombstones,
+} from '../classroom/messages/message-tombstones.js';
+import { attachments, messages } from '../classroom/messages/messages.schema.js';
 import { syncAccounts } from '../sync/sync.schema.js';
-import { threadMembers } from '../threads/threads.schema.js';
+import { threadMembers } from '../classroom/threads/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */

@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
-import { classes, memberships } from '../classes/classes.schema.js';
+import { classes, memberships } from '../classroom/classes/classes.schema.js';
 import { files } from '../files/files.schema.js';
-import { homework, homeworkProgress } from '../homework/homework.schema.js';
+import { homework, homeworkProgress } from '../classroom/homework/homework.schema.js';
 import { libraryItems } from '../library/library.schema.js';
-import { attachments, messages } from '../messages/messages.schema.js';
-import { submissionMessages } from '../submissions/submissions.schema.js';
-import { threads } from '../threads/threads.schema.js';
+import { attachments, messages } from '../classroom/messages/messages.schema.js';
+import { submissionMessages } from '../classroom/submissions/submissions.schema.js';
+import { threads } from '../classroom/threads/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 const attachmentList = sql<object[]>`(

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { AuthModule } from '../auth/auth.module.js';
-import { ClassesModule } from '../classes/classes.module.js';
+import { ClassesModule } from '../classroom/classes/classes.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
 import { SyncModule } from '../sync/sync.module.js';

@@ -3,9 +3,9 @@ import { ApiException } from '../../common/errors/api-exception.js';
 import { Database } from '../../database/database.js';
 import type { SignInCode } from '../auth/dto/sign-in-code.dto.js';
 import { SignInCodesRepository } from '../auth/sign-in-codes.repository.js';
-import { assertEditableClass } from '../classes/class-access.js';
-import { ClassesRepository } from '../classes/classes.repository.js';
-import { MembershipsRepository } from '../classes/memberships.repository.js';
+import { assertEditableClass } from '../classroom/classes/class-access.js';
+import { ClassesRepository } from '../classroom/classes/classes.repository.js';
+import { MembershipsRepository } from '../classroom/classes/memberships.repository.js';
 
 @Injectable()
 export class StudentResetService {

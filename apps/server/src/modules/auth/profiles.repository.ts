@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { classes, memberships } from '../classes/classes.schema.js';
+import { classes, memberships } from '../classroom/classes/classes.schema.js';
 import { type ProfileRow, profiles } from './auth.schema.js';
 
 @Injectable()

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { bookLicences } from '../catalog/catalog.schema.js';
-import { isAttachedForUser } from '../messages/attachment-access.sql.js';
+import { isAttachedForUser } from '../classroom/messages/attachment-access.sql.js';
 import { type FileRow, files } from './files.schema.js';
 
 export type ReadableFile = Pick<FileRow, 'key' | 'kind' | 'sizeBytes' | 'mimeType'>;

@@ -2,8 +2,8 @@ import { gt, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { sessions } from '../auth/auth.schema.js';
 import { files } from '../files/files.schema.js';
-import { NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
-import { threads } from '../threads/threads.schema.js';
+import { NEXT_CLOCK_SQL } from '../classroom/threads/thread-clock.js';
+import { threads } from '../classroom/threads/threads.schema.js';
 
 export class RestoreRepository {
   constructor(private readonly database: Database) {}

@@ -3,8 +3,8 @@ import { buildBulkInsert } from '../../database/bulk-insert.js';
 import type { Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from '../auth/auth.schema.js';
 import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
-import { classes, type ClassRow, memberships } from '../classes/classes.schema.js';
-import { generateJoinCode } from '../classes/join-code.js';
+import { classes, type ClassRow, memberships } from '../classroom/classes/classes.schema.js';
+import { generateJoinCode } from '../classroom/classes/join-code.js';
 import type { PlannedPerson } from './roster-plan.js';
 
 /** The statements of one import, all in one transaction. */

@@ -2,7 +2,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import { LIMITS } from '../../../common/limits.js';
 import { UuidField } from '../../../common/validation/field.decorators.js';
 import { UuidListField } from '../../../common/validation/list-field.decorators.js';
-import { Attachment } from '../../messages/dto/attachment.dto.js';
+import { Attachment } from '../../classroom/messages/dto/attachment.dto.js';
 
 const MESSAGE_ACCESS_VALUES = ['current', 'closed', 'removed'] as const;
 

@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { Database, type QueryExecutor, type Transaction } from '../../../database/database.js';
+import { isCurrentMember } from '../threads/audience.sql.js';
+import { threads } from '../threads/threads.schema.js';
+import type { Group } from './dto/group.dto.js';
+import { groups } from './groups.schema.js';
+
+type GroupValues = typeof groups.$inferInsert;
+
+const STUDENT_IDS = sql<string[]>`array(
+  select member.user_id from thread_members member
+  where member.thread_id = ${threads.id}
+    and not member.is_teacher and ${sql.raw(isCurrentMember('member'))}
+  order by member.user_id
+)`;
+
+function selectGroups(executor: QueryExecutor, condition: SQL): Promise<Group[]> {
+  return executor
+    .select({
+      id: groups.id,
+      classId: groups.classId,
+      threadId: threads.id,
+      name: groups.name,
+      focusNote: groups.focusNote,
+      studentIds: STUDENT_IDS,
+    })
+    .from(groups)
+    .innerJoin(
+      threads,
+      and(
+        eq(threads.classId, groups.classId),
+        eq(threads.audienceId, groups.id),
+        eq(threads.audienceType, 'group'),
+      ),
+    )
+    .where(and(condition, not(groups.deleted)))
+    .orderBy(groups.name, groups.id);
+}
+
+/** Reads return the teacher's view, focus notes included. */
+@Injectable()
+export class GroupsRepository {
+  constructor(private readonly database: Database) {}
+
+  findByClassIds(classIds: string[]): Promise<Group[]> {
+    return selectGroups(this.database, inArray(groups.classId, classIds));
+  }
+
+  async findById(transaction: Transaction, groupId: string): Promise<Group | undefined> {
+    const [group] = await selectGroups(transaction, eq(groups.id, groupId));
+    return group;
+  }
+
+  countInClass(transaction: Transaction, classId: string): Promise<number> {
+    return transaction.$count(groups, and(eq(groups.classId, classId), not(groups.deleted)));
+  }
+
+  /** Returns the group's ID, or undefined when it belongs to a deleted group or another class. */
+  async upsertGroup(transaction: Transaction, values: GroupValues): Promise<string | undefined> {
+    const { classId, name, focusNote } = values;
+    const [row] = await transaction
+      .insert(groups)
+      .values(values)
+      .onConflictDoUpdate({
+        target: groups.id,
+        set: { name, focusNote },
+        setWhere: and(eq(groups.classId, classId), not(groups.deleted)),
+      })
+      .returning({ id: groups.id });
+    return row?.id;
+  }
+
+  async updateGroup(
+    transaction: Transaction,
+    groupId: string,
+    changes: Partial<GroupValues>,
+  ): Promise<void> {
+    await transaction.update(groups).set(changes).where(eq(groups.id, groupId));
+  }
+}

@@ -1,0 +1,93 @@
+import { Injectable } from '@nestjs/common';
+import { ApiException } from '../../../common/errors/api-exception.js';
+import { BooksRepository } from '../../catalog/books.repository.js';
+import { createRefusalError } from '../../files/file-errors.js';
+import { FileVerificationService } from '../../files/file-verification.service.js';
+import { isPlayableContainer } from '../../files/inspection/playable-media.js';
+import { LibraryItemsRepository } from '../../library/library-items.repository.js';
+import type { AttachmentRequest } from './dto/message-requests.dto.js';
+import type { Message } from './dto/message.dto.js';
+import type { NewAttachment } from './messages.schema.js';
+
+@Injectable()
+export class AttachmentsService {
+  constructor(
+    private readonly files: FileVerificationService,
+    private readonly libraryItems: LibraryItemsRepository,
+    private readonly books: BooksRepository,
+  ) {}
+
+  /**
+   * Checks that every key is a complete upload of the sender, of the kind that its use needs. The
+   * only exception is a file of `source`: the homework being submitted, or the work being returned.
+   */
+  async verifyAttachments(
+    senderId: string,
+    requests: AttachmentRequest[],
+    source?: Message,
+  ): Promise<NewAttachment[]> {
+    const attachments: NewAttachment[] = [];
+    for (const [position, request] of requests.entries()) {
+      attachments.push({ position, ...(await this.verifyAttachment(senderId, request, source)) });
+    }
+    return attachments;
+  }
+
+  private async verifyAttachment(
+    senderId: string,
+    request: AttachmentRequest,
+    source?: Message,
+  ): Promise<Omit<NewAttachment, 'position'>> {
+    const { type, itemId, title, snapshotKey, paper, pageCount, pageHeight } = request;
+    if (snapshotKey) {
+      await this.files.getVerifiedFile(senderId, snapshotKey, ['annotationSnapshot']);
+    }
+    if (type === 'notebook')
+      return { type, itemId, title, snapshotKey, paper, pageCount, pageHeight };
+    if (type === 'book') {
+      return {
+        type,
+        itemId,
+        title,
+        snapshotKey,
+        ...(await this.verifyPageRange(senderId, request)),
+      };
+    }
+
+    const fileKey = request.fileKey ?? (await this.getItemFileKey(senderId, itemId));
+    const isSourceFile = source?.attachments.some(
+      (other) => other.fileKey === fileKey && other.type === type,
+    );
+    if (!isSourceFile) await this.verifyFile(senderId, fileKey, type);
+    return { type, itemId, title, snapshotKey, fileKey };
+  }
+
+  private async verifyFile(senderId: string, key: string, kind: 'handout' | 'audio' | 'video') {
+    const { extension } = await this.files.getVerifiedFile(senderId, key, [kind]);
+    // Release 1.0.0 verified media in any container.
+    if (kind !== 'handout' && !isPlayableContainer(extension ?? '')) {
+      throw createRefusalError('unplayable');
+    }
+  }
+
+  private async verifyPageRange(senderId: string, request: AttachmentRequest) {
+    const { itemId, firstPageIndex = 0, pageCount = 1 } = request;
+    const book = await this.books.findLicensedBook(senderId, itemId);
+    if (!book)
+      throw ApiException.createInvalidFields({ attachments: 'This book is not in your library.' });
+    if (firstPageIndex + pageCount > book.pageCount) {
+      throw ApiException.createInvalidFields({ attachments: 'These pages are not in the book.' });
+    }
+    return { firstPageIndex, pageCount };
+  }
+
+  private async getItemFileKey(senderId: string, itemId: string): Promise<string> {
+    const row = await this.libraryItems.findItem(itemId);
+    if (row?.item.ownerId !== senderId) {
+      throw ApiException.createInvalidFields({
+        attachments: 'An attachment is no longer in your library. Attach it again.',
+      });
+    }
+    return row.item.fileKey;
+  }
+}
