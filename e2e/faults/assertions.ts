@@ -45,12 +45,12 @@ export function expectEachStoredOnceInOrder(
 ): void {
   for (const { profile } of senders.map(({ account }) => account)) {
     for (const thread of threads) {
-      const isInLane = ({ senderId, threadId }: Message | ExpectedMessage) =>
+      const isInPartition = ({ senderId, threadId }: Message | ExpectedMessage) =>
         senderId === profile.id && threadId === thread.id;
       expect(
-        stored.filter(isInLane).map(toExpectedMessage),
+        stored.filter(isInPartition).map(toExpectedMessage),
         `the messages of ${profile.displayName} in ${thread.title}`,
-      ).toEqual(expected.filter(isInLane));
+      ).toEqual(expected.filter(isInPartition));
     }
   }
 }

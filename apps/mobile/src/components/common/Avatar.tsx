@@ -1,5 +1,5 @@
 import { removeNameQualifier } from '@/utils/classes/personNames';
-import { pickByText } from '@/utils/common/pickByText';
+import { selectByHash } from '@/utils/common/selectByHash';
 import { IconTile } from './IconTile';
 
 const TONES = ['primary', 'success', 'listen', 'watch'] as const;
@@ -13,5 +13,5 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, size }: { name: string; size?: number }) {
-  return <IconTile initials={getInitials(name)} tone={pickByText(TONES, name)} size={size} />;
+  return <IconTile initials={getInitials(name)} tone={selectByHash(TONES, name)} size={size} />;
 }

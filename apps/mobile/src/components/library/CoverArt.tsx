@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { Paper } from '@/database/schema/library';
 import { coverColors, fontFamilies } from '@/theme';
-import { pickByText } from '@/utils/common/pickByText';
+import { selectByHash } from '@/utils/common/selectByHash';
 import { Icon, type IconName } from '@/components/common/Icon';
 
 // The drawings use a 120 × 160 grid. Text is part of the picture, so it ignores the font scale.
@@ -29,7 +29,7 @@ export function BookArt({ title, subtitle, icon = 'book', width }: BookArtProps)
   const scale = width / ART_WIDTH;
   return (
     <LinearGradient
-      colors={pickByText<Gradient>(coverColors.bookGradients, title)}
+      colors={selectByHash<Gradient>(coverColors.bookGradients, title)}
       style={styles.fill}
     >
       <View style={styles.bookDisc} />
@@ -71,7 +71,7 @@ export function NotebookArt({ id, title, paper, width }: NotebookArtProps) {
   const scale = width / ART_WIDTH;
   const fontSize = (title.length > 12 ? 15 : 19) * scale;
   return (
-    <View style={[styles.fill, { backgroundColor: pickByText(coverColors.notebooks, id) }]}>
+    <View style={[styles.fill, { backgroundColor: selectByHash(coverColors.notebooks, id) }]}>
       <PaperLines paper={paper} color={coverColors.pattern} strokeWidth={0.9} />
       <View style={styles.spine} />
       <View style={[styles.label, { borderRadius: 5 * scale, padding: 4 * scale }]}>

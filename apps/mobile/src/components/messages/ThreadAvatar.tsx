@@ -1,6 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { pickByText } from '@/utils/common/pickByText';
+import { selectByHash } from '@/utils/common/selectByHash';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/IconTile';
 
@@ -14,5 +14,5 @@ interface ThreadAvatarProps {
 export function ThreadAvatar({ thread: { audienceType, title }, size }: ThreadAvatarProps) {
   if (audienceType === 'student') return <Avatar name={title} size={size} />;
   if (audienceType === 'class') return <IconTile icon="school" tone="primary" size={size} />;
-  return <IconTile icon="people" tone={pickByText(GROUP_TONES, title)} size={size} />;
+  return <IconTile icon="people" tone={selectByHash(GROUP_TONES, title)} size={size} />;
 }

@@ -11,7 +11,7 @@ export interface BackupStatus {
   color: ColorName;
 }
 
-interface BackupFacts extends Omit<SyncStatus, 'error'> {
+interface BackupState extends Omit<SyncStatus, 'error'> {
   isOnline: boolean;
   /** This device has fetched the whole library at least once. */
   hasSynced: boolean;
@@ -23,7 +23,7 @@ interface BackupFacts extends Omit<SyncStatus, 'error'> {
 
 const WARNING = { icon: 'alert-circle-outline', color: 'warning' } as const;
 
-function describeWaiting({ isOnline, phase }: BackupFacts, waitingCount: number): BackupStatus {
+function describeWaiting({ isOnline, phase }: BackupState, waitingCount: number): BackupStatus {
   const saved = `${formatCount(waitingCount, 'change')} saved on this device.`;
   if (isOnline && phase !== 'failed') {
     return {
@@ -41,7 +41,7 @@ function describeWaiting({ isOnline, phase }: BackupFacts, waitingCount: number)
   };
 }
 
-export function describeBackup(facts: BackupFacts): BackupStatus {
+export function describeBackup(facts: BackupState): BackupStatus {
   const { phase, pendingCount, rejections, isOnline, hasSynced, uploadCounts } = facts;
   const { uploading = 0, failed = 0, local = 0 } = uploadCounts ?? {};
   if (rejections.includes('quota_exceeded')) {

@@ -20,8 +20,8 @@ export const sendQueueEntries = sqliteTable('send_queue_entries', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   id: text().notNull().unique(),
   kind: text().notNull(),
-  /** The entries of one lane are sent one at a time, in order. */
-  lane: text().notNull(),
+  /** The entries of one partition are sent one at a time, in order. */
+  partitionKey: text().notNull(),
   payload: text({ mode: 'json' }).notNull(),
   files: text({ mode: 'json' }).$type<QueuedFile[]>().notNull(),
   /** `null` while the entry is pending. */

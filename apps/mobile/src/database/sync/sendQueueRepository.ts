@@ -16,14 +16,14 @@ interface EntryKind<Payload> {
 
 interface NewQueueEntry<Payload> {
   id: string;
-  lane: string;
+  partitionKey: string;
   payload: Payload;
   /** Uploaded, in order, before the handler's `send`. */
   files?: QueuedFile[];
 }
 
 /**
- * Adds an entry at the end of its lane, replacing any entry with the same `id`. Call it in the
+ * Adds an entry at the end of its partition, replacing any entry with the same `id`. Call it in the
  * transaction that writes the local effect; the queue starts sending after the commit.
  */
 export async function enqueueSend<Payload>(
@@ -51,13 +51,14 @@ export async function retryQueueEntry(database: Queryable, id: string): Promise<
 export async function listQueueEntries<Payload>(
   database: Queryable,
   { kind }: EntryKind<Payload>,
-  lane?: string,
+  partitionKey?: string,
 ): Promise<QueueEntry<Payload>[]> {
-  const laneCondition = lane === undefined ? undefined : eq(sendQueueEntries.lane, lane);
+  const partitionCondition =
+    partitionKey === undefined ? undefined : eq(sendQueueEntries.partitionKey, partitionKey);
   const entries = await database
     .select()
     .from(sendQueueEntries)
-    .where(and(eq(sendQueueEntries.kind, kind), laneCondition))
+    .where(and(eq(sendQueueEntries.kind, kind), partitionCondition))
     .orderBy(asc(sendQueueEntries.sequence));
   return entries as QueueEntry<Payload>[];
 }
@@ -68,13 +69,13 @@ export async function getQueuedFileKeys(database: Queryable): Promise<Set<string
   return new Set(entries.flatMap(({ files }) => files.map((file) => file.key)));
 }
 
-/** Returns the first pending entry of each lane. */
-export function listLaneHeads(database: Queryable): Promise<QueueEntry[]> {
+/** Returns the first pending entry of each partition. */
+export function listPartitionHeads(database: Queryable): Promise<QueueEntry[]> {
   const headSequences = database
     .select({ sequence: min(sendQueueEntries.sequence) })
     .from(sendQueueEntries)
     .where(isNull(sendQueueEntries.failure))
-    .groupBy(sendQueueEntries.lane);
+    .groupBy(sendQueueEntries.partitionKey);
   return database
     .select()
     .from(sendQueueEntries)

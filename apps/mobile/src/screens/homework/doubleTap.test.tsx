@@ -5,7 +5,7 @@ import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { addLocalFileItem } from '@test/fakeMessageServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { messageHandler } from '@/services/messages/messageHandler';
 import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
 import { SetHomeworkSheet } from './compose/SetHomeworkSheet';

@@ -31,7 +31,7 @@ it('keeps a backed-up file that a queued send refers to', async () => {
   await enqueueSend(
     context.database,
     { kind: 'message' },
-    { id: 'm', lane: 't', payload: {}, files },
+    { id: 'm', partitionKey: 't', payload: {}, files },
   );
 
   expect(await removeBackedUpFiles(context)).toBe(0);

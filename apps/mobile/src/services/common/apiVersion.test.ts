@@ -19,7 +19,7 @@ async function listEntriesAfterRetry(server) {
   const handler = { kind: 'test', send: (_payload, { api }) => unwrap(api.GET('/library')) };
   startSendQueue(context, [handler]);
   await context.database.runTransaction((transaction) =>
-    enqueueSend(transaction, handler, { id: 'a', lane: 'a', payload: {} }),
+    enqueueSend(transaction, handler, { id: 'a', partitionKey: 'a', payload: {} }),
   );
   const listAttempts = () => server.requests.filter(({ url }) => url.endsWith('/library'));
   await waitFor(() => expect(listAttempts()).toHaveLength(2), { timeout: 5000 });

@@ -123,7 +123,7 @@ describe('homework progress', () => {
     const database = await storeMessages(await createTestContext(), [message]);
     const id = `homework-progress:${message.id}`;
     const payload = { messageId: message.id, done: false, completedStepIds: ['read'] };
-    await enqueueSend(database, homeworkProgressHandler, { id, lane: id, payload });
+    await enqueueSend(database, homeworkProgressHandler, { id, partitionKey: id, payload });
 
     await toggleHomeworkStep(database, message.id, 'draw');
 

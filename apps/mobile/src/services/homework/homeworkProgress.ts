@@ -16,7 +16,7 @@ type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string
 
 type ProgressByMessageId = Record<string, HomeworkProgress>;
 
-// One entry and one lane per homework: a change is merged into the one that has not been sent.
+// One entry and one partition per homework: a change is merged into the one that has not been sent.
 function getEntryId(messageId: string): string {
   return `homework-progress:${messageId}`;
 }
@@ -74,7 +74,7 @@ export async function enqueueProgress(
   const pending = pendingProgress[messageId] ?? { messageId };
   const payload = { ...pending, ...getChange(homework, pending) };
   const id = getEntryId(messageId);
-  await enqueueSend(transaction, homeworkProgressHandler, { id, lane: id, payload });
+  await enqueueSend(transaction, homeworkProgressHandler, { id, partitionKey: id, payload });
 }
 
 function changeProgress(

@@ -38,7 +38,12 @@ it('keeps a file that a queued message refers to', async () => {
   await enqueueSend(
     context.database,
     { kind: 'message', send: jest.fn() },
-    { id: 'm', lane: 't', payload: {}, files: [{ key: item.fileKey, kind: 'audio', path: 'a' }] },
+    {
+      id: 'm',
+      partitionKey: 't',
+      payload: {},
+      files: [{ key: item.fileKey, kind: 'audio', path: 'a' }],
+    },
   );
 
   await removePurgedFiles(context);

@@ -5,7 +5,7 @@ import type { AccountContext } from '@/services/common/accountContext';
 import { getItemFilePath } from './itemFiles';
 import { deleteItemHandler, saveItemHandler } from './itemSendHandlers';
 
-// An item has at most one queue entry, whose ID and lane are the item's ID. The newest one wins.
+// An item has at most one queue entry, whose ID and partition are the item's ID. The newest one wins.
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;
 
@@ -21,7 +21,7 @@ export async function enqueueItemUpload(
   if (item.uploadState !== 'synced') await setUploadState(transaction, item, 'uploading');
   await enqueueSend(transaction, saveItemHandler, {
     id,
-    lane: id,
+    partitionKey: id,
     payload: { id, type, title, fileKey, durationSec },
     files: [{ key: fileKey, kind, path: getItemFilePath(context, item) }],
   });
@@ -43,7 +43,7 @@ export async function enqueueItemUpdate(
   const { id, type, fileKey } = item;
   await enqueueSend(transaction, deleteItemHandler, {
     id,
-    lane: id,
+    partitionKey: id,
     payload: { id, type, fileKey },
   });
 }

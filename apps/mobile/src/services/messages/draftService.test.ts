@@ -8,7 +8,7 @@ import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { updateItem } from '@/database/library/libraryRepository';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
 import type { Account } from '@/services/account/account';
-import { createDraftAttachment } from './attachments/freezeAttachments';
+import { createDraftAttachment } from './attachments/snapshotAttachments';
 import { messageHandler } from './messageHandler';
 
 const thread = createThread();

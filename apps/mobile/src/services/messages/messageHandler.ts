@@ -121,7 +121,7 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
 export function enqueueMessage(transaction: Queryable, message: OutgoingMessage): Promise<void> {
   return enqueueSend(transaction, messageHandler, {
     id: message.id,
-    lane: message.thread.id,
+    partitionKey: message.thread.id,
     payload: message,
     files: message.attachments
       .flatMap((attachment) => listAttachmentFiles(message, attachment))

@@ -9,7 +9,7 @@ import { findItem } from '@/database/library/libraryRepository';
 import { listThreadMessages } from '@/database/messages/messageRepository';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
 import type { Account } from '@/services/account/account';
-import { createDraftAttachment } from './attachments/freezeAttachments';
+import { createDraftAttachment } from './attachments/snapshotAttachments';
 import { deleteItem } from '@/services/library/libraryItems';
 import { messageHandler } from './messageHandler';
 import { sendMessage, type NewMessage } from './sendMessage';

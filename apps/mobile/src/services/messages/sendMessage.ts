@@ -1,7 +1,7 @@
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { createId } from '@/utils/common/createId';
 import { createHomeworkRequest, type HomeworkValues } from '@/utils/homework/homeworkValues';
-import { freezeAttachments, type FreezeContext } from './attachments/freezeAttachments';
+import { snapshotAttachments, type FreezeContext } from './attachments/snapshotAttachments';
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {
@@ -24,7 +24,7 @@ export async function prepareMessage(
     id: messageId,
     thread: { id, title, classId, audienceType, audienceId },
     text: text.trim(),
-    attachments: await freezeAttachments(context, attachments),
+    attachments: await snapshotAttachments(context, attachments),
     homework: homework && createHomeworkRequest(homework),
     directoryPath: context.directoryPath,
   };

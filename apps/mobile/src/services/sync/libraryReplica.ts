@@ -17,7 +17,7 @@ import {
 } from '@/database/sync/stateRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { readBatch } from './readBatch';
-import { settleBatch } from './settleBatch';
+import { applyPushOutcomes } from './applyPushOutcomes';
 
 type ReplicaContext = Pick<AccountContext, 'database' | 'api' | 'directoryPath'>;
 type PullQuery = Pick<Schemas['SyncPullRequest'], 'stream' | 'cursor' | 'itemId'>;
@@ -115,7 +115,7 @@ export class LibraryReplica {
     const body = { ...(await this.getDevice()), changes: batch.sent.map(({ change }) => change) };
     const response = await unwrap(api.POST('/sync/push', { body }));
     await runUntracked(database, response.version, (transaction) =>
-      settleBatch(transaction, this.context, batch, response),
+      applyPushOutcomes(transaction, this.context, batch, response),
     );
     return true;
   }

@@ -9,7 +9,7 @@ import { listDeletedItems, updateItem } from '@/database/library/libraryReposito
 import { DAY_MS } from '@/database/library/purgeRepository';
 import { incompleteItems } from '@/database/schema/sync';
 import { itemAdapter } from '@/database/sync/itemRecords';
-import { writeSnapshot } from '@/services/messages/attachments/freezeAttachments';
+import { writeSnapshot } from '@/services/messages/attachments/snapshotAttachments';
 import { importRecording } from '@/services/library/imports/importFile';
 import { LibrarySync } from './librarySync';
 

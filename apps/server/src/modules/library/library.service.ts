@@ -4,7 +4,7 @@ import { QuotaService } from '../files/quota.service.js';
 import { SyncRecordsRepository } from '../sync/sync-records.repository.js';
 import { type Library, toHandout, toMediaItem } from './dto/library.dto.js';
 import { LibraryItemsRepository } from './library-items.repository.js';
-import { createShelf } from './shelf.js';
+import { mapLibraryRecords } from './library.mapper.js';
 
 @Injectable()
 export class LibraryService {
@@ -22,7 +22,7 @@ export class LibraryService {
       this.quota.getUsedBytes(ownerId),
       this.records.findShelfRecords(ownerId),
     ]);
-    const shelf = createShelf(ownerId, shelfRecords);
+    const shelf = mapLibraryRecords(ownerId, shelfRecords);
     return {
       books: books.map((licence) => ({
         ...licence,

@@ -20,7 +20,7 @@ import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
   createDraftAttachment,
   type AttachableItem,
-} from '@/services/messages/attachments/freezeAttachments';
+} from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { createTextMatcher } from '@/utils/search/searchText';
 import { SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';

@@ -4,7 +4,7 @@ import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { listItems } from '@/database/library/libraryRepository';
-import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import * as imports from '@/services/library/imports/importFile';
 import { AttachmentPicker } from './AttachmentPicker';
 

@@ -14,7 +14,7 @@ import { useProfile } from '@/hooks/common/useAccount';
 import {
   createDraftAttachment,
   type AttachableItem,
-} from '@/services/messages/attachments/freezeAttachments';
+} from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
 import { ImportSheet } from '@/screens/library/imports/ImportSheet';

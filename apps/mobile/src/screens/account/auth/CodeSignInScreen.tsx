@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
-import { useFieldRefusal } from '@/hooks/common/useFieldRefusal';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import type { AuthRoutes } from '@/navigation/routes';
 import { signInWithCode } from '@/services/account/session';
 import { emailField, newPasswordField } from '@/utils/account/accountFields';
@@ -51,7 +51,12 @@ export function CodeSignInScreen({
   });
   const [requestId] = useState(createId);
   const authenticate = useAuthenticate(signInWithCode);
-  const formError = useFieldRefusal(authenticate.error, 'sign_in_code_invalid', 'code', setError);
+  const formError = useServerFieldError(
+    authenticate.error,
+    'sign_in_code_invalid',
+    'code',
+    setError,
+  );
   const submitForm = () =>
     void handleSubmit((values) => authenticate.mutate({ ...values, requestId }))();
 

@@ -12,7 +12,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { OptionCards } from '@/components/common/OptionCards';
 import { Text } from '@/components/common/Text';
-import { useFieldRefusal } from '@/hooks/common/useFieldRefusal';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import type { AuthRoutes } from '@/navigation/routes';
 import { signUp } from '@/services/account/session';
 import { spacing } from '@/theme';
@@ -61,7 +61,7 @@ export function SignUpScreen({ navigation }: NativeStackScreenProps<AuthRoutes, 
   });
   const { field: role } = useController({ control, name: 'role' });
   const needsTeacherCode = role.value === 'teacher' && requiresTeacherCode;
-  const formError = useFieldRefusal(
+  const formError = useServerFieldError(
     authenticate.error,
     'teacher_code_invalid',
     'teacherCode',

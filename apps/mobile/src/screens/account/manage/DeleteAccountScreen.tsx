@@ -12,7 +12,7 @@ import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useFieldRefusal } from '@/hooks/common/useFieldRefusal';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { deleteAccount } from '@/services/account/session';
 import { confirmAction } from '@/stores/common/overlayStore';
@@ -46,7 +46,12 @@ export function DeleteAccountScreen() {
       await signOutAndRemoveData(account, 'accountDeleted');
     },
   });
-  const formError = useFieldRefusal(deletion.error, 'wrong_password', 'currentPassword', setError);
+  const formError = useServerFieldError(
+    deletion.error,
+    'wrong_password',
+    'currentPassword',
+    setError,
+  );
 
   async function confirmDeletion({ currentPassword }: z.output<typeof formSchema>) {
     const isConfirmed = await confirmAction({

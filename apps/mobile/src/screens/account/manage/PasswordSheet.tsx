@@ -11,7 +11,7 @@ import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
-import { useFieldRefusal } from '@/hooks/common/useFieldRefusal';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { showToast } from '@/stores/common/overlayStore';
 import { currentPasswordField, newPasswordField } from '@/utils/account/accountFields';
@@ -43,7 +43,12 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       showToast({ message: 'Password changed' });
     },
   });
-  const formError = useFieldRefusal(change.error, 'wrong_password', 'currentPassword', setError);
+  const formError = useServerFieldError(
+    change.error,
+    'wrong_password',
+    'currentPassword',
+    setError,
+  );
   const requestClose = useDiscardGuard(formState.isDirty, onClose);
   const submitForm = () => void handleSubmit((values) => change.mutate(values))();
 

@@ -17,7 +17,7 @@ it('does not promise to send a rejected message', async () => {
   await account.database.insert(sendQueueEntries).values({
     id: 'message-1',
     kind: messageHandler.kind,
-    lane: 'thread-1',
+    partitionKey: 'thread-1',
     payload: { attachments: [] },
     files: [],
     failure: { code: 'forbidden', message: 'Replies are off.' },

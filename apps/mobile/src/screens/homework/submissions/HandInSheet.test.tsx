@@ -7,7 +7,7 @@ import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import {
   createDraftAttachment,
   writeSnapshot,
-} from '@/services/messages/attachments/freezeAttachments';
+} from '@/services/messages/attachments/snapshotAttachments';
 import * as homeworkWork from '@/services/homework/submissions/homeworkWork';
 import { HandInSheet } from './HandInSheet';
 
@@ -17,7 +17,7 @@ const WARNING_PATTERN = /on another device may be missing/;
 
 let account;
 let refreshAnnotations;
-let listWorkOptions;
+let listSubmittableAttachments;
 
 beforeEach(async () => {
   const server = installFakeClassroomServer();
@@ -28,10 +28,10 @@ beforeEach(async () => {
   account = await createTestAccount();
   await account.classroomSync.catchUp();
   refreshAnnotations = jest.spyOn(account.librarySync, 'refreshAnnotations').mockResolvedValue();
-  listWorkOptions = jest.spyOn(homeworkWork, 'listWorkOptions');
+  listSubmittableAttachments = jest.spyOn(homeworkWork, 'listSubmittableAttachments');
 });
 
-afterEach(() => listWorkOptions.mockRestore());
+afterEach(() => listSubmittableAttachments.mockRestore());
 
 const getHandInButton = () => screen.getByRole('button', { name: 'Hand in' });
 const createPendingPromise = () => new Promise(() => undefined);
@@ -56,10 +56,10 @@ describe('the Hand in button', () => {
   });
 
   it('stays enabled while an incoming message causes the rows to be read again', async () => {
-    listWorkOptions.mockClear().mockImplementation(createPendingPromise);
+    listSubmittableAttachments.mockClear().mockImplementation(createPendingPromise);
 
     await act(() => account.classroomSync.storeMessages([createMessage()]));
-    await waitFor(() => expect(listWorkOptions).toHaveBeenCalled());
+    await waitFor(() => expect(listSubmittableAttachments).toHaveBeenCalled());
     await flushQueryNotifications();
 
     expect(getHandInButton()).toBeEnabled();

@@ -13,7 +13,7 @@ import { Text } from '@/components/common/Text';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
-import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { isPagedAttachment } from '@/services/homework/submissions/submissionQueries';
 import { submitHomework } from '@/services/homework/submissions/submissionSends';
 import { spacing } from '@/theme';

@@ -9,8 +9,8 @@ import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
   getAnnotatedItemId,
   listIdsWithNewWriting,
-  listWorkOptions,
-  type WorkOption,
+  listSubmittableAttachments,
+  type SubmittableAttachment,
 } from '@/services/homework/submissions/homeworkWork';
 import type { SubmittedWork } from '@/services/homework/submissions/submissionSends';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
@@ -36,8 +36,11 @@ export interface BlankRow {
   caption: string;
 }
 
-function describeOption({ isCorrectedCopy, hasWriting }: WorkOption, status: RefreshStatus) {
-  const writing = hasWriting ? 'With your writing' : NO_WRITING_CAPTIONS[status];
+function describeOption(
+  { isCorrectedCopy, hasAnnotations }: SubmittableAttachment,
+  status: RefreshStatus,
+) {
+  const writing = hasAnnotations ? 'With your writing' : NO_WRITING_CAPTIONS[status];
   return isCorrectedCopy ? `Corrected copy · ${writing}` : writing;
 }
 
@@ -45,9 +48,14 @@ function describeOption({ isCorrectedCopy, hasWriting }: WorkOption, status: Ref
  * Of an original and its corrected copies, selects the one that is open and those with new writing.
  * When there is none, it selects the newest one with writing.
  */
-function isSelectedByDefault(option: WorkOption, options: WorkOption[], preferredIds: string[]) {
+function isSelectedByDefault(
+  option: SubmittableAttachment,
+  options: SubmittableAttachment[],
+  preferredIds: string[],
+) {
   const versions = options.filter(
-    ({ attachment, hasWriting }) => hasWriting && attachment.itemId === option.attachment.itemId,
+    ({ attachment, hasAnnotations }) =>
+      hasAnnotations && attachment.itemId === option.attachment.itemId,
   );
   const preferred = versions.filter(({ attachment }) => preferredIds.includes(attachment.id));
   return preferred.length > 0 ? preferred.includes(option) : option === versions[0];
@@ -69,7 +77,7 @@ export function useWorkSelection(
     queryKey: ['workOptions', message.id],
     tables: [annotations, messages],
     read: async (database) => {
-      const options = await listWorkOptions(database, message);
+      const options = await listSubmittableAttachments(database, message);
       return { options, newWritingIds: await listIdsWithNewWriting(account, message.id, options) };
     },
     gcTime: 0,
@@ -86,10 +94,10 @@ export function useWorkSelection(
   if (isSettled && status !== refreshStatus) setStatus(refreshStatus);
 
   const blankRows: BlankRow[] = options
-    .filter(({ hasWriting }) => !hasWriting)
+    .filter(({ hasAnnotations }) => !hasAnnotations)
     .map((option) => ({ attachment: option.attachment, caption: describeOption(option, status) }));
   const receivedRows = options
-    .filter(({ hasWriting }) => hasWriting)
+    .filter(({ hasAnnotations }) => hasAnnotations)
     .map((option) => {
       const { attachment } = option;
       const isSelected =

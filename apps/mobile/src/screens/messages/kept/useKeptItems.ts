@@ -19,7 +19,9 @@ async function readKeptItems(database: Queryable) {
   const queueEntries = await listQueueEntries(database, messageHandler);
   return {
     lostMessages: await listLostMessages(database),
-    unsentEntries: queueEntries.filter(({ lane, failure }) => failure && isClosed(lane)),
+    unsentEntries: queueEntries.filter(
+      ({ partitionKey, failure }) => failure && isClosed(partitionKey),
+    ),
     draftRows: (await listDraftRows(database))
       .filter(({ threadId, data }) => isClosed(threadId) && hasDraftContent(data))
       .map((row) => ({

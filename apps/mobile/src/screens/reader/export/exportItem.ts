@@ -8,7 +8,7 @@ import {
   readSnapshot,
   requireAttachment,
 } from '@/services/messages/attachments/attachmentFiles';
-import { waitForAnnotations } from '@/services/messages/attachments/freezeAttachments';
+import { waitForAnnotations } from '@/services/messages/attachments/snapshotAttachments';
 import { writeExportFile } from '@/services/common/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
 import { getPaperHeight } from '@/utils/reader/paperSize';

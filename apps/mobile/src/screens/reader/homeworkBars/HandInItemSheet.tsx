@@ -9,7 +9,7 @@ import { findItem, LIBRARY_TABLES } from '@/database/library/libraryRepository';
 import { messages } from '@/database/schema/classroom';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
-import { createDraftAttachment } from '@/services/messages/attachments/freezeAttachments';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';

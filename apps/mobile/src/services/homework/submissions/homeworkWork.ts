@@ -16,10 +16,10 @@ import { isBookLink, readSnapshot } from '@/services/messages/attachments/attach
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import { isPagedAttachment, listQueuedEntries } from './submissionQueries';
 
-export interface WorkOption {
+export interface SubmittableAttachment {
   attachment: Attachment;
   isCorrectedCopy: boolean;
-  hasWriting: boolean;
+  hasAnnotations: boolean;
 }
 
 interface BookLink {
@@ -36,7 +36,7 @@ function includesPage(attachment: Attachment, pageIndex: number): boolean {
   return !isBookLink(attachment) || isInPageRange(attachment, pageIndex);
 }
 
-async function hasWriting(database: Queryable, attachment: Attachment): Promise<boolean> {
+async function hasAnnotations(database: Queryable, attachment: Attachment): Promise<boolean> {
   const pageIndexes = await listAnnotatedPageIndexes(database, getAnnotatedItemId(attachment));
   return pageIndexes.some((index) => includesPage(attachment, index));
 }
@@ -45,14 +45,14 @@ async function hasWriting(database: Queryable, attachment: Attachment): Promise<
  * Returns the pages to write on and hand in, newest first: those of the latest return, those of
  * earlier returns that the student has written on, and those of the homework.
  */
-export async function listWorkOptions(
+export async function listSubmittableAttachments(
   database: Queryable,
   message: HomeworkMessage,
-): Promise<WorkOption[]> {
+): Promise<SubmittableAttachment[]> {
   const returns = (await listMessages(database, eq(messages.submissionHomeworkId, message.id)))
     .filter(({ kind }) => kind === 'return')
     .reverse();
-  const options: WorkOption[] = [];
+  const options: SubmittableAttachment[] = [];
   for (const source of [...returns, message]) {
     const isCorrectedCopy = source !== message;
     const isSuperseded = isCorrectedCopy && source !== returns[0];
@@ -60,9 +60,9 @@ export async function listWorkOptions(
       const option = {
         attachment,
         isCorrectedCopy,
-        hasWriting: await hasWriting(database, attachment),
+        hasAnnotations: await hasAnnotations(database, attachment),
       };
-      if (option.hasWriting || !isSuperseded) options.push(option);
+      if (option.hasAnnotations || !isSuperseded) options.push(option);
     }
   }
   return options;
@@ -85,7 +85,7 @@ async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: s
 export async function listIdsWithNewWriting(
   context: AccountContext,
   homeworkId: string,
-  options: WorkOption[],
+  options: SubmittableAttachment[],
 ): Promise<string[]> {
   const submittedIds = await listSubmittedAnnotationIds(context, homeworkId);
   const attachmentIds: string[] = [];

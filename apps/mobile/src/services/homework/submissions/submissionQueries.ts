@@ -88,13 +88,13 @@ export async function listSubmissions(
   });
 }
 
-export type HandInStatus = 'pending' | 'refused' | 'handedIn' | 'returned';
+export type SubmissionStatus = 'pending' | 'refused' | 'handedIn' | 'returned';
 
 /** Returns the state of the student's latest hand-in, or `null` without one. */
 export async function findHandInStatus(
   database: Queryable,
   homeworkId: string,
-): Promise<HandInStatus | null> {
+): Promise<SubmissionStatus | null> {
   const queuedEntry = (await listQueuedEntries(database, homeworkId)).at(-1);
   if (queuedEntry) return queuedEntry.failure ? 'refused' : 'pending';
   const submission = (await listSubmissions(database, homeworkId)).at(-1);

@@ -13,10 +13,10 @@ import {
 } from '@/services/messages/attachments/attachmentFiles';
 import {
   waitForAnnotations,
-  freezeAttachments,
+  snapshotAttachments,
   writeSnapshot,
   type FreezeContext,
-} from '@/services/messages/attachments/freezeAttachments';
+} from '@/services/messages/attachments/snapshotAttachments';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueMessage, type OutgoingMessage } from '@/services/messages/messageHandler';
 import { prepareMessage, type NewMessage } from '@/services/messages/sendMessage';
@@ -58,8 +58,8 @@ async function enqueueReplacing(
   message: OutgoingMessage,
   homeworkId: string,
 ) {
-  for (const { id, lane, failure } of await listQueuedEntries(transaction, homeworkId)) {
-    if (failure && lane === message.thread.id) await discardQueueEntry(transaction, id);
+  for (const { id, partitionKey, failure } of await listQueuedEntries(transaction, homeworkId)) {
+    if (failure && partitionKey === message.thread.id) await discardQueueEntry(transaction, id);
   }
   await enqueueMessage(transaction, message);
 }
@@ -75,7 +75,7 @@ function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
 /** The student's own handout or recording is work in itself. Other pages need writing on them. */
 async function freezeWork(context: FreezeContext, { received, own }: SubmittedWork) {
   const receivedItems = await Promise.all(received.map((item) => freezeReceived(context, item)));
-  const ownItems = await freezeAttachments(context, own);
+  const ownItems = await snapshotAttachments(context, own);
   receivedItems.forEach(assertHasWriting);
   ownItems.filter(({ type }) => type === 'notebook').forEach(assertHasWriting);
   return [...receivedItems, ...ownItems];

@@ -19,7 +19,7 @@ import {
 } from '@/services/messages/attachments/attachmentFiles';
 import { readPendingProgress } from '@/services/homework/homeworkProgress';
 import { discardMessage, messageHandler } from '@/services/messages/messageHandler';
-import { listWorkOptions } from './homeworkWork';
+import { listSubmittableAttachments } from './homeworkWork';
 import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';
 
@@ -104,7 +104,10 @@ describe('submitHomework', () => {
   it("uploads the writing but not the teacher's worksheet, to the private thread", async () => {
     const { entry } = await submitWorksheet();
 
-    expect(entry).toMatchObject({ lane: 'private', files: [{ kind: 'annotationSnapshot' }] });
+    expect(entry).toMatchObject({
+      partitionKey: 'private',
+      files: [{ kind: 'annotationSnapshot' }],
+    });
   });
 
   it.each([
@@ -156,13 +159,13 @@ describe('submitHomework', () => {
   });
 });
 
-describe('listWorkOptions', () => {
+describe('listSubmittableAttachments', () => {
   const [first, second] = [createSubmission(2), createSubmission(4)];
   const earlierCopy = { ...WORKSHEET, id: randomUUID() };
   const laterCopy = { ...WORKSHEET, id: randomUUID() };
 
   async function listCorrectedCopies({ database }) {
-    const options = await listWorkOptions(database, HOMEWORK);
+    const options = await listSubmittableAttachments(database, HOMEWORK);
     return options.filter((option) => option.isCorrectedCopy).map((option) => option.attachment);
   }
 

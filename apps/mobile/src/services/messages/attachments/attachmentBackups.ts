@@ -18,7 +18,12 @@ export async function enqueueBackup(context: AccountContext, attachment: Attachm
   for (const file of listAttachmentFiles(context, attachment)) {
     if ((await context.adapters.files.getSize(file.path)) === null) continue;
     const key = getBackupKey(context, file.key);
-    const entry = { id: key, lane: key, payload: { fileKey: key }, files: [{ ...file, key }] };
+    const entry = {
+      id: key,
+      partitionKey: key,
+      payload: { fileKey: key },
+      files: [{ ...file, key }],
+    };
     await context.database.runTransaction((transaction) =>
       enqueueSend(transaction, attachmentBackupHandler, entry),
     );

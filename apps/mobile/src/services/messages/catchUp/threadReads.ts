@@ -29,7 +29,7 @@ export async function enqueueThreadRead(transaction: Queryable, threadId: string
   const id = getEntryId(threadId);
   await enqueueSend(transaction, threadReadHandler, {
     id,
-    lane: id,
+    partitionKey: id,
     payload: { threadId, sentAt },
   });
 }

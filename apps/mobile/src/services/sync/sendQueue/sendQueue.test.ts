@@ -45,12 +45,12 @@ async function setUpQueue(options = {}) {
       waitFor(() => expect(handler.send).toHaveBeenCalledTimes(count)),
     enqueue: (text: string, entry = {}) =>
       context.database.runTransaction((transaction) =>
-        enqueueSend(transaction, handler, { id: text, lane: 'a', payload: text, ...entry }),
+        enqueueSend(transaction, handler, { id: text, partitionKey: 'a', payload: text, ...entry }),
       ),
   };
 }
 
-/** Starts a two-chunk upload in lane `a` and holds its second chunk until `release`. */
+/** Starts a two-chunk upload in partition `a` and holds its second chunk until `release`. */
 async function setUpHeldUpload() {
   const setup = await setUpQueue();
   const { server, context, queue, enqueue } = setup;
@@ -82,7 +82,7 @@ it('sends nothing from a transaction that rolls back', async () => {
   const { context, handler, enqueue, waitForSent } = await setUpQueue();
 
   const rolledBack = context.database.runTransaction(async (transaction) => {
-    await enqueueSend(transaction, handler, { id: 'one', lane: 'a', payload: 'one' });
+    await enqueueSend(transaction, handler, { id: 'one', partitionKey: 'a', payload: 'one' });
     throw new Error('The local effect failed');
   });
   await expect(rolledBack).rejects.toThrow();
@@ -95,7 +95,7 @@ it.each([
   ['a lost connection', new NetworkError('timeout')],
   ['a 429', createApiError(429, 'too_many_attempts')],
   ['a 500', createApiError(500, 'internal_error')],
-])("keeps a lane's order while it retries after %s", async (_cause, error) => {
+])("keeps a partition's order while it retries after %s", async (_cause, error) => {
   const { handler, enqueue, waitForSent } = await setUpQueue();
   jest.mocked(getBackoffDelayMs).mockReturnValue(20);
   handler.send.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
@@ -192,20 +192,20 @@ it('makes at most four requests at once', async () => {
   const { handler, enqueue, waitForAttempts } = await setUpQueue();
   handler.send.mockReturnValue(new Promise(() => {}));
 
-  for (const lane of 'abcdef') await enqueue(lane, { lane });
+  for (const partitionKey of 'abcdef') await enqueue(partitionKey, { partitionKey });
 
   await waitForAttempts(4);
 });
 
-it('delays only its own lane during an upload', async () => {
+it('delays only its own partition during an upload', async () => {
   const { enqueue, waitForSent, release } = await setUpHeldUpload();
 
-  await enqueue('same lane');
-  await enqueue('other lane', { lane: 'b' });
-  await waitForSent(['other lane']);
+  await enqueue('same partition');
+  await enqueue('other partition', { partitionKey: 'b' });
+  await waitForSent(['other partition']);
   release();
 
-  await waitForSent(['other lane', 'video', 'same lane']);
+  await waitForSent(['other partition', 'video', 'same partition']);
 });
 
 it('retains the keys of queued files until the acknowledgement', async () => {

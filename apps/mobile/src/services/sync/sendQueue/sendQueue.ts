@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import {
   isEntryPending,
-  listLaneHeads,
+  listPartitionHeads,
   type QueueEntry,
 } from '@/database/sync/sendQueueRepository';
 import { getBackoffDelayMs } from '@/services/common/backoff';
@@ -18,14 +18,14 @@ const TABLE_NAME = getTableName(sendQueueEntries);
 export interface SendQueue {
   /** The uploaded fraction, 0 to 1, by entry ID. An entry has one only while it is uploading. */
   uploadProgress: StoreApi<Record<string, number>>;
-  /** True for a lane that is waiting for the end of a rate limit. */
-  rateLimitedLanes: StoreApi<Record<string, boolean>>;
-  /** Tries every lane now, without waiting for its backoff. */
+  /** True for a partition that is waiting for the end of a rate limit. */
+  rateLimitedPartitions: StoreApi<Record<string, boolean>>;
+  /** Tries every partition now, without waiting for its backoff. */
   drain(): void;
 }
 
-/** The entry that a lane is sending, or waiting to send again. */
-interface LaneWorker {
+/** The entry that a partition is sending, or waiting to send again. */
+interface PartitionWorker {
   sequence: number;
   abortController: AbortController;
   endBackoff?: () => void;
@@ -36,7 +36,7 @@ function getRetryDelayMs(error: unknown, failureCount: number): number {
   return Math.max(getBackoffDelayMs(failureCount), (retryAfterSec ?? 0) * 1000);
 }
 
-function waitForBackoff(worker: LaneWorker, delayMs: number): Promise<void> {
+function waitForBackoff(worker: PartitionWorker, delayMs: number): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, delayMs);
     worker.endBackoff = () => {
@@ -46,7 +46,7 @@ function waitForBackoff(worker: LaneWorker, delayMs: number): Promise<void> {
   });
 }
 
-function stopWorker(worker: LaneWorker): void {
+function stopWorker(worker: PartitionWorker): void {
   worker.abortController.abort();
   worker.endBackoff?.();
 }
@@ -56,8 +56,8 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
   const { database } = context;
   const sendEntry = createEntrySender(context, handlers);
   const uploadProgress = createStore<Record<string, number>>(() => ({}));
-  const rateLimitedLanes = createStore<Record<string, boolean>>(() => ({}));
-  const workersByLane = new Map<string, LaneWorker>();
+  const rateLimitedPartitions = createStore<Record<string, boolean>>(() => ({}));
+  const workersByPartition = new Map<string, PartitionWorker>();
   const schedulingMutex = new Mutex();
   let isStopped = false;
 
@@ -66,7 +66,7 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
     uploadProgress.setState(Object.fromEntries(entries), true);
   }
 
-  async function sendWithRetries(entry: QueueEntry, worker: LaneWorker): Promise<void> {
+  async function sendWithRetries(entry: QueueEntry, worker: PartitionWorker): Promise<void> {
     const { signal } = worker.abortController;
     const onProgress = (fraction: number) => uploadProgress.setState({ [entry.id]: fraction });
     for (let failureCount = 1; !signal.aborted; failureCount += 1) {
@@ -78,36 +78,39 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
         // The entries stay stored, and the account's next session sends them.
         if (isUnauthenticatedError(error)) stopQueue();
         if (signal.aborted) return;
-        rateLimitedLanes.setState({
-          [entry.lane]: error instanceof ApiError && error.statusCode === 429,
+        rateLimitedPartitions.setState({
+          [entry.partitionKey]: error instanceof ApiError && error.statusCode === 429,
         });
         await waitForBackoff(worker, getRetryDelayMs(error, failureCount));
-        rateLimitedLanes.setState({ [entry.lane]: false });
+        rateLimitedPartitions.setState({ [entry.partitionKey]: false });
       }
     }
   }
 
   function startWorker(entry: QueueEntry): void {
     const worker = { sequence: entry.sequence, abortController: new AbortController() };
-    workersByLane.set(entry.lane, worker);
+    workersByPartition.set(entry.partitionKey, worker);
     void sendWithRetries(entry, worker).then(() =>
       // Released under the mutex, so that no earlier read of the table starts the entry again.
-      scheduleLanes(() => workersByLane.delete(entry.lane)),
+      schedulePartitions(() => workersByPartition.delete(entry.partitionKey)),
     );
   }
 
   async function updateWorkers(): Promise<void> {
-    const heads = await listLaneHeads(database);
+    const heads = await listPartitionHeads(database);
     const headSequences = new Set(heads.map(({ sequence }) => sequence));
-    for (const worker of workersByLane.values()) {
+    for (const worker of workersByPartition.values()) {
       const isCurrent =
         headSequences.has(worker.sequence) || (await isEntryPending(database, worker.sequence));
       if (!isCurrent) stopWorker(worker);
     }
-    if (!isStopped) heads.filter(({ lane }) => !workersByLane.has(lane)).forEach(startWorker);
+    if (!isStopped)
+      heads
+        .filter(({ partitionKey }) => !workersByPartition.has(partitionKey))
+        .forEach(startWorker);
   }
 
-  function scheduleLanes(prepare?: () => void): void {
+  function schedulePartitions(prepare?: () => void): void {
     schedulingMutex
       .runExclusive(async () => {
         prepare?.();
@@ -119,24 +122,24 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
   }
 
   const unsubscribe = database.subscribe((tableNames) => {
-    if (tableNames.has(TABLE_NAME)) scheduleLanes();
+    if (tableNames.has(TABLE_NAME)) schedulePartitions();
   });
 
   function stopQueue(): void {
     isStopped = true;
     unsubscribe();
-    workersByLane.forEach(stopWorker);
+    workersByPartition.forEach(stopWorker);
   }
 
   context.signal.addEventListener('abort', stopQueue);
-  scheduleLanes();
+  schedulePartitions();
 
   return {
     uploadProgress,
-    rateLimitedLanes,
+    rateLimitedPartitions,
     drain() {
-      workersByLane.forEach((worker) => worker.endBackoff?.());
-      scheduleLanes();
+      workersByPartition.forEach((worker) => worker.endBackoff?.());
+      schedulePartitions();
     },
   };
 }

@@ -46,8 +46,8 @@ function useDiscardEntry(message: OutgoingMessage): () => void {
 function PendingStatus({ entry }: QueuedMessageProps) {
   const isOnline = useIsOnline();
   const isRateLimited = useStore(
-    useAccount().sendQueue.rateLimitedLanes,
-    (lanes) => lanes[entry.lane],
+    useAccount().sendQueue.rateLimitedPartitions,
+    (partitions) => partitions[entry.partitionKey],
   );
   const fraction = useUploadProgress(entry.id);
   const discardEntry = useDiscardEntry(entry.payload);

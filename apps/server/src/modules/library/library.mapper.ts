@@ -4,7 +4,10 @@ import type { SyncRecordRow } from '../sync/sync.schema.js';
 import type { Collection, Notebook } from './dto/library.dto.js';
 
 /** Reads an account's synced items and collections as the resources of `GET /library`. */
-export function createShelf(ownerId: string, rows: Pick<SyncRecordRow, 'type' | 'id' | 'data'>[]) {
+export function mapLibraryRecords(
+  ownerId: string,
+  rows: Pick<SyncRecordRow, 'type' | 'id' | 'data'>[],
+) {
   const collections = rows
     .filter(({ type }) => type === 'collection')
     .map(({ id, data }): Collection => {

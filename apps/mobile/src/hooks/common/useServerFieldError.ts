@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 
 /** Shows a refusal with `code` beside the field `name`. Returns any other error, for a banner. */
-export function useFieldRefusal<Values extends FieldValues>(
+export function useServerFieldError<Values extends FieldValues>(
   error: unknown,
   code: Schemas['ErrorCode'],
   name: FieldPath<Values>,

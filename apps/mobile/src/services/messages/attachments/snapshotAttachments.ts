@@ -77,7 +77,7 @@ async function freezeAttachment(
 }
 
 /** Fixes the attachments' content as it is now. Call it outside a transaction. */
-export function freezeAttachments(
+export function snapshotAttachments(
   context: FreezeContext,
   attachments: DraftAttachment[],
 ): Promise<AttachmentContent[]> {
