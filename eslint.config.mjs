@@ -31,6 +31,33 @@ const layerZones = LAYERS.slice(1).map((names, index) => ({
   message: 'Imports run one way: screens, hooks and stores, services, then database and platform.',
 }));
 
+// A feature's screens import only the screens of the features after it.
+const FEATURES = [
+  'desk',
+  'account',
+  'library',
+  'reader',
+  'homework',
+  'messages',
+  'classes',
+  'search',
+  'extras',
+  'media',
+  'sync',
+];
+
+const screenZones = FEATURES.slice(1).map((name, index) => ({
+  target: `${APP}/screens/${name}`,
+  from: FEATURES.slice(0, index + 1).map((upper) => `${APP}/screens/${upper}`),
+  message: 'This import would make two features depend on each other. Move it to components.',
+}));
+
+const commonComponentZone = {
+  target: `${APP}/components/common`,
+  from: FEATURES.map((name) => `${APP}/components/${name}`),
+  message: 'A generic component must not import a feature.',
+};
+
 const nativeAdapterZone = {
   target: `${APP}/!(platform)/**`,
   from: `${APP}/platform/native/**`,
@@ -119,7 +146,13 @@ export default defineConfig(
     files: [`${APP}/**`],
     ignores: TEST_FILES,
     rules: {
-      ...restrictPaths([...layerZones, nativeAdapterZone, toolingZone]),
+      ...restrictPaths([
+        ...layerZones,
+        ...screenZones,
+        commonComponentZone,
+        nativeAdapterZone,
+        toolingZone,
+      ]),
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
 import { useLayout } from '@/hooks/common/useLayout';
-import type { ReaderSlotContext, ReaderSlots } from './useReaderSlots';
+import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
 import { BeyondTheTextButton } from '@/screens/extras/BeyondTheTextButton';
 import { ExtraMarkers } from '@/screens/extras/ExtraMarkers';
 import { BeyondTheTextPanel } from '@/screens/extras/list/BeyondTheTextPanel';

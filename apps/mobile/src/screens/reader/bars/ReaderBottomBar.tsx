@@ -6,7 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, spacing } from '@/theme';
-import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';
 import { JumpToPageSheet } from './JumpToPageSheet';
 import { PageStrip } from './PageStrip';

@@ -14,7 +14,7 @@ import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
 import { MAX_FORM_WIDTH, readingThemes, spacing, ThemeContext } from '@/theme';
-import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 import { ReflowedPage } from './ReflowedPage';
 import { TextViewControls } from './TextViewControls';

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { radii, spacing, useTheme } from '@/theme';
 import { JumpToPageSheet } from '@/screens/reader/bars/JumpToPageSheet';
-import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { SPEECH_RATES } from './readingOptions';
 import type { PageSpeech } from './usePageSpeech';
 

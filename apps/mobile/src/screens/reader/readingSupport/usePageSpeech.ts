@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useSpeech } from '@/hooks/media/useSpeech';
 import type { PageText } from '@/services/reader/readingSupport/loadPageText';
 import { splitSentences } from '@/utils/reader/splitSentences';
-import type { ReaderSlotContext } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { MISSING_TEXT_MESSAGES } from './usePageText';
 
 export interface Paragraph {

@@ -7,7 +7,7 @@ import { useLayout } from '@/hooks/common/useLayout';
 import { useVoiceOverAnnouncement } from '@/hooks/common/useVoiceOverAnnouncement';
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
 import type { PageSource } from '@/screens/reader/document/readerDocument';
-import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
 import { AccessiblePageText } from './AccessiblePageText';
 import { TextView } from './TextView';
 

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/common/IconButton';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
-import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/useReaderSlots';
+import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
 import { ItemSearchSheet } from '@/screens/search/ItemSearchSheet';
 import { BookmarkButton } from './BookmarkButton';
 import { StudySheet } from './StudySheet';

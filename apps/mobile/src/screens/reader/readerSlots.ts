@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import type { MenuItem } from '@/components/common/MenuSheet';
+import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
+
+export interface ReaderSlotContext {
+  itemType: ReaderItemType;
+  itemId: string;
+  document: ReaderDocument;
+  pageIndex: number;
+  /** The printed label, or else the page number. */
+  /** Empty while a book's page is being read from SQLite. */
+  pageLabel: string;
+  goToPage: (pageIndex: number) => void;
+  /** Like `goToPage`, but shows the page only once the reading position is committed. */
+  jumpToPage: (pageIndex: number) => Promise<void>;
+}
+
+/** Where other features appear in the Reader. */
+export interface ReaderSlots {
+  /** A column as tall as the page, at its right edge. It keeps its size at every zoom. */
+  pageMarkers?: ReactNode;
+  /** Inside the current page, for screen readers. */
+  pageText?: ReactNode;
+  /** Between the page and the bottom bar, beside `sidePanel`. */
+  pageFooter?: ReactNode;
+  /** The last control of the bottom bar. */
+  bottomBarButton?: ReactNode;
+  /** Docked to the right of the page; it sets its own width. */
+  sidePanel?: ReactNode;
+  /** Covers the whole screen, above the bars. */
+  overlay?: ReactNode;
+  /** Icon buttons before the menu button. */
+  topBarButtons?: ReactNode;
+  menuItems?: MenuItem[];
+}
