@@ -34,6 +34,15 @@ function createProject(platform) {
   };
 }
 
+// The other tests reach no code that depends on the platform, so they run under the iOS preset only.
+const ANDROID_PROJECT = {
+  ...createProject('android'),
+  testMatch: [
+    '<rootDir>/src/platform/**/*.test.{ts,tsx}',
+    '<rootDir>/src/**/{App,ReaderScreen,Sheet,useVoiceOverAnnouncement}.test.{ts,tsx}',
+  ],
+};
+
 const TOOLING_PROJECT = {
   displayName: 'tooling',
   roots: ['<rootDir>/lint', '<rootDir>/plugins'],
@@ -41,7 +50,7 @@ const TOOLING_PROJECT = {
 };
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android'), TOOLING_PROJECT],
+  projects: [createProject('ios'), ANDROID_PROJECT, TOOLING_PROJECT],
   // The first render of a test file also loads and transforms React Native's lazy modules.
   testTimeout: 60_000,
 };

@@ -1,6 +1,7 @@
 import { unwrap } from '@deskleaf/api-client';
 
 import { uploadSampleFile } from '../../dev/seed/classroom/uploadSampleFile';
+import type { Device } from './device';
 import { createClassWithStudent, openAttachment, openThread, postClassMessage } from './messages';
 import { drawLineAt } from './submissions';
 
@@ -8,7 +9,7 @@ export const WORKSHEET_TITLE = 'Water cycle diagram';
 export const INK_POINT = { x: 0.5, y: 0.4 };
 
 /** Leaves the student in the Reader, on a received worksheet that has one stroke. */
-export async function annotateWorksheet(device) {
+export async function annotateWorksheet(device: Device) {
   const school = await createClassWithStudent();
   const { teacher, student, classId } = school;
   const attachments = [await uploadSampleFile(teacher, 'diagram')];
