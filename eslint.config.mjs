@@ -95,6 +95,7 @@ export default defineConfig(
   {
     settings: {
       'import/ignore': ['node_modules'],
+'import/internal-regex': '^@(test)?/',
       'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
     },
     rules: {
@@ -162,11 +163,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['internal', 'sibling', 'index'],
-          ],
-          pathGroups: [{ pattern: '{@,@test}/**', group: 'internal' }],
+          groups: [['builtin', 'external'], 'internal', ['sibling', 'index']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

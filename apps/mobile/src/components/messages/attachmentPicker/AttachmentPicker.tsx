@@ -17,8 +17,8 @@ import {
 } from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { ImportSheet } from '@/screens/library/imports/ImportSheet';
-import { useImportBatch } from '@/screens/library/imports/useImportBatch';
+import { ImportSheet } from '@/components/library/ImportSheet';
+import { useImportBatch } from '@/components/library/useImportBatch';
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
 

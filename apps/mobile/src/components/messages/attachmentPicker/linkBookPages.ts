@@ -4,7 +4,7 @@ import type { Account } from '@/services/account/account';
 import { formatBookPagesTitle } from '@/utils/library/bookPages';
 import { UserError } from '@/utils/common/userError';
 import { loadBook } from '@/screens/reader/document/loadBook';
-import { findPageIndex } from '@/screens/reader/document/pageLabels';
+import { findPageIndex } from '@/utils/reader/pageLabels';
 
 export interface PageRangeValues {
   firstLabel: string;

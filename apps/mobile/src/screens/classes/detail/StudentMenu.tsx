@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
-import { useStudentMuting } from '@/hooks/classes/useStudentMuting';
+import { useStudentMuting } from '@/components/classes/useStudentMuting';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
 import { formatDate } from '@/utils/common/dateFormats';
 

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
-import { findPageIndex } from '@/screens/reader/document/pageLabels';
+import { findPageIndex } from '@/utils/reader/pageLabels';
 import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
 import { usePageInfo } from '@/screens/reader/document/usePageInfo';
 

@@ -13,7 +13,7 @@ import { removeMessage } from '@/services/messages/moderation';
 import { confirmAction } from '@/stores/common/overlayStore';
 import { getCalendarDate } from '@/utils/common/calendarDates';
 import { getSender } from '@/utils/classes/personNames';
-import { useStudentMuting } from '@/hooks/classes/useStudentMuting';
+import { useStudentMuting } from '@/components/classes/useStudentMuting';
 import { PeopleList } from '@/screens/messages/thread/PeopleList';
 import { getReadReceipts } from './readReceipts';
 import { formatDay, formatTime } from '@/utils/common/dateFormats';
