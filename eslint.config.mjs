@@ -95,7 +95,7 @@ export default defineConfig(
   {
     settings: {
       'import/ignore': ['node_modules'],
-'import/internal-regex': '^@(test)?/',
+      'import/internal-regex': '^@(test)?/',
       'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
     },
     rules: {
