@@ -3,11 +3,12 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
 import { createTestSession } from '@test/testAccount';
+
 import { App } from './App';
 import { scheduleRevocation } from './services/account/pendingRevocations';
 import { loadSession, saveSession } from './services/account/session';
-import { updatePreferences } from './stores/common/preferencesStore';
 import { clearSignOutReason } from './stores/account/sessionStore';
+import { updatePreferences } from './stores/common/preferencesStore';
 
 beforeEach(() => updatePreferences({ serverUrl: FAKE_SERVER_URL }));
 

@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashFallback } from './components/common/CrashFallback';
 import { useEndedSessionCleanup } from './hooks/account/useEndedSessionCleanup';
+import { useLocaleSelection } from './hooks/account/useLocaleSelection';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/adapters';
@@ -12,10 +13,9 @@ import { AccountProvider } from './providers/AccountProvider';
 import { PlatformProviders } from './providers/PlatformProviders';
 import { QueryProvider } from './providers/QueryProvider';
 import { clearReminders } from './services/homework/reminders/homeworkReminders';
-import { usePreferencesStore } from './stores/common/preferencesStore';
 import { restoreSession, useSessionStore } from './stores/account/sessionStore';
+import { usePreferencesStore } from './stores/common/preferencesStore';
 import { fontAssets } from './theme/fontAssets';
-import { useLocaleSelection } from './hooks/account/useLocaleSelection';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { nativeSqlite } from '@/platform/native/nativeSqlite';
+
 import { openDatabase } from './database';
 import { collections } from './schema/library';
 

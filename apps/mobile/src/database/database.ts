@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Sqlite, SqliteConnection, SqliteValue } from '@/platform/sqlite';
+
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
 import { CREATE_SEARCH_INDEX_SCRIPT } from './search/searchIndex';

@@ -1,4 +1,5 @@
 import { nativeSqlite } from '@/platform/native/nativeSqlite';
+
 import { migrateDatabase } from './migrate';
 
 const CREATE_TABLE = ['CREATE TABLE notes (body TEXT);', "INSERT INTO notes VALUES ('kept');"];

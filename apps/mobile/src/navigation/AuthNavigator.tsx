@@ -4,6 +4,7 @@ import { CodeSignInScreen } from '@/screens/account/auth/CodeSignInScreen';
 import { ForgotPasswordScreen } from '@/screens/account/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/account/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/account/auth/SignUpScreen';
+
 import { NavigationRoot } from './NavigationRoot';
 import type { AuthRoutes } from './routes';
 

@@ -1,24 +1,25 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MiniPlayer } from '@/components/media/playback/MiniPlayer';
-import { MessageDetailScreen } from '@/screens/homework/detail/MessageDetailScreen';
-import { KeptItemsScreen } from '@/screens/messages/kept/KeptItemsScreen';
+import { LicencesScreen } from '@/screens/account/licences/LicencesScreen';
+import { DeleteAccountScreen } from '@/screens/account/manage/DeleteAccountScreen';
+import { DevicesScreen } from '@/screens/account/manage/DevicesScreen';
+import { StorageScreen } from '@/screens/account/storage/StorageScreen';
 import { ClassDetailScreen } from '@/screens/classes/detail/ClassDetailScreen';
 import { GroupFormScreen } from '@/screens/classes/groups/GroupFormScreen';
 import { JoinCodeScreen } from '@/screens/classes/join/JoinCodeScreen';
-import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { GalleryScreen } from '@/screens/extras/gallery/GalleryScreen';
 import { GameScreen } from '@/screens/extras/game/GameScreen';
 import { VideoScreen } from '@/screens/extras/VideoScreen';
-import { DeleteAccountScreen } from '@/screens/account/manage/DeleteAccountScreen';
-import { DevicesScreen } from '@/screens/account/manage/DevicesScreen';
-import { LicencesScreen } from '@/screens/account/licences/LicencesScreen';
-import { StorageScreen } from '@/screens/account/storage/StorageScreen';
-import { RecentlyDeletedScreen } from '@/screens/library/deleted/RecentlyDeletedScreen';
-import { GuardedReaderScreen } from '@/screens/reader/GuardedReaderScreen';
-import { SearchScreen } from '@/screens/search/SearchScreen';
+import { MessageDetailScreen } from '@/screens/homework/detail/MessageDetailScreen';
 import { SubmissionScreen } from '@/screens/homework/submissions/SubmissionScreen';
 import { ToCorrectScreen } from '@/screens/homework/submissions/ToCorrectScreen';
+import { RecentlyDeletedScreen } from '@/screens/library/deleted/RecentlyDeletedScreen';
+import { KeptItemsScreen } from '@/screens/messages/kept/KeptItemsScreen';
+import { ThreadScreen } from '@/screens/messages/ThreadScreen';
+import { GuardedReaderScreen } from '@/screens/reader/GuardedReaderScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
+
 import { NavigationRoot } from './NavigationRoot';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';

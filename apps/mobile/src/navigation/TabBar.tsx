@@ -7,6 +7,7 @@ import { Logo } from '@/components/common/Logo';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { createStyles, radii, spacing } from '@/theme';
+
 import type { TabRoutes } from './routes';
 
 const RAIL_WIDTH = 96;

@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useProfile } from '@/hooks/common/useAccount';
-import { useUnreadCount } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
-import { AgendaScreen } from '@/screens/homework/agenda/AgendaScreen';
-import { ClassroomScreen } from '@/screens/messages/ClassroomScreen';
-import { DeskScreen } from '@/screens/desk/DeskScreen';
-import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { useUnreadCount } from '@/hooks/messages/useClassroom';
 import { ProfileScreen } from '@/screens/account/profile/ProfileScreen';
+import { DeskScreen } from '@/screens/desk/DeskScreen';
+import { AgendaScreen } from '@/screens/homework/agenda/AgendaScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { ClassroomScreen } from '@/screens/messages/ClassroomScreen';
+
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

@@ -8,6 +8,7 @@ import { useAdapters } from '@/hooks/common/useAdapters';
 import { openAccount, type Account } from '@/services/account/account';
 import type { Session } from '@/services/account/session';
 import { expireSession, signOut } from '@/stores/account/sessionStore';
+
 import { QueryProvider } from './QueryProvider';
 
 /** Opens the session's database and services, and closes them when it unmounts. */

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AdaptersContext } from '@/hooks/common/useAdapters';
 import type { PlatformAdapters } from '@/platform/adapters';
+
 import { ThemeProvider } from './ThemeProvider';
 
 /** The contexts that exist whether or not anyone is signed in. */

@@ -1,15 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
+import { NameSheet } from '@/components/common/NameSheet';
+import { getTimeZone } from '@/utils/common/calendarDates';
 import { createClassRoom, createHomeworkMessage } from '@test/classroomFixtures';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { NameSheet } from '@/components/common/NameSheet';
-import { getTimeZone } from '@/utils/common/calendarDates';
-import { EditHomeworkSheet } from './homework/detail/EditHomeworkSheet';
+
 import { ClassFormSheet } from './classes/ClassFormSheet';
 import { GroupFormScreen } from './classes/groups/GroupFormScreen';
+import { EditHomeworkSheet } from './homework/detail/EditHomeworkSheet';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),

@@ -1,21 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { Text } from '@/components/common/Text';
+import { AttachableItemList } from '@/components/messages/attachmentPicker/AttachableItemList';
+import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
-import { Text } from '@/components/common/Text';
-import { SetHomeworkSheet } from './homework/compose/SetHomeworkSheet';
-import { AttachableItemList } from '@/components/messages/attachmentPicker/AttachableItemList';
+
 import { ClassroomSections } from './desk/ClassroomSections';
 import { ContinueReading } from './desk/ContinueReading';
+import { SetHomeworkSheet } from './homework/compose/SetHomeworkSheet';
+import { ToCorrectScreen } from './homework/submissions/ToCorrectScreen';
 import { CollectionsManagerSheet } from './library/collections/CollectionsManagerSheet';
 import { RecentlyDeletedScreen } from './library/deleted/RecentlyDeletedScreen';
 import { Shelf } from './library/shelf/Shelf';
 import { useShelf } from './library/shelf/useShelf';
-import { SearchResults } from './search/SearchResults';
 import { BookmarkList } from './reader/study/BookmarkList';
-import { ToCorrectScreen } from './homework/submissions/ToCorrectScreen';
+import { SearchResults } from './search/SearchResults';
 
 function NotebookShelf() {
   return <Shelf shelf={useShelf('notebooks')} actions={[]} />;

@@ -1,7 +1,7 @@
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useIntl } from '@/hooks/common/useIntl';
 import { isLanguage, LANGUAGES, type Language } from '@/i18n/languages';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
-import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }) {
   const { formatMessage } = useIntl();

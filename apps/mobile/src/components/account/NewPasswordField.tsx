@@ -1,8 +1,9 @@
 import { LIMITS } from '@deskleaf/api-client';
 import type { FieldValues } from 'react-hook-form';
 
-import { FormPasswordField } from './FormPasswordField';
 import type { FormTextFieldProps } from '@/components/common/FormTextField';
+
+import { FormPasswordField } from './FormPasswordField';
 
 export function NewPasswordField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,

@@ -1,5 +1,6 @@
 import { removeNameQualifier } from '@/utils/classes/personNames';
 import { selectByHash } from '@/utils/common/selectByHash';
+
 import { IconTile } from './IconTile';
 
 const TONES = ['primary', 'success', 'listen', 'watch'] as const;

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '@/hooks/common/useVoiceOverAnnouncement';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radii, spacing, useTheme, type ColorName } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

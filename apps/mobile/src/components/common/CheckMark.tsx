@@ -1,4 +1,5 @@
 import type { Tone } from '@/theme';
+
 import { Icon } from './Icon';
 
 /** The state of a checkbox. The control that contains it sets `role` and `aria-checked`. */

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
+
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles, radii } from '@/theme';
+
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 99;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,7 @@
 import { NetworkError } from '@deskleaf/api-client';
 
 import { getUserMessage } from '@/utils/common/userError';
+
 import { Banner } from './Banner';
 
 /** Shows why a form's request failed; renders nothing without an error. */

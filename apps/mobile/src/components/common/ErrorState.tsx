@@ -1,6 +1,7 @@
 import { NetworkError } from '@deskleaf/api-client';
 
 import { getUserMessage } from '@/utils/common/userError';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

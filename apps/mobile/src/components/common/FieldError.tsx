@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '@/hooks/common/useVoiceOverAnnouncement';
 import { spacing } from '@/theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 

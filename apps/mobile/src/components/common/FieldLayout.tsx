@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
+
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 

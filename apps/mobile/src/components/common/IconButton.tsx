@@ -1,4 +1,5 @@
 import { createStyles, radii, type ColorName } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 

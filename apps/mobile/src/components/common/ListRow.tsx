@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, radii, spacing, type ColorName } from '@/theme';
+
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 

@@ -3,13 +3,14 @@ import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { createStyles, radii, spacing, useTheme, type Tone } from '@/theme';
+import { capitalizeDate, formatDate } from '@/utils/common/dateFormats';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { capitalizeDate, formatDate } from '@/utils/common/dateFormats';
-import { useIntl } from '@/hooks/common/useIntl';
 
 export interface DayMarks {
   /** One dot each. */

@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from './Button';
-import { FormTextField } from './FormTextField';
-import { Sheet } from './Sheet';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { getUserMessage } from '@/utils/common/userError';
+
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
+import { Sheet } from './Sheet';
 
 interface NameSheetProps {
   title: string;

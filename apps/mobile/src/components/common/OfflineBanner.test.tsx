@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestContext, renderWithAccount } from '@test/testAccount';
+
 import { OfflineBanner } from './OfflineBanner';
 
 it('names the server as the cause after a 502', async () => {

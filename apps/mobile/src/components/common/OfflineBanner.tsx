@@ -1,7 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Banner } from './Banner';
 import { useOfflineCause } from '@/hooks/common/useAccount';
+
+import { Banner } from './Banner';
 
 interface OfflineBannerProps {
   /** Follows the sentence that says why the API cannot be reached. */

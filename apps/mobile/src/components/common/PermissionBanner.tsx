@@ -2,6 +2,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/hooks/common/useAction';
 import { spacing } from '@/theme';
+
 import { Banner } from './Banner';
 import { Button } from './Button';
 

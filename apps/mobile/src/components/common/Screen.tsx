@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles } from '@/theme';
-import { ToastArea } from './overlay/ToastArea';
+
 import { MiniPlayerSlot } from './MiniPlayerSlot';
+import { ToastArea } from './overlay/ToastArea';
 
 interface ScreenProps {
   children: ReactNode;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
 import { Text } from './Text';
 
 export function SectionHeader({ title, action }: { title: string; action?: ReactNode }) {

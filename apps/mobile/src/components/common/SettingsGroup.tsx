@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
+
 import { Text } from './Text';
 
 interface SettingsGroupProps {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

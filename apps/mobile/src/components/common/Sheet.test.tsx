@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';

@@ -9,6 +9,7 @@ import { useBackButton } from '@/hooks/common/useBackButton';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '@/theme';
+
 import { IconButton } from './IconButton';
 import { IsCoveredContext } from './overlay/coveredContext';
 import { OverlayLayer } from './overlay/OverlayLayer';

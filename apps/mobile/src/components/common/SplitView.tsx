@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useBackButton } from '@/hooks/common/useBackButton';
 import { createStyles } from '@/theme';
+
 import { CloseDetailContext } from './closeDetailContext';
 import { IsCoveredContext } from './overlay/coveredContext';
 

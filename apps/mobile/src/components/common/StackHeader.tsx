@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
+
 import { CloseDetailContext } from './closeDetailContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

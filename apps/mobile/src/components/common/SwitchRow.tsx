@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles, radii } from '@/theme';
+
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
 interface SwitchRowProps extends Pick<

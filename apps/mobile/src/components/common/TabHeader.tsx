@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { LARGE_FONT_SCALE, spacing } from '@/theme';
+
 import { Text } from './Text';
 import { UpdateBanner } from './UpdateBanner';
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '@/theme';
+
 import { Text } from './Text';
 
 /** A short status such as "Overdue". */

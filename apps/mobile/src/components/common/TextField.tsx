@@ -2,6 +2,7 @@ import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createStyles, fontFamilies, MAX_FONT_SCALE, spacing, useTheme } from '@/theme';
+
 import { FieldLayout, useFieldBoxStyle } from './FieldLayout';
 import { Icon, type IconName } from './Icon';
 import { IsCoveredContext } from './overlay/coveredContext';

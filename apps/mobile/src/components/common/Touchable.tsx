@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/theme';
+
 import { IsCoveredContext } from './overlay/coveredContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

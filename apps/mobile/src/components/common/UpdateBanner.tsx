@@ -1,5 +1,6 @@
 import { useUpdateMessage } from '@/hooks/common/useAccount';
 import { spacing } from '@/theme';
+
 import { Banner } from './Banner';
 
 /** Renders nothing while the server serves this version of the app. */

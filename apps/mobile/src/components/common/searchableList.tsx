@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '@/theme';
+
+import { Text } from './Text';
 
 /** A shorter list fits on about one screen. */
 export const MIN_ROW_COUNT_FOR_SEARCH = 12;

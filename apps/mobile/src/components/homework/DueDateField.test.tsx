@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { addDays, getToday } from '@/utils/common/calendarDates';
+import { formatDate } from '@/utils/common/dateFormats';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { addDays, getToday } from '@/utils/common/calendarDates';
+
 import { DueDateField } from './DueDateField';
-import { formatDate } from '@/utils/common/dateFormats';
+
 
 it.each([
   ['yesterday as past', -1, ', in the past'],

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useToday } from '@/hooks/common/useToday';
-import { spacing } from '@/theme';
 import { FieldLayout, useFieldBoxStyle } from '@/components/common/FieldLayout';
 import { Icon } from '@/components/common/Icon';
 import { MonthCalendar } from '@/components/common/MonthCalendar';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useToday } from '@/hooks/common/useToday';
+import { spacing } from '@/theme';
 import { formatDay } from '@/utils/common/dateFormats';
 
 interface DueDateFieldProps {

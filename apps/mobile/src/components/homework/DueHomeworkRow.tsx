@@ -1,10 +1,12 @@
+import { Tag } from '@/components/common/Tag';
 import { useToday } from '@/hooks/common/useToday';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { addDays } from '@/utils/common/calendarDates';
-import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
-import { Tag } from '@/components/common/Tag';
-import { HomeworkRow } from './HomeworkRow';
 import { formatDate, formatDay } from '@/utils/common/dateFormats';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+
+import { HomeworkRow } from './HomeworkRow';
+
 
 function DueDateTag({ dueDate }: { dueDate: string }) {
   const today = useToday();

@@ -1,10 +1,11 @@
+import { Button } from '@/components/common/Button';
 import { useProfile } from '@/hooks/common/useAccount';
 import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { applyPendingProgress } from '@/services/homework/homeworkProgress';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
-import { Button } from '@/components/common/Button';
+
 import { HomeworkContent } from './HomeworkContent';
 
 /** Homework in a thread. */

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
@@ -9,9 +12,7 @@ import {
   getHomeworkStatus,
   type HomeworkMessage,
 } from '@/utils/homework/homeworkStatus';
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { Text } from '@/components/common/Text';
+
 import { HomeworkLayout, type HomeworkLayoutProps } from './HomeworkLayout';
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 import { HomeworkSteps } from './HomeworkSteps';

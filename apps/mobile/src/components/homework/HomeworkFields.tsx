@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
-import { createId } from '@/utils/common/createId';
-import type { HomeworkErrors, HomeworkValues } from '@/utils/homework/homeworkValues';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
+import { spacing } from '@/theme';
+import { createId } from '@/utils/common/createId';
+import type { HomeworkErrors, HomeworkValues } from '@/utils/homework/homeworkValues';
+
 import { DueDateField } from './DueDateField';
 import { StepFields } from './StepFields';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/hooks/common/useToday';
-import { spacing } from '@/theme';
-import type { Homework } from '@/utils/homework/homeworkStatus';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
+import { useToday } from '@/hooks/common/useToday';
+import { spacing } from '@/theme';
 import { formatDueDate } from '@/utils/common/dateFormats';
+import type { Homework } from '@/utils/homework/homeworkStatus';
 
 export interface HomeworkLayoutProps {
   homework: Pick<Homework, 'title' | 'dueDate' | 'isStudyPlan'>;

@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { CheckMark } from '@/components/common/CheckMark';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Touchable } from '@/components/common/Touchable';
+import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
-import { useHandInStatus } from '@/hooks/homework/useSubmissions';
 import { useToday } from '@/hooks/common/useToday';
-import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
+import { useHandInStatus } from '@/hooks/homework/useSubmissions';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
+import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import {
@@ -18,13 +25,7 @@ import {
   type HomeworkMessage,
 } from '@/utils/homework/homeworkStatus';
 import { getAudienceLabel } from '@/utils/messages/threadText';
-import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
-import { CheckMark } from '@/components/common/CheckMark';
-import { Icon } from '@/components/common/Icon';
-import { IconButton } from '@/components/common/IconButton';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
-import { Touchable } from '@/components/common/Touchable';
+
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 interface HomeworkRowProps {

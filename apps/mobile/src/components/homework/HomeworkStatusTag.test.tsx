@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import * as submissionQueries from '@/services/homework/submissions/submissionQueries';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import * as submissionQueries from '@/services/homework/submissions/submissionQueries';
+
 import { HomeworkStatusTag } from './HomeworkStatusTag';
 
 it.each([

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Tag } from '@/components/common/Tag';
 import { useHandInStatus } from '@/hooks/homework/useSubmissions';
 import type { HomeworkStatus } from '@/utils/homework/homeworkStatus';
-import { Tag } from '@/components/common/Tag';
 
 const TAGS = {
   overdue: { tone: 'error', label: 'Overdue' },

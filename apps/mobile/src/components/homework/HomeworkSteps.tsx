@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
+import { CheckMark } from '@/components/common/CheckMark';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { toggleHomeworkStep } from '@/services/homework/homeworkProgress';
 import { createStyles, radii, spacing } from '@/theme';
 import type { Homework } from '@/utils/homework/homeworkStatus';
-import { CheckMark } from '@/components/common/CheckMark';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 
 interface HomeworkStepsProps {
   homework: Pick<Homework, 'messageId' | 'steps' | 'stepIds' | 'completedStepIds'>;

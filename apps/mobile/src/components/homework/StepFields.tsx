@@ -2,14 +2,14 @@ import { LIMITS } from '@deskleaf/api-client';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme';
-import { createId } from '@/utils/common/createId';
-import type { HomeworkValues } from '@/utils/homework/homeworkValues';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/common/FieldError';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
+import { spacing } from '@/theme';
+import { createId } from '@/utils/common/createId';
+import type { HomeworkValues } from '@/utils/homework/homeworkValues';
 
 type Steps = HomeworkValues['steps'];
 

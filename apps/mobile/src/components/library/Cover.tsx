@@ -9,6 +9,7 @@ import { useBookCoverUri } from '@/hooks/library/useBookDownloads';
 import { getPreviewImagePath } from '@/services/common/filePaths';
 import { ensureHandoutCover } from '@/services/library/handoutCovers';
 import { coverColors, createStyles, radii } from '@/theme';
+
 import { BookArt, HandoutArt, NotebookArt } from './CoverArt';
 
 export const COVER_ASPECT_RATIO = 3 / 4;

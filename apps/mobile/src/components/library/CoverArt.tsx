@@ -2,10 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { Icon, type IconName } from '@/components/common/Icon';
 import type { Paper } from '@/database/schema/library';
 import { coverColors, fontFamilies } from '@/theme';
 import { selectByHash } from '@/utils/common/selectByHash';
-import { Icon, type IconName } from '@/components/common/Icon';
 
 // The drawings use a 120 × 160 grid. Text is part of the picture, so it ignores the font scale.
 const ART_WIDTH = 120;

@@ -16,6 +16,7 @@ import { confirmAction, resolveConfirmation } from '@/stores/common/overlayStore
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 import { formatCount } from '@/utils/common/format';
 import { getUserMessage } from '@/utils/common/userError';
+
 import type { FileStatus, ImportBatch } from './useImportBatch';
 
 const KINDS = {

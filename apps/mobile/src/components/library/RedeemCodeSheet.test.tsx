@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '@test/fakeServer';
 import { installBookServer } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { RedeemCodeSheet } from './RedeemCodeSheet';
 
 async function submitCode(code: string) {

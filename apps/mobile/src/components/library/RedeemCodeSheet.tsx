@@ -5,13 +5,13 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { redeemCode } from '@/services/library/books/licences';
 import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';

@@ -1,7 +1,8 @@
-import { createTestContext } from '@test/testAccount';
 import { insertBookContent, insertNewLicences } from '@/database/library/bookRepository';
 import { listRecentItems } from '@/database/library/libraryRepository';
 import { saveReadingPosition } from '@/database/reader/readingPositionRepository';
+import { createTestContext } from '@test/testAccount';
+
 import { describePosition } from './describeItem';
 
 it.each([

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
+import { IconButton } from '@/components/common/IconButton';
 import type { Message } from '@/database/messages/messageRepository';
 import { useSpeech } from '@/hooks/media/useSpeech';
-import { splitSentences } from '@/utils/reader/splitSentences';
-import { IconButton } from '@/components/common/IconButton';
 import { formatDueDate } from '@/utils/common/dateFormats';
+import { splitSentences } from '@/utils/reader/splitSentences';
 
 function getSpokenText({ homework, text }: Message): string {
   if (!homework) return text.trim();

@@ -1,8 +1,9 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TeacherBadge } from './TeacherBadge';
 import { Text } from '@/components/common/Text';
+
+import { TeacherBadge } from './TeacherBadge';
 
 interface SenderLineProps extends Omit<ComponentProps<typeof Text>, 'style'> {
   isTeacher: boolean;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 
 /** A filled shape, which no name can imitate. It precedes the name, so that no name hides it. */
 export function TeacherBadge() {

@@ -1,8 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 
-import { selectByHash } from '@/utils/common/selectByHash';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/IconTile';
+import { selectByHash } from '@/utils/common/selectByHash';
 
 const GROUP_TONES = ['watch', 'success', 'listen'] as const;
 

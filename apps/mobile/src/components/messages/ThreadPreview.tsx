@@ -1,6 +1,7 @@
 import type { Thread } from '@/database/messages/threadRepository';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useThreadPreview } from '@/hooks/messages/useThreadPreview';
+
 import { SenderLine } from './SenderLine';
 
 /** The thread's `lastMessage` as the second line of a `ListRow`. */

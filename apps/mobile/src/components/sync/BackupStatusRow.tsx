@@ -1,10 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
+import { SettingsRow } from '@/components/common/SettingsRow';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useTheme } from '@/theme';
-import { Icon } from '@/components/common/Icon';
-import { SettingsRow } from '@/components/common/SettingsRow';
+
 import { useBackupStatus } from './useBackupStatus';
 
 /** Says whether the library is backed up. Pressing it syncs at once. */

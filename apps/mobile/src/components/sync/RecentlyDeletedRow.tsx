@@ -1,5 +1,5 @@
-import { useRootNavigation } from '@/navigation/routes';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { useRootNavigation } from '@/navigation/routes';
 
 export function RecentlyDeletedRow({ onOpen }: { onOpen?: () => void }) {
   const navigation = useRootNavigation();

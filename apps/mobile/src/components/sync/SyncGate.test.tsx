@@ -1,15 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestAdapters } from '@test/createTestAdapters';
-import { installFakeClassroomServer } from '@test/fakeClassroomServer';
-import { createErrorResponse } from '@test/fakeServer';
-import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+import { Text } from '@/components/common/Text';
 import { migrateDatabase } from '@/database/migrate';
 import migrations from '@/database/migrations/statements.json';
 import type { Account } from '@/services/account/account';
 import { getStorageId, getStoragePaths } from '@/services/common/accountContext';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+
 import { ClassroomSyncGate, LibrarySyncGate } from './SyncGate';
-import { Text } from '@/components/common/Text';
+
 
 let server: ReturnType<typeof installFakeClassroomServer>;
 beforeEach(() => void (server = installFakeClassroomServer()));

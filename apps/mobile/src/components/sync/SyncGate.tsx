@@ -2,13 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '@/hooks/common/useAccount';
-import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
-import { useClassroomCompletion, useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { SkeletonRows } from '@/components/common/Skeleton';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
+import { useClassroomCompletion, useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 
 interface SyncGateProps {
   /** An empty state. */

@@ -1,8 +1,8 @@
+import type { IconName } from '@/components/common/Icon';
 import type { UploadState } from '@/database/schema/library';
 import type { SyncStatus } from '@/services/sync/librarySync';
 import type { ColorName } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import type { IconName } from '@/components/common/Icon';
 
 export interface BackupStatus {
   label: string;

@@ -5,6 +5,7 @@ import { handouts, libraryItems, mediaItems } from '@/database/schema/library';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
+
 import { describeBackup, type BackupStatus } from './describeBackup';
 
 export function useBackupStatus(): BackupStatus {

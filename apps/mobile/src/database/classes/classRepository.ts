@@ -1,11 +1,11 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { eq, notInArray } from 'drizzle-orm';
 
-import { compareNames } from '@/utils/common/compare';
-import { qualifyDuplicateNames } from '@/utils/classes/personNames';
 import type { Queryable } from '@/database/database';
 import { renameSender } from '@/database/messages/messageRepository';
 import { classes } from '@/database/schema/classroom';
+import { qualifyDuplicateNames } from '@/utils/classes/personNames';
+import { compareNames } from '@/utils/common/compare';
 
 export type ClassRoom = Schemas['ClassRoom'];
 

@@ -1,8 +1,9 @@
 import { and, count, eq, isNull, ne, sum } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
-import { findItem, type LibraryItem } from './libraryRepository';
 import { handouts, libraryItems, mediaItems, type UploadState } from '@/database/schema/library';
+
+import { findItem, type LibraryItem } from './libraryRepository';
 
 /** A library item whose content is a file that the user imported or recorded. */
 export type FileItem = LibraryItem<'handout' | 'media'>;

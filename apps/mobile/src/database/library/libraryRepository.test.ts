@@ -1,7 +1,8 @@
+import { readingPositions } from '@/database/schema/library';
 import { addLicence, addNotebook, createLicence } from '@test/libraryFixtures';
 import { createTestContext } from '@test/testAccount';
+
 import { countItemsByType, listRecentItems, updateItem } from './libraryRepository';
-import { readingPositions } from '@/database/schema/library';
 
 it('lists opened items of every type, the latest first, before unopened ones', async () => {
   const { database } = await createTestContext();

@@ -1,6 +1,7 @@
 import type { Queryable } from '@/database/database';
-import type { LibraryItem } from './libraryRepository';
 import { libraryItems, notebooks } from '@/database/schema/library';
+
+import type { LibraryItem } from './libraryRepository';
 
 export type NewNotebook = Pick<
   LibraryItem<'notebook'>,

@@ -2,10 +2,11 @@ import { LIMITS } from '@deskleaf/api-client';
 import { and, eq, gt, inArray, lt, ne, notInArray } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
-import { findFileItem } from './fileItemRepository';
-import { updateItem } from './libraryRepository';
 import { handouts, libraryItems, mediaItems, PURGE_REQUESTED } from '@/database/schema/library';
 import { purgedFiles, syncChanges } from '@/database/schema/sync';
+
+import { findFileItem } from './fileItemRepository';
+import { updateItem } from './libraryRepository';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const RETENTION_MS = LIMITS.deletedItemRetentionDays * DAY_MS;

@@ -1,7 +1,5 @@
 import { and, eq, isNull, not, notInArray, sql, type SQL } from 'drizzle-orm';
 
-import { hasNotebook, isAnnotated, isInMessage, isKept, isRemoved } from './attachmentConditions';
-import type { StoredAttachment } from './attachmentRepository';
 import type { Queryable } from '@/database/database';
 import { annotations } from '@/database/schema/annotations';
 import { libraryItems } from '@/database/schema/library';
@@ -10,6 +8,9 @@ import {
   storedAttachments,
   type AttachmentAccess,
 } from '@/database/schema/messaging';
+
+import { hasNotebook, isAnnotated, isInMessage, isKept, isRemoved } from './attachmentConditions';
+import type { StoredAttachment } from './attachmentRepository';
 
 const table = annotatedAttachments;
 

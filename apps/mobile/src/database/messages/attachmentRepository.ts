@@ -1,9 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, eq, not, notInArray, or, sql } from 'drizzle-orm';
 
-import { isFileWithdrawn, isInMessage, isKept } from './attachmentConditions';
 import type { Queryable } from '@/database/database';
-import { findMessage, listMessages, type Message } from './messageRepository';
 import { messages } from '@/database/schema/classroom';
 import { handouts, libraryItems, mediaItems } from '@/database/schema/library';
 import {
@@ -11,6 +9,9 @@ import {
   storedAttachments,
   unconfirmedMessages,
 } from '@/database/schema/messaging';
+
+import { isFileWithdrawn, isInMessage, isKept } from './attachmentConditions';
+import { findMessage, listMessages, type Message } from './messageRepository';
 
 export type Attachment = Schemas['Attachment'];
 export type StoredAttachment = typeof storedAttachments.$inferSelect;

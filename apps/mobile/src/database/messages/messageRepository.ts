@@ -1,9 +1,10 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, asc, desc, eq, gt, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
-import { isUnread } from '@/utils/messages/unreadMessages';
 import type { Queryable } from '@/database/database';
 import { messages } from '@/database/schema/classroom';
+import { isUnread } from '@/utils/messages/unreadMessages';
+
 import { findThreadRow, updateThreadRow, type ThreadRow } from './threadRepository';
 
 export type Message = Schemas['Message'];

@@ -1,11 +1,12 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { eq } from 'drizzle-orm';
 
-import { listStoredAttachments } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
-import { deletePageTexts, replacePageTexts } from './pageTextRepository';
+import { listStoredAttachments } from '@/database/messages/attachmentRepository';
 import { handouts } from '@/database/schema/library';
 import { handoutTexts } from '@/database/schema/reading';
+
+import { deletePageTexts, replacePageTexts } from './pageTextRepository';
 
 export interface HandoutFile {
   itemId: string;

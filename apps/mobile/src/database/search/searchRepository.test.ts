@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { addLicence, addNotebook, createLicence } from '@test/libraryFixtures';
-import { createTestContext } from '@test/testAccount';
-import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { updateItem } from '@/database/library/libraryRepository';
+import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { replacePageTexts } from '@/database/reader/pageTextRepository';
 import { annotations } from '@/database/schema/annotations';
 import { storedAttachments } from '@/database/schema/messaging';
+import { addLicence, addNotebook, createLicence } from '@test/libraryFixtures';
+import { createTestContext } from '@test/testAccount';
+
 import { QUERY_MAX_LENGTH, searchNotes, searchPages } from './searchRepository';
 
 let database;

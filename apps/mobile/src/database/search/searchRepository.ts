@@ -1,11 +1,12 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
-import { createMatchExpression } from './matchExpression';
 import { annotations } from '@/database/schema/annotations';
 import { libraryItems } from '@/database/schema/library';
 import { storedAttachments } from '@/database/schema/messaging';
 import { pageTexts } from '@/database/schema/study';
+
+import { createMatchExpression } from './matchExpression';
 
 /** Every table that a hit is read from, for `useLocalQuery`. */
 export const SEARCH_TABLES = [pageTexts, annotations, libraryItems, storedAttachments];

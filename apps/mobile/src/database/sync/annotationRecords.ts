@@ -2,6 +2,7 @@ import { inArray } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
+
 import { hasUnsentWork, resendItem } from './changeRepository';
 import type { RecordAdapter, SyncRecord } from './recordAdapter';
 

@@ -4,6 +4,7 @@ import type { Queryable } from '@/database/database';
 import { annotations } from '@/database/schema/annotations';
 import { libraryItems, PURGE_REQUESTED } from '@/database/schema/library';
 import { ALL_FIELDS, syncChanges, type RecordType, type Rejection } from '@/database/schema/sync';
+
 import { getChangeSql, TRACKED_TABLES } from './trackedTables';
 
 export type ChangeRow = typeof syncChanges.$inferSelect;

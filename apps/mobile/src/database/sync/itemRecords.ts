@@ -17,6 +17,7 @@ import {
   notebooks,
   PURGE_REQUESTED,
 } from '@/database/schema/library';
+
 import { deleteItemChanges, hasUnsentWork, resendItem } from './changeRepository';
 import type { RecordAdapter } from './recordAdapter';
 

@@ -3,6 +3,7 @@ import { collections, readingPositions } from '@/database/schema/library';
 import { annotatedAttachments } from '@/database/schema/messaging';
 import { bookmarks } from '@/database/schema/study';
 import type { RecordType } from '@/database/schema/sync';
+
 import { annotationAdapter } from './annotationRecords';
 import { itemAdapter } from './itemRecords';
 import { createRowAdapter, type RecordAdapter } from './recordAdapter';

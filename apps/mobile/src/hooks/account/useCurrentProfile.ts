@@ -2,10 +2,10 @@ import { unwrap, type Schemas } from '@deskleaf/api-client';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Account } from '@/services/account/account';
-import { storeProfile } from '@/stores/account/sessionStore';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import type { Account } from '@/services/account/account';
+import { storeProfile } from '@/stores/account/sessionStore';
 
 const PROFILE_QUERY_KEY = ['profile'];
 

@@ -1,5 +1,6 @@
 import { showToast } from '@/stores/common/overlayStore';
 import { getUserMessage } from '@/utils/common/userError';
+
 import { useGuardedMutation, type GuardOptions } from './useGuardedMutation';
 
 export function showErrorToast(error: unknown): void {

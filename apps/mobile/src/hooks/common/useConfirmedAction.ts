@@ -1,5 +1,6 @@
-import { useAction } from './useAction';
 import { confirmAction, type Confirmation } from '@/stores/common/overlayStore';
+
+import { useAction } from './useAction';
 
 /** An action that runs only after the user confirms it. A failure is shown as a toast. */
 export function useConfirmedAction() {

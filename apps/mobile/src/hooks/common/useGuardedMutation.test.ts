@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { QueryProvider } from '@/providers/QueryProvider';
+
 import { useGuardedMutation } from './useGuardedMutation';
 
 function renderMutation(options = {}) {

@@ -7,6 +7,7 @@ import {
 import { getTableName, type Table } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
+
 import { useAccount } from './useAccount';
 
 declare module '@tanstack/react-query' {

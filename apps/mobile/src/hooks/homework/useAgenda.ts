@@ -2,6 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { messages, threads } from '@/database/schema/classroom';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useToday } from '@/hooks/common/useToday';
 import {
   findAgendaEntry,
   listAgendaEntries,
@@ -10,9 +13,6 @@ import {
 } from '@/services/homework/agendaEntries';
 import { readPendingProgress } from '@/services/homework/homeworkProgress';
 import { addDays, getTimeZone } from '@/utils/common/calendarDates';
-import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
-import { useLocalQuery } from '@/hooks/common/useLocalQuery';
-import { useToday } from '@/hooks/common/useToday';
 
 const ENTRY_TABLES = [messages, threads, sendQueueEntries];
 export const DUE_SOON_DAY_COUNT = 7;

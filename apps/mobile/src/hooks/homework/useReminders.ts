@@ -3,11 +3,11 @@ import { Linking } from 'react-native';
 
 import { areRemindersEnabled, saveRemindersEnabled } from '@/database/homework/reminderRepository';
 import { reminderSettings } from '@/database/schema/reminders';
-import { showToast } from '@/stores/common/overlayStore';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useIsForeground } from '@/hooks/common/useIsForeground';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { showToast } from '@/stores/common/overlayStore';
 
 /** The student's choice combined with the device's permission, which turning them on requests. */
 export function useReminders() {

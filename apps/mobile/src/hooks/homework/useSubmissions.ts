@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import { messages, threads } from '@/database/schema/classroom';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
   findHandInStatus,
   listQueuedEntries,
   listSubmissions,
   listSubmissionsToCorrect,
 } from '@/services/homework/submissions/submissionQueries';
-import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
-import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 
 const SUBMISSION_TABLES = [messages, threads, sendQueueEntries];
 

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import { useAccount } from '@/hooks/common/useAccount';
+import { getBookCoverPath, getBookFilePath } from '@/services/common/filePaths';
 import type { BookDownloadState } from '@/services/library/books/bookDownloads';
 import type { PublisherFile } from '@/services/library/books/bookFiles';
-import { getBookCoverPath, getBookFilePath } from '@/services/common/filePaths';
-import { useAccount } from '@/hooks/common/useAccount';
 
 function usePublisherFileUri({ bookId, fileKey, path }: PublisherFile): string | null {
   const { bookDownloads, adapters } = useAccount();

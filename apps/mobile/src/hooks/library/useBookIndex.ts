@@ -1,6 +1,6 @@
-import { getPageSourceId } from '@/database/messages/attachmentRepository';
-import { findBookContent } from '@/database/library/bookRepository';
 import type { Queryable } from '@/database/database';
+import { findBookContent } from '@/database/library/bookRepository';
+import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import { bookContents } from '@/database/schema/library';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { breakpoints, spacing } from '@/theme';
 import { useLayout } from '@/hooks/common/useLayout';
+import { breakpoints, spacing } from '@/theme';
 
 const COLUMN_COUNTS = [
   { minWindowWidth: 1200, columnCount: 8 },

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { IDLE_PLAYBACK_STATE, type PlaybackState } from '@/services/media/playbackStore';
 import { useAccount } from '@/hooks/common/useAccount';
+import { IDLE_PLAYBACK_STATE, type PlaybackState } from '@/services/media/playbackStore';
 
 /** Select one field at a time: the position changes four times a second. */
 export function usePlayback<Value>(selector: (state: PlaybackState) => Value): Value {

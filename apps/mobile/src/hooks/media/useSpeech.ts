@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { readSentences } from '@/services/reader/readingSupport/readSentences';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
+import { readSentences } from '@/services/reader/readingSupport/readSentences';
 
 interface SpeechOptions {
   /** Must keep its identity: another array starts at its first sentence. Empty waits for one. */

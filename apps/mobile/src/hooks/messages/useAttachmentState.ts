@@ -1,6 +1,6 @@
-import { ATTACHMENT_TABLES, findAttachment } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
 import { findItem } from '@/database/library/libraryRepository';
+import { ATTACHMENT_TABLES, findAttachment } from '@/database/messages/attachmentRepository';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 
 async function readAttachmentState(database: Queryable, attachmentId: string) {

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { listClasses } from '@/database/classes/classRepository';
-import { classes, threads } from '@/database/schema/classroom';
 import { findThreadRow, listThreadRows } from '@/database/messages/threadRepository';
+import { classes, threads } from '@/database/schema/classroom';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 

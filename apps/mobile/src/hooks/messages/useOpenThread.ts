@@ -1,5 +1,5 @@
-import { useRootNavigation } from '@/navigation/routes';
 import { useLayout } from '@/hooks/common/useLayout';
+import { useRootNavigation } from '@/navigation/routes';
 
 /** Opens a thread from any screen: beside the thread list in a wide window, else on its own. */
 export function useOpenThread() {

@@ -1,7 +1,8 @@
 import type { Thread } from '@/database/messages/threadRepository';
+import { useProfile } from '@/hooks/common/useAccount';
 import { getSender } from '@/utils/classes/personNames';
 import { getThreadPreview } from '@/utils/messages/threadText';
-import { useProfile } from '@/hooks/common/useAccount';
+
 import { useClass } from './useClassroom';
 
 /** Returns one line about the thread's `lastMessage`, and whether it needs the teacher's badge. */

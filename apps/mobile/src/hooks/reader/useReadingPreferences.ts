@@ -5,10 +5,10 @@ import {
   type ReadingPreferences,
 } from '@/database/reader/readingPreferenceRepository';
 import { readingPreferences } from '@/database/schema/reading';
-import { fontFamilies, useTheme } from '@/theme';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { fontFamilies, useTheme } from '@/theme';
 
 const HEADING_SCALE = 1.3;
 const HEADING_LINE_SPACING = 1.3;

@@ -3,12 +3,12 @@ import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Queryable } from '@/database/database';
+import { listThreadRows } from '@/database/messages/threadRepository';
 import { threads } from '@/database/schema/classroom';
 import { completedSyncs } from '@/database/schema/sync';
 import { hasCompletedSyncs } from '@/database/sync/completedSyncRepository';
-import { listThreadRows } from '@/database/messages/threadRepository';
-import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
 
 export interface SyncCompletion {
   /** The device has fetched the data, so a list that is empty here is empty on the server too. */

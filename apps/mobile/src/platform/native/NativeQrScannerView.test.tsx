@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 
 import { PermissionDeniedError } from '@/platform/permissions';
+
 import { NativeQrScannerView } from './NativeQrScannerView';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));

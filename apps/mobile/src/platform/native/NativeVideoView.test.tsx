@@ -4,6 +4,7 @@ import { useVideoPlayer } from 'expo-video';
 import { createRef } from 'react';
 
 import type { VideoViewHandle } from '@/platform/mediaPlayers';
+
 import { NativeVideoView } from './NativeVideoView';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));

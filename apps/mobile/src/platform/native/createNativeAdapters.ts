@@ -1,21 +1,22 @@
 import { modelName } from 'expo-device';
 
 import type { PlatformAdapters } from '@/platform/adapters';
+
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeAudioRecorder } from './nativeAudioRecorder';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
+import { NativeGameView } from './NativeGameView';
 import { nativeMediaProcessor } from './nativeMediaProcessor';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
-import { NativeGameView } from './NativeGameView';
 import { loadNativePrintFonts } from './nativePrintFonts';
+import { NativeQrScannerView } from './NativeQrScannerView';
 import { nativeSecureStore } from './nativeSecureStore';
 import { shareNativeFile } from './nativeSharing';
-import { nativeSqlite } from './nativeSqlite';
 import { nativeSpeech } from './nativeSpeech';
+import { nativeSqlite } from './nativeSqlite';
 import { NativeVideoView } from './NativeVideoView';
-import { NativeQrScannerView } from './NativeQrScannerView';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {

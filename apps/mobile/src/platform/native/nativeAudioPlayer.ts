@@ -1,6 +1,7 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import type { AudioPlayer, AudioPlayerOptions, AudioPlayerStatus } from '@/platform/mediaPlayers';
+
 import { configureAudioSession } from './audioSession';
 
 const STATUS_INTERVAL_MS = 250;

@@ -2,6 +2,7 @@ import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from
 import { Platform } from 'react-native';
 
 import { PermissionDeniedError } from '@/platform/permissions';
+
 import { nativeAudioRecorder } from './nativeAudioRecorder';
 
 jest.mock('expo-audio', () => ({

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import type { AudioRecorder, RecordingStatus } from '@/platform/audioRecorder';
 import { PermissionDeniedError } from '@/platform/permissions';
+
 import { configureAudioSession } from './audioSession';
 
 const SILENCE_DECIBELS = -50;

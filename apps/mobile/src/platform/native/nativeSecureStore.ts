@@ -1,6 +1,7 @@
 import * as ExpoSecureStore from 'expo-secure-store';
 
 import type { SecureStore } from '@/platform/secureStore';
+
 import { nativeFileStore } from './nativeFileStore';
 
 // The token must be readable during background playback and must not move to another device.

@@ -3,6 +3,7 @@ import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { Speech } from '@/platform/speech';
+
 import { configureAudioSession } from './audioSession';
 
 const KEEP_AWAKE_TAG = 'speech';

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Sheet } from '@/components/common/Sheet';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
@@ -14,8 +15,8 @@ import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { createClass, updateClass } from '@/services/classes/classManagement';
 import { createId } from '@/utils/common/createId';
 import { pickChangedFields } from '@/utils/common/pickChangedFields';
+
 import { classSchema, getDefaultSchoolYear } from './classFields';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
 
 interface ClassFormSheetProps {
   /** The class to rename. Without it, the form creates one. */

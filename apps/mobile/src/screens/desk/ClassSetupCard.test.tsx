@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { ClassSetupCard } from './ClassSetupCard';
 import { DeskTiles } from './DeskTiles';
 

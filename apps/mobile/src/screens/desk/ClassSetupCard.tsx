@@ -6,9 +6,10 @@ import { Icon } from '@/components/common/Icon';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useHasNoClass } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
-import { createStyles, radii, spacing } from '@/theme';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
 import { JoinClassSheet } from '@/screens/classes/join/JoinClassSheet';
+import { createStyles, radii, spacing } from '@/theme';
+
 import { SetupCard } from './SetupCard';
 
 const STEPS = {

@@ -6,20 +6,22 @@ import { Text } from '@/components/common/Text';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ThreadPreview } from '@/components/messages/ThreadPreview';
 import { useProfile } from '@/hooks/common/useAccount';
-import { useOpenHomework } from '@/hooks/homework/useAgenda';
-import { useClasses, useThreads } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
-import { useOpenThread } from '@/hooks/messages/useOpenThread';
+import { useOpenHomework } from '@/hooks/homework/useAgenda';
 import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
+import { useClasses, useThreads } from '@/hooks/messages/useClassroom';
+import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useRootNavigation } from '@/navigation/routes';
-import { spacing } from '@/theme';
-import { compareIsoDates } from '@/utils/common/compare';
-import { getAudienceLabel } from '@/utils/messages/threadText';
 import { DueSoonRow } from '@/screens/homework/agenda/DueSoonRow';
 import { getEntryId, useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
 import { ToCorrectRow } from '@/screens/homework/submissions/ToCorrectScreen';
-import { DeskSection } from './DeskSection';
+import { spacing } from '@/theme';
+import { compareIsoDates } from '@/utils/common/compare';
 import { formatRecentTime } from '@/utils/common/dateFormats';
+import { getAudienceLabel } from '@/utils/messages/threadText';
+
+import { DeskSection } from './DeskSection';
+
 
 const MAX_ROW_COUNT = 4;
 // Old homework must not push tomorrow's off the Desk.

@@ -4,16 +4,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { describePosition } from '@/components/library/describeItem';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { LIBRARY_TABLES, listRecentItems } from '@/database/library/libraryRepository';
-import { useCoverGrid } from '@/hooks/library/useCoverGrid';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { useCoverGrid } from '@/hooks/library/useCoverGrid';
 import { useRootNavigation } from '@/navigation/routes';
-import { spacing } from '@/theme';
-import { describePosition } from '@/components/library/describeItem';
 import { ItemTile } from '@/screens/library/shelf/ItemTile';
 import { ShelfSkeleton } from '@/screens/library/shelf/ShelfList';
+import { spacing } from '@/theme';
 
 const MAX_ITEM_COUNT = 10;
 // On a phone, narrower covers leave the edge of the next one visible, which shows that they scroll.

@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useCurrentProfile } from '@/hooks/account/useCurrentProfile';
 import { SearchButton } from '@/screens/search/SearchButton';
-import { getGreeting } from './greeting';
 import { capitalizeDate, formatDate } from '@/utils/common/dateFormats';
+
+import { getGreeting } from './greeting';
 
 const CLOCK_INTERVAL_MS = 30_000;
 

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 import { Screen } from '@/components/common/Screen';
+import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
-import { spacing } from '@/theme';
 import { NewNotebookSheet } from '@/screens/library/forms/NewNotebookSheet';
+import { spacing } from '@/theme';
+
 import { ClassroomSections } from './ClassroomSections';
 import { ClassSetupCard } from './ClassSetupCard';
 import { ContinueReading } from './ContinueReading';

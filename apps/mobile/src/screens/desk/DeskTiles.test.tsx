@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+
 import { DeskTiles } from './DeskTiles';
 
 it.each([

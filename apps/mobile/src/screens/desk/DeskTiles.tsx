@@ -7,17 +7,17 @@ import { ListRow } from '@/components/common/ListRow';
 import { countItemsByType } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
 import { useProfile } from '@/hooks/common/useAccount';
-import { useOpenHomework } from '@/hooks/homework/useAgenda';
-import { useClasses, useHasNoClass, useUnreadCount } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
-import { useClassroomCompletion } from '@/hooks/sync/useSyncCompletion';
 import { useToday } from '@/hooks/common/useToday';
+import { useOpenHomework } from '@/hooks/homework/useAgenda';
+import { useClasses, useHasNoClass, useUnreadCount } from '@/hooks/messages/useClassroom';
+import { useClassroomCompletion } from '@/hooks/sync/useSyncCompletion';
 import { useRootNavigation } from '@/navigation/routes';
+import { useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
 import { spacing, type Tone } from '@/theme';
 import { addDays } from '@/utils/common/calendarDates';
 import { formatCount } from '@/utils/common/format';
-import { useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
 
 const ITEM_NOUNS = [
   ['book', 'book'],

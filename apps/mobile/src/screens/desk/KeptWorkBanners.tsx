@@ -7,9 +7,9 @@ import {
   dismissConversionNotice,
   listConvertedNotebooks,
 } from '@/database/messages/annotatedAttachmentRepository';
+import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
 import { libraryItems } from '@/database/schema/library';
 import { annotatedAttachments, unconfirmedMessages } from '@/database/schema/messaging';
-import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';

@@ -1,6 +1,7 @@
 import { Button } from '@/components/common/Button';
-import { useTheme } from '@/theme';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
+import { useTheme } from '@/theme';
+
 import { SetupCard } from './SetupCard';
 
 interface LibrarySetupCardProps {

@@ -4,6 +4,7 @@ import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { FakeWebSocket } from '@test/fakeWebSocket';
 import { createLicence, installBookServer } from '@test/libraryFixtures';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+
 import { DeskHeader } from './DeskHeader';
 import { DeskTiles } from './DeskTiles';
 

@@ -1,6 +1,7 @@
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useLayout } from '@/hooks/common/useLayout';
+
 import { BEYOND_THE_TEXT } from './extraFormats';
 
 interface BeyondTheTextButtonProps {

@@ -7,6 +7,7 @@ import { useLayout } from '@/hooks/common/useLayout';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { palettes, radii } from '@/theme';
+
 import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';
 
 // More would not fit beside a page on a phone. The list shows them all.

@@ -2,6 +2,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { VideoPlayer } from '@/components/media/playback/VideoPlayer';
 import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
 import type { RootScreenProps } from '@/navigation/routes';
+
 import { ViewerScreen } from './ViewerScreen';
 
 export function VideoScreen({ route }: RootScreenProps<'Video'>) {

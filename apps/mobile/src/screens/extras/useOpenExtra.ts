@@ -1,6 +1,7 @@
 import { useAccount } from '@/hooks/common/useAccount';
 import { useRootNavigation } from '@/navigation/routes';
 import { getMainFile, type BookExtra } from '@/services/extras/extraFiles';
+
 import { getExtraFormat } from './extraFormats';
 
 /** Returns a function that starts or pauses a recording, or opens any other extra's screen. */

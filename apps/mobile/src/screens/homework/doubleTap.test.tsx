@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
+import { messageHandler } from '@/services/messages/messageHandler';
 import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { addLocalFileItem } from '@test/fakeMessageServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
-import { messageHandler } from '@/services/messages/messageHandler';
-import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
+
 import { SetHomeworkSheet } from './compose/SetHomeworkSheet';
+import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
 import { HandInSheet } from './submissions/HandInSheet';
 import { ReturnSheet } from './submissions/ReturnSheet';
 

@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { useLayout } from '@/hooks/common/useLayout';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 import { spacing } from '@/theme';
+
 import type { TabAction } from './useTabActions';
 
 // Narrower windows have no room for a search field between the title and the buttons.

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addNotebook, createLicence, installBookServer } from '@test/libraryFixtures';
-import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import * as itemDescriptions from '@/components/library/describeItem';
 import { insertFileItem } from '@/database/library/fileItemRepository';
 import { listItems } from '@/database/library/libraryRepository';
 import type { LibraryTab, TabRoutes } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
 import { saveCollection } from '@/services/library/collections';
 import { updatePreferences } from '@/stores/common/preferencesStore';
+import { addNotebook, createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { LibraryScreen } from './LibraryScreen';
-import * as itemDescriptions from '@/components/library/describeItem';
+
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const science = createLicence({ title: 'Science 6', subject: 'Science' });

@@ -3,6 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { Screen } from '@/components/common/Screen';
 import { useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 import type { TabRoutes } from '@/navigation/routes';
+
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryTabBar } from './LibraryTabBar';
 import { Shelf } from './shelf/Shelf';

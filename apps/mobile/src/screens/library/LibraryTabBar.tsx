@@ -5,6 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
+
 import { LIBRARY_TAB_ORDER, LIBRARY_TABS } from './libraryTabs';
 
 // The largest scale at which the four labels fit on one line of a phone.

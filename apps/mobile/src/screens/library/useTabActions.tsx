@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 import type { LibraryTab } from '@/navigation/routes';
+
 import { NewNotebookSheet } from './forms/NewNotebookSheet';
 import { useImportActions } from './imports/useImportActions';
 import type { ShelfState } from './shelf/useShelf';

@@ -11,10 +11,11 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation, type TabRoutes } from '@/navigation/routes';
-import { radii, spacing } from '@/theme';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
 import { ClassroomIllustration } from '@/screens/classes/ClassroomIllustration';
 import { JoinClassSheet } from '@/screens/classes/join/JoinClassSheet';
+import { radii, spacing } from '@/theme';
+
 import { ClassChips } from './list/ClassChips';
 import { selectClassEntry, useClassEntries } from './list/classEntries';
 import { ClassThreads } from './list/ClassThreads';

@@ -1,5 +1,6 @@
 import { Screen } from '@/components/common/Screen';
 import type { RootScreenProps } from '@/navigation/routes';
+
 import { ThreadPane } from './thread/ThreadPane';
 
 export function ThreadScreen({ route }: RootScreenProps<'Thread'>) {

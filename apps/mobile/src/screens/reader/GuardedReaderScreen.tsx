@@ -4,6 +4,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
 import type { RootScreenProps } from '@/navigation/routes';
+
 import { ReaderPlaceholder } from './ReaderPlaceholder';
 import { ReaderScreen } from './ReaderScreen';
 

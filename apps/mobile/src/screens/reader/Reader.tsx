@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { showToast } from '@/stores/common/overlayStore';
 import { useReaderToolStore } from '@/stores/reader/readerToolStore';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
-import { HomeworkBar } from './homeworkBars/HomeworkBar';
+
 import { AddPageButton } from './bars/AddPageButton';
 import { ReaderBottomBar } from './bars/ReaderBottomBar';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';
@@ -15,6 +15,7 @@ import { usePageInfo } from './document/usePageInfo';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
 import { useRemoteChanges } from './editing/useRemoteChanges';
+import { HomeworkBar } from './homeworkBars/HomeworkBar';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
 import { ReaderLayout } from './ReaderLayout';

@@ -5,6 +5,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { IconButton } from '@/components/common/IconButton';
 import { Skeleton } from '@/components/common/Skeleton';
 import { radii, spacing } from '@/theme';
+
 import { PageMessage } from './pages/PageMessage';
 import { PAGE_COLOR } from './pages/PaperBackground';
 import { ReaderLayout } from './ReaderLayout';

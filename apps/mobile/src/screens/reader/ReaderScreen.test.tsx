@@ -2,15 +2,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
+import { insertBookContent, insertNewLicences } from '@/database/library/bookRepository';
+import { findItem } from '@/database/library/libraryRepository';
+import { insertNotebook } from '@/database/library/notebookRepository';
+import { listPageAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { getLastPageIndex, saveReadingPosition } from '@/database/reader/readingPositionRepository';
+import { notebooks } from '@/database/schema/library';
+import { getChangedIds } from '@/database/sync/changeRepository';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { listPageAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
-import { insertBookContent, insertNewLicences } from '@/database/library/bookRepository';
-import { insertNotebook } from '@/database/library/notebookRepository';
-import { findItem } from '@/database/library/libraryRepository';
-import { getLastPageIndex, saveReadingPosition } from '@/database/reader/readingPositionRepository';
-import { getChangedIds } from '@/database/sync/changeRepository';
-import { notebooks } from '@/database/schema/library';
+
 import { ReaderScreen } from './ReaderScreen';
 
 const NOTE = { kind: 'note', x: 100, y: 100, text: 'First draft' };

@@ -7,8 +7,9 @@ import { getLastPageIndex } from '@/database/reader/readingPositionRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
-import { useReaderHomework } from './homeworkBars/useReaderHomework';
+
 import { loadReaderDocument } from './document/documentLoaders';
+import { useReaderHomework } from './homeworkBars/useReaderHomework';
 import { Reader } from './Reader';
 import { ReaderPlaceholder } from './ReaderPlaceholder';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
+
 import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
 
 export interface ReaderSlotContext {

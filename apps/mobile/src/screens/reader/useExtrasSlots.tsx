@@ -2,13 +2,14 @@ import { useState } from 'react';
 
 import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
 import { useLayout } from '@/hooks/common/useLayout';
-import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
 import { BeyondTheTextButton } from '@/screens/extras/BeyondTheTextButton';
 import { ExtraMarkers } from '@/screens/extras/ExtraMarkers';
 import { BeyondTheTextPanel } from '@/screens/extras/list/BeyondTheTextPanel';
 import { BeyondTheTextSheet } from '@/screens/extras/list/BeyondTheTextSheet';
 import { useBookExtras } from '@/screens/extras/useBookExtras';
 import { useOpenExtra } from '@/screens/extras/useOpenExtra';
+
+import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
 
 /** Returns the parts of the Reader that show a book's extras and the mini player. */
 export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotContext): ReaderSlots {

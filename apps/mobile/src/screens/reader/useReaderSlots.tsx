@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { useExtrasSlots } from './useExtrasSlots';
-import { useReadingSlots } from './readingSupport/useReadingSlots';
-import { useStudySlots } from './study/useStudySlots';
 import { useHomeworkSlots } from './homeworkBars/useHomeworkSlots';
 import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
+import { useReadingSlots } from './readingSupport/useReadingSlots';
+import { useStudySlots } from './study/useStudySlots';
+import { useExtrasSlots } from './useExtrasSlots';
 
 function joinSlots(features: ReaderSlots[], name: 'topBarButtons' | 'overlay'): ReactNode {
   return features.map((slots, index) => <Fragment key={index}>{slots[name]}</Fragment>);

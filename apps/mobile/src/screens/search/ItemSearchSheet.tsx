@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { SearchField } from '@/components/common/SearchField';
 import { Sheet } from '@/components/common/Sheet';
 import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
+
 import { SearchResults } from './SearchResults';
 
 interface ItemSearchProps {

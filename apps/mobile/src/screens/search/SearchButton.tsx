@@ -5,6 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/navigation/routes';
 import { createStyles, radii, spacing } from '@/theme';
+
 import { SEARCH_LABEL } from './SearchScreen';
 
 /** Opens the search. It looks like a search field wherever there is room for one. */

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { replacePageTexts } from '@/database/reader/pageTextRepository';
+import { storedAttachments } from '@/database/schema/messaging';
 import { createErrorResponse } from '@test/fakeServer';
 import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
 import { createTestContext, renderWithAccount } from '@test/testAccount';
-import { replacePageTexts } from '@/database/reader/pageTextRepository';
-import { storedAttachments } from '@/database/schema/messaging';
+
 import { SearchResults } from './SearchResults';
 
 const licence = createLicence();

@@ -2,7 +2,6 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Cover } from '@/components/library/Cover';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Icon } from '@/components/common/Icon';
@@ -10,10 +9,12 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonRows } from '@/components/common/Skeleton';
+import { Cover } from '@/components/library/Cover';
+import { describeItem } from '@/components/library/describeItem';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { spacing } from '@/theme';
-import { describeItem } from '@/components/library/describeItem';
+
 import { SearchHitRow } from './SearchHitRow';
 import { useSearchResults, type SearchResult } from './useSearchResults';
 import { useTextDownload } from './useTextDownload';

@@ -9,6 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
+
 import { SearchResults } from './SearchResults';
 import type { SearchResult } from './useSearchResults';
 

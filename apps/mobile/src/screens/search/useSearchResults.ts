@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
 import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/library/libraryRepository';
+import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import {
   SEARCH_TABLES,
   searchNotes,

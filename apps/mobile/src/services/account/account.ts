@@ -5,24 +5,25 @@ import {
   type AccountContext,
   type AccountOptions,
 } from '@/services/common/accountContext';
-import { removeDataExport } from './dataExport';
-import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
-import { startAttachmentStorage } from '@/services/messages/attachments/attachmentStorage';
-import { startBookTextDownloads } from '@/services/library/books/bookTexts';
-import { mirrorLicences } from '@/services/library/books/licences';
-import { startBookDownloads } from '@/services/library/books/startBookDownloads';
-import { ClassroomSync } from '@/services/messages/catchUp/classroomSync';
-import { startRealtime } from '@/services/messages/catchUp/realtime';
 import { monitorConnectivity } from '@/services/common/connectivity';
 import { startExportCleanup } from '@/services/common/exportFiles';
 import { ExtraDownloads } from '@/services/extras/extraDownloads';
-import { startFileItemCleanup } from '@/services/library/fileItemCleanup';
-import { DraftService } from '@/services/messages/draftService';
-import { PlaybackService } from '@/services/media/playbackService';
-import { startHandoutTextDownloads } from '@/services/reader/readingSupport/handoutTexts';
 import { startHomeworkReminders } from '@/services/homework/reminders/homeworkReminders';
-import { startAccountSendQueue } from '@/services/sync/sendQueue/accountSendQueue';
+import { startBookTextDownloads } from '@/services/library/books/bookTexts';
+import { mirrorLicences } from '@/services/library/books/licences';
+import { startBookDownloads } from '@/services/library/books/startBookDownloads';
+import { startFileItemCleanup } from '@/services/library/fileItemCleanup';
+import { PlaybackService } from '@/services/media/playbackService';
+import { startAttachmentStorage } from '@/services/messages/attachments/attachmentStorage';
+import { ClassroomSync } from '@/services/messages/catchUp/classroomSync';
+import { startRealtime } from '@/services/messages/catchUp/realtime';
+import { DraftService } from '@/services/messages/draftService';
+import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
+import { startHandoutTextDownloads } from '@/services/reader/readingSupport/handoutTexts';
 import { LibrarySync } from '@/services/sync/librarySync';
+import { startAccountSendQueue } from '@/services/sync/sendQueue/accountSendQueue';
+
+import { removeDataExport } from './dataExport';
 
 /** Creates the account's long-lived services. Each one stops when `context.signal` aborts. */
 function startServices(context: AccountContext) {

@@ -1,5 +1,6 @@
 import { createErrorResponse, installFakeServer } from '@test/fakeServer';
 import { createTestContext } from '@test/testAccount';
+
 import { downloadDataExport } from './dataExport';
 
 it("rejects with the server's message when the export limit is reached", async () => {

@@ -1,9 +1,10 @@
 import { getRequestHeaders, unwrap } from '@deskleaf/api-client';
 
 import type { FileDownloadOptions } from '@/platform/fileStore';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertSpaceAvailable } from '@/services/common/downloadFile';
+import { UserError } from '@/utils/common/userError';
+
 import { fetchServerStorage } from './storageUsage';
 
 function getArchivePath({ directoryPath }: AccountContext): string {

@@ -3,8 +3,9 @@ import { Image } from 'expo-image';
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStore } from '@/platform/secureStore';
 import { getStorageId, getStoragePaths } from '@/services/common/accountContext';
-import { loadSession, removeSession, type Session } from './session';
+
 import { cancelDeletionCheck } from './deletionChecks';
+import { loadSession, removeSession, type Session } from './session';
 
 const SCHEDULED_REMOVAL_KEY = 'deskleaf.scheduledRemoval';
 

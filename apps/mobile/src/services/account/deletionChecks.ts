@@ -1,5 +1,6 @@
 import type { FileStore } from '@/platform/fileStore';
 import { getStorageId } from '@/services/common/accountContext';
+
 import { fetchIsAccountDeleted, type Session } from './session';
 
 /** Holds one file per signed-out account with data on the device, named by its storage ID. */

@@ -1,4 +1,5 @@
 import { createTestAdapters } from '@test/createTestAdapters';
+
 import { getDeviceKey } from './deviceKey';
 
 const SERVER_URL = 'https://school.example';

@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-crypto';
 
 import type { FileStore } from '@/platform/fileStore';
+
 import { revokeByTokenHash, type Session } from './session';
 
 /** Holds one file per ended session. Its name is the token's hash, and its content the server URL. */

@@ -1,7 +1,8 @@
-import { installFakeServer } from '@test/fakeServer';
-import { createTestContext } from '@test/testAccount';
 import { enqueueSend } from '@/database/sync/sendQueueRepository';
 import { importRecording } from '@/services/library/imports/importFile';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+
 import { measureDeviceStorage, removeBackedUpFiles } from './storageUsage';
 
 async function setUpRecording({ isOnServer }) {

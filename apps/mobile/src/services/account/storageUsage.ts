@@ -1,8 +1,8 @@
 import { unwrap } from '@deskleaf/api-client';
 
+import { getDatabaseBytes } from '@/database/account/storageRepository';
 import { listItems, type LibraryItem } from '@/database/library/libraryRepository';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
-import { getDatabaseBytes } from '@/database/account/storageRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBookDirectoryPath } from '@/services/common/filePaths';
 import { getItemFilePath } from '@/services/library/itemFiles';

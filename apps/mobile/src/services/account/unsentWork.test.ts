@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount } from '@test/testAccount';
+
 import { countUnsentWork, describeUnsentWork } from './unsentWork';
 
 it('reports annotations that could not be written to the database', async () => {

@@ -1,12 +1,13 @@
-import type { Queryable } from '@/database/database';
 import { countLocalOnlyFiles, listQueueStates } from '@/database/account/storageRepository';
-import { countChanges } from '@/database/sync/changeRepository';
+import type { Queryable } from '@/database/database';
 import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
-import { formatCount } from '@/utils/common/format';
-import type { Account } from './account';
+import { countChanges } from '@/database/sync/changeRepository';
 import { threadReadHandler } from '@/services/messages/catchUp/threadReads';
 import { hasDraftContent } from '@/services/messages/draftService';
 import { messageHandler } from '@/services/messages/messageHandler';
+import { formatCount } from '@/utils/common/format';
+
+import type { Account } from './account';
 
 const SYNC_TIMEOUT_MS = 2000;
 

@@ -1,8 +1,9 @@
 import { ApiError, NetworkError, unwrap } from '@deskleaf/api-client';
 
+import { collections } from '@/database/schema/library';
 import { createErrorResponse, installFakeServer } from '@test/fakeServer';
 import { createTestContext, createTestSession } from '@test/testAccount';
-import { collections } from '@/database/schema/library';
+
 import { getStorageId } from './accountContext';
 
 it('gives two accounts separate databases', async () => {

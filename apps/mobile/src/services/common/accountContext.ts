@@ -9,8 +9,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openDatabase, type Database } from '@/database/database';
 import type { PlatformAdapters } from '@/platform/adapters';
-import { createConnectivityStore, type ConnectivityStore } from './connectivity';
 import type { Session } from '@/services/account/session';
+
+import { createConnectivityStore, type ConnectivityStore } from './connectivity';
 
 // A 5 MiB chunk takes about a minute when 30 tablets share 20 Mbit/s.
 const TRANSFER_TIMEOUT_MS = 180_000;

@@ -1,10 +1,11 @@
 import { API_VERSION, API_VERSION_HEADER, unwrap } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
-import { createTestContext } from '@test/testAccount';
 import { enqueueSend, listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { startSendQueue } from '@/services/sync/sendQueue/sendQueue';
+import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+
 import { checkServerUrl } from './serverAddress';
 
 const UPDATE_MESSAGE = 'Update Deskleaf';

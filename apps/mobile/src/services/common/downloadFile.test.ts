@@ -2,6 +2,7 @@ import { NetworkError } from '@deskleaf/api-client';
 
 import { createRangeResponse, installFakeServer } from '@test/fakeServer';
 import { createTestContext } from '@test/testAccount';
+
 import { DeviceFullError, downloadFile } from './downloadFile';
 
 const CONTENT = Uint8Array.from({ length: 1024 ** 2 + 100 }, (_, index) => index % 251);

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { FileStore } from '@/platform/fileStore';
 import { UserError } from '@/utils/common/userError';
+
 import type { AccountContext } from './accountContext';
 
 const CHUNK_BYTES = 1024 ** 2;

@@ -1,4 +1,5 @@
 import { createTestContext } from '@test/testAccount';
+
 import { startExportCleanup, writeExportFile } from './exportFiles';
 
 const BYTES = new Uint8Array([1]);

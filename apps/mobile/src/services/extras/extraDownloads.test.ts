@@ -3,6 +3,7 @@ import { NetworkError } from '@deskleaf/api-client';
 import { createExtra, createExtraMedia } from '@test/extraFixtures';
 import { createRangeResponse, installFakeServer } from '@test/fakeServer';
 import { createTestContext } from '@test/testAccount';
+
 import { ExtraDownloads } from './extraDownloads';
 
 const extra = createExtra({ media: [createExtraMedia(), createExtraMedia()] });

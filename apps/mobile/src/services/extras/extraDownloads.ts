@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertOnline } from '@/services/common/connectivity';
 import { downloadFile } from '@/services/common/downloadFile';
+
 import { listExtraFiles, type BookExtra, type ExtraFile } from './extraFiles';
 
 const MAX_CONCURRENT_DOWNLOADS = 2;

@@ -3,8 +3,8 @@ import { and, between, eq, isNotNull, isNull, lte, or, type SQL } from 'drizzle-
 
 import type { Queryable } from '@/database/database';
 import { listMessages, type Message } from '@/database/messages/messageRepository';
-import { messages } from '@/database/schema/classroom';
 import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
+import { messages } from '@/database/schema/classroom';
 import { getCalendarDate } from '@/utils/common/calendarDates';
 import { compareIsoDates } from '@/utils/common/compare';
 import {
@@ -12,6 +12,7 @@ import {
   isHomeworkMessage,
   type HomeworkMessage,
 } from '@/utils/homework/homeworkStatus';
+
 import { applyPendingProgress, readPendingProgress } from './homeworkProgress';
 
 export interface AgendaEntry {

@@ -1,5 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { upsertMessages } from '@/database/messages/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { enqueueSend } from '@/database/sync/sendQueueRepository';
 import {
   createHomeworkMessage,
   createMessage,
@@ -8,9 +11,7 @@ import {
 } from '@test/classroomFixtures';
 import { createErrorResponse, installFakeServer } from '@test/fakeServer';
 import { createTestAccount, createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messages/messageRepository';
-import { threads } from '@/database/schema/classroom';
-import { enqueueSend } from '@/database/sync/sendQueueRepository';
+
 import { findAgendaEntry, listAgendaEntries } from './agendaEntries';
 import {
   homeworkProgressHandler,

@@ -1,17 +1,17 @@
 import { unwrap } from '@deskleaf/api-client';
 
 import type { Thread } from '@/database/messages/threadRepository';
+import type { Account } from '@/services/account/account';
+import { enqueueMessage } from '@/services/messages/messageHandler';
+import { prepareMessage } from '@/services/messages/sendMessage';
 import { getTimeZone } from '@/utils/common/calendarDates';
+import { pickChangedFields } from '@/utils/common/pickChangedFields';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import {
   createHomeworkRequest,
   getHomeworkValues,
   type HomeworkValues,
 } from '@/utils/homework/homeworkValues';
-import { pickChangedFields } from '@/utils/common/pickChangedFields';
-import type { Account } from '@/services/account/account';
-import { enqueueMessage } from '@/services/messages/messageHandler';
-import { prepareMessage } from '@/services/messages/sendMessage';
 
 interface HomeworkEdit {
   homework: HomeworkValues;

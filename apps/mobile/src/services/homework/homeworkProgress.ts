@@ -8,8 +8,8 @@ import {
   enqueueSend,
   listQueueEntries,
 } from '@/database/sync/sendQueueRepository';
-import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
+import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
 
 /** What this device has changed. Only entries queued by version 1.0.0 have `completedStepIds`. */
 type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string };

@@ -1,10 +1,10 @@
+import type { Database, Queryable } from '@/database/database';
 import {
   insertCollection,
   listCollections,
   renameCollection,
   type CollectionTab,
 } from '@/database/library/collectionRepository';
-import type { Database, Queryable } from '@/database/database';
 import { createId } from '@/utils/common/createId';
 import { UserError } from '@/utils/common/userError';
 

@@ -1,10 +1,11 @@
-import { createTestAdapters } from '@test/createTestAdapters';
-import { createTestContext } from '@test/testAccount';
 import { updateItem } from '@/database/library/libraryRepository';
 import { requestPurge } from '@/database/library/purgeRepository';
 import { enqueueSend } from '@/database/sync/sendQueueRepository';
-import { importRecording } from './imports/importFile';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createTestContext } from '@test/testAccount';
+
 import { removePurgedFiles } from './fileItemCleanup';
+import { importRecording } from './imports/importFile';
 
 async function setUpPurgedItem() {
   const adapters = createTestAdapters();

@@ -3,6 +3,7 @@ import { deletePurgedFile, listPurgedFiles } from '@/database/library/purgeRepos
 import { PURGE_REQUESTED } from '@/database/schema/library';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
+
 import { removeInterruptedImports, removeItemFiles } from './imports/importJournal';
 
 /** A file stays while a queued message has to upload it, and when its item has come back. */

@@ -1,6 +1,7 @@
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getPreviewImagePath } from '@/services/common/filePaths';
+
 import { storePreview } from './imports/storeItem';
 import { ensureHandoutFile, getHandoutPath } from './itemFiles';
 

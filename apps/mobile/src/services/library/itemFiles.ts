@@ -1,9 +1,9 @@
 import type { FileItem } from '@/database/library/fileItemRepository';
 import type { LibraryItem } from '@/database/library/libraryRepository';
-import type { AudioTrack } from '@/services/media/playbackStore';
 import type { AccountContext } from '@/services/common/accountContext';
 import { downloadFile } from '@/services/common/downloadFile';
 import { getAccountFilePath } from '@/services/common/filePaths';
+import type { AudioTrack } from '@/services/media/playbackStore';
 
 export function getHandoutPath(
   context: Pick<AccountContext, 'directoryPath'>,

@@ -1,15 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { findFileItem } from '@/database/library/fileItemRepository';
+import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createErrorResponse } from '@test/fakeServer';
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestAccount } from '@test/testAccount';
-import { findFileItem } from '@/database/library/fileItemRepository';
-import { sendQueueEntries } from '@/database/schema/sendQueue';
+
 import { importFile } from './imports/importFile';
-import { deleteItem, renameItem, restoreItem } from './libraryItems';
 import { getItemFilePath } from './itemFiles';
 import { enqueueItemUpload } from './itemUpdates';
+import { deleteItem, renameItem, restoreItem } from './libraryItems';
 
 let server: ReturnType<typeof installFakeUploadServer>;
 beforeEach(() => {

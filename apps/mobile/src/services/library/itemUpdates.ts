@@ -2,6 +2,7 @@ import type { Queryable } from '@/database/database';
 import { findFileItem, setUploadState, type FileItem } from '@/database/library/fileItemRepository';
 import { enqueueSend } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
+
 import { getItemFilePath } from './itemFiles';
 import { deleteItemHandler, saveItemHandler } from './itemSendHandlers';
 

@@ -1,6 +1,7 @@
 import { updateItem, type LibraryItem } from '@/database/library/libraryRepository';
 import { requestPurge } from '@/database/library/purgeRepository';
 import type { Account } from '@/services/account/account';
+
 import { removePurgedFiles } from './fileItemCleanup';
 import { enqueueItemUpdate } from './itemUpdates';
 

@@ -1,9 +1,9 @@
 import { getRequestHeaders } from '@deskleaf/api-client';
 
 import type { MediaSource } from '@/platform/mediaPlayers';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertOnline } from '@/services/common/connectivity';
+import { UserError } from '@/utils/common/userError';
 
 /** Plays from `path` when that file exists, and otherwise streams `fileKey` from the server. */
 export interface MediaFile {

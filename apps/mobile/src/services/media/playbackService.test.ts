@@ -1,12 +1,13 @@
 import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
+import { OFFLINE_CAUSE } from '@/utils/common/userError';
 import { createFakeAudioPlayerFactory } from '@test/adapters/fakeMediaPlayers';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createTestContext } from '@test/testAccount';
-import { IDLE_PLAYBACK_STATE } from './playbackStore';
-import { OFFLINE_CAUSE } from '@/utils/common/userError';
+
 import { PlaybackService } from './playbackService';
+import { IDLE_PLAYBACK_STATE } from './playbackStore';
 
 const READING = { id: 'reading', title: 'Reading', file: { path: 'a.mp3', fileKey: 'key-a' } };
 const SONG = { id: 'song', title: 'Song', file: { path: 'b.mp3', fileKey: 'key-b' } };

@@ -1,6 +1,7 @@
 import type { AudioPlayer, AudioPlayerStatus, MediaSource } from '@/platform/mediaPlayers';
-import { getUserMessage } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
+import { getUserMessage } from '@/utils/common/userError';
+
 import { createPlaybackError, resolveMediaSource } from './mediaFile';
 import { createPlaybackFocus } from './playbackFocus';
 import { createPlaybackStore, IDLE_PLAYBACK_STATE, type AudioTrack } from './playbackStore';

@@ -1,13 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { updateItem } from '@/database/library/libraryRepository';
+import { getDraftsByThreadId } from '@/database/messages/draftRepository';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import type { Account } from '@/services/account/account';
 import { createThread } from '@test/classroomFixtures';
 import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/fakeMessageServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount } from '@test/testAccount';
-import { getDraftsByThreadId } from '@/database/messages/draftRepository';
-import { updateItem } from '@/database/library/libraryRepository';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import type { Account } from '@/services/account/account';
+
 import { createDraftAttachment } from './attachments/snapshotAttachments';
 import { messageHandler } from './messageHandler';
 

@@ -6,6 +6,7 @@ import { getDraftsByThreadId, saveDraft } from '@/database/messages/draftReposit
 import type { Draft } from '@/database/schema/messaging';
 import { discardQueueEntry, listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { getHomeworkValues } from '@/utils/homework/homeworkValues';
+
 import type { FreezeContext } from './attachments/snapshotAttachments';
 import {
   enqueueMessage,

@@ -4,8 +4,9 @@ import {
   listLostMessages,
   type UnconfirmedMessage,
 } from '@/database/messages/unconfirmedMessageRepository';
-import { createHomeworkRequest, getHomeworkValues } from '@/utils/homework/homeworkValues';
 import type { AccountContext } from '@/services/common/accountContext';
+import { createHomeworkRequest, getHomeworkValues } from '@/utils/homework/homeworkValues';
+
 import { enqueueMessage, type OutgoingMessage } from './messageHandler';
 
 function createOutgoingMessage(

@@ -1,18 +1,19 @@
 import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 import { eq } from 'drizzle-orm';
 
-import { storeAttachments } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
 import { findItem } from '@/database/library/libraryRepository';
+import { storeAttachments } from '@/database/messages/attachmentRepository';
 import { listMessages, upsertMessages, type Message } from '@/database/messages/messageRepository';
+import type { Thread } from '@/database/messages/threadRepository';
 import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
-import type { Thread } from '@/database/messages/threadRepository';
-import { listAttachmentFiles } from './attachments/attachmentFiles';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
+
+import { listAttachmentFiles } from './attachments/attachmentFiles';
 
 export type MessageAudience = Pick<
   Thread,

@@ -1,16 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { findItem } from '@/database/library/libraryRepository';
+import { listThreadMessages } from '@/database/messages/messageRepository';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import type { Account } from '@/services/account/account';
+import { deleteItem } from '@/services/library/libraryItems';
 import { createThread } from '@test/classroomFixtures';
 import { addLocalFileItem, addTextNote, installFakeMessageServer } from '@test/fakeMessageServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount } from '@test/testAccount';
-import { findItem } from '@/database/library/libraryRepository';
-import { listThreadMessages } from '@/database/messages/messageRepository';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import type { Account } from '@/services/account/account';
+
 import { createDraftAttachment } from './attachments/snapshotAttachments';
-import { deleteItem } from '@/services/library/libraryItems';
 import { messageHandler } from './messageHandler';
 import { sendMessage, type NewMessage } from './sendMessage';
 

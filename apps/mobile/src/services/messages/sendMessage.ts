@@ -1,6 +1,7 @@
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { createId } from '@/utils/common/createId';
 import { createHomeworkRequest, type HomeworkValues } from '@/utils/homework/homeworkValues';
+
 import { snapshotAttachments, type FreezeContext } from './attachments/snapshotAttachments';
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '@deskleaf/api-client';
 
 import type { Draft } from '@/database/schema/messaging';
-import { hasDraftContent } from './draftService';
 import { formatCount } from '@/utils/common/format';
 import { getHomeworkErrors } from '@/utils/homework/homeworkValues';
+
+import { hasDraftContent } from './draftService';
 
 const HINT_MAX_REMAINING_COUNT = 200;
 

@@ -16,6 +16,7 @@ import {
 import { findAnyItem, isAwaitingUpload } from '@/database/sync/itemRecords';
 import type { AccountContext } from '@/services/common/accountContext';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
+
 import type { Batch, BatchEntry } from './readBatch';
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;

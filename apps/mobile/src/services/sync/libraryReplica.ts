@@ -16,8 +16,9 @@ import {
   saveLibraryCursor,
 } from '@/database/sync/stateRepository';
 import type { AccountContext } from '@/services/common/accountContext';
-import { readBatch } from './readBatch';
+
 import { applyPushOutcomes } from './applyPushOutcomes';
+import { readBatch } from './readBatch';
 
 type ReplicaContext = Pick<AccountContext, 'database' | 'api' | 'directoryPath'>;
 type PullQuery = Pick<Schemas['SyncPullRequest'], 'stream' | 'cursor' | 'itemId'>;

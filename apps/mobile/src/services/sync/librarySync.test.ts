@@ -1,16 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '@test/createTestAdapters';
-import { installFakeServer } from '@test/fakeServer';
-import { addNotebook } from '@test/libraryFixtures';
-import { createTestAccount, createTestContext } from '@test/testAccount';
 import { findFileItem, setUploadState } from '@/database/library/fileItemRepository';
 import { listDeletedItems, updateItem } from '@/database/library/libraryRepository';
 import { DAY_MS } from '@/database/library/purgeRepository';
 import { incompleteItems } from '@/database/schema/sync';
 import { itemAdapter } from '@/database/sync/itemRecords';
-import { writeSnapshot } from '@/services/messages/attachments/snapshotAttachments';
 import { importRecording } from '@/services/library/imports/importFile';
+import { writeSnapshot } from '@/services/messages/attachments/snapshotAttachments';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeServer } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount, createTestContext } from '@test/testAccount';
+
 import { LibrarySync } from './librarySync';
 
 let server: ReturnType<typeof installFakeServer>;

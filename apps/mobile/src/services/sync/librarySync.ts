@@ -7,11 +7,12 @@ import type { Rejection } from '@/database/schema/sync';
 import { clearRejections, countChanges } from '@/database/sync/changeRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { TRACKED_TABLES } from '@/database/sync/trackedTables';
-import { getUserMessage, UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBackoffDelayMs } from '@/services/common/backoff';
 import { subscribeToReconnect } from '@/services/common/connectivity';
 import { removePurgedFiles } from '@/services/library/fileItemCleanup';
+import { getUserMessage, UserError } from '@/utils/common/userError';
+
 import { LibraryReplica } from './libraryReplica';
 
 // Strokes that follow each other closely share one request.

@@ -4,6 +4,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { createErrorResponse } from '@test/fakeServer';
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestContext } from '@test/testAccount';
+
 import { createFileUploader } from './uploadFile';
 
 const CHUNK_BYTES = LIMITS.uploadChunkBytes;

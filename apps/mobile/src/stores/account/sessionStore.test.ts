@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
 import { createHash } from 'node:crypto';
 
-import { createTestAdapters } from '@test/createTestAdapters';
-import { createErrorResponse, installFakeServer } from '@test/fakeServer';
-import { createTestAccount, createTestContext, createTestSession } from '@test/testAccount';
 import { collections } from '@/database/schema/library';
 import { scheduleDataRemoval } from '@/services/account/dataRemoval';
 import { sendPendingRevocations } from '@/services/account/pendingRevocations';
 import { loadSession } from '@/services/account/session';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { createErrorResponse, installFakeServer } from '@test/fakeServer';
+import { createTestAccount, createTestContext, createTestSession } from '@test/testAccount';
+
 import {
   expireSession,
   removeDeletedAccounts,

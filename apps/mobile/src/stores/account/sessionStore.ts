@@ -5,7 +5,6 @@ import { create } from 'zustand';
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStore } from '@/platform/secureStore';
 import type { Account } from '@/services/account/account';
-import { getStorageId } from '@/services/common/accountContext';
 import {
   cancelDataRemoval,
   removeAccountData,
@@ -22,6 +21,7 @@ import {
   saveSession,
   type Session,
 } from '@/services/account/session';
+import { getStorageId } from '@/services/common/accountContext';
 
 type RemovalOutcome = 'dataRemoved' | 'accountDeleted' | 'removalFailed';
 

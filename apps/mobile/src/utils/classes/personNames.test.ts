@@ -1,4 +1,5 @@
 import { createClassRoom, createMessage, createThread, getInstant } from '@test/classroomFixtures';
+
 import { getSender, qualifyDuplicateNames, qualifyThreadTitle } from './personNames';
 
 function createClassWith(...students: [displayName: string, email?: string][]) {

@@ -1,4 +1,5 @@
 import { setLocale } from '@/i18n/intl';
+
 import { formatDay, formatDueDate, formatTime } from './dateFormats';
 
 const TODAY = '2027-01-11';

@@ -1,6 +1,7 @@
 import dayjs, { type ConfigType } from 'dayjs';
 
 import { getIntl } from '@/i18n/intl';
+
 import { getToday } from './calendarDates';
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;

@@ -1,4 +1,5 @@
 import { createHomeworkMessage } from '@test/classroomFixtures';
+
 import { getHomeworkStatus } from './homeworkStatus';
 
 const TODAY = '2027-01-12';

@@ -1,8 +1,8 @@
-import { resolveConfirmation, useOverlayStore } from '@/stores/common/overlayStore';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { resolveConfirmation, useOverlayStore } from '@/stores/common/overlayStore';
 
 export function ConfirmationSheet() {
   const confirmation = useOverlayStore((state) => state.confirmation);

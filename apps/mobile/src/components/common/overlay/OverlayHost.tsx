@@ -7,6 +7,7 @@ import {
   resolveConfirmation,
   useOverlayStore,
 } from '@/stores/common/overlayStore';
+
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { IsCoveredContext } from './coveredContext';
 import { ToastBar } from './ToastBar';

@@ -5,6 +5,7 @@ import { ThemeProvider } from '@/providers/ThemeProvider';
 import { showToast } from '@/stores/common/overlayStore';
 import { setToastArea } from '@/stores/common/toastAreaStore';
 import { spacing } from '@/theme';
+
 import { ToastBar } from './ToastBar';
 
 it('shows the toast at the top while the keyboard covers the bottom', () => {

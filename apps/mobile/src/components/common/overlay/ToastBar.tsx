@@ -3,11 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { dismissToast, useOverlayStore } from '@/stores/common/overlayStore';
 import { useToastAreaBottom } from '@/stores/common/toastAreaStore';
 import { createStyles, MAX_FORM_WIDTH, radii, spacing } from '@/theme';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;

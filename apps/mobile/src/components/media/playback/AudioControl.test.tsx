@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { AudioControl } from './AudioControl';
 
 function createTrack(id: string) {

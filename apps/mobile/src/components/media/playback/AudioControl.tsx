@@ -2,6 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { createStyles, radii, spacing } from '@/theme';
+
 import { PlayButton } from './PlayButton';
 import { TrackProgress } from './TrackProgress';
 

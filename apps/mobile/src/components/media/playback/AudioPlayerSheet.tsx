@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 
-import { useAccount } from '@/hooks/common/useAccount';
-import { usePlayback } from '@/hooks/media/usePlayback';
-import type { AudioTrack } from '@/services/media/playbackStore';
-import { createStyles, radii, spacing } from '@/theme';
 import { Banner } from '@/components/common/Banner';
 import { Icon } from '@/components/common/Icon';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useAccount } from '@/hooks/common/useAccount';
+import { usePlayback } from '@/hooks/media/usePlayback';
+import type { AudioTrack } from '@/services/media/playbackStore';
+import { createStyles, radii, spacing } from '@/theme';
+
 import { formatRate, PLAYBACK_RATES } from './playbackRates';
 import { PlayButton } from './PlayButton';
 import { SeekBar } from './SeekBar';

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { InlineVideo } from './InlineVideo';
 
 const TRACK = { id: 'song', title: 'Song', file: { path: 'song.mp3' } };

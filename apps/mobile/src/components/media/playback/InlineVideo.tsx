@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { MediaFile } from '@/services/media/mediaFile';
-import { coverColors, createStyles, radii, spacing } from '@/theme';
-import { formatDuration } from '@/utils/common/format';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import type { MediaFile } from '@/services/media/mediaFile';
+import { coverColors, createStyles, radii, spacing } from '@/theme';
+import { formatDuration } from '@/utils/common/format';
+
 import { VideoPlayer } from './VideoPlayer';
 
 interface InlineVideoProps {

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useAccount } from '@/hooks/common/useAccount';
-import { usePlayback } from '@/hooks/media/usePlayback';
-import { useMiniPlayerStore } from '@/stores/common/miniPlayerStore';
-import type { AudioTrack } from '@/services/media/playbackStore';
-import { createStyles, radii, spacing } from '@/theme';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useAccount } from '@/hooks/common/useAccount';
+import { usePlayback } from '@/hooks/media/usePlayback';
+import type { AudioTrack } from '@/services/media/playbackStore';
+import { useMiniPlayerStore } from '@/stores/common/miniPlayerStore';
+import { createStyles, radii, spacing } from '@/theme';
+
 import { AudioPlayerSheet } from './AudioPlayerSheet';
 import { formatRate, getNextRate } from './playbackRates';
 import { PlayButton } from './PlayButton';

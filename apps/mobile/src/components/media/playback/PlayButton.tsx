@@ -1,11 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { createStyles, MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
-import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
 
 export function PlayButton({ track, size = MIN_TOUCH_SIZE }: { track: AudioTrack; size?: number }) {
   const styles = useStyles();

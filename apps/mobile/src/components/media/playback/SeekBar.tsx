@@ -2,11 +2,11 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
-import { Text } from '@/components/common/Text';
 
 export function SeekBar() {
   const { colors } = useTheme();

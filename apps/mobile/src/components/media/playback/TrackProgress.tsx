@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { createStyles, spacing } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { Text } from '@/components/common/Text';
 
 /** A track's title over its progress, or over the reason why it does not play. */
 export function TrackProgress({ track }: { track: AudioTrack }) {

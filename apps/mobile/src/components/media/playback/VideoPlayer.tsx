@@ -3,6 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { use, useCallback, useEffect, useId, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
+import { ErrorState } from '@/components/common/ErrorState';
+import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { VideoViewHandle } from '@/platform/mediaPlayers';
 import {
@@ -12,9 +15,6 @@ import {
 } from '@/services/media/mediaFile';
 import { palettes, spacing, ThemeContext, themes } from '@/theme';
 import { getUserMessage } from '@/utils/common/userError';
-import { Button } from '@/components/common/Button';
-import { ErrorState } from '@/components/common/ErrorState';
-import { Text } from '@/components/common/Text';
 
 interface VideoPlayerProps {
   title: string;

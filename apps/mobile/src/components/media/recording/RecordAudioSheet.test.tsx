@@ -2,11 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Linking } from 'react-native';
 
+import { listItems } from '@/database/library/libraryRepository';
+import { PermissionDeniedError } from '@/platform/permissions';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { listItems } from '@/database/library/libraryRepository';
-import { PermissionDeniedError } from '@/platform/permissions';
+
 import { RecordAudioSheet } from './RecordAudioSheet';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -1,11 +1,12 @@
-import type { LibraryItem } from '@/database/library/libraryRepository';
-import { isPermissionError } from '@/platform/permissions';
-import { confirmAction, showToast } from '@/stores/common/overlayStore';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { KeepAwake } from '@/components/common/KeepAwake';
 import { PermissionBanner } from '@/components/common/PermissionBanner';
 import { Sheet } from '@/components/common/Sheet';
+import type { LibraryItem } from '@/database/library/libraryRepository';
+import { isPermissionError } from '@/platform/permissions';
+import { confirmAction, showToast } from '@/stores/common/overlayStore';
+
 import { RecordingPanel } from './RecordingPanel';
 import { RecordingReview } from './RecordingReview';
 import { useRecorder } from './useRecorder';

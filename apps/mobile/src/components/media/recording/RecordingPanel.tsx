@@ -1,10 +1,10 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { createStyles, radii, spacing, useTheme } from '@/theme';
-import { formatDuration } from '@/utils/common/format';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { formatDuration } from '@/utils/common/format';
 
 const BUTTON_SIZE = 80;
 const BAR_WIDTH = 4;

@@ -1,14 +1,14 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { useEffect, useState } from 'react';
 
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { TextField } from '@/components/common/TextField';
+import { AudioControl } from '@/components/media/playback/AudioControl';
 import { updateItem, type LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { getAudioTrack } from '@/services/library/itemFiles';
-import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
-import { AudioControl } from '@/components/media/playback/AudioControl';
-import { TextField } from '@/components/common/TextField';
 
 interface RecordingReviewProps {
   item: LibraryItem<'media'>;

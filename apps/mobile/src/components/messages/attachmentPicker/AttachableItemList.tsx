@@ -2,17 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  ATTACHMENT_FORMATS,
-  describeAttachment,
-} from '@/components/messages/attachments/attachmentFormats';
 import { CheckMark } from '@/components/common/CheckMark';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
 import { SkeletonRows } from '@/components/common/Skeleton';
+import {
+  ATTACHMENT_FORMATS,
+  describeAttachment,
+} from '@/components/messages/attachments/attachmentFormats';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
@@ -23,7 +24,6 @@ import {
 } from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { createTextMatcher } from '@/utils/search/searchText';
-import { SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';
 
 const SEARCH_MIN_ITEM_COUNT = 7;
 

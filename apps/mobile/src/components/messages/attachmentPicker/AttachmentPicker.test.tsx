@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listItems } from '@/database/library/libraryRepository';
+import * as imports from '@/services/library/imports/importFile';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { listItems } from '@/database/library/libraryRepository';
-import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
-import * as imports from '@/services/library/imports/importFile';
+
 import { AttachmentPicker } from './AttachmentPicker';
 
 let account;

@@ -6,8 +6,10 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
-import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { Sheet } from '@/components/common/Sheet';
+import { ImportSheet } from '@/components/library/ImportSheet';
+import { useImportBatch } from '@/components/library/useImportBatch';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useProfile } from '@/hooks/common/useAccount';
@@ -17,8 +19,7 @@ import {
 } from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { ImportSheet } from '@/components/library/ImportSheet';
-import { useImportBatch } from '@/components/library/useImportBatch';
+
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
 

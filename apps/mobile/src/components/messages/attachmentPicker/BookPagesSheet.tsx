@@ -6,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+
 import { linkBookPages } from './linkBookPages';
 import { PageRangeFields } from './PageRangeFields';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { IconButton } from '@/components/common/IconButton';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { hasAnnotations } from '@/database/reader/annotationRepository';
 import { annotations } from '@/database/schema/annotations';
 import type { DraftAttachment } from '@/database/schema/messaging';

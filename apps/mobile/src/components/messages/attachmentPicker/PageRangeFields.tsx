@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/common/TextField';
 import { spacing } from '@/theme';
+
 import type { PageRangeValues } from './linkBookPages';
 
 interface PageRangeFieldsProps {

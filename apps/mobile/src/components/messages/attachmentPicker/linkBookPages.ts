@@ -1,9 +1,9 @@
 import { listBookPages } from '@/database/reader/readerRepository';
 import type { AttachmentContent } from '@/database/schema/messaging';
-import type { Account } from '@/services/account/account';
-import { formatBookPagesTitle } from '@/utils/library/bookPages';
-import { UserError } from '@/utils/common/userError';
 import { loadBook } from '@/screens/reader/document/loadBook';
+import type { Account } from '@/services/account/account';
+import { UserError } from '@/utils/common/userError';
+import { formatBookPagesTitle } from '@/utils/library/bookPages';
 import { findPageIndex } from '@/utils/reader/pageLabels';
 
 export interface PageRangeValues {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { AudioControl } from '@/components/media/playback/AudioControl';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
@@ -11,7 +12,7 @@ import {
   getContentFile,
 } from '@/services/messages/attachments/attachmentFiles';
 import { spacing } from '@/theme';
-import { AudioControl } from '@/components/media/playback/AudioControl';
+
 import { AttachmentTile } from './AttachmentTile';
 import { useOpenAttachment } from './useOpenAttachment';
 

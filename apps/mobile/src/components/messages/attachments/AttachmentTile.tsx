@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { AttachmentContent } from '@/database/schema/messaging';
-import { createStyles, radii, spacing } from '@/theme';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import type { AttachmentContent } from '@/database/schema/messaging';
+import { createStyles, radii, spacing } from '@/theme';
+
 import { ATTACHMENT_FORMATS, describeAttachment } from './attachmentFormats';
 
 interface AttachmentTileProps {

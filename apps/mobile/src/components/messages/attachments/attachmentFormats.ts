@@ -1,7 +1,7 @@
+import type { IconName } from '@/components/common/Icon';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import type { Tone } from '@/theme';
 import { formatCount, formatDuration } from '@/utils/common/format';
-import type { IconName } from '@/components/common/Icon';
 
 export const ATTACHMENT_FORMATS = {
   notebook: { name: 'Notebook', icon: 'journal', tone: 'primary' },

@@ -1,11 +1,11 @@
-import type { Attachment } from '@/database/messages/attachmentRepository';
+import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 import { findItem } from '@/database/library/libraryRepository';
+import type { Attachment } from '@/database/messages/attachmentRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useRootNavigation, type RootRoutes } from '@/navigation/routes';
 import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { closeDetachedSheet, showDetachedSheet } from '@/stores/common/overlayStore';
-import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
 
 export function getReaderParams(attachment: Attachment): RootRoutes['Reader'] {
   const pageIndex = attachment.firstPageIndex ?? undefined;

@@ -9,10 +9,11 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
+
+import { LanguageButton } from './LanguageButton';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { useServerUrl } from './useServerUrl';
 import { WelcomeBanner, WelcomePanel } from './WelcomePanel';
-import { LanguageButton } from './LanguageButton';
 
 const MIN_HEIGHT_FOR_BANNER = 1000;
 

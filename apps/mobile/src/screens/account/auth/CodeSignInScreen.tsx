@@ -5,16 +5,17 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
-import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import type { AuthRoutes } from '@/navigation/routes';
 import { signInWithCode } from '@/services/account/session';
 import { emailField, newPasswordField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';
 import { createCodeField } from '@/utils/common/formFields';
+
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthenticate } from './useAuthenticate';

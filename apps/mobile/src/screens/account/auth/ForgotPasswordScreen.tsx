@@ -13,6 +13,7 @@ import type { AuthRoutes } from '@/navigation/routes';
 import { requestResetEmail } from '@/services/account/session';
 import { emailField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';
+
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthOptions } from './useAuthOptions';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
 import { LanguageSheet } from '@/components/account/LanguageSheet';
+import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useIntl } from '@/hooks/common/useIntl';

@@ -11,6 +11,7 @@ import {
 } from '@/services/common/serverAddress';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 import { getUserMessage, UserError } from '@/utils/common/userError';
+
 import { useServerUrl } from './useServerUrl';
 
 async function saveServerAddress(address: string): Promise<void> {

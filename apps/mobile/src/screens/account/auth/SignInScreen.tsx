@@ -5,14 +5,15 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { FormPasswordField } from '@/components/account/FormPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { FormPasswordField } from '@/components/account/FormPasswordField';
 import type { AuthRoutes } from '@/navigation/routes';
 import { signIn } from '@/services/account/session';
 import { useSessionStore } from '@/stores/account/sessionStore';
 import { spacing } from '@/theme';
 import { currentPasswordField, emailField } from '@/utils/account/accountFields';
+
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { SignOutNotice } from './SignOutNotice';

@@ -1,9 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createTestAdapters } from '@test/createTestAdapters';
 import { PlatformProviders } from '@/providers/PlatformProviders';
 import { useSessionStore } from '@/stores/account/sessionStore';
+import { createTestAdapters } from '@test/createTestAdapters';
+
 import { SignOutNotice } from './SignOutNotice';
 
 beforeEach(() => {

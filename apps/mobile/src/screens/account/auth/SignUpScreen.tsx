@@ -6,10 +6,10 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
-import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { OptionCards } from '@/components/common/OptionCards';
 import { Text } from '@/components/common/Text';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
@@ -18,6 +18,7 @@ import { signUp } from '@/services/account/session';
 import { spacing } from '@/theme';
 import { displayNameField, emailField, newPasswordField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';
+
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthenticate } from './useAuthenticate';

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import { createStyles, spacing } from '@/theme';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
+import { createStyles, spacing } from '@/theme';
 
 const FEATURES = [
   {

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchAuthOptions } from '@/services/account/session';
+
 import { requireServerUrl, useServerUrl } from './useServerUrl';
 
 export function useAuthOptions() {

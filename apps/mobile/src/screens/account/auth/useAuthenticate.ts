@@ -5,6 +5,7 @@ import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { getDeviceKey } from '@/services/account/deviceKey';
 import type { Session } from '@/services/account/session';
 import { startSession } from '@/stores/account/sessionStore';
+
 import { requireServerUrl, useServerUrl } from './useServerUrl';
 
 /** Sends a form to the school's server and starts the session that it returns. */

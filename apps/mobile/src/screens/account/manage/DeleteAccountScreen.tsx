@@ -3,21 +3,22 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { FormPasswordField } from '@/components/account/FormPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { FormPasswordField } from '@/components/account/FormPasswordField';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { Screen } from '@/components/common/Screen';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { deleteAccount } from '@/services/account/session';
-import { confirmAction } from '@/stores/common/overlayStore';
 import { signOutAndRemoveData } from '@/stores/account/sessionStore';
+import { confirmAction } from '@/stores/common/overlayStore';
 import { currentPasswordField } from '@/utils/account/accountFields';
+
 import { ExportSheet } from './ExportSheet';
 
 const CLASS_EFFECTS = {

@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/common/Button';
-import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormPasswordField } from '@/components/account/FormPasswordField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
+import { Button } from '@/components/common/Button';
+import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
-import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { showToast } from '@/stores/common/overlayStore';
 import { currentPasswordField, newPasswordField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { installFakeServer } from '@test/fakeServer';
-import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { Button } from '@/components/common/Button';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { messageHandler } from '@/services/messages/messageHandler';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { useSignOut } from './useSignOut';
 
 function SignOutButton() {

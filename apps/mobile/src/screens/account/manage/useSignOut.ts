@@ -5,8 +5,8 @@ import {
   describeUnsentWork,
   type UnsentWork,
 } from '@/services/account/unsentWork';
-import { confirmAction } from '@/stores/common/overlayStore';
 import { signOut, signOutAndRemoveData } from '@/stores/account/sessionStore';
+import { confirmAction } from '@/stores/common/overlayStore';
 
 function getSignOutPrompt({ hasUnsavedWriting, pending, rejected }: UnsentWork) {
   if (hasUnsavedWriting) {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, installFakeServer } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
+
 import { AccountGroup } from './AccountGroup';
 
 it('offers no rename when the school sets the name', async () => {

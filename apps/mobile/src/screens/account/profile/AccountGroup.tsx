@@ -5,8 +5,8 @@ import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useCurrentProfile, useUpdateProfile } from '@/hooks/account/useCurrentProfile';
 import { useRootNavigation } from '@/navigation/routes';
-import { displayNameField } from '@/utils/account/accountFields';
 import { PasswordSheet } from '@/screens/account/manage/PasswordSheet';
+import { displayNameField } from '@/utils/account/accountFields';
 
 export function AccountGroup() {
   const navigation = useRootNavigation();

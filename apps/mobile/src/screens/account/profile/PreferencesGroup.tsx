@@ -4,10 +4,11 @@ import { MenuSheet } from '@/components/common/MenuSheet';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useProfile } from '@/hooks/common/useAccount';
-import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 import { ReadingSettingsRow } from '@/screens/reader/readingSupport/ReadingSettingsRow';
-import { RemindersRow } from './RemindersRow';
+import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
+
 import { LanguageRow } from './LanguageRow';
+import { RemindersRow } from './RemindersRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic', icon: 'contrast-outline' },

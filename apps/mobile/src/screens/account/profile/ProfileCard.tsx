@@ -7,8 +7,8 @@ import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { useCurrentProfile } from '@/hooks/account/useCurrentProfile';
 import { useLayout } from '@/hooks/common/useLayout';
-import { spacing } from '@/theme';
 import { useSignOut } from '@/screens/account/manage/useSignOut';
+import { spacing } from '@/theme';
 
 /** Sign-out is here, at the top, because a shared tablet changes hands several times a day. */
 export function ProfileCard() {

@@ -4,6 +4,7 @@ import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
+
 import { AboutGroup } from './AboutGroup';
 import { AccountGroup } from './AccountGroup';
 import { DataGroup } from './DataGroup';

@@ -1,7 +1,7 @@
-import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
-import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { useRootNavigation } from '@/navigation/routes';
 
 export function StorageGroup() {

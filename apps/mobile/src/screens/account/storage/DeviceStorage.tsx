@@ -12,6 +12,7 @@ import {
 } from '@/services/account/storageUsage';
 import { confirmAction, showToast } from '@/stores/common/overlayStore';
 import { formatBytes } from '@/utils/common/format';
+
 import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
 

@@ -7,6 +7,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useRootNavigation, type LibraryTab } from '@/navigation/routes';
 import { fetchServerStorage } from '@/services/account/storageUsage';
 import { formatBytes } from '@/utils/common/format';
+
 import { StoragePlaceholder } from './StoragePlaceholder';
 import { UsageSummary } from './UsageSummary';
 

@@ -1,6 +1,7 @@
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+
 import { DeviceStorage } from './DeviceStorage';
 import { ServerStorage } from './ServerStorage';
 

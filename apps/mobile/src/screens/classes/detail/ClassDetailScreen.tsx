@@ -4,6 +4,7 @@ import { useProfile } from '@/hooks/common/useAccount';
 import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
+
 import { ClassInfo } from './ClassInfo';
 import { ClassManager } from './ClassManager';
 

@@ -5,20 +5,21 @@ import { FormScrollView } from '@/components/common/FormScrollView';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
+import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useRootNavigation } from '@/navigation/routes';
 import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+
 import { GroupCard } from './GroupCard';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
 

@@ -4,13 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useLayout } from '@/hooks/common/useLayout';
-import { createStyles, spacing } from '@/theme';
+import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
 import { JoinCodeCard } from '@/screens/classes/join/JoinCodeCard';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
+import { createStyles, spacing } from '@/theme';
+
 import { ClassSettings } from './ClassSettings';
 import { GroupList } from './GroupList';
 import { Roster } from './Roster';

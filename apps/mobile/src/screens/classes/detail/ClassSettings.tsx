@@ -6,8 +6,8 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
-import { resetJoinCode, updateClass } from '@/services/classes/classManagement';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { resetJoinCode, updateClass } from '@/services/classes/classManagement';
 
 const RESET_CONFIRMATION = {
   title: 'Reset the join code?',

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { Touchable } from '@/components/common/Touchable';
+import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { createStyles, radii, spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
 

@@ -8,6 +8,7 @@ import { useLayout } from '@/hooks/common/useLayout';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useRootNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
+
 import { GroupCard } from './GroupCard';
 
 export function GroupList({ classRoom }: { classRoom: ClassRoom }) {

@@ -7,19 +7,20 @@ import { Avatar } from '@/components/common/Avatar';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { SearchField } from '@/components/common/SearchField';
-import { Tag } from '@/components/common/Tag';
-import type { ClassRoom } from '@/database/classes/classRepository';
-import { useLayout } from '@/hooks/common/useLayout';
-import { spacing } from '@/theme';
-import { createTextMatcher } from '@/utils/search/searchText';
-import { ClassroomIllustration } from '@/screens/classes/ClassroomIllustration';
-import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
 import {
   ListHint,
   MIN_ROW_COUNT_FOR_SEARCH,
   SEARCHABLE_LIST_PROPS,
 } from '@/components/common/searchableList';
+import { SearchField } from '@/components/common/SearchField';
+import { Tag } from '@/components/common/Tag';
+import type { ClassRoom } from '@/database/classes/classRepository';
+import { useLayout } from '@/hooks/common/useLayout';
+import { ClassroomIllustration } from '@/screens/classes/ClassroomIllustration';
+import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
+import { spacing } from '@/theme';
+import { createTextMatcher } from '@/utils/search/searchText';
+
 import { RemovedStudents } from './RemovedStudents';
 import { ResetCodeSheet } from './ResetCodeSheet';
 import { StudentMenu } from './StudentMenu';

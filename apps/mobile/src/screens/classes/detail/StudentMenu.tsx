@@ -1,13 +1,15 @@
 import type { Schemas } from '@deskleaf/api-client';
 
+import { useStudentMuting } from '@/components/classes/useStudentMuting';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
-import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
-import { useStudentMuting } from '@/components/classes/useStudentMuting';
-import { useOpenPrivateThread } from './useOpenPrivateThread';
 import { formatDate } from '@/utils/common/dateFormats';
+
+import { useOpenPrivateThread } from './useOpenPrivateThread';
+
 
 interface StudentMenuProps {
   classId: string;

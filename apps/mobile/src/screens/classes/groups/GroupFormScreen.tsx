@@ -10,18 +10,19 @@ import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FieldError } from '@/components/common/FieldError';
 import { FormTextField } from '@/components/common/FormTextField';
 import { IconButton } from '@/components/common/IconButton';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
-import { useClass } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
+import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
+import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
-import { createStyles, spacing } from '@/theme';
 import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
 import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
+import { createStyles, spacing } from '@/theme';
+
 import { StudentSelector } from './StudentSelector';
 import { useGroupForm, type GroupValues } from './useGroupForm';
 

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { CheckMark } from '@/components/common/CheckMark';
 import { ListRow } from '@/components/common/ListRow';
+import { ListHint, SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 import { createTextMatcher } from '@/utils/search/searchText';
-import { ListHint, SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';
 
 interface StudentSelectorProps {
   students: Schemas['ClassStudent'][];

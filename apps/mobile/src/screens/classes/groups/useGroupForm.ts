@@ -10,11 +10,11 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { confirmDiscard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useRootNavigation } from '@/navigation/routes';
+import { groupSchema } from '@/screens/classes/classFields';
 import { createGroup, deleteGroup, updateGroup } from '@/services/classes/classManagement';
 import { confirmAction, showToast } from '@/stores/common/overlayStore';
 import { createId } from '@/utils/common/createId';
 import { pickChangedFields } from '@/utils/common/pickChangedFields';
-import { groupSchema } from '@/screens/classes/classFields';
 
 export type GroupValues = z.output<typeof groupSchema>;
 

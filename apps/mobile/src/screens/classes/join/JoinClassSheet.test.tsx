@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { PermissionDeniedError } from '@/platform/permissions';
 import { createClassRoom } from '@test/classroomFixtures';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { PermissionDeniedError } from '@/platform/permissions';
+
 import { JoinClassSheet } from './JoinClassSheet';
 
 async function renderSheet() {

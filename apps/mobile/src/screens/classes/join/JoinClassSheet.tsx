@@ -15,10 +15,11 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { isPermissionError } from '@/platform/permissions';
+import { joinCodeField } from '@/screens/classes/classFields';
 import { joinClass } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies } from '@/theme';
-import { joinCodeField } from '@/screens/classes/classFields';
+
 import { JoinCodeScanner } from './JoinCodeScanner';
 
 const formSchema = z.object({ joinCode: joinCodeField });

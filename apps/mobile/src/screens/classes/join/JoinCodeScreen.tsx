@@ -5,18 +5,19 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
-import { useClass } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
+import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
+import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
 import { updateClass } from '@/services/classes/classManagement';
 import { createStyles, radii, spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
+
 import { QrCode } from './QrCode';
 
 /** Made for a projector: it shows no message and no student's name. */

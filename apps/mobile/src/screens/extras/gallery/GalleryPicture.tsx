@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
 import { useTheme } from '@/theme';
+
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import { ZoomableView, type ZoomProps } from './ZoomableView';
 

@@ -11,8 +11,9 @@ import { SwiperFlatList } from 'react-native-swiper-flatlist';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import type { RootScreenProps } from '@/navigation/routes';
-import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '@/theme';
 import { ViewerScreen } from '@/screens/extras/ViewerScreen';
+import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '@/theme';
+
 import { GalleryPicture } from './GalleryPicture';
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import type { ZoomProps } from './ZoomableView';

@@ -3,10 +3,10 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
-import type { BookExtra } from '@/services/extras/extraFiles';
-import { formatBytes } from '@/utils/common/format';
 import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 import { useExtraDownload } from '@/screens/extras/useExtraDownload';
+import type { BookExtra } from '@/services/extras/extraFiles';
+import { formatBytes } from '@/utils/common/format';
 
 export function GameDownloadPrompt({ extra }: { extra: BookExtra }) {
   const { extraDownloads } = useAccount();

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getMainFile } from '@/services/extras/extraFiles';
 import { createArchive, createExtra } from '@test/extraFixtures';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { getMainFile } from '@/services/extras/extraFiles';
+
 import { GamePlayer } from './GamePlayer';
 
 const extra = createExtra({ kind: 'play', gamePackageKey: 'game', media: [] });

@@ -1,6 +1,7 @@
 import type { RootScreenProps } from '@/navigation/routes';
 import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 import { ViewerScreen } from '@/screens/extras/ViewerScreen';
+
 import { GameDownloadPrompt } from './GameDownloadPrompt';
 import { GamePlayer } from './GamePlayer';
 

@@ -1,8 +1,9 @@
 import { FlatList, View } from 'react-native';
 
 import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
-import { createStyles, spacing } from '@/theme';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
+import { createStyles, spacing } from '@/theme';
+
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 
 const PANEL_WIDTH = 380;

@@ -12,8 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayLayer } from '@/components/common/overlay/OverlayLayer';
 import { SheetHandle } from '@/components/common/overlay/SheetHandle';
 import { useBackButton } from '@/hooks/common/useBackButton';
-import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from '@/theme';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
+import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from '@/theme';
+
 import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 
 const SHEET_HEIGHT = 540;

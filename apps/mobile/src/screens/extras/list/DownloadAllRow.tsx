@@ -4,9 +4,9 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { formatBytes } from '@/utils/common/format';
-import { DownloadProgress } from '@/screens/extras/DownloadProgress';
 
 export function DownloadAllRow({ extras }: { extras: BookExtra[] }) {
   const { extraDownloads } = useAccount();

@@ -5,11 +5,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { confirmAction } from '@/stores/common/overlayStore';
 import { useTheme } from '@/theme';
 import { formatBytes } from '@/utils/common/format';
-import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 
 const RING = { cx: 12, cy: 12, r: 10, strokeWidth: 2.5, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;

@@ -4,10 +4,11 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '@/screens/extras/extraFormats';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/common/format';
-import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '@/screens/extras/extraFormats';
+
 import { DownloadButton } from './DownloadButton';
 
 interface ExtraRowProps {

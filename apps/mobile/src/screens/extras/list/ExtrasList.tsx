@@ -8,11 +8,12 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
+import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
+import type { BookExtras } from '@/screens/extras/useBookExtras';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
-import type { BookExtras } from '@/screens/extras/useBookExtras';
+
 import { DownloadAllRow } from './DownloadAllRow';
 import { ExtraRow } from './ExtraRow';
 import { formatPageTitle, groupByKind, groupByPage, type ExtrasSection } from './extrasSections';

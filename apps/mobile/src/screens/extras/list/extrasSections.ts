@@ -1,6 +1,6 @@
-import type { BookExtra } from '@/services/extras/extraFiles';
 import { EXTRA_KIND_TITLES } from '@/screens/extras/extraFormats';
 import type { BookExtras } from '@/screens/extras/useBookExtras';
+import type { BookExtra } from '@/services/extras/extraFiles';
 
 export interface ExtrasSection {
   title: string;

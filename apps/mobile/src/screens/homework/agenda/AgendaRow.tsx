@@ -1,14 +1,14 @@
-import { HomeworkRow } from '@/components/homework/HomeworkRow';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
+import { HomeworkRow } from '@/components/homework/HomeworkRow';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ThreadPreview } from '@/components/messages/ThreadPreview';
 import { createMessagePreview } from '@/database/messages/messageRepository';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { createStyles, spacing } from '@/theme';
+import { formatTime } from '@/utils/common/dateFormats';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { getAudienceLabel } from '@/utils/messages/threadText';
-import { formatTime } from '@/utils/common/dateFormats';
 
 interface AgendaRowProps {
   entry: AgendaEntry;

@@ -1,13 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { upsertClass } from '@/database/classes/classRepository';
+import { ClassroomSections } from '@/screens/desk/ClassroomSections';
+import { sendMessage } from '@/services/messages/sendMessage';
+import { addDays, getToday } from '@/utils/common/calendarDates';
 import { createClassRoom, createHomeworkMessage, createThread } from '@test/classroomFixtures';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { upsertClass } from '@/database/classes/classRepository';
-import { sendMessage } from '@/services/messages/sendMessage';
-import { addDays, getToday } from '@/utils/common/calendarDates';
-import { ClassroomSections } from '@/screens/desk/ClassroomSections';
+
 import { AgendaScreen } from './AgendaScreen';
 import { UpcomingList } from './UpcomingHomework';
 

@@ -9,12 +9,13 @@ import { useProfile } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
 import { useRootNavigation } from '@/navigation/routes';
+import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
+import { MessageDetailPane } from '@/screens/homework/detail/MessageDetailPane';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
+
 import { useAudienceSelection } from './AudienceFilter';
 import { CalendarPane } from './CalendarPane';
-import { MessageDetailPane } from '@/screens/homework/detail/MessageDetailPane';
-import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
 import { UpcomingPane } from './UpcomingHomework';
 
 const CALENDAR_PANE_WIDTH = 420;

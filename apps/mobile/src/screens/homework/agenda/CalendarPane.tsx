@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { MonthCalendar } from '@/components/common/MonthCalendar';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { useIsOnline, useProfile } from '@/hooks/common/useAccount';
-import { useAgendaEntries, useAgendaFetch } from '@/hooks/homework/useAgenda';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
+import { useAgendaEntries, useAgendaFetch } from '@/hooks/homework/useAgenda';
 import type { AgendaEntry, DateRange } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
 import { getCalendarDate } from '@/utils/common/calendarDates';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { formatDate, formatDay } from '@/utils/common/dateFormats';
+
 import { AgendaRow } from './AgendaRow';
 import { AudienceFilter, matchesAudience, type AudienceSelection } from './AudienceFilter';
 import { getMarksByDate } from './dayMarks';
@@ -24,7 +26,7 @@ import { OverdueNotice } from './OverdueNotice';
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import { UpcomingList } from './UpcomingHomework';
 import { getEntryId, useUnsentHomework } from './useUnsentHomework';
-import { formatDate, formatDay } from '@/utils/common/dateFormats';
+
 
 interface CalendarPaneProps {
   selectedDate: string;

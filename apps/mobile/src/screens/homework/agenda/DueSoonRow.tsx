@@ -1,9 +1,10 @@
 import { DueHomeworkRow } from '@/components/homework/DueHomeworkRow';
 import { useToday } from '@/hooks/common/useToday';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
+import { formatDay } from '@/utils/common/dateFormats';
+
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import type { ListedEntry } from './useUnsentHomework';
-import { formatDay } from '@/utils/common/dateFormats';
 
 interface DueSoonRowProps {
   entry: ListedEntry;

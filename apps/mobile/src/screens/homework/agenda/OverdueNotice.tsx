@@ -7,6 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { useOpenHomework } from '@/hooks/homework/useAgenda';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { formatCount } from '@/utils/common/format';
+
 import { AgendaRow } from './AgendaRow';
 
 /** Leads a student to overdue homework, which may be in a month that is not on screen. */

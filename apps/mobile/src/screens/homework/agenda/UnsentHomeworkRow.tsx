@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { getAudienceLabel } from '@/utils/messages/threadText';
+
 import type { UnsentHomework } from './useUnsentHomework';
 
 interface UnsentHomeworkRowProps {

@@ -5,6 +5,7 @@ import { FormScrollView } from '@/components/common/FormScrollView';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
+
 import { matchesAudience, type AudienceSelection } from './AudienceFilter';
 import { DueSoonRow } from './DueSoonRow';
 import { getEntryId, useDueSoonEntries, type ListedEntry } from './useUnsentHomework';

@@ -3,6 +3,7 @@ import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import type { Tone } from '@/theme';
 import { formatCount } from '@/utils/common/format';
 import { getHomeworkStatus, type HomeworkStatus } from '@/utils/homework/homeworkStatus';
+
 import type { UnsentHomework } from './useUnsentHomework';
 
 type MarkKind = HomeworkStatus | 'unsent' | 'message';

@@ -1,11 +1,11 @@
 import type { Queryable } from '@/database/database';
+import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
 import { threads } from '@/database/schema/classroom';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
-import { DUE_SOON_DAY_COUNT, useOpenHomework } from '@/hooks/homework/useAgenda';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
+import { DUE_SOON_DAY_COUNT, useOpenHomework } from '@/hooks/homework/useAgenda';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { messageHandler } from '@/services/messages/messageHandler';
 import { addDays } from '@/utils/common/calendarDates';

@@ -4,14 +4,15 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { Sheet } from '@/components/common/Sheet';
-import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { TextField } from '@/components/common/TextField';
-import { useRootNavigation } from '@/navigation/routes';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
 import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
 import { PageRangeFields } from '@/components/messages/attachmentPicker/PageRangeFields';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { useRootNavigation } from '@/navigation/routes';
+
 import { AudienceField } from './AudienceField';
 import { useSetHomeworkForm, type SetHomeworkOptions } from './useSetHomeworkForm';
 

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
+import { linkBookPages } from '@/components/messages/attachmentPicker/linkBookPages';
+import { showSendingToast } from '@/components/messages/showSendingToast';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useThreads } from '@/hooks/messages/useClassroom';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useToday } from '@/hooks/common/useToday';
+import { useThreads } from '@/hooks/messages/useClassroom';
 import { sendMessage } from '@/services/messages/sendMessage';
+import { getLengthError } from '@/services/messages/validateDraft';
 import { createId } from '@/utils/common/createId';
 import { createEmptyHomework, getHomeworkErrors } from '@/utils/homework/homeworkValues';
 import { getAudienceLabel } from '@/utils/messages/threadText';
-import { linkBookPages } from '@/components/messages/attachmentPicker/linkBookPages';
-import { showSendingToast } from '@/components/messages/showSendingToast';
-import { getLengthError } from '@/services/messages/validateDraft';
 
 export interface SetHomeworkOptions {
   /** The page that is open in the Reader. The homework then links a range of that book. */

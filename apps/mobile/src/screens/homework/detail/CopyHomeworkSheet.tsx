@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { CheckMark } from '@/components/common/CheckMark';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { DueDateField } from '@/components/homework/DueDateField';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { DueDateField } from '@/components/homework/DueDateField';
+import { showSendingToast } from '@/components/messages/showSendingToast';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useThreads } from '@/hooks/messages/useClassroom';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useToday } from '@/hooks/common/useToday';
+import { useThreads } from '@/hooks/messages/useClassroom';
 import { copyHomework } from '@/services/homework/homeworkChanges';
 import { spacing } from '@/theme';
 import { addDays } from '@/utils/common/calendarDates';
@@ -21,7 +22,6 @@ import { createId } from '@/utils/common/createId';
 import { formatCount } from '@/utils/common/format';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { createDueDateSchema } from '@/utils/homework/homeworkValues';
-import { showSendingToast } from '@/components/messages/showSendingToast';
 
 export function CopyHomeworkSheet({
   message,

@@ -4,8 +4,8 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
-import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
+import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
 import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
-import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';

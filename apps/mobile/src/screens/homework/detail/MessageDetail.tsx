@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { SenderLine } from '@/components/messages/SenderLine';
 import { Text } from '@/components/common/Text';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { SenderLine } from '@/components/messages/SenderLine';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useSender } from '@/hooks/messages/useSender';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';

@@ -3,31 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { FormScrollView } from '@/components/common/FormScrollView';
-import { HomeworkContent } from '@/components/homework/HomeworkContent';
 import { IconButton } from '@/components/common/IconButton';
-import { ReadAloudButton } from '@/components/media/ReadAloudButton';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
-import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { HomeworkContent } from '@/components/homework/HomeworkContent';
+import { ReadAloudButton } from '@/components/media/ReadAloudButton';
 import { TeacherBadge } from '@/components/messages/TeacherBadge';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
+import { StudentWork } from '@/screens/homework/submissions/StudentWork';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
-import { getCalendarDate } from '@/utils/common/calendarDates';
-import { isHomeworkDone, isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { getSender } from '@/utils/classes/personNames';
+import { getCalendarDate } from '@/utils/common/calendarDates';
+import { formatDay, formatTime } from '@/utils/common/dateFormats';
+import { isHomeworkDone, isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { getAudienceLabel } from '@/utils/messages/threadText';
-import { StudentWork } from '@/screens/homework/submissions/StudentWork';
+
 import { AskTeacherRow } from './AskTeacherRow';
 import { MessageDetail } from './MessageDetail';
 import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
-import { formatDay, formatTime } from '@/utils/common/dateFormats';
+
 
 interface MessageDetailPaneProps {
   messageId: string;

@@ -1,5 +1,6 @@
 import { Screen } from '@/components/common/Screen';
 import type { RootScreenProps } from '@/navigation/routes';
+
 import { MessageDetailPane } from './MessageDetailPane';
 
 export function MessageDetailScreen({ route, navigation }: RootScreenProps<'MessageDetail'>) {

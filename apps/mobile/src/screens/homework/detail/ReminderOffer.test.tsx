@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { ReminderOffer } from './ReminderOffer';
 
 const OFFER_TITLE = 'Turn on reminders';

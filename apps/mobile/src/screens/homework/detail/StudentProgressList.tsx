@@ -6,17 +6,17 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
-import { useClass } from '@/hooks/messages/useClassroom';
-import { useSubmissions, useSubmissionsFetch } from '@/hooks/homework/useSubmissions';
 import { useToday } from '@/hooks/common/useToday';
+import { useSubmissions, useSubmissionsFetch } from '@/hooks/homework/useSubmissions';
+import { useClass } from '@/hooks/messages/useClassroom';
+import { SubmissionRow } from '@/screens/homework/submissions/SubmissionRow';
+import { formatSubmissionTimes } from '@/screens/homework/submissions/submissionText';
 import { isReturned, type Submission } from '@/services/homework/submissions/submissionQueries';
 import {
   formatStepCount,
   type Homework,
   type HomeworkMessage,
 } from '@/utils/homework/homeworkStatus';
-import { SubmissionRow } from '@/screens/homework/submissions/SubmissionRow';
-import { formatSubmissionTimes } from '@/screens/homework/submissions/submissionText';
 
 const AVATAR_SIZE = 32;
 const SECTIONS = ['Handed in', 'Missing', 'Not done', 'Done', 'Returned'] as const;

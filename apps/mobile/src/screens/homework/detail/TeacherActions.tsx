@@ -8,6 +8,7 @@ import { removeMessage } from '@/services/messages/moderation';
 import { confirmAction, showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+
 import { CopyHomeworkSheet } from './CopyHomeworkSheet';
 import { EditHomeworkSheet } from './EditHomeworkSheet';
 

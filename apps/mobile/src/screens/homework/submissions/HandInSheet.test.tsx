@@ -1,14 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createHomeworkMessage, createMessage } from '@test/classroomFixtures';
-import { installFakeClassroomServer } from '@test/fakeClassroomServer';
-import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
-import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import * as homeworkWork from '@/services/homework/submissions/homeworkWork';
 import {
   createDraftAttachment,
   writeSnapshot,
 } from '@/services/messages/attachments/snapshotAttachments';
-import * as homeworkWork from '@/services/homework/submissions/homeworkWork';
+import { createHomeworkMessage, createMessage } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { HandInSheet } from './HandInSheet';
 
 const WORKSHEET = createAttachment();

@@ -7,20 +7,21 @@ import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FieldError } from '@/components/common/FieldError';
-import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
+import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
+import { showSendingToast } from '@/components/messages/showSendingToast';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
-import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { isPagedAttachment } from '@/services/homework/submissions/submissionQueries';
 import { submitHomework } from '@/services/homework/submissions/submissionSends';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
-import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
-import { showSendingToast } from '@/components/messages/showSendingToast';
+
 import { useWorkSelection } from './useWorkSelection';
 import { BlankWorkRow, WorkCheckbox } from './WorkRows';
 

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { Icon } from '@/components/common/Icon';
-import { SenderLine } from '@/components/messages/SenderLine';
 import { Text } from '@/components/common/Text';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { SenderLine } from '@/components/messages/SenderLine';
 import type { Message } from '@/database/messages/messageRepository';
 import { createStyles, radii, spacing } from '@/theme';
+
 import { formatInstant } from './submissionText';
 
 /** The teacher's comment and the corrected pages. */

@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
+import { showSendingToast } from '@/components/messages/showSendingToast';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
@@ -13,9 +14,8 @@ import {
   type Submission,
 } from '@/services/homework/submissions/submissionQueries';
 import { returnSubmission } from '@/services/homework/submissions/submissionSends';
-import { createId } from '@/utils/common/createId';
-import { showSendingToast } from '@/components/messages/showSendingToast';
 import { getLengthError } from '@/services/messages/validateDraft';
+import { createId } from '@/utils/common/createId';
 
 interface ReturnSheetProps {
   submission: Submission;

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { Button } from '@/components/common/Button';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Text } from '@/components/common/Text';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { DoneControl } from '@/screens/homework/detail/DoneControl';
 import { spacing } from '@/theme';
 import { isHomeworkDone, type HomeworkMessage } from '@/utils/homework/homeworkStatus';
-import { DoneControl } from '@/screens/homework/detail/DoneControl';
+
 import { HandInSheet } from './HandInSheet';
 import { ReturnCard } from './ReturnCard';
 import { formatSubmissionTimes } from './submissionText';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
+import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
 import { useRootNavigation } from '@/navigation/routes';
 import {
   isPagedAttachment,

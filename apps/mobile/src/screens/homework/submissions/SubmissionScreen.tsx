@@ -1,30 +1,31 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { Avatar } from '@/components/common/Avatar';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { FormScrollView } from '@/components/common/FormScrollView';
-import { HomeworkCard } from '@/components/homework/HomeworkCard';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
-import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
+import { HomeworkCard } from '@/components/homework/HomeworkCard';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import type { QueueEntry } from '@/database/sync/sendQueueRepository';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
-import { useThread } from '@/hooks/messages/useClassroom';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { useThread } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
 import { isReturned, type Submission } from '@/services/homework/submissions/submissionQueries';
 import { spacing } from '@/theme';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+
 import { ReturnCard } from './ReturnCard';
 import { ReturnSheet } from './ReturnSheet';
 import { formatSubmissionTimes } from './submissionText';

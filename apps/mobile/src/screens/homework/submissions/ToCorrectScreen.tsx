@@ -7,13 +7,14 @@ import { Screen } from '@/components/common/Screen';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
-import { useThread } from '@/hooks/messages/useClassroom';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
+import { useThread } from '@/hooks/messages/useClassroom';
 import type { Submission } from '@/services/homework/submissions/submissionQueries';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
-import { SubmissionRow } from './SubmissionRow';
 import { formatRecentTime } from '@/utils/common/dateFormats';
+
+import { SubmissionRow } from './SubmissionRow';
 
 export function ToCorrectRow({ submission }: { submission: Submission }) {
   const className = useThread(submission.threadId).data?.className;

@@ -1,12 +1,13 @@
+import { CheckMark } from '@/components/common/CheckMark';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
 import {
   ATTACHMENT_FORMATS,
   describeAttachment,
 } from '@/components/messages/attachments/attachmentFormats';
 import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
-import { CheckMark } from '@/components/common/CheckMark';
-import { Icon } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
+
 import type { BlankRow, WorkRow } from './useWorkSelection';
 
 export function WorkCheckbox({

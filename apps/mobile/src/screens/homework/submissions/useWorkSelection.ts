@@ -14,6 +14,7 @@ import {
 } from '@/services/homework/submissions/homeworkWork';
 import type { SubmittedWork } from '@/services/homework/submissions/submissionSends';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+
 import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
 
 const NO_WRITING_CAPTIONS: Record<RefreshStatus, string> = {

@@ -5,6 +5,7 @@ import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import type { CollectionTab } from '@/database/library/collectionRepository';
 import { spacing } from '@/theme';
+
 import { CollectionChips } from './CollectionChips';
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';

@@ -15,10 +15,11 @@ import {
 } from '@/database/library/collectionRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { confirmAction } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
+
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollectionsQuery } from './useCollections';
 

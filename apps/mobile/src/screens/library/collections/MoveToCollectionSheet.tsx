@@ -8,8 +8,9 @@ import { Sheet } from '@/components/common/Sheet';
 import { updateItem, type ReadableItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
-import { showToast } from '@/stores/common/overlayStore';
 import { COLLECTION_TABS } from '@/screens/library/libraryTabs';
+import { showToast } from '@/stores/common/overlayStore';
+
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';
 

@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
-import { Cover } from '@/components/library/Cover';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
+import { Cover } from '@/components/library/Cover';
+import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { DAY_MS, RETENTION_MS } from '@/database/library/purgeRepository';
+import { ROW_COVER_WIDTH } from '@/screens/library/shelf/ItemRow';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { describeItem } from '@/components/library/describeItem';
-import { ROW_COVER_WIDTH } from '@/screens/library/shelf/ItemRow';
 
 const WARNING_DAY_COUNT = 3;
 

@@ -7,8 +7,8 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
-import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { Text } from '@/components/common/Text';
+import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import type { Queryable } from '@/database/database';
 import {
   LIBRARY_TABLES,
@@ -22,6 +22,7 @@ import { purgeItems, restoreItem } from '@/services/library/libraryItems';
 import { confirmAction, dismissToast, showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
+
 import { DeletedItemRow } from './DeletedItemRow';
 
 const RETENTION_HINT = `Notebooks, handouts and media that you delete stay here for ${LIMITS.deletedItemRetentionDays} days. They do not use your cloud storage.`;

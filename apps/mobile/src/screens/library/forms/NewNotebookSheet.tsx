@@ -6,22 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/common/Button';
-import { Cover, CoverFrame } from '@/components/library/Cover';
-import { PaperArt } from '@/components/library/CoverArt';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
 import { OptionCards } from '@/components/common/OptionCards';
 import { Sheet } from '@/components/common/Sheet';
+import { Cover, CoverFrame } from '@/components/library/Cover';
+import { PaperArt } from '@/components/library/CoverArt';
+import { PAPER_LABELS } from '@/components/library/describeItem';
 import { insertNotebook, type NewNotebook } from '@/database/library/notebookRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useLayout } from '@/hooks/common/useLayout';
+import { CollectionField } from '@/screens/library/collections/CollectionField';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import { pageCountField, titleField } from '@/utils/library/libraryFields';
-import { CollectionField } from '@/screens/library/collections/CollectionField';
-import { PAPER_LABELS } from '@/components/library/describeItem';
 
 const PAPERS = ['ruled', 'squared'] as const;
 const DEFAULT_PAGE_COUNT = '20';

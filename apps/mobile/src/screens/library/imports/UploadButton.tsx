@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import type { FileItem } from '@/database/library/fileItemRepository';
+
 import { useUploadAction } from './useUploadStatus';
 
 interface UploadButtonProps {

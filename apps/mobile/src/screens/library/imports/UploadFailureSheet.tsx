@@ -3,6 +3,7 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import type { FileItem } from '@/database/library/fileItemRepository';
+
 import { useUploadAction, useUploadFailureMessage } from './useUploadStatus';
 
 export function UploadFailureSheet({ item, onClose }: { item: FileItem; onClose: () => void }) {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+
 import { UploadStatusLabel } from './UploadStatusLabel';
 
 it('shows the progress of an upload', async () => {

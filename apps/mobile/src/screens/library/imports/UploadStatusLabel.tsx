@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import type { FileItem } from '@/database/library/fileItemRepository';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
+
 import { useUploadStatus } from './useUploadStatus';
 
 export function UploadStatusLabel({ item }: { item: FileItem }) {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { Button } from '@/components/common/Button';
+import { useOverlayStore } from '@/stores/common/overlayStore';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { Button } from '@/components/common/Button';
-import { useOverlayStore } from '@/stores/common/overlayStore';
+
 import { useImportActions } from './useImportActions';
 
 function ImportButton() {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
-import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { ImportSheet } from '@/components/library/ImportSheet';
 import { useImportBatch } from '@/components/library/useImportBatch';
+import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 
 /** The ways to add a handout or media to the library. The caller renders `sheets`. */
 export function useImportActions(onImported: (collectionId: string | null) => void) {

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
-import { PlayButton } from '@/components/media/playback/PlayButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { PlayButton } from '@/components/media/playback/PlayButton';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';

@@ -2,17 +2,18 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { describeItem } from '@/components/library/describeItem';
 import { InlineVideo } from '@/components/media/playback/InlineVideo';
 import { PlayButton } from '@/components/media/playback/PlayButton';
 import { VideoPlayer } from '@/components/media/playback/VideoPlayer';
-import { Text } from '@/components/common/Text';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
-import { getAudioTrack } from '@/services/library/itemFiles';
-import { createStyles, radii, spacing } from '@/theme';
 import { UploadButton } from '@/screens/library/imports/UploadButton';
 import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
-import { describeItem } from '@/components/library/describeItem';
+import { getAudioTrack } from '@/services/library/itemFiles';
+import { createStyles, radii, spacing } from '@/theme';
+
 import { AudioArtwork, useVideoProps, VideoThumbnailButton } from './MediaArtwork';
 
 interface MediaCardProps {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
-import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
-import { useBackupStatus } from '@/components/sync/useBackupStatus';
 import { IconButton } from '@/components/common/IconButton';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { Sheet } from '@/components/common/Sheet';
+import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
+import { useBackupStatus } from '@/components/sync/useBackupStatus';
 
 export function BackupButton() {
   const { label, icon, color } = useBackupStatus();

@@ -4,6 +4,7 @@ import type { LibraryTab } from '@/navigation/routes';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 import type { TabAction } from '@/screens/library/useTabActions';
+
 import { HiddenBooksButton } from './HiddenBooksButton';
 import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 

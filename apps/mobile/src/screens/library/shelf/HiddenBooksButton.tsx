@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Cover } from '@/components/library/Cover';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
+import { Cover } from '@/components/library/Cover';
+import { describeItem } from '@/components/library/describeItem';
 import { listDeletedItems, type LibraryItem } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
 import { useAccount } from '@/hooks/common/useAccount';
@@ -14,7 +15,7 @@ import { restoreItem } from '@/services/library/libraryItems';
 import { dismissToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { describeItem } from '@/components/library/describeItem';
+
 import { ROW_COVER_WIDTH } from './ItemRow';
 
 /** Opens the list of hidden books. Renders nothing while there are none. */

@@ -1,16 +1,17 @@
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { NameSheet } from '@/components/common/NameSheet';
+import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
-import { deleteItem, renameItem, restoreItem } from '@/services/library/libraryItems';
-import { showToast } from '@/stores/common/overlayStore';
-import { titleField } from '@/utils/library/libraryFields';
-import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
 import { MoveToCollectionSheet } from '@/screens/library/collections/MoveToCollectionSheet';
 import { UploadFailureSheet } from '@/screens/library/imports/UploadFailureSheet';
 import { useUploadAction } from '@/screens/library/imports/useUploadStatus';
-import { describeItem } from '@/components/library/describeItem';
+import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
+import { deleteItem, renameItem, restoreItem } from '@/services/library/libraryItems';
+import { showToast } from '@/stores/common/overlayStore';
+import { titleField } from '@/utils/library/libraryFields';
+
 import { useDownloadMenuItems } from './useDownloadMenuItems';
 
 export type ItemDialog = { name: 'menu' | 'rename' | 'move' | 'uploadFailure'; item: LibraryItem };

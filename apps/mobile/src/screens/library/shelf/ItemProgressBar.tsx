@@ -1,7 +1,7 @@
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { getReadFraction } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
 import type { BookDownloadState } from '@/services/library/books/bookDownloads';
-import { getReadFraction } from '@/components/library/describeItem';
 
 interface ItemProgressBarProps {
   item: ReadableItem;

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Cover } from '@/components/library/Cover';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import type { ReadableItem } from '@/database/library/libraryRepository';
-import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
-import { useLayout } from '@/hooks/common/useLayout';
-import { useOpenItem } from '@/hooks/library/useOpenItem';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { Cover } from '@/components/library/Cover';
 import {
   describeDownload,
   describeItem,
   describePosition,
 } from '@/components/library/describeItem';
+import type { ReadableItem } from '@/database/library/libraryRepository';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
+import { useOpenItem } from '@/hooks/library/useOpenItem';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
 import { ItemProgressBar } from './ItemProgressBar';
 
 export const ROW_COVER_WIDTH = 45;

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Cover, COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { Cover, COVER_ASPECT_RATIO } from '@/components/library/Cover';
+import { describeDownload } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
-import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
 import { useLayout } from '@/hooks/common/useLayout';
+import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { coverColors, radii, spacing } from '@/theme';
-import { describeDownload } from '@/components/library/describeItem';
+
 import { ItemProgressBar } from './ItemProgressBar';
 
 const MIN_WIDTH_FOR_DETAIL_TEXT = 140;

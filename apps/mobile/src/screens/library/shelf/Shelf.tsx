@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/common/ErrorState';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { getColumnCount, getMediaColumnCount, useCoverGrid } from '@/hooks/library/useCoverGrid';
-import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import type { TabAction } from '@/screens/library/useTabActions';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
+
 import { EmptyShelf, NoMatches } from './EmptyShelf';
 import { HiddenBooksButton } from './HiddenBooksButton';
 import { ItemDialogSheet, type ItemDialog } from './ItemDialogSheet';

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 
+import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { UploadButton } from '@/screens/library/imports/UploadButton';
 import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
 import { MediaCard } from '@/screens/library/media/MediaCard';
-import { describeItem } from '@/components/library/describeItem';
+
 import type { ItemDialog } from './ItemDialogSheet';
 import { ItemRow } from './ItemRow';
 import { ItemTile } from './ItemTile';

@@ -2,12 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import type { LibraryItem } from '@/database/library/libraryRepository';
-import type { CoverGrid } from '@/hooks/library/useCoverGrid';
 import { useLayout } from '@/hooks/common/useLayout';
+import type { CoverGrid } from '@/hooks/library/useCoverGrid';
 import { spacing } from '@/theme';
+
 import type { ItemDialog } from './ItemDialogSheet';
 import { ShelfItem } from './ShelfItem';
 

@@ -8,10 +8,11 @@ import { Text } from '@/components/common/Text';
 import type { Collection } from '@/database/library/collectionRepository';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
-import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 import { CollectionChips } from '@/screens/library/collections/CollectionChips';
 import { CollectionsManagerSheet } from '@/screens/library/collections/CollectionsManagerSheet';
+import { spacing } from '@/theme';
+import { formatCount } from '@/utils/common/format';
+
 import { BackupButton } from './BackupButton';
 import { SortButton } from './SortButton';
 

@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { LIBRARY_TABLES, listItems } from '@/database/library/libraryRepository';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import type { LibraryTab } from '@/navigation/routes';
-import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import { useCollections } from '@/screens/library/collections/useCollections';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
+import { usePreferencesStore } from '@/stores/common/preferencesStore';
+
 import { filterAndSortItems } from './shelfFilter';
 
 /** A tab's items, narrowed by the search text and the selected collection. */

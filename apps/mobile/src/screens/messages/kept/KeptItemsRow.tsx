@@ -5,6 +5,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { useRootNavigation } from '@/navigation/routes';
 import { formatCount } from '@/utils/common/format';
+
 import { useKeptItems } from './useKeptItems';
 
 /** Leads to the kept items, and renders nothing when there are none. */

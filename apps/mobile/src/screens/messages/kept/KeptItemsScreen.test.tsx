@@ -1,15 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario } from '@test/attachmentScenario';
-import { createThread } from '@test/classroomFixtures';
-import { createAttachment } from '@test/fakeMessageServer';
-import { renderWithAccount } from '@test/testAccount';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { listUnconfirmedMessageIds } from '@/database/messages/unconfirmedMessageRepository';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
 import { countUnsentWork } from '@/services/account/unsentWork';
 import { downloadAttachment } from '@/services/messages/attachments/attachmentFiles';
+import { createAttachmentScenario } from '@test/attachmentScenario';
+import { createThread } from '@test/classroomFixtures';
+import { createAttachment } from '@test/fakeMessageServer';
+import { renderWithAccount } from '@test/testAccount';
+
 import { KeptItemsScreen } from './KeptItemsScreen';
 
 function renderScreen(account: Account) {

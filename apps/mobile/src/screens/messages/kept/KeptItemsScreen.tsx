@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import { describeAttachment } from '@/components/messages/attachments/attachmentFormats';
-import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
@@ -9,9 +7,12 @@ import { FormScrollView } from '@/components/common/FormScrollView';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StackHeader } from '@/components/common/StackHeader';
+import { describeAttachment } from '@/components/messages/attachments/attachmentFormats';
+import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { RootScreenProps } from '@/navigation/routes';
 import { QueuedMessage } from '@/screens/messages/thread/messages/QueuedMessage';
+
 import { KeptMessage, RecipientLabel } from './KeptMessage';
 import { LostMessages } from './LostMessages';
 import { useEditElsewhere } from './useEditElsewhere';

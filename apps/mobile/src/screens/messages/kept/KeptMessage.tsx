@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
+import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import type { AttachmentContent } from '@/database/schema/messaging';
-import { spacing } from '@/theme';
+import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 import { MessageBubble } from '@/screens/messages/thread/messages/MessageBubble';
 import { getContentType, MessageLayout } from '@/screens/messages/thread/messages/MessageLayout';
-import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { spacing } from '@/theme';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard this message?',

@@ -12,6 +12,7 @@ import { resendLostMessages } from '@/services/messages/lostMessages';
 import { showToast } from '@/stores/common/overlayStore';
 import { formatCount } from '@/utils/common/format';
 import { getBubbleText } from '@/utils/messages/threadText';
+
 import { KeptMessage } from './KeptMessage';
 
 /** Offers to send again what a server restore has lost. */

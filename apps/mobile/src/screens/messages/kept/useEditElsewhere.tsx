@@ -6,10 +6,10 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useThreads } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
-import type { OutgoingMessage } from '@/services/messages/messageHandler';
-import { getThreadTitle } from '@/utils/messages/threadText';
-import { UserError } from '@/utils/common/userError';
 import { useEditRefusedMessage } from '@/screens/messages/thread/messages/useEditRefusedMessage';
+import type { OutgoingMessage } from '@/services/messages/messageHandler';
+import { UserError } from '@/utils/common/userError';
+import { getThreadTitle } from '@/utils/messages/threadText';
 
 type EditedContent = { message: OutgoingMessage } | { draftThreadId: string };
 

@@ -1,14 +1,14 @@
+import type { Queryable } from '@/database/database';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { ATTACHMENT_TABLES } from '@/database/messages/attachmentRepository';
-import type { Queryable } from '@/database/database';
 import { listDraftRows } from '@/database/messages/draftRepository';
+import { listThreadRows } from '@/database/messages/threadRepository';
+import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
 import { threads } from '@/database/schema/classroom';
 import { drafts, unconfirmedMessages } from '@/database/schema/messaging';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { incompleteItems } from '@/database/schema/sync';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { listThreadRows } from '@/database/messages/threadRepository';
-import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { hasDraftContent } from '@/services/messages/draftService';
 import { messageHandler } from '@/services/messages/messageHandler';

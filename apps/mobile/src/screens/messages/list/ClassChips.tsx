@@ -6,6 +6,7 @@ import { ChipRow } from '@/components/common/ChipRow';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { sumUnreadCounts } from '@/hooks/messages/useClassroom';
 import { appendUnreadCount } from '@/utils/messages/threadText';
+
 import type { ClassEntry } from './classEntries';
 
 const PREVIOUS_CHIP_PEEK_WIDTH = 96;

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { SearchField } from '@/components/common/SearchField';
-import { useProfile } from '@/hooks/common/useAccount';
-import { useLayout } from '@/hooks/common/useLayout';
-import { useRootNavigation } from '@/navigation/routes';
-import { spacing } from '@/theme';
-import { JoinCodeCard } from '@/screens/classes/join/JoinCodeCard';
-import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
-import { KeptItemsRow } from '@/screens/messages/kept/KeptItemsRow';
 import {
   ListHint,
   MIN_ROW_COUNT_FOR_SEARCH,
   SEARCHABLE_LIST_PROPS,
 } from '@/components/common/searchableList';
+import { SearchField } from '@/components/common/SearchField';
+import { useProfile } from '@/hooks/common/useAccount';
+import { useLayout } from '@/hooks/common/useLayout';
+import { useRootNavigation } from '@/navigation/routes';
+import { JoinCodeCard } from '@/screens/classes/join/JoinCodeCard';
+import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
+import { KeptItemsRow } from '@/screens/messages/kept/KeptItemsRow';
+import { spacing } from '@/theme';
+
 import type { ClassEntry } from './classEntries';
 import { createThreadListItems, type SectionName, type ThreadListItem } from './threadListItems';
 import { ThreadRow } from './ThreadRow';

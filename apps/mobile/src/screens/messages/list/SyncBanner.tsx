@@ -2,10 +2,10 @@ import { isVersionError, NetworkError } from '@deskleaf/api-client';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
 import { spacing } from '@/theme';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
 
 /** Says why the list may be out of date. */
 export function SyncBanner({ horizontalMargin }: { horizontalMargin: number }) {

@@ -3,19 +3,20 @@ import { useStore } from 'zustand';
 
 import { CountBadge } from '@/components/common/CountBadge';
 import { Icon } from '@/components/common/Icon';
-import { TeacherBadge } from '@/components/messages/TeacherBadge';
 import { Text } from '@/components/common/Text';
-import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { Touchable } from '@/components/common/Touchable';
+import { TeacherBadge } from '@/components/messages/TeacherBadge';
+import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useThreadPreview } from '@/hooks/messages/useThreadPreview';
 import { hasDraftContent } from '@/services/messages/draftService';
 import { createStyles, radii, spacing } from '@/theme';
-import { appendUnreadCount, getThreadTitle } from '@/utils/messages/threadText';
-import type { UnsentSummary } from './useUnsentMessages';
 import { formatRecentTime } from '@/utils/common/dateFormats';
+import { appendUnreadCount, getThreadTitle } from '@/utils/messages/threadText';
+
+import type { UnsentSummary } from './useUnsentMessages';
 
 const SEND_STATES = {
   waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
 import type { SectionName } from './threadListItems';
 
 const SECTIONS: Record<SectionName, { title: string; emptyHint?: string }> = {

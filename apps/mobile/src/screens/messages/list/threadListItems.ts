@@ -2,8 +2,9 @@ import type { Schemas } from '@deskleaf/api-client';
 
 import type { Thread } from '@/database/messages/threadRepository';
 import { compareIsoDates, compareNames } from '@/utils/common/compare';
-import { createTextMatcher } from '@/utils/search/searchText';
 import { getThreadTitle } from '@/utils/messages/threadText';
+import { createTextMatcher } from '@/utils/search/searchText';
+
 import type { ClassEntry } from './classEntries';
 
 export type SectionName = 'groups' | 'students' | 'teacher' | 'past';

@@ -6,6 +6,7 @@ import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { getThreadTitle } from '@/utils/messages/threadText';
+
 import { getThreadSubtitle } from './audienceText';
 import { ThreadInfoSheet } from './ThreadInfoSheet';
 

@@ -5,10 +5,11 @@ import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
-import { useClass } from '@/hooks/messages/useClassroom';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useClass } from '@/hooks/messages/useClassroom';
 import { setRepliesEnabled } from '@/services/messages/moderation';
 import { getThreadTitle } from '@/utils/messages/threadText';
+
 import { describeRecipients, getThreadSubtitle, listThreadStudents } from './audienceText';
 import { PeopleList } from './PeopleList';
 

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { findThreadRow } from '@/database/messages/threadRepository';
 import { installFakeMessageServer } from '@test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { findThreadRow } from '@/database/messages/threadRepository';
+
 import { ThreadPane } from './ThreadPane';
 
 jest.mock('@react-navigation/native', () => ({

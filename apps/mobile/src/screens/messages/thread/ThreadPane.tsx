@@ -3,14 +3,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { Skeleton } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
-import { spacing } from '@/theme';
 import { KeptItemsRow } from '@/screens/messages/kept/KeptItemsRow';
-import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { spacing } from '@/theme';
+
 import { describeRecipients } from './audienceText';
 import { Composer } from './composer/Composer';
 import { ReadOnlyNotice } from './composer/ReadOnlyNotice';

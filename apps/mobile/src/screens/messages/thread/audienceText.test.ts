@@ -1,4 +1,5 @@
 import { createThread } from '@test/classroomFixtures';
+
 import { describeRecipients } from './audienceText';
 
 it('tells the teacher that a message to an empty group reaches no students', () => {

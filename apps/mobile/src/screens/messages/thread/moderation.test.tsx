@@ -1,12 +1,13 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
+import { ThreadPreview } from '@/components/messages/ThreadPreview';
+import { createMessagePreview } from '@/database/messages/messageRepository';
+import { sendMessage } from '@/services/messages/sendMessage';
 import { createThread } from '@test/classroomFixtures';
 import { installFakeMessageServer } from '@test/fakeMessageServer';
 import { createErrorResponse } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { ThreadPreview } from '@/components/messages/ThreadPreview';
-import { createMessagePreview } from '@/database/messages/messageRepository';
-import { sendMessage } from '@/services/messages/sendMessage';
+
 import { ThreadPane } from './ThreadPane';
 
 jest.mock('@react-navigation/native', () => ({

@@ -1,9 +1,9 @@
 import type { Queryable } from '@/database/database';
 import { listThreadMessages } from '@/database/messages/messageRepository';
+import { findThreadRow } from '@/database/messages/threadRepository';
 import { messages, threads } from '@/database/schema/classroom';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { findThreadRow } from '@/database/messages/threadRepository';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { messageHandler } from '@/services/messages/messageHandler';
 

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
+
 import { PageThumbnail, THUMBNAIL_CELL_WIDTH } from './PageThumbnail';
 
 const STRIP_HEIGHT = 74;

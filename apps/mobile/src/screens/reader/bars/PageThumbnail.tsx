@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useBookFileUri } from '@/hooks/library/useBookDownloads';
-import { createStyles, radii } from '@/theme';
 import type { PageSource, ReaderDocument } from '@/screens/reader/document/readerDocument';
 import { usePageInfo, type PageInfo } from '@/screens/reader/document/usePageInfo';
 import { PAGE_COLOR, PaperBackground } from '@/screens/reader/pages/PaperBackground';
+import { createStyles, radii } from '@/theme';
+
 import { PdfThumbnail } from './PdfThumbnail';
 
 export const THUMBNAIL_CELL_WIDTH = 48;

@@ -1,7 +1,8 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '@test/createTestAdapters';
 import { AdaptersContext } from '@/hooks/common/useAdapters';
+import { createTestAdapters } from '@test/createTestAdapters';
+
 import { PdfThumbnail } from './PdfThumbnail';
 
 function renderThumbnail(adapters, pageIndex) {

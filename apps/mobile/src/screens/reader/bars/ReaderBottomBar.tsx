@@ -5,9 +5,10 @@ import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { useLayout } from '@/hooks/common/useLayout';
-import { createStyles, spacing } from '@/theme';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';
+import { createStyles, spacing } from '@/theme';
+
 import { JumpToPageSheet } from './JumpToPageSheet';
 import { PageStrip } from './PageStrip';
 

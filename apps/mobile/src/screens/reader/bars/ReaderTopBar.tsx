@@ -8,12 +8,12 @@ import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkOptionsSheet } from '@/screens/reader/tools/InkOptionsSheet';
 import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
 import { ToolPicker } from '@/screens/reader/tools/ToolPicker';
 import type { Inks } from '@/screens/reader/tools/useInks';
+import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 
 const SINGLE_ROW_MIN_WIDTH = 780;
 

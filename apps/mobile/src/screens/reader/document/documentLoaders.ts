@@ -1,6 +1,7 @@
 import { findItem } from '@/database/library/libraryRepository';
 import type { Account } from '@/services/account/account';
 import { ensureHandoutFile } from '@/services/library/itemFiles';
+
 import { loadAttachment } from './loadAttachment';
 import { loadBook } from './loadBook';
 import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './readerDocument';

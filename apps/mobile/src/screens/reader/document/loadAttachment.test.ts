@@ -1,8 +1,9 @@
+import { upsertMessages } from '@/database/messages/messageRepository';
+import { threads } from '@/database/schema/classroom';
 import { createMessage, createThread } from '@test/classroomFixtures';
 import { createAttachment } from '@test/fakeMessageServer';
 import { createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messages/messageRepository';
-import { threads } from '@/database/schema/classroom';
+
 import { loadAttachment } from './loadAttachment';
 
 const SUBMISSION = { id: 'submission', homeworkId: 'homework' };

@@ -7,6 +7,7 @@ import {
   readSnapshot,
 } from '@/services/messages/attachments/attachmentFiles';
 import { getPaperHeight } from '@/utils/reader/paperSize';
+
 import { loadBook } from './loadBook';
 import type { PageSource, ReaderDocumentLoader } from './readerDocument';
 

@@ -1,5 +1,6 @@
 import { findItem } from '@/database/library/libraryRepository';
 import { hasBookContent } from '@/database/reader/readerRepository';
+
 import type { ReaderDocumentLoader } from './readerDocument';
 import { requireItem } from './requireItem';
 

@@ -4,6 +4,7 @@ import { listBookPages, type BookPage } from '@/database/reader/readerRepository
 import { bookContents, type PageSize } from '@/database/schema/library';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { A4_SIZE, getPaperSize } from '@/utils/reader/paperSize';
+
 import type { ReaderDocument } from './readerDocument';
 
 const PAGES_PER_QUERY = 32;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useAccount } from '@/hooks/common/useAccount';
+
 import type { AnnotationEditor } from './annotationEditor';
 
 interface StorageFailureBannerProps {

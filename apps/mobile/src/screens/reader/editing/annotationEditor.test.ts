@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
-import { createTestContext } from '@test/testAccount';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import { annotationTombstones } from '@/database/schema/annotations';
 import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
+import { createTestContext } from '@test/testAccount';
+
 import { createAnnotationEditor } from './annotationEditor';
 
 const STROKE = { kind: 'pen', color: '#000000', width: 40, points: [0, 500, 50, 1000, 0, 0] };

@@ -2,10 +2,11 @@ import { createStore } from 'zustand';
 
 import { listPageAnnotations, type AnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation, Note, Stroke } from '@/database/schema/annotations';
-import type { Account } from '@/services/account/account';
-import { createId } from '@/utils/common/createId';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
 import type { Point } from '@/screens/reader/viewport/geometry';
+import type { Account } from '@/services/account/account';
+import { createId } from '@/utils/common/createId';
+
 import { applyChange, EMPTY_HISTORY, recordChange, revertChange, type History } from './history';
 
 export interface PageAnnotations {

@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import type { Account } from '@/services/account/account';
 import { showToast } from '@/stores/common/overlayStore';
+
 import { createAnnotationEditor, type AnnotationEditor } from './annotationEditor';
 import { EMPTY_HISTORY } from './history';
 

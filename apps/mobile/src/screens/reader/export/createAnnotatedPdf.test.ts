@@ -1,10 +1,11 @@
 import { degrees, PDFDict, PDFDocument, PDFName, rgb, scale } from '@cantoo/pdf-lib';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
-import { loadTestPrintFonts } from '@test/adapters/testPrintFonts';
-import { renderPdfPage } from '@test/renderPdf';
 import { createStrokePath, drawStrokePath } from '@/screens/reader/ink/strokeDrawing';
 import { decodeSamples } from '@/screens/reader/ink/strokeGeometry';
+import { loadTestPrintFonts } from '@test/adapters/testPrintFonts';
+import { renderPdfPage } from '@test/renderPdf';
+
 import { createAnnotatedPdf } from './createAnnotatedPdf';
 
 const UNITS_PER_PIXEL = 10;

@@ -11,11 +11,12 @@ import type { SkTypeface } from '@shopify/react-native-skia';
 
 import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
 import type { Paper } from '@/database/schema/library';
-import { A4_SIZE } from '@/utils/reader/paperSize';
-import { UserError } from '@/utils/common/userError';
 import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
 import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
+import { UserError } from '@/utils/common/userError';
+import { A4_SIZE } from '@/utils/reader/paperSize';
+
 import { flattenPage } from './flattenPage';
 import { createTextLayout } from './noteText';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';

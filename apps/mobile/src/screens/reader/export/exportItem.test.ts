@@ -1,13 +1,14 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { randomUUID } from 'node:crypto';
 
+import { upsertMessages } from '@/database/messages/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { getContentFile, getSnapshotPath } from '@/services/messages/attachments/attachmentFiles';
 import { createMessage, createThread } from '@test/classroomFixtures';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { renderPdfPage } from '@test/renderPdf';
 import { createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messages/messageRepository';
-import { threads } from '@/database/schema/classroom';
-import { getContentFile, getSnapshotPath } from '@/services/messages/attachments/attachmentFiles';
+
 import { exportItem } from './exportItem';
 
 async function receiveAttachment(attachment) {

@@ -1,7 +1,10 @@
-import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import { findItem } from '@/database/library/libraryRepository';
+import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
+import { requireItem } from '@/screens/reader/document/requireItem';
 import type { Account } from '@/services/account/account';
+import { writeExportFile } from '@/services/common/exportFiles';
+import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
 import {
   downloadAttachment,
   getContentFile,
@@ -9,11 +12,9 @@ import {
   requireAttachment,
 } from '@/services/messages/attachments/attachmentFiles';
 import { waitForAnnotations } from '@/services/messages/attachments/snapshotAttachments';
-import { writeExportFile } from '@/services/common/exportFiles';
-import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
-import { getPaperHeight } from '@/utils/reader/paperSize';
 import { UserError } from '@/utils/common/userError';
-import { requireItem } from '@/screens/reader/document/requireItem';
+import { getPaperHeight } from '@/utils/reader/paperSize';
+
 import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
 
 export type ExportableType = 'notebook' | 'handout' | 'attachment';

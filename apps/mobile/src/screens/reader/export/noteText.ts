@@ -9,9 +9,9 @@ import {
 } from '@shopify/react-native-skia';
 import { clamp } from 'react-native-reanimated';
 
-import { palettes } from '@/theme';
 import { NOTE_COLOR, NOTE_METRICS } from '@/screens/reader/notes/noteLayout';
 import type { Size } from '@/screens/reader/viewport/geometry';
+import { palettes } from '@/theme';
 
 // Every length in this file is in page units.
 

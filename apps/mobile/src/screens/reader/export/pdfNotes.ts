@@ -28,6 +28,7 @@ import {
   separateCards,
 } from '@/screens/reader/notes/noteLayout';
 import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
+
 import { getCardHeight, renderCard, type LayOutText } from './noteText';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 

@@ -5,6 +5,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { dismissToast, showToast } from '@/stores/common/overlayStore';
+
 import { exportItem, type ExportableType } from './exportItem';
 
 const MUTATION_KEY = ['exportItem'];

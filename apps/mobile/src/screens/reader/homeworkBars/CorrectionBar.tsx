@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
-import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useThread } from '@/hooks/messages/useClassroom';
+import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { ReturnSheet } from '@/screens/homework/submissions/ReturnSheet';
 import { formatSubmissionTimes } from '@/screens/homework/submissions/submissionText';
 import { isPagedAttachment, isReturned } from '@/services/homework/submissions/submissionQueries';
+
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 

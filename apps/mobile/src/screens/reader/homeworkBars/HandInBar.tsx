@@ -1,14 +1,16 @@
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
+import { useToday } from '@/hooks/common/useToday';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
-import { useToday } from '@/hooks/common/useToday';
 import { useRootNavigation } from '@/navigation/routes';
-import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
 import { formatInstant } from '@/screens/homework/submissions/submissionText';
-import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 import { formatDueDate } from '@/utils/common/dateFormats';
+import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
+
+import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 

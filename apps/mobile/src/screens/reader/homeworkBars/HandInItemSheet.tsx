@@ -9,11 +9,11 @@ import { findItem, LIBRARY_TABLES } from '@/database/library/libraryRepository';
 import { messages } from '@/database/schema/classroom';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
-import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
-import { listCurrentHomework } from '@/services/homework/agendaEntries';
-import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
+import { listCurrentHomework } from '@/services/homework/agendaEntries';
+import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { formatDueDate } from '@/utils/common/dateFormats';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 interface HandInItemSheetProps {
   itemType: 'notebook' | 'handout';

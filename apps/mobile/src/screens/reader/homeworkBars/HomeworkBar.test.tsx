@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
+import { addDays, getToday } from '@/utils/common/calendarDates';
 import { createHomeworkMessage } from '@test/classroomFixtures';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createAttachment } from '@test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
-import { addDays, getToday } from '@/utils/common/calendarDates';
+
 import { HomeworkBar } from './HomeworkBar';
 import { useReaderHomework } from './useReaderHomework';
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useProfile } from '@/hooks/common/useAccount';
-import { isInPageRange } from '@/utils/library/bookPages';
 import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
+import { isInPageRange } from '@/utils/library/bookPages';
+
 import { CorrectionBar } from './CorrectionBar';
 import { HandInBar } from './HandInBar';
 import { useReaderHomework } from './useReaderHomework';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useProfile } from '@/hooks/common/useAccount';
 import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
+
 import { HandInItemSheet } from './HandInItemSheet';
 
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */

@@ -1,11 +1,11 @@
 import { messages, threads } from '@/database/schema/classroom';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 import {
   findAttachmentHomework,
   listBookLinks,
 } from '@/services/homework/submissions/homeworkWork';
 import { getToday } from '@/utils/common/calendarDates';
-import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 
 /** The Reader waits for this: a bar that appeared later would move the page under the pen. */
 export function useReaderHomework(itemType: ReaderItemType, itemId: string, openedLinkId?: string) {

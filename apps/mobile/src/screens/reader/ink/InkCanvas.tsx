@@ -17,6 +17,7 @@ import {
   type Zoom,
 } from '@/screens/reader/viewport/geometry';
 import type { Camera } from '@/screens/reader/viewport/useCamera';
+
 import { createInkCache, type InkView } from './inkCache';
 import { recordInkFrame } from './inkFrame';
 import type { StrokeContext } from './strokeActions';

@@ -1,4 +1,5 @@
 import { fitPage, getPageRect, getPageZoom } from '@/screens/reader/viewport/geometry';
+
 import { getInkBounds } from './inkBounds';
 
 const PAGE_SIZE = { width: 600, height: 600 };

@@ -7,6 +7,7 @@ import {
   type Rect,
   type Size,
 } from '@/screens/reader/viewport/geometry';
+
 import { getSampleBounds } from './strokeGeometry';
 import { getStrokeBounds, getStrokePadding } from './strokeHitTest';
 

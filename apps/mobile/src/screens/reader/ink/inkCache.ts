@@ -10,6 +10,7 @@ import {
   type Size,
   type Zoom,
 } from '@/screens/reader/viewport/geometry';
+
 import { getPaperBounds } from './inkBounds';
 import { createPageInk, type InkRegion, type PageInk } from './pageInk';
 

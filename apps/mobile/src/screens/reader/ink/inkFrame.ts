@@ -6,6 +6,7 @@ import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import type { Rect, Size } from '@/screens/reader/viewport/geometry';
+
 import { createStrokePath, drawStrokePath } from './strokeDrawing';
 import type { Sample, StrokeStyle } from './strokeGeometry';
 

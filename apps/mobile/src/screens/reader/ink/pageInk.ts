@@ -2,6 +2,7 @@ import { ClipOp, Skia, type SkPath, type SkPicture } from '@shopify/react-native
 
 import type { Stroke } from '@/database/schema/annotations';
 import type { Rect } from '@/screens/reader/viewport/geometry';
+
 import { createStrokePath, drawStrokePath } from './strokeDrawing';
 import { decodeSamples } from './strokeGeometry';
 import { alignToTiles, createTileLayer, type StrokePainter, type TileLayer } from './tileLayer';

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_PRESSURE } from '@/database/schema/annotations';
 import { getDistance, type Point } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
+
 import type { LiveStroke } from './inkFrame';
 import type { StrokeStyle } from './strokeGeometry';
 

@@ -7,6 +7,7 @@ import {
   type Point,
   type Rect,
 } from '@/screens/reader/viewport/geometry';
+
 import { decodeSamples, getSampleBounds } from './strokeGeometry';
 
 type Segment = [Point, Point];

@@ -9,6 +9,7 @@ import {
 
 import type { Stroke } from '@/database/schema/annotations';
 import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
+
 import { getStrokeBounds } from './strokeHitTest';
 
 const TILE_PIXELS = 512;

@@ -3,6 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+
 import type { LiveStroke } from './inkFrame';
 import type { ActiveStroke, StrokeContext } from './strokeActions';
 import { encodeSamples, type StrokeStyle } from './strokeGeometry';

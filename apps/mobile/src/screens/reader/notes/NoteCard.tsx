@@ -6,8 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
-import { palettes } from '@/theme';
 import type { Point, Size } from '@/screens/reader/viewport/geometry';
+import { palettes } from '@/theme';
+
 import { clampNotePosition, getNoteLimits, NOTE_COLOR, NOTE_METRICS } from './noteLayout';
 
 const NOTE_COLORS = { own: NOTE_COLOR, readOnly: palettes.light.primaryTint };

@@ -6,9 +6,9 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { NOTE_MAX_LENGTH, type Annotation, type Note } from '@/database/schema/annotations';
+import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
-import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 
 const AUTOSAVE_DELAY_MS = 1000;
 

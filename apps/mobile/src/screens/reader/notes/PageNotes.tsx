@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/shallow';
 import { isNote, type AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
 import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
+
 import { NoteCard } from './NoteCard';
 import { clampNotePosition, NOTE_METRICS, separateCards } from './noteLayout';
 import type { OpenNote } from './NoteSheet';

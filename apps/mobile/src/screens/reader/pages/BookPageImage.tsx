@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { BookPage } from '@/database/reader/readerRepository';
 import { useOfflineCause } from '@/hooks/common/useAccount';
 import { useBookDownloadState, useBookFileUri } from '@/hooks/library/useBookDownloads';
+
 import { PageMessage } from './PageMessage';
 import { setImageUnreadable, useIsImageUnreadable } from './unreadableImages';
 

@@ -1,6 +1,7 @@
 import type { PageSource } from '@/screens/reader/document/readerDocument';
 import type { PageInfo } from '@/screens/reader/document/usePageInfo';
 import { MIN_SCALE, type PageLayout } from '@/screens/reader/viewport/geometry';
+
 import { BookPageImage } from './BookPageImage';
 import { PaperBackground } from './PaperBackground';
 import { PdfPage } from './PdfPage';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { spacing } from '@/theme';
 import { getPageRect, type PageLayout, type Size } from '@/screens/reader/viewport/geometry';
 import type { Camera } from '@/screens/reader/viewport/useCamera';
+import { spacing } from '@/theme';
 
 interface PageMarkersProps {
   page: PageLayout;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Paper } from '@/database/schema/library';
 import type { Size } from '@/screens/reader/viewport/geometry';
+
 import { getPaperLines, MARGIN_LINE_COLOR, PAPER_LINE_COLOR } from './paperLines';
 
 // Ink colours are chosen for white paper, so pages do not follow the theme.

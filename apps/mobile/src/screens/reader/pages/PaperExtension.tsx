@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import { getPaperBounds } from '@/screens/reader/ink/inkBounds';
 import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
+
 import { PAGE_COLOR } from './PaperBackground';
 
 /** Extends the paper under ink beside the page, which a dark theme's background would hide. */

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '@/hooks/common/useAdapters';
 import type { PageLayout } from '@/screens/reader/viewport/geometry';
+
 import { PageMessage } from './PageMessage';
 import { SupersampledView } from './SupersampledView';
 

@@ -3,6 +3,7 @@ import { Button } from '@/components/common/Button';
 import type { BookPage } from '@/database/reader/readerRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+
 import { useIsImageUnreadable } from './unreadableImages';
 
 /** Offers a new download of a page whose image is corrupt. The page itself takes no presses. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
+
 import { MISSING_TEXT_MESSAGES, usePageText } from './usePageText';
 
 interface AccessiblePageTextProps {

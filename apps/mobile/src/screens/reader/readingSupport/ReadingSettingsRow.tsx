@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { SettingsRow } from '@/components/common/SettingsRow';
+
 import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 
 export function ReadingSettingsRow() {

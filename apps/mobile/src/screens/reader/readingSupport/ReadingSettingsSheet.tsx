@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
-import { formatRate } from '@/components/media/playback/playbackRates';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { formatRate } from '@/components/media/playback/playbackRates';
 import { DEFAULT_READING_PREFERENCES } from '@/database/reader/readingPreferenceRepository';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { LARGE_FONT_SCALE, radii, readingThemes, spacing, useTheme } from '@/theme';
+
 import {
   BACKGROUND_OPTIONS,
   FONT_OPTIONS,

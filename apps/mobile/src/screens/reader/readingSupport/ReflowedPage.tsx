@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { spacing } from '@/theme';
+
 import type { PageSpeech, Paragraph } from './usePageSpeech';
 
 /** In multiples of the font size: about 70 characters a line. */

@@ -10,11 +10,12 @@ import { OverlayLayer } from '@/components/common/overlay/OverlayLayer';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { useBackButton } from '@/hooks/common/useBackButton';
-import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
+import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
 import { MAX_FORM_WIDTH, readingThemes, spacing, ThemeContext } from '@/theme';
-import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+
 import { ReadingSettingsSheet } from './ReadingSettingsSheet';
 import { ReflowedPage } from './ReflowedPage';
 import { TextViewControls } from './TextViewControls';

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
-import { formatRate } from '@/components/media/playback/playbackRates';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { formatRate } from '@/components/media/playback/playbackRates';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
-import { radii, spacing, useTheme } from '@/theme';
 import { JumpToPageSheet } from '@/screens/reader/bars/JumpToPageSheet';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+import { radii, spacing, useTheme } from '@/theme';
+
 import { SPEECH_RATES } from './readingOptions';
 import type { PageSpeech } from './usePageSpeech';
 

@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { useSpeech } from '@/hooks/media/useSpeech';
+import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import type { PageText } from '@/services/reader/readingSupport/loadPageText';
 import { splitSentences } from '@/utils/reader/splitSentences';
-import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+
 import { MISSING_TEXT_MESSAGES } from './usePageText';
 
 export interface Paragraph {

@@ -7,6 +7,7 @@ import { listAnnotatedPages, type AnnotatedPage } from '@/database/reader/annota
 import { annotations } from '@/database/schema/annotations';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { createStyles, radii, spacing } from '@/theme';
+
 import { PageList, type PageListProps } from './PageList';
 
 function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {

@@ -1,4 +1,5 @@
 import { IconButton } from '@/components/common/IconButton';
+
 import { useBookmarks } from './useBookmarks';
 
 export function BookmarkButton({ itemId, pageIndex }: { itemId: string; pageIndex: number }) {

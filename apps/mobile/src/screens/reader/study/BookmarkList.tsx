@@ -3,6 +3,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { showToast } from '@/stores/common/overlayStore';
+
 import { PageList, type PageListProps } from './PageList';
 import { useBookmarks } from './useBookmarks';
 

@@ -7,6 +7,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { createStyles, radii, spacing } from '@/theme';
+
 import { findOutlineIndex } from './outline';
 import type { PageListProps } from './PageList';
 

@@ -9,6 +9,7 @@ import { SkeletonRows } from '@/components/common/Skeleton';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { spacing } from '@/theme';
+
 import { findOutlineIndex } from './outline';
 
 export interface PageListProps {

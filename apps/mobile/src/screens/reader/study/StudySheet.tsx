@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { Sheet } from '@/components/common/Sheet';
+
 import { AnnotatedPageList } from './AnnotatedPageList';
 import { BookmarkList } from './BookmarkList';
 import { OutlineList } from './OutlineList';

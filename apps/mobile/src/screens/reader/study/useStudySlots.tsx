@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/common/useLayout';
 import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
 import { ItemSearchSheet } from '@/screens/search/ItemSearchSheet';
+
 import { BookmarkButton } from './BookmarkButton';
 import { StudySheet } from './StudySheet';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
-import { createStyles, radii } from '@/theme';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
+import { createStyles, radii } from '@/theme';
 
 interface ColorSwatchProps {
   label: string;

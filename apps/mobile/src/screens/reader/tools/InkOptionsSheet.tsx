@@ -6,6 +6,8 @@ import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
+import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import {
   INK_OPTIONS,
   updateToolSettings,
@@ -14,8 +16,7 @@ import {
   type InkTool,
 } from '@/stores/reader/readerToolStore';
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
-import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
-import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
+
 import { ColorSwatch } from './ColorSwatch';
 import type { Inks } from './useInks';
 

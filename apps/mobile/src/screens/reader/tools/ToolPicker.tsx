@@ -4,6 +4,7 @@ import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { INK_OPTIONS, type InkTool } from '@/stores/reader/readerToolStore';
 import { createStyles, spacing } from '@/theme';
+
 import { ColorSwatch } from './ColorSwatch';
 import { isInkTool, type Tool } from './tool';
 import type { Inks } from './useInks';

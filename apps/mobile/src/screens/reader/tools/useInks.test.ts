@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { INK_OPTIONS, useReaderToolStore } from '@/stores/reader/readerToolStore';
+
 import { useInks } from './useInks';
 
 const { Blue, Green, Red } = INK_OPTIONS.pen.colors;

@@ -2,14 +2,14 @@ import { LIMITS } from '@deskleaf/api-client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 
-import { FakePdfPageView } from '@test/adapters/fakePdf';
-import { installFakeServer } from '@test/fakeServer';
-import { addNotebook } from '@test/libraryFixtures';
-import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import { loadReaderDocument } from '@/screens/reader/document/documentLoaders';
 import { decodeSamples } from '@/screens/reader/ink/strokeGeometry';
 import { ReaderScreen } from '@/screens/reader/ReaderScreen';
+import { FakePdfPageView } from '@test/adapters/fakePdf';
+import { installFakeServer } from '@test/fakeServer';
+import { addNotebook } from '@test/libraryFixtures';
+import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
 jest.mock('@/screens/reader/document/documentLoaders');
 

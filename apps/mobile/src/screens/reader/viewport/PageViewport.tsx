@@ -18,6 +18,7 @@ import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
 import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
 import type { Inks } from '@/screens/reader/tools/useInks';
+
 import { getPageZoom, type PageLayout, type Point, type Size, type Zoom } from './geometry';
 import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';

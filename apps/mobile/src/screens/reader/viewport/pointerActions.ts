@@ -12,6 +12,7 @@ import {
   type StrokeContext,
 } from '@/screens/reader/ink/strokeActions';
 import type { StrokeStyle } from '@/screens/reader/ink/strokeGeometry';
+
 import {
   convertToPageUnits,
   doRectsIntersect,

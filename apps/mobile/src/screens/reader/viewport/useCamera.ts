@@ -3,6 +3,7 @@ import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS } from '@/theme';
+
 import { getPageZoom, type Zoom } from './geometry';
 
 const TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };

@@ -3,9 +3,10 @@ import { Gesture, PointerType, type GestureTouchEvent } from 'react-native-gestu
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { setStylusPressure } from '@/screens/reader/ink/strokeActions';
 import { showToast } from '@/stores/common/overlayStore';
 import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
-import { setStylusPressure } from '@/screens/reader/ink/strokeActions';
+
 import { isPointOnPaper, runPointerActions, type GestureContext } from './pointerActions';
 import {
   createPointerTracker,

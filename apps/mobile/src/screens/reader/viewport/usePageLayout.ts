@@ -6,6 +6,7 @@ import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
 import { usePageInfo } from '@/screens/reader/document/usePageInfo';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { getInkBounds } from '@/screens/reader/ink/inkBounds';
+
 import { fitPage, type Size } from './geometry';
 
 /** Returns the page at the size at which it fits in `viewport` together with any ink beside it. */

@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import { createMemoryFileStore } from '@test/adapters/memoryFileStore';
 import { createArchive } from '@test/extraFixtures';
+
 import { loadGame } from './loadGame';
 
 async function storeArchive(content: Uint8Array | string) {

@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import type { FileStore } from '@/platform/fileStore';
 import { UserError } from '@/utils/common/userError';
+
 import { createHostDocument } from './gameSandbox';
 import { inlineGame } from './inlineGame';
 import { assertWithinLimit, unpackGame } from './unpackGame';

@@ -1,6 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 
 import { createArchive } from '@test/extraFixtures';
+
 import { unpackGame } from './unpackGame';
 
 const CENTRAL_HEADER_SIGNATURE = Buffer.from('PK\x01\x02');

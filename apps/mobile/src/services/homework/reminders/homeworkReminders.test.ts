@@ -1,13 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { saveRemindersEnabled } from '@/database/homework/reminderRepository';
+import { upsertMessages } from '@/database/messages/messageRepository';
+import { threads } from '@/database/schema/classroom';
+import { setHomeworkDone } from '@/services/homework/homeworkProgress';
+import { addDays, getToday } from '@/utils/common/calendarDates';
 import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
 import { createTestContext } from '@test/testAccount';
-import { upsertMessages } from '@/database/messages/messageRepository';
-import { saveRemindersEnabled } from '@/database/homework/reminderRepository';
-import { threads } from '@/database/schema/classroom';
-import { addDays, getToday } from '@/utils/common/calendarDates';
-import { setHomeworkDone } from '@/services/homework/homeworkProgress';
+
 import { clearReminders, startHomeworkReminders } from './homeworkReminders';
 
 function createHomework(dueInDays: number, id = 'homework-1') {

@@ -7,11 +7,11 @@ import { messages, threads } from '@/database/schema/classroom';
 import { reminderSettings } from '@/database/schema/reminders';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import type { LocalNotification, LocalNotifications } from '@/platform/notifications';
-import { addDays, getToday } from '@/utils/common/calendarDates';
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground } from '@/services/common/connectivity';
 import { createTrigger } from '@/services/common/createTrigger';
 import { listOpenHomework } from '@/services/homework/agendaEntries';
+import { addDays, getToday } from '@/utils/common/calendarDates';
 
 export const REMINDER_HOUR = 16;
 // iOS keeps 64 pending notifications for an app.

@@ -1,19 +1,20 @@
 import { eq } from 'drizzle-orm';
 import { unionBy } from 'es-toolkit';
 
+import type { Queryable } from '@/database/database';
+import { findAttachmentMessage, type Attachment } from '@/database/messages/attachmentRepository';
+import { listMessages } from '@/database/messages/messageRepository';
 import {
   listAnnotatedPageIndexes,
   listItemAnnotations,
 } from '@/database/reader/annotationRepository';
-import { findAttachmentMessage, type Attachment } from '@/database/messages/attachmentRepository';
-import type { Queryable } from '@/database/database';
-import { listMessages } from '@/database/messages/messageRepository';
 import { messages } from '@/database/schema/classroom';
-import { isInPageRange } from '@/utils/library/bookPages';
-import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import type { AccountContext } from '@/services/common/accountContext';
-import { isBookLink, readSnapshot } from '@/services/messages/attachments/attachmentFiles';
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
+import { isBookLink, readSnapshot } from '@/services/messages/attachments/attachmentFiles';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+import { isInPageRange } from '@/utils/library/bookPages';
+
 import { isPagedAttachment, listQueuedEntries } from './submissionQueries';
 
 export interface SubmittableAttachment {

@@ -1,16 +1,16 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { Attachment } from '@/database/messages/attachmentRepository';
 import { listClasses } from '@/database/classes/classRepository';
 import type { Queryable } from '@/database/database';
+import type { Attachment } from '@/database/messages/attachmentRepository';
 import { findMessage, listMessages, type Message } from '@/database/messages/messageRepository';
+import { listThreadRows } from '@/database/messages/threadRepository';
 import { messages } from '@/database/schema/classroom';
 import { listQueueEntries, type QueueEntry } from '@/database/sync/sendQueueRepository';
-import { listThreadRows } from '@/database/messages/threadRepository';
+import { messageHandler, type OutgoingMessage } from '@/services/messages/messageHandler';
+import { getSender } from '@/utils/classes/personNames';
 import { getCalendarDate } from '@/utils/common/calendarDates';
 import { compareIsoDates } from '@/utils/common/compare';
-import { getSender } from '@/utils/classes/personNames';
-import { messageHandler, type OutgoingMessage } from '@/services/messages/messageHandler';
 
 export interface Submission {
   id: string;

@@ -1,11 +1,10 @@
-import { hasAnnotations } from '@/database/reader/annotationRepository';
-import type { Attachment } from '@/database/messages/attachmentRepository';
 import type { Queryable } from '@/database/database';
+import type { Attachment } from '@/database/messages/attachmentRepository';
+import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
+import { hasAnnotations } from '@/database/reader/annotationRepository';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
 import { discardQueueEntry } from '@/database/sync/sendQueueRepository';
-import { listThreadRows, type Thread } from '@/database/messages/threadRepository';
-import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
-import { UserError } from '@/utils/common/userError';
+import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import {
   downloadAttachment,
   isBookLink,
@@ -17,9 +16,11 @@ import {
   writeSnapshot,
   type FreezeContext,
 } from '@/services/messages/attachments/snapshotAttachments';
-import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueMessage, type OutgoingMessage } from '@/services/messages/messageHandler';
 import { prepareMessage, type NewMessage } from '@/services/messages/sendMessage';
+import { UserError } from '@/utils/common/userError';
+import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
+
 import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
 
 export interface SubmittedWork {

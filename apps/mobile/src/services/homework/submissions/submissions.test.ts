@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { upsertMessages } from '@/database/messages/messageRepository';
+import { saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { threads } from '@/database/schema/classroom';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { readPendingProgress } from '@/services/homework/homeworkProgress';
+import {
+  getContentFile,
+  getSnapshotPath,
+  readSnapshot,
+} from '@/services/messages/attachments/attachmentFiles';
+import { discardMessage, messageHandler } from '@/services/messages/messageHandler';
 import {
   createHomeworkMessage,
   createMessage,
@@ -8,17 +19,7 @@ import {
 } from '@test/classroomFixtures';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestContext } from '@test/testAccount';
-import { saveAnnotationChange } from '@/database/reader/annotationRepository';
-import { upsertMessages } from '@/database/messages/messageRepository';
-import { threads } from '@/database/schema/classroom';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import {
-  getContentFile,
-  getSnapshotPath,
-  readSnapshot,
-} from '@/services/messages/attachments/attachmentFiles';
-import { readPendingProgress } from '@/services/homework/homeworkProgress';
-import { discardMessage, messageHandler } from '@/services/messages/messageHandler';
+
 import { listSubmittableAttachments } from './homeworkWork';
 import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';

@@ -1,5 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { listPendingDownloadIds } from '@/database/library/bookRepository';
+import type { AccountOptions } from '@/services/common/accountContext';
+import {
+  getBookCoverPath,
+  getBookDirectoryPath,
+  getBookFilePath,
+} from '@/services/common/filePaths';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createErrorResponse } from '@test/fakeServer';
 import {
@@ -9,13 +16,7 @@ import {
   installBookServer,
 } from '@test/libraryFixtures';
 import { createTestContext, createTestSession } from '@test/testAccount';
-import { listPendingDownloadIds } from '@/database/library/bookRepository';
-import type { AccountOptions } from '@/services/common/accountContext';
-import {
-  getBookCoverPath,
-  getBookDirectoryPath,
-  getBookFilePath,
-} from '@/services/common/filePaths';
+
 import type { BookDownloadState } from './bookDownloads';
 import { MAX_CONCURRENT_DOWNLOADS } from './downloadQueue';
 import { startBookDownloads } from './startBookDownloads';

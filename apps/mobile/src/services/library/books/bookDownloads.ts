@@ -10,6 +10,7 @@ import {
 } from '@/database/library/bookRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBookDirectoryPath } from '@/services/common/filePaths';
+
 import {
   getPageFileRank,
   listPageFiles,

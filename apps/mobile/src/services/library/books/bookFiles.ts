@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import type { BookContent } from '@/database/library/bookRepository';
 import { getBookFilePath } from '@/services/common/filePaths';
+
 import { URGENT_RANK } from './downloadQueue';
 
 /** A publisher's file that is cached on the device. */

@@ -1,11 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '@test/createTestAdapters';
-import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
-import { createTestContext } from '@test/testAccount';
 import { findPageText } from '@/database/reader/pageTextRepository';
 import { hasBookContent } from '@/database/reader/readerRepository';
 import { getBookFilePath } from '@/services/common/filePaths';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
+import { createTestContext } from '@test/testAccount';
+
 import { startBookTextDownloads } from './bookTexts';
 import { startBookDownloads } from './startBookDownloads';
 

@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { findItem, listItems, updateItem } from '@/database/library/libraryRepository';
+import { saveCollection } from '@/services/library/collections';
 import { createErrorResponse } from '@test/fakeServer';
 import { addLicence, createLicence, installBookServer } from '@test/libraryFixtures';
 import { createTestAccount, createTestContext } from '@test/testAccount';
-import { findItem, listItems, updateItem } from '@/database/library/libraryRepository';
-import { saveCollection } from '@/services/library/collections';
+
 import { mirrorLicences, redeemCode } from './licences';
 
 const licence = createLicence();

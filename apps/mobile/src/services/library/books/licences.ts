@@ -2,12 +2,13 @@ import { ApiError, isTransientError, unwrap, type Schemas } from '@deskleaf/api-
 import { createStore } from 'zustand/vanilla';
 
 import { insertNewLicences } from '@/database/library/bookRepository';
+import { updateItem } from '@/database/library/libraryRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { insertNewUploads } from '@/database/sync/itemRecords';
-import { updateItem } from '@/database/library/libraryRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBackoffDelayMs } from '@/services/common/backoff';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+
 import type { BookDownloads } from './bookDownloads';
 
 type LicenceContext = Pick<AccountContext, 'api' | 'database'>;

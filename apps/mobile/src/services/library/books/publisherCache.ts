@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/services/common/accountContext';
 import { downloadFile } from '@/services/common/downloadFile';
+
 import type { PublisherFile } from './bookFiles';
 
 /**

@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+
 import { BookDownloads } from './bookDownloads';
 
 /** Adds the device's events, which keeps `BookDownloads` free of React Native modules. */

@@ -1,12 +1,13 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { createTestAdapters } from '@test/createTestAdapters';
-import { installFakeUploadServer } from '@test/fakeUploadServer';
-import { createTestContext } from '@test/testAccount';
 import { libraryItems } from '@/database/schema/library';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { getPreviewImagePath } from '@/services/common/filePaths';
 import { getItemFilePath } from '@/services/library/itemFiles';
+import { createTestAdapters } from '@test/createTestAdapters';
+import { installFakeUploadServer } from '@test/fakeUploadServer';
+import { createTestContext } from '@test/testAccount';
+
 import { importFile } from './importFile';
 import { removeInterruptedImports } from './importJournal';
 import { getUsedBytes } from './importLimits';

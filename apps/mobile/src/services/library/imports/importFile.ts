@@ -4,10 +4,11 @@ import type { FileItem } from '@/database/library/fileItemRepository';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { RecordedAudio } from '@/platform/audioRecorder';
 import type { ImportKind, PickedFile } from '@/platform/filePicker';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
-import { COVER_LONG_SIDE_PIXELS } from '@/services/library/handoutCovers';
 import { assertSpaceAvailable } from '@/services/common/downloadFile';
+import { COVER_LONG_SIDE_PIXELS } from '@/services/library/handoutCovers';
+import { UserError } from '@/utils/common/userError';
+
 import { getExtension, getTitleFromFileName } from './fileNames';
 import { assertSizeAllowed, UnreadableFileError } from './importLimits';
 import { assertNotAborted, storeItem } from './storeItem';

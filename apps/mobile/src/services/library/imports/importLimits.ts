@@ -2,9 +2,9 @@ import { LIMITS, unwrap } from '@deskleaf/api-client';
 
 import { getCloudBytes } from '@/database/library/fileItemRepository';
 import type { ImportKind } from '@/platform/filePicker';
+import type { AccountContext } from '@/services/common/accountContext';
 import { formatBytes } from '@/utils/common/format';
 import { UserError } from '@/utils/common/userError';
-import type { AccountContext } from '@/services/common/accountContext';
 
 // A slow connection must not delay an import: the server checks the quota again at upload.
 const USAGE_TIMEOUT_MS = 3000;

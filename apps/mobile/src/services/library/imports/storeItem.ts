@@ -1,9 +1,10 @@
 import { insertFileItem, type FileItem } from '@/database/library/fileItemRepository';
-import { createId } from '@/utils/common/createId';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertSpaceAvailable } from '@/services/common/downloadFile';
 import { getAccountFilePath, getPreviewImagePath } from '@/services/common/filePaths';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
+import { createId } from '@/utils/common/createId';
+
 import { runJournaledImport } from './importJournal';
 
 /** The columns that handouts and media items have in common. */

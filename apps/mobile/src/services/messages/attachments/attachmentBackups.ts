@@ -4,6 +4,7 @@ import type { Attachment } from '@/database/messages/attachmentRepository';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
+
 import { getBackupKey, listAttachmentFiles } from './attachmentFiles';
 
 export const attachmentBackupHandler: SendHandler<{ fileKey: string }> = {

@@ -1,14 +1,15 @@
+import type { Queryable } from '@/database/database';
 import {
   deleteStoredAttachment,
   listLibraryFileKeys,
   listRevokedAttachments,
   listStoredAttachments,
 } from '@/database/messages/attachmentRepository';
-import type { Queryable } from '@/database/database';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { removeExportFile } from '@/services/common/exportFiles';
+
 import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
 
 /** Returns the keys that anything refers to, other than the attachments in `ignoredIds`. */

@@ -9,12 +9,12 @@ import {
 import type { Annotation } from '@/database/schema/annotations';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import type { QueuedFile } from '@/database/schema/sendQueue';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
-import { parseAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
 import { downloadFile } from '@/services/common/downloadFile';
 import { getAccountFilePath } from '@/services/common/filePaths';
 import { getHandoutPath } from '@/services/library/itemFiles';
+import { parseAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
+import { UserError } from '@/utils/common/userError';
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;
 

@@ -1,12 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
-import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
-import { createTestAccount } from '@test/testAccount';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { listStoredAttachments } from '@/database/messages/attachmentRepository';
 import type { Account } from '@/services/account/account';
+import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
+import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount } from '@test/testAccount';
+
 import { downloadAttachment, getSnapshotPath } from './attachmentFiles';
 
 const HOMEWORK: Schemas['Homework'] = {

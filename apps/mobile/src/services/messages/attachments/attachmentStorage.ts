@@ -4,15 +4,16 @@ import { getTableName, isNotNull } from 'drizzle-orm';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { ATTACHMENT_TABLES } from '@/database/messages/attachmentRepository';
 import { listMessages } from '@/database/messages/messageRepository';
+import { listThreadRows } from '@/database/messages/threadRepository';
 import { annotations } from '@/database/schema/annotations';
 import { messages } from '@/database/schema/classroom';
 import { unconfirmedMessages } from '@/database/schema/messaging';
-import { listThreadRows } from '@/database/messages/threadRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
 import { createTrigger } from '@/services/common/createTrigger';
 import type { PlaybackService } from '@/services/media/playbackService';
 import { isUnauthenticatedError } from '@/services/sync/sendQueue/entrySender';
+
 import { removeRevokedAttachments, removeUnusedSnapshots } from './attachmentCleanup';
 import { downloadAttachment } from './attachmentFiles';
 import { MessageLookups } from './messageLookups';

@@ -1,5 +1,6 @@
 import { LIMITS, unwrap, type Schemas } from '@deskleaf/api-client';
 
+import type { Queryable } from '@/database/database';
 import {
   insertAnnotatedAttachment,
   listDetachedAttachments,
@@ -7,7 +8,6 @@ import {
   setAttachmentAccess,
 } from '@/database/messages/annotatedAttachmentRepository';
 import type { StoredAttachment } from '@/database/messages/attachmentRepository';
-import type { Queryable } from '@/database/database';
 import { listThreadRows } from '@/database/messages/threadRepository';
 import {
   deleteUnconfirmedMessage,
@@ -15,6 +15,7 @@ import {
   markMessageLost,
 } from '@/database/messages/unconfirmedMessageRepository';
 import type { AccountContext } from '@/services/common/accountContext';
+
 import { enqueueBackup } from './attachmentBackups';
 
 type Lookup = Schemas['MessageLookup'];

@@ -1,19 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
-import { addTextNote, createAttachment } from '@test/fakeMessageServer';
-import { createTestAccount } from '@test/testAccount';
+import { findItem, listItems } from '@/database/library/libraryRepository';
 import {
   listConvertedNotebooks,
   listKeptAttachments,
 } from '@/database/messages/annotatedAttachmentRepository';
-import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { listStoredAttachments } from '@/database/messages/attachmentRepository';
-import { findItem, listItems } from '@/database/library/libraryRepository';
+import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { annotatedAttachments } from '@/database/schema/messaging';
 import type { Account } from '@/services/account/account';
 import { writeExportFile } from '@/services/common/exportFiles';
 import { getHandoutPath } from '@/services/library/itemFiles';
+import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { createTestAccount } from '@test/testAccount';
+
 import { downloadAttachment, getBackupKey } from './attachmentFiles';
 
 const WAIT_OPTIONS = { timeout: 4000 };

@@ -1,14 +1,14 @@
+import type { Queryable } from '@/database/database';
+import { findItem } from '@/database/library/libraryRepository';
+import { insertNotebook } from '@/database/library/notebookRepository';
 import {
   insertAnnotatedAttachment,
   listUnconvertedAttachments,
   listUnrecordedAttachments,
   updateAccessFromMessages,
 } from '@/database/messages/annotatedAttachmentRepository';
-import { listAnnotatedPageIndexes } from '@/database/reader/annotationRepository';
 import type { Attachment } from '@/database/messages/attachmentRepository';
-import type { Queryable } from '@/database/database';
-import { findItem } from '@/database/library/libraryRepository';
-import { insertNotebook } from '@/database/library/notebookRepository';
+import { listAnnotatedPageIndexes } from '@/database/reader/annotationRepository';
 import { listBookPages } from '@/database/reader/readerRepository';
 import { getPaperHeight } from '@/utils/reader/paperSize';
 

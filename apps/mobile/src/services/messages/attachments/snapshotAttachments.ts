@@ -1,13 +1,14 @@
 import { findItem, type LibraryItem } from '@/database/library/libraryRepository';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
-import { createId } from '@/utils/common/createId';
-import { getPaperSize } from '@/utils/reader/paperSize';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
 import {
   createAnnotationSnapshot,
   type SnapshotOptions,
 } from '@/services/reader/annotations/annotationSnapshot';
+import { createId } from '@/utils/common/createId';
+import { UserError } from '@/utils/common/userError';
+import { getPaperSize } from '@/utils/reader/paperSize';
+
 import { getSnapshotPath } from './attachmentFiles';
 
 export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;

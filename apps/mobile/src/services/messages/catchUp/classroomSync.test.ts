@@ -1,17 +1,18 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createThread, getInstant } from '@test/classroomFixtures';
-import { installFakeClassroomServer } from '@test/fakeClassroomServer';
-import { createErrorResponse } from '@test/fakeServer';
-import { createTestContext } from '@test/testAccount';
 import { listClasses } from '@/database/classes/classRepository';
 import {
   findMessage,
   listMessages,
   listThreadMessages,
 } from '@/database/messages/messageRepository';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { findThreadRow, listThreadRows } from '@/database/messages/threadRepository';
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { createThread, getInstant } from '@test/classroomFixtures';
+import { installFakeClassroomServer } from '@test/fakeClassroomServer';
+import { createErrorResponse } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+
 import { ClassroomSync } from './classroomSync';
 import { threadReadHandler } from './threadReads';
 

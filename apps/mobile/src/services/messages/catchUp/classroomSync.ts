@@ -5,12 +5,13 @@ import { createStore } from 'zustand/vanilla';
 import { listClasses, replaceClasses } from '@/database/classes/classRepository';
 import type { Queryable } from '@/database/database';
 import { upsertMessages, type Message } from '@/database/messages/messageRepository';
-import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { listThreadRows, type ThreadRow } from '@/database/messages/threadRepository';
-import { compareIsoDates } from '@/utils/common/compare';
-import { qualifyThreadTitle } from '@/utils/classes/personNames';
+import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBackoffDelayMs } from '@/services/common/backoff';
+import { qualifyThreadTitle } from '@/utils/classes/personNames';
+import { compareIsoDates } from '@/utils/common/compare';
+
 import { catchUpThread, fetchOlderPage, fetchOpenHomework, isThreadBehind } from './messagePages';
 import { replaceThreads } from './replaceThreads';
 import { enqueueThreadRead } from './threadReads';

@@ -7,8 +7,8 @@ import {
   updateThreadRow,
   type ThreadRow,
 } from '@/database/messages/threadRepository';
-import { includesFirstUnread } from '@/utils/messages/unreadMessages';
 import type { AccountContext } from '@/services/common/accountContext';
+import { includesFirstUnread } from '@/utils/messages/unreadMessages';
 
 // Bounds a thread's first fetch. Beyond it, the unread divider appears as older pages load.
 const MAX_INITIAL_MESSAGE_COUNT = 1000;

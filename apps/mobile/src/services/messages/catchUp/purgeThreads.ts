@@ -7,9 +7,9 @@ import {
   listMessages,
   type Message,
 } from '@/database/messages/messageRepository';
-import { messages } from '@/database/schema/classroom';
 import { deleteThreads, findThreadRow } from '@/database/messages/threadRepository';
 import { insertUnconfirmedMessage } from '@/database/messages/unconfirmedMessageRepository';
+import { messages } from '@/database/schema/classroom';
 import { preserveAnnotations } from '@/services/messages/attachments/preserveAnnotations';
 
 // The server writes the other kinds, such as the notice that a student has left.

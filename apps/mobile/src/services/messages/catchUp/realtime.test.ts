@@ -1,9 +1,9 @@
 import { API_VERSION } from '@deskleaf/api-client';
-
 import { AppState } from 'react-native';
 
 import { FakeWebSocket } from '@test/fakeWebSocket';
 import { createTestContext } from '@test/testAccount';
+
 import { startRealtime } from './realtime';
 
 afterEach(() => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBackoffDelayMs } from '@/services/common/backoff';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+
 import type { ClassroomSync } from './classroomSync';
 
 const CONNECT_TIMEOUT_MS = 15_000;

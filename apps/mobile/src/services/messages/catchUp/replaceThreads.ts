@@ -6,6 +6,7 @@ import {
   type Thread,
   type ThreadRow,
 } from '@/database/messages/threadRepository';
+
 import { purgeThreads } from './purgeThreads';
 
 function createThreadRow(data: Thread): ThreadRow {

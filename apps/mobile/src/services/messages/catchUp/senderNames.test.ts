@@ -1,6 +1,7 @@
+import { findMessage } from '@/database/messages/messageRepository';
 import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { createTestContext } from '@test/testAccount';
-import { findMessage } from '@/database/messages/messageRepository';
+
 import { ClassroomSync } from './classroomSync';
 
 it("applies a sender's new name to their stored messages", async () => {

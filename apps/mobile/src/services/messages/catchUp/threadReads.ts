@@ -2,8 +2,8 @@ import { unwrap } from '@deskleaf/api-client';
 
 import type { Queryable } from '@/database/database';
 import { findNewestSyncedSentAt } from '@/database/messages/messageRepository';
-import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import { findThreadRow, updateThreadRow } from '@/database/messages/threadRepository';
+import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 function getEntryId(threadId: string): string {

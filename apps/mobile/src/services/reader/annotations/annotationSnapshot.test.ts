@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestContext } from '@test/testAccount';
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { createTestContext } from '@test/testAccount';
+
 import { createAnnotationSnapshot, parseAnnotationSnapshot } from './annotationSnapshot';
 
 const STROKE = { kind: 'pen', color: '#1D4ED8', width: 38, points: [10, 20, 50] };

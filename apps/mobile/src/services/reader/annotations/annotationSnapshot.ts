@@ -1,11 +1,11 @@
 import { LIMITS } from '@deskleaf/api-client';
 import { z } from 'zod';
 
-import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import type { Queryable } from '@/database/database';
+import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { annotationSchema, type Annotation } from '@/database/schema/annotations';
-import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 import { UserError } from '@/utils/common/userError';
+import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 
 const SNAPSHOT_VERSION = 1;
 

@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { installFakeServer } from '@test/fakeServer';
-import { createTestContext } from '@test/testAccount';
 import { findPageText } from '@/database/reader/pageTextRepository';
 import { handouts, libraryItems } from '@/database/schema/library';
 import { storedAttachments } from '@/database/schema/messaging';
+import { installFakeServer } from '@test/fakeServer';
+import { createTestContext } from '@test/testAccount';
+
 import { startHandoutTextDownloads } from './handoutTexts';
 import { loadPageText } from './loadPageText';
 

@@ -1,12 +1,13 @@
-import { findHandoutText, listHandoutFiles } from '@/database/reader/handoutTextRepository';
 import { findItem } from '@/database/library/libraryRepository';
+import { findHandoutText, listHandoutFiles } from '@/database/reader/handoutTextRepository';
 import { findPageText } from '@/database/reader/pageTextRepository';
 import { listBookPages, listOutlineTitles } from '@/database/reader/readerRepository';
+import type { AccountContext } from '@/services/common/accountContext';
+import { ensureBookText } from '@/services/library/books/bookTexts';
 import { findHeadingIndexes } from '@/utils/reader/pageHeadings';
 import { reflowText } from '@/utils/reader/reflowText';
 import { removePageNumber } from '@/utils/reader/removePageNumber';
-import type { AccountContext } from '@/services/common/accountContext';
-import { ensureBookText } from '@/services/library/books/bookTexts';
+
 import { downloadHandoutText } from './handoutTexts';
 
 export interface TextSource {

@@ -1,11 +1,12 @@
+import { findItem, listItems } from '@/database/library/libraryRepository';
 import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import { listHandoutFiles, listHandoutTextIds } from '@/database/reader/handoutTextRepository';
-import { findItem, listItems } from '@/database/library/libraryRepository';
 import { hasPageTexts } from '@/database/reader/pageTextRepository';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
-import { ensureBookText, isBookOnDevice } from '@/services/library/books/bookTexts';
 import { assertOnline } from '@/services/common/connectivity';
+import { ensureBookText, isBookOnDevice } from '@/services/library/books/bookTexts';
+import { UserError } from '@/utils/common/userError';
+
 import { downloadHandoutText } from './handoutTexts';
 
 async function listBooksToSearch(context: AccountContext, sourceId: string | undefined) {

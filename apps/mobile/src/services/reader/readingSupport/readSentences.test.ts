@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '@test/testAccount';
 import { createPlaybackFocus } from '@/services/media/playbackFocus';
+import { createTestContext } from '@test/testAccount';
+
 import { readSentences } from './readSentences';
 
 async function startReading(sentences, focus = createPlaybackFocus()) {

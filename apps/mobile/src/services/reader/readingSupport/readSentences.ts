@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
 import type { UtteranceOptions } from '@/platform/speech';
-import { UserError } from '@/utils/common/userError';
 import type { AccountContext } from '@/services/common/accountContext';
 import type { PlaybackFocus } from '@/services/media/playbackFocus';
+import { UserError } from '@/utils/common/userError';
 
 type SpeechContext = Pick<AccountContext, 'adapters' | 'signal'> & {
   playback: { focus: PlaybackFocus };

@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+
 import { SEND_HANDLERS } from './sendHandlers';
 import { startSendQueue, type SendQueue } from './sendQueue';
 

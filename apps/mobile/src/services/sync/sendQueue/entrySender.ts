@@ -8,8 +8,9 @@ import {
   markEntryFailed,
   type QueueEntry,
 } from '@/database/sync/sendQueueRepository';
-import { getUserMessage } from '@/utils/common/userError';
 import { createFileUploader } from '@/services/sync/uploadFile';
+import { getUserMessage } from '@/utils/common/userError';
+
 import type { SendContext, SendHandler } from './sendHandler';
 
 // Uploads have their own limit, so they never delay a plain request.

@@ -1,8 +1,9 @@
-import { attachmentBackupHandler } from '@/services/messages/attachments/attachmentBackups';
-import { threadReadHandler } from '@/services/messages/catchUp/threadReads';
 import { homeworkProgressHandler } from '@/services/homework/homeworkProgress';
 import { deleteItemHandler, saveItemHandler } from '@/services/library/itemSendHandlers';
+import { attachmentBackupHandler } from '@/services/messages/attachments/attachmentBackups';
+import { threadReadHandler } from '@/services/messages/catchUp/threadReads';
 import { messageHandler } from '@/services/messages/messageHandler';
+
 import type { SendHandler } from './sendHandler';
 
 /** Every kind of queued write. */

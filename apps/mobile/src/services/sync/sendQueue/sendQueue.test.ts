@@ -1,8 +1,6 @@
 import { ApiError, LIMITS, NetworkError } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { installFakeUploadServer } from '@test/fakeUploadServer';
-import { createTestContext } from '@test/testAccount';
 import {
   discardQueueEntry,
   enqueueSend,
@@ -11,6 +9,9 @@ import {
   retryQueueEntry,
 } from '@/database/sync/sendQueueRepository';
 import { getBackoffDelayMs } from '@/services/common/backoff';
+import { installFakeUploadServer } from '@test/fakeUploadServer';
+import { createTestContext } from '@test/testAccount';
+
 import { startSendQueue } from './sendQueue';
 
 jest.mock('@/services/common/backoff');

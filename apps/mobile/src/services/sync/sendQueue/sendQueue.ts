@@ -10,6 +10,7 @@ import {
   type QueueEntry,
 } from '@/database/sync/sendQueueRepository';
 import { getBackoffDelayMs } from '@/services/common/backoff';
+
 import { createEntrySender, isUnauthenticatedError } from './entrySender';
 import type { SendContext, SendHandler } from './sendHandler';
 

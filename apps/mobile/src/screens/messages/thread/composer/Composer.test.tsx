@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listQueueEntries } from '@/database/sync/sendQueueRepository';
+import { messageHandler } from '@/services/messages/messageHandler';
 import { createThread } from '@test/classroomFixtures';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, createTestSession, renderWithAccount } from '@test/testAccount';
-import { listQueueEntries } from '@/database/sync/sendQueueRepository';
-import { messageHandler } from '@/services/messages/messageHandler';
+
 import { Composer } from './Composer';
 
 async function renderComposer(role) {

@@ -3,22 +3,24 @@ import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/FieldError';
-import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
+import { HomeworkFields } from '@/components/homework/HomeworkFields';
+import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
+import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
+import { validateDraft } from '@/services/messages/validateDraft';
 import { createStyles, spacing } from '@/theme';
 import { createEmptyHomework } from '@/utils/homework/homeworkValues';
-import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
-import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
+
 import { RecipientsLine } from './RecipientsLine';
 import { useDraft } from './useDraft';
-import { validateDraft } from '@/services/messages/validateDraft';
+
 
 export function Composer({ thread }: { thread: Thread }) {
   const styles = useStyles();

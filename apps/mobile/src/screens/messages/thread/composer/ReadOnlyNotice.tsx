@@ -5,8 +5,9 @@ import { Text } from '@/components/common/Text';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useClass, useThreads } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
-import { createStyles, spacing } from '@/theme';
 import { Notice } from '@/screens/messages/thread/messages/Separators';
+import { createStyles, spacing } from '@/theme';
+
 import { useDraft } from './useDraft';
 
 function getArchiveReason({ audienceType }: Thread, isClassArchived: boolean): string {

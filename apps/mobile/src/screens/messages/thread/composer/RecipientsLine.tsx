@@ -5,8 +5,8 @@ import { Text } from '@/components/common/Text';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useLayout } from '@/hooks/common/useLayout';
-import { LARGE_FONT_SCALE, spacing } from '@/theme';
 import { describeRecipients } from '@/screens/messages/thread/audienceText';
+import { LARGE_FONT_SCALE, spacing } from '@/theme';
 
 export function RecipientsLine({ thread }: { thread: Thread }) {
   const isTeacher = useProfile().role === 'teacher';

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
-import { useClass } from '@/hooks/messages/useClassroom';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
+import { useClass } from '@/hooks/messages/useClassroom';
+import { useEditElsewhere } from '@/screens/messages/kept/useEditElsewhere';
+import type { ThreadContent } from '@/screens/messages/thread/useThreadContent';
 import type { OutgoingMessage } from '@/services/messages/messageHandler';
 import { radii, spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { useEditElsewhere } from '@/screens/messages/kept/useEditElsewhere';
-import type { ThreadContent } from '@/screens/messages/thread/useThreadContent';
+
 import { MessageSheet } from './MessageSheet';
 import { QueuedMessage } from './QueuedMessage';
 import { SelectionBar } from './SelectionBar';

@@ -1,5 +1,6 @@
 import { LIMITS } from '@deskleaf/api-client';
 
+import { useStudentMuting } from '@/components/classes/useStudentMuting';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
@@ -7,16 +8,16 @@ import { Sheet } from '@/components/common/Sheet';
 import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
-import { useClass } from '@/hooks/messages/useClassroom';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useClass } from '@/hooks/messages/useClassroom';
+import { PeopleList } from '@/screens/messages/thread/PeopleList';
 import { removeMessage } from '@/services/messages/moderation';
 import { confirmAction } from '@/stores/common/overlayStore';
-import { getCalendarDate } from '@/utils/common/calendarDates';
 import { getSender } from '@/utils/classes/personNames';
-import { useStudentMuting } from '@/components/classes/useStudentMuting';
-import { PeopleList } from '@/screens/messages/thread/PeopleList';
-import { getReadReceipts } from './readReceipts';
+import { getCalendarDate } from '@/utils/common/calendarDates';
 import { formatDay, formatTime } from '@/utils/common/dateFormats';
+
+import { getReadReceipts } from './readReceipts';
 
 interface MessageSheetProps {
   message: Message;

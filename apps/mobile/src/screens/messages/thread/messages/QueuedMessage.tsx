@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { Chip } from '@/components/common/Chip';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import { retryQueueEntry, type QueueEntry } from '@/database/sync/sendQueueRepository';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import {
   discardMessage,
@@ -15,7 +16,7 @@ import {
 } from '@/services/messages/messageHandler';
 import { spacing, useTheme } from '@/theme';
 import { getBubbleText } from '@/utils/messages/threadText';
-import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';

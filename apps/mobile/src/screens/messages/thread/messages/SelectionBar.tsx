@@ -4,10 +4,10 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 import { removeMessages } from '@/services/messages/moderation';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 import { formatCount } from '@/utils/common/format';
-import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
 
 interface SelectionBarProps {
   threadId: string;

@@ -2,28 +2,30 @@ import { LIMITS } from '@deskleaf/api-client';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { CheckMark } from '@/components/common/CheckMark';
+import { Touchable } from '@/components/common/Touchable';
 import { HomeworkCard } from '@/components/homework/HomeworkCard';
 import { ReadAloudButton } from '@/components/media/ReadAloudButton';
+import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { SenderLine } from '@/components/messages/SenderLine';
-import { Touchable } from '@/components/common/Touchable';
 import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useSender } from '@/hooks/messages/useSender';
 import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import type { Sender } from '@/utils/classes/personNames';
+import { formatTime } from '@/utils/common/dateFormats';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { isMembershipNotice } from '@/utils/messages/messageKinds';
-import type { Sender } from '@/utils/classes/personNames';
 import { getBubbleText } from '@/utils/messages/threadText';
+
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
 import { describeReadReceipts } from './readReceipts';
 import { Notice } from './Separators';
 import { SubmissionLink } from './SubmissionLink';
-import { formatTime } from '@/utils/common/dateFormats';
+
 
 interface SentMessageProps {
   message: Message;

@@ -1,4 +1,5 @@
 import { createMessage, createThread, getInstant } from '@test/classroomFixtures';
+
 import { getReadReceipts } from './readReceipts';
 
 function createCursor(studentId: string, joinedSecond: number, readSecond: number) {

@@ -1,4 +1,5 @@
 import { createMessage, createThread, getInstant } from '@test/classroomFixtures';
+
 import { createThreadRows } from './threadRows';
 
 function listRowTypes(input: object) {

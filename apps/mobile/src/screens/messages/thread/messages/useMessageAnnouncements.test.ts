@@ -2,6 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createClassRoom } from '@test/classroomFixtures';
+
 import { useMessageAnnouncements } from './useMessageAnnouncements';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ClassRoom } from '@/database/classes/classRepository';
 import type { Message } from '@/database/messages/messageRepository';
-import { isMembershipNotice } from '@/utils/messages/messageKinds';
 import { getSender } from '@/utils/classes/personNames';
+import { isMembershipNotice } from '@/utils/messages/messageKinds';
 
 /** Tells a screen reader about each message that joins the end of the open thread. */
 export function useMessageAnnouncements(
