@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
 
-import { loadReaderDocument } from './document/documentLoaders';
+import { loadReaderDocument } from '@/services/reader/document/documentLoaders';
 import { useReaderHomework } from './homeworkBars/useReaderHomework';
 import { Reader } from './Reader';
 import { ReaderPlaceholder } from './ReaderPlaceholder';

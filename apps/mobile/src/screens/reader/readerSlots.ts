@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
 
-import type { ReaderDocument, ReaderItemType } from './document/readerDocument';
+import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 
 export interface ReaderSlotContext {
   itemType: ReaderItemType;

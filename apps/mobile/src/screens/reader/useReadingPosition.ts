@@ -10,7 +10,7 @@ import { readingPositions } from '@/database/schema/library';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 
-import type { ReaderDocument } from './document/readerDocument';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import type { AnnotationEditor } from './editing/annotationEditor';
 import { useCamera } from './viewport/useCamera';
 

@@ -1,10 +1,10 @@
 import { listBookPages } from '@/database/reader/readerRepository';
 import type { AttachmentContent } from '@/database/schema/messaging';
-import { loadBook } from '@/screens/reader/document/loadBook';
 import type { Account } from '@/services/account/account';
+import { loadBook } from '@/services/reader/document/loadBook';
+import { findPageIndex } from '@/services/reader/document/pageLabels';
 import { UserError } from '@/utils/common/userError';
 import { formatBookPagesTitle } from '@/utils/library/bookPages';
-import { findPageIndex } from '@/utils/reader/pageLabels';
 
 export interface PageRangeValues {
   firstLabel: string;

@@ -7,9 +7,9 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
-import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
-import { usePageInfo } from '@/screens/reader/document/usePageInfo';
-import { findPageIndex } from '@/utils/reader/pageLabels';
+import { usePageInfo } from '@/hooks/reader/usePageInfo';
+import { findPageIndex } from '@/services/reader/document/pageLabels';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 const formSchema = z.object({ page: z.string().trim().min(1, 'Enter a page number.') });
 

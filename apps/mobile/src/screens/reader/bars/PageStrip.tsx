@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import { PageThumbnail, THUMBNAIL_CELL_WIDTH } from './PageThumbnail';
 

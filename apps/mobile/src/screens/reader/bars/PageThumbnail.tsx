@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useBookFileUri } from '@/hooks/library/useBookDownloads';
-import type { PageSource, ReaderDocument } from '@/screens/reader/document/readerDocument';
-import { usePageInfo, type PageInfo } from '@/screens/reader/document/usePageInfo';
+import { usePageInfo, type PageInfo } from '@/hooks/reader/usePageInfo';
 import { PAGE_COLOR, PaperBackground } from '@/screens/reader/pages/PaperBackground';
+import type { PageSource, ReaderDocument } from '@/services/reader/document/readerDocument';
 import { createStyles, radii } from '@/theme';
 
 import { PdfThumbnail } from './PdfThumbnail';

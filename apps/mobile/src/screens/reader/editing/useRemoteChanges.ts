@@ -4,7 +4,7 @@ import { findItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useRootNavigation } from '@/navigation/routes';
-import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
+import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
 
 import type { AnnotationEditor } from './annotationEditor';

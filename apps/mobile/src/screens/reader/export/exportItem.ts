@@ -1,7 +1,6 @@
 import { findItem } from '@/database/library/libraryRepository';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
-import { requireItem } from '@/screens/reader/document/requireItem';
 import type { Account } from '@/services/account/account';
 import { writeExportFile } from '@/services/common/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
@@ -12,6 +11,7 @@ import {
   requireAttachment,
 } from '@/services/messages/attachments/attachmentFiles';
 import { waitForAnnotations } from '@/services/messages/attachments/snapshotAttachments';
+import { requireItem } from '@/services/reader/document/requireItem';
 import { UserError } from '@/utils/common/userError';
 import { getPaperHeight } from '@/utils/reader/paperSize';
 

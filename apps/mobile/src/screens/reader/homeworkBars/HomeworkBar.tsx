@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useProfile } from '@/hooks/common/useAccount';
-import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
+import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { isInPageRange } from '@/utils/library/bookPages';
 
 import { CorrectionBar } from './CorrectionBar';

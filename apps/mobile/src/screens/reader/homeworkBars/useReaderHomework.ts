@@ -1,10 +1,10 @@
 import { messages, threads } from '@/database/schema/classroom';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
-import type { ReaderItemType } from '@/screens/reader/document/readerDocument';
 import {
   findAttachmentHomework,
   listBookLinks,
 } from '@/services/homework/submissions/homeworkWork';
+import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { getToday } from '@/utils/common/calendarDates';
 
 /** The Reader waits for this: a bar that appeared later would move the page under the pen. */

@@ -1,6 +1,6 @@
-import type { PageSource } from '@/screens/reader/document/readerDocument';
-import type { PageInfo } from '@/screens/reader/document/usePageInfo';
+import type { PageInfo } from '@/hooks/reader/usePageInfo';
 import { MIN_SCALE, type PageLayout } from '@/screens/reader/viewport/geometry';
+import type { PageSource } from '@/services/reader/document/readerDocument';
 
 import { BookPageImage } from './BookPageImage';
 import { PaperBackground } from './PaperBackground';

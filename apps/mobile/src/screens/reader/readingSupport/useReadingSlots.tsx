@@ -5,8 +5,8 @@ import { IconButton } from '@/components/common/IconButton';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useVoiceOverAnnouncement } from '@/hooks/common/useVoiceOverAnnouncement';
-import type { PageSource } from '@/screens/reader/document/readerDocument';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
+import type { PageSource } from '@/services/reader/document/readerDocument';
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
 
 import { AccessiblePageText } from './AccessiblePageText';

@@ -3,15 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
-import { loadReaderDocument } from '@/screens/reader/document/documentLoaders';
 import { decodeSamples } from '@/screens/reader/ink/strokeGeometry';
 import { ReaderScreen } from '@/screens/reader/ReaderScreen';
+import { loadReaderDocument } from '@/services/reader/document/documentLoaders';
 import { FakePdfPageView } from '@test/adapters/fakePdf';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
-jest.mock('@/screens/reader/document/documentLoaders');
+jest.mock('@/services/reader/document/documentLoaders');
 
 // A square page lies at (12, 12) and is 1000 points wide, so one point is 10 page units.
 const VIEWPORT = { width: 1024, height: 1024 };

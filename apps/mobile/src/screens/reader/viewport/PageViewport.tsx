@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ToastArea } from '@/components/common/overlay/ToastArea';
-import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
-import type { PageInfo } from '@/screens/reader/document/usePageInfo';
+import type { PageInfo } from '@/hooks/reader/usePageInfo';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
 import { useStrokeContext } from '@/screens/reader/ink/useStrokeContext';
@@ -18,6 +17,7 @@ import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
 import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
 import type { Inks } from '@/screens/reader/tools/useInks';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import { getPageZoom, type PageLayout, type Point, type Size, type Zoom } from './geometry';
 import type { Camera } from './useCamera';

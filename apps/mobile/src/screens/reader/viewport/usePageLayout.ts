@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import type { ReaderDocument } from '@/screens/reader/document/readerDocument';
-import { usePageInfo } from '@/screens/reader/document/usePageInfo';
+import { usePageInfo } from '@/hooks/reader/usePageInfo';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { getInkBounds } from '@/screens/reader/ink/inkBounds';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import { fitPage, type Size } from './geometry';
 

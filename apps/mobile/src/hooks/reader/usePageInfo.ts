@@ -5,7 +5,7 @@ import { bookContents, type PageSize } from '@/database/schema/library';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { A4_SIZE, getPaperSize } from '@/utils/reader/paperSize';
 
-import type { ReaderDocument } from './readerDocument';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 const PAGES_PER_QUERY = 32;
 const UNUSED_PAGES_TIMEOUT_MS = 2000;
