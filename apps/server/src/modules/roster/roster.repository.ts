@@ -3,7 +3,12 @@ import { buildBulkInsert } from '../../database/bulk-insert.js';
 import type { Transaction } from '../../database/database.js';
 import { type ProfileRow, profiles } from '../auth/auth.schema.js';
 import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
-import { classes, type ClassRow, memberships } from '../classroom/classes/classes.schema.js';
+import {
+  classes,
+  type ClassRow,
+  classTeachers,
+  memberships,
+} from '../classroom/classes/classes.schema.js';
 import { generateJoinCode } from '../classroom/classes/join-code.js';
 import type { PlannedPerson } from './roster-plan.js';
 
@@ -82,7 +87,11 @@ export class RosterRepository {
       .values({ ...values, joinCode: generateJoinCode() })
       .onConflictDoNothing({ target: classes.joinCode })
       .returning();
-    return row ?? this.insertClass(values);
+    if (!row) return this.insertClass(values);
+    await this.transaction
+      .insert(classTeachers)
+      .values({ classId: row.id, teacherId: row.teacherId });
+    return row;
   }
 
   async setRosterKey(classId: string, rosterKey: string): Promise<void> {

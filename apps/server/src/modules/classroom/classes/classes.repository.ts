@@ -4,7 +4,7 @@ import { omit } from 'es-toolkit';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { Database, type Transaction } from '../../../database/database.js';
 import { profiles } from '../../auth/auth.schema.js';
-import { classes, type ClassRow, memberships } from './classes.schema.js';
+import { classes, type ClassRow, classTeachers, memberships } from './classes.schema.js';
 
 @Injectable()
 export class ClassesRepository {
@@ -25,6 +25,12 @@ export class ClassesRepository {
         setWhere: eq(classes.teacherId, teacherId),
       })
       .returning();
+    if (row) {
+      await transaction
+        .insert(classTeachers)
+        .values({ classId: row.id, teacherId })
+        .onConflictDoNothing();
+    }
     return row;
   }
 

@@ -6,6 +6,7 @@ export const classes = pgTable(
   'classes',
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** The owner, whom the API names as the class's teacher. Access comes from `classTeachers`. */
     teacherId: uuid()
       .notNull()
       .references(() => profiles.id),
@@ -19,6 +20,23 @@ export const classes = pgTable(
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.teacherId)],
+);
+
+/** The only source of a teacher's access to a class. The class's owner always has a row. */
+export const classTeachers = pgTable(
+  'class_teachers',
+  {
+    classId: uuid()
+      .notNull()
+      .references(() => classes.id),
+    teacherId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.classId, table.teacherId] }),
+    index().on(table.teacherId),
+  ],
 );
 
 /** A student who leaves has no row. A removed student keeps one, which blocks rejoining. */
