@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Logo } from '@/components/common/Logo';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
 
 import type { TabRoutes } from './routes';
@@ -77,12 +78,20 @@ interface TabButtonProps {
 }
 
 function TabButton({ label, icon, badgeCount, isSelected, isRail, onPress }: TabButtonProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'mutedText';
   return (
     <Touchable
       role="tab"
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
+      aria-label={
+        badgeCount > 0
+          ? formatMessage(
+              { id: 'common.tab.unread', defaultMessage: '{label}, {count, number} unread' },
+              { label, count: badgeCount },
+            )
+          : label
+      }
       aria-selected={isSelected}
       style={[styles.tab, !isRail && styles.bottomTab]}
       onPress={onPress}
@@ -106,7 +115,7 @@ function TabButton({ label, icon, badgeCount, isSelected, isRail, onPress }: Tab
 }
 
 const useStyles = createStyles((colors) => ({
-  rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  rail: { borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   bottomBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   logo: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.md },
   bottomTabs: { flexDirection: 'row' },
@@ -120,5 +129,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
   },
   selectedIndicator: { backgroundColor: colors.primaryTint },
-  badge: { position: 'absolute', top: -4, left: 34, flexDirection: 'row' },
+  badge: { position: 'absolute', top: -4, start: 34, flexDirection: 'row' },
 }));

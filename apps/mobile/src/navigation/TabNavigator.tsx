@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useUnreadCount } from '@/hooks/messages/useClassroom';
 import { ProfileScreen } from '@/screens/account/profile/ProfileScreen';
@@ -15,6 +16,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
+  const { formatMessage } = useIntl();
   const { isWide } = useLayout();
   const { role } = useProfile();
   const unreadCount = useUnreadCount();
@@ -23,19 +25,42 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
-      <Tabs.Screen name="Desk" component={DeskScreen} />
-      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen
+        name="Desk"
+        component={DeskScreen}
+        options={{ title: formatMessage({ id: 'common.tab.desk', defaultMessage: 'Desk' }) }}
+      />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{ title: formatMessage({ id: 'common.tab.library', defaultMessage: 'Library' }) }}
+      />
       <Tabs.Screen
         name="Classroom"
         component={ClassroomScreen}
-        options={{ tabBarBadge: unreadCount }}
+        options={{
+          title: formatMessage({ id: 'common.tab.classroom', defaultMessage: 'Classroom' }),
+          tabBarBadge: unreadCount,
+        }}
       />
       <Tabs.Screen
         name="Agenda"
         component={AgendaScreen}
-        options={{ title: role === 'teacher' ? 'Agenda' : 'Diary' }}
+        options={{
+          title: formatMessage(
+            {
+              id: 'common.tab.agenda',
+              defaultMessage: '{role, select, teacher {Agenda} other {Diary}}',
+            },
+            { role },
+          ),
+        }}
       />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: formatMessage({ id: 'common.tab.profile', defaultMessage: 'Profile' }) }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { CurrentAccountContext } from '@/hooks/common/useAccount';
 import { useAdapters } from '@/hooks/common/useAdapters';
+import { useIntl } from '@/hooks/common/useIntl';
 import { openAccount, type Account } from '@/services/account/account';
 import type { Session } from '@/services/account/session';
 import { expireSession, signOut } from '@/stores/account/sessionStore';
@@ -13,6 +14,7 @@ import { QueryProvider } from './QueryProvider';
 
 /** Opens the session's database and services, and closes them when it unmounts. */
 export function AccountProvider({ session, children }: { session: Session; children: ReactNode }) {
+  const { formatMessage } = useIntl();
   const adapters = useAdapters();
   const [account, setAccount] = useState<Account | 'opening' | 'failed'>('opening');
   const [attemptCount, setAttemptCount] = useState(1);
@@ -36,11 +38,26 @@ export function AccountProvider({ session, children }: { session: Session; child
         <EmptyState
           icon="alert-circle-outline"
           tone="error"
-          title="Your library did not open"
-          hint="Nothing was deleted. Check that this device has free space and the latest Deskleaf."
+          title={formatMessage({
+            id: 'account.openFailure.title',
+            defaultMessage: 'Your library did not open',
+          })}
+          hint={formatMessage({
+            id: 'account.openFailure.hint',
+            defaultMessage:
+              'Nothing was deleted. Check that this device has free space and the latest Deskleaf.',
+          })}
         >
-          <Button label="Retry" icon="refresh" onPress={() => setAttemptCount(attemptCount + 1)} />
-          <Button label="Sign out" variant="link" onPress={() => void signOut(adapters, session)} />
+          <Button
+            label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+            icon="refresh"
+            onPress={() => setAttemptCount(attemptCount + 1)}
+          />
+          <Button
+            label={formatMessage({ id: 'account.signOut.action', defaultMessage: 'Sign out' })}
+            variant="link"
+            onPress={() => void signOut(adapters, session)}
+          />
         </EmptyState>
       </Screen>
     );

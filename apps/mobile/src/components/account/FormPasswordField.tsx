@@ -3,10 +3,12 @@ import type { FieldValues } from 'react-hook-form';
 
 import { FormTextField, type FormTextFieldProps } from '@/components/common/FormTextField';
 import { IconButton } from '@/components/common/IconButton';
+import { useIntl } from '@/hooks/common/useIntl';
 
 export function FormPasswordField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ) {
+  const { formatMessage } = useIntl();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FormTextField
@@ -17,7 +19,17 @@ export function FormPasswordField<Values extends FieldValues, Output>(
       trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          label={
+            isRevealed
+              ? formatMessage({
+                  id: 'account.password.hide',
+                  defaultMessage: 'Hide what you typed',
+                })
+              : formatMessage({
+                  id: 'account.password.show',
+                  defaultMessage: 'Show what you typed',
+                })
+          }
           color="mutedText"
           onPress={() => setIsRevealed(!isRevealed)}
         />

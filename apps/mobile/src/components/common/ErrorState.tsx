@@ -1,5 +1,6 @@
 import { NetworkError } from '@deskleaf/api-client';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { getUserMessage } from '@/utils/common/userError';
 
 import { Button } from './Button';
@@ -12,6 +13,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
+  const { formatMessage } = useIntl();
   const isOffline = error instanceof NetworkError;
   return (
     <EmptyState
@@ -20,7 +22,11 @@ export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
       title={title}
       hint={getUserMessage(error)}
     >
-      <Button label="Retry" icon="refresh" onPress={() => onRetry()} />
+      <Button
+        label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+        icon="refresh"
+        onPress={() => onRetry()}
+      />
     </EmptyState>
   );
 }

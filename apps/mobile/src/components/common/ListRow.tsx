@@ -91,7 +91,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.gap,
     padding: spacing.gap,
   },
-  bodyAfterAction: { paddingLeft: 0 },
+  bodyAfterAction: { paddingStart: 0 },
   texts: { flex: 1 },
   // Large text keeps most of the width, and whatever does not fit beside it moves below it.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },

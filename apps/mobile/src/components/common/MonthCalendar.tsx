@@ -26,7 +26,7 @@ interface MonthCalendarProps {
   /** Receives the first date of the month that is now shown. */
   onMonthChange?: (monthStartDate: string) => void;
   marksByDate?: Record<string, DayMarks>;
-  /** Past dates stay selectable, so that the form can say why it refuses one. */
+  /** Past dates stay selectable, so that the form can say why it rejects one. */
   dimsPastDates?: boolean;
 }
 
@@ -43,7 +43,7 @@ interface MonthHeaderProps {
 
 function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   const styles = useStyles();
-  const { firstWeekdayIndex } = useIntl();
+  const { firstWeekdayIndex, formatMessage } = useIntl();
   // The library keeps dates in UTC.
   const monthDate = new Date(month.getTime()).toISOString().slice(0, 10);
   const title = capitalizeDate(formatDate(monthDate, 'month'));
@@ -56,8 +56,19 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => addMonth(-1)} />
-        <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
+        <IconButton
+          icon="chevron-back"
+          label={formatMessage({
+            id: 'common.calendar.previousMonth',
+            defaultMessage: 'Previous month',
+          })}
+          onPress={() => addMonth(-1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={formatMessage({ id: 'common.calendar.nextMonth', defaultMessage: 'Next month' })}
+          onPress={() => addMonth(1)}
+        />
       </View>
       <View aria-hidden style={styles.row}>
         {weekdayNames.map((name) => (
@@ -78,6 +89,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
 }
 
 function DayCell({ date }: { date?: DateData }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { colors } = useTheme();
   const calendar = use(DayContext);
@@ -89,8 +101,8 @@ function DayCell({ date }: { date?: DateData }) {
   const isDimmed = calendar.dimsPastDates && dateString < calendar.today;
   const label = [
     formatDate(dateString, 'fullDate'),
-    isToday && 'today',
-    isDimmed && 'in the past',
+    isToday && formatMessage({ id: 'common.calendar.today', defaultMessage: 'today' }),
+    isDimmed && formatMessage({ id: 'common.calendar.past', defaultMessage: 'in the past' }),
     marks?.label,
   ];
   const plainColor = isDimmed ? 'mutedText' : 'text';
@@ -146,7 +158,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
 const useStyles = createStyles((colors) => ({
   calendar: { paddingLeft: 0, paddingRight: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginStart: spacing.xs },
   weekday: { flex: 1, paddingVertical: spacing.sm },
   day: {
     alignItems: 'center',

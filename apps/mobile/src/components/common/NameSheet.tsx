@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { getUserMessage } from '@/utils/common/userError';
 
 import { Button } from './Button';
@@ -29,10 +30,11 @@ export function NameSheet({
   label,
   field,
   initialName = '',
-  submitLabel = 'Save',
+  submitLabel,
   onSubmit,
   onClose,
 }: NameSheetProps) {
+  const { formatMessage } = useIntl();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ name: field })),
     defaultValues: { name: initialName },
@@ -59,7 +61,11 @@ export function NameSheet({
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <Button label={submitLabel} isLoading={save.isPending} onPress={() => submitForm()} />
+      <Button
+        label={submitLabel ?? formatMessage({ id: 'common.save', defaultMessage: 'Save' })}
+        isLoading={save.isPending}
+        onPress={() => submitForm()}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useOfflineCause } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import { Banner } from './Banner';
 
@@ -12,12 +13,14 @@ interface OfflineBannerProps {
 }
 
 /** Renders nothing while the API answers. */
-export function OfflineBanner({
-  consequence = 'Changes to a class need a connection.',
-  ...bannerProps
-}: OfflineBannerProps) {
+export function OfflineBanner({ consequence, ...bannerProps }: OfflineBannerProps) {
+  const { formatMessage } = useIntl();
   const cause = useOfflineCause();
   if (!cause) return null;
-  const message = `${cause} ${consequence}`;
+  const defaultConsequence = formatMessage({
+    id: 'common.offline.classChanges',
+    defaultMessage: 'Changes to a class need a connection.',
+  });
+  const message = `${cause} ${consequence ?? defaultConsequence}`;
   return <Banner tone="warning" icon="cloud-offline-outline" message={message} {...bannerProps} />;
 }

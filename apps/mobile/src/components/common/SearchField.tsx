@@ -1,3 +1,5 @@
+import { useIntl } from '@/hooks/common/useIntl';
+
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -7,6 +9,7 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
+  const { formatMessage } = useIntl();
   return (
     <TextField
       isLabelHidden
@@ -19,7 +22,7 @@ export function SearchField(props: SearchFieldProps) {
         props.value !== '' && (
           <IconButton
             icon="close-circle"
-            label="Clear search"
+            label={formatMessage({ id: 'common.search.clear', defaultMessage: 'Clear search' })}
             color="mutedText"
             onPress={() => props.onChangeText('')}
           />

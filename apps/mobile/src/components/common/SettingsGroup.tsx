@@ -41,5 +41,5 @@ const useStyles = createStyles((colors) => ({
   group: { gap: spacing.sm },
   note: { marginHorizontal: spacing.xs },
   card: { borderRadius: radii.lg, backgroundColor: colors.surface },
-  divider: { height: 1, marginLeft: 50, backgroundColor: colors.border },
+  divider: { height: 1, marginStart: 50, backgroundColor: colors.border },
 }));

@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/common/useBackButton';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
 import { createStyles, MOTION_DURATION_MS, radii, spacing } from '@/theme';
@@ -107,6 +108,7 @@ function SheetHeader({
   subtitle,
   onClose,
 }: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const titleRef = useScreenReaderFocus();
   return (
@@ -121,7 +123,12 @@ function SheetHeader({
           </Text>
         )}
       </View>
-      <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+      <IconButton
+        icon="close"
+        label={formatMessage({ id: 'common.close', defaultMessage: 'Close' })}
+        color="mutedText"
+        onPress={onClose}
+      />
     </View>
   );
 }
@@ -133,8 +140,8 @@ const useStyles = createStyles((colors) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
+    borderTopStartRadius: radii.xl,
+    borderTopEndRadius: radii.xl,
     backgroundColor: colors.background,
   },
   dialog: {
@@ -151,7 +158,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     padding: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingStart: spacing.md,
     paddingBottom: spacing.gap,
   },
   // Centres the title's first line on the Close button.

@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
 
 /** A grey block in the shape of content that is still loading. */
@@ -9,9 +10,14 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.rows}>
+    <View
+      role="progressbar"
+      aria-label={formatMessage({ id: 'common.loading', defaultMessage: 'Loading' })}
+      style={styles.rows}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Skeleton key={index} style={styles.row} />
       ))}

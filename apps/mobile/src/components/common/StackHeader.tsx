@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 
@@ -29,13 +30,20 @@ export function StackHeader({
   hasBackButton = true,
   children,
 }: StackHeaderProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   const navigation = useNavigation();
   const goBack = use(CloseDetailContext) ?? (() => navigation.goBack());
   return (
     <View style={[styles.header, !hasBackButton && styles.paneHeader]}>
-      {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          label={formatMessage({ id: 'common.back', defaultMessage: 'Back' })}
+          onPress={goBack}
+        />
+      )}
       {leading}
       <View style={styles.titles}>
         <Text
@@ -76,7 +84,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  paneHeader: { gap: spacing.gap, paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  paneHeader: { gap: spacing.gap, paddingStart: spacing.lg, paddingVertical: spacing.md },
   titles: { flex: 1 },
   subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -73,14 +73,14 @@ export function TextField({
 }
 
 const useStyles = createStyles((colors) => ({
-  box: { paddingRight: spacing.xs },
+  box: { paddingEnd: spacing.xs },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 44,
     paddingVertical: spacing.sm,
-    paddingLeft: 0,
-    paddingRight: spacing.sm,
+    paddingStart: 0,
+    paddingEnd: spacing.sm,
     color: colors.text,
     fontFamily: fontFamilies.regular,
     fontSize: 16,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 import { Text } from './Text';
@@ -23,9 +24,18 @@ export function ListHint({
   searchText?: string;
   emptyText?: string;
 }) {
+  const { formatMessage } = useIntl();
   return (
     <Text color="mutedText" align="center" style={styles.hint}>
-      {searchText.trim() === '' ? emptyText : `No name matches “${searchText.trim()}”.`}
+      {searchText.trim() === ''
+        ? emptyText
+        : formatMessage(
+            {
+              id: 'common.search.noNameMatches',
+              defaultMessage: 'No name matches “{searchText}”.',
+            },
+            { searchText: searchText.trim() },
+          )}
     </Text>
   );
 }

@@ -1,11 +1,22 @@
+import { getIntl } from '@/i18n/intl';
 import { confirmAction } from '@/stores/common/overlayStore';
 
 export function confirmDiscard(): Promise<boolean> {
+  const { formatMessage } = getIntl();
   return confirmAction({
-    title: 'Discard your changes?',
-    message: 'What you typed has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: formatMessage({
+      id: 'common.discardChanges.title',
+      defaultMessage: 'Discard your changes?',
+    }),
+    message: formatMessage({
+      id: 'common.discardChanges.message',
+      defaultMessage: 'What you typed has not been saved.',
+    }),
+    confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
+    cancelLabel: formatMessage({
+      id: 'common.discardChanges.keepEditing',
+      defaultMessage: 'Keep editing',
+    }),
     isDestructive: true,
   });
 }

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { getIntl } from '@/i18n/intl';
 import type { LocalNotifications, NotificationPermission } from '@/platform/notifications';
 
 const CHANNEL_ID = 'homework';
@@ -7,7 +8,10 @@ const CHANNEL_ID = 'homework';
 /** Android drops a notification without a channel, and prompts only once one exists. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Homework reminders',
+    name: getIntl().formatMessage({
+      id: 'account.preferences.reminders',
+      defaultMessage: 'Homework reminders',
+    }),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { z } from 'zod';
 
 import { createCodeField, createNameField } from '@/utils/common/formFields';
@@ -7,12 +8,24 @@ import { createCodeField, createNameField } from '@/utils/common/formFields';
 const FIRST_MONTH_INDEX = 6;
 
 export const classSchema = z.object({
-  name: createNameField('name', LIMITS.classNameMaxLength),
-  schoolYear: createNameField('school year', LIMITS.schoolYearMaxLength),
+  name: createNameField(
+    defineMessage({ id: 'common.field.nameRequired', defaultMessage: 'Enter a name.' }),
+    LIMITS.classNameMaxLength,
+  ),
+  schoolYear: createNameField(
+    defineMessage({
+      id: 'common.field.schoolYearRequired',
+      defaultMessage: 'Enter a school year.',
+    }),
+    LIMITS.schoolYearMaxLength,
+  ),
 });
 
 export const groupSchema = z.object({
-  name: createNameField('name', LIMITS.groupNameMaxLength),
+  name: createNameField(
+    defineMessage({ id: 'common.field.nameRequired', defaultMessage: 'Enter a name.' }),
+    LIMITS.groupNameMaxLength,
+  ),
   focusNote: z
     .string()
     .trim()
@@ -22,7 +35,10 @@ export const groupSchema = z.object({
 
 export const joinCodeField = createCodeField(
   LIMITS.joinCodeLength,
-  'Enter the code from your teacher.',
+  defineMessage({
+    id: 'classes.join.codeRequired',
+    defaultMessage: 'Enter the code from your teacher.',
+  }),
 );
 
 export function getDefaultSchoolYear(today = new Date()): string {

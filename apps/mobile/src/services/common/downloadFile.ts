@@ -1,6 +1,7 @@
 import { ApiError, NetworkError, unwrapResponse } from '@deskleaf/api-client';
 import { Mutex } from 'async-mutex';
 
+import { getIntl } from '@/i18n/intl';
 import type { FileStore } from '@/platform/fileStore';
 import { UserError } from '@/utils/common/userError';
 
@@ -22,7 +23,12 @@ interface DownloadRequest {
 
 export class DeviceFullError extends UserError {
   constructor() {
-    super('This device is full. Free some space and try again.');
+    super(
+      getIntl().formatMessage({
+        id: 'common.download.deviceFull',
+        defaultMessage: 'This device is full. Free some space and try again.',
+      }),
+    );
   }
 }
 

@@ -1,11 +1,18 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { z } from 'zod';
 
 import { createCodeField, createNameField } from '@/utils/common/formFields';
 
-export const titleField = createNameField('title', LIMITS.titleMaxLength);
+export const titleField = createNameField(
+  defineMessage({ id: 'common.field.titleRequired', defaultMessage: 'Enter a title.' }),
+  LIMITS.titleMaxLength,
+);
 
-export const collectionNameField = createNameField('name', LIMITS.collectionNameMaxLength);
+export const collectionNameField = createNameField(
+  defineMessage({ id: 'common.field.nameRequired', defaultMessage: 'Enter a name.' }),
+  LIMITS.collectionNameMaxLength,
+);
 
 const PAGE_COUNT_MESSAGE = `Enter a number from 1 to ${LIMITS.notebookMaxPages}.`;
 
@@ -18,5 +25,8 @@ export const pageCountField = z
 
 export const bookCodeField = createCodeField(
   LIMITS.bookCodeLength,
-  'Enter the code from your book.',
+  defineMessage({
+    id: 'library.redeem.codeRequired',
+    defaultMessage: 'Enter the code from your book.',
+  }),
 );

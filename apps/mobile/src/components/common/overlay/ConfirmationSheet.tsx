@@ -2,9 +2,11 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { resolveConfirmation, useOverlayStore } from '@/stores/common/overlayStore';
 
 export function ConfirmationSheet() {
+  const { formatMessage } = useIntl();
   const confirmation = useOverlayStore((state) => state.confirmation);
   if (!confirmation) return null;
   const cancelConfirmation = () => resolveConfirmation(false);
@@ -13,7 +15,10 @@ export function ConfirmationSheet() {
       <Text color="mutedText">{confirmation.message}</Text>
       <ButtonRow>
         <Button
-          label={confirmation.cancelLabel ?? 'Cancel'}
+          label={
+            confirmation.cancelLabel ??
+            formatMessage({ id: 'common.cancel', defaultMessage: 'Cancel' })
+          }
           variant="neutral"
           onPress={cancelConfirmation}
         />

@@ -64,8 +64,8 @@ export function ToastBar({ isSheetOpen }: { isSheetOpen: boolean }) {
 const useStyles = createStyles((colors) => ({
   anchor: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    start: spacing.md,
+    end: spacing.md,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',

@@ -1,4 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
@@ -37,7 +38,10 @@ const HEADINGS = {
 
 const formSchema = z.object({
   email: emailField,
-  code: createCodeField(LIMITS.signInCodeLength, 'Enter your code.'),
+  code: createCodeField(
+    LIMITS.signInCodeLength,
+    defineMessage({ id: 'account.code.required', defaultMessage: 'Enter your code.' }),
+  ),
   newPassword: newPasswordField,
 });
 
