@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
-import { getBackoffDelayMs } from './backoff';
+import { RetryTimer } from './retryTimer';
 import { isServerHealthy } from './serverAddress';
 
 interface ConnectivityState {
@@ -59,21 +59,15 @@ export function monitorConnectivity(
   api: ApiClient,
   signal: AbortSignal,
 ): void {
-  let failureCount = 0;
-  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = new RetryTimer(signal, MAX_PROBE_DELAY_MS);
 
   function probeServer(): void {
     void isServerHealthy(api).then(scheduleProbe);
   }
 
   function scheduleProbe(): void {
-    clearTimeout(probeTimer);
-    failureCount = connectivity.getState().isOnline ? 0 : failureCount + 1;
-    if (failureCount === 0 || signal.aborted) return;
-    probeTimer = setTimeout(
-      probeServer,
-      Math.min(MAX_PROBE_DELAY_MS, getBackoffDelayMs(failureCount)),
-    );
+    if (connectivity.getState().isOnline) retryTimer.reset();
+    else retryTimer.schedule(probeServer);
   }
 
   // NetInfo's own probe calls a public host that school networks may block.
@@ -86,6 +80,5 @@ export function monitorConnectivity(
   signal.addEventListener('abort', () => {
     unsubscribeFromNetwork();
     unsubscribeFromStore();
-    clearTimeout(probeTimer);
   });
 }

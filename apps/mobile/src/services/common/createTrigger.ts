@@ -1,21 +1,14 @@
-import { Mutex } from 'async-mutex';
-
 import type { AccountContext } from './accountContext';
+import { coalesceRuns } from './coalesceRuns';
 
-/** Returns a trigger for `task`. Triggers that arrive during a run share the next run. */
+/** Returns a trigger for a background `task`, which logs its failures and ends at sign-out. */
 export function createTrigger({ signal }: AccountContext, task: () => Promise<void>): () => void {
-  const mutex = new Mutex();
-  let isScheduled = false;
+  const requestRun = coalesceRuns(() =>
+    task().catch((error: unknown) => {
+      if (!signal.aborted) console.error('A background task failed', error);
+    }),
+  );
   return () => {
-    if (isScheduled || signal.aborted) return;
-    isScheduled = true;
-    mutex
-      .runExclusive(() => {
-        isScheduled = false;
-        return task();
-      })
-      .catch((error: unknown) => {
-        if (!signal.aborted) console.error('A background task failed', error);
-      });
+    if (!signal.aborted) void requestRun();
   };
 }

@@ -1,5 +1,4 @@
 import { ApiError, isTransientError } from '@deskleaf/api-client';
-import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
@@ -8,7 +7,8 @@ import { clearRejections, countChanges } from '@/database/sync/changeRepository'
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { TRACKED_TABLES } from '@/database/sync/trackedTables';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { coalesceRuns } from '@/services/common/coalesceRuns';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToReconnect } from '@/services/common/connectivity';
 import { removePurgedFiles } from '@/services/library/fileItemCleanup';
 import { getUserMessage, UserError } from '@/utils/common/userError';
@@ -43,14 +43,14 @@ export class LibrarySync {
 
   private readonly replica: LibraryReplica;
   private readonly itemListeners = new Set<ItemListener>();
-  private readonly runMutex = new Mutex();
-  private queuedRun: Promise<void> | undefined;
+  private readonly requestRun = coalesceRuns(() => this.runSync());
+  private readonly retryTimer: RetryTimer;
   private pushTimer: ReturnType<typeof setTimeout> | undefined;
   private pollTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
 
   constructor(private readonly context: AccountContext) {
     const { database, connectivity, signal } = context;
+    this.retryTimer = new RetryTimer(signal);
     this.replica = new LibraryReplica(context, (itemIds) =>
       this.itemListeners.forEach((listener) => listener(itemIds)),
     );
@@ -60,11 +60,11 @@ export class LibrarySync {
     // Leaving the app syncs too, because the system may soon suspend it.
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void this.syncNow();
-      else if (appState === 'background') void this.queueRun();
+      else if (appState === 'background') void this.requestRun();
     });
     // Without the delay, one failing route and one working route would retrigger each other at once.
     subscribeToReconnect(connectivity, signal, () => {
-      if (this.failureCount > 0) this.scheduleRun(RECONNECT_DELAY_MS);
+      if (this.retryTimer.failureCount > 0) this.scheduleRun(RECONNECT_DELAY_MS);
     });
     signal.addEventListener('abort', () => {
       unsubscribe();
@@ -78,7 +78,7 @@ export class LibrarySync {
   /** Syncs at once, and offers refused changes again. It never rejects: `store` has the result. */
   async syncNow(): Promise<void> {
     await clearRejections(this.context.database).catch((error) => this.reportError(error));
-    await this.queueRun();
+    await this.requestRun();
   }
 
   /** Counts the changed records that the server does not have, and updates `store`. */
@@ -121,47 +121,39 @@ export class LibrarySync {
     this.pushTimer = setTimeout(() => {
       this.pushTimer = undefined;
       // After a failure, the backoff or the reconnect starts the next run.
-      if (this.failureCount === 0) void this.queueRun();
+      if (this.retryTimer.failureCount === 0) void this.requestRun();
     }, PUSH_DELAY_MS);
-  }
-
-  /** Calls that arrive during a run share the next one. */
-  private queueRun(): Promise<void> {
-    this.queuedRun ??= this.runMutex.runExclusive(() => {
-      this.queuedRun = undefined;
-      return this.runSync();
-    });
-    return this.queuedRun;
   }
 
   private async runSync(): Promise<void> {
     const { signal } = this.context;
     if (signal.aborted) return;
     clearTimeout(this.pollTimer);
+    this.retryTimer.cancel();
     try {
       await this.replica.synchronize();
       await markSyncsCompleted(this.context.database, ['library']);
       await removePurgedFiles(this.context);
-      this.failureCount = 0;
+      this.retryTimer.reset();
       this.store.setState({ error: null });
     } catch (error) {
       this.store.setState({ error });
-      this.failureCount += 1;
+      this.retryTimer.schedule(() => this.runInForeground());
       this.reportError(error);
     }
     await this.countPendingChanges().catch((error) => this.reportError(error));
-    this.store.setState({ phase: this.failureCount === 0 ? 'idle' : 'failed' });
-    if (signal.aborted) return;
-    this.scheduleRun(
-      this.failureCount === 0 ? POLL_INTERVAL_MS : getBackoffDelayMs(this.failureCount),
-    );
+    const hasFailed = this.retryTimer.failureCount > 0;
+    this.store.setState({ phase: hasFailed ? 'failed' : 'idle' });
+    if (!hasFailed && !signal.aborted) this.scheduleRun(POLL_INTERVAL_MS);
   }
 
   private scheduleRun(delayMs: number): void {
     clearTimeout(this.pollTimer);
-    this.pollTimer = setTimeout(() => {
-      if (AppState.currentState !== 'background') void this.queueRun();
-    }, delayMs);
+    this.pollTimer = setTimeout(() => this.runInForeground(), delayMs);
+  }
+
+  private runInForeground(): void {
+    if (AppState.currentState !== 'background') void this.requestRun();
   }
 
   private reportError(error: unknown): void {

@@ -1,7 +1,7 @@
 import { isTransientError } from '@deskleaf/api-client';
 
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { DeviceFullError } from '@/services/common/downloadFile';
 
 // iOS opens 4 connections per host and Android 5; the rest stay free for messages and uploads.
@@ -42,14 +42,13 @@ export class DownloadQueue {
   private readonly tasks = new Map<string, DownloadTask>();
   private readonly runs = new Map<string, Run>();
   private isPaused = false;
-  private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly retryTimer: RetryTimer;
 
   constructor(
     private readonly context: Pick<AccountContext, 'signal'>,
     private readonly onChange: () => void,
   ) {
-    context.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
+    this.retryTimer = new RetryTimer(context.signal);
   }
 
   hasTask(taskId: string): boolean {
@@ -80,7 +79,7 @@ export class DownloadQueue {
   }
 
   resume(): void {
-    clearTimeout(this.retryTimer);
+    this.retryTimer.cancel();
     this.isPaused = false;
     this.startTasks();
   }
@@ -117,7 +116,8 @@ export class DownloadQueue {
       await task.run(signal);
       this.tasks.delete(task.id);
       this.pauseReason = null;
-      this.failureCount = 0;
+      // The other download can have paused the queue, and its retry must stay scheduled.
+      if (!this.isPaused) this.retryTimer.reset();
     } catch (error) {
       if (!signal.aborted && !this.context.signal.aborted) this.handleFailure(task, error);
     }
@@ -137,7 +137,6 @@ export class DownloadQueue {
     this.isPaused = true;
     // Space is freed outside the app or by removing a download, and both call `resume`.
     if (isDeviceFull) return;
-    this.failureCount += 1;
-    this.retryTimer = setTimeout(() => this.resume(), getBackoffDelayMs(this.failureCount));
+    this.retryTimer.schedule(() => this.resume());
   }
 }

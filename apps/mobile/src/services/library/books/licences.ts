@@ -6,7 +6,7 @@ import { updateItem } from '@/database/library/libraryRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { insertNewUploads } from '@/database/sync/itemRecords';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
 
 import type { BookDownloads } from './bookDownloads';
@@ -25,27 +25,28 @@ export function mirrorLicences(context: AccountContext) {
   const { connectivity, signal } = context;
   /** `error` is why the latest refresh failed, or `null`. */
   const status = createStore<{ error: unknown }>(() => ({ error: null }));
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = new RetryTimer(signal);
 
-  function startRefresh(failureCount = 0): void {
+  function startRefresh(): void {
     refreshLicences(context).then(
-      () => status.setState({ error: null }),
+      () => {
+        retryTimer.reset();
+        status.setState({ error: null });
+      },
       (error: unknown) => {
         status.setState({ error });
         // While offline, the reconnect is the retry.
-        if (signal.aborted || !isTransientError(error) || !connectivity.getState().isOnline) return;
-        clearTimeout(retryTimer);
-        const retryRefresh = () => startRefresh(failureCount + 1);
-        retryTimer = setTimeout(retryRefresh, getBackoffDelayMs(failureCount + 1));
+        if (isTransientError(error) && connectivity.getState().isOnline) {
+          retryTimer.schedule(startRefresh);
+        }
       },
     );
   }
 
   subscribeToReconnect(connectivity, signal, startRefresh);
   subscribeToForeground(signal, startRefresh);
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
   startRefresh();
-  return { status, refresh: () => startRefresh() };
+  return { status, refresh: startRefresh };
 }
 
 /** A 409 can mean that the user owns a book which this device has hidden or has not heard of. */

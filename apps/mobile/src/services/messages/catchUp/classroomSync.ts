@@ -8,7 +8,8 @@ import { upsertMessages, type Message } from '@/database/messages/messageReposit
 import { listThreadRows, type ThreadRow } from '@/database/messages/threadRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { coalesceRuns } from '@/services/common/coalesceRuns';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { qualifyThreadTitle } from '@/utils/classes/personNames';
 import { compareIsoDates } from '@/utils/common/compare';
 
@@ -35,13 +36,12 @@ interface AgendaRange {
 export class ClassroomSync {
   readonly status = createStore<ClassroomSyncStatus>(() => ({ hasSynced: false, error: null }));
   private readonly mutex = new Mutex();
-  private pendingRun: Promise<void> | null = null;
+  private readonly requestRun = coalesceRuns(() => this.runWithRetry(), this.mutex);
   private areClassesStale = true;
-  private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly retryTimer: RetryTimer;
 
   constructor(private readonly context: AccountContext) {
-    context.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
+    this.retryTimer = new RetryTimer(context.signal);
   }
 
   /**
@@ -50,11 +50,7 @@ export class ClassroomSync {
    */
   catchUp({ includeClasses = false } = {}): Promise<void> {
     this.areClassesStale ||= includeClasses;
-    this.pendingRun ??= this.mutex.runExclusive(() => {
-      this.pendingRun = null;
-      return this.runWithRetry();
-    });
-    return this.pendingRun;
+    return this.requestRun();
   }
 
   /** Stores a class change between runs, so no older response overwrites it, and catches up. */
@@ -91,21 +87,20 @@ export class ClassroomSync {
 
   private async runWithRetry(): Promise<void> {
     const { signal } = this.context;
-    clearTimeout(this.retryTimer);
+    this.retryTimer.cancel();
     const includeClasses = this.areClassesStale;
     this.areClassesStale = false;
     try {
       await this.fetchLists(includeClasses);
       this.status.setState({ hasSynced: true });
       await this.fetchMessages();
-      this.failureCount = 0;
+      this.retryTimer.reset();
       this.status.setState({ error: null });
     } catch (error) {
       if (signal.aborted) return;
       this.areClassesStale ||= includeClasses;
-      this.failureCount += 1;
       this.status.setState({ error });
-      this.retryTimer = setTimeout(() => void this.catchUp(), getBackoffDelayMs(this.failureCount));
+      this.retryTimer.schedule(this.requestRun);
     }
   }
 

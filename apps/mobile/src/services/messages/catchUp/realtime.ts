@@ -1,8 +1,9 @@
 import { API_VERSION } from '@deskleaf/api-client';
+import { throttle } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
 
 import type { ClassroomSync } from './classroomSync';
@@ -33,26 +34,6 @@ function parseEventName(frame: unknown): string | null {
   }
 }
 
-/** Calls `callback` at once, then at most once per interval until `signal` aborts. */
-function createThrottle(callback: () => void, intervalMs: number, signal: AbortSignal): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isRequested = false;
-
-  function runIfRequested(): void {
-    timer = undefined;
-    if (!isRequested) return;
-    isRequested = false;
-    timer = setTimeout(runIfRequested, intervalMs);
-    callback();
-  }
-
-  signal.addEventListener('abort', () => clearTimeout(timer));
-  return () => {
-    isRequested = true;
-    if (timer === undefined) runIfRequested();
-  };
-}
-
 function getSocketUrl({ serverUrl, token }: AccountContext['session']): string {
   return `${serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}&apiVersion=${API_VERSION}`;
 }
@@ -64,15 +45,14 @@ export function startRealtime(
 ): Realtime {
   const { session, connectivity, signal } = context;
   let socket: WebSocket | null = null;
-  // Times out the current socket or, while there is none, delays the next one.
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
+  let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = new RetryTimer(signal);
   let isStopped = false;
   const listeners = new Map<() => void, AccountEvent>();
 
-  function setTimer(callback: () => void, delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(callback, delayMs);
+  function setSocketTimeout(timeoutMs: number): void {
+    clearTimeout(timeoutTimer);
+    timeoutTimer = setTimeout(scheduleReconnect, timeoutMs);
   }
 
   function catchUpFully(): void {
@@ -85,7 +65,8 @@ export function startRealtime(
   }
 
   function closeSocket(): void {
-    clearTimeout(timer);
+    clearTimeout(timeoutTimer);
+    retryTimer.cancel();
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
@@ -99,16 +80,15 @@ export function startRealtime(
 
   function scheduleReconnect(): void {
     closeSocket();
-    failureCount += 1;
-    setTimer(connectSocket, getBackoffDelayMs(failureCount));
+    retryTimer.schedule(connectSocket);
     // On a network that blocks WebSockets, the failed attempts become polling.
-    if (failureCount > 1 && connectivity.getState().isOnline) recoverMissedEvents();
+    if (retryTimer.failureCount > 1 && connectivity.getState().isOnline) recoverMissedEvents();
   }
 
   function handleFrame(frame: unknown): void {
     // Reset here and not on open, so a proxy that accepts and then drops sockets gets the backoff.
-    failureCount = 0;
-    setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+    retryTimer.reset();
+    setSocketTimeout(HEARTBEAT_TIMEOUT_MS);
     const eventName = parseEventName(frame);
     if (eventName === null || eventName === 'heartbeat') return;
     if (ACCOUNT_EVENTS.some((name) => name === eventName)) {
@@ -129,18 +109,18 @@ export function startRealtime(
     closeSocket();
     socket = new WebSocket(getSocketUrl(session));
     socket.onopen = () => {
-      setTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+      setSocketTimeout(HEARTBEAT_TIMEOUT_MS);
       recoverMissedEvents();
     };
     socket.onmessage = (event) => handleFrame(event.data);
     socket.onclose = (event) => handleClose(event.code);
-    setTimer(scheduleReconnect, CONNECT_TIMEOUT_MS);
+    setSocketTimeout(CONNECT_TIMEOUT_MS);
   }
 
   // A socket that lived through a suspension or a network change can be dead and still look open.
   function restartSocket(): void {
     if (isStopped) return;
-    failureCount = 0;
+    retryTimer.reset();
     connectSocket();
     catchUpFully();
   }
@@ -148,7 +128,7 @@ export function startRealtime(
   subscribeToReconnect(
     connectivity,
     signal,
-    createThrottle(restartSocket, MIN_RESTART_INTERVAL_MS, signal),
+    throttle(restartSocket, MIN_RESTART_INTERVAL_MS, { signal }),
   );
   subscribeToForeground(signal, restartSocket);
   signal.addEventListener('abort', stopSocket);

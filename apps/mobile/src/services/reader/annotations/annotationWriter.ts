@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
 import {
@@ -6,7 +5,8 @@ import {
   type AnnotationChange,
 } from '@/database/reader/annotationRepository';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { coalesceRuns } from '@/services/common/coalesceRuns';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground } from '@/services/common/connectivity';
 
 type SaveStatus = 'saved' | 'saving' | 'failed';
@@ -18,9 +18,9 @@ type SaveStatus = 'saved' | 'saving' | 'failed';
 export function createAnnotationWriter({ database, signal }: AccountContext) {
   const store = createStore(() => ({ status: 'saved' as SaveStatus }));
   const unsavedEntries: { itemId: string; change: AnnotationChange }[] = [];
-  const mutex = new Mutex();
-  let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = new RetryTimer(signal);
+  /** Resolves to whether every change so far is in the database. */
+  const flushWrites = coalesceRuns(drainEntries);
 
   async function commitEntries(): Promise<number> {
     const entries = [...unsavedEntries];
@@ -33,28 +33,20 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
   }
 
   async function drainEntries(): Promise<boolean> {
-    clearTimeout(retryTimer);
     try {
       while (unsavedEntries.length > 0) unsavedEntries.splice(0, await commitEntries());
-      failureCount = 0;
+      retryTimer.reset();
     } catch {
-      failureCount += 1;
-      if (!signal.aborted)
-        retryTimer = setTimeout(() => void flushWrites(), getBackoffDelayMs(failureCount));
+      retryTimer.schedule(flushWrites);
     }
-    store.setState({ status: failureCount === 0 ? 'saved' : 'failed' });
-    return failureCount === 0;
-  }
-
-  /** Resolves to whether every change so far is in the database. */
-  function flushWrites(): Promise<boolean> {
-    return mutex.runExclusive(drainEntries);
+    const isSaved = retryTimer.failureCount === 0;
+    store.setState({ status: isSaved ? 'saved' : 'failed' });
+    return isSaved;
   }
 
   subscribeToForeground(signal, () => void flushWrites());
   signal.addEventListener('abort', () => {
-    clearTimeout(retryTimer);
-    // The database closes after the statements that are already waiting, so this bypasses `mutex`.
+    // The database closes after the statements that are already waiting, so this waits for no run.
     if (unsavedEntries.length > 0) {
       commitEntries().catch((error: unknown) => console.error('Saving annotations failed', error));
     }
@@ -65,7 +57,7 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
     flush: flushWrites,
     saveChange(itemId: string, change: AnnotationChange): void {
       unsavedEntries.push({ itemId, change });
-      if (failureCount === 0) store.setState({ status: 'saving' });
+      if (retryTimer.failureCount === 0) store.setState({ status: 'saving' });
       void flushWrites();
     },
     listUnsavedChanges(itemId: string, pageIndex: number): AnnotationChange[] {

@@ -9,7 +9,7 @@ import {
   listPartitionHeads,
   type QueueEntry,
 } from '@/database/sync/sendQueueRepository';
-import { getBackoffDelayMs } from '@/services/common/backoff';
+import { RetryTimer } from '@/services/common/retryTimer';
 
 import { createEntrySender, isUnauthenticatedError } from './entrySender';
 import type { SendContext, SendHandler } from './sendHandler';
@@ -32,18 +32,11 @@ interface PartitionWorker {
   endBackoff?: () => void;
 }
 
-function getRetryDelayMs(error: unknown, failureCount: number): number {
+function waitForBackoff(worker: PartitionWorker, retryTimer: RetryTimer, error: unknown): Promise<void> {
   const retryAfterSec = error instanceof ApiError ? error.details?.retryAfterSec : undefined;
-  return Math.max(getBackoffDelayMs(failureCount), (retryAfterSec ?? 0) * 1000);
-}
-
-function waitForBackoff(worker: PartitionWorker, delayMs: number): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, delayMs);
-    worker.endBackoff = () => {
-      clearTimeout(timer);
-      resolve();
-    };
+    worker.endBackoff = resolve;
+    retryTimer.schedule(resolve, (retryAfterSec ?? 0) * 1000);
   });
 }
 
@@ -70,7 +63,8 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
   async function sendWithRetries(entry: QueueEntry, worker: PartitionWorker): Promise<void> {
     const { signal } = worker.abortController;
     const onProgress = (fraction: number) => uploadProgress.setState({ [entry.id]: fraction });
-    for (let failureCount = 1; !signal.aborted; failureCount += 1) {
+    const retryTimer = new RetryTimer(signal);
+    while (!signal.aborted) {
       try {
         return await sendEntry({ entry, signal, onProgress }).finally(() =>
           clearProgress(entry.id),
@@ -82,7 +76,8 @@ export function startSendQueue(context: SendContext, handlers: SendHandler[]): S
         rateLimitedPartitions.setState({
           [entry.partitionKey]: error instanceof ApiError && error.statusCode === 429,
         });
-        await waitForBackoff(worker, getRetryDelayMs(error, failureCount));
+        await waitForBackoff(worker, retryTimer, error);
+        retryTimer.cancel();
         rateLimitedPartitions.setState({ [entry.partitionKey]: false });
       }
     }
