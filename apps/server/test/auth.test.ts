@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
-import { attemptCounters } from '../src/modules/attempts/attempts.schema.js';
-import { profiles, sessions } from '../src/modules/auth/auth.schema.js';
+import { attemptCounters } from '../src/database/schema/attempts.schema.js';
+import { profiles, sessions } from '../src/database/schema/auth.schema.js';
 import { PASSWORD, requestSignIn, requestSignUp } from './support/accounts.js';
 import { createUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';

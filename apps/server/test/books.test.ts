@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { catalogExtras, catalogPages } from '../src/modules/catalog/catalog.schema.js';
+import { catalogExtras, catalogPages } from '../src/database/schema/catalog.schema.js';
 import { createLicensedBook } from './support/catalog-factories.js';
 import { createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { FileCleanupService } from '../src/modules/files/file-cleanup.service.js';
-import { files } from '../src/modules/files/files.schema.js';
+import { files } from '../src/database/schema/files.schema.js';
 import { createFile, createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 import { getUsedBytes, TestUpload } from './support/uploads.js';

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { FileVerificationService } from '../src/modules/files/file-verification.service.js';
-import { files, type UploadKind } from '../src/modules/files/files.schema.js';
+import { files, type UploadKind } from '../src/database/schema/files.schema.js';
 import { runInspector } from '../src/modules/files/inspection/inspect-file.js';
 import { AttachmentsService } from '../src/modules/classroom/messages/attachments.service.js';
 import { createUser, type TestUser } from './support/factories.js';

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { FileCleanupService } from '../src/modules/files/file-cleanup.service.js';
 import { SyncRecordsRepository } from '../src/modules/sync/sync-records.repository.js';
-import { syncRecords } from '../src/modules/sync/sync.schema.js';
+import { syncRecords } from '../src/database/schema/sync.schema.js';
 import { SyncService } from '../src/modules/sync/sync.service.js';
 import { createFile, createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';

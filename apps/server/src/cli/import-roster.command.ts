@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { ProfileChangePublisher } from '../modules/auth/profile-change.publisher.js';
 import { ProfilesRepository } from '../modules/auth/profiles.repository.js';
 import { SignInCodesRepository } from '../modules/auth/sign-in-codes.repository.js';
-import { RealtimePublisher } from '../modules/realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../modules/events/realtime.publisher.js';
 import { readRosterFile } from '../modules/roster/roster-file.js';
 import {
   type RosterImportOptions,

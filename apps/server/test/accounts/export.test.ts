@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
-import { libraryItems } from '../../src/modules/library/library.schema.js';
+import { libraryItems } from '../../src/database/schema/library.schema.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
 import { createFile, type TestUser } from '../support/factories.js';
 import { pushCollection } from '../support/sync-records.js';

@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
-import { signInCodes } from '../../src/modules/auth/auth.schema.js';
+import { signInCodes } from '../../src/database/schema/auth.schema.js';
 import { ProfilesRepository } from '../../src/modules/auth/profiles.repository.js';
 import { SignInCodesRepository } from '../../src/modules/auth/sign-in-codes.repository.js';
 import { NEW_PASSWORD, requestCodeSignIn, requestSignIn } from '../support/accounts.js';

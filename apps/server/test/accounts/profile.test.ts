@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
-import { sessions } from '../../src/modules/auth/auth.schema.js';
+import { sessions } from '../../src/database/schema/auth.schema.js';
 import {
   createUserWithPassword,
   NEW_PASSWORD,

@@ -5,8 +5,8 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { generateCode } from '../../src/common/generate-code.js';
 import { LIMITS } from '../../src/common/limits.js';
-import { attemptCounters } from '../../src/modules/attempts/attempts.schema.js';
-import { knownDevices } from '../../src/modules/auth/auth.schema.js';
+import { attemptCounters } from '../../src/database/schema/attempts.schema.js';
+import { knownDevices } from '../../src/database/schema/auth.schema.js';
 import { hashPassword, MAX_QUEUED_HASH_COUNT } from '../../src/modules/auth/passwords.js';
 import {
   createUserWithPassword,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { catalogBooks, catalogPages } from '../../src/modules/catalog/catalog.schema.js';
+import { catalogBooks, catalogPages } from '../../src/database/schema/catalog.schema.js';
 import { createCliRunner } from '../support/cli.js';
 import { createUser } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import type { AgendaItem } from '../../src/modules/classroom/agenda/dto/agenda.dto.js';
-import { messages } from '../../src/modules/classroom/messages/messages.schema.js';
+import { messages } from '../../src/database/schema/messages.schema.js';
 import { getDateInDays, TIME_ZONE, useTestClassroom } from '../support/classroom.js';
 import type { TestUser } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { FileCleanupService } from '../../src/modules/files/file-cleanup.service.js';
 import type { Message } from '../../src/modules/classroom/messages/dto/message.dto.js';
-import { attachments, messages } from '../../src/modules/classroom/messages/messages.schema.js';
+import { attachments, messages } from '../../src/database/schema/messages.schema.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';
 import { createFile, createUser } from '../support/factories.js';
 import { pushNote } from '../support/sync-records.js';

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import type { Transaction } from '../../src/database/database.js';
 import { ThreadMembersRepository } from '../../src/modules/classroom/threads/thread-members.repository.js';
-import { threads } from '../../src/modules/classroom/threads/threads.schema.js';
+import { threads } from '../../src/database/schema/threads.schema.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { useTestServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/wait-options.js';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { FileCleanupService } from '../../src/modules/files/file-cleanup.service.js';
-import { messages } from '../../src/modules/classroom/messages/messages.schema.js';
+import { messages } from '../../src/database/schema/messages.schema.js';
 import { ModerationService } from '../../src/modules/classroom/messages/moderation.service.js';
 import { PASSWORD, setPassword } from '../support/accounts.js';
 import { buildAttachment, useTestClassroom } from '../support/classroom.js';

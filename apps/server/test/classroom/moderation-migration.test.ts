@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { messages } from '../../src/modules/classroom/messages/messages.schema.js';
+import { messages } from '../../src/database/schema/messages.schema.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { useTestServer } from '../support/test-server.js';
 

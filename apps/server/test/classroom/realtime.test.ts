@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
-import { RealtimePublisher } from '../../src/modules/realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../src/modules/events/realtime.publisher.js';
 import { SocketRegistry } from '../../src/modules/realtime/socket-registry.js';
 import { SessionsService } from '../../src/modules/auth/sessions.service.js';
 import { useTestClassroom } from '../support/classroom.js';

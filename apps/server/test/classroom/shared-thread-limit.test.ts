@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { attemptCounters } from '../../src/modules/attempts/attempts.schema.js';
+import { attemptCounters } from '../../src/database/schema/attempts.schema.js';
 import type { Message } from '../../src/modules/classroom/messages/dto/message.dto.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { TestServer, useTestServer } from '../support/test-server.js';

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { SessionsService } from '../../src/modules/auth/sessions.service.js';
-import { files } from '../../src/modules/files/files.schema.js';
+import { files } from '../../src/database/schema/files.schema.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { createCliRunner } from '../support/cli.js';
 import { createFile, type TestUser } from '../support/factories.js';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Agent, get } from 'node:http';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { files } from '../../src/modules/files/files.schema.js';
+import { files } from '../../src/database/schema/files.schema.js';
 import { createUser, type TestUser } from '../support/factories.js';
 import { spawnServer } from '../support/spawn-server.js';
 import { TestServer, useTestServer } from '../support/test-server.js';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type IncomingMessage, request as createRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { attemptCounters } from '../../src/modules/attempts/attempts.schema.js';
+import { attemptCounters } from '../../src/database/schema/attempts.schema.js';
 import type { TestServer } from '../support/test-server.js';
 import type { Route } from './openapi-routes.js';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { SignInCodesRepository } from '../../src/modules/auth/sign-in-codes.repository.js';
-import { memberships } from '../../src/modules/classroom/classes/classes.schema.js';
+import { memberships } from '../../src/database/schema/classes.schema.js';
 import { NEW_PASSWORD, PASSWORD } from '../support/accounts.js';
 import { createBookCode } from '../support/catalog-factories.js';
 import { buildHomework, getDateInDays, TIME_ZONE } from '../support/classroom.js';

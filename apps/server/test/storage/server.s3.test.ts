@@ -6,7 +6,7 @@ import JSZip from 'jszip';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { LIMITS } from '../../src/common/limits.js';
 import { FileCleanupService } from '../../src/modules/files/file-cleanup.service.js';
-import { files } from '../../src/modules/files/files.schema.js';
+import { files } from '../../src/database/schema/files.schema.js';
 import { createBookDirectory } from '../book-import/book-fixtures.js';
 import { createCliRunner } from '../support/cli.js';
 import { createFile, createUser, type TestUser } from '../support/factories.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { profiles } from '../../src/modules/auth/auth.schema.js';
+import { profiles } from '../../src/database/schema/auth.schema.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { SignInCodesRepository } from '../../src/modules/auth/sign-in-codes.repository.js';
 import { createUser, type TestUser } from './factories.js';

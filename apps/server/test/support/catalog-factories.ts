@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { bookCodes, bookLicences, catalogBooks } from '../../src/modules/catalog/catalog.schema.js';
+import { bookCodes, bookLicences, catalogBooks } from '../../src/database/schema/catalog.schema.js';
 import type { TestServer } from './test-server.js';
 
 export async function createBook(server: TestServer) {

@@ -4,11 +4,11 @@ import { beforeEach } from 'vitest';
 import { addDays, getEndOfDay, getToday } from '../../src/common/calendar-dates.js';
 import type { ClassRoom } from '../../src/modules/classroom/classes/dto/class-room.dto.js';
 import type { Group } from '../../src/modules/classroom/groups/dto/group.dto.js';
-import { homework } from '../../src/modules/classroom/homework/homework.schema.js';
+import { homework } from '../../src/database/schema/homework.schema.js';
 import type { Message, MessagePage } from '../../src/modules/classroom/messages/dto/message.dto.js';
-import { messages } from '../../src/modules/classroom/messages/messages.schema.js';
+import { messages } from '../../src/database/schema/messages.schema.js';
 import type { Thread } from '../../src/modules/classroom/threads/dto/thread.dto.js';
-import type { Audience } from '../../src/modules/classroom/threads/threads.schema.js';
+import type { Audience } from '../../src/database/schema/threads.schema.js';
 import { createUser, type TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { profiles } from '../../src/modules/auth/auth.schema.js';
+import { profiles } from '../../src/database/schema/auth.schema.js';
 import { SessionsService } from '../../src/modules/auth/sessions.service.js';
-import { files } from '../../src/modules/files/files.schema.js';
+import { files } from '../../src/database/schema/files.schema.js';
 import type { TestServer } from './test-server.js';
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;

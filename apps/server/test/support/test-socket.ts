@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { onTestFinished, vi } from 'vitest';
 import { WebSocket, type ClientOptions } from 'ws';
-import { RealtimePublisher } from '../../src/modules/realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../src/modules/events/realtime.publisher.js';
 import type { TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
 import { WAIT_OPTIONS } from './wait-options.js';

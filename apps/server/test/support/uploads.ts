@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { request as createHttpRequest } from 'node:http';
 import { LIMITS } from '../../src/common/limits.js';
-import type { UploadKind } from '../../src/modules/files/files.schema.js';
+import type { UploadKind } from '../../src/database/schema/files.schema.js';
 import type { TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
 

@@ -1,21 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
-import { knownDevices } from '../auth/auth.schema.js';
-import { bookLicences } from '../catalog/catalog.schema.js';
-import { classes, mutedStudents } from '../classroom/classes/classes.schema.js';
-import { files } from '../files/files.schema.js';
-import { groups } from '../classroom/groups/groups.schema.js';
-import { homeworkProgress } from '../classroom/homework/homework.schema.js';
-import { libraryItems } from '../library/library.schema.js';
+import { knownDevices } from '../../database/schema/auth.schema.js';
+import { bookLicences } from '../../database/schema/catalog.schema.js';
+import { classes, mutedStudents } from '../../database/schema/classes.schema.js';
+import { files } from '../../database/schema/files.schema.js';
+import { groups } from '../../database/schema/groups.schema.js';
+import { homeworkProgress } from '../../database/schema/homework.schema.js';
+import { libraryItems } from '../../database/schema/library.schema.js';
 import {
   eraseMessages,
   findThreadIds,
   writeTombstones,
 } from '../classroom/messages/message-tombstones.js';
-import { attachments, messages } from '../classroom/messages/messages.schema.js';
-import { syncAccounts } from '../sync/sync.schema.js';
-import { threadMembers } from '../classroom/threads/threads.schema.js';
+import { attachments, messages } from '../../database/schema/messages.schema.js';
+import { syncAccounts } from '../../database/schema/sync.schema.js';
+import { threadMembers } from '../../database/schema/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 /** The anonymous profile row outlives the account, so no foreign key cascades: list every table. */

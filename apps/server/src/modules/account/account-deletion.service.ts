@@ -8,7 +8,7 @@ import { ClassesRepository } from '../classroom/classes/classes.repository.js';
 import { MembershipsRepository } from '../classroom/classes/memberships.repository.js';
 import { MembershipsService } from '../classroom/classes/memberships.service.js';
 import { FileCleanupService } from '../files/file-cleanup.service.js';
-import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionStatus } from './dto/deletion-status.dto.js';
 

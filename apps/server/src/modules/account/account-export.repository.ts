@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
-import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
-import { classes, memberships } from '../classroom/classes/classes.schema.js';
-import { files } from '../files/files.schema.js';
-import { homework, homeworkProgress } from '../classroom/homework/homework.schema.js';
-import { libraryItems } from '../library/library.schema.js';
-import { attachments, messages } from '../classroom/messages/messages.schema.js';
-import { submissionMessages } from '../classroom/submissions/submissions.schema.js';
-import { threads } from '../classroom/threads/threads.schema.js';
+import { bookLicences, catalogBooks } from '../../database/schema/catalog.schema.js';
+import { classes, memberships } from '../../database/schema/classes.schema.js';
+import { files } from '../../database/schema/files.schema.js';
+import { homework, homeworkProgress } from '../../database/schema/homework.schema.js';
+import { libraryItems } from '../../database/schema/library.schema.js';
+import { attachments, messages } from '../../database/schema/messages.schema.js';
+import { submissionMessages } from '../../database/schema/submissions.schema.js';
+import { threads } from '../../database/schema/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 const attachmentList = sql<object[]>`(

@@ -1,7 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { homework, homeworkProgress } from '../classroom/homework/homework.schema.js';
-import { messages } from '../classroom/messages/messages.schema.js';
-import { threadMembers, threads } from '../classroom/threads/threads.schema.js';
+import { homework, homeworkProgress } from '../../database/schema/homework.schema.js';
+import { messages } from '../../database/schema/messages.schema.js';
+import { threadMembers, threads } from '../../database/schema/threads.schema.js';
 
 // Messages and homework progress have no index by user, which would slow every write. A member's
 // row stays after they leave a thread, so the user's threads hold everything that they wrote.

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { eq, lte, or, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor } from '../../database/database.js';
 import type { AttemptLimit } from './attempt-limit.js';
-import { attemptCounters } from './attempts.schema.js';
+import { attemptCounters } from '../../database/schema/attempts.schema.js';
 
 const { count, expiresAt } = attemptCounters;
 const isExpired = lte(expiresAt, sql`now()`);

@@ -11,7 +11,7 @@ import {
   KNOWN_DEVICE_LIMIT,
   SIGN_IN_LIMIT,
 } from './auth-limits.js';
-import type { ProfileRow } from './auth.schema.js';
+import type { ProfileRow } from '../../database/schema/auth.schema.js';
 import type { ChangePasswordRequest, CodeSignInRequest } from './dto/auth-requests.dto.js';
 import type { AuthSession } from './dto/profile.dto.js';
 import { hashRequest } from './hash-secret.js';

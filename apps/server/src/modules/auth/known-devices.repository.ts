@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
-import { knownDevices, profiles } from './auth.schema.js';
+import { knownDevices, profiles } from '../../database/schema/auth.schema.js';
 import { hashSecret } from './hash-secret.js';
 
 @Injectable()

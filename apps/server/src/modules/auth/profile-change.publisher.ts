@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 
 @Injectable()

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { classes, memberships } from '../classroom/classes/classes.schema.js';
-import { type ProfileRow, profiles } from './auth.schema.js';
+import { classes, memberships } from '../../database/schema/classes.schema.js';
+import { type ProfileRow, profiles } from '../../database/schema/auth.schema.js';
 
 @Injectable()
 export class ProfilesRepository {

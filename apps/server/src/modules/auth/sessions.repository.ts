@@ -3,7 +3,7 @@ import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { profiles, sessions } from './auth.schema.js';
+import { profiles, sessions } from '../../database/schema/auth.schema.js';
 import type { SignedInDevice } from './dto/signed-in-device.dto.js';
 
 /** The PostgreSQL NOTIFY channel that carries the ID of each revoked session. */

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { Database, type Transaction } from '../../database/database.js';
-import type { ProfileRow } from './auth.schema.js';
+import type { ProfileRow } from '../../database/schema/auth.schema.js';
 import type { SessionRequest } from './dto/auth-requests.dto.js';
 import { type AuthSession, toProfile } from './dto/profile.dto.js';
 import type { SignedInDevice } from './dto/signed-in-device.dto.js';

@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { type CodeChannel, profiles, signInCodes } from './auth.schema.js';
+import { type CodeChannel, profiles, signInCodes } from '../../database/schema/auth.schema.js';
 import type { SignInCode } from './dto/sign-in-code.dto.js';
 import { formatCode } from './format-code.js';
 import { hashSecret } from './hash-secret.js';

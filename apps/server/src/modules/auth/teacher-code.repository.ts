@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { generateCode } from '../../common/generate-code.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
-import { teacherCode } from './auth.schema.js';
+import { teacherCode } from '../../database/schema/auth.schema.js';
 import { formatCode } from './format-code.js';
 import { hashSecret } from './hash-secret.js';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import type { FileStorage } from '../../storage/file-storage.js';
-import type { FileRow } from '../files/files.schema.js';
+import type { FileRow } from '../../database/schema/files.schema.js';
 import type { BookAsset } from './book-assets.js';
 import type { BookRows } from './book-import.repository.js';
 

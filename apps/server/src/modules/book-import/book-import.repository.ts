@@ -1,8 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Database } from '../../database/database.js';
-import { bookCodes, catalogBooks, catalogExtras, catalogPages } from '../catalog/catalog.schema.js';
-import { files } from '../files/files.schema.js';
+import {
+  bookCodes,
+  catalogBooks,
+  catalogExtras,
+  catalogPages,
+} from '../../database/schema/catalog.schema.js';
+import { files } from '../../database/schema/files.schema.js';
 
 // A statement can have at most 65,535 parameters.
 const INSERT_BATCH_SIZE = 1000;

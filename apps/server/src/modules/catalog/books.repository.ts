@@ -8,7 +8,7 @@ import {
   type CatalogExtraRow,
   catalogExtras,
   catalogPages,
-} from './catalog.schema.js';
+} from '../../database/schema/catalog.schema.js';
 import type { PageText } from './dto/book-text.dto.js';
 import type { PageRef } from './dto/catalog-book.dto.js';
 

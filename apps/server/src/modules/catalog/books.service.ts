@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { BooksRepository } from './books.repository.js';
-import type { CatalogBookRow } from './catalog.schema.js';
+import type { CatalogBookRow } from '../../database/schema/catalog.schema.js';
 import type { BookText } from './dto/book-text.dto.js';
 import { type CatalogBook, toBookSummary, toExtra } from './dto/catalog-book.dto.js';
 

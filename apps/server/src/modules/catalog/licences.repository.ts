@@ -1,7 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import { Database, type Transaction } from '../../database/database.js';
-import { bookCodes, type BookLicenceRow, bookLicences, catalogBooks } from './catalog.schema.js';
+import {
+  bookCodes,
+  type BookLicenceRow,
+  bookLicences,
+  catalogBooks,
+} from '../../database/schema/catalog.schema.js';
 import type { LicensedBookRow } from './dto/book-licence.dto.js';
 
 const { id, title, subtitle, subject, grade, language, coverKey, pageCount } = catalogBooks;

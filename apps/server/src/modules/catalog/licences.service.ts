@@ -4,7 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { defineAttemptLimit } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
-import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { type BookLicence, type RedeemCodeRequest, toBookLicence } from './dto/book-licence.dto.js';
 import { LicencesRepository } from './licences.repository.js';
 

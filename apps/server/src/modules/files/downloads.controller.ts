@@ -8,7 +8,7 @@ import { UuidParam } from '../../common/decorators/uuid-param.decorator.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { FileStorage } from '../../storage/file-storage.js';
 import { FileText } from './dto/file-text.dto.js';
-import { FileAccessRepository } from './file-access.repository.js';
+import { FileAccessRepository } from '../access/file-access.repository.js';
 import { FilesRepository } from './files.repository.js';
 import { sendFile } from './send-file.js';
 

@@ -3,7 +3,7 @@ import { FileStorage } from '../../storage/file-storage.js';
 import { FileCleanupService } from './file-cleanup.service.js';
 import { createFileMissingError, createRefusalError } from './file-errors.js';
 import { FilesRepository } from './files.repository.js';
-import type { FileRow, UploadKind } from './files.schema.js';
+import type { FileRow, UploadKind } from '../../database/schema/files.schema.js';
 import { inspectFile } from './inspection/inspect-file.js';
 
 @Injectable()

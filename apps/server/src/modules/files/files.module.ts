@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { DownloadsController } from './downloads.controller.js';
-import { FileAccessRepository } from './file-access.repository.js';
+import { FileAccessRepository } from '../access/file-access.repository.js';
 import { FileCleanupService } from './file-cleanup.service.js';
 import { FileVerificationService } from './file-verification.service.js';
 import { FilesRepository } from './files.repository.js';

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
 import type { FileText } from './dto/file-text.dto.js';
-import { type FileRow, files, fileTexts } from './files.schema.js';
-import { syncAccounts } from '../sync/sync.schema.js';
+import { type FileRow, files, fileTexts } from '../../database/schema/files.schema.js';
+import { syncAccounts } from '../../database/schema/sync.schema.js';
 import type { FileMetadata } from './inspection/inspection-result.js';
 
 function getTimeAfter(dayCount: number) {

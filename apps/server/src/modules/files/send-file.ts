@@ -1,7 +1,7 @@
 import type { Request, Response } from 'express';
 import { ApiException } from '../../common/errors/api-exception.js';
 import type { ByteRange, FileStorage } from '../../storage/file-storage.js';
-import type { ReadableFile } from './file-access.repository.js';
+import type { ReadableFile } from '../access/file-access.repository.js';
 
 /** A request for several ranges gets the whole file, as RFC 9110 allows. */
 function getRequestedRange(

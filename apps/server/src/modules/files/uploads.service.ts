@@ -14,7 +14,7 @@ import {
   createOffsetMismatchError,
 } from './file-errors.js';
 import { FilesRepository } from './files.repository.js';
-import type { FileRow, UploadKind } from './files.schema.js';
+import type { FileRow, UploadKind } from '../../database/schema/files.schema.js';
 import { QuotaService } from './quota.service.js';
 
 interface Upload {

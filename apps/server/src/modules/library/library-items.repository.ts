@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { desc, eq, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../../database/database.js';
-import { type FileRow, files } from '../files/files.schema.js';
-import { type LibraryItemRow, libraryItems } from './library.schema.js';
+import { type FileRow, files } from '../../database/schema/files.schema.js';
+import { type LibraryItemRow, libraryItems } from '../../database/schema/library.schema.js';
 
 export interface ItemWithFile {
   item: LibraryItemRow;

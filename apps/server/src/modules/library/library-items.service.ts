@@ -3,7 +3,7 @@ import { ApiException } from '../../common/errors/api-exception.js';
 import { isUniqueViolation } from '../../database/database-errors.js';
 import { Database } from '../../database/database.js';
 import { FileVerificationService } from '../files/file-verification.service.js';
-import type { UploadKind } from '../files/files.schema.js';
+import type { UploadKind } from '../../database/schema/files.schema.js';
 import { QuotaService } from '../files/quota.service.js';
 import type { CreateMediaItemRequest } from './dto/library-requests.dto.js';
 import { type ItemWithFile, LibraryItemsRepository } from './library-items.repository.js';

@@ -1,6 +1,6 @@
 import { isDeleted } from '../sync/merge-item.js';
 import { type CollectionData, parseItemData } from '../sync/record-types.js';
-import type { SyncRecordRow } from '../sync/sync.schema.js';
+import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 import type { Collection, Notebook } from './dto/library.dto.js';
 
 /** Reads an account's synced items and collections as the resources of `GET /library`. */

@@ -3,7 +3,7 @@ import { Interval } from '@nestjs/schedule';
 import pg from 'pg';
 import { ServerConfig } from '../../config/server-config.js';
 import { SESSION_REVOKED_CHANNEL } from '../auth/sessions.repository.js';
-import { EVENT_CHANNEL, type EventNotification } from './realtime-events.js';
+import { EVENT_CHANNEL, type EventNotification } from '../events/realtime-events.js';
 import { SocketRegistry } from './socket-registry.js';
 
 export const LISTENER_APPLICATION_NAME = 'deskleaf-listener';

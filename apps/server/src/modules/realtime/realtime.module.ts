@@ -2,7 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
 import { NotificationListener } from './notification-listener.js';
 import { RealtimeGateway } from './realtime.gateway.js';
-import { RealtimePublisher } from './realtime.publisher.js';
+import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { SocketRegistry } from './socket-registry.js';
 
 @Module({

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Pool } from 'pg';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { wasMemberSinceSent } from '../classroom/messages/attachment-access.sql.js';
+import { wasMemberSinceSent } from '../access/attachment-access.sql.js';
 import { selectAttachments } from '../classroom/messages/attachment-query.sql.js';
-import { canSeeContent, isInAudience } from '../classroom/threads/audience.sql.js';
+import { canSeeContent, isInAudience } from '../access/audience.sql.js';
 import type { MessageLookup, MessageLookupRequest } from './dto/recovery.dto.js';
 
 const selectLookups = definePreparedQuery<

@@ -1,9 +1,9 @@
 import { gt, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
-import { sessions } from '../auth/auth.schema.js';
-import { files } from '../files/files.schema.js';
+import { sessions } from '../../database/schema/auth.schema.js';
+import { files } from '../../database/schema/files.schema.js';
 import { NEXT_CLOCK_SQL } from '../classroom/threads/thread-clock.js';
-import { threads } from '../classroom/threads/threads.schema.js';
+import { threads } from '../../database/schema/threads.schema.js';
 
 export class RestoreRepository {
   constructor(private readonly database: Database) {}

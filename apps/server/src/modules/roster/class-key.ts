@@ -1,4 +1,4 @@
-import type { ClassRow } from '../classroom/classes/classes.schema.js';
+import type { ClassRow } from '../../database/schema/classes.schema.js';
 
 interface ClassLabel {
   name: string;

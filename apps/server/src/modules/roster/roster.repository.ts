@@ -1,14 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { buildBulkInsert } from '../../database/bulk-insert.js';
 import type { Transaction } from '../../database/database.js';
-import { type ProfileRow, profiles } from '../auth/auth.schema.js';
-import { bookLicences, catalogBooks } from '../catalog/catalog.schema.js';
+import { type ProfileRow, profiles } from '../../database/schema/auth.schema.js';
+import { bookLicences, catalogBooks } from '../../database/schema/catalog.schema.js';
 import {
   classes,
   type ClassRow,
   classTeachers,
   memberships,
-} from '../classroom/classes/classes.schema.js';
+} from '../../database/schema/classes.schema.js';
 import { generateJoinCode } from '../classroom/classes/join-code.js';
 import type { PlannedPerson } from './roster-plan.js';
 

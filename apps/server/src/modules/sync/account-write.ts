@@ -2,7 +2,7 @@ import { LIMITS } from '../../common/limits.js';
 import type { Transaction } from '../../database/database.js';
 import type { ValidChange } from './record-types.js';
 import type { SyncAccountRow } from './sync-accounts.repository.js';
-import type { SyncRecordRow } from './sync.schema.js';
+import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 
 /** Charged for a record's key and index entries, so that tiny records are not free. */
 const RECORD_OVERHEAD_BYTES = 100;

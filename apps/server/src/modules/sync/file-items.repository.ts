@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
-import { libraryItems } from '../library/library.schema.js';
+import { libraryItems } from '../../database/schema/library.schema.js';
 
 type FileItem = Pick<typeof libraryItems.$inferSelect, 'id' | 'ownerId' | 'title' | 'fileKey'>;
 

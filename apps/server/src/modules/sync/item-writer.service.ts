@@ -2,14 +2,14 @@ import { Injectable } from '@nestjs/common';
 import dayjs from 'dayjs';
 import { LIMITS } from '../../common/limits.js';
 import { FilesRepository } from '../files/files.repository.js';
-import type { FileRow } from '../files/files.schema.js';
+import type { FileRow } from '../../database/schema/files.schema.js';
 import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { FileItemsRepository } from './file-items.repository.js';
 import { ALL_FIELDS, isDeleted, isRecordDeleted, mergeItem } from './merge-item.js';
 import { type ItemData, parseItemData, type ValidChange } from './record-types.js';
 import { SyncRecordsRepository } from './sync-records.repository.js';
-import type { SyncRecordRow } from './sync.schema.js';
+import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 
 /** An item's record before a write, and its data afterwards: null when it is purged. */
 interface ItemTransition {

@@ -1,5 +1,5 @@
 import { type ItemData, parseItemData } from './record-types.js';
-import type { SyncRecordRow } from './sync.schema.js';
+import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 
 /** The field name with which a device sends a whole item again. */
 export const ALL_FIELDS = '*';

@@ -4,7 +4,7 @@ import type { SyncOutcome } from './dto/sync.dto.js';
 import { ItemWriterService } from './item-writer.service.js';
 import { isRecordDeleted } from './merge-item.js';
 import { ERASED_DATA, parseItemData, type ValidChange } from './record-types.js';
-import type { SyncRecordRow } from './sync.schema.js';
+import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 
 function isNewAnnotation(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
   return change.type === 'annotation' && change.data !== ERASED_DATA && !stored?.data;

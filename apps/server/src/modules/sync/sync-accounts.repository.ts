@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { sessions } from '../auth/auth.schema.js';
-import { syncAccounts, syncDevices } from './sync.schema.js';
+import { sessions } from '../../database/schema/auth.schema.js';
+import { syncAccounts, syncDevices } from '../../database/schema/sync.schema.js';
 
 export type SyncAccountRow = typeof syncAccounts.$inferSelect;
 

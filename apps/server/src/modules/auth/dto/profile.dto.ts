@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { type Role, ROLES } from '../../../common/authenticated-user.js';
-import type { ProfileRow } from '../auth.schema.js';
+import type { ProfileRow } from '../../../database/schema/auth.schema.js';
 
 export class Profile {
   @ApiProperty({ format: 'uuid' })

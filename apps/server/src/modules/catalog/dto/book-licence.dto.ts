@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { CodeField, RequestIdField } from '../../../common/validation/field.decorators.js';
-import type { BookLicenceRow } from '../catalog.schema.js';
+import type { BookLicenceRow } from '../../../database/schema/catalog.schema.js';
 import { BookSummary, type BookSummaryRow, toBookSummary } from './catalog-book.dto.js';
 
 export class RedeemCodeRequest {

@@ -1,5 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { type CatalogExtraRow, EXTRA_KINDS } from '../catalog.schema.js';
+import { type CatalogExtraRow, EXTRA_KINDS } from '../../../database/schema/catalog.schema.js';
 
 const EXTRA_MEDIA_KINDS = ['audio', 'image', 'video'] as const;
 

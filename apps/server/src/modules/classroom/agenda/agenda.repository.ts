@@ -3,7 +3,7 @@ import { Pool } from 'pg';
 import { getEndOfDay, getStartOfDay } from '../../../common/calendar-dates.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery } from '../messages/message-query.sql.js';
-import { NO_DELIVERY_DEADLINE } from '../threads/audience.sql.js';
+import { NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
 import type { AgendaQuery } from './dto/agenda.dto.js';
 
 const selectAgendaMessages = defineMessageQuery<

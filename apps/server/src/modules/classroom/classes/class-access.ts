@@ -1,5 +1,5 @@
 import { ApiException } from '../../../common/errors/api-exception.js';
-import type { ClassRow } from './classes.schema.js';
+import type { ClassRow } from '../../../database/schema/classes.schema.js';
 
 export function createClassNotFoundError(): ApiException {
   return ApiException.createNotFound('This class is not available.');

@@ -1,5 +1,5 @@
 import type { Group } from '../groups/dto/group.dto.js';
-import type { ClassRow } from './classes.schema.js';
+import type { ClassRow } from '../../../database/schema/classes.schema.js';
 import type { ClassRoom } from './dto/class-room.dto.js';
 import type { RosterRow } from './memberships.repository.js';
 

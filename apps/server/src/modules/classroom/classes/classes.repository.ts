@@ -3,8 +3,13 @@ import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { Database, type Transaction } from '../../../database/database.js';
-import { profiles } from '../../auth/auth.schema.js';
-import { classes, type ClassRow, classTeachers, memberships } from './classes.schema.js';
+import { profiles } from '../../../database/schema/auth.schema.js';
+import {
+  classes,
+  type ClassRow,
+  classTeachers,
+  memberships,
+} from '../../../database/schema/classes.schema.js';
 
 @Injectable()
 export class ClassesRepository {

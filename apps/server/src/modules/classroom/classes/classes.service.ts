@@ -4,7 +4,7 @@ import { ApiException } from '../../../common/errors/api-exception.js';
 import { isUniqueViolation } from '../../../database/database-errors.js';
 import { Database, type Transaction } from '../../../database/database.js';
 import { GroupsRepository } from '../groups/groups.repository.js';
-import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
 import { assertEditableClass, assertOwnClass, createClassNotFoundError } from './class-access.js';
 import { toClassRoom } from './class-room.mapper.js';

@@ -1,8 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../../database/database.js';
-import { profiles } from '../../auth/auth.schema.js';
-import { memberships, type MembershipStatus, mutedStudents } from './classes.schema.js';
+import { profiles } from '../../../database/schema/auth.schema.js';
+import {
+  memberships,
+  type MembershipStatus,
+  mutedStudents,
+} from '../../../database/schema/classes.schema.js';
 
 export interface RosterRow {
   classId: string;

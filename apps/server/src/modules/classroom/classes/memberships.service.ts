@@ -4,12 +4,12 @@ import { LIMITS } from '../../../common/limits.js';
 import { Database, type Transaction } from '../../../database/database.js';
 import { defineAttemptLimit } from '../../attempts/attempt-limit.js';
 import { AttemptsService } from '../../attempts/attempts.service.js';
-import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { insertMembershipNotice } from '../threads/membership-notices.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
 import { assertEditableClass, createClassNotFoundError } from './class-access.js';
 import { ClassesRepository } from './classes.repository.js';
-import type { ClassRow } from './classes.schema.js';
+import type { ClassRow } from '../../../database/schema/classes.schema.js';
 import { MembershipsRepository } from './memberships.repository.js';
 
 const JOIN_LIMIT = defineAttemptLimit('join-class', LIMITS.joinMaxAttempts);

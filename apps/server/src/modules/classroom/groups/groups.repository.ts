@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../../database/database.js';
-import { isCurrentMember } from '../threads/audience.sql.js';
-import { threads } from '../threads/threads.schema.js';
+import { isCurrentMember } from '../../access/audience.sql.js';
+import { threads } from '../../../database/schema/threads.schema.js';
 import type { Group } from './dto/group.dto.js';
-import { groups } from './groups.schema.js';
+import { groups } from '../../../database/schema/groups.schema.js';
 
 type GroupValues = typeof groups.$inferInsert;
 

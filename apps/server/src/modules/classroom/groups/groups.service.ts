@@ -6,7 +6,7 @@ import { Database, type Transaction } from '../../../database/database.js';
 import { assertEditableClass } from '../classes/class-access.js';
 import { ClassesRepository } from '../classes/classes.repository.js';
 import { MembershipsRepository } from '../classes/memberships.repository.js';
-import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
 import type { CreateGroupRequest, UpdateGroupRequest } from './dto/group-requests.dto.js';
 import type { Group } from './dto/group.dto.js';

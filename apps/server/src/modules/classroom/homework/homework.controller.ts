@@ -10,7 +10,7 @@ import {
   HomeworkProgressRequest,
   OpenHomeworkQuery,
 } from './dto/homework-requests.dto.js';
-import { Homework } from './dto/homework.dto.js';
+import { Homework } from '../messages/dto/homework.dto.js';
 import { HomeworkService } from './homework.service.js';
 
 @Controller('homework')

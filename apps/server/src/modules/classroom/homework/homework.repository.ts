@@ -5,15 +5,19 @@ import { Pool } from 'pg';
 import { Database, type Transaction } from '../../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { defineMessageQuery, VISIBLE_PROGRESS } from '../messages/message-query.sql.js';
-import { messages } from '../messages/messages.schema.js';
-import { AWAITS_RETURN } from '../submissions/submission.sql.js';
-import { canSeeActivity, isInAudience } from '../threads/audience.sql.js';
-import { IS_ARCHIVED } from '../threads/thread-access.sql.js';
+import { messages } from '../../../database/schema/messages.schema.js';
+import { AWAITS_RETURN } from '../messages/submission.sql.js';
+import { canSeeActivity, isInAudience } from '../../access/audience.sql.js';
+import { IS_ARCHIVED } from '../../access/thread-access.sql.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
-import { threadMembers } from '../threads/threads.schema.js';
+import { threadMembers } from '../../../database/schema/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
 import { mergeProgress } from './homework-progress.js';
-import { homework, type HomeworkContent, homeworkProgress } from './homework.schema.js';
+import {
+  homework,
+  type HomeworkContent,
+  homeworkProgress,
+} from '../../../database/schema/homework.schema.js';
 
 interface HomeworkCorrection extends Partial<HomeworkContent> {
   text?: string;

@@ -3,14 +3,14 @@ import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
 import { type Message, type MessagePage, toMessagePage } from '../messages/dto/message.dto.js';
 import { MessagesService } from '../messages/messages.service.js';
-import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { ThreadsService } from '../threads/threads.service.js';
 import type {
   CorrectHomeworkRequest,
   HomeworkProgressRequest,
 } from './dto/homework-requests.dto.js';
-import type { Homework } from './dto/homework.dto.js';
-import { createSteps, verifyDueDate } from './homework-rules.js';
+import type { Homework } from '../messages/dto/homework.dto.js';
+import { createSteps, verifyDueDate } from '../messages/homework-rules.js';
 import { HomeworkRepository } from './homework.repository.js';
 
 @Injectable()

@@ -1,5 +1,5 @@
-import { canSeeContent } from '../threads/audience.sql.js';
-import { isWithdrawnFile } from './attachment-access.sql.js';
+import { canSeeContent } from '../../access/audience.sql.js';
+import { isWithdrawnFile } from '../../access/attachment-access.sql.js';
 
 const A4_WIDTH_POINTS = 595;
 

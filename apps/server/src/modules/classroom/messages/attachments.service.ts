@@ -7,7 +7,7 @@ import { isPlayableContainer } from '../../files/inspection/playable-media.js';
 import { LibraryItemsRepository } from '../../library/library-items.repository.js';
 import type { AttachmentRequest } from './dto/message-requests.dto.js';
 import type { Message } from './dto/message.dto.js';
-import type { NewAttachment } from './messages.schema.js';
+import type { NewAttachment } from '../../../database/schema/messages.schema.js';
 
 @Injectable()
 export class AttachmentsService {

@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 import { formatIsoTimestamp } from '../../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../../database/prepared-query.js';
-import { SUBMISSION } from '../submissions/submission.sql.js';
-import { canSeeActivity, canSeeContent, isInAudience } from '../threads/audience.sql.js';
+import { SUBMISSION } from './submission.sql.js';
+import { canSeeActivity, canSeeContent, isInAudience } from '../../access/audience.sql.js';
 import { selectAttachments } from './attachment-query.sql.js';
 import type { Message } from './dto/message.dto.js';
 import { type MessageRow, toMessage } from './message.mapper.js';

@@ -1,8 +1,8 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../database/database.js';
-import { homework } from '../homework/homework.schema.js';
+import { homework } from '../../../database/schema/homework.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
-import { attachments, messages } from './messages.schema.js';
+import { attachments, messages } from '../../../database/schema/messages.schema.js';
 
 /**
  * Marks the thread's messages that match `condition` removed and applies `assignments` to them.

@@ -1,5 +1,5 @@
-import type { Homework, StepProgress } from '../homework/dto/homework.dto.js';
-import type { HomeworkContent } from '../homework/homework.schema.js';
+import type { Homework, StepProgress } from './dto/homework.dto.js';
+import type { HomeworkContent } from '../../../database/schema/homework.schema.js';
 import type { Attachment } from './dto/attachment.dto.js';
 import type { Message } from './dto/message.dto.js';
 import type { VisibleMember } from './visible-members.js';

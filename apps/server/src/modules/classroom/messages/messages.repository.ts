@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { Pool } from 'pg';
 import { definePreparedQuery } from '../../../database/prepared-query.js';
-import type { HomeworkContent } from '../homework/homework.schema.js';
-import type { Submission } from '../submissions/dto/submission.dto.js';
-import { isInAudience, NO_DELIVERY_DEADLINE } from '../threads/audience.sql.js';
-import { CAN_SEND, CURRENT_THREADS } from '../threads/thread-access.sql.js';
+import type { HomeworkContent } from '../../../database/schema/homework.schema.js';
+import type { Submission } from './dto/submission.dto.js';
+import { isInAudience, NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
+import { CAN_SEND, CURRENT_THREADS } from '../../access/thread-access.sql.js';
 import { NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
 import { deriveAttachmentId } from './attachment-id.js';
 import type { Message } from './dto/message.dto.js';
 import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
-import type { MessageKind, NewAttachment } from './messages.schema.js';
+import type { MessageKind, NewAttachment } from '../../../database/schema/messages.schema.js';
 
 export interface NewMessage {
   id: string;

@@ -3,7 +3,7 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { LIMITS } from '../../../common/limits.js';
 import { Database } from '../../../database/database.js';
 import { eraseMessages, findThreadIds, writeTombstones } from './message-tombstones.js';
-import { messages } from './messages.schema.js';
+import { messages } from '../../../database/schema/messages.schema.js';
 import { markFilesWithdrawn } from './withdrawn-files.js';
 
 const IS_DUE_FOR_PURGE = lte(messages.purgeAt, sql`now()`);

@@ -2,7 +2,7 @@ import { groupBy, minBy, uniq } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { formatIsoTimestamp } from '../../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../../database/prepared-query.js';
-import { canSeeActivity, isCurrentMember, isExpectedReader } from '../threads/audience.sql.js';
+import { canSeeActivity, isCurrentMember, isExpectedReader } from '../../access/audience.sql.js';
 import type { Message } from './dto/message.dto.js';
 
 export interface VisibleMember {

@@ -1,9 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../../database/database.js';
-import { files } from '../../files/files.schema.js';
-import { submissionMessages } from '../submissions/submissions.schema.js';
+import { files } from '../../../database/schema/files.schema.js';
+import { submissionMessages } from '../../../database/schema/submissions.schema.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
-import { attachments, messages } from './messages.schema.js';
+import { attachments, messages } from '../../../database/schema/messages.schema.js';
 
 /**
  * Moves updatedAt of the submissions and returns that hold a file of withdrawn homework, so that

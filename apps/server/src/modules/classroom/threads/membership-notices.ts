@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../database/database.js';
-import { messages } from '../messages/messages.schema.js';
+import { messages } from '../../../database/schema/messages.schema.js';
 import { advanceThreadClock } from './thread-clock.js';
-import { threads } from './threads.schema.js';
+import { threads } from '../../../database/schema/threads.schema.js';
 
 const NOTICE_TEXTS = { studentLeft: 'Left the class', studentRejoined: 'Rejoined the class' };
 

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../database/database.js';
-import { threads } from './threads.schema.js';
+import { threads } from '../../../database/schema/threads.schema.js';
 
 /** The next value of threads.clock_at: strictly increasing, even if the system clock steps back. */
 export const NEXT_CLOCK_SQL = `greatest(statement_timestamp(), clock_at + interval '1 millisecond')`;

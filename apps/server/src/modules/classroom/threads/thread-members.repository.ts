@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../../../database/database.js';
-import { isCurrentMember } from './audience.sql.js';
+import { isCurrentMember } from '../../access/audience.sql.js';
 import { insertRejoinNotices } from './membership-notices.js';
 import { advanceThreadClock } from './thread-clock.js';
-import { type Audience, threadMembers, threads } from './threads.schema.js';
+import { type Audience, threadMembers, threads } from '../../../database/schema/threads.schema.js';
 
 const IS_CURRENT_MEMBER = sql.raw(isCurrentMember('thread_members'));
 

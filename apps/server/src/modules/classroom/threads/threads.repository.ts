@@ -4,10 +4,15 @@ import { Pool } from 'pg';
 import { Database } from '../../../database/database.js';
 import { formatIsoTimestamp } from '../../../database/iso-timestamp.sql.js';
 import { definePreparedQuery } from '../../../database/prepared-query.js';
-import { canSeeContent, isCurrentMember, isExpectedReader, isInAudience } from './audience.sql.js';
+import {
+  canSeeContent,
+  isCurrentMember,
+  isExpectedReader,
+  isInAudience,
+} from '../../access/audience.sql.js';
 import type { Thread } from './dto/thread.dto.js';
-import { CAN_SEND, CURRENT_THREADS, IS_ARCHIVED } from './thread-access.sql.js';
-import { type Audience, threads } from './threads.schema.js';
+import { CAN_SEND, CURRENT_THREADS, IS_ARCHIVED } from '../../access/thread-access.sql.js';
+import { type Audience, threads } from '../../../database/schema/threads.schema.js';
 
 const PREVIEW_LENGTH = 140;
 

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../../common/errors/api-exception.js';
-import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import type { Thread } from './dto/thread.dto.js';
 import { ThreadMembersRepository } from './thread-members.repository.js';
 import { type ThreadAccess, ThreadsRepository } from './threads.repository.js';
-import type { Audience } from './threads.schema.js';
+import type { Audience } from '../../../database/schema/threads.schema.js';
 
 const NOT_FOUND_MESSAGE = 'This conversation is not available.';
 

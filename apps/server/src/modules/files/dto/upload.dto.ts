@@ -1,6 +1,10 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { EnumField } from '../../../common/validation/field.decorators.js';
-import { type FileRow, UPLOAD_KINDS, type UploadKind } from '../files.schema.js';
+import {
+  type FileRow,
+  UPLOAD_KINDS,
+  type UploadKind,
+} from '../../../database/schema/files.schema.js';
 
 export class UploadQuery {
   @EnumField(UPLOAD_KINDS, { enumName: 'UploadKind' })

@@ -6,7 +6,7 @@ import { isJSON } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../../common/limits.js';
 import type { FileStorage } from '../../../storage/file-storage.js';
-import type { FileRow } from '../files.schema.js';
+import type { FileRow } from '../../../database/schema/files.schema.js';
 import type { InspectionResult, TextRecord } from './inspection-result.js';
 
 const WASM_PAGE_BYTES = 64 * 1024;

@@ -1,6 +1,6 @@
 import type { PageText } from '../../catalog/dto/book-text.dto.js';
 import type { FileText } from '../dto/file-text.dto.js';
-import type { FileRow } from '../files.schema.js';
+import type { FileRow } from '../../../database/schema/files.schema.js';
 
 export type FileMetadata = Pick<FileRow, 'pages' | 'durationSec'> & {
   mimeType: string;

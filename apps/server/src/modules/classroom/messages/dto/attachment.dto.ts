@@ -1,7 +1,10 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { PageSize } from '../../../files/dto/page-size.dto.js';
 import { type Paper, PAPERS } from '../../../sync/record-types.js';
-import { ATTACHMENT_TYPES, type AttachmentType } from '../messages.schema.js';
+import {
+  ATTACHMENT_TYPES,
+  type AttachmentType,
+} from '../../../../database/schema/messages.schema.js';
 
 export class Attachment {
   @ApiProperty({ format: 'uuid' })

@@ -13,8 +13,11 @@ import { UuidListField } from '../../../../common/validation/list-field.decorato
 import { InstantField } from '../../../../common/validation/time-field.decorators.js';
 import { HomeworkRequest } from '../../homework/dto/homework-requests.dto.js';
 import { type Paper, PAPERS } from '../../../sync/record-types.js';
-import { AUDIENCE_TYPES, type AudienceType } from '../../threads/threads.schema.js';
-import { ATTACHMENT_TYPES, type AttachmentType } from '../messages.schema.js';
+import { AUDIENCE_TYPES, type AudienceType } from '../../../../database/schema/threads.schema.js';
+import {
+  ATTACHMENT_TYPES,
+  type AttachmentType,
+} from '../../../../database/schema/messages.schema.js';
 
 export class AttachmentRequest {
   @EnumField(ATTACHMENT_TYPES, { enumName: 'AttachmentType' })

@@ -1,8 +1,8 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { Homework } from '../../homework/dto/homework.dto.js';
-import { Submission } from '../../submissions/dto/submission.dto.js';
-import { AUDIENCE_TYPES, type AudienceType } from '../../threads/threads.schema.js';
-import { MESSAGE_KINDS, type MessageKind } from '../messages.schema.js';
+import { Homework } from './homework.dto.js';
+import { Submission } from './submission.dto.js';
+import { AUDIENCE_TYPES, type AudienceType } from '../../../../database/schema/threads.schema.js';
+import { MESSAGE_KINDS, type MessageKind } from '../../../../database/schema/messages.schema.js';
 import { Attachment } from './attachment.dto.js';
 
 export class Message {

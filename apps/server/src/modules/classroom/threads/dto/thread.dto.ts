@@ -1,6 +1,6 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
-import { MESSAGE_KINDS, type MessageKind } from '../../messages/messages.schema.js';
-import { AUDIENCE_TYPES, type AudienceType } from '../threads.schema.js';
+import { MESSAGE_KINDS, type MessageKind } from '../../../../database/schema/messages.schema.js';
+import { AUDIENCE_TYPES, type AudienceType } from '../../../../database/schema/threads.schema.js';
 
 class MessagePreview {
   @ApiProperty({ format: 'uuid' })

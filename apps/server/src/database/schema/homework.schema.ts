@@ -1,8 +1,8 @@
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { profiles } from '../../auth/auth.schema.js';
-import { messages } from '../messages/messages.schema.js';
-import { threads } from '../threads/threads.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { messages } from './messages.schema.js';
+import { threads } from './threads.schema.js';
 
 export interface StudyStep {
   id: string;

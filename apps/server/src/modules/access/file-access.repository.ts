@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
-import { bookLicences } from '../catalog/catalog.schema.js';
-import { isAttachedForUser } from '../classroom/messages/attachment-access.sql.js';
-import { type FileRow, files } from './files.schema.js';
+import { bookLicences } from '../../database/schema/catalog.schema.js';
+import { isAttachedForUser } from './attachment-access.sql.js';
+import { type FileRow, files } from '../../database/schema/files.schema.js';
 
 export type ReadableFile = Pick<FileRow, 'key' | 'kind' | 'sizeBytes' | 'mimeType'>;
 

@@ -8,9 +8,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { profiles } from '../../auth/auth.schema.js';
-import { classes } from '../classes/classes.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { classes } from './classes.schema.js';
 
 export const AUDIENCE_TYPES = ['class', 'group', 'student'] as const;
 export type AudienceType = (typeof AUDIENCE_TYPES)[number];

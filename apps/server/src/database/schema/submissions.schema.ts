@@ -1,7 +1,7 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { homework } from '../homework/homework.schema.js';
-import { messages } from '../messages/messages.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { homework } from './homework.schema.js';
+import { messages } from './messages.schema.js';
 
 /** One row for each submission and each return. Both are messages in the private thread. */
 export const submissionMessages = pgTable(

@@ -1,9 +1,9 @@
 import { isNotNull } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../database/columns.js';
-import { profiles } from '../auth/auth.schema.js';
-import { files } from '../files/files.schema.js';
-import type { RecordType, SyncStream } from './record-types.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { files } from './files.schema.js';
+import type { RecordType, SyncStream } from '../../modules/sync/record-types.js';
 
 /** Every write to an account's records locks this row, so versions commit in ascending order. */
 export const syncAccounts = pgTable('sync_accounts', {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getEndOfDay, getToday } from '../../../common/calendar-dates.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
-import type { HomeworkRequest } from './dto/homework-requests.dto.js';
+import type { HomeworkRequest } from '../homework/dto/homework-requests.dto.js';
 import type { Homework } from './dto/homework.dto.js';
-import type { HomeworkContent, StudyStep } from './homework.schema.js';
+import type { HomeworkContent, StudyStep } from '../../../database/schema/homework.schema.js';
 
 type DueDateFields = Pick<HomeworkRequest, 'dueDate' | 'timeZone' | 'createdDate'>;
 

@@ -11,9 +11,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../database/columns.js';
-import { profiles } from '../auth/auth.schema.js';
-import type { ExtraMedia, OutlineEntry } from './dto/catalog-book.dto.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import type { ExtraMedia, OutlineEntry } from '../../modules/catalog/dto/catalog-book.dto.js';
 
 export const EXTRA_KINDS = ['listen', 'watch', 'play'] as const;
 export const extraKindEnum = pgEnum('extra_kind', EXTRA_KINDS);

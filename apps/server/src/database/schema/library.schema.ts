@@ -1,7 +1,7 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../database/columns.js';
-import { profiles } from '../auth/auth.schema.js';
-import { files } from '../files/files.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { files } from './files.schema.js';
 
 /** Handouts and media items. The kind of the file tells them apart. */
 export const libraryItems = pgTable(

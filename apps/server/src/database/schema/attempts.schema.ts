@@ -1,5 +1,5 @@
 import { bigint, pgTable, text } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../columns.js';
 
 export const attemptCounters = pgTable('attempt_counters', {
   key: text().primaryKey(),

@@ -1,6 +1,6 @@
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { profiles } from '../../auth/auth.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
 
 export const classes = pgTable(
   'classes',

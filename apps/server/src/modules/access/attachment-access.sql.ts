@@ -1,5 +1,5 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { canSeeContent, isInAudience } from '../threads/audience.sql.js';
+import { canSeeContent, isInAudience } from './audience.sql.js';
 
 // The enclosing query has the aliases `message` and `attachment`.
 

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../common/authenticated-user.js';
-import { createTimestampColumn } from '../../database/columns.js';
+import { createTimestampColumn } from '../columns.js';
 
 export const roleEnum = pgEnum('role', ROLES);
 

@@ -9,11 +9,11 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { profiles } from '../../auth/auth.schema.js';
-import { files } from '../../files/files.schema.js';
-import type { Paper } from '../../sync/record-types.js';
-import { threads } from '../threads/threads.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { files } from './files.schema.js';
+import type { Paper } from '../../modules/sync/record-types.js';
+import { threads } from './threads.schema.js';
 
 export const MESSAGE_KINDS = [
   'message',

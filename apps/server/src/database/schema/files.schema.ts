@@ -11,11 +11,11 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../database/columns.js';
-import { profiles } from '../auth/auth.schema.js';
-import { catalogBooks } from '../catalog/catalog.schema.js';
-import type { PageText } from '../catalog/dto/book-text.dto.js';
-import type { PageSize } from './dto/page-size.dto.js';
+import { createTimestampColumn } from '../columns.js';
+import { profiles } from './auth.schema.js';
+import { catalogBooks } from './catalog.schema.js';
+import type { PageText } from '../../modules/catalog/dto/book-text.dto.js';
+import type { PageSize } from '../../modules/files/dto/page-size.dto.js';
 
 export const UPLOAD_KINDS = ['handout', 'audio', 'video', 'annotationSnapshot'] as const;
 export type UploadKind = (typeof UPLOAD_KINDS)[number];

@@ -1,6 +1,6 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../../database/columns.js';
-import { classes } from '../classes/classes.schema.js';
+import { createTimestampColumn } from '../columns.js';
+import { classes } from './classes.schema.js';
 
 /** A group's students are the current members of its thread. */
 export const groups = pgTable(
