@@ -32,7 +32,11 @@ interface PartitionWorker {
   endBackoff?: () => void;
 }
 
-function waitForBackoff(worker: PartitionWorker, retryTimer: RetryTimer, error: unknown): Promise<void> {
+function waitForBackoff(
+  worker: PartitionWorker,
+  retryTimer: RetryTimer,
+  error: unknown,
+): Promise<void> {
   const retryAfterSec = error instanceof ApiError ? error.details?.retryAfterSec : undefined;
   return new Promise((resolve) => {
     worker.endBackoff = resolve;
