@@ -7,7 +7,12 @@ import { LANGUAGES, type Language } from '../../apps/mobile/src/i18n/languages';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { findAccessibilityViolations } from './accessibility';
 import { VIEWPORTS } from './device';
-import { findTranslationViolations, listVisibleTexts, setDeviceLanguage } from './language';
+import {
+  findTranslationViolations,
+  listVisibleTexts,
+  setDeviceLanguage,
+  translateEventTexts,
+} from './language';
 import { runWithTextScale } from './textScale';
 
 type Size = keyof typeof VIEWPORTS;
@@ -72,6 +77,7 @@ async function takeLargeTextScreenshot(page: Page, name: string): Promise<Buffer
 async function takeTranslatedScreenshot(page: Page, name: string, language: Language) {
   const englishTexts = await listVisibleTexts(page);
   await setDeviceLanguage(page, language);
+  const restoreEventTexts = await translateEventTexts(page, language, englishTexts);
   const image = await takeSettledScreenshot(page);
   await writeFile(join(OUTPUT_DIRECTORY, name, `phone-${language}.png`), image);
   const violations = findTranslationViolations(
@@ -80,6 +86,7 @@ async function takeTranslatedScreenshot(page: Page, name: string, language: Lang
     await listVisibleTexts(page),
   );
   expect.soft(violations, `${language} translation of "${name}"`).toEqual([]);
+  await restoreEventTexts();
   await setDeviceLanguage(page, 'en');
   return image;
 }

@@ -27,6 +27,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Gives the children a tall, non-scrolling area for a list that scrolls by itself. */
   hasOwnList?: boolean;
+  testID?: string;
 }
 
 /** A modal panel, open while mounted: a bottom sheet on phones and a centred dialog on tablets. */
@@ -45,6 +46,7 @@ function SheetPanel({
   children,
   footer,
   hasOwnList = false,
+  testID,
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -75,6 +77,7 @@ function SheetPanel({
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </Animated.View>
       <Animated.View
+        testID={testID}
         role="dialog"
         aria-label={title}
         style={panelStyle}

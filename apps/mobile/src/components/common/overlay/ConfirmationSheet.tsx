@@ -11,7 +11,7 @@ export function ConfirmationSheet() {
   if (!confirmation) return null;
   const cancelConfirmation = () => resolveConfirmation(false);
   return (
-    <Sheet title={confirmation.title} onClose={cancelConfirmation}>
+    <Sheet testID="confirmation" title={confirmation.title} onClose={cancelConfirmation}>
       <Text color="mutedText">{confirmation.message}</Text>
       <ButtonRow>
         <Button
