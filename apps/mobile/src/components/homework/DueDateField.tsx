@@ -7,6 +7,7 @@ import { MonthCalendar } from '@/components/common/MonthCalendar';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/common/dateFormats';
@@ -20,12 +21,15 @@ interface DueDateFieldProps {
 }
 
 export function DueDateField({
-  label = 'Due date',
+  label: customLabel,
   value,
   error,
   onChange,
   style,
 }: DueDateFieldProps) {
+  const { formatMessage } = useIntl();
+  const label =
+    customLabel ?? formatMessage({ id: 'homework.fields.dueDate', defaultMessage: 'Due date' });
   const boxStyle = useFieldBoxStyle({ isInvalid: !!error });
   const [isPicking, setIsPicking] = useState(false);
   const dateText = formatDay(value, useToday());

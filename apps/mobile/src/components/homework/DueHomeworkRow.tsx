@@ -1,4 +1,5 @@
 import { Tag } from '@/components/common/Tag';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { addDays } from '@/utils/common/calendarDates';
@@ -7,8 +8,8 @@ import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { HomeworkRow } from './HomeworkRow';
 
-
 function DueDateTag({ dueDate }: { dueDate: string }) {
+  useIntl();
   const today = useToday();
   return dueDate <= addDays(today, 1) ? (
     <Tag tone="warning" label={formatDay(dueDate, today)} />

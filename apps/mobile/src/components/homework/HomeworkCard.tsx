@@ -1,5 +1,6 @@
 import { Button } from '@/components/common/Button';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
@@ -10,6 +11,7 @@ import { HomeworkContent } from './HomeworkContent';
 
 /** Homework in a thread. */
 export function HomeworkCard({ message }: { message: HomeworkMessage }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const isTeacher = useProfile().role === 'teacher';
   const homework = applyPendingProgress(message.homework, usePendingProgress());
@@ -18,7 +20,14 @@ export function HomeworkCard({ message }: { message: HomeworkMessage }) {
     <HomeworkContent message={{ ...message, homework }} isArchived={isArchived} variant="card">
       {!message.removed && (
         <Button
-          label={isTeacher ? 'See who has done it' : 'Open homework'}
+          label={
+            isTeacher
+              ? formatMessage({
+                  id: 'homework.card.showProgress',
+                  defaultMessage: 'See who has done it',
+                })
+              : formatMessage({ id: 'homework.card.open', defaultMessage: 'Open homework' })
+          }
           variant="tinted"
           onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}
         />

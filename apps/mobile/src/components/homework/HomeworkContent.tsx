@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
 import {
@@ -26,6 +27,7 @@ interface HomeworkContentProps {
 
 /** What the teacher set, as shown both in a thread and on the homework's own screen. */
 export function HomeworkContent({ message, isArchived, variant, children }: HomeworkContentProps) {
+  const { formatMessage } = useIntl();
   const { homework } = message;
   const today = useToday();
   const isTeacher = useProfile().role === 'teacher';
@@ -38,7 +40,7 @@ export function HomeworkContent({ message, isArchived, variant, children }: Home
       {isTeacher && !message.removed && (
         <View style={styles.progress}>
           <ProgressBar
-            label="Students done"
+            label={formatMessage({ id: 'homework.card.progress', defaultMessage: 'Students done' })}
             fraction={homework.doneBy.length / Math.max(1, homework.assignedTo.length)}
             style={styles.progressBar}
           />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkErrors, HomeworkValues } from '@/utils/homework/homeworkValues';
@@ -17,6 +18,7 @@ interface HomeworkFieldsProps {
 }
 
 export function HomeworkFields({ values, errors, onChange }: HomeworkFieldsProps) {
+  const { formatMessage } = useIntl();
   function setStudyPlan(isStudyPlan: boolean) {
     const steps = values.steps.length > 0 ? values.steps : [{ id: createId(), text: '' }];
     onChange({ ...values, isStudyPlan, steps });
@@ -26,8 +28,11 @@ export function HomeworkFields({ values, errors, onChange }: HomeworkFieldsProps
     <View style={styles.fields}>
       <View style={styles.wrappingRow}>
         <TextField
-          label="Homework title"
-          placeholder="What is it about?"
+          label={formatMessage({ id: 'homework.fields.title', defaultMessage: 'Homework title' })}
+          placeholder={formatMessage({
+            id: 'homework.fields.titlePlaceholder',
+            defaultMessage: 'What is it about?',
+          })}
           value={values.title}
           error={errors.title}
           containerStyle={styles.title}
@@ -43,8 +48,11 @@ export function HomeworkFields({ values, errors, onChange }: HomeworkFieldsProps
       <SettingsGroup>
         <SwitchRow
           icon="list-outline"
-          label="Study plan"
-          description="Steps that students tick off"
+          label={formatMessage({ id: 'homework.studyPlan', defaultMessage: 'Study plan' })}
+          description={formatMessage({
+            id: 'homework.fields.studyPlanHint',
+            defaultMessage: 'Steps that students tick off',
+          })}
           isOn={values.isStudyPlan}
           onChange={setStudyPlan}
         />

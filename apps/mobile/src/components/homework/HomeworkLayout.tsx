@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
 import { formatDueDate } from '@/utils/common/dateFormats';
@@ -25,13 +26,21 @@ export function HomeworkLayout({
   statusTag,
   children,
 }: HomeworkLayoutProps) {
+  const { formatMessage } = useIntl();
   const today = useToday();
   const Container = variant === 'card' ? OutlinedCard : View;
   return (
     <Container style={styles.content}>
       <View style={[styles.row, styles.header]}>
         <View style={styles.row}>
-          <Tag tone="primary" label={homework.isStudyPlan ? 'Study plan' : 'Homework'} />
+          <Tag
+            tone="primary"
+            label={
+              homework.isStudyPlan
+                ? formatMessage({ id: 'homework.studyPlan', defaultMessage: 'Study plan' })
+                : formatMessage({ id: 'homework.card.tag', defaultMessage: 'Homework' })
+            }
+          />
           {statusTag}
         </View>
         <Text variant="detail" color="mutedText">

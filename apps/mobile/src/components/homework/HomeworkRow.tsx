@@ -12,6 +12,7 @@ import type { Attachment } from '@/database/messages/attachmentRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { useHandInStatus } from '@/hooks/homework/useSubmissions';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
@@ -38,6 +39,7 @@ interface HomeworkRowProps {
 }
 
 export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: HomeworkRowProps) {
+  useIntl();
   const { homework } = message;
   const isTeacher = useAccount().session.profile.role === 'teacher';
   const status = getHomeworkStatus(homework, { today: useToday(), isArchived: thread.archived });
@@ -77,11 +79,15 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
 }
 
 function BookLinkButton({ attachment }: { attachment: Attachment }) {
+  const { formatMessage } = useIntl();
   const openAttachment = useOpenAttachment(attachment);
   return (
     <IconButton
       icon="book"
-      label={`Open ${attachment.title}`}
+      label={formatMessage(
+        { id: 'homework.row.openPages', defaultMessage: 'Open {title}' },
+        { title: attachment.title },
+      )}
       variant="tinted"
       onPress={openAttachment}
     />
@@ -89,6 +95,7 @@ function BookLinkButton({ attachment }: { attachment: Attachment }) {
 }
 
 function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: boolean }) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const { title } = message.homework;
   const toggleDone = useAction(async () => {
@@ -96,12 +103,24 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
     if (isDone) return;
     // The row can leave its list now, and its hooks with it.
     const undoTick = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
-    showToast({ message: `“${title}” is done`, action: { label: 'Undo', onPress: undoTick } });
+    showToast({
+      message: formatMessage(
+        { id: 'homework.row.doneToast', defaultMessage: '“{title}” is done' },
+        { title },
+      ),
+      action: {
+        label: formatMessage({ id: 'common.undo', defaultMessage: 'Undo' }),
+        onPress: undoTick,
+      },
+    });
   });
   return (
     <Touchable
       role="checkbox"
-      aria-label={`Done: ${title}`}
+      aria-label={formatMessage(
+        { id: 'homework.row.doneCheckbox', defaultMessage: 'Done: {title}' },
+        { title },
+      )}
       aria-checked={isDone}
       style={styles.checkbox}
       onPress={() => toggleDone.mutate()}

@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { toggleHomeworkStep } from '@/services/homework/homeworkProgress';
 import { createStyles, radii, spacing } from '@/theme';
 import type { Homework } from '@/utils/homework/homeworkStatus';
@@ -16,6 +17,7 @@ interface HomeworkStepsProps {
 
 /** A study plan's steps: checkboxes when `canTick`, else a numbered list. */
 export function HomeworkSteps({ homework, canTick }: HomeworkStepsProps) {
+  const { formatNumber } = useIntl();
   const styles = useStyles();
   const { database } = useAccount();
   const toggleStep = useAction((stepId: string) =>
@@ -45,7 +47,7 @@ export function HomeworkSteps({ homework, canTick }: HomeworkStepsProps) {
         ) : (
           <View key={stepId} style={styles.step}>
             <View style={styles.number}>
-              <Text variant="captionStrong">{index + 1}</Text>
+              <Text variant="captionStrong">{formatNumber(index + 1)}</Text>
             </View>
             {text}
           </View>

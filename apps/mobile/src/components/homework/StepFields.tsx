@@ -7,6 +7,7 @@ import { FieldError } from '@/components/common/FieldError';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkValues } from '@/utils/homework/homeworkValues';
@@ -20,6 +21,7 @@ interface StepFieldsProps {
 }
 
 export function StepFields({ steps, error, onChange }: StepFieldsProps) {
+  const { formatMessage, formatNumber } = useIntl();
   const [addedStepId, setAddedStepId] = useState<string>();
   const canAddStep = steps.length < LIMITS.studyPlanMaxSteps;
 
@@ -34,12 +36,18 @@ export function StepFields({ steps, error, onChange }: StepFieldsProps) {
       {steps.map(({ id, text }, index) => (
         <View key={id} style={styles.step}>
           <Text aria-hidden variant="label" color="mutedText" align="center" style={styles.number}>
-            {index + 1}
+            {formatNumber(index + 1)}
           </Text>
           <TextField
             isLabelHidden
-            label={`Step ${index + 1}`}
-            placeholder="What should they do?"
+            label={formatMessage(
+              { id: 'homework.steps.label', defaultMessage: 'Step {position, number}' },
+              { position: index + 1 },
+            )}
+            placeholder={formatMessage({
+              id: 'homework.steps.placeholder',
+              defaultMessage: 'What should they do?',
+            })}
             value={text}
             autoFocus={id === addedStepId}
             returnKeyType="next"
@@ -48,7 +56,10 @@ export function StepFields({ steps, error, onChange }: StepFieldsProps) {
             trailing={
               <IconButton
                 icon="close"
-                label={`Remove step ${index + 1}`}
+                label={formatMessage(
+                  { id: 'homework.steps.remove', defaultMessage: 'Remove step {position, number}' },
+                  { position: index + 1 },
+                )}
                 color="mutedText"
                 onPress={() => onChange(steps.filter((step) => step.id !== id))}
               />
@@ -65,7 +76,7 @@ export function StepFields({ steps, error, onChange }: StepFieldsProps) {
         <Button
           variant="link"
           icon="add"
-          label="Add step"
+          label={formatMessage({ id: 'homework.steps.add', defaultMessage: 'Add step' })}
           style={styles.addButton}
           onPress={() => insertStep(steps.length)}
         />

@@ -4,12 +4,14 @@ import { Icon } from '@/components/common/Icon';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useTheme } from '@/theme';
 
 import { useBackupStatus } from './useBackupStatus';
 
 /** Says whether the library is backed up. Pressing it syncs at once. */
 export function BackupStatusRow() {
+  const { formatMessage } = useIntl();
   const { librarySync } = useAccount();
   const { colors } = useTheme();
   const { label, description, icon } = useBackupStatus();
@@ -19,7 +21,10 @@ export function BackupStatusRow() {
       icon={icon}
       label={label}
       description={description}
-      accessibilityHint="Backs up now"
+      accessibilityHint={formatMessage({
+        id: 'sync.backup.actionHint',
+        defaultMessage: 'Backs up now',
+      })}
       aria-busy={sync.isPending}
       trailing={
         sync.isPending ? (

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClassroomSyncStatus } from '@/hooks/messages/useClassroom';
 import { useClassroomCompletion, useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 
@@ -26,6 +27,7 @@ interface SyncPlaceholderProps extends Omit<SyncGateProps, 'children'> {
 }
 
 function SyncPlaceholder({ title, error, isInline, skeleton, onRetry }: SyncPlaceholderProps) {
+  const { formatMessage } = useIntl();
   const queryClient = useQueryClient();
 
   function retryLoad(): void {
@@ -39,20 +41,30 @@ function SyncPlaceholder({ title, error, isInline, skeleton, onRetry }: SyncPlac
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      message={`${title}.`}
-      action={<Button label="Retry" variant="link" onPress={retryLoad} />}
+      message={formatMessage({ id: 'sync.gate.banner', defaultMessage: '{title}.' }, { title })}
+      action={
+        <Button
+          label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+          variant="link"
+          onPress={retryLoad}
+        />
+      }
     />
   );
 }
 
 function LibraryPlaceholder({ error, ...props }: Omit<SyncGateProps, 'children'>) {
+  const { formatMessage } = useIntl();
   const { librarySync, licenceMirror } = useAccount();
   const syncError = useStore(librarySync.store, (state) => state.error);
   const licenceError = useStore(licenceMirror.status, (state) => state.error);
   return (
     <SyncPlaceholder
       {...props}
-      title="Your library has not loaded yet"
+      title={formatMessage({
+        id: 'sync.gate.libraryNotLoaded',
+        defaultMessage: 'Your library has not loaded yet',
+      })}
       error={error ?? syncError ?? licenceError}
       onRetry={() => {
         licenceMirror.refresh();
@@ -71,6 +83,7 @@ export function LibrarySyncGate({ children, error, ...props }: SyncGateProps) {
 
 /** Shows its children once classes, messages and homework have been fetched. */
 export function ClassroomSyncGate({ children, error, ...props }: SyncGateProps) {
+  const { formatMessage } = useIntl();
   const { classroomSync } = useAccount();
   const { isComplete, readError } = useClassroomCompletion();
   const { error: syncError } = useClassroomSyncStatus();
@@ -78,7 +91,10 @@ export function ClassroomSyncGate({ children, error, ...props }: SyncGateProps) 
   return (
     <SyncPlaceholder
       {...props}
-      title="Your classes have not loaded yet"
+      title={formatMessage({
+        id: 'sync.gate.classesNotLoaded',
+        defaultMessage: 'Your classes have not loaded yet',
+      })}
       error={error ?? readError ?? syncError}
       onRetry={() => void classroomSync.catchUp()}
     />

@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/common/Icon';
 import type { UploadState } from '@/database/schema/library';
+import { getIntl } from '@/i18n/intl';
 import type { SyncStatus } from '@/services/sync/librarySync';
 import type { ColorName } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 export interface BackupStatus {
   label: string;
@@ -24,18 +24,39 @@ interface BackupState extends Omit<SyncStatus, 'error'> {
 const WARNING = { icon: 'alert-circle-outline', color: 'warning' } as const;
 
 function describeWaiting({ isOnline, phase }: BackupState, waitingCount: number): BackupStatus {
-  const saved = `${formatCount(waitingCount, 'change')} saved on this device.`;
   if (isOnline && phase !== 'failed') {
     return {
-      label: 'Backing up…',
-      description: saved,
+      label: getIntl().formatMessage({
+        id: 'sync.backup.inProgress',
+        defaultMessage: 'Backing up…',
+      }),
+      description: getIntl().formatMessage(
+        {
+          id: 'sync.backup.inProgressDetail',
+          defaultMessage:
+            '{waitingCount, plural, one {# change} other {# changes}} saved on this device.',
+        },
+        { waitingCount },
+      ),
       icon: 'cloud-upload-outline',
       color: 'mutedText',
     };
   }
   return {
-    label: isOnline ? 'Backup is delayed' : 'Waiting for connection',
-    description: `${saved} Deskleaf keeps trying.`,
+    label: isOnline
+      ? getIntl().formatMessage({ id: 'sync.backup.delayed', defaultMessage: 'Backup is delayed' })
+      : getIntl().formatMessage({
+          id: 'sync.backup.offline',
+          defaultMessage: 'Waiting for connection',
+        }),
+    description: getIntl().formatMessage(
+      {
+        id: 'sync.backup.delayedDetail',
+        defaultMessage:
+          '{waitingCount, plural, one {# change} other {# changes}} saved on this device. Deskleaf keeps trying.',
+      },
+      { waitingCount },
+    ),
     icon: 'cloud-offline-outline',
     color: 'warning',
   };
@@ -47,43 +68,92 @@ export function describeBackup(facts: BackupState): BackupStatus {
   if (rejections.includes('quota_exceeded')) {
     return {
       ...WARNING,
-      label: 'Your cloud storage is full',
-      description:
-        'New writing stays on this device. To make room, delete what you no longer need.',
+      label: getIntl().formatMessage({
+        id: 'sync.backup.quotaExceeded',
+        defaultMessage: 'Your cloud storage is full',
+      }),
+      description: getIntl().formatMessage({
+        id: 'sync.backup.quotaExceededDetail',
+        defaultMessage:
+          'New writing stays on this device. To make room, delete what you no longer need.',
+      }),
     };
   }
   if (failed > 0 || rejections.includes('invalid')) {
     const description =
       failed > 0
-        ? `${formatCount(failed, 'upload')} failed. Retry from Handouts or Media.`
-        : 'The server did not accept a change. It is still on this device.';
-    return { ...WARNING, label: 'Not everything is backed up', description };
+        ? getIntl().formatMessage(
+            {
+              id: 'sync.backup.failedUploads',
+              defaultMessage:
+                '{count, plural, one {# upload} other {# uploads}} failed. Retry from Handouts or Media.',
+            },
+            { count: failed },
+          )
+        : getIntl().formatMessage({
+            id: 'sync.backup.rejectedDetail',
+            defaultMessage: 'The server did not accept a change. It is still on this device.',
+          });
+    return {
+      ...WARNING,
+      label: getIntl().formatMessage({
+        id: 'sync.backup.incomplete',
+        defaultMessage: 'Not everything is backed up',
+      }),
+      description,
+    };
   }
   if (pendingCount + uploading > 0) return describeWaiting(facts, pendingCount + uploading);
   const isKnown = hasSynced && uploadCounts !== undefined;
   // Offline after an earlier sync, having nothing to send proves that the server has everything.
   if ((phase === 'failed' || facts.hasLoadFailed) && (isOnline || !isKnown)) {
     return {
-      label: 'Your backup could not be checked',
-      description: 'Some of your library may not be on this device yet. Deskleaf keeps trying.',
+      label: getIntl().formatMessage({
+        id: 'sync.backup.checkFailed',
+        defaultMessage: 'Your backup could not be checked',
+      }),
+      description: getIntl().formatMessage({
+        id: 'sync.backup.checkFailedDetail',
+        defaultMessage:
+          'Some of your library may not be on this device yet. Deskleaf keeps trying.',
+      }),
       icon: 'cloud-offline-outline',
       color: 'warning',
     };
   }
   if (phase === 'starting' || !isKnown) {
     return {
-      label: 'Checking your backup…',
-      description: 'Looking for changes from your other devices.',
+      label: getIntl().formatMessage({
+        id: 'sync.backup.checking',
+        defaultMessage: 'Checking your backup…',
+      }),
+      description: getIntl().formatMessage({
+        id: 'sync.backup.checkingDetail',
+        defaultMessage: 'Looking for changes from your other devices.',
+      }),
       icon: 'cloud-outline',
       color: 'mutedText',
     };
   }
   const description =
     local > 0
-      ? `Apart from ${formatCount(local, 'media item')} that you have not shared to the cloud.`
-      : 'Sign in on any device to get your library back.';
+      ? getIntl().formatMessage(
+          {
+            id: 'sync.backup.localMedia',
+            defaultMessage:
+              'Apart from {count, plural, one {# media item} other {# media items}} that you have not shared to the cloud.',
+          },
+          { count: local },
+        )
+      : getIntl().formatMessage({
+          id: 'sync.backup.completeDetail',
+          defaultMessage: 'Sign in on any device to get your library back.',
+        });
   return {
-    label: 'Everything is backed up',
+    label: getIntl().formatMessage({
+      id: 'sync.backup.complete',
+      defaultMessage: 'Everything is backed up',
+    }),
     description,
     icon: 'cloud-done-outline',
     color: 'mutedText',

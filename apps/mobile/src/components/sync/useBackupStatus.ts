@@ -3,12 +3,14 @@ import { useStore } from 'zustand';
 import { countUploadStates } from '@/database/library/fileItemRepository';
 import { handouts, libraryItems, mediaItems } from '@/database/schema/library';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useLibraryCompletion } from '@/hooks/sync/useSyncCompletion';
 
 import { describeBackup, type BackupStatus } from './describeBackup';
 
 export function useBackupStatus(): BackupStatus {
+  useIntl();
   const { librarySync, licenceMirror } = useAccount();
   const syncStatus = useStore(librarySync.store);
   const licenceError = useStore(licenceMirror.status, (state) => state.error);

@@ -5,12 +5,14 @@ import { areRemindersEnabled, saveRemindersEnabled } from '@/database/homework/r
 import { reminderSettings } from '@/database/schema/reminders';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useIsForeground } from '@/hooks/common/useIsForeground';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { showToast } from '@/stores/common/overlayStore';
 
 /** The student's choice combined with the device's permission, which turning them on requests. */
 export function useReminders() {
+  const { formatMessage } = useIntl();
   const { database, adapters } = useAccount();
   const isForeground = useIsForeground();
   const { data, refetch } = useLocalQuery({
@@ -33,8 +35,14 @@ export function useReminders() {
     await saveRemindersEnabled(database, isEnabled && permission !== 'undetermined');
     if (permission !== 'denied') return;
     showToast({
-      message: 'Allow notifications for Deskleaf to get reminders.',
-      action: { label: 'Open settings', onPress: () => Linking.openSettings() },
+      message: formatMessage({
+        id: 'homework.reminders.permissionDenied',
+        defaultMessage: 'Allow notifications for Deskleaf to get reminders.',
+      }),
+      action: {
+        label: formatMessage({ id: 'common.openSettings', defaultMessage: 'Open settings' }),
+        onPress: () => Linking.openSettings(),
+      },
     });
   });
   return {

@@ -6,10 +6,11 @@ import type { Rejection } from '@/database/schema/sync';
 import { clearRejections, countChanges } from '@/database/sync/changeRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { TRACKED_TABLES } from '@/database/sync/trackedTables';
+import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
 import { coalesceRuns } from '@/services/common/coalesceRuns';
-import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToReconnect } from '@/services/common/connectivity';
+import { RetryTimer } from '@/services/common/retryTimer';
 import { removePurgedFiles } from '@/services/library/fileItemCleanup';
 import { getUserMessage, UserError } from '@/utils/common/userError';
 
@@ -96,7 +97,13 @@ export class LibrarySync {
       await this.replica.fetchAnnotations(itemId);
     } catch (cause) {
       throw new UserError(
-        `Some of the writing in this is not on this device yet. ${getUserMessage(cause)}`,
+        getIntl().formatMessage(
+          {
+            id: 'sync.annotationsMissing',
+            defaultMessage: 'Some of the writing in this is not on this device yet. {reason}',
+          },
+          { reason: getUserMessage(cause) },
+        ),
         { cause },
       );
     }

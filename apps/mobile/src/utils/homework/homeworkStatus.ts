@@ -1,5 +1,7 @@
 import type { Schemas } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
+
 export type Homework = Schemas['Homework'];
 export type HomeworkMessage = Schemas['Message'] & { homework: Homework };
 export type HomeworkStatus = 'done' | 'overdue' | 'open';
@@ -22,10 +24,22 @@ export function getHomeworkStatus(
 }
 
 export function formatDoneCount({ assignedTo, doneBy }: Homework): string {
-  return `${doneBy.length} of ${assignedTo.length} done`;
+  return getIntl().formatMessage(
+    {
+      id: 'homework.progress.doneCount',
+      defaultMessage: '{doneCount, number} of {studentCount, number} done',
+    },
+    { doneCount: doneBy.length, studentCount: assignedTo.length },
+  );
 }
 
 export function formatStepCount(completedStepIds: string[], { stepIds }: Homework): string {
   const completedCount = stepIds.filter((stepId) => completedStepIds.includes(stepId)).length;
-  return `${completedCount} of ${stepIds.length} steps done`;
+  return getIntl().formatMessage(
+    {
+      id: 'homework.progress.stepCount',
+      defaultMessage: '{completedCount, number} of {stepCount, number} steps done',
+    },
+    { completedCount, stepCount: stepIds.length },
+  );
 }

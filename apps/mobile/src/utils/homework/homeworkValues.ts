@@ -1,6 +1,7 @@
 import { LIMITS, type Schemas } from '@deskleaf/api-client';
 import { z } from 'zod';
 
+import { getIntl } from '@/i18n/intl';
 import { addDays, getTimeZone, getToday } from '@/utils/common/calendarDates';
 
 export interface HomeworkValues {
@@ -21,8 +22,20 @@ interface HomeworkRules {
 
 export function createDueDateSchema({ today, originalDueDate }: HomeworkRules) {
   return z.iso
-    .date('Choose a due date.')
-    .refine((date) => date >= today || date === originalDueDate, 'The due date is in the past.');
+    .date({
+      error: () =>
+        getIntl().formatMessage({
+          id: 'homework.validation.dueDateRequired',
+          defaultMessage: 'Choose a due date.',
+        }),
+    })
+    .refine((date) => date >= today || date === originalDueDate, {
+      error: () =>
+        getIntl().formatMessage({
+          id: 'homework.validation.dueDatePast',
+          defaultMessage: 'The due date is in the past.',
+        }),
+    });
 }
 
 function listFilledSteps({ isStudyPlan, steps }: HomeworkValues) {
@@ -34,21 +47,49 @@ function createHomeworkSchema(rules: HomeworkRules) {
   const stepText = z
     .string()
     .trim()
-    .max(studyStepMaxLength, `Use ${studyStepMaxLength} characters or fewer in each step.`);
+    .max(studyStepMaxLength, {
+      error: () =>
+        getIntl().formatMessage(
+          {
+            id: 'homework.validation.stepTooLong',
+            defaultMessage: 'Use {maxLength, number} characters or fewer in each step.',
+          },
+          { maxLength: studyStepMaxLength },
+        ),
+    });
   return z
     .object({
       title: z
         .string()
         .trim()
-        .min(1, 'Enter a title.')
-        .max(homeworkTitleMaxLength, `Use ${homeworkTitleMaxLength} characters or fewer.`),
+        .min(1, {
+          error: () =>
+            getIntl().formatMessage({
+              id: 'homework.validation.titleRequired',
+              defaultMessage: 'Enter a title.',
+            }),
+        })
+        .max(homeworkTitleMaxLength, {
+          error: () =>
+            getIntl().formatMessage(
+              {
+                id: 'homework.validation.titleTooLong',
+                defaultMessage: 'Use {maxLength, number} characters or fewer.',
+              },
+              { maxLength: homeworkTitleMaxLength },
+            ),
+        }),
       dueDate: createDueDateSchema(rules),
       isStudyPlan: z.boolean(),
       steps: z.array(z.object({ id: z.string(), text: stepText })),
     })
     .refine((values) => !values.isStudyPlan || listFilledSteps(values).length > 0, {
       path: ['steps'],
-      message: 'Add a step, or turn off the study plan.',
+      error: () =>
+        getIntl().formatMessage({
+          id: 'homework.validation.stepRequired',
+          defaultMessage: 'Add a step, or turn off the study plan.',
+        }),
     });
 }
 

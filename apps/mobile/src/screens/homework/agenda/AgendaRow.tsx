@@ -4,6 +4,7 @@ import { HomeworkRow } from '@/components/homework/HomeworkRow';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ThreadPreview } from '@/components/messages/ThreadPreview';
 import { createMessagePreview } from '@/database/messages/messageRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { createStyles, spacing } from '@/theme';
 import { formatTime } from '@/utils/common/dateFormats';
@@ -17,6 +18,7 @@ interface AgendaRowProps {
 }
 
 export function AgendaRow({ entry: { message, thread }, isSelected, onPress }: AgendaRowProps) {
+  useIntl();
   const styles = useStyles();
   const style = [styles.row, isSelected && styles.selectedRow];
   if (isHomeworkMessage(message)) {

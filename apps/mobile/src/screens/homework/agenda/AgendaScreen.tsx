@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { SplitView } from '@/components/common/SplitView';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
 import { useRootNavigation } from '@/navigation/routes';
@@ -22,9 +23,11 @@ const CALENDAR_PANE_WIDTH = 420;
 
 /** The teacher's Agenda and the student's Diary. */
 export function AgendaScreen() {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
   const today = useToday();
+  const { role } = useProfile();
   const isTeacher = useProfile().role === 'teacher';
   // `null` follows today, so a tablet left on overnight opens on the new day.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
@@ -66,12 +69,27 @@ export function AgendaScreen() {
         }
         onCloseDetail={closeDetail}
       >
-        <TabHeader title={isTeacher ? 'Agenda' : 'Diary'} horizontalPadding={horizontalPadding}>
-          <Chip label="Today" onPress={() => selectDate(today)} />
+        <TabHeader
+          title={formatMessage(
+            {
+              id: 'homework.agenda.title',
+              defaultMessage: '{role, select, teacher {Agenda} other {Diary}}',
+            },
+            { role },
+          )}
+          horizontalPadding={horizontalPadding}
+        >
+          <Chip
+            label={formatMessage({ id: 'homework.agenda.today', defaultMessage: 'Today' })}
+            onPress={() => selectDate(today)}
+          />
           {isTeacher && (
             <IconButton
               icon="add"
-              label="New homework"
+              label={formatMessage({
+                id: 'homework.agenda.newHomework',
+                defaultMessage: 'New homework',
+              })}
               variant="tinted"
               onPress={() => setIsSettingHomework(true)}
             />

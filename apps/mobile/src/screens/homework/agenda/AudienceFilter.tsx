@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import type { Message } from '@/database/messages/messageRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClasses } from '@/hooks/messages/useClassroom';
 
 export interface AudienceSelection {
@@ -35,6 +36,7 @@ interface AudienceFilterProps {
 
 /** The teacher's classes and, below them, the groups of the selected class. */
 export function AudienceFilter({ selection: { classId, groupId }, onChange }: AudienceFilterProps) {
+  const { formatMessage } = useIntl();
   const classes = (useClasses().data ?? []).filter(
     ({ id, archived }) => !archived || id === classId,
   );
@@ -43,7 +45,11 @@ export function AudienceFilter({ selection: { classId, groupId }, onChange }: Au
   return (
     <>
       <ChipRow>
-        <Chip label="All classes" isSelected={!classId} onPress={() => onChange({})} />
+        <Chip
+          label={formatMessage({ id: 'homework.agenda.allClasses', defaultMessage: 'All classes' })}
+          isSelected={!classId}
+          onPress={() => onChange({})}
+        />
         {classes.map(({ id, name }) => (
           <Chip
             key={id}
@@ -55,7 +61,11 @@ export function AudienceFilter({ selection: { classId, groupId }, onChange }: Au
       </ChipRow>
       {groups.length > 0 && (
         <ChipRow>
-          <Chip label="Everyone" isSelected={!groupId} onPress={() => onChange({ classId })} />
+          <Chip
+            label={formatMessage({ id: 'homework.agenda.everyone', defaultMessage: 'Everyone' })}
+            isSelected={!groupId}
+            onPress={() => onChange({ classId })}
+          />
           {groups.map(({ id, name }) => (
             <Chip
               key={id}

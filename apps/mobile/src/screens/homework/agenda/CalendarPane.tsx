@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { useIsOnline, useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
 import { useAgendaEntries, useAgendaFetch } from '@/hooks/homework/useAgenda';
@@ -26,7 +27,6 @@ import { OverdueNotice } from './OverdueNotice';
 import { UnsentHomeworkRow } from './UnsentHomeworkRow';
 import { UpcomingList } from './UpcomingHomework';
 import { getEntryId, useUnsentHomework } from './useUnsentHomework';
-
 
 interface CalendarPaneProps {
   selectedDate: string;
@@ -65,6 +65,7 @@ export function CalendarPane({
   onOpenEntry,
   onSetHomework,
 }: CalendarPaneProps) {
+  const { formatMessage } = useIntl();
   const today = useToday();
   const isOnline = useIsOnline();
   const isTeacher = useProfile().role === 'teacher';
@@ -87,14 +88,26 @@ export function CalendarPane({
 
   const header = (
     <View style={styles.header}>
-      <OfflineBanner consequence="Showing saved homework." />
+      <OfflineBanner
+        consequence={formatMessage({
+          id: 'homework.agenda.offline',
+          defaultMessage: 'Showing saved homework.',
+        })}
+      />
       {hasLoadFailed && (
         <Banner
           tone="error"
           icon="alert-circle-outline"
-          message="This month did not load completely."
+          message={formatMessage({
+            id: 'homework.agenda.monthFailed',
+            defaultMessage: 'This month did not load completely.',
+          })}
           action={
-            <Button label="Retry" variant="link" onPress={() => void failedQuery?.refetch()} />
+            <Button
+              label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+              variant="link"
+              onPress={() => void failedQuery?.refetch()}
+            />
           }
         />
       )}

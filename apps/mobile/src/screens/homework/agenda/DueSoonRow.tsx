@@ -1,4 +1,5 @@
 import { DueHomeworkRow } from '@/components/homework/DueHomeworkRow';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { formatDay } from '@/utils/common/dateFormats';
@@ -13,6 +14,7 @@ interface DueSoonRowProps {
 }
 
 export function DueSoonRow({ entry, onOpenEntry }: DueSoonRowProps) {
+  useIntl();
   const today = useToday();
   return 'message' in entry ? (
     <DueHomeworkRow entry={entry} onPress={() => onOpenEntry(entry)} />

@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { getAudienceLabel } from '@/utils/messages/threadText';
 
@@ -17,6 +18,7 @@ interface UnsentHomeworkRowProps {
 
 /** Opens the homework's thread, which has the controls to edit, retry or discard it. */
 export function UnsentHomeworkRow({ homework, dueDateText, style }: UnsentHomeworkRowProps) {
+  const { formatMessage } = useIntl();
   const openThread = useOpenThread();
   const { title, thread, isRefused } = homework;
   const tone = isRefused ? 'error' : 'warning';
@@ -25,7 +27,16 @@ export function UnsentHomeworkRow({ homework, dueDateText, style }: UnsentHomewo
       title={title}
       subtitle={[dueDateText, getAudienceLabel(thread)].filter(Boolean).join(' · ')}
       leading={<IconTile icon="clipboard" tone={tone} />}
-      trailing={<Tag tone={tone} label={isRefused ? 'Not sent' : 'Waiting'} />}
+      trailing={
+        <Tag
+          tone={tone}
+          label={
+            isRefused
+              ? formatMessage({ id: 'homework.status.rejected', defaultMessage: 'Not sent' })
+              : formatMessage({ id: 'homework.status.waiting', defaultMessage: 'Waiting' })
+          }
+        />
+      }
       style={style}
       onPress={() => openThread(thread.id)}
     />

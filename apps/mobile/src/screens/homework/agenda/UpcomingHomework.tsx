@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
 
@@ -25,11 +26,17 @@ function useUpcomingEntries({ selectedDate, audience }: UpcomingProps): ListedEn
 
 /** The unfinished homework of the next seven days. Renders nothing when there is none. */
 export function UpcomingList(props: UpcomingProps) {
+  const { formatMessage } = useIntl();
   const entries = useUpcomingEntries(props);
   if (entries.length === 0) return null;
   return (
     <View style={{ gap: spacing.sm }}>
-      <SectionHeader title="Also due this week" />
+      <SectionHeader
+        title={formatMessage({
+          id: 'homework.upcoming.title',
+          defaultMessage: 'Also due this week',
+        })}
+      />
       {entries.map((entry) => (
         <DueSoonRow key={getEntryId(entry)} entry={entry} onOpenEntry={props.onOpenEntry} />
       ))}
@@ -39,13 +46,20 @@ export function UpcomingList(props: UpcomingProps) {
 
 /** Fills a wide window's detail pane until an entry is opened. */
 export function UpcomingPane(props: UpcomingProps) {
+  const { formatMessage } = useIntl();
   if (useUpcomingEntries(props).length === 0) {
     return (
       <EmptyState
         icon="calendar"
         tone="success"
-        title="Pick a day in the calendar"
-        hint="Then tap its homework or a message to open it here."
+        title={formatMessage({
+          id: 'homework.upcoming.emptyTitle',
+          defaultMessage: 'Pick a day in the calendar',
+        })}
+        hint={formatMessage({
+          id: 'homework.upcoming.emptyHint',
+          defaultMessage: 'Then tap its homework or a message to open it here.',
+        })}
       />
     );
   }

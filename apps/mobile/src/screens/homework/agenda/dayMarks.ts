@@ -1,19 +1,56 @@
+import { defineMessage, type MessageDescriptor } from '@formatjs/intl';
+
 import type { DayMarks } from '@/components/common/MonthCalendar';
+import { getIntl } from '@/i18n/intl';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import type { Tone } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 import { getHomeworkStatus, type HomeworkStatus } from '@/utils/homework/homeworkStatus';
 
 import type { UnsentHomework } from './useUnsentHomework';
 
 type MarkKind = HomeworkStatus | 'unsent' | 'message';
 
-const MARKS: { kind: MarkKind; tone: Tone; describe: (count: number) => string }[] = [
-  { kind: 'overdue', tone: 'error', describe: (count) => `${count} overdue` },
-  { kind: 'open', tone: 'primary', describe: (count) => `${count} due` },
-  { kind: 'done', tone: 'success', describe: (count) => `${count} done` },
-  { kind: 'unsent', tone: 'warning', describe: (count) => `${count} not sent yet` },
-  { kind: 'message', tone: 'watch', describe: (count) => formatCount(count, 'message') },
+const MARKS: { kind: MarkKind; tone: Tone; label: MessageDescriptor }[] = [
+  {
+    kind: 'overdue',
+    tone: 'error',
+    label: defineMessage({
+      id: 'homework.dayMarks.overdue',
+      defaultMessage: '{count, plural, other {# overdue}}',
+    }),
+  },
+  {
+    kind: 'open',
+    tone: 'primary',
+    label: defineMessage({
+      id: 'homework.dayMarks.open',
+      defaultMessage: '{count, plural, other {# due}}',
+    }),
+  },
+  {
+    kind: 'done',
+    tone: 'success',
+    label: defineMessage({
+      id: 'homework.dayMarks.done',
+      defaultMessage: '{count, plural, other {# done}}',
+    }),
+  },
+  {
+    kind: 'unsent',
+    tone: 'warning',
+    label: defineMessage({
+      id: 'homework.dayMarks.unsent',
+      defaultMessage: '{count, plural, other {# not sent yet}}',
+    }),
+  },
+  {
+    kind: 'message',
+    tone: 'watch',
+    label: defineMessage({
+      id: 'homework.dayMarks.message',
+      defaultMessage: '{count, plural, one {# message} other {# messages}}',
+    }),
+  },
 ];
 
 function getMarkKind(entry: AgendaEntry | UnsentHomework, today: string): MarkKind {
@@ -31,7 +68,7 @@ function createDayMarks(kinds: MarkKind[]): DayMarks {
   })).filter(({ count }) => count > 0);
   return {
     tones: marks.map(({ tone }) => tone),
-    label: marks.map(({ describe, count }) => describe(count)).join(', '),
+    label: marks.map(({ label, count }) => getIntl().formatMessage(label, { count })).join(', '),
   };
 }
 

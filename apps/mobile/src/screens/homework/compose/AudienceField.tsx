@@ -5,6 +5,7 @@ import { ChipRow } from '@/components/common/ChipRow';
 import { FieldError } from '@/components/common/FieldError';
 import { Text } from '@/components/common/Text';
 import type { Thread } from '@/database/messages/threadRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { compareNames } from '@/utils/common/compare';
 import { getThreadTitle } from '@/utils/messages/threadText';
 
@@ -20,6 +21,7 @@ interface AudienceFieldProps {
 
 /** Chooses a class, and then all of it, one of its groups or one student. */
 export function AudienceField({ threads, value, error, onChange }: AudienceFieldProps) {
+  const { formatMessage } = useIntl();
   const audiences = threads
     .filter(({ classId }) => classId === value?.classId)
     .sort(
@@ -30,7 +32,7 @@ export function AudienceField({ threads, value, error, onChange }: AudienceField
   return (
     <View>
       <Text variant="label" color="mutedText">
-        For
+        {formatMessage({ id: 'homework.compose.audience', defaultMessage: 'For' })}
       </Text>
       <ChipRow>
         {threads

@@ -11,12 +11,14 @@ import { AttachmentPicker } from '@/components/messages/attachmentPicker/Attachm
 import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
 import { PageRangeFields } from '@/components/messages/attachmentPicker/PageRangeFields';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 
 import { AudienceField } from './AudienceField';
 import { useSetHomeworkForm, type SetHomeworkOptions } from './useSetHomeworkForm';
 
 function NoClassSheet({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
 
   function openClassroom() {
@@ -25,14 +27,29 @@ function NoClassSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet title="Set homework" onClose={onClose}>
+    <Sheet
+      title={formatMessage({ id: 'homework.compose.title', defaultMessage: 'Set homework' })}
+      onClose={onClose}
+    >
       <ClassroomSyncGate>
         <EmptyState
           icon="people-outline"
-          title="No class yet"
-          hint="Create one in Classroom first."
+          title={formatMessage({
+            id: 'homework.compose.noClassTitle',
+            defaultMessage: 'No class yet',
+          })}
+          hint={formatMessage({
+            id: 'homework.compose.noClassHint',
+            defaultMessage: 'Create one in Classroom first.',
+          })}
         >
-          <Button label="Go to Classroom" onPress={openClassroom} />
+          <Button
+            label={formatMessage({
+              id: 'homework.goToClassroom',
+              defaultMessage: 'Go to Classroom',
+            })}
+            onPress={openClassroom}
+          />
         </EmptyState>
       </ClassroomSyncGate>
     </Sheet>
@@ -41,6 +58,7 @@ function NoClassSheet({ onClose }: { onClose: () => void }) {
 
 /** Sets homework from the Agenda or from a book, outside its conversation. */
 export function SetHomeworkSheet(props: SetHomeworkOptions) {
+  const { formatMessage } = useIntl();
   const { openPage, onClose } = props;
   const { values, update, threads, send, ...form } = useSetHomeworkForm(props);
   const [isPicking, setIsPicking] = useState(false);
@@ -60,7 +78,7 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
     <>
       <ErrorBanner error={send.error} />
       <Button
-        label="Set homework"
+        label={formatMessage({ id: 'homework.compose.title', defaultMessage: 'Set homework' })}
         disabled={!!form.homeworkErrors.dueDate}
         isLoading={send.isPending}
         onPress={() => send.mutate()}
@@ -69,8 +87,14 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
   );
   return (
     <Sheet
-      title="Set homework"
-      subtitle={openPage && 'Students open these pages in their own copy.'}
+      title={formatMessage({ id: 'homework.compose.title', defaultMessage: 'Set homework' })}
+      subtitle={
+        openPage &&
+        formatMessage({
+          id: 'homework.compose.bookHint',
+          defaultMessage: 'Students open these pages in their own copy.',
+        })
+      }
       footer={footer}
       onClose={form.closeWithGuard}
     >
@@ -93,8 +117,11 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
       />
       <TextField
         multiline
-        label="Instructions"
-        placeholder="Optional"
+        label={formatMessage({
+          id: 'homework.fields.instructions',
+          defaultMessage: 'Instructions',
+        })}
+        placeholder={formatMessage({ id: 'homework.fields.optional', defaultMessage: 'Optional' })}
         value={values.text}
         error={form.textError}
         onChangeText={(text) => update({ text })}
@@ -104,7 +131,17 @@ export function SetHomeworkSheet(props: SetHomeworkOptions) {
         onChange={(attachments) => update({ attachments })}
       />
       <Button
-        label={openPage ? 'Attach a worksheet' : 'Attach pages or a worksheet'}
+        label={
+          openPage
+            ? formatMessage({
+                id: 'homework.compose.attachWorksheet',
+                defaultMessage: 'Attach a worksheet',
+              })
+            : formatMessage({
+                id: 'homework.compose.attach',
+                defaultMessage: 'Attach pages or a worksheet',
+              })
+        }
         icon="attach"
         variant="tinted"
         onPress={() => setIsPicking(true)}

@@ -6,6 +6,7 @@ import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { useThreads } from '@/hooks/messages/useClassroom';
 import { sendMessage } from '@/services/messages/sendMessage';
@@ -36,6 +37,7 @@ function createInitialValues({ openPage, dueDate }: SetHomeworkOptions) {
 }
 
 export function useSetHomeworkForm(options: SetHomeworkOptions) {
+  const { formatMessage } = useIntl();
   const { openPage, audienceId, onClose } = options;
   const account = useAccount();
   const threads = useThreads().data?.filter(({ canSend }) => canSend);
@@ -73,7 +75,13 @@ export function useSetHomeworkForm(options: SetHomeworkOptions) {
     send,
     textError,
     homeworkErrors: send.isIdle ? { dueDate: homeworkErrors.dueDate } : homeworkErrors,
-    audienceError: send.isIdle || thread ? undefined : 'Choose a class.',
+    audienceError:
+      send.isIdle || thread
+        ? undefined
+        : formatMessage({
+            id: 'homework.compose.audienceRequired',
+            defaultMessage: 'Choose a class.',
+          }),
     closeWithGuard: useDiscardGuard(values !== initialValues, onClose),
   };
 }

@@ -13,6 +13,7 @@ import { showSendingToast } from '@/components/messages/showSendingToast';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { useThreads } from '@/hooks/messages/useClassroom';
 import { copyHomework } from '@/services/homework/homeworkChanges';
@@ -30,6 +31,7 @@ export function CopyHomeworkSheet({
   message: HomeworkMessage;
   onClose: () => void;
 }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const today = useToday();
   // A class is selected while it has a due date here.
@@ -63,7 +65,7 @@ export function CopyHomeworkSheet({
     <>
       <ErrorBanner error={send.error} />
       <Button
-        label="Send copies"
+        label={formatMessage({ id: 'homework.copy.send', defaultMessage: 'Send copies' })}
         disabled={copies.length === 0 || copies.some(({ dueDate }) => getDateError(dueDate))}
         isLoading={send.isPending}
         onPress={() => send.mutate()}
@@ -72,14 +74,18 @@ export function CopyHomeworkSheet({
   );
   return (
     <Sheet
-      title="Copy to other classes"
+      title={formatMessage({ id: 'homework.copy.title', defaultMessage: 'Copy to other classes' })}
       subtitle={message.homework.title}
       footer={classThreads.length > 0 && footer}
       onClose={onClose}
     >
       {classThreads.length === 0 && (
         <Text color="mutedText">
-          You have no other class. Create one in Classroom, then copy this to it.
+          {formatMessage({
+            id: 'homework.copy.empty',
+            defaultMessage:
+              'You have no other class. Create one in Classroom, then copy this to it.',
+          })}
         </Text>
       )}
       {classThreads.map((thread) => {
@@ -90,14 +96,20 @@ export function CopyHomeworkSheet({
               role="checkbox"
               aria-checked={!!dueDate}
               title={thread.className}
-              subtitle="Whole class"
+              subtitle={formatMessage({
+                id: 'homework.copy.wholeClass',
+                defaultMessage: 'Whole class',
+              })}
               leading={<ThreadAvatar thread={thread} />}
               trailing={<CheckMark isChecked={!!dueDate} />}
               onPress={() => setDueDate(thread.id, dueDate ? undefined : defaultDueDate)}
             />
             {dueDate && (
               <DueDateField
-                label={`Due date for ${thread.className}`}
+                label={formatMessage(
+                  { id: 'homework.copy.dueDate', defaultMessage: 'Due date for {className}' },
+                  { className: thread.className },
+                )}
                 value={dueDate}
                 error={getDateError(dueDate)}
                 onChange={(date) => setDueDate(thread.id, date)}

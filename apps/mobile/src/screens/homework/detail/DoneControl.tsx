@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
 import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
@@ -15,6 +16,7 @@ interface DoneControlProps {
 }
 
 export function DoneControl({ homework, style }: DoneControlProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const isOnline = useIsOnline();
   const isPending = homework.messageId in usePendingProgress();
@@ -25,7 +27,14 @@ export function DoneControl({ homework, style }: DoneControlProps) {
   return (
     <>
       <Button
-        label={isDone ? 'Mark as not done' : 'Mark as done'}
+        label={
+          isDone
+            ? formatMessage({
+                id: 'homework.progress.markNotDone',
+                defaultMessage: 'Mark as not done',
+              })
+            : formatMessage({ id: 'homework.progress.markDone', defaultMessage: 'Mark as done' })
+        }
         icon={isDone ? undefined : 'checkmark'}
         variant={isDone ? 'neutral' : 'tinted'}
         style={style}
@@ -35,7 +44,11 @@ export function DoneControl({ homework, style }: DoneControlProps) {
         <Banner
           tone="warning"
           icon="time-outline"
-          message="Waiting for connection. Your teacher will see this when you are back online."
+          message={formatMessage({
+            id: 'homework.progress.offline',
+            defaultMessage:
+              'Waiting for connection. Your teacher will see this when you are back online.',
+          })}
           style={{ width: '100%' }}
         />
       )}

@@ -8,6 +8,7 @@ import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { correctHomework } from '@/services/homework/homeworkChanges';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
@@ -20,6 +21,7 @@ export function EditHomeworkSheet({
   message: HomeworkMessage;
   onClose: () => void;
 }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [initialValues] = useState(() => ({
     homework: getHomeworkValues(message.homework),
@@ -37,14 +39,17 @@ export function EditHomeworkSheet({
   const closeWithGuard = useDiscardGuard(values !== initialValues, onClose);
   return (
     <Sheet
-      title="Edit homework"
-      subtitle="Students keep the steps that they have ticked."
+      title={formatMessage({ id: 'homework.edit.title', defaultMessage: 'Edit homework' })}
+      subtitle={formatMessage({
+        id: 'homework.edit.hint',
+        defaultMessage: 'Students keep the steps that they have ticked.',
+      })}
       onClose={closeWithGuard}
       footer={
         <>
           <ErrorBanner error={save.error} />
           <Button
-            label="Save changes"
+            label={formatMessage({ id: 'homework.edit.save', defaultMessage: 'Save changes' })}
             disabled={Object.keys(errors).length > 0}
             isLoading={save.isPending}
             onPress={() => save.mutate()}
@@ -59,7 +64,10 @@ export function EditHomeworkSheet({
       />
       <TextField
         multiline
-        label="Instructions"
+        label={formatMessage({
+          id: 'homework.fields.instructions',
+          defaultMessage: 'Instructions',
+        })}
         value={values.text}
         onChangeText={(text) => setValues({ ...values, text })}
       />

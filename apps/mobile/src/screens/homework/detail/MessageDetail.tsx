@@ -6,6 +6,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { Text } from '@/components/common/Text';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { SenderLine } from '@/components/messages/SenderLine';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useSender } from '@/hooks/messages/useSender';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
@@ -13,6 +14,7 @@ import { spacing } from '@/theme';
 
 /** A message that is not homework. */
 export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEntry }) {
+  const { formatMessage } = useIntl();
   const openThread = useOpenThread();
   const sender = useSender(message);
   return (
@@ -28,7 +30,14 @@ export function MessageDetail({ entry: { message, thread } }: { entry: AgendaEnt
         <AttachmentList attachments={message.attachments} />
       </OutlinedCard>
       <Button
-        label={thread.canSend ? 'Reply' : 'See the conversation'}
+        label={
+          thread.canSend
+            ? formatMessage({ id: 'homework.detail.reply', defaultMessage: 'Reply' })
+            : formatMessage({
+                id: 'homework.detail.showThread',
+                defaultMessage: 'See the conversation',
+              })
+        }
         icon={thread.canSend ? 'arrow-undo' : 'chatbubbles'}
         variant="tinted"
         onPress={() => openThread(thread.id)}

@@ -12,6 +12,7 @@ import { TeacherBadge } from '@/components/messages/TeacherBadge';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
@@ -30,7 +31,6 @@ import { ReminderOffer } from './ReminderOffer';
 import { StudentProgressList } from './StudentProgressList';
 import { TeacherActions } from './TeacherActions';
 
-
 interface MessageDetailPaneProps {
   messageId: string;
   hasBackButton: boolean;
@@ -42,6 +42,7 @@ export function MessageDetailPane({
   hasBackButton,
   onWithdrawn,
 }: MessageDetailPaneProps) {
+  const { formatMessage } = useIntl();
   const openThread = useOpenThread();
   const { data: entry, error, refetch } = useAgendaEntry(messageId);
   const classRoom = useClass(entry?.thread.classId);
@@ -49,14 +50,33 @@ export function MessageDetailPane({
   if (!entry) {
     return (
       <>
-        {hasBackButton && <StackHeader title="Details" />}
-        {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+        {hasBackButton && (
+          <StackHeader
+            title={formatMessage({ id: 'homework.detail.title', defaultMessage: 'Details' })}
+          />
+        )}
+        {error && (
+          <ErrorState
+            title={formatMessage({
+              id: 'homework.detail.openFailed',
+              defaultMessage: 'This did not open',
+            })}
+            error={error}
+            onRetry={refetch}
+          />
+        )}
         {entry === null && (
           <ClassroomSyncGate>
             <EmptyState
               icon="document-outline"
-              title="No longer here"
-              hint="It was withdrawn, or you are no longer in its class or group."
+              title={formatMessage({
+                id: 'homework.detail.missingTitle',
+                defaultMessage: 'No longer here',
+              })}
+              hint={formatMessage({
+                id: 'homework.detail.missingHint',
+                defaultMessage: 'It was withdrawn, or you are no longer in its class or group.',
+              })}
             />
           </ClassroomSyncGate>
         )}
@@ -83,7 +103,10 @@ export function MessageDetailPane({
         <ReadAloudButton message={message} />
         <IconButton
           icon="chatbubbles-outline"
-          label="Open conversation"
+          label={formatMessage({
+            id: 'homework.detail.openThread',
+            defaultMessage: 'Open conversation',
+          })}
           onPress={() => openThread(thread.id)}
         />
       </StackHeader>

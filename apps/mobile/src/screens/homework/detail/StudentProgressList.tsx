@@ -1,4 +1,5 @@
 import type { Schemas } from '@deskleaf/api-client';
+import { defineMessages } from '@formatjs/intl';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Banner } from '@/components/common/Banner';
@@ -6,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { useSubmissions, useSubmissionsFetch } from '@/hooks/homework/useSubmissions';
 import { useClass } from '@/hooks/messages/useClassroom';
@@ -19,7 +21,22 @@ import {
 } from '@/utils/homework/homeworkStatus';
 
 const AVATAR_SIZE = 32;
-const SECTIONS = ['Handed in', 'Missing', 'Not done', 'Done', 'Returned'] as const;
+const SECTIONS = ['submitted', 'missing', 'notDone', 'done', 'returned'] as const;
+type Section = (typeof SECTIONS)[number];
+
+const SECTION_CAPTIONS = defineMessages<Record<Section, { count: number }>>({
+  submitted: {
+    id: 'homework.progress.submittedSection',
+    defaultMessage: 'Handed in · {count, number}',
+  },
+  missing: { id: 'homework.progress.missingSection', defaultMessage: 'Missing · {count, number}' },
+  notDone: { id: 'homework.progress.notDoneSection', defaultMessage: 'Not done · {count, number}' },
+  done: { id: 'homework.progress.doneSection', defaultMessage: 'Done · {count, number}' },
+  returned: {
+    id: 'homework.progress.returnedSection',
+    defaultMessage: 'Returned · {count, number}',
+  },
+});
 
 interface StudentProgress {
   student: Schemas['ClassStudent'];
@@ -30,10 +47,10 @@ function getSection(
   { student, submission }: StudentProgress,
   homework: Homework,
   today: string,
-): (typeof SECTIONS)[number] {
-  if (submission) return isReturned(submission) ? 'Returned' : 'Handed in';
-  if (homework.doneBy.includes(student.id)) return 'Done';
-  return homework.dueDate < today ? 'Missing' : 'Not done';
+): Section {
+  if (submission) return isReturned(submission) ? 'returned' : 'submitted';
+  if (homework.doneBy.includes(student.id)) return 'done';
+  return homework.dueDate < today ? 'missing' : 'notDone';
 }
 
 /** Where each student of the homework's audience stands, for its teacher. */
@@ -42,6 +59,7 @@ export function StudentProgressList({
 }: {
   message: HomeworkMessage;
 }) {
+  const { formatMessage } = useIntl();
   const today = useToday();
   const students = useClass(classId)?.students ?? [];
   const submissions = useSubmissions(id).data?.submissions;
@@ -60,7 +78,10 @@ export function StudentProgressList({
     const sectionRows = rows.filter((row) => getSection(row, homework, today) === section);
     if (sectionRows.length === 0) return null;
     return (
-      <SettingsGroup key={section} caption={`${section} · ${sectionRows.length}`}>
+      <SettingsGroup
+        key={section}
+        caption={formatMessage(SECTION_CAPTIONS[section], { count: sectionRows.length })}
+      >
         {sectionRows.map((row) => (
           <StudentRow key={row.student.id} {...row} homework={homework} />
         ))}
@@ -73,9 +94,16 @@ export function StudentProgressList({
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message="Some work that was handed in may be missing here."
+          message={formatMessage({
+            id: 'homework.progress.fetchFailed',
+            defaultMessage: 'Some work that was handed in may be missing here.',
+          })}
           action={
-            <Button label="Retry" variant="link" onPress={() => void submissionsFetch.refetch()} />
+            <Button
+              label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+              variant="link"
+              onPress={() => void submissionsFetch.refetch()}
+            />
           }
         />
       )}

@@ -15,6 +15,7 @@ import { showSendingToast } from '@/components/messages/showSendingToast';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { isPagedAttachment } from '@/services/homework/submissions/submissionQueries';
 import { submitHomework } from '@/services/homework/submissions/submissionSends';
 import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
@@ -35,6 +36,7 @@ interface HandInSheetProps {
 }
 
 export function HandInSheet({ message, openItem, openAttachmentId, onClose }: HandInSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [submissionId] = useState(createId);
   const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
@@ -56,7 +58,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
   if (step === 'record') {
     return (
       <RecordAudioSheet
-        submitLabel="Add"
+        submitLabel={formatMessage({ id: 'homework.submit.addRecording', defaultMessage: 'Add' })}
         onRecorded={(item) => setOwn([...work.own, createDraftAttachment(item)])}
         onClose={showReview}
       />
@@ -73,10 +75,18 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
     <>
       <ErrorBanner error={submit.error} />
       {isOverLimit && (
-        <FieldError message={`Choose up to ${LIMITS.messageMaxAttachments} things.`} />
+        <FieldError
+          message={formatMessage(
+            {
+              id: 'homework.submit.tooManyAttachments',
+              defaultMessage: 'Choose up to {maxCount, number} things.',
+            },
+            { maxCount: LIMITS.messageMaxAttachments },
+          )}
+        />
       )}
       <Button
-        label="Hand in"
+        label={formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })}
         icon="paper-plane"
         disabled={itemCount === 0 || isOverLimit}
         isLoading={submit.isPending || status === 'pending'}
@@ -86,8 +96,11 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
   );
   return (
     <Sheet
-      title="Hand in"
-      subtitle={`${message.homework.title} · Only your teacher sees it`}
+      title={formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })}
+      subtitle={formatMessage(
+        { id: 'homework.submit.subtitle', defaultMessage: '{title} · Only your teacher sees it' },
+        { title: message.homework.title },
+      )}
       footer={footer}
       onClose={onClose}
     >
@@ -95,11 +108,20 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          message="No connection. Writing that you did on another device may be missing here."
+          message={formatMessage({
+            id: 'homework.submit.offline',
+            defaultMessage:
+              'No connection. Writing that you did on another device may be missing here.',
+          })}
         />
       )}
       {!message.attachments.some(isPagedAttachment) && rows.length === 0 && (
-        <Text color="mutedText">Add the notebook that you worked in, or record your answer.</Text>
+        <Text color="mutedText">
+          {formatMessage({
+            id: 'homework.submit.emptyHint',
+            defaultMessage: 'Add the notebook that you worked in, or record your answer.',
+          })}
+        </Text>
       )}
       {rows.length + blankRows.length > 0 && (
         <View style={styles.rows}>
@@ -112,8 +134,19 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
         </View>
       )}
       <View style={styles.sources}>
-        <Chip icon="journal-outline" label="Add from library" onPress={() => setStep('pick')} />
-        <Chip icon="mic-outline" label="Record answer" onPress={() => setStep('record')} />
+        <Chip
+          icon="journal-outline"
+          label={formatMessage({
+            id: 'homework.submit.addFromLibrary',
+            defaultMessage: 'Add from library',
+          })}
+          onPress={() => setStep('pick')}
+        />
+        <Chip
+          icon="mic-outline"
+          label={formatMessage({ id: 'homework.submit.record', defaultMessage: 'Record answer' })}
+          onPress={() => setStep('record')}
+        />
       </View>
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { SenderLine } from '@/components/messages/SenderLine';
 import type { Message } from '@/database/messages/messageRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { formatInstant } from './submissionText';
@@ -15,19 +16,26 @@ export function ReturnCard({
 }: {
   message: Message;
 }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <View style={styles.header}>
         <Icon name="checkmark-done" size={20} color="success" />
         <SenderLine isTeacher variant="label" color="success">
-          Returned by {senderName} · {formatInstant(sentAt)}
+          {formatMessage(
+            { id: 'homework.return.heading', defaultMessage: 'Returned by {senderName} · {time}' },
+            { senderName, time: formatInstant(sentAt) },
+          )}
         </SenderLine>
       </View>
       {text !== '' && <Text selectable>{text}</Text>}
       <AttachmentList
         attachments={attachments}
-        caption="With corrections"
+        caption={formatMessage({
+          id: 'homework.return.attachmentCaption',
+          defaultMessage: 'With corrections',
+        })}
         itemStyle={styles.attachment}
       />
     </View>

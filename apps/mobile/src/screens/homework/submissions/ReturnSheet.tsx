@@ -9,6 +9,7 @@ import { showSendingToast } from '@/components/messages/showSendingToast';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import {
   isPagedAttachment,
   type Submission,
@@ -24,6 +25,7 @@ interface ReturnSheetProps {
 }
 
 export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [returnId] = useState(createId);
   const [comment, setComment] = useState('');
@@ -41,7 +43,7 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
     <>
       <ErrorBanner error={send.error} />
       <Button
-        label="Return work"
+        label={formatMessage({ id: 'homework.return.send', defaultMessage: 'Return work' })}
         icon="paper-plane"
         disabled={!!error}
         isLoading={send.isPending}
@@ -51,19 +53,28 @@ export function ReturnSheet({ submission, onReturned, onClose }: ReturnSheetProp
   );
   return (
     <Sheet
-      title={`Feedback for ${submission.studentName}`}
+      title={formatMessage(
+        { id: 'homework.return.title', defaultMessage: 'Feedback for {studentName}' },
+        { studentName: submission.studentName },
+      )}
       subtitle={
         submission.attachments.some(isPagedAttachment)
-          ? 'What you wrote on the work goes with your comment.'
-          : 'Only this student sees your comment.'
+          ? formatMessage({
+              id: 'homework.return.annotationsHint',
+              defaultMessage: 'What you wrote on the work goes with your comment.',
+            })
+          : formatMessage({
+              id: 'homework.return.privacyHint',
+              defaultMessage: 'Only this student sees your comment.',
+            })
       }
       footer={footer}
       onClose={closeWithGuard}
     >
       <TextField
         multiline
-        label="Comment"
-        placeholder="Optional"
+        label={formatMessage({ id: 'homework.return.comment', defaultMessage: 'Comment' })}
+        placeholder={formatMessage({ id: 'homework.fields.optional', defaultMessage: 'Optional' })}
         value={comment}
         error={error}
         style={styles.comment}

@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Text } from '@/components/common/Text';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
 import { DoneControl } from '@/screens/homework/detail/DoneControl';
 import { spacing } from '@/theme';
@@ -22,6 +23,7 @@ interface StudentWorkProps {
 
 /** What the student has handed in and got back, and the controls to finish the homework. */
 export function StudentWork({ message, isArchived }: StudentWorkProps) {
+  const { formatMessage } = useIntl();
   const [isHandingIn, setIsHandingIn] = useState(false);
   const { data } = useSubmissions(message.id);
   if (!data) return null;
@@ -34,7 +36,12 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
     <>
       {(hasHandedIn || !isArchived) && (
         <View style={styles.header}>
-          <SectionHeader title="Your work" />
+          <SectionHeader
+            title={formatMessage({
+              id: 'homework.submission.ownTitle',
+              defaultMessage: 'Your work',
+            })}
+          />
         </View>
       )}
       {queuedEntry && <UnsentBanner entry={queuedEntry} />}
@@ -44,13 +51,23 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
           <Text variant="detail" color="mutedText">
             {formatSubmissionTimes(submission)}
           </Text>
-          <AttachmentList attachments={submission.attachments} caption="As you handed it in" />
+          <AttachmentList
+            attachments={submission.attachments}
+            caption={formatMessage({
+              id: 'homework.submission.attachmentCaption',
+              defaultMessage: 'As you handed it in',
+            })}
+          />
         </>
       )}
       {!isArchived && (
         <View style={styles.actions}>
           <Button
-            label={hasHandedIn ? 'Hand in again' : 'Hand in'}
+            label={
+              hasHandedIn
+                ? formatMessage({ id: 'homework.submit.again', defaultMessage: 'Hand in again' })
+                : formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })
+            }
             icon="paper-plane"
             variant={hasHandedIn ? 'tinted' : 'primary'}
             style={styles.action}

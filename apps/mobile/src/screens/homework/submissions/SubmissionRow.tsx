@@ -6,6 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 import {
   isPagedAttachment,
@@ -22,6 +23,7 @@ interface SubmissionRowProps {
 
 /** Opens the work in the Reader, or on a screen of its own when it includes a recording. */
 export function SubmissionRow({ submission, details, avatarSize }: SubmissionRowProps) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { id: submissionId, homeworkId, studentName, attachments, isLate } = submission;
 
@@ -45,7 +47,12 @@ export function SubmissionRow({ submission, details, avatarSize }: SubmissionRow
       leading={<Avatar name={studentName} size={avatarSize} />}
       trailing={
         <View style={styles.trailing}>
-          {isLate && <Tag tone="warning" label="Late" />}
+          {isLate && (
+            <Tag
+              tone="warning"
+              label={formatMessage({ id: 'homework.status.late', defaultMessage: 'Late' })}
+            />
+          )}
           <Icon name="chevron-forward" size={18} color="mutedText" />
         </View>
       }

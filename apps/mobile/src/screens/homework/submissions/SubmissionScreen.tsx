@@ -18,6 +18,7 @@ import { HomeworkCard } from '@/components/homework/HomeworkCard';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import type { QueueEntry } from '@/database/sync/sendQueueRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
 import { useThread } from '@/hooks/messages/useClassroom';
@@ -32,14 +33,20 @@ import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';
 
 function WorkCard({ submission }: { submission: Submission }) {
+  const { formatMessage } = useIntl();
   return (
     <OutlinedCard>
       <View style={styles.student}>
         <Avatar name={submission.studentName} size={40} />
         <Text role="heading" variant="heading" style={styles.title}>
-          Their work
+          {formatMessage({ id: 'homework.submission.cardTitle', defaultMessage: 'Their work' })}
         </Text>
-        {submission.isLate && <Tag tone="warning" label="Late" />}
+        {submission.isLate && (
+          <Tag
+            tone="warning"
+            label={formatMessage({ id: 'homework.status.late', defaultMessage: 'Late' })}
+          />
+        )}
       </View>
       <AttachmentList attachments={submission.attachments} />
       <Text variant="detail" color="mutedText">
@@ -51,11 +58,17 @@ function WorkCard({ submission }: { submission: Submission }) {
 
 /** The task that the work answers. */
 function HomeworkSection({ homeworkId }: { homeworkId: string }) {
+  const { formatMessage } = useIntl();
   const message = useAgendaEntry(homeworkId).data?.message;
   if (!message || !isHomeworkMessage(message)) return null;
   return (
     <View>
-      <SectionHeader title="What you set" />
+      <SectionHeader
+        title={formatMessage({
+          id: 'homework.submission.homeworkTitle',
+          defaultMessage: 'What you set',
+        })}
+      />
       <HomeworkCard message={message} />
     </View>
   );
@@ -68,19 +81,31 @@ function SubmissionBody({
   submission: Submission;
   queuedReturn?: QueueEntry;
 }) {
+  const { formatMessage } = useIntl();
   const [isReturning, setIsReturning] = useState(false);
   const canReturn = useThread(submission.threadId).data?.canSend;
   return (
     <FormScrollView>
       {!submission.isLatest && (
-        <Banner tone="warning" icon="time-outline" message="A newer version has been handed in." />
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={formatMessage({
+            id: 'homework.submission.superseded',
+            defaultMessage: 'A newer version has been handed in.',
+          })}
+        />
       )}
       <WorkCard submission={submission} />
       {submission.returnMessage && <ReturnCard message={submission.returnMessage} />}
       {queuedReturn && <UnsentBanner entry={queuedReturn} />}
       {canReturn && (
         <Button
-          label={isReturned(submission) ? 'Give more feedback' : 'Give feedback'}
+          label={
+            isReturned(submission)
+              ? formatMessage({ id: 'homework.return.again', defaultMessage: 'Give more feedback' })
+              : formatMessage({ id: 'homework.return.open', defaultMessage: 'Give feedback' })
+          }
           icon="chatbox-ellipses"
           variant={isReturned(submission) ? 'tinted' : 'primary'}
           onPress={() => setIsReturning(true)}
@@ -94,6 +119,7 @@ function SubmissionBody({
 
 /** One student's work, for the teacher. */
 export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submission'>) {
+  const { formatMessage } = useIntl();
   const { data, error, refetch } = useSubmissions(params.homeworkId);
   const submission = data?.submissions.find(({ id }) => id === params.submissionId);
   const queuedReturn = data?.queuedEntries.find(
@@ -101,9 +127,24 @@ export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submiss
   );
   return (
     <Screen>
-      <StackHeader title={submission?.studentName ?? 'Work'} subtitle={submission?.homeworkTitle} />
+      <StackHeader
+        title={
+          submission?.studentName ??
+          formatMessage({ id: 'homework.submission.title', defaultMessage: 'Work' })
+        }
+        subtitle={submission?.homeworkTitle}
+      />
       {submission && <SubmissionBody submission={submission} queuedReturn={queuedReturn} />}
-      {error && <ErrorState title="This did not open" error={error} onRetry={refetch} />}
+      {error && (
+        <ErrorState
+          title={formatMessage({
+            id: 'homework.detail.openFailed',
+            defaultMessage: 'This did not open',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
+      )}
       {!data && !error && (
         <FormScrollView>
           <SkeletonRows rowCount={2} />
@@ -113,8 +154,14 @@ export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submiss
         <ClassroomSyncGate>
           <EmptyState
             icon="document-outline"
-            title="No longer here"
-            hint="This work was removed."
+            title={formatMessage({
+              id: 'homework.detail.missingTitle',
+              defaultMessage: 'No longer here',
+            })}
+            hint={formatMessage({
+              id: 'homework.submission.missingHint',
+              defaultMessage: 'This work was removed.',
+            })}
           />
         </ClassroomSyncGate>
       )}

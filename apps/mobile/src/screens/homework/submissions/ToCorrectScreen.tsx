@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
 import { useThread } from '@/hooks/messages/useClassroom';
@@ -17,19 +18,31 @@ import { formatRecentTime } from '@/utils/common/dateFormats';
 import { SubmissionRow } from './SubmissionRow';
 
 export function ToCorrectRow({ submission }: { submission: Submission }) {
+  useIntl();
   const className = useThread(submission.threadId).data?.className;
   const details = [submission.homeworkTitle, className, formatRecentTime(submission.receivedAt)];
   return <SubmissionRow submission={submission} details={details.filter(Boolean).join(' · ')} />;
 }
 
 function ToCorrectList() {
+  const { formatMessage } = useIntl();
   const { windowWidth, screenPadding } = useLayout();
   const { data, error, refetch } = useSubmissionsToCorrect();
   const padding = {
     paddingVertical: screenPadding,
     paddingHorizontal: Math.max(screenPadding, (windowWidth - MAX_FORM_WIDTH) / 2),
   };
-  if (error) return <ErrorState title="The list did not load" error={error} onRetry={refetch} />;
+  if (error)
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'homework.toCorrect.loadFailed',
+          defaultMessage: 'The list did not load',
+        })}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   const skeleton = (
     <View style={padding}>
       <SkeletonRows />
@@ -42,8 +55,14 @@ function ToCorrectList() {
         <EmptyState
           icon="checkmark-done"
           tone="success"
-          title="Nothing to correct"
-          hint="Work that students hand in appears here."
+          title={formatMessage({
+            id: 'homework.toCorrect.emptyTitle',
+            defaultMessage: 'Nothing to correct',
+          })}
+          hint={formatMessage({
+            id: 'homework.toCorrect.emptyHint',
+            defaultMessage: 'Work that students hand in appears here.',
+          })}
         />
       </ClassroomSyncGate>
     );
@@ -63,9 +82,16 @@ function ToCorrectList() {
 }
 
 export function ToCorrectScreen() {
+  const { formatMessage } = useIntl();
   return (
     <Screen>
-      <StackHeader title="To correct" subtitle="Longest waiting first" />
+      <StackHeader
+        title={formatMessage({ id: 'homework.toCorrect.title', defaultMessage: 'To correct' })}
+        subtitle={formatMessage({
+          id: 'homework.toCorrect.subtitle',
+          defaultMessage: 'Longest waiting first',
+        })}
+      />
       <ToCorrectList />
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
   describeAttachment,
 } from '@/components/messages/attachments/attachmentFormats';
 import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import type { BlankRow, WorkRow } from './useWorkSelection';
 
@@ -30,11 +31,15 @@ export function WorkCheckbox({
 }
 
 export function BlankWorkRow({ attachment, caption, onOpen }: BlankRow & { onOpen: () => void }) {
+  const { formatMessage } = useIntl();
   const openAttachment = useOpenAttachment(attachment, onOpen);
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
   return (
     <ListRow
-      accessibilityHint="Opens it to write on"
+      accessibilityHint={formatMessage({
+        id: 'homework.submit.openHint',
+        defaultMessage: 'Opens it to write on',
+      })}
       title={attachment.title}
       subtitle={caption}
       leading={<IconTile icon={icon} tone={tone} />}

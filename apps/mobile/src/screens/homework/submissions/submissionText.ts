@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { getIntl } from '@/i18n/intl';
 import type { Submission } from '@/services/homework/submissions/submissionQueries';
 import { formatDate, formatTime } from '@/utils/common/dateFormats';
 
@@ -11,5 +12,11 @@ export function formatInstant(instant: string): string {
 export function formatSubmissionTimes({ submittedAt, receivedAt }: Submission): string {
   const isSameDay = dayjs(receivedAt).isSame(submittedAt, 'day');
   const received = isSameDay ? formatTime(receivedAt) : formatInstant(receivedAt);
-  return `Handed in ${formatInstant(submittedAt)} · received ${received}`;
+  return getIntl().formatMessage(
+    {
+      id: 'homework.submission.times',
+      defaultMessage: 'Handed in {submitted} · received {received}',
+    },
+    { submitted: formatInstant(submittedAt), received },
+  );
 }

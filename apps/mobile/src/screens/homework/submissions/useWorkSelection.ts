@@ -1,3 +1,4 @@
+import { defineMessages } from '@formatjs/intl';
 import { useState } from 'react';
 
 import type { Attachment } from '@/database/messages/attachmentRepository';
@@ -6,6 +7,7 @@ import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { getIntl } from '@/i18n/intl';
 import {
   getAnnotatedItemId,
   listIdsWithNewWriting,
@@ -17,11 +19,20 @@ import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
 
-const NO_WRITING_CAPTIONS: Record<RefreshStatus, string> = {
-  pending: 'Looking for your writing…',
-  current: 'You have not written on it yet',
-  unavailable: 'No writing on this device',
-};
+const NO_WRITING_CAPTIONS = defineMessages({
+  pending: {
+    id: 'homework.submit.annotationsPending',
+    defaultMessage: 'Looking for your writing…',
+  },
+  current: {
+    id: 'homework.submit.noAnnotations',
+    defaultMessage: 'You have not written on it yet',
+  },
+  unavailable: {
+    id: 'homework.submit.noLocalAnnotations',
+    defaultMessage: 'No writing on this device',
+  },
+});
 
 export interface WorkRow {
   key: string;
@@ -41,8 +52,18 @@ function describeOption(
   { isCorrectedCopy, hasAnnotations }: SubmittableAttachment,
   status: RefreshStatus,
 ) {
-  const writing = hasAnnotations ? 'With your writing' : NO_WRITING_CAPTIONS[status];
-  return isCorrectedCopy ? `Corrected copy · ${writing}` : writing;
+  const caption = hasAnnotations
+    ? getIntl().formatMessage({
+        id: 'homework.submit.hasAnnotations',
+        defaultMessage: 'With your writing',
+      })
+    : getIntl().formatMessage(NO_WRITING_CAPTIONS[status]);
+  return isCorrectedCopy
+    ? getIntl().formatMessage(
+        { id: 'homework.submit.correctedCopy', defaultMessage: 'Corrected copy · {caption}' },
+        { caption },
+      )
+    : caption;
 }
 
 /**

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { getReaderParams } from '@/components/messages/attachments/useOpenAttachment';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
 import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
@@ -20,6 +21,7 @@ export function CorrectionBar({
   homeworkId: string;
   attachmentId: string;
 }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const [isReturning, setIsReturning] = useState(false);
   const submissions = useSubmissions(homeworkId).data?.submissions;
@@ -37,10 +39,21 @@ export function CorrectionBar({
 
   const { submission } = current;
   const status = [
-    submission.isLate && 'Late',
-    !submission.isLatest && 'Earlier version',
-    submission.isReturnQueued ? 'Return not sent yet' : submission.returnMessage && 'Returned',
-    !submission.attachments.every(isPagedAttachment) && 'Tap for the recording',
+    submission.isLate && formatMessage({ id: 'homework.status.late', defaultMessage: 'Late' }),
+    !submission.isLatest &&
+      formatMessage({ id: 'homework.correction.superseded', defaultMessage: 'Earlier version' }),
+    submission.isReturnQueued
+      ? formatMessage({
+          id: 'homework.correction.returnQueued',
+          defaultMessage: 'Return not sent yet',
+        })
+      : submission.returnMessage &&
+        formatMessage({ id: 'homework.status.returned', defaultMessage: 'Returned' }),
+    !submission.attachments.every(isPagedAttachment) &&
+      formatMessage({
+        id: 'homework.correction.recordingHint',
+        defaultMessage: 'Tap for the recording',
+      }),
     formatSubmissionTimes(submission),
   ];
   return (
@@ -50,7 +63,10 @@ export function CorrectionBar({
       leading={
         <IconButton
           icon="arrow-back"
-          label="Previous work"
+          label={formatMessage({
+            id: 'homework.correction.previous',
+            defaultMessage: 'Previous work',
+          })}
           disabled={!previous}
           onPress={() => openStep(previous)}
         />
@@ -61,13 +77,13 @@ export function CorrectionBar({
     >
       <IconButton
         icon="arrow-forward"
-        label="Next work"
+        label={formatMessage({ id: 'homework.correction.next', defaultMessage: 'Next work' })}
         disabled={!next}
         onPress={() => openStep(next)}
       />
       {canReturn && (
         <Button
-          label="Return"
+          label={formatMessage({ id: 'homework.correction.return', defaultMessage: 'Return' })}
           variant={isReturned(submission) ? 'tinted' : 'primary'}
           onPress={() => setIsReturning(true)}
         />

@@ -1,8 +1,10 @@
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
+import { getIntl } from '@/i18n/intl';
 import { useRootNavigation } from '@/navigation/routes';
 import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
 import { formatInstant } from '@/screens/homework/submissions/submissionText';
@@ -11,17 +13,30 @@ import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
 
-
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 
 function describeState({ queuedEntries, submissions }: SubmissionState): string | null {
   const queuedEntry = queuedEntries.at(-1);
   if (queuedEntry)
-    return queuedEntry.failure ? `Not sent. ${queuedEntry.failure.message}` : 'Not sent yet';
+    return queuedEntry.failure
+      ? getIntl().formatMessage(
+          { id: 'homework.unsent.rejected', defaultMessage: 'Not sent. {reason}' },
+          { reason: queuedEntry.failure.message },
+        )
+      : getIntl().formatMessage({ id: 'homework.bar.unsent', defaultMessage: 'Not sent yet' });
   const submission = submissions.at(-1);
   if (!submission) return null;
-  if (!submission.returnMessage) return `Handed in ${formatInstant(submission.submittedAt)}`;
-  return submission.returnMessage.text ? `Returned: ${submission.returnMessage.text}` : 'Returned';
+  if (!submission.returnMessage)
+    return getIntl().formatMessage(
+      { id: 'homework.bar.submitted', defaultMessage: 'Handed in {time}' },
+      { time: formatInstant(submission.submittedAt) },
+    );
+  return submission.returnMessage.text
+    ? getIntl().formatMessage(
+        { id: 'homework.bar.returnedWithComment', defaultMessage: 'Returned: {comment}' },
+        { comment: submission.returnMessage.text },
+      )
+    : getIntl().formatMessage({ id: 'homework.status.returned', defaultMessage: 'Returned' });
 }
 
 interface HandInBarProps {
@@ -33,6 +48,7 @@ interface HandInBarProps {
 }
 
 export function HandInBar(props: HandInBarProps) {
+  const { formatMessage } = useIntl();
   const { homeworkId, attachmentId, isSheetOpen, onOpenSheet, onCloseSheet } = props;
   const navigation = useRootNavigation();
   const today = useToday();
@@ -51,7 +67,11 @@ export function HandInBar(props: HandInBarProps) {
       onOpenDetails={() => navigation.popTo('MessageDetail', { messageId: homeworkId })}
     >
       <Button
-        label={status ? 'Hand in again' : 'Hand in'}
+        label={
+          status
+            ? formatMessage({ id: 'homework.submit.again', defaultMessage: 'Hand in again' })
+            : formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })
+        }
         variant={status ? 'tinted' : 'primary'}
         onPress={onOpenSheet}
       />

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
 import { findItem, LIBRARY_TABLES } from '@/database/library/libraryRepository';
 import { messages } from '@/database/schema/classroom';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
 import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
@@ -23,6 +24,7 @@ interface HandInItemSheetProps {
 
 /** Asks which homework a library item answers, then hands it in. */
 export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetProps) {
+  const { formatMessage } = useIntl();
   const today = useToday();
   const [selectedMessage, setSelectedMessage] = useState<HomeworkMessage | null>(null);
   const { data } = useLocalQuery({
@@ -43,13 +45,26 @@ export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetPr
     );
   }
   return (
-    <Sheet title="Hand in" subtitle="Which homework is this for?" onClose={onClose}>
+    <Sheet
+      title={formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })}
+      subtitle={formatMessage({
+        id: 'homework.submit.chooseHomework',
+        defaultMessage: 'Which homework is this for?',
+      })}
+      onClose={onClose}
+    >
       {data?.homeworkMessages.length === 0 && (
         <ClassroomSyncGate>
           <EmptyState
             icon="clipboard-outline"
-            title="Nothing is due"
-            hint="To hand in earlier homework, open it in your Diary."
+            title={formatMessage({
+              id: 'homework.submit.nothingDue',
+              defaultMessage: 'Nothing is due',
+            })}
+            hint={formatMessage({
+              id: 'homework.submit.nothingDueHint',
+              defaultMessage: 'To hand in earlier homework, open it in your Diary.',
+            })}
           />
         </ClassroomSyncGate>
       )}

@@ -1,4 +1,5 @@
 import type { Attachment } from '@/database/messages/attachmentRepository';
+import { getIntl } from '@/i18n/intl';
 import {
   isPagedAttachment,
   isReturned,
@@ -32,6 +33,12 @@ export function getCorrectionSteps(submissions: Submission[], attachmentId: stri
     nextToCorrect: [...steps.slice(index), ...steps.slice(0, index)].find(
       ({ submission }) => submission !== current?.submission && !isReturned(submission),
     ),
-    position: `${index + 1} of ${steps.length}`,
+    position: getIntl().formatMessage(
+      {
+        id: 'homework.correction.position',
+        defaultMessage: '{position, number} of {count, number}',
+      },
+      { position: index + 1, count: steps.length },
+    ),
   };
 }

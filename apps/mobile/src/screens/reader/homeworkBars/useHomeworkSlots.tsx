@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
 
@@ -8,13 +9,23 @@ import { HandInItemSheet } from './HandInItemSheet';
 
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */
 export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotContext): ReaderSlots {
+  const { formatMessage } = useIntl();
   const isTeacher = useProfile().role === 'teacher';
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
   const closeSheet = () => setIsOpen(false);
   if (isTeacher && itemType === 'book') {
     return {
-      menuItems: [{ label: 'Set as homework', icon: 'clipboard-outline', onPress: openSheet }],
+      menuItems: [
+        {
+          label: formatMessage({
+            id: 'homework.compose.fromBook',
+            defaultMessage: 'Set as homework',
+          }),
+          icon: 'clipboard-outline',
+          onPress: openSheet,
+        },
+      ],
       overlay: isOpen && (
         <SetHomeworkSheet openPage={{ bookId: itemId, label: pageLabel }} onClose={closeSheet} />
       ),
@@ -22,7 +33,13 @@ export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotCont
   }
   if (!isTeacher && (itemType === 'notebook' || itemType === 'handout')) {
     return {
-      menuItems: [{ label: 'Hand in', icon: 'paper-plane-outline', onPress: openSheet }],
+      menuItems: [
+        {
+          label: formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' }),
+          icon: 'paper-plane-outline',
+          onPress: openSheet,
+        },
+      ],
       overlay: isOpen && (
         <HandInItemSheet itemType={itemType} itemId={itemId} onClose={closeSheet} />
       ),

@@ -6,6 +6,7 @@ import { areRemindersEnabled } from '@/database/homework/reminderRepository';
 import { messages, threads } from '@/database/schema/classroom';
 import { reminderSettings } from '@/database/schema/reminders';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { getIntl, intlStore } from '@/i18n/intl';
 import type { LocalNotification, LocalNotifications } from '@/platform/notifications';
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground } from '@/services/common/connectivity';
@@ -40,7 +41,10 @@ async function listReminders({
     .map(({ date, message, thread }) => ({
       // The date is part of the ID, so a new due date also removes a delivered reminder.
       id: `${message.id}:${date}`,
-      title: 'Homework due tomorrow',
+      title: getIntl().formatMessage({
+        id: 'homework.reminders.notificationTitle',
+        defaultMessage: 'Homework due tomorrow',
+      }),
       body: `${message.homework?.title} · ${thread.className}`,
       date: dayjs(date).subtract(1, 'day').hour(REMINDER_HOUR).toDate(),
     }));
@@ -78,6 +82,11 @@ export function startHomeworkReminders(context: AccountContext): void {
     if (TABLE_NAMES.some((name) => tableNames.has(name))) updateReminders();
   });
   signal.addEventListener('abort', unsubscribe);
+  // The system stores a reminder's text, so a change of language schedules it again.
+  signal.addEventListener(
+    'abort',
+    intlStore.subscribe(() => updateReminders()),
+  );
   // The permission and the time zone can change while the app is in the background.
   subscribeToForeground(signal, updateReminders);
   updateReminders();

@@ -4,6 +4,7 @@ import { listThreadRows, type Thread } from '@/database/messages/threadRepositor
 import { hasAnnotations } from '@/database/reader/annotationRepository';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
 import { discardQueueEntry } from '@/database/sync/sendQueueRepository';
+import { getIntl } from '@/i18n/intl';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import {
   downloadAttachment,
@@ -49,7 +50,13 @@ async function freezeReceived(
 
 async function getWritableThread(database: Queryable, isMatch: (thread: Thread) => boolean) {
   const thread = (await listThreadRows(database)).map(({ data }) => data).find(isMatch);
-  if (!thread?.canSend) throw new UserError('This conversation is now read-only.');
+  if (!thread?.canSend)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'homework.submit.threadReadOnly',
+        defaultMessage: 'This conversation is now read-only.',
+      }),
+    );
   return thread;
 }
 
@@ -70,7 +77,16 @@ function listFileKeys(attachments: AttachmentContent[]): string[] {
 }
 
 function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
-  if (!snapshotKey) throw new UserError(`You have not written on “${title}” yet.`);
+  if (!snapshotKey)
+    throw new UserError(
+      getIntl().formatMessage(
+        {
+          id: 'homework.submit.blankAttachment',
+          defaultMessage: 'You have not written on “{title}” yet.',
+        },
+        { title },
+      ),
+    );
 }
 
 /** The student's own handout or recording is work in itself. Other pages need writing on them. */
