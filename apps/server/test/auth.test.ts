@@ -48,17 +48,28 @@ describe('POST /auth/signup', () => {
   });
 
   it.each([
-    ['email', 'no-at-sign', 'Enter a valid email address.'],
-    ['password', 'short', 'Use at least 8 characters for your password.'],
-    ['password', 'é'.repeat(37), 'This password is too long.'],
-    ['displayName', '   ', 'Your name must have 1 to 60 characters.'],
-    ['role', 'admin', 'Choose teacher or student.'],
-  ])('returns 422 when %s is %j', async (field, value, message) => {
+    ['email', 'no-at-sign', 'Enter a valid email address.', { reason: 'email_invalid' }],
+    [
+      'password',
+      'short',
+      'Use at least 8 characters for your password.',
+      { reason: 'password_too_short', params: { minLength: 8 } },
+    ],
+    ['password', 'é'.repeat(37), 'This password is too long.', { reason: 'password_too_long' }],
+    [
+      'displayName',
+      '   ',
+      'Your name must have 1 to 60 characters.',
+      { reason: 'name_length', params: { maxLength: 60 } },
+    ],
+    ['role', 'admin', 'Choose teacher or student.', { reason: 'role_required' }],
+  ])('returns 422 when %s is %j', async (field, value, message, expectedReason) => {
     const response = await signUp({ [field]: value });
 
     expect(response.body).toEqual({
       statusCode: 422,
       code: 'validation_failed',
+      ...expectedReason,
       message,
       details: { fields: { [field]: message } },
     });

@@ -84,6 +84,7 @@ describe('POST /codes/redeem', () => {
     expect(response.body).toEqual({
       statusCode: 409,
       code: 'code_already_used',
+      reason: 'code_already_used',
       message: 'Code already used',
     });
     expect(await getLicences(student)).toEqual([]);

@@ -29,6 +29,8 @@ describe('upload limits', () => {
     expect(overLimit.body).toEqual({
       statusCode: 413,
       code: 'file_too_large',
+      reason: 'file_too_large',
+      params: { maxBytes },
       message: `This file is too large. The limit is ${limitText}.`,
     });
   });
@@ -42,6 +44,8 @@ describe('upload limits', () => {
     expect(response.body).toEqual({
       statusCode: 413,
       code: 'quota_exceeded',
+      reason: 'quota_exceeded',
+      params: { usedBytes, quotaBytes: LIMITS.storageQuotaBytes },
       message: 'There is not enough storage for this file. You have used 1.75 GB of 2 GB.',
       details: { usedBytes },
     });

@@ -10,11 +10,6 @@ const MIN_API_VERSION = 1;
 /** The apps of release 1.0.0 send no version. */
 const IMPLICIT_API_VERSION = 1;
 
-const APP_UPDATE_MESSAGE =
-  'Update Deskleaf to connect to your school again. Your work is safe on this device.';
-const SERVER_UPDATE_MESSAGE =
-  "Your school's server needs an update for this version of Deskleaf. Your work is safe on this device.";
-
 /** Returns the error for a client whose version this server cannot serve. */
 export function findApiVersionError(
   requestedVersion: string | undefined,
@@ -23,16 +18,16 @@ export function findApiVersionError(
   if (requestedVersion === undefined) {
     if (IMPLICIT_API_VERSION >= minVersion) return undefined;
     // These apps mark a queued send as failed on 426, and keep it on 503.
-    return new ApiException(503, 'app_update_required', APP_UPDATE_MESSAGE);
+    return new ApiException('app_update_required', { statusCode: 503 });
   }
   if (!/^\d+$/.test(requestedVersion)) {
-    return new ApiException(400, 'bad_request', 'The request could not be read.');
+    return new ApiException('bad_request');
   }
   if (Number(requestedVersion) < minVersion) {
-    return new ApiException(426, 'app_update_required', APP_UPDATE_MESSAGE);
+    return new ApiException('app_update_required');
   }
   if (Number(requestedVersion) > API_VERSION) {
-    return new ApiException(426, 'server_update_required', SERVER_UPDATE_MESSAGE);
+    return new ApiException('server_update_required');
   }
   return undefined;
 }

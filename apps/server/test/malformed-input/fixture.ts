@@ -36,7 +36,7 @@ async function createAttachment(server: TestServer, owner: TestUser, bookId: str
   const { key: snapshotKey } = await createFile(server, { ownerId, kind: 'annotationSnapshot' });
   await server.app.get(FilesRepository).insertText(fileKey, { language: null, pages: [] });
   // With these fields, `type` can change to each of the other types of document.
-  const pageFields = { paper: 'ruled', pageCount: 1, firstPageIndex: 0 };
+  const pageFields = { paper: 'ruled', pageCount: 1, firstPageIndex: 0, pageHeight: 842 };
   return { type: 'notebook', itemId: bookId, title: 'Notes', fileKey, snapshotKey, ...pageFields };
 }
 

@@ -200,6 +200,14 @@ const MESSAGE_REQUESTS: RequestFactories = {
   },
   getMessage: ({ student, homework }) => ({ user: student, path: { id: homework.id } }),
   removeMessage: ({ teacher, homework }) => ({ user: teacher, path: { id: homework.id } }),
+  lookUpMessages: ({ student, submission }) => ({
+    user: student,
+    body: { messageIds: [submission.id], attachmentIds: [randomUUID()] },
+  }),
+  retainBackup: ({ student, studentAttachment: { fileKey } }) => ({
+    user: student,
+    body: { fileKey },
+  }),
   listOpenHomework: ({ student, homework }) => ({ user: student, query: { afterId: homework.id } }),
   correctHomework: ({ teacher, homework }) => ({
     user: teacher,

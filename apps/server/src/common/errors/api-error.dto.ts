@@ -1,5 +1,6 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { ERROR_CODES, type ErrorCode } from './error-codes.js';
+import { type ErrorParams, type ErrorReason, ERRORS_BY_REASON } from './error-reasons.js';
 
 export class ApiErrorDetails {
   @ApiPropertyOptional({
@@ -32,7 +33,21 @@ export class ApiErrorBody {
   @ApiProperty({ enum: ERROR_CODES, enumName: 'ErrorCode' })
   code!: ErrorCode;
 
-  @ApiProperty({ description: 'Text to show to the user.' })
+  @ApiPropertyOptional({
+    enum: Object.keys(ERRORS_BY_REASON),
+    enumName: 'ErrorReason',
+    description: 'Identifies the message. With validation_failed, that of the first invalid field.',
+  })
+  reason?: ErrorReason;
+
+  @ApiPropertyOptional({
+    type: 'object',
+    additionalProperties: { type: 'number' },
+    description: 'The values in the message.',
+  })
+  params?: ErrorParams;
+
+  @ApiProperty({ description: 'English text, for a client that does not know the reason.' })
   message!: string;
 
   @ApiPropertyOptional()

@@ -27,13 +27,10 @@ function toErrorBody(error: unknown): ApiErrorBody {
 
   const statusCode = getFrameworkStatus(error);
   if (statusCode === 404) return ApiException.createNotFound().body;
-  if (statusCode === 413) {
-    return { statusCode, code: 'payload_too_large', message: 'This is too large to send.' };
-  }
-  if (statusCode >= 400 && statusCode < 500) {
-    return { statusCode, code: 'bad_request', message: 'The request could not be read.' };
-  }
-  return { statusCode: 500, code: 'internal_error', message: 'Something went wrong. Try again.' };
+  if (statusCode === 413) return new ApiException('payload_too_large').body;
+  if (statusCode >= 400 && statusCode < 500)
+    return new ApiException('bad_request', { statusCode }).body;
+  return new ApiException('internal_error').body;
 }
 
 /** Interrupted uploads and downloads are routine on school networks. */

@@ -1,40 +1,47 @@
-import type { ApiErrorBody, ApiErrorDetails } from './api-error.dto.js';
-import type { ErrorCode } from './error-codes.js';
+import type { ApiErrorBody } from './api-error.dto.js';
+import { type ErrorReason, ERRORS_BY_REASON, formatErrorMessage } from './error-reasons.js';
 
-/** A refusal whose `message` the app shows to the user. */
+type BodyOverrides = Partial<Pick<ApiErrorBody, 'statusCode' | 'message' | 'params' | 'details'>>;
+
+/** Rejects a request. The reason determines the status, the code and the English message. */
 export class ApiException extends Error {
   readonly body: ApiErrorBody;
 
-  constructor(statusCode: number, code: ErrorCode, message: string, details?: ApiErrorDetails) {
-    super(message);
-    this.body = { statusCode, code, message, details };
+  constructor(reason: ErrorReason, overrides: BodyOverrides = {}) {
+    super(overrides.message ?? formatErrorMessage(reason, overrides.params));
+    const { statusCode, code } = ERRORS_BY_REASON[reason];
+    this.body = { statusCode, code, reason, ...overrides, message: this.message };
   }
 
   static createUnauthenticated(): ApiException {
-    return new ApiException(401, 'unauthenticated', 'Please sign in again.');
+    return new ApiException('unauthenticated');
   }
 
-  static createForbidden(message: string): ApiException {
-    return new ApiException(403, 'forbidden', message);
-  }
-
-  /** Also the answer for a resource outside the caller's access. */
-  static createNotFound(message = 'This item is not available.'): ApiException {
-    return new ApiException(404, 'not_found', message);
+  /** Also the response for a resource outside the caller's access. */
+  static createNotFound(): ApiException {
+    return new ApiException('not_found');
   }
 
   /** The client-generated ID already identifies a different resource. */
   static createIdConflict(): ApiException {
-    return new ApiException(409, 'id_conflict', 'This item could not be saved. Add it again.');
+    return new ApiException('id_conflict');
   }
 
   /** Clients treat it as being offline, and retry. */
   static createServiceUnavailable(): ApiException {
-    return new ApiException(503, 'service_unavailable', 'The server is not available right now.');
+    return new ApiException('service_unavailable');
   }
 
+  /** For a value that the user can correct. */
+  static createFieldError(path: string, reason: ErrorReason): ApiException {
+    return new ApiException(reason, {
+      details: { fields: { [path]: formatErrorMessage(reason) } },
+    });
+  }
+
+  /** For values that only a faulty client sends. `fields` has a technical message for each path. */
   static createInvalidFields(fields: Record<string, string>): ApiException {
-    const [message = 'Check what you entered.'] = Object.values(fields);
-    return new ApiException(422, 'validation_failed', message, { fields });
+    const [message] = Object.values(fields);
+    return new ApiException('field_invalid', { message, details: { fields } });
   }
 }

@@ -12,7 +12,9 @@ import {
   Min,
   ValidateIf,
 } from 'class-validator';
+import type { ErrorReason } from '../errors/error-reasons.js';
 import { normalizeCode } from '../normalize-code.js';
+import { rejectWith } from './reject-with.js';
 
 // Each decorator declares a request field once, for validation and for the OpenAPI document.
 
@@ -22,8 +24,8 @@ interface FieldOptions {
 }
 
 interface TextFieldOptions extends FieldOptions {
-  /** The subject of the user-facing error, such as "The title". */
-  label: string;
+  /** Required for text that a user types. Its message receives `maxLength`. */
+  reason?: ErrorReason;
   minLength?: number;
   maxLength: number;
 }
@@ -42,9 +44,8 @@ export function ValidateIfPresent({ optional, nullable }: FieldOptions): Propert
 }
 
 /** Text with surrounding whitespace removed. `minLength` defaults to 1. */
-export function TextField({ label, minLength = 1, maxLength, ...options }: TextFieldOptions) {
-  const range = minLength > 0 ? `${minLength} to ${maxLength}` : `at most ${maxLength}`;
-  const message = `${label} must have ${range} characters.`;
+export function TextField({ reason, minLength = 1, maxLength, ...options }: TextFieldOptions) {
+  const rejection = reason && rejectWith(reason, { maxLength });
   return applyDecorators(
     ApiProperty({
       type: String,
@@ -54,21 +55,24 @@ export function TextField({ label, minLength = 1, maxLength, ...options }: TextF
       nullable: options.nullable,
     }),
     ValidateIfPresent(options),
-    // jsonb refuses the lone surrogate that remains when an input cuts an emoji in half.
+    // jsonb rejects the lone surrogate that remains when an input cuts an emoji in half.
     TransformString((value) => value.trim().toWellFormed()),
-    IsString({ message }),
-    Length(minLength, maxLength, { message }),
+    IsString(rejection),
+    Length(minLength, maxLength, rejection),
   );
 }
 
 /** A code that people type, in its normalized form. */
-export function CodeField({ optional = false, message = 'Enter the code.' } = {}) {
+export function CodeField({
+  optional = false,
+  reason = 'code_required',
+}: { optional?: boolean; reason?: ErrorReason } = {}) {
   const description = 'Letter case, spaces and dashes are ignored.';
   return applyDecorators(
     ApiProperty({ type: String, required: !optional, description }),
     ValidateIfPresent({ optional }),
     TransformString(normalizeCode),
-    IsString({ message }),
+    IsString(rejectWith(reason)),
   );
 }
 
@@ -97,12 +101,12 @@ export function RequestIdField() {
 
 export function EnumField(
   values: readonly string[],
-  { enumName, message, ...options }: FieldOptions & { enumName: string; message?: string },
+  { enumName, reason, ...options }: FieldOptions & { enumName: string; reason?: ErrorReason },
 ) {
   return applyDecorators(
     ApiProperty({ enum: [...values], enumName, required: !options.optional }),
     ValidateIfPresent(options),
-    IsIn(values, { message }),
+    IsIn(values, reason && rejectWith(reason)),
   );
 }
 

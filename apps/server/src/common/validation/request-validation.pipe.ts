@@ -6,13 +6,28 @@ import {
 } from '@nestjs/common';
 import { ApiException } from '../errors/api-exception.js';
 import { LIMITS } from '../limits.js';
+import type { ConstraintContext } from './reject-with.js';
 
-function collectFieldMessages(errors: ValidationError[], prefix = ''): [string, string][] {
-  return errors.flatMap((error): [string, string][] => {
-    const path = prefix + error.property;
-    const [message] = Object.values(error.constraints ?? {});
-    return message ? [[path, message]] : collectFieldMessages(error.children ?? [], `${path}.`);
+interface FieldError extends Partial<ConstraintContext> {
+  path: string;
+  message: string;
+}
+
+function collectFieldErrors(errors: ValidationError[], prefix = ''): FieldError[] {
+  return errors.flatMap(({ property, constraints = {}, contexts = {}, children = [] }) => {
+    const path = prefix + property;
+    const [violation] = Object.entries(constraints);
+    if (!violation) return collectFieldErrors(children, `${path}.`);
+    const [constraintName, message] = violation;
+    return { path, message, ...(contexts[constraintName] as ConstraintContext | undefined) };
   });
+}
+
+function createValidationException(errors: ValidationError[]): ApiException {
+  const fieldErrors = collectFieldErrors(errors);
+  const fields = Object.fromEntries(fieldErrors.map(({ path, message }) => [path, message]));
+  const { reason = 'field_invalid', params, message } = fieldErrors[0] ?? {};
+  return new ApiException(reason, { params, message, details: { fields } });
 }
 
 /** PostgreSQL cannot store U+0000, and class-transformer overflows the stack on deep nesting. */
@@ -23,9 +38,7 @@ function assertStorable(value: unknown, path: string[]): void {
     });
   }
   if (typeof value === 'string' && value.includes('\0')) {
-    throw ApiException.createInvalidFields({
-      [path.join('.')]: 'The text contains a character that cannot be saved.',
-    });
+    throw ApiException.createFieldError(path.join('.'), 'character_invalid');
   }
   if (typeof value === 'object' && value !== null) {
     for (const [key, child] of Object.entries(value)) assertStorable(child, [...path, key]);
@@ -39,8 +52,7 @@ export class RequestValidationPipe extends ValidationPipe {
       transform: true,
       whitelist: true,
       stopAtFirstError: true,
-      exceptionFactory: (errors) =>
-        ApiException.createInvalidFields(Object.fromEntries(collectFieldMessages(errors))),
+      exceptionFactory: createValidationException,
     });
   }
 

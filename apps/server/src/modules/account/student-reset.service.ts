@@ -22,12 +22,10 @@ export class StudentResetService {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
       const membership = await this.memberships.findMembership(transaction, classId, studentId);
       if (membership?.status !== 'active') {
-        throw ApiException.createNotFound('This student is not in the class.');
+        throw new ApiException('membership_not_found');
       }
       if (!membership.isFromRoster) {
-        throw ApiException.createForbidden(
-          'This student joined with a code. Ask your school for a reset code.',
-        );
+        throw new ApiException('student_not_from_roster');
       }
       return this.codes.issueCode(studentId, 'reset', transaction);
     });

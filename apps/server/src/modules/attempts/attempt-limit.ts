@@ -14,9 +14,6 @@ export function defineAttemptLimit(name: string, maxCount: number): AttemptLimit
 }
 
 export function createRateLimitedError(retryAfterSec: number): ApiException {
-  const minuteCount = Math.ceil(retryAfterSec / 60);
-  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
-  return new ApiException(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
-    retryAfterSec,
-  });
+  const minuteCount = Math.max(1, Math.ceil(retryAfterSec / 60));
+  return new ApiException('rate_limited', { params: { minuteCount }, details: { retryAfterSec } });
 }

@@ -23,8 +23,7 @@ export class AuthGuard implements CanActivate {
     if (!user) throw ApiException.createUnauthenticated();
 
     const role = this.reflector.getAllAndOverride<Role | undefined>(REQUIRED_ROLE_KEY, targets);
-    if (role && role !== user.role)
-      throw ApiException.createForbidden(`Only ${role}s can do this.`);
+    if (role && role !== user.role) throw new ApiException(`${role}s_only`);
 
     request.user = user;
     return true;

@@ -67,7 +67,7 @@ export class AuthService {
     if (passwordRequestHash && passwordRequestHash === existingProfile?.passwordRequestHash) {
       return this.signIn(request);
     }
-    throw new ApiException(409, 'email_taken', 'An account with this email already exists.');
+    throw new ApiException('email_taken');
   }
 
   async signIn(request: SignInRequest): Promise<AuthSession> {
@@ -110,16 +110,14 @@ export class AuthService {
 
   private async assertRenameAllowed(profile: Profile, displayName: string): Promise<void> {
     if (profile.isNameLocked) {
-      const message = 'Your school sets your name. Ask the school office to change it.';
-      throw new ApiException(403, 'name_locked', message);
+      throw new ApiException('name_locked');
     }
     if (!hasVisibleCharacters(displayName)) {
-      throw ApiException.createInvalidFields({ displayName: 'Use letters in your name.' });
+      throw ApiException.createFieldError('displayName', 'name_without_letters');
     }
     const memberNames = await this.profiles.findClassMemberNames(profile.id);
     if (memberNames.some((name) => areNamesSimilar(name, displayName))) {
-      const message = 'Someone in your class has this name, or one very like it. Choose another.';
-      throw new ApiException(409, 'name_taken', message);
+      throw new ApiException('name_taken');
     }
   }
 }

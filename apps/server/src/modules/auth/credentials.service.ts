@@ -41,7 +41,7 @@ export class CredentialsService {
       async () => {
         const profile = await this.profiles.findById(id);
         if (!(await verifyPassword(password, profile?.passwordHash))) {
-          throw new ApiException(403, 'wrong_password', 'This is not your current password.');
+          throw new ApiException('wrong_password');
         }
       },
     );
@@ -109,9 +109,7 @@ export class CredentialsService {
         ? await this.replaceCredentials(transaction, profileId, passwordHash, { requestHash })
         : await this.profiles.repeatPasswordChange(transaction, email, passwordHash, requestHash);
       if (!profile) {
-        const message =
-          'This code does not work with this email. Check both, or ask for a new code.';
-        throw new ApiException(422, 'sign_in_code_invalid', message);
+        throw new ApiException('sign_in_code_invalid');
       }
       return this.sessions.storeSession(transaction, profile, request);
     });

@@ -20,8 +20,7 @@ const limitConcurrency = pLimit(availableParallelism() >= 8 ? 2 : 1);
  */
 export function assertHashQueueAvailable(): void {
   if (limitConcurrency.pendingCount < MAX_QUEUED_HASH_COUNT) return;
-  const message = 'Many people are signing in. Try again in a moment.';
-  throw new ApiException(429, 'rate_limited', message, { retryAfterSec: RETRY_AFTER_SEC });
+  throw new ApiException('sign_in_busy', { details: { retryAfterSec: RETRY_AFTER_SEC } });
 }
 
 export function hashPassword(password: string): Promise<string> {

@@ -36,9 +36,7 @@ export class ResetEmailService implements OnModuleDestroy {
   /** Resolves before the account is looked up, so no outcome or duration reveals that it exists. */
   async requestEmail(request: ResetEmailRequest, ipAddress: string): Promise<void> {
     if (!this.mail.isConfigured) {
-      throw ApiException.createForbidden(
-        'Your school does not send codes by email. Ask it for one.',
-      );
+      throw new ApiException('reset_email_disabled');
     }
     if (!(await this.admitRequest(request, ipAddress))) return;
 

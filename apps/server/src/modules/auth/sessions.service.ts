@@ -17,7 +17,7 @@ const TOKEN_BYTES = 32;
 type Device = Pick<SessionRequest, 'deviceName' | 'deviceKey'>;
 
 export function createInvalidCredentialsError(): ApiException {
-  return new ApiException(401, 'invalid_credentials', 'The email or password is not correct.');
+  return new ApiException('invalid_credentials');
 }
 
 @Injectable()

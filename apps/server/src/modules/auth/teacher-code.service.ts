@@ -33,8 +33,7 @@ export class TeacherCodeService {
     await this.attempts.consumeAttempt(TEACHER_CODE_LIMIT, subject);
     // Comparing hashes keeps the duration from revealing a matching prefix.
     if (hashSecret(code) !== expectedHash) {
-      const message = 'Enter the teacher code that your school gave you.';
-      throw new ApiException(403, 'teacher_code_invalid', message);
+      throw new ApiException('teacher_code_invalid');
     }
     await this.attempts.refundAttempt(TEACHER_CODE_LIMIT, subject);
   }

@@ -25,7 +25,7 @@ export class BooksService {
 
   private async getLicensedBook(userId: string, bookId: string): Promise<CatalogBookRow> {
     const book = await this.books.findLicensedBook(userId, bookId);
-    if (!book) throw ApiException.createNotFound('This book is not in your library.');
+    if (!book) throw new ApiException('book_not_found');
     return book;
   }
 }

@@ -38,24 +38,19 @@ export class LicencesService {
   ): Promise<BookLicence> {
     const bookCode = await this.licences.lockCode(transaction, code);
     if (!bookCode) {
-      throw new ApiException(
-        422,
-        'invalid_code',
-        'This code is not valid. Check it and try again.',
-      );
+      throw new ApiException('invalid_code');
     }
     const { book, redeemedBy, redeemRequestId } = bookCode;
     if (redeemedBy) {
       const isRetry = redeemedBy === ownerId && redeemRequestId === requestId;
       const licence = isRetry && (await this.licences.findLicence(transaction, ownerId, book.id));
-      if (!licence) throw new ApiException(409, 'code_already_used', 'Code already used');
+      if (!licence) throw new ApiException('code_already_used');
       return toBookLicence({ licence, book });
     }
 
     const licence = await this.licences.insertLicence(transaction, ownerId, book.id);
     if (!licence) {
-      const message = 'You already have this book, so the code has not been used.';
-      throw new ApiException(409, 'book_already_owned', message, { catalogBookId: book.id });
+      throw new ApiException('book_already_owned', { details: { catalogBookId: book.id } });
     }
     await this.licences.markCodeRedeemed(transaction, code, ownerId, requestId);
     return toBookLicence({ licence, book });

@@ -14,8 +14,8 @@ interface UploadRange {
 }
 
 function createRangeError(problem: string): ApiException {
-  return new ApiException(422, 'validation_failed', 'This file could not be uploaded.', {
-    fields: { 'Content-Range': problem },
+  return new ApiException('content_range_invalid', {
+    details: { fields: { 'Content-Range': problem } },
   });
 }
 

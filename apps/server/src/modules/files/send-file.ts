@@ -12,7 +12,7 @@ function getRequestedRange(
   const ranges = request.range(sizeBytes, { combine: true });
   if (typeof ranges === 'number') {
     response.setHeader('Content-Range', `bytes */${sizeBytes}`);
-    throw new ApiException(416, 'range_not_satisfiable', 'This part of the file does not exist.');
+    throw new ApiException('range_not_satisfiable');
   }
   return ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 }

@@ -23,7 +23,7 @@ import { SyncRecordsRepository } from './sync-records.repository.js';
 const SERVER_DEVICE_ID = 'server';
 
 function createUnknownCursorError(): ApiException {
-  return new ApiException(409, 'sync_cursor_unknown', 'Your library needs to be backed up again.');
+  return new ApiException('sync_cursor_unknown');
 }
 
 @Injectable()

@@ -2,6 +2,7 @@ import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
 import { IsEmail, MinLength, ValidateBy } from 'class-validator';
 import { type Role, ROLES } from '../../../common/authenticated-user.js';
+import type { ErrorReason } from '../../../common/errors/error-reasons.js';
 import { LIMITS } from '../../../common/limits.js';
 import {
   CodeField,
@@ -11,21 +12,22 @@ import {
   TransformString,
   UuidField,
 } from '../../../common/validation/field.decorators.js';
+import { rejectWith } from '../../../common/validation/reject-with.js';
 
 function EmailField() {
   return applyDecorators(
     ApiProperty({ format: 'email', maxLength: LIMITS.emailMaxLength }),
     TransformString((value) => value.trim().toLowerCase().toWellFormed()),
-    IsEmail({}, { message: 'Enter a valid email address.' }),
+    IsEmail({}, rejectWith('email_invalid')),
   );
 }
 
-function PasswordField(minLength: number, message: string) {
+function PasswordField(minLength: number, reason: ErrorReason) {
   return applyDecorators(
     ApiProperty({ format: 'password', minLength }),
     // Keyboards differ in whether they type an accented letter as one code point or two.
     TransformString((value) => value.normalize('NFC')),
-    MinLength(minLength, { message }),
+    MinLength(minLength, rejectWith(reason, { minLength })),
     ValidateBy(
       {
         name: 'maxBytes',
@@ -34,25 +36,24 @@ function PasswordField(minLength: number, message: string) {
             typeof value === 'string' && Buffer.byteLength(value) <= LIMITS.passwordMaxBytes,
         },
       },
-      { message: 'This password is too long.' },
+      rejectWith('password_too_long'),
     ),
   );
 }
 
 function CurrentPasswordField() {
-  return PasswordField(1, 'Enter your password.');
+  return PasswordField(1, 'password_required');
 }
 
 function NewPasswordField() {
-  const minLength = LIMITS.passwordMinLength;
-  return PasswordField(minLength, `Use at least ${minLength} characters for your password.`);
+  return PasswordField(LIMITS.passwordMinLength, 'password_too_short');
 }
 
 function DisplayNameField() {
   return applyDecorators(
     // A direction override can display a name's letters in reverse, as someone else's name.
     TransformString((value) => value.replace(/\p{Bidi_Control}/gu, '')),
-    TextField({ label: 'Your name', maxLength: LIMITS.displayNameMaxLength }),
+    TextField({ reason: 'name_length', maxLength: LIMITS.displayNameMaxLength }),
   );
 }
 
@@ -69,7 +70,7 @@ export class SessionRequest {
   email!: string;
 
   @TextField({
-    label: 'The device name',
+    reason: 'device_name_length',
     minLength: 0,
     maxLength: LIMITS.deviceNameMaxLength,
     optional: true,
@@ -93,7 +94,7 @@ export class SignUpRequest extends SessionRequest {
   @DisplayNameField()
   displayName!: string;
 
-  @EnumField(ROLES, { enumName: 'Role', message: 'Choose teacher or student.' })
+  @EnumField(ROLES, { enumName: 'Role', reason: 'role_required' })
   role!: Role;
 
   @CodeField({ optional: true })

@@ -4,6 +4,6 @@ const SHA256_BASE64URL_LENGTH = 43;
 
 export class RevocationRequest {
   /** The SHA-256 digest of the session's token, in base64url without padding. */
-  @TextField({ label: 'tokenHash', maxLength: SHA256_BASE64URL_LENGTH })
+  @TextField({ maxLength: SHA256_BASE64URL_LENGTH })
   tokenHash!: string;
 }

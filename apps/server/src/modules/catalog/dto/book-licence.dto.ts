@@ -4,7 +4,7 @@ import type { BookLicenceRow } from '../../../database/schema/catalog.schema.js'
 import { BookSummary, type BookSummaryRow, toBookSummary } from './catalog-book.dto.js';
 
 export class RedeemCodeRequest {
-  @CodeField({ message: 'Enter the code from your book.' })
+  @CodeField({ reason: 'book_code_required' })
   code!: string;
 
   @RequestIdField()

@@ -41,7 +41,7 @@ export class AgendaService {
     if (!audienceId) return;
     const audience = { classId, audienceId, audienceType: groupId ? 'group' : 'class' } as const;
     if (!(await this.threads.findAccessByAudience(viewerId, audience))) {
-      throw ApiException.createNotFound(`This ${audience.audienceType} is not available.`);
+      throw new ApiException(`${audience.audienceType}_not_found`);
     }
   }
 }

@@ -115,8 +115,7 @@ export class ClassesController {
     @UuidParam('studentId') studentId: string,
   ): Promise<void> {
     if (user.role === 'teacher') return this.memberships.removeStudent(user.id, classId, studentId);
-    if (user.id !== studentId)
-      throw ApiException.createForbidden('Only teachers can remove a student.');
+    if (user.id !== studentId) throw new ApiException('removal_forbidden');
     return this.memberships.leaveClass(studentId, classId);
   }
 

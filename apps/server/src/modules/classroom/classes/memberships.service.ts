@@ -81,7 +81,7 @@ export class MembershipsService {
     await this.database.transaction(async (transaction) => {
       assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
       if ((await this.memberships.findStatus(transaction, classId, studentId)) !== 'active') {
-        throw ApiException.createNotFound('This student is no longer in the class.');
+        throw new ApiException('membership_ended');
       }
       await this.memberships.setMuted(transaction, classId, studentId, isMuted);
     });
@@ -112,13 +112,11 @@ export class MembershipsService {
     return this.database.transaction(async (transaction) => {
       const row = await this.classes.lockByJoinCode(transaction, joinCode);
       if (!row) {
-        const message = 'No class has this code. Check it with your teacher.';
-        throw new ApiException(422, 'join_code_invalid', message);
+        throw new ApiException('join_code_invalid');
       }
       const status = await this.memberships.findStatus(transaction, row.id, studentId);
       if (status === 'removed') {
-        const message = 'Ask your teacher to let you join this class again.';
-        throw new ApiException(403, 'removed_from_class', message);
+        throw new ApiException('removed_from_class');
       }
       if (!status) await this.addStudent(transaction, row, studentId);
       return row;
@@ -131,12 +129,11 @@ export class MembershipsService {
     studentId: string,
   ): Promise<void> {
     if (archived || !joiningOpen) {
-      const message = 'This class is not open to new students. Ask your teacher.';
-      throw new ApiException(403, 'joining_closed', message);
+      throw new ApiException('joining_closed');
     }
     const studentIds = await this.memberships.findActiveStudentIds(transaction, classId);
     if (studentIds.length >= LIMITS.classMaxStudents) {
-      throw new ApiException(409, 'class_full', 'This class is full. Ask your teacher.');
+      throw new ApiException('class_full');
     }
 
     await this.memberships.insertMembership(transaction, classId, studentId);

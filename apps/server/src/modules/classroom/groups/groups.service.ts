@@ -31,8 +31,7 @@ export class GroupsService {
       const id = await this.groups.upsertGroup(transaction, values);
       if (!id) throw ApiException.createIdConflict();
       if ((await this.groups.countInClass(transaction, classId)) > LIMITS.classMaxGroups) {
-        const message = `A class can have at most ${LIMITS.classMaxGroups} groups.`;
-        throw new ApiException(409, 'too_many_groups', message);
+        throw new ApiException('too_many_groups', { params: { maxCount: LIMITS.classMaxGroups } });
       }
 
       const audience = { classId, audienceType: 'group', audienceId: id } as const;
@@ -75,7 +74,7 @@ export class GroupsService {
 
   private async getGroup(transaction: Transaction, groupId: string): Promise<Group> {
     const group = await this.groups.findById(transaction, groupId);
-    if (!group) throw ApiException.createNotFound('This group is not available.');
+    if (!group) throw new ApiException('group_not_found');
     return group;
   }
 
@@ -97,8 +96,7 @@ export class GroupsService {
   ): Promise<Group> {
     const rosterIds = await this.memberships.findActiveStudentIds(transaction, group.classId);
     if (difference(studentIds, rosterIds).length > 0) {
-      const message = 'One of the chosen students is not in this class.';
-      throw new ApiException(422, 'student_not_in_class', message);
+      throw new ApiException('student_not_in_class');
     }
     const addedIds = difference(uniq(studentIds), group.studentIds);
     const removedIds = difference(group.studentIds, studentIds);

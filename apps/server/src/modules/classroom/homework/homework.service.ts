@@ -70,7 +70,7 @@ export class HomeworkService {
   ): Promise<Message & { homework: Homework }> {
     const { homework, ...message } = await this.messages.getMessage(viewerId, messageId);
     if (!homework || message.removed) {
-      throw ApiException.createNotFound('This homework is no longer available.');
+      throw new ApiException('homework_not_found');
     }
     return { ...message, homework };
   }

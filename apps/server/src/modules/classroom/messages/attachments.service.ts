@@ -73,10 +73,9 @@ export class AttachmentsService {
   private async verifyPageRange(senderId: string, request: AttachmentRequest) {
     const { itemId, firstPageIndex = 0, pageCount = 1 } = request;
     const book = await this.books.findLicensedBook(senderId, itemId);
-    if (!book)
-      throw ApiException.createInvalidFields({ attachments: 'This book is not in your library.' });
+    if (!book) throw ApiException.createFieldError('attachments', 'attached_book_missing');
     if (firstPageIndex + pageCount > book.pageCount) {
-      throw ApiException.createInvalidFields({ attachments: 'These pages are not in the book.' });
+      throw ApiException.createFieldError('attachments', 'attached_pages_missing');
     }
     return { firstPageIndex, pageCount };
   }
@@ -84,9 +83,7 @@ export class AttachmentsService {
   private async getItemFileKey(senderId: string, itemId: string): Promise<string> {
     const row = await this.libraryItems.findItem(itemId);
     if (row?.item.ownerId !== senderId) {
-      throw ApiException.createInvalidFields({
-        attachments: 'An attachment is no longer in your library. Attach it again.',
-      });
+      throw ApiException.createFieldError('attachments', 'attached_item_missing');
     }
     return row.item.fileKey;
   }

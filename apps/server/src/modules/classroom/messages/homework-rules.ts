@@ -20,7 +20,7 @@ function getEarliestDueDate({ timeZone, createdDate }: DueDateFields): string {
 /** Returns the instant at which the due date ends. */
 export function verifyDueDate(fields: DueDateFields): Date {
   if (fields.dueDate < getEarliestDueDate(fields)) {
-    throw new ApiException(422, 'due_date_past', 'The due date cannot be earlier than today.');
+    throw new ApiException('due_date_past');
   }
   return getEndOfDay(fields.dueDate, fields.timeZone);
 }

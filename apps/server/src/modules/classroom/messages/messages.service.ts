@@ -56,7 +56,7 @@ export class MessagesService {
 
   async getMessage(viewerId: string, messageId: string): Promise<Message> {
     const message = await this.messages.findById(viewerId, messageId);
-    if (!message) throw ApiException.createNotFound('This message is not available.');
+    if (!message) throw new ApiException('message_not_found');
     return message;
   }
 
@@ -106,8 +106,7 @@ export class MessagesService {
   /** A sender who has left the audience cannot read the message, but must not send it again. */
   private async getSentMessage(senderId: string, messageId: string): Promise<Message> {
     const message = await this.messages.findById(senderId, messageId);
-    if (!message)
-      throw new ApiException(404, 'already_sent', 'This message has already been sent.');
+    if (!message) throw new ApiException('already_sent');
     return message;
   }
 
@@ -117,11 +116,11 @@ export class MessagesService {
   ): Promise<PreparedMessage> {
     const { classId, text, attachments = [], homework } = request;
     if (homework && sender.role !== 'teacher') {
-      throw ApiException.createForbidden('Only teachers can set homework.');
+      throw new ApiException('homework_forbidden');
     }
     const thread = await this.threads.getSendableThread(sender.id, request);
     if (!text && !homework && attachments.length === 0) {
-      throw new ApiException(422, 'empty_message', 'Write a message or add an attachment.');
+      throw new ApiException('empty_message');
     }
     const message: PreparedMessage = {
       classId,

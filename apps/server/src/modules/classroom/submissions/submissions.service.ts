@@ -61,7 +61,7 @@ export class SubmissionsService {
     const audience = { classId, audienceType: 'student', audienceId: studentId } as const;
     const thread = await this.threads.getSendableThread(studentId, audience);
     if (attachments.length === 0) {
-      throw new ApiException(422, 'empty_message', 'Choose the work to hand in.');
+      throw new ApiException('empty_submission');
     }
     const submittedAtMs = clamp(submittedAt.getTime(), Date.parse(sentAt), Date.now());
     return {
@@ -87,7 +87,7 @@ export class SubmissionsService {
     const source = await this.messages.getMessage(teacherId, submissionId);
     const { classId, threadId, submission, removed } = source;
     if (submission?.id !== submissionId || removed) {
-      throw ApiException.createNotFound('This work is no longer available.');
+      throw new ApiException('submission_not_found');
     }
     await this.threads.getWritableThread(teacherId, threadId);
     return {

@@ -6,11 +6,9 @@ import { ThreadMembersRepository } from './thread-members.repository.js';
 import { type ThreadAccess, ThreadsRepository } from './threads.repository.js';
 import type { Audience } from '../../../database/schema/threads.schema.js';
 
-const NOT_FOUND_MESSAGE = 'This conversation is not available.';
-
 function assertNotArchived(thread: ThreadAccess): void {
   if (thread.archived) {
-    throw new ApiException(409, 'thread_archived', 'This conversation is now read-only.');
+    throw new ApiException('thread_archived');
   }
 }
 
@@ -33,7 +31,7 @@ export class ThreadsService {
   ): Promise<Thread> {
     const { classId, audienceType } = await this.getWritableThread(teacherId, threadId);
     if (audienceType === 'student') {
-      throw new ApiException(422, 'private_thread', 'A student can always write to their teacher.');
+      throw new ApiException('private_thread');
     }
 
     await this.threads.setRepliesEnabled(threadId, repliesEnabled);
@@ -56,7 +54,7 @@ export class ThreadsService {
 
   async getReadableThread(userId: string, threadId: string): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessById(userId, threadId);
-    if (!thread) throw ApiException.createNotFound(NOT_FOUND_MESSAGE);
+    if (!thread) throw new ApiException('thread_not_found');
     return thread;
   }
 
@@ -75,11 +73,11 @@ export class ThreadsService {
 
   async getSendableThread(userId: string, audience: Audience): Promise<ThreadAccess> {
     const thread = await this.threads.findAccessByAudience(userId, audience);
-    if (!thread) throw ApiException.createNotFound(NOT_FOUND_MESSAGE);
+    if (!thread) throw new ApiException('thread_not_found');
     assertNotArchived(thread);
     if (thread.canSend) return thread;
     throw thread.repliesEnabled
-      ? new ApiException(403, 'student_muted', 'Your teacher has muted you here.')
-      : new ApiException(403, 'replies_disabled', 'Your teacher has turned off replies here.');
+      ? new ApiException('student_muted')
+      : new ApiException('replies_disabled');
   }
 }

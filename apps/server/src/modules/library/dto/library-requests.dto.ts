@@ -8,7 +8,7 @@ import {
 } from '../../../common/validation/field.decorators.js';
 
 export class RenameItemRequest {
-  @TextField({ label: 'The title', maxLength: LIMITS.titleMaxLength })
+  @TextField({ reason: 'title_length', maxLength: LIMITS.titleMaxLength })
   title!: string;
 }
 

@@ -57,7 +57,7 @@ export class SyncChange extends SyncRecord {
 }
 
 export class SyncRequest {
-  @TextField({ label: 'The device ID', maxLength: 64 })
+  @TextField({ maxLength: 64 })
   deviceId!: string;
 
   /** The highest `version` that a response has given this device. */

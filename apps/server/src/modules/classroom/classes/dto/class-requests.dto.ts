@@ -12,10 +12,10 @@ export class CreateClassRequest {
   @UuidField({ optional: true })
   id?: string;
 
-  @TextField({ label: 'The class name', maxLength: LIMITS.classNameMaxLength })
+  @TextField({ reason: 'class_name_length', maxLength: LIMITS.classNameMaxLength })
   name!: string;
 
-  @TextField({ label: 'The school year', maxLength: LIMITS.schoolYearMaxLength })
+  @TextField({ reason: 'school_year_length', maxLength: LIMITS.schoolYearMaxLength })
   schoolYear!: string;
 }
 
@@ -35,6 +35,6 @@ export class UpdateMembershipRequest {
 }
 
 export class JoinClassRequest {
-  @CodeField({ message: 'Enter the join code.' })
+  @CodeField({ reason: 'join_code_required' })
   joinCode!: string;
 }

@@ -11,14 +11,14 @@ export class CreateGroupRequest {
   @UuidField()
   classId!: string;
 
-  @TextField({ label: 'The group name', maxLength: LIMITS.groupNameMaxLength })
+  @TextField({ reason: 'group_name_length', maxLength: LIMITS.groupNameMaxLength })
   name!: string;
 
   @UuidListField({ maxItems: LIMITS.classMaxStudents })
   studentIds!: string[];
 
   @TextField({
-    label: 'The focus note',
+    reason: 'focus_note_length',
     minLength: 0,
     maxLength: LIMITS.focusNoteMaxLength,
     optional: true,

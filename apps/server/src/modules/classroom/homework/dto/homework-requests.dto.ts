@@ -6,6 +6,7 @@ import {
   TextField,
   UuidField,
 } from '../../../../common/validation/field.decorators.js';
+import { rejectWith } from '../../../../common/validation/reject-with.js';
 import {
   TransformEachString,
   UuidListField,
@@ -16,7 +17,7 @@ import {
 } from '../../../../common/validation/time-field.decorators.js';
 
 export class HomeworkRequest {
-  @TextField({ label: 'The homework title', maxLength: LIMITS.homeworkTitleMaxLength })
+  @TextField({ reason: 'homework_title_length', maxLength: LIMITS.homeworkTitleMaxLength })
   title!: string;
 
   @CalendarDateField()
@@ -34,11 +35,12 @@ export class HomeworkRequest {
   @TransformEachString((step) => step.trim().toWellFormed())
   @MaxLength(LIMITS.studyStepMaxLength, {
     each: true,
-    message: `A step must have at most ${LIMITS.studyStepMaxLength} characters.`,
+    ...rejectWith('step_length', { maxLength: LIMITS.studyStepMaxLength }),
   })
-  @ArrayMaxSize(LIMITS.studyPlanMaxSteps, {
-    message: `A study plan can have at most ${LIMITS.studyPlanMaxSteps} steps.`,
-  })
+  @ArrayMaxSize(
+    LIMITS.studyPlanMaxSteps,
+    rejectWith('too_many_steps', { maxCount: LIMITS.studyPlanMaxSteps }),
+  )
   @IsArray()
   steps!: string[];
 
@@ -64,7 +66,7 @@ export class CorrectHomeworkRequest extends PartialType(OmitType(HomeworkRequest
   timeZone!: string;
 
   @TextField({
-    label: 'The message',
+    reason: 'message_length',
     minLength: 0,
     maxLength: LIMITS.messageMaxLength,
     optional: true,

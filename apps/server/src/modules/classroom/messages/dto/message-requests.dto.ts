@@ -9,6 +9,7 @@ import {
   UuidField,
   ValidateIfPresent,
 } from '../../../../common/validation/field.decorators.js';
+import { rejectWith } from '../../../../common/validation/reject-with.js';
 import { UuidListField } from '../../../../common/validation/list-field.decorators.js';
 import { InstantField } from '../../../../common/validation/time-field.decorators.js';
 import { HomeworkRequest } from '../../homework/dto/homework-requests.dto.js';
@@ -26,7 +27,7 @@ export class AttachmentRequest {
   @UuidField()
   itemId!: string;
 
-  @TextField({ label: 'The attachment title', maxLength: LIMITS.titleMaxLength })
+  @TextField({ reason: 'attachment_title_length', maxLength: LIMITS.titleMaxLength })
   title!: string;
 
   @UuidField({ optional: true, nullable: true })
@@ -62,7 +63,7 @@ export class SendMessageRequest {
   @UuidField()
   audienceId!: string;
 
-  @TextField({ label: 'The message', minLength: 0, maxLength: LIMITS.messageMaxLength })
+  @TextField({ reason: 'message_length', minLength: 0, maxLength: LIMITS.messageMaxLength })
   text!: string;
 
   @ApiPropertyOptional({ type: [AttachmentRequest], maxItems: LIMITS.messageMaxAttachments })
@@ -70,9 +71,10 @@ export class SendMessageRequest {
   @Type(() => AttachmentRequest)
   @ValidateNested()
   @IsObject({ each: true })
-  @ArrayMaxSize(LIMITS.messageMaxAttachments, {
-    message: `A message can have at most ${LIMITS.messageMaxAttachments} attachments.`,
-  })
+  @ArrayMaxSize(
+    LIMITS.messageMaxAttachments,
+    rejectWith('too_many_attachments', { maxCount: LIMITS.messageMaxAttachments }),
+  )
   @IsArray()
   attachments?: AttachmentRequest[];
 
