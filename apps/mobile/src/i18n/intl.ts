@@ -1,11 +1,12 @@
 import './polyfills';
 
 import { createIntl, createIntlCache, type IntlShape } from '@formatjs/intl';
+import type { ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { LANGUAGES, selectLocale, type Language, type LocaleSelection } from './languages';
 
-export interface AppIntl extends IntlShape {
+export interface AppIntl extends IntlShape<ReactNode> {
   language: Language;
   /** Orders names and titles, with digits compared as numbers. */
   collator: Intl.Collator;
@@ -22,7 +23,7 @@ function createAppIntl({ language, locale }: LocaleSelection): AppIntl {
   const defaultLocale = language === 'en' ? locale : 'en';
   const messages = LANGUAGES[language].catalog;
   return {
-    ...createIntl({ locale, defaultLocale, messages }, formatterCache),
+    ...createIntl<ReactNode>({ locale, defaultLocale, messages }, formatterCache),
     language,
     collator: new Intl.Collator(locale, { numeric: true }),
     firstWeekdayIndex: (new Intl.Locale(locale) as LocaleWithWeekInfo).getWeekInfo().firstDay % 7,

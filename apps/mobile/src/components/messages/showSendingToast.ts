@@ -1,3 +1,4 @@
+import { getIntl } from '@/i18n/intl';
 import type { Account } from '@/services/account/account';
 import { showToast } from '@/stores/common/overlayStore';
 
@@ -5,6 +6,14 @@ import { showToast } from '@/stores/common/overlayStore';
 export function showSendingToast({ connectivity }: Account, recipientName: string): void {
   const { isOnline } = connectivity.getState();
   showToast({
-    message: isOnline ? `Sending to ${recipientName}` : 'Saved to send when you are online',
+    message: isOnline
+      ? getIntl().formatMessage(
+          { id: 'messages.sending.toRecipient', defaultMessage: 'Sending to {recipientName}' },
+          { recipientName },
+        )
+      : getIntl().formatMessage({
+          id: 'messages.sending.savedOffline',
+          defaultMessage: 'Saved to send when you are online',
+        }),
   });
 }

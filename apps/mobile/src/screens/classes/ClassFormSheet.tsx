@@ -12,6 +12,7 @@ import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createClass, updateClass } from '@/services/classes/classManagement';
 import { createId } from '@/utils/common/createId';
 import { pickChangedFields } from '@/utils/common/pickChangedFields';
@@ -26,6 +27,7 @@ interface ClassFormSheetProps {
 }
 
 export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   // One ID for every attempt, so that saving again after a lost response creates no second class.
   const [newClassId] = useState(createId);
@@ -51,13 +53,23 @@ export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetPr
   const submitForm = handleSubmit((values) => save.mutate(values));
 
   return (
-    <Sheet title={classRoom ? 'Rename class' : 'New class'} onClose={requestClose}>
+    <Sheet
+      title={
+        classRoom
+          ? formatMessage({ id: 'classes.form.rename', defaultMessage: 'Rename class' })
+          : formatMessage({ id: 'classes.form.new', defaultMessage: 'New class' })
+      }
+      onClose={requestClose}
+    >
       <FormTextField
         autoFocus
         control={control}
         name="name"
-        label="Class name"
-        placeholder="For example, Science 6B"
+        label={formatMessage({ id: 'classes.form.name', defaultMessage: 'Class name' })}
+        placeholder={formatMessage({
+          id: 'classes.form.namePlaceholder',
+          defaultMessage: 'For example, Science 6B',
+        })}
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
@@ -66,13 +78,17 @@ export function ClassFormSheet({ classRoom, onSaved, onClose }: ClassFormSheetPr
       <FormTextField
         control={control}
         name="schoolYear"
-        label="School year"
+        label={formatMessage({ id: 'classes.form.schoolYear', defaultMessage: 'School year' })}
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
       {save.error ? <ErrorBanner error={save.error} /> : <OfflineBanner />}
       <Button
-        label={classRoom ? 'Save' : 'Create class'}
+        label={
+          classRoom
+            ? formatMessage({ id: 'common.save', defaultMessage: 'Save' })
+            : formatMessage({ id: 'classes.form.create', defaultMessage: 'Create class' })
+        }
         isLoading={save.isPending}
         onPress={() => submitForm()}
       />

@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 import { defineMessage } from '@formatjs/intl';
 import { z } from 'zod';
 
+import { getIntl } from '@/i18n/intl';
 import { createCodeField, createNameField } from '@/utils/common/formFields';
 
 // From July, teachers are preparing the year that starts after the summer.
@@ -29,8 +30,23 @@ export const groupSchema = z.object({
   focusNote: z
     .string()
     .trim()
-    .max(LIMITS.focusNoteMaxLength, `Use ${LIMITS.focusNoteMaxLength} characters or fewer.`),
-  studentIds: z.array(z.string()).min(1, 'Choose at least one student.'),
+    .max(LIMITS.focusNoteMaxLength, {
+      error: () =>
+        getIntl().formatMessage(
+          {
+            id: 'common.field.tooLong',
+            defaultMessage: 'Use {maxLength, number} characters or fewer.',
+          },
+          { maxLength: LIMITS.focusNoteMaxLength },
+        ),
+    }),
+  studentIds: z.array(z.string()).min(1, {
+    error: () =>
+      getIntl().formatMessage({
+        id: 'classes.group.studentRequired',
+        defaultMessage: 'Choose at least one student.',
+      }),
+  }),
 });
 
 export const joinCodeField = createCodeField(

@@ -9,6 +9,7 @@ import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { SplitView } from '@/components/common/SplitView';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation, type TabRoutes } from '@/navigation/routes';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
@@ -29,6 +30,7 @@ export function ClassroomScreen({
   route: { params = {} },
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Classroom'>) {
+  const { formatMessage } = useIntl();
   const rootNavigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
   const isTeacher = useProfile().role === 'teacher';
@@ -38,7 +40,9 @@ export function ClassroomScreen({
   const isSplit = isWide && (!!entry || isLoading);
   const padding = isSplit ? spacing.lg : screenPadding;
   const openThread = entry?.threads.find(({ id }) => id === params.threadId);
-  const addLabel = isTeacher ? 'New class' : 'Join class';
+  const addLabel = isTeacher
+    ? formatMessage({ id: 'classes.form.new', defaultMessage: 'New class' })
+    : formatMessage({ id: 'classes.join.title', defaultMessage: 'Join class' });
   const AddClassSheet = isTeacher ? ClassFormSheet : JoinClassSheet;
 
   function selectClass(classId: string): void {
@@ -63,11 +67,18 @@ export function ClassroomScreen({
         placeholder={isLoading ? <DetailSkeleton /> : <NoThreadSelected />}
         onCloseDetail={() => navigation.setParams({ classId: entry?.id, threadId: undefined })}
       >
-        <TabHeader title="Classroom" horizontalPadding={padding}>
+        <TabHeader
+          title={formatMessage({ id: 'messages.classroom.title', defaultMessage: 'Classroom' })}
+          horizontalPadding={padding}
+        >
           {entry?.classRoom && (
             <IconButton
               icon={isTeacher ? 'settings-outline' : 'information-circle-outline'}
-              label={isTeacher ? 'Manage class' : 'Class info'}
+              label={
+                isTeacher
+                  ? formatMessage({ id: 'classes.manage.title', defaultMessage: 'Manage class' })
+                  : formatMessage({ id: 'classes.info.title', defaultMessage: 'Class info' })
+              }
               onPress={() => rootNavigation.navigate('ClassDetail', { classId: entry.id })}
             />
           )}
@@ -120,11 +131,18 @@ export function ClassroomScreen({
 
 // No thread opens by itself: that would mark it read, and show it to whoever sees the tablet.
 function NoThreadSelected() {
+  const { formatMessage } = useIntl();
   return (
     <EmptyState
       illustration={<ClassroomIllustration />}
-      title="Choose a conversation"
-      hint="Its messages, homework and attachments open here."
+      title={formatMessage({
+        id: 'messages.classroom.noSelection',
+        defaultMessage: 'Choose a conversation',
+      })}
+      hint={formatMessage({
+        id: 'messages.classroom.noSelectionHint',
+        defaultMessage: 'Its messages, homework and attachments open here.',
+      })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 
 import type { Draft } from '@/database/schema/messaging';
-import { formatCount } from '@/utils/common/format';
+import { getIntl } from '@/i18n/intl';
 import { getHomeworkErrors } from '@/utils/homework/homeworkValues';
 
 import { hasDraftContent } from './draftService';
@@ -16,17 +16,37 @@ function countRemainingCharacters(text: string): number {
 function getLengthHint(text: string): string | undefined {
   const remainingCount = countRemainingCharacters(text);
   if (remainingCount < 0 || remainingCount > HINT_MAX_REMAINING_COUNT) return undefined;
-  return `${formatCount(remainingCount, 'character')} left`;
+  return getIntl().formatMessage(
+    {
+      id: 'messages.draft.remainingCharacters',
+      defaultMessage: '{remainingCount, plural, one {# character left} other {# characters left}}',
+    },
+    { remainingCount },
+  );
 }
 
 export function getLengthError(text: string): string | undefined {
   const excessCount = -countRemainingCharacters(text);
-  if (excessCount > 0) return `This message is ${formatCount(excessCount, 'character')} too long.`;
+  if (excessCount > 0)
+    return getIntl().formatMessage(
+      {
+        id: 'messages.draft.tooLong',
+        defaultMessage:
+          'This message is {excessCount, plural, one {# character} other {# characters}} too long.',
+      },
+      { excessCount },
+    );
 }
 
 function getLimitError({ text, attachments }: Draft): string | undefined {
   if (attachments.length > LIMITS.messageMaxAttachments) {
-    return `A message can have up to ${LIMITS.messageMaxAttachments} attachments.`;
+    return getIntl().formatMessage(
+      {
+        id: 'messages.draft.tooManyAttachments',
+        defaultMessage: 'A message can have up to {maxCount, number} attachments.',
+      },
+      { maxCount: LIMITS.messageMaxAttachments },
+    );
   }
   return getLengthError(text);
 }

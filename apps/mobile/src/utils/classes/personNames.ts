@@ -1,5 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
 import { normalizeSearchText } from '@/utils/search/searchText';
 
 type ClassRoom = Schemas['ClassRoom'];
@@ -58,7 +59,12 @@ function getStudentName(classRoom: ClassRoom, studentId: string, storedName: str
   if (student) return student.displayName;
   const nameKey = getNameKey(storedName);
   const hasNamesake = students.some(({ displayName }) => getNameKey(displayName) === nameKey);
-  return hasNamesake ? `${storedName} (former student)` : storedName;
+  return hasNamesake
+    ? getIntl().formatMessage(
+        { id: 'classes.student.formerNamesake', defaultMessage: '{name} (former student)' },
+        { name: storedName },
+      )
+    : storedName;
 }
 
 /** Gives a private thread of the teacher the name that its student has in the roster. */

@@ -1,11 +1,15 @@
 import type { Schemas } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
+
 /** The title of a thread where its class is already named. */
 export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>): string {
-  return thread.audienceType === 'class' ? 'Whole class' : thread.title;
+  return thread.audienceType === 'class'
+    ? getIntl().formatMessage({ id: 'messages.thread.wholeClass', defaultMessage: 'Whole class' })
+    : thread.title;
 }
 
-type PreviewContent = Pick<
+export type PreviewContent = Pick<
   Schemas['MessagePreview'],
   'text' | 'homeworkTitle' | 'attachmentTitle'
 > &
@@ -17,10 +21,28 @@ export function describeMessage({
   homeworkTitle,
   attachmentTitle,
 }: PreviewContent): string {
-  if (kind === 'submission') return `Handed in · ${attachmentTitle}`;
-  if (kind === 'return') return 'Returned work';
-  if (homeworkTitle) return `Homework · ${homeworkTitle}`;
-  return text.replace(/\s+/g, ' ').trim() || `Attachment · ${attachmentTitle}`;
+  if (kind === 'submission')
+    return getIntl().formatMessage(
+      { id: 'messages.preview.submission', defaultMessage: 'Handed in · {title}' },
+      { title: attachmentTitle },
+    );
+  if (kind === 'return')
+    return getIntl().formatMessage({
+      id: 'messages.preview.return',
+      defaultMessage: 'Returned work',
+    });
+  if (homeworkTitle)
+    return getIntl().formatMessage(
+      { id: 'messages.preview.homework', defaultMessage: 'Homework · {title}' },
+      { title: homeworkTitle },
+    );
+  return (
+    text.replace(/\s+/g, ' ').trim() ||
+    getIntl().formatMessage(
+      { id: 'messages.preview.attachment', defaultMessage: 'Attachment · {title}' },
+      { title: attachmentTitle },
+    )
+  );
 }
 
 /** A bubble's text. A submission or a return starts by naming its homework. */
@@ -32,7 +54,21 @@ export function getBubbleText({
   submission?: Schemas['Submission'] | null;
 }): string {
   if (!submission) return text;
-  return `${kind === 'return' ? 'Returned' : 'Handed in'}: ${submission.homeworkTitle}\n\n${text}`.trim();
+  const heading = getIntl().formatMessage(
+    {
+      id: 'messages.message.submissionHeading',
+      defaultMessage: '{kind, select, return {Returned: {title}} other {Handed in: {title}}}',
+    },
+    { kind, title: submission.homeworkTitle },
+  );
+  return `${heading}\n\n${text}`.trim();
+}
+
+export function formatOwnPreview(description: string): string {
+  return getIntl().formatMessage(
+    { id: 'messages.preview.own', defaultMessage: 'You: {description}' },
+    { description },
+  );
 }
 
 /** One line about a thread's newest message, which names the sender unless the thread does. */
@@ -41,9 +77,13 @@ export function getThreadPreview(
   audienceType: Schemas['AudienceType'],
   userId: string,
 ): string {
-  if (lastMessage.removed) return 'A message was removed';
+  if (lastMessage.removed)
+    return getIntl().formatMessage({
+      id: 'messages.message.removed',
+      defaultMessage: 'A message was removed',
+    });
   const description = describeMessage(lastMessage);
-  if (lastMessage.senderId === userId) return `You: ${description}`;
+  if (lastMessage.senderId === userId) return formatOwnPreview(description);
   return audienceType === 'student' ? description : `${lastMessage.senderName}: ${description}`;
 }
 
@@ -57,5 +97,13 @@ export function getAudienceLabel(
 }
 
 export function appendUnreadCount(label: string, unreadCount: number): string {
-  return unreadCount > 0 ? `${label}, ${unreadCount} unread` : label;
+  return unreadCount > 0
+    ? getIntl().formatMessage(
+        {
+          id: 'messages.list.unreadLabel',
+          defaultMessage: '{label}, {unreadCount, number} unread',
+        },
+        { label, unreadCount },
+      )
+    : label;
 }

@@ -1,3 +1,4 @@
+import { defineMessage } from '@formatjs/intl';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,9 @@ import {
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { LIBRARY_TABLES, listItems, type LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { getIntl } from '@/i18n/intl';
 import {
   createDraftAttachment,
   type AttachableItem,
@@ -28,17 +31,40 @@ import { createTextMatcher } from '@/utils/search/searchText';
 const SEARCH_MIN_ITEM_COUNT = 7;
 
 const EMPTY_STATES = {
-  notebook: { icon: 'journal-outline', title: 'No notebooks yet', hint: 'Make one in My Library.' },
+  notebook: {
+    icon: 'journal-outline',
+    title: defineMessage({ id: 'messages.picker.noNotebooks', defaultMessage: 'No notebooks yet' }),
+    hint: defineMessage({
+      id: 'messages.picker.noNotebooksHint',
+      defaultMessage: 'Make one in My Library.',
+    }),
+  },
   handout: {
     icon: 'document-text-outline',
-    title: 'No handouts yet',
-    hint: 'Import a PDF, such as a worksheet, from this device.',
+    title: defineMessage({ id: 'messages.picker.noHandouts', defaultMessage: 'No handouts yet' }),
+    hint: defineMessage({
+      id: 'messages.picker.noHandoutsHint',
+      defaultMessage: 'Import a PDF, such as a worksheet, from this device.',
+    }),
   },
-  book: { icon: 'book-outline', title: 'No books yet', hint: 'Redeem a code in My Library.' },
+  book: {
+    icon: 'book-outline',
+    title: defineMessage({ id: 'messages.picker.noBooks', defaultMessage: 'No books yet' }),
+    hint: defineMessage({
+      id: 'messages.picker.noBooksHint',
+      defaultMessage: 'Redeem a code in My Library.',
+    }),
+  },
   media: {
     icon: 'musical-notes-outline',
-    title: 'No audio or video yet',
-    hint: 'Record your voice, or import a file in My Library.',
+    title: defineMessage({
+      id: 'messages.picker.noMedia',
+      defaultMessage: 'No audio or video yet',
+    }),
+    hint: defineMessage({
+      id: 'messages.picker.noMediaHint',
+      defaultMessage: 'Record your voice, or import a file in My Library.',
+    }),
   },
 } as const;
 
@@ -46,7 +72,15 @@ export type PickableItem = AttachableItem | LibraryItem<'book'>;
 
 function describeItem(item: PickableItem, attachment: DraftAttachment | undefined) {
   if (item.type === 'book') {
-    return { ...ATTACHMENT_FORMATS.book, caption: attachment?.title ?? 'Choose pages' };
+    return {
+      ...ATTACHMENT_FORMATS.book,
+      caption:
+        attachment?.title ??
+        getIntl().formatMessage({
+          id: 'messages.picker.choosePages',
+          defaultMessage: 'Choose pages',
+        }),
+    };
   }
   const content = createDraftAttachment(item);
   return { ...ATTACHMENT_FORMATS[content.type], caption: describeAttachment(content) };
@@ -64,6 +98,7 @@ interface AttachableItemListProps {
 
 export function AttachableItemList(props: AttachableItemListProps) {
   const { type, attachments, isFull, header, onToggle } = props;
+  const { formatMessage } = useIntl();
   const [query, setQuery] = useState('');
   const { data, error, refetch } = useLocalQuery({
     queryKey: ['attachableItems', type],
@@ -74,15 +109,35 @@ export function AttachableItemList(props: AttachableItemListProps) {
 
   function renderPlaceholder() {
     if (error)
-      return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
+      return (
+        <ErrorState
+          title={formatMessage({
+            id: 'messages.picker.loadError',
+            defaultMessage: 'Your library did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
+      );
     if (!data) return <SkeletonRows rowCount={2} />;
-    if (data.length === 0)
+    if (data.length === 0) {
+      const { icon, title, hint } = EMPTY_STATES[type];
       return (
         <LibrarySyncGate>
-          <EmptyState {...EMPTY_STATES[type]} />
+          <EmptyState icon={icon} title={formatMessage(title)} hint={formatMessage(hint)} />
         </LibrarySyncGate>
       );
-    return <EmptyState icon="search-outline" title="Nothing found" hint="Try another word." />;
+    }
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={formatMessage({ id: 'messages.picker.noResults', defaultMessage: 'Nothing found' })}
+        hint={formatMessage({
+          id: 'messages.picker.noResultsHint',
+          defaultMessage: 'Try another word.',
+        })}
+      />
+    );
   }
 
   function renderRow({ item }: { item: PickableItem }) {
@@ -114,7 +169,11 @@ export function AttachableItemList(props: AttachableItemListProps) {
         <View style={styles.header}>
           {header}
           {items.length >= SEARCH_MIN_ITEM_COUNT && (
-            <SearchField label="Search" value={query} onChangeText={setQuery} />
+            <SearchField
+              label={formatMessage({ id: 'messages.picker.search', defaultMessage: 'Search' })}
+              value={query}
+              onChangeText={setQuery}
+            />
           )}
         </View>
       }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,17 +14,22 @@ import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet'
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import {
   createDraftAttachment,
   type AttachableItem,
 } from '@/services/messages/attachments/snapshotAttachments';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
 
-const TAB_LABELS = { book: 'Books', notebook: 'Notebooks', handout: 'Handouts', media: 'Media' };
+const TAB_LABELS = {
+  book: defineMessage({ id: 'messages.picker.books', defaultMessage: 'Books' }),
+  notebook: defineMessage({ id: 'messages.picker.notebooks', defaultMessage: 'Notebooks' }),
+  handout: defineMessage({ id: 'messages.picker.handouts', defaultMessage: 'Handouts' }),
+  media: defineMessage({ id: 'messages.picker.media', defaultMessage: 'Media' }),
+};
 const TABS_BY_ROLE = {
   teacher: ['handout', 'book', 'notebook', 'media'],
   student: ['notebook', 'handout', 'media'],
@@ -40,6 +46,7 @@ interface AttachmentPickerProps {
 /** Selects items from the library, imports a PDF or records audio. A teacher can link book pages. */
 export function AttachmentPicker(props: AttachmentPickerProps) {
   const { attachments, maxCount = LIMITS.messageMaxAttachments, onChange, onClose } = props;
+  const { formatMessage } = useIntl();
   const tabs = TABS_BY_ROLE[useProfile().role];
   const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
   const [isRecording, setIsRecording] = useState(false);
@@ -68,7 +75,7 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   if (isRecording) {
     return (
       <RecordAudioSheet
-        submitLabel="Attach"
+        submitLabel={formatMessage({ id: 'messages.picker.attach', defaultMessage: 'Attach' })}
         onRecorded={(item) => attachItems([item])}
         onClose={onClose}
       />
@@ -92,20 +99,30 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message={`${formatCount(excessFileCount, 'PDF')} not attached: the limit is ${formatCount(maxCount, 'attachment')}. Everything you imported is saved in Handouts.`}
+          message={formatMessage(
+            {
+              id: 'messages.picker.excessFiles',
+              defaultMessage:
+                '{excessFileCount, plural, one {# PDF} other {# PDFs}} not attached: the limit is {maxCount, plural, one {# attachment} other {# attachments}}. Everything you imported is saved in Handouts.',
+            },
+            { excessFileCount, maxCount },
+          )}
         />
       )}
       <View style={styles.sources}>
         <Button
           {...sourceButtonProps}
           icon="document-attach-outline"
-          label="Import PDF"
+          label={formatMessage({ id: 'messages.picker.importPdf', defaultMessage: 'Import PDF' })}
           onPress={() => void startImport('handout')}
         />
         <Button
           {...sourceButtonProps}
           icon="mic-outline"
-          label="Record audio"
+          label={formatMessage({
+            id: 'messages.picker.recordAudio',
+            defaultMessage: 'Record audio',
+          })}
           onPress={() => setIsRecording(true)}
         />
       </View>
@@ -114,9 +131,20 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   return (
     <Sheet
       hasOwnList
-      title="Attach"
-      subtitle={`${attachments.length} of ${maxCount} chosen. You send a copy.`}
-      footer={<Button label="Done" onPress={onClose} />}
+      title={formatMessage({ id: 'messages.picker.attach', defaultMessage: 'Attach' })}
+      subtitle={formatMessage(
+        {
+          id: 'messages.picker.selectedCount',
+          defaultMessage: '{count, number} of {maxCount, number} chosen. You send a copy.',
+        },
+        { count: attachments.length, maxCount },
+      )}
+      footer={
+        <Button
+          label={formatMessage({ id: 'common.done', defaultMessage: 'Done' })}
+          onPress={onClose}
+        />
+      }
       onClose={onClose}
     >
       <View style={styles.tabs}>
@@ -124,7 +152,7 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
           {tabs.map((type) => (
             <Chip
               key={type}
-              label={TAB_LABELS[type]}
+              label={formatMessage(TAB_LABELS[type])}
               isSelected={type === selectedType}
               onPress={() => setSelectedType(type)}
             />

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import { linkBookPages } from './linkBookPages';
 import { PageRangeFields } from './PageRangeFields';
@@ -17,6 +18,7 @@ interface BookPagesSheetProps {
 }
 
 export function BookPagesSheet({ book, onLinked, onClose }: BookPagesSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [pageRange, setPageRange] = useState({ firstLabel: '', lastLabel: '' });
   const link = useGuardedMutation({
@@ -29,12 +31,19 @@ export function BookPagesSheet({ book, onLinked, onClose }: BookPagesSheetProps)
   return (
     <Sheet
       title={book.title}
-      subtitle="Students open these pages in their own copy."
+      subtitle={formatMessage({
+        id: 'messages.bookPages.subtitle',
+        defaultMessage: 'Students open these pages in their own copy.',
+      })}
       onClose={onClose}
     >
       <PageRangeFields values={pageRange} onChange={setPageRange} />
       <ErrorBanner error={link.error} />
-      <Button label="Attach pages" isLoading={link.isPending} onPress={() => link.mutate()} />
+      <Button
+        label={formatMessage({ id: 'messages.bookPages.attach', defaultMessage: 'Attach pages' })}
+        isLoading={link.isPending}
+        onPress={() => link.mutate()}
+      />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile
 import { hasAnnotations } from '@/database/reader/annotationRepository';
 import { annotations } from '@/database/schema/annotations';
 import type { DraftAttachment } from '@/database/schema/messaging';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -16,6 +17,7 @@ interface DraftAttachmentCardProps {
 }
 
 function DraftAttachmentCard({ attachment, onChange, onRemove }: DraftAttachmentCardProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { type, itemId, title, selection } = attachment;
   const { data: isAnnotated } = useLocalQuery({
@@ -29,15 +31,34 @@ function DraftAttachmentCard({ attachment, onChange, onRemove }: DraftAttachment
       <AttachmentTile
         attachment={attachment}
         trailing={
-          <IconButton icon="close" label={`Remove ${title}`} color="mutedText" onPress={onRemove} />
+          <IconButton
+            icon="close"
+            label={formatMessage(
+              { id: 'messages.attachment.remove', defaultMessage: 'Remove {title}' },
+              { title },
+            )}
+            color="mutedText"
+            onPress={onRemove}
+          />
         }
       />
       {type === 'handout' && selection && (isAnnotated || selection.includesAnnotations) && (
         <SwitchRow
           icon="tool-pen"
-          label="Include my writing"
+          label={formatMessage({
+            id: 'messages.attachment.includeAnnotations',
+            defaultMessage: 'Include my writing',
+          })}
           description={
-            selection.includesAnnotations ? 'They will see your notes' : 'They get a clean copy'
+            selection.includesAnnotations
+              ? formatMessage({
+                  id: 'messages.attachment.annotationsIncluded',
+                  defaultMessage: 'They will see your notes',
+                })
+              : formatMessage({
+                  id: 'messages.attachment.annotationsExcluded',
+                  defaultMessage: 'They get a clean copy',
+                })
           }
           isOn={selection.includesAnnotations}
           onChange={(isOn) => onChange({ ...attachment, selection: { includesAnnotations: isOn } })}

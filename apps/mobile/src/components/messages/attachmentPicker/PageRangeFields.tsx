@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/common/TextField';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 import type { PageRangeValues } from './linkBookPages';
@@ -11,17 +12,18 @@ interface PageRangeFieldsProps {
 }
 
 export function PageRangeFields({ values, onChange }: PageRangeFieldsProps) {
+  const { formatMessage } = useIntl();
   return (
     <View style={styles.row}>
       <TextField
-        label="From page"
+        label={formatMessage({ id: 'messages.bookPages.firstPage', defaultMessage: 'From page' })}
         autoCapitalize="none"
         value={values.firstLabel}
         containerStyle={styles.field}
         onChangeText={(firstLabel) => onChange({ ...values, firstLabel })}
       />
       <TextField
-        label="To page"
+        label={formatMessage({ id: 'messages.bookPages.lastPage', defaultMessage: 'To page' })}
         autoCapitalize="none"
         value={values.lastLabel}
         containerStyle={styles.field}

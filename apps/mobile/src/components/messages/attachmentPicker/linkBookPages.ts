@@ -1,5 +1,6 @@
 import { listBookPages } from '@/database/reader/readerRepository';
 import type { AttachmentContent } from '@/database/schema/messaging';
+import { getIntl } from '@/i18n/intl';
 import type { Account } from '@/services/account/account';
 import { loadBook } from '@/services/reader/document/loadBook';
 import { findPageIndex } from '@/services/reader/document/pageLabels';
@@ -22,10 +23,25 @@ export async function linkBookPages(
   const pageIndexes: number[] = [];
   for (const label of [firstLabel, lastLabel].filter((typed) => typed.trim() !== '')) {
     const pageIndex = await findPageIndex(database, document, label);
-    if (pageIndex === null) throw new UserError(`This book has no page “${label.trim()}”.`);
+    if (pageIndex === null)
+      throw new UserError(
+        getIntl().formatMessage(
+          {
+            id: 'messages.bookPages.unknownPage',
+            defaultMessage: 'This book has no page “{label}”.',
+          },
+          { label: label.trim() },
+        ),
+      );
     pageIndexes.push(pageIndex);
   }
-  if (pageIndexes.length === 0) throw new UserError('Enter a page.');
+  if (pageIndexes.length === 0)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'messages.bookPages.pageRequired',
+        defaultMessage: 'Enter a page.',
+      }),
+    );
 
   const firstPageIndex = Math.min(...pageIndexes);
   const pageCount = Math.max(...pageIndexes) - firstPageIndex + 1;

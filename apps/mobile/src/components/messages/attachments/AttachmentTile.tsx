@@ -5,6 +5,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import type { AttachmentContent } from '@/database/schema/messaging';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { ATTACHMENT_FORMATS, describeAttachment } from './attachmentFormats';
@@ -19,13 +20,15 @@ interface AttachmentTileProps {
 
 export function AttachmentTile({
   attachment,
-  caption = describeAttachment(attachment),
+  caption,
   trailing,
   onPress,
   style,
 }: AttachmentTileProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
+  const description = caption ?? describeAttachment(attachment);
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -34,7 +37,7 @@ export function AttachmentTile({
           {attachment.title}
         </Text>
         <Text variant="caption" color="mutedText" numberOfLines={2}>
-          {caption}
+          {description}
         </Text>
       </View>
       {trailing}
@@ -42,7 +45,10 @@ export function AttachmentTile({
   );
   return onPress ? (
     <Touchable
-      aria-label={`Open ${attachment.title}, ${caption}`}
+      aria-label={formatMessage(
+        { id: 'messages.attachment.open', defaultMessage: 'Open {title}, {caption}' },
+        { title: attachment.title, caption: description },
+      )}
       style={[styles.tile, style]}
       onPress={onPress}
     >

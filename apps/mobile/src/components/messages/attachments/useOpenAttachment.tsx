@@ -3,6 +3,7 @@ import { findItem } from '@/database/library/libraryRepository';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation, type RootRoutes } from '@/navigation/routes';
 import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { closeDetachedSheet, showDetachedSheet } from '@/stores/common/overlayStore';
@@ -16,6 +17,7 @@ export function getReaderParams(attachment: Attachment): RootRoutes['Reader'] {
 
 /** Opens pages in the Reader. Book pages need the user's own copy, so it may ask for its code. */
 export function useOpenAttachment(attachment: Attachment, onOpen?: () => void) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const navigation = useRootNavigation();
 
@@ -28,7 +30,13 @@ export function useOpenAttachment(attachment: Attachment, onOpen?: () => void) {
     if (await findItem(database, 'book', attachment.itemId)) return openReader();
     showDetachedSheet(
       <RedeemCodeSheet
-        subtitle={`To open “${attachment.title}”, type the code from your own book.`}
+        subtitle={formatMessage(
+          {
+            id: 'messages.attachment.redeemHint',
+            defaultMessage: 'To open “{title}”, type the code from your own book.',
+          },
+          { title: attachment.title },
+        )}
         onRedeemed={(bookId) => bookId === attachment.itemId && openReader()}
         onClose={closeDetachedSheet}
       />,

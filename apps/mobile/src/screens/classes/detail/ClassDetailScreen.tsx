@@ -1,6 +1,7 @@
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
@@ -9,6 +10,7 @@ import { ClassInfo } from './ClassInfo';
 import { ClassManager } from './ClassManager';
 
 export function ClassDetailScreen({ route }: RootScreenProps<'ClassDetail'>) {
+  const { formatMessage } = useIntl();
   const { role } = useProfile();
   const classRoom = useClass(route.params.classId);
   if (!classRoom) return <MissingClassScreen isLoading={classRoom === undefined} />;
@@ -16,12 +18,20 @@ export function ClassDetailScreen({ route }: RootScreenProps<'ClassDetail'>) {
     <Screen>
       {role === 'teacher' ? (
         <>
-          <StackHeader title={classRoom.name} subtitle={`School year ${classRoom.schoolYear}`} />
+          <StackHeader
+            title={classRoom.name}
+            subtitle={formatMessage(
+              { id: 'classes.detail.schoolYear', defaultMessage: 'School year {schoolYear}' },
+              { schoolYear: classRoom.schoolYear },
+            )}
+          />
           <ClassManager classRoom={classRoom} />
         </>
       ) : (
         <>
-          <StackHeader title="Class info" />
+          <StackHeader
+            title={formatMessage({ id: 'classes.info.title', defaultMessage: 'Class info' })}
+          />
           <ClassInfo classRoom={classRoom} />
         </>
       )}

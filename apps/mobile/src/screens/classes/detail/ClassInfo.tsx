@@ -13,18 +13,20 @@ import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useRootNavigation } from '@/navigation/routes';
 import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
+import { formatStudentCount } from '@/utils/classes/formatStudentCount';
 
 import { GroupCard } from './GroupCard';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
 
 /** A student's view of their class. */
 export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   const { id: studentId } = useProfile();
   const openThread = useOpenThread();
   const openPrivateThread = useOpenPrivateThread(classRoom.id);
@@ -37,21 +39,33 @@ export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
           {name}
         </Text>
         <Text color="mutedText" align="center">
-          {schoolYear} · {formatCount(students.length, 'student')}
+          {schoolYear} · {formatStudentCount(students.length)}
         </Text>
-        {archived && <Tag label="Archived" tone="primary" />}
+        {archived && (
+          <Tag
+            label={formatMessage({ id: 'classes.info.archived', defaultMessage: 'Archived' })}
+            tone="primary"
+          />
+        )}
       </View>
-      <SettingsGroup caption="Your teacher">
+      <SettingsGroup
+        caption={formatMessage({ id: 'classes.info.teacher', defaultMessage: 'Your teacher' })}
+      >
         <ListRow
           title={teacherName}
-          subtitle="Private messages"
+          subtitle={formatMessage({
+            id: 'classes.info.privateMessages',
+            defaultMessage: 'Private messages',
+          })}
           leading={<Avatar name={teacherName} />}
           trailing={<Icon name="chevron-forward" size={18} color="mutedText" />}
           onPress={() => openPrivateThread(studentId)}
         />
       </SettingsGroup>
       {groups.length > 0 && (
-        <SettingsGroup caption="Your groups">
+        <SettingsGroup
+          caption={formatMessage({ id: 'classes.info.groups', defaultMessage: 'Your groups' })}
+        >
           {groups.map((group) => (
             <GroupCard
               key={group.id}
@@ -62,28 +76,42 @@ export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
           ))}
         </SettingsGroup>
       )}
-      <OfflineBanner consequence="Leaving a class needs a connection." />
+      <OfflineBanner
+        consequence={formatMessage({
+          id: 'classes.leave.offline',
+          defaultMessage: 'Leaving a class needs a connection.',
+        })}
+      />
       <LeaveClassRow classRoom={classRoom} />
     </FormScrollView>
   );
 }
 
 function LeaveClassRow({ classRoom: { id, name } }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const navigation = useRootNavigation();
   const departure = useConfirmedAction();
   const confirmation = {
-    title: `Leave ${name}?`,
-    message:
-      'You lose its class and group messages and homework, and your teacher is told. You keep your private messages and any attachments that you wrote on.',
-    confirmLabel: 'Leave',
+    title: formatMessage({ id: 'classes.leave.title', defaultMessage: 'Leave {name}?' }, { name }),
+    message: formatMessage({
+      id: 'classes.leave.message',
+      defaultMessage:
+        'You lose its class and group messages and homework, and your teacher is told. You keep your private messages and any attachments that you wrote on.',
+    }),
+    confirmLabel: formatMessage({ id: 'classes.leave.confirm', defaultMessage: 'Leave' }),
     isDestructive: true,
   };
 
   async function leaveClass(): Promise<void> {
     await removeStudent(account, id, account.session.profile.id);
     navigation.popTo('Tabs', { screen: 'Classroom', params: {} });
-    showToast({ message: `You left ${name}` });
+    showToast({
+      message: formatMessage(
+        { id: 'classes.leave.done', defaultMessage: 'You left {name}' },
+        { name },
+      ),
+    });
   }
 
   return (
@@ -91,7 +119,7 @@ function LeaveClassRow({ classRoom: { id, name } }: { classRoom: ClassRoom }) {
       <SettingsRow
         isDestructive
         icon="exit-outline"
-        label="Leave class"
+        label={formatMessage({ id: 'classes.leave.action', defaultMessage: 'Leave class' })}
         disabled={departure.isPending}
         onPress={() => departure.run(confirmation, leaveClass)}
       />

@@ -6,6 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import type { ClassRoom } from '@/database/classes/classRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
@@ -20,6 +21,7 @@ type Section = 'students' | 'groups' | 'settings';
 
 /** The teacher's view of a class. A wide window shows the settings beside the lists. */
 export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { screenPadding } = useLayout();
   const sidePaneWidth = useSidePaneWidth();
@@ -53,9 +55,25 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
           </View>
         )}
         <ChipRow horizontalPadding={screenPadding}>
-          {renderChip('students', `Students · ${classRoom.students.length}`)}
-          {renderChip('groups', `Groups · ${classRoom.groups.length}`)}
-          {!isSplit && renderChip('settings', 'Settings')}
+          {renderChip(
+            'students',
+            formatMessage(
+              { id: 'classes.manage.students', defaultMessage: 'Students · {count, number}' },
+              { count: classRoom.students.length },
+            ),
+          )}
+          {renderChip(
+            'groups',
+            formatMessage(
+              { id: 'classes.manage.groups', defaultMessage: 'Groups · {count, number}' },
+              { count: classRoom.groups.length },
+            ),
+          )}
+          {!isSplit &&
+            renderChip(
+              'settings',
+              formatMessage({ id: 'classes.manage.settings', defaultMessage: 'Settings' }),
+            )}
         </ChipRow>
         {/* A rotation can change the section to the settings while the roster has a sheet open. */}
         {section !== 'groups' && (
@@ -78,6 +96,7 @@ export function ClassManager({ classRoom }: { classRoom: ClassRoom }) {
 }
 
 function ClassStatus({ classRoom }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   return (
     <>
       <OfflineBanner />
@@ -85,7 +104,10 @@ function ClassStatus({ classRoom }: { classRoom: ClassRoom }) {
         <Banner
           tone="primary"
           icon="archive-outline"
-          message="This class is archived. Unarchive it to make changes."
+          message={formatMessage({
+            id: 'classes.manage.archived',
+            defaultMessage: 'This class is archived. Unarchive it to make changes.',
+          })}
         />
       ) : (
         <JoinCodeCard classRoom={classRoom} />
@@ -96,7 +118,7 @@ function ClassStatus({ classRoom }: { classRoom: ClassRoom }) {
 
 const useStyles = createStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  settingsPane: { borderRightWidth: 1, borderColor: colors.border },
+  settingsPane: { borderEndWidth: 1, borderColor: colors.border },
   settingsContent: { gap: spacing.md, padding: spacing.lg },
   settingsSection: { gap: spacing.md, paddingBottom: spacing.lg },
   listPane: { flex: 1, gap: spacing.sm, paddingTop: spacing.md },

@@ -7,20 +7,8 @@ import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { resetJoinCode, updateClass } from '@/services/classes/classManagement';
-
-const RESET_CONFIRMATION = {
-  title: 'Reset the join code?',
-  message: 'The current code stops working. Students who have already joined stay in the class.',
-  confirmLabel: 'Reset code',
-};
-
-const ARCHIVE_CONFIRMATION = {
-  title: 'Archive this class?',
-  message:
-    'Everyone can still read its messages, but nobody can write or join. You can unarchive it later.',
-  confirmLabel: 'Archive',
-};
 
 interface ClassSettingsProps {
   classRoom: ClassRoom;
@@ -28,6 +16,7 @@ interface ClassSettingsProps {
 }
 
 export function ClassSettings({ classRoom, onRename }: ClassSettingsProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const { id } = classRoom;
   const update = useAction((changes: Schemas['UpdateClassRequest']) =>
@@ -35,13 +24,46 @@ export function ClassSettings({ classRoom, onRename }: ClassSettingsProps) {
   );
   const confirmed = useConfirmedAction();
   const isBusy = update.isPending || confirmed.isPending;
+  const resetConfirmation = {
+    title: formatMessage({
+      id: 'classes.settings.resetTitle',
+      defaultMessage: 'Reset the join code?',
+    }),
+    message: formatMessage({
+      id: 'classes.settings.resetMessage',
+      defaultMessage:
+        'The current code stops working. Students who have already joined stay in the class.',
+    }),
+    confirmLabel: formatMessage({
+      id: 'classes.settings.resetConfirm',
+      defaultMessage: 'Reset code',
+    }),
+  };
+  const archiveConfirmation = {
+    title: formatMessage({
+      id: 'classes.settings.archiveTitle',
+      defaultMessage: 'Archive this class?',
+    }),
+    message: formatMessage({
+      id: 'classes.settings.archiveMessage',
+      defaultMessage:
+        'Everyone can still read its messages, but nobody can write or join. You can unarchive it later.',
+    }),
+    confirmLabel: formatMessage({
+      id: 'classes.settings.archiveConfirm',
+      defaultMessage: 'Archive',
+    }),
+  };
 
   if (classRoom.archived) {
     return (
       <SettingsGroup>
         <SettingsRow
           icon="arrow-undo-outline"
-          label="Unarchive class"
+          label={formatMessage({
+            id: 'classes.settings.unarchive',
+            defaultMessage: 'Unarchive class',
+          })}
           disabled={isBusy}
           onPress={() => update.mutate({ archived: false })}
         />
@@ -51,35 +73,53 @@ export function ClassSettings({ classRoom, onRename }: ClassSettingsProps) {
   return (
     <>
       <SettingsGroup
-        caption="Joining"
+        caption={formatMessage({ id: 'classes.settings.joining', defaultMessage: 'Joining' })}
         footnote={
           classRoom.joiningOpen
-            ? 'Close joining once everyone is in the class.'
-            : 'Nobody can join, even with the code.'
+            ? formatMessage({
+                id: 'classes.settings.joiningOpenHint',
+                defaultMessage: 'Close joining once everyone is in the class.',
+              })
+            : formatMessage({
+                id: 'classes.settings.joiningClosedHint',
+                defaultMessage: 'Nobody can join, even with the code.',
+              })
         }
       >
         <SwitchRow
           icon="enter-outline"
-          label="Students can join"
+          label={formatMessage({
+            id: 'classes.settings.joiningOpen',
+            defaultMessage: 'Students can join',
+          })}
           isOn={classRoom.joiningOpen ?? false}
           disabled={isBusy}
           onChange={(joiningOpen) => update.mutate({ joiningOpen })}
         />
         <SettingsRow
           icon="refresh-outline"
-          label="Reset join code"
+          label={formatMessage({
+            id: 'classes.settings.resetCode',
+            defaultMessage: 'Reset join code',
+          })}
           disabled={isBusy}
-          onPress={() => confirmed.run(RESET_CONFIRMATION, () => resetJoinCode(account, id))}
+          onPress={() => confirmed.run(resetConfirmation, () => resetJoinCode(account, id))}
         />
       </SettingsGroup>
-      <SettingsGroup caption="Class">
-        <SettingsRow icon="create-outline" label="Rename class" onPress={onRename} />
+      <SettingsGroup
+        caption={formatMessage({ id: 'classes.settings.class', defaultMessage: 'Class' })}
+      >
+        <SettingsRow
+          icon="create-outline"
+          label={formatMessage({ id: 'classes.form.rename', defaultMessage: 'Rename class' })}
+          onPress={onRename}
+        />
         <SettingsRow
           icon="archive-outline"
-          label="Archive class"
+          label={formatMessage({ id: 'classes.settings.archive', defaultMessage: 'Archive class' })}
           disabled={isBusy}
           onPress={() =>
-            confirmed.run(ARCHIVE_CONFIRMATION, () => updateClass(account, id, { archived: true }))
+            confirmed.run(archiveConfirmation, () => updateClass(account, id, { archived: true }))
           }
         />
       </SettingsGroup>

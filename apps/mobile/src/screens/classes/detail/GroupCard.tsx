@@ -5,8 +5,9 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
+import { formatStudentCount } from '@/utils/classes/formatStudentCount';
 
 interface GroupCardProps {
   group: Schemas['Group'];
@@ -15,6 +16,7 @@ interface GroupCardProps {
 }
 
 export function GroupCard({ group, students, onPress }: GroupCardProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const members = students.filter(({ id }) => group.studentIds.includes(id));
   return (
@@ -26,7 +28,7 @@ export function GroupCard({ group, students, onPress }: GroupCardProps) {
             {group.name}
           </Text>
           <Text variant="detail" color="mutedText">
-            {formatCount(group.studentIds.length, 'student')}
+            {formatStudentCount(group.studentIds.length)}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="mutedText" />
@@ -41,7 +43,10 @@ export function GroupCard({ group, students, onPress }: GroupCardProps) {
           <View style={styles.noteCaption}>
             <Icon name="lock-closed" size={12} color="mutedText" />
             <Text variant="captionStrong" color="mutedText" style={styles.fill}>
-              Focus note · only you can see it
+              {formatMessage({
+                id: 'classes.group.focusNoteCaption',
+                defaultMessage: 'Focus note · only you can see it',
+              })}
             </Text>
           </View>
           <Text variant="detail">{group.focusNote}</Text>

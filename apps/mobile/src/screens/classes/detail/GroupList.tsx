@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { ClassRoom } from '@/database/classes/classRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useRootNavigation } from '@/navigation/routes';
@@ -12,13 +13,14 @@ import { spacing } from '@/theme';
 import { GroupCard } from './GroupCard';
 
 export function GroupList({ classRoom }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
   const { screenPadding } = useLayout();
   const { id: classId, groups, students, archived } = classRoom;
   const newGroupButton = !archived && (
     <Button
-      label="New group"
+      label={formatMessage({ id: 'classes.group.new', defaultMessage: 'New group' })}
       icon="add"
       variant={groups.length === 0 ? 'primary' : 'tinted'}
       onPress={() => navigation.navigate('GroupForm', { classId })}
@@ -35,8 +37,12 @@ export function GroupList({ classRoom }: { classRoom: ClassRoom }) {
       <EmptyState
         icon="people"
         tone="watch"
-        title="No groups"
-        hint="A group has its own messages and homework. Only its members know that it exists."
+        title={formatMessage({ id: 'classes.group.empty', defaultMessage: 'No groups' })}
+        hint={formatMessage({
+          id: 'classes.group.emptyHint',
+          defaultMessage:
+            'A group has its own messages and homework. Only its members know that it exists.',
+        })}
       >
         {newGroupButton}
       </EmptyState>

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { allowRejoin } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
@@ -17,15 +18,27 @@ interface RemovedStudentsProps {
 }
 
 export function RemovedStudents({ classId, students }: RemovedStudentsProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const allow = useAction(async ({ id, displayName }: Schemas['ClassStudent']) => {
     await allowRejoin(account, classId, id);
-    showToast({ message: `${displayName} can join again with the code` });
+    showToast({
+      message: formatMessage(
+        { id: 'classes.removed.allowed', defaultMessage: '{name} can join again with the code' },
+        { name: displayName },
+      ),
+    });
   });
   if (students.length === 0) return null;
   return (
     <View style={styles.section}>
-      <SettingsGroup caption="Removed students" footnote="They cannot join until you allow it.">
+      <SettingsGroup
+        caption={formatMessage({ id: 'classes.removed.title', defaultMessage: 'Removed students' })}
+        footnote={formatMessage({
+          id: 'classes.removed.hint',
+          defaultMessage: 'They cannot join until you allow it.',
+        })}
+      >
         {students.map((student) => (
           <ListRow
             key={student.id}
@@ -34,8 +47,11 @@ export function RemovedStudents({ classId, students }: RemovedStudentsProps) {
             leading={<IconTile icon="person-remove" tone="error" />}
             trailingAction={
               <Button
-                label="Allow back"
-                aria-label={`Allow ${student.displayName} back`}
+                label={formatMessage({ id: 'classes.removed.allow', defaultMessage: 'Allow back' })}
+                aria-label={formatMessage(
+                  { id: 'classes.removed.allowStudent', defaultMessage: 'Allow {name} back' },
+                  { name: student.displayName },
+                )}
                 variant="link"
                 disabled={allow.isPending}
                 style={styles.action}
@@ -51,5 +67,5 @@ export function RemovedStudents({ classId, students }: RemovedStudentsProps) {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.md },
-  action: { marginRight: spacing.gap },
+  action: { marginEnd: spacing.gap },
 });

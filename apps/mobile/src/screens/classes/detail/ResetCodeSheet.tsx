@@ -1,5 +1,6 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
-import dayjs from 'dayjs';
+import { useIntl } from '@/hooks/common/useIntl';
+import { formatDate, formatTime } from '@/utils/common/dateFormats';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -17,6 +18,7 @@ interface ResetCodeSheetProps {
 }
 
 export function ResetCodeSheet({ classId, student, onClose }: ResetCodeSheetProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { api } = useAccount();
   const params = { path: { id: classId, studentId: student.id } };
@@ -25,7 +27,11 @@ export function ResetCodeSheet({ classId, student, onClose }: ResetCodeSheetProp
   });
 
   return (
-    <Sheet title="Reset password" subtitle={student.displayName} onClose={onClose}>
+    <Sheet
+      title={formatMessage({ id: 'classes.resetCode.title', defaultMessage: 'Reset password' })}
+      subtitle={student.displayName}
+      onClose={onClose}
+    >
       {data ? (
         <>
           <View style={styles.card}>
@@ -36,23 +42,45 @@ export function ResetCodeSheet({ classId, student, onClose }: ResetCodeSheetProp
               {data.code}
             </Text>
             <Text variant="caption" color="mutedText" align="center">
-              Works once, until {dayjs(data.expiresAt).format('dddd [at] H:mm')}
+              {formatMessage(
+                {
+                  id: 'classes.resetCode.expiry',
+                  defaultMessage: 'Works once, until {weekday} at {time}',
+                },
+                {
+                  weekday: formatDate(data.expiresAt, 'longWeekday'),
+                  time: formatTime(data.expiresAt),
+                },
+              )}
             </Text>
           </View>
           <Text color="mutedText">
-            On the sign-in screen, they tap “Forgot your password?” and then “I have a code”.
+            {formatMessage({
+              id: 'classes.resetCode.instructions',
+              defaultMessage:
+                'On the sign-in screen, they tap “Forgot your password?” and then “I have a code”.',
+            })}
           </Text>
-          <Button label="Done" onPress={onClose} />
+          <Button
+            label={formatMessage({ id: 'common.done', defaultMessage: 'Done' })}
+            onPress={onClose}
+          />
         </>
       ) : (
         <>
           <Text color="mutedText">
-            A code lets them choose a new password, and replaces any earlier code from the school.
-            It opens their account, so show it to nobody else.
+            {formatMessage({
+              id: 'classes.resetCode.explanation',
+              defaultMessage:
+                'A code lets them choose a new password, and replaces any earlier code from the school. It opens their account, so show it to nobody else.',
+            })}
           </Text>
           <ErrorBanner error={error} />
           <Button
-            label="Create a code"
+            label={formatMessage({
+              id: 'classes.resetCode.create',
+              defaultMessage: 'Create a code',
+            })}
             icon="key-outline"
             isLoading={isPending}
             onPress={() => mutate()}

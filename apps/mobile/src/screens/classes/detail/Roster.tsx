@@ -15,6 +15,7 @@ import {
 import { SearchField } from '@/components/common/SearchField';
 import { Tag } from '@/components/common/Tag';
 import type { ClassRoom } from '@/database/classes/classRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { ClassroomIllustration } from '@/screens/classes/ClassroomIllustration';
 import { ShowJoinCodeButton } from '@/screens/classes/join/ShowJoinCodeButton';
@@ -26,6 +27,7 @@ import { ResetCodeSheet } from './ResetCodeSheet';
 import { StudentMenu } from './StudentMenu';
 
 export function Roster({ classRoom }: { classRoom: ClassRoom }) {
+  const { formatMessage } = useIntl();
   const { screenPadding } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [menuStudent, setMenuStudent] = useState<Schemas['ClassStudent'] | null>(null);
@@ -35,15 +37,25 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
 
   if (archived && students.length === 0) {
     return (
-      <EmptyState icon="people" title="No students" hint="Nobody can join an archived class." />
+      <EmptyState
+        icon="people"
+        title={formatMessage({ id: 'classes.roster.archivedEmpty', defaultMessage: 'No students' })}
+        hint={formatMessage({
+          id: 'classes.roster.archivedEmptyHint',
+          defaultMessage: 'Nobody can join an archived class.',
+        })}
+      />
     );
   }
   if (students.length + removedStudents.length === 0) {
     return (
       <EmptyState
         illustration={<ClassroomIllustration />}
-        title="No students yet"
-        hint="Students appear here as soon as they type or scan the join code."
+        title={formatMessage({ id: 'classes.roster.empty', defaultMessage: 'No students yet' })}
+        hint={formatMessage({
+          id: 'classes.roster.emptyHint',
+          defaultMessage: 'Students appear here as soon as they type or scan the join code.',
+        })}
       >
         <ShowJoinCodeButton classId={classId} />
       </EmptyState>
@@ -60,12 +72,22 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
             title={student.displayName}
             subtitle={student.email}
             leading={<Avatar name={student.displayName} />}
-            trailing={student.isMuted && <Tag label="Muted" tone="warning" />}
+            trailing={
+              student.isMuted && (
+                <Tag
+                  label={formatMessage({ id: 'classes.roster.muted', defaultMessage: 'Muted' })}
+                  tone="warning"
+                />
+              )
+            }
             trailingAction={
               !archived && (
                 <IconButton
                   icon="ellipsis-horizontal"
-                  label={`Options for ${student.displayName}`}
+                  label={formatMessage(
+                    { id: 'classes.roster.options', defaultMessage: 'Options for {name}' },
+                    { name: student.displayName },
+                  )}
                   color="mutedText"
                   onPress={() => setMenuStudent(student)}
                 />
@@ -77,7 +99,10 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
         ListHeaderComponent={
           students.length >= MIN_ROW_COUNT_FOR_SEARCH || searchText !== '' ? (
             <SearchField
-              label="Find a student"
+              label={formatMessage({
+                id: 'classes.roster.search',
+                defaultMessage: 'Find a student',
+              })}
               value={searchText}
               containerStyle={styles.row}
               onChangeText={setSearchText}
@@ -85,7 +110,13 @@ export function Roster({ classRoom }: { classRoom: ClassRoom }) {
           ) : null
         }
         ListEmptyComponent={
-          <ListHint searchText={searchText} emptyText="Nobody is in this class now." />
+          <ListHint
+            searchText={searchText}
+            emptyText={formatMessage({
+              id: 'classes.roster.noMembers',
+              defaultMessage: 'Nobody is in this class now.',
+            })}
+          />
         }
         ListFooterComponent={
           archived ? null : <RemovedStudents classId={classId} students={removedStudents} />

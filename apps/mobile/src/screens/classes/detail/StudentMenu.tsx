@@ -4,12 +4,12 @@ import { useStudentMuting } from '@/components/classes/useStudentMuting';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { formatDate } from '@/utils/common/dateFormats';
 
 import { useOpenPrivateThread } from './useOpenPrivateThread';
-
 
 interface StudentMenuProps {
   classId: string;
@@ -19,6 +19,7 @@ interface StudentMenuProps {
 }
 
 export function StudentMenu({ classId, student, onIssueResetCode, onClose }: StudentMenuProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const openPrivateThread = useOpenPrivateThread(classId);
   const removal = useConfirmedAction();
@@ -27,20 +28,31 @@ export function StudentMenu({ classId, student, onIssueResetCode, onClose }: Stu
 
   function confirmRemoval(): void {
     const confirmation = {
-      title: `Remove ${displayName}?`,
-      message:
-        'They lose the class and group messages, and cannot join again until you allow it. Your private messages stay.',
-      confirmLabel: 'Remove',
+      title: formatMessage(
+        { id: 'classes.student.removeTitle', defaultMessage: 'Remove {name}?' },
+        { name: displayName },
+      ),
+      message: formatMessage({
+        id: 'classes.student.removeMessage',
+        defaultMessage:
+          'They lose the class and group messages, and cannot join again until you allow it. Your private messages stay.',
+      }),
+      confirmLabel: formatMessage({ id: 'common.remove', defaultMessage: 'Remove' }),
       isDestructive: true,
     };
     removal.run(confirmation, async () => {
       await removeStudent(account, classId, id);
-      showToast({ message: `${displayName} was removed` });
+      showToast({
+        message: formatMessage(
+          { id: 'classes.student.removed', defaultMessage: '{name} was removed' },
+          { name: displayName },
+        ),
+      });
     });
   }
 
   const resetItem: MenuItem = {
-    label: 'Reset password',
+    label: formatMessage({ id: 'classes.resetCode.title', defaultMessage: 'Reset password' }),
     icon: 'key-outline',
     onPress: onIssueResetCode,
   };
@@ -48,17 +60,26 @@ export function StudentMenu({ classId, student, onIssueResetCode, onClose }: Stu
   return (
     <MenuSheet
       title={displayName}
-      subtitle={`Joined on ${formatDate(joinedAt, 'longDate')}`}
+      subtitle={formatMessage(
+        { id: 'classes.student.joinedOn', defaultMessage: 'Joined on {date}' },
+        { date: formatDate(joinedAt, 'longDate') },
+      )}
       items={[
         {
-          label: 'Send a message',
+          label: formatMessage({
+            id: 'classes.student.sendMessage',
+            defaultMessage: 'Send a message',
+          }),
           icon: 'chatbubble-outline',
           onPress: () => openPrivateThread(id),
         },
         muting.createMenuItem(student),
         ...(student.isFromRoster ? [resetItem] : []),
         {
-          label: 'Remove from class',
+          label: formatMessage({
+            id: 'classes.student.remove',
+            defaultMessage: 'Remove from class',
+          }),
           icon: 'person-remove-outline',
           isDestructive: true,
           onPress: confirmRemoval,

@@ -15,6 +15,7 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useSidePaneWidth } from '@/hooks/common/useSidePaneWidth';
 import { useClass } from '@/hooks/messages/useClassroom';
@@ -44,6 +45,7 @@ function listMembersFirst({ students }: ClassRoom, group: Schemas['Group'] | und
 }
 
 function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas['Group'] }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { screenPadding, hasLargeText } = useLayout();
   const sidePaneWidth = useSidePaneWidth();
@@ -51,11 +53,18 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
   const { control, error, isPending, submitForm, confirmDeletion } = useGroupForm(classRoom, group);
   const { field: selection, fieldState } = useController({ control, name: 'studentIds' });
   const header = (
-    <StackHeader title={group ? 'Edit group' : 'New group'} subtitle={classRoom.name}>
+    <StackHeader
+      title={
+        group
+          ? formatMessage({ id: 'classes.group.edit', defaultMessage: 'Edit group' })
+          : formatMessage({ id: 'classes.group.new', defaultMessage: 'New group' })
+      }
+      subtitle={classRoom.name}
+    >
       {group && (
         <IconButton
           icon="trash-outline"
-          label="Delete group"
+          label={formatMessage({ id: 'classes.group.delete', defaultMessage: 'Delete group' })}
           color="error"
           disabled={isPending}
           onPress={() => void confirmDeletion(group)}
@@ -72,8 +81,12 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
         <EmptyState
           icon="people"
           tone="watch"
-          title="No students yet"
-          hint="A group needs at least one student. You can choose them here once they join the class."
+          title={formatMessage({ id: 'classes.roster.empty', defaultMessage: 'No students yet' })}
+          hint={formatMessage({
+            id: 'classes.group.noStudentsHint',
+            defaultMessage:
+              'A group needs at least one student. You can choose them here once they join the class.',
+          })}
         >
           <ShowJoinCodeButton classId={classRoom.id} />
         </EmptyState>
@@ -106,10 +119,21 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
           <FieldError message={fieldState.error?.message} />
           <View style={styles.footerRow}>
             <Text color="mutedText" aria-live="polite">
-              {selection.value.length} of {classRoom.students.length} selected
+              {formatMessage(
+                {
+                  id: 'classes.group.selectedCount',
+                  defaultMessage:
+                    '{count, plural, one {# of {total, number} selected} other {# of {total, number} selected}}',
+                },
+                { count: selection.value.length, total: classRoom.students.length },
+              )}
             </Text>
             <Button
-              label={group ? 'Save group' : 'Create group'}
+              label={
+                group
+                  ? formatMessage({ id: 'classes.group.save', defaultMessage: 'Save group' })
+                  : formatMessage({ id: 'classes.group.create', defaultMessage: 'Create group' })
+              }
               isLoading={isPending}
               style={hasLargeText && !isSplit && styles.wideButton}
               onPress={() => submitForm()}
@@ -122,15 +146,22 @@ function GroupForm({ classRoom, group }: { classRoom: ClassRoom; group?: Schemas
 }
 
 function GroupFields({ control }: { control: Control<GroupValues> }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
     <>
       <FormTextField
         control={control}
         name="name"
-        label="Group name"
-        placeholder="For example, Explorers"
-        hint="Only you and this group see the name."
+        label={formatMessage({ id: 'classes.group.name', defaultMessage: 'Group name' })}
+        placeholder={formatMessage({
+          id: 'classes.group.namePlaceholder',
+          defaultMessage: 'For example, Explorers',
+        })}
+        hint={formatMessage({
+          id: 'classes.group.nameHint',
+          defaultMessage: 'Only you and this group see the name.',
+        })}
         autoCapitalize="words"
         returnKeyType="done"
       />
@@ -138,9 +169,18 @@ function GroupFields({ control }: { control: Control<GroupValues> }) {
         multiline
         control={control}
         name="focusNote"
-        label="Focus note (optional)"
-        placeholder="Skills or study plan"
-        hint="Only you can see this note. It never reaches a student."
+        label={formatMessage({
+          id: 'classes.group.focusNote',
+          defaultMessage: 'Focus note (optional)',
+        })}
+        placeholder={formatMessage({
+          id: 'classes.group.focusNotePlaceholder',
+          defaultMessage: 'Skills or study plan',
+        })}
+        hint={formatMessage({
+          id: 'classes.group.focusNoteHint',
+          defaultMessage: 'Only you can see this note. It never reaches a student.',
+        })}
         style={styles.note}
       />
     </>
@@ -150,7 +190,7 @@ function GroupFields({ control }: { control: Control<GroupValues> }) {
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  fieldsPane: { borderRightWidth: 1, borderColor: colors.border },
+  fieldsPane: { borderEndWidth: 1, borderColor: colors.border },
   fields: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   note: { minHeight: 88, maxHeight: 160 },
   footer: {

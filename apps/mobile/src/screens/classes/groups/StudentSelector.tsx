@@ -8,6 +8,7 @@ import { CheckMark } from '@/components/common/CheckMark';
 import { ListRow } from '@/components/common/ListRow';
 import { ListHint, SEARCHABLE_LIST_PROPS } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 import { createTextMatcher } from '@/utils/search/searchText';
@@ -21,6 +22,7 @@ interface StudentSelectorProps {
 }
 
 export function StudentSelector({ students, selectedIds, header, onChange }: StudentSelectorProps) {
+  const { formatMessage } = useIntl();
   const { screenPadding } = useLayout();
   const [searchText, setSearchText] = useState('');
   const listRef = useRef<FlashListRef<Schemas['ClassStudent']>>(null);
@@ -62,8 +64,11 @@ export function StudentSelector({ students, selectedIds, header, onChange }: Stu
           {header}
           <View onLayout={({ nativeEvent }) => setSearchFieldOffset(nativeEvent.layout.y)}>
             <SearchField
-              label="Students"
-              placeholder="Find a student"
+              label={formatMessage({ id: 'classes.roster.title', defaultMessage: 'Students' })}
+              placeholder={formatMessage({
+                id: 'classes.roster.search',
+                defaultMessage: 'Find a student',
+              })}
               isLabelHidden={false}
               value={searchText}
               onChangeText={setSearchText}

@@ -9,6 +9,7 @@ import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { confirmDiscard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 import { groupSchema } from '@/screens/classes/classFields';
 import { createGroup, deleteGroup, updateGroup } from '@/services/classes/classManagement';
@@ -20,6 +21,7 @@ export type GroupValues = z.output<typeof groupSchema>;
 
 /** Creates a group, or edits or deletes `group`, and then leaves the screen. */
 export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | undefined) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const navigation = useRootNavigation();
   // One ID for every attempt, so that saving again after a lost response creates no second group.
@@ -61,14 +63,26 @@ export function useGroupForm(classRoom: ClassRoom, group: Schemas['Group'] | und
     const changes = pickChangedFields(body, createBody(initialValues));
     if (group) await updateGroup(account, group.id, changes);
     else await createGroup(account, { ...body, id: newGroupId, classId: classRoom.id });
-    showToast({ message: `${body.name} was saved` });
+    showToast({
+      message: formatMessage(
+        { id: 'classes.group.saved', defaultMessage: '{name} was saved' },
+        { name: body.name },
+      ),
+    });
   }
 
   async function confirmDeletion({ id, name }: Schemas['Group']): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Delete ${name}?`,
-      message: 'Its students stay in the class. Its messages can still be read, but not answered.',
-      confirmLabel: 'Delete',
+      title: formatMessage(
+        { id: 'classes.group.deleteTitle', defaultMessage: 'Delete {name}?' },
+        { name },
+      ),
+      message: formatMessage({
+        id: 'classes.group.deleteMessage',
+        defaultMessage:
+          'Its students stay in the class. Its messages can still be read, but not answered.',
+      }),
+      confirmLabel: formatMessage({ id: 'common.delete', defaultMessage: 'Delete' }),
       isDestructive: true,
     });
     if (isConfirmed) request.mutate({ deletedId: id });

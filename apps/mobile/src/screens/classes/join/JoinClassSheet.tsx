@@ -1,4 +1,5 @@
 import { ApiError, LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +15,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { isPermissionError } from '@/platform/permissions';
 import { joinCodeField } from '@/screens/classes/classFields';
 import { joinClass } from '@/services/classes/classManagement';
@@ -25,9 +27,19 @@ import { JoinCodeScanner } from './JoinCodeScanner';
 const formSchema = z.object({ joinCode: joinCodeField });
 
 const SCAN_MESSAGES = {
-  denied: 'Deskleaf needs the camera to scan the code. Allow it in Settings, or type the code.',
-  unavailable: 'The camera could not start. Type the code instead.',
-  foreignCode: 'That QR code is not a join code. Scan the one that your teacher is showing.',
+  denied: defineMessage({
+    id: 'classes.join.cameraDenied',
+    defaultMessage:
+      'Deskleaf needs the camera to scan the code. Allow it in Settings, or type the code.',
+  }),
+  unavailable: defineMessage({
+    id: 'classes.join.cameraUnavailable',
+    defaultMessage: 'The camera could not start. Type the code instead.',
+  }),
+  foreignCode: defineMessage({
+    id: 'classes.join.foreignCode',
+    defaultMessage: 'That QR code is not a join code. Scan the one that your teacher is showing.',
+  }),
 };
 
 type ScanState = 'idle' | 'scanning' | keyof typeof SCAN_MESSAGES;
@@ -42,6 +54,7 @@ interface JoinClassSheetProps {
 }
 
 export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [scanState, setScanState] = useState<ScanState>('idle');
   const { control, handleSubmit, setError, reset, formState } = useForm({
@@ -52,7 +65,12 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
     mutationFn: (joinCode: string) => joinClass(account, joinCode),
     onMutate: () => setScanState('idle'),
     onSuccess({ id, name }) {
-      showToast({ message: `You joined ${name}` });
+      showToast({
+        message: formatMessage(
+          { id: 'classes.join.joined', defaultMessage: 'You joined {name}' },
+          { name },
+        ),
+      });
       onClose();
       onSaved?.(id);
     },
@@ -73,23 +91,40 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
 
   if (scanState === 'scanning') {
     return (
-      <Sheet title="Join class" onClose={requestClose}>
+      <Sheet
+        title={formatMessage({ id: 'classes.join.title', defaultMessage: 'Join class' })}
+        onClose={requestClose}
+      >
         <JoinCodeScanner
           onScan={submitScannedText}
           onError={(error) => setScanState(isPermissionError(error) ? 'denied' : 'unavailable')}
         />
-        <Button label="Type the code" variant="tinted" onPress={() => setScanState('idle')} />
+        <Button
+          label={formatMessage({ id: 'classes.join.typeCode', defaultMessage: 'Type the code' })}
+          variant="tinted"
+          onPress={() => setScanState('idle')}
+        />
       </Sheet>
     );
   }
   return (
-    <Sheet title="Join class" subtitle="Your teacher has the code." onClose={requestClose}>
+    <Sheet
+      title={formatMessage({ id: 'classes.join.title', defaultMessage: 'Join class' })}
+      subtitle={formatMessage({
+        id: 'classes.join.subtitle',
+        defaultMessage: 'Your teacher has the code.',
+      })}
+      onClose={requestClose}
+    >
       <FormTextField
         control={control}
         name="joinCode"
-        label="Join code"
+        label={formatMessage({ id: 'classes.joinCode.label', defaultMessage: 'Join code' })}
         icon="key-outline"
-        hint={`${LIMITS.joinCodeLength} letters and numbers.`}
+        hint={formatMessage(
+          { id: 'classes.join.codeHint', defaultMessage: '{length, number} letters and numbers.' },
+          { length: LIMITS.joinCodeLength },
+        )}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -98,9 +133,13 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
         onSubmitEditing={() => submitForm()}
       />
       {!isInvalidCodeError(join.error) && <ErrorBanner error={join.error} />}
-      <Button label="Join" isLoading={join.isPending} onPress={() => submitForm()} />
       <Button
-        label="Scan QR code"
+        label={formatMessage({ id: 'classes.join.submit', defaultMessage: 'Join' })}
+        isLoading={join.isPending}
+        onPress={() => submitForm()}
+      />
+      <Button
+        label={formatMessage({ id: 'classes.join.scan', defaultMessage: 'Scan QR code' })}
         icon="qr-code-outline"
         variant="tinted"
         disabled={join.isPending}
@@ -112,7 +151,8 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
 }
 
 function ScanFailure({ cause }: { cause: keyof typeof SCAN_MESSAGES }) {
-  const message = SCAN_MESSAGES[cause];
+  const { formatMessage } = useIntl();
+  const message = formatMessage(SCAN_MESSAGES[cause]);
   if (cause === 'denied') return <PermissionBanner message={message} />;
   return <Banner tone="error" icon="alert-circle-outline" message={message} />;
 }

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { useAdapters } from '@/hooks/common/useAdapters';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { QrScannerViewProps } from '@/platform/qrScanner';
 import { palettes, radii } from '@/theme';
 
 export function JoinCodeScanner(props: QrScannerViewProps) {
+  const { formatMessage } = useIntl();
   const { QrScannerView } = useAdapters();
   return (
     <>
@@ -14,7 +16,10 @@ export function JoinCodeScanner(props: QrScannerViewProps) {
         <View style={styles.frame} />
       </View>
       <Text color="mutedText" align="center">
-        Point the camera at your teacher’s QR code.
+        {formatMessage({
+          id: 'classes.join.scanHint',
+          defaultMessage: 'Point the camera at your teacher’s QR code.',
+        })}
       </Text>
     </>
   );

@@ -10,18 +10,19 @@ import { Text } from '@/components/common/Text';
 import type { ClassRoom } from '@/database/classes/classRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
 import { MissingClassScreen } from '@/screens/classes/MissingClassScreen';
 import { updateClass } from '@/services/classes/classManagement';
 import { createStyles, radii, spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { QrCode } from './QrCode';
 
 /** Made for a projector: it shows no message and no student's name. */
 export function JoinCodeScreen({ route, navigation }: RootScreenProps<'JoinCode'>) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const account = useAccount();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -36,18 +37,32 @@ export function JoinCodeScreen({ route, navigation }: RootScreenProps<'JoinCode'
   };
   return (
     <View style={[styles.screen, padding]}>
-      <IconButton icon="close" label="Close" style={styles.close} onPress={navigation.goBack} />
+      <IconButton
+        icon="close"
+        label={formatMessage({ id: 'common.close', defaultMessage: 'Close' })}
+        style={styles.close}
+        onPress={navigation.goBack}
+      />
       {classRoom.joiningOpen ? (
         <JoinInstructions classRoom={classRoom} joinCode={classRoom.joinCode} />
       ) : (
         <EmptyState
           icon="lock-closed-outline"
           tone="warning"
-          title="Joining is closed"
-          hint={`Nobody can join ${classRoom.name}, even with the code.`}
+          title={formatMessage({
+            id: 'classes.joinCode.closed',
+            defaultMessage: 'Joining is closed',
+          })}
+          hint={formatMessage(
+            {
+              id: 'classes.joinCode.closedHint',
+              defaultMessage: 'Nobody can join {name}, even with the code.',
+            },
+            { name: classRoom.name },
+          )}
         >
           <Button
-            label="Open joining"
+            label={formatMessage({ id: 'classes.joinCode.open', defaultMessage: 'Open joining' })}
             isLoading={openJoining.isPending}
             onPress={() => openJoining.mutate(classRoom.id)}
           />
@@ -59,6 +74,7 @@ export function JoinCodeScreen({ route, navigation }: RootScreenProps<'JoinCode'
 }
 
 function JoinInstructions({ classRoom, joinCode }: { classRoom: ClassRoom; joinCode: string }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { isCompact } = useLayout();
   const { width, height } = useWindowDimensions();
@@ -72,12 +88,26 @@ function JoinInstructions({ classRoom, joinCode }: { classRoom: ClassRoom; joinC
     <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.landscape]}>
       <View style={[styles.texts, { width: codeWidth }]}>
         <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
-          Join {classRoom.name}
+          {formatMessage(
+            { id: 'classes.joinCode.title', defaultMessage: 'Join {name}' },
+            { name: classRoom.name },
+          )}
         </Text>
         <Text variant={isCompact ? 'body' : 'heading'} color="mutedText" align="center">
-          In Deskleaf, open Classroom and tap Join class. Then type or scan this code.
+          {formatMessage({
+            id: 'classes.joinCode.instructions',
+            defaultMessage:
+              'In Deskleaf, open Classroom and tap Join class. Then type or scan this code.',
+          })}
         </Text>
-        <View accessible aria-label={`Join code ${[...joinCode].join(' ')}`} style={styles.code}>
+        <View
+          accessible
+          aria-label={formatMessage(
+            { id: 'classes.joinCode.spelledCode', defaultMessage: 'Join code {code}' },
+            { code: [...joinCode].join(' ') },
+          )}
+          style={styles.code}
+        >
           {[...joinCode].map((character, index) => (
             <View key={index} style={styles.characterTile}>
               <Text
@@ -92,9 +122,21 @@ function JoinInstructions({ classRoom, joinCode }: { classRoom: ClassRoom; joinC
           ))}
         </View>
         <Text variant={isCompact ? 'label' : 'heading'} aria-live="polite" align="center">
-          {formatCount(classRoom.students.length, 'student has', 'students have')} joined
+          {formatMessage(
+            {
+              id: 'classes.joinCode.joinedCount',
+              defaultMessage:
+                '{count, plural, one {# student has joined} other {# students have joined}}',
+            },
+            { count: classRoom.students.length },
+          )}
         </Text>
-        <OfflineBanner consequence="This code and count may be out of date." />
+        <OfflineBanner
+          consequence={formatMessage({
+            id: 'classes.joinCode.offline',
+            defaultMessage: 'This code and count may be out of date.',
+          })}
+        />
       </View>
       <QrCode text={joinCode} size={qrSize} />
     </ScrollView>

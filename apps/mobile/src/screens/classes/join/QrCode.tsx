@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { palettes, radii } from '@/theme';
 
 // The QR standard requires a margin of four modules.
@@ -25,9 +26,15 @@ function createQrPath(text: string): { path: string; sideLength: number } {
 }
 
 export function QrCode({ text, size }: { text: string; size: number }) {
+  const { formatMessage } = useIntl();
   const { path, sideLength } = useMemo(() => createQrPath(text), [text]);
   return (
-    <View accessible role="img" aria-label="QR code" style={styles.ground}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatMessage({ id: 'classes.joinCode.qrCode', defaultMessage: 'QR code' })}
+      style={styles.ground}
+    >
       <Svg width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
         <Path d={path} fill={foreground} />
       </Svg>

@@ -1,4 +1,5 @@
 import { Button } from '@/components/common/Button';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 
 interface ShowJoinCodeButtonProps {
@@ -7,10 +8,11 @@ interface ShowJoinCodeButtonProps {
 }
 
 export function ShowJoinCodeButton({ classId, variant }: ShowJoinCodeButtonProps) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   return (
     <Button
-      label="Show join code"
+      label={formatMessage({ id: 'classes.joinCode.show', defaultMessage: 'Show join code' })}
       icon="qr-code-outline"
       variant={variant}
       onPress={() => navigation.navigate('JoinCode', { classId })}

@@ -6,22 +6,24 @@ import { Text } from '@/components/common/Text';
 import { AttachmentTile } from '@/components/messages/attachments/AttachmentTile';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { MessageBubble } from '@/screens/messages/thread/messages/MessageBubble';
 import { getContentType, MessageLayout } from '@/screens/messages/thread/messages/MessageLayout';
 import { spacing } from '@/theme';
 
-const DISCARD_CONFIRMATION = {
-  title: 'Discard this message?',
-  message: 'This device has the only copy. Its attachments stay in your library.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
-
 export function RecipientLabel({ threadTitle }: { threadTitle: string | null }) {
+  const { formatMessage } = useIntl();
   return (
     <Text variant="captionStrong" color="mutedText" style={styles.recipient}>
-      To {threadTitle ?? 'a conversation that has closed'}
+      {threadTitle === null
+        ? formatMessage({
+            id: 'messages.kept.unknownRecipient',
+            defaultMessage: 'To a conversation that has closed',
+          })
+        : formatMessage(
+            { id: 'messages.kept.recipient', defaultMessage: 'To {threadTitle}' },
+            { threadTitle },
+          )}
     </Text>
   );
 }
@@ -39,18 +41,35 @@ interface KeptMessageProps {
 /** A draft or a message that exists only on this device. */
 export function KeptMessage(props: KeptMessageProps) {
   const { threadTitle, homeworkTitle, text, attachments, action, onDiscard } = props;
+  const { formatMessage } = useIntl();
   const { run } = useConfirmedAction();
+  const confirmation = {
+    title: formatMessage({ id: 'messages.discard.title', defaultMessage: 'Discard this message?' }),
+    message: formatMessage({
+      id: 'messages.kept.discardMessage',
+      defaultMessage: 'This device has the only copy. Its attachments stay in your library.',
+    }),
+    confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
+    cancelLabel: formatMessage({ id: 'messages.discard.cancel', defaultMessage: 'Keep it' }),
+    isDestructive: true,
+  };
   const footer = (
     <View style={styles.actions}>
       {action}
       <Chip
         icon="trash-outline"
-        label="Discard"
-        onPress={() => run(DISCARD_CONFIRMATION, onDiscard)}
+        label={formatMessage({ id: 'common.discard', defaultMessage: 'Discard' })}
+        onPress={() => run(confirmation, onDiscard)}
       />
     </View>
   );
-  const heading = homeworkTitle === undefined ? undefined : `Homework: ${homeworkTitle}`;
+  const heading =
+    homeworkTitle === undefined
+      ? undefined
+      : formatMessage(
+          { id: 'messages.kept.homework', defaultMessage: 'Homework: {homeworkTitle}' },
+          { homeworkTitle },
+        );
   return (
     <View>
       <RecipientLabel threadTitle={threadTitle} />

@@ -4,6 +4,7 @@ import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useThreads } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
 import { useEditRefusedMessage } from '@/screens/messages/thread/messages/useEditRefusedMessage';
@@ -14,11 +15,17 @@ import { getThreadTitle } from '@/utils/messages/threadText';
 type EditedContent = { message: OutgoingMessage } | { draftThreadId: string };
 
 function useMoveDraft() {
+  const { formatMessage } = useIntl();
   const { drafts } = useAccount();
   return useAction(async (input: { draftThreadId: string; threadId: string }) => {
     const threadIds = [input.draftThreadId, input.threadId];
     if (threadIds.every((threadId) => drafts.getDraft(threadId).isHomework)) {
-      throw new UserError('Send the homework that you are writing first.');
+      throw new UserError(
+        formatMessage({
+          id: 'messages.draft.homeworkInProgress',
+          defaultMessage: 'Send the homework that you are writing first.',
+        }),
+      );
     }
     await drafts.moveDraft(input.draftThreadId, input.threadId);
   });
@@ -26,6 +33,7 @@ function useMoveDraft() {
 
 /** Moves a refused message or a draft into the composer of a thread chosen in `sheet`. */
 export function useEditElsewhere() {
+  const { formatMessage } = useIntl();
   const writableThreads = useThreads().data?.filter(({ canSend }) => canSend) ?? [];
   const [editedContent, setEditedContent] = useState<EditedContent>();
   const editRefused = useEditRefusedMessage();
@@ -53,8 +61,14 @@ export function useEditElsewhere() {
     editDraft: canEdit ? (draftThreadId: string) => setEditedContent({ draftThreadId }) : undefined,
     sheet: editedContent && (
       <MenuSheet
-        title="Who is it for?"
-        subtitle="You can edit your message before you send it."
+        title={formatMessage({
+          id: 'messages.draft.recipientTitle',
+          defaultMessage: 'Who is it for?',
+        })}
+        subtitle={formatMessage({
+          id: 'messages.draft.recipientHint',
+          defaultMessage: 'You can edit your message before you send it.',
+        })}
         items={writableThreads.map((thread) => createThreadOption(thread, editedContent))}
         onClose={() => setEditedContent(undefined)}
       />

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import { sumUnreadCounts } from '@/hooks/messages/useClassroom';
 import { appendUnreadCount } from '@/utils/messages/threadText';
 
@@ -19,6 +20,7 @@ interface ClassChipsProps {
 }
 
 export function ClassChips({ entries, selectedId, horizontalPadding, onSelect }: ClassChipsProps) {
+  const { formatMessage } = useIntl();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isPastListOpen, setIsPastListOpen] = useState(false);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
@@ -33,7 +35,12 @@ export function ClassChips({ entries, selectedId, horizontalPadding, onSelect }:
   }, [selectedOffset]);
 
   function createMenuItem({ id, name, classRoom, unreadCount }: ClassEntry): MenuItem {
-    const status = classRoom ? `Archived · ${classRoom.schoolYear}` : 'No longer a member';
+    const status = classRoom
+      ? formatMessage(
+          { id: 'messages.pastClasses.archived', defaultMessage: 'Archived · {schoolYear}' },
+          { schoolYear: classRoom.schoolYear },
+        )
+      : formatMessage({ id: 'messages.pastClasses.left', defaultMessage: 'No longer a member' });
     return {
       label: name,
       icon: classRoom ? 'archive-outline' : 'exit-outline',
@@ -62,8 +69,14 @@ export function ClassChips({ entries, selectedId, horizontalPadding, onSelect }:
         ))}
         {pastEntries.length > 0 && (
           <Chip
-            label="Past classes"
-            aria-label={appendUnreadCount('Past classes', pastUnreadCount)}
+            label={formatMessage({
+              id: 'messages.pastClasses.title',
+              defaultMessage: 'Past classes',
+            })}
+            aria-label={appendUnreadCount(
+              formatMessage({ id: 'messages.pastClasses.title', defaultMessage: 'Past classes' }),
+              pastUnreadCount,
+            )}
             icon="time-outline"
             badgeCount={pastUnreadCount}
             onPress={() => setIsPastListOpen(true)}
@@ -72,8 +85,14 @@ export function ClassChips({ entries, selectedId, horizontalPadding, onSelect }:
       </ChipRow>
       {isPastListOpen && (
         <MenuSheet
-          title="Past classes"
-          subtitle="You can still read their messages."
+          title={formatMessage({
+            id: 'messages.pastClasses.title',
+            defaultMessage: 'Past classes',
+          })}
+          subtitle={formatMessage({
+            id: 'messages.pastClasses.hint',
+            defaultMessage: 'You can still read their messages.',
+          })}
           items={pastEntries.map(createMenuItem)}
           onClose={() => setIsPastListOpen(false)}
         />

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
@@ -11,6 +11,7 @@ import {
 } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/navigation/routes';
 import { JoinCodeCard } from '@/screens/classes/join/JoinCodeCard';
@@ -37,15 +38,13 @@ export function ClassThreads({
   horizontalPadding,
   onSelectThread,
 }: ClassThreadsProps) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { role } = useProfile();
   const { hasLargeText } = useLayout();
   const unsentByThreadId = useUnsentMessages();
   const [searchText, setSearchText] = useState('');
-  const items = useMemo(
-    () => createThreadListItems(entry, role, searchText),
-    [entry, role, searchText],
-  );
+  const items = createThreadListItems(entry, role, searchText);
   const { classRoom, isPast } = entry;
   const canManage = role === 'teacher' && !isPast;
   // A row's highlight extends past the margin, so that its content lines up with the title.
@@ -55,7 +54,13 @@ export function ClassThreads({
     const classId = entry.id;
     if (section === 'groups') {
       const openForm = () => navigation.navigate('GroupForm', { classId });
-      return <Button label="New group" variant="link" onPress={openForm} />;
+      return (
+        <Button
+          label={formatMessage({ id: 'classes.group.new', defaultMessage: 'New group' })}
+          variant="link"
+          onPress={openForm}
+        />
+      );
     }
     return isEmpty && <ShowJoinCodeButton classId={classId} variant="link" />;
   }
@@ -88,7 +93,10 @@ export function ClassThreads({
             {isPast && <PastClassBanner isArchived={!!classRoom} />}
             {(entry.threads.length >= MIN_ROW_COUNT_FOR_SEARCH || searchText !== '') && (
               <SearchField
-                label="Find a student or group"
+                label={formatMessage({
+                  id: 'messages.list.search',
+                  defaultMessage: 'Find a student or group',
+                })}
                 value={searchText}
                 onChangeText={setSearchText}
               />
@@ -96,7 +104,15 @@ export function ClassThreads({
           </View>
         }
         ListFooterComponent={<KeptItemsRow style={styles.keptItems} />}
-        ListEmptyComponent={<ListHint searchText={searchText} emptyText="No conversations." />}
+        ListEmptyComponent={
+          <ListHint
+            searchText={searchText}
+            emptyText={formatMessage({
+              id: 'messages.list.empty',
+              defaultMessage: 'No conversations.',
+            })}
+          />
+        }
       />
       {/* With large text the card would leave the list no room. Manage class has it too. */}
       {canManage && classRoom && !hasLargeText && (
@@ -109,9 +125,17 @@ export function ClassThreads({
 }
 
 function PastClassBanner({ isArchived }: { isArchived: boolean }) {
+  const { formatMessage } = useIntl();
   const message = isArchived
-    ? 'This class is archived. You can read its messages, but not send new ones.'
-    : 'You are no longer in this class. You can still read your messages with the teacher.';
+    ? formatMessage({
+        id: 'messages.list.archivedBanner',
+        defaultMessage: 'This class is archived. You can read its messages, but not send new ones.',
+      })
+    : formatMessage({
+        id: 'messages.list.leftBanner',
+        defaultMessage:
+          'You are no longer in this class. You can still read your messages with the teacher.',
+      });
   return <Banner tone="primary" icon="archive-outline" message={message} />;
 }
 

@@ -4,20 +4,10 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { ClassroomIllustration } from '@/screens/classes/ClassroomIllustration';
 import { KeptItemsRow } from '@/screens/messages/kept/KeptItemsRow';
-
-const TEXTS = {
-  teacher: {
-    title: 'Start a class',
-    hint: 'Your students join with a code. Then you can send them messages and homework.',
-  },
-  student: {
-    title: 'Join your class',
-    hint: 'Ask your teacher for the join code. Messages and homework appear here.',
-  },
-};
 
 interface NoClassesProps {
   addLabel: string;
@@ -26,11 +16,29 @@ interface NoClassesProps {
 
 /** The tab without a current class. */
 export function NoClasses({ addLabel, onAddClass }: NoClassesProps) {
+  const { formatMessage } = useIntl();
   const { role } = useProfile();
   const { screenPadding } = useLayout();
   return (
     <>
-      <EmptyState illustration={<ClassroomIllustration />} {...TEXTS[role]}>
+      <EmptyState
+        illustration={<ClassroomIllustration />}
+        title={formatMessage(
+          {
+            id: 'messages.classroom.empty',
+            defaultMessage: '{role, select, teacher {Start a class} other {Join your class}}',
+          },
+          { role },
+        )}
+        hint={formatMessage(
+          {
+            id: 'messages.classroom.emptyHint',
+            defaultMessage:
+              '{role, select, teacher {Your students join with a code. Then you can send them messages and homework.} other {Ask your teacher for the join code. Messages and homework appear here.}}',
+          },
+          { role },
+        )}
+      >
         <Button label={addLabel} icon="add" onPress={onAddClass} />
       </EmptyState>
       <KeptItemsRow style={{ margin: screenPadding }} />
@@ -39,8 +47,18 @@ export function NoClasses({ addLabel, onAddClass }: NoClassesProps) {
 }
 
 export function ClassesError({ error, isReadError }: { error: unknown; isReadError: boolean }) {
+  const { formatMessage } = useIntl();
   const { classroomSync } = useAccount();
   const queryClient = useQueryClient();
   const retryLoad = () => (isReadError ? queryClient.refetchQueries() : classroomSync.catchUp());
-  return <ErrorState title="Your classes could not be loaded" error={error} onRetry={retryLoad} />;
+  return (
+    <ErrorState
+      title={formatMessage({
+        id: 'messages.classroom.loadError',
+        defaultMessage: 'Your classes could not be loaded',
+      })}
+      error={error}
+      onRetry={retryLoad}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { defineMessage } from '@formatjs/intl';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,18 +10,32 @@ import { TeacherBadge } from '@/components/messages/TeacherBadge';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useThreadPreview } from '@/hooks/messages/useThreadPreview';
 import { hasDraftContent } from '@/services/messages/draftService';
 import { createStyles, radii, spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/common/dateFormats';
-import { appendUnreadCount, getThreadTitle } from '@/utils/messages/threadText';
+import {
+  appendUnreadCount,
+  describeMessage,
+  formatOwnPreview,
+  getThreadTitle,
+} from '@/utils/messages/threadText';
 
 import type { UnsentSummary } from './useUnsentMessages';
 
 const SEND_STATES = {
-  waiting: { icon: 'time-outline', color: 'warning', label: 'waiting to send' },
-  failed: { icon: 'alert-circle', color: 'error', label: 'not sent' },
+  waiting: {
+    icon: 'time-outline',
+    color: 'warning',
+    label: defineMessage({ id: 'messages.list.waitingLabel', defaultMessage: 'waiting to send' }),
+  },
+  failed: {
+    icon: 'alert-circle',
+    color: 'error',
+    label: defineMessage({ id: 'messages.list.failedLabel', defaultMessage: 'not sent' }),
+  },
 } as const;
 
 interface ThreadRowProps {
@@ -38,12 +53,13 @@ function useHasDraft({ id, canSend }: Thread): boolean {
 }
 
 export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   const { lastMessage, unreadCount } = thread;
   const title = getThreadTitle(thread);
   const sentPreview = useThreadPreview(thread);
-  const preview = unsent ? `You: ${unsent.description}` : sentPreview.text;
+  const preview = unsent ? formatOwnPreview(describeMessage(unsent.content)) : sentPreview.text;
   const isFromTeacher = !unsent && sentPreview.isFromTeacher;
   const hasDraft = useHasDraft(thread) && !isSelected;
   const time = lastMessage && formatRecentTime(lastMessage.sentAt);
@@ -51,12 +67,13 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
   const isUnread = unreadCount > 0;
   const labelParts = [
     appendUnreadCount(title, unreadCount),
-    sendStatus?.label,
-    hasDraft && 'draft',
+    sendStatus && formatMessage(sendStatus.label),
+    hasDraft && formatMessage({ id: 'messages.list.draftLabel', defaultMessage: 'draft' }),
     preview,
     time,
     // After the time, where no name or message can put it.
-    isFromTeacher && 'from your teacher',
+    isFromTeacher &&
+      formatMessage({ id: 'messages.list.teacherLabel', defaultMessage: 'from your teacher' }),
   ];
   return (
     <Touchable
@@ -90,7 +107,7 @@ export function ThreadRow({ thread, unsent, isSelected, onSelect }: ThreadRowPro
           </Text>
           {hasDraft && (
             <Text variant="captionStrong" color="warning">
-              Draft
+              {formatMessage({ id: 'messages.list.draft', defaultMessage: 'Draft' })}
             </Text>
           )}
           {sendStatus && <Icon name={sendStatus.icon} size={18} color={sendStatus.color} />}

@@ -2,13 +2,13 @@ import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { messageHandler } from '@/services/messages/messageHandler';
-import { describeMessage } from '@/utils/messages/threadText';
+import type { PreviewContent } from '@/utils/messages/threadText';
 
 export interface UnsentSummary {
   /** `failed` when any of the thread's messages was refused. */
   state: 'waiting' | 'failed';
-  /** Describes the newest one. */
-  description: string;
+  /** The content of the newest one. */
+  content: PreviewContent;
 }
 
 /** Summarises each thread's queued messages, by thread ID. */
@@ -22,11 +22,11 @@ export function useUnsentMessages(): Record<string, UnsentSummary> | undefined {
         const { thread, text, homework, attachments } = payload;
         summaries[thread.id] = {
           state: failure ? 'failed' : (summaries[thread.id]?.state ?? 'waiting'),
-          description: describeMessage({
+          content: {
             text,
             homeworkTitle: homework?.title ?? null,
             attachmentTitle: attachments[0]?.title ?? null,
-          }),
+          },
         };
       }
       return summaries;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 interface PeopleListProps {
@@ -10,11 +11,12 @@ interface PeopleListProps {
 }
 
 export function PeopleList({ title, people }: PeopleListProps) {
+  const { formatNumber } = useIntl();
   if (people.length === 0) return null;
   return (
     <View role="group" aria-label={title} style={styles.list}>
       <Text role="heading" variant="label" color="mutedText">
-        {title} · {people.length}
+        {title} · {formatNumber(people.length)}
       </Text>
       {people.map(({ id, displayName }) => (
         <View key={id} style={styles.person}>

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import type { Thread } from '@/database/messages/threadRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { getThreadTitle } from '@/utils/messages/threadText';
 
@@ -12,6 +13,7 @@ import { ThreadInfoSheet } from './ThreadInfoSheet';
 
 export function ThreadHeader(props: { thread: Thread; hasBackButton: boolean }) {
   const { thread, hasBackButton } = props;
+  const { formatMessage } = useIntl();
   const classRoom = useClass(thread.classId);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   return (
@@ -23,7 +25,10 @@ export function ThreadHeader(props: { thread: Thread; hasBackButton: boolean }) 
     >
       <IconButton
         icon="information-circle-outline"
-        label="About this conversation"
+        label={formatMessage({
+          id: 'messages.info.open',
+          defaultMessage: 'About this conversation',
+        })}
         onPress={() => setIsInfoOpen(true)}
       />
       {isInfoOpen && <ThreadInfoSheet thread={thread} onClose={() => setIsInfoOpen(false)} />}

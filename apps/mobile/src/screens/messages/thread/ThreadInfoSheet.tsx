@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { setRepliesEnabled } from '@/services/messages/moderation';
 import { getThreadTitle } from '@/utils/messages/threadText';
@@ -14,8 +15,10 @@ import { describeRecipients, getThreadSubtitle, listThreadStudents } from './aud
 import { PeopleList } from './PeopleList';
 
 export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: () => void }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
-  const isTeacher = useProfile().role === 'teacher';
+  const { role } = useProfile();
+  const isTeacher = role === 'teacher';
   const classRoom = useClass(thread.classId);
   const replies = useGuardedMutation({
     mutationFn: (isEnabled: boolean) => setRepliesEnabled(account, thread.id, isEnabled),
@@ -31,14 +34,23 @@ export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: 
       <SettingsGroup>
         <SettingsRow
           icon={isPrivate ? 'lock-closed-outline' : 'eye-outline'}
-          label="Who sees your messages"
-          description={describeRecipients(thread, isTeacher)}
+          label={formatMessage({
+            id: 'messages.info.recipients',
+            defaultMessage: 'Who sees your messages',
+          })}
+          description={describeRecipients(thread, role)}
         />
         {isTeacher && !isPrivate && !thread.archived && (
           <SwitchRow
             icon="chatbubble-outline"
-            label="Student replies"
-            description="When off, students can still write to you privately."
+            label={formatMessage({
+              id: 'messages.info.replies',
+              defaultMessage: 'Student replies',
+            })}
+            description={formatMessage({
+              id: 'messages.info.repliesHint',
+              defaultMessage: 'When off, students can still write to you privately.',
+            })}
             isOn={replies.isPending ? replies.variables : thread.repliesEnabled}
             disabled={replies.isPending}
             onChange={replies.mutate}
@@ -46,7 +58,10 @@ export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: 
         )}
       </SettingsGroup>
       {classRoom && !isPrivate && (
-        <PeopleList title="Students" people={listThreadStudents(thread, classRoom)} />
+        <PeopleList
+          title={formatMessage({ id: 'classes.roster.title', defaultMessage: 'Students' })}
+          people={listThreadStudents(thread, classRoom)}
+        />
       )}
     </Sheet>
   );

@@ -1,6 +1,9 @@
+import type { Schemas } from '@deskleaf/api-client';
+
 import type { ClassRoom } from '@/database/classes/classRepository';
 import type { Thread } from '@/database/messages/threadRepository';
-import { formatCount } from '@/utils/common/format';
+import { getIntl } from '@/i18n/intl';
+import { formatStudentCount } from '@/utils/classes/formatStudentCount';
 
 /** Returns the students who are in the thread now, by name. */
 export function listThreadStudents({ audienceType, audienceId }: Thread, classRoom: ClassRoom) {
@@ -11,17 +14,33 @@ export function listThreadStudents({ audienceType, audienceId }: Thread, classRo
 }
 
 export function getThreadSubtitle(thread: Thread, classRoom?: ClassRoom | null): string {
-  if (thread.audienceType === 'student') return `Private · ${thread.className}`;
+  if (thread.audienceType === 'student')
+    return getIntl().formatMessage(
+      { id: 'messages.thread.privateSubtitle', defaultMessage: 'Private · {className}' },
+      { className: thread.className },
+    );
   if (!classRoom || thread.archived) return thread.className;
   const studentCount = listThreadStudents(thread, classRoom).length;
-  return `${thread.className} · ${formatCount(studentCount, 'student')}`;
+  return `${thread.className} · ${formatStudentCount(studentCount)}`;
 }
 
-/** Names who receives a message that the user writes in the thread. */
-export function describeRecipients(thread: Thread, isTeacher: boolean): string {
-  if (thread.audienceType === 'student') return `Only ${thread.title}`;
-  if (thread.audienceType === 'class') return `Everyone in ${thread.className}`;
+/** Returns the ICU values for who receives a message that the user writes in the thread. */
+export function getRecipientValues(thread: Thread, role: Schemas['Role']) {
+  const { audienceType, title, className, readCursors } = thread;
+  if (audienceType === 'student') return { recipients: 'person', name: title };
+  if (audienceType === 'class') return { recipients: 'members', name: className };
+  if (role === 'student') return { recipients: 'membersAndTeacher', name: title };
   // Unlike a class, a group does not show its earlier messages to a student who joins it.
-  if (isTeacher && thread.readCursors.length === 0) return 'No students';
-  return `Everyone in ${thread.title}${isTeacher ? '' : ' and your teacher'}`;
+  return { recipients: readCursors.length > 0 ? 'members' : 'none', name: title };
+}
+
+export function describeRecipients(thread: Thread, role: Schemas['Role']): string {
+  return getIntl().formatMessage(
+    {
+      id: 'messages.thread.recipients',
+      defaultMessage:
+        '{recipients, select, person {Only {name}} members {Everyone in {name}} membersAndTeacher {Everyone in {name} and your teacher} other {No students}}',
+    },
+    getRecipientValues(thread, role),
+  );
 }

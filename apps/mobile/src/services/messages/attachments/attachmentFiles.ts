@@ -9,6 +9,7 @@ import {
 import type { Annotation } from '@/database/schema/annotations';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import type { QueuedFile } from '@/database/schema/sendQueue';
+import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
 import { downloadFile } from '@/services/common/downloadFile';
 import { getAccountFilePath } from '@/services/common/filePaths';
@@ -98,7 +99,13 @@ async function downloadKeptFiles(context: AccountContext, attachment: Attachment
 /** Throws a `UserError` when the user can no longer open the attachment. */
 export async function requireAttachment({ database }: AccountContext, attachmentId: string) {
   const row = await findAttachment(database, attachmentId);
-  if (!row) throw new UserError('This attachment is no longer available.');
+  if (!row)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'messages.attachment.unavailable',
+        defaultMessage: 'This attachment is no longer available.',
+      }),
+    );
   return row;
 }
 

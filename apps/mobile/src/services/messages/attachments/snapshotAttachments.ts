@@ -1,5 +1,6 @@
 import { findItem, type LibraryItem } from '@/database/library/libraryRepository';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
+import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
 import {
   createAnnotationSnapshot,
@@ -43,7 +44,12 @@ export function createDraftAttachment(item: AttachableItem): DraftAttachment {
 /** Waits until all of an item's annotations are in the database. */
 export async function waitForAnnotations(context: FreezeContext, itemId: string): Promise<void> {
   if (!(await context.annotationWriter.flush())) {
-    throw new UserError('Your latest writing is not saved yet. Free some space and try again.');
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'messages.attachment.annotationsNotSaved',
+        defaultMessage: 'Your latest writing is not saved yet. Free some space and try again.',
+      }),
+    );
   }
   await context.librarySync.ensureAnnotations(itemId);
 }
@@ -71,7 +77,15 @@ async function freezeAttachment(
   const itemType = type === 'audio' || type === 'video' ? 'media' : type;
   const item = await findItem(context.database, itemType, itemId);
   if (!item || item.deletedAt !== null) {
-    throw new UserError(`“${title}” is no longer in your library. Remove it, then send again.`);
+    throw new UserError(
+      getIntl().formatMessage(
+        {
+          id: 'messages.attachment.deleted',
+          defaultMessage: '“{title}” is no longer in your library. Remove it, then send again.',
+        },
+        { title },
+      ),
+    );
   }
   const snapshotKey = selection.includesAnnotations ? await writeSnapshot(context, itemId) : null;
   return { ...getItemContent(item), snapshotKey };

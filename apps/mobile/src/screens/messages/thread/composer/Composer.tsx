@@ -12,6 +12,7 @@ import { DraftAttachmentList } from '@/components/messages/attachmentPicker/Draf
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
 import { validateDraft } from '@/services/messages/validateDraft';
@@ -21,8 +22,8 @@ import { createEmptyHomework } from '@/utils/homework/homeworkValues';
 import { RecipientsLine } from './RecipientsLine';
 import { useDraft } from './useDraft';
 
-
 export function Composer({ thread }: { thread: Thread }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { drafts } = useAccount();
   const { isCompact } = useLayout();
@@ -53,7 +54,7 @@ export function Composer({ thread }: { thread: Thread }) {
     <Chip
       role="switch"
       icon="clipboard-outline"
-      label="Homework"
+      label={formatMessage({ id: 'messages.composer.homework', defaultMessage: 'Homework' })}
       isSelected={isHomework}
       style={!isCompact && styles.toggle}
       onPress={() =>
@@ -85,7 +86,7 @@ export function Composer({ thread }: { thread: Thread }) {
       )}
       <FieldError message={limitError} />
       {lengthHint && (
-        <Text variant="caption" color="mutedText" align="right">
+        <Text variant="caption" color="mutedText" style={styles.lengthHint}>
           {lengthHint}
         </Text>
       )}
@@ -94,12 +95,27 @@ export function Composer({ thread }: { thread: Thread }) {
         {isCompact && homeworkToggle}
       </View>
       <View style={styles.inputRow}>
-        <IconButton icon="attach" label="Attach" style={styles.button} onPress={openPicker} />
+        <IconButton
+          icon="attach"
+          label={formatMessage({ id: 'messages.picker.attach', defaultMessage: 'Attach' })}
+          style={styles.button}
+          onPress={openPicker}
+        />
         <TextField
           multiline
           isLabelHidden
-          label="Message"
-          placeholder={isHomework ? 'Instructions (optional)' : 'Write a message'}
+          label={formatMessage({ id: 'messages.composer.label', defaultMessage: 'Message' })}
+          placeholder={
+            isHomework
+              ? formatMessage({
+                  id: 'messages.composer.homeworkPlaceholder',
+                  defaultMessage: 'Instructions (optional)',
+                })
+              : formatMessage({
+                  id: 'messages.composer.placeholder',
+                  defaultMessage: 'Write a message',
+                })
+          }
           value={text}
           containerStyle={styles.field}
           style={styles.input}
@@ -108,7 +124,7 @@ export function Composer({ thread }: { thread: Thread }) {
         {!isCompact && homeworkToggle}
         <IconButton
           icon="send"
-          label="Send"
+          label={formatMessage({ id: 'common.send', defaultMessage: 'Send' })}
           variant="primary"
           disabled={!isSendEnabled}
           style={styles.button}
@@ -137,6 +153,7 @@ const useStyles = createStyles((colors) => ({
   wideComposer: { paddingHorizontal: spacing.md, paddingBottom: spacing.gap },
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.gap, padding: spacing.xs },
+  lengthHint: { alignSelf: 'flex-end' },
   recipientsRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   button: { width: 48, height: 48 },

@@ -88,10 +88,10 @@ const styles = StyleSheet.create({
   ownRow: { flexDirection: 'row-reverse' },
   gutter: { flexDirection: 'row', minWidth: spacing.lg },
   stackedGutter: { flexDirection: 'column' },
-  avatar: { alignSelf: 'flex-end', marginRight: spacing.sm },
+  avatar: { alignSelf: 'flex-end', marginEnd: spacing.sm },
   content: { flexShrink: 1, maxWidth: 520 },
   ownFooter: { alignItems: 'flex-end', gap: spacing.xs },
-  receivedFooter: { alignItems: 'flex-start', marginLeft: AVATAR_SIZE + spacing.sm },
+  receivedFooter: { alignItems: 'flex-start', marginStart: AVATAR_SIZE + spacing.sm },
   status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusText: { flexShrink: 1 },
 });

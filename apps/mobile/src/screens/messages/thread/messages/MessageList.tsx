@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
 import { useClass } from '@/hooks/messages/useClassroom';
@@ -12,7 +13,6 @@ import { useEditElsewhere } from '@/screens/messages/kept/useEditElsewhere';
 import type { ThreadContent } from '@/screens/messages/thread/useThreadContent';
 import type { OutgoingMessage } from '@/services/messages/messageHandler';
 import { radii, spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { MessageSheet } from './MessageSheet';
 import { QueuedMessage } from './QueuedMessage';
@@ -33,6 +33,7 @@ const CHAT_POSITIONING = {
 };
 
 export function MessageList({ content }: { content: ThreadContent }) {
+  const { formatMessage } = useIntl();
   const { thread, messages, queueEntries, historyCursor } = content;
   const { classroomSync } = useAccount();
   const userId = useProfile().id;
@@ -95,7 +96,14 @@ export function MessageList({ content }: { content: ThreadContent }) {
   const historyButton = hasOlderMessages && (
     <Button
       variant="link"
-      label={history.isError ? 'Earlier messages did not load. Retry' : 'Earlier messages'}
+      label={
+        history.isError
+          ? formatMessage({
+              id: 'messages.history.loadError',
+              defaultMessage: 'Earlier messages did not load. Retry',
+            })
+          : formatMessage({ id: 'messages.history.load', defaultMessage: 'Earlier messages' })
+      }
       isLoading={history.isPending}
       onPress={loadOlderMessages}
     />
@@ -128,7 +136,17 @@ export function MessageList({ content }: { content: ThreadContent }) {
         <Button
           icon="arrow-down"
           variant={thread.unreadCount > 0 ? 'primary' : 'tinted'}
-          label={thread.unreadCount > 0 ? formatCount(thread.unreadCount, 'new message') : 'Latest'}
+          label={
+            thread.unreadCount > 0
+              ? formatMessage(
+                  {
+                    id: 'messages.history.newCount',
+                    defaultMessage: '{count, plural, one {# new message} other {# new messages}}',
+                  },
+                  { count: thread.unreadCount },
+                )
+              : formatMessage({ id: 'messages.history.latest', defaultMessage: 'Latest' })
+          }
           style={styles.latestButton}
           onPress={scrollToEnd}
         />

@@ -9,6 +9,7 @@ import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { PeopleList } from '@/screens/messages/thread/PeopleList';
 import { removeMessage } from '@/services/messages/moderation';
@@ -31,6 +32,7 @@ interface MessageSheetProps {
 /** The teacher's view of one message: who has read it, its removal, and muting its sender. */
 export function MessageSheet(props: MessageSheetProps) {
   const { message, thread, senderMessageIds, onSelect, onClose } = props;
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const classRoom = useClass(thread.classId);
   const students = classRoom?.students ?? [];
@@ -43,8 +45,12 @@ export function MessageSheet(props: MessageSheetProps) {
     mutationFn: () => removeMessage(account, message.id),
     onSuccess: onClose,
   });
-  const removeLabel = message.homework ? 'Withdraw homework' : 'Remove message';
-  const retentionText = sender.isTeacher ? '' : `, for ${LIMITS.removedMessageRetentionDays} days`;
+  const removeLabel = message.homework
+    ? formatMessage({
+        id: 'messages.moderation.withdrawHomework',
+        defaultMessage: 'Withdraw homework',
+      })
+    : formatMessage({ id: 'messages.moderation.removeMessage', defaultMessage: 'Remove message' });
 
   function selectMessages(messageIds: string[]): void {
     onClose();
@@ -53,9 +59,31 @@ export function MessageSheet(props: MessageSheetProps) {
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
-      title: `${removeLabel}?`,
-      message: `Students will no longer see it or its attachments. You still will${retentionText}.`,
-      confirmLabel: message.homework ? 'Withdraw' : 'Remove',
+      title: message.homework
+        ? formatMessage({
+            id: 'messages.moderation.withdrawTitle',
+            defaultMessage: 'Withdraw homework?',
+          })
+        : formatMessage({
+            id: 'messages.moderation.removeTitle',
+            defaultMessage: 'Remove message?',
+          }),
+      message: sender.isTeacher
+        ? formatMessage({
+            id: 'messages.moderation.removeOwnMessage',
+            defaultMessage: 'Students will no longer see it or its attachments. You still will.',
+          })
+        : formatMessage(
+            {
+              id: 'messages.moderation.removeStudentMessage',
+              defaultMessage:
+                'Students will no longer see it or its attachments. You still will, for {dayCount, plural, one {# day} other {# days}}.',
+            },
+            { dayCount: LIMITS.removedMessageRetentionDays },
+          ),
+      confirmLabel: message.homework
+        ? formatMessage({ id: 'messages.moderation.withdraw', defaultMessage: 'Withdraw' })
+        : formatMessage({ id: 'common.remove', defaultMessage: 'Remove' }),
       isDestructive: true,
     });
     if (isConfirmed) removal.mutate();
@@ -63,8 +91,14 @@ export function MessageSheet(props: MessageSheetProps) {
 
   return (
     <Sheet
-      title={`From ${sender.name}`}
-      subtitle={`${formatDay(getCalendarDate(message.sentAt))} at ${formatTime(message.sentAt)}`}
+      title={formatMessage(
+        { id: 'messages.moderation.sender', defaultMessage: 'From {name}' },
+        { name: sender.name },
+      )}
+      subtitle={formatMessage(
+        { id: 'messages.moderation.sentAt', defaultMessage: '{day} at {time}' },
+        { day: formatDay(getCalendarDate(message.sentAt)), time: formatTime(message.sentAt) },
+      )}
       onClose={onClose}
     >
       <ErrorBanner error={removal.error} />
@@ -79,13 +113,22 @@ export function MessageSheet(props: MessageSheetProps) {
           />
           <SettingsRow
             icon="checkmark-circle-outline"
-            label="Select several to remove"
+            label={formatMessage({
+              id: 'messages.moderation.selectSeveral',
+              defaultMessage: 'Select several to remove',
+            })}
             onPress={() => selectMessages([message.id])}
           />
           {!sender.isTeacher && senderMessageIds.length > 1 && (
             <SettingsRow
               icon="checkmark-done"
-              label={`Select ${senderMessageIds.length} from this student`}
+              label={formatMessage(
+                {
+                  id: 'messages.moderation.selectFromStudent',
+                  defaultMessage: 'Select {count, number} from this student',
+                },
+                { count: senderMessageIds.length },
+              )}
               onPress={() => selectMessages(senderMessageIds)}
             />
           )}
@@ -99,10 +142,13 @@ export function MessageSheet(props: MessageSheetProps) {
         </SettingsGroup>
       )}
       <PeopleList
-        title="Not read yet"
+        title={formatMessage({ id: 'messages.receipts.unread', defaultMessage: 'Not read yet' })}
         people={recipients.filter(({ id }) => !readerIds.includes(id))}
       />
-      <PeopleList title="Read" people={recipients.filter(({ id }) => readerIds.includes(id))} />
+      <PeopleList
+        title={formatMessage({ id: 'messages.receipts.read', defaultMessage: 'Read' })}
+        people={recipients.filter(({ id }) => readerIds.includes(id))}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { retryQueueEntry, type QueueEntry } from '@/database/sync/sendQueueRepos
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { useConfirmedAction } from '@/hooks/common/useConfirmedAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import {
   discardMessage,
@@ -21,14 +22,6 @@ import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
 
-const DISCARD_CONFIRMATION = {
-  title: 'Discard this message?',
-  message: 'It has not been sent. Its attachments stay in your library.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
-
 interface QueuedMessageProps {
   entry: QueueEntry<OutgoingMessage>;
   /** Absent when the user has nowhere to send the message. */
@@ -36,15 +29,27 @@ interface QueuedMessageProps {
 }
 
 function useDiscardEntry(message: OutgoingMessage): () => void {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const { run } = useConfirmedAction();
+  const confirmation = {
+    title: formatMessage({ id: 'messages.discard.title', defaultMessage: 'Discard this message?' }),
+    message: formatMessage({
+      id: 'messages.sending.discardMessage',
+      defaultMessage: 'It has not been sent. Its attachments stay in your library.',
+    }),
+    confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
+    cancelLabel: formatMessage({ id: 'messages.discard.cancel', defaultMessage: 'Keep it' }),
+    isDestructive: true,
+  };
   return () =>
-    run(DISCARD_CONFIRMATION, () =>
+    run(confirmation, () =>
       database.runTransaction((transaction) => discardMessage(transaction, message)),
     );
 }
 
 function PendingStatus({ entry }: QueuedMessageProps) {
+  const { formatMessage } = useIntl();
   const isOnline = useIsOnline();
   const isRateLimited = useStore(
     useAccount().sendQueue.rateLimitedPartitions,
@@ -52,44 +57,90 @@ function PendingStatus({ entry }: QueuedMessageProps) {
   );
   const fraction = useUploadProgress(entry.id);
   const discardEntry = useDiscardEntry(entry.payload);
-  if (!isOnline) return <MessageStatus icon="time-outline" text="Waiting for connection" />;
+  if (!isOnline)
+    return (
+      <MessageStatus
+        icon="time-outline"
+        text={formatMessage({
+          id: 'messages.sending.offline',
+          defaultMessage: 'Waiting for connection',
+        })}
+      />
+    );
   if (isRateLimited) {
     return (
       <MessageStatus
         icon="time-outline"
-        text="Too many messages at once. This one will be sent soon."
+        text={formatMessage({
+          id: 'messages.sending.rateLimited',
+          defaultMessage: 'Too many messages at once. This one will be sent soon.',
+        })}
       />
     );
   }
   if (fraction === undefined || fraction === 1) {
-    return <MessageStatus icon="time-outline" text="Sending…" />;
+    return (
+      <MessageStatus
+        icon="time-outline"
+        text={formatMessage({ id: 'messages.sending.pending', defaultMessage: 'Sending…' })}
+      />
+    );
   }
   return (
     <View style={styles.row}>
-      <ProgressBar label="Upload" fraction={fraction} style={styles.progress} />
-      <MessageStatus text={`Uploading ${Math.round(fraction * 100)}%`} />
-      <Chip label="Cancel" onPress={discardEntry} />
+      <ProgressBar
+        label={formatMessage({ id: 'messages.sending.upload', defaultMessage: 'Upload' })}
+        fraction={fraction}
+        style={styles.progress}
+      />
+      <MessageStatus
+        text={formatMessage(
+          {
+            id: 'messages.sending.uploadProgress',
+            defaultMessage: 'Uploading {fraction, number, percent}',
+          },
+          { fraction },
+        )}
+      />
+      <Chip
+        label={formatMessage({ id: 'common.cancel', defaultMessage: 'Cancel' })}
+        onPress={discardEntry}
+      />
     </View>
   );
 }
 
 function FailureActions({ entry, onEdit }: QueuedMessageProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const retry = useAction(() => retryQueueEntry(database, entry.id));
   const discardEntry = useDiscardEntry(entry.payload);
   return (
     <View style={styles.row}>
       {onEdit && !entry.payload.submission && (
-        <Chip icon="create-outline" label="Edit" onPress={() => onEdit(entry.payload)} />
+        <Chip
+          icon="create-outline"
+          label={formatMessage({ id: 'common.edit', defaultMessage: 'Edit' })}
+          onPress={() => onEdit(entry.payload)}
+        />
       )}
-      <Chip icon="refresh" label="Retry" onPress={() => retry.mutate()} />
-      <Chip icon="trash-outline" label="Discard" onPress={discardEntry} />
+      <Chip
+        icon="refresh"
+        label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+        onPress={() => retry.mutate()}
+      />
+      <Chip
+        icon="trash-outline"
+        label={formatMessage({ id: 'common.discard', defaultMessage: 'Discard' })}
+        onPress={discardEntry}
+      />
     </View>
   );
 }
 
 /** A message that the server has not accepted: on its way, or refused. */
 export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   const { failure, payload } = entry;
   const { text, homework } = payload;
@@ -99,11 +150,21 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
   ));
   const reason =
     failure?.code === 'not_found' && !payload.submission
-      ? 'You are no longer in that conversation.'
+      ? formatMessage({
+          id: 'messages.sending.notMember',
+          defaultMessage: 'You are no longer in that conversation.',
+        })
       : failure?.message;
   const footer = failure ? (
     <>
-      <MessageStatus icon="alert-circle" color="error" text={`Not sent. ${reason}`} />
+      <MessageStatus
+        icon="alert-circle"
+        color="error"
+        text={formatMessage(
+          { id: 'messages.sending.failed', defaultMessage: 'Not sent. {reason}' },
+          { reason },
+        )}
+      />
       <FailureActions entry={entry} onEdit={onEdit} />
     </>
   ) : (

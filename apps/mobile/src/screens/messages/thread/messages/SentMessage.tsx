@@ -1,4 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { defineMessage } from '@formatjs/intl';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,9 @@ import { SenderLine } from '@/components/messages/SenderLine';
 import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useSender } from '@/hooks/messages/useSender';
+import { getIntl } from '@/i18n/intl';
 import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import type { Sender } from '@/utils/classes/personNames';
 import { formatTime } from '@/utils/common/dateFormats';
@@ -26,7 +29,6 @@ import { describeReadReceipts } from './readReceipts';
 import { Notice } from './Separators';
 import { SubmissionLink } from './SubmissionLink';
 
-
 interface SentMessageProps {
   message: Message;
   thread: Thread;
@@ -36,9 +38,24 @@ interface SentMessageProps {
   onOpenMenu: (messageId: string) => void;
 }
 
+type NoticeValues = { isOwn: boolean; name: string };
+
 const MEMBERSHIP_NOTICES = {
-  studentLeft: { icon: 'exit-outline', action: 'left' },
-  studentRejoined: { icon: 'enter-outline', action: 'rejoined' },
+  studentLeft: {
+    icon: 'exit-outline',
+    notice: defineMessage<NoticeValues>({
+      id: 'messages.message.studentLeft',
+      defaultMessage: '{isOwn, select, true {You left the class} other {{name} left the class}}',
+    }),
+  },
+  studentRejoined: {
+    icon: 'enter-outline',
+    notice: defineMessage<NoticeValues>({
+      id: 'messages.message.studentRejoined',
+      defaultMessage:
+        '{isOwn, select, true {You rejoined the class} other {{name} rejoined the class}}',
+    }),
+  },
 } as const;
 
 function MessageContent({
@@ -87,7 +104,8 @@ function getStatusText(message: Message, thread: Thread, sender: Sender, isOwn: 
   return [
     !isOwn && homework && sender.name,
     (isOwn || homework) && formatTime(sentAt),
-    updatedAt !== sentAt && 'Edited',
+    updatedAt !== sentAt &&
+      getIntl().formatMessage({ id: 'messages.message.edited', defaultMessage: 'Edited' }),
     isOwn && describeReadReceipts(message, thread),
   ]
     .filter(Boolean)
@@ -96,25 +114,44 @@ function getStatusText(message: Message, thread: Thread, sender: Sender, isOwn: 
 
 export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
   const { message, thread, isSelected, onToggleSelection, onOpenMenu } = props;
+  const { formatMessage } = useIntl();
   const profile = useProfile();
   const isTeacher = profile.role === 'teacher';
   const isOwn = message.senderId === profile.id;
   const sender = useSender(message);
   const { id, kind, removed, homework, sentAt } = message;
   if (isMembershipNotice(kind)) {
-    const { icon, action } = MEMBERSHIP_NOTICES[kind];
-    return <Notice icon={icon} text={`${isOwn ? 'You' : sender.name} ${action} the class`} />;
+    const { icon, notice } = MEMBERSHIP_NOTICES[kind];
+    return <Notice icon={icon} text={formatMessage(notice, { isOwn, name: sender.name })} />;
   }
   // A purged message, or one of a deleted account, has no content, even for the teacher.
   const hasContent = message.text !== '' || message.attachments.length > 0 || !!homework;
   if (removed && !(isTeacher && hasContent)) {
-    return <Notice icon="remove-circle-outline" text="A message was removed" />;
+    return (
+      <Notice
+        icon="remove-circle-outline"
+        text={formatMessage({
+          id: 'messages.message.removed',
+          defaultMessage: 'A message was removed',
+        })}
+      />
+    );
   }
 
   const statusText = getStatusText(message, thread, sender, isOwn);
   const removalText = isOwn
-    ? 'Removed. Only you can see it.'
-    : `Removed. Only you can see it, for ${LIMITS.removedMessageRetentionDays} days.`;
+    ? formatMessage({
+        id: 'messages.message.removedOwn',
+        defaultMessage: 'Removed. Only you can see it.',
+      })
+    : formatMessage(
+        {
+          id: 'messages.message.removedRetained',
+          defaultMessage:
+            'Removed. Only you can see it, for {dayCount, plural, one {# day} other {# days}}.',
+        },
+        { dayCount: LIMITS.removedMessageRetentionDays },
+      );
   const footer = removed ? (
     <MessageStatus icon="eye-off-outline" color="error" text={removalText} />
   ) : (
@@ -124,14 +161,29 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
       </SenderLine>
     )
   );
-  const description = `the message from ${sender.name} at ${formatTime(sentAt)}`;
-  const menu = { label: `Options for ${description}`, open: () => onOpenMenu(id) };
+  const labelValues = { name: sender.name, time: formatTime(sentAt) };
+  const menu = {
+    label: formatMessage(
+      {
+        id: 'messages.message.options',
+        defaultMessage: 'Options for the message from {name} at {time}',
+      },
+      labelValues,
+    ),
+    open: () => onOpenMenu(id),
+  };
   const isSelecting = isSelected !== undefined;
   const accessory = isSelecting ? (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={`Select ${description}`}
+      aria-label={formatMessage(
+        {
+          id: 'messages.message.select',
+          defaultMessage: 'Select the message from {name} at {time}',
+        },
+        labelValues,
+      )}
       style={styles.checkbox}
       onPress={() => onToggleSelection(id)}
     >

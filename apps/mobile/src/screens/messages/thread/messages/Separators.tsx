@@ -2,10 +2,13 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, spacing } from '@/theme';
 import { formatDay } from '@/utils/common/dateFormats';
 
 export function DaySeparator({ date, today }: { date: string; today: string }) {
+  // `formatDay` depends on the language.
+  useIntl();
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -17,12 +20,13 @@ export function DaySeparator({ date, today }: { date: string; today: string }) {
 }
 
 export function UnreadDivider() {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.line} />
       <Text role="heading" variant="captionStrong" color="primary">
-        New messages
+        {formatMessage({ id: 'messages.history.unreadDivider', defaultMessage: 'New messages' })}
       </Text>
       <View style={styles.line} />
     </View>

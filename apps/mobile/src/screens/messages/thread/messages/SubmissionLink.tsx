@@ -1,21 +1,26 @@
 import { Button } from '@/components/common/Button';
 import type { Message } from '@/database/messages/messageRepository';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 
-/** Leads from a received hand-in to its Return button, and from a return to "Hand in again". */
+/** Leads from a received submission to its Return button, and from a return to "Hand in again". */
 export function SubmissionLink({ submission }: { submission: NonNullable<Message['submission']> }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { id: submissionId, homeworkId } = submission;
   return useProfile().role === 'teacher' ? (
     <Button
-      label="Open work"
+      label={formatMessage({ id: 'messages.message.openSubmission', defaultMessage: 'Open work' })}
       variant="link"
       onPress={() => navigation.navigate('Submission', { homeworkId, submissionId })}
     />
   ) : (
     <Button
-      label="Open homework"
+      label={formatMessage({
+        id: 'messages.message.openHomework',
+        defaultMessage: 'Open homework',
+      })}
       variant="link"
       onPress={() => navigation.navigate('MessageDetail', { messageId: homeworkId })}
     />

@@ -1,5 +1,6 @@
 import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
+import { getIntl } from '@/i18n/intl';
 
 function wasMemberAt(
   { joinedAt, earlierMemberships }: Thread['readCursors'][number],
@@ -31,6 +32,15 @@ export function getReadReceipts(message: Message, { readCursors }: Thread) {
 export function describeReadReceipts(message: Message, thread: Thread): string | null {
   const { recipientIds, readerIds } = getReadReceipts(message, thread);
   if (recipientIds.length === 0) return null;
-  if (thread.audienceType === 'student') return readerIds.length > 0 ? 'Read' : 'Not read yet';
-  return `Read by ${readerIds.length} of ${recipientIds.length}`;
+  if (thread.audienceType === 'student')
+    return readerIds.length > 0
+      ? getIntl().formatMessage({ id: 'messages.receipts.read', defaultMessage: 'Read' })
+      : getIntl().formatMessage({ id: 'messages.receipts.unread', defaultMessage: 'Not read yet' });
+  return getIntl().formatMessage(
+    {
+      id: 'messages.receipts.readCount',
+      defaultMessage: 'Read by {readerCount, number} of {recipientCount, number}',
+    },
+    { readerCount: readerIds.length, recipientCount: recipientIds.length },
+  );
 }

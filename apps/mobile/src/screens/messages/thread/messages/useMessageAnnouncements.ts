@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ClassRoom } from '@/database/classes/classRepository';
 import type { Message } from '@/database/messages/messageRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { getSender } from '@/utils/classes/personNames';
 import { isMembershipNotice } from '@/utils/messages/messageKinds';
 
@@ -13,6 +14,7 @@ export function useMessageAnnouncements(
   userId: string,
   classRoom?: ClassRoom | null,
 ): void {
+  const { formatMessage } = useIntl();
   const isFocused = useIsFocused();
   const lastMessageIdRef = useRef(lastMessage?.id);
   useEffect(() => {
@@ -22,7 +24,19 @@ export function useMessageAnnouncements(
     if (!isFocused || removed || isMembershipNotice(kind)) return;
     const { name, isTeacher } = getSender(lastMessage, classRoom);
     // The teacher's announcement starts differently, so no name can imitate it.
-    const receivedText = isTeacher ? 'Your teacher sent a message' : `New message from ${name}`;
-    AccessibilityInfo.announceForAccessibility(senderId === userId ? 'Message sent' : receivedText);
-  }, [lastMessage, userId, classRoom, isFocused]);
+    const receivedText = isTeacher
+      ? formatMessage({
+          id: 'messages.announcement.teacher',
+          defaultMessage: 'Your teacher sent a message',
+        })
+      : formatMessage(
+          { id: 'messages.announcement.student', defaultMessage: 'New message from {name}' },
+          { name },
+        );
+    AccessibilityInfo.announceForAccessibility(
+      senderId === userId
+        ? formatMessage({ id: 'messages.announcement.sent', defaultMessage: 'Message sent' })
+        : receivedText,
+    );
+  }, [lastMessage, userId, classRoom, isFocused, formatMessage]);
 }
