@@ -28,7 +28,7 @@ test('leads a new teacher to a Desk with an Agenda', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Agenda' })).toBeVisible();
 });
 
-test('refuses an email that has an account, in any letter case', async ({ page }) => {
+test('rejects an email that has an account, in any letter case', async ({ page }) => {
   const { email } = await createAccount('student');
 
   await submitSignUp(page, 'Student', email.toUpperCase());

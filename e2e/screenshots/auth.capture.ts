@@ -23,7 +23,7 @@ test('sign-in', async ({ device, page, capture }) => {
   await page.getByLabel('Password', { exact: true }).fill('a long password');
   await getButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await capture('sign-in-refused');
+  await capture('sign-in-rejected');
 
   await device.goOffline();
   await getButton(page, 'Sign in').click();
@@ -76,7 +76,7 @@ test('password reset by the school', async ({ device, page, capture }) => {
   await getButton(page, 'I have a code').click();
   await submitSignInCode(page, { email: EMAIL, code: 'K7QM-2XWD-9FHT' });
   await expect(page.getByText(/does not work/)).toBeVisible();
-  await capture('code-refused');
+  await capture('code-rejected');
 });
 
 test('password reset by email', async ({ page, capture }) => {

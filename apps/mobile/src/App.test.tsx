@@ -41,7 +41,7 @@ it('stores the session after sign-in', async () => {
   });
 });
 
-it('shows the message of a refused sign-in', async () => {
+it('shows the message of a rejected sign-in', async () => {
   installFakeServer({
     'POST /auth/signin': () => createErrorResponse(401, 'invalid_credentials', 'Wrong password.'),
   });

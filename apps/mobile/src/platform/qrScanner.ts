@@ -2,6 +2,6 @@
 export interface QrScannerViewProps {
   /** Called once, with the text of the first QR code in view. */
   onScan: (text: string) => void;
-  /** Receives a `PermissionDeniedError` when the user has refused the camera. */
+  /** Receives a `PermissionDeniedError` when the user has denied the camera. */
   onError: (error: Error) => void;
 }

@@ -38,7 +38,7 @@ it.each([
   'data:text/html,page',
   'mailto:teacher@school.example',
   'intent://scan',
-])('refuses %s without handing it to the system', (url) => {
+])('rejects %s without handing it to the system', (url) => {
   expect(isNavigationAllowed(url)).toBe(false);
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });

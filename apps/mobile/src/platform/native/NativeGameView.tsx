@@ -9,7 +9,7 @@ const ORIGIN_WHITELIST = ['*'];
 const OWN_DOCUMENT_URL = /^about:(blank|srcdoc)(#|%23|$)/;
 
 /**
- * Android allows a navigation that JavaScript has not refused within 250 ms, so these settings
+ * Android allows a navigation that JavaScript has not rejected within 250 ms, so these settings
  * only back up the host document's policy. Without `onMessage`, no bridge to the app exists.
  */
 export function NativeGameView({ html, label, onLoad, onError }: GameViewProps) {

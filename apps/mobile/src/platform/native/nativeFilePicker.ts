@@ -7,7 +7,7 @@ import type { FilePicker, PickedFile } from '@/platform/filePicker';
 const MIME_TYPES = { handout: 'application/pdf', audio: 'audio/*' };
 
 async function pickDocuments(type: string): Promise<PickedFile[]> {
-  // Without the cache copy, a file over the size limit is refused before the app copies it.
+  // Without the cache copy, a file over the size limit is rejected before the app copies it.
   const { assets } = await getDocumentAsync({ type, multiple: true, copyToCacheDirectory: false });
   return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, sizeBytes: size ?? null }));
 }

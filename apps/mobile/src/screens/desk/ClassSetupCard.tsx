@@ -1,9 +1,11 @@
+import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useHasNoClass } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { ClassFormSheet } from '@/screens/classes/ClassFormSheet';
@@ -14,21 +16,32 @@ import { SetupCard } from './SetupCard';
 
 const STEPS = {
   teacher: {
-    title: 'Bring your students in',
-    hint: 'Name your class and show them its code. Then you can send messages and set homework.',
-    label: 'New class',
+    title: defineMessage({
+      id: 'desk.classSetup.createTitle',
+      defaultMessage: 'Bring your students in',
+    }),
+    hint: defineMessage({
+      id: 'desk.classSetup.createHint',
+      defaultMessage:
+        'Name your class and show them its code. Then you can send messages and set homework.',
+    }),
+    label: defineMessage({ id: 'desk.classSetup.createAction', defaultMessage: 'New class' }),
     FormSheet: ClassFormSheet,
   },
   student: {
-    title: 'Got a class code?',
-    hint: 'Enter the code from your teacher to get messages and homework here.',
-    label: 'Join class',
+    title: defineMessage({ id: 'desk.classSetup.joinTitle', defaultMessage: 'Got a class code?' }),
+    hint: defineMessage({
+      id: 'desk.classSetup.joinHint',
+      defaultMessage: 'Enter the code from your teacher to get messages and homework here.',
+    }),
+    label: defineMessage({ id: 'desk.classSetup.joinAction', defaultMessage: 'Join class' }),
     FormSheet: JoinClassSheet,
   },
 };
 
 /** Shown while the user has no class. Its sheet outlives the card, which a new class removes. */
 export function ClassSetupCard() {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { title, hint, label, FormSheet } = STEPS[useProfile().role];
@@ -42,8 +55,13 @@ export function ClassSetupCard() {
   return (
     <>
       {hasNoClass && (
-        <SetupCard title={title} hint={hint} tone="watch" illustration={illustration}>
-          <Button label={label} icon="add" onPress={() => setIsFormOpen(true)} />
+        <SetupCard
+          title={formatMessage(title)}
+          hint={formatMessage(hint)}
+          tone="watch"
+          illustration={illustration}
+        >
+          <Button label={formatMessage(label)} icon="add" onPress={() => setIsFormOpen(true)} />
         </SetupCard>
       )}
       {isFormOpen && (

@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ThreadPreview } from '@/components/messages/ThreadPreview';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useOpenHomework } from '@/hooks/homework/useAgenda';
 import { useSubmissionsToCorrect } from '@/hooks/homework/useSubmissions';
@@ -21,7 +22,6 @@ import { formatRecentTime } from '@/utils/common/dateFormats';
 import { getAudienceLabel } from '@/utils/messages/threadText';
 
 import { DeskSection } from './DeskSection';
-
 
 const MAX_ROW_COUNT = 4;
 // Old homework must not push tomorrow's off the Desk.
@@ -45,15 +45,32 @@ export function ClassroomSections() {
 }
 
 function ToCorrect() {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { data: submissions = [], error, isPending } = useSubmissionsToCorrect();
   if (isPending) return null;
   return (
     <DeskSection
-      title={submissions.length > 0 ? `To correct · ${submissions.length}` : 'To correct'}
+      title={
+        submissions.length > 0
+          ? formatMessage(
+              {
+                id: 'desk.toCorrect.titleWithCount',
+                defaultMessage: 'To correct · {count, number}',
+              },
+              { count: submissions.length },
+            )
+          : formatMessage({ id: 'desk.toCorrect.title', defaultMessage: 'To correct' })
+      }
       error={error}
-      emptyTitle="Nothing waiting"
-      emptyHint="Work that students hand in appears here"
+      emptyTitle={formatMessage({
+        id: 'desk.toCorrect.emptyTitle',
+        defaultMessage: 'Nothing waiting',
+      })}
+      emptyHint={formatMessage({
+        id: 'desk.toCorrect.emptyHint',
+        defaultMessage: 'Work that students hand in appears here',
+      })}
       onSeeAll={() => navigation.navigate('ToCorrect')}
     >
       {submissions.slice(0, MAX_ROW_COUNT).map((submission) => (
@@ -64,6 +81,7 @@ function ToCorrect() {
 }
 
 function DueSoon() {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const isTeacher = useProfile().role === 'teacher';
   const { overdue, error } = useOpenHomework();
@@ -71,11 +89,14 @@ function DueSoon() {
   const entries = [...(isTeacher ? [] : overdue.slice(-MAX_OVERDUE_ROW_COUNT)), ...dueSoon];
   return (
     <DeskSection
-      title="Due soon"
+      title={formatMessage({ id: 'desk.dueSoon.title', defaultMessage: 'Due soon' })}
       onSeeAll={() => navigation.navigate('Tabs', { screen: 'Agenda' })}
       error={error}
-      emptyTitle="Nothing due"
-      emptyHint="The next seven days are clear"
+      emptyTitle={formatMessage({ id: 'desk.dueSoon.emptyTitle', defaultMessage: 'Nothing due' })}
+      emptyHint={formatMessage({
+        id: 'desk.dueSoon.emptyHint',
+        defaultMessage: 'The next seven days are clear',
+      })}
     >
       {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
         <DueSoonRow
@@ -91,6 +112,7 @@ function DueSoon() {
 }
 
 function NewMessages() {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const openThread = useOpenThread();
   const { data: threads = [], error } = useThreads();
@@ -103,11 +125,17 @@ function NewMessages() {
     .sort((first, second) => compareIsoDates(second.sentAt, first.sentAt));
   return (
     <DeskSection
-      title="New messages"
+      title={formatMessage({ id: 'desk.messages.title', defaultMessage: 'New messages' })}
       onSeeAll={() => navigation.navigate('Tabs', { screen: 'Classroom' })}
       error={error}
-      emptyTitle="All caught up"
-      emptyHint="You have read every message"
+      emptyTitle={formatMessage({
+        id: 'desk.messages.emptyTitle',
+        defaultMessage: 'All caught up',
+      })}
+      emptyHint={formatMessage({
+        id: 'desk.messages.emptyHint',
+        defaultMessage: 'You have read every message',
+      })}
     >
       {unreadThreads.slice(0, MAX_ROW_COUNT).map(({ thread, sentAt }) => (
         <ListRow

@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { describePosition } from '@/components/library/describeItem';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import { LIBRARY_TABLES, listRecentItems } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useCoverGrid } from '@/hooks/library/useCoverGrid';
@@ -21,6 +22,7 @@ const COMPACT_COVER_SCALE = 0.93;
 
 /** The most recently opened items or, while there is nothing to read, `emptyState`. */
 export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { isCompact, screenPadding } = useLayout();
   const { grid, onLayout } = useCoverGrid();
@@ -34,7 +36,16 @@ export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
     read: (database) => listRecentItems(database, MAX_ITEM_COUNT),
   });
   if (error)
-    return <ErrorState title="Your library did not load" error={error} onRetry={refetch} />;
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'desk.reading.loadFailed',
+          defaultMessage: 'Your library did not load',
+        })}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   if (items?.length === 0) return <LibrarySyncGate isInline>{emptyState}</LibrarySyncGate>;
 
   const coverWidth = grid.coverWidth * (isCompact ? COMPACT_COVER_SCALE : 1);
@@ -42,11 +53,18 @@ export function ContinueReading({ emptyState }: { emptyState: ReactNode }) {
   return (
     <View>
       <SectionHeader
-        title={items?.[0]?.openedAt === null ? 'Start reading' : 'Continue reading'}
+        title={
+          items?.[0]?.openedAt === null
+            ? formatMessage({ id: 'desk.reading.start', defaultMessage: 'Start reading' })
+            : formatMessage({ id: 'desk.reading.continue', defaultMessage: 'Continue reading' })
+        }
         action={
           <Button
-            label="See all"
-            aria-label="See all: My Library"
+            label={formatMessage({ id: 'desk.section.seeAll', defaultMessage: 'See all' })}
+            aria-label={formatMessage({
+              id: 'desk.reading.seeAllLabel',
+              defaultMessage: 'See all: My Library',
+            })}
             variant="link"
             onPress={openLibrary}
           />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { TabHeader } from '@/components/common/TabHeader';
 import { useCurrentProfile } from '@/hooks/account/useCurrentProfile';
+import { useIntl } from '@/hooks/common/useIntl';
 import { SearchButton } from '@/screens/search/SearchButton';
 import { capitalizeDate, formatDate } from '@/utils/common/dateFormats';
 
@@ -11,6 +12,8 @@ import { getGreeting } from './greeting';
 const CLOCK_INTERVAL_MS = 30_000;
 
 export function DeskHeader() {
+  // The date and the greeting depend on the language.
+  useIntl();
   const profile = useCurrentProfile();
   const [now, setNow] = useState(() => dayjs());
   useEffect(() => {

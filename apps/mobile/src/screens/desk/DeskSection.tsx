@@ -6,6 +6,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 interface DeskSectionProps {
@@ -26,14 +27,18 @@ export function DeskSection({
   children,
   onSeeAll,
 }: DeskSectionProps) {
+  const { formatMessage } = useIntl();
   return (
     <View>
       <SectionHeader
         title={title}
         action={
           <Button
-            label="See all"
-            aria-label={`See all: ${title}`}
+            label={formatMessage({ id: 'desk.section.seeAll', defaultMessage: 'See all' })}
+            aria-label={formatMessage(
+              { id: 'desk.section.seeAllLabel', defaultMessage: 'See all: {title}' },
+              { title },
+            )}
             variant="link"
             onPress={onSeeAll}
           />

@@ -1,3 +1,4 @@
+import { defineMessage } from '@formatjs/intl';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '@/components/common/CountBadge';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { countItemsByType } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
@@ -17,52 +19,125 @@ import { useRootNavigation } from '@/navigation/routes';
 import { useDueSoonEntries } from '@/screens/homework/agenda/useUnsentHomework';
 import { spacing, type Tone } from '@/theme';
 import { addDays } from '@/utils/common/calendarDates';
-import { formatCount } from '@/utils/common/format';
 
-const ITEM_NOUNS = [
-  ['book', 'book'],
-  ['notebook', 'notebook'],
-  ['handout', 'handout'],
-  ['media', 'clip'],
+const ITEM_COUNT_MESSAGES = [
+  [
+    'book',
+    defineMessage<{ count: number }>({
+      id: 'desk.tile.bookCount',
+      defaultMessage: '{count, plural, one {# book} other {# books}}',
+    }),
+  ],
+  [
+    'notebook',
+    defineMessage<{ count: number }>({
+      id: 'desk.tile.notebookCount',
+      defaultMessage: '{count, plural, one {# notebook} other {# notebooks}}',
+    }),
+  ],
+  [
+    'handout',
+    defineMessage<{ count: number }>({
+      id: 'desk.tile.handoutCount',
+      defaultMessage: '{count, plural, one {# handout} other {# handouts}}',
+    }),
+  ],
+  [
+    'media',
+    defineMessage<{ count: number }>({
+      id: 'desk.tile.mediaCount',
+      defaultMessage: '{count, plural, one {# clip} other {# clips}}',
+    }),
+  ],
 ] as const;
 
 function useLibrarySummary(): string {
+  const { formatMessage } = useIntl();
   const { data: counts = {} } = useLocalQuery({
     queryKey: ['libraryCounts'],
     tables: [libraryItems],
     read: countItemsByType,
   });
-  const parts = ITEM_NOUNS.flatMap(([type, noun]) =>
-    counts[type] ? formatCount(counts[type], noun) : [],
+  const parts = ITEM_COUNT_MESSAGES.flatMap(([type, message]) =>
+    counts[type] ? formatMessage(message, { count: counts[type] }) : [],
   );
-  return parts.slice(0, 2).join(' · ') || 'Books and notebooks';
+  return (
+    parts.slice(0, 2).join(' · ') ||
+    formatMessage({ id: 'desk.tile.libraryHint', defaultMessage: 'Books and notebooks' })
+  );
 }
 
-function useClassroomSummary(isTeacher: boolean): string {
+function useClassroomSummary(): string {
+  const { formatMessage } = useIntl();
   const unreadCount = useUnreadCount();
+  const { role } = useProfile();
   const hasClass = !!useClasses().data?.length;
   const hasNoClass = useHasNoClass();
   const { isComplete } = useClassroomCompletion();
-  if (unreadCount > 0) return formatCount(unreadCount, 'unread message');
-  if (hasNoClass) return isTeacher ? 'Create a class' : 'Join your class';
-  return hasClass && isComplete ? 'No unread messages' : 'Classes and messages';
+  if (unreadCount > 0)
+    return formatMessage(
+      {
+        id: 'desk.tile.unreadCount',
+        defaultMessage: '{count, plural, one {# unread message} other {# unread messages}}',
+      },
+      { count: unreadCount },
+    );
+  if (hasNoClass)
+    return formatMessage(
+      {
+        id: 'desk.tile.noClass',
+        defaultMessage: '{role, select, teacher {Create a class} other {Join your class}}',
+      },
+      { role },
+    );
+  return hasClass && isComplete
+    ? formatMessage({ id: 'desk.tile.noUnread', defaultMessage: 'No unread messages' })
+    : formatMessage({ id: 'desk.tile.classroomHint', defaultMessage: 'Classes and messages' });
 }
 
-function useHomeworkSummary(isTeacher: boolean): string {
+function useHomeworkSummary(): string {
+  const { formatMessage } = useIntl();
   const today = useToday();
+  const isTeacher = useProfile().role === 'teacher';
   const { overdue, error } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
   const { isComplete } = useClassroomCompletion();
   const countDueOn = (dueDate: string) => dueSoon.filter(({ date }) => date === dueDate).length;
   const counts = [
-    { label: 'due today', count: countDueOn(today) },
-    { label: 'due tomorrow', count: countDueOn(addDays(today, 1)) },
-    { label: 'overdue', count: isTeacher ? 0 : overdue.length },
-    { label: 'due this week', count: dueSoon.length },
+    {
+      message: defineMessage<{ count: number }>({
+        id: 'desk.tile.dueToday',
+        defaultMessage: '{count, number} due today',
+      }),
+      count: countDueOn(today),
+    },
+    {
+      message: defineMessage<{ count: number }>({
+        id: 'desk.tile.dueTomorrow',
+        defaultMessage: '{count, number} due tomorrow',
+      }),
+      count: countDueOn(addDays(today, 1)),
+    },
+    {
+      message: defineMessage<{ count: number }>({
+        id: 'desk.tile.overdue',
+        defaultMessage: '{count, plural, other {# overdue}}',
+      }),
+      count: isTeacher ? 0 : overdue.length,
+    },
+    {
+      message: defineMessage<{ count: number }>({
+        id: 'desk.tile.dueThisWeek',
+        defaultMessage: '{count, number} due this week',
+      }),
+      count: dueSoon.length,
+    },
   ];
   const mostUrgent = counts.find(({ count }) => count > 0);
-  if (mostUrgent) return `${mostUrgent.count} ${mostUrgent.label}`;
-  return isComplete && !error ? 'Nothing due' : 'Homework by date';
+  if (mostUrgent) return formatMessage(mostUrgent.message, { count: mostUrgent.count });
+  return isComplete && !error
+    ? formatMessage({ id: 'desk.dueSoon.emptyTitle', defaultMessage: 'Nothing due' })
+    : formatMessage({ id: 'desk.tile.homeworkHint', defaultMessage: 'Homework by date' });
 }
 
 function useIsStacked(): boolean {
@@ -71,24 +146,25 @@ function useIsStacked(): boolean {
 }
 
 export function DeskTiles() {
+  const { formatMessage } = useIntl();
   const isStacked = useIsStacked();
-  const isTeacher = useProfile().role === 'teacher';
+  const { role } = useProfile();
   const librarySummary = useLibrarySummary();
-  const classroomSummary = useClassroomSummary(isTeacher);
-  const homeworkSummary = useHomeworkSummary(isTeacher);
+  const classroomSummary = useClassroomSummary();
+  const homeworkSummary = useHomeworkSummary();
   const unreadCount = useUnreadCount();
   return (
     <View style={isStacked ? styles.column : styles.row}>
       <DeskTile
         screen="Library"
-        title="My Library"
+        title={formatMessage({ id: 'desk.tile.library', defaultMessage: 'My Library' })}
         subtitle={librarySummary}
         icon="library"
         tone="primary"
       />
       <DeskTile
         screen="Classroom"
-        title="Classroom"
+        title={formatMessage({ id: 'common.tab.classroom', defaultMessage: 'Classroom' })}
         subtitle={classroomSummary}
         badgeCount={unreadCount}
         icon="people"
@@ -96,7 +172,13 @@ export function DeskTiles() {
       />
       <DeskTile
         screen="Agenda"
-        title={isTeacher ? 'Agenda' : 'Diary'}
+        title={formatMessage(
+          {
+            id: 'common.tab.agenda',
+            defaultMessage: '{role, select, teacher {Agenda} other {Diary}}',
+          },
+          { role },
+        )}
         subtitle={homeworkSummary}
         icon="calendar"
         tone="success"

@@ -12,12 +12,13 @@ import { libraryItems } from '@/database/schema/library';
 import { annotatedAttachments, unconfirmedMessages } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { useRootNavigation } from '@/navigation/routes';
-import { formatCount } from '@/utils/common/format';
 
 function ConversionBanner({ id, title }: { id: string; title: string }) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const openItem = useOpenItem();
   const dismiss = useAction(() => dismissConversionNotice(database, id));
@@ -29,19 +30,35 @@ function ConversionBanner({ id, title }: { id: string; title: string }) {
     <Banner
       tone="primary"
       icon="book-outline"
-      message={`“${title}” was removed. Your writing on it is now a notebook in your library.`}
+      message={formatMessage(
+        {
+          id: 'desk.notice.converted',
+          defaultMessage:
+            '“{title}” was removed. Your writing on it is now a notebook in your library.',
+        },
+        { title },
+      )}
       action={
         <View style={styles.actions}>
-          <Button label="Open" variant="link" onPress={openNotebook} />
-          <IconButton icon="close" label="Dismiss" onPress={() => dismiss.mutate()} />
+          <Button
+            label={formatMessage({ id: 'desk.notice.open', defaultMessage: 'Open' })}
+            variant="link"
+            onPress={openNotebook}
+          />
+          <IconButton
+            icon="close"
+            label={formatMessage({ id: 'desk.notice.dismiss', defaultMessage: 'Dismiss' })}
+            onPress={() => dismiss.mutate()}
+          />
         </View>
       }
     />
   );
 }
 
-/** Tells the user where their writing went after a removal, and what a restore has lost. */
+/** Tells the user where their annotations are after a removal, and what a restore has lost. */
 export function KeptWorkBanners() {
+  const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { data } = useLocalQuery({
     queryKey: ['keptWorkNotices'],
@@ -58,10 +75,17 @@ export function KeptWorkBanners() {
         <Banner
           tone="warning"
           icon="alert-circle-outline"
-          message={`Your school’s server lost ${formatCount(data.lostCount, 'message')} that you sent.`}
+          message={formatMessage(
+            {
+              id: 'desk.notice.lostMessages',
+              defaultMessage:
+                'Your school’s server lost {count, plural, one {# message} other {# messages}} that you sent.',
+            },
+            { count: data.lostCount },
+          )}
           action={
             <Button
-              label="Review"
+              label={formatMessage({ id: 'desk.notice.review', defaultMessage: 'Review' })}
               variant="link"
               onPress={() => navigation.navigate('KeptItems')}
             />

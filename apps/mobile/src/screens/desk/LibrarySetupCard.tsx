@@ -1,4 +1,5 @@
 import { Button } from '@/components/common/Button';
+import { useIntl } from '@/hooks/common/useIntl';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 import { useTheme } from '@/theme';
 
@@ -10,17 +11,28 @@ interface LibrarySetupCardProps {
 }
 
 export function LibrarySetupCard({ onRedeemCode, onCreateNotebook }: LibrarySetupCardProps) {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   return (
     <SetupCard
-      title="Set up your desk"
-      hint="Add a textbook with its code, or start a notebook to write in."
+      title={formatMessage({ id: 'desk.librarySetup.title', defaultMessage: 'Set up your desk' })}
+      hint={formatMessage({
+        id: 'desk.librarySetup.hint',
+        defaultMessage: 'Add a textbook with its code, or start a notebook to write in.',
+      })}
       tone="primary"
       illustration={<ShelfIllustration tab="books" />}
     >
-      <Button label="Redeem code" icon="ticket-outline" onPress={onRedeemCode} />
       <Button
-        label="New notebook"
+        label={formatMessage({ id: 'desk.librarySetup.redeem', defaultMessage: 'Redeem code' })}
+        icon="ticket-outline"
+        onPress={onRedeemCode}
+      />
+      <Button
+        label={formatMessage({
+          id: 'desk.librarySetup.newNotebook',
+          defaultMessage: 'New notebook',
+        })}
         icon="create-outline"
         variant="tinted"
         style={{ backgroundColor: colors.background }}

@@ -2,10 +2,10 @@ import { countLocalOnlyFiles, listQueueStates } from '@/database/account/storage
 import type { Queryable } from '@/database/database';
 import { listLostMessages } from '@/database/messages/unconfirmedMessageRepository';
 import { countChanges } from '@/database/sync/changeRepository';
+import { getIntl } from '@/i18n/intl';
 import { threadReadHandler } from '@/services/messages/catchUp/threadReads';
 import { hasDraftContent } from '@/services/messages/draftService';
 import { messageHandler } from '@/services/messages/messageHandler';
-import { formatCount } from '@/utils/common/format';
 
 import type { Account } from './account';
 
@@ -19,7 +19,7 @@ interface SendCounts {
 
 export interface UnsentWork extends SendCounts {
   /** Annotations that could not be written to the database. Closing the account loses them. */
-  hasUnsavedWriting: boolean;
+  hasUnsavedAnnotations: boolean;
   /** The part of the counts that is sent by itself once the server can be reached. */
   pending: SendCounts;
   /** The part of the counts that the server rejected, or lost in a restore. */
@@ -54,12 +54,12 @@ async function countSends(database: Queryable) {
 }
 
 export async function countUnsentWork(account: Account): Promise<UnsentWork> {
-  const hasUnsavedWriting = !(await account.annotationWriter.flush());
+  const hasUnsavedAnnotations = !(await account.annotationWriter.flush());
   await sendLibraryChanges(account);
   const { pending, rejected } = await countSends(account.database);
   const drafts = Object.values(account.drafts.store.getState());
   return {
-    hasUnsavedWriting,
+    hasUnsavedAnnotations,
     pending,
     rejected,
     messageCount: pending.messageCount + rejected.messageCount,
@@ -71,14 +71,44 @@ export async function countUnsentWork(account: Account): Promise<UnsentWork> {
 
 /** Returns text such as "2 messages, 1 draft", or an empty string when every count is 0. */
 export function describeUnsentWork(work: Partial<UnsentWork>): string {
-  const { hasUnsavedWriting, messageCount, changeCount, draftCount, localFileCount } = work;
+  const { formatMessage } = getIntl();
+  const { hasUnsavedAnnotations, messageCount, changeCount, draftCount, localFileCount } = work;
   return [
-    hasUnsavedWriting && 'your latest writing',
-    messageCount && formatCount(messageCount, 'message'),
-    changeCount && formatCount(changeCount, 'recent change'),
-    draftCount && formatCount(draftCount, 'draft'),
+    hasUnsavedAnnotations &&
+      formatMessage({ id: 'account.unsent.annotations', defaultMessage: 'your latest writing' }),
+    messageCount &&
+      formatMessage(
+        {
+          id: 'account.unsent.messages',
+          defaultMessage: '{count, plural, one {# message} other {# messages}}',
+        },
+        { count: messageCount },
+      ),
+    changeCount &&
+      formatMessage(
+        {
+          id: 'account.unsent.changes',
+          defaultMessage: '{count, plural, one {# recent change} other {# recent changes}}',
+        },
+        { count: changeCount },
+      ),
+    draftCount &&
+      formatMessage(
+        {
+          id: 'account.unsent.drafts',
+          defaultMessage: '{count, plural, one {# draft} other {# drafts}}',
+        },
+        { count: draftCount },
+      ),
     localFileCount &&
-      formatCount(localFileCount, 'handout, recording or video', 'handouts, recordings or videos'),
+      formatMessage(
+        {
+          id: 'account.unsent.files',
+          defaultMessage:
+            '{count, plural, one {# handout, recording or video} other {# handouts, recordings or videos}}',
+        },
+        { count: localFileCount },
+      ),
   ]
     .filter(Boolean)
     .join(', ');

@@ -108,7 +108,7 @@ export function clearSignOutReason(): void {
   useSessionStore.setState({ expiredEmail: null, removalOutcome: null });
 }
 
-/** Handles a refused token. The data stays unless the server confirms that the account is deleted. */
+/** Handles a rejected token. The data stays unless the server confirms that the account is deleted. */
 export async function expireSession(account: Account): Promise<void> {
   const { adapters, session } = account;
   if (!isCurrentSession(session)) return;
@@ -132,7 +132,7 @@ export function removeDeletedAccounts(adapters: PlatformAdapters): Promise<boole
   return runDeletionChecks(adapters.files, (storageId) =>
     storageMutex.runExclusive(async () => {
       const { session } = useSessionStore.getState();
-      // An open account is closed and removed when its own token is refused.
+      // An open account is closed and removed when its own token is rejected.
       if (!session || getStorageId(session) !== storageId) {
         await removeAccountData(adapters, storageId);
       }

@@ -7,6 +7,7 @@ import { Logo } from '@/components/common/Logo';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ interface AuthLayoutProps {
 }
 
 export function AuthLayout({ title, subtitle, children, alternative }: AuthLayoutProps) {
+  const { formatMessage } = useIntl();
   const { isCompact, isWide, hasLargeText } = useLayout();
   const { height } = useWindowDimensions();
   const hasBanner = !isCompact && !isWide && height >= MIN_HEIGHT_FOR_BANNER;
@@ -72,10 +74,18 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
                   numberOfLines={hasLargeText ? 3 : 1}
                   style={styles.server}
                 >
-                  School server: {serverUrl ? new URL(serverUrl).host : 'not set'}
+                  {serverUrl
+                    ? formatMessage(
+                        { id: 'account.server.current', defaultMessage: 'School server: {host}' },
+                        { host: new URL(serverUrl).host },
+                      )
+                    : formatMessage({
+                        id: 'account.server.notSet',
+                        defaultMessage: 'School server: not set',
+                      })}
                 </Text>
                 <Text variant="captionStrong" color="primary">
-                  Change
+                  {formatMessage({ id: 'account.server.change', defaultMessage: 'Change' })}
                 </Text>
               </Touchable>
             </View>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { defineMessage } from '@formatjs/intl';
+import { defineMessage, type MessageDescriptor } from '@formatjs/intl';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FormTextField } from '@/components/common/FormTextField';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import type { AuthRoutes } from '@/navigation/routes';
 import { signInWithCode } from '@/services/account/session';
@@ -20,19 +21,37 @@ import { createCodeField } from '@/utils/common/formFields';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthenticate } from './useAuthenticate';
+import { useRevalidation } from './useRevalidation';
 
-const HEADINGS = {
+const HEADINGS: Record<
+  AuthRoutes['CodeSignIn']['purpose'],
+  { title: MessageDescriptor; subtitle: MessageDescriptor }
+> = {
   firstSignIn: {
-    title: 'Your first sign-in',
-    subtitle: 'Enter the email and the code that your school gave you, then choose a password.',
+    title: defineMessage({ id: 'account.code.firstTitle', defaultMessage: 'Your first sign-in' }),
+    subtitle: defineMessage({
+      id: 'account.code.firstSubtitle',
+      defaultMessage:
+        'Enter the email and the code that your school gave you, then choose a password.',
+    }),
   },
   emailReset: {
-    title: 'Check your email',
-    subtitle: `If this email has an account, a code is on its way. It works for ${LIMITS.emailedCodeExpiryMin} minutes.`,
+    title: defineMessage({ id: 'account.code.emailTitle', defaultMessage: 'Check your email' }),
+    subtitle: defineMessage({
+      id: 'account.code.emailSubtitle',
+      defaultMessage:
+        'If this email has an account, a code is on its way. It works for {expiryMin, number} minutes.',
+    }),
   },
   schoolReset: {
-    title: 'Choose a new password',
-    subtitle: 'Your other devices will ask for the new one.',
+    title: defineMessage({
+      id: 'account.code.resetTitle',
+      defaultMessage: 'Choose a new password',
+    }),
+    subtitle: defineMessage({
+      id: 'account.password.otherDevices',
+      defaultMessage: 'Your other devices will ask for the new one.',
+    }),
   },
 };
 
@@ -49,11 +68,13 @@ export function CodeSignInScreen({
   navigation,
   route,
 }: NativeStackScreenProps<AuthRoutes, 'CodeSignIn'>) {
+  const { formatMessage } = useIntl();
   const { email, purpose } = route.params;
-  const { control, handleSubmit, setFocus, setError } = useForm({
+  const { control, handleSubmit, setFocus, setError, formState, trigger } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email, code: '', newPassword: '' },
   });
+  useRevalidation(formState.errors, trigger);
   const [requestId] = useState(createId);
   const authenticate = useAuthenticate(signInWithCode);
   const formError = useServerFieldError(
@@ -67,14 +88,21 @@ export function CodeSignInScreen({
 
   return (
     <AuthLayout
-      {...HEADINGS[purpose]}
-      alternative={{ question: 'No code?', label: 'Go back', onPress: () => navigation.goBack() }}
+      title={formatMessage(HEADINGS[purpose].title)}
+      subtitle={formatMessage(HEADINGS[purpose].subtitle, {
+        expiryMin: LIMITS.emailedCodeExpiryMin,
+      })}
+      alternative={{
+        question: formatMessage({ id: 'account.code.noCode', defaultMessage: 'No code?' }),
+        label: formatMessage({ id: 'account.code.goBack', defaultMessage: 'Go back' }),
+        onPress: () => navigation.goBack(),
+      }}
     >
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('code')} />
       <FormTextField
         control={control}
         name="code"
-        label="Code"
+        label={formatMessage({ id: 'account.code.label', defaultMessage: 'Code' })}
         icon="key-outline"
         placeholder="XXXX-XXXX-XXXX"
         autoCapitalize="characters"
@@ -87,12 +115,16 @@ export function CodeSignInScreen({
       <NewPasswordField
         control={control}
         name="newPassword"
-        label="New password"
+        label={formatMessage({ id: 'account.password.new', defaultMessage: 'New password' })}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Save and sign in" isLoading={authenticate.isPending} onPress={submitForm} />
+      <Button
+        label={formatMessage({ id: 'account.code.submit', defaultMessage: 'Save and sign in' })}
+        isLoading={authenticate.isPending}
+        onPress={submitForm}
+      />
     </AuthLayout>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { AuthRoutes } from '@/navigation/routes';
 import { requestResetEmail } from '@/services/account/session';
 import { emailField } from '@/utils/account/accountFields';
@@ -17,6 +18,7 @@ import { createId } from '@/utils/common/createId';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { useAuthOptions } from './useAuthOptions';
+import { useRevalidation } from './useRevalidation';
 import { requireServerUrl, useServerUrl } from './useServerUrl';
 
 const formSchema = z.object({ email: emailField });
@@ -25,12 +27,14 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: NativeStackScreenProps<AuthRoutes, 'ForgotPassword'>) {
+  const { formatMessage } = useIntl();
   const serverUrl = useServerUrl();
   const { data: options, error, isPending, refetch } = useAuthOptions();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, getValues, formState, trigger } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: route.params,
   });
+  useRevalidation(formState.errors, trigger);
   const [requestId, setRequestId] = useState(createId);
   const request = useGuardedMutation({
     mutationFn: (email: string) =>
@@ -45,11 +49,20 @@ export function ForgotPasswordScreen({
 
   return (
     <AuthLayout
-      title="Forgot your password?"
-      subtitle="A code lets you choose a new one. Your work stays as it is."
+      title={formatMessage({
+        id: 'account.forgotPassword.title',
+        defaultMessage: 'Forgot your password?',
+      })}
+      subtitle={formatMessage({
+        id: 'account.forgotPassword.subtitle',
+        defaultMessage: 'A code lets you choose a new one. Your work stays as it is.',
+      })}
       alternative={{
-        question: 'Remembered it?',
-        label: 'Sign in',
+        question: formatMessage({
+          id: 'account.forgotPassword.remembered',
+          defaultMessage: 'Remembered it?',
+        }),
+        label: formatMessage({ id: 'account.signIn.action', defaultMessage: 'Sign in' }),
         onPress: () => navigation.popTo('SignIn'),
       }}
     >
@@ -57,7 +70,11 @@ export function ForgotPasswordScreen({
       {error && (
         <>
           <ErrorBanner error={error} />
-          <Button label="Retry" icon="refresh" onPress={() => void refetch()} />
+          <Button
+            label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+            icon="refresh"
+            onPress={() => void refetch()}
+          />
         </>
       )}
       {options?.sendsResetEmail === true && (
@@ -65,23 +82,41 @@ export function ForgotPasswordScreen({
           <EmailField
             control={control}
             name="email"
-            hint="Can’t open your email? Ask your teacher or the school office for a code."
+            hint={formatMessage({
+              id: 'account.forgotPassword.emailHint',
+              defaultMessage:
+                'Can’t open your email? Ask your teacher or the school office for a code.',
+            })}
             returnKeyType="send"
             onSubmitEditing={submitForm}
           />
           <ErrorBanner error={request.error} />
-          <Button label="Send me a code" isLoading={request.isPending} onPress={submitForm} />
+          <Button
+            label={formatMessage({
+              id: 'account.forgotPassword.sendCode',
+              defaultMessage: 'Send me a code',
+            })}
+            isLoading={request.isPending}
+            onPress={submitForm}
+          />
         </>
       )}
       {options?.sendsResetEmail === false && (
         <Banner
           tone="primary"
           icon="school-outline"
-          message="Your school doesn’t send codes by email. Ask your teacher or the school office for one."
+          message={formatMessage({
+            id: 'account.forgotPassword.noEmail',
+            defaultMessage:
+              'Your school doesn’t send codes by email. Ask your teacher or the school office for one.',
+          })}
         />
       )}
       <Button
-        label="I have a code"
+        label={formatMessage({
+          id: 'account.forgotPassword.hasCode',
+          defaultMessage: 'I have a code',
+        })}
         variant={options?.sendsResetEmail === false ? 'primary' : 'tinted'}
         onPress={() =>
           navigation.navigate('CodeSignIn', { email: getValues('email'), purpose: 'schoolReset' })

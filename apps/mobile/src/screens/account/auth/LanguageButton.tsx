@@ -17,7 +17,7 @@ export function LanguageButton() {
     <>
       <Touchable
         aria-label={formatMessage(
-          { id: 'auth.language.label', defaultMessage: 'Language: {nativeName}' },
+          { id: 'account.language.current', defaultMessage: 'Language: {nativeName}' },
           { nativeName },
         )}
         style={styles.button}

@@ -4,6 +4,8 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
+import { getIntl } from '@/i18n/intl';
 import {
   checkServerUrl,
   getDefaultServerUrl,
@@ -15,15 +17,28 @@ import { getUserMessage, UserError } from '@/utils/common/userError';
 import { useServerUrl } from './useServerUrl';
 
 async function saveServerAddress(address: string): Promise<void> {
+  const { formatMessage } = getIntl();
   const serverUrl = parseServerUrl(address);
-  if (!serverUrl) throw new UserError('Enter an address like deskleaf.school.example.');
+  if (!serverUrl)
+    throw new UserError(
+      formatMessage({
+        id: 'account.server.invalid',
+        defaultMessage: 'Enter an address like deskleaf.school.example.',
+      }),
+    );
   if (!(await checkServerUrl(serverUrl))) {
-    throw new UserError('No Deskleaf server answered. Check the address and your connection.');
+    throw new UserError(
+      formatMessage({
+        id: 'account.server.unreachable',
+        defaultMessage: 'No Deskleaf server answered. Check the address and your connection.',
+      }),
+    );
   }
   updatePreferences({ serverUrl });
 }
 
 export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useIntl();
   const [address, setAddress] = useState(useServerUrl() ?? '');
   const isCustomized = usePreferencesStore((state) => state.serverUrl !== null);
   const save = useGuardedMutation({ mutationFn: saveServerAddress, onSuccess: onClose });
@@ -34,11 +49,21 @@ export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet title="School server" subtitle="Your school gives you this address." onClose={onClose}>
+    <Sheet
+      title={formatMessage({ id: 'account.server.title', defaultMessage: 'School server' })}
+      subtitle={formatMessage({
+        id: 'account.server.subtitle',
+        defaultMessage: 'Your school gives you this address.',
+      })}
+      onClose={onClose}
+    >
       <TextField
-        label="Server address"
+        label={formatMessage({ id: 'account.server.address', defaultMessage: 'Server address' })}
         icon="globe-outline"
-        placeholder="deskleaf.school.example"
+        placeholder={formatMessage({
+          id: 'account.server.placeholder',
+          defaultMessage: 'deskleaf.school.example',
+        })}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -47,9 +72,20 @@ export function ServerAddressSheet({ onClose }: { onClose: () => void }) {
         onChangeText={setAddress}
         onSubmitEditing={() => save.mutate(address)}
       />
-      <Button label="Save" isLoading={save.isPending} onPress={() => save.mutate(address)} />
+      <Button
+        label={formatMessage({ id: 'common.save', defaultMessage: 'Save' })}
+        isLoading={save.isPending}
+        onPress={() => save.mutate(address)}
+      />
       {isCustomized && getDefaultServerUrl() && (
-        <Button label="Use the default address" variant="link" onPress={restoreDefault} />
+        <Button
+          label={formatMessage({
+            id: 'account.server.useDefault',
+            defaultMessage: 'Use the default address',
+          })}
+          variant="link"
+          onPress={restoreDefault}
+        />
       )}
     </Sheet>
   );

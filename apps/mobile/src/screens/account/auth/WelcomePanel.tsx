@@ -1,9 +1,11 @@
+import { defineMessage } from '@formatjs/intl';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { ShelfIllustration } from '@/screens/library/ShelfIllustration';
 import { createStyles, spacing } from '@/theme';
 
@@ -11,25 +13,48 @@ const FEATURES = [
   {
     icon: 'library',
     tone: 'primary',
-    title: 'Your textbooks',
-    subtitle: 'Read, listen, watch and play',
+    title: defineMessage({ id: 'account.welcome.booksTitle', defaultMessage: 'Your textbooks' }),
+    subtitle: defineMessage({
+      id: 'account.welcome.booksSubtitle',
+      defaultMessage: 'Read, listen, watch and play',
+    }),
   },
   {
     icon: 'create',
     tone: 'listen',
-    title: 'Your notebooks',
-    subtitle: 'Write by hand on any page',
+    title: defineMessage({
+      id: 'account.welcome.notebooksTitle',
+      defaultMessage: 'Your notebooks',
+    }),
+    subtitle: defineMessage({
+      id: 'account.welcome.notebooksSubtitle',
+      defaultMessage: 'Write by hand on any page',
+    }),
   },
-  { icon: 'people', tone: 'watch', title: 'Your class', subtitle: 'Messages and homework by date' },
+  {
+    icon: 'people',
+    tone: 'watch',
+    title: defineMessage({ id: 'account.welcome.classTitle', defaultMessage: 'Your class' }),
+    subtitle: defineMessage({
+      id: 'account.welcome.classSubtitle',
+      defaultMessage: 'Messages and homework by date',
+    }),
+  },
   {
     icon: 'cloud-offline',
     tone: 'success',
-    title: 'Anywhere',
-    subtitle: 'Keeps working without Wi-Fi',
+    title: defineMessage({ id: 'account.welcome.offlineTitle', defaultMessage: 'Anywhere' }),
+    subtitle: defineMessage({
+      id: 'account.welcome.offlineSubtitle',
+      defaultMessage: 'Keeps working without Wi-Fi',
+    }),
   },
 ] as const;
 
-const HEADLINE = 'The whole school bag, on one desk.';
+const HEADLINE = defineMessage({
+  id: 'account.welcome.headline',
+  defaultMessage: 'The whole school bag, on one desk.',
+});
 
 function SchoolBag() {
   const styles = useStyles();
@@ -43,12 +68,13 @@ function SchoolBag() {
 
 /** Fills the space above the form on a tablet in portrait. */
 export function WelcomeBanner() {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.banner, { paddingTop: insets.top + spacing.xl }]}>
       <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.bannerHeadline}>
-        {HEADLINE}
+        {formatMessage(HEADLINE)}
       </Text>
       <SchoolBag />
     </View>
@@ -57,18 +83,19 @@ export function WelcomeBanner() {
 
 /** Fills the space beside the form on wide windows. */
 export function WelcomePanel() {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
       <SchoolBag />
       <Text variant="display" style={styles.headline}>
-        {HEADLINE}
+        {formatMessage(HEADLINE)}
       </Text>
       {FEATURES.map(({ icon, tone, title, subtitle }) => (
         <ListRow
-          key={title}
-          title={title}
-          subtitle={subtitle}
+          key={icon}
+          title={formatMessage(title)}
+          subtitle={formatMessage(subtitle)}
           leading={<IconTile icon={icon} tone={tone} />}
           style={styles.feature}
         />

@@ -1,3 +1,4 @@
+import { getIntl } from '@/i18n/intl';
 import { getDefaultServerUrl } from '@/services/common/serverAddress';
 import { usePreferencesStore } from '@/stores/common/preferencesStore';
 import { UserError } from '@/utils/common/userError';
@@ -7,6 +8,12 @@ export function useServerUrl(): string | null {
 }
 
 export function requireServerUrl(serverUrl: string | null): string {
-  if (!serverUrl) throw new UserError('Set your school server below first.');
+  if (!serverUrl)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'account.server.required',
+        defaultMessage: 'Set your school server below first.',
+      }),
+    );
   return serverUrl;
 }

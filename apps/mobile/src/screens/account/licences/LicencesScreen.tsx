@@ -11,6 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
 
@@ -30,6 +31,7 @@ async function loadLibraries(): Promise<Library[]> {
 }
 
 export function LicencesScreen() {
+  const { formatMessage } = useIntl();
   const { screenPadding, windowWidth } = useLayout();
   const {
     data: libraries,
@@ -42,11 +44,24 @@ export function LicencesScreen() {
   return (
     <Screen>
       <StackHeader
-        title="Open-source licences"
-        subtitle="The libraries that Deskleaf is built with"
+        title={formatMessage({
+          id: 'account.licences.title',
+          defaultMessage: 'Open-source licences',
+        })}
+        subtitle={formatMessage({
+          id: 'account.licences.subtitle',
+          defaultMessage: 'The libraries that Deskleaf is built with',
+        })}
       />
       {error ? (
-        <ErrorState title="The licences did not load" error={error} onRetry={refetch} />
+        <ErrorState
+          title={formatMessage({
+            id: 'account.licences.loadFailed',
+            defaultMessage: 'The licences did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
       ) : (
         <FlashList
           data={libraries}

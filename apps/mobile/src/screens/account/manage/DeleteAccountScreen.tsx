@@ -13,6 +13,7 @@ import { SettingsRow } from '@/components/common/SettingsRow';
 import { StackHeader } from '@/components/common/StackHeader';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { deleteAccount } from '@/services/account/session';
 import { signOutAndRemoveData } from '@/stores/account/sessionStore';
@@ -21,21 +22,12 @@ import { currentPasswordField } from '@/utils/account/accountFields';
 
 import { ExportSheet } from './ExportSheet';
 
-const CLASS_EFFECTS = {
-  student: {
-    label: 'Your messages are removed',
-    description: 'You leave your classes. Your homework and what you sent disappear for everyone.',
-  },
-  teacher: {
-    label: 'Your classes are archived',
-    description: 'Students keep the messages, homework and files that they received.',
-  },
-};
-
 const formSchema = z.object({ currentPassword: currentPasswordField });
 
 export function DeleteAccountScreen() {
+  const { formatMessage } = useIntl();
   const account = useAccount();
+  const { email, role } = account.session.profile;
   const [isExporting, setIsExporting] = useState(false);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -56,9 +48,15 @@ export function DeleteAccountScreen() {
 
   async function confirmDeletion({ currentPassword }: z.output<typeof formSchema>) {
     const isConfirmed = await confirmAction({
-      title: 'Delete your account for good?',
-      message: 'Nobody can bring it back, not even your school.',
-      confirmLabel: 'Delete',
+      title: formatMessage({
+        id: 'account.deletion.confirmTitle',
+        defaultMessage: 'Delete your account for good?',
+      }),
+      message: formatMessage({
+        id: 'account.deletion.confirmMessage',
+        defaultMessage: 'Nobody can bring it back, not even your school.',
+      }),
+      confirmLabel: formatMessage({ id: 'common.delete', defaultMessage: 'Delete' }),
       isDestructive: true,
     });
     if (isConfirmed) deletion.mutate(currentPassword);
@@ -67,23 +65,66 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <StackHeader title="Delete my account" subtitle={account.session.profile.email} />
+      <StackHeader
+        title={formatMessage({ id: 'account.deletion.title', defaultMessage: 'Delete my account' })}
+        subtitle={email}
+      />
       <FormScrollView>
-        <SettingsGroup caption="What happens">
+        <SettingsGroup
+          caption={formatMessage({
+            id: 'account.deletion.effects',
+            defaultMessage: 'What happens',
+          })}
+        >
           <SettingsRow
             icon="library-outline"
-            label="Your library is deleted"
-            description="Notebooks, handouts, recordings and books. Book codes can’t be used again."
+            label={formatMessage({
+              id: 'account.deletion.libraryLabel',
+              defaultMessage: 'Your library is deleted',
+            })}
+            description={formatMessage({
+              id: 'account.deletion.libraryDescription',
+              defaultMessage:
+                'Notebooks, handouts, recordings and books. Book codes can’t be used again.',
+            })}
           />
-          <SettingsRow icon="people-outline" {...CLASS_EFFECTS[account.session.profile.role]} />
+          <SettingsRow
+            icon="people-outline"
+            label={formatMessage(
+              {
+                id: 'account.deletion.classesLabel',
+                defaultMessage:
+                  '{role, select, teacher {Your classes are archived} other {Your messages are removed}}',
+              },
+              { role },
+            )}
+            description={formatMessage(
+              {
+                id: 'account.deletion.classesDescription',
+                defaultMessage:
+                  '{role, select, teacher {Students keep the messages, homework and files that they received.} other {You leave your classes. Your homework and what you sent disappear for everyone.}}',
+              },
+              { role },
+            )}
+          />
           <SettingsRow
             icon="tablet-portrait-outline"
-            label="Your devices forget you"
-            description="Your data leaves this device now, and your other signed-in devices when they are next online."
+            label={formatMessage({
+              id: 'account.deletion.devicesLabel',
+              defaultMessage: 'Your devices forget you',
+            })}
+            description={formatMessage({
+              id: 'account.deletion.devicesDescription',
+              defaultMessage:
+                'Your data leaves this device now, and your other signed-in devices when they are next online.',
+            })}
           />
         </SettingsGroup>
         <Button
-          label="Export my data first"
+          label={formatMessage({
+            id: 'account.deletion.exportFirst',
+            defaultMessage: 'Export my data first',
+          })}
           icon="download-outline"
           variant="tinted"
           onPress={() => setIsExporting(true)}
@@ -91,14 +132,20 @@ export function DeleteAccountScreen() {
         <FormPasswordField
           control={control}
           name="currentPassword"
-          label="Your password"
+          label={formatMessage({
+            id: 'account.deletion.password',
+            defaultMessage: 'Your password',
+          })}
           autoComplete="current-password"
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />
         <ErrorBanner error={formError} />
         <Button
-          label="Delete my account"
+          label={formatMessage({
+            id: 'account.deletion.title',
+            defaultMessage: 'Delete my account',
+          })}
           variant="destructive"
           isLoading={deletion.isPending}
           onPress={submitForm}

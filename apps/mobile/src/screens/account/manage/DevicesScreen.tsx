@@ -14,6 +14,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { confirmAction, showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/common/dateFormats';
@@ -25,36 +26,64 @@ function DeviceRow({
   device: Schemas['SignedInDevice'];
   onSignedOut: () => Promise<unknown>;
 }) {
+  const { formatMessage } = useIntl();
   const { api } = useAccount();
   const { id, isCurrent, createdAt, lastUsedAt } = device;
-  const name = device.deviceName || 'Unnamed device';
+  const name =
+    device.deviceName ||
+    formatMessage({ id: 'account.devices.unnamed', defaultMessage: 'Unnamed device' });
   const signOutDevice = useAction(async () => {
     const isConfirmed = await confirmAction({
-      title: `Sign out of ${name}?`,
-      message: 'That device will ask for your password when it is next online. No work is lost.',
-      confirmLabel: 'Sign out',
+      title: formatMessage(
+        { id: 'account.devices.confirmTitle', defaultMessage: 'Sign out of {name}?' },
+        { name },
+      ),
+      message: formatMessage({
+        id: 'account.devices.confirmMessage',
+        defaultMessage:
+          'That device will ask for your password when it is next online. No work is lost.',
+      }),
+      confirmLabel: formatMessage({ id: 'account.signOut.action', defaultMessage: 'Sign out' }),
     });
     if (!isConfirmed) return;
     await unwrap(api.DELETE('/auth/sessions/{id}', { params: { path: { id } } }));
-    showToast({ message: `Signed out of ${name}` });
+    showToast({
+      message: formatMessage(
+        { id: 'account.devices.signedOut', defaultMessage: 'Signed out of {name}' },
+        { name },
+      ),
+    });
     await onSignedOut();
   });
 
   return (
     <ListRow
       title={name}
-      subtitle={isCurrent ? 'This device' : `Last used ${formatDate(lastUsedAt, 'shortDate')}`}
+      subtitle={
+        isCurrent
+          ? formatMessage({ id: 'account.devices.current', defaultMessage: 'This device' })
+          : formatMessage(
+              { id: 'account.devices.lastUsed', defaultMessage: 'Last used {date}' },
+              { date: formatDate(lastUsedAt, 'shortDate') },
+            )
+      }
       leading={<IconTile icon="tablet-portrait-outline" tone={isCurrent ? 'success' : 'primary'} />}
       footer={
         <Text variant="caption" color="mutedText">
-          Signed in {formatDate(createdAt, 'shortDateAndTime')}
+          {formatMessage(
+            { id: 'account.devices.signedIn', defaultMessage: 'Signed in {date}' },
+            { date: formatDate(createdAt, 'shortDateAndTime') },
+          )}
         </Text>
       }
       trailingAction={
         !isCurrent && (
           <Button
-            label="Sign out"
-            aria-label={`Sign out of ${name}`}
+            label={formatMessage({ id: 'account.signOut.action', defaultMessage: 'Sign out' })}
+            aria-label={formatMessage(
+              { id: 'account.devices.signOutLabel', defaultMessage: 'Sign out of {name}' },
+              { name },
+            )}
             variant="link"
             disabled={signOutDevice.isPending}
             style={styles.action}
@@ -67,6 +96,7 @@ function DeviceRow({
 }
 
 export function DevicesScreen() {
+  const { formatMessage } = useIntl();
   const { api } = useAccount();
   const {
     data: devices,
@@ -75,13 +105,28 @@ export function DevicesScreen() {
   } = useQuery({ queryKey: ['devices'], queryFn: () => unwrap(api.GET('/auth/sessions')) });
   return (
     <Screen>
-      <StackHeader title="Signed-in devices" />
+      <StackHeader
+        title={formatMessage({ id: 'account.devices.title', defaultMessage: 'Signed-in devices' })}
+      />
       {error ? (
-        <ErrorState title="Your devices did not load" error={error} onRetry={refetch} />
+        <ErrorState
+          title={formatMessage({
+            id: 'account.devices.loadFailed',
+            defaultMessage: 'Your devices did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
       ) : (
         <FormScrollView>
           {devices ? (
-            <SettingsGroup footnote="Don’t know a device? Change your password: that signs out all the others.">
+            <SettingsGroup
+              footnote={formatMessage({
+                id: 'account.devices.footnote',
+                defaultMessage:
+                  'Don’t know a device? Change your password: that signs out all the others.',
+              })}
+            >
               {devices.map((device) => (
                 <DeviceRow key={device.id} device={device} onSignedOut={refetch} />
               ))}
@@ -96,5 +141,5 @@ export function DevicesScreen() {
 }
 
 const styles = StyleSheet.create({
-  action: { marginRight: spacing.gap },
+  action: { marginEnd: spacing.gap },
 });

@@ -12,7 +12,9 @@ import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
+import { getIntl } from '@/i18n/intl';
 import { showToast } from '@/stores/common/overlayStore';
 import { currentPasswordField, newPasswordField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';
@@ -25,10 +27,15 @@ const formSchema = z
   })
   .refine((values) => values.repeatedPassword === values.newPassword, {
     path: ['repeatedPassword'],
-    error: 'The two new passwords are not the same.',
+    error: () =>
+      getIntl().formatMessage({
+        id: 'account.password.mismatch',
+        defaultMessage: 'The two new passwords are not the same.',
+      }),
   });
 
 export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useIntl();
   const { api } = useAccount();
   const { control, handleSubmit, formState, setFocus, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -40,7 +47,12 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       unwrap(api.POST('/auth/password', { body: { ...passwords, requestId } })),
     onSuccess: () => {
       onClose();
-      showToast({ message: 'Password changed' });
+      showToast({
+        message: formatMessage({
+          id: 'account.password.changed',
+          defaultMessage: 'Password changed',
+        }),
+      });
     },
   });
   const formError = useServerFieldError(
@@ -54,15 +66,21 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet
-      title="Change password"
-      subtitle="Your other devices will ask for the new one."
+      title={formatMessage({ id: 'account.password.change', defaultMessage: 'Change password' })}
+      subtitle={formatMessage({
+        id: 'account.password.otherDevices',
+        defaultMessage: 'Your other devices will ask for the new one.',
+      })}
       onClose={requestClose}
     >
       <FormPasswordField
         autoFocus
         control={control}
         name="currentPassword"
-        label="Current password"
+        label={formatMessage({
+          id: 'account.password.current',
+          defaultMessage: 'Current password',
+        })}
         autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
@@ -71,7 +89,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       <NewPasswordField
         control={control}
         name="newPassword"
-        label="New password"
+        label={formatMessage({ id: 'account.password.new', defaultMessage: 'New password' })}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('repeatedPassword')}
@@ -79,13 +97,20 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       <FormPasswordField
         control={control}
         name="repeatedPassword"
-        label="New password again"
+        label={formatMessage({
+          id: 'account.password.repeated',
+          defaultMessage: 'New password again',
+        })}
         autoComplete="new-password"
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
       <ErrorBanner error={formError} />
-      <Button label="Save" isLoading={change.isPending} onPress={submitForm} />
+      <Button
+        label={formatMessage({ id: 'common.save', defaultMessage: 'Save' })}
+        isLoading={change.isPending}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

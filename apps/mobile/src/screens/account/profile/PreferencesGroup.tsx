@@ -1,9 +1,11 @@
+import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useProfile } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { ReadingSettingsRow } from '@/screens/reader/readingSupport/ReadingSettingsRow';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 
@@ -11,26 +13,49 @@ import { LanguageRow } from './LanguageRow';
 import { RemindersRow } from './RemindersRow';
 
 const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'Automatic', icon: 'contrast-outline' },
-  { value: 'light', label: 'Light', icon: 'sunny-outline' },
-  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+  {
+    value: 'system',
+    label: defineMessage({ id: 'account.preferences.automatic', defaultMessage: 'Automatic' }),
+    icon: 'contrast-outline',
+  },
+  {
+    value: 'light',
+    label: defineMessage({ id: 'account.preferences.light', defaultMessage: 'Light' }),
+    icon: 'sunny-outline',
+  },
+  {
+    value: 'dark',
+    label: defineMessage({ id: 'account.preferences.dark', defaultMessage: 'Dark' }),
+    icon: 'moon-outline',
+  },
 ] as const;
 
 function AppearanceRow() {
+  const { formatMessage } = useIntl();
   const appearance = usePreferencesStore((state) => state.appearance);
   const [isChoosing, setIsChoosing] = useState(false);
+  const options = APPEARANCE_OPTIONS.map((option) => ({
+    ...option,
+    label: formatMessage(option.label),
+  }));
   return (
     <>
       <SettingsRow
         icon="color-palette-outline"
-        label="Appearance"
-        value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}
+        label={formatMessage({
+          id: 'account.preferences.appearance',
+          defaultMessage: 'Appearance',
+        })}
+        value={options.find((option) => option.value === appearance)?.label}
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
         <MenuSheet
-          title="Appearance"
-          items={APPEARANCE_OPTIONS.map(({ value, label, icon }) => ({
+          title={formatMessage({
+            id: 'account.preferences.appearance',
+            defaultMessage: 'Appearance',
+          })}
+          items={options.map(({ value, label, icon }) => ({
             label,
             icon,
             isSelected: value === appearance,
@@ -44,9 +69,12 @@ function AppearanceRow() {
 }
 
 export function PreferencesGroup() {
+  const { formatMessage } = useIntl();
   const isStudent = useProfile().role === 'student';
   return (
-    <SettingsGroup caption="Preferences">
+    <SettingsGroup
+      caption={formatMessage({ id: 'account.preferences.title', defaultMessage: 'Preferences' })}
+    >
       <AppearanceRow />
       <LanguageRow />
       <ReadingSettingsRow />

@@ -6,12 +6,14 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { useCurrentProfile } from '@/hooks/account/useCurrentProfile';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useSignOut } from '@/screens/account/manage/useSignOut';
 import { spacing } from '@/theme';
 
 /** Sign-out is here, at the top, because a shared tablet changes hands several times a day. */
 export function ProfileCard() {
+  const { formatMessage } = useIntl();
   const { displayName, email, role } = useCurrentProfile();
   const { isCompact } = useLayout();
   const confirmSignOut = useSignOut();
@@ -24,14 +26,28 @@ export function ProfileCard() {
             <Text variant={isCompact ? 'heading' : 'title'} numberOfLines={2} style={styles.name}>
               {displayName}
             </Text>
-            <Tag tone="primary" label={role === 'teacher' ? 'Teacher' : 'Student'} />
+            <Tag
+              tone="primary"
+              label={formatMessage(
+                {
+                  id: 'account.profile.role',
+                  defaultMessage: '{role, select, teacher {Teacher} other {Student}}',
+                },
+                { role },
+              )}
+            />
           </View>
           <Text variant="detail" color="mutedText" numberOfLines={1}>
             {email}
           </Text>
         </View>
       </View>
-      <Button label="Sign out" icon="log-out-outline" variant="tinted" onPress={confirmSignOut} />
+      <Button
+        label={formatMessage({ id: 'account.signOut.action', defaultMessage: 'Sign out' })}
+        icon="log-out-outline"
+        variant="tinted"
+        onPress={confirmSignOut}
+      />
     </OutlinedCard>
   );
 }

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 
@@ -15,12 +16,13 @@ import { StorageGroup } from './StorageGroup';
 const TWO_COLUMN_MIN_WIDTH = 760;
 
 export function ProfileScreen() {
+  const { formatMessage } = useIntl();
   const { screenPadding, windowWidth, hasLargeText } = useLayout();
   const hasTwoColumns = windowWidth >= TWO_COLUMN_MIN_WIDTH && !hasLargeText;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <Screen>
-      <TabHeader title="Profile" />
+      <TabHeader title={formatMessage({ id: 'common.tab.profile', defaultMessage: 'Profile' })} />
       <ScrollView
         contentContainerStyle={[styles.content, styles.stack, { paddingHorizontal: screenPadding }]}
       >

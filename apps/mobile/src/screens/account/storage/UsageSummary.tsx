@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/common/format';
 
@@ -14,12 +15,23 @@ interface UsageSummaryProps {
 }
 
 export function UsageSummary({ label, usedBytes, availableBytes }: UsageSummaryProps) {
+  const { formatMessage } = useIntl();
   const fraction = usedBytes / (usedBytes + availableBytes);
   return (
     <View style={styles.summary}>
       <View style={styles.figures}>
-        <Text variant="title">{formatBytes(usedBytes)} used</Text>
-        <Text color="mutedText">{formatBytes(availableBytes)} free</Text>
+        <Text variant="title">
+          {formatMessage(
+            { id: 'account.storage.used', defaultMessage: '{size} used' },
+            { size: formatBytes(usedBytes) },
+          )}
+        </Text>
+        <Text color="mutedText">
+          {formatMessage(
+            { id: 'account.storage.free', defaultMessage: '{size} free' },
+            { size: formatBytes(availableBytes) },
+          )}
+        </Text>
       </View>
       <ProgressBar
         label={label}
