@@ -4,6 +4,7 @@ import { API_VERSION, API_VERSION_HEADER } from './generated/version';
 const SERVER_UPDATE_BODY = {
   statusCode: 426,
   code: 'server_update_required',
+  reason: 'server_update_required',
   message:
     "Your school's server needs an update for this version of Deskleaf. Your work is safe on this device.",
 };

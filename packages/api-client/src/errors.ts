@@ -2,17 +2,21 @@ import type { components } from './generated/schema';
 
 type ErrorBody = components['schemas']['ApiErrorBody'];
 
-/** The server refused the request. `message` is written for the app's users. */
+/** The server rejected the request. `message` is English; `reason` and `params` identify it. */
 export class ApiError extends Error {
   override name = 'ApiError';
   readonly statusCode: number;
   readonly code: ErrorBody['code'];
+  readonly reason: ErrorBody['reason'];
+  readonly params: ErrorBody['params'];
   readonly details: ErrorBody['details'];
 
   constructor(body: ErrorBody) {
     super(body.message);
     this.statusCode = body.statusCode;
     this.code = body.code;
+    this.reason = body.reason;
+    this.params = body.params;
     this.details = body.details;
   }
 }

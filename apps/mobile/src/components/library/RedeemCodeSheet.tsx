@@ -17,6 +17,7 @@ import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import { bookCodeField } from '@/utils/library/libraryFields';
+import { getUserMessage } from '@/utils/common/userError';
 
 const formSchema = z.object({ code: bookCodeField });
 
@@ -49,7 +50,7 @@ export function RedeemCodeSheet({
       onRedeemed?.(book.id);
     },
     onError(error) {
-      if (isCodeRefusal(error)) setError('code', { message: error.message });
+      if (isCodeRefusal(error)) setError('code', { message: getUserMessage(error) });
     },
   });
   const requestClose = useDiscardGuard(formState.isDirty && !isCodeRefusal(redeem.error), onClose);

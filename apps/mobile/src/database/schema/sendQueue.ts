@@ -1,18 +1,12 @@
-import type { Schemas } from '@deskleaf/api-client';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ErrorRecord } from '@/utils/common/userError';
 
 export interface QueuedFile {
   key: string;
   kind: 'handout' | 'audio' | 'video' | 'annotationSnapshot';
   /** Relative to the document directory. A file that is not there must be on the server already. */
   path: string;
-}
-
-export interface SendFailure {
-  /** `null` when the cause was on the device. */
-  code: Schemas['ErrorCode'] | null;
-  /** Written for the app's users. */
-  message: string;
 }
 
 export const sendQueueEntries = sqliteTable('send_queue_entries', {
@@ -25,6 +19,6 @@ export const sendQueueEntries = sqliteTable('send_queue_entries', {
   payload: text({ mode: 'json' }).notNull(),
   files: text({ mode: 'json' }).$type<QueuedFile[]>().notNull(),
   /** `null` while the entry is pending. */
-  failure: text({ mode: 'json' }).$type<SendFailure>(),
+  failure: text({ mode: 'json' }).$type<ErrorRecord>(),
   createdAt: integer().notNull(),
 });

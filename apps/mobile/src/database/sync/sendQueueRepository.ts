@@ -1,7 +1,8 @@
 import { and, asc, eq, inArray, isNull, min } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
-import { sendQueueEntries, type QueuedFile, type SendFailure } from '@/database/schema/sendQueue';
+import { sendQueueEntries, type QueuedFile } from '@/database/schema/sendQueue';
+import type { ErrorRecord } from '@/utils/common/userError';
 
 export type QueueEntry<Payload = unknown> = Omit<
   typeof sendQueueEntries.$inferSelect,
@@ -91,7 +92,7 @@ export async function isEntryPending(database: Queryable, sequence: number): Pro
 export async function markEntryFailed(
   database: Queryable,
   id: string,
-  failure: SendFailure,
+  failure: ErrorRecord,
 ): Promise<void> {
   await database.update(sendQueueEntries).set({ failure }).where(eq(sendQueueEntries.id, id));
 }

@@ -3,7 +3,9 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { Account } from '@/services/account/account';
-import { OFFLINE_CAUSE, SERVER_UNAVAILABLE_CAUSE } from '@/utils/common/userError';
+import { getUserMessage } from '@/utils/common/userError';
+
+import { useIntl } from './useIntl';
 
 export const CurrentAccountContext = createContext<Account | null>(null);
 
@@ -18,7 +20,9 @@ export function useProfile(): Schemas['Profile'] {
 }
 
 export function useUpdateMessage(): string | null {
-  return useStore(useAccount().updateMessage);
+  useIntl();
+  const error = useStore(useAccount().versionError);
+  return error && getUserMessage(error);
 }
 
 export function useIsOnline(): boolean {
@@ -27,8 +31,14 @@ export function useIsOnline(): boolean {
 
 /** Returns a sentence that says why the API cannot be reached, or `null` while it can. */
 export function useOfflineCause(): string | null {
+  const { formatMessage } = useIntl();
   return useStore(useAccount().connectivity, ({ isOnline, isServerUnavailable }) => {
     if (isOnline) return null;
-    return isServerUnavailable ? SERVER_UNAVAILABLE_CAUSE : OFFLINE_CAUSE;
+    return isServerUnavailable
+      ? formatMessage({
+          id: 'common.error.serverUnavailableCause',
+          defaultMessage: 'Your school’s server is offline or busy.',
+        })
+      : formatMessage({ id: 'common.error.offlineCause', defaultMessage: 'You are offline.' });
   });
 }

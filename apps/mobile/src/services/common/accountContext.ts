@@ -28,7 +28,7 @@ export interface AccountContext {
   transferApi: ApiClient;
   connectivity: ConnectivityStore;
   /** Says whether the app or the server needs an update, and is `null` while neither does. */
-  updateMessage: StoreApi<string | null>;
+  versionError: StoreApi<ApiError | null>;
   /** Aborts at sign-out. Every timer, subscription and request must end with it. */
   signal: AbortSignal;
 }
@@ -57,7 +57,7 @@ export async function createAccountContext(
 ): Promise<AccountContext> {
   const { databaseName, directoryPath } = getStoragePaths(getStorageId(session));
   const connectivity = createConnectivityStore();
-  const updateMessage = createStore<string | null>(() => null);
+  const versionError = createStore<ApiError | null>(() => null);
   const clientOptions = {
     baseUrl: session.serverUrl,
     token: session.token,
@@ -68,7 +68,7 @@ export async function createAccountContext(
         isServerUnavailable: reachability === 'serverUnavailable',
       }),
     onUnauthenticated: onSessionExpired,
-    onVersionCheck: (error: ApiError | null) => updateMessage.setState(error?.message ?? null),
+    onVersionCheck: (error: ApiError | null) => versionError.setState(error, true),
   };
   return {
     session,
@@ -78,7 +78,7 @@ export async function createAccountContext(
     api: createApiClient(clientOptions),
     transferApi: createApiClient({ ...clientOptions, timeoutMs: TRANSFER_TIMEOUT_MS }),
     connectivity,
-    updateMessage,
+    versionError,
     signal,
   };
 }

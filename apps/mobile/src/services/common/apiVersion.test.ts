@@ -7,6 +7,7 @@ import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/f
 import { createTestContext } from '@test/testAccount';
 
 import { checkServerUrl } from './serverAddress';
+import { getUserMessage } from '@/utils/common/userError';
 
 const UPDATE_MESSAGE = 'Update Deskleaf';
 
@@ -52,32 +53,32 @@ it('keeps a queued send pending when a server without versions rejects it', asyn
 
 it('asks for a server update when the server has no version', async () => {
   installFakeServer().sendsApiVersion = false;
-  const { api, updateMessage } = await createTestContext();
+  const { api, versionError } = await createTestContext();
 
   await api.GET('/health');
 
-  expect(updateMessage.getState()).toContain("Your school's server needs an update");
+  expect(getUserMessage(versionError.getState())).toContain("Your school's server needs an update");
 });
 
 it("asks for no update after a proxy's JSON error", async () => {
   const server = installFakeServer({ 'GET /health': () => Response.json({}, { status: 502 }) });
   server.sendsApiVersion = false;
-  const { api, updateMessage } = await createTestContext();
+  const { api, versionError } = await createTestContext();
 
   await api.GET('/health');
 
-  expect(updateMessage.getState()).toBeNull();
+  expect(versionError.getState()).toBeNull();
 });
 
 it('asks for an update only until a request is served', async () => {
   installFakeServer({ 'GET /library': createUpdateResponse });
-  const { api, updateMessage } = await createTestContext();
+  const { api, versionError } = await createTestContext();
   await api.GET('/library');
-  expect(updateMessage.getState()).toBe(UPDATE_MESSAGE);
+  expect(getUserMessage(versionError.getState())).toBe(UPDATE_MESSAGE);
 
   await api.GET('/health');
 
-  expect(updateMessage.getState()).toBeNull();
+  expect(versionError.getState()).toBeNull();
 });
 
 it('accepts the address of a server that asks for an update', async () => {

@@ -12,13 +12,13 @@ export interface MediaFile {
 }
 
 export async function resolveMediaSource(
-  { adapters, session, connectivity, updateMessage }: AccountContext,
+  { adapters, session, connectivity, versionError }: AccountContext,
   { path, fileKey }: MediaFile,
 ): Promise<MediaSource> {
   if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
   if (!fileKey) throw new UserError('This file is not on this device.');
-  const message = updateMessage.getState();
-  if (message) throw new UserError(message);
+  const error = versionError.getState();
+  if (error) throw error;
   assertOnline(connectivity);
   return {
     uri: `${session.serverUrl}/files/${fileKey}`,

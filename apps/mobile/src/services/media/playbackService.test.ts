@@ -1,7 +1,6 @@
 import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
-import { OFFLINE_CAUSE } from '@/utils/common/userError';
 import { createFakeAudioPlayerFactory } from '@test/adapters/fakeMediaPlayers';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createTestContext } from '@test/testAccount';
@@ -52,7 +51,7 @@ it('reports a missing file while offline', async () => {
 
   playback.play(READING);
 
-  await waitFor(() => expect(playback.store.getState().errorMessage).toContain(OFFLINE_CAUSE));
+  await waitFor(() => expect(playback.store.getState().errorMessage).toContain('You are offline.'));
 });
 
 it('releases the first track when a second one starts', async () => {

@@ -23,6 +23,7 @@ import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies } from '@/theme';
 
 import { JoinCodeScanner } from './JoinCodeScanner';
+import { getUserMessage } from '@/utils/common/userError';
 
 const formSchema = z.object({ joinCode: joinCodeField });
 
@@ -75,7 +76,7 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
       onSaved?.(id);
     },
     onError(error) {
-      if (isInvalidCodeError(error)) setError('joinCode', { message: error.message });
+      if (isInvalidCodeError(error)) setError('joinCode', { message: getUserMessage(error) });
     },
   });
   const wasRefused = join.error instanceof ApiError;

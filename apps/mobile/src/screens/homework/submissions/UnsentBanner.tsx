@@ -6,6 +6,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import { getIntl } from '@/i18n/intl';
+import { formatErrorRecord } from '@/utils/common/userError';
 
 function describeProgress(isOnline: boolean, fraction: number | undefined): string {
   if (!isOnline) {
@@ -43,7 +44,7 @@ export function UnsentBanner({ entry: { id, failure } }: { entry: QueueEntry }) 
         icon="alert-circle"
         message={formatMessage(
           { id: 'homework.unsent.rejected', defaultMessage: 'Not sent. {reason}' },
-          { reason: failure.message },
+          { reason: formatErrorRecord(failure) },
         )}
         action={
           <Button

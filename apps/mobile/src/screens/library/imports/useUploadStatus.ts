@@ -9,6 +9,7 @@ import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import { saveItemHandler } from '@/services/library/itemSendHandlers';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
 import type { ColorName } from '@/theme';
+import { formatErrorRecord } from '@/utils/common/userError';
 
 interface UploadStatus {
   label: string;
@@ -42,7 +43,8 @@ export function useUploadFailureMessage(itemId: string): string | undefined {
     tables: [sendQueueEntries],
     read: (database) => listQueueEntries(database, saveItemHandler, itemId),
   });
-  return entries?.[0]?.failure?.message;
+  const failure = entries?.[0]?.failure;
+  return failure ? formatErrorRecord(failure) : undefined;
 }
 
 /** Shares a media item to the cloud, or repeats a failed upload. */

@@ -12,6 +12,7 @@ import { formatDueDate } from '@/utils/common/dateFormats';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+import { formatErrorRecord } from '@/utils/common/userError';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 
@@ -21,7 +22,7 @@ function describeState({ queuedEntries, submissions }: SubmissionState): string 
     return queuedEntry.failure
       ? getIntl().formatMessage(
           { id: 'homework.unsent.rejected', defaultMessage: 'Not sent. {reason}' },
-          { reason: queuedEntry.failure.message },
+          { reason: formatErrorRecord(queuedEntry.failure) },
         )
       : getIntl().formatMessage({ id: 'homework.bar.unsent', defaultMessage: 'Not sent yet' });
   const submission = submissions.at(-1);

@@ -9,7 +9,7 @@ import {
   type QueueEntry,
 } from '@/database/sync/sendQueueRepository';
 import { createFileUploader } from '@/services/sync/uploadFile';
-import { getUserMessage } from '@/utils/common/userError';
+import { createErrorRecord } from '@/utils/common/userError';
 
 import type { SendContext, SendHandler } from './sendHandler';
 
@@ -84,8 +84,7 @@ export function createEntrySender(context: SendContext, handlers: SendHandler[])
       result = await deliverEntry(handler, attempt);
     } catch (error) {
       if (signal.aborted || isTransientError(error) || isUnauthenticatedError(error)) throw error;
-      const code = error instanceof ApiError ? error.code : null;
-      const failure = { code, message: getUserMessage(error) };
+      const failure = createErrorRecord(error);
       return recordOutcome(entry, async (transaction) => {
         await markEntryFailed(transaction, entry.id, failure);
         await handler?.onFailed?.(transaction, entry.payload, failure);

@@ -1,8 +1,8 @@
 import type { ApiClient } from '@deskleaf/api-client';
 
 import type { Database, Queryable } from '@/database/database';
-import type { SendFailure } from '@/database/schema/sendQueue';
 import type { FileStore } from '@/platform/fileStore';
+import type { ErrorRecord } from '@/utils/common/userError';
 
 /** The part of an account that the queue uses. It needs nothing from React Native. */
 export interface SendContext {
@@ -22,5 +22,5 @@ export interface SendHandler<Payload = unknown, Result = unknown> {
   /** Stores the result, in the transaction that removes the entry. */
   onSent?(transaction: Queryable, payload: Payload, result: Result): Promise<void>;
   /** Runs in the transaction that marks the entry failed. It may discard the entry instead. */
-  onFailed?(transaction: Queryable, payload: Payload, failure: SendFailure): Promise<void>;
+  onFailed?(transaction: Queryable, payload: Payload, failure: ErrorRecord): Promise<void>;
 }

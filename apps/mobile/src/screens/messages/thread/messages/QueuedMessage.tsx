@@ -21,6 +21,7 @@ import { getBubbleText } from '@/utils/messages/threadText';
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
+import { formatErrorRecord } from '@/utils/common/userError';
 
 interface QueuedMessageProps {
   entry: QueueEntry<OutgoingMessage>;
@@ -154,7 +155,7 @@ export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
           id: 'messages.sending.notMember',
           defaultMessage: 'You are no longer in that conversation.',
         })
-      : failure?.message;
+      : failure && formatErrorRecord(failure);
   const footer = failure ? (
     <>
       <MessageStatus
