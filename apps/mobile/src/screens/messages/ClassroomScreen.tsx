@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePermission } from '@/hooks/account/usePermission';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { SplitView } from '@/components/common/SplitView';
 import { TabHeader } from '@/components/common/TabHeader';
-import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation, type TabRoutes } from '@/navigation/routes';
@@ -33,17 +33,18 @@ export function ClassroomScreen({
   const { formatMessage } = useIntl();
   const rootNavigation = useRootNavigation();
   const { isWide, screenPadding } = useLayout();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCreateClass = usePermission('class.create');
+  const canManage = usePermission('class.manage');
   const [isAddingClass, setIsAddingClass] = useState(false);
   const { entries, error, isReadError, isLoading } = useClassEntries();
   const entry = selectClassEntry(entries ?? [], params);
   const isSplit = isWide && (!!entry || isLoading);
   const padding = isSplit ? spacing.lg : screenPadding;
   const openThread = entry?.threads.find(({ id }) => id === params.threadId);
-  const addLabel = isTeacher
+  const addLabel = canCreateClass
     ? formatMessage({ id: 'classes.form.new', defaultMessage: 'New class' })
     : formatMessage({ id: 'classes.join.title', defaultMessage: 'Join class' });
-  const AddClassSheet = isTeacher ? ClassFormSheet : JoinClassSheet;
+  const AddClassSheet = canCreateClass ? ClassFormSheet : JoinClassSheet;
 
   function selectClass(classId: string): void {
     navigation.setParams({ classId, threadId: undefined });
@@ -73,9 +74,9 @@ export function ClassroomScreen({
         >
           {entry?.classRoom && (
             <IconButton
-              icon={isTeacher ? 'settings-outline' : 'information-circle-outline'}
+              icon={canManage ? 'settings-outline' : 'information-circle-outline'}
               label={
-                isTeacher
+                canManage
                   ? formatMessage({ id: 'classes.manage.title', defaultMessage: 'Manage class' })
                   : formatMessage({ id: 'classes.info.title', defaultMessage: 'Class info' })
               }

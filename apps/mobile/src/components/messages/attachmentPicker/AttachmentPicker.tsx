@@ -3,6 +3,7 @@ import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePermission } from '@/hooks/account/usePermission';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -13,7 +14,6 @@ import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
-import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import {
   createDraftAttachment,
@@ -30,10 +30,8 @@ const TAB_LABELS = {
   handout: defineMessage({ id: 'messages.picker.handouts', defaultMessage: 'Handouts' }),
   media: defineMessage({ id: 'messages.picker.media', defaultMessage: 'Media' }),
 };
-const TABS_BY_ROLE = {
-  teacher: ['handout', 'book', 'notebook', 'media'],
-  student: ['notebook', 'handout', 'media'],
-} as const;
+const TABS_WITH_BOOKS = ['handout', 'book', 'notebook', 'media'] as const;
+const TABS_WITHOUT_BOOKS = ['notebook', 'handout', 'media'] as const;
 
 interface AttachmentPickerProps {
   attachments: DraftAttachment[];
@@ -47,7 +45,7 @@ interface AttachmentPickerProps {
 export function AttachmentPicker(props: AttachmentPickerProps) {
   const { attachments, maxCount = LIMITS.messageMaxAttachments, onChange, onClose } = props;
   const { formatMessage } = useIntl();
-  const tabs = TABS_BY_ROLE[useProfile().role];
+  const tabs = usePermission('message.linkBookPages') ? TABS_WITH_BOOKS : TABS_WITHOUT_BOOKS;
   const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
   const [isRecording, setIsRecording] = useState(false);
   const [linkedBook, setLinkedBook] = useState<LibraryItem<'book'> | null>(null);

@@ -1,6 +1,6 @@
+import { usePermission } from '@/hooks/account/usePermission';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -11,12 +11,12 @@ import { ClassManager } from './ClassManager';
 
 export function ClassDetailScreen({ route }: RootScreenProps<'ClassDetail'>) {
   const { formatMessage } = useIntl();
-  const { role } = useProfile();
+  const canManage = usePermission('class.manage');
   const classRoom = useClass(route.params.classId);
   if (!classRoom) return <MissingClassScreen isLoading={classRoom === undefined} />;
   return (
     <Screen>
-      {role === 'teacher' ? (
+      {canManage ? (
         <>
           <StackHeader
             title={classRoom.name}

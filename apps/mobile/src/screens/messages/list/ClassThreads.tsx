@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePermission } from '@/hooks/account/usePermission';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import {
@@ -10,7 +11,6 @@ import {
   SEARCHABLE_LIST_PROPS,
 } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
-import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/navigation/routes';
@@ -40,13 +40,13 @@ export function ClassThreads({
 }: ClassThreadsProps) {
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
-  const { role } = useProfile();
+  const isClassManager = usePermission('class.manage');
   const { hasLargeText } = useLayout();
   const unsentByThreadId = useUnsentMessages();
   const [searchText, setSearchText] = useState('');
-  const items = createThreadListItems(entry, role, searchText);
+  const items = createThreadListItems(entry, isClassManager, searchText);
   const { classRoom, isPast } = entry;
-  const canManage = role === 'teacher' && !isPast;
+  const canManage = isClassManager && !isPast;
   // A row's highlight extends past the margin, so that its content lines up with the title.
   const inset = { paddingHorizontal: horizontalPadding - spacing.gap };
 

@@ -1,5 +1,3 @@
-import type { Schemas } from '@deskleaf/api-client';
-
 import type { Thread } from '@/database/messages/threadRepository';
 import { compareIsoDates, compareNames } from '@/utils/common/compare';
 import { getThreadTitle } from '@/utils/messages/threadText';
@@ -26,16 +24,20 @@ function createThreadItems(threads: Thread[]): ThreadListItem[] {
   return threads.map((thread) => ({ type: 'thread', id: thread.id, thread }));
 }
 
-function createSection(id: SectionName, threads: Thread[], isShownEmpty = false): ThreadListItem[] {
+function createSection(
+  id: SectionName,
+  threads: Thread[],
+  isVisibleWhenEmpty = false,
+): ThreadListItem[] {
   const isEmpty = threads.length === 0;
-  if (isEmpty && !isShownEmpty) return [];
+  if (isEmpty && !isVisibleWhenEmpty) return [];
   return [{ type: 'section', id, isEmpty }, ...createThreadItems(threads)];
 }
 
 /** Groups keep their order by name, and private threads put the latest conversation first. */
 export function createThreadListItems(
   { threads, isPast }: Pick<ClassEntry, 'threads' | 'isPast'>,
-  role: Schemas['Role'],
+  isClassManager: boolean,
   searchText = '',
 ): ThreadListItem[] {
   const matchesSearch = createTextMatcher(searchText);
@@ -46,12 +48,12 @@ export function createThreadListItems(
     matches.filter(
       (thread) => thread.audienceType === audienceType && (isPast || !thread.archived),
     );
-  const showsHints = role === 'teacher' && !isPast && searchText === '';
+  const showsHints = isClassManager && !isPast && searchText === '';
   return [
     ...createThreadItems(getThreads('class')),
     ...createSection('groups', getThreads('group').sort(compareTitles), showsHints),
     ...createSection(
-      role === 'teacher' ? 'students' : 'teacher',
+      isClassManager ? 'students' : 'teacher',
       getThreads('student').sort(compareRecency),
       showsHints,
     ),

@@ -1,3 +1,4 @@
+import { usePermission } from '@/hooks/account/usePermission';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
@@ -18,7 +19,7 @@ export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: 
   const { formatMessage } = useIntl();
   const account = useAccount();
   const { role } = useProfile();
-  const isTeacher = role === 'teacher';
+  const canModerate = usePermission('thread.moderate');
   const classRoom = useClass(thread.classId);
   const replies = useGuardedMutation({
     mutationFn: (isEnabled: boolean) => setRepliesEnabled(account, thread.id, isEnabled),
@@ -40,7 +41,7 @@ export function ThreadInfoSheet({ thread, onClose }: { thread: Thread; onClose: 
           })}
           description={describeRecipients(thread, role)}
         />
-        {isTeacher && !isPrivate && !thread.archived && (
+        {canModerate && !isPrivate && !thread.archived && (
           <SwitchRow
             icon="chatbubble-outline"
             label={formatMessage({

@@ -1,6 +1,7 @@
 import { isTransientError } from '@deskleaf/api-client';
 import { getTableName, isNotNull } from 'drizzle-orm';
 
+import { hasPermission } from '@/utils/account/permissions';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { ATTACHMENT_TABLES } from '@/database/messages/attachmentRepository';
 import { listMessages } from '@/database/messages/messageRepository';
@@ -36,7 +37,7 @@ async function listPendingAttachments({ database, session }: AccountContext) {
 }
 
 async function prefetchAttachments(context: AccountContext, storedIds: Set<string>) {
-  if (context.session.profile.role !== 'student') return;
+  if (!hasPermission(context.session.profile, 'homework.complete')) return;
   for (const { id } of await listPendingAttachments(context)) {
     if (storedIds.has(id)) continue;
     try {

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { usePermission } from '@/hooks/account/usePermission';
 import { Chip } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/FieldError';
 import { IconButton } from '@/components/common/IconButton';
@@ -10,7 +11,7 @@ import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
 import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
 import type { Thread } from '@/database/messages/threadRepository';
-import { useAccount, useProfile } from '@/hooks/common/useAccount';
+import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
@@ -27,7 +28,7 @@ export function Composer({ thread }: { thread: Thread }) {
   const styles = useStyles();
   const { drafts } = useAccount();
   const { isCompact } = useLayout();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCreateHomework = usePermission('homework.create');
   const { draft, updateDraft } = useDraft(thread.id);
   const detailsRef = useRef<ScrollView>(null);
   const [isPicking, setIsPicking] = useState(false);
@@ -50,7 +51,7 @@ export function Composer({ thread }: { thread: Thread }) {
     setIsPicking(true);
   }
 
-  const homeworkToggle = isTeacher && (
+  const homeworkToggle = canCreateHomework && (
     <Chip
       role="switch"
       icon="clipboard-outline"

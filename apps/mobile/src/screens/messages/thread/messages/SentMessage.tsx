@@ -3,6 +3,7 @@ import { defineMessage } from '@formatjs/intl';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePermission } from '@/hooks/account/usePermission';
 import { CheckMark } from '@/components/common/CheckMark';
 import { Touchable } from '@/components/common/Touchable';
 import { HomeworkCard } from '@/components/homework/HomeworkCard';
@@ -116,7 +117,7 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
   const { message, thread, isSelected, onToggleSelection, onOpenMenu } = props;
   const { formatMessage } = useIntl();
   const profile = useProfile();
-  const isTeacher = profile.role === 'teacher';
+  const canModerate = usePermission('thread.moderate');
   const isOwn = message.senderId === profile.id;
   const sender = useSender(message);
   const { id, kind, removed, homework, sentAt } = message;
@@ -126,7 +127,7 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
   }
   // A purged message, or one of a deleted account, has no content, even for the teacher.
   const hasContent = message.text !== '' || message.attachments.length > 0 || !!homework;
-  if (removed && !(isTeacher && hasContent)) {
+  if (removed && !(canModerate && hasContent)) {
     return (
       <Notice
         icon="remove-circle-outline"
@@ -196,7 +197,7 @@ export const SentMessage = memo(function SentMessage(props: SentMessageProps) {
     <MessageLayout
       senderName={isOwn ? undefined : sender.name}
       contentType={getContentType(message)}
-      menu={isTeacher && !removed && !isSelecting ? menu : undefined}
+      menu={canModerate && !removed && !isSelecting ? menu : undefined}
       accessory={!removed && accessory}
       footer={footer}
     >

@@ -1,6 +1,6 @@
+import { usePermission } from '@/hooks/account/usePermission';
 import { Button } from '@/components/common/Button';
 import type { Message } from '@/database/messages/messageRepository';
-import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 
@@ -9,7 +9,7 @@ export function SubmissionLink({ submission }: { submission: NonNullable<Message
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
   const { id: submissionId, homeworkId } = submission;
-  return useProfile().role === 'teacher' ? (
+  return usePermission('submission.review') ? (
     <Button
       label={formatMessage({ id: 'messages.message.openSubmission', defaultMessage: 'Open work' })}
       variant="link"
