@@ -61,7 +61,7 @@ test('an archived class is read-only until it is unarchived', async ({ createDev
   await expect(getButton(studentPage, 'Send')).toBeVisible();
 });
 
-test('resetting the join code ends the old one', async ({ device, page }) => {
+test('resetting the join code invalidates the previous one', async ({ device, page }) => {
   const { teacher, student, joinCode } = await createSchool();
   await openSettings(await openClassroom(device, teacher));
 
@@ -109,7 +109,7 @@ test("a former student's message can be removed, and stays for the teacher", asy
   await getButton(page, /^Options for the message/).click();
   await getButton(page, 'Remove message').click();
   await getButton(page, 'Remove').click();
-  await expect(page.getByText('Removed. Only you can see it.')).toBeVisible();
+  await expect(page.getByText('Removed. Only you can see it, for 30 days.')).toBeVisible();
 
   const newDevice = await createDevice({ viewport: VIEWPORTS.landscape });
   const newPage = await openClassroom(newDevice, teacher);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createAccount, expect, test, unwrap } from './support';
+import { createAccount, type Device, expect, test, unwrap } from './support';
 import {
   createClassWithStudents,
   getButton,
@@ -29,14 +29,12 @@ function readDeviceStorage(page: Page): Promise<string> {
   });
 }
 
-test('a group leaves no trace on a classmate’s device, nor its focus note on a member’s', async ({
-  createDevice,
-}) => {
+/** Creates a group with a message while the member's or the classmate's device is online. */
+async function createGroupSeenBy(device: Device, viewer: 'member' | 'classmate') {
   const teacher = await createAccount('teacher');
   const [member, classmate] = [await createAccount('student'), await createAccount('student')];
   const { id: classId } = await createClassWithStudents(teacher, [member, classmate]);
-  const memberPage = await openClassroom(await createDevice(), member);
-  const classmatePage = await openClassroom(await createDevice(), classmate);
+  const page = await openClassroom(device, viewer === 'member' ? member : classmate);
 
   const body = {
     classId,
@@ -51,21 +49,29 @@ test('a group leaves no trace on a classmate’s device, nor its focus note on a
     audienceId: group.id,
     text: GROUP_MESSAGE,
   });
-  // The rename comes last and makes both devices fetch everything that they may see.
+  // The rename comes last and makes the device fetch everything that it may see.
   const params = { path: { id: classId } };
   await unwrap(teacher.api.PATCH('/classes/{id}', { params, body: { name: 'Science 7B' } }));
-  for (const page of [memberPage, classmatePage])
-    await expect(page.getByRole('radio', { name: 'Science 7B' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Science 7B' })).toBeVisible();
+  return group;
+}
 
-  await expect(getThreadRow(memberPage, GROUP_NAME)).toContainText(GROUP_MESSAGE);
-  const memberStorage = await readDeviceStorage(memberPage);
+test('a member’s device stores the group without its focus note', async ({ device, page }) => {
+  await createGroupSeenBy(device, 'member');
+
+  await expect(getThreadRow(page, GROUP_NAME)).toContainText(GROUP_MESSAGE);
+  const memberStorage = await readDeviceStorage(page);
   expect(memberStorage.includes(GROUP_NAME), 'the member stores the group').toBe(true);
   expect(memberStorage.includes(FOCUS_NOTE), 'the member stores the note').toBe(false);
+});
 
-  await getButton(classmatePage, 'Class info').click();
-  await expect(getButton(classmatePage, 'Leave class')).toBeVisible();
-  await expect(classmatePage.getByText(/group|Reading support/i)).toHaveCount(0);
-  const classmateStorage = await readDeviceStorage(classmatePage);
+test('a classmate’s device stores nothing about the group', async ({ device, page }) => {
+  const group = await createGroupSeenBy(device, 'classmate');
+
+  await getButton(page, 'Class info').click();
+  await expect(getButton(page, 'Leave class')).toBeVisible();
+  await expect(page.getByText(/group|Reading support/i)).toHaveCount(0);
+  const classmateStorage = await readDeviceStorage(page);
   const secrets = [GROUP_NAME, FOCUS_NOTE, GROUP_MESSAGE, group.id, group.threadId];
   expect(secrets.filter((secret) => classmateStorage.includes(secret))).toEqual([]);
 });

@@ -63,7 +63,23 @@ test('a removed message stays visible to the teacher alone', async ({
   await expect(studentDevice.page.getByText('The answer is 42')).toHaveCount(0);
 });
 
-test('a teacher mutes a student and removes all of their messages', async ({
+test('a teacher mutes the sender of a message', async ({ device, page, createDevice }) => {
+  const { teacher, student, classId } = await createClassWithStudent();
+  await postClassMessage(student, classId, { text: 'Spam 1' });
+  const studentDevice = await createDevice();
+  await studentDevice.signIn(student);
+  await openThread(studentDevice.page);
+  await device.signIn(teacher);
+  await openThread(page);
+
+  await getMessage(page, 'Spam 1').getByRole('button', { name: 'Options' }).click();
+  await page.getByRole('button', { name: /^Mute student/ }).click();
+
+  await expect(page.getByRole('button', { name: /^Unmute student/ })).toBeVisible();
+  await expect(studentDevice.page.getByText('Your teacher has muted you here.')).toBeVisible();
+});
+
+test("a teacher removes all of a student's messages at once", async ({
   device,
   page,
   createDevice,
@@ -78,14 +94,11 @@ test('a teacher mutes a student and removes all of their messages', async ({
   await openThread(page);
 
   await getMessage(page, 'Spam 1').getByRole('button', { name: 'Options' }).click();
-  await page.getByRole('button', { name: /^Mute student/ }).click();
-  await expect(page.getByRole('button', { name: /^Unmute student/ })).toBeVisible();
   await page.getByRole('button', { name: 'Select 2 from this student' }).click();
   await page.getByRole('button', { name: 'Remove 2 messages' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 
   await expect(studentDevice.page.getByText('A message was removed')).toHaveCount(2);
-  await expect(studentDevice.page.getByText('Your teacher has muted you here.')).toBeVisible();
   expect(await listMessageTexts(student, threadId)).toEqual(['Good morning', '', '']);
 });
 
@@ -195,7 +208,14 @@ test.describe('a thread of 200 messages', () => {
     await openThread(page);
 
     await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
+  });
+
+  test('scrolls to its newest message from the unread count', async ({ device, page }) => {
+    await device.signIn(await createLongThread(175));
+    await openThread(page);
+
     await page.getByRole('button', { name: '25 new messages' }).click();
+
     await expect(getMessage(page, 'Number 200.')).toBeInViewport();
   });
 });
