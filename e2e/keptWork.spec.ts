@@ -35,7 +35,7 @@ async function openKeptWorksheet(page: Page) {
   await download;
 }
 
-test('a removal closes the open worksheet, and its writing opens as a notebook', async ({
+test('a removal closes the open worksheet, and its annotations open as a notebook', async ({
   device,
   page,
 }) => {

@@ -102,7 +102,7 @@ test("a teacher removes all of a student's messages at once", async ({
   expect(await listMessageTexts(student, threadId)).toEqual(['Good morning', '', '']);
 });
 
-test('a reply that is refused while replies are off can be edited once they are on', async ({
+test('a reply that is rejected while replies are off can be edited once they are on', async ({
   device,
   page,
   createDevice,
@@ -131,7 +131,7 @@ test('a reply that is refused while replies are off can be edited once they are 
   await expect(page.getByTestId('message')).toHaveCount(0);
 });
 
-test('a refused reply can be sent privately instead', async ({ device, page }) => {
+test('a rejected reply can be sent privately instead', async ({ device, page }) => {
   const { teacher, student, threadId } = await createClassWithStudent();
   await device.signIn(student);
   await openThread(page);

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
-/** Stands in for a class's screen while the class loads, or after it has left the device. */
+/** Replaces a class's screen while the class loads, or after it has left the device. */
 export function MissingClassScreen({ isLoading }: { isLoading: boolean }) {
   const { formatMessage } = useIntl();
   return (

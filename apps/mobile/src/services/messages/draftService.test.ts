@@ -75,24 +75,24 @@ describe('DraftService', () => {
     expect(account.drafts.getDraft(thread.id)).toMatchObject(draft);
   });
 
-  it('moves a refused message into the draft, before the text that is already there', async () => {
+  it('moves a rejected message into the draft, before the text that is already there', async () => {
     const { server, account } = await setUp();
     server.isOnline = true;
     server.routes['POST /messages'] = () => createErrorResponse(403, 'replies_disabled');
     const attachments = [createDraftAttachment(await addLocalFileItem(account, 'handout'))];
-    await account.drafts.updateDraft(thread.id, { text: 'Refused', attachments });
+    await account.drafts.updateDraft(thread.id, { text: 'Rejected', attachments });
     await account.drafts.sendDraft(thread);
-    const refused = await waitFor(async () => {
+    const rejected = await waitFor(async () => {
       const [entry] = await listQueueEntries(account.database, messageHandler);
       expect(entry?.failure).toBeTruthy();
       return entry!.payload;
     });
     await account.drafts.updateDraft(thread.id, { text: 'Typed since' });
 
-    await account.drafts.restoreMessage(refused, thread.id);
+    await account.drafts.restoreMessage(rejected, thread.id);
 
     expect((await getDraftsByThreadId(account.database))[thread.id]).toMatchObject({
-      text: 'Refused\nTyped since',
+      text: 'Rejected\nTyped since',
       attachments: [{ title: 'Worksheet' }],
     });
     expect(await listQueuedTexts(account)).toEqual([]);

@@ -7,7 +7,7 @@ import type { Draft } from '@/database/schema/messaging';
 import { discardQueueEntry, listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { getHomeworkValues } from '@/utils/homework/homeworkValues';
 
-import type { FreezeContext } from './attachments/snapshotAttachments';
+import type { SnapshotContext } from './attachments/snapshotAttachments';
 import {
   enqueueMessage,
   messageHandler,
@@ -44,7 +44,7 @@ export class DraftService {
   /** Keeps sends in the order of their calls, and a draft stored until its send is. */
   private readonly mutex = new Mutex();
 
-  constructor(private readonly context: FreezeContext) {
+  constructor(private readonly context: SnapshotContext) {
     this.mutex
       .runExclusive(async () => {
         const storedDrafts = await getDraftsByThreadId(context.database);
@@ -96,7 +96,7 @@ export class DraftService {
     );
   }
 
-  /** Moves a refused message from the send queue into a thread's draft. */
+  /** Moves a rejected message from the send queue into a thread's draft. */
   restoreMessage(message: OutgoingMessage, threadId: string): Promise<void> {
     const { id, text, attachments } = message;
     const homework = message.homework && getHomeworkValues(message.homework);

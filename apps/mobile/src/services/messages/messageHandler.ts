@@ -87,7 +87,7 @@ async function reopenHomework(transaction: Queryable, { id, submission }: Outgoi
   }
 }
 
-/** Removes a pending or refused message from the send queue. */
+/** Removes a pending or rejected message from the send queue. */
 export async function discardMessage(
   transaction: Queryable,
   outgoing: OutgoingMessage,

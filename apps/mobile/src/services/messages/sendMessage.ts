@@ -2,7 +2,7 @@ import type { DraftAttachment } from '@/database/schema/messaging';
 import { createId } from '@/utils/common/createId';
 import { createHomeworkRequest, type HomeworkValues } from '@/utils/homework/homeworkValues';
 
-import { snapshotAttachments, type FreezeContext } from './attachments/snapshotAttachments';
+import { snapshotAttachments, type SnapshotContext } from './attachments/snapshotAttachments';
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {
@@ -15,9 +15,9 @@ export interface NewMessage {
   homework: HomeworkValues | null;
 }
 
-/** Freezes a message's attachments. Call it outside a transaction. */
+/** Snapshots a message's attachments. Call it outside a transaction. */
 export async function prepareMessage(
-  context: FreezeContext,
+  context: SnapshotContext,
   { id: messageId = createId(), thread, text, attachments, homework }: NewMessage,
 ): Promise<OutgoingMessage> {
   const { id, title, classId, audienceType, audienceId } = thread;
@@ -32,7 +32,7 @@ export async function prepareMessage(
 }
 
 /** Resolves once the message is in the send queue, which delivers it when it can. */
-export async function sendMessage(context: FreezeContext, newMessage: NewMessage): Promise<void> {
+export async function sendMessage(context: SnapshotContext, newMessage: NewMessage): Promise<void> {
   const message = await prepareMessage(context, newMessage);
   await context.database.runTransaction((transaction) => enqueueMessage(transaction, message));
 }

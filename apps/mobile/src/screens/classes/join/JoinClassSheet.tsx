@@ -79,8 +79,8 @@ export function JoinClassSheet({ onSaved, onClose }: JoinClassSheetProps) {
       if (isInvalidCodeError(error)) setError('joinCode', { message: getUserMessage(error) });
     },
   });
-  const wasRefused = join.error instanceof ApiError;
-  const requestClose = useDiscardGuard(formState.isDirty && !wasRefused, onClose);
+  const wasRejected = join.error instanceof ApiError;
+  const requestClose = useDiscardGuard(formState.isDirty && !wasRejected, onClose);
   const submitForm = handleSubmit(({ joinCode }) => join.mutate(joinCode));
 
   function submitScannedText(text: string): void {

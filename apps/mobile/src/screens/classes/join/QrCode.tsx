@@ -9,7 +9,7 @@ import { palettes, radii } from '@/theme';
 // The QR standard requires a margin of four modules.
 const QUIET_ZONE = 4;
 const AUTOMATIC_VERSION = 0;
-// Scanners expect dark modules on a light ground, in the dark theme too.
+// Scanners expect dark modules on a light background, in the dark theme too.
 const { background, text: foreground } = palettes.light;
 
 function createQrPath(text: string): { path: string; sideLength: number } {
@@ -33,7 +33,7 @@ export function QrCode({ text, size }: { text: string; size: number }) {
       accessible
       role="img"
       aria-label={formatMessage({ id: 'classes.joinCode.qrCode', defaultMessage: 'QR code' })}
-      style={styles.ground}
+      style={styles.background}
     >
       <Svg width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
         <Path d={path} fill={foreground} />
@@ -43,5 +43,5 @@ export function QrCode({ text, size }: { text: string; size: number }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { borderRadius: radii.xl, backgroundColor: background },
+  background: { borderRadius: radii.xl, backgroundColor: background },
 });

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useThreads } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
-import { useEditRefusedMessage } from '@/screens/messages/thread/messages/useEditRefusedMessage';
+import { useEditRejectedMessage } from '@/screens/messages/thread/messages/useEditRejectedMessage';
 import type { OutgoingMessage } from '@/services/messages/messageHandler';
 import { UserError } from '@/utils/common/userError';
 import { getThreadTitle } from '@/utils/messages/threadText';
@@ -31,18 +31,18 @@ function useMoveDraft() {
   });
 }
 
-/** Moves a refused message or a draft into the composer of a thread chosen in `sheet`. */
+/** Moves a rejected message or a draft into the composer of a thread chosen in `sheet`. */
 export function useEditElsewhere() {
   const { formatMessage } = useIntl();
   const writableThreads = useThreads().data?.filter(({ canSend }) => canSend) ?? [];
   const [editedContent, setEditedContent] = useState<EditedContent>();
-  const editRefused = useEditRefusedMessage();
+  const editRejected = useEditRejectedMessage();
   const moveDraft = useMoveDraft();
   const openThread = useOpenThread();
 
   function moveContent(content: EditedContent, threadId: string): void {
     const options = { onSuccess: () => openThread(threadId) };
-    if ('message' in content) editRefused.mutate({ ...content, threadId }, options);
+    if ('message' in content) editRejected.mutate({ ...content, threadId }, options);
     else moveDraft.mutate({ ...content, threadId }, options);
   }
 

@@ -5,7 +5,7 @@ import { messageHandler } from '@/services/messages/messageHandler';
 import type { PreviewContent } from '@/utils/messages/threadText';
 
 export interface UnsentSummary {
-  /** `failed` when any of the thread's messages was refused. */
+  /** `failed` when any of the thread's messages was rejected. */
   state: 'waiting' | 'failed';
   /** The content of the newest one. */
   content: PreviewContent;

@@ -15,7 +15,7 @@ import {
   waitForAnnotations,
   snapshotAttachments,
   writeSnapshot,
-  type FreezeContext,
+  type SnapshotContext,
 } from '@/services/messages/attachments/snapshotAttachments';
 import { enqueueMessage, type OutgoingMessage } from '@/services/messages/messageHandler';
 import { prepareMessage, type NewMessage } from '@/services/messages/sendMessage';
@@ -33,7 +33,7 @@ export interface SubmittedWork {
 
 /** Returns the attachment with the user's writing over what it already shows. */
 async function freezeReceived(
-  context: FreezeContext,
+  context: SnapshotContext,
   attachment: Attachment,
 ): Promise<AttachmentContent> {
   if (isBookLink(attachment)) {
@@ -90,7 +90,7 @@ function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
 }
 
 /** The student's own handout or recording is work in itself. Other pages need writing on them. */
-async function freezeWork(context: FreezeContext, { received, own }: SubmittedWork) {
+async function freezeWork(context: SnapshotContext, { received, own }: SubmittedWork) {
   const receivedItems = await Promise.all(received.map((item) => freezeReceived(context, item)));
   const ownItems = await snapshotAttachments(context, own);
   receivedItems.forEach(assertHasWriting);
@@ -100,7 +100,7 @@ async function freezeWork(context: FreezeContext, { received, own }: SubmittedWo
 
 /** Queues the work for the student's private thread, and marks the homework done. */
 export async function submitHomework(
-  context: FreezeContext,
+  context: SnapshotContext,
   { id: homeworkId, classId, homework }: HomeworkMessage,
   { id, ...work }: SubmittedWork & Pick<NewMessage, 'id'>,
 ): Promise<void> {
@@ -127,7 +127,7 @@ export async function submitHomework(
 
 /** Queues the comment, with each attachment that the teacher has written on. */
 export async function returnSubmission(
-  context: FreezeContext,
+  context: SnapshotContext,
   { id, homeworkId, homeworkTitle, submittedAt, threadId, ...work }: Submission,
   comment: Pick<NewMessage, 'id' | 'text'>,
 ): Promise<void> {

@@ -27,7 +27,7 @@ export function getSnapshotPath(context: PathContext, snapshotKey: string): stri
   return `${getSnapshotDirectoryPath(context)}/${snapshotKey}`;
 }
 
-/** Linked pages open the user's own book. Pages that carry writing open as a copy of their own. */
+/** Linked pages open the user's own book. Pages with annotations open as a copy of their own. */
 export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
   return type === 'book' && snapshotKey === null;
 }

@@ -14,7 +14,7 @@ import { getSnapshotPath } from './attachmentFiles';
 
 export type AttachableItem = LibraryItem<'notebook' | 'handout' | 'media'>;
 
-export interface FreezeContext extends AccountContext {
+export interface SnapshotContext extends AccountContext {
   annotationWriter: { flush(): Promise<boolean> };
   librarySync: { ensureAnnotations(itemId: string): Promise<void> };
 }
@@ -42,7 +42,7 @@ export function createDraftAttachment(item: AttachableItem): DraftAttachment {
 }
 
 /** Waits until all of an item's annotations are in the database. */
-export async function waitForAnnotations(context: FreezeContext, itemId: string): Promise<void> {
+export async function waitForAnnotations(context: SnapshotContext, itemId: string): Promise<void> {
   if (!(await context.annotationWriter.flush())) {
     throw new UserError(
       getIntl().formatMessage({
@@ -56,7 +56,7 @@ export async function waitForAnnotations(context: FreezeContext, itemId: string)
 
 /** Writes an item's annotations to a new file. Returns its key, or `null` when there are none. */
 export async function writeSnapshot(
-  context: FreezeContext,
+  context: SnapshotContext,
   itemId: string,
   options?: SnapshotOptions,
 ): Promise<string | null> {
@@ -68,8 +68,8 @@ export async function writeSnapshot(
   return snapshotKey;
 }
 
-async function freezeAttachment(
-  context: FreezeContext,
+async function snapshotAttachment(
+  context: SnapshotContext,
   { selection, ...content }: DraftAttachment,
 ): Promise<AttachmentContent> {
   const { type, itemId, title } = content;
@@ -91,10 +91,10 @@ async function freezeAttachment(
   return { ...getItemContent(item), snapshotKey };
 }
 
-/** Fixes the attachments' content as it is now. Call it outside a transaction. */
+/** Snapshots the current content of the attachments. Call it outside a transaction. */
 export function snapshotAttachments(
-  context: FreezeContext,
+  context: SnapshotContext,
   attachments: DraftAttachment[],
 ): Promise<AttachmentContent[]> {
-  return Promise.all(attachments.map((attachment) => freezeAttachment(context, attachment)));
+  return Promise.all(attachments.map((attachment) => snapshotAttachment(context, attachment)));
 }

@@ -16,7 +16,7 @@ export const threadReadHandler: SendHandler<{ threadId: string; sentAt: string }
     unwrap(
       api.POST('/threads/{id}/read', { params: { path: { id: threadId } }, body: { sentAt } }),
     ),
-  // A refusal means that the user has left the thread, so there is nothing to retry.
+  // A rejection means that the user has left the thread, so there is nothing to retry.
   onFailed: (transaction, { threadId }) => discardQueueEntry(transaction, getEntryId(threadId)),
 };
 

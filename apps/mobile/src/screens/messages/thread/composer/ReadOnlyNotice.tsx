@@ -42,7 +42,7 @@ function getRestrictionReason({ repliesEnabled }: Thread): string {
       });
 }
 
-/** Stands in for the composer where the user cannot write. */
+/** Replaces the composer where the user cannot write. */
 export function ReadOnlyNotice({ thread }: { thread: Thread }) {
   const { formatMessage } = useIntl();
   const styles = useStyles();

@@ -20,7 +20,7 @@ import { SelectionBar } from './SelectionBar';
 import { SentMessage } from './SentMessage';
 import { DaySeparator, UnreadDivider } from './Separators';
 import { createThreadRows, type ThreadRow } from './threadRows';
-import { useEditRefusedMessage } from './useEditRefusedMessage';
+import { useEditRejectedMessage } from './useEditRejectedMessage';
 import { useListPosition } from './useListPosition';
 import { useMarkRead } from './useMarkRead';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
@@ -53,7 +53,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
   useMarkRead(content, position === 'end');
   useMessageAnnouncements(messages.at(-1), userId, useClass(thread.classId));
   const { selectedIds, setSelectedIds, toggleSelection } = useMessageSelection(messages);
-  const editRefused = useEditRefusedMessage();
+  const editRejected = useEditRejectedMessage();
   const elsewhere = useEditElsewhere();
   const history = useGuardedMutation({
     mutationFn: () => classroomSync.loadOlderMessages(thread.id),
@@ -64,7 +64,7 @@ export function MessageList({ content }: { content: ThreadContent }) {
   }
 
   function editMessage(message: OutgoingMessage) {
-    editRefused.mutate({ message, threadId: thread.id });
+    editRejected.mutate({ message, threadId: thread.id });
   }
 
   function renderRow({ item: row }: { item: ThreadRow }) {

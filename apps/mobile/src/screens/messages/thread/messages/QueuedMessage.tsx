@@ -139,7 +139,7 @@ function FailureActions({ entry, onEdit }: QueuedMessageProps) {
   );
 }
 
-/** A message that the server has not accepted: on its way, or refused. */
+/** A message that the server has not accepted: pending, or rejected. */
 export function QueuedMessage({ entry, onEdit }: QueuedMessageProps) {
   const { formatMessage } = useIntl();
   const { colors } = useTheme();

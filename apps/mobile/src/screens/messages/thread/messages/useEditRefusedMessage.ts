@@ -4,8 +4,8 @@ import { useIntl } from '@/hooks/common/useIntl';
 import type { OutgoingMessage } from '@/services/messages/messageHandler';
 import { UserError } from '@/utils/common/userError';
 
-/** Moves a refused message into a thread's composer, beside what is already typed there. */
-export function useEditRefusedMessage() {
+/** Moves a rejected message into a thread's composer, beside what is already typed there. */
+export function useEditRejectedMessage() {
   const { formatMessage } = useIntl();
   const { drafts } = useAccount();
   return useAction(async (input: { message: OutgoingMessage; threadId: string }) => {
