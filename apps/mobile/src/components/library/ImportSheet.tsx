@@ -1,3 +1,4 @@
+import { defineMessage, defineMessages } from '@formatjs/intl';
 import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -10,40 +11,69 @@ import { PermissionBanner } from '@/components/common/PermissionBanner';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
+import { getIntl } from '@/i18n/intl';
 import type { ImportKind } from '@/platform/filePicker';
 import { isPermissionError } from '@/platform/permissions';
 import { confirmAction, resolveConfirmation } from '@/stores/common/overlayStore';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 import { getUserMessage } from '@/utils/common/userError';
 
 import type { FileStatus, ImportBatch } from './useImportBatch';
 
 const KINDS = {
-  handout: { title: 'Import handouts', icon: 'document-text', tone: 'primary' },
-  audio: { title: 'Import audio', icon: 'musical-notes', tone: 'listen' },
-  video: { title: 'Import videos', icon: 'videocam', tone: 'watch' },
+  handout: {
+    title: defineMessage({ id: 'library.import.handouts', defaultMessage: 'Import handouts' }),
+    icon: 'document-text',
+    tone: 'primary',
+  },
+  audio: {
+    title: defineMessage({ id: 'library.import.audio', defaultMessage: 'Import audio' }),
+    icon: 'musical-notes',
+    tone: 'listen',
+  },
+  video: {
+    title: defineMessage({ id: 'library.import.videos', defaultMessage: 'Import videos' }),
+    icon: 'videocam',
+    tone: 'watch',
+  },
 } as const;
 
-const PHASE_LABELS = { waiting: 'Waiting', copying: 'Importing…', imported: 'Imported' };
+const PHASE_LABELS = defineMessages({
+  waiting: { id: 'library.import.waiting', defaultMessage: 'Waiting' },
+  copying: { id: 'library.import.copying', defaultMessage: 'Importing…' },
+  imported: { id: 'library.import.imported', defaultMessage: 'Imported' },
+});
 
-const PERMISSION_MESSAGE =
-  'Deskleaf needs access to the files that you choose, to copy them into your library.';
-
-const STOP_CONFIRMATION = {
-  title: 'Stop importing?',
-  message: 'Files that are already imported stay in your library.',
-  confirmLabel: 'Stop',
-  cancelLabel: 'Keep importing',
-};
+function confirmStop(): Promise<boolean> {
+  const { formatMessage } = getIntl();
+  return confirmAction({
+    title: formatMessage({ id: 'library.import.stopTitle', defaultMessage: 'Stop importing?' }),
+    message: formatMessage({
+      id: 'library.import.stopMessage',
+      defaultMessage: 'Files that are already imported stay in your library.',
+    }),
+    confirmLabel: formatMessage({ id: 'library.import.stop', defaultMessage: 'Stop' }),
+    cancelLabel: formatMessage({ id: 'library.import.continue', defaultMessage: 'Keep importing' }),
+  });
+}
 
 function describeStatus(status: FileStatus): string {
-  if (status.phase === 'compressing') return `Compressing… ${Math.round(status.fraction * 100)}%`;
-  if (status.phase !== 'refused') return PHASE_LABELS[status.phase];
-  return isPermissionError(status.error) ? 'Access was denied' : getUserMessage(status.error);
+  const { formatMessage } = getIntl();
+  if (status.phase === 'compressing') {
+    return formatMessage(
+      { id: 'library.import.compressing', defaultMessage: 'Compressing… {percent, number}%' },
+      { percent: Math.round(status.fraction * 100) },
+    );
+  }
+  if (status.phase !== 'refused') return formatMessage(PHASE_LABELS[status.phase]);
+  return isPermissionError(status.error)
+    ? formatMessage({ id: 'library.import.accessDenied', defaultMessage: 'Access was denied' })
+    : getUserMessage(status.error);
 }
 
 function FileRow({ kind, name, status }: { kind: ImportKind; name: string; status: FileStatus }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { colors } = useTheme();
   const isRefused = status.phase === 'refused';
@@ -66,7 +96,10 @@ function FileRow({ kind, name, status }: { kind: ImportKind; name: string; statu
         </Text>
         {status.phase === 'compressing' && (
           <ProgressBar
-            label={`Compressing ${name}`}
+            label={formatMessage(
+              { id: 'library.import.compressingFile', defaultMessage: 'Compressing {name}' },
+              { name },
+            )}
             fraction={status.fraction}
             tone="watch"
             style={styles.bar}
@@ -81,28 +114,40 @@ function FileRow({ kind, name, status }: { kind: ImportKind; name: string; statu
 
 /** Shows each picked file's progress, and the reason for each refusal. */
 export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const statuses = batch.files.map(({ status }) => status);
   const refusals = statuses.filter((status) => status.phase === 'refused');
   const importedCount = statuses.filter(({ phase }) => phase === 'imported').length;
   const isRunning = importedCount + refusals.length < statuses.length;
   const isAccessDenied = [batch, ...refusals].some(({ error }) => isPermissionError(error));
-  const summary = `${importedCount} of ${formatCount(statuses.length, 'file')} imported`;
+  const summary = formatMessage(
+    {
+      id: 'library.import.summary',
+      defaultMessage:
+        '{importedCount, number} of {fileCount, plural, one {# file} other {# files}} imported',
+    },
+    { importedCount, fileCount: statuses.length },
+  );
 
   // "Stop importing?" closes when the import ends.
   useEffect(() => (isRunning ? () => resolveConfirmation(false) : undefined), [isRunning]);
 
   async function requestClose() {
-    if (!isRunning || (await confirmAction(STOP_CONFIRMATION))) onClose();
+    if (!isRunning || (await confirmStop())) onClose();
   }
 
   return (
     <Sheet
-      title={KINDS[batch.kind].title}
+      title={formatMessage(KINDS[batch.kind].title)}
       subtitle={statuses.length > 1 ? summary : undefined}
       footer={
         <Button
-          label={isRunning ? 'Cancel' : 'Done'}
+          label={
+            isRunning
+              ? formatMessage({ id: 'common.cancel', defaultMessage: 'Cancel' })
+              : formatMessage({ id: 'common.done', defaultMessage: 'Done' })
+          }
           variant={isRunning ? 'neutral' : 'primary'}
           onPress={onClose}
         />
@@ -110,7 +155,13 @@ export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: (
       onClose={() => void requestClose()}
     >
       {isAccessDenied ? (
-        <PermissionBanner message={PERMISSION_MESSAGE} />
+        <PermissionBanner
+          message={formatMessage({
+            id: 'library.import.permission',
+            defaultMessage:
+              'Deskleaf needs access to the files that you choose, to copy them into your library.',
+          })}
+        />
       ) : (
         <ErrorBanner error={batch.error} />
       )}

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { redeemCode } from '@/services/library/books/licences';
 import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';
@@ -31,11 +32,8 @@ interface RedeemCodeSheetProps {
   onClose: () => void;
 }
 
-export function RedeemCodeSheet({
-  subtitle = 'Look inside the cover of your textbook, or ask your school.',
-  onRedeemed,
-  onClose,
-}: RedeemCodeSheetProps) {
+export function RedeemCodeSheet({ subtitle, onRedeemed, onClose }: RedeemCodeSheetProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -45,7 +43,12 @@ export function RedeemCodeSheet({
   const redeem = useGuardedMutation({
     mutationFn: (code: string) => redeemCode(account, { code, requestId }),
     onSuccess(book) {
-      showToast({ message: `${book.title} is in your library` });
+      showToast({
+        message: formatMessage(
+          { id: 'library.redeem.toast', defaultMessage: '{title} is in your library' },
+          { title: book.title },
+        ),
+      });
       onClose();
       onRedeemed?.(book.id);
     },
@@ -58,15 +61,32 @@ export function RedeemCodeSheet({
   const submitForm = handleSubmit(({ code }) => redeem.mutate(code));
 
   return (
-    <Sheet title="Redeem code" subtitle={subtitle} onClose={requestClose}>
+    <Sheet
+      title={formatMessage({ id: 'library.redeem.title', defaultMessage: 'Redeem code' })}
+      subtitle={
+        subtitle ??
+        formatMessage({
+          id: 'library.redeem.subtitle',
+          defaultMessage: 'Look inside the cover of your textbook, or ask your school.',
+        })
+      }
+      onClose={requestClose}
+    >
       <FormTextField
         autoFocus
         control={control}
         name="code"
-        label="Book code"
+        label={formatMessage({ id: 'library.redeem.codeLabel', defaultMessage: 'Book code' })}
         icon="ticket-outline"
+        // eslint-disable-next-line deskleaf/no-bare-text -- The pattern of a code in every language.
         placeholder="XXXX-XXXX-XXXX"
-        hint={`${LIMITS.bookCodeLength} letters and numbers. Dashes and spaces don’t matter.`}
+        hint={formatMessage(
+          {
+            id: 'library.redeem.codeHint',
+            defaultMessage: '{length, number} letters and numbers. Dashes and spaces don’t matter.',
+          },
+          { length: LIMITS.bookCodeLength },
+        )}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -77,7 +97,11 @@ export function RedeemCodeSheet({
         onSubmitEditing={() => submitForm()}
       />
       {!isCodeRefusal(redeem.error) && <ErrorBanner error={redeem.error} />}
-      <Button label="Redeem" isLoading={redeem.isPending} onPress={() => submitForm()} />
+      <Button
+        label={formatMessage({ id: 'library.redeem.submit', defaultMessage: 'Redeem' })}
+        isLoading={redeem.isPending}
+        onPress={() => submitForm()}
+      />
     </Sheet>
   );
 }

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 
 import type { FileItem } from '@/database/library/fileItemRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { ImportKind, PickedFile } from '@/platform/filePicker';
 import { importFile } from '@/services/library/imports/importFile';
 import { getUsedBytes } from '@/services/library/imports/importLimits';
 import { showToast } from '@/stores/common/overlayStore';
-import { formatCount } from '@/utils/common/format';
 
 export type FileStatus =
   | { phase: 'waiting' | 'copying' | 'imported' }
@@ -24,6 +24,7 @@ export interface ImportBatch {
 export function useImportBatch(
   onImported: (collectionId: string | null, items: FileItem[]) => void,
 ) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [batch, setBatch] = useState<ImportBatch | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
@@ -77,7 +78,15 @@ export function useImportBatch(
       if (items.length > 0) onImported(collectionId, items);
       if (items.length < files.length) return;
       setBatch(null);
-      showToast({ message: `Imported ${formatCount(items.length, 'file')}` });
+      showToast({
+        message: formatMessage(
+          {
+            id: 'library.import.toast',
+            defaultMessage: 'Imported {count, plural, one {# file} other {# files}}',
+          },
+          { count: items.length },
+        ),
+      });
     } catch (error) {
       if (!signal.aborted) setBatch({ kind, files: [], error });
     } finally {

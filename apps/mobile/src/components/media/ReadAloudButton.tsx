@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import type { Message } from '@/database/messages/messageRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useSpeech } from '@/hooks/media/useSpeech';
 import { formatDueDate } from '@/utils/common/dateFormats';
 import { splitSentences } from '@/utils/reader/splitSentences';
@@ -23,6 +24,7 @@ function Speaker({ text, onEnd }: { text: string; onEnd: () => void }) {
 
 /** Reads a message, or a homework with its due date and steps. Renders nothing without text. */
 export function ReadAloudButton({ message }: { message: Message }) {
+  const { formatMessage } = useIntl();
   // Holds an ID, not a flag, because a list reuses this component for other messages.
   const [spokenMessageId, setSpokenMessageId] = useState<string | null>(null);
   const stopSpeaking = useCallback(() => setSpokenMessageId(null), []);
@@ -33,7 +35,11 @@ export function ReadAloudButton({ message }: { message: Message }) {
     <>
       <IconButton
         icon={isSpeaking ? 'stop-circle' : 'volume-medium-outline'}
-        label={isSpeaking ? 'Stop reading' : 'Read aloud'}
+        label={
+          isSpeaking
+            ? formatMessage({ id: 'media.speech.stop', defaultMessage: 'Stop reading' })
+            : formatMessage({ id: 'media.speech.start', defaultMessage: 'Read aloud' })
+        }
         color={isSpeaking ? 'listen' : 'mutedText'}
         onPress={() => setSpokenMessageId(isSpeaking ? null : message.id)}
       />

@@ -1,5 +1,6 @@
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 
 import { BEYOND_THE_TEXT } from './extraFormats';
@@ -11,10 +12,11 @@ interface BeyondTheTextButtonProps {
 }
 
 export function BeyondTheTextButton({ hasPageExtras, isOpen, onPress }: BeyondTheTextButtonProps) {
+  const { formatMessage } = useIntl();
   const Control = useLayout().isCompact ? IconButton : Button;
   return (
     <Control
-      label={BEYOND_THE_TEXT}
+      label={formatMessage(BEYOND_THE_TEXT)}
       icon={hasPageExtras ? 'sparkles' : 'sparkles-outline'}
       variant={hasPageExtras ? 'primary' : 'tinted'}
       aria-expanded={isOpen}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 import { formatBytes } from '@/utils/common/format';
 
@@ -13,15 +14,32 @@ interface DownloadProgressProps {
 }
 
 export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: DownloadProgressProps) {
+  const { formatMessage } = useIntl();
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
         <Text variant="detail" color="mutedText">
-          Downloading {formatBytes(receivedBytes)} of {formatBytes(totalBytes)}
+          {formatMessage(
+            {
+              id: 'extras.download.progress',
+              defaultMessage: 'Downloading {receivedSize} of {totalSize}',
+            },
+            { receivedSize: formatBytes(receivedBytes), totalSize: formatBytes(totalBytes) },
+          )}
         </Text>
-        <ProgressBar label="Download progress" fraction={receivedBytes / totalBytes} />
+        <ProgressBar
+          label={formatMessage({
+            id: 'library.download.progress',
+            defaultMessage: 'Download progress',
+          })}
+          fraction={receivedBytes / totalBytes}
+        />
       </View>
-      <Button label="Cancel" variant="neutral" onPress={onCancel} />
+      <Button
+        label={formatMessage({ id: 'common.cancel', defaultMessage: 'Cancel' })}
+        variant="neutral"
+        onPress={onCancel}
+      />
     </View>
   );
 }

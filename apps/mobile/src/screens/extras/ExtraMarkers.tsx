@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { BookExtra } from '@/services/extras/extraFiles';
@@ -45,18 +46,18 @@ function Gap({ share }: { share: number }) {
 }
 
 function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
+  const { formatMessage } = useIntl();
   const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
   const { icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
   // A small page has a narrow margin, and the marker must not cover the text.
   const size = useLayout().isCompact ? 28 : 34;
   // A page is white in both themes.
   const { [tone]: backgroundColor, onPrimary } = palettes.light;
+  const actionName = isPlaying
+    ? formatMessage({ id: 'extras.list.pause', defaultMessage: 'Pause' })
+    : formatMessage(EXTRA_KIND_TITLES[extra.kind]);
   return (
-    <Touchable
-      aria-label={`${isPlaying ? 'Pause' : EXTRA_KIND_TITLES[extra.kind]}: ${extra.title}`}
-      style={styles.target}
-      onPress={onPress}
-    >
+    <Touchable aria-label={`${actionName}: ${extra.title}`} style={styles.target} onPress={onPress}>
       <View style={[styles.marker, { width: size, height: size, backgroundColor }]}>
         <Icon name={isPlaying ? 'pause' : icon} size={size / 2 + 1} fixedColor={onPrimary} />
       </View>

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { LARGE_FONT_SCALE, spacing, ThemeContext, themes } from '@/theme';
 
 interface ViewerScreenProps {
@@ -17,13 +18,18 @@ interface ViewerScreenProps {
 
 /** The full-screen frame of a gallery, video or game. It is dark in both themes. */
 export function ViewerScreen({ title, actions, children }: ViewerScreenProps) {
+  const { formatMessage } = useIntl();
   const navigation = useNavigation();
   return (
     <ThemeContext value={themes.dark}>
       <SafeAreaView style={styles.screen}>
         <StatusBar style="light" />
         <View style={styles.bar}>
-          <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
+          <IconButton
+            icon="close"
+            label={formatMessage({ id: 'common.close', defaultMessage: 'Close' })}
+            onPress={() => navigation.goBack()}
+          />
           <Text
             role="heading"
             variant="heading"

@@ -1,18 +1,44 @@
+import { defineMessage, defineMessages, type MessageDescriptor } from '@formatjs/intl';
+
 import type { IconName } from '@/components/common/Icon';
+import { getIntl } from '@/i18n/intl';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import type { Tone } from '@/theme';
-import { formatCount, formatDuration } from '@/utils/common/format';
+import { formatDuration } from '@/utils/common/format';
 
-export const BEYOND_THE_TEXT = 'Beyond the text';
+export const BEYOND_THE_TEXT = defineMessage({
+  id: 'extras.list.title',
+  defaultMessage: 'Beyond the text',
+});
 
 export const EXTRA_FORMATS = {
-  audio: { label: 'Audio', icon: 'headset', tone: 'listen' },
-  gallery: { label: 'Gallery', icon: 'images', tone: 'watch' },
-  video: { label: 'Video', icon: 'videocam', tone: 'watch' },
-  game: { label: 'Game', icon: 'game-controller', tone: 'success' },
-} satisfies Record<string, { label: string; icon: IconName; tone: Tone }>;
+  audio: {
+    label: defineMessage({ id: 'extras.format.audio', defaultMessage: 'Audio' }),
+    icon: 'headset',
+    tone: 'listen',
+  },
+  gallery: {
+    label: defineMessage({ id: 'extras.format.gallery', defaultMessage: 'Gallery' }),
+    icon: 'images',
+    tone: 'watch',
+  },
+  video: {
+    label: defineMessage({ id: 'extras.format.video', defaultMessage: 'Video' }),
+    icon: 'videocam',
+    tone: 'watch',
+  },
+  game: {
+    label: defineMessage({ id: 'extras.format.game', defaultMessage: 'Game' }),
+    icon: 'game-controller',
+    tone: 'success',
+  },
+} satisfies Record<string, { label: MessageDescriptor; icon: IconName; tone: Tone }>;
 
-export const EXTRA_KIND_TITLES = { listen: 'Listen', watch: 'Watch', play: 'Play' } as const;
+export const EXTRA_KIND_TITLES = defineMessages({
+  listen: { id: 'extras.kind.listen', defaultMessage: 'Listen' },
+  watch: { id: 'extras.kind.watch', defaultMessage: 'Watch' },
+  play: { id: 'extras.kind.play', defaultMessage: 'Play' },
+});
 
 export function getExtraFormat({ kind, media }: BookExtra): keyof typeof EXTRA_FORMATS {
   if (kind === 'listen') return 'audio';
@@ -22,7 +48,15 @@ export function getExtraFormat({ kind, media }: BookExtra): keyof typeof EXTRA_F
 
 /** Returns a duration or a picture count. A game has neither. */
 export function formatExtraLength(extra: BookExtra): string | null {
-  if (getExtraFormat(extra) === 'gallery') return formatCount(extra.media.length, 'picture');
+  if (getExtraFormat(extra) === 'gallery') {
+    return getIntl().formatMessage(
+      {
+        id: 'extras.format.pictureCount',
+        defaultMessage: '{count, plural, one {# picture} other {# pictures}}',
+      },
+      { count: extra.media.length },
+    );
+  }
   const durationSec = extra.media[0]?.durationSec;
   return durationSec ? formatDuration(durationSec) : null;
 }

@@ -1,3 +1,4 @@
+import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/SearchField';
 import { TabHeader } from '@/components/common/TabHeader';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
 import { spacing } from '@/theme';
@@ -15,8 +17,16 @@ import type { TabAction } from './useTabActions';
 const MIN_WIDTH_FOR_INLINE_SEARCH = 800;
 
 const VIEW_MODES = [
-  { mode: 'grid', label: 'Grid view', icon: 'grid' },
-  { mode: 'list', label: 'List view', icon: 'list' },
+  {
+    mode: 'grid',
+    label: defineMessage({ id: 'library.header.gridView', defaultMessage: 'Grid view' }),
+    icon: 'grid',
+  },
+  {
+    mode: 'list',
+    label: defineMessage({ id: 'library.header.listView', defaultMessage: 'List view' }),
+    icon: 'list',
+  },
 ] as const;
 
 interface LibraryHeaderProps {
@@ -26,11 +36,16 @@ interface LibraryHeaderProps {
 }
 
 export function LibraryHeader({ actions, searchText, onSearch }: LibraryHeaderProps) {
+  const { formatMessage } = useIntl();
   const { windowWidth, screenPadding } = useLayout();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const hasInlineSearch = windowWidth >= MIN_WIDTH_FOR_INLINE_SEARCH;
   const hasSearchRow = !hasInlineSearch && (isSearchOpen || searchText !== '');
-  const searchProps = { label: 'Search', value: searchText, onChangeText: onSearch };
+  const searchProps = {
+    label: formatMessage({ id: 'search.field.label', defaultMessage: 'Search' }),
+    value: searchText,
+    onChangeText: onSearch,
+  };
 
   function toggleSearchRow(): void {
     setIsSearchOpen(!hasSearchRow);
@@ -39,13 +54,22 @@ export function LibraryHeader({ actions, searchText, onSearch }: LibraryHeaderPr
 
   return (
     <>
-      <TabHeader title="My Library">
+      <TabHeader
+        title={formatMessage({ id: 'library.header.title', defaultMessage: 'My Library' })}
+      >
         {hasInlineSearch ? (
           <SearchField containerStyle={styles.inlineSearch} {...searchProps} />
         ) : (
           <IconButton
             icon="search-outline"
-            label={hasSearchRow ? 'Close search' : 'Open search'}
+            label={
+              hasSearchRow
+                ? formatMessage({
+                    id: 'library.header.closeSearch',
+                    defaultMessage: 'Close search',
+                  })
+                : formatMessage({ id: 'library.header.openSearch', defaultMessage: 'Open search' })
+            }
             variant={hasSearchRow ? 'tinted' : 'plain'}
             onPress={toggleSearchRow}
           />
@@ -64,6 +88,7 @@ export function LibraryHeader({ actions, searchText, onSearch }: LibraryHeaderPr
 
 /** Shows both modes on a tablet, and on a phone only the one that it switches to. */
 function ViewModeToggle() {
+  const { formatMessage } = useIntl();
   const { isCompact } = useLayout();
   const currentMode = usePreferencesStore((state) => state.libraryViewMode);
   const options = VIEW_MODES.filter(({ mode }) => !isCompact || mode !== currentMode);
@@ -71,7 +96,7 @@ function ViewModeToggle() {
     <IconButton
       key={mode}
       icon={mode === currentMode ? icon : `${icon}-outline`}
-      label={label}
+      label={formatMessage(label)}
       aria-selected={mode === currentMode}
       variant={mode === currentMode ? 'tinted' : 'plain'}
       onPress={() => updatePreferences({ libraryViewMode: mode })}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
 import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
@@ -17,6 +18,7 @@ interface LibraryTabBarProps {
 }
 
 export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { isCompact, screenPadding } = useLayout();
   return (
@@ -36,7 +38,7 @@ export function LibraryTabBar({ selectedTab, onSelect }: LibraryTabBarProps) {
               color={tab === selectedTab ? 'primary' : 'mutedText'}
               maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : LARGE_FONT_SCALE}
             >
-              {LIBRARY_TABS[tab].label}
+              {formatMessage(LIBRARY_TABS[tab].label)}
             </Text>
           </Touchable>
         ))}

@@ -3,30 +3,50 @@ import { StyleSheet, View } from 'react-native';
 
 import { CoverFrame } from '@/components/library/Cover';
 import { BookArt, HandoutArt, NotebookArt, PaperArt } from '@/components/library/CoverArt';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { LibraryTab } from '@/navigation/routes';
 
 const FRONT_WIDTH = 84;
 const BACK_WIDTH = 78;
 
-const ILLUSTRATIONS: Record<LibraryTab, { back: ReactNode; front: ReactNode }> = {
-  books: {
-    back: <BookArt title="" icon="calculator" width={BACK_WIDTH} />,
-    front: <BookArt title="Science" icon="leaf" width={FRONT_WIDTH} />,
-  },
-  notebooks: {
-    back: <PaperArt paper="ruled" />,
-    front: <NotebookArt id="" title="Notes" paper="squared" width={FRONT_WIDTH} />,
-  },
-  handouts: { back: <PaperArt paper="squared" />, front: <HandoutArt /> },
-  media: {
-    back: <BookArt title="" icon="videocam" width={BACK_WIDTH} />,
-    front: <BookArt title="Listen" icon="headset" width={FRONT_WIDTH} />,
-  },
-};
-
 /** Two overlapping covers that depict what a tab holds. */
 export function ShelfIllustration({ tab }: { tab: LibraryTab }) {
-  const { back, front } = ILLUSTRATIONS[tab];
+  const { formatMessage } = useIntl();
+  const illustrations: Record<LibraryTab, { back: ReactNode; front: ReactNode }> = {
+    books: {
+      back: <BookArt title="" icon="calculator" width={BACK_WIDTH} />,
+      front: (
+        <BookArt
+          title={formatMessage({ id: 'library.illustration.book', defaultMessage: 'Science' })}
+          icon="leaf"
+          width={FRONT_WIDTH}
+        />
+      ),
+    },
+    notebooks: {
+      back: <PaperArt paper="ruled" />,
+      front: (
+        <NotebookArt
+          id=""
+          title={formatMessage({ id: 'library.illustration.notebook', defaultMessage: 'Notes' })}
+          paper="squared"
+          width={FRONT_WIDTH}
+        />
+      ),
+    },
+    handouts: { back: <PaperArt paper="squared" />, front: <HandoutArt /> },
+    media: {
+      back: <BookArt title="" icon="videocam" width={BACK_WIDTH} />,
+      front: (
+        <BookArt
+          title={formatMessage({ id: 'library.illustration.media', defaultMessage: 'Listen' })}
+          icon="headset"
+          width={FRONT_WIDTH}
+        />
+      ),
+    },
+  };
+  const { back, front } = illustrations[tab];
   return (
     <View style={styles.canvas}>
       <View style={styles.back}>

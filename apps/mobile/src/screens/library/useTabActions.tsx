@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
 import { RedeemCodeSheet } from '@/components/library/RedeemCodeSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { LibraryTab } from '@/navigation/routes';
 
 import { NewNotebookSheet } from './forms/NewNotebookSheet';
@@ -16,6 +17,7 @@ export interface TabAction {
 
 /** Returns the ways to add an item to the shelf's tab, the main one first, and their sheets. */
 export function useTabActions(shelf: ShelfState) {
+  const { formatMessage } = useIntl();
   const [openSheet, setOpenSheet] = useState<'redeem' | 'notebook' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -28,14 +30,38 @@ export function useTabActions(shelf: ShelfState) {
   const imports = useImportActions(revealItem);
 
   const actionsByTab: Record<LibraryTab, TabAction[]> = {
-    books: [{ label: 'Redeem code', icon: 'add', onPress: () => setOpenSheet('redeem') }],
-    notebooks: [{ label: 'New notebook', icon: 'add', onPress: () => setOpenSheet('notebook') }],
+    books: [
+      {
+        label: formatMessage({ id: 'library.redeem.title', defaultMessage: 'Redeem code' }),
+        icon: 'add',
+        onPress: () => setOpenSheet('redeem'),
+      },
+    ],
+    notebooks: [
+      {
+        label: formatMessage({ id: 'library.notebook.new', defaultMessage: 'New notebook' }),
+        icon: 'add',
+        onPress: () => setOpenSheet('notebook'),
+      },
+    ],
     handouts: [
-      { label: 'Import', icon: 'add', onPress: () => imports.importHandouts(shelf.collectionId) },
+      {
+        label: formatMessage({ id: 'library.import.action', defaultMessage: 'Import' }),
+        icon: 'add',
+        onPress: () => imports.importHandouts(shelf.collectionId),
+      },
     ],
     media: [
-      { label: 'Import', icon: 'add', onPress: imports.importMedia },
-      { label: 'Record', icon: 'mic-outline', onPress: imports.recordAudio },
+      {
+        label: formatMessage({ id: 'library.import.action', defaultMessage: 'Import' }),
+        icon: 'add',
+        onPress: imports.importMedia,
+      },
+      {
+        label: formatMessage({ id: 'library.header.record', defaultMessage: 'Record' }),
+        icon: 'mic-outline',
+        onPress: imports.recordAudio,
+      },
     ],
   };
   const sheets = (

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { SearchField } from '@/components/common/SearchField';
 import { Sheet } from '@/components/common/Sheet';
 import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import { SearchResults } from './SearchResults';
 
@@ -15,12 +16,13 @@ interface ItemSearchProps {
 
 // The query is kept inside the sheet, whose content renders one step after its owner.
 function ItemSearch({ itemId, initialQuery, onOpenPage }: ItemSearchProps) {
+  const { formatMessage } = useIntl();
   const [query, setQuery] = useState(initialQuery);
   return (
     <>
       <SearchField
         autoFocus={initialQuery === ''}
-        label="Search pages and notes"
+        label={formatMessage({ id: 'search.field.item', defaultMessage: 'Search pages and notes' })}
         value={query}
         maxLength={QUERY_MAX_LENGTH}
         onChangeText={setQuery}
@@ -34,8 +36,14 @@ function ItemSearch({ itemId, initialQuery, onOpenPage }: ItemSearchProps) {
       ) : (
         <EmptyState
           icon="search-outline"
-          title="What are you looking for?"
-          hint="Find a word on a page or in your notes."
+          title={formatMessage({
+            id: 'search.prompt.title',
+            defaultMessage: 'What are you looking for?',
+          })}
+          hint={formatMessage({
+            id: 'search.prompt.itemHint',
+            defaultMessage: 'Find a word on a page or in your notes.',
+          })}
         />
       )}
     </>
@@ -47,8 +55,13 @@ interface ItemSearchSheetProps extends ItemSearchProps {
 }
 
 export function ItemSearchSheet({ onClose, ...searchProps }: ItemSearchSheetProps) {
+  const { formatMessage } = useIntl();
   return (
-    <Sheet hasOwnList title="Search" onClose={onClose}>
+    <Sheet
+      hasOwnList
+      title={formatMessage({ id: 'search.field.label', defaultMessage: 'Search' })}
+      onClose={onClose}
+    >
       <ItemSearch {...searchProps} />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
+import { formatPageName } from '@/components/library/describeItem';
 import type { SearchHit } from '@/database/search/searchRepository';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { createStyles } from '@/theme';
@@ -21,7 +22,8 @@ interface SearchHitRowProps {
 
 export function SearchHitRow({ hit, showsItem, onPress }: SearchHitRowProps) {
   const styles = useStyles();
-  const pageName = `Page ${useBookIndex(hit.itemId).getPageLabel(hit.pageIndex)}`;
+  const pageLabel = useBookIndex(hit.itemId).getPageLabel(hit.pageIndex);
+  const pageName = formatPageName(pageLabel);
   return (
     <ListRow
       title={showsItem ? `${pageName} · ${hit.itemTitle}` : pageName}

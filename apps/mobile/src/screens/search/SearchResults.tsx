@@ -13,6 +13,7 @@ import { Cover } from '@/components/library/Cover';
 import { describeItem } from '@/components/library/describeItem';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
 import type { LibraryItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 import { SearchHitRow } from './SearchHitRow';
@@ -20,7 +21,6 @@ import { useSearchResults, type SearchResult } from './useSearchResults';
 import { useTextDownload } from './useTextDownload';
 
 const COVER_WIDTH = 44;
-const INCOMPLETE_TITLE = 'Some pages could not be searched';
 
 function TitleRow({ item, onPress }: { item: LibraryItem; onPress: () => void }) {
   return (
@@ -49,15 +49,29 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
+  const { formatMessage } = useIntl();
   const { sections, error, refetch, showMore } = useSearchResults(query, itemId);
   const textDownload = useTextDownload(itemId);
-  if (error) return <ErrorState title="The search failed" error={error} onRetry={refetch} />;
+  if (error)
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'search.results.errorTitle',
+          defaultMessage: 'The search failed',
+        })}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   if (!sections) return <SkeletonRows />;
   if (sections.length === 0) {
     if (textDownload.error) {
       return (
         <ErrorState
-          title={INCOMPLETE_TITLE}
+          title={formatMessage({
+            id: 'search.results.incompleteTitle',
+            defaultMessage: 'Some pages could not be searched',
+          })}
           error={textDownload.error}
           onRetry={textDownload.refetch}
         />
@@ -68,8 +82,15 @@ export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
       <LibrarySyncGate>
         <EmptyState
           icon="search-outline"
-          title="Nothing found"
-          hint="Try fewer words, or only the start of a word. Handwriting, scanned pages and books that are not downloaded are not searched."
+          title={formatMessage({
+            id: 'search.results.emptyTitle',
+            defaultMessage: 'Nothing found',
+          })}
+          hint={formatMessage({
+            id: 'search.results.emptyHint',
+            defaultMessage:
+              'Try fewer words, or only the start of a word. Handwriting, scanned pages and books that are not downloaded are not searched.',
+          })}
         />
       </LibrarySyncGate>
     );
@@ -83,10 +104,17 @@ export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         textDownload.error && (
-          <Banner tone="warning" icon="alert-circle-outline" message={`${INCOMPLETE_TITLE}.`} />
+          <Banner
+            tone="warning"
+            icon="alert-circle-outline"
+            message={formatMessage({
+              id: 'search.results.incompleteBanner',
+              defaultMessage: 'Some pages could not be searched.',
+            })}
+          />
         )
       }
-      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+      renderSectionHeader={({ section }) => <SectionHeader title={formatMessage(section.title)} />}
       renderItem={({ item }) => (
         <View style={styles.row}>
           {'snippet' in item ? (
@@ -97,7 +125,13 @@ export function SearchResults({ query, itemId, onOpen }: SearchResultsProps) {
         </View>
       )}
       renderSectionFooter={({ section }) =>
-        section.hasMore ? <Button label="Show more" variant="link" onPress={showMore} /> : null
+        section.hasMore ? (
+          <Button
+            label={formatMessage({ id: 'search.results.showMore', defaultMessage: 'Show more' })}
+            variant="link"
+            onPress={showMore}
+          />
+        ) : null
       }
     />
   );

@@ -1,3 +1,4 @@
+import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,15 +8,20 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { QUERY_MAX_LENGTH } from '@/database/search/searchRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
 import { SearchResults } from './SearchResults';
 import type { SearchResult } from './useSearchResults';
 
-export const SEARCH_LABEL = 'Search books and notes';
+export const SEARCH_LABEL = defineMessage({
+  id: 'search.field.library',
+  defaultMessage: 'Search books and notes',
+});
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
+  const { formatMessage } = useIntl();
   const [query, setQuery] = useState('');
 
   function openResult(result: SearchResult): void {
@@ -34,10 +40,14 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
     <Screen>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.column}>
         <View style={styles.header}>
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+          <IconButton
+            icon="chevron-back"
+            label={formatMessage({ id: 'common.back', defaultMessage: 'Back' })}
+            onPress={() => navigation.goBack()}
+          />
           <SearchField
             autoFocus
-            label={SEARCH_LABEL}
+            label={formatMessage(SEARCH_LABEL)}
             value={query}
             maxLength={QUERY_MAX_LENGTH}
             containerStyle={styles.field}
@@ -50,8 +60,15 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
           ) : (
             <EmptyState
               icon="search-outline"
-              title="What are you looking for?"
-              hint="Find a title, a word in a downloaded book or one of your notes. It works offline too."
+              title={formatMessage({
+                id: 'search.prompt.title',
+                defaultMessage: 'What are you looking for?',
+              })}
+              hint={formatMessage({
+                id: 'search.prompt.libraryHint',
+                defaultMessage:
+                  'Find a title, a word in a downloaded book or one of your notes. It works offline too.',
+              })}
             />
           )}
         </View>
@@ -67,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.sm,
-    paddingRight: spacing.md,
+    paddingEnd: spacing.md,
   },
   field: { flex: 1 },
   results: { flex: 1, paddingHorizontal: spacing.md },

@@ -1,3 +1,4 @@
+import { defineMessages, type MessageDescriptor } from '@formatjs/intl';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -17,10 +18,16 @@ import { createTextMatcher } from '@/utils/search/searchText';
 const RESULTS_PER_BATCH = 30;
 const ITEM_TYPES = ['book', 'notebook', 'handout', 'media'] as const;
 
+const SECTION_TITLES = defineMessages({
+  titles: { id: 'search.results.titles', defaultMessage: 'Titles' },
+  notes: { id: 'search.results.notes', defaultMessage: 'Your notes' },
+  pages: { id: 'search.results.pages', defaultMessage: 'Pages' },
+});
+
 export type SearchResult = LibraryItem | SearchHit;
 
 interface SearchSection {
-  title: string;
+  title: MessageDescriptor;
   data: SearchResult[];
   hasMore: boolean;
 }
@@ -35,14 +42,20 @@ async function readSections(database: Queryable, request: SearchRequest): Promis
   // One extra row tells whether there are more.
   const extendedRequest = { ...request, limit: request.limit + 1 };
   const pageSourceId = request.itemId && (await getPageSourceId(database, request.itemId));
-  const resultsByTitle = {
-    Titles: request.itemId ? [] : await searchTitles(database, request),
-    'Your notes': await searchNotes(database, extendedRequest),
-    Pages: await searchPages(database, { ...extendedRequest, itemId: pageSourceId }),
-  };
-  return Object.entries(resultsByTitle)
-    .filter(([, results]) => results.length > 0)
-    .map(([title, results]) => ({
+  const sections = [
+    {
+      title: SECTION_TITLES.titles,
+      results: request.itemId ? [] : await searchTitles(database, request),
+    },
+    { title: SECTION_TITLES.notes, results: await searchNotes(database, extendedRequest) },
+    {
+      title: SECTION_TITLES.pages,
+      results: await searchPages(database, { ...extendedRequest, itemId: pageSourceId }),
+    },
+  ];
+  return sections
+    .filter(({ results }) => results.length > 0)
+    .map(({ title, results }) => ({
       title,
       data: results.slice(0, request.limit),
       hasMore: results.length > request.limit,

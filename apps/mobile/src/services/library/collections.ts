@@ -5,6 +5,7 @@ import {
   renameCollection,
   type CollectionTab,
 } from '@/database/library/collectionRepository';
+import { getIntl } from '@/i18n/intl';
 import { createId } from '@/utils/common/createId';
 import { UserError } from '@/utils/common/userError';
 
@@ -19,7 +20,13 @@ async function assertNameAvailable(database: Queryable, { tab, name, id }: Colle
   const isTaken = (await listCollections(database, tab)).some(
     (collection) => collection.id !== id && collection.name.toLowerCase() === name.toLowerCase(),
   );
-  if (isTaken) throw new UserError('You already have a collection with this name.');
+  if (isTaken)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'library.collection.nameTaken',
+        defaultMessage: 'You already have a collection with this name.',
+      }),
+    );
 }
 
 /** Creates or renames a collection and returns its ID. Names are unique within a tab. */

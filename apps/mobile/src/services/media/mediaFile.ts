@@ -1,5 +1,6 @@
 import { getRequestHeaders } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
 import type { MediaSource } from '@/platform/mediaPlayers';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertOnline } from '@/services/common/connectivity';
@@ -16,7 +17,13 @@ export async function resolveMediaSource(
   { path, fileKey }: MediaFile,
 ): Promise<MediaSource> {
   if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
-  if (!fileKey) throw new UserError('This file is not on this device.');
+  if (!fileKey)
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'media.player.missingFile',
+        defaultMessage: 'This file is not on this device.',
+      }),
+    );
   const error = versionError.getState();
   if (error) throw error;
   assertOnline(connectivity);
@@ -29,7 +36,13 @@ export async function resolveMediaSource(
 /** Players report a lost connection and a damaged file alike, so the source decides the message. */
 export function createPlaybackError(source: MediaSource, cause: unknown): UserError {
   const message = source.headers
-    ? 'This could not be played. Check your connection and try again.'
-    : 'This file cannot be played.';
+    ? getIntl().formatMessage({
+        id: 'media.player.streamError',
+        defaultMessage: 'This could not be played. Check your connection and try again.',
+      })
+    : getIntl().formatMessage({
+        id: 'media.player.fileError',
+        defaultMessage: 'This file cannot be played.',
+      });
   return new UserError(message, { cause });
 }

@@ -1,6 +1,7 @@
 import { API_VERSION, API_VERSION_HEADER } from '@deskleaf/api-client';
 import { waitFor } from '@testing-library/react-native';
 
+import { getUserMessage } from '@/utils/common/userError';
 import { createFakeAudioPlayerFactory } from '@test/adapters/fakeMediaPlayers';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { createTestContext } from '@test/testAccount';
@@ -51,7 +52,9 @@ it('reports a missing file while offline', async () => {
 
   playback.play(READING);
 
-  await waitFor(() => expect(playback.store.getState().errorMessage).toContain('You are offline.'));
+  await waitFor(() =>
+    expect(getUserMessage(playback.store.getState().error)).toContain('You are offline.'),
+  );
 });
 
 it('releases the first track when a second one starts', async () => {

@@ -1,6 +1,5 @@
 import type { AudioPlayer, AudioPlayerStatus, MediaSource } from '@/platform/mediaPlayers';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getUserMessage } from '@/utils/common/userError';
 
 import { createPlaybackError, resolveMediaSource } from './mediaFile';
 import { createPlaybackFocus } from './playbackFocus';
@@ -19,14 +18,14 @@ export class PlaybackService {
     context.signal.addEventListener('abort', () => this.stop());
   }
 
-  /** Starts `track`, or resumes it when it is the current one. Failures go to `errorMessage`. */
+  /** Starts `track`, or resumes it when it is the current one. Failures go to `error`. */
   play(track: AudioTrack): void {
     if (this.context.signal.aborted) return;
     if (this.store.getState().track?.id !== track.id) {
       this.releasePlayer();
       this.store.setState({ ...IDLE_PLAYBACK_STATE, durationSec: track.durationSec ?? 0 });
     }
-    this.store.setState({ track, isPlaying: true, errorMessage: null });
+    this.store.setState({ track, isPlaying: true, error: null });
     if (this.player) this.player.play();
     else void this.loadTrack(track);
     // Last, because a holder that takes the focus back pauses this track again.
@@ -105,8 +104,7 @@ export class PlaybackService {
   /** Keeps the track and position, so `play` retries from where playback failed. */
   private handleError(error: unknown): void {
     this.releasePlayer();
-    const errorMessage = getUserMessage(error);
-    this.store.setState({ isPlaying: false, isBuffering: false, errorMessage });
+    this.store.setState({ isPlaying: false, isBuffering: false, error });
   }
 
   private releasePlayer(): void {

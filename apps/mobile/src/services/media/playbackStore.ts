@@ -18,7 +18,8 @@ export interface PlaybackState {
   positionSec: number;
   durationSec: number;
   rate: number;
-  errorMessage: string | null;
+  /** Why the track does not play, or `null`. */
+  error: unknown;
 }
 
 export const IDLE_PLAYBACK_STATE: PlaybackState = {
@@ -28,7 +29,7 @@ export const IDLE_PLAYBACK_STATE: PlaybackState = {
   positionSec: 0,
   durationSec: 0,
   rate: 1,
-  errorMessage: null,
+  error: null,
 };
 
 /** Each account has its own store, so the next user of the device never sees the last track. */

@@ -1,5 +1,7 @@
 import { LIMITS, type Schemas } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
+
 export type PageRange = Pick<Schemas['Attachment'], 'firstPageIndex' | 'pageCount'>;
 
 export function isInPageRange(
@@ -16,8 +18,20 @@ export function formatBookPagesTitle(
   firstLabel: string,
   lastLabel: string,
 ): string {
-  const suffix =
-    firstLabel === lastLabel ? `, page ${firstLabel}` : `, pages ${firstLabel}–${lastLabel}`;
-  const prefix = [...bookTitle].slice(0, Math.max(1, LIMITS.titleMaxLength - suffix.length));
-  return [...prefix, ...suffix].slice(0, LIMITS.titleMaxLength).join('');
+  const formatTitle = (title: string) =>
+    firstLabel === lastLabel
+      ? getIntl().formatMessage(
+          { id: 'library.item.singlePageTitle', defaultMessage: '{title}, page {firstLabel}' },
+          { title, firstLabel },
+        )
+      : getIntl().formatMessage(
+          {
+            id: 'library.item.pageRangeTitle',
+            defaultMessage: '{title}, pages {firstLabel}–{lastLabel}',
+          },
+          { title, firstLabel, lastLabel },
+        );
+  const maxBookTitleLength = Math.max(1, LIMITS.titleMaxLength - formatTitle('').length);
+  const title = formatTitle([...bookTitle].slice(0, maxBookTitleLength).join(''));
+  return [...title].slice(0, LIMITS.titleMaxLength).join('');
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 import { defineMessage } from '@formatjs/intl';
 import { z } from 'zod';
 
+import { getIntl } from '@/i18n/intl';
 import { createCodeField, createNameField } from '@/utils/common/formFields';
 
 export const titleField = createNameField(
@@ -14,14 +15,24 @@ export const collectionNameField = createNameField(
   LIMITS.collectionNameMaxLength,
 );
 
-const PAGE_COUNT_MESSAGE = `Enter a number from 1 to ${LIMITS.notebookMaxPages}.`;
+function formatPageCountError(): string {
+  return getIntl().formatMessage(
+    {
+      id: 'library.notebook.invalidPageCount',
+      defaultMessage: 'Enter a number from 1 to {max, number}.',
+    },
+    { max: LIMITS.notebookMaxPages },
+  );
+}
 
 export const pageCountField = z
   .string()
   .trim()
-  .regex(/^\d+$/, PAGE_COUNT_MESSAGE)
+  .regex(/^\d+$/, { error: formatPageCountError })
   .transform(Number)
-  .refine((count) => count >= 1 && count <= LIMITS.notebookMaxPages, PAGE_COUNT_MESSAGE);
+  .refine((count) => count >= 1 && count <= LIMITS.notebookMaxPages, {
+    error: formatPageCountError,
+  });
 
 export const bookCodeField = createCodeField(
   LIMITS.bookCodeLength,

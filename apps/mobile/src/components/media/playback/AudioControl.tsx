@@ -28,7 +28,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.gap,
     padding: spacing.sm,
-    paddingRight: spacing.md,
+    paddingEnd: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.listenTint,
   },

@@ -6,7 +6,8 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
-import { usePlayback } from '@/hooks/media/usePlayback';
+import { useIntl } from '@/hooks/common/useIntl';
+import { usePlayback, useTrackErrorMessage } from '@/hooks/media/usePlayback';
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -19,7 +20,7 @@ const WAVE_BAR_HEIGHTS = [56, 32, 72, 44, 20, 36, 12];
 
 export function AudioPlayerSheet({ track, onClose }: { track: AudioTrack; onClose: () => void }) {
   const styles = useStyles();
-  const errorMessage = usePlayback((state) => state.errorMessage);
+  const errorMessage = useTrackErrorMessage(track.id);
   const waveBars = WAVE_BAR_HEIGHTS.map((height) => (
     <View key={height} style={[styles.waveBar, { height }]} />
   ));
@@ -45,28 +46,53 @@ export function AudioPlayerSheet({ track, onClose }: { track: AudioTrack; onClos
 }
 
 function SkipButton({ offsetSec }: { offsetSec: number }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { playback } = useAccount();
   return (
     <Touchable
-      aria-label={`${offsetSec < 0 ? 'Back' : 'Forward'} ${SKIP_SEC} seconds`}
+      aria-label={
+        offsetSec < 0
+          ? formatMessage(
+              {
+                id: 'media.player.skipBack',
+                defaultMessage: 'Back {count, plural, one {# second} other {# seconds}}',
+              },
+              { count: SKIP_SEC },
+            )
+          : formatMessage(
+              {
+                id: 'media.player.skipForward',
+                defaultMessage: 'Forward {count, plural, one {# second} other {# seconds}}',
+              },
+              { count: SKIP_SEC },
+            )
+      }
       style={styles.skipButton}
       onPress={() => playback.seekTo(playback.store.getState().positionSec + offsetSec)}
     >
       <Icon name={offsetSec < 0 ? 'play-back' : 'play-forward'} size={26} />
       <Text variant="captionStrong" color="mutedText">
-        {SKIP_SEC} s
+        {formatMessage(
+          { id: 'media.player.skipSeconds', defaultMessage: '{count, number} s' },
+          { count: SKIP_SEC },
+        )}
       </Text>
     </Touchable>
   );
 }
 
 function RatePicker() {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { playback } = useAccount();
   const currentRate = usePlayback((state) => state.rate);
   return (
-    <View role="radiogroup" aria-label="Speed" style={styles.rates}>
+    <View
+      role="radiogroup"
+      aria-label={formatMessage({ id: 'media.player.speed', defaultMessage: 'Speed' })}
+      style={styles.rates}
+    >
       {PLAYBACK_RATES.map((rate) => (
         <Touchable
           key={rate}

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { MediaFile } from '@/services/media/mediaFile';
 import { coverColors, createStyles, radii, spacing } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
@@ -22,6 +23,7 @@ interface InlineVideoProps {
 
 /** A 16:9 video for a list or a message. It holds no decoder and loads nothing until pressed. */
 export function InlineVideo({ title, file, durationSec, posterUri, style }: InlineVideoProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   // A recycled list cell receives another file, which must not start by itself.
   const [startedPath, setStartedPath] = useState<string | null>(null);
@@ -32,7 +34,10 @@ export function InlineVideo({ title, file, durationSec, posterUri, style }: Inli
         <VideoPlayer title={title} file={file} hasFullScreenButton />
       ) : (
         <Touchable
-          aria-label={`Play ${title}`}
+          aria-label={formatMessage(
+            { id: 'media.player.play', defaultMessage: 'Play {title}' },
+            { title },
+          )}
           style={styles.poster}
           onPress={() => setStartedPath(file.path)}
         >
@@ -72,5 +77,5 @@ const useStyles = createStyles((colors) => ({
   },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   posterBadge: { padding: 13, borderRadius: radii.pill, backgroundColor: coverColors.scrim },
-  duration: { position: 'absolute', right: spacing.gap, bottom: spacing.sm },
+  duration: { position: 'absolute', end: spacing.gap, bottom: spacing.sm },
 }));

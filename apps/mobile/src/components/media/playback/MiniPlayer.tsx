@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { useMiniPlayerStore } from '@/stores/common/miniPlayerStore';
@@ -22,6 +23,7 @@ export function MiniPlayer() {
 }
 
 function TrackBar({ track }: { track: AudioTrack }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { playback } = useAccount();
   const rate = usePlayback((state) => state.rate);
@@ -31,17 +33,27 @@ function TrackBar({ track }: { track: AudioTrack }) {
 
   const { x: left, y: top, width, height } = frame;
   return (
-    <View role="region" aria-label="Mini player" style={[styles.bar, { left, top, width, height }]}>
+    <View
+      role="region"
+      aria-label={formatMessage({ id: 'media.player.mini', defaultMessage: 'Mini player' })}
+      style={[styles.bar, { left, top, width, height }]}
+    >
       <PlayButton track={track} />
       <Touchable
-        aria-label={`Open audio player: ${track.title}`}
+        aria-label={formatMessage(
+          { id: 'media.player.open', defaultMessage: 'Open audio player: {title}' },
+          { title: track.title },
+        )}
         style={styles.summary}
         onPress={() => setIsSheetOpen(true)}
       >
         <TrackProgress track={track} />
       </Touchable>
       <Touchable
-        aria-label={`Speed ${formatRate(rate)}`}
+        aria-label={formatMessage(
+          { id: 'media.player.currentSpeed', defaultMessage: 'Speed {rate}' },
+          { rate: formatRate(rate) },
+        )}
         style={styles.rateButton}
         onPress={() => playback.setRate(getNextRate(rate))}
       >
@@ -51,7 +63,7 @@ function TrackBar({ track }: { track: AudioTrack }) {
       </Touchable>
       <IconButton
         icon="close"
-        label="Stop listening"
+        label={formatMessage({ id: 'media.player.stop', defaultMessage: 'Stop listening' })}
         color="mutedText"
         onPress={() => playback.stop()}
       />
@@ -65,10 +77,10 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.sm,
+    paddingStart: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.listenTint,
   },
-  summary: { flex: 1, marginLeft: spacing.gap },
-  rateButton: { alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.sm },
+  summary: { flex: 1, marginStart: spacing.gap },
+  rateButton: { alignItems: 'center', justifyContent: 'center', paddingStart: spacing.sm },
 }));

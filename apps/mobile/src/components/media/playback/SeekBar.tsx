@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { usePlayback } from '@/hooks/media/usePlayback';
 import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
 
 export function SeekBar() {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   const { playback } = useAccount();
   const positionSec = usePlayback((state) => state.positionSec);
@@ -29,8 +31,11 @@ export function SeekBar() {
   return (
     <View>
       <Slider
-        aria-label="Position"
-        aria-valuetext={`${formatDuration(shownSec)} of ${formatDuration(durationSec)}`}
+        aria-label={formatMessage({ id: 'media.player.position', defaultMessage: 'Position' })}
+        aria-valuetext={formatMessage(
+          { id: 'media.player.positionValue', defaultMessage: '{position} of {duration}' },
+          { position: formatDuration(shownSec), duration: formatDuration(durationSec) },
+        )}
         value={drag?.startSec ?? positionSec}
         maximumValue={Math.max(durationSec, 1)}
         disabled={durationSec === 0}

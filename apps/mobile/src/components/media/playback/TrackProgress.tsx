@@ -2,16 +2,18 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
-import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { useIntl } from '@/hooks/common/useIntl';
+import { useTrackErrorMessage, useTrackPlayback } from '@/hooks/media/usePlayback';
 import type { AudioTrack } from '@/services/media/playbackStore';
 import { createStyles, spacing } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
 
 /** A track's title over its progress, or over the reason why it does not play. */
 export function TrackProgress({ track }: { track: AudioTrack }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const positionSec = useTrackPlayback(track.id, (state) => state.positionSec);
-  const errorMessage = useTrackPlayback(track.id, (state) => state.errorMessage);
+  const errorMessage = useTrackErrorMessage(track.id);
   const durationSec =
     useTrackPlayback(track.id, (state) => state.durationSec) || (track.durationSec ?? 0);
   const elapsedText = positionSec > 0 ? `${formatDuration(positionSec)} / ` : '';
@@ -33,7 +35,10 @@ export function TrackProgress({ track }: { track: AudioTrack }) {
       ) : (
         <View style={styles.progressRow}>
           <ProgressBar
-            label={`Progress of ${track.title}`}
+            label={formatMessage(
+              { id: 'media.player.progress', defaultMessage: 'Progress of {title}' },
+              { title: track.title },
+            )}
             fraction={durationSec > 0 ? positionSec / durationSec : 0}
             tone="listen"
             style={styles.bar}

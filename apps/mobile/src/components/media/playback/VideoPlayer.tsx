@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { VideoViewHandle } from '@/platform/mediaPlayers';
 import {
   createPlaybackError,
@@ -44,6 +45,7 @@ function VideoAttempt({
   hasFullScreenButton = false,
   onRetry,
 }: VideoPlayerProps & { onRetry: () => void }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const { VideoView } = account.adapters;
   const navigation = use(NavigationContext);
@@ -64,7 +66,16 @@ function VideoAttempt({
 
   const error = sourceError ?? playerError;
   if (error && !hasFullScreenButton) {
-    return <ErrorState title="This video did not play" error={error} onRetry={onRetry} />;
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'media.player.videoError',
+          defaultMessage: 'This video did not play',
+        })}
+        error={error}
+        onRetry={onRetry}
+      />
+    );
   }
   // An inline player has no space for an illustration.
   if (error) {
@@ -73,7 +84,12 @@ function VideoAttempt({
         <Text role="alert" align="center">
           {getUserMessage(error)}
         </Text>
-        <Button label="Retry" icon="refresh" variant="neutral" onPress={onRetry} />
+        <Button
+          label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+          icon="refresh"
+          variant="neutral"
+          onPress={onRetry}
+        />
       </View>
     );
   }
@@ -92,7 +108,14 @@ function VideoAttempt({
       )}
       {!isLoaded && (
         <View style={styles.overlay}>
-          <ActivityIndicator aria-label="Loading video" size="large" color={palettes.dark.text} />
+          <ActivityIndicator
+            aria-label={formatMessage({
+              id: 'media.player.loadingVideo',
+              defaultMessage: 'Loading video',
+            })}
+            size="large"
+            color={palettes.dark.text}
+          />
         </View>
       )}
     </>

@@ -1,3 +1,5 @@
+import { getIntl } from '@/i18n/intl';
+
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2];
 
 export function getNextRate(rate: number): number {
@@ -5,5 +7,5 @@ export function getNextRate(rate: number): number {
 }
 
 export function formatRate(rate: number): string {
-  return `${rate}×`;
+  return `${getIntl().formatNumber(rate)}×`;
 }

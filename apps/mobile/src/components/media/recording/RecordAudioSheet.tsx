@@ -4,6 +4,8 @@ import { KeepAwake } from '@/components/common/KeepAwake';
 import { PermissionBanner } from '@/components/common/PermissionBanner';
 import { Sheet } from '@/components/common/Sheet';
 import type { LibraryItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
+import { getIntl } from '@/i18n/intl';
 import { isPermissionError } from '@/platform/permissions';
 import { confirmAction, showToast } from '@/stores/common/overlayStore';
 
@@ -11,16 +13,22 @@ import { RecordingPanel } from './RecordingPanel';
 import { RecordingReview } from './RecordingReview';
 import { useRecorder } from './useRecorder';
 
-const PERMISSION_MESSAGE =
-  'Deskleaf needs the microphone to record your voice. It listens only while you record.';
-
-const DISCARD_CONFIRMATION = {
-  title: 'Discard this recording?',
-  message: 'It has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
+function confirmDiscard(): Promise<boolean> {
+  const { formatMessage } = getIntl();
+  return confirmAction({
+    title: formatMessage({
+      id: 'media.recorder.discardTitle',
+      defaultMessage: 'Discard this recording?',
+    }),
+    message: formatMessage({
+      id: 'media.recorder.discardMessage',
+      defaultMessage: 'It has not been saved.',
+    }),
+    confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
+    cancelLabel: formatMessage({ id: 'media.recorder.keep', defaultMessage: 'Keep it' }),
+    isDestructive: true,
+  });
+}
 
 interface RecordAudioSheetProps {
   submitLabel?: string;
@@ -31,12 +39,19 @@ interface RecordAudioSheetProps {
 
 /** Records audio into the library's Media tab. */
 export function RecordAudioSheet({ submitLabel, onRecorded, onClose }: RecordAudioSheetProps) {
+  const { formatMessage } = useIntl();
   const { state, meter, startRecording, stopRecording, saveRecording } = useRecorder();
 
   async function requestClose() {
     const isUnsaved = state.phase === 'recording' || state.phase === 'unsaved';
-    if (isUnsaved && !(await confirmAction(DISCARD_CONFIRMATION))) return;
-    if (state.phase === 'saved') showToast({ message: 'The recording is in My Library, in Media' });
+    if (isUnsaved && !(await confirmDiscard())) return;
+    if (state.phase === 'saved')
+      showToast({
+        message: formatMessage({
+          id: 'media.recorder.savedToast',
+          defaultMessage: 'The recording is in My Library, in Media',
+        }),
+      });
     onClose();
   }
 
@@ -45,7 +60,7 @@ export function RecordAudioSheet({ submitLabel, onRecorded, onClose }: RecordAud
       return (
         <RecordingReview
           item={state.item}
-          submitLabel={submitLabel ?? 'Save'}
+          submitLabel={submitLabel ?? formatMessage({ id: 'common.save', defaultMessage: 'Save' })}
           onRecordAgain={() => void startRecording()}
           onSubmit={(item) => {
             onRecorded?.(item);
@@ -55,7 +70,12 @@ export function RecordAudioSheet({ submitLabel, onRecorded, onClose }: RecordAud
       );
     }
     if (state.phase === 'unsaved') {
-      return <Button label="Save again" onPress={() => void saveRecording(state.audio)} />;
+      return (
+        <Button
+          label={formatMessage({ id: 'media.recorder.saveAgain', defaultMessage: 'Save again' })}
+          onPress={() => void saveRecording(state.audio)}
+        />
+      );
     }
     return (
       <RecordingPanel
@@ -69,9 +89,18 @@ export function RecordAudioSheet({ submitLabel, onRecorded, onClose }: RecordAud
 
   const error = 'error' in state ? state.error : undefined;
   return (
-    <Sheet title="Record audio" onClose={() => void requestClose()}>
+    <Sheet
+      title={formatMessage({ id: 'media.recorder.title', defaultMessage: 'Record audio' })}
+      onClose={() => void requestClose()}
+    >
       {isPermissionError(error) ? (
-        <PermissionBanner message={PERMISSION_MESSAGE} />
+        <PermissionBanner
+          message={formatMessage({
+            id: 'media.recorder.permission',
+            defaultMessage:
+              'Deskleaf needs the microphone to record your voice. It listens only while you record.',
+          })}
+        />
       ) : (
         <ErrorBanner error={error} />
       )}

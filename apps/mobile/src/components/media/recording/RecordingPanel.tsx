@@ -1,8 +1,10 @@
+import { defineMessages } from '@formatjs/intl';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 import { formatDuration } from '@/utils/common/format';
 
@@ -10,7 +12,11 @@ const BUTTON_SIZE = 80;
 const BAR_WIDTH = 4;
 const METER_HEIGHT = 56;
 
-const HINTS = { idle: 'Tap to start recording', busy: 'One moment…', recording: 'Tap to stop' };
+const HINTS = defineMessages({
+  idle: { id: 'media.recorder.idleHint', defaultMessage: 'Tap to start recording' },
+  busy: { id: 'media.recorder.busyHint', defaultMessage: 'One moment…' },
+  recording: { id: 'media.recorder.recordingHint', defaultMessage: 'Tap to stop' },
+});
 
 interface RecordingPanelProps {
   phase: keyof typeof HINTS;
@@ -22,6 +28,7 @@ interface RecordingPanelProps {
 }
 
 export function RecordingPanel({ phase, durationSec, levels, ...actions }: RecordingPanelProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { colors } = useTheme();
   const isRecording = phase === 'recording';
@@ -39,7 +46,11 @@ export function RecordingPanel({ phase, durationSec, levels, ...actions }: Recor
         ))}
       </View>
       <Touchable
-        aria-label={isRecording ? 'Stop recording' : 'Start recording'}
+        aria-label={
+          isRecording
+            ? formatMessage({ id: 'media.recorder.stop', defaultMessage: 'Stop recording' })
+            : formatMessage({ id: 'media.recorder.start', defaultMessage: 'Start recording' })
+        }
         disabled={phase === 'busy'}
         style={[styles.button, isRecording && styles.stopButton]}
         onPress={isRecording ? actions.onStop : actions.onStart}
@@ -51,7 +62,7 @@ export function RecordingPanel({ phase, durationSec, levels, ...actions }: Recor
         )}
       </Touchable>
       <Text variant="detail" color="mutedText" aria-live="polite">
-        {HINTS[phase]}
+        {formatMessage(HINTS[phase])}
       </Text>
     </View>
   );

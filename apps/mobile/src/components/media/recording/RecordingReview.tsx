@@ -8,6 +8,7 @@ import { AudioControl } from '@/components/media/playback/AudioControl';
 import { updateItem, type LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { getAudioTrack } from '@/services/library/itemFiles';
 
 interface RecordingReviewProps {
@@ -18,6 +19,7 @@ interface RecordingReviewProps {
 }
 
 export function RecordingReview({ item, submitLabel, ...actions }: RecordingReviewProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [typedTitle, setTypedTitle] = useState('');
   const title = typedTitle.trim() || item.title;
@@ -40,7 +42,7 @@ export function RecordingReview({ item, submitLabel, ...actions }: RecordingRevi
     <>
       <AudioControl track={getAudioTrack(account, { ...item, title })} />
       <TextField
-        label="Title"
+        label={formatMessage({ id: 'library.item.titleLabel', defaultMessage: 'Title' })}
         placeholder={item.title}
         value={typedTitle}
         maxLength={LIMITS.titleMaxLength}
@@ -51,7 +53,14 @@ export function RecordingReview({ item, submitLabel, ...actions }: RecordingRevi
         }}
       />
       <ButtonRow>
-        <Button label="Record again" variant="neutral" onPress={() => recordAgain.mutate()} />
+        <Button
+          label={formatMessage({
+            id: 'media.recorder.recordAgain',
+            defaultMessage: 'Record again',
+          })}
+          variant="neutral"
+          onPress={() => recordAgain.mutate()}
+        />
         <Button label={submitLabel} isLoading={submit.isPending} onPress={() => submit.mutate()} />
       </ButtonRow>
     </>

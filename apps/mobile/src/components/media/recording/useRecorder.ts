@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { RecordedAudio, Recording } from '@/platform/audioRecorder';
 import { assertSpaceAvailable } from '@/services/common/downloadFile';
 import { importRecording } from '@/services/library/imports/importFile';
@@ -63,6 +64,7 @@ function useMicrophone() {
 
 /** Records audio and stores it as a media item as soon as the recording stops. */
 export function useRecorder() {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const microphone = useMicrophone();
   const [state, setState] = useState<RecorderState>({ phase: 'idle' });
@@ -84,7 +86,10 @@ export function useRecorder() {
   async function saveRecording(audio: RecordedAudio) {
     setState({ phase: 'busy' });
     try {
-      const title = `Recording ${formatDate(Date.now(), 'shortDayAndTime')}`;
+      const title = formatMessage(
+        { id: 'media.recorder.defaultTitle', defaultMessage: 'Recording {date}' },
+        { date: formatDate(Date.now(), 'shortDayAndTime') },
+      );
       setState({ phase: 'saved', item: await importRecording(account, audio, title) });
     } catch (error) {
       setState({ phase: 'unsaved', audio, error });

@@ -2,12 +2,14 @@ import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useTheme } from '@/theme';
 
 import { usePictureUri, type PictureProps } from './usePictureUri';
 import { ZoomableView, type ZoomProps } from './ZoomableView';
 
 export function GalleryPicture({ bookId, picture, ...zoomProps }: PictureProps & ZoomProps) {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   const { data: uri, error, refetch } = usePictureUri({ bookId, picture });
   const { width, height } = zoomProps.size;
@@ -17,7 +19,10 @@ export function GalleryPicture({ bookId, picture, ...zoomProps }: PictureProps &
         <ZoomableView {...zoomProps}>
           <Image
             accessible
-            accessibilityLabel={picture.caption ?? 'Picture'}
+            accessibilityLabel={
+              picture.caption ??
+              formatMessage({ id: 'extras.gallery.picture', defaultMessage: 'Picture' })
+            }
             source={{ uri }}
             cachePolicy="none"
             contentFit="contain"
@@ -27,9 +32,23 @@ export function GalleryPicture({ bookId, picture, ...zoomProps }: PictureProps &
           />
         </ZoomableView>
       ) : error ? (
-        <ErrorState title="This picture did not load" error={error} onRetry={refetch} />
+        <ErrorState
+          title={formatMessage({
+            id: 'extras.gallery.errorTitle',
+            defaultMessage: 'This picture did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
       ) : (
-        <ActivityIndicator aria-label="Loading picture" size="large" color={colors.watch} />
+        <ActivityIndicator
+          aria-label={formatMessage({
+            id: 'extras.gallery.loading',
+            defaultMessage: 'Loading picture',
+          })}
+          size="large"
+          color={colors.watch}
+        />
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ViewerScreen } from '@/screens/extras/ViewerScreen';
 import { MAX_FONT_SCALE, MAX_FORM_WIDTH, spacing } from '@/theme';
@@ -22,11 +23,16 @@ import type { ZoomProps } from './ZoomableView';
 const CAPTION_HEIGHT = 76;
 
 function ZoomButton({ isZoomed, onZoomChange, ...props }: PictureProps & Omit<ZoomProps, 'size'>) {
+  const { formatMessage } = useIntl();
   const isLoaded = usePictureUri(props).data !== undefined;
   return (
     <IconButton
       icon={isZoomed ? 'contract-outline' : 'expand-outline'}
-      label={isZoomed ? 'Zoom out' : 'Zoom in'}
+      label={
+        isZoomed
+          ? formatMessage({ id: 'extras.gallery.zoomOut', defaultMessage: 'Zoom out' })
+          : formatMessage({ id: 'extras.gallery.zoomIn', defaultMessage: 'Zoom in' })
+      }
       disabled={!isLoaded}
       onPress={() => onZoomChange(!isZoomed)}
     />
@@ -34,6 +40,7 @@ function ZoomButton({ isZoomed, onZoomChange, ...props }: PictureProps & Omit<Zo
 }
 
 export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
+  const { formatMessage } = useIntl();
   const { title, bookId, media: pictures } = route.params.extra;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const swiperRef = useRef<SwiperFlatList>(null);
@@ -96,16 +103,25 @@ export function GalleryScreen({ route }: RootScreenProps<'Gallery'>) {
       <View style={styles.pager}>
         <IconButton
           icon="chevron-back"
-          label="Previous picture"
+          label={formatMessage({
+            id: 'extras.gallery.previous',
+            defaultMessage: 'Previous picture',
+          })}
           disabled={index === 0}
           onPress={() => scrollToPicture(index - 1)}
         />
         <Text variant="label" color="mutedText" align="center" style={styles.counter}>
-          {index + 1} of {pictures.length}
+          {formatMessage(
+            {
+              id: 'extras.gallery.counter',
+              defaultMessage: '{position, number} of {count, number}',
+            },
+            { position: index + 1, count: pictures.length },
+          )}
         </Text>
         <IconButton
           icon="chevron-forward"
-          label="Next picture"
+          label={formatMessage({ id: 'extras.gallery.next', defaultMessage: 'Next picture' })}
           disabled={index === pictures.length - 1}
           onPress={() => scrollToPicture(index + 1)}
         />

@@ -24,7 +24,7 @@ it('keeps audio paused while the game is open', async () => {
 
   await act(async () => playback.play({ id: 'a', title: 'A', file: { path } }));
 
-  expect(playback.store.getState()).toMatchObject({ isPlaying: false, errorMessage: null });
+  expect(playback.store.getState()).toMatchObject({ isPlaying: false, error: null });
 });
 
 it('starts again after the system ends the web view', async () => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { getMainFile, type BookExtra } from '@/services/extras/extraFiles';
 import { loadGame } from '@/services/extras/games/loadGame';
 import { useTheme } from '@/theme';
@@ -23,6 +24,7 @@ function useExclusivePlaybackFocus(): void {
 }
 
 export function GamePlayer({ extra }: { extra: BookExtra }) {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   const { adapters, extraDownloads } = useAccount();
   const [status, setStatus] = useState<'loading' | 'running' | 'stopped'>('loading');
@@ -44,11 +46,17 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
       <EmptyState
         icon="alert-circle-outline"
         tone="error"
-        title="The game did not start"
+        title={formatMessage({
+          id: 'extras.game.startError',
+          defaultMessage: 'The game did not start',
+        })}
         hint={getUserMessage(error)}
       >
         <Button
-          label="Download again"
+          label={formatMessage({
+            id: 'extras.game.downloadAgain',
+            defaultMessage: 'Download again',
+          })}
           icon="cloud-download-outline"
           onPress={() => downloadAgain.mutate()}
         />
@@ -60,10 +68,20 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
       <EmptyState
         icon="game-controller"
         tone="warning"
-        title="The game stopped"
-        hint="This can happen when the device is short of memory."
+        title={formatMessage({
+          id: 'extras.game.stoppedTitle',
+          defaultMessage: 'The game stopped',
+        })}
+        hint={formatMessage({
+          id: 'extras.game.stoppedHint',
+          defaultMessage: 'This can happen when the device is short of memory.',
+        })}
       >
-        <Button label="Start again" icon="refresh" onPress={() => setStatus('loading')} />
+        <Button
+          label={formatMessage({ id: 'extras.game.restart', defaultMessage: 'Start again' })}
+          icon="refresh"
+          onPress={() => setStatus('loading')}
+        />
       </EmptyState>
     );
   }
@@ -79,7 +97,7 @@ export function GamePlayer({ extra }: { extra: BookExtra }) {
       )}
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label="Loading game"
+          aria-label={formatMessage({ id: 'extras.game.loading', defaultMessage: 'Loading game' })}
           size="large"
           color={colors.success}
           style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
 import { FlatList, View } from 'react-native';
 
 import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
+import { useIntl } from '@/hooks/common/useIntl';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import { createStyles, spacing } from '@/theme';
 
@@ -9,9 +10,10 @@ import { ExtrasList, type ExtrasListProps } from './ExtrasList';
 const PANEL_WIDTH = 380;
 
 export function BeyondTheTextPanel(props: ExtrasListProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
-    <View role="complementary" aria-label={BEYOND_THE_TEXT} style={styles.panel}>
+    <View role="complementary" aria-label={formatMessage(BEYOND_THE_TEXT)} style={styles.panel}>
       <ExtrasList {...props} List={FlatList} />
       <MiniPlayerSlot />
     </View>
@@ -22,7 +24,7 @@ const useStyles = createStyles((colors) => ({
   panel: {
     width: PANEL_WIDTH,
     paddingVertical: spacing.sm,
-    borderLeftWidth: 1,
+    borderStartWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayLayer } from '@/components/common/overlay/OverlayLayer';
 import { SheetHandle } from '@/components/common/overlay/SheetHandle';
 import { useBackButton } from '@/hooks/common/useBackButton';
+import { useIntl } from '@/hooks/common/useIntl';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import { createStyles, MAX_FORM_WIDTH, MOTION_DURATION_MS, radii, spacing } from '@/theme';
 
@@ -45,6 +46,7 @@ export function BeyondTheTextSheet(props: ExtrasListProps) {
 }
 
 function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
+  const { formatMessage } = useIntl();
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
@@ -55,7 +57,7 @@ function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
     <OverlayLayer>
       <View
         role="dialog"
-        aria-label={BEYOND_THE_TEXT}
+        aria-label={formatMessage(BEYOND_THE_TEXT)}
         style={StyleSheet.absoluteFill}
         onAccessibilityEscape={onClose}
       >
@@ -88,8 +90,8 @@ function OpenSheet({ onClose, ...listProps }: ExtrasListProps) {
 
 const useStyles = createStyles((colors) => ({
   background: {
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
+    borderTopStartRadius: radii.xl,
+    borderTopEndRadius: radii.xl,
     backgroundColor: colors.background,
   },
 }));

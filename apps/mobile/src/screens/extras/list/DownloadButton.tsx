@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useExtraDownload } from '@/screens/extras/useExtraDownload';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { confirmAction } from '@/stores/common/overlayStore';
@@ -16,14 +17,24 @@ const RING_LENGTH = 2 * Math.PI * RING.r;
 
 /** Downloads an extra, cancels its download, or removes it from the device. */
 export function DownloadButton({ extra }: { extra: BookExtra }) {
+  const { formatMessage } = useIntl();
   const { extraDownloads, playback } = useAccount();
   const download = useExtraDownload(extra.id);
 
   async function removeDownload(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: 'Remove this download?',
-      message: `This frees ${formatBytes(extra.sizeBytes)}. “${extra.title}” will need a connection again.`,
-      confirmLabel: 'Remove',
+      title: formatMessage({
+        id: 'library.download.removeTitle',
+        defaultMessage: 'Remove this download?',
+      }),
+      message: formatMessage(
+        {
+          id: 'extras.download.removeMessage',
+          defaultMessage: 'This frees {size}. “{title}” will need a connection again.',
+        },
+        { size: formatBytes(extra.sizeBytes), title: extra.title },
+      ),
+      confirmLabel: formatMessage({ id: 'common.remove', defaultMessage: 'Remove' }),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -34,7 +45,10 @@ export function DownloadButton({ extra }: { extra: BookExtra }) {
   if (download?.status === 'downloading') {
     return (
       <Touchable
-        aria-label={`Cancel download of ${extra.title}`}
+        aria-label={formatMessage(
+          { id: 'extras.download.cancel', defaultMessage: 'Cancel download of {title}' },
+          { title: extra.title },
+        )}
         style={styles.centered}
         onPress={() => extraDownloads.cancel(extra)}
       >
@@ -46,14 +60,20 @@ export function DownloadButton({ extra }: { extra: BookExtra }) {
     <IconButton
       icon="checkmark-circle"
       color="success"
-      label={`Remove download of ${extra.title}`}
+      label={formatMessage(
+        { id: 'extras.download.remove', defaultMessage: 'Remove download of {title}' },
+        { title: extra.title },
+      )}
       onPress={() => void removeDownload().catch(showErrorToast)}
     />
   ) : (
     <IconButton
       icon="cloud-download-outline"
       color="primary"
-      label={`Download ${extra.title}`}
+      label={formatMessage(
+        { id: 'extras.download.start', defaultMessage: 'Download {title}' },
+        { title: extra.title },
+      )}
       onPress={() => void extraDownloads.download(extra).catch(showErrorToast)}
     />
   );

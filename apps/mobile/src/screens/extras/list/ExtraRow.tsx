@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { useIntl } from '@/hooks/common/useIntl';
+import { useTrackErrorMessage, useTrackPlayback } from '@/hooks/media/usePlayback';
 import { EXTRA_FORMATS, formatExtraLength, getExtraFormat } from '@/screens/extras/extraFormats';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
@@ -17,13 +18,16 @@ interface ExtraRowProps {
 }
 
 export function ExtraRow({ extra, onOpen }: ExtraRowProps) {
+  const { formatMessage } = useIntl();
   const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
-  const errorMessage = useTrackPlayback(extra.id, (state) => state.errorMessage);
+  const errorMessage = useTrackErrorMessage(extra.id);
   const { label, icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
   const details = [
-    label,
+    formatMessage(label),
     formatExtraLength(extra),
-    isPlaying ? 'Playing' : formatBytes(extra.sizeBytes),
+    isPlaying
+      ? formatMessage({ id: 'extras.list.playing', defaultMessage: 'Playing' })
+      : formatBytes(extra.sizeBytes),
   ];
   return (
     <View style={styles.row}>

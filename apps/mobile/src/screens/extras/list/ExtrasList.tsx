@@ -7,12 +7,13 @@ import { ChipRow } from '@/components/common/ChipRow';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
+import { getIntl } from '@/i18n/intl';
 import { BEYOND_THE_TEXT } from '@/screens/extras/extraFormats';
 import type { BookExtras } from '@/screens/extras/useBookExtras';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { DownloadAllRow } from './DownloadAllRow';
 import { ExtraRow } from './ExtraRow';
@@ -36,27 +37,47 @@ interface ContainerProps {
 
 /** The content of the sheet and of the docked panel. */
 export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps & ContainerProps) {
+  const { formatMessage } = useIntl();
   const { book, pageIndex, isWholeBook, onScopeChange, onClose } = props;
   const titleRef = useScreenReaderFocus();
   const subtitle = isWholeBook
-    ? `${formatCount(book.extras.length, 'extra')} in this book`
+    ? formatMessage(
+        {
+          id: 'extras.list.count',
+          defaultMessage: '{count, plural, one {# extra} other {# extras}} in this book',
+        },
+        { count: book.extras.length },
+      )
     : formatPageTitle(book, pageIndex);
   return (
     <>
       <View style={styles.header}>
         <View style={styles.fill}>
           <Text ref={titleRef} role="heading" variant="heading">
-            {BEYOND_THE_TEXT}
+            {formatMessage(BEYOND_THE_TEXT)}
           </Text>
           <Text variant="detail" color="mutedText" numberOfLines={1}>
             {subtitle}
           </Text>
         </View>
-        <IconButton icon="close" label="Close" color="mutedText" onPress={onClose} />
+        <IconButton
+          icon="close"
+          label={formatMessage({ id: 'common.close', defaultMessage: 'Close' })}
+          color="mutedText"
+          onPress={onClose}
+        />
       </View>
       <ChipRow horizontalPadding={spacing.md}>
-        <Chip label="This page" isSelected={!isWholeBook} onPress={() => onScopeChange(false)} />
-        <Chip label="Whole book" isSelected={isWholeBook} onPress={() => onScopeChange(true)} />
+        <Chip
+          label={formatMessage({ id: 'extras.list.thisPage', defaultMessage: 'This page' })}
+          isSelected={!isWholeBook}
+          onPress={() => onScopeChange(false)}
+        />
+        <Chip
+          label={formatMessage({ id: 'extras.list.wholeBook', defaultMessage: 'Whole book' })}
+          isSelected={isWholeBook}
+          onPress={() => onScopeChange(true)}
+        />
       </ChipRow>
       <List
         key={String(isWholeBook)}
@@ -71,12 +92,20 @@ export function ExtrasList({ List, bottomInset = 0, ...props }: ExtrasListProps 
   );
 }
 
+function formatPageLink(book: BookExtras, pageIndex: number): string {
+  return getIntl().formatMessage(
+    { id: 'extras.list.goToPageLabel', defaultMessage: 'Go to page {pageLabel}' },
+    { pageLabel: book.getPageLabel(pageIndex) },
+  );
+}
+
 function Section({
   section,
   book,
   onOpenExtra,
   onGoToPage,
 }: ExtrasListProps & { section: ExtrasSection }) {
+  const { formatMessage } = useIntl();
   const { title, extras, linkedPageIndex } = section;
   return (
     <View role="group" aria-label={title} style={styles.section}>
@@ -86,8 +115,8 @@ function Section({
         </Text>
         {linkedPageIndex !== undefined && (
           <Button
-            label="Go to page"
-            aria-label={`Go to page ${book.getPageLabel(linkedPageIndex)}`}
+            label={formatMessage({ id: 'extras.list.goToPage', defaultMessage: 'Go to page' })}
+            aria-label={formatPageLink(book, linkedPageIndex)}
             variant="link"
             style={styles.pageLink}
             onPress={() => onGoToPage(linkedPageIndex)}
@@ -102,19 +131,24 @@ function Section({
 }
 
 function NoPageExtras({ book, pageIndex, onGoToPage }: ExtrasListProps) {
+  const { formatMessage } = useIntl();
   const nextExtra = book.extras.find((extra) => extra.pageIndex > pageIndex) ?? book.extras.at(-1);
   return (
     <View style={styles.empty}>
       <IconTile icon="sparkles" tone="primary" size={72} />
       <Text role="heading" variant="heading" align="center">
-        No extras on this page
+        {formatMessage({ id: 'extras.list.emptyTitle', defaultMessage: 'No extras on this page' })}
       </Text>
       <Text color="mutedText" align="center" style={styles.hint}>
-        Round markers show the pages with something to listen to, watch or play.
+        {formatMessage({
+          id: 'extras.list.emptyHint',
+          defaultMessage:
+            'Round markers show the pages with something to listen to, watch or play.',
+        })}
       </Text>
       {nextExtra && (
         <Button
-          label={`Go to page ${book.getPageLabel(nextExtra.pageIndex)}`}
+          label={formatPageLink(book, nextExtra.pageIndex)}
           variant="tinted"
           onPress={() => onGoToPage(nextExtra.pageIndex)}
         />
@@ -129,7 +163,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingStart: spacing.md,
   },
   content: { gap: spacing.gap, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   section: { gap: spacing.sm },

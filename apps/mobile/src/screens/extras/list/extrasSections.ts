@@ -1,3 +1,5 @@
+import { formatPageName } from '@/components/library/describeItem';
+import { getIntl } from '@/i18n/intl';
 import { EXTRA_KIND_TITLES } from '@/screens/extras/extraFormats';
 import type { BookExtras } from '@/screens/extras/useBookExtras';
 import type { BookExtra } from '@/services/extras/extraFiles';
@@ -10,14 +12,14 @@ export interface ExtrasSection {
 }
 
 export function formatPageTitle(book: BookExtras, pageIndex: number): string {
-  const parts = [`Page ${book.getPageLabel(pageIndex)}`, book.getSectionTitle(pageIndex)];
+  const parts = [formatPageName(book.getPageLabel(pageIndex)), book.getSectionTitle(pageIndex)];
   return parts.filter(Boolean).join(' · ');
 }
 
 export function groupByKind(book: BookExtras, pageIndex: number): ExtrasSection[] {
   return Object.entries(EXTRA_KIND_TITLES)
     .map(([kind, title]) => ({
-      title,
+      title: getIntl().formatMessage(title),
       extras: book.extras.filter((extra) => extra.pageIndex === pageIndex && extra.kind === kind),
     }))
     .filter(({ extras }) => extras.length > 0);

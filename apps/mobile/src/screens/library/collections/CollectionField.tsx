@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import type { CollectionTab } from '@/database/library/collectionRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { spacing } from '@/theme';
 
 import { CollectionChips } from './CollectionChips';
@@ -18,21 +19,26 @@ interface CollectionFieldProps {
 
 /** A form's optional collection, which can be created on the spot. */
 export function CollectionField({ tab, collectionId, onChange }: CollectionFieldProps) {
+  const { formatMessage } = useIntl();
   const collections = useCollections(tab);
   const [isCreating, setIsCreating] = useState(false);
   return (
     <View>
       <Text variant="label" color="mutedText">
-        Collection
+        {formatMessage({ id: 'library.collection.label', defaultMessage: 'Collection' })}
       </Text>
       <View style={styles.chips}>
         <CollectionChips
           collections={collections}
-          nullLabel="None"
+          nullLabel={formatMessage({ id: 'library.collection.none', defaultMessage: 'None' })}
           collectionId={collectionId}
           onChange={onChange}
         />
-        <Chip label="New collection" icon="add" onPress={() => setIsCreating(true)} />
+        <Chip
+          label={formatMessage({ id: 'library.collection.new', defaultMessage: 'New collection' })}
+          icon="add"
+          onPress={() => setIsCreating(true)}
+        />
       </View>
       {isCreating && (
         <CollectionNameSheet

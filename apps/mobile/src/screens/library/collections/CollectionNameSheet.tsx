@@ -1,6 +1,7 @@
 import { NameSheet } from '@/components/common/NameSheet';
 import type { Collection, CollectionTab } from '@/database/library/collectionRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { saveCollection } from '@/services/library/collections';
 import { collectionNameField } from '@/utils/library/libraryFields';
 
@@ -18,6 +19,7 @@ export function CollectionNameSheet({
   onSaved,
   onClose,
 }: CollectionNameSheetProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
 
   async function saveName(name: string) {
@@ -27,11 +29,22 @@ export function CollectionNameSheet({
 
   return (
     <NameSheet
-      title={collection ? 'Rename collection' : 'New collection'}
-      label="Collection name"
+      title={
+        collection
+          ? formatMessage({ id: 'library.collection.rename', defaultMessage: 'Rename collection' })
+          : formatMessage({ id: 'library.collection.new', defaultMessage: 'New collection' })
+      }
+      label={formatMessage({
+        id: 'library.collection.nameLabel',
+        defaultMessage: 'Collection name',
+      })}
       field={collectionNameField}
       initialName={collection?.name}
-      submitLabel={collection ? 'Save' : 'Create collection'}
+      submitLabel={
+        collection
+          ? formatMessage({ id: 'common.save', defaultMessage: 'Save' })
+          : formatMessage({ id: 'library.collection.create', defaultMessage: 'Create collection' })
+      }
       onSubmit={saveName}
       onClose={onClose}
     />

@@ -15,10 +15,10 @@ import {
 } from '@/database/library/collectionRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { LIBRARY_TABS } from '@/screens/library/libraryTabs';
 import { confirmAction } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollectionsQuery } from './useCollections';
@@ -30,26 +30,49 @@ export function CollectionsManagerSheet({
   tab: CollectionTab;
   onClose: () => void;
 }) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const { data: collections = [], error } = useCollectionsQuery(tab);
   const [form, setForm] = useState<{ collection?: Collection } | null>(null);
   const remove = useAction(async ({ id, name }: Collection) => {
     const isConfirmed = await confirmAction({
-      title: `Delete “${name}”?`,
-      message: `Its ${tab} stay in your library, under All.`,
-      confirmLabel: 'Delete collection',
+      title: formatMessage(
+        { id: 'library.collection.deleteTitle', defaultMessage: 'Delete “{name}”?' },
+        { name },
+      ),
+      message: formatMessage(
+        {
+          id: 'library.collection.deleteMessage',
+          defaultMessage:
+            '{tab, select, books {Its books stay in your library, under All.} notebooks {Its notebooks stay in your library, under All.} other {Its handouts stay in your library, under All.}}',
+        },
+        { tab },
+      ),
+      confirmLabel: formatMessage({
+        id: 'library.collection.delete',
+        defaultMessage: 'Delete collection',
+      }),
       isDestructive: true,
     });
     if (isConfirmed)
       await database.runTransaction((transaction) => deleteCollection(transaction, id));
   });
 
-  const footer = <Button label="New collection" icon="add" onPress={() => setForm({})} />;
+  const footer = (
+    <Button
+      label={formatMessage({ id: 'library.collection.new', defaultMessage: 'New collection' })}
+      icon="add"
+      onPress={() => setForm({})}
+    />
+  );
   return (
     <>
       <Sheet
-        title="Collections"
-        subtitle={LIBRARY_TABS[tab].label}
+        title={formatMessage({
+          id: 'library.collection.managerTitle',
+          defaultMessage: 'Collections',
+        })}
+        subtitle={formatMessage(LIBRARY_TABS[tab].label)}
         footer={footer}
         onClose={onClose}
       >
@@ -58,8 +81,18 @@ export function CollectionsManagerSheet({
             <LibrarySyncGate error={error}>
               <EmptyState
                 icon="albums-outline"
-                title="No collections yet"
-                hint={`Group your ${tab} by subject, by term or however you like.`}
+                title={formatMessage({
+                  id: 'library.collection.emptyTitle',
+                  defaultMessage: 'No collections yet',
+                })}
+                hint={formatMessage(
+                  {
+                    id: 'library.collection.emptyHint',
+                    defaultMessage:
+                      '{tab, select, books {Group your books by subject, by term or however you like.} notebooks {Group your notebooks by subject, by term or however you like.} other {Group your handouts by subject, by term or however you like.}}',
+                  },
+                  { tab },
+                )}
               />
             </LibrarySyncGate>
           )}
@@ -67,19 +100,32 @@ export function CollectionsManagerSheet({
             <ListRow
               key={collection.id}
               title={collection.name}
-              subtitle={formatCount(collection.itemCount, LIBRARY_TABS[tab].itemType)}
+              subtitle={formatMessage(
+                {
+                  id: 'library.collection.itemCount',
+                  defaultMessage:
+                    '{tab, select, books {{count, plural, one {# book} other {# books}}} notebooks {{count, plural, one {# notebook} other {# notebooks}}} other {{count, plural, one {# handout} other {# handouts}}}}',
+                },
+                { tab, count: collection.itemCount },
+              )}
               leading={<IconTile tone="primary" icon="albums" />}
               trailingAction={
                 <>
                   <IconButton
                     icon="create-outline"
-                    label={`Rename ${collection.name}`}
+                    label={formatMessage(
+                      { id: 'library.collection.renameNamed', defaultMessage: 'Rename {name}' },
+                      { name: collection.name },
+                    )}
                     color="primary"
                     onPress={() => setForm({ collection })}
                   />
                   <IconButton
                     icon="trash-outline"
-                    label={`Delete ${collection.name}`}
+                    label={formatMessage(
+                      { id: 'library.collection.deleteNamed', defaultMessage: 'Delete {name}' },
+                      { name: collection.name },
+                    )}
                     color="error"
                     onPress={() => remove.mutate(collection)}
                   />

@@ -8,13 +8,12 @@ import { Sheet } from '@/components/common/Sheet';
 import { updateItem, type ReadableItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { COLLECTION_TABS } from '@/screens/library/libraryTabs';
 import { showToast } from '@/stores/common/overlayStore';
 
 import { CollectionNameSheet } from './CollectionNameSheet';
 import { useCollections } from './useCollections';
-
-const NO_COLLECTION = { id: null, name: 'No collection' };
 
 export function MoveToCollectionSheet({
   item,
@@ -23,19 +22,30 @@ export function MoveToCollectionSheet({
   item: ReadableItem;
   onClose: () => void;
 }) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const tab = COLLECTION_TABS[item.type];
   const collections = useCollections(tab);
   const [isCreating, setIsCreating] = useState(false);
   const move = useAction(async ({ id, name }: { id: string | null; name: string }) => {
     await updateItem(database, item.id, { collectionId: id });
-    if (id) showToast({ message: `Moved to ${name}` });
+    if (id)
+      showToast({
+        message: formatMessage(
+          { id: 'library.collection.movedToast', defaultMessage: 'Moved to {name}' },
+          { name },
+        ),
+      });
     onClose();
   });
 
+  const noCollection = {
+    id: null,
+    name: formatMessage({ id: 'library.collection.noCollection', defaultMessage: 'No collection' }),
+  };
   const footer = (
     <Button
-      label="New collection"
+      label={formatMessage({ id: 'library.collection.new', defaultMessage: 'New collection' })}
       icon="add"
       variant="tinted"
       onPress={() => setIsCreating(true)}
@@ -43,9 +53,17 @@ export function MoveToCollectionSheet({
   );
   return (
     <>
-      <Sheet title="Move to collection" subtitle={item.title} footer={footer} onClose={onClose}>
+      <Sheet
+        title={formatMessage({
+          id: 'library.collection.move',
+          defaultMessage: 'Move to collection',
+        })}
+        subtitle={item.title}
+        footer={footer}
+        onClose={onClose}
+      >
         <SettingsGroup>
-          {[NO_COLLECTION, ...collections].map((collection) => {
+          {[noCollection, ...collections].map((collection) => {
             const isSelected = collection.id === item.collectionId;
             return (
               <SettingsRow

@@ -12,9 +12,9 @@ import { Cover } from '@/components/library/Cover';
 import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { DAY_MS, RETENTION_MS } from '@/database/library/purgeRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { ROW_COVER_WIDTH } from '@/screens/library/shelf/ItemRow';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 const WARNING_DAY_COUNT = 3;
 
@@ -25,6 +25,7 @@ interface DeletedItemRowProps {
 }
 
 export function DeletedItemRow({ item, onRestore, onPurge }: DeletedItemRowProps) {
+  const { formatMessage } = useIntl();
   const [now] = useState(Date.now);
   const remainingMs = (item.deletedAt ?? now) + RETENTION_MS - now;
   const dayCount = clamp(Math.ceil(remainingMs / DAY_MS), 1, LIMITS.deletedItemRetentionDays);
@@ -46,21 +47,33 @@ export function DeletedItemRow({ item, onRestore, onPurge }: DeletedItemRowProps
       style={styles.row}
       footer={
         <Text variant="captionStrong" color={dayCount <= WARNING_DAY_COUNT ? 'error' : 'mutedText'}>
-          {formatCount(dayCount, 'day')} left
+          {formatMessage(
+            {
+              id: 'library.deleted.daysLeft',
+              defaultMessage: '{count, plural, one {# day left} other {# days left}}',
+            },
+            { count: dayCount },
+          )}
         </Text>
       }
       trailingAction={
         <>
           <Button
-            label="Restore"
-            aria-label={`Restore ${item.title}`}
+            label={formatMessage({ id: 'library.item.restore', defaultMessage: 'Restore' })}
+            aria-label={formatMessage(
+              { id: 'library.item.restoreNamed', defaultMessage: 'Restore {title}' },
+              { title: item.title },
+            )}
             variant="link"
             style={styles.restoreButton}
             onPress={onRestore}
           />
           <IconButton
             icon="trash-outline"
-            label={`Delete ${item.title} for good`}
+            label={formatMessage(
+              { id: 'library.deleted.purgeNamed', defaultMessage: 'Delete {title} for good' },
+              { title: item.title },
+            )}
             color="mutedText"
             onPress={onPurge}
           />

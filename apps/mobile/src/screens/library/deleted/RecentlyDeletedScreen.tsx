@@ -17,15 +17,14 @@ import {
 } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
+import { getIntl } from '@/i18n/intl';
 import { purgeItems, restoreItem } from '@/services/library/libraryItems';
 import { confirmAction, dismissToast, showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { DeletedItemRow } from './DeletedItemRow';
-
-const RETENTION_HINT = `Notebooks, handouts and media that you delete stay here for ${LIMITS.deletedItemRetentionDays} days. They do not use your cloud storage.`;
 
 async function listRecentlyDeleted(database: Queryable): Promise<LibraryItem[]> {
   const types = ['notebook', 'handout', 'media'] as const;
@@ -34,16 +33,24 @@ async function listRecentlyDeleted(database: Queryable): Promise<LibraryItem[]> 
 }
 
 function confirmPurge(items: LibraryItem[]): Promise<boolean> {
-  const subject = items.length === 1 ? `“${items[0]?.title}”` : formatCount(items.length, 'item');
+  const { formatMessage } = getIntl();
   return confirmAction({
-    title: 'Delete for good?',
-    message: `This removes ${subject} and all your writing there from every device. You cannot undo it.`,
-    confirmLabel: 'Delete for good',
+    title: formatMessage({ id: 'library.deleted.purgeTitle', defaultMessage: 'Delete for good?' }),
+    message: formatMessage(
+      {
+        id: 'library.deleted.purgeMessage',
+        defaultMessage:
+          '{count, plural, =1 {This removes “{title}” and all your writing there from every device.} other {This removes # items and all your writing there from every device.}} You cannot undo it.',
+      },
+      { count: items.length, title: items[0]?.title },
+    ),
+    confirmLabel: formatMessage({ id: 'library.deleted.purge', defaultMessage: 'Delete for good' }),
     isDestructive: true,
   });
 }
 
 export function RecentlyDeletedScreen() {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const {
     data: items,
@@ -56,7 +63,12 @@ export function RecentlyDeletedScreen() {
   });
   const restore = useAction(async (item: LibraryItem) => {
     await restoreItem(account, item);
-    showToast({ message: `Restored: ${item.title}` });
+    showToast({
+      message: formatMessage(
+        { id: 'library.deleted.restoredToast', defaultMessage: 'Restored: {title}' },
+        { title: item.title },
+      ),
+    });
   });
   const purge = useAction(async (purgedItems: LibraryItem[]) => {
     // A deletion's toast would still offer to undo it.
@@ -64,9 +76,28 @@ export function RecentlyDeletedScreen() {
     if (await confirmPurge(purgedItems)) await purgeItems(account, purgedItems);
   });
 
+  const retentionHint = formatMessage(
+    {
+      id: 'library.deleted.retentionHint',
+      defaultMessage:
+        'Notebooks, handouts and media that you delete stay here for {count, plural, one {# day} other {# days}}. They do not use your cloud storage.',
+    },
+    { count: LIMITS.deletedItemRetentionDays },
+  );
+
   function renderContent() {
+    const { formatMessage } = getIntl();
     if (error)
-      return <ErrorState title="Your deleted items did not load" error={error} onRetry={refetch} />;
+      return (
+        <ErrorState
+          title={formatMessage({
+            id: 'library.deleted.errorTitle',
+            defaultMessage: 'Your deleted items did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
+      );
     const skeleton = (
       <View style={styles.list}>
         <SkeletonRows />
@@ -76,7 +107,14 @@ export function RecentlyDeletedScreen() {
     if (items.length === 0) {
       return (
         <LibrarySyncGate skeleton={skeleton}>
-          <EmptyState icon="trash-outline" title="Nothing deleted" hint={RETENTION_HINT} />
+          <EmptyState
+            icon="trash-outline"
+            title={formatMessage({
+              id: 'library.deleted.emptyTitle',
+              defaultMessage: 'Nothing deleted',
+            })}
+            hint={retentionHint}
+          />
         </LibrarySyncGate>
       );
     }
@@ -87,7 +125,7 @@ export function RecentlyDeletedScreen() {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Text variant="detail" color="mutedText" style={styles.hint}>
-            {RETENTION_HINT}
+            {retentionHint}
           </Text>
         }
         renderItem={({ item }) => (
@@ -103,10 +141,12 @@ export function RecentlyDeletedScreen() {
 
   return (
     <Screen>
-      <StackHeader title="Recently deleted">
+      <StackHeader
+        title={formatMessage({ id: 'library.deleted.title', defaultMessage: 'Recently deleted' })}
+      >
         {!!items?.length && (
           <Button
-            label="Delete all"
+            label={formatMessage({ id: 'library.deleted.purgeAll', defaultMessage: 'Delete all' })}
             variant="link"
             style={styles.purgeButton}
             onPress={() => purge.mutate(items)}

@@ -17,7 +17,9 @@ import { insertNotebook, type NewNotebook } from '@/database/library/notebookRep
 import { useAccount } from '@/hooks/common/useAccount';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
+import { getIntl } from '@/i18n/intl';
 import { CollectionField } from '@/screens/library/collections/CollectionField';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
@@ -33,15 +35,17 @@ const formSchema = z.object({
   collectionId: z.string().nullable(),
 });
 
-const PAPER_OPTIONS = PAPERS.map((paper) => ({
-  value: paper,
-  label: PAPER_LABELS[paper],
-  preview: (
-    <CoverFrame width={54}>
-      <PaperArt paper={paper} />
-    </CoverFrame>
-  ),
-}));
+function listPaperOptions() {
+  return PAPERS.map((paper) => ({
+    value: paper,
+    label: getIntl().formatMessage(PAPER_LABELS[paper]),
+    preview: (
+      <CoverFrame width={54}>
+        <PaperArt paper={paper} />
+      </CoverFrame>
+    ),
+  }));
+}
 
 interface NewNotebookSheetProps {
   initialCollectionId?: string | null;
@@ -54,6 +58,7 @@ export function NewNotebookSheet({
   onCreated,
   onClose,
 }: NewNotebookSheetProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const { isCompact, hasLargeText } = useLayout();
   const hasCoverPreview = !(isCompact && hasLargeText);
@@ -82,26 +87,40 @@ export function NewNotebookSheet({
   const footer = (
     <>
       <ErrorBanner error={create.error} />
-      <Button label="Create notebook" isLoading={create.isPending} onPress={() => submitForm()} />
+      <Button
+        label={formatMessage({ id: 'library.notebook.create', defaultMessage: 'Create notebook' })}
+        isLoading={create.isPending}
+        onPress={() => submitForm()}
+      />
     </>
   );
   return (
-    <Sheet title="New notebook" footer={footer} onClose={requestClose}>
+    <Sheet
+      title={formatMessage({ id: 'library.notebook.new', defaultMessage: 'New notebook' })}
+      footer={footer}
+      onClose={requestClose}
+    >
       <View style={styles.summary}>
         {hasCoverPreview && <Cover item={{ type: 'notebook', id, title, paper }} width={120} />}
         <View style={styles.fields}>
           <FormTextField
             control={control}
             name="title"
-            label="Title"
-            placeholder="Name your notebook"
+            label={formatMessage({ id: 'library.item.titleLabel', defaultMessage: 'Title' })}
+            placeholder={formatMessage({
+              id: 'library.notebook.titlePlaceholder',
+              defaultMessage: 'Name your notebook',
+            })}
             returnKeyType="done"
           />
           <FormTextField
             selectTextOnFocus
             control={control}
             name="pageCount"
-            label={`Pages (1–${LIMITS.notebookMaxPages})`}
+            label={formatMessage(
+              { id: 'library.notebook.pageCountLabel', defaultMessage: 'Pages (1–{max, number})' },
+              { max: LIMITS.notebookMaxPages },
+            )}
             inputMode="numeric"
           />
         </View>
@@ -110,7 +129,12 @@ export function NewNotebookSheet({
         control={control}
         name="paper"
         render={({ field: { value, onChange } }) => (
-          <OptionCards label="Paper" options={PAPER_OPTIONS} value={value} onChange={onChange} />
+          <OptionCards
+            label={formatMessage({ id: 'library.notebook.paper', defaultMessage: 'Paper' })}
+            options={listPaperOptions()}
+            value={value}
+            onChange={onChange}
+          />
         )}
       />
       <Controller

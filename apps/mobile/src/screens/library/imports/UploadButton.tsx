@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import type { FileItem } from '@/database/library/fileItemRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import { useUploadAction } from './useUploadStatus';
 
@@ -15,17 +16,24 @@ interface UploadButtonProps {
 
 /** "Share to cloud" for an item that is only on the device, and "Retry" after a failed upload. */
 export function UploadButton({ item, hasLabel = false, onShowFailure }: UploadButtonProps) {
+  const { formatMessage } = useIntl();
   const upload = useUploadAction();
   const buttons = {
     local: {
-      label: 'Share to cloud',
-      'aria-label': `Share ${item.title} to cloud`,
+      label: formatMessage({ id: 'library.upload.share', defaultMessage: 'Share to cloud' }),
+      'aria-label': formatMessage(
+        { id: 'library.upload.shareNamed', defaultMessage: 'Share {title} to cloud' },
+        { title: item.title },
+      ),
       icon: 'cloud-upload-outline',
       onPress: () => upload.mutate(item),
     },
     failed: {
-      label: 'Retry',
-      'aria-label': `Retry uploading ${item.title}`,
+      label: formatMessage({ id: 'common.retry', defaultMessage: 'Retry' }),
+      'aria-label': formatMessage(
+        { id: 'library.upload.retryNamed', defaultMessage: 'Retry uploading {title}' },
+        { title: item.title },
+      ),
       icon: 'refresh',
       onPress: onShowFailure,
     },

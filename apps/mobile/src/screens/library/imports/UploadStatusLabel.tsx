@@ -4,12 +4,14 @@ import { Icon } from '@/components/common/Icon';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import type { FileItem } from '@/database/library/fileItemRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { spacing } from '@/theme';
 
 import { useUploadStatus } from './useUploadStatus';
 
 export function UploadStatusLabel({ item }: { item: FileItem }) {
+  const { formatMessage } = useIntl();
   const { label, icon, color, fraction } = useUploadStatus(item);
   const { hasLargeText } = useLayout();
   return (
@@ -21,7 +23,14 @@ export function UploadStatusLabel({ item }: { item: FileItem }) {
         </Text>
       </View>
       {fraction !== undefined && (
-        <ProgressBar label={`Uploading ${item.title}`} fraction={fraction} style={styles.bar} />
+        <ProgressBar
+          label={formatMessage(
+            { id: 'library.upload.progress', defaultMessage: 'Uploading {title}' },
+            { title: item.title },
+          )}
+          fraction={fraction}
+          style={styles.bar}
+        />
       )}
     </View>
   );

@@ -4,20 +4,32 @@ import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { ImportSheet } from '@/components/library/ImportSheet';
 import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 
 /** The ways to add a handout or media to the library. The caller renders `sheets`. */
 export function useImportActions(onImported: (collectionId: string | null) => void) {
+  const { formatMessage } = useIntl();
   const { batch, startImport, closeBatch } = useImportBatch(onImported);
   const [openSheet, setOpenSheet] = useState<'mediaSources' | 'recorder' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const mediaSources: MenuItem[] = [
     {
-      label: 'Audio from files',
+      label: formatMessage({
+        id: 'library.import.audioSource',
+        defaultMessage: 'Audio from files',
+      }),
       icon: 'musical-notes-outline',
       onPress: () => startImport('audio'),
     },
-    { label: 'Video from gallery', icon: 'videocam-outline', onPress: () => startImport('video') },
+    {
+      label: formatMessage({
+        id: 'library.import.videoSource',
+        defaultMessage: 'Video from gallery',
+      }),
+      icon: 'videocam-outline',
+      onPress: () => startImport('video'),
+    },
   ];
 
   return {
@@ -27,7 +39,11 @@ export function useImportActions(onImported: (collectionId: string | null) => vo
     sheets: (
       <>
         {openSheet === 'mediaSources' && (
-          <MenuSheet title="Import media" items={mediaSources} onClose={closeSheet} />
+          <MenuSheet
+            title={formatMessage({ id: 'library.import.media', defaultMessage: 'Import media' })}
+            items={mediaSources}
+            onClose={closeSheet}
+          />
         )}
         {openSheet === 'recorder' && (
           <RecordAudioSheet onRecorded={() => onImported(null)} onClose={closeSheet} />

@@ -1,9 +1,12 @@
+import { defineMessage, type MessageDescriptor } from '@formatjs/intl';
+
 import type { IconName } from '@/components/common/Icon';
 import type { FileItem } from '@/database/library/fileItemRepository';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useUploadProgress } from '@/hooks/sync/useUploadProgress';
 import { saveItemHandler } from '@/services/library/itemSendHandlers';
@@ -20,20 +23,50 @@ interface UploadStatus {
 }
 
 const STATUSES = {
-  local: { label: 'On this device', icon: 'phone-portrait-outline', color: 'mutedText' },
-  offline: { label: 'Waiting for connection', icon: 'cloud-offline-outline', color: 'warning' },
-  uploading: { label: 'Uploading…', icon: 'cloud-upload-outline', color: 'primary' },
-  synced: { label: 'In the cloud', icon: 'cloud-done-outline', color: 'success' },
-  failed: { label: 'Upload failed', icon: 'alert-circle-outline', color: 'error' },
-} satisfies Record<string, UploadStatus>;
+  local: {
+    label: defineMessage({ id: 'library.upload.local', defaultMessage: 'On this device' }),
+    icon: 'phone-portrait-outline',
+    color: 'mutedText',
+  },
+  offline: {
+    label: defineMessage({
+      id: 'library.download.waiting',
+      defaultMessage: 'Waiting for connection',
+    }),
+    icon: 'cloud-offline-outline',
+    color: 'warning',
+  },
+  uploading: {
+    label: defineMessage({ id: 'library.upload.uploading', defaultMessage: 'Uploading…' }),
+    icon: 'cloud-upload-outline',
+    color: 'primary',
+  },
+  synced: {
+    label: defineMessage({ id: 'library.upload.synced', defaultMessage: 'In the cloud' }),
+    icon: 'cloud-done-outline',
+    color: 'success',
+  },
+  failed: {
+    label: defineMessage({ id: 'library.upload.failed', defaultMessage: 'Upload failed' }),
+    icon: 'alert-circle-outline',
+    color: 'error',
+  },
+} satisfies Record<string, Omit<UploadStatus, 'label'> & { label: MessageDescriptor }>;
 
 export function useUploadStatus({ id, uploadState }: FileItem): UploadStatus {
+  const { formatMessage } = useIntl();
   const isOnline = useIsOnline();
   const fraction = useUploadProgress(id) ?? 0;
-  if (uploadState !== 'uploading') return STATUSES[uploadState];
-  if (!isOnline) return STATUSES.offline;
-  const label = fraction > 0 ? `Uploading… ${Math.floor(fraction * 100)}%` : 'Uploading…';
-  return { ...STATUSES.uploading, label, fraction };
+  const isWaiting = uploadState === 'uploading' && !isOnline;
+  const { label, ...appearance } = STATUSES[isWaiting ? 'offline' : uploadState];
+  const status = { ...appearance, label: formatMessage(label) };
+  if (uploadState !== 'uploading' || isWaiting) return status;
+  if (fraction === 0) return { ...status, fraction };
+  const progressLabel = formatMessage(
+    { id: 'library.upload.uploadingPercent', defaultMessage: 'Uploading… {percent, number}%' },
+    { percent: Math.floor(fraction * 100) },
+  );
+  return { ...status, label: progressLabel, fraction };
 }
 
 /** Returns why the item's upload failed, in the user's words. */

@@ -7,8 +7,9 @@ import { Touchable } from '@/components/common/Touchable';
 import { PlayButton } from '@/components/media/playback/PlayButton';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
-import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { useTrackErrorMessage, useTrackPlayback } from '@/hooks/media/usePlayback';
 import { getPreviewImagePath } from '@/services/common/filePaths';
 import { getItemFilePath } from '@/services/library/itemFiles';
 import type { AudioTrack } from '@/services/media/playbackStore';
@@ -32,7 +33,7 @@ export function AudioArtwork({ track }: { track: AudioTrack }) {
   const playedBarCount = useTrackPlayback(track.id, ({ positionSec, durationSec }) =>
     durationSec > 0 ? Math.ceil((BAR_COUNT * positionSec) / durationSec) : 0,
   );
-  const errorMessage = useTrackPlayback(track.id, (state) => state.errorMessage);
+  const errorMessage = useTrackErrorMessage(track.id);
   const hexDigits = [...track.id.replaceAll('-', '').slice(0, BAR_COUNT)];
 
   return (
@@ -68,11 +69,19 @@ interface VideoThumbnailButtonProps {
 }
 
 export function VideoThumbnailButton(props: VideoThumbnailButtonProps) {
+  const { formatMessage } = useIntl();
   const { title, posterUri, isOpen, onPress } = props;
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`${isOpen ? 'Close' : 'Play'} ${title}`}
+      aria-label={
+        isOpen
+          ? formatMessage(
+              { id: 'library.media.closeVideo', defaultMessage: 'Close {title}' },
+              { title },
+            )
+          : formatMessage({ id: 'media.player.play', defaultMessage: 'Play {title}' }, { title })
+      }
       style={styles.thumbnail}
       onPress={onPress}
     >

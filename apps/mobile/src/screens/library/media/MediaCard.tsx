@@ -9,6 +9,7 @@ import { PlayButton } from '@/components/media/playback/PlayButton';
 import { VideoPlayer } from '@/components/media/playback/VideoPlayer';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { UploadButton } from '@/screens/library/imports/UploadButton';
 import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
 import { getAudioTrack } from '@/services/library/itemFiles';
@@ -25,6 +26,7 @@ interface MediaCardProps {
 
 /** An audio or video item that plays in place. */
 export function MediaCard({ item, layout, onOpenMenu, onShowUploadFailure }: MediaCardProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const track = getAudioTrack(useAccount(), item);
   const video = useVideoProps(item);
@@ -61,7 +63,10 @@ export function MediaCard({ item, layout, onOpenMenu, onShowUploadFailure }: Med
         <UploadButton item={item} onShowFailure={onShowUploadFailure} />
         <IconButton
           icon="ellipsis-vertical"
-          label={`Options for ${item.title}`}
+          label={formatMessage(
+            { id: 'library.item.options', defaultMessage: 'Options for {title}' },
+            { title: item.title },
+          )}
           color="mutedText"
           onPress={onOpenMenu}
         />
@@ -82,9 +87,9 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.gap,
-    paddingRight: spacing.xs,
+    paddingEnd: spacing.xs,
   },
-  leading: { marginRight: spacing.gap },
+  leading: { marginEnd: spacing.gap },
   texts: { flex: 1 },
   rowPlayer: { width: '100%', maxWidth: 680, aspectRatio: 16 / 9, alignSelf: 'center' },
 }));

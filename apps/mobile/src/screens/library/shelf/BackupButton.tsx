@@ -6,8 +6,10 @@ import { Sheet } from '@/components/common/Sheet';
 import { BackupStatusRow } from '@/components/sync/BackupStatusRow';
 import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { useBackupStatus } from '@/components/sync/useBackupStatus';
+import { useIntl } from '@/hooks/common/useIntl';
 
 export function BackupButton() {
+  const { formatMessage } = useIntl();
   const { label, icon, color } = useBackupStatus();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -21,7 +23,10 @@ export function BackupButton() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Backup" onClose={closeSheet}>
+        <Sheet
+          title={formatMessage({ id: 'library.shelf.backup', defaultMessage: 'Backup' })}
+          onClose={closeSheet}
+        >
           <SettingsGroup>
             <BackupStatusRow />
             <RecentlyDeletedRow onOpen={closeSheet} />

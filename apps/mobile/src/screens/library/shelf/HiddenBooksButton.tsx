@@ -10,11 +10,11 @@ import { listDeletedItems, type LibraryItem } from '@/database/library/libraryRe
 import { libraryItems } from '@/database/schema/library';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { restoreItem } from '@/services/library/libraryItems';
 import { dismissToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { ROW_COVER_WIDTH } from './ItemRow';
 
@@ -29,13 +29,20 @@ export function HiddenBooksButton() {
 }
 
 function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const restore = useAction((book: LibraryItem) => restoreItem(account, book));
   return (
     <>
       <Button
-        label={formatCount(books.length, 'hidden book')}
+        label={formatMessage(
+          {
+            id: 'library.books.hiddenCount',
+            defaultMessage: '{count, plural, one {# hidden book} other {# hidden books}}',
+          },
+          { count: books.length },
+        )}
         icon="eye-off-outline"
         variant="link"
         style={styles.button}
@@ -47,8 +54,11 @@ function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
       />
       {isOpen && (
         <Sheet
-          title="Hidden books"
-          subtitle="They are still yours, with all your notes."
+          title={formatMessage({ id: 'library.books.hiddenTitle', defaultMessage: 'Hidden books' })}
+          subtitle={formatMessage({
+            id: 'library.books.hiddenHint',
+            defaultMessage: 'They are still yours, with all your notes.',
+          })}
           onClose={() => setIsOpen(false)}
         >
           <View style={styles.rows}>
@@ -60,8 +70,11 @@ function HiddenBooks({ books }: { books: LibraryItem<'book'>[] }) {
                 leading={<Cover item={book} width={ROW_COVER_WIDTH} />}
                 trailingAction={
                   <Button
-                    label="Restore"
-                    aria-label={`Restore ${book.title}`}
+                    label={formatMessage({ id: 'library.item.restore', defaultMessage: 'Restore' })}
+                    aria-label={formatMessage(
+                      { id: 'library.item.restoreNamed', defaultMessage: 'Restore {title}' },
+                      { title: book.title },
+                    )}
                     variant="link"
                     style={styles.button}
                     onPress={() => restore.mutate(book)}

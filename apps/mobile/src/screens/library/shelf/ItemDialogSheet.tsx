@@ -4,6 +4,7 @@ import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { MoveToCollectionSheet } from '@/screens/library/collections/MoveToCollectionSheet';
 import { UploadFailureSheet } from '@/screens/library/imports/UploadFailureSheet';
 import { useUploadAction } from '@/screens/library/imports/useUploadStatus';
@@ -23,14 +24,15 @@ interface ItemDialogProps {
 
 /** An item's menu or sheet. It is mounted outside the list, which recycles and unmounts its cells. */
 export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const { name, item } = dialog;
   const closeDialog = () => onChange(null);
   if (name === 'rename') {
     return (
       <NameSheet
-        title="Rename"
-        label="Title"
+        title={formatMessage({ id: 'library.item.rename', defaultMessage: 'Rename' })}
+        label={formatMessage({ id: 'library.item.titleLabel', defaultMessage: 'Title' })}
         field={titleField}
         initialName={item.title}
         onSubmit={(title) => renameItem(account, item, title)}
@@ -48,36 +50,54 @@ export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
 }
 
 function useDeleteMenuItem(item: LibraryItem): MenuItem {
+  const { formatMessage } = useIntl();
   const account = useAccount();
   const isBook = item.type === 'book';
   const remove = useAction(async () => {
     await deleteItem(account, item);
     showToast({
-      message: `${isBook ? 'Hidden' : 'Deleted'}: ${item.title}`,
-      action: { label: 'Undo', onPress: () => restoreItem(account, item).catch(showErrorToast) },
+      message: isBook
+        ? formatMessage(
+            { id: 'library.item.hiddenToast', defaultMessage: 'Hidden: {title}' },
+            { title: item.title },
+          )
+        : formatMessage(
+            { id: 'library.item.deletedToast', defaultMessage: 'Deleted: {title}' },
+            { title: item.title },
+          ),
+      action: {
+        label: formatMessage({ id: 'common.undo', defaultMessage: 'Undo' }),
+        onPress: () => restoreItem(account, item).catch(showErrorToast),
+      },
     });
   });
   return {
-    label: 'Delete',
+    label: formatMessage({ id: 'common.delete', defaultMessage: 'Delete' }),
     icon: 'trash-outline',
-    description: isBook ? 'Hides it from your shelf. You keep the book.' : undefined,
+    description: isBook
+      ? formatMessage({
+          id: 'library.item.hideHint',
+          defaultMessage: 'Hides it from your shelf. You keep the book.',
+        })
+      : undefined,
     isDestructive: true,
     onPress: () => remove.mutate(),
   };
 }
 
 function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
+  const { formatMessage } = useIntl();
   const downloadItems = useDownloadMenuItems(item.type === 'book' ? item.id : null);
   const deleteMenuItem = useDeleteMenuItem(item);
   const exportItems = useExportMenuItems(item);
   const upload = useUploadAction();
   const renameMenuItem: MenuItem = {
-    label: 'Rename',
+    label: formatMessage({ id: 'library.item.rename', defaultMessage: 'Rename' }),
     icon: 'create-outline',
     onPress: () => onChange({ name: 'rename', item }),
   };
   const moveMenuItem: MenuItem = {
-    label: 'Move to collection',
+    label: formatMessage({ id: 'library.collection.move', defaultMessage: 'Move to collection' }),
     icon: 'albums-outline',
     onPress: () => onChange({ name: 'move', item }),
   };
@@ -85,9 +105,12 @@ function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
     item.type === 'media' && item.uploadState === 'local'
       ? [
           {
-            label: 'Share to cloud',
+            label: formatMessage({ id: 'library.upload.share', defaultMessage: 'Share to cloud' }),
             icon: 'cloud-upload-outline',
-            description: 'Keeps a copy in your account. Only you can see it.',
+            description: formatMessage({
+              id: 'library.upload.shareHint',
+              defaultMessage: 'Keeps a copy in your account. Only you can see it.',
+            }),
             onPress: () => upload.mutate(item),
           },
         ]

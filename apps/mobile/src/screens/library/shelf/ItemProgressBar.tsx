@@ -1,6 +1,7 @@
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { getReadFraction } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { BookDownloadState } from '@/services/library/books/bookDownloads';
 
 interface ItemProgressBarProps {
@@ -10,9 +11,27 @@ interface ItemProgressBarProps {
 
 /** Shows an unfinished download's progress, and otherwise the reading position. */
 export function ItemProgressBar({ item, download }: ItemProgressBarProps) {
+  const { formatMessage } = useIntl();
   if (!download || download.status === 'downloaded' || download.status === 'notDownloaded') {
-    return <ProgressBar label="Reading progress" fraction={getReadFraction(item)} />;
+    return (
+      <ProgressBar
+        label={formatMessage({
+          id: 'library.item.readingProgress',
+          defaultMessage: 'Reading progress',
+        })}
+        fraction={getReadFraction(item)}
+      />
+    );
   }
   const tone = download.status === 'downloading' ? 'primary' : 'warning';
-  return <ProgressBar label="Download progress" tone={tone} fraction={download.percent / 100} />;
+  return (
+    <ProgressBar
+      label={formatMessage({
+        id: 'library.download.progress',
+        defaultMessage: 'Download progress',
+      })}
+      tone={tone}
+      fraction={download.percent / 100}
+    />
+  );
 }

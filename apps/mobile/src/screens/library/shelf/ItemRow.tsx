@@ -11,6 +11,7 @@ import {
   describePosition,
 } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
@@ -29,6 +30,7 @@ interface ItemRowProps {
 }
 
 export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
+  const { formatMessage } = useIntl();
   const openItem = useOpenItem();
   const { isCompact } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
@@ -56,7 +58,10 @@ export function ItemRow({ item, footer, accessory, onOpenMenu }: ItemRowProps) {
           {!!accessory && <View style={!isCompact && styles.accessory}>{accessory}</View>}
           <IconButton
             icon="ellipsis-vertical"
-            label={`Options for ${item.title}`}
+            label={formatMessage(
+              { id: 'library.item.options', defaultMessage: 'Options for {title}' },
+              { title: item.title },
+            )}
             color="mutedText"
             onPress={onOpenMenu}
           />

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { Cover, COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import { describeDownload } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
@@ -28,6 +29,7 @@ interface ItemTileProps {
 
 /** A cover with its progress and title. Pressing it opens the Reader. */
 export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileProps) {
+  const { formatMessage } = useIntl();
   const openItem = useOpenItem();
   const { hasLargeText } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
@@ -65,7 +67,10 @@ export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileP
       {footer}
       {onOpenMenu && (
         <Touchable
-          aria-label={`Options for ${item.title}`}
+          aria-label={formatMessage(
+            { id: 'library.item.options', defaultMessage: 'Options for {title}' },
+            { title: item.title },
+          )}
           style={[styles.menuButton, { top: width / COVER_ASPECT_RATIO + spacing.xs }]}
           onPress={onOpenMenu}
         >
@@ -80,7 +85,7 @@ const styles = StyleSheet.create({
   body: { gap: 6 },
   badge: {
     position: 'absolute',
-    right: 6,
+    end: 6,
     bottom: 6,
     width: 30,
     height: 30,
@@ -89,10 +94,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: coverColors.scrim,
   },
-  titleBesideMenu: { marginRight: spacing.md },
+  titleBesideMenu: { marginEnd: spacing.md },
   menuButton: {
     position: 'absolute',
-    right: 0,
+    end: 0,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

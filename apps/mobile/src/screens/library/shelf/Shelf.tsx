@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
+import { useIntl } from '@/hooks/common/useIntl';
 import { getColumnCount, getMediaColumnCount, useCoverGrid } from '@/hooks/library/useCoverGrid';
 import type { TabAction } from '@/screens/library/useTabActions';
 import { usePreferencesStore } from '@/stores/common/preferencesStore';
@@ -16,6 +17,7 @@ import type { ShelfState } from './useShelf';
 
 /** The content of one library tab, in each of its states. */
 export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabAction[] }) {
+  const { formatMessage } = useIntl();
   const { tab, items, collections, collectionId, searchText } = shelf;
   const { grid, onLayout } = useCoverGrid(tab === 'media' ? getMediaColumnCount : getColumnCount);
   const isGrid = usePreferencesStore((state) => state.libraryViewMode === 'grid');
@@ -24,7 +26,14 @@ export function Shelf({ shelf, actions }: { shelf: ShelfState; actions: TabActio
   function renderContent() {
     if (shelf.error) {
       return (
-        <ErrorState title="Your library did not load" error={shelf.error} onRetry={shelf.refetch} />
+        <ErrorState
+          title={formatMessage({
+            id: 'library.shelf.errorTitle',
+            defaultMessage: 'Your library did not load',
+          })}
+          error={shelf.error}
+          onRetry={shelf.refetch}
+        />
       );
     }
     const skeleton = <ShelfSkeleton grid={isGrid ? grid : null} />;

@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { describeItem } from '@/components/library/describeItem';
 import type { LibraryItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { UploadButton } from '@/screens/library/imports/UploadButton';
 import { UploadStatusLabel } from '@/screens/library/imports/UploadStatusLabel';
 import { MediaCard } from '@/screens/library/media/MediaCard';
@@ -22,6 +23,8 @@ export const ShelfItem = memo(function ShelfItem({
   tileWidth,
   onOpenDialog,
 }: ShelfItemProps) {
+  // The caption depends on the language, which `memo` does not compare.
+  useIntl();
   const openMenu = () => onOpenDialog({ name: 'menu', item });
   const showFailure = () => onOpenDialog({ name: 'uploadFailure', item });
   if (item.type === 'media') {

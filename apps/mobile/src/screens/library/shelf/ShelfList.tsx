@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import type { LibraryItem } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { CoverGrid } from '@/hooks/library/useCoverGrid';
 import { spacing } from '@/theme';
@@ -57,8 +58,13 @@ export function ShelfSkeleton({ grid }: Pick<ShelfListProps, 'grid'>) {
 }
 
 function CoverSkeletons({ grid }: { grid: CoverGrid }) {
+  const { formatMessage } = useIntl();
   return (
-    <View role="progressbar" aria-label="Loading" style={[styles.row, { gap: grid.gap }]}>
+    <View
+      role="progressbar"
+      aria-label={formatMessage({ id: 'common.loading', defaultMessage: 'Loading' })}
+      style={[styles.row, { gap: grid.gap }]}
+    >
       {Array.from({ length: grid.columnCount }, (_, index) => (
         <View key={index} style={styles.tile}>
           <Skeleton style={styles.cover} />

@@ -6,12 +6,12 @@ import { ChipRow } from '@/components/common/ChipRow';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import type { Collection } from '@/database/library/collectionRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { LibraryTab } from '@/navigation/routes';
 import { CollectionChips } from '@/screens/library/collections/CollectionChips';
 import { CollectionsManagerSheet } from '@/screens/library/collections/CollectionsManagerSheet';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/common/format';
 
 import { BackupButton } from './BackupButton';
 import { SortButton } from './SortButton';
@@ -32,6 +32,7 @@ export function ShelfToolbar({
   collectionId,
   onSelectCollection,
 }: ShelfToolbarProps) {
+  const { formatMessage } = useIntl();
   const { isWide, hasLargeText, screenPadding } = useLayout();
   const [isManaging, setIsManaging] = useState(false);
   const hasCollections = tab !== 'media';
@@ -39,25 +40,32 @@ export function ShelfToolbar({
   const isManageButtonPinned =
     hasCollections && !isWide && (collections.length > 0 || hasLargeText);
   const manageProps = {
-    label: 'Manage collections',
+    label: formatMessage({ id: 'library.collection.manage', defaultMessage: 'Manage collections' }),
     icon: 'albums-outline',
     onPress: () => setIsManaging(true),
   } as const;
 
   return (
-    <View style={[styles.toolbar, { paddingRight: screenPadding }]}>
+    <View style={[styles.toolbar, { paddingEnd: screenPadding }]}>
       <View style={styles.chips}>
         <ChipRow horizontalPadding={screenPadding}>
           {hasCollections ? (
             <CollectionChips
               collections={collections}
-              nullLabel="All"
+              nullLabel={formatMessage({ id: 'library.collection.all', defaultMessage: 'All' })}
               collectionId={collectionId}
               onChange={onSelectCollection}
             />
           ) : (
             <Text variant="detail" color="mutedText">
-              {itemCount !== undefined && formatCount(itemCount, 'item')}
+              {itemCount !== undefined &&
+                formatMessage(
+                  {
+                    id: 'library.item.count',
+                    defaultMessage: '{count, plural, one {# item} other {# items}}',
+                  },
+                  { count: itemCount },
+                )}
             </Text>
           )}
           {hasCollections && !isManageButtonPinned && (
@@ -77,6 +85,6 @@ export function ShelfToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
-  chips: { flex: 1, marginRight: spacing.xs },
+  chips: { flex: 1, marginEnd: spacing.xs },
   link: { paddingHorizontal: spacing.sm },
 });

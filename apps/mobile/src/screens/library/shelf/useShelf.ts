@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { LIBRARY_TABLES, listItems } from '@/database/library/libraryRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import type { LibraryTab } from '@/navigation/routes';
 import { useCollections } from '@/screens/library/collections/useCollections';
@@ -11,6 +12,7 @@ import { filterAndSortItems } from './shelfFilter';
 
 /** A tab's items, narrowed by the search text and the selected collection. */
 export function useShelf(tab: LibraryTab) {
+  const { collator } = useIntl();
   const [searchText, setSearchText] = useState('');
   const [selectedCollectionId, selectCollection] = useState<string | null>(null);
   const sortOrder = usePreferencesStore((state) => state.librarySortOrder);
@@ -29,8 +31,9 @@ export function useShelf(tab: LibraryTab) {
   // A deleted collection, or one of another tab, selects "All".
   const collectionId = collections.find(({ id }) => id === selectedCollectionId)?.id ?? null;
   const items = useMemo(
-    () => allItems && filterAndSortItems(allItems, { searchText, collectionId, sortOrder }),
-    [allItems, searchText, collectionId, sortOrder],
+    () =>
+      allItems && filterAndSortItems(allItems, { searchText, collectionId, sortOrder, collator }),
+    [allItems, searchText, collectionId, sortOrder, collator],
   );
 
   return {

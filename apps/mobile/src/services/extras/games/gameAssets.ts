@@ -67,7 +67,7 @@ export class GameAssets {
     const content = this.files.get(entryName);
     if (!content) throw new Error(`Entry "${entryName}" is not in the package`);
     this.inlinedBytes += content.length;
-    assertWithinLimit('Inlined size', this.inlinedBytes, MAX_INLINED_BYTES);
+    assertWithinLimit('inlinedBytes', this.inlinedBytes, MAX_INLINED_BYTES);
     return content;
   }
 }

@@ -1,3 +1,4 @@
+/* eslint-disable deskleaf/no-bare-text -- The strings are JavaScript, HTML and policy directives. */
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-crypto';
 
 export interface InlinedGame {

@@ -87,5 +87,5 @@ it('rejects a reference to a file outside the package', () => {
 it('rejects a package that grows past the limit by repeating a reference', () => {
   const files = { 'index.html': '<script src=a.js></script>'.repeat(40), 'a.js': 'a'.repeat(1e6) };
 
-  expect(() => inlineFiles(files)).toThrow('Inlined size');
+  expect(() => inlineFiles(files)).toThrow('inlinedBytes');
 });

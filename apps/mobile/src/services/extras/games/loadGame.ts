@@ -1,5 +1,6 @@
 import { LIMITS } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
 import type { FileStore } from '@/platform/fileStore';
 import { UserError } from '@/utils/common/userError';
 
@@ -11,10 +12,16 @@ import { assertWithinLimit, unpackGame } from './unpackGame';
 export async function loadGame(files: FileStore, path: string): Promise<string> {
   try {
     const sizeBytes = (await files.getSize(path)) ?? 0;
-    assertWithinLimit('Archive size', sizeBytes, LIMITS.gamePackageMaxBytes);
+    assertWithinLimit('archiveBytes', sizeBytes, LIMITS.gamePackageMaxBytes);
     const gameFiles = await unpackGame(await files.readBytes(path, 0, sizeBytes));
     return await createHostDocument(inlineGame(gameFiles));
   } catch (cause) {
-    throw new UserError('This game is damaged. Download it again.', { cause });
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'extras.game.damaged',
+        defaultMessage: 'This game is damaged. Download it again.',
+      }),
+      { cause },
+    );
   }
 }

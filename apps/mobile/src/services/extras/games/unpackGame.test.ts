@@ -29,7 +29,7 @@ it('rejects more entries than the limit', async () => {
   const entries = Array.from({ length: LIMITS.gameMaxEntryCount + 1 }, (_, index) => [index, '']);
 
   await expect(unpackGame(await createArchive(Object.fromEntries(entries)))).rejects.toThrow(
-    'Entry count 501 exceeds the limit of 500',
+    'entryCount 501 exceeds the limit of 500',
   );
 });
 

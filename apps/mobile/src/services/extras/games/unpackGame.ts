@@ -35,7 +35,7 @@ function readEntry(entry: JSZip.JSZipObject, maxBytes: number): Promise<Uint8Arr
 export async function unpackGame(archiveBytes: Uint8Array): Promise<GameFiles> {
   const archive = await JSZip.loadAsync(archiveBytes);
   const entries = Object.values(archive.files).filter((entry) => !entry.dir);
-  assertWithinLimit('Entry count', entries.length, LIMITS.gameMaxEntryCount);
+  assertWithinLimit('entryCount', entries.length, LIMITS.gameMaxEntryCount);
 
   const files: GameFiles = new Map();
   let remainingBytes: number = LIMITS.gameMaxUnpackedBytes;

@@ -1,8 +1,8 @@
 import { isTransientError } from '@deskleaf/api-client';
 
 import type { AccountContext } from '@/services/common/accountContext';
-import { RetryTimer } from '@/services/common/retryTimer';
 import { DeviceFullError } from '@/services/common/downloadFile';
+import { RetryTimer } from '@/services/common/retryTimer';
 
 // iOS opens 4 connections per host and Android 5; the rest stay free for messages and uploads.
 export const MAX_CONCURRENT_DOWNLOADS = 2;

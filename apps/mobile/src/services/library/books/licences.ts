@@ -6,8 +6,8 @@ import { updateItem } from '@/database/library/libraryRepository';
 import { markSyncsCompleted } from '@/database/sync/completedSyncRepository';
 import { insertNewUploads } from '@/database/sync/itemRecords';
 import type { AccountContext } from '@/services/common/accountContext';
-import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+import { RetryTimer } from '@/services/common/retryTimer';
 
 import type { BookDownloads } from './bookDownloads';
 

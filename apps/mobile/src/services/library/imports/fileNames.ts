@@ -1,5 +1,7 @@
 import { LIMITS } from '@deskleaf/api-client';
 
+import { getIntl } from '@/i18n/intl';
+
 const EXTENSION_PATTERN = /\.([a-z][a-z\d]{1,3}|3gp)$/i;
 
 /** Returns the lower-case extension of `fileName`, without the dot. */
@@ -19,5 +21,7 @@ export function getTitleFromFileName(fileName: string): string {
     // The cut can leave the first half of a surrogate pair.
     .replace(/[\uD800-\uDBFF]$/, '')
     .trimEnd();
-  return title || 'Untitled';
+  return (
+    title || getIntl().formatMessage({ id: 'library.import.untitled', defaultMessage: 'Untitled' })
+  );
 }

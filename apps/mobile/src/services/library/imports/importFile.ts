@@ -2,6 +2,7 @@ import { LIMITS } from '@deskleaf/api-client';
 
 import type { FileItem } from '@/database/library/fileItemRepository';
 import type { LibraryItem } from '@/database/library/libraryRepository';
+import { getIntl } from '@/i18n/intl';
 import type { RecordedAudio } from '@/platform/audioRecorder';
 import type { ImportKind, PickedFile } from '@/platform/filePicker';
 import type { AccountContext } from '@/services/common/accountContext';
@@ -30,12 +31,25 @@ function refuseAsUnreadable(cause: unknown): never {
 async function readPageSizes({ adapters }: AccountContext, uri: string) {
   const inspection = await adapters.pdfInspector.inspect(uri).catch(refuseAsUnreadable);
   if (inspection.status === 'passwordRequired') {
-    throw new UserError('This PDF is protected by a password. Import a copy without one.');
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'library.import.passwordProtected',
+        defaultMessage: 'This PDF is protected by a password. Import a copy without one.',
+      }),
+    );
   }
   const pageSizes = inspection.status === 'opened' ? inspection.pageSizes : [];
   if (pageSizes.length === 0) throw new UnreadableFileError();
   if (pageSizes.length > LIMITS.handoutMaxPages) {
-    throw new UserError(`This PDF has too many pages. The limit is ${LIMITS.handoutMaxPages}.`);
+    throw new UserError(
+      getIntl().formatMessage(
+        {
+          id: 'library.import.tooManyPages',
+          defaultMessage: 'This PDF has too many pages. The limit is {limit}.',
+        },
+        { limit: LIMITS.handoutMaxPages },
+      ),
+    );
   }
   return pageSizes;
 }
@@ -128,7 +142,13 @@ export async function importRecording(
     title,
     sizeBytes: null,
     async describe(_uri, base) {
-      if (base.sizeBytes === 0) throw new UserError('Nothing was recorded. Please record again.');
+      if (base.sizeBytes === 0)
+        throw new UserError(
+          getIntl().formatMessage({
+            id: 'library.import.emptyRecording',
+            defaultMessage: 'Nothing was recorded. Please record again.',
+          }),
+        );
       return { ...base, type: 'media', kind: 'audio', extension, durationSec, shared: false };
     },
   });

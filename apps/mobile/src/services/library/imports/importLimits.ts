@@ -1,6 +1,7 @@
 import { LIMITS, unwrap } from '@deskleaf/api-client';
 
 import { getCloudBytes } from '@/database/library/fileItemRepository';
+import { getIntl } from '@/i18n/intl';
 import type { ImportKind } from '@/platform/filePicker';
 import type { AccountContext } from '@/services/common/accountContext';
 import { formatBytes } from '@/utils/common/format';
@@ -9,18 +10,21 @@ import { UserError } from '@/utils/common/userError';
 // A slow connection must not delay an import: the server checks the quota again at upload.
 const USAGE_TIMEOUT_MS = 3000;
 
-const SIZE_LIMITS = {
-  handout: { maxBytes: LIMITS.handoutMaxBytes, describe: (size: string) => `This PDF is ${size}` },
-  audio: { maxBytes: LIMITS.mediaMaxBytes, describe: (size: string) => `This file is ${size}` },
-  video: {
-    maxBytes: LIMITS.mediaMaxBytes,
-    describe: (size: string) => `This video is ${size} after compression`,
-  },
+const MAX_BYTES: Record<ImportKind, number> = {
+  handout: LIMITS.handoutMaxBytes,
+  audio: LIMITS.mediaMaxBytes,
+  video: LIMITS.mediaMaxBytes,
 };
 
 export class UnreadableFileError extends UserError {
   constructor(options?: ErrorOptions) {
-    super('This file cannot be opened', options);
+    super(
+      getIntl().formatMessage({
+        id: 'library.import.unreadable',
+        defaultMessage: 'This file cannot be opened',
+      }),
+      options,
+    );
   }
 }
 
@@ -34,17 +38,42 @@ export async function getUsedBytes(context: AccountContext): Promise<number> {
 }
 
 export function assertSizeAllowed(kind: ImportKind, sizeBytes: number, usedBytes: number): void {
-  const { maxBytes, describe } = SIZE_LIMITS[kind];
+  const { formatMessage } = getIntl();
+  const maxBytes = MAX_BYTES[kind];
   if (sizeBytes === 0) throw new UnreadableFileError();
   if (sizeBytes > maxBytes) {
     const size = formatBytes(sizeBytes);
     const limit = formatBytes(maxBytes);
     throw new UserError(
-      `${describe(size === limit ? `just over ${size}` : size)}. The limit is ${limit}.`,
+      size === limit
+        ? formatMessage(
+            {
+              id: 'library.import.justOverLimit',
+              defaultMessage:
+                '{kind, select, handout {This PDF is just over {size}.} video {This video is just over {size} after compression.} other {This file is just over {size}.}} The limit is {limit}.',
+            },
+            { kind, size, limit },
+          )
+        : formatMessage(
+            {
+              id: 'library.import.tooLarge',
+              defaultMessage:
+                '{kind, select, handout {This PDF is {size}.} video {This video is {size} after compression.} other {This file is {size}.}} The limit is {limit}.',
+            },
+            { kind, size, limit },
+          ),
     );
   }
   if (usedBytes + sizeBytes > LIMITS.storageQuotaBytes) {
-    const usage = `${formatBytes(usedBytes)} of ${formatBytes(LIMITS.storageQuotaBytes)}`;
-    throw new UserError(`There is not enough storage for this file. You have used ${usage}.`);
+    throw new UserError(
+      formatMessage(
+        {
+          id: 'library.import.quotaExceeded',
+          defaultMessage:
+            'There is not enough storage for this file. You have used {usedSize} of {quotaSize}.',
+        },
+        { usedSize: formatBytes(usedBytes), quotaSize: formatBytes(LIMITS.storageQuotaBytes) },
+      ),
+    );
   }
 }
