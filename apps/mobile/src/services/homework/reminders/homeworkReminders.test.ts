@@ -10,6 +10,7 @@ import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
 import { createTestContext } from '@test/testAccount';
 
 import { clearReminders, startHomeworkReminders } from './homeworkReminders';
+import { setLocale } from '@/i18n/intl';
 
 function createHomework(dueInDays: number, id = 'homework-1') {
   return createHomeworkMessage({ dueDate: addDays(getToday(), dueInDays) }, { id });
@@ -48,6 +49,16 @@ it('follows a changed due date', async () => {
 
   await waitFor(() =>
     expect(notifications.listNotifications()).toMatchObject([{ date: getAfternoon(4) }]),
+  );
+});
+
+it('schedules the reminder again in a new language', async () => {
+  const { notifications } = await setUp();
+
+  setLocale({ language: 'it', locale: 'it-IT' });
+
+  await waitFor(() =>
+    expect(notifications.listNotifications()).toMatchObject([{ title: 'Compito per domani' }]),
   );
 });
 
