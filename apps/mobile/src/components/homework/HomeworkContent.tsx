@@ -9,6 +9,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
 import {
+  getEffectiveStepIds,
   formatDoneCount,
   getHomeworkStatus,
   type HomeworkMessage,
@@ -35,7 +36,12 @@ export function HomeworkContent({ message, isArchived, variant, children }: Home
   const statusTag = !isTeacher && <HomeworkStatusTag homeworkId={message.id} status={status} />;
   return (
     <HomeworkLayout homework={homework} text={message.text} variant={variant} statusTag={statusTag}>
-      <HomeworkSteps homework={homework} canTick={!isTeacher && !isArchived} />
+      <HomeworkSteps
+        homework={
+          isTeacher ? homework : { ...homework, completedStepIds: getEffectiveStepIds(homework) }
+        }
+        canTick={!isTeacher && !isArchived}
+      />
       {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
       {isTeacher && !message.removed && (
         <View style={styles.progress}>

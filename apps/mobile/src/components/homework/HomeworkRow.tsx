@@ -20,6 +20,7 @@ import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import {
+  getEffectiveStepIds,
   formatDoneCount,
   formatStepCount,
   getHomeworkStatus,
@@ -44,7 +45,7 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
   const isTeacher = useAccount().session.profile.role === 'teacher';
   const status = getHomeworkStatus(homework, { today: useToday(), isArchived: thread.archived });
   const studentProgress =
-    homework.isStudyPlan && formatStepCount(homework.completedStepIds, homework);
+    homework.isStudyPlan && formatStepCount(getEffectiveStepIds(homework), homework);
   const details = [
     isTeacher ? formatDoneCount(homework) : studentProgress,
     getAudienceLabel(thread),

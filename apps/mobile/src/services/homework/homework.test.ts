@@ -143,6 +143,28 @@ describe('homework progress', () => {
     expect((await readHomework(database, message.id)).doneBy).toEqual(['student-1']);
   });
 
+  it('clears only the toggled step of a study plan that was marked done', async () => {
+    const message = createHomeworkMessage({ ...STUDY_PLAN, doneBy: ['student-1'] });
+    const database = await storeMessages(await createTestContext(), [message]);
+
+    await toggleHomeworkStep(database, message.id, 'draw');
+
+    expect(await readHomework(database, message.id)).toMatchObject({
+      completedStepIds: ['read'],
+      doneBy: [],
+    });
+  });
+
+  it('restores the completed steps when Mark as done is undone', async () => {
+    const message = createHomeworkMessage({ ...STUDY_PLAN, completedStepIds: ['read'] });
+    const database = await storeMessages(await createTestContext(), [message]);
+    await setHomeworkDone(database, message.id, true);
+
+    await setHomeworkDone(database, message.id, false);
+
+    expect((await readHomework(database, message.id)).completedStepIds).toEqual(['read']);
+  });
+
   it('keeps an unsent change when the server copy is stored again', async () => {
     const message = createHomeworkMessage();
     const database = await storeMessages(await createTestContext(), [message]);

@@ -9,7 +9,11 @@ import {
   listQueueEntries,
 } from '@/database/sync/sendQueueRepository';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
-import { isHomeworkDone, type Homework } from '@/utils/homework/homeworkStatus';
+import {
+  getEffectiveStepIds,
+  isHomeworkDone,
+  type Homework,
+} from '@/utils/homework/homeworkStatus';
 
 /** What this device has changed. Only entries queued by version 1.0.0 have `completedStepIds`. */
 type HomeworkProgress = Schemas['HomeworkProgressRequest'] & { messageId: string };
@@ -101,10 +105,21 @@ export function toggleHomeworkStep(
   messageId: string,
   stepId: string,
 ): Promise<void> {
-  return changeProgress(database, messageId, ({ stepIds, completedStepIds }, pending) => {
+  return changeProgress(database, messageId, (homework, pending) => {
+    const { stepIds } = homework;
+    const completedStepIds = getEffectiveStepIds(homework);
+    // Reopening a done plan keeps its other steps as the student saw them.
+    const impliedStepIds = difference(completedStepIds, homework.completedStepIds);
     // Dropping deleted steps keeps both lists within the API's limit.
-    const addedStepIds = without(intersection(stepIds, pending.addedStepIds ?? []), stepId);
-    const removedStepIds = without(intersection(stepIds, pending.removedStepIds ?? []), stepId);
+    const addedStepIds = without(
+      intersection(stepIds, union(pending.addedStepIds ?? [], impliedStepIds)),
+      stepId,
+    );
+    const removedStepIds = without(
+      intersection(stepIds, pending.removedStepIds ?? []),
+      stepId,
+      ...impliedStepIds,
+    );
     // Without `done`, the server derives it from the merged steps.
     if (completedStepIds.includes(stepId)) {
       return { addedStepIds, removedStepIds: [...removedStepIds, stepId], done: undefined };

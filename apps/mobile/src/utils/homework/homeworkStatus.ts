@@ -15,6 +15,14 @@ export function isHomeworkDone({ assignedTo, doneBy }: Homework): boolean {
   return assignedTo.length > 0 && doneBy.length === assignedTo.length;
 }
 
+/**
+ * Returns a student's steps that show as completed: all of them while the homework is done. The
+ * stored IDs are unchanged, so that an undo or a rejected submission restores the earlier progress.
+ */
+export function getEffectiveStepIds(homework: Homework): string[] {
+  return isHomeworkDone(homework) ? homework.stepIds : homework.completedStepIds;
+}
+
 export function getHomeworkStatus(
   homework: Homework,
   { today, isArchived }: { today: string; isArchived: boolean },

@@ -122,16 +122,15 @@ function StudentRow({ student, submission, homework }: StudentProgress & { homew
       />
     );
   }
-  const completedStepIds =
-    homework.stepProgress.find(({ studentId }) => studentId === student.id)?.completedStepIds ?? [];
+  const isDone = homework.doneBy.includes(student.id);
+  const progress = homework.stepProgress.find(({ studentId }) => studentId === student.id);
+  const completedStepIds = isDone ? homework.stepIds : (progress?.completedStepIds ?? []);
   return (
     <ListRow
       title={student.displayName}
       subtitle={homework.isStudyPlan ? formatStepCount(completedStepIds, homework) : undefined}
       leading={<Avatar name={student.displayName} size={AVATAR_SIZE} />}
-      trailing={
-        homework.doneBy.includes(student.id) && <Icon name="checkmark-circle" color="success" />
-      }
+      trailing={isDone && <Icon name="checkmark-circle" color="success" />}
     />
   );
 }
