@@ -10,7 +10,7 @@ import { createTestAccount, createTestSession, renderWithAccount } from '@test/t
 
 import { SetHomeworkSheet } from './compose/SetHomeworkSheet';
 import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
-import { HandInSheet } from './submissions/HandInSheet';
+import { HandInSheet } from './submissions/SubmissionSheet';
 import { ReturnSheet } from './submissions/ReturnSheet';
 
 const HOMEWORK = createHomeworkMessage();

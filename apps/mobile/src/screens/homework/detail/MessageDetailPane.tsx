@@ -16,7 +16,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
-import { StudentWork } from '@/screens/homework/submissions/StudentWork';
+import { StudentWork } from '@/screens/homework/submissions/StudentSubmission';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
 import { getSender } from '@/utils/classes/personNames';

@@ -12,7 +12,7 @@ import { formatSubmissionTimes } from '@/screens/homework/submissions/submission
 import { isPagedAttachment, isReturned } from '@/services/homework/submissions/submissionQueries';
 
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
-import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+import { WorkBar, WorkBarPlaceholder } from './HomeworkBarLayout';
 
 export function CorrectionBar({
   homeworkId,

@@ -5,7 +5,7 @@ import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { isInPageRange } from '@/utils/library/bookPages';
 
 import { CorrectionBar } from './CorrectionBar';
-import { HandInBar } from './HandInBar';
+import { HandInBar } from './SubmissionBar';
 import { useReaderHomework } from './useReaderHomework';
 
 interface HomeworkBarProps {

@@ -3,7 +3,7 @@ import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
   findAttachmentHomework,
   listBookLinks,
-} from '@/services/homework/submissions/homeworkWork';
+} from '@/services/homework/submissions/homeworkAttachments';
 import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { getToday } from '@/utils/common/calendarDates';
 

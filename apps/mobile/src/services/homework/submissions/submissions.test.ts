@@ -20,7 +20,7 @@ import {
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestContext } from '@test/testAccount';
 
-import { listSubmittableAttachments } from './homeworkWork';
+import { listSubmittableAttachments } from './homeworkAttachments';
 import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';
 

@@ -10,7 +10,7 @@ import { messages } from '@/database/schema/classroom';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
-import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
+import { HandInSheet } from '@/screens/homework/submissions/SubmissionSheet';
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { formatDueDate } from '@/utils/common/dateFormats';

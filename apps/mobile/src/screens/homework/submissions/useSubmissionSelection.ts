@@ -13,7 +13,7 @@ import {
   listIdsWithNewWriting,
   listSubmittableAttachments,
   type SubmittableAttachment,
-} from '@/services/homework/submissions/homeworkWork';
+} from '@/services/homework/submissions/homeworkAttachments';
 import type { SubmittedWork } from '@/services/homework/submissions/submissionSends';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 

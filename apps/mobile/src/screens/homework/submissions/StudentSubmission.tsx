@@ -11,7 +11,7 @@ import { DoneControl } from '@/screens/homework/detail/DoneControl';
 import { spacing } from '@/theme';
 import { isHomeworkDone, type HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { HandInSheet } from './HandInSheet';
+import { HandInSheet } from './SubmissionSheet';
 import { ReturnCard } from './ReturnCard';
 import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';

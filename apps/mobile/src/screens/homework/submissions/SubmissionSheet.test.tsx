@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import * as homeworkWork from '@/services/homework/submissions/homeworkWork';
+import * as homeworkWork from '@/services/homework/submissions/homeworkAttachments';
 import {
   createDraftAttachment,
   writeSnapshot,
@@ -10,7 +10,7 @@ import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
-import { HandInSheet } from './HandInSheet';
+import { HandInSheet } from './SubmissionSheet';
 
 const WORKSHEET = createAttachment();
 const HOMEWORK = createHomeworkMessage({}, { attachments: [WORKSHEET] });

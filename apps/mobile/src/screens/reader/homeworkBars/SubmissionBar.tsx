@@ -6,12 +6,12 @@ import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
 import { getIntl } from '@/i18n/intl';
 import { useRootNavigation } from '@/navigation/routes';
-import { HandInSheet } from '@/screens/homework/submissions/HandInSheet';
+import { HandInSheet } from '@/screens/homework/submissions/SubmissionSheet';
 import { formatInstant } from '@/screens/homework/submissions/submissionText';
 import { formatDueDate } from '@/utils/common/dateFormats';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { WorkBar, WorkBarPlaceholder } from './WorkBar';
+import { WorkBar, WorkBarPlaceholder } from './HomeworkBarLayout';
 import { formatErrorRecord } from '@/utils/common/userError';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;

@@ -9,7 +9,7 @@ import {
 import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
 import { useIntl } from '@/hooks/common/useIntl';
 
-import type { BlankRow, WorkRow } from './useWorkSelection';
+import type { BlankRow, WorkRow } from './useSubmissionSelection';
 
 export function WorkCheckbox({
   row: { attachment, caption, isSelected, toggle },

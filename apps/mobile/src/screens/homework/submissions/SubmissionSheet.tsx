@@ -23,8 +23,8 @@ import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { useWorkSelection } from './useWorkSelection';
-import { BlankWorkRow, WorkCheckbox } from './WorkRows';
+import { useWorkSelection } from './useSubmissionSelection';
+import { BlankWorkRow, WorkCheckbox } from './SubmittableRows';
 
 interface HandInSheetProps {
   message: HomeworkMessage;
