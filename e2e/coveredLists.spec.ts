@@ -5,7 +5,7 @@ import { createAccount, expect, test, unwrap } from './support';
 import { getDateFromToday, getHomeworkRow, openCalendarDay, postHomework } from './support/agenda';
 import { createClassWithStudents, getButton } from './support/classes';
 import { openAttachment } from './support/messages';
-import { drawLineAt, handIn } from './support/submissions';
+import { drawLineAt, submitHomework } from './support/submissions';
 
 test('the Diary lists homework after a student is removed from a group while it is covered', async ({
   device,
@@ -53,7 +53,7 @@ test('the Diary lists homework after a student is removed from a group while it 
   await openAttachment(page, 'Water cycle diagram');
   await drawLineAt(page, { y: 0.3 });
   await getButton(page, 'Back').click();
-  await handIn(page);
+  await submitHomework(page);
   await expect(page.getByText('As you handed it in')).toBeVisible();
 
   const params = { path: { id: group.id } };

@@ -3,7 +3,7 @@ import { getDateFromToday, getHomeworkRow, openCalendarDay } from './support/age
 import { getButton, openClassroom, submitJoinCode } from './support/classes';
 import { chooseFiles, SAMPLE_PATHS } from './support/imports';
 import { getMessage, linkPages, openAttachment, sendText } from './support/messages';
-import { drawLineAt, handIn, returnWork } from './support/submissions';
+import { drawLineAt, submitHomework, returnSubmission } from './support/submissions';
 
 const DUE_DATE = getDateFromToday(3);
 
@@ -65,7 +65,7 @@ test('a new teacher and a new student get from no class to returned homework', a
   await test.step('the student hands the worksheet in', async () => {
     await openAttachment(studentPage, 'water-cycle-diagram');
     await drawLineAt(studentPage, { y: 0.3 });
-    await handIn(studentPage);
+    await submitHomework(studentPage);
     await getButton(studentPage, 'Back').click();
     await getButton(studentPage, 'Back').click();
     await expect(getHomeworkRow(studentPage, 'Rain')).toContainText('Handed in');
@@ -73,7 +73,7 @@ test('a new teacher and a new student get from no class to returned homework', a
 
   await test.step('the teacher returns it from the conversation', async () => {
     await getButton(teacherPage, 'Open work').click();
-    await returnWork(teacherPage, 'Well done', 'Give feedback');
+    await returnSubmission(teacherPage, 'Well done', 'Give feedback');
     await expect(getHomeworkRow(studentPage, 'Rain')).toContainText('Returned');
   });
 });

@@ -4,7 +4,7 @@ import { getHomeworkRow, postHomework } from './support/agenda';
 import { getButton } from './support/classes';
 import { createClassWithStudent, openAttachment } from './support/messages';
 import { expectPage } from './support/reader';
-import { drawLineAt, handIn } from './support/submissions';
+import { drawLineAt, submitHomework } from './support/submissions';
 
 const WORKSHEET_TITLE = 'Water cycle diagram';
 
@@ -17,7 +17,7 @@ async function openWorksheetHomework(device) {
   return { teacher, student, id };
 }
 
-test('a second device hands in the strokes that it has not pulled yet', async ({
+test('a second device submits the strokes that it has not pulled yet', async ({
   device,
   page,
   createDevice,
@@ -25,7 +25,7 @@ test('a second device hands in the strokes that it has not pulled yet', async ({
   test.slow();
   const { teacher, student, id } = await openWorksheetHomework(device);
   const secondDevice = await createDevice();
-  // The periodic sync pulls nothing, so only the hand-in sheet can fetch the stroke.
+  // The periodic sync pulls nothing, so only the submission sheet can fetch the stroke.
   await secondDevice.page.route('**/sync/pull', (route) => {
     const { stream, itemId } = route.request().postDataJSON() ?? {};
     return stream === 'annotations' && !itemId ? route.fulfill({ status: 503 }) : route.continue();
@@ -40,7 +40,7 @@ test('a second device hands in the strokes that it has not pulled yet', async ({
   await drawLineAt(page, { y: 0.3 });
   await push;
 
-  await handIn(secondDevice.page);
+  await submitHomework(secondDevice.page);
 
   await expect
     .poll(() => unwrap(teacher.api.GET('/homework/{id}/submissions', { params: { path: { id } } })))
@@ -49,7 +49,7 @@ test('a second device hands in the strokes that it has not pulled yet', async ({
     ]);
 });
 
-test('the sheet warns of missing writing when the server does not answer', async ({
+test('the sheet warns of missing annotations when the server does not answer', async ({
   device,
   page,
 }) => {

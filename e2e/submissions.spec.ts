@@ -13,7 +13,12 @@ import {
   postClassMessage,
 } from './support/messages';
 import { expectInk, expectNoInk, expectPage, jumpToPage, PEN_RED } from './support/reader';
-import { drawLineAt, handIn, openSetHomeworkSheet, returnWork } from './support/submissions';
+import {
+  drawLineAt,
+  submitHomework,
+  openSetHomeworkSheet,
+  returnSubmission,
+} from './support/submissions';
 
 const ANSWER_POINT = { x: 0.5, y: 0.3 };
 const CORRECTION_POINT = { x: 0.5, y: 0.6 };
@@ -62,7 +67,7 @@ test('book pages go from the teacher through an offline hand-in and back with co
     await jumpToPage(studentPage, '6');
     await drawLineAt(studentPage, ANSWER_POINT);
     await jumpToPage(studentPage, '4');
-    await handIn(studentPage);
+    await submitHomework(studentPage);
     await expect(studentPage.getByText('Not sent yet')).toBeVisible();
     await expect(page.getByText('Nothing waiting')).toBeVisible();
     await studentDevice.goOnline();
@@ -78,7 +83,7 @@ test('book pages go from the teacher through an offline hand-in and back with co
     await drawLineAt(page, CORRECTION_POINT);
     await jumpToPage(page, '6');
     await expectNoInk(page, ANSWER_POINT);
-    await returnWork(page, 'Check the second arrow');
+    await returnSubmission(page, 'Check the second arrow');
     await getButton(page, 'Back').click();
     await expect(page.getByText('Nothing waiting')).toBeVisible();
   });
@@ -89,12 +94,12 @@ test('book pages go from the teacher through an offline hand-in and back with co
     await expectInk(studentPage, ANSWER_POINT);
     await expectInk(studentPage, CORRECTION_POINT, PEN_RED);
     await drawLineAt(studentPage, { y: 0.8 });
-    await handIn(studentPage, 'Hand in again');
+    await submitHomework(studentPage, 'Hand in again');
     await expect(page.getByText('To correct · 1')).toBeVisible();
   });
 });
 
-test('a classmate can reach neither the work nor its return', async ({
+test('a classmate can reach neither the submission nor its return', async ({
   device,
   page,
   createDevice,
@@ -117,7 +122,7 @@ test('a classmate can reach neither the work nor its return', async ({
   await getHomeworkRow(page, 'Rain').click();
   await openAttachment(page, 'Water cycle diagram');
   await drawLineAt(page, ANSWER_POINT);
-  await handIn(page);
+  await submitHomework(page);
   await expect(getButton(page, /^Rain.*Handed in/)).toBeVisible();
   const params = { path: { id: homework.id } };
   const [submission] = await unwrap(teacher.api.GET('/homework/{id}/submissions', { params }));
@@ -168,7 +173,7 @@ test('a student without the book redeems a code and arrives at the page', async 
   await expectPage(page, '4');
 });
 
-test("a notebook is handed in from the Reader's menu", async ({ device, page }) => {
+test("a notebook is submitted from the Reader's menu", async ({ device, page }) => {
   const { teacher, student, classId } = await createClassWithStudent();
   const { id } = await postClassMessage(teacher, classId, { text: '', homework: HOMEWORK });
   await device.signIn(student);
@@ -189,7 +194,7 @@ test("a notebook is handed in from the Reader's menu", async ({ device, page }) 
     .toMatchObject([{ attachments: [{ title: 'Answers', snapshotKey: expect.any(String) }] }]);
 });
 
-test('a spoken answer is recorded and handed in', async ({ device, page }) => {
+test('a spoken answer is recorded and submitted', async ({ device, page }) => {
   const { teacher, student, classId } = await createClassWithStudent();
   const { id } = await postClassMessage(teacher, classId, { text: '', homework: HOMEWORK });
   await device.signIn(student);

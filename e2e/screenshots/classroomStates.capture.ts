@@ -8,7 +8,7 @@ import { createClassWithStudents, getButton } from '../support/classes';
 import { ITEM_LIST_STATEMENT } from '../support/library';
 import { LONG_STUDENT_NAME } from '../support/longNames';
 import { createClassWithStudent, openAttachment, openThread } from '../support/messages';
-import { drawLineAt, returnWork } from '../support/submissions';
+import { drawLineAt, returnSubmission } from '../support/submissions';
 
 const TITLE = 'Cloud diary';
 const MESSAGE_STATEMENT = /from "messages" where "messages"\."id" =/;
@@ -102,7 +102,7 @@ test('a return with corrected pages', async ({ device, page, createDevice, captu
     .first()
     .click();
   await drawLineAt(page, { y: 0.5 });
-  await returnWork(page, 'Look again at the arrow that I underlined.');
+  await returnSubmission(page, 'Look again at the arrow that I underlined.');
 
   const studentDevice = await createDevice();
   await studentDevice.signIn(student);

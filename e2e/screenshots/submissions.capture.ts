@@ -8,7 +8,7 @@ import { refuseUploads } from '../support/imports';
 import { createNotebook, getShelfItem, openLibraryTab } from '../support/library';
 import { createLongNamedClass, LONG_TITLE } from '../support/longNames';
 import { createClassWithStudent } from '../support/messages';
-import { drawLineAt, handIn, openSetHomeworkSheet } from '../support/submissions';
+import { drawLineAt, submitHomework, openSetHomeworkSheet } from '../support/submissions';
 
 test('handing in', async ({ device, page, capture }) => {
   test.slow();
@@ -30,7 +30,7 @@ test('handing in', async ({ device, page, capture }) => {
   await getButton(page, 'Hand in').click();
   await capture('hand-in-sheet-offline');
   await getButton(page, 'Close').click();
-  await handIn(page);
+  await submitHomework(page);
   await getButton(page, 'Back').click();
   await capture('hand-in-offline');
   await getButton(page, 'Back').click();

@@ -11,14 +11,14 @@ export async function drawLineAt(page: Page, { y }: { y: number }): Promise<void
 }
 
 /** Presses the screen's button, and then the one in the sheet that it opens. */
-export async function handIn(page: Page, buttonName = 'Hand in'): Promise<void> {
+export async function submitHomework(page: Page, buttonName = 'Hand in'): Promise<void> {
   await getButton(page, buttonName).click();
   const sheet = page.getByRole('dialog', { name: 'Hand in' });
   await sheet.getByRole('button', { name: 'Hand in', exact: true }).click();
   await expect(sheet).toBeHidden();
 }
 
-export async function returnWork(
+export async function returnSubmission(
   page: Page,
   comment: string,
   buttonName = 'Return',

@@ -17,7 +17,7 @@ import { importHandouts, importMedia, writeDeviceFile } from '../support/imports
 import { createNotebook, openLibraryTab } from '../support/library';
 import { attachItem, getMessage, getMessageInput, sendText } from '../support/messages';
 import { addNote, jumpToPage, waitUntilSaved } from '../support/reader';
-import { drawLineAt, handIn, returnWork } from '../support/submissions';
+import { drawLineAt, submitHomework, returnSubmission } from '../support/submissions';
 import {
   BOOK_PAGES_TITLE,
   PAGE_LABELS,
@@ -124,7 +124,7 @@ async function submitHomework(page: Page): Promise<void> {
     );
     await visitAttachment(page, ['Rain', 'Sheet'], async () => {
       await drawStroke(page, STROKES.worksheet);
-      await handIn(page);
+      await submitHomework(page);
     });
   });
   await addNotebook(page, 'Essay');
@@ -144,7 +144,7 @@ async function returnWorksheet(page: Page): Promise<void> {
     await visitAttachment(page, ['Handed in', 'Essay'], () => jumpToPage(page, '3'));
     await visitAttachment(page, ['Handed in', 'Sheet'], async () => {
       await drawStroke(page, STROKES.worksheetCorrection);
-      await returnWork(page, TEXTS.comment);
+      await returnSubmission(page, TEXTS.comment);
     });
   });
 }
@@ -153,7 +153,7 @@ async function queueTeacherWork(page: Page): Promise<void> {
   await visitThread(page, STUDENT.displayName, () =>
     visitAttachment(page, ['Handed in', 'Essay'], async () => {
       await drawStroke(page, STROKES.queuedEssayCorrection);
-      await returnWork(page, TEXTS.queuedComment);
+      await returnSubmission(page, TEXTS.queuedComment);
     }),
   );
   await visitThread(page, 'Whole class', async () => {
@@ -172,7 +172,7 @@ async function queueStudentWork(page: Page): Promise<void> {
     await visitAttachment(page, ['Reading', BOOK_PAGES_TITLE], async () => {
       await drawStroke(page, STROKES.queuedBook);
       await addBookmark(page);
-      await handIn(page);
+      await submitHomework(page);
     });
   });
   await visitThread(page, TEACHER.displayName, async () => {

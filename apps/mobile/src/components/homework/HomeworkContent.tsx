@@ -40,7 +40,7 @@ export function HomeworkContent({ message, isArchived, variant, children }: Home
         homework={
           isTeacher ? homework : { ...homework, completedStepIds: getEffectiveStepIds(homework) }
         }
-        canTick={!isTeacher && !isArchived}
+        canToggle={!isTeacher && !isArchived}
       />
       {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
       {isTeacher && !message.removed && (

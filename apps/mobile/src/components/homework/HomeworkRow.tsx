@@ -14,7 +14,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
-import { useHandInStatus } from '@/hooks/homework/useSubmissions';
+import { useSubmissionStatus } from '@/hooks/homework/useSubmissions';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
 import { isBookLink } from '@/services/messages/attachments/attachmentFiles';
 import { showToast } from '@/stores/common/overlayStore';
@@ -51,19 +51,19 @@ export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: Hom
     getAudienceLabel(thread),
   ];
   const bookLink = message.attachments.find(isBookLink);
-  const canTick = !isTeacher && !thread.archived;
+  const canToggle = !isTeacher && !thread.archived;
   const statusTag = (
     <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
   );
   // "Waiting for connection" beside the title would leave it no room on a phone.
-  const isTagInFooter = useHandInStatus(message.id) === 'offline' && status === 'done';
+  const isTagInFooter = useSubmissionStatus(message.id) === 'offline' && status === 'done';
   return (
     <ListRow
       title={homework.title}
       subtitle={details.filter(Boolean).join(' · ')}
       footer={isTagInFooter && <View style={styles.footer}>{statusTag}</View>}
-      leading={!canTick && <IconTile icon="clipboard" tone="primary" />}
-      leadingAction={canTick && <DoneCheckbox message={message} isDone={status === 'done'} />}
+      leading={!canToggle && <IconTile icon="clipboard" tone="primary" />}
+      leadingAction={canToggle && <DoneCheckbox message={message} isDone={status === 'done'} />}
       trailing={
         <>
           {message.attachments.length > 0 && !bookLink && (
@@ -103,7 +103,7 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
     await setHomeworkDone(database, message.id, !isDone);
     if (isDone) return;
     // The row can leave its list now, and its hooks with it.
-    const undoTick = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
+    const undoDone = () => setHomeworkDone(database, message.id, false).catch(showErrorToast);
     showToast({
       message: formatMessage(
         { id: 'homework.row.doneToast', defaultMessage: '“{title}” is done' },
@@ -111,7 +111,7 @@ function DoneCheckbox({ message, isDone }: { message: HomeworkMessage; isDone: b
       ),
       action: {
         label: formatMessage({ id: 'common.undo', defaultMessage: 'Undo' }),
-        onPress: undoTick,
+        onPress: undoDone,
       },
     });
   });

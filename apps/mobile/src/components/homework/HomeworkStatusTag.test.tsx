@@ -9,9 +9,9 @@ import { HomeworkStatusTag } from './HomeworkStatusTag';
 it.each([
   ['Sending', true],
   ['Waiting for connection', false],
-])('tags a queued hand-in "%s" when isOnline is %s', async (expectedLabel, isOnline) => {
+])('tags a queued submission "%s" when isOnline is %s', async (expectedLabel, isOnline) => {
   installFakeClassroomServer().isOnline = isOnline;
-  jest.spyOn(submissionQueries, 'findHandInStatus').mockResolvedValue('pending');
+  jest.spyOn(submissionQueries, 'findSubmissionStatus').mockResolvedValue('pending');
   const account = await createTestAccount();
 
   renderWithAccount(account, <HomeworkStatusTag homeworkId="homework-1" status="done" />);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Tag } from '@/components/common/Tag';
 import { useIntl } from '@/hooks/common/useIntl';
-import { useHandInStatus } from '@/hooks/homework/useSubmissions';
+import { useSubmissionStatus } from '@/hooks/homework/useSubmissions';
 import type { HomeworkStatus } from '@/utils/homework/homeworkStatus';
 
 const TAGS = {
@@ -26,11 +26,11 @@ const TAGS = {
       defaultMessage: 'Waiting for connection',
     }),
   },
-  refused: {
+  rejected: {
     tone: 'error',
     label: defineMessage({ id: 'homework.status.rejected', defaultMessage: 'Not sent' }),
   },
-  handedIn: {
+  submitted: {
     tone: 'success',
     label: defineMessage({ id: 'homework.status.submitted', defaultMessage: 'Handed in' }),
   },
@@ -53,10 +53,10 @@ interface HomeworkStatusTagProps {
   openTag?: ReactNode;
 }
 
-/** A student's done homework shows what became of their hand-in, and a refused one always shows. */
+/** A student's done homework shows the status of their submission, and a rejected one always shows. */
 export function HomeworkStatusTag({ homeworkId, status, openTag }: HomeworkStatusTagProps) {
-  const handInStatus = useHandInStatus(homeworkId);
-  if (handInStatus === 'refused') return <StatusTag status="refused" />;
+  const submissionStatus = useSubmissionStatus(homeworkId);
+  if (submissionStatus === 'rejected') return <StatusTag status="rejected" />;
   if (status === 'open') return openTag;
-  return <StatusTag status={status === 'done' ? (handInStatus ?? status) : status} />;
+  return <StatusTag status={status === 'done' ? (submissionStatus ?? status) : status} />;
 }

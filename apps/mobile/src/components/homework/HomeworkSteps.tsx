@@ -12,11 +12,11 @@ import type { Homework } from '@/utils/homework/homeworkStatus';
 
 interface HomeworkStepsProps {
   homework: Pick<Homework, 'messageId' | 'steps' | 'stepIds' | 'completedStepIds'>;
-  canTick: boolean;
+  canToggle: boolean;
 }
 
-/** A study plan's steps: checkboxes when `canTick`, else a numbered list. */
-export function HomeworkSteps({ homework, canTick }: HomeworkStepsProps) {
+/** A study plan's steps: checkboxes when `canToggle`, else a numbered list. */
+export function HomeworkSteps({ homework, canToggle }: HomeworkStepsProps) {
   const { formatNumber } = useIntl();
   const styles = useStyles();
   const { database } = useAccount();
@@ -33,7 +33,7 @@ export function HomeworkSteps({ homework, canTick }: HomeworkStepsProps) {
             {homework.steps[index]}
           </Text>
         );
-        return canTick ? (
+        return canToggle ? (
           <Touchable
             key={stepId}
             role="checkbox"

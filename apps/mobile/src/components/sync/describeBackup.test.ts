@@ -1,8 +1,8 @@
 import { describeBackup } from './describeBackup';
 
-type Facts = Parameters<typeof describeBackup>[0];
+type BackupState = Parameters<typeof describeBackup>[0];
 
-const SYNCED: Facts = {
+const SYNCED: BackupState = {
   phase: 'idle',
   pendingCount: 0,
   rejections: [],
@@ -12,7 +12,7 @@ const SYNCED: Facts = {
   uploadCounts: {},
 };
 
-it.each<[Partial<Facts>, string]>([
+it.each<[Partial<BackupState>, string]>([
   [{}, 'Everything is backed up'],
   [{ phase: 'starting' }, 'Checking your backup…'],
   [{ hasSynced: false }, 'Checking your backup…'],
@@ -28,6 +28,6 @@ it.each<[Partial<Facts>, string]>([
   [{ pendingCount: 1, rejections: ['quota_exceeded'] }, 'Your cloud storage is full'],
   [{ pendingCount: 1, rejections: ['invalid'] }, 'Not everything is backed up'],
   [{ uploadCounts: { failed: 1 } }, 'Not everything is backed up'],
-])('describes %j as "%s"', (facts, label) => {
-  expect(describeBackup({ ...SYNCED, ...facts }).label).toBe(label);
+])('describes %j as "%s"', (state, label) => {
+  expect(describeBackup({ ...SYNCED, ...state }).label).toBe(label);
 });

@@ -62,8 +62,8 @@ function describeWaiting({ isOnline, phase }: BackupState, waitingCount: number)
   };
 }
 
-export function describeBackup(facts: BackupState): BackupStatus {
-  const { phase, pendingCount, rejections, isOnline, hasSynced, uploadCounts } = facts;
+export function describeBackup(state: BackupState): BackupStatus {
+  const { phase, pendingCount, rejections, isOnline, hasSynced, uploadCounts } = state;
   const { uploading = 0, failed = 0, local = 0 } = uploadCounts ?? {};
   if (rejections.includes('quota_exceeded')) {
     return {
@@ -103,10 +103,10 @@ export function describeBackup(facts: BackupState): BackupStatus {
       description,
     };
   }
-  if (pendingCount + uploading > 0) return describeWaiting(facts, pendingCount + uploading);
+  if (pendingCount + uploading > 0) return describeWaiting(state, pendingCount + uploading);
   const isKnown = hasSynced && uploadCounts !== undefined;
   // Offline after an earlier sync, having nothing to send proves that the server has everything.
-  if ((phase === 'failed' || facts.hasLoadFailed) && (isOnline || !isKnown)) {
+  if ((phase === 'failed' || state.hasLoadFailed) && (isOnline || !isKnown)) {
     return {
       label: getIntl().formatMessage({
         id: 'sync.backup.checkFailed',

@@ -3,7 +3,7 @@ import { inArray } from 'drizzle-orm';
 import type { Queryable } from '@/database/database';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
 
-import { hasUnsentWork, resendItem } from './changeRepository';
+import { hasUnsentEdits, resendItem } from './changeRepository';
 import type { RecordAdapter, SyncRecord } from './recordAdapter';
 
 const ERASED = { isErased: true };
@@ -56,11 +56,11 @@ async function applyErasures(transaction: Queryable, records: SyncRecord[]): Pro
   return deleteAnnotations(transaction, getIds(records));
 }
 
-/** Removes the annotations of purged items, except where this device has unsent work. */
+/** Removes the annotations of purged items, except where this device has unsent edits. */
 async function applyPurges(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
   const keptItemIds = new Set<string>();
   for (const itemId of new Set(records.map((record) => record.itemId))) {
-    if (!(await hasUnsentWork(transaction, itemId))) continue;
+    if (!(await hasUnsentEdits(transaction, itemId))) continue;
     await resendItem(transaction, itemId);
     keptItemIds.add(itemId);
   }

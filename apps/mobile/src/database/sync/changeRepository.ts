@@ -9,7 +9,7 @@ import { getChangeSql, TRACKED_TABLES } from './trackedTables';
 
 export type ChangeRow = typeof syncChanges.$inferSelect;
 
-/** Returns the oldest changes of one type that the server has not refused. */
+/** Returns the oldest changes of one type that the server has not rejected. */
 export function listPendingChanges(database: Queryable, type: RecordType, limit: number) {
   return database
     .select()
@@ -27,7 +27,7 @@ export async function getChangedIds(database: Queryable, type: RecordType): Prom
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Counts the changed records by rejection. A reading position is not the user's work. */
+/** Counts the changed records by rejection. A reading position is not counted. */
 export function countChanges(database: Queryable) {
   return database
     .select({ rejection: syncChanges.rejection, recordCount: countDistinct(syncChanges.id) })
@@ -71,7 +71,7 @@ export async function markRecordsChanged(transaction: Queryable, itemId?: string
   }
 }
 
-/** Puts an item that the server has purged back on the shelf, and sends all of it again. */
+/** Restores an item that the server has purged, and sends all of it again. */
 export async function resendItem(transaction: Queryable, itemId: string): Promise<void> {
   await transaction
     .update(libraryItems)
@@ -81,7 +81,7 @@ export async function resendItem(transaction: Queryable, itemId: string): Promis
 }
 
 /** Whether the user wrote in the item or restored it, and the server does not know that yet. */
-export async function hasUnsentWork(database: Queryable, itemId: string): Promise<boolean> {
+export async function hasUnsentEdits(database: Queryable, itemId: string): Promise<boolean> {
   const isRestoration = and(
     inArray(syncChanges.field, ['deletedAt', ALL_FIELDS]),
     isNull(libraryItems.deletedAt),
@@ -102,7 +102,7 @@ export async function hasUnsentWork(database: Queryable, itemId: string): Promis
   return rows.length > 0;
 }
 
-/** Whether the server has refused the item itself for a reason that sending it again cannot fix. */
+/** Whether the server has rejected the item itself for a reason that sending it again cannot fix. */
 export async function isItemRejected(database: Queryable, itemId: string): Promise<boolean> {
   const { id, type, rejection } = syncChanges;
   const condition = and(eq(id, itemId), eq(type, 'item'), ne(rejection, 'item_purged'));

@@ -18,7 +18,7 @@ import {
   PURGE_REQUESTED,
 } from '@/database/schema/library';
 
-import { deleteItemChanges, hasUnsentWork, resendItem } from './changeRepository';
+import { deleteItemChanges, hasUnsentEdits, resendItem } from './changeRepository';
 import type { RecordAdapter } from './recordAdapter';
 
 type DeviceOnlyField = 'pageIndex' | 'pageLabel' | 'openedAt' | 'uploadState' | 'shared';
@@ -72,7 +72,7 @@ async function saveItem(transaction: Queryable, pulled: ItemData): Promise<void>
 }
 
 async function purgeItem(transaction: Queryable, itemId: string): Promise<void> {
-  if (await hasUnsentWork(transaction, itemId)) return resendItem(transaction, itemId);
+  if (await hasUnsentEdits(transaction, itemId)) return resendItem(transaction, itemId);
   // This device has the only file, and the end of its upload sends the item again.
   const stored = await findAnyItem(transaction, itemId);
   if (stored?.deletedAt === null && isAwaitingUpload(stored)) return;

@@ -31,7 +31,7 @@ export function useReminders() {
 
   const setEnabled = useAction(async (isEnabled: boolean) => {
     const permission = isEnabled ? await adapters.notifications.requestPermission() : null;
-    // After a refusal that can be repeated, staying enabled would offer reminders again.
+    // While the permission can be requested again, staying enabled would offer reminders again.
     await saveRemindersEnabled(database, isEnabled && permission !== 'undetermined');
     if (permission !== 'denied') return;
     showToast({

@@ -6,7 +6,7 @@ import { sendQueueEntries } from '@/database/schema/sendQueue';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
-  findHandInStatus,
+  findSubmissionStatus,
   listQueuedEntries,
   listSubmissions,
   listSubmissionsToCorrect,
@@ -44,13 +44,13 @@ export function useSubmissions(homeworkId: string) {
   });
 }
 
-/** Returns nothing for a teacher, and for a student who has not handed the homework in. */
-export function useHandInStatus(homeworkId: string) {
+/** Returns nothing for a teacher, and for a student who has no submission. */
+export function useSubmissionStatus(homeworkId: string) {
   const isOnline = useIsOnline();
   const { data: status } = useLocalQuery({
-    queryKey: ['handInStatus', homeworkId],
+    queryKey: ['submissionStatus', homeworkId],
     tables: SUBMISSION_TABLES,
-    read: (database) => findHandInStatus(database, homeworkId),
+    read: (database) => findSubmissionStatus(database, homeworkId),
     enabled: useAccount().session.profile.role === 'student',
   });
   return status === 'pending' && !isOnline ? 'offline' : status;

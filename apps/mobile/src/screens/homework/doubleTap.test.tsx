@@ -10,7 +10,7 @@ import { createTestAccount, createTestSession, renderWithAccount } from '@test/t
 
 import { SetHomeworkSheet } from './compose/SetHomeworkSheet';
 import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
-import { HandInSheet } from './submissions/SubmissionSheet';
+import { SubmissionSheet } from './submissions/SubmissionSheet';
 import { ReturnSheet } from './submissions/ReturnSheet';
 
 const HOMEWORK = createHomeworkMessage();
@@ -65,7 +65,7 @@ it('queues one message when Hand in is pressed twice', async () => {
   const recording = createDraftAttachment(await addLocalFileItem(account, 'media'));
   renderWithAccount(
     account,
-    <HandInSheet message={HOMEWORK} openItem={recording} onClose={onClose} />,
+    <SubmissionSheet message={HOMEWORK} openItem={recording} onClose={onClose} />,
   );
 
   await pressTwice('Hand in');

@@ -69,7 +69,7 @@ describe('listAgendaEntries', () => {
 });
 
 describe('homework progress', () => {
-  it('keeps a correction that arrived before the response to a progress change', async () => {
+  it('keeps an edit that arrived before the response to a progress change', async () => {
     const message = createHomeworkMessage({ dueDate: '2027-01-20' });
     const database = await storeMessages(await createTestContext(), [message]);
     const progress = { messageId: message.id, done: true, completedStepIds: [] };
@@ -83,7 +83,7 @@ describe('homework progress', () => {
     });
   });
 
-  it('keeps both of two simultaneous ticks', async () => {
+  it('keeps both of two simultaneous step changes', async () => {
     const message = createHomeworkMessage(STUDY_PLAN);
     const database = await storeMessages(await createTestContext(), [message]);
 
@@ -175,7 +175,7 @@ describe('homework progress', () => {
     expect((await readHomework(database, message.id)).doneBy).toEqual(['student-1']);
   });
 
-  it('reverts a change that the server refuses', async () => {
+  it('reverts a change that the server rejects', async () => {
     const server = installFakeServer({
       'PATCH /homework/:id/done': () => createErrorResponse(404, 'not_found'),
     });

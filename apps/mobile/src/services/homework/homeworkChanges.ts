@@ -25,7 +25,7 @@ function getEditableFields({ homework, text }: HomeworkEdit) {
 }
 
 /** Sends the fields of `values` that differ from `initialValues`. */
-export async function correctHomework(
+export async function updateHomework(
   { api, classroomSync }: Account,
   messageId: string,
   { values, initialValues }: { values: HomeworkEdit; initialValues: HomeworkEdit },

@@ -32,11 +32,11 @@ export const homeworkProgressHandler: SendHandler<HomeworkProgress, Homework> = 
   async onSent(transaction, { messageId }, { doneBy, completedStepIds, stepProgress }) {
     const message = await findMessage(transaction, messageId);
     if (!message?.homework) return;
-    // The rest of the response can be older than a correction that the catch-up has stored.
+    // The rest of the response can be older than an edit that the catch-up has stored.
     const homework = { ...message.homework, doneBy, completedStepIds, stepProgress };
     await upsertMessages(transaction, [{ ...message, homework }]);
   },
-  // A refusal means that the homework was withdrawn or archived, so a retry cannot succeed.
+  // A rejection means that the homework was withdrawn or archived, so a retry cannot succeed.
   onFailed: (transaction, { messageId }) => discardQueueEntry(transaction, getEntryId(messageId)),
 };
 
@@ -99,7 +99,7 @@ export function setHomeworkDone(
   return changeProgress(database, messageId, () => ({ done }));
 }
 
-/** Ticking the last open step marks the homework done, and clearing a step reopens it. */
+/** Completing the last open step marks the homework done, and clearing a step reopens it. */
 export function toggleHomeworkStep(
   database: Database,
   messageId: string,

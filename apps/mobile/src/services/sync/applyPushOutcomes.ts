@@ -50,7 +50,7 @@ async function recoverPurgedItem(transaction: Queryable, itemId: string, entries
   }
 }
 
-/** Records the server's answer to a batch. A refused change keeps its row and its data. */
+/** Records the server's answer to a batch. A rejected change keeps its row and its data. */
 export async function applyPushOutcomes(
   transaction: Queryable,
   context: PathContext,

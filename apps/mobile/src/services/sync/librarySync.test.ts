@@ -96,7 +96,7 @@ it.each([
   expect(files.listPaths()).toHaveLength(input.fileCount);
 });
 
-it('refuses to attach a notebook offline while strokes are missing', async () => {
+it('rejects to attach a notebook offline while strokes are missing', async () => {
   server.isOnline = false;
   const account = await createTestAccount();
   await account.librarySync.syncNow();

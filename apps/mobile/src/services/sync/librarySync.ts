@@ -24,7 +24,7 @@ const POLL_INTERVAL_MS = 20_000;
 export interface SyncStatus {
   /** `starting` lasts until the first run ends. `failed` means that the latest run did not finish. */
   phase: 'starting' | 'idle' | 'failed';
-  /** The changed records that the server does not have, refused ones included. */
+  /** The changed records that the server does not have, rejected ones included. */
   pendingCount: number;
   rejections: Rejection[];
   /** Why the latest run failed, or `null`. */
@@ -76,7 +76,7 @@ export class LibrarySync {
     void this.syncNow();
   }
 
-  /** Syncs at once, and offers refused changes again. It never rejects: `store` has the result. */
+  /** Syncs at once, and offers rejected changes again. It never rejects: `store` has the result. */
   async syncNow(): Promise<void> {
     await clearRejections(this.context.database).catch((error) => this.reportError(error));
     await this.requestRun();

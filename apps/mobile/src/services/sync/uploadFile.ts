@@ -61,7 +61,7 @@ async function sendChunk(
 }
 
 /**
- * Returns an `uploadFile` function. Its calls take turns by chunk, so memory is bounded and a small
+ * Returns an `uploadFile` function. Its calls interleave by chunk, so memory is bounded and a small
  * file does not wait for a large one. Concurrent calls for one key share their chunks.
  */
 export function createFileUploader(context: UploadContext) {
@@ -79,7 +79,7 @@ export function createFileUploader(context: UploadContext) {
       });
     }
 
-    // The first request has no body, so a file over a limit is refused before any transfer.
+    // The first request has no body, so a file over a limit is rejected before any transfer.
     await advanceOffset(() => putRange(context, request, '*'));
     while (upload.receivedBytes < request.sizeBytes) {
       await advanceOffset(() => sendChunk(context, request, upload.receivedBytes));

@@ -15,7 +15,7 @@ describe('getHomeworkErrors', () => {
     });
   });
 
-  it('accepts the unchanged past due date of homework that is being corrected', () => {
+  it('accepts the unchanged past due date of homework that is being edited', () => {
     const rules = { today, originalDueDate: '2027-01-04' };
     expect(getHomeworkErrors({ ...values, dueDate: '2027-01-04' }, rules)).toEqual({});
   });

@@ -8,7 +8,7 @@ export interface HomeworkValues {
   title: string;
   dueDate: string;
   isStudyPlan: boolean;
-  /** A step keeps its `id` through corrections, and with it the students' ticks. */
+  /** A step keeps its `id` through edits, and with it the students' progress. */
   steps: { id: string; text: string }[];
 }
 
@@ -16,7 +16,7 @@ export type HomeworkErrors = Partial<Record<keyof HomeworkValues, string>>;
 
 interface HomeworkRules {
   today: string;
-  /** The due date of homework that is being corrected. It stays valid after it has passed. */
+  /** The due date of homework that is being edited. It stays valid after it has passed. */
   originalDueDate?: string;
 }
 

@@ -144,7 +144,7 @@ describe('homework in the send queue', () => {
     );
   });
 
-  it('is listed as not sent after the server refuses it', async () => {
+  it('is listed as not sent after the server rejects it', async () => {
     await setHomework(() => createErrorResponse(403, 'class_archived'));
 
     expect(await screen.findByRole('button', { name: 'Clouds' })).toHaveTextContent(/Not sent/);

@@ -20,8 +20,8 @@ interface UnsentHomeworkRowProps {
 export function UnsentHomeworkRow({ homework, dueDateText, style }: UnsentHomeworkRowProps) {
   const { formatMessage } = useIntl();
   const openThread = useOpenThread();
-  const { title, thread, isRefused } = homework;
-  const tone = isRefused ? 'error' : 'warning';
+  const { title, thread, isRejected } = homework;
+  const tone = isRejected ? 'error' : 'warning';
   return (
     <ListRow
       title={title}
@@ -31,7 +31,7 @@ export function UnsentHomeworkRow({ homework, dueDateText, style }: UnsentHomewo
         <Tag
           tone={tone}
           label={
-            isRefused
+            isRejected
               ? formatMessage({ id: 'homework.status.rejected', defaultMessage: 'Not sent' })
               : formatMessage({ id: 'homework.status.waiting', defaultMessage: 'Waiting' })
           }

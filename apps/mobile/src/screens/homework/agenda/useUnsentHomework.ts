@@ -18,7 +18,7 @@ export interface UnsentHomework {
   date: string;
   title: string;
   thread: Thread;
-  isRefused: boolean;
+  isRejected: boolean;
 }
 
 export type ListedEntry = AgendaEntry | UnsentHomework;
@@ -34,7 +34,7 @@ async function listUnsentHomework(database: Queryable): Promise<UnsentHomework[]
     const { homework } = payload;
     const thread = threadRows.find((row) => row.id === payload.thread.id)?.data;
     if (!homework || !thread) return [];
-    return { id, date: homework.dueDate, title: homework.title, thread, isRefused: !!failure };
+    return { id, date: homework.dueDate, title: homework.title, thread, isRejected: !!failure };
   });
 }
 

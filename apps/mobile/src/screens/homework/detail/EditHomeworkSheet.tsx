@@ -10,7 +10,7 @@ import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
-import { correctHomework } from '@/services/homework/homeworkChanges';
+import { updateHomework } from '@/services/homework/homeworkChanges';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { getHomeworkErrors, getHomeworkValues } from '@/utils/homework/homeworkValues';
 
@@ -33,7 +33,7 @@ export function EditHomeworkSheet({
     originalDueDate: initialValues.homework.dueDate,
   });
   const save = useGuardedMutation({
-    mutationFn: () => correctHomework(account, message.id, { values, initialValues }),
+    mutationFn: () => updateHomework(account, message.id, { values, initialValues }),
     onSuccess: onClose,
   });
   const closeWithGuard = useDiscardGuard(values !== initialValues, onClose);

@@ -16,7 +16,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useClass } from '@/hooks/messages/useClassroom';
 import { useOpenThread } from '@/hooks/messages/useOpenThread';
-import { StudentWork } from '@/screens/homework/submissions/StudentSubmission';
+import { StudentSubmission } from '@/screens/homework/submissions/StudentSubmission';
 import type { AgendaEntry } from '@/services/homework/agendaEntries';
 import { spacing } from '@/theme';
 import { getSender } from '@/utils/classes/personNames';
@@ -128,7 +128,7 @@ function EntryBody({ entry, onWithdrawn }: { entry: AgendaEntry; onWithdrawn: ()
         <TeacherActions message={message} isArchived={thread.archived} onWithdrawn={onWithdrawn} />
       )}
       {isTeacher && <StudentProgressList message={message} />}
-      {!isTeacher && <StudentWork message={message} isArchived={thread.archived} />}
+      {!isTeacher && <StudentSubmission message={message} isArchived={thread.archived} />}
       {!isTeacher && (
         <View style={styles.help}>
           <AskTeacherRow classId={message.classId} />

@@ -11,30 +11,30 @@ import { DoneControl } from '@/screens/homework/detail/DoneControl';
 import { spacing } from '@/theme';
 import { isHomeworkDone, type HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { HandInSheet } from './SubmissionSheet';
+import { SubmissionSheet } from './SubmissionSheet';
 import { ReturnCard } from './ReturnCard';
 import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';
 
-interface StudentWorkProps {
+interface StudentSubmissionProps {
   message: HomeworkMessage;
   isArchived: boolean;
 }
 
-/** What the student has handed in and got back, and the controls to finish the homework. */
-export function StudentWork({ message, isArchived }: StudentWorkProps) {
+/** The student's submission and its return, and the controls to finish the homework. */
+export function StudentSubmission({ message, isArchived }: StudentSubmissionProps) {
   const { formatMessage } = useIntl();
-  const [isHandingIn, setIsHandingIn] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data } = useSubmissions(message.id);
   if (!data) return null;
 
   const queuedEntry = data.queuedEntries.at(-1);
   const submission = data.submissions.at(-1);
   const returnMessage = data.submissions.filter((item) => item.returnMessage).at(-1)?.returnMessage;
-  const hasHandedIn = !!(queuedEntry ?? submission);
+  const hasSubmitted = !!(queuedEntry ?? submission);
   return (
     <>
-      {(hasHandedIn || !isArchived) && (
+      {(hasSubmitted || !isArchived) && (
         <View style={styles.header}>
           <SectionHeader
             title={formatMessage({
@@ -64,21 +64,21 @@ export function StudentWork({ message, isArchived }: StudentWorkProps) {
         <View style={styles.actions}>
           <Button
             label={
-              hasHandedIn
+              hasSubmitted
                 ? formatMessage({ id: 'homework.submit.again', defaultMessage: 'Hand in again' })
                 : formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })
             }
             icon="paper-plane"
-            variant={hasHandedIn ? 'tinted' : 'primary'}
+            variant={hasSubmitted ? 'tinted' : 'primary'}
             style={styles.action}
-            onPress={() => setIsHandingIn(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
-          {!(hasHandedIn && isHomeworkDone(message.homework)) && (
+          {!(hasSubmitted && isHomeworkDone(message.homework)) && (
             <DoneControl homework={message.homework} style={styles.action} />
           )}
         </View>
       )}
-      {isHandingIn && <HandInSheet message={message} onClose={() => setIsHandingIn(false)} />}
+      {isSheetOpen && <SubmissionSheet message={message} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

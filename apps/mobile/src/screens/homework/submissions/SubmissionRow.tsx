@@ -21,7 +21,7 @@ interface SubmissionRowProps {
   avatarSize?: number;
 }
 
-/** Opens the work in the Reader, or on a screen of its own when it includes a recording. */
+/** Opens the submission in the Reader, or on a screen of its own when it includes a recording. */
 export function SubmissionRow({ submission, details, avatarSize }: SubmissionRowProps) {
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();

@@ -32,7 +32,7 @@ import { ReturnSheet } from './ReturnSheet';
 import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';
 
-function WorkCard({ submission }: { submission: Submission }) {
+function SubmissionCard({ submission }: { submission: Submission }) {
   const { formatMessage } = useIntl();
   return (
     <OutlinedCard>
@@ -56,7 +56,7 @@ function WorkCard({ submission }: { submission: Submission }) {
   );
 }
 
-/** The task that the work answers. */
+/** The homework that the submission answers. */
 function HomeworkSection({ homeworkId }: { homeworkId: string }) {
   const { formatMessage } = useIntl();
   const message = useAgendaEntry(homeworkId).data?.message;
@@ -96,7 +96,7 @@ function SubmissionBody({
           })}
         />
       )}
-      <WorkCard submission={submission} />
+      <SubmissionCard submission={submission} />
       {submission.returnMessage && <ReturnCard message={submission.returnMessage} />}
       {queuedReturn && <UnsentBanner entry={queuedReturn} />}
       {canReturn && (
@@ -117,7 +117,7 @@ function SubmissionBody({
   );
 }
 
-/** One student's work, for the teacher. */
+/** One student's submission, for the teacher. */
 export function SubmissionScreen({ route: { params } }: RootScreenProps<'Submission'>) {
   const { formatMessage } = useIntl();
   const { data, error, refetch } = useSubmissions(params.homeworkId);

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import * as homeworkWork from '@/services/homework/submissions/homeworkAttachments';
+import * as homeworkAttachments from '@/services/homework/submissions/homeworkAttachments';
 import {
   createDraftAttachment,
   writeSnapshot,
@@ -10,7 +10,7 @@ import { installFakeClassroomServer } from '@test/fakeClassroomServer';
 import { addLocalFileItem, addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
-import { HandInSheet } from './SubmissionSheet';
+import { SubmissionSheet } from './SubmissionSheet';
 
 const WORKSHEET = createAttachment();
 const HOMEWORK = createHomeworkMessage({}, { attachments: [WORKSHEET] });
@@ -29,20 +29,20 @@ beforeEach(async () => {
   account = await createTestAccount();
   await account.classroomSync.catchUp();
   refreshAnnotations = jest.spyOn(account.librarySync, 'refreshAnnotations').mockResolvedValue();
-  listSubmittableAttachments = jest.spyOn(homeworkWork, 'listSubmittableAttachments');
+  listSubmittableAttachments = jest.spyOn(homeworkAttachments, 'listSubmittableAttachments');
 });
 
 afterEach(() => listSubmittableAttachments.mockRestore());
 
-const getHandInButton = () => screen.getByRole('button', { name: 'Hand in' });
+const getSubmitButton = () => screen.getByRole('button', { name: 'Hand in' });
 const createPendingPromise = () => new Promise(() => undefined);
 
 async function renderEnabledSheet(openItem?) {
   renderWithAccount(
     account,
-    <HandInSheet message={HOMEWORK} openItem={openItem} onClose={jest.fn()} />,
+    <SubmissionSheet message={HOMEWORK} openItem={openItem} onClose={jest.fn()} />,
   );
-  await waitFor(() => expect(getHandInButton()).toBeEnabled());
+  await waitFor(() => expect(getSubmitButton()).toBeEnabled());
 }
 
 /** React Query notifies components in a zero-delay timer, which runs before this one. */
@@ -63,7 +63,7 @@ describe('the Hand in button', () => {
     await waitFor(() => expect(listSubmittableAttachments).toHaveBeenCalled());
     await flushQueryNotifications();
 
-    expect(getHandInButton()).toBeEnabled();
+    expect(getSubmitButton()).toBeEnabled();
   });
 
   it("stays enabled while an incoming return's annotations are fetched", async () => {
@@ -78,7 +78,7 @@ describe('the Hand in button', () => {
     await act(() => account.classroomSync.storeMessages([returnMessage]));
     await screen.findByText(/^Corrected copy/);
 
-    expect(getHandInButton()).toBeEnabled();
+    expect(getSubmitButton()).toBeEnabled();
   });
 });
 
@@ -87,7 +87,7 @@ describe('when annotations cannot be fetched', () => {
     refreshAnnotations.mockRejectedValue(new Error('Network request failed'));
   });
 
-  it('warns of missing writing on a worksheet', async () => {
+  it('warns of missing annotations on a worksheet', async () => {
     await addTextNote(account, WORKSHEET.id, 'My answer');
 
     await renderEnabledSheet();
@@ -95,7 +95,7 @@ describe('when annotations cannot be fetched', () => {
     expect(screen.getByText(WARNING_PATTERN)).toBeOnTheScreen();
   });
 
-  it('shows no warning when only a recording is handed in', async () => {
+  it('shows no warning when only a recording is submitted', async () => {
     const recording = createDraftAttachment(await addLocalFileItem(account, 'media'));
 
     await renderEnabledSheet(recording);
@@ -104,7 +104,7 @@ describe('when annotations cannot be fetched', () => {
   });
 });
 
-describe('after a corrected copy was handed in and returned with only a comment', () => {
+describe('after a corrected copy was submitted and returned with only a comment', () => {
   const correctedCopy = createAttachment({ itemId: WORKSHEET.itemId });
 
   async function storeAttempt(source, returnedAttachments) {
@@ -127,7 +127,7 @@ describe('after a corrected copy was handed in and returned with only a comment'
     await storeAttempt(correctedCopy, []);
   });
 
-  it('preselects only the original when the new writing is on it', async () => {
+  it('preselects only the original when the new annotations are on it', async () => {
     await addTextNote(account, WORKSHEET.id, 'A better answer');
 
     await renderEnabledSheet();
@@ -135,7 +135,7 @@ describe('after a corrected copy was handed in and returned with only a comment'
     expect(screen.getByRole('checkbox', { checked: true })).not.toHaveTextContent(/Corrected copy/);
   });
 
-  it('preselects only the corrected copy when the new writing is on it', async () => {
+  it('preselects only the corrected copy when the new annotations are on it', async () => {
     await addTextNote(account, correctedCopy.id, 'A better answer');
 
     await renderEnabledSheet();

@@ -23,10 +23,10 @@ import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { useWorkSelection } from './useSubmissionSelection';
-import { BlankWorkRow, WorkCheckbox } from './SubmittableRows';
+import { useSubmissionSelection } from './useSubmissionSelection';
+import { BlankAttachmentRow, SubmittableCheckbox } from './SubmittableRows';
 
-interface HandInSheetProps {
+interface SubmissionSheetProps {
   message: HomeworkMessage;
   /** The library item that is open in the Reader. */
   openItem?: DraftAttachment;
@@ -35,18 +35,23 @@ interface HandInSheetProps {
   onClose: () => void;
 }
 
-export function HandInSheet({ message, openItem, openAttachmentId, onClose }: HandInSheetProps) {
+export function SubmissionSheet({
+  message,
+  openItem,
+  openAttachmentId,
+  onClose,
+}: SubmissionSheetProps) {
   const { formatMessage } = useIntl();
   const account = useAccount();
   const [submissionId] = useState(createId);
   const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
   const showReview = () => setStep('review');
-  const { rows, blankRows, work, setOwn, status } = useWorkSelection(message, {
+  const { rows, blankRows, content, setOwn, status } = useSubmissionSelection(message, {
     openItem,
     openAttachmentId,
   });
   const submit = useGuardedMutation({
-    mutationFn: () => submitHomework(account, message, { ...work, id: submissionId }),
+    mutationFn: () => submitHomework(account, message, { ...content, id: submissionId }),
     onSuccess: () => {
       onClose();
       showSendingToast(account, 'your teacher');
@@ -54,20 +59,20 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
   });
 
   if (step === 'pick')
-    return <AttachmentPicker attachments={work.own} onChange={setOwn} onClose={showReview} />;
+    return <AttachmentPicker attachments={content.own} onChange={setOwn} onClose={showReview} />;
   if (step === 'record') {
     return (
       <RecordAudioSheet
         submitLabel={formatMessage({ id: 'homework.submit.addRecording', defaultMessage: 'Add' })}
-        onRecorded={(item) => setOwn([...work.own, createDraftAttachment(item)])}
+        onRecorded={(item) => setOwn([...content.own, createDraftAttachment(item)])}
         onClose={showReview}
       />
     );
   }
 
-  const itemCount = work.received.length + work.own.length;
+  const itemCount = content.received.length + content.own.length;
   const isOverLimit = itemCount > LIMITS.messageMaxAttachments;
-  const involvesWriting =
+  const hasPagedAttachment =
     rows.length > 0
       ? rows.some(({ attachment }) => isPagedAttachment(attachment))
       : blankRows.length > 0;
@@ -104,7 +109,7 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
       footer={footer}
       onClose={onClose}
     >
-      {status === 'unavailable' && involvesWriting && (
+      {status === 'unavailable' && hasPagedAttachment && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
@@ -126,10 +131,10 @@ export function HandInSheet({ message, openItem, openAttachmentId, onClose }: Ha
       {rows.length + blankRows.length > 0 && (
         <View style={styles.rows}>
           {rows.map((row) => (
-            <WorkCheckbox key={row.key} row={row} />
+            <SubmittableCheckbox key={row.key} row={row} />
           ))}
           {blankRows.map((row) => (
-            <BlankWorkRow key={row.attachment.id} {...row} onOpen={onClose} />
+            <BlankAttachmentRow key={row.attachment.id} {...row} onOpen={onClose} />
           ))}
         </View>
       )}

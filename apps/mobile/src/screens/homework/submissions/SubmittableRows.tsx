@@ -9,12 +9,12 @@ import {
 import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
 import { useIntl } from '@/hooks/common/useIntl';
 
-import type { BlankRow, WorkRow } from './useSubmissionSelection';
+import type { BlankRow, SubmittableRow } from './useSubmissionSelection';
 
-export function WorkCheckbox({
+export function SubmittableCheckbox({
   row: { attachment, caption, isSelected, toggle },
 }: {
-  row: WorkRow;
+  row: SubmittableRow;
 }) {
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
   return (
@@ -30,7 +30,11 @@ export function WorkCheckbox({
   );
 }
 
-export function BlankWorkRow({ attachment, caption, onOpen }: BlankRow & { onOpen: () => void }) {
+export function BlankAttachmentRow({
+  attachment,
+  caption,
+  onOpen,
+}: BlankRow & { onOpen: () => void }) {
   const { formatMessage } = useIntl();
   const openAttachment = useOpenAttachment(attachment, onOpen);
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];

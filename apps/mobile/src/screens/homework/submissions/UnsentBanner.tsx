@@ -30,7 +30,7 @@ function describeProgress(isOnline: boolean, fraction: number | undefined): stri
   );
 }
 
-/** A submission or a return that the server has not accepted: on its way, or refused. */
+/** A submission or a return that the server has not accepted: pending or rejected. */
 export function UnsentBanner({ entry: { id, failure } }: { entry: QueueEntry }) {
   const { formatMessage } = useIntl();
   const { database } = useAccount();

@@ -8,7 +8,7 @@ export function formatInstant(instant: string): string {
   return formatDate(instant, 'weekdayAndTime');
 }
 
-/** The two times differ when the student handed in offline. */
+/** The two times differ when the student submitted offline. */
 export function formatSubmissionTimes({ submittedAt, receivedAt }: Submission): string {
   const isSameDay = dayjs(receivedAt).isSame(submittedAt, 'day');
   const received = isSameDay ? formatTime(receivedAt) : formatInstant(receivedAt);

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 
-// A stalled network must not keep a student from handing in what is on this device.
+// A stalled network must not keep a student from submitting what is on this device.
 const REFRESH_TIMEOUT_MS = 6000;
 
 /** `unavailable` means that another device may hold annotations that this one lacks. */

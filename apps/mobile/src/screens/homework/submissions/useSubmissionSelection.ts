@@ -10,16 +10,16 @@ import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { getIntl } from '@/i18n/intl';
 import {
   getAnnotatedItemId,
-  listIdsWithNewWriting,
+  listNewlyAnnotatedIds,
   listSubmittableAttachments,
   type SubmittableAttachment,
 } from '@/services/homework/submissions/homeworkAttachments';
-import type { SubmittedWork } from '@/services/homework/submissions/submissionSends';
+import type { SubmissionContent } from '@/services/homework/submissions/submissionSends';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
 
-const NO_WRITING_CAPTIONS = defineMessages({
+const NO_ANNOTATION_CAPTIONS = defineMessages({
   pending: {
     id: 'homework.submit.annotationsPending',
     defaultMessage: 'Looking for your writing…',
@@ -34,7 +34,7 @@ const NO_WRITING_CAPTIONS = defineMessages({
   },
 });
 
-export interface WorkRow {
+export interface SubmittableRow {
   key: string;
   attachment: AttachmentContent;
   caption?: string;
@@ -42,7 +42,7 @@ export interface WorkRow {
   toggle: () => void;
 }
 
-/** Received pages with nothing on them to hand in. */
+/** Received pages with no annotations to submit. */
 export interface BlankRow {
   attachment: Attachment;
   caption: string;
@@ -57,7 +57,7 @@ function describeOption(
         id: 'homework.submit.hasAnnotations',
         defaultMessage: 'With your writing',
       })
-    : getIntl().formatMessage(NO_WRITING_CAPTIONS[status]);
+    : getIntl().formatMessage(NO_ANNOTATION_CAPTIONS[status]);
   return isCorrectedCopy
     ? getIntl().formatMessage(
         { id: 'homework.submit.correctedCopy', defaultMessage: 'Corrected copy · {caption}' },
@@ -67,8 +67,8 @@ function describeOption(
 }
 
 /**
- * Of an original and its corrected copies, selects the one that is open and those with new writing.
- * When there is none, it selects the newest one with writing.
+ * Of an original and its corrected copies, selects the one that is open and those with new annotations.
+ * When there is none, it selects the newest one with annotations.
  */
 function isSelectedByDefault(
   option: SubmittableAttachment,
@@ -83,12 +83,12 @@ function isSelectedByDefault(
   return preferred.length > 0 ? preferred.includes(option) : option === versions[0];
 }
 
-/** Unlike a message's handout, handed-in work always carries the student's writing. */
+/** Unlike a message's handout, a submission always includes the student's annotations. */
 function includeAnnotations(attachment: DraftAttachment): DraftAttachment {
   return { ...attachment, selection: { includesAnnotations: true } };
 }
 
-export function useWorkSelection(
+export function useSubmissionSelection(
   message: HomeworkMessage,
   { openItem, openAttachmentId }: { openItem?: DraftAttachment; openAttachmentId?: string },
 ) {
@@ -96,16 +96,19 @@ export function useWorkSelection(
   const [own, setOwn] = useState(openItem ? [openItem] : []);
   const [choicesById, setChoicesById] = useState<Record<string, boolean>>({});
   const { data, isFetching } = useLocalQuery({
-    queryKey: ['workOptions', message.id],
+    queryKey: ['submittableAttachments', message.id],
     tables: [annotations, messages],
     read: async (database) => {
       const options = await listSubmittableAttachments(database, message);
-      return { options, newWritingIds: await listIdsWithNewWriting(account, message.id, options) };
+      return {
+        options,
+        newlyAnnotatedIds: await listNewlyAnnotatedIds(account, message.id, options),
+      };
     },
     gcTime: 0,
   });
-  const { options = [], newWritingIds = [] } = data ?? {};
-  const preferredIds = newWritingIds.concat(openAttachmentId ?? []);
+  const { options = [], newlyAnnotatedIds = [] } = data ?? {};
+  const preferredIds = newlyAnnotatedIds.concat(openAttachmentId ?? []);
   const refreshStatus = useAnnotationRefresh(
     data?.options.map(({ attachment }) => getAnnotatedItemId(attachment)),
   );
@@ -135,10 +138,10 @@ export function useWorkSelection(
     isSelected: true,
     toggle: () => setOwn(own.filter((other) => other !== attachment)),
   }));
-  const rows: WorkRow[] = [...receivedRows, ...ownRows];
-  const work: SubmittedWork = {
+  const rows: SubmittableRow[] = [...receivedRows, ...ownRows];
+  const content: SubmissionContent = {
     received: receivedRows.filter((row) => row.isSelected).map((row) => row.attachment),
     own: own.map(includeAnnotations),
   };
-  return { rows, blankRows, work, setOwn, status };
+  return { rows, blankRows, content, setOwn, status };
 }

@@ -12,7 +12,7 @@ import { formatSubmissionTimes } from '@/screens/homework/submissions/submission
 import { isPagedAttachment, isReturned } from '@/services/homework/submissions/submissionQueries';
 
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
-import { WorkBar, WorkBarPlaceholder } from './HomeworkBarLayout';
+import { HomeworkBarLayout, HomeworkBarPlaceholder } from './HomeworkBarLayout';
 
 export function CorrectionBar({
   homeworkId,
@@ -30,7 +30,7 @@ export function CorrectionBar({
     attachmentId,
   );
   const canReturn = useThread(current?.submission.threadId ?? '').data?.canSend;
-  if (!submissions) return <WorkBarPlaceholder />;
+  if (!submissions) return <HomeworkBarPlaceholder />;
   if (!current) return null;
 
   function openStep(step: CorrectionStep | undefined) {
@@ -57,7 +57,7 @@ export function CorrectionBar({
     formatSubmissionTimes(submission),
   ];
   return (
-    <WorkBar
+    <HomeworkBarLayout
       title={`${submission.studentName} · ${position}`}
       status={status.filter(Boolean).join(' · ')}
       leading={
@@ -95,6 +95,6 @@ export function CorrectionBar({
           onClose={() => setIsReturning(false)}
         />
       )}
-    </WorkBar>
+    </HomeworkBarLayout>
   );
 }

@@ -61,7 +61,7 @@ describe('when homework with an earlier due date arrives for the page', () => {
 it.each([
   ['is due later', createBookHomework('Rivers', 5)],
   ['is done and past its due date', createBookHomework('Rivers', -3, { doneBy: ['student-1'] })],
-])('hands in to the opened homework when it %s', async (_description, openedHomework) => {
+])('submits to the opened homework when it %s', async (_description, openedHomework) => {
   installFakeClassroomServer().state.messages.push(createBookHomework('Clouds', 1), openedHomework);
   const account = await createTestAccount();
   await account.classroomSync.catchUp();

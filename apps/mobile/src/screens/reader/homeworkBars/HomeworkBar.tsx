@@ -5,7 +5,7 @@ import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { isInPageRange } from '@/utils/library/bookPages';
 
 import { CorrectionBar } from './CorrectionBar';
-import { HandInBar } from './SubmissionBar';
+import { SubmissionBar } from './SubmissionBar';
 import { useReaderHomework } from './useReaderHomework';
 
 interface HomeworkBarProps {
@@ -35,7 +35,7 @@ export function HomeworkBar({ itemType, itemId, pageIndex, linkId }: HomeworkBar
 
   const attachmentId = link?.attachment.id ?? itemId;
   return (
-    <HandInBar
+    <SubmissionBar
       key={homeworkId}
       homeworkId={homeworkId}
       attachmentId={attachmentId}

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, spacing } from '@/theme';
 
-interface WorkBarProps {
+interface HomeworkBarLayoutProps {
   title: string;
   status: string;
   leading: ReactNode;
@@ -16,7 +16,13 @@ interface WorkBarProps {
 }
 
 /** The strip under the Reader's toolbar while homework is open. */
-export function WorkBar({ title, status, leading, children, onOpenDetails }: WorkBarProps) {
+export function HomeworkBarLayout({
+  title,
+  status,
+  leading,
+  children,
+  onOpenDetails,
+}: HomeworkBarLayoutProps) {
   const styles = useStyles();
   const { isCompact, hasLargeText } = useLayout();
   const isStacked = isCompact && hasLargeText;
@@ -37,7 +43,7 @@ export function WorkBar({ title, status, leading, children, onOpenDetails }: Wor
 }
 
 /** Holds the bar's height while its content loads, so that the page does not move. */
-export function WorkBarPlaceholder() {
+export function HomeworkBarPlaceholder() {
   return <View style={useStyles().bar} />;
 }
 

@@ -10,25 +10,25 @@ import { messages } from '@/database/schema/classroom';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useToday } from '@/hooks/common/useToday';
-import { HandInSheet } from '@/screens/homework/submissions/SubmissionSheet';
+import { SubmissionSheet } from '@/screens/homework/submissions/SubmissionSheet';
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
 import { formatDueDate } from '@/utils/common/dateFormats';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-interface HandInItemSheetProps {
+interface ItemSubmissionSheetProps {
   itemType: 'notebook' | 'handout';
   itemId: string;
   onClose: () => void;
 }
 
 /** Asks which homework a library item answers, then hands it in. */
-export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetProps) {
+export function ItemSubmissionSheet({ itemType, itemId, onClose }: ItemSubmissionSheetProps) {
   const { formatMessage } = useIntl();
   const today = useToday();
   const [selectedMessage, setSelectedMessage] = useState<HomeworkMessage | null>(null);
   const { data } = useLocalQuery({
-    queryKey: ['handInItem', itemId, today],
+    queryKey: ['submissionItem', itemId, today],
     tables: [...LIBRARY_TABLES, messages],
     read: async (database) => ({
       item: await findItem(database, itemType, itemId),
@@ -37,7 +37,7 @@ export function HandInItemSheet({ itemType, itemId, onClose }: HandInItemSheetPr
   });
   if (selectedMessage && data?.item) {
     return (
-      <HandInSheet
+      <SubmissionSheet
         message={selectedMessage}
         openItem={createDraftAttachment(data.item)}
         onClose={onClose}

@@ -6,12 +6,12 @@ import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useSubmissions } from '@/hooks/homework/useSubmissions';
 import { getIntl } from '@/i18n/intl';
 import { useRootNavigation } from '@/navigation/routes';
-import { HandInSheet } from '@/screens/homework/submissions/SubmissionSheet';
+import { SubmissionSheet } from '@/screens/homework/submissions/SubmissionSheet';
 import { formatInstant } from '@/screens/homework/submissions/submissionText';
 import { formatDueDate } from '@/utils/common/dateFormats';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { WorkBar, WorkBarPlaceholder } from './HomeworkBarLayout';
+import { HomeworkBarLayout, HomeworkBarPlaceholder } from './HomeworkBarLayout';
 import { formatErrorRecord } from '@/utils/common/userError';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
@@ -40,7 +40,7 @@ function describeState({ queuedEntries, submissions }: SubmissionState): string 
     : getIntl().formatMessage({ id: 'homework.status.returned', defaultMessage: 'Returned' });
 }
 
-interface HandInBarProps {
+interface SubmissionBarProps {
   homeworkId: string;
   attachmentId: string;
   isSheetOpen: boolean;
@@ -48,20 +48,20 @@ interface HandInBarProps {
   onCloseSheet: () => void;
 }
 
-export function HandInBar(props: HandInBarProps) {
+export function SubmissionBar(props: SubmissionBarProps) {
   const { formatMessage } = useIntl();
   const { homeworkId, attachmentId, isSheetOpen, onOpenSheet, onCloseSheet } = props;
   const navigation = useRootNavigation();
   const today = useToday();
   const entry = useAgendaEntry(homeworkId).data;
   const state = useSubmissions(homeworkId).data;
-  if (entry === undefined || !state) return <WorkBarPlaceholder />;
+  if (entry === undefined || !state) return <HomeworkBarPlaceholder />;
   if (!entry || entry.thread.archived || !isHomeworkMessage(entry.message)) return null;
 
   const { homework } = entry.message;
   const status = describeState(state);
   return (
-    <WorkBar
+    <HomeworkBarLayout
       title={homework.title}
       status={status ?? formatDueDate(homework.dueDate, today)}
       leading={<IconTile icon="clipboard" tone="primary" />}
@@ -77,12 +77,12 @@ export function HandInBar(props: HandInBarProps) {
         onPress={onOpenSheet}
       />
       {isSheetOpen && (
-        <HandInSheet
+        <SubmissionSheet
           message={entry.message}
           openAttachmentId={attachmentId}
           onClose={onCloseSheet}
         />
       )}
-    </WorkBar>
+    </HomeworkBarLayout>
   );
 }

@@ -5,7 +5,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
 
-import { HandInItemSheet } from './ItemSubmissionSheet';
+import { ItemSubmissionSheet } from './ItemSubmissionSheet';
 
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */
 export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotContext): ReaderSlots {
@@ -41,7 +41,7 @@ export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotCont
         },
       ],
       overlay: isOpen && (
-        <HandInItemSheet itemType={itemType} itemId={itemId} onClose={closeSheet} />
+        <ItemSubmissionSheet itemType={itemType} itemId={itemId} onClose={closeSheet} />
       ),
     };
   }

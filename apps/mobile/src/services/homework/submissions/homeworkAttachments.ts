@@ -43,7 +43,7 @@ async function hasAnnotations(database: Queryable, attachment: Attachment): Prom
 }
 
 /**
- * Returns the pages to write on and hand in, newest first: those of the latest return, those of
+ * Returns the pages to annotate and submit, newest first: those of the latest return, those of
  * earlier returns that the student has written on, and those of the homework.
  */
 export async function listSubmittableAttachments(
@@ -69,7 +69,7 @@ export async function listSubmittableAttachments(
   return options;
 }
 
-/** Reads the snapshots that are on the device. A corrected copy's includes the work it corrects. */
+/** Reads the snapshots that are on the device. A corrected copy's includes the submission's. */
 async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: string) {
   const { database } = context;
   const queued = (await listQueuedEntries(database, homeworkId)).filter(({ failure }) => !failure);
@@ -82,8 +82,8 @@ async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: s
   return new Set(snapshots.flat().map(({ id }) => id));
 }
 
-/** Returns the attachment IDs of the options with writing that is not known to be handed in. */
-export async function listIdsWithNewWriting(
+/** Returns the attachment IDs of the options with annotations that are not known to be submitted. */
+export async function listNewlyAnnotatedIds(
   context: AccountContext,
   homeworkId: string,
   options: SubmittableAttachment[],
@@ -92,10 +92,10 @@ export async function listIdsWithNewWriting(
   const attachmentIds: string[] = [];
   for (const { attachment } of options) {
     const annotations = await listItemAnnotations(context.database, getAnnotatedItemId(attachment));
-    const hasNewWriting = annotations.some(
+    const hasNewAnnotations = annotations.some(
       ({ id, pageIndex }) => !submittedIds.has(id) && includesPage(attachment, pageIndex),
     );
-    if (hasNewWriting) attachmentIds.push(attachment.id);
+    if (hasNewAnnotations) attachmentIds.push(attachment.id);
   }
   return attachmentIds;
 }

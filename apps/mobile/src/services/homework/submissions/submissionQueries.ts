@@ -23,9 +23,9 @@ export interface Submission {
   /** When the student pressed "Hand in". */
   submittedAt: string;
   receivedAt: string;
-  /** Judged by the student's first submission, so that handing in again is never late. */
+  /** Judged by the student's first submission, so that a resubmission is never late. */
   isLate: boolean;
-  /** False once the student has handed in again. */
+  /** False once the student has submitted again. */
   isLatest: boolean;
   returnMessage: Message | null;
   /** A return that is pending in the send queue. */
@@ -88,21 +88,21 @@ export async function listSubmissions(
   });
 }
 
-export type SubmissionStatus = 'pending' | 'refused' | 'handedIn' | 'returned';
+export type SubmissionStatus = 'pending' | 'rejected' | 'submitted' | 'returned';
 
-/** Returns the state of the student's latest hand-in, or `null` without one. */
-export async function findHandInStatus(
+/** Returns the state of the student's latest submission, or `null` without one. */
+export async function findSubmissionStatus(
   database: Queryable,
   homeworkId: string,
 ): Promise<SubmissionStatus | null> {
   const queuedEntry = (await listQueuedEntries(database, homeworkId)).at(-1);
-  if (queuedEntry) return queuedEntry.failure ? 'refused' : 'pending';
+  if (queuedEntry) return queuedEntry.failure ? 'rejected' : 'pending';
   const submission = (await listSubmissions(database, homeworkId)).at(-1);
   if (!submission) return null;
-  return submission.returnMessage ? 'returned' : 'handedIn';
+  return submission.returnMessage ? 'returned' : 'submitted';
 }
 
-/** Returns the work that the teacher can still return, the longest waiting first. */
+/** Returns the submissions that the teacher can still return, the longest waiting first. */
 export async function listSubmissionsToCorrect(database: Queryable): Promise<Submission[]> {
   const awaiting = await listMessages(
     database,

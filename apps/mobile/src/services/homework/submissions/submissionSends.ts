@@ -24,15 +24,15 @@ import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { isPagedAttachment, listQueuedEntries, type Submission } from './submissionQueries';
 
-export interface SubmittedWork {
-  /** Attachments of the homework or of a return, which go with the student's writing on them. */
+export interface SubmissionContent {
+  /** Attachments of the homework or of a return, which go with the student's annotations. */
   received: Attachment[];
   /** Items of the student's own library. */
   own: DraftAttachment[];
 }
 
-/** Returns the attachment with the user's writing over what it already shows. */
-async function freezeReceived(
+/** Returns the attachment with the user's annotations added to its snapshot. */
+async function snapshotReceived(
   context: SnapshotContext,
   attachment: Attachment,
 ): Promise<AttachmentContent> {
@@ -60,7 +60,7 @@ async function getWritableThread(database: Queryable, isMatch: (thread: Thread) 
   return thread;
 }
 
-/** The new entry takes the place of refused ones for the same student and homework. */
+/** The new entry replaces rejected ones for the same student and homework. */
 async function enqueueReplacing(
   transaction: Queryable,
   message: OutgoingMessage,
@@ -76,7 +76,7 @@ function listFileKeys(attachments: AttachmentContent[]): string[] {
   return attachments.flatMap(({ fileKey }) => fileKey ?? []);
 }
 
-function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
+function assertHasAnnotations({ title, snapshotKey }: AttachmentContent): void {
   if (!snapshotKey)
     throw new UserError(
       getIntl().formatMessage(
@@ -89,27 +89,27 @@ function assertHasWriting({ title, snapshotKey }: AttachmentContent): void {
     );
 }
 
-/** The student's own handout or recording is work in itself. Other pages need writing on them. */
-async function freezeWork(context: SnapshotContext, { received, own }: SubmittedWork) {
-  const receivedItems = await Promise.all(received.map((item) => freezeReceived(context, item)));
+/** The student's own handout or recording is complete in itself. Other pages need annotations. */
+async function snapshotContent(context: SnapshotContext, { received, own }: SubmissionContent) {
+  const receivedItems = await Promise.all(received.map((item) => snapshotReceived(context, item)));
   const ownItems = await snapshotAttachments(context, own);
-  receivedItems.forEach(assertHasWriting);
-  ownItems.filter(({ type }) => type === 'notebook').forEach(assertHasWriting);
+  receivedItems.forEach(assertHasAnnotations);
+  ownItems.filter(({ type }) => type === 'notebook').forEach(assertHasAnnotations);
   return [...receivedItems, ...ownItems];
 }
 
-/** Queues the work for the student's private thread, and marks the homework done. */
+/** Queues the submission for the student's private thread, and marks the homework done. */
 export async function submitHomework(
   context: SnapshotContext,
   { id: homeworkId, classId, homework }: HomeworkMessage,
-  { id, ...work }: SubmittedWork & Pick<NewMessage, 'id'>,
+  { id, ...content }: SubmissionContent & Pick<NewMessage, 'id'>,
 ): Promise<void> {
   const submittedAt = new Date().toISOString();
   const thread = await getWritableThread(
     context.database,
     (candidate) => candidate.classId === classId && candidate.audienceType === 'student',
   );
-  const attachments = await freezeWork(context, work);
+  const attachments = await snapshotContent(context, content);
   const message = await prepareMessage(context, {
     id,
     thread,
@@ -119,7 +119,7 @@ export async function submitHomework(
   });
   const submission = { id: message.id, homeworkId, homeworkTitle: homework.title, submittedAt };
   await context.database.runTransaction(async (transaction) => {
-    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(work.received) };
+    const outgoing = { ...message, submission, receivedFileKeys: listFileKeys(content.received) };
     await enqueueReplacing(transaction, outgoing, homeworkId);
     await enqueueProgress(transaction, homeworkId, () => ({ done: true }));
   });
@@ -128,7 +128,7 @@ export async function submitHomework(
 /** Queues the comment, with each attachment that the teacher has written on. */
 export async function returnSubmission(
   context: SnapshotContext,
-  { id, homeworkId, homeworkTitle, submittedAt, threadId, ...work }: Submission,
+  { id, homeworkId, homeworkTitle, submittedAt, threadId, ...submission }: Submission,
   comment: Pick<NewMessage, 'id' | 'text'>,
 ): Promise<void> {
   const thread = await getWritableThread(
@@ -136,10 +136,10 @@ export async function returnSubmission(
     (candidate) => candidate.id === threadId,
   );
   const attachments: AttachmentContent[] = [];
-  for (const attachment of work.attachments.filter(isPagedAttachment)) {
+  for (const attachment of submission.attachments.filter(isPagedAttachment)) {
     await waitForAnnotations(context, attachment.id);
     if (await hasAnnotations(context.database, attachment.id)) {
-      attachments.push(await freezeReceived(context, attachment));
+      attachments.push(await snapshotReceived(context, attachment));
     }
   }
   const outgoing = {

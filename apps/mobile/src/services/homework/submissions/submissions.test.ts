@@ -21,7 +21,11 @@ import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestContext } from '@test/testAccount';
 
 import { listSubmittableAttachments } from './homeworkAttachments';
-import { findHandInStatus, listSubmissions, listSubmissionsToCorrect } from './submissionQueries';
+import {
+  findSubmissionStatus,
+  listSubmissions,
+  listSubmissionsToCorrect,
+} from './submissionQueries';
 import { returnSubmission, submitHomework } from './submissionSends';
 
 const BOOK_PAGES = createAttachment({
@@ -102,7 +106,7 @@ describe('submitHomework', () => {
     expect(await readQueuedNotes(context)).toEqual(['Index 3', 'Index 4']);
   });
 
-  it("uploads the writing but not the teacher's worksheet, to the private thread", async () => {
+  it("uploads the annotations but not the teacher's worksheet, to the private thread", async () => {
     const { entry } = await submitWorksheet();
 
     expect(entry).toMatchObject({
@@ -114,13 +118,13 @@ describe('submitHomework', () => {
   it.each([
     ['a worksheet', WORKSHEET],
     ['book pages', BOOK_PAGES],
-  ])('refuses %s without annotations', async (_description, attachment) => {
+  ])('rejects %s without annotations', async (_description, attachment) => {
     const submission = submitHomework(await setUp(), HOMEWORK, { received: [attachment], own: [] });
 
     await expect(submission).rejects.toThrow('You have not written on');
   });
 
-  it('refuses a notebook without annotations', async () => {
+  it('rejects a notebook without annotations', async () => {
     const notebook = createAttachment({ type: 'notebook', fileKey: null });
 
     const submission = submitHomework(await setUp(), HOMEWORK, { received: [], own: [notebook] });
@@ -134,7 +138,7 @@ describe('submitHomework', () => {
     expect((await readPendingProgress(database))[HOMEWORK.id].done).toBe(true);
   });
 
-  it('reopens the homework when the server refuses the work', async () => {
+  it('reopens the homework when the server rejects the submission', async () => {
     const { database, entry } = await submitWorksheet();
 
     await messageHandler.onFailed(database, entry.payload, { code: 'quota_exceeded', message: '' });
@@ -142,7 +146,7 @@ describe('submitHomework', () => {
     expect((await readPendingProgress(database))[HOMEWORK.id].done).toBe(false);
   });
 
-  it('keeps the homework done when earlier work was accepted', async () => {
+  it('keeps the homework done when an earlier submission was accepted', async () => {
     const { database, entry } = await submitWorksheet([createSubmission(2)]);
 
     await messageHandler.onFailed(database, entry.payload, { code: 'quota_exceeded', message: '' });
@@ -173,12 +177,12 @@ describe('listSubmittableAttachments', () => {
   it.each([
     ['a return with only a comment', createReturn(5, second), [earlierCopy]],
     [
-      'a second return of the same work',
+      'a second return of the same submission',
       createReturn(5, first, [laterCopy]),
       [laterCopy, earlierCopy],
     ],
   ])(
-    'keeps a corrected copy with writing after %s',
+    'keeps a corrected copy with annotations after %s',
     async (_description, laterReturn, expected) => {
       const context = await setUp([
         first,
@@ -192,7 +196,7 @@ describe('listSubmittableAttachments', () => {
     },
   );
 
-  it('omits an earlier corrected copy without writing', async () => {
+  it('omits an earlier corrected copy without annotations', async () => {
     const returns = [createReturn(3, first, [earlierCopy]), createReturn(5, second, [laterCopy])];
 
     expect(await listCorrectedCopies(await setUp([first, second, ...returns]))).toEqual([
@@ -202,12 +206,15 @@ describe('listSubmittableAttachments', () => {
 });
 
 describe('returnSubmission', () => {
-  it("puts the corrections over the student's writing", async () => {
-    const work = { ...BOOK_PAGES, id: randomUUID(), snapshotKey: randomUUID() };
-    const context = await setUp([createSubmission(2, { attachments: [work] })]);
+  it("puts the corrections over the student's annotations", async () => {
+    const submittedPages = { ...BOOK_PAGES, id: randomUUID(), snapshotKey: randomUUID() };
+    const context = await setUp([createSubmission(2, { attachments: [submittedPages] })]);
     const snapshot = JSON.stringify({ version: 1, annotations: [createNote(3, 'Answer')] });
-    await context.adapters.files.write(getSnapshotPath(context, work.snapshotKey), snapshot);
-    await addTextNote(context, work.id, 'Correction');
+    await context.adapters.files.write(
+      getSnapshotPath(context, submittedPages.snapshotKey),
+      snapshot,
+    );
+    await addTextNote(context, submittedPages.id, 'Correction');
     await addTextNote(context, BOOK_PAGES.itemId, "The teacher's answer key");
 
     await returnSubmission(context, (await listSubmissions(context.database, HOMEWORK.id))[0], {
@@ -217,7 +224,7 @@ describe('returnSubmission', () => {
     expect(await readQueuedNotes(context)).toEqual(['Answer', 'Correction']);
   });
 
-  it('takes the work off the list to correct before the return is sent', async () => {
+  it('removes the submission from the list to correct before the return is sent', async () => {
     const context = await setUp([createSubmission(2)]);
 
     await returnSubmission(context, (await listSubmissionsToCorrect(context.database))[0], {
@@ -232,8 +239,8 @@ describe('listSubmissionsToCorrect', () => {
   const [first, second] = [createSubmission(2), createSubmission(4)];
 
   it.each([
-    ['returned work', [first, createReturn(3, first)], []],
-    ['work handed in twice', [first, second], [second.id]],
+    ['a returned submission', [first, createReturn(3, first)], []],
+    ['a resubmission', [first, second], [second.id]],
     ['a late return of the earlier version', [first, second, createReturn(5, first)], [second.id]],
     ['withdrawn homework', [first, { ...HOMEWORK, removed: true }], []],
   ])('handles %s', async (_description, messages, expectedIds) => {
@@ -243,24 +250,24 @@ describe('listSubmissionsToCorrect', () => {
   });
 });
 
-describe('findHandInStatus', () => {
+describe('findSubmissionStatus', () => {
   const [first, second] = [createSubmission(2), createSubmission(4)];
 
   it.each([
     [null, 'no submission', []],
-    ['handedIn', 'a submission', [first]],
+    ['submitted', 'a submission', [first]],
     ['returned', 'a returned submission', [first, createReturn(3, first)]],
-    ['handedIn', 'a submission after a return', [first, createReturn(3, first), second]],
+    ['submitted', 'a submission after a return', [first, createReturn(3, first), second]],
   ])('returns %s for %s', async (expectedStatus, _description, messages) => {
     const { database } = await setUp(messages);
 
-    expect(await findHandInStatus(database, HOMEWORK.id)).toBe(expectedStatus);
+    expect(await findSubmissionStatus(database, HOMEWORK.id)).toBe(expectedStatus);
   });
 
   it('returns pending for a queued submission', async () => {
     const { database } = await submitWorksheet();
 
-    expect(await findHandInStatus(database, HOMEWORK.id)).toBe('pending');
+    expect(await findSubmissionStatus(database, HOMEWORK.id)).toBe('pending');
   });
 });
 
@@ -268,8 +275,8 @@ describe('isLate', () => {
   it.each([
     ['pressed after the due date', [{ submittedAt: AFTER_DUE_DATE }], true],
     ['pressed in time and received later', [{ sentAt: AFTER_DUE_DATE }], false],
-    ['handed in again after the due date', [{}, { submittedAt: AFTER_DUE_DATE }], false],
-  ])('for work %s', async (_description, attempts, expected) => {
+    ['submitted again after the due date', [{}, { submittedAt: AFTER_DUE_DATE }], false],
+  ])('for a submission %s', async (_description, attempts, expected) => {
     const { database } = await setUp(
       attempts.map((fields, index) => createSubmission(index + 2, fields)),
     );

@@ -21,7 +21,7 @@ const VIDEO = { key: 'video', kind: 'video', path: 'video.mp4' } as const;
 beforeEach(() => jest.mocked(getBackoffDelayMs).mockReset().mockReturnValue(60_000));
 
 function createApiError(statusCode: number, code: string, details?: object) {
-  return new ApiError({ statusCode, code, message: `Refused: ${code}`, details } as never);
+  return new ApiError({ statusCode, code, message: `Rejected: ${code}`, details } as never);
 }
 
 async function setUpQueue(options = {}) {
@@ -52,7 +52,7 @@ async function setUpQueue(options = {}) {
 }
 
 /** Starts a two-chunk upload in partition `a` and holds its second chunk until `release`. */
-async function setUpHeldUpload() {
+async function setUpPausedUpload() {
   const setup = await setUpQueue();
   const { server, context, queue, enqueue } = setup;
   let release = () => {};
@@ -119,7 +119,7 @@ it('ends the backoff on drain', async () => {
   await waitForSent(['one']);
 });
 
-it('marks a refused entry failed and sends the next one', async () => {
+it('marks a rejected entry failed and sends the next one', async () => {
   const { handler, enqueue, waitForSent, listEntries } = await setUpQueue();
   handler.send.mockRejectedValueOnce(createApiError(403, 'forbidden'));
 
@@ -127,7 +127,7 @@ it('marks a refused entry failed and sends the next one', async () => {
   await enqueue('two');
 
   await waitForSent(['two']);
-  const failure = { code: 'forbidden', message: 'Refused: forbidden' };
+  const failure = { code: 'forbidden', message: 'Rejected: forbidden' };
   expect(await listEntries()).toMatchObject([{ id: 'one', failure }]);
   expect(handler.onFailed).toHaveBeenCalledWith(expect.anything(), 'one', failure);
 });
@@ -199,7 +199,7 @@ it('makes at most four requests at once', async () => {
 });
 
 it('delays only its own partition during an upload', async () => {
-  const { enqueue, waitForSent, release } = await setUpHeldUpload();
+  const { enqueue, waitForSent, release } = await setUpPausedUpload();
 
   await enqueue('same partition');
   await enqueue('other partition', { partitionKey: 'b' });
@@ -210,7 +210,7 @@ it('delays only its own partition during an upload', async () => {
 });
 
 it('retains the keys of queued files until the acknowledgement', async () => {
-  const { context, waitForSent, release } = await setUpHeldUpload();
+  const { context, waitForSent, release } = await setUpPausedUpload();
   expect(await getQueuedFileKeys(context.database)).toEqual(new Set(['video']));
 
   release();
@@ -220,7 +220,7 @@ it('retains the keys of queued files until the acknowledgement', async () => {
 });
 
 it('does not send an entry that is discarded during its upload', async () => {
-  const { context, handler, enqueue, waitForSent, release } = await setUpHeldUpload();
+  const { context, handler, enqueue, waitForSent, release } = await setUpPausedUpload();
 
   await discardQueueEntry(context.database, 'video');
   await enqueue('next');

@@ -16,7 +16,10 @@ interface HomeworkSummaryProps {
 export function HomeworkSummary({ homework, messageId, text, children }: HomeworkSummaryProps) {
   return (
     <HomeworkLayout homework={homework} text={text} variant="card">
-      <HomeworkSteps homework={{ ...homework, messageId, completedStepIds: [] }} canTick={false} />
+      <HomeworkSteps
+        homework={{ ...homework, messageId, completedStepIds: [] }}
+        canToggle={false}
+      />
       {children}
     </HomeworkLayout>
   );
