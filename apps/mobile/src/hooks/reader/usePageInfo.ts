@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { listBookPages, type BookPage } from '@/database/reader/readerRepository';
 import { bookContents, type PageSize } from '@/database/schema/library';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
-import { A4_SIZE, getPaperSize } from '@/utils/reader/paperSize';
-
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
+import { A4_SIZE, getPaperSize } from '@/utils/reader/paperSize';
 
 const PAGES_PER_QUERY = 32;
 const UNUSED_PAGES_TIMEOUT_MS = 2000;

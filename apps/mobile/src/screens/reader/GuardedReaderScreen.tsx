@@ -2,14 +2,16 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ReaderPlaceholder } from './ReaderPlaceholder';
 import { ReaderScreen } from './ReaderScreen';
 
-/** The Reader, which an attachment leaves as soon as the user loses access to it. */
+/** The Reader, which is replaced by a notice when the user loses access to the open attachment. */
 export function GuardedReaderScreen(props: RootScreenProps<'Reader'>) {
+  const { formatMessage } = useIntl();
   const { itemType, itemId } = props.route.params;
   const isAttachment = itemType === 'attachment';
   const { data, error, refetch } = useAttachmentState(isAttachment ? itemId : undefined);
@@ -23,19 +25,34 @@ export function GuardedReaderScreen(props: RootScreenProps<'Reader'>) {
   }
   return (
     <Screen>
-      <StackHeader title="Attachment" />
+      <StackHeader
+        title={formatMessage({ id: 'reader.removed.header', defaultMessage: 'Attachment' })}
+      />
       <EmptyState
         icon="document-outline"
-        title="This is no longer available"
+        title={formatMessage({
+          id: 'reader.removed.title',
+          defaultMessage: 'This is no longer available',
+        })}
         hint={
           data.hasNotebook
-            ? 'It was removed. Your writing is safe in a notebook in your library.'
-            : 'It was removed, or you are no longer in its conversation.'
+            ? formatMessage({
+                id: 'reader.removed.hintWithNotebook',
+                defaultMessage:
+                  'It was removed. Your writing is safe in a notebook in your library.',
+              })
+            : formatMessage({
+                id: 'reader.removed.hint',
+                defaultMessage: 'It was removed, or you are no longer in its conversation.',
+              })
         }
       >
         {data.hasNotebook && (
           <Button
-            label="Open my notebook"
+            label={formatMessage({
+              id: 'reader.removed.openNotebook',
+              defaultMessage: 'Open my notebook',
+            })}
             onPress={() => props.navigation.replace('Reader', { itemType: 'notebook', itemId })}
           />
         )}

@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { useIntl } from '@/hooks/common/useIntl';
+import { usePageInfo } from '@/hooks/reader/usePageInfo';
+import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
 import { useReaderToolStore } from '@/stores/reader/readerToolStore';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
@@ -10,8 +13,6 @@ import { AddPageButton } from './bars/AddPageButton';
 import { ReaderBottomBar } from './bars/ReaderBottomBar';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';
 import { ReaderTopBar } from './bars/ReaderTopBar';
-import { usePageInfo } from '@/hooks/reader/usePageInfo';
-import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
 import { useRemoteChanges } from './editing/useRemoteChanges';
@@ -54,6 +55,7 @@ export function Reader({
   isCorrecting,
   reloadDocument,
 }: ReaderProps) {
+  const { formatMessage } = useIntl();
   const editor = useAnnotationEditor(itemId, document.baseAnnotations);
   const { camera, pageIndex, settledZoom, goToPage, setScale, savePosition } = useReadingPosition({
     itemId,
@@ -84,7 +86,13 @@ export function Reader({
 
   function selectTool(selectedTool: Tool): void {
     setTool(selectedTool);
-    if (selectedTool === 'note') showToast({ message: 'Tap the page to add a note.' });
+    if (selectedTool === 'note')
+      showToast({
+        message: formatMessage({
+          id: 'reader.tools.noteHint',
+          defaultMessage: 'Tap the page to add a note.',
+        }),
+      });
   }
 
   const topBar = (
@@ -152,7 +160,7 @@ export function Reader({
         {areBarsHidden && (
           <IconButton
             icon="contract-outline"
-            label="Show toolbars"
+            label={formatMessage({ id: 'reader.bars.show', defaultMessage: 'Show toolbars' })}
             variant="tinted"
             style={styles.showBarsButton}
             onPress={() => setAreBarsHidden(false)}
@@ -175,5 +183,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  showBarsButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  showBarsButton: { position: 'absolute', top: spacing.sm, start: spacing.sm },
 });

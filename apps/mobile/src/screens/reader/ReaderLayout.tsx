@@ -8,7 +8,7 @@ interface ReaderLayoutProps {
   areBarsHidden?: boolean;
   topBar: ReactNode;
   bottomBar: ReactNode;
-  /** Docked to the right of the page; it sets its own width. */
+  /** Docked at the end side of the page; it sets its own width. */
   sidePanel?: ReactNode;
   pageFooter?: ReactNode;
   children: ReactNode;

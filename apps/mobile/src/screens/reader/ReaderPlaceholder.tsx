@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/common/ErrorState';
 import { IconButton } from '@/components/common/IconButton';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useIntl } from '@/hooks/common/useIntl';
 import { radii, spacing } from '@/theme';
 
 import { PageMessage } from './pages/PageMessage';
@@ -18,10 +19,15 @@ interface ReaderPlaceholderProps {
 
 /** The Reader's frame, for an item that is opening or that did not open. */
 export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
+  const { formatMessage } = useIntl();
   const navigation = useNavigation();
   const topBar = (
     <View style={styles.bar}>
-      <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="chevron-back"
+        label={formatMessage({ id: 'common.back', defaultMessage: 'Back' })}
+        onPress={() => navigation.goBack()}
+      />
       {!error && <Skeleton style={styles.title} />}
     </View>
   );
@@ -29,15 +35,28 @@ export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
     return (
       <>
         {topBar}
-        <ErrorState title="This did not open" error={error} onRetry={onRetry} />
+        <ErrorState
+          title={formatMessage({
+            id: 'reader.opening.failed',
+            defaultMessage: 'This did not open',
+          })}
+          error={error}
+          onRetry={onRetry}
+        />
       </>
     );
   }
   return (
     <ReaderLayout topBar={topBar} bottomBar={null}>
-      <View role="progressbar" aria-label="Opening" style={styles.pageArea}>
+      <View
+        role="progressbar"
+        aria-label={formatMessage({ id: 'reader.opening.label', defaultMessage: 'Opening' })}
+        style={styles.pageArea}
+      >
         <View style={styles.page}>
-          <PageMessage title="Opening…" />
+          <PageMessage
+            title={formatMessage({ id: 'reader.opening.title', defaultMessage: 'Opening…' })}
+          />
         </View>
       </View>
     </ReaderLayout>

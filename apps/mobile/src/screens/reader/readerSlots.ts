@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import type { MenuItem } from '@/components/common/MenuSheet';
-
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 
 export interface ReaderSlotContext {
@@ -9,8 +8,7 @@ export interface ReaderSlotContext {
   itemId: string;
   document: ReaderDocument;
   pageIndex: number;
-  /** The printed label, or else the page number. */
-  /** Empty while a book's page is being read from SQLite. */
+  /** The printed label, or else the page number. Empty while a book's page is being read. */
   pageLabel: string;
   goToPage: (pageIndex: number) => void;
   /** Like `goToPage`, but shows the page only once the reading position is committed. */
@@ -27,7 +25,7 @@ export interface ReaderSlots {
   pageFooter?: ReactNode;
   /** The last control of the bottom bar. */
   bottomBarButton?: ReactNode;
-  /** Docked to the right of the page; it sets its own width. */
+  /** Docked at the end side of the page; it sets its own width. */
   sidePanel?: ReactNode;
   /** Covers the whole screen, above the bars. */
   overlay?: ReactNode;

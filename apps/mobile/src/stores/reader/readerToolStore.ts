@@ -23,34 +23,34 @@ interface ToolSettings extends Record<InkTool, InkSettings> {
 export const INK_OPTIONS = {
   pen: {
     colors: {
-      Blue: '#1D4ED8',
-      Black: '#1F2937',
-      Red: '#DC2626',
-      Green: '#15803D',
-      Orange: '#EA580C',
-      Purple: '#7C3AED',
+      blue: '#1D4ED8',
+      black: '#1F2937',
+      red: '#DC2626',
+      green: '#15803D',
+      orange: '#EA580C',
+      purple: '#7C3AED',
     },
-    widths: { Fine: 22, Medium: 38, Thick: 70 },
+    widths: { fine: 22, medium: 38, thick: 70 },
   },
   highlighter: {
     colors: {
-      Yellow: '#FFD60A',
-      Green: '#34D058',
-      Pink: '#FF6BB5',
-      Blue: '#38BDF8',
-      Orange: '#FF9F1C',
-      Purple: '#A78BFA',
+      yellow: '#FFD60A',
+      green: '#34D058',
+      pink: '#FF6BB5',
+      blue: '#38BDF8',
+      orange: '#FF9F1C',
+      purple: '#A78BFA',
     },
-    widths: { Fine: 200, Medium: 320, Thick: 500 },
+    widths: { fine: 200, medium: 320, thick: 500 },
   },
 };
 
 const { pen, highlighter } = INK_OPTIONS;
 
 const DEFAULT_SETTINGS: ToolSettings = {
-  pen: { color: pen.colors.Blue, width: pen.widths.Medium },
-  highlighter: { color: highlighter.colors.Yellow, width: highlighter.widths.Medium },
-  correctionPen: { color: pen.colors.Red, width: pen.widths.Medium },
+  pen: { color: pen.colors.blue, width: pen.widths.medium },
+  highlighter: { color: highlighter.colors.yellow, width: highlighter.widths.medium },
+  correctionPen: { color: pen.colors.red, width: pen.widths.medium },
   hasSeenStylus: false,
   allowsFingerDrawing: false,
 };

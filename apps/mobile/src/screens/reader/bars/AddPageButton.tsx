@@ -6,6 +6,7 @@ import { appendNotebookPage } from '@/database/reader/readerRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { UserError } from '@/utils/common/userError';
 
@@ -15,6 +16,7 @@ interface AddPageButtonProps {
 }
 
 export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const { isCompact } = useLayout();
   const addPage = useAction(
@@ -22,7 +24,14 @@ export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
       const pageIndex = await appendNotebookPage(database, notebookId);
       if (pageIndex === null) {
         throw new UserError(
-          `A notebook holds up to ${LIMITS.notebookMaxPages} pages. Start a new one in My Library.`,
+          formatMessage(
+            {
+              id: 'reader.addPage.limit',
+              defaultMessage:
+                'A notebook holds up to {maxPageCount, number} pages. Start a new one in My Library.',
+            },
+            { maxPageCount: LIMITS.notebookMaxPages },
+          ),
         );
       }
       await onAdd(pageIndex);
@@ -30,5 +39,12 @@ export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
     { cooldownMs: DOUBLE_TAP_MS },
   );
   const Control = isCompact ? IconButton : Button;
-  return <Control icon="add" label="Add page" variant="tinted" onPress={() => addPage.mutate()} />;
+  return (
+    <Control
+      icon="add"
+      label={formatMessage({ id: 'reader.addPage.label', defaultMessage: 'Add page' })}
+      variant="tinted"
+      onPress={() => addPage.mutate()}
+    />
+  );
 }

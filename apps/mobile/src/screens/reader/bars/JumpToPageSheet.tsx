@@ -7,11 +7,24 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { usePageInfo } from '@/hooks/reader/usePageInfo';
+import { getIntl } from '@/i18n/intl';
 import { findPageIndex } from '@/services/reader/document/pageLabels';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
-const formSchema = z.object({ page: z.string().trim().min(1, 'Enter a page number.') });
+const formSchema = z.object({
+  page: z
+    .string()
+    .trim()
+    .min(1, {
+      error: () =>
+        getIntl().formatMessage({
+          id: 'reader.jump.required',
+          defaultMessage: 'Enter a page number.',
+        }),
+    }),
+});
 
 interface JumpToPageSheetProps {
   document: ReaderDocument;
@@ -20,10 +33,14 @@ interface JumpToPageSheetProps {
 }
 
 export function JumpToPageSheet({ document, jumpToPage, onClose }: JumpToPageSheetProps) {
+  const { formatMessage } = useIntl();
   const { database } = useAccount();
   const firstLabel = usePageInfo(document, 0)?.label ?? '1';
   const lastLabel = usePageInfo(document, document.pageCount - 1)?.label ?? document.pageCount;
-  const range = `Pages go from ${firstLabel} to ${lastLabel}.`;
+  const rangeHint = formatMessage(
+    { id: 'reader.jump.range', defaultMessage: 'Pages go from {firstLabel} to {lastLabel}.' },
+    { firstLabel, lastLabel },
+  );
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { page: '' },
@@ -32,7 +49,14 @@ export function JumpToPageSheet({ document, jumpToPage, onClose }: JumpToPageShe
   async function openTypedPage({ page }: z.infer<typeof formSchema>): Promise<void> {
     const pageIndex = await findPageIndex(database, document, page);
     if (pageIndex === null) {
-      setError('page', { message: `There is no page ${page}. ${range}` });
+      const message = formatMessage(
+        {
+          id: 'reader.jump.notFound',
+          defaultMessage: 'There is no page {page}. Pages go from {firstLabel} to {lastLabel}.',
+        },
+        { page, firstLabel, lastLabel },
+      );
+      setError('page', { message });
       return;
     }
     await jumpToPage(pageIndex);
@@ -41,12 +65,21 @@ export function JumpToPageSheet({ document, jumpToPage, onClose }: JumpToPageShe
   const submitForm = () => void handleSubmit(openTypedPage)().catch(showErrorToast);
 
   return (
-    <Sheet title="Go to page" footer={<Button label="Go" onPress={submitForm} />} onClose={onClose}>
+    <Sheet
+      title={formatMessage({ id: 'reader.jump.title', defaultMessage: 'Go to page' })}
+      footer={
+        <Button
+          label={formatMessage({ id: 'reader.jump.submit', defaultMessage: 'Go' })}
+          onPress={submitForm}
+        />
+      }
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="page"
-        label="Page number"
-        hint={range}
+        label={formatMessage({ id: 'reader.jump.pageNumber', defaultMessage: 'Page number' })}
+        hint={rangeHint}
         // Printed labels can contain letters, such as "iv" or "A-3".
         keyboardType={document.source.kind === 'book' ? 'numbers-and-punctuation' : 'number-pad'}
         autoCapitalize="none"

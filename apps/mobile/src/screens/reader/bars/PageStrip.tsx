@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import { PageThumbnail, THUMBNAIL_CELL_WIDTH } from './PageThumbnail';
@@ -61,11 +62,12 @@ function ThumbnailList({
 }
 
 export function PageStrip(props: PageStripProps) {
+  const { formatMessage } = useIntl();
   const [width, setWidth] = useState(0);
   return (
     <View
       role="tablist"
-      aria-label="Pages"
+      aria-label={formatMessage({ id: 'reader.pageStrip.label', defaultMessage: 'Pages' })}
       style={[styles.strip, { maxWidth: props.document.pageCount * THUMBNAIL_CELL_WIDTH }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >

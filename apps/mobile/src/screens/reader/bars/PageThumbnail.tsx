@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookFileUri } from '@/hooks/library/useBookDownloads';
 import { usePageInfo, type PageInfo } from '@/hooks/reader/usePageInfo';
 import { PAGE_COLOR, PaperBackground } from '@/screens/reader/pages/PaperBackground';
@@ -62,12 +63,20 @@ export const PageThumbnail = memo(function PageThumbnail({
   isCurrent,
   onPress,
 }: PageThumbnailProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const info = usePageInfo(document, pageIndex);
   return (
     <Touchable
       role="tab"
-      aria-label={info ? `Page ${info.label}` : 'Loading page'}
+      aria-label={
+        info
+          ? formatMessage(
+              { id: 'reader.page.title', defaultMessage: 'Page {pageLabel}' },
+              { pageLabel: info.label },
+            )
+          : formatMessage({ id: 'reader.pageStrip.loadingPage', defaultMessage: 'Loading page' })
+      }
       aria-selected={isCurrent}
       style={styles.cell}
       onPress={() => onPress(pageIndex)}

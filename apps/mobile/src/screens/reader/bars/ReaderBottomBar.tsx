@@ -4,7 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
+import { getIntl } from '@/i18n/intl';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';
 import { createStyles, spacing } from '@/theme';
@@ -17,7 +19,7 @@ const ZOOM_SCALES = [MIN_SCALE, 1.5, 2, 3, MAX_SCALE];
 const STRIP_MIN_WINDOW_HEIGHT = 560;
 
 function formatScale(scale: number): string {
-  return `${Math.round(scale * 100)}%`;
+  return getIntl().formatNumber(scale, { style: 'percent' });
 }
 
 interface ReaderBottomBarProps extends ReaderSlotContext {
@@ -28,6 +30,7 @@ interface ReaderBottomBarProps extends ReaderSlotContext {
 }
 
 export function ReaderBottomBar(props: ReaderBottomBarProps) {
+  const { formatMessage } = useIntl();
   const { document, pageIndex, pageLabel, goToPage, scale, setScale, children } = props;
   const styles = useStyles();
   const { isCompact, isWide } = useLayout();
@@ -36,7 +39,12 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
   const closeSheet = () => setOpenSheet(null);
 
   const progress = `${pageIndex + 1} / ${document.pageCount}`;
-  const printedPosition = isCompact ? `Page ${pageLabel}` : `${pageLabel} (${progress})`;
+  const printedPosition = isCompact
+    ? formatMessage(
+        { id: 'reader.page.shortTitle', defaultMessage: 'Page {pageLabel}' },
+        { pageLabel },
+      )
+    : `${pageLabel} (${progress})`;
   const strip = (
     <View style={[styles.stripArea, !isCompact && styles.inlineStripArea]}>
       <PageStrip document={document} pageIndex={pageIndex} goToPage={goToPage} />
@@ -49,25 +57,37 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
         <View style={[styles.controls, isWide && styles.side]}>
           <IconButton
             icon="chevron-back"
-            label="Previous page"
+            label={formatMessage({
+              id: 'reader.pageControls.previous',
+              defaultMessage: 'Previous page',
+            })}
             disabled={pageIndex === 0}
             onPress={() => goToPage(pageIndex - 1)}
           />
           <Chip
             label={pageLabel === String(pageIndex + 1) ? progress : printedPosition}
-            aria-label={`Go to page. Now on page ${pageLabel}`}
+            aria-label={formatMessage(
+              {
+                id: 'reader.pageControls.goToPage',
+                defaultMessage: 'Go to page. Now on page {pageLabel}',
+              },
+              { pageLabel },
+            )}
             aria-live="polite"
             onPress={() => setOpenSheet('jump')}
           />
           <IconButton
             icon="chevron-forward"
-            label="Next page"
+            label={formatMessage({ id: 'reader.pageControls.next', defaultMessage: 'Next page' })}
             disabled={pageIndex === document.pageCount - 1}
             onPress={() => goToPage(pageIndex + 1)}
           />
           <Chip
             label={formatScale(scale)}
-            aria-label={`Zoom, ${formatScale(scale)}`}
+            aria-label={formatMessage(
+              { id: 'reader.zoom.label', defaultMessage: 'Zoom, {percentage}' },
+              { percentage: formatScale(scale) },
+            )}
             onPress={() => setOpenSheet('zoom')}
           />
         </View>
@@ -79,8 +99,11 @@ export function ReaderBottomBar(props: ReaderBottomBarProps) {
       )}
       {openSheet === 'zoom' && (
         <MenuSheet
-          title="Zoom"
-          subtitle="You can also pinch or double-tap the page."
+          title={formatMessage({ id: 'reader.zoom.title', defaultMessage: 'Zoom' })}
+          subtitle={formatMessage({
+            id: 'reader.zoom.hint',
+            defaultMessage: 'You can also pinch or double-tap the page.',
+          })}
           items={ZOOM_SCALES.map((option) => ({
             label: formatScale(option),
             icon: option === MIN_SCALE ? 'scan-outline' : 'search-outline',
@@ -107,8 +130,8 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.gap,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.md,
   },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
   // Equal sides keep the strip centred and still while the page number changes its width.

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
 
 interface ReaderMenuButtonProps {
@@ -11,23 +12,37 @@ interface ReaderMenuButtonProps {
 }
 
 export function ReaderMenuButton({ title, items, onHideBars }: ReaderMenuButtonProps) {
+  const { formatMessage } = useIntl();
   const [isOpen, setIsOpen] = useState(false);
   const { hasSeenStylus, allowsFingerDrawing } = useReaderToolStore();
   const fingerDrawingItem: MenuItem = {
-    label: allowsFingerDrawing ? 'Draw with the stylus only' : 'Draw with a finger',
+    label: allowsFingerDrawing
+      ? formatMessage({
+          id: 'reader.tools.stylusOnly',
+          defaultMessage: 'Draw with the stylus only',
+        })
+      : formatMessage({ id: 'reader.tools.fingerDrawing', defaultMessage: 'Draw with a finger' }),
     icon: 'finger-print-outline',
     onPress: () => updateToolSettings({ allowsFingerDrawing: !allowsFingerDrawing }),
   };
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={formatMessage({ id: 'reader.bars.more', defaultMessage: 'More' })}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <MenuSheet
           title={title}
           items={[
             ...items,
             ...(hasSeenStylus ? [fingerDrawingItem] : []),
-            { label: 'Hide toolbars', icon: 'expand-outline', onPress: onHideBars },
+            {
+              label: formatMessage({ id: 'reader.bars.hide', defaultMessage: 'Hide toolbars' }),
+              icon: 'expand-outline',
+              onPress: onHideBars,
+            },
           ]}
           onClose={() => setIsOpen(false)}
         />

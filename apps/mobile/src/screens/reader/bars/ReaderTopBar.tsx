@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkOptionsSheet } from '@/screens/reader/tools/InkOptionsSheet';
@@ -18,6 +19,7 @@ import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
 const SINGLE_ROW_MIN_WIDTH = 780;
 
 function SaveStatusText() {
+  const { formatMessage } = useIntl();
   const status = useStore(useAccount().annotationWriter.store, (state) => state.status);
   // A save takes milliseconds, so announcing each one would make the text blink while writing.
   return (
@@ -28,7 +30,9 @@ function SaveStatusText() {
         numberOfLines={1}
         maxFontSizeMultiplier={LARGE_FONT_SCALE}
       >
-        {status === 'failed' ? 'Not saved' : 'Saved'}
+        {status === 'failed'
+          ? formatMessage({ id: 'reader.status.notSaved', defaultMessage: 'Not saved' })
+          : formatMessage({ id: 'reader.status.saved', defaultMessage: 'Saved' })}
       </Text>
     </View>
   );
@@ -42,11 +46,16 @@ interface HistoryButtonProps {
 }
 
 function HistoryButton({ editor, direction, goToPage }: HistoryButtonProps) {
+  const { formatMessage } = useIntl();
   const isEmpty = useStore(editor.store, ({ history }) => history[direction].length === 0);
   return (
     <IconButton
       icon={`tool-${direction}`}
-      label={direction === 'undo' ? 'Undo' : 'Redo'}
+      label={
+        direction === 'undo'
+          ? formatMessage({ id: 'common.undo', defaultMessage: 'Undo' })
+          : formatMessage({ id: 'reader.history.redo', defaultMessage: 'Redo' })
+      }
       disabled={isEmpty}
       onPress={() => {
         const pageIndex = editor.revertChange(direction);
@@ -67,6 +76,7 @@ interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
 }
 
 export function ReaderTopBar(props: ReaderTopBarProps) {
+  const { formatMessage } = useIntl();
   const { title, isReadOnly, tool, inks, editor, goToPage, onSelectTool, children } = props;
   const styles = useStyles();
   const navigation = useNavigation();
@@ -74,7 +84,10 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   const isSingleRow = windowWidth >= SINGLE_ROW_MIN_WIDTH;
   const toolPicker = isReadOnly ? (
-    <Tag label="Read-only" tone="warning" />
+    <Tag
+      label={formatMessage({ id: 'reader.status.readOnly', defaultMessage: 'Read-only' })}
+      tone="warning"
+    />
   ) : (
     <ToolPicker
       tool={tool}
@@ -88,7 +101,11 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
     <View style={styles.bar}>
       <View style={styles.row}>
         <View style={styles.leading}>
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+          <IconButton
+            icon="chevron-back"
+            label={formatMessage({ id: 'common.back', defaultMessage: 'Back' })}
+            onPress={() => navigation.goBack()}
+          />
           <View style={styles.titles}>
             <Text
               role="heading"
@@ -118,7 +135,7 @@ const useStyles = createStyles((colors) => ({
   bar: { padding: spacing.sm, gap: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center' },
   leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  titles: { flex: 1, paddingRight: spacing.sm },
+  titles: { flex: 1, paddingEnd: spacing.sm },
   trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   balancedTrailing: { flex: 1 },
   toolRow: { alignItems: 'center' },

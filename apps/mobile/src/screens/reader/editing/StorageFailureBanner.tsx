@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useAccount } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import type { AnnotationEditor } from './annotationEditor';
 
@@ -13,6 +14,7 @@ interface StorageFailureBannerProps {
 
 /** Floats over the page, because moving the page would distort a stroke in progress. */
 export function StorageFailureBanner({ editor, pageIndex }: StorageFailureBannerProps) {
+  const { formatMessage } = useIntl();
   const { annotationWriter } = useAccount();
   const hasSaveFailed = useStore(annotationWriter.store, ({ status }) => status === 'failed');
   const hasLoadFailed = useStore(editor.store, ({ pages }) => pages.get(pageIndex)?.hasLoadFailed);
@@ -24,10 +26,23 @@ export function StorageFailureBanner({ editor, pageIndex }: StorageFailureBanner
       icon="alert-circle"
       message={
         hasSaveFailed
-          ? 'Your latest writing is not saved yet. Keep Deskleaf open and check that this device has free space.'
-          : 'Your earlier writing on this page did not load.'
+          ? formatMessage({
+              id: 'reader.storage.saveFailed',
+              defaultMessage:
+                'Your latest writing is not saved yet. Keep Deskleaf open and check that this device has free space.',
+            })
+          : formatMessage({
+              id: 'reader.storage.loadFailed',
+              defaultMessage: 'Your earlier writing on this page did not load.',
+            })
       }
-      action={<Button label="Retry" variant="link" onPress={() => void retry()} />}
+      action={
+        <Button
+          label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+          variant="link"
+          onPress={() => void retry()}
+        />
+      }
     />
   );
 }

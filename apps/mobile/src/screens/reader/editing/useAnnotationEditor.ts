@@ -4,6 +4,7 @@ import { markNotebookUpdated } from '@/database/reader/readerRepository';
 import type { Annotation } from '@/database/schema/annotations';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { getIntl } from '@/i18n/intl';
 import type { Account } from '@/services/account/account';
 import { showToast } from '@/stores/common/overlayStore';
 
@@ -18,8 +19,15 @@ async function finishEditing(account: Account, editor: AnnotationEditor, itemId:
   // Once per visit: every write to `notebooks` makes the library's lists read their rows again.
   if (isSaved) return markNotebookUpdated(database, itemId);
   showToast({
-    message: 'Your latest writing is not saved yet. Deskleaf keeps trying while it is open.',
-    action: { label: 'Retry', onPress: () => finishEditing(account, editor, itemId) },
+    message: getIntl().formatMessage({
+      id: 'reader.storage.retrying',
+      defaultMessage:
+        'Your latest writing is not saved yet. Deskleaf keeps trying while it is open.',
+    }),
+    action: {
+      label: getIntl().formatMessage({ id: 'common.retry', defaultMessage: 'Retry' }),
+      onPress: () => finishEditing(account, editor, itemId),
+    },
   });
 }
 

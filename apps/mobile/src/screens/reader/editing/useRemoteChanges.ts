@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { findItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
@@ -25,6 +26,7 @@ export function useRemoteChanges({
   editor,
   reloadDocument,
 }: OpenItem) {
+  const { formatMessage } = useIntl();
   const { database, librarySync } = useAccount();
   const navigation = useRootNavigation();
 
@@ -34,7 +36,12 @@ export function useRemoteChanges({
     const item = await findItem(database, itemType, itemId);
     if (!item) {
       // Strokes drawn from here on would have no item to belong to.
-      showToast({ message: 'This was deleted for good on another device.' });
+      showToast({
+        message: formatMessage({
+          id: 'reader.removed.deletedElsewhere',
+          defaultMessage: 'This was deleted for good on another device.',
+        }),
+      });
       navigation.popToTop();
     } else if (item.pageCount !== pageCount) {
       await reloadDocument();

@@ -11,6 +11,7 @@ import type { SkTypeface } from '@shopify/react-native-skia';
 
 import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
 import type { Paper } from '@/database/schema/library';
+import { getIntl } from '@/i18n/intl';
 import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
 import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
@@ -73,7 +74,13 @@ async function loadDocument(bytes: Uint8Array): Promise<PDFDocument> {
     // The empty password opens a PDF that has only an owner password.
     return await PDFDocument.load(bytes, { password: '', updateMetadata: false });
   } catch (cause) {
-    throw new UserError('This PDF is locked or damaged, so it cannot be exported.', { cause });
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'reader.export.unreadable',
+        defaultMessage: 'This PDF is locked or damaged, so it cannot be exported.',
+      }),
+      { cause },
+    );
   }
 }
 
@@ -97,7 +104,11 @@ export async function createAnnotatedPdf(
     const strokes = contents.filter((content) => content.kind !== 'note');
     if ('bytes' in source) await flattenPage(page);
     const incompleteTexts = await drawNotes(page, notes, printer);
-    appendixTexts.push(...incompleteTexts.map((text) => `Note on page ${pageIndex + 1}\n${text}`));
+    const heading = getIntl().formatMessage(
+      { id: 'reader.export.appendixHeading', defaultMessage: 'Note on page {pageNumber}' },
+      { pageNumber: pageIndex + 1 },
+    );
+    appendixTexts.push(...incompleteTexts.map((text) => `${heading}\n${text}`));
     drawStrokes(page, strokes);
     extendPage(page, annotations);
   }

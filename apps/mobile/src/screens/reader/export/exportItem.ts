@@ -1,6 +1,7 @@
 import { findItem } from '@/database/library/libraryRepository';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
+import { getIntl } from '@/i18n/intl';
 import type { Account } from '@/services/account/account';
 import { writeExportFile } from '@/services/common/exportFiles';
 import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
@@ -42,7 +43,13 @@ async function loadLibraryContent(
 async function loadAttachmentContent(account: Account, id: string): Promise<ExportContent> {
   const attachment = await downloadAttachment(account, id);
   const { type, title, paper, pageCount, pageSizes, sizeBytes } = attachment;
-  if (type === 'book') throw new UserError('Textbooks cannot be exported.');
+  if (type === 'book')
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'reader.export.bookRejected',
+        defaultMessage: 'Textbooks cannot be exported.',
+      }),
+    );
   const pdfFile = getContentFile(account, attachment);
   const source: PdfSource = pdfFile
     ? { bytes: await account.adapters.files.readBytes(pdfFile.path, 0, sizeBytes ?? 0) }

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { Point, Size } from '@/screens/reader/viewport/geometry';
 import { palettes } from '@/theme';
 
@@ -32,6 +33,7 @@ interface NoteCardProps {
 }
 
 export function NoteCard(props: NoteCardProps) {
+  const { formatMessage } = useIntl();
   const { note, position, page, isReadOnly, isTouchable, onMeasure, onPress, onMove } = props;
   const pointsPerUnit = page.width / PAGE_WIDTH_UNITS;
   const origin = clampNotePosition(note, page);
@@ -80,7 +82,13 @@ export function NoteCard(props: NoteCardProps) {
   return (
     <GestureDetector gesture={drag}>
       <Animated.View style={[styles.frame, !isTouchable && styles.inert, frameStyle, dragStyle]}>
-        <Touchable aria-label={`Note: ${note.text}`} onPress={onPress}>
+        <Touchable
+          aria-label={formatMessage(
+            { id: 'reader.note.label', defaultMessage: 'Note: {text}' },
+            { text: note.text },
+          )}
+          onPress={onPress}
+        >
           <View testID="note-card" style={[styles.card, cardStyle]} onLayout={reportSize}>
             <Text
               allowFontScaling={false}

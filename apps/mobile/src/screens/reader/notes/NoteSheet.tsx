@@ -6,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { NOTE_MAX_LENGTH, type Annotation, type Note } from '@/database/schema/annotations';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
@@ -56,6 +57,7 @@ function useNoteAutosave(editor: AnnotationEditor, openNote: OpenNote, text: str
 }
 
 function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
+  const { formatMessage } = useIntl();
   const [text, setText] = useState(openNote.note.text);
   const saveText = useNoteAutosave(editor, openNote, text);
 
@@ -67,18 +69,41 @@ function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
   const footer = (
     <View style={styles.buttons}>
       {openNote.stored && (
-        <Button label="Delete" icon="trash-outline" variant="neutral" onPress={deleteNote} />
+        <Button
+          label={formatMessage({ id: 'common.delete', defaultMessage: 'Delete' })}
+          icon="trash-outline"
+          variant="neutral"
+          onPress={deleteNote}
+        />
       )}
-      <Button label="Done" style={styles.doneButton} onPress={onClose} />
+      <Button
+        label={formatMessage({ id: 'common.done', defaultMessage: 'Done' })}
+        style={styles.doneButton}
+        onPress={onClose}
+      />
     </View>
   );
   return (
-    <Sheet title={openNote.stored ? 'Edit note' : 'New note'} footer={footer} onClose={onClose}>
+    <Sheet
+      title={
+        openNote.stored
+          ? formatMessage({ id: 'reader.note.editTitle', defaultMessage: 'Edit note' })
+          : formatMessage({ id: 'reader.note.newTitle', defaultMessage: 'New note' })
+      }
+      footer={footer}
+      onClose={onClose}
+    >
       <TextField
-        label="Note text"
+        label={formatMessage({ id: 'reader.note.text', defaultMessage: 'Note text' })}
         isLabelHidden
-        placeholder="Write your note"
-        hint="Saved as you type. Drag a note on the page to move it."
+        placeholder={formatMessage({
+          id: 'reader.note.placeholder',
+          defaultMessage: 'Write your note',
+        })}
+        hint={formatMessage({
+          id: 'reader.note.hint',
+          defaultMessage: 'Saved as you type. Drag a note on the page to move it.',
+        })}
         value={text}
         maxLength={NOTE_MAX_LENGTH}
         multiline
@@ -91,9 +116,14 @@ function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
 }
 
 export function NoteSheet(props: NoteSheetProps) {
+  const { formatMessage } = useIntl();
   if (!props.openNote.isReadOnly) return <NoteEditorSheet {...props} />;
   return (
-    <Sheet title="Note" subtitle="Read-only" onClose={props.onClose}>
+    <Sheet
+      title={formatMessage({ id: 'reader.note.title', defaultMessage: 'Note' })}
+      subtitle={formatMessage({ id: 'reader.status.readOnly', defaultMessage: 'Read-only' })}
+      onClose={props.onClose}
+    >
       <Text selectable>{props.openNote.note.text}</Text>
     </Sheet>
   );

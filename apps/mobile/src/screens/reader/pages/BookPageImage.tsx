@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { BookPage } from '@/database/reader/readerRepository';
 import { useOfflineCause } from '@/hooks/common/useAccount';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookDownloadState, useBookFileUri } from '@/hooks/library/useBookDownloads';
+import { getIntl } from '@/i18n/intl';
 
 import { PageMessage } from './PageMessage';
 import { setImageUnreadable, useIsImageUnreadable } from './unreadableImages';
@@ -20,21 +22,36 @@ const IMAGE_PROPS = {
   accessibilityLabel: '',
 } as const;
 
-const MISSING_TITLE = 'This page is not downloaded yet';
-
 function MissingPage({ bookId }: { bookId: string }) {
   const offlineCause = useOfflineCause();
   const status = useBookDownloadState(bookId)?.status;
   // Until the book's files have been listed, the page may well be on the device.
   if (status === undefined || status === 'downloaded') return null;
+  const title = getIntl().formatMessage({
+    id: 'reader.page.notDownloaded',
+    defaultMessage: 'This page is not downloaded yet',
+  });
   if (offlineCause) {
-    const hint = `${offlineCause} It will appear when you are connected again.`;
-    return <PageMessage icon="cloud-offline-outline" title={MISSING_TITLE} hint={hint} />;
+    const hint = getIntl().formatMessage(
+      {
+        id: 'reader.page.offlineHint',
+        defaultMessage: '{offlineCause} It will appear when you are connected again.',
+      },
+      { offlineCause },
+    );
+    return <PageMessage icon="cloud-offline-outline" title={title} hint={hint} />;
   }
   if (status !== 'failed' && status !== 'deviceFull') {
-    return <PageMessage title="Downloading this page" />;
+    return (
+      <PageMessage
+        title={getIntl().formatMessage({
+          id: 'reader.page.downloading',
+          defaultMessage: 'Downloading this page',
+        })}
+      />
+    );
   }
-  return <PageMessage icon="cloud-download-outline" title={MISSING_TITLE} />;
+  return <PageMessage icon="cloud-download-outline" title={title} />;
 }
 
 function ZoomImage({ bookId, fileKey }: { bookId: string; fileKey: string }) {
@@ -49,13 +66,26 @@ interface BookPageImageProps {
 }
 
 function StoredPage({ bookId, page, isZoomed, uri }: BookPageImageProps & { uri: string }) {
+  const { formatMessage } = useIntl();
   const { imageKey } = page;
   const isUnreadable = useIsImageUnreadable(imageKey);
   // Decoding also fails when memory is short, so the next mount tries again.
   useEffect(() => () => setImageUnreadable(imageKey, false), [imageKey]);
   if (isUnreadable) {
-    const hint = 'Your notes on it are safe.';
-    return <PageMessage icon="alert-circle-outline" title="This page did not open" hint={hint} />;
+    const hint = formatMessage({
+      id: 'reader.page.failedHint',
+      defaultMessage: 'Your notes on it are safe.',
+    });
+    return (
+      <PageMessage
+        icon="alert-circle-outline"
+        title={formatMessage({
+          id: 'reader.page.failed',
+          defaultMessage: 'This page did not open',
+        })}
+        hint={hint}
+      />
+    );
   }
   return (
     <>

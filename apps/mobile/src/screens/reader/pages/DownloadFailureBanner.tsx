@@ -3,10 +3,12 @@ import { Button } from '@/components/common/Button';
 import type { BookPage } from '@/database/reader/readerRepository';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookDownloadState, useBookFileUri } from '@/hooks/library/useBookDownloads';
 
 /** Offers Retry for a page that failed to download. The page itself takes no presses. */
 export function DownloadFailureBanner({ bookId, page }: { bookId: string; page: BookPage }) {
+  const { formatMessage } = useIntl();
   const { bookDownloads } = useAccount();
   const isOnline = useIsOnline();
   const status = useBookDownloadState(bookId)?.status;
@@ -20,10 +22,22 @@ export function DownloadFailureBanner({ bookId, page }: { bookId: string; page: 
       icon="alert-circle"
       message={
         status === 'failed'
-          ? 'The download of this book stopped.'
-          : 'This device is full. Free some space to continue the download.'
+          ? formatMessage({
+              id: 'reader.download.stopped',
+              defaultMessage: 'The download of this book stopped.',
+            })
+          : formatMessage({
+              id: 'reader.download.deviceFull',
+              defaultMessage: 'This device is full. Free some space to continue the download.',
+            })
       }
-      action={<Button label="Retry" variant="link" onPress={retryDownload} />}
+      action={
+        <Button
+          label={formatMessage({ id: 'common.retry', defaultMessage: 'Retry' })}
+          variant="link"
+          onPress={retryDownload}
+        />
+      }
     />
   );
 }

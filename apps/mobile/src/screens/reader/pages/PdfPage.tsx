@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '@/hooks/common/useAdapters';
+import { useIntl } from '@/hooks/common/useIntl';
 import type { PageLayout } from '@/screens/reader/viewport/geometry';
 
 import { PageMessage } from './PageMessage';
@@ -11,11 +12,20 @@ import { SupersampledView } from './SupersampledView';
 const MAX_RENDER_PIXELS = 4096;
 
 export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; scale: number }) {
+  const { formatMessage } = useIntl();
   const { PdfPageView } = useAdapters();
   const { scale: pixelRatio } = useWindowDimensions();
   const [failedPageIndex, setFailedPageIndex] = useState<number | null>(null);
   if (failedPageIndex === page.pageIndex) {
-    return <PageMessage icon="alert-circle-outline" title="This page did not open" />;
+    return (
+      <PageMessage
+        icon="alert-circle-outline"
+        title={formatMessage({
+          id: 'reader.page.failed',
+          defaultMessage: 'This page did not open',
+        })}
+      />
+    );
   }
   const maxFactor = MAX_RENDER_PIXELS / (Math.max(page.width, page.height) * pixelRatio);
   // Whole steps keep small changes of zoom from rendering the page again.

@@ -3,11 +3,13 @@ import { Button } from '@/components/common/Button';
 import type { BookPage } from '@/database/reader/readerRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
+import { useIntl } from '@/hooks/common/useIntl';
 
 import { useIsImageUnreadable } from './unreadableImages';
 
 /** Offers a new download of a page whose image is corrupt. The page itself takes no presses. */
 export function UnreadablePageBanner({ bookId, page }: { bookId: string; page: BookPage }) {
+  const { formatMessage } = useIntl();
   const { bookDownloads } = useAccount();
   if (!useIsImageUnreadable(page.imageKey)) return null;
 
@@ -17,8 +19,20 @@ export function UnreadablePageBanner({ bookId, page }: { bookId: string; page: B
     <Banner
       tone="error"
       icon="alert-circle"
-      message="This page is damaged."
-      action={<Button label="Download again" variant="link" onPress={redownloadPage} />}
+      message={formatMessage({
+        id: 'reader.page.damaged',
+        defaultMessage: 'This page is damaged.',
+      })}
+      action={
+        <Button
+          label={formatMessage({
+            id: 'reader.page.downloadAgain',
+            defaultMessage: 'Download again',
+          })}
+          variant="link"
+          onPress={redownloadPage}
+        />
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import type { TextSource } from '@/services/reader/readingSupport/loadPageText';
 
 import { MISSING_TEXT_MESSAGES, usePageText } from './usePageText';
@@ -11,10 +12,18 @@ interface AccessiblePageTextProps {
 
 /** Gives a screen reader the paragraphs of a page image, as invisible bands from top to bottom. */
 export function AccessiblePageText({ source, pageIndex }: AccessiblePageTextProps) {
+  const { formatMessage } = useIntl();
   const { data, isError } = usePageText(source, pageIndex);
   const notice = data?.missingReason && MISSING_TEXT_MESSAGES[data.missingReason].title;
-  const fallbackLabels = isError ? ['The text of this page did not load'] : [];
-  const labels = notice ? [notice] : (data?.paragraphs ?? fallbackLabels);
+  const fallbackLabels = isError
+    ? [
+        formatMessage({
+          id: 'reader.textView.pageTextFailed',
+          defaultMessage: 'The text of this page did not load',
+        }),
+      ]
+    : [];
+  const labels = notice ? [formatMessage(notice)] : (data?.paragraphs ?? fallbackLabels);
   return (
     <View style={styles.page}>
       {labels.map((label, index) => (

@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { formatRate } from '@/components/media/playback/playbackRates';
 import { DEFAULT_READING_PREFERENCES } from '@/database/reader/readingPreferenceRepository';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { LARGE_FONT_SCALE, radii, readingThemes, spacing, useTheme } from '@/theme';
@@ -23,6 +24,7 @@ import {
 import { StepperRow } from './StepperRow';
 
 function TextSample() {
+  const { formatMessage } = useIntl();
   const { background, textStyle } = useReadingPreferences();
   const { hasLargeText } = useLayout();
   const { colors } = readingThemes[background];
@@ -30,17 +32,25 @@ function TextSample() {
   return (
     <View aria-hidden style={[styles.sample, hasLargeText && styles.tallSample, sampleColors]}>
       <Text style={[textStyle, { color: colors.text }]}>
-        The quick brown fox jumps over the lazy dog, and then takes a long nap.
+        {formatMessage({
+          id: 'reader.settings.sample',
+          defaultMessage: 'The quick brown fox jumps over the lazy dog, and then takes a long nap.',
+        })}
       </Text>
     </View>
   );
 }
 
 function BackgroundPicker() {
+  const { formatMessage } = useIntl();
   const preferences = useReadingPreferences();
   const { primary, border } = useTheme().colors;
   return (
-    <View role="radiogroup" aria-label="Background" style={styles.options}>
+    <View
+      role="radiogroup"
+      aria-label={formatMessage({ id: 'reader.settings.background', defaultMessage: 'Background' })}
+      style={styles.options}
+    >
       {BACKGROUND_OPTIONS.map(({ background, label }) => {
         const { colors } = readingThemes[background];
         const isSelected = background === preferences.background;
@@ -59,7 +69,7 @@ function BackgroundPicker() {
               maxFontSizeMultiplier={LARGE_FONT_SCALE}
               style={{ color: colors.text }}
             >
-              {label}
+              {formatMessage(label)}
             </Text>
           </Touchable>
         );
@@ -69,20 +79,28 @@ function BackgroundPicker() {
 }
 
 export function ReadingSettingsSheet({ onClose }: { onClose: () => void }) {
+  const { formatMessage, formatNumber } = useIntl();
   const { updatePreferences, ...preferences } = useReadingPreferences();
   return (
     <Sheet
-      title="Reading settings"
-      subtitle="Only for your account on this device"
+      title={formatMessage({ id: 'reader.settings.title', defaultMessage: 'Reading settings' })}
+      subtitle={formatMessage({
+        id: 'reader.settings.subtitle',
+        defaultMessage: 'Only for your account on this device',
+      })}
       onClose={onClose}
     >
       <TextSample />
       <BackgroundPicker />
-      <View role="radiogroup" aria-label="Font" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={formatMessage({ id: 'reader.settings.font', defaultMessage: 'Font' })}
+        style={styles.options}
+      >
         {FONT_OPTIONS.map(({ font, label }) => (
           <Chip
             key={font}
-            label={label}
+            label={formatMessage(label)}
             isSelected={font === preferences.font}
             onPress={() => updatePreferences({ font })}
           />
@@ -91,22 +109,49 @@ export function ReadingSettingsSheet({ onClose }: { onClose: () => void }) {
       <SettingsGroup>
         <StepperRow
           icon="text-outline"
-          label="Text size"
+          label={formatMessage({ id: 'reader.settings.fontSize', defaultMessage: 'Text size' })}
+          increaseLabel={formatMessage({
+            id: 'reader.settings.increaseFontSize',
+            defaultMessage: 'Increase text size',
+          })}
+          decreaseLabel={formatMessage({
+            id: 'reader.settings.decreaseFontSize',
+            defaultMessage: 'Decrease text size',
+          })}
           options={FONT_SIZES}
           value={preferences.fontSize}
           onChange={(fontSize) => updatePreferences({ fontSize })}
         />
         <StepperRow
           icon="reorder-four-outline"
-          label="Line spacing"
+          label={formatMessage({
+            id: 'reader.settings.lineSpacing',
+            defaultMessage: 'Line spacing',
+          })}
+          increaseLabel={formatMessage({
+            id: 'reader.settings.increaseLineSpacing',
+            defaultMessage: 'Increase line spacing',
+          })}
+          decreaseLabel={formatMessage({
+            id: 'reader.settings.decreaseLineSpacing',
+            defaultMessage: 'Decrease line spacing',
+          })}
           options={LINE_SPACINGS}
           value={preferences.lineSpacing}
-          formatValue={(lineSpacing) => lineSpacing.toFixed(1)}
+          formatValue={(lineSpacing) => formatNumber(lineSpacing, { minimumFractionDigits: 1 })}
           onChange={(lineSpacing) => updatePreferences({ lineSpacing })}
         />
         <StepperRow
           icon="speedometer-outline"
-          label="Voice speed"
+          label={formatMessage({ id: 'reader.settings.speechRate', defaultMessage: 'Voice speed' })}
+          increaseLabel={formatMessage({
+            id: 'reader.settings.increaseSpeechRate',
+            defaultMessage: 'Increase voice speed',
+          })}
+          decreaseLabel={formatMessage({
+            id: 'reader.settings.decreaseSpeechRate',
+            defaultMessage: 'Decrease voice speed',
+          })}
           options={SPEECH_RATES}
           value={preferences.speechRate}
           formatValue={formatRate}
@@ -114,7 +159,7 @@ export function ReadingSettingsSheet({ onClose }: { onClose: () => void }) {
         />
       </SettingsGroup>
       <Button
-        label="Reset"
+        label={formatMessage({ id: 'reader.settings.reset', defaultMessage: 'Reset' })}
         variant="link"
         onPress={() => updatePreferences(DEFAULT_READING_PREFERENCES)}
       />

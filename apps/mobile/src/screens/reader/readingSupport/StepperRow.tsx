@@ -4,10 +4,13 @@ import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Text } from '@/components/common/Text';
+import { useIntl } from '@/hooks/common/useIntl';
 
 interface StepperRowProps {
   icon: IconName;
   label: string;
+  increaseLabel: string;
+  decreaseLabel: string;
   /** In ascending order. */
   options: number[];
   value: number;
@@ -16,14 +19,15 @@ interface StepperRowProps {
 }
 
 export function StepperRow(props: StepperRowProps) {
-  const { icon, label, options, value, formatValue = String, onChange } = props;
+  const { formatNumber } = useIntl();
+  const { icon, label, options, value, formatValue = formatNumber, onChange } = props;
 
   function renderButton(direction: 1 | -1) {
     const nextValue = options[options.indexOf(value) + direction];
     return (
       <IconButton
         icon={direction === 1 ? 'add-circle-outline' : 'remove-circle-outline'}
-        label={`${direction === 1 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
+        label={direction === 1 ? props.increaseLabel : props.decreaseLabel}
         color="primary"
         accessibilityValue={{ text: formatValue(value) }}
         disabled={nextValue === undefined}
@@ -45,6 +49,6 @@ export function StepperRow(props: StepperRowProps) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -4, marginRight: -8 },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -4, marginEnd: -8 },
   value: { minWidth: 48 },
 });

@@ -10,6 +10,7 @@ import { OverlayLayer } from '@/components/common/overlay/OverlayLayer';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { useBackButton } from '@/hooks/common/useBackButton';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useScreenReaderFocus } from '@/hooks/common/useScreenReaderFocus';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
@@ -44,8 +45,13 @@ export function TextView(props: TextViewProps) {
 }
 
 function ParagraphSkeleton() {
+  const { formatMessage } = useIntl();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <View
+      role="progressbar"
+      aria-label={formatMessage({ id: 'common.loading', defaultMessage: 'Loading' })}
+      style={styles.skeleton}
+    >
       {SKELETON_LINE_WIDTHS.map((width, index) => (
         <Skeleton key={index} style={[styles.skeletonLine, { width }]} />
       ))}
@@ -54,6 +60,7 @@ function ParagraphSkeleton() {
 }
 
 function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['light'] }) {
+  const { formatMessage } = useIntl();
   const { document, pageIndex, source, startsReading, theme, onClose } = props;
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
@@ -64,7 +71,15 @@ function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['l
 
   function renderPage() {
     if (pageText?.missingReason) {
-      return <EmptyState tone="listen" {...MISSING_TEXT_MESSAGES[pageText.missingReason]} />;
+      const { icon, title, hint } = MISSING_TEXT_MESSAGES[pageText.missingReason];
+      return (
+        <EmptyState
+          tone="listen"
+          icon={icon}
+          title={formatMessage(title)}
+          hint={formatMessage(hint)}
+        />
+      );
     }
     if (pageText) {
       const { language } = pageText;
@@ -77,7 +92,17 @@ function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['l
         />
       );
     }
-    if (error) return <ErrorState title="The text did not load" error={error} onRetry={refetch} />;
+    if (error)
+      return (
+        <ErrorState
+          title={formatMessage({
+            id: 'reader.textView.loadFailed',
+            defaultMessage: 'The text did not load',
+          })}
+          error={error}
+          onRetry={refetch}
+        />
+      );
     return <ParagraphSkeleton />;
   }
 
@@ -85,21 +110,29 @@ function TextViewPanel(props: TextViewProps & { theme: (typeof readingThemes)['l
   return (
     <View
       role="dialog"
-      aria-label="Text view"
+      aria-label={formatMessage({ id: 'reader.textView.title', defaultMessage: 'Text view' })}
       style={[styles.fill, insets, { backgroundColor: theme.colors.background }]}
       onAccessibilityEscape={onClose}
     >
       <View style={[styles.header, { borderColor: theme.colors.border }]}>
-        <IconButton icon="chevron-down" label="Close text view" onPress={onClose} />
+        <IconButton
+          icon="chevron-down"
+          label={formatMessage({ id: 'reader.textView.close', defaultMessage: 'Close text view' })}
+          onPress={onClose}
+        />
         <View style={styles.fill}>
           <Text ref={titleRef} role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
             {document.title}
           </Text>
           <Text variant="caption" color="mutedText" align="center">
-            Text view
+            {formatMessage({ id: 'reader.textView.title', defaultMessage: 'Text view' })}
           </Text>
         </View>
-        <IconButton icon="text" label="Reading settings" onPress={() => setIsSettingsOpen(true)} />
+        <IconButton
+          icon="text"
+          label={formatMessage({ id: 'reader.settings.title', defaultMessage: 'Reading settings' })}
+          onPress={() => setIsSettingsOpen(true)}
+        />
       </View>
       <View style={styles.fill}>{renderPage()}</View>
       <TextViewControls {...props} speech={speech} />

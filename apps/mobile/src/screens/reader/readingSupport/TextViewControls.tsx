@@ -7,6 +7,7 @@ import { MenuSheet } from '@/components/common/MenuSheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { formatRate } from '@/components/media/playback/playbackRates';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useReadingPreferences } from '@/hooks/reader/useReadingPreferences';
 import { JumpToPageSheet } from '@/screens/reader/bars/JumpToPageSheet';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
@@ -16,26 +17,41 @@ import { SPEECH_RATES } from './readingOptions';
 import type { PageSpeech } from './usePageSpeech';
 
 function PageControls({ document, pageIndex, pageLabel, goToPage, jumpToPage }: ReaderSlotContext) {
+  const { formatMessage } = useIntl();
   const [isJumping, setIsJumping] = useState(false);
   return (
     <View style={styles.group}>
       <IconButton
         icon="chevron-back"
-        label="Previous page"
+        label={formatMessage({
+          id: 'reader.pageControls.previous',
+          defaultMessage: 'Previous page',
+        })}
         disabled={pageIndex === 0}
         onPress={() => goToPage(pageIndex - 1)}
       />
       <Touchable
-        aria-label={`Go to page. Now on page ${pageLabel}`}
+        aria-label={formatMessage(
+          {
+            id: 'reader.pageControls.goToPage',
+            defaultMessage: 'Go to page. Now on page {pageLabel}',
+          },
+          { pageLabel },
+        )}
         aria-live="polite"
         style={styles.centered}
         onPress={() => setIsJumping(true)}
       >
-        <Text variant="label">Page {pageLabel}</Text>
+        <Text variant="label">
+          {formatMessage(
+            { id: 'reader.page.shortTitle', defaultMessage: 'Page {pageLabel}' },
+            { pageLabel },
+          )}
+        </Text>
       </Touchable>
       <IconButton
         icon="chevron-forward"
-        label="Next page"
+        label={formatMessage({ id: 'reader.pageControls.next', defaultMessage: 'Next page' })}
         disabled={pageIndex === document.pageCount - 1}
         onPress={() => goToPage(pageIndex + 1)}
       />
@@ -51,12 +67,16 @@ function PageControls({ document, pageIndex, pageLabel, goToPage, jumpToPage }: 
 }
 
 function RateButton() {
+  const { formatMessage } = useIntl();
   const { speechRate, updatePreferences } = useReadingPreferences();
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
       <Touchable
-        aria-label={`Voice speed, ${formatRate(speechRate)}`}
+        aria-label={formatMessage(
+          { id: 'reader.speech.rate', defaultMessage: 'Voice speed, {rate}' },
+          { rate: formatRate(speechRate) },
+        )}
         style={styles.centered}
         onPress={() => setIsChoosing(true)}
       >
@@ -66,7 +86,7 @@ function RateButton() {
       </Touchable>
       {isChoosing && (
         <MenuSheet
-          title="Voice speed"
+          title={formatMessage({ id: 'reader.settings.speechRate', defaultMessage: 'Voice speed' })}
           items={SPEECH_RATES.map((rate) => ({
             label: formatRate(rate),
             icon: 'speedometer-outline',
@@ -81,6 +101,7 @@ function RateButton() {
 }
 
 function SpeechControls({ speech }: { speech: PageSpeech }) {
+  const { formatMessage } = useIntl();
   const { colors } = useTheme();
   const { isReading, setIsReading, sentenceIndex, sentenceCount, seekToSentence } = speech;
   const currentIndex = sentenceIndex ?? -1;
@@ -88,13 +109,17 @@ function SpeechControls({ speech }: { speech: PageSpeech }) {
     <View style={[styles.group, styles.player, { backgroundColor: colors.listenTint }]}>
       <IconButton
         icon="play-back"
-        label="Previous sentence"
+        label={formatMessage({ id: 'reader.speech.previous', defaultMessage: 'Previous sentence' })}
         color="listen"
         disabled={currentIndex <= 0}
         onPress={() => seekToSentence(currentIndex - 1)}
       />
       <Touchable
-        aria-label={isReading ? 'Pause reading' : 'Read aloud'}
+        aria-label={
+          isReading
+            ? formatMessage({ id: 'reader.speech.pause', defaultMessage: 'Pause reading' })
+            : formatMessage({ id: 'reader.speech.start', defaultMessage: 'Read aloud' })
+        }
         disabled={!isReading && sentenceCount === 0}
         style={[styles.centered, styles.playButton, { backgroundColor: colors.listen }]}
         onPress={() => setIsReading(!isReading)}
@@ -103,7 +128,7 @@ function SpeechControls({ speech }: { speech: PageSpeech }) {
       </Touchable>
       <IconButton
         icon="play-forward"
-        label="Next sentence"
+        label={formatMessage({ id: 'reader.speech.next', defaultMessage: 'Next sentence' })}
         color="listen"
         disabled={currentIndex >= sentenceCount - 1}
         onPress={() => seekToSentence(currentIndex + 1)}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { useIntl } from '@/hooks/common/useIntl';
 import { useSpeech } from '@/hooks/media/useSpeech';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import type { PageText } from '@/services/reader/readingSupport/loadPageText';
@@ -16,7 +17,7 @@ export interface Paragraph {
 
 export type PageSpeech = ReturnType<typeof usePageSpeech>;
 
-function splitPage(pageText: PageText | undefined) {
+function splitPage(pageText: PageText | undefined, notice: string | undefined) {
   const sentences: string[] = [];
   const paragraphs = (pageText?.paragraphs ?? []).map((text, index): Paragraph => {
     const paragraph = {
@@ -27,7 +28,7 @@ function splitPage(pageText: PageText | undefined) {
     sentences.push(...paragraph.sentences);
     return paragraph;
   });
-  if (pageText?.missingReason) sentences.push(MISSING_TEXT_MESSAGES[pageText.missingReason].title);
+  if (notice) sentences.push(notice);
   return { paragraphs, sentences };
 }
 
@@ -38,12 +39,14 @@ export function usePageSpeech(
   startsReading: boolean,
 ) {
   const [isReading, setIsReading] = useState(startsReading);
-  const { paragraphs, sentences } = useMemo(() => splitPage(pageText), [pageText]);
-  const hasNextText =
-    pageIndex < document.pageCount - 1 && pageText?.missingReason !== 'notUploaded';
+  const { formatMessage, locale } = useIntl();
+  const missingReason = pageText?.missingReason;
+  const notice = missingReason && formatMessage(MISSING_TEXT_MESSAGES[missingReason].title);
+  const { paragraphs, sentences } = useMemo(() => splitPage(pageText, notice), [pageText, notice]);
+  const hasNextText = pageIndex < document.pageCount - 1 && missingReason !== 'notUploaded';
   const speech = useSpeech({
     sentences,
-    language: pageText?.language ?? null,
+    language: notice ? locale : (pageText?.language ?? null),
     isActive: isReading,
     onEnd: (isFinished) =>
       isFinished && hasNextText ? goToPage(pageIndex + 1) : setIsReading(false),

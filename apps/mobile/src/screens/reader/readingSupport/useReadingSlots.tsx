@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import type { MenuItem } from '@/components/common/MenuSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useVoiceOverAnnouncement } from '@/hooks/common/useVoiceOverAnnouncement';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
@@ -19,16 +20,23 @@ function getTextSource(source: PageSource, itemId: string): TextSource | null {
 
 /** Returns the parts of the Reader for the text view, read aloud and screen readers. */
 export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
+  const { formatMessage } = useIntl();
   const { isWide } = useLayout();
   const [mode, setMode] = useState<'text' | 'speech' | null>(null);
   // The text view is drawn over every screen, so it closes when another one opens.
   useFocusEffect(useCallback(() => () => setMode(null), []));
-  useVoiceOverAnnouncement(context.pageLabel && `Page ${context.pageLabel}`);
+  useVoiceOverAnnouncement(
+    context.pageLabel &&
+      formatMessage(
+        { id: 'reader.page.title', defaultMessage: 'Page {pageLabel}' },
+        { pageLabel: context.pageLabel },
+      ),
+  );
   const source = getTextSource(context.document.source, context.itemId);
   if (!source) return {};
 
   const textViewItem: MenuItem = {
-    label: 'Text view',
+    label: formatMessage({ id: 'reader.textView.title', defaultMessage: 'Text view' }),
     icon: 'text-outline',
     onPress: () => setMode('text'),
   };
@@ -37,7 +45,11 @@ export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
     topBarButtons: isWide && <IconButton {...textViewItem} />,
     menuItems: [
       textViewItem,
-      { label: 'Read aloud', icon: 'volume-medium-outline', onPress: () => setMode('speech') },
+      {
+        label: formatMessage({ id: 'reader.speech.start', defaultMessage: 'Read aloud' }),
+        icon: 'volume-medium-outline',
+        onPress: () => setMode('speech'),
+      },
     ],
     overlay: mode && (
       <TextView

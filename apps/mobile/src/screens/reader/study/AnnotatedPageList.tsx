@@ -5,12 +5,14 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { listAnnotatedPages, type AnnotatedPage } from '@/database/reader/annotationRepository';
 import { annotations } from '@/database/schema/annotations';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { PageList, type PageListProps } from './PageList';
 
 function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
     <View style={styles.summary}>
@@ -23,7 +25,7 @@ function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
         <View style={styles.ink}>
           <Icon name="tool-pen" size={14} color="primary" />
           <Text variant="captionStrong" color="primary">
-            Pen or highlighter
+            {formatMessage({ id: 'reader.study.hasStrokes', defaultMessage: 'Pen or highlighter' })}
           </Text>
         </View>
       )}
@@ -32,6 +34,7 @@ function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
 }
 
 export function AnnotatedPageList(props: PageListProps) {
+  const { formatMessage } = useIntl();
   const query = useLocalQuery({
     queryKey: ['annotatedPages', props.itemId],
     tables: [annotations],
@@ -46,8 +49,11 @@ export function AnnotatedPageList(props: PageListProps) {
         <EmptyState
           icon="tool-note"
           tone="warning"
-          title="No notes yet"
-          hint="Pages that you write on, highlight or add a note to are listed here."
+          title={formatMessage({ id: 'reader.study.noNotes', defaultMessage: 'No notes yet' })}
+          hint={formatMessage({
+            id: 'reader.study.noNotesHint',
+            defaultMessage: 'Pages that you write on, highlight or add a note to are listed here.',
+          })}
         />
       }
       createRow={(page) => ({ pageIndex: page.pageIndex, footer: <AnnotationSummary {...page} /> })}

@@ -1,6 +1,7 @@
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { showToast } from '@/stores/common/overlayStore';
 
@@ -8,12 +9,20 @@ import { PageList, type PageListProps } from './PageList';
 import { useBookmarks } from './useBookmarks';
 
 export function BookmarkList(props: PageListProps) {
+  const { formatMessage } = useIntl();
   const { query, addPage, removePage } = useBookmarks(props.itemId);
   const { getPageLabel } = useBookIndex(props.itemId);
 
   function removeWithUndo(pageIndex: number): void {
-    const action = { label: 'Undo', onPress: () => addPage(pageIndex) };
-    removePage(pageIndex, { onSuccess: () => showToast({ message: 'Bookmark removed', action }) });
+    const action = {
+      label: formatMessage({ id: 'common.undo', defaultMessage: 'Undo' }),
+      onPress: () => addPage(pageIndex),
+    };
+    const message = formatMessage({
+      id: 'reader.bookmark.removed',
+      defaultMessage: 'Bookmark removed',
+    });
+    removePage(pageIndex, { onSuccess: () => showToast({ message, action }) });
   }
 
   return (
@@ -23,8 +32,11 @@ export function BookmarkList(props: PageListProps) {
       emptyState={
         <EmptyState
           icon="bookmark-outline"
-          title="No bookmarks yet"
-          hint="Tap the bookmark above a page to find it again here."
+          title={formatMessage({ id: 'reader.bookmark.empty', defaultMessage: 'No bookmarks yet' })}
+          hint={formatMessage({
+            id: 'reader.bookmark.emptyHint',
+            defaultMessage: 'Tap the bookmark above a page to find it again here.',
+          })}
         />
       }
       createRow={(pageIndex) => ({
@@ -33,7 +45,13 @@ export function BookmarkList(props: PageListProps) {
         trailingAction: (
           <IconButton
             icon="trash-outline"
-            label={`Remove bookmark on page ${getPageLabel(pageIndex)}`}
+            label={formatMessage(
+              {
+                id: 'reader.bookmark.removeOnPage',
+                defaultMessage: 'Remove bookmark on page {pageLabel}',
+              },
+              { pageLabel: getPageLabel(pageIndex) },
+            )}
             color="mutedText"
             onPress={() => removeWithUndo(pageIndex)}
           />

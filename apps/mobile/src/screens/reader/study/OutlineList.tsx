@@ -5,6 +5,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -20,16 +21,33 @@ export function OutlineList({
   pageIndex,
   onOpenPage,
 }: PageListProps & { pageIndex: number }) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const { outline, error, refetch, getPageLabel } = useBookIndex(itemId);
-  if (error) return <ErrorState title="This did not load" error={error} onRetry={refetch} />;
+  if (error)
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'reader.study.loadFailed',
+          defaultMessage: 'This did not load',
+        })}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   if (!outline) return <SkeletonRows />;
   if (outline.length === 0) {
     return (
       <EmptyState
         icon="list-outline"
-        title="No table of contents"
-        hint="This book does not list its chapters. Use search or bookmarks instead."
+        title={formatMessage({
+          id: 'reader.outline.empty',
+          defaultMessage: 'No table of contents',
+        })}
+        hint={formatMessage({
+          id: 'reader.outline.emptyHint',
+          defaultMessage: 'This book does not list its chapters. Use search or bookmarks instead.',
+        })}
       />
     );
   }
@@ -41,11 +59,18 @@ export function OutlineList({
       renderItem={({ item: entry, index }) => {
         const isCurrent = index === currentIndex;
         const label = getPageLabel(entry.pageIndex);
-        const paddingLeft = spacing.gap + spacing.md * Math.min(entry.depth, MAX_INDENT_DEPTH);
+        const paddingStart = spacing.gap + spacing.md * Math.min(entry.depth, MAX_INDENT_DEPTH);
         return (
           <Touchable
-            aria-label={`${entry.title}, page ${label}${isCurrent ? ', you are here' : ''}`}
-            style={[styles.row, isCurrent && styles.currentRow, { paddingLeft }]}
+            aria-label={formatMessage(
+              {
+                id: 'reader.outline.entry',
+                defaultMessage:
+                  '{isCurrent, select, true {{title}, page {pageLabel}, you are here} other {{title}, page {pageLabel}}}',
+              },
+              { isCurrent, title: entry.title, pageLabel: label },
+            )}
+            style={[styles.row, isCurrent && styles.currentRow, { paddingStart }]}
             onPress={() => onOpenPage(entry.pageIndex)}
           >
             <Text
@@ -72,7 +97,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.gap,
     paddingVertical: spacing.sm,
-    paddingRight: spacing.gap,
+    paddingEnd: spacing.gap,
     borderRadius: radii.lg,
   },
   currentRow: { backgroundColor: colors.primaryTint },

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { ListRow } from '@/components/common/ListRow';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { LibrarySyncGate } from '@/components/sync/SyncGate';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useBookIndex } from '@/hooks/library/useBookIndex';
 import { spacing } from '@/theme';
 
@@ -30,10 +31,20 @@ interface PageListContent<Entry> {
 
 /** Lists pages of one item, each with its label and its chapter. */
 export function PageList<Entry>(props: PageListProps & PageListContent<Entry>) {
+  const { formatMessage } = useIntl();
   const { itemId, query, emptyState, createRow, onOpenPage } = props;
   const { outline = [], getPageLabel } = useBookIndex(itemId);
   if (query.error) {
-    return <ErrorState title="This did not load" error={query.error} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        title={formatMessage({
+          id: 'reader.study.loadFailed',
+          defaultMessage: 'This did not load',
+        })}
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    );
   }
   if (!query.data) return <SkeletonRows />;
   if (query.data.length === 0) return <LibrarySyncGate>{emptyState}</LibrarySyncGate>;
@@ -45,7 +56,10 @@ export function PageList<Entry>(props: PageListProps & PageListContent<Entry>) {
         return (
           <View style={styles.row}>
             <ListRow
-              title={`Page ${getPageLabel(pageIndex)}`}
+              title={formatMessage(
+                { id: 'reader.page.title', defaultMessage: 'Page {pageLabel}' },
+                { pageLabel: getPageLabel(pageIndex) },
+              )}
               subtitle={outline[findOutlineIndex(outline, pageIndex)]?.title}
               onPress={() => onOpenPage(pageIndex)}
               {...rowProps}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import type { MenuItem } from '@/components/common/MenuSheet';
+import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
@@ -14,6 +15,7 @@ const BAR_BUTTONS_MIN_WIDTH = 1000;
 
 /** Returns the parts of the Reader for search, contents, bookmarks, notes and export. */
 export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
+  const { formatMessage } = useIntl();
   const { itemType, itemId, document, pageIndex, goToPage } = context;
   const hasBarButtons = useLayout().windowWidth >= BAR_BUTTONS_MIN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'search' | 'study' | null>(null);
@@ -30,9 +32,15 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
     goToPage(selectedIndex);
   }
 
-  const studyTitle = isBook ? 'Contents and notes' : 'Bookmarks and notes';
+  const studyTitle = isBook
+    ? formatMessage({ id: 'reader.study.bookTitle', defaultMessage: 'Contents and notes' })
+    : formatMessage({ id: 'reader.study.title', defaultMessage: 'Bookmarks and notes' });
   const sheetActions: MenuItem[] = [
-    { label: 'Search', icon: 'search-outline', onPress: () => setOpenSheet('search') },
+    {
+      label: formatMessage({ id: 'reader.study.search', defaultMessage: 'Search' }),
+      icon: 'search-outline',
+      onPress: () => setOpenSheet('search'),
+    },
     {
       label: studyTitle,
       icon: 'list-outline',

@@ -6,10 +6,10 @@ import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIntl } from '@/hooks/common/useIntl';
 import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import {
-  INK_OPTIONS,
   updateToolSettings,
   useReaderToolStore,
   type InkSettings,
@@ -18,6 +18,7 @@ import {
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
+import { listInkColors, listInkWidths } from './inkOptions';
 import type { Inks } from './useInks';
 
 /** In page units. */
@@ -49,26 +50,42 @@ interface InkOptionsSheetProps {
 }
 
 export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
   const settings = useReaderToolStore();
   const ink = inks[tool];
   return (
-    <Sheet title={tool === 'pen' ? 'Pen' : 'Highlighter'} onClose={onClose}>
-      <View role="radiogroup" aria-label="Colour" style={styles.colors}>
-        {Object.entries(INK_OPTIONS[tool].colors).map(([name, color]) => (
+    <Sheet
+      title={
+        tool === 'pen'
+          ? formatMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' })
+          : formatMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' })
+      }
+      onClose={onClose}
+    >
+      <View
+        role="radiogroup"
+        aria-label={formatMessage({ id: 'reader.ink.color', defaultMessage: 'Colour' })}
+        style={styles.colors}
+      >
+        {listInkColors(tool).map(({ label, value: color }) => (
           <ColorSwatch
-            key={name}
-            label={name}
+            key={label.id}
+            label={formatMessage(label)}
             color={color}
             isSelected={color === ink.color}
             onPress={() => inks.updateInk(tool, { color })}
           />
         ))}
       </View>
-      <View role="radiogroup" aria-label="Thickness" style={styles.widths}>
-        {Object.entries(INK_OPTIONS[tool].widths).map(([name, width]) => (
+      <View
+        role="radiogroup"
+        aria-label={formatMessage({ id: 'reader.ink.width', defaultMessage: 'Thickness' })}
+        style={styles.widths}
+      >
+        {listInkWidths(tool).map(({ label, value: width }) => (
           <Touchable
-            key={name}
+            key={label.id}
             role="radio"
             aria-checked={width === ink.width}
             style={[styles.width, width === ink.width && styles.selectedWidth]}
@@ -82,7 +99,7 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
               maxFontSizeMultiplier={LARGE_FONT_SCALE}
               color={width === ink.width ? 'primary' : 'text'}
             >
-              {name}
+              {formatMessage(label)}
             </Text>
           </Touchable>
         ))}
@@ -91,8 +108,14 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
         <SettingsGroup>
           <SwitchRow
             icon="finger-print-outline"
-            label="Draw with a finger"
-            description="When off, only a stylus writes and fingers turn pages."
+            label={formatMessage({
+              id: 'reader.tools.fingerDrawing',
+              defaultMessage: 'Draw with a finger',
+            })}
+            description={formatMessage({
+              id: 'reader.tools.fingerDrawingHint',
+              defaultMessage: 'When off, only a stylus writes and fingers turn pages.',
+            })}
             isOn={settings.allowsFingerDrawing}
             onChange={(allowsFingerDrawing) => updateToolSettings({ allowsFingerDrawing })}
           />

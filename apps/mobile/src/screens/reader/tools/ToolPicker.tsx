@@ -1,30 +1,52 @@
+import { defineMessage, type MessageDescriptor } from '@formatjs/intl';
 import { View } from 'react-native';
 
 import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { INK_OPTIONS, type InkTool } from '@/stores/reader/readerToolStore';
+import { getIntl } from '@/i18n/intl';
+import type { InkTool } from '@/stores/reader/readerToolStore';
 import { createStyles, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
+import { listInkColors } from './inkOptions';
 import { isInkTool, type Tool } from './tool';
 import type { Inks } from './useInks';
 
-const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
-  { tool: 'hand', label: 'Hand', icon: 'tool-hand' },
-  { tool: 'pen', label: 'Pen', icon: 'tool-pen' },
-  { tool: 'highlighter', label: 'Highlighter', icon: 'tool-highlighter' },
-  { tool: 'eraser', label: 'Eraser', icon: 'tool-eraser' },
-  { tool: 'note', label: 'Text note', icon: 'tool-note' },
+const TOOLS: { tool: Tool; label: MessageDescriptor; icon: IconName }[] = [
+  {
+    tool: 'hand',
+    label: defineMessage({ id: 'reader.tools.hand', defaultMessage: 'Hand' }),
+    icon: 'tool-hand',
+  },
+  {
+    tool: 'pen',
+    label: defineMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' }),
+    icon: 'tool-pen',
+  },
+  {
+    tool: 'highlighter',
+    label: defineMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' }),
+    icon: 'tool-highlighter',
+  },
+  {
+    tool: 'eraser',
+    label: defineMessage({ id: 'reader.tools.eraser', defaultMessage: 'Eraser' }),
+    icon: 'tool-eraser',
+  },
+  {
+    tool: 'note',
+    label: defineMessage({ id: 'reader.tools.note', defaultMessage: 'Text note' }),
+    icon: 'tool-note',
+  },
 ];
 const QUICK_COLOR_COUNT = 3;
-const OPTIONS_LABEL = 'Colour and thickness';
 
 /** Returns the first colours of the palette, the last one replaced by a selection beyond them. */
-function listQuickColors(inkTool: InkTool, selectedColor: string): [string, string][] {
-  const entries = Object.entries(INK_OPTIONS[inkTool].colors);
-  const selectedIndex = entries.findIndex(([, color]) => color === selectedColor);
+function listQuickColors(inkTool: InkTool, selectedColor: string) {
+  const colors = listInkColors(inkTool);
+  const selectedIndex = colors.findIndex(({ value }) => value === selectedColor);
   const lastIndex = Math.max(selectedIndex, QUICK_COLOR_COUNT - 1);
-  return entries.filter((_, index) => index < QUICK_COLOR_COUNT - 1 || index === lastIndex);
+  return colors.filter((_, index) => index < QUICK_COLOR_COUNT - 1 || index === lastIndex);
 }
 
 interface ToolPickerProps {
@@ -45,6 +67,10 @@ export function ToolPicker({
   const styles = useStyles();
   const inkTool = isInkTool(tool) ? tool : 'pen';
   const selectedColor = inks[inkTool].color;
+  const optionsLabel = getIntl().formatMessage({
+    id: 'reader.ink.options',
+    defaultMessage: 'Colour and thickness',
+  });
 
   function openOptions(): void {
     onSelect(inkTool);
@@ -58,14 +84,18 @@ export function ToolPicker({
 
   return (
     <View style={styles.row}>
-      <View role="radiogroup" aria-label="Tool" style={styles.tools}>
+      <View
+        role="radiogroup"
+        aria-label={getIntl().formatMessage({ id: 'reader.tools.group', defaultMessage: 'Tool' })}
+        style={styles.tools}
+      >
         {TOOLS.map((option) => (
           <IconButton
             key={option.tool}
             role="radio"
             aria-checked={option.tool === tool}
             icon={option.icon}
-            label={option.label}
+            label={getIntl().formatMessage(option.label)}
             variant={option.tool === tool ? 'tinted' : 'plain'}
             onPress={() =>
               option.tool === tool && isInkTool(tool) ? openOptions() : onSelect(option.tool)
@@ -76,22 +106,29 @@ export function ToolPicker({
       <View style={styles.divider} />
       {hasQuickColors ? (
         <>
-          {listQuickColors(inkTool, selectedColor).map(([name, color]) => (
+          {listQuickColors(inkTool, selectedColor).map(({ label, value: color }) => (
             <ColorSwatch
-              key={name}
-              label={`${name} ${inkTool}`}
+              key={color}
+              label={getIntl().formatMessage(
+                {
+                  id: 'reader.ink.quickColor',
+                  defaultMessage:
+                    '{inkTool, select, pen {{colorName} pen} other {{colorName} highlighter}}',
+                },
+                { inkTool, colorName: getIntl().formatMessage(label) },
+              )}
               color={color}
               isSelected={color === selectedColor}
               onPress={() => selectColor(color)}
             />
           ))}
-          <IconButton icon="options-outline" label={OPTIONS_LABEL} onPress={openOptions} />
+          <IconButton icon="options-outline" label={optionsLabel} onPress={openOptions} />
           <View style={styles.divider} />
         </>
       ) : (
         <ColorSwatch
           role="button"
-          label={OPTIONS_LABEL}
+          label={optionsLabel}
           color={selectedColor}
           isSelected
           onPress={openOptions}

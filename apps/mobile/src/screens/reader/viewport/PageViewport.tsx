@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ToastArea } from '@/components/common/overlay/ToastArea';
-import type { PageInfo } from '@/hooks/reader/usePageInfo';
+import { getIntl } from '@/i18n/intl';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
 import { useStrokeContext } from '@/screens/reader/ink/useStrokeContext';
@@ -75,10 +75,6 @@ function useDrawingTool(tool: Tool, inks: Inks) {
   }, [tool, settings]);
 }
 
-function describePage({ source }: ReaderDocument, { label }: PageInfo): string {
-  return source.kind === 'paper' ? `Page ${label}, ${source.paper} paper` : `Page ${label}`;
-}
-
 function createOpenNote(page: PageLayout, point: Point): OpenNote {
   const note = { kind: 'note', text: '', ...clampNotePosition(point, page) } as const;
   return { pageIndex: page.pageIndex, note, stored: null, isReadOnly: false };
@@ -86,7 +82,8 @@ function createOpenNote(page: PageLayout, point: Point): OpenNote {
 
 function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { document, editor, camera, settledZoom, tool, markers, viewport } = props;
-  const { pageCount } = document;
+  const { pageCount, source } = document;
+  const paper = source.kind === 'paper' ? source.paper : null;
   const { openPages, pages, currentPage } = useOpenPages(props, viewport);
   const [openNote, setOpenNote] = useState<OpenNote | null>(null);
   const strokes = useStrokeContext(editor);
@@ -120,12 +117,19 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           {...frameProps}
           page={page}
           role="group"
-          aria-label={describePage(document, info)}
+          aria-label={getIntl().formatMessage(
+            {
+              id: 'reader.page.label',
+              defaultMessage:
+                '{paper, select, ruled {Page {pageLabel}, ruled paper} squared {Page {pageLabel}, squared paper} other {Page {pageLabel}}}',
+            },
+            { paper, pageLabel: info.label },
+          )}
           aria-hidden={page !== currentPage}
           style={styles.page}
         >
           <PaperExtension page={page} viewport={viewport} />
-          <PageContent source={document.source} info={info} page={page} scale={getScale(page)} />
+          <PageContent source={source} info={info} page={page} scale={getScale(page)} />
           {page === currentPage && props.pageText}
         </PageFrame>
       ))}

@@ -3,6 +3,7 @@ import { Gesture, PointerType, type GestureTouchEvent } from 'react-native-gestu
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getIntl } from '@/i18n/intl';
 import { setStylusPressure } from '@/screens/reader/ink/strokeActions';
 import { showToast } from '@/stores/common/overlayStore';
 import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
@@ -23,7 +24,12 @@ const STYLUS = PointerType.STYLUS;
 function recordStylus(): void {
   if (useReaderToolStore.getState().hasSeenStylus) return;
   updateToolSettings({ hasSeenStylus: true });
-  showToast({ message: 'Stylus found. Fingers now turn pages and zoom.' });
+  showToast({
+    message: getIntl().formatMessage({
+      id: 'reader.tools.stylusFound',
+      defaultMessage: 'Stylus found. Fingers now turn pages and zoom.',
+    }),
+  });
 }
 
 function toPointerInput({ changedTouches }: GestureTouchEvent) {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Queryable } from '@/database/database';
 import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { annotationSchema, type Annotation } from '@/database/schema/annotations';
+import { getIntl } from '@/i18n/intl';
 import { UserError } from '@/utils/common/userError';
 import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 
@@ -31,7 +32,12 @@ export async function createAnnotationSnapshot(
   if (annotations.length === 0) return null;
   const snapshot = JSON.stringify({ version: SNAPSHOT_VERSION, annotations });
   if (new TextEncoder().encode(snapshot).length > LIMITS.annotationSnapshotMaxBytes) {
-    throw new UserError('There is too much writing in this to send it.');
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'reader.snapshot.tooLarge',
+        defaultMessage: 'There is too much writing in this to send it.',
+      }),
+    );
   }
   return snapshot;
 }
@@ -44,9 +50,20 @@ export function parseAnnotationSnapshot(snapshot: string): Annotation[] {
       return snapshotSchema.parse(json).annotations;
     }
   } catch (cause) {
-    throw new UserError('The writing on this copy is damaged. Ask the sender to send it again.', {
-      cause,
-    });
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'reader.snapshot.damaged',
+        defaultMessage: 'The writing on this copy is damaged. Ask the sender to send it again.',
+      }),
+      {
+        cause,
+      },
+    );
   }
-  throw new UserError('Update Deskleaf to open this copy.');
+  throw new UserError(
+    getIntl().formatMessage({
+      id: 'reader.snapshot.updateRequired',
+      defaultMessage: 'Update Deskleaf to open this copy.',
+    }),
+  );
 }

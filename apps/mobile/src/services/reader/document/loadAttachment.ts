@@ -22,8 +22,8 @@ async function loadPages(account: Account, attachment: Attachment) {
   return { pageCount: pageCount ?? 1, source };
 }
 
-/** No later submission or return includes writing on the sender's own copy of an earlier one. */
-async function isOwnSentWork({ database, session }: Account, attachmentId: string) {
+/** No later submission or return includes annotations on the sender's own copy of an earlier one. */
+async function isOwnSubmissionOrReturn({ database, session }: Account, attachmentId: string) {
   const message = await findAttachmentMessage(database, attachmentId);
   return !!message?.submission && message.senderId === session.profile.id;
 }
@@ -37,6 +37,6 @@ export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId
     baseAnnotations: await readSnapshot(account, attachment),
     isReadOnly:
       keptAttachments.some(({ id }) => id === attachmentId) ||
-      (await isOwnSentWork(account, attachmentId)),
+      (await isOwnSubmissionOrReturn(account, attachmentId)),
   };
 };

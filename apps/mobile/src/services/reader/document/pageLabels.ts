@@ -1,5 +1,6 @@
 import type { Queryable } from '@/database/database';
 import { findBookPageByLabel } from '@/database/reader/readerRepository';
+
 import type { ReaderDocument } from './readerDocument';
 
 /** Accepts what people copy from the board, such as " p. 042 " or "Page iv". */

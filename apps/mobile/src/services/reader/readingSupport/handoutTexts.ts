@@ -24,7 +24,7 @@ export async function downloadHandoutText(
   await database.runTransaction((transaction) => insertHandoutText(transaction, itemId, text));
 }
 
-async function reconcileHandoutTexts(context: AccountContext, refusedIds: Set<string>) {
+async function reconcileHandoutTexts(context: AccountContext, rejectedIds: Set<string>) {
   const { database } = context;
   const storedIds = new Set(await listHandoutTextIds(database));
   const files = await listHandoutFiles(database);
@@ -34,13 +34,13 @@ async function reconcileHandoutTexts(context: AccountContext, refusedIds: Set<st
     await database.runTransaction((transaction) => deleteHandoutText(transaction, itemId));
   }
   for (const file of files) {
-    if (!file.isUploaded || storedIds.has(file.itemId) || refusedIds.has(file.itemId)) continue;
+    if (!file.isUploaded || storedIds.has(file.itemId) || rejectedIds.has(file.itemId)) continue;
     try {
       await downloadHandoutText(context, file);
     } catch (error) {
       // The text view tries again and shows the cause.
       if (isTransientError(error) || context.signal.aborted) return;
-      refusedIds.add(file.itemId);
+      rejectedIds.add(file.itemId);
     }
   }
 }
@@ -48,8 +48,8 @@ async function reconcileHandoutTexts(context: AccountContext, refusedIds: Set<st
 /** Keeps the text of exactly those handouts and received worksheets that the device has. */
 export function startHandoutTextDownloads(context: AccountContext): void {
   const { connectivity, database, signal } = context;
-  const refusedIds = new Set<string>();
-  const reconcile = createTrigger(context, () => reconcileHandoutTexts(context, refusedIds));
+  const rejectedIds = new Set<string>();
+  const reconcile = createTrigger(context, () => reconcileHandoutTexts(context, rejectedIds));
   const unsubscribe = database.subscribe((tableNames) => {
     if (WATCHED_TABLE_NAMES.some((name) => tableNames.has(name))) reconcile();
   });

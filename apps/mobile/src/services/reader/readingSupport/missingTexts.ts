@@ -2,6 +2,7 @@ import { findItem, listItems } from '@/database/library/libraryRepository';
 import { getPageSourceId } from '@/database/messages/attachmentRepository';
 import { listHandoutFiles, listHandoutTextIds } from '@/database/reader/handoutTextRepository';
 import { hasPageTexts } from '@/database/reader/pageTextRepository';
+import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertOnline } from '@/services/common/connectivity';
 import { ensureBookText, isBookOnDevice } from '@/services/library/books/bookTexts';
@@ -41,7 +42,12 @@ export async function downloadMissingTexts(
       assertOnline(context.connectivity);
       await downloadHandoutText(context, file);
     } else if (sourceId) {
-      throw new UserError('The pages of a handout can be searched once it is backed up.');
+      throw new UserError(
+        getIntl().formatMessage({
+          id: 'reader.search.notBackedUp',
+          defaultMessage: 'The pages of a handout can be searched once it is backed up.',
+        }),
+      );
     }
   }
 }

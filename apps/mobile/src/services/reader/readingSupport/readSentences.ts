@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { getIntl } from '@/i18n/intl';
 import type { UtteranceOptions } from '@/platform/speech';
 import type { AccountContext } from '@/services/common/accountContext';
 import type { PlaybackFocus } from '@/services/media/playbackFocus';
@@ -56,7 +57,12 @@ export async function readSentences(
     }
     return !signal.aborted;
   } catch {
-    throw new UserError('This device could not read aloud. Check its text-to-speech settings.');
+    throw new UserError(
+      getIntl().formatMessage({
+        id: 'reader.speech.failed',
+        defaultMessage: 'This device could not read aloud. Check its text-to-speech settings.',
+      }),
+    );
   } finally {
     controller.abort();
   }
