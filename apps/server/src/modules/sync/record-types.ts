@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
+import { annotationDataSchema, pageIndexSchema } from './annotation-schema.js';
 import type { SyncChange } from './dto/sync.dto.js';
 
 export const SYNC_STREAMS = ['library', 'annotations'] as const;
@@ -18,8 +19,6 @@ const BOOK_TITLE_MAX_LENGTH = 1000;
 
 const idSchema = z.uuid().lowercase();
 const timestampSchema = z.int().min(-MAX_DATE_MS).max(MAX_DATE_MS);
-const coordinateSchema = z.int().min(-1_000_000).max(1_000_000);
-const pageIndexSchema = z.int().min(0).max(LIMITS.bookMaxPages);
 
 /** `maxLength` counts code points, as the validators of the other routes do. */
 function createNameSchema(maxLength: number) {
@@ -67,31 +66,7 @@ const itemSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-const strokeSchema = z.object({
-  kind: z.enum(['pen', 'highlighter']),
-  color: z.string().regex(/^#[0-9A-F]{6}$/i),
-  width: z.int().min(1).max(1000),
-  points: z
-    .array(coordinateSchema)
-    .min(3)
-    .refine((points) => points.length % 3 === 0),
-});
-
-const noteSchema = z.object({
-  kind: z.literal('note'),
-  x: coordinateSchema,
-  y: coordinateSchema,
-  text: z.string().max(LIMITS.noteMaxLength),
-});
-
-const annotationSchema = z.union([
-  z.object({ isErased: z.literal(true) }),
-  z.object({
-    pageIndex: pageIndexSchema,
-    zIndex: z.int().min(0),
-    content: z.discriminatedUnion('kind', [strokeSchema, noteSchema]),
-  }),
-]);
+const annotationSchema = z.union([z.object({ isErased: z.literal(true) }), annotationDataSchema]);
 
 const collectionSchema = z.object({
   tab: z.enum(COLLECTION_TABS),

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { listPageAnnotations, type AnnotationChange } from '@/database/reader/annotationRepository';
-import type { Annotation, Note, Stroke } from '@/database/schema/annotations';
+import { isStroke, type Annotation, type Note, type Stroke } from '@/database/schema/annotations';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import type { Account } from '@/services/account/account';
@@ -107,7 +107,7 @@ export function createAnnotationEditor(
     eraseStrokes(pageIndex: number, path: Point[], radius: number, groupKey: string): void {
       const isHit = createStrokeHitTest(path, radius);
       const removed = getOwnAnnotations(pageIndex).filter(
-        ({ content }) => content.kind !== 'note' && isHit(content),
+        ({ content }) => isStroke(content) && isHit(content),
       );
       commitChange({ pageIndex, added: [], removed }, groupKey);
     },

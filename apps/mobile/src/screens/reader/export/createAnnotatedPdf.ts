@@ -9,7 +9,12 @@ import {
 } from '@cantoo/pdf-lib';
 import type { SkTypeface } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
+import {
+  isStroke,
+  PAGE_WIDTH_UNITS,
+  type Annotation,
+  type Stroke,
+} from '@/database/schema/annotations';
 import type { Paper } from '@/database/schema/library';
 import { getIntl } from '@/i18n/intl';
 import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
@@ -101,7 +106,7 @@ export async function createAnnotatedPdf(
     if (annotations.length === 0) continue;
     const contents = annotations.map(({ content }) => content);
     const notes = contents.filter((content) => content.kind === 'note');
-    const strokes = contents.filter((content) => content.kind !== 'note');
+    const strokes = contents.filter(isStroke);
     if ('bytes' in source) await flattenPage(page);
     const incompleteTexts = await drawNotes(page, notes, printer);
     const heading = getIntl().formatMessage(

@@ -1,6 +1,6 @@
 import { clamp } from 'react-native-reanimated';
 
-import { PAGE_WIDTH_UNITS, type Annotation } from '@/database/schema/annotations';
+import { isStroke, PAGE_WIDTH_UNITS, type Annotation } from '@/database/schema/annotations';
 import {
   getPageHeightUnits,
   type Point,
@@ -24,7 +24,7 @@ export function getInkBounds(annotations: Annotation[], page: Size): Rect {
     y: clamp(y, -MAX_OVERFLOW, pageEnd.y + MAX_OVERFLOW),
   });
   const corners = annotations.flatMap(({ content }) => {
-    if (content.kind === 'note') return [];
+    if (!isStroke(content)) return [];
     const { x, y, width, height } = getStrokeBounds(content);
     const padding = getStrokePadding(content);
     return [

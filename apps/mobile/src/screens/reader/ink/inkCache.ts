@@ -1,6 +1,6 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { PAGE_WIDTH_UNITS, type Stroke } from '@/database/schema/annotations';
+import { isStroke, PAGE_WIDTH_UNITS, type Stroke } from '@/database/schema/annotations';
 import type { PageAnnotations } from '@/screens/reader/editing/annotationEditor';
 import {
   convertToPageUnits,
@@ -42,7 +42,7 @@ function getDetailRegion(page: PageLayout, { viewport, zoom, pixelRatio }: InkVi
 function listStrokes(page: PageAnnotations | undefined): Stroke[] {
   return [...(page?.base ?? []), ...(page?.own ?? [])]
     .map(({ content }) => content)
-    .filter((content) => content.kind !== 'note');
+    .filter(isStroke);
 }
 
 /** Keeps a picture for each page of the view. `onPicture` takes ownership; `null` releases a page. */

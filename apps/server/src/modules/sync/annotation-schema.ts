@@ -1,0 +1,34 @@
+// The annotation schema of both the server and the app. `npm run generate:api` copies this file
+// into packages/api-client, so it can import only zod and `LIMITS`.
+
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.js';
+
+export const pageIndexSchema = z.int().min(0).max(LIMITS.bookMaxPages);
+const coordinateSchema = z.int().min(-1_000_000).max(1_000_000);
+
+const strokeSchema = z.object({
+  kind: z.enum(['pen', 'highlighter']),
+  color: z.string().regex(/^#[0-9A-F]{6}$/i),
+  width: z.int().min(1).max(1000),
+  /** Triples of x, y and pressure. Each triple after the first is relative to the one before. */
+  points: z
+    .array(coordinateSchema)
+    .min(3)
+    .refine((points) => points.length % 3 === 0, 'points.length must be a multiple of 3'),
+});
+
+const noteSchema = z.object({
+  kind: z.literal('note'),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  text: z.string().max(LIMITS.noteMaxLength),
+});
+
+/** An annotation without its ID. Lengths are in page units, of which a page's width has 10,000. */
+export const annotationDataSchema = z.object({
+  pageIndex: pageIndexSchema,
+  /** One above the page's highest value at creation. Merged devices break ties by `id`. */
+  zIndex: z.int().min(0),
+  content: z.discriminatedUnion('kind', [strokeSchema, noteSchema]),
+});
