@@ -1,5 +1,5 @@
 const { findEnclosingWorklet, isWorklet, isWorkletConsumerCall } = require('./workletSyntax');
-const { findUnshareableType, isPlainFunction } = require('./workletTypes');
+const { findUnshareableType, isPlainFunction, isWorkletType } = require('./workletTypes');
 
 const messages = {
   plainFunction:
@@ -42,6 +42,14 @@ function create(context) {
     }
   }
 
+  function checkProperty({ parent, key, value }) {
+    if (!key.name || !isPlainFunction(getTypeAtLocation(value))) return;
+    const objectType = checker.getContextualType(toTsNode(parent))?.getNonNullableType();
+    const property = objectType?.getProperty(key.name);
+    if (property && isWorkletType(checker.getTypeOfSymbol(property)))
+      report(value, 'plainFunction');
+  }
+
   // Babel turns a worklet's declaration into a constant, so it is not hoisted.
   function isCapturedEarly(worklet, { defs: [definition], scope }) {
     const isHoisted =
@@ -69,7 +77,11 @@ function create(context) {
     }
   }
 
-  return { CallExpression: checkCall, ':function': checkFunction };
+  return {
+    CallExpression: checkCall,
+    ':function': checkFunction,
+    'ObjectExpression > Property': checkProperty,
+  };
 }
 
 /** Reports worklet code that fails on a device. Browsers and Jest have one thread and allow it. */

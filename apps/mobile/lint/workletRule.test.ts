@@ -22,8 +22,21 @@ function createInvalidCase(name: string, messageId: string, code: string) {
   return { ...createValidCase(name, code), name: `reports ${name}`, errors: [{ messageId }] };
 }
 
+const HANDLER_TYPE = `
+/** @worklet */
+type Worklet = () => void;
+interface Handler { start?: Worklet }`;
+
 ruleTester.run('worklet rule', workletRule, {
   valid: [
+    createValidCase(
+      'a call to a property of a @worklet type',
+      `${HANDLER_TYPE} function run(handler: Handler) { 'worklet'; handler.start?.(); }`,
+    ),
+    createValidCase(
+      'a worklet in a property of a @worklet type',
+      `${HANDLER_TYPE} const handler: Handler = { start: () => { 'worklet'; } };`,
+    ),
     createValidCase(
       'calls between the functions of a worklet file',
       `'worklet'; const half = (x: number) => x / 2; function run() { return [1].map(half); }`,
@@ -38,6 +51,11 @@ ruleTester.run('worklet rule', workletRule, {
     ),
   ],
   invalid: [
+    createInvalidCase(
+      'a plain function in a property of a @worklet type',
+      'plainFunction',
+      `${HANDLER_TYPE} const handler: Handler = { start: () => {} };`,
+    ),
     createInvalidCase(
       'a plain function that a worklet calls',
       'plainFunction',

@@ -11,12 +11,28 @@ function isDeclaredIn(declaration, pathPattern) {
   return pathPattern.test(declaration?.getSourceFile().fileName ?? '');
 }
 
+/** Whether `declaration` is the function type of an alias with the JSDoc tag `@worklet`. */
+function isWorkletSignature(declaration) {
+  return (
+    declaration !== undefined &&
+    ts.isFunctionTypeNode(declaration) &&
+    ts.getJSDocTags(declaration.parent).some(({ tagName }) => tagName.text === 'worklet')
+  );
+}
+
+/** Whether a value of `type` has to be a worklet. */
+function isWorkletType(type) {
+  const signatures = type.getNonNullableType().getCallSignatures();
+  return signatures.some(({ declaration }) => isWorkletSignature(declaration));
+}
+
 function isCallableOnUiThread({ declaration }) {
   return (
     declaration === undefined ||
     isDeclaredIn(declaration, UI_LIBRARY_PATH) ||
     isDeclaredIn(declaration, STANDARD_LIBRARY_PATH) ||
     isWorklet(declaration) ||
+    isWorkletSignature(declaration) ||
     findEnclosingWorklet(declaration) !== undefined
   );
 }
@@ -58,4 +74,4 @@ function findUnshareableType(checker, rootType) {
   return undefined;
 }
 
-module.exports = { findUnshareableType, isPlainFunction };
+module.exports = { findUnshareableType, isPlainFunction, isWorkletType };

@@ -20,7 +20,7 @@ import { HomeworkBar } from './homeworkBars/HomeworkBar';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
 import { ReaderLayout } from './ReaderLayout';
-import type { Tool } from './tools/tool';
+import { TOOLS, type Tool } from './tools/tool';
 import { useInks } from './tools/useInks';
 import { useReaderSlots } from './useReaderSlots';
 import { useReadingPosition } from './useReadingPosition';
@@ -86,13 +86,8 @@ export function Reader({
 
   function selectTool(selectedTool: Tool): void {
     setTool(selectedTool);
-    if (selectedTool === 'note')
-      showToast({
-        message: formatMessage({
-          id: 'reader.tools.noteHint',
-          defaultMessage: 'Tap the page to add a note.',
-        }),
-      });
+    const { hint } = TOOLS[selectedTool];
+    if (hint) showToast({ message: formatMessage(hint) });
   }
 
   const topBar = (

@@ -10,6 +10,7 @@ import {
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import type { LiveLayer } from '@/screens/reader/tools/toolDefinition';
 import {
   getPageRect,
   type PageLayout,
@@ -20,7 +21,6 @@ import type { Camera } from '@/screens/reader/viewport/useCamera';
 
 import { createInkCache, type InkView } from './inkCache';
 import { recordInkFrame } from './inkFrame';
-import type { StrokeContext } from './strokeActions';
 
 /** Skia reads the current frame from the JavaScript thread at mount, so disposal trails behind. */
 const RETAINED_FRAME_COUNT = 4;
@@ -68,7 +68,7 @@ const FrameCanvas = memo(function FrameCanvas({ frame }: { frame: DerivedValue<S
 
 interface InkCanvasProps {
   editor: AnnotationEditor;
-  strokes: StrokeContext;
+  liveLayers: LiveLayer[];
   camera: Camera;
   pages: PageLayout[];
   viewport: Size;
@@ -78,7 +78,7 @@ interface InkCanvasProps {
 /** Draws all ink on one viewport-sized canvas, whose content follows the camera on the UI thread. */
 export function InkCanvas({
   editor,
-  strokes,
+  liveLayers,
   camera,
   pages,
   viewport,
@@ -91,17 +91,14 @@ export function InkCanvas({
   );
   const storedInk = useStoredInk(editor, view);
   const { zoom, position } = camera;
-  const { activeStroke, finishedStrokes } = strokes;
 
   const frame = useDerivedValue(() => {
-    const active = activeStroke.get();
-    const liveStrokes = [...finishedStrokes.get(), ...(active ? [active] : [])];
     const framePages = pages.map((page) => ({
+      pageIndex: page.pageIndex,
       rect: getPageRect(page, viewport, zoom.get(), position.get()),
       storedInk: storedInk.get()[page.pageIndex],
-      liveStrokes: liveStrokes.filter((stroke) => stroke.pageIndex === page.pageIndex),
     }));
-    return recordInkFrame(framePages, viewport, pixelRatio);
+    return recordInkFrame(framePages, liveLayers, viewport, pixelRatio);
   });
 
   return <FrameCanvas frame={frame} />;

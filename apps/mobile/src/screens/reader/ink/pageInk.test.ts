@@ -2,6 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 import { recordInkFrame } from './inkFrame';
 import { createPageInk } from './pageInk';
+import { drawLiveStroke } from './strokeDrawing';
 import { decodeSamples } from './strokeGeometry';
 
 const SIZE = 600;
@@ -21,9 +22,12 @@ function createInk(strokes) {
 
 function renderPixels(ink, liveStrokes = []) {
   const surface = Skia.Surface.Make(SIZE, SIZE);
-  const page = { rect: PAGE_RECT, storedInk: ink.recordPicture(), liveStrokes };
+  const page = { pageIndex: 0, rect: PAGE_RECT, storedInk: ink.recordPicture() };
+  const liveLayers = liveStrokes.map((stroke) => ({
+    draw: (canvas) => drawLiveStroke(canvas, stroke),
+  }));
   surface.getCanvas().clear(Skia.Color('transparent'));
-  surface.getCanvas().drawPicture(recordInkFrame([page], PAGE_RECT, 1));
+  surface.getCanvas().drawPicture(recordInkFrame([page], liveLayers, PAGE_RECT, 1));
   return surface.makeImageSnapshot().readPixels();
 }
 

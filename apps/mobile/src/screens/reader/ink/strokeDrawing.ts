@@ -8,6 +8,13 @@ import { createStrokeOutlines, type Sample, type StrokeStyle } from './strokeGeo
 
 export const HIGHLIGHTER_OPACITY = 0.36;
 
+/** A stroke that is being drawn, or that is finished and not yet part of its page's picture. */
+export interface LiveStroke {
+  pageIndex: number;
+  style: StrokeStyle;
+  samples: Sample[];
+}
+
 /** The caller disposes the path. */
 export function createStrokePath(style: StrokeStyle, samples: Sample[]): SkPath {
   const builder = Skia.PathBuilder.Make();
@@ -39,4 +46,10 @@ export function drawStrokePath(canvas: SkCanvas, style: StrokeStyle, path: SkPat
   }
   canvas.drawPath(path, paint);
   paint.dispose();
+}
+
+export function drawLiveStroke(canvas: SkCanvas, { style, samples }: LiveStroke): void {
+  const path = createStrokePath(style, samples);
+  drawStrokePath(canvas, style, path);
+  path.dispose();
 }

@@ -19,6 +19,7 @@ import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
 import { listInkColors, listInkWidths } from './inkOptions';
+import { TOOLS } from './tool';
 import type { Inks } from './useInks';
 
 /** In page units. */
@@ -55,14 +56,7 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
   const settings = useReaderToolStore();
   const ink = inks[tool];
   return (
-    <Sheet
-      title={
-        tool === 'pen'
-          ? formatMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' })
-          : formatMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' })
-      }
-      onClose={onClose}
-    >
+    <Sheet title={formatMessage(TOOLS[tool].label)} onClose={onClose}>
       <View
         role="radiogroup"
         aria-label={formatMessage({ id: 'reader.ink.color', defaultMessage: 'Colour' })}

@@ -1,7 +1,5 @@
-import { defineMessage, type MessageDescriptor } from '@formatjs/intl';
 import { View } from 'react-native';
 
-import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { getIntl } from '@/i18n/intl';
 import type { InkTool } from '@/stores/reader/readerToolStore';
@@ -9,36 +7,9 @@ import { createStyles, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
 import { listInkColors } from './inkOptions';
-import { isInkTool, type Tool } from './tool';
+import { isInkTool, TOOL_NAMES, TOOLS, type Tool } from './tool';
 import type { Inks } from './useInks';
 
-const TOOLS: { tool: Tool; label: MessageDescriptor; icon: IconName }[] = [
-  {
-    tool: 'hand',
-    label: defineMessage({ id: 'reader.tools.hand', defaultMessage: 'Hand' }),
-    icon: 'tool-hand',
-  },
-  {
-    tool: 'pen',
-    label: defineMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' }),
-    icon: 'tool-pen',
-  },
-  {
-    tool: 'highlighter',
-    label: defineMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' }),
-    icon: 'tool-highlighter',
-  },
-  {
-    tool: 'eraser',
-    label: defineMessage({ id: 'reader.tools.eraser', defaultMessage: 'Eraser' }),
-    icon: 'tool-eraser',
-  },
-  {
-    tool: 'note',
-    label: defineMessage({ id: 'reader.tools.note', defaultMessage: 'Text note' }),
-    icon: 'tool-note',
-  },
-];
 const QUICK_COLOR_COUNT = 3;
 
 /** Returns the first colours of the palette, the last one replaced by a selection beyond them. */
@@ -89,17 +60,15 @@ export function ToolPicker({
         aria-label={getIntl().formatMessage({ id: 'reader.tools.group', defaultMessage: 'Tool' })}
         style={styles.tools}
       >
-        {TOOLS.map((option) => (
+        {TOOL_NAMES.map((option) => (
           <IconButton
-            key={option.tool}
+            key={option}
             role="radio"
-            aria-checked={option.tool === tool}
-            icon={option.icon}
-            label={getIntl().formatMessage(option.label)}
-            variant={option.tool === tool ? 'tinted' : 'plain'}
-            onPress={() =>
-              option.tool === tool && isInkTool(tool) ? openOptions() : onSelect(option.tool)
-            }
+            aria-checked={option === tool}
+            icon={TOOLS[option].icon}
+            label={getIntl().formatMessage(TOOLS[option].label)}
+            variant={option === tool ? 'tinted' : 'plain'}
+            onPress={() => (option === tool && isInkTool(tool) ? openOptions() : onSelect(option))}
           />
         ))}
       </View>

@@ -1,5 +1,4 @@
 import { LIMITS } from '@deskleaf/api-client';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
@@ -10,6 +9,7 @@ import { FakePdfPageView } from '@test/adapters/fakePdf';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 jest.mock('@/services/reader/document/documentLoaders');
 
@@ -57,6 +57,14 @@ async function readStrokes({ database }, strokeCount) {
 async function readSamples(account) {
   const [{ points }] = await readStrokes(account, 1);
   return decodeSamples(points);
+}
+
+const selectTool = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+
+async function dragStylus(...pageXs) {
+  await sendTouch('onTouchesDown', createTouch(STYLUS_ID, pageXs[0]));
+  for (const pageX of pageXs.slice(1)) await moveStylus([createTouch(STYLUS_ID, pageX)]);
+  await sendTouch('onTouchesUp', createTouch(STYLUS_ID, pageXs.at(-1)));
 }
 
 const turnPage = () => act(async () => fireEvent.press(screen.getByLabelText('Next page')));
@@ -116,6 +124,46 @@ describe('stroke input', () => {
     const [first, second] = await readStrokes(account, 2);
     expect(JSON.stringify(first).length).toBeLessThan(LIMITS.syncRecordMaxBytes / 2);
     expect(decodeSamples(second.points)).toMatchObject([{ x: 9000 }, { x: 9500 }]);
+  });
+});
+
+describe('tool handlers', () => {
+  async function openPdfWithEraser(dotXs) {
+    const account = await openPdf();
+    for (const pageX of dotXs) await dragStylus(pageX);
+    await readStrokes(account, dotXs.length);
+    await selectTool('Eraser');
+    return account;
+  }
+
+  it('ends a drag with the tool that started it', async () => {
+    const account = await openPdf();
+    await sendTouch('onTouchesDown', createTouch(STYLUS_ID, 100));
+
+    await selectTool('Eraser');
+    await moveStylus([createTouch(STYLUS_ID, 200)]);
+    await sendTouch('onTouchesUp', createTouch(STYLUS_ID, 200));
+
+    expect(await readSamples(account)).toMatchObject([{ x: 1000 }, { x: 2000 }]);
+  });
+
+  it('erases the strokes between the samples of consecutive move events', async () => {
+    const account = await openPdfWithEraser([200, 400, 800]);
+
+    await dragStylus(100, 300, 500);
+
+    expect(await readSamples(account)).toMatchObject([{ x: 8000 }]);
+  });
+
+  it('restores the strokes of only the latest eraser drag with one undo', async () => {
+    const account = await openPdfWithEraser([200, 400, 800]);
+    await dragStylus(800);
+    await dragStylus(100, 300, 500);
+    await readStrokes(account, 0);
+
+    await act(async () => fireEvent.press(screen.getByLabelText('Undo')));
+
+    expect((await readStrokes(account, 2)).map(({ points }) => points[0])).toEqual([2000, 4000]);
   });
 });
 

@@ -1,25 +1,24 @@
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { getIntl } from '@/i18n/intl';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
-import { useStrokeContext } from '@/screens/reader/ink/useStrokeContext';
-import { clampNotePosition } from '@/screens/reader/notes/noteLayout';
-import { NoteSheet, type OpenNote } from '@/screens/reader/notes/NoteSheet';
 import { PageNotes } from '@/screens/reader/notes/PageNotes';
 import { PageContent } from '@/screens/reader/pages/PageContent';
 import { PageFrame } from '@/screens/reader/pages/PageFrame';
 import { PageMarkers } from '@/screens/reader/pages/PageMarkers';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
-import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
+import { showNoteSheet } from '@/screens/reader/tools/noteTool';
+import { createToolHandlers, type Tool } from '@/screens/reader/tools/tool';
 import type { Inks } from '@/screens/reader/tools/useInks';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
-import { getPageZoom, type PageLayout, type Point, type Size, type Zoom } from './geometry';
+import { getPageZoom, type PageLayout, type Size, type Zoom } from './geometry';
 import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';
 import { usePageLayout } from './usePageLayout';
@@ -67,17 +66,16 @@ function assignViewKeys<OpenPage extends { page: PageLayout }>(
     .sort((first, second) => first.key - second.key);
 }
 
-function useDrawingTool(tool: Tool, inks: Inks) {
-  const settings = isInkTool(tool) ? inks[tool] : null;
-  return useMemo(() => {
-    if (isInkTool(tool) && settings) return { kind: tool, ...settings };
-    return tool === 'eraser' ? tool : null;
-  }, [tool, settings]);
-}
-
-function createOpenNote(page: PageLayout, point: Point): OpenNote {
-  const note = { kind: 'note', text: '', ...clampNotePosition(point, page) } as const;
-  return { pageIndex: page.pageIndex, note, stored: null, isReadOnly: false };
+/** The handlers last as long as the viewport, so a change of tool interrupts no drag. */
+function useToolHandlers(editor: AnnotationEditor) {
+  const [overlay, setOverlay] = useState<ReactNode>(null);
+  const tools = useMemo(() => {
+    const toolContext = { editor, setOverlay };
+    const handlers = createToolHandlers(toolContext);
+    const liveLayers = Object.values(handlers).flatMap(({ liveLayer }) => liveLayer ?? []);
+    return { toolContext, handlers, liveLayers };
+  }, [editor]);
+  return { ...tools, overlay };
 }
 
 function PageLayers(props: PageViewportProps & { viewport: Size }) {
@@ -85,26 +83,17 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { pageCount, source } = document;
   const paper = source.kind === 'paper' ? source.paper : null;
   const { openPages, pages, currentPage } = useOpenPages(props, viewport);
-  const [openNote, setOpenNote] = useState<OpenNote | null>(null);
-  const strokes = useStrokeContext(editor);
-  const drawingTool = useDrawingTool(tool, props.inks);
+  const { toolContext, handlers, liveLayers, overlay } = useToolHandlers(editor);
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
 
-  const addNote = useCallback(
-    (point: Point) => {
-      if (currentPage) setOpenNote(createOpenNote(currentPage, point));
-    },
-    [currentPage],
-  );
-  const onTap = tool === 'note' ? addNote : null;
+  const { pen, highlighter } = props.inks;
+  const dragTool = useSharedValue(tool);
   const gesture = usePageGesture(
-    useMemo(
-      () =>
-        currentPage
-          ? { camera, page: currentPage, viewport, pageCount, strokes, drawingTool, onTap }
-          : null,
-      [camera, currentPage, viewport, pageCount, strokes, drawingTool, onTap],
-    ),
+    useMemo(() => {
+      if (!currentPage) return null;
+      const inks = { pen, highlighter };
+      return { camera, page: currentPage, viewport, pageCount, handlers, tool, dragTool, inks };
+    }, [camera, currentPage, viewport, pageCount, handlers, tool, dragTool, pen, highlighter]),
   );
 
   const getScale = (page: PageLayout) => getPageZoom(settledZoom, page.pageIndex).scale;
@@ -147,10 +136,10 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           <PageNotes
             editor={editor}
             page={page}
-            isTouchable={!drawingTool}
+            isTouchable={!handlers[tool].drag}
             isReadOnly={document.isReadOnly === true}
             scale={getScale(page)}
-            onOpen={setOpenNote}
+            onOpen={(openNote) => showNoteSheet(toolContext, openNote)}
           />
         </PageFrame>
       ))}
@@ -158,7 +147,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
         <InkCanvas
           {...frameProps}
           editor={editor}
-          strokes={strokes}
+          liveLayers={liveLayers}
           pages={pages}
           settledZoom={settledZoom}
         />
@@ -168,9 +157,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           {markers}
         </PageMarkers>
       )}
-      {openNote && (
-        <NoteSheet editor={editor} openNote={openNote} onClose={() => setOpenNote(null)} />
-      )}
+      {overlay}
     </>
   );
 }

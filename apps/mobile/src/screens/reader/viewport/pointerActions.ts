@@ -2,16 +2,12 @@
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
 
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
-import {
-  extendStroke,
-  finishStroke,
-  startStroke,
-  type StrokeContext,
-} from '@/screens/reader/ink/strokeActions';
-import type { StrokeStyle } from '@/screens/reader/ink/strokeGeometry';
+import type { Tool, ToolHandlers } from '@/screens/reader/tools/tool';
+import type { DragHandler, DragStart } from '@/screens/reader/tools/toolDefinition';
 
 import {
   convertToPageUnits,
@@ -30,15 +26,12 @@ import {
 } from './navigationActions';
 import type { PointerAction, PointerSample } from './pointerTracker';
 
-/** In points on screen, so zooming in makes the eraser finer. */
-const ERASER_DIAMETER = 20;
-
 export interface GestureContext extends PageContext {
-  strokes: StrokeContext;
-  /** What a drawing pointer does; `null` when the selected tool does not draw. */
-  drawingTool: StrokeStyle | 'eraser' | null;
-  /** Receives taps in page units. While it is set, a double tap does not zoom. */
-  onTap: ((point: Point) => void) | null;
+  handlers: ToolHandlers;
+  tool: Tool;
+  /** The tool that got the latest drag. It keeps that drag when the selection changes. */
+  dragTool: SharedValue<Tool>;
+  inks: DragStart['inks'];
 }
 
 function getCurrentPageRect({ page, viewport, camera }: PageContext): Rect {
@@ -61,16 +54,19 @@ export function isPointOnPaper(context: PageContext, point: Point): boolean {
   return isPointOnPage(context, point) || (!!inkBounds && doRectsIntersect(pointRect, inkBounds));
 }
 
-function startToolStroke(context: GestureContext, point: Point, isStylus: boolean): void {
-  const { drawingTool, page, strokes } = context;
-  if (!drawingTool) return;
-  const eraserWidth = (ERASER_DIAMETER * PAGE_WIDTH_UNITS) / getCurrentPageRect(context).width;
-  const style = drawingTool === 'eraser' ? { kind: drawingTool, width: eraserWidth } : drawingTool;
-  startStroke(
-    strokes,
-    { pageIndex: page.pageIndex, style, isStylus },
-    getPagePoint(context, point),
-  );
+export function getDragHandler({ handlers, dragTool }: GestureContext): DragHandler | undefined {
+  return handlers[dragTool.get()].drag;
+}
+
+function startDrag(context: GestureContext, point: Point, isStylus: boolean): void {
+  context.dragTool.set(context.tool);
+  getDragHandler(context)?.start({
+    pageIndex: context.page.pageIndex,
+    point: getPagePoint(context, point),
+    isStylus,
+    unitsPerPoint: PAGE_WIDTH_UNITS / getCurrentPageRect(context).width,
+    inks: context.inks,
+  });
 }
 
 function getPageSamples(context: PageContext, samples: PointerSample[]): PointerSample[] {
@@ -82,8 +78,10 @@ function getPageSamples(context: PageContext, samples: PointerSample[]): Pointer
 }
 
 function handleTap(context: GestureContext, point: Point, isDoubleTap: boolean): void {
-  if (context.onTap) {
-    if (isPointOnPage(context, point)) scheduleOnRN(context.onTap, getPagePoint(context, point));
+  const { onTap } = context.handlers[context.tool];
+  if (onTap) {
+    if (isPointOnPage(context, point))
+      scheduleOnRN(onTap, context.page, getPagePoint(context, point));
   } else if (isDoubleTap) {
     toggleZoom(context, point);
   }
@@ -91,18 +89,17 @@ function handleTap(context: GestureContext, point: Point, isDoubleTap: boolean):
 
 function runAction(context: GestureContext, action: PointerAction, velocity: Point): void {
   switch (action.type) {
-    case 'startStroke':
-      return startToolStroke(context, action.point, action.isStylus);
-    case 'extendStroke':
-      return extendStroke(
-        context.strokes,
+    case 'startDrag':
+      return startDrag(context, action.point, action.isStylus);
+    case 'moveDrag':
+      return getDragHandler(context)?.move(
         getPageSamples(context, action.samples),
         action.isConfirmed,
       );
-    case 'finishStroke':
-      return finishStroke(context.strokes);
-    case 'discardStroke':
-      return context.strokes.activeStroke.set(null);
+    case 'endDrag':
+      return getDragHandler(context)?.end();
+    case 'cancelDrag':
+      return getDragHandler(context)?.cancel();
     case 'pan':
       return panPage(context, action.from, action.to);
     case 'pinch':

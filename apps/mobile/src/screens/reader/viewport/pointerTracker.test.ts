@@ -32,7 +32,7 @@ it('discards the stroke of a finger that turns out to start a pinch', () => {
   press(DRAWING_FINGER, 1, 200, 50);
   move(1, 300, 100);
 
-  expect(listTypes()).toEqual(['startStroke', 'discardStroke', 'pinch']);
+  expect(listTypes()).toEqual(['startDrag', 'cancelDrag', 'pinch']);
 });
 
 it('does not confirm a finger stroke while a pinch can still follow', () => {
@@ -53,7 +53,7 @@ it('keeps a long finger stroke when a second finger lands', () => {
   press(DRAWING_FINGER, 1, 400, 600);
   lift(0, 700);
 
-  expect(listTypes()).toEqual(['startStroke', 'extendStroke', 'finishStroke']);
+  expect(listTypes()).toEqual(['startDrag', 'moveDrag', 'endDrag']);
 });
 
 it('ignores a palm during a stylus stroke', () => {
@@ -64,7 +64,7 @@ it('ignores a palm during a stylus stroke', () => {
   move(1, 450, 20);
   lift(1, 30);
 
-  expect(listTypes()).toEqual(['startStroke']);
+  expect(listTypes()).toEqual(['startDrag']);
 });
 
 it('lets a stylus replace the stroke that a palm started', () => {
@@ -73,7 +73,7 @@ it('lets a stylus replace the stroke that a palm started', () => {
   press(DRAWING_FINGER, 0, 400, 0);
   press(STYLUS, 1, 100, 900);
 
-  expect(listTypes()).toEqual(['startStroke', 'discardStroke', 'startStroke']);
+  expect(listTypes()).toEqual(['startDrag', 'cancelDrag', 'startDrag']);
 });
 
 it('cancels the swipe of a palm that landed before the stylus', () => {
@@ -83,7 +83,7 @@ it('cancels the swipe of a palm that landed before the stylus', () => {
   move(0, 200, 100);
   press(STYLUS, 1, 100, 200);
 
-  expect(listTypes()).toEqual(['pan', 'cancelSwipe', 'startStroke']);
+  expect(listTypes()).toEqual(['pan', 'cancelSwipe', 'startDrag']);
 });
 
 it('ignores a palm that keeps resting between two stylus strokes', () => {
@@ -98,7 +98,7 @@ it('ignores a palm that keeps resting between two stylus strokes', () => {
   lift(0, 550);
   lift(1, 600);
 
-  expect(listTypes()).toEqual(['startStroke', 'finishStroke']);
+  expect(listTypes()).toEqual(['startDrag', 'endDrag']);
 });
 
 it('keeps a stylus stroke that the system cancels', () => {
@@ -107,7 +107,7 @@ it('keeps a stylus stroke that the system cancels', () => {
   press(STYLUS, 0, 100, 0);
   cancel(10);
 
-  expect(listTypes()).toEqual(['startStroke', 'finishStroke']);
+  expect(listTypes()).toEqual(['startDrag', 'endDrag']);
 });
 
 it('pans with two fingers that keep their distance', () => {

@@ -35,11 +35,11 @@ interface PointerDownInput extends PointerInput {
 }
 
 export type PointerAction =
-  | { type: 'startStroke'; point: Point; isStylus: boolean }
-  /** Until `isConfirmed`, the stroke may still turn out to be the first finger of a pinch. */
-  | { type: 'extendStroke'; samples: PointerSample[]; isConfirmed: boolean }
-  | { type: 'finishStroke' }
-  | { type: 'discardStroke' }
+  | { type: 'startDrag'; point: Point; isStylus: boolean }
+  /** Until `isConfirmed`, the pointer may still turn out to be the first finger of a pinch. */
+  | { type: 'moveDrag'; samples: PointerSample[]; isConfirmed: boolean }
+  | { type: 'endDrag' }
+  | { type: 'cancelDrag' }
   | { type: 'pan'; from: Point; to: Point }
   | { type: 'pinch'; from: Point; to: Point; ratio: number }
   | { type: 'release' }
@@ -82,7 +82,7 @@ function measurePointers([first, second]: Pointer[]): Point & { spread: number }
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, spread };
 }
 
-function isStrokeConfirmed(tracker: PointerTracker, timeMs: number): boolean {
+function isDragConfirmed(tracker: PointerTracker, timeMs: number): boolean {
   return (
     tracker.isStylus || (tracker.hasMoved && timeMs - tracker.startTimeMs > PINCH_MAX_DELAY_MS)
   );
@@ -95,7 +95,7 @@ export function endGesture(tracker: PointerTracker, timeMs: number): PointerActi
   tracker.pointers = [];
   if (mode === 'navigating') return [{ type: 'release' }];
   if (mode === 'idle') return [];
-  return [{ type: isStrokeConfirmed(tracker, timeMs) ? 'finishStroke' : 'discardStroke' }];
+  return [{ type: isDragConfirmed(tracker, timeMs) ? 'endDrag' : 'cancelDrag' }];
 }
 
 function startGesture(
@@ -110,7 +110,7 @@ function startGesture(
   tracker.startTimeMs = timeMs;
   tracker.hasMoved = false;
   tracker.isPinching = false;
-  return canDraw ? [{ type: 'startStroke', point: pointer, isStylus }] : [];
+  return canDraw ? [{ type: 'startDrag', point: pointer, isStylus }] : [];
 }
 
 function addPointer(
@@ -122,16 +122,16 @@ function addPointer(
   const isDrawing = tracker.mode === 'drawing';
   if (input.isStylus && input.canDraw && !tracker.isStylus) {
     return [
-      { type: isDrawing ? 'discardStroke' : 'cancelSwipe' },
+      { type: isDrawing ? 'cancelDrag' : 'cancelSwipe' },
       ...startGesture(tracker, pointer, input),
     ];
   }
-  if (isDrawing && isStrokeConfirmed(tracker, input.timeMs)) return [];
+  if (isDrawing && isDragConfirmed(tracker, input.timeMs)) return [];
   tracker.mode = 'navigating';
   tracker.hasMoved = true;
   tracker.pointers.push(pointer);
   tracker.startSpread = measurePointers(tracker.pointers).spread;
-  return isDrawing ? [{ type: 'discardStroke' }] : [];
+  return isDrawing ? [{ type: 'cancelDrag' }] : [];
 }
 
 export function trackPointerDown(tracker: PointerTracker, input: PointerDownInput) {
@@ -148,9 +148,9 @@ export function trackPointerMove(tracker: PointerTracker, input: PointerInput): 
   if (getDistance(tracker.startPoint, to) > TAP_MAX_DISTANCE) tracker.hasMoved = true;
 
   if (tracker.mode === 'drawing') {
-    const isConfirmed = isStrokeConfirmed(tracker, input.timeMs);
+    const isConfirmed = isDragConfirmed(tracker, input.timeMs);
     const samples = tracker.pointers[0]?.samples ?? [to];
-    return [{ type: 'extendStroke', samples, isConfirmed }];
+    return [{ type: 'moveDrag', samples, isConfirmed }];
   }
   if (from.spread > 0 && Math.abs(to.spread - tracker.startSpread) > PINCH_MIN_SPREAD_CHANGE) {
     tracker.isPinching = true;
@@ -192,5 +192,5 @@ export function trackPointerUp(tracker: PointerTracker, input: PointerInput): Po
   const isTap = !tracker.hasMoved && input.timeMs - tracker.startTimeMs < TAP_MAX_DURATION_MS;
   if (!isDrawing && !isTap) return [];
   tracker.mode = 'idle';
-  return [isDrawing ? { type: 'finishStroke' } : trackTap(tracker, input.timeMs)];
+  return [isDrawing ? { type: 'endDrag' } : trackTap(tracker, input.timeMs)];
 }

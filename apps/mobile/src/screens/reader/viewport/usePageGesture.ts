@@ -4,11 +4,15 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getIntl } from '@/i18n/intl';
-import { setStylusPressure } from '@/screens/reader/ink/strokeActions';
 import { showToast } from '@/stores/common/overlayStore';
 import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
 
-import { isPointOnPaper, runPointerActions, type GestureContext } from './pointerActions';
+import {
+  getDragHandler,
+  isPointOnPaper,
+  runPointerActions,
+  type GestureContext,
+} from './pointerActions';
 import {
   createPointerTracker,
   endGesture,
@@ -56,7 +60,7 @@ function createPageGesture(
       // A finger beside the page navigates; a stylus may start its stroke there.
       const isDrawingFinger =
         canFingerDraw && event.changedTouches.every((touch) => isPointOnPaper(context, touch));
-      const canDraw = context.drawingTool !== null && (isStylus || isDrawingFinger);
+      const canDraw = !!context.handlers[context.tool].drag && (isStylus || isDrawingFinger);
       const input = { ...toPointerInput(event), isStylus, canDraw };
       runPointerActions(context, trackPointerDown(tracker.get(), input));
     })
@@ -74,11 +78,11 @@ function createPageGesture(
     })
     .onBegin((event) => {
       'worklet';
-      setStylusPressure(context.strokes, event.stylusData?.pressure);
+      getDragHandler(context)?.setPressure?.(event.stylusData?.pressure);
     })
     .onUpdate((event) => {
       'worklet';
-      setStylusPressure(context.strokes, event.stylusData?.pressure);
+      getDragHandler(context)?.setPressure?.(event.stylusData?.pressure);
     })
     .onFinalize(({ velocityX, velocityY }) => {
       'worklet';

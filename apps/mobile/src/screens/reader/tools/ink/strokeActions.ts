@@ -6,11 +6,9 @@ import { clamp, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_PRESSURE } from '@/database/schema/annotations';
+import type { LiveStroke } from '@/screens/reader/ink/strokeDrawing';
 import { getDistance, type Point } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
-
-import type { LiveStroke } from './inkFrame';
-import type { StrokeStyle } from './strokeGeometry';
 
 const FINGER_PRESSURE = MAX_PRESSURE / 2;
 /** The weight of a new pressure reading against the previous sample's. */
@@ -21,22 +19,16 @@ const MIN_SAMPLE_DISTANCE = 6;
 const MAX_SAMPLE_COUNT = 5000;
 
 export interface ActiveStroke extends LiveStroke {
-  /** Unique among the strokes of one Reader. */
-  sequence: number;
   isStylus: boolean;
   /** The pressure that the next sample moves towards. */
   targetPressure: number;
-  /** How many samples of an eraser stroke were passed to `onErase`. */
-  erasedSampleCount: number;
 }
 
-/** The shared values are written on the UI thread; the callbacks run on the JavaScript thread. */
+/** The shared values are written on the UI thread; the callback runs on the JavaScript thread. */
 export interface StrokeContext {
   activeStroke: SharedValue<ActiveStroke | null>;
-  finishedStrokes: SharedValue<LiveStroke<StrokeStyle>[]>;
-  strokeCount: SharedValue<number>;
-  onFinishStroke: (stroke: LiveStroke<StrokeStyle>) => void;
-  onErase: (path: LiveStroke, sequence: number) => void;
+  finishedStrokes: SharedValue<LiveStroke[]>;
+  onFinishStroke: (stroke: LiveStroke) => void;
 }
 
 export function startStroke(
@@ -44,13 +36,10 @@ export function startStroke(
   stroke: Pick<ActiveStroke, 'pageIndex' | 'style' | 'isStylus'>,
   { x, y }: Point,
 ): void {
-  context.strokeCount.set(context.strokeCount.get() + 1);
   context.activeStroke.set({
     ...stroke,
-    sequence: context.strokeCount.get(),
     samples: [{ x, y, pressure: FINGER_PRESSURE }],
     targetPressure: FINGER_PRESSURE,
-    erasedSampleCount: 0,
   });
 }
 
@@ -64,20 +53,12 @@ export function setStylusPressure({ activeStroke }: StrokeContext, pressure: num
   for (const sample of stroke.samples) sample.pressure = stroke.targetPressure;
 }
 
-function reportErasedPath({ onErase }: StrokeContext, stroke: ActiveStroke): void {
-  const { pageIndex, style, erasedSampleCount } = stroke;
-  const samples = stroke.samples.slice(Math.max(0, erasedSampleCount - 1));
-  stroke.erasedSampleCount = stroke.samples.length;
-  scheduleOnRN(onErase, { pageIndex, style, samples }, stroke.sequence);
-}
-
 /** The stroke stays in `finishedStrokes` until its page's picture includes it, so it never blinks. */
 export function finishStroke(context: StrokeContext): void {
   const stroke = context.activeStroke.get();
   if (!stroke) return;
   context.activeStroke.set(null);
   const { pageIndex, style, samples } = stroke;
-  if (style.kind === 'eraser') return reportErasedPath(context, stroke);
   const finishedStroke = { pageIndex, style, samples };
   context.finishedStrokes.set([...context.finishedStrokes.get(), finishedStroke]);
   scheduleOnRN(context.onFinishStroke, finishedStroke);
@@ -91,11 +72,7 @@ function appendSample(stroke: ActiveStroke, point: Point): void {
   stroke.samples.push({ x: point.x, y: point.y, pressure });
 }
 
-export function extendStroke(
-  context: StrokeContext,
-  samples: PointerSample[],
-  isConfirmed: boolean,
-): void {
+export function extendStroke(context: StrokeContext, samples: PointerSample[]): void {
   const stroke = context.activeStroke.get();
   if (!stroke) return;
   const previousSampleCount = stroke.samples.length;
@@ -105,9 +82,7 @@ export function extendStroke(
   }
   if (stroke.samples.length === previousSampleCount) return;
   context.activeStroke.modify();
-  if (stroke.style.kind === 'eraser') {
-    if (isConfirmed) reportErasedPath(context, stroke);
-  } else if (stroke.samples.length >= MAX_SAMPLE_COUNT) {
+  if (stroke.samples.length >= MAX_SAMPLE_COUNT) {
     finishStroke(context);
     context.activeStroke.set({ ...stroke, samples: stroke.samples.slice(-1) });
   }

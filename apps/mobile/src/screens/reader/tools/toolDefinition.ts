@@ -1,0 +1,68 @@
+import type { MessageDescriptor } from '@formatjs/intl';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@/components/common/Icon';
+import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import type { PageLayout, Point } from '@/screens/reader/viewport/geometry';
+import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
+import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
+
+// Every position in this file is in page units.
+
+/**
+ * A function that runs on the UI thread. The tag makes the lint rule check each implementation.
+ * @worklet
+ */
+type Worklet<Args extends unknown[]> = (...args: Args) => void;
+
+export interface DragStart {
+  pageIndex: number;
+  point: Point;
+  isStylus: boolean;
+  /** The size of one point on screen at the current zoom. */
+  unitsPerPoint: number;
+  inks: Record<InkTool, InkSettings>;
+}
+
+/** Receives one pointer at a time: `start`, any number of `move` calls, then `end` or `cancel`. */
+export interface DragHandler {
+  start: Worklet<[start: DragStart]>;
+  /** Until `isConfirmed`, the pointer may be the first finger of a pinch, so store nothing. */
+  move: Worklet<[samples: PointerSample[], isConfirmed: boolean]>;
+  end: Worklet<[]>;
+  cancel: Worklet<[]>;
+  /** Receives a stylus's pressure, between 0 and 1, when it arrives without a sample. */
+  setPressure?: Worklet<[pressure: number | undefined]>;
+}
+
+/** What a tool shows above a page's stored ink, also while another tool is selected. */
+export interface LiveLayer {
+  /** The shared values that `draw` reads. Reanimated does not find those in its closure. */
+  dependencies: unknown[];
+  draw: Worklet<[canvas: SkCanvas, pageIndex: number]>;
+}
+
+export interface ToolHandler {
+  /** Without it, a drag pans or turns the page. */
+  drag?: DragHandler;
+  liveLayer?: LiveLayer;
+  /** Runs on the JavaScript thread for a pointer that `drag` did not get. It disables double-tap zoom. */
+  onTap?: (page: PageLayout, point: Point) => void;
+}
+
+/** Available on the JavaScript thread only: a worklet reaches it through `scheduleOnRN`. */
+export interface ToolContext {
+  editor: AnnotationEditor;
+  /** Renders a sheet or controls above the viewport, in place of the previous ones. */
+  setOverlay: (overlay: ReactNode) => void;
+}
+
+export interface ToolDefinition {
+  icon: IconName;
+  label: MessageDescriptor;
+  /** Shown in a toast when the tool is selected. */
+  hint?: MessageDescriptor;
+  /** Called once per viewport. State that worklets write goes in `makeMutable` values. */
+  createHandler: (context: ToolContext) => ToolHandler;
+}
