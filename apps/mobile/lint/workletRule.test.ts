@@ -24,8 +24,8 @@ function createInvalidCase(name: string, messageId: string, code: string) {
 
 const HANDLER_TYPE = `
 /** @worklet */
-type Worklet = () => void;
-interface Handler { start?: Worklet }`;
+type UiCallback = () => void;
+interface Handler { start?: UiCallback }`;
 
 ruleTester.run('worklet rule', workletRule, {
   valid: [

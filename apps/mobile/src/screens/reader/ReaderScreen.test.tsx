@@ -180,7 +180,7 @@ it('adds one page for a double tap', async () => {
   expect(await account.database.select().from(notebooks)).toMatchObject([{ pageCount: 11 }]);
 });
 
-it('refuses page 201', async () => {
+it('rejects page 201', async () => {
   await openReader(await createNotebookAccount(200));
 
   fireEvent.press(screen.getByLabelText('Add page'));

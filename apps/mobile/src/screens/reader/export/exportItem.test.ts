@@ -54,7 +54,7 @@ it("exports a received worksheet with the sender's and the user's notes", async 
   expect(rendering.text.split(/\s+/).sort()).toEqual(['Answer', 'Correction', 'Question']);
 });
 
-it('refuses pages of a book', async () => {
+it('rejects pages of a book', async () => {
   const pages = createAttachment({ type: 'book', fileKey: null });
   const account = await receiveAttachment(pages);
 

@@ -4,23 +4,23 @@ import { INK_OPTIONS, useReaderToolStore } from '@/stores/reader/readerToolStore
 
 import { useInks } from './useInks';
 
-const { Blue, Green, Red } = INK_OPTIONS.pen.colors;
+const { blue, green, red } = INK_OPTIONS.pen.colors;
 
 beforeEach(() => useReaderToolStore.setState(useReaderToolStore.getInitialState()));
 
 it('corrects in red by default', () => {
   const { result } = renderHook(() => useInks(true));
 
-  expect(result.current.pen.color).toBe(Red);
+  expect(result.current.pen.color).toBe(red);
 });
 
 it('keeps the colour of corrections apart from the ordinary pen', () => {
   const { result } = renderHook(() => ({ correction: useInks(true), ordinary: useInks(false) }));
 
-  act(() => result.current.correction.updateInk('pen', { color: Green }));
+  act(() => result.current.correction.updateInk('pen', { color: green }));
 
   expect(result.current).toMatchObject({
-    correction: { pen: { color: Green } },
-    ordinary: { pen: { color: Blue } },
+    correction: { pen: { color: green } },
+    ordinary: { pen: { color: blue } },
   });
 });
