@@ -191,6 +191,8 @@ it('rejects page 201', async () => {
 it.each([
   [' II ', 'ii (2 / 4)'],
   ['p. 02', '2 (4 / 4)'],
+  ['pag. 2', '2 (4 / 4)'],
+  ['Pagina ii', 'ii (2 / 4)'],
 ])('jumps to the printed label that %j names', async (input, expectedPosition) => {
   await openReader(await createOfflineBookAccount(['i', 'ii', '1', '2']), 'book');
 

@@ -3,11 +3,11 @@ import { findBookPageByLabel } from '@/database/reader/readerRepository';
 
 import type { ReaderDocument } from './readerDocument';
 
-/** Accepts what people copy from the board, such as " p. 042 " or "Page iv". */
+/** Accepts what people copy from the board, such as " p. 042 ", "Page iv" or "pag. 7". */
 function normalizePageLabel(input: string): string {
   return input
     .trim()
-    .replace(/^(?:page\s*|pp?\.\s*|p\s*(?=\d))/i, '')
+    .replace(/^(?:(?:page|pagina|pag\.?|pp?\.)\s*|p\s*(?=\d))/i, '')
     .replace(/^0+(?=\d)/, '');
 }
 
