@@ -38,62 +38,108 @@ function readLocalStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-test('no token, data, cache or queued send crosses accounts on one device', async ({
-  device,
-  page,
-}) => {
-  const { teacher, student, classId, threadId } = await createClassWithStudent();
-  const nextStudent = await createAccount('student');
-  await postClassMessage(teacher, classId, { text: 'Welcome', attachments: [] });
-  const tokens: (string | undefined)[] = [];
-  page.on('request', (request) => tokens.push(request.headers().authorization?.split(' ')[1]));
-
-  await device.signIn(student);
-  await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Private diary');
-  await openThread(page);
-  await expect(getMessage(page, 'Welcome')).toBeVisible();
-  await device.goOffline();
-  await sendText(page, 'Sent later');
-  await expect(getMessage(page, 'Sent later')).toBeVisible();
-  await getButton(page, 'Back').click();
+async function signOut(device: Device) {
   await device.openTab('Profile');
-  await getButton(page, 'Sign out').click();
-  await expect(page.getByText(/Not sent yet: 1 message/)).toBeVisible();
-  await confirmDialog(page, 'Sign out');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
-  const firstToken = tokens.find(Boolean);
-  expect(await readLocalStorage(page)).not.toContain(firstToken);
+  await getButton(device.page, 'Sign out').click();
+  await confirmDialog(device.page, 'Sign out');
+  await expect(getButton(device.page, 'Sign in')).toBeVisible();
+}
 
-  await test.step('the next user sees and sends nothing of the first', async () => {
+/** Returns an array that receives the bearer token of each later request. */
+function recordTokens(page: Page) {
+  const tokens: string[] = [];
+  page.on('request', (request) => {
+    const token = request.headers().authorization?.split(' ')[1];
+    if (token) tokens.push(token);
+  });
+  return tokens;
+}
+
+test.describe('a shared device with a notebook and a queued message', () => {
+  let school: Awaited<ReturnType<typeof createClassWithStudent>>;
+  let tokens: string[];
+  const listSentTexts = () => listMessageTexts(school.teacher, school.threadId);
+
+  test.beforeEach(async ({ device, page }) => {
+    school = await createClassWithStudent();
+    await postClassMessage(school.teacher, school.classId, { text: 'Welcome', attachments: [] });
+    tokens = recordTokens(page);
+    await device.signIn(school.student);
+    await openLibraryTab(page, 'Notebooks');
+    await createNotebook(page, 'Private diary');
+    await openThread(page);
+    await expect(getMessage(page, 'Welcome')).toBeVisible();
+    await device.goOffline();
+    await sendText(page, 'Sent later');
+    await expect(getMessage(page, 'Sent later')).toBeVisible();
+    await getButton(page, 'Back').click();
+  });
+
+  test('names the queued message before the sign-out', async ({ device, page }) => {
+    await device.openTab('Profile');
+
+    await getButton(page, 'Sign out').click();
+
+    await expect(page.getByText(/Not sent yet: 1 message/)).toBeVisible();
+  });
+
+  test('stores no token after the sign-out', async ({ device, page }) => {
+    await signOut(device);
+
+    expect(tokens).not.toEqual([]);
+    expect(await readLocalStorage(page)).not.toContain(tokens[0]);
+  });
+
+  test("shows the next user none of the first user's data", async ({ device, page }) => {
+    const nextStudent = await createAccount('student');
+    await signOut(device);
     await device.goOnline();
-    tokens.length = 0;
+
     await device.signIn(nextStudent);
+
     await openLibraryTab(page, 'Notebooks');
     await expect(page.getByText('No notebooks yet')).toBeVisible();
     await device.openTab('Classroom');
     await expect(getButton(page, 'Join class').first()).toBeVisible();
     await device.openTab('Profile');
     await expect(page.getByText(nextStudent.email)).toBeVisible();
-    await getButton(page, 'Sign out').click();
-    await confirmDialog(page, 'Sign out');
-    await expect(getButton(page, 'Sign in')).toBeVisible();
-
-    expect(tokens).not.toContain(firstToken);
-    expect(await listMessageTexts(teacher, threadId)).toEqual(['Welcome']);
   });
 
-  await test.step('a relaunch signs nobody in', async () => {
+  test("sends nothing of the first user in the next user's session", async ({ device, page }) => {
+    await signOut(device);
+    await device.goOnline();
+    const laterTokens = recordTokens(page);
+
+    await device.signIn(await createAccount('student'));
+    await expect(getButton(page, 'Join class')).toBeVisible();
+    await signOut(device);
+
+    expect(laterTokens).not.toContain(tokens[0]);
+    expect(await listSentTexts()).toEqual(['Welcome']);
+  });
+
+  test("resumes the owner's account after another user and a restart", async ({ device, page }) => {
+    await signOut(device);
+    await device.goOnline();
+    await device.signIn(await createAccount('student'));
+    await signOut(device);
     await device.restart();
-    await expect(page.getByLabel('Email', { exact: true })).toHaveValue('');
-  });
 
-  await test.step('the queued send leaves when its owner returns', async () => {
-    await device.signIn(student);
-    await expect.poll(() => listMessageTexts(teacher, threadId)).toEqual(['Welcome', 'Sent later']);
+    await device.signIn(school.student);
+
+    await expect.poll(listSentTexts).toEqual(['Welcome', 'Sent later']);
     await openLibraryTab(page, 'Notebooks');
     await expect(getShelfItem(page, 'Private diary')).toBeVisible();
   });
+});
+
+test('a restart after a sign-out signs nobody in', async ({ device, page }) => {
+  await device.signIn(await createAccount('student'));
+  await signOut(device);
+
+  await device.restart();
+
+  await expect(page.getByLabel('Email', { exact: true })).toHaveValue('');
 });
 
 test('a remote sign-out asks for the password and loses no queued send', async ({
@@ -116,6 +162,18 @@ test('a remote sign-out asks for the password and loses no queued send', async (
   await expect.poll(() => listMessageTexts(teacher, threadId)).toEqual(['Still here']);
 });
 
+test('removing data names the changes that are not backed up', async ({ device, page }) => {
+  await device.signIn(await createAccount('student'));
+  await device.goOffline();
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Geometry');
+  await device.openTab('Profile');
+
+  await getButton(page, 'Remove my data from this device').click();
+
+  await expect(page.getByText(/Not backed up: 1 recent change/)).toBeVisible();
+});
+
 test('a backed-up notebook returns after its owner removes their data', async ({
   device,
   page,
@@ -126,9 +184,6 @@ test('a backed-up notebook returns after its owner removes their data', async ({
   await openLibraryTab(page, 'Notebooks');
   await createNotebook(page, 'Geometry');
   await device.openTab('Profile');
-  await getButton(page, 'Remove my data from this device').click();
-  await expect(page.getByText(/Not backed up: 1 recent change/)).toBeVisible();
-  await confirmDialog(page, 'Cancel');
 
   await device.goOnline();
   await getButton(page, 'Remove my data from this device').click();
@@ -154,15 +209,10 @@ test('a changed name greets the user after an offline restart', async ({ device,
   await expect(page.getByRole('heading', { name: /Amina/ })).toBeVisible();
 });
 
-test('wrong passwords elsewhere do not block a device that has signed in', async ({
-  device,
-  page,
-}) => {
+test('wrong passwords elsewhere do not block a device that has signed in', async ({ device }) => {
   const student = await createAccount('student');
   await device.signIn(student);
-  await device.openTab('Profile');
-  await getButton(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
+  await signOut(device);
   const body = { email: student.email, password: 'wrong' };
   for (let count = 0; count < LIMITS.signInMaxAttempts; count++) {
     await student.api.POST('/auth/signin', { body });
@@ -245,16 +295,13 @@ test("removes the device's data when the response to a deletion is lost", async 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
 });
 
-test('an offline sign-out is revoked on the server later', async ({ device, page }) => {
+test('an offline sign-out is revoked on the server later', async ({ device }) => {
   const student = await createAccount('student');
   const countSessions = async () => (await unwrap(student.api.GET('/auth/sessions'))).length;
   const initialCount = await countSessions();
   await device.signIn(student);
   await device.goOffline();
-  await device.openTab('Profile');
-  await getButton(page, 'Sign out').click();
-  await confirmDialog(page, 'Sign out');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await signOut(device);
 
   await device.goOnline();
   await device.restart();

@@ -1,6 +1,5 @@
-import { expect, test } from './support';
+import { createAccount, expect, test } from './support';
 import { syncLibrary } from './support/backup';
-import { getButton } from './support/classes';
 import { createNotebook, getShelfItem, openLibraryTab } from './support/library';
 import {
   createClassWithStudent,
@@ -12,10 +11,7 @@ import {
 import { expectInk } from './support/reader';
 import { drawLineAt } from './support/submissions';
 
-test('an outdated app asks for an update, keeps working and sends its queue afterwards', async ({
-  device,
-  page,
-}) => {
+test('an outdated app sends its queue after the update', async ({ device, page }) => {
   const { teacher, student, threadId } = await createClassWithStudent();
   await device.signIn(student);
   await openThread(page);
@@ -24,19 +20,35 @@ test('an outdated app asks for an update, keeps working and sends its queue afte
   await sendText(page, 'Sent after the update');
   expect((await rejection).status()).toBe(426);
   await expect(getMessage(page, 'Sent after the update')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await openLibraryTab(page, 'Notebooks');
-  await expect(page.getByRole('alert').last()).toContainText('Update Deskleaf');
-  await createNotebook(page, 'Sums');
-  await getShelfItem(page, 'Sums').click();
-  await drawLineAt(page, { y: 0.3 });
-  await expectInk(page, { x: 0.5, y: 0.3 });
 
   await device.clearFaults();
   await device.restart();
 
   await expect.poll(() => listMessageTexts(teacher, threadId)).toEqual(['Sent after the update']);
-  await openLibraryTab(page, 'Notebooks');
-  await syncLibrary(page);
-  await expect(page.getByText('Update Deskleaf')).toHaveCount(0);
+});
+
+test.describe('an outdated app that asks for an update', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.signIn(await createAccount('student'));
+    await device.sendApiVersion(0);
+    await device.restart();
+    await openLibraryTab(page, 'Notebooks');
+    await expect(page.getByRole('alert').last()).toContainText('Update Deskleaf');
+    await createNotebook(page, 'Sums');
+    await getShelfItem(page, 'Sums').click();
+    await drawLineAt(page, { y: 0.3 });
+  });
+
+  test('keeps the Reader working', async ({ page }) => {
+    await expectInk(page, { x: 0.5, y: 0.3 });
+  });
+
+  test('syncs its library and stops asking after the update', async ({ device, page }) => {
+    await device.clearFaults();
+    await device.restart();
+
+    await openLibraryTab(page, 'Notebooks');
+    await syncLibrary(page);
+    await expect(page.getByText('Update Deskleaf')).toHaveCount(0);
+  });
 });
