@@ -36,6 +36,11 @@ test('sign-in', async ({ device, page, capture }) => {
   await capture('server-address-invalid');
 });
 
+test('language', async ({ page, capture }) => {
+  await getButton(page, /^Language/).click();
+  await capture('sign-in-language');
+});
+
 test('sign-up', async ({ device, page, capture }) => {
   await enableEmailAndTeacherCodes(page);
   await getButton(page, /Create an account/).click();

@@ -19,6 +19,12 @@ test('profile', async ({ device, page, capture }) => {
   await capture('profile-appearance');
   await getButton(page, 'Close').click();
 
+  await getButton(page, /^Language/).click();
+  await capture('profile-language');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Open-source licences').scrollIntoViewIfNeeded();
+  await capture('profile-end');
   await getButton(page, 'Open-source licences').click();
   await expect(getButton(page, /^@babel\/runtime/)).toBeVisible();
   await capture('profile-licences');
