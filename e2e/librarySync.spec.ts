@@ -19,8 +19,7 @@ import {
   waitUntilSaved,
 } from './support/reader';
 
-const FIRST_POINT = { x: 0.5, y: 0.3 };
-const SECOND_POINT = { x: 0.5, y: 0.5 };
+const STROKE_POINT = { x: 0.5, y: 0.3 };
 
 async function drawThrough(page, { y }) {
   await drawWithStylus(page, createLine({ x: 0.2, y }, { x: 0.8, y }));
@@ -31,7 +30,25 @@ function goBack(page) {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
-test('restores a library on a second device', async ({ device, page, createDevice }) => {
+async function openNotebook(page, title: string) {
+  await openLibraryTab(page, 'Notebooks');
+  await getShelfItem(page, title).click();
+}
+
+/** Creates the notebooks Kept and Rivers, and deletes the second. */
+async function openDeletedNotebooks(device) {
+  await device.signIn(await createAccount('student'));
+  await openLibraryTab(device.page, 'Notebooks');
+  for (const title of ['Kept', 'Rivers']) await createNotebook(device.page, title);
+  await chooseItemOption(device.page, 'Rivers', 'Delete');
+  await openRecentlyDeleted(device.page);
+}
+
+test('restores the items and collections on a second device', async ({
+  device,
+  page,
+  createDevice,
+}) => {
   test.slow();
   const account = await createAccount('student', { books: ['Science 6'] });
   await device.signIn(account);
@@ -41,15 +58,10 @@ test('restores a library on a second device', async ({ device, page, createDevic
   await importHandouts(page, SAMPLE_PATHS.pdf);
   await expect(page.getByRole('button', { name: /^Options for/ })).toBeVisible();
   await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Volcanoes', { pageCount: 5 });
+  await createNotebook(page, 'Volcanoes');
   await page.getByRole('button', { name: 'Manage collections' }).click();
   await createCollection(page, 'Geography');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await getShelfItem(page, 'Volcanoes').click();
-  await jumpToPage(page, '3');
-  await drawThrough(page, FIRST_POINT);
-  await addNote(page, { x: 0.3, y: 0.7 }, 'Etna is active');
-  await goBack(page);
   await syncLibrary(page);
 
   const second = await createDevice();
@@ -64,34 +76,74 @@ test('restores a library on a second device', async ({ device, page, createDevic
   );
   await openLibraryTab(second.page, 'Notebooks');
   await expect(second.page.getByText('Geography')).toBeVisible();
-  await getShelfItem(second.page, 'Volcanoes').click();
-  await expectPage(second.page, '3');
-  await expectInk(second.page, FIRST_POINT);
-  await expect(second.page.getByText('Etna is active')).toBeVisible();
-
-  await test.step('an open Reader shows a stroke that arrives', async () => {
-    await getShelfItem(page, 'Volcanoes').click();
-    await drawThrough(page, SECOND_POINT);
-    await expect(() => expectInk(second.page, SECOND_POINT)).toPass({ timeout: 60_000 });
-  });
+  await expect(getShelfItem(second.page, 'Volcanoes')).toBeVisible();
 });
 
-test('restores one deleted notebook and deletes another for good', async ({ device, page }) => {
-  await device.signIn(await createAccount('student'));
+test('opens a notebook on a second device at its annotated page', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  test.slow();
+  const account = await createAccount('student');
+  await device.signIn(account);
   await openLibraryTab(page, 'Notebooks');
-  for (const title of ['Kept', 'Restored', 'Purged']) await createNotebook(page, title);
-  for (const title of ['Restored', 'Purged']) await chooseItemOption(page, title, 'Delete');
-  await openRecentlyDeleted(page);
+  await createNotebook(page, 'Volcanoes', { pageCount: 5 });
+  await getShelfItem(page, 'Volcanoes').click();
+  await jumpToPage(page, '3');
+  await drawThrough(page, STROKE_POINT);
+  await addNote(page, { x: 0.3, y: 0.7 }, 'Etna is active');
+  await goBack(page);
+  await syncLibrary(page);
 
-  await page.getByRole('button', { name: 'Restore Restored' }).click();
-  await page.getByRole('button', { name: 'Delete Purged for good' }).click();
+  const second = await createDevice();
+  await second.signIn(account);
+  await openNotebook(second.page, 'Volcanoes');
+
+  await expectPage(second.page, '3');
+  await expectInk(second.page, STROKE_POINT);
+  await expect(second.page.getByText('Etna is active')).toBeVisible();
+});
+
+test("shows another device's stroke in an open Reader", async ({ device, page, createDevice }) => {
+  test.slow();
+  const account = await createAccount('student');
+  await device.signIn(account);
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Volcanoes');
+  await syncLibrary(page);
+  const second = await createDevice();
+  await second.signIn(account);
+  await openNotebook(second.page, 'Volcanoes');
+  await expectPage(second.page, '1');
+
+  await getShelfItem(page, 'Volcanoes').click();
+  await drawThrough(page, STROKE_POINT);
+
+  await expect(() => expectInk(second.page, STROKE_POINT)).toPass({ timeout: 60_000 });
+});
+
+test('restores a deleted notebook', async ({ device, page }) => {
+  await openDeletedNotebooks(device);
+
+  await page.getByRole('button', { name: 'Restore Rivers' }).click();
+
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
+  await goBack(page);
+  await syncLibrary(page);
+  await expect(getShelfItem(page, 'Rivers')).toBeVisible();
+});
+
+test('purges a deleted notebook', async ({ device, page }) => {
+  await openDeletedNotebooks(device);
+
+  await page.getByRole('button', { name: 'Delete Rivers for good' }).click();
   await page.getByRole('button', { name: 'Delete for good', exact: true }).click();
 
   await expect(page.getByText('Nothing deleted')).toBeVisible();
   await goBack(page);
   await syncLibrary(page);
-  await expect(getShelfItem(page, 'Restored')).toBeVisible();
-  await expect(getShelfItem(page, 'Purged')).toBeHidden();
+  await expect(getShelfItem(page, 'Rivers')).toBeHidden();
 });
 
 test('moves a book that is opened before the first pull to the saved page', async ({

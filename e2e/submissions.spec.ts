@@ -31,72 +31,131 @@ const HOMEWORK = {
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
 
-test('book pages go from the teacher through an offline hand-in and back with corrections', async ({
+async function createClassWithBook() {
+  const teacher = await createAccount('teacher', { books: ['Science 6'] });
+  const student = await createAccount('student', { displayName: 'Ada', books: ['Science 6'] });
+  const { id: classId } = await createClassWithStudents(teacher, [student]);
+  return { teacher, student, classId };
+}
+
+async function postBookHomework(teacher, classId: string) {
+  const itemId = await getBookId('Science 6');
+  const pages = {
+    type: 'book',
+    itemId,
+    title: PAGES_TITLE,
+    firstPageIndex: 3,
+    pageCount: 2,
+  } as const;
+  await postClassMessage(teacher, classId, { text: '', attachments: [pages], homework: HOMEWORK });
+}
+
+/** Leaves the teacher on the Desk, and the student on page 4 with a stroke at `ANSWER_POINT`. */
+async function annotateBookHomework(teacherDevice, studentDevice, { isOffline = false } = {}) {
+  const { teacher, student, classId } = await createClassWithBook();
+  await postBookHomework(teacher, classId);
+  await Promise.all([teacherDevice.signIn(teacher), studentDevice.signIn(student)]);
+  await openCalendarDay(studentDevice.page);
+  await getButton(studentDevice.page, `Open ${PAGES_TITLE}`).click();
+  await expectPage(studentDevice.page, '4');
+  if (isOffline) await studentDevice.goOffline();
+  await drawLineAt(studentDevice.page, ANSWER_POINT);
+}
+
+function openSubmission(teacherPage) {
+  return getButton(teacherPage, /^Ada.*Rain/)
+    .first()
+    .click();
+}
+
+test('a teacher sets a page range from the Reader', async ({ device, page }) => {
+  const { teacher, student } = await createClassWithBook();
+  await device.signIn(teacher);
+  await openLibraryTab(page, 'Books');
+  await getShelfItem(page, 'Science 6').click();
+  await jumpToPage(page, '4');
+
+  await openSetHomeworkSheet(page);
+  await page.getByLabel('To page', { exact: true }).fill('5');
+  await page.getByLabel('Homework title').fill('Rain');
+  await getButton(page, 'Set homework').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect
+    .poll(async () => (await unwrap(student.api.GET('/homework'))).items)
+    .toMatchObject([
+      {
+        homework: { title: 'Rain', dueDate: HOMEWORK.dueDate },
+        attachments: [{ title: PAGES_TITLE, firstPageIndex: 3, pageCount: 2 }],
+      },
+    ]);
+});
+
+test('an offline submission reaches the teacher after a reconnect', async ({
   device,
   page,
   createDevice,
 }) => {
   test.slow();
-  const teacher = await createAccount('teacher', { books: ['Science 6'] });
-  const student = await createAccount('student', { displayName: 'Ada', books: ['Science 6'] });
-  await createClassWithStudents(teacher, [student]);
+  const studentDevice = await createDevice();
+  await annotateBookHomework(device, studentDevice, { isOffline: true });
+  await submitHomework(studentDevice.page);
+  await expect(studentDevice.page.getByText('Not sent yet')).toBeVisible();
+  await expect(page.getByText('Nothing waiting')).toBeVisible();
+
+  await studentDevice.goOnline();
+
+  await expect(studentDevice.page.getByText('Not sent yet')).toBeHidden();
+  await openSubmission(page);
+  await expect(page.getByText(/Handed in .* received/)).toBeVisible();
+  await expectInk(page, ANSWER_POINT);
+});
+
+test('a submission has only the annotations of the linked pages', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  test.slow();
+  const studentDevice = await createDevice();
+  await annotateBookHomework(device, studentDevice);
+  await jumpToPage(studentDevice.page, '6');
+  await drawLineAt(studentDevice.page, ANSWER_POINT);
+  await jumpToPage(studentDevice.page, '4');
+
+  await submitHomework(studentDevice.page);
+
+  await openSubmission(page);
+  await expectInk(page, ANSWER_POINT);
+  await jumpToPage(page, '6');
+  await expectNoInk(page, ANSWER_POINT);
+});
+
+test('a corrected copy is returned and can be submitted again', async ({
+  device,
+  page,
+  createDevice,
+}) => {
+  test.slow();
   const studentDevice = await createDevice();
   const studentPage = studentDevice.page;
+  await annotateBookHomework(device, studentDevice);
+  await submitHomework(studentPage);
+  await openSubmission(page);
+  await expectInk(page, ANSWER_POINT);
+  await drawLineAt(page, CORRECTION_POINT);
+  await returnSubmission(page, 'Check the second arrow');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Nothing waiting')).toBeVisible();
 
-  await test.step('the teacher sets pages 4 and 5', async () => {
-    await device.signIn(teacher);
-    await openLibraryTab(page, 'Books');
-    await getShelfItem(page, 'Science 6').click();
-    await jumpToPage(page, '4');
-    await openSetHomeworkSheet(page);
-    await page.getByLabel('To page', { exact: true }).fill('5');
-    await page.getByLabel('Homework title').fill('Rain');
-    await getButton(page, 'Set homework').click();
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await getButton(page, 'Back').click();
-    await device.openTab('Desk');
-  });
+  await getButton(studentPage, /^Rain.*Returned: Check the second arrow/).click();
+  await getButton(studentPage, `Open ${PAGES_TITLE}, With corrections`).click();
+  await expectInk(studentPage, ANSWER_POINT);
+  await expectInk(studentPage, CORRECTION_POINT, PEN_RED);
+  await drawLineAt(studentPage, { y: 0.8 });
+  await submitHomework(studentPage, 'Hand in again');
 
-  await test.step('the student answers and hands in offline', async () => {
-    await studentDevice.signIn(student);
-    await openCalendarDay(studentPage);
-    await getButton(studentPage, `Open ${PAGES_TITLE}`).click();
-    await expectPage(studentPage, '4');
-    await studentDevice.goOffline();
-    await drawLineAt(studentPage, ANSWER_POINT);
-    await jumpToPage(studentPage, '6');
-    await drawLineAt(studentPage, ANSWER_POINT);
-    await jumpToPage(studentPage, '4');
-    await submitHomework(studentPage);
-    await expect(studentPage.getByText('Not sent yet')).toBeVisible();
-    await expect(page.getByText('Nothing waiting')).toBeVisible();
-    await studentDevice.goOnline();
-    await expect(studentPage.getByText('Not sent yet')).toBeHidden();
-  });
-
-  await test.step('the teacher sees only the linked pages, corrects and returns', async () => {
-    await getButton(page, /^Ada.*Rain/)
-      .first()
-      .click();
-    await expect(page.getByText(/Handed in .* received/)).toBeVisible();
-    await expectInk(page, ANSWER_POINT);
-    await drawLineAt(page, CORRECTION_POINT);
-    await jumpToPage(page, '6');
-    await expectNoInk(page, ANSWER_POINT);
-    await returnSubmission(page, 'Check the second arrow');
-    await getButton(page, 'Back').click();
-    await expect(page.getByText('Nothing waiting')).toBeVisible();
-  });
-
-  await test.step('the student sees the corrections and hands in again', async () => {
-    await getButton(studentPage, /^Rain.*Returned: Check the second arrow/).click();
-    await getButton(studentPage, `Open ${PAGES_TITLE}, With corrections`).click();
-    await expectInk(studentPage, ANSWER_POINT);
-    await expectInk(studentPage, CORRECTION_POINT, PEN_RED);
-    await drawLineAt(studentPage, { y: 0.8 });
-    await submitHomework(studentPage, 'Hand in again');
-    await expect(page.getByText('To correct · 1')).toBeVisible();
-  });
+  await expect(page.getByText('To correct · 1')).toBeVisible();
 });
 
 test('a classmate can reach neither the submission nor its return', async ({
@@ -154,15 +213,7 @@ test('a student without the book redeems a code and arrives at the page', async 
   await unwrap(
     teacher.api.POST('/codes/redeem', { body: { code: await createBookCode('Science 6') } }),
   );
-  const itemId = await getBookId('Science 6');
-  const pages = {
-    type: 'book',
-    itemId,
-    title: PAGES_TITLE,
-    firstPageIndex: 3,
-    pageCount: 2,
-  } as const;
-  await postClassMessage(teacher, classId, { text: '', attachments: [pages], homework: HOMEWORK });
+  await postBookHomework(teacher, classId);
   await device.signIn(student);
 
   await getButton(page, `Open ${PAGES_TITLE}`).click();
