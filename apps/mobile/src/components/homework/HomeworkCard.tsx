@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { usePendingProgress } from '@/hooks/homework/useAgenda';
 import { useThread } from '@/hooks/messages/useClassroom';
@@ -13,7 +13,7 @@ import { HomeworkContent } from './HomeworkContent';
 export function HomeworkCard({ message }: { message: HomeworkMessage }) {
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
-  const isTeacher = useProfile().role === 'teacher';
+  const canReview = usePermission('submission.review');
   const homework = applyPendingProgress(message.homework, usePendingProgress());
   const isArchived = useThread(message.threadId).data?.archived ?? false;
   return (
@@ -21,7 +21,7 @@ export function HomeworkCard({ message }: { message: HomeworkMessage }) {
       {!message.removed && (
         <Button
           label={
-            isTeacher
+            canReview
               ? formatMessage({
                   id: 'homework.card.showProgress',
                   defaultMessage: 'See who has done it',

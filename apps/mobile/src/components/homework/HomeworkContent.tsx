@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { AttachmentList } from '@/components/messages/attachments/AttachmentList';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useToday } from '@/hooks/common/useToday';
 import { spacing } from '@/theme';
@@ -31,19 +31,20 @@ export function HomeworkContent({ message, isArchived, variant, children }: Home
   const { formatMessage } = useIntl();
   const { homework } = message;
   const today = useToday();
-  const isTeacher = useProfile().role === 'teacher';
+  const canComplete = usePermission('homework.complete');
+  const canReview = usePermission('submission.review');
   const status = getHomeworkStatus(homework, { today, isArchived });
-  const statusTag = !isTeacher && <HomeworkStatusTag homeworkId={message.id} status={status} />;
+  const statusTag = canComplete && <HomeworkStatusTag homeworkId={message.id} status={status} />;
   return (
     <HomeworkLayout homework={homework} text={message.text} variant={variant} statusTag={statusTag}>
       <HomeworkSteps
         homework={
-          isTeacher ? homework : { ...homework, completedStepIds: getEffectiveStepIds(homework) }
+          canComplete ? { ...homework, completedStepIds: getEffectiveStepIds(homework) } : homework
         }
-        canToggle={!isTeacher && !isArchived}
+        canToggle={canComplete && !isArchived}
       />
       {message.attachments.length > 0 && <AttachmentList attachments={message.attachments} />}
-      {isTeacher && !message.removed && (
+      {canReview && !message.removed && (
         <View style={styles.progress}>
           <ProgressBar
             label={formatMessage({ id: 'homework.card.progress', defaultMessage: 'Students done' })}

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useOpenAttachment } from '@/components/messages/attachments/useOpenAttachment';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import type { Thread } from '@/database/messages/threadRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
@@ -42,16 +43,17 @@ interface HomeworkRowProps {
 export function HomeworkRow({ message, thread, dueDateTag, style, onPress }: HomeworkRowProps) {
   useIntl();
   const { homework } = message;
-  const isTeacher = useAccount().session.profile.role === 'teacher';
+  const canComplete = usePermission('homework.complete');
+  const canReview = usePermission('submission.review');
   const status = getHomeworkStatus(homework, { today: useToday(), isArchived: thread.archived });
   const studentProgress =
     homework.isStudyPlan && formatStepCount(getEffectiveStepIds(homework), homework);
   const details = [
-    isTeacher ? formatDoneCount(homework) : studentProgress,
+    canReview ? formatDoneCount(homework) : studentProgress,
     getAudienceLabel(thread),
   ];
   const bookLink = message.attachments.find(isBookLink);
-  const canToggle = !isTeacher && !thread.archived;
+  const canToggle = canComplete && !thread.archived;
   const statusTag = (
     <HomeworkStatusTag homeworkId={message.id} status={status} openTag={dueDateTag} />
   );

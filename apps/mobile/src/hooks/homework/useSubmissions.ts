@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { messages, threads } from '@/database/schema/classroom';
 import { sendQueueEntries } from '@/database/schema/sendQueue';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount, useIsOnline } from '@/hooks/common/useAccount';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import {
@@ -51,7 +52,7 @@ export function useSubmissionStatus(homeworkId: string) {
     queryKey: ['submissionStatus', homeworkId],
     tables: SUBMISSION_TABLES,
     read: (database) => findSubmissionStatus(database, homeworkId),
-    enabled: useAccount().session.profile.role === 'student',
+    enabled: usePermission('homework.complete'),
   });
   return status === 'pending' && !isOnline ? 'offline' : status;
 }

@@ -10,8 +10,8 @@ import { createTestAccount, createTestSession, renderWithAccount } from '@test/t
 
 import { SetHomeworkSheet } from './compose/SetHomeworkSheet';
 import { CopyHomeworkSheet } from './detail/CopyHomeworkSheet';
-import { SubmissionSheet } from './submissions/SubmissionSheet';
 import { ReturnSheet } from './submissions/ReturnSheet';
+import { SubmissionSheet } from './submissions/SubmissionSheet';
 
 const HOMEWORK = createHomeworkMessage();
 const THREADS = [

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SplitView } from '@/components/common/SplitView';
 import { TabHeader } from '@/components/common/TabHeader';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
@@ -28,7 +29,7 @@ export function AgendaScreen() {
   const { isWide, screenPadding } = useLayout();
   const today = useToday();
   const { role } = useProfile();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCreate = usePermission('homework.create');
   // `null` follows today, so a tablet left on overnight opens on the new day.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const [messageId, setMessageId] = useState<string>();
@@ -83,7 +84,7 @@ export function AgendaScreen() {
             label={formatMessage({ id: 'homework.agenda.today', defaultMessage: 'Today' })}
             onPress={() => selectDate(today)}
           />
-          {isTeacher && (
+          {canCreate && (
             <IconButton
               icon="add"
               label={formatMessage({

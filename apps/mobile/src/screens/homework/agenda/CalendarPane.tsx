@@ -9,7 +9,8 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
-import { useIsOnline, useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
+import { useIsOnline } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useToday } from '@/hooks/common/useToday';
@@ -68,7 +69,7 @@ export function CalendarPane({
   const { formatMessage } = useIntl();
   const today = useToday();
   const isOnline = useIsOnline();
-  const isTeacher = useProfile().role === 'teacher';
+  const canReview = usePermission('submission.review');
   const { isCompact, isWide } = useLayout();
   const monthRange = getMonthRange(selectedDate);
   const monthFetch = useAgendaFetch(monthRange);
@@ -111,7 +112,7 @@ export function CalendarPane({
           }
         />
       )}
-      {isTeacher ? (
+      {canReview ? (
         <AudienceFilter selection={audience} onChange={onSelectAudience} />
       ) : (
         <OverdueNotice onOpenEntry={onOpenEntry} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useClasses } from '@/hooks/messages/useClassroom';
@@ -29,6 +30,7 @@ export function EmptyDay({ onSetHomework }: { onSetHomework?: () => void }) {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { role } = useProfile();
+  const canCreate = usePermission('homework.create');
   const hasClass = useClasses().data?.length !== 0;
   return (
     <View style={styles.card}>
@@ -39,7 +41,7 @@ export function EmptyDay({ onSetHomework }: { onSetHomework?: () => void }) {
       <Text variant="detail" color="mutedText" align="center">
         {formatMessage(hasClass ? HINTS.withClass : HINTS.withoutClass, { role })}
       </Text>
-      {role === 'teacher' && hasClass && onSetHomework && (
+      {canCreate && hasClass && onSetHomework && (
         <Button
           label={formatMessage({
             id: 'homework.emptyDay.setHomework',

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { DueDateField } from '@/components/homework/DueDateField';
-import { showSendingToast } from '@/components/messages/showSendingToast';
+import { showQueuedToast } from '@/components/messages/showSendingToast';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
@@ -20,7 +20,6 @@ import { copyHomework } from '@/services/homework/homeworkChanges';
 import { spacing } from '@/theme';
 import { addDays } from '@/utils/common/calendarDates';
 import { createId } from '@/utils/common/createId';
-import { formatCount } from '@/utils/common/format';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 import { createDueDateSchema } from '@/utils/homework/homeworkValues';
 
@@ -57,7 +56,17 @@ export function CopyHomeworkSheet({
     mutationFn: () => copyHomework(account, message, copies),
     onSuccess: () => {
       onClose();
-      showSendingToast(account, formatCount(copies.length, 'class', 'classes'));
+      showQueuedToast(
+        account,
+        formatMessage(
+          {
+            id: 'homework.copy.toast',
+            defaultMessage:
+              '{count, plural, one {Sending to # class} other {Sending to # classes}}',
+          },
+          { count: copies.length },
+        ),
+      );
     },
   });
 

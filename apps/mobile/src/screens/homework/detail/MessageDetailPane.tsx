@@ -11,7 +11,7 @@ import { ReadAloudButton } from '@/components/media/ReadAloudButton';
 import { TeacherBadge } from '@/components/messages/TeacherBadge';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ClassroomSyncGate } from '@/components/sync/SyncGate';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useAgendaEntry } from '@/hooks/homework/useAgenda';
 import { useClass } from '@/hooks/messages/useClassroom';
@@ -119,17 +119,19 @@ export function MessageDetailPane({
 
 function EntryBody({ entry, onWithdrawn }: { entry: AgendaEntry; onWithdrawn: () => void }) {
   const { message, thread } = entry;
-  const isTeacher = useProfile().role === 'teacher';
+  const canCreate = usePermission('homework.create');
+  const canReview = usePermission('submission.review');
+  const canComplete = usePermission('homework.complete');
   if (!isHomeworkMessage(message)) return <MessageDetail entry={entry} />;
   return (
     <>
       <HomeworkContent message={message} isArchived={thread.archived} variant="page" />
-      {isTeacher && (
+      {canCreate && (
         <TeacherActions message={message} isArchived={thread.archived} onWithdrawn={onWithdrawn} />
       )}
-      {isTeacher && <StudentProgressList message={message} />}
-      {!isTeacher && <StudentSubmission message={message} isArchived={thread.archived} />}
-      {!isTeacher && (
+      {canReview && <StudentProgressList message={message} />}
+      {canComplete && <StudentSubmission message={message} isArchived={thread.archived} />}
+      {canComplete && (
         <View style={styles.help}>
           <AskTeacherRow classId={message.classId} />
           {!isHomeworkDone(message.homework) && <ReminderOffer />}

@@ -11,8 +11,8 @@ import { DoneControl } from '@/screens/homework/detail/DoneControl';
 import { spacing } from '@/theme';
 import { isHomeworkDone, type HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { SubmissionSheet } from './SubmissionSheet';
 import { ReturnCard } from './ReturnCard';
+import { SubmissionSheet } from './SubmissionSheet';
 import { formatSubmissionTimes } from './submissionText';
 import { UnsentBanner } from './UnsentBanner';
 

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
-import { showSendingToast } from '@/components/messages/showSendingToast';
+import { showQueuedToast } from '@/components/messages/showSendingToast';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
@@ -23,8 +23,8 @@ import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
-import { useSubmissionSelection } from './useSubmissionSelection';
 import { BlankAttachmentRow, SubmittableCheckbox } from './SubmittableRows';
+import { useSubmissionSelection } from './useSubmissionSelection';
 
 interface SubmissionSheetProps {
   message: HomeworkMessage;
@@ -54,7 +54,10 @@ export function SubmissionSheet({
     mutationFn: () => submitHomework(account, message, { ...content, id: submissionId }),
     onSuccess: () => {
       onClose();
-      showSendingToast(account, 'your teacher');
+      showQueuedToast(
+        account,
+        formatMessage({ id: 'homework.submit.toast', defaultMessage: 'Sending to your teacher' }),
+      );
     },
   });
 

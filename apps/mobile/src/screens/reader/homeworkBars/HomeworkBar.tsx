@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { isInPageRange } from '@/utils/library/bookPages';
 
@@ -18,13 +18,14 @@ interface HomeworkBarProps {
 
 /** "Hand in" for a student on a homework's pages, and "Return" for a teacher on a student's. */
 export function HomeworkBar({ itemType, itemId, pageIndex, linkId }: HomeworkBarProps) {
-  const isTeacher = useProfile().role === 'teacher';
+  const canComplete = usePermission('homework.complete');
+  const canReview = usePermission('submission.review');
   const { owner, bookLinks } = useReaderHomework(itemType, itemId, linkId).data ?? {};
   const [sheetAttachmentId, setSheetAttachmentId] = useState<string | null>(null);
   if (owner?.kind === 'submission') {
-    return isTeacher && <CorrectionBar homeworkId={owner.homeworkId} attachmentId={itemId} />;
+    return canReview && <CorrectionBar homeworkId={owner.homeworkId} attachmentId={itemId} />;
   }
-  if (isTeacher) return null;
+  if (!canComplete) return null;
 
   // An open sheet keeps its homework when other homework arrives for the page.
   const link =

@@ -9,10 +9,10 @@ import { useRootNavigation } from '@/navigation/routes';
 import { SubmissionSheet } from '@/screens/homework/submissions/SubmissionSheet';
 import { formatInstant } from '@/screens/homework/submissions/submissionText';
 import { formatDueDate } from '@/utils/common/dateFormats';
+import { formatErrorRecord } from '@/utils/common/userError';
 import { isHomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { HomeworkBarLayout, HomeworkBarPlaceholder } from './HomeworkBarLayout';
-import { formatErrorRecord } from '@/utils/common/userError';
 
 type SubmissionState = NonNullable<ReturnType<typeof useSubmissions>['data']>;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { SetHomeworkSheet } from '@/screens/homework/compose/SetHomeworkSheet';
 import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
@@ -10,11 +10,12 @@ import { ItemSubmissionSheet } from './ItemSubmissionSheet';
 /** Returns "Set as homework" for a teacher's book, and "Hand in" for a student's own item. */
 export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotContext): ReaderSlots {
   const { formatMessage } = useIntl();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCreate = usePermission('homework.create');
+  const canComplete = usePermission('homework.complete');
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
   const closeSheet = () => setIsOpen(false);
-  if (isTeacher && itemType === 'book') {
+  if (canCreate && itemType === 'book') {
     return {
       menuItems: [
         {
@@ -31,7 +32,7 @@ export function useHomeworkSlots({ itemType, itemId, pageLabel }: ReaderSlotCont
       ),
     };
   }
-  if (!isTeacher && (itemType === 'notebook' || itemType === 'handout')) {
+  if (canComplete && (itemType === 'notebook' || itemType === 'handout')) {
     return {
       menuItems: [
         {

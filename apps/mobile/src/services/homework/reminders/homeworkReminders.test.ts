@@ -4,13 +4,13 @@ import dayjs from 'dayjs';
 import { saveRemindersEnabled } from '@/database/homework/reminderRepository';
 import { upsertMessages } from '@/database/messages/messageRepository';
 import { threads } from '@/database/schema/classroom';
+import { setLocale } from '@/i18n/intl';
 import { setHomeworkDone } from '@/services/homework/homeworkProgress';
 import { addDays, getToday } from '@/utils/common/calendarDates';
 import { createHomeworkMessage, createThread } from '@test/classroomFixtures';
 import { createTestContext } from '@test/testAccount';
 
 import { clearReminders, startHomeworkReminders } from './homeworkReminders';
-import { setLocale } from '@/i18n/intl';
 
 function createHomework(dueInDays: number, id = 'homework-1') {
   return createHomeworkMessage({ dueDate: addDays(getToday(), dueInDays) }, { id });

@@ -12,6 +12,7 @@ import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground } from '@/services/common/connectivity';
 import { createTrigger } from '@/services/common/createTrigger';
 import { listOpenHomework } from '@/services/homework/agendaEntries';
+import { hasPermission } from '@/utils/account/permissions';
 import { addDays, getToday } from '@/utils/common/calendarDates';
 
 export const REMINDER_HOUR = 16;
@@ -31,7 +32,8 @@ async function listReminders({
   adapters,
   session,
 }: AccountContext): Promise<LocalNotification[]> {
-  if (session.profile.role !== 'student' || !(await areRemindersEnabled(database))) return [];
+  if (!hasPermission(session.profile, 'homework.complete')) return [];
+  if (!(await areRemindersEnabled(database))) return [];
   if ((await adapters.notifications.getPermission()) !== 'granted') return [];
   const today = getToday();
   const entries = await listOpenHomework(database, addDays(today, LOOKAHEAD_DAY_COUNT));
