@@ -116,7 +116,7 @@ async function fillLibrary(page: Page): Promise<void> {
   await expect(getButton(page, 'Play Clip')).toBeVisible();
 }
 
-async function submitHomework(page: Page): Promise<void> {
+async function createSubmissions(page: Page): Promise<void> {
   await visitThread(page, 'Whole class', async () => {
     await page.getByRole('checkbox', { name: 'Plan' }).click();
     await visitAttachment(page, ['Like this', 'Example'], () =>
@@ -195,7 +195,7 @@ test('creates the fixture of RELEASE', async ({ createDevice }, testInfo) => {
     const [teacher, student] = await Promise.all([createDevice(), createDevice()]);
     await Promise.all([teacher.signIn(TEACHER), student.signIn(STUDENT)]);
     await Promise.all([sendExample(teacher.page), fillLibrary(student.page)]);
-    await submitHomework(student.page);
+    await createSubmissions(student.page);
     await returnWorksheet(teacher.page);
     await visitThread(student.page, TEACHER.displayName, () =>
       visitAttachment(student.page, [TEXTS.comment, 'Sheet'], () =>

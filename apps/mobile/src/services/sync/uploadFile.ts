@@ -24,6 +24,7 @@ async function putRange(
   range: string,
   bytes?: Uint8Array,
 ): Promise<number> {
+  // eslint-disable-next-line deskleaf/no-bare-text -- an HTTP header value
   const header = { 'Content-Range': `bytes ${range}/${sizeBytes}` };
   const progress = await unwrap(
     transferApi.PUT('/files/{key}', {
