@@ -15,8 +15,8 @@ const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];
 
 export async function runImportRoster(path: string, options: RosterImportOptions): Promise<void> {
   const { rows, ignoredHeadings } = await readRosterFile(path);
-  const { counts, codeRows, renames } = await runWithDatabase((database, pool) => {
-    const realtime = new RealtimePublisher(pool);
+  const { counts, codeRows, renames } = await runWithDatabase((database) => {
+    const realtime = new RealtimePublisher(database);
     return new RosterImportService(
       database,
       new ThreadMembersRepository(database),

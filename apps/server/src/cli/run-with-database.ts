@@ -1,4 +1,3 @@
-import type { Pool } from 'pg';
 import { loadDatabaseUrl } from '../config/server-config.js';
 import {
   assertDatabaseReachable,
@@ -8,13 +7,11 @@ import {
 } from '../database/database.js';
 
 /** Connects to the configured database for the duration of `action`. */
-export async function runWithDatabase<T>(
-  action: (database: Database, pool: Pool) => Promise<T>,
-): Promise<T> {
+export async function runWithDatabase<T>(action: (database: Database) => Promise<T>): Promise<T> {
   const pool = createPool(loadDatabaseUrl());
   try {
     await assertDatabaseReachable(pool);
-    return await action(createDatabase(pool), pool);
+    return await action(createDatabase(pool));
   } finally {
     await pool.end();
   }

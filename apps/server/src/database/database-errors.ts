@@ -11,6 +11,11 @@ function getSqlState(error: unknown): string | undefined {
   return cause instanceof DatabaseError ? cause.code : undefined;
 }
 
+export function getViolatedConstraint(error: unknown): string | undefined {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError ? cause.constraint : undefined;
+}
+
 export function isUniqueViolation(error: unknown): boolean {
   return getSqlState(error) === '23505';
 }

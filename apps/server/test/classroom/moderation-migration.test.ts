@@ -13,10 +13,15 @@ const room = useTestClassroom(server);
 /** Clears the columns that release 1.0.0 did not set, and runs the migration's data statements. */
 async function repeatBackfill() {
   await server.database.update(messages).set({ deliverableUntil: null, purgeAt: null });
+  // The statements read this column, which a later migration drops.
+  await server.database.execute(sql`
+    alter table thread_members add column is_teacher boolean;
+    update thread_members set is_teacher = user_id in (select teacher_id from class_teachers)`);
   const statements = (await readFile(MIGRATION_URL, 'utf8')).split('--> statement-breakpoint');
   for (const statement of statements.filter((text) => /^UPDATE /m.test(text))) {
     await server.database.execute(sql.raw(statement));
   }
+  await server.database.execute(sql`alter table thread_members drop column is_teacher`);
 }
 
 it("delivers only the teacher's stored class messages to a student who had joined late", async () => {

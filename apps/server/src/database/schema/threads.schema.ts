@@ -57,7 +57,6 @@ export const threadMembers = pgTable(
     userId: uuid()
       .notNull()
       .references(() => profiles.id),
-    isTeacher: boolean().notNull(),
     /** From each join to the following leave. Unbounded for teachers and in private threads. */
     periods: timestampMultirange().notNull().default('{(,)}'),
     joinedAt: createTimestampColumn().notNull(),

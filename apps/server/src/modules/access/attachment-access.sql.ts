@@ -1,42 +1,75 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { canSeeContent, isInAudience } from './audience.sql.js';
-
-// The enclosing query has the aliases `message` and `attachment`.
-
-/** Whether `member` was in the thread at any time since the message was sent. */
-export function wasMemberSinceSent(member: string): string {
-  return `(${member}.thread_id = message.thread_id
-    and ${member}.periods && tstzrange(message.sent_at, null))`;
-}
+import { and, eq, exists, isNotNull, ne, not, or, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { type ColumnsOf, queryBuilder, toLiteral } from '../../database/fragments.sql.js';
+import type { files } from '../../database/schema/files.schema.js';
+import { syncRecords } from '../../database/schema/sync.schema.js';
+import { submissionMessages } from '../../database/schema/submissions.schema.js';
+import {
+  canSeeContent,
+  isInAudience,
+  type MemberRole,
+  wasMemberSinceSent,
+} from './audience.sql.js';
+import { selectViewer } from './thread-access.sql.js';
+import { attachments, messages } from '../../database/schema/messages.schema.js';
 
 /** A submission or return refers to its homework's file, which a withdrawal takes from students. */
-export function isWithdrawnFile(member: string): string {
-  return `(not ${member}.is_teacher and message.kind <> 'message' and exists (
-    select from submission_messages work
-    join messages source on source.id = work.homework_id and source.removed
-    join files source_file on source_file.owner_id = source.sender_id
-    where work.message_id = message.id and source_file.key = attachment.file_key
-  ))`;
+export function isWithdrawnFile(
+  viewer: MemberRole,
+  message: ColumnsOf<typeof messages, 'id' | 'kind'>,
+  file: ColumnsOf<typeof files, 'ownerId'>,
+): SQL {
+  const homeworkMessage = alias(messages, 'homework_message');
+  const withdrawals = queryBuilder
+    .select({ id: homeworkMessage.id })
+    .from(submissionMessages)
+    .innerJoin(homeworkMessage, eq(homeworkMessage.id, submissionMessages.homeworkId))
+    .where(
+      and(
+        eq(submissionMessages.messageId, message.id),
+        eq(homeworkMessage.senderId, file.ownerId),
+        homeworkMessage.removed,
+      ),
+    );
+  return and(not(viewer.isTeacher), ne(message.kind, toLiteral('message')), exists(withdrawals))!;
 }
 
-// A former member keeps the attachments that they annotated.
-const IS_ANNOTATED = `exists (
-  select from sync_records record
-  where record.owner_id = member.user_id and record.item_id = attachment.id
-    and record.data is not null
-)`;
+function isAnnotatedBy(userId: SQLWrapper, attachment: ColumnsOf<typeof attachments, 'id'>): SQL {
+  return exists(
+    queryBuilder
+      .select({ itemId: syncRecords.itemId })
+      .from(syncRecords)
+      .where(
+        and(
+          eq(syncRecords.ownerId, userId),
+          eq(syncRecords.itemId, attachment.id),
+          isNotNull(syncRecords.data),
+        ),
+      ),
+  );
+}
 
 /** Whether the file is attached to a message whose content the user can see. */
-export function isAttachedForUser(fileKey: SQLWrapper, userId: SQLWrapper): SQL {
-  return sql`exists (
-    select from attachments attachment
-    join messages message on message.id = attachment.message_id
-    join thread_members member on member.thread_id = message.thread_id and member.user_id = ${userId}
-    where (
-        attachment.file_key = ${fileKey} and not ${sql.raw(isWithdrawnFile('member'))}
-        or attachment.snapshot_key = ${fileKey}
-      )
-      and ${sql.raw(canSeeContent('member'))}
-      and ${sql.raw(`(${isInAudience('member')} or ${wasMemberSinceSent('member')} and ${IS_ANNOTATED})`)}
-  )`;
+export function isAttachedForUser(
+  file: ColumnsOf<typeof files, 'key' | 'ownerId'>,
+  userId: SQLWrapper,
+): SQL {
+  const viewer = selectViewer(userId);
+  const holdsFile = or(
+    and(eq(attachments.fileKey, file.key), not(isWithdrawnFile(viewer, messages, file))),
+    eq(attachments.snapshotKey, file.key),
+  );
+  const hasAccess = or(
+    isInAudience(viewer, messages),
+    // A former member keeps the attachments that they annotated.
+    and(wasMemberSinceSent(viewer, messages), isAnnotatedBy(viewer.userId, attachments)),
+  );
+  return exists(
+    queryBuilder
+      .select({ id: attachments.id })
+      .from(attachments)
+      .innerJoin(messages, eq(messages.id, attachments.messageId))
+      .innerJoin(viewer, eq(viewer.threadId, messages.threadId))
+      .where(and(holdsFile, canSeeContent(viewer, messages), hasAccess)),
+  );
 }

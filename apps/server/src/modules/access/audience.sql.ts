@@ -1,23 +1,37 @@
-// SQL fragments. Each `member` parameter is an alias of thread_members, and the enclosing query
-// has the messages table under the alias `message`.
+import { and, eq, lte, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { ColumnsOf } from '../../database/fragments.sql.js';
+import type { messages } from '../../database/schema/messages.schema.js';
+import type { threadMembers } from '../../database/schema/threads.schema.js';
 
-export function isCurrentMember(member: string): string {
-  return `upper_inf(${member}.periods)`;
+export type MemberColumns = ColumnsOf<typeof threadMembers, 'threadId' | 'periods' | 'joinedAt'>;
+export type DeliveryColumns = ColumnsOf<
+  typeof messages,
+  'threadId' | 'sentAt' | 'deliverableUntil'
+>;
+
+/** A member of a thread, and whether they teach its class. */
+export interface MemberRole extends ColumnsOf<typeof threadMembers, 'userId'> {
+  isTeacher: SQL<boolean> | SQL.Aliased<boolean>;
 }
 
 /** The deliverable_until of an announcement: a teacher's message to the class, other than homework. */
-export const NO_DELIVERY_DEADLINE = `'infinity'::timestamptz`;
+export const NO_DELIVERY_DEADLINE = sql<Date>`'infinity'::timestamptz`;
 
-// The current period starts at joined_at, so that comparison only avoids the slower range test.
-function wasMemberBefore(member: string, deadline: string): string {
-  return `(
-    ${member}.thread_id = message.thread_id
-    and ${isCurrentMember(member)}
-    and (
-      ${member}.joined_at <= message.sent_at
-      or ${member}.periods && tstzrange(message.sent_at, greatest(message.sent_at, ${deadline}), '[]')
-    )
-  )`;
+export function isCurrentMember(member: Pick<MemberColumns, 'periods'>): SQL<boolean> {
+  return sql`upper_inf(${member.periods})`;
+}
+
+function wasMemberBefore(member: MemberColumns, message: DeliveryColumns, deadline: SQLWrapper) {
+  const { sentAt } = message;
+  return and(
+    eq(member.threadId, message.threadId),
+    isCurrentMember(member),
+    or(
+      // The current period starts at joinedAt, so this comparison only avoids the slower range test.
+      lte(member.joinedAt, sentAt),
+      sql`${member.periods} && tstzrange(${sentAt}, greatest(${sentAt}, ${deadline}), '[]')`,
+    ),
+  )!;
 }
 
 /**
@@ -25,21 +39,33 @@ function wasMemberBefore(member: string, deadline: string): string {
  * receives what was sent during their membership, homework not yet due when they joined, and
  * every announcement.
  */
-export function isInAudience(member: string): string {
-  return wasMemberBefore(member, 'message.deliverable_until');
+export function isInAudience(member: MemberColumns, message: DeliveryColumns): SQL {
+  return wasMemberBefore(member, message, message.deliverableUntil);
 }
 
 /** The audience, less those who joined after an announcement. Governs unread counts and receipts. */
-export function isExpectedReader(member: string): string {
-  return wasMemberBefore(member, `nullif(message.deliverable_until, ${NO_DELIVERY_DEADLINE})`);
+export function isExpectedReader(member: MemberColumns, message: DeliveryColumns): SQL {
+  const deadline = sql`nullif(${message.deliverableUntil}, ${NO_DELIVERY_DEADLINE})`;
+  return wasMemberBefore(member, message, deadline);
 }
 
-/** The content of a removed message is visible to the teacher alone. */
-export function canSeeContent(member: string): string {
-  return `(${member}.is_teacher or not message.removed)`;
+/** Whether `member` was in the thread at any time since `message` was sent. */
+export function wasMemberSinceSent(member: MemberColumns, message: DeliveryColumns): SQL {
+  return and(
+    eq(member.threadId, message.threadId),
+    sql`${member.periods} && tstzrange(${message.sentAt}, null)`,
+  )!;
 }
 
-/** The teacher sees everyone's reading and progress, and a student only their own. */
-export function canSeeActivity(member: string, userId: string): string {
-  return `(${member}.is_teacher or ${userId} = ${member}.user_id)`;
+/** The content of a removed message is visible to teachers alone. */
+export function canSeeContent(
+  viewer: MemberRole,
+  message: ColumnsOf<typeof messages, 'removed'>,
+): SQL {
+  return or(viewer.isTeacher, not(message.removed))!;
+}
+
+/** A teacher sees everyone's reading and progress, and a student only their own. */
+export function canSeeActivity(viewer: MemberRole, userId: SQLWrapper): SQL {
+  return or(viewer.isTeacher, eq(viewer.userId, userId))!;
 }

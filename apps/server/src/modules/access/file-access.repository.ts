@@ -26,7 +26,7 @@ export class FileAccessRepository {
           ),
         ),
     );
-    const canRead = or(isOwner, holdsLicence, isAttachedForUser(files.key, userId));
+    const canRead = or(isOwner, holdsLicence, isAttachedForUser(files, userId));
 
     this.readableFileQuery = database
       .select({

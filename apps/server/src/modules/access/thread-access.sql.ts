@@ -1,19 +1,87 @@
-import { isCurrentMember } from './audience.sql.js';
+import {
+  and,
+  eq,
+  exists,
+  getTableColumns,
+  ne,
+  not,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import {
+  type ColumnsOf,
+  queryBuilder,
+  selectValue,
+  toLiteral,
+} from '../../database/fragments.sql.js';
+import {
+  type classes,
+  classTeachers,
+  mutedStudents,
+} from '../../database/schema/classes.schema.js';
+import type { MemberRole } from './audience.sql.js';
+import { threadMembers, threads } from '../../database/schema/threads.schema.js';
 
-/** Joins `member`, `thread` and `class` for each thread that the user $1 is a current member of. */
-export const CURRENT_THREADS = `
-  thread_members member
-  join threads thread on thread.id = member.thread_id
-    and member.user_id = $1 and ${isCurrentMember('member')}
-  join classes class on class.id = thread.class_id`;
+type ClassColumns = ColumnsOf<typeof classes, 'archived'>;
+type ThreadColumns = ColumnsOf<
+  typeof threads,
+  'classId' | 'audienceType' | 'archived' | 'repliesEnabled'
+>;
 
-export const IS_ARCHIVED = `(thread.archived or class.archived)`;
+/** The subquery runs once for each class, however many users are compared with it. */
+export function isTeacherOfClass(userId: SQLWrapper, classId: SQLWrapper): SQL<boolean> {
+  const { teacherId } = classTeachers;
+  const teacherIds = selectValue(teacherId, classTeachers, eq(classTeachers.classId, classId));
+  return sql`(${userId} = any(array${teacherIds}))`;
+}
 
-const IS_MUTED = `(
-  thread.audience_type <> 'student'
-  and exists (select from muted_students where class_id = class.id and student_id = member.user_id)
-)`;
+/**
+ * One row for each thread that the user is or was a member of: the thread, the membership and the
+ * user's role. The role is joined, because a subquery would run again for each rule that reads it.
+ */
+export function selectViewer(userId: SQLWrapper) {
+  return queryBuilder
+    .select({
+      ...getTableColumns(threads),
+      ...getTableColumns(threadMembers),
+      isTeacher: sql<boolean>`${classTeachers.teacherId} is not null`.as('viewer_is_teacher'),
+    })
+    .from(threadMembers)
+    .innerJoin(threads, eq(threads.id, threadMembers.threadId))
+    .leftJoin(
+      classTeachers,
+      and(
+        eq(classTeachers.classId, threads.classId),
+        eq(classTeachers.teacherId, threadMembers.userId),
+      ),
+    )
+    .where(eq(threadMembers.userId, userId))
+    .as('viewer');
+}
 
-export const CAN_SEND = `(
-  not ${IS_ARCHIVED} and (member.is_teacher or thread.replies_enabled and not ${IS_MUTED})
-)`;
+export type Viewer = ReturnType<typeof selectViewer>;
+
+export function isArchived(thread: ThreadColumns, threadClass: ClassColumns): SQL<boolean> {
+  return sql`(${thread.archived} or ${threadClass.archived})`;
+}
+
+function isMuted(member: MemberRole, thread: ThreadColumns): SQL {
+  const mutes = queryBuilder
+    .select({ studentId: mutedStudents.studentId })
+    .from(mutedStudents)
+    .where(
+      and(eq(mutedStudents.classId, thread.classId), eq(mutedStudents.studentId, member.userId)),
+    );
+  return and(ne(thread.audienceType, toLiteral('student')), exists(mutes))!;
+}
+
+export function canSend(
+  member: MemberRole,
+  thread: ThreadColumns,
+  threadClass: ClassColumns,
+): SQL<boolean> {
+  const canReply = and(thread.repliesEnabled, not(isMuted(member, thread)));
+  return sql`${and(not(isArchived(thread, threadClass)), or(member.isTeacher, canReply))}`;
+}

@@ -1,22 +1,24 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
 import { chunk, uniq } from 'es-toolkit';
-import { Pool } from 'pg';
-import { definePreparedQuery } from '../../database/prepared-query.js';
+import { unwrapQueryError } from '../../database/database-errors.js';
+import { Database } from '../../database/database.js';
 import { EVENT_CHANNEL, type EventNotification, type RealtimeEvents } from './realtime-events.js';
 
 // A NOTIFY payload must stay under 8,000 bytes, and each user ID takes 39.
 const USERS_PER_NOTIFICATION = 150;
 
-const notifyInstances = definePreparedQuery<object, [payloads: string[]]>(
-  'notify_instances',
-  `select pg_notify('${EVENT_CHANNEL}', payload) from unnest($1::text[]) payload`,
-);
-
 @Injectable()
 export class RealtimePublisher {
   private readonly logger = new Logger(RealtimePublisher.name);
+  private readonly notifyQuery;
 
-  constructor(private readonly pool: Pool) {}
+  constructor(database: Database) {
+    this.notifyQuery = database
+      .select({ result: sql`pg_notify(${EVENT_CHANNEL}, payload)` })
+      .from(sql`unnest(${sql.placeholder('payloads')}::text[]) payload`)
+      .prepare('notify_instances');
+  }
 
   /**
    * Sends an event to the users' sockets on every instance. Call it after commit: NOTIFY inside a
@@ -30,6 +32,8 @@ export class RealtimePublisher {
     const payloads = chunk(uniq(recipientIds), USERS_PER_NOTIFICATION).map((userIds) =>
       JSON.stringify({ userIds, frame: { event, data } } satisfies EventNotification),
     );
-    await notifyInstances(this.pool, payloads).catch((error) => this.logger.error(error));
+    await this.notifyQuery
+      .execute({ payloads })
+      .catch((error) => this.logger.error(unwrapQueryError(error)));
   }
 }

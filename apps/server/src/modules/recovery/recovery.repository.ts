@@ -1,33 +1,44 @@
 import { Injectable } from '@nestjs/common';
-import { Pool } from 'pg';
-import { definePreparedQuery } from '../../database/prepared-query.js';
-import { wasMemberSinceSent } from '../access/attachment-access.sql.js';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { selectValue } from '../../database/fragments.sql.js';
 import { selectAttachments } from '../classroom/messages/attachment-query.sql.js';
-import { canSeeContent, isInAudience } from '../access/audience.sql.js';
+import { attachments, messages } from '../../database/schema/messages.schema.js';
+import { canSeeContent, isInAudience, wasMemberSinceSent } from '../access/audience.sql.js';
+import { selectViewer } from '../access/thread-access.sql.js';
+import { selectDisplayName } from '../classroom/threads/thread-summary.sql.js';
 import type { MessageLookup, MessageLookupRequest } from './dto/recovery.dto.js';
 
-const selectLookups = definePreparedQuery<
-  MessageLookup,
-  [userId: string, messageIds: string[], attachmentIds: string[]]
->(
-  'select_message_lookups',
-  `select message.id,
-     (select display_name from profiles where id = message.sender_id) as "senderName",
-     case when not ${canSeeContent('member')} then 'removed'
-       when ${isInAudience('member')} then 'current' else 'closed' end as access,
-     coalesce(${selectAttachments('attachment.id = any($3)')}, '[]') as attachments
-   from messages message
-   join thread_members member on member.user_id = $1 and ${wasMemberSinceSent('member')}
-   where message.id in (
-     select unnest($2::uuid[]) union select message_id from attachments where id = any($3::uuid[])
-   )`,
-);
+function selectLookups(database: Database) {
+  const viewer = selectViewer(sql.placeholder('userId'));
+  const attachmentIds = sql`${sql.placeholder('attachmentIds')}::uuid[]`;
+  const isRequested = eq(attachments.id, sql`any(${attachmentIds})`);
+  const messageIds = sql`(select unnest(${sql.placeholder('messageIds')}::uuid[])
+    union ${selectValue(attachments.messageId, attachments, isRequested)})`;
+  return database
+    .select({
+      id: messages.id,
+      senderName: selectDisplayName(messages.senderId),
+      access: sql<MessageLookup['access']>`case
+        when not ${canSeeContent(viewer, messages)} then 'removed'
+        when ${isInAudience(viewer, messages)} then 'current' else 'closed' end`,
+      attachments: sql<MessageLookup['attachments']>`coalesce(
+        ${selectAttachments(viewer, messages, attachmentIds)}, '[]')`,
+    })
+    .from(messages)
+    .innerJoin(viewer, wasMemberSinceSent(viewer, messages))
+    .where(inArray(messages.id, messageIds));
+}
 
 @Injectable()
 export class RecoveryRepository {
-  constructor(private readonly pool: Pool) {}
+  private readonly lookupsQuery;
+
+  constructor(database: Database) {
+    this.lookupsQuery = selectLookups(database).prepare('select_message_lookups');
+  }
 
   findLookups(userId: string, request: MessageLookupRequest): Promise<MessageLookup[]> {
-    return selectLookups(this.pool, userId, request.messageIds, request.attachmentIds);
+    return this.lookupsQuery.execute({ ...request, userId });
   }
 }

@@ -1,8 +1,8 @@
-import { gt, isNull, sql } from 'drizzle-orm';
+import { gt, isNull } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { sessions } from '../../database/schema/auth.schema.js';
 import { files } from '../../database/schema/files.schema.js';
-import { NEXT_CLOCK_SQL } from '../classroom/threads/thread-clock.js';
+import { getNextClock } from '../classroom/threads/thread-clock.js';
 import { threads } from '../../database/schema/threads.schema.js';
 
 export class RestoreRepository {
@@ -10,7 +10,7 @@ export class RestoreRepository {
 
   /** Moves every member's `joinedAt`, so that devices replace their copy of each thread. */
   async markThreadsRestored(): Promise<void> {
-    const nextClock = sql.raw(NEXT_CLOCK_SQL);
+    const nextClock = getNextClock(threads);
     await this.database.update(threads).set({ clockAt: nextClock, restoredAt: nextClock });
   }
 

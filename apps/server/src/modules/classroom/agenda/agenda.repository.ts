@@ -1,51 +1,79 @@
 import { Injectable } from '@nestjs/common';
-import { Pool } from 'pg';
+import { and, between, eq, gte, isNull, lt, not, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { getEndOfDay, getStartOfDay } from '../../../common/calendar-dates.js';
+import { Database } from '../../../database/database.js';
+import { toLiteral } from '../../../database/fragments.sql.js';
+import { homework } from '../../../database/schema/homework.schema.js';
 import type { Message } from '../messages/dto/message.dto.js';
-import { defineMessageQuery } from '../messages/message-query.sql.js';
+import {
+  selectHomeworkMessageRows,
+  selectMessageRows,
+  selectVisibleMessages,
+} from '../messages/message-query.sql.js';
+import { MessageReader } from '../messages/message-reader.js';
+import { messages } from '../../../database/schema/messages.schema.js';
 import { NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
+import { selectViewer } from '../../access/thread-access.sql.js';
 import type { AgendaQuery } from './dto/agenda.dto.js';
 
-const selectAgendaMessages = defineMessageQuery<
-  [
-    startDate: string,
-    endDate: string,
-    startsAt: Date,
-    endsAt: Date,
-    classId: string | null,
-    groupId: string | null,
-  ]
->('select_agenda_messages', {
-  source: `(
-    select messages.* from homework join messages on messages.id = homework.message_id
-    where homework.thread_id = thread.id and due_date between $2 and $3
-    union all
-    select * from messages
-    where thread_id = thread.id and sent_at >= $4 and sent_at < $5
-      and (deliverable_until is null or deliverable_until = ${NO_DELIVERY_DEADLINE})
-  )`,
-  perThread: `kind = 'message' and not removed`,
-  final: `
-    where ($6::uuid is null or thread.class_id = $6) and ($7::uuid is null or thread.audience_id = $7)
-    order by message.sent_at, message.id`,
-});
+function matchOptionalId(column: SQLWrapper, placeholderName: string) {
+  const id = sql`${sql.placeholder(placeholderName)}::uuid`;
+  return or(isNull(id), eq(column, id));
+}
+
+function selectAgendaMessages(database: Database) {
+  const viewer = selectViewer(sql.placeholder('viewerId'));
+  const message = unionAll(
+    selectHomeworkMessageRows(database).where(
+      and(
+        eq(homework.threadId, viewer.threadId),
+        between(homework.dueDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
+      ),
+    ),
+    selectMessageRows(database).where(
+      and(
+        eq(messages.threadId, viewer.threadId),
+        gte(messages.sentAt, sql.placeholder('startsAt')),
+        lt(messages.sentAt, sql.placeholder('endsAt')),
+        or(isNull(messages.deliverableUntil), eq(messages.deliverableUntil, NO_DELIVERY_DEADLINE)),
+      ),
+    ),
+  ).as('message');
+  return selectVisibleMessages(database, viewer, message)
+    .query.where(
+      and(
+        eq(message.kind, toLiteral('message')),
+        not(message.removed),
+        matchOptionalId(viewer.classId, 'classId'),
+        matchOptionalId(viewer.audienceId, 'groupId'),
+      ),
+    )
+    .orderBy(message.sentAt, message.id);
+}
 
 @Injectable()
 export class AgendaRepository {
-  constructor(private readonly pool: Pool) {}
+  private readonly messagesQuery;
+  private readonly reader;
+
+  constructor(database: Database) {
+    this.messagesQuery = selectAgendaMessages(database).prepare('select_agenda_messages');
+    this.reader = new MessageReader(database);
+  }
 
   /** Homework due in the range and other messages sent in it, ordered by sentAt. */
-  findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
+  async findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
     const { startDate, endDate, timeZone, classId, groupId } = query;
-    return selectAgendaMessages(
-      this.pool,
+    const rows = await this.messagesQuery.execute({
       viewerId,
       startDate,
       endDate,
-      getStartOfDay(startDate, timeZone),
-      getEndOfDay(endDate, timeZone),
-      classId ?? null,
-      groupId ?? null,
-    );
+      startsAt: getStartOfDay(startDate, timeZone),
+      endsAt: getEndOfDay(endDate, timeZone),
+      classId,
+      groupId,
+    });
+    return this.reader.toMessages(viewerId, rows);
   }
 }

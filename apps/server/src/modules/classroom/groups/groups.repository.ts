@@ -1,19 +1,30 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../../database/database.js';
+import { type ColumnsOf, queryBuilder } from '../../../database/fragments.sql.js';
 import { isCurrentMember } from '../../access/audience.sql.js';
-import { threads } from '../../../database/schema/threads.schema.js';
+import { isTeacherOfClass } from '../../access/thread-access.sql.js';
+import { threadMembers, threads } from '../../../database/schema/threads.schema.js';
 import type { Group } from './dto/group.dto.js';
 import { groups } from '../../../database/schema/groups.schema.js';
 
 type GroupValues = typeof groups.$inferInsert;
 
-const STUDENT_IDS = sql<string[]>`array(
-  select member.user_id from thread_members member
-  where member.thread_id = ${threads.id}
-    and not member.is_teacher and ${sql.raw(isCurrentMember('member'))}
-  order by member.user_id
-)`;
+function selectStudentIds(thread: ColumnsOf<typeof threads, 'id' | 'classId'>): SQL<string[]> {
+  const { userId } = threadMembers;
+  const students = queryBuilder
+    .select({ userId })
+    .from(threadMembers)
+    .where(
+      and(
+        eq(threadMembers.threadId, thread.id),
+        isCurrentMember(threadMembers),
+        not(isTeacherOfClass(userId, thread.classId)),
+      ),
+    )
+    .orderBy(userId);
+  return sql`array${students}`;
+}
 
 function selectGroups(executor: QueryExecutor, condition: SQL): Promise<Group[]> {
   return executor
@@ -23,7 +34,7 @@ function selectGroups(executor: QueryExecutor, condition: SQL): Promise<Group[]>
       threadId: threads.id,
       name: groups.name,
       focusNote: groups.focusNote,
-      studentIds: STUDENT_IDS,
+      studentIds: selectStudentIds(threads),
     })
     .from(groups)
     .innerJoin(

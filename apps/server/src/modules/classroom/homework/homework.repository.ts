@@ -1,14 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, isNull, not, or, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { difference } from 'es-toolkit';
-import { Pool } from 'pg';
 import { Database, type Transaction } from '../../../database/database.js';
+import { toLiteral } from '../../../database/fragments.sql.js';
+import { classes } from '../../../database/schema/classes.schema.js';
 import type { Message } from '../messages/dto/message.dto.js';
-import { defineMessageQuery, VISIBLE_PROGRESS } from '../messages/message-query.sql.js';
+import {
+  selectHomeworkMessageRows,
+  selectMessageRows,
+  selectVisibleMessages,
+} from '../messages/message-query.sql.js';
+import { MessageReader } from '../messages/message-reader.js';
 import { messages } from '../../../database/schema/messages.schema.js';
-import { AWAITS_RETURN } from '../messages/submission.sql.js';
-import { canSeeActivity, isInAudience } from '../../access/audience.sql.js';
-import { IS_ARCHIVED } from '../../access/thread-access.sql.js';
+import { isAwaitingReturn } from '../messages/submission.sql.js';
+import { isArchived, selectViewer } from '../../access/thread-access.sql.js';
 import { advanceThreadClock } from '../threads/thread-clock.js';
 import { threadMembers } from '../../../database/schema/threads.schema.js';
 import type { HomeworkProgressRequest } from './dto/homework-requests.dto.js';
@@ -18,52 +24,58 @@ import {
   type HomeworkContent,
   homeworkProgress,
 } from '../../../database/schema/homework.schema.js';
+import { hasUnfinishedAssignee } from '../messages/homework.sql.js';
 
 interface HomeworkCorrection extends Partial<HomeworkContent> {
   text?: string;
   deliverableUntil?: Date;
 }
 
-const ASSIGNEE_IDS = `array(
-  select assignee.user_id from thread_members assignee
-  where ${isInAudience('assignee')} and not assignee.is_teacher
-    and ${canSeeActivity('member', 'assignee.user_id')}
-)`;
-
-const selectOpenHomework = defineMessageQuery<[afterId: string | null, limit: number]>(
-  'select_open_homework',
-  {
-    source: `(
-      select messages.* from homework join messages on messages.id = homework.message_id
-      where homework.thread_id = thread.id
-      union all
-      select * from messages
-      where thread.audience_type = 'student' and thread_id = thread.id and kind = 'submission'
-    )`,
-    final: `
-      join classes class on class.id = thread.class_id
-      where ($2::uuid is null or message.id > $2)
-        and not (message.removed or ${IS_ARCHIVED})
-        and (
-          homework.message_id is not null and (
-            message.deliverable_until > now()
-            or not ${ASSIGNEE_IDS} <@ array(select student_id from ${VISIBLE_PROGRESS} and done)
-          )
-          or ${AWAITS_RETURN}
-        )
-      order by message.id limit $3`,
-  },
-);
+function selectOpenHomework(database: Database) {
+  const viewer = selectViewer(sql.placeholder('viewerId'));
+  const afterId = sql`${sql.placeholder('afterId')}::uuid`;
+  const message = unionAll(
+    selectHomeworkMessageRows(database).where(eq(homework.threadId, viewer.threadId)),
+    selectMessageRows(database).where(
+      and(
+        eq(viewer.audienceType, toLiteral('student')),
+        eq(messages.threadId, viewer.threadId),
+        eq(messages.kind, toLiteral('submission')),
+      ),
+    ),
+  ).as('message');
+  const { query, isHomework } = selectVisibleMessages(database, viewer, message);
+  const isOpen = or(
+    gt(message.deliverableUntil, sql`now()`),
+    hasUnfinishedAssignee(viewer, message),
+  );
+  return query
+    .innerJoin(classes, eq(classes.id, viewer.classId))
+    .where(
+      and(
+        or(isNull(afterId), gt(message.id, afterId)),
+        not(message.removed),
+        not(isArchived(viewer, classes)),
+        or(and(isHomework, isOpen), isAwaitingReturn(message)),
+      ),
+    )
+    .orderBy(message.id)
+    .limit(sql.placeholder('limit'));
+}
 
 @Injectable()
 export class HomeworkRepository {
-  constructor(
-    private readonly pool: Pool,
-    private readonly database: Database,
-  ) {}
+  private readonly openHomeworkQuery;
+  private readonly reader;
 
-  findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
-    return selectOpenHomework(this.pool, viewerId, afterId, limit);
+  constructor(private readonly database: Database) {
+    this.openHomeworkQuery = selectOpenHomework(database).prepare('select_open_homework');
+    this.reader = new MessageReader(database);
+  }
+
+  async findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
+    const rows = await this.openHomeworkQuery.execute({ viewerId, afterId, limit });
+    return this.reader.toMessages(viewerId, rows);
   }
 
   async applyCorrection(

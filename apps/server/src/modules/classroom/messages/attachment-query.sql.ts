@@ -1,26 +1,61 @@
-import { canSeeContent } from '../../access/audience.sql.js';
+import { and, eq, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  buildJsonObject,
+  type ColumnsOf,
+  queryBuilder,
+  selectIf,
+  toLiteral,
+} from '../../../database/fragments.sql.js';
+import type { PageSize } from '../../files/dto/page-size.dto.js';
+import { files } from '../../../database/schema/files.schema.js';
+import { canSeeContent, type MemberRole } from '../../access/audience.sql.js';
 import { isWithdrawnFile } from '../../access/attachment-access.sql.js';
+import type { Attachment } from './dto/attachment.dto.js';
+import { attachments, type messages } from '../../../database/schema/messages.schema.js';
 
 const A4_WIDTH_POINTS = 595;
 
-/** The JSON array of the attachments of `message` that match `condition`, as `member` sees them. */
-export function selectAttachments(condition = 'true'): string {
-  return `(
-    select json_agg(json_build_object(
-      'id', attachment.id, 'type', attachment.type, 'itemId', attachment.item_id,
-      'title', attachment.title, 'paper', attachment.paper,
-      'fileKey', case when ${canSeeContent('member')} and not ${isWithdrawnFile('member')}
-        then attachment.file_key end,
-      'snapshotKey', case when ${canSeeContent('member')} then attachment.snapshot_key end,
-      'pageCount', coalesce(attachment.page_count, jsonb_array_length(file.pages)),
-      'firstPageIndex', attachment.first_page_index,
-      'pageSizes', case when attachment.page_height is null then file.pages else jsonb_build_array(
-        jsonb_build_object('width', ${A4_WIDTH_POINTS}, 'height', attachment.page_height)
-      ) end,
-      'durationSec', file.duration_sec, 'sizeBytes', file.size_bytes,
-      'mimeType', file.mime_type, 'extension', file.extension
-    ) order by attachment.position)
-    from attachments attachment left join files file on file.key = attachment.file_key
-    where attachment.message_id = message.id and ${condition}
-  )`;
+/**
+ * The attachments of `message` as `viewer` sees them, or null if it has none. `attachmentIds` is
+ * an array that restricts the result.
+ */
+export function selectAttachments(
+  viewer: MemberRole,
+  message: ColumnsOf<typeof messages, 'id' | 'kind' | 'removed'>,
+  attachmentIds?: SQLWrapper,
+): SQL<Attachment[] | null> {
+  const isVisible = canSeeContent(viewer, message);
+  const isFileVisible = and(isVisible, not(isWithdrawnFile(viewer, message, files)))!;
+  const notebookPageSize = buildJsonObject<PageSize>({
+    width: toLiteral(A4_WIDTH_POINTS),
+    height: attachments.pageHeight,
+  });
+  const attachment = buildJsonObject<Attachment>({
+    id: attachments.id,
+    type: attachments.type,
+    itemId: attachments.itemId,
+    title: attachments.title,
+    paper: attachments.paper,
+    fileKey: selectIf(isFileVisible, attachments.fileKey),
+    snapshotKey: selectIf(isVisible, attachments.snapshotKey),
+    pageCount: sql`coalesce(${attachments.pageCount}, jsonb_array_length(${files.pages}))`,
+    firstPageIndex: attachments.firstPageIndex,
+    pageSizes: sql`case when ${attachments.pageHeight} is null
+      then ${files.pages} else jsonb_build_array(${notebookPageSize}) end`,
+    durationSec: files.durationSec,
+    sizeBytes: files.sizeBytes,
+    mimeType: files.mimeType,
+    extension: files.extension,
+  });
+  const query = queryBuilder
+    .select({ list: sql`json_agg(${attachment} order by ${attachments.position})` })
+    .from(attachments)
+    .leftJoin(files, eq(files.key, attachments.fileKey))
+    .where(
+      and(
+        eq(attachments.messageId, message.id),
+        attachmentIds && sql`${attachments.id} = any(${attachmentIds})`,
+      ),
+    );
+  return sql`${query}`;
 }

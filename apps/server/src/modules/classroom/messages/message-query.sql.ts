@@ -1,83 +1,82 @@
-import type { Pool } from 'pg';
-import { formatIsoTimestamp } from '../../../database/iso-timestamp.sql.js';
-import { definePreparedQuery } from '../../../database/prepared-query.js';
-import { SUBMISSION } from './submission.sql.js';
-import { canSeeActivity, canSeeContent, isInAudience } from '../../access/audience.sql.js';
+import { and, eq, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
+import { alias, type SubqueryWithSelection } from 'drizzle-orm/pg-core';
+import type { Database } from '../../../database/database.js';
+import { formatIsoTimestamp, selectIf, toLiteral } from '../../../database/fragments.sql.js';
+import { homework, homeworkProgress } from '../../../database/schema/homework.schema.js';
+import { type HomeworkRow, selectHomework } from './homework.sql.js';
+import type { Submission } from './dto/submission.dto.js';
+import { selectSubmission } from './submission.sql.js';
+import { canSeeContent, isInAudience } from '../../access/audience.sql.js';
+import type { Viewer } from '../../access/thread-access.sql.js';
+import { selectDisplayName } from '../threads/thread-summary.sql.js';
 import { selectAttachments } from './attachment-query.sql.js';
-import type { Message } from './dto/message.dto.js';
-import { type MessageRow, toMessage } from './message.mapper.js';
-import { findVisibleMembers } from './visible-members.js';
+import type { Attachment } from './dto/attachment.dto.js';
+import { messages } from '../../../database/schema/messages.schema.js';
 
-// In these fragments `member` is the caller's row of thread_members.
+type MessageSource = SubqueryWithSelection<(typeof messages)['_']['columns'], 'message'>;
 
-/** A student's value ignores classmates' progress, so catch-up does not reveal it. */
-export const CHANGED_AT = `greatest(
-  message.updated_at,
-  case when member.is_teacher then homework.progress_changed_at else own_progress.changed_at end
-)`;
-
-/** For the teacher, this includes students who have since left the audience. */
-export const VISIBLE_PROGRESS = `
-  homework_progress progress
-  where progress.message_id = message.id and ${canSeeActivity('member', 'progress.student_id')}`;
-
-const HOMEWORK = `(
-  select json_build_object(
-    'title', homework.title, 'dueDate', homework.due_date,
-    'isStudyPlan', homework.is_study_plan, 'steps', homework.steps,
-    'doneBy', json_agg(progress.student_id) filter (where progress.done),
-    'stepProgress', json_agg(json_build_object(
-      'studentId', progress.student_id, 'completedStepIds', progress.completed_step_ids
-    )) filter (where progress.completed_step_ids <> '{}')
-  )
-  from ${VISIBLE_PROGRESS}
-)`;
-
-interface MessageQueryClauses {
-  /** A relation with the columns of messages. It can refer to `thread`. */
-  source?: string;
-  /** Conditions, ordering and a limit that apply within each thread, before the other joins. */
-  perThread?: string;
-  /** The end of the statement. It can refer to `member`, `thread`, `message` and `homework`. */
-  final: string;
+/** The start of a `MessageSource`. It applies no privacy rule. */
+export function selectMessageRows(database: Database) {
+  return database.select(getTableColumns(messages)).from(messages).$dynamic();
 }
 
-/** Every read of messages is defined here, so it applies the audience and privacy rules. */
-export function defineMessageQuery<Values extends unknown[]>(
-  name: string,
-  { source = 'messages', perThread = 'true', final }: MessageQueryClauses,
-) {
-  const selectRows = definePreparedQuery<MessageRow, [viewerId: string, ...Values]>(
-    name,
-    `select message.id, message.thread_id as "threadId", thread.class_id as "classId",
-       thread.audience_type as "audienceType", thread.audience_id as "audienceId",
-       message.sender_id as "senderId", message.kind, message.removed,
-       coalesce(
-         case when member.is_teacher then message.retained_sender_name end,
-         (select display_name from profiles where id = message.sender_id)
-       ) as "senderName",
-       ${formatIsoTimestamp('message.sent_at')} as "sentAt",
-       ${formatIsoTimestamp('message.updated_at')} as "updatedAt",
-       ${formatIsoTimestamp(CHANGED_AT)} as "changedAt",
-       case when ${canSeeContent('member')} then message.text else '' end as text,
-       case when ${canSeeContent('member')} then ${selectAttachments()} end as attachments,
-       case when ${canSeeContent('member')} and homework.message_id is not null
-         then ${HOMEWORK} end as homework,
-       case when ${canSeeContent('member')} and message.kind <> 'message'
-         then ${SUBMISSION} end as submission
-     from thread_members member
-     join threads thread on thread.id = member.thread_id and member.user_id = $1
-     cross join lateral (
-       select * from ${source} message where ${isInAudience('member')} and ${perThread}
-     ) message
-     left join homework on homework.message_id = message.id and homework.thread_id = thread.id
-     left join homework_progress own_progress
-       on own_progress.message_id = homework.message_id and own_progress.student_id = $1
-     ${final}`,
-  );
-  return async (pool: Pool, viewerId: string, ...values: Values): Promise<Message[]> => {
-    const rows = await selectRows(pool, viewerId, ...values);
-    const membersByThreadId = await findVisibleMembers(pool, viewerId, rows);
-    return rows.map((row) => toMessage(row, membersByThreadId[row.threadId] ?? [], viewerId));
-  };
+export function selectHomeworkMessageRows(database: Database) {
+  return database
+    .select(getTableColumns(messages))
+    .from(homework)
+    .innerJoin(messages, eq(messages.id, homework.messageId))
+    .$dynamic();
+}
+
+/**
+ * Every read of messages starts here, so it applies the audience and privacy rules to the rows of
+ * `message`, a subquery that can refer to `viewer`. Also returns expressions for the caller's
+ * conditions and ordering.
+ */
+export function selectVisibleMessages(database: Database, viewer: Viewer, message: MessageSource) {
+  const ownProgress = alias(homeworkProgress, 'own_progress');
+  const isVisible = canSeeContent(viewer, message);
+  const isHomework = isNotNull(homework.messageId);
+  // A student's value ignores classmates' progress, so catch-up does not reveal it.
+  const changedAt = sql<Date>`greatest(${message.updatedAt}, case when ${viewer.isTeacher}
+    then ${homework.progressChangedAt} else ${ownProgress.changedAt} end)`;
+  const retainedSenderName = selectIf(viewer.isTeacher, message.retainedSenderName);
+
+  const query = database
+    .select({
+      id: message.id,
+      threadId: message.threadId,
+      classId: viewer.classId,
+      audienceType: viewer.audienceType,
+      audienceId: viewer.audienceId,
+      senderId: message.senderId,
+      kind: message.kind,
+      removed: message.removed,
+      senderName: sql<string>`coalesce(${retainedSenderName}, ${selectDisplayName(message.senderId)})`,
+      sentAt: formatIsoTimestamp(message.sentAt),
+      updatedAt: formatIsoTimestamp(message.updatedAt),
+      changedAt: formatIsoTimestamp(changedAt),
+      text: sql<string>`case when ${isVisible} then ${message.text} else '' end`,
+      attachments: selectIf<Attachment[]>(isVisible, selectAttachments(viewer, message)),
+      homework: selectIf<HomeworkRow>(
+        and(isVisible, isHomework)!,
+        selectHomework(viewer, message, homework),
+      ),
+      submission: selectIf<Submission>(
+        and(isVisible, ne(message.kind, toLiteral('message')))!,
+        selectSubmission(message),
+      ),
+    })
+    .from(viewer)
+    .innerJoinLateral(message, isInAudience(viewer, message))
+    .leftJoin(
+      homework,
+      and(eq(homework.messageId, message.id), eq(homework.threadId, viewer.threadId)),
+    )
+    .leftJoin(
+      ownProgress,
+      and(eq(ownProgress.messageId, homework.messageId), eq(ownProgress.studentId, viewer.userId)),
+    )
+    .$dynamic();
+  return { query, changedAt, isHomework };
 }

@@ -1,13 +1,15 @@
-import type { Homework, StepProgress } from './dto/homework.dto.js';
-import type { HomeworkContent } from '../../../database/schema/homework.schema.js';
+import type { Homework } from './dto/homework.dto.js';
+import type { HomeworkRow } from './homework.sql.js';
 import type { Attachment } from './dto/attachment.dto.js';
 import type { Message } from './dto/message.dto.js';
-import type { VisibleMember } from './visible-members.js';
 
-// An aggregate of no rows is null.
-interface HomeworkRow extends HomeworkContent {
-  doneBy: string[] | null;
-  stepProgress: StepProgress[] | null;
+/** A current member of a thread whose activity the viewer can see. */
+interface VisibleMember {
+  userId: string;
+  isTeacher: boolean;
+  readAt: string | null;
+  /** The requested messages that this member is not expected to read. */
+  excludedMessageIds: string[] | null;
 }
 
 export interface MessageRow extends Omit<Message, 'attachments' | 'homework' | 'readBy'> {

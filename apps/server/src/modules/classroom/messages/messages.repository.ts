@@ -1,15 +1,28 @@
 import { Injectable } from '@nestjs/common';
-import { Pool } from 'pg';
-import { definePreparedQuery } from '../../../database/prepared-query.js';
-import type { HomeworkContent } from '../../../database/schema/homework.schema.js';
+import { and, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { mapValues } from 'es-toolkit';
+import { getViolatedConstraint } from '../../../database/database-errors.js';
+import { Database } from '../../../database/database.js';
+import { homework, type HomeworkContent } from '../../../database/schema/homework.schema.js';
 import type { Submission } from './dto/submission.dto.js';
-import { isInAudience, NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
-import { CAN_SEND, CURRENT_THREADS } from '../../access/thread-access.sql.js';
-import { NEXT_CLOCK_SQL } from '../threads/thread-clock.js';
+import { isInAudience } from '../../access/audience.sql.js';
+import { selectViewer } from '../../access/thread-access.sql.js';
+import { threadMembers } from '../../../database/schema/threads.schema.js';
 import { deriveAttachmentId } from './attachment-id.js';
 import type { Message } from './dto/message.dto.js';
-import { CHANGED_AT, defineMessageQuery } from './message-query.sql.js';
-import type { MessageKind, NewAttachment } from '../../../database/schema/messages.schema.js';
+import { buildMessageInsert, type MessageParts } from './message-insert.sql.js';
+import {
+  selectHomeworkMessageRows,
+  selectMessageRows,
+  selectVisibleMessages,
+} from './message-query.sql.js';
+import { MessageReader } from './message-reader.js';
+import {
+  type MessageKind,
+  messages,
+  type NewAttachment,
+} from '../../../database/schema/messages.schema.js';
 
 export interface NewMessage {
   id: string;
@@ -22,141 +35,164 @@ export interface NewMessage {
   submission?: Submission;
 }
 
-// One statement, so the thread's lock is never held across a round trip to the application.
-// Locking `member` too makes PostgreSQL evaluate CAN_SEND on the latest version of both rows.
-const insertMessage = definePreparedQuery<
-  object,
-  [
-    senderId: string,
-    threadId: string,
-    id: string,
-    text: string,
-    kind: MessageKind,
-    ...json: (string | null)[],
-  ]
->(
-  'insert_message',
-  `with sendable_thread as (
-     select thread.id, member.is_teacher and thread.audience_type = 'class' as is_to_class_by_teacher
-     from ${CURRENT_THREADS} where thread.id = $2 and ${CAN_SEND}
-     for no key update of thread, member
-   ), thread as (
-     update threads set clock_at = ${NEXT_CLOCK_SQL}, updated_at = ${NEXT_CLOCK_SQL}
-     where id = (select id from sendable_thread) returning clock_at
-   ), message as (
-     insert into messages
-       (id, thread_id, sender_id, text, kind, sent_at, updated_at, deliverable_until)
-     select $3, $2, $1, $4, $5, clock_at, clock_at, coalesce(
-       ($7::json ->> 'deliverableUntil')::timestamptz,
-       case when is_to_class_by_teacher then ${NO_DELIVERY_DEADLINE} end
-     )
-     from thread, sendable_thread returning id
-   ), inserted_attachments as (
-     insert into attachments
-       (message_id, position, type, item_id, title, file_key, snapshot_key, paper, page_count,
-        first_page_index, page_height, id)
-     select * from message, json_to_recordset($6) as attachment(
-       position int, type attachment_type, "itemId" uuid, title text,
-       "fileKey" uuid, "snapshotKey" uuid, paper text, "pageCount" int, "firstPageIndex" int,
-       "pageHeight" int, id uuid
-     )
-   ), inserted_homework as (
-     insert into homework (thread_id, message_id, title, due_date, is_study_plan, steps)
-     select $2, * from message, json_to_record($7)
-       as content(title text, "dueDate" date, "isStudyPlan" boolean, steps jsonb)
-     where $7 is not null
-   ), inserted_submission as (
-     insert into submission_messages
-       (message_id, submission_id, homework_id, homework_title, submitted_at)
-     select * from message, json_to_record($8)
-       as submission(id uuid, "homeworkId" uuid, "homeworkTitle" text, "submittedAt" timestamptz)
-     where $8 is not null
-   )
-   select from message`,
-);
+// A concurrent retry stored the message, or an attached file expired after it was verified.
+const EXPECTED_CONFLICTS = [
+  'messages_pkey',
+  'attachments_file_key_files_key_fk',
+  'attachments_snapshot_key_files_key_fk',
+];
 
-const selectSenderId = definePreparedQuery<{ senderId: string }, [messageId: string]>(
-  'select_message_sender_id',
-  'select sender_id as "senderId" from messages where id = $1',
-);
+const viewer = selectViewer(sql.placeholder('viewerId'));
+const hasMessageId = eq(messages.id, sql.placeholder('messageId'));
 
-const selectRecipientIds = definePreparedQuery<{ userIds: string[] | null }, [messageId: string]>(
-  'select_message_recipient_ids',
-  `select json_agg(member.user_id) as "userIds"
-   from messages message join thread_members member on ${isInAudience('member')}
-   where message.id = $1`,
-);
+function toMessageParts(message: NewMessage): MessageParts {
+  const { id: messageId, threadId, submission } = message;
+  return {
+    attachments: message.attachments.map((attachment) => ({
+      ...attachment,
+      messageId,
+      id: deriveAttachmentId(message, attachment.position),
+    })),
+    homework: message.homework ? [{ ...message.homework, messageId, threadId }] : [],
+    submissionMessages: submission
+      ? [
+          {
+            ...submission,
+            messageId,
+            submissionId: submission.id,
+            submittedAt: new Date(submission.submittedAt),
+          },
+        ]
+      : [],
+  };
+}
 
-const selectById = defineMessageQuery<[messageId: string]>('select_message', {
-  final: 'where message.id = $2',
-});
+function selectById(database: Database) {
+  const message = selectMessageRows(database).where(hasMessageId).as('message');
+  return selectVisibleMessages(database, viewer, message).query;
+}
 
-const selectNewest = defineMessageQuery<[threadId: string, before: Date | null, limit: number]>(
-  'select_newest_messages',
-  {
-    perThread: `sent_at < coalesce($3::timestamptz, 'infinity') order by sent_at desc limit $4`,
-    final: 'where thread.id = $2 order by message.sent_at desc',
-  },
-);
+function selectNewest(database: Database) {
+  const before = sql`coalesce(${sql.placeholder('before')}::timestamptz, 'infinity')`;
+  // The page is cut before the other joins, so it applies the audience rule itself.
+  const message = selectMessageRows(database)
+    .where(and(isInAudience(viewer, messages), lt(messages.sentAt, before)))
+    .orderBy(desc(messages.sentAt))
+    .limit(sql.placeholder('limit'))
+    .as('message');
+  return selectVisibleMessages(database, viewer, message)
+    .query.where(eq(viewer.threadId, sql.placeholder('threadId')))
+    .orderBy(desc(message.sentAt));
+}
 
-// The subquery hides $3 from the planner, which would otherwise plan each execution again.
-const selectChanged = defineMessageQuery<[threadId: string, since: Date, limit: number]>(
-  'select_changed_messages',
-  {
-    source: `(
-      select * from messages where thread_id = $2 and updated_at > (select $3::timestamptz)
-      union all
-      select messages.* from homework join messages on messages.id = homework.message_id
-      where homework.thread_id = $2 and progress_changed_at > $3 and updated_at <= $3
-    )`,
-    final: `where thread.id = $2 and ${CHANGED_AT} > $3 order by ${CHANGED_AT} limit $4`,
-  },
-);
+function selectChanged(database: Database) {
+  const threadId = sql.placeholder('threadId');
+  const since = sql.placeholder('since');
+  // The subquery hides the value from the planner, which would otherwise plan each execution again.
+  const isUpdated = gt(messages.updatedAt, sql`(select ${since}::timestamptz)`);
+  const message = unionAll(
+    selectMessageRows(database).where(and(eq(messages.threadId, threadId), isUpdated)),
+    selectHomeworkMessageRows(database).where(
+      and(
+        eq(homework.threadId, threadId),
+        gt(homework.progressChangedAt, since),
+        lte(messages.updatedAt, since),
+      ),
+    ),
+  ).as('message');
+  const { query, changedAt } = selectVisibleMessages(database, viewer, message);
+  return query
+    .where(and(eq(viewer.threadId, threadId), gt(changedAt, since)))
+    .orderBy(changedAt)
+    .limit(sql.placeholder('limit'));
+}
+
+function prepareQueries(database: Database) {
+  return {
+    insertText: buildMessageInsert(database, { hasParts: false }).prepare('insert_text_message'),
+    insertWithParts: buildMessageInsert(database, { hasParts: true }).prepare('insert_message'),
+    senderId: database
+      .select({ senderId: messages.senderId })
+      .from(messages)
+      .where(hasMessageId)
+      .prepare('select_message_sender_id'),
+    recipientIds: database
+      .select({ userIds: sql<string[] | null>`json_agg(${threadMembers.userId})` })
+      .from(messages)
+      .innerJoin(threadMembers, isInAudience(threadMembers, messages))
+      .where(hasMessageId)
+      .prepare('select_message_recipient_ids'),
+    byId: selectById(database).prepare('select_message'),
+    newest: selectNewest(database).prepare('select_newest_messages'),
+    changed: selectChanged(database).prepare('select_changed_messages'),
+  };
+}
 
 @Injectable()
 export class MessagesRepository {
-  constructor(private readonly pool: Pool) {}
+  private readonly queries;
+  private readonly reader;
 
-  /** Stores nothing and returns false if the sender can no longer send to the thread. */
+  constructor(database: Database) {
+    this.queries = prepareQueries(database);
+    this.reader = new MessageReader(database);
+  }
+
+  /**
+   * Stores nothing and returns false if the ID is taken, an attached file has been deleted, or the
+   * sender can no longer send to the thread.
+   */
   async insertMessage(message: NewMessage): Promise<boolean> {
-    const { id, threadId, senderId, text, kind, homework, submission } = message;
-    const attachments = message.attachments.map((attachment) => ({
-      ...attachment,
-      id: deriveAttachmentId(message, attachment.position),
-    }));
-    const json = [attachments, homework, submission].map((part) =>
-      part ? JSON.stringify(part) : null,
-    );
-    const rows = await insertMessage(this.pool, senderId, threadId, id, text, kind, ...json);
-    return rows.length > 0;
+    const parts = toMessageParts(message);
+    const hasParts = Object.values(parts).some((rows) => rows.length > 0);
+    const statement = hasParts ? this.queries.insertWithParts : this.queries.insertText;
+    try {
+      const rows = await statement.execute({
+        ...message,
+        ...mapValues(parts, (rows) => JSON.stringify(rows)),
+        deliverableUntil: message.homework?.deliverableUntil,
+      });
+      return rows.length > 0;
+    } catch (error) {
+      if (EXPECTED_CONFLICTS.includes(getViolatedConstraint(error) ?? '')) return false;
+      throw error;
+    }
   }
 
   async findSenderId(messageId: string): Promise<string | undefined> {
-    const [row] = await selectSenderId(this.pool, messageId);
+    const [row] = await this.queries.senderId.execute({ messageId });
     return row?.senderId;
   }
 
   async findRecipientIds(messageId: string): Promise<string[]> {
-    const [row] = await selectRecipientIds(this.pool, messageId);
+    const [row] = await this.queries.recipientIds.execute({ messageId });
     return row?.userIds ?? [];
   }
 
   async findById(viewerId: string, messageId: string): Promise<Message | undefined> {
-    const [message] = await selectById(this.pool, viewerId, messageId);
+    const rows = await this.queries.byId.execute({ viewerId, messageId });
+    const [message] = await this.reader.toMessages(viewerId, rows);
     return message;
   }
 
   /** Newest first. */
-  findNewest(
+  async findNewest(
     viewerId: string,
     threadId: string,
     before: Date | null,
     limit: number,
   ): Promise<Message[]> {
-    return selectNewest(this.pool, viewerId, threadId, before, limit);
+    const rows = await this.queries.newest.execute({ viewerId, threadId, before, limit });
+    return this.reader.toMessages(viewerId, rows);
   }
 
-  findChanged(viewerId: string, threadId: string, since: Date, limit: number): Promise<Message[]> {
-    return selectChanged(this.pool, viewerId, threadId, since, limit);
+  async findChanged(
+    viewerId: string,
+    threadId: string,
+    since: Date,
+    limit: number,
+  ): Promise<Message[]> {
+    const rows = await this.queries.changed.execute({ viewerId, threadId, since, limit });
+    return this.reader.toMessages(viewerId, rows);
   }
 }

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
-import { isForeignKeyViolation, isUniqueViolation } from '../../../database/database-errors.js';
 import { createHomework } from './homework-rules.js';
 import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { ThreadsService } from '../threads/threads.service.js';
@@ -11,6 +10,8 @@ import type { MessagePageQuery, SendMessageRequest } from './dto/message-request
 import { type Message, type MessagePage, toMessagePage } from './dto/message.dto.js';
 import { MessagesRepository, type NewMessage } from './messages.repository.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
+
+const MAX_INSERT_ATTEMPTS = 3;
 
 export type PreparedMessage = Omit<NewMessage, 'id' | 'senderId'> & { classId: string };
 
@@ -36,22 +37,23 @@ export class MessagesService {
   ): Promise<Message> {
     await this.rateLimiter.consumeSend(sender);
 
-    // A retry is answered before any check: the due date may have passed since the first attempt.
-    const storedSenderId = await this.messages.findSenderId(id);
-    if (storedSenderId === sender.id) return this.handleRetry(sender.id, id);
-    if (storedSenderId) throw ApiException.createIdConflict();
+    // An insert fails if a concurrent retry stored the message, a file expired, or the sender lost
+    // the right to send. Repeating the checks tells which.
+    for (let attemptIndex = 0; attemptIndex < MAX_INSERT_ATTEMPTS; attemptIndex += 1) {
+      // A retry is answered before any check: the due date may have passed since the first attempt.
+      const storedSenderId = await this.messages.findSenderId(id);
+      if (storedSenderId === sender.id) return this.handleRetry(sender.id, id);
+      if (storedSenderId) throw ApiException.createIdConflict();
 
-    const newMessage = { ...(await prepareContent()), id, senderId: sender.id };
-    const isInserted = await this.messages.insertMessage(newMessage).catch((error: unknown) => {
-      if (isUniqueViolation(error) || isForeignKeyViolation(error)) return false;
-      throw error;
-    });
-    // A concurrent retry stored the message, a file expired, or the sender lost the right to send.
-    // Repeating the checks tells which.
-    if (!isInserted) return this.storeMessage(sender, id, prepareContent);
-
-    await this.publishChange('message.new', newMessage);
-    return this.getSentMessage(sender.id, id);
+      const newMessage = { ...(await prepareContent()), id, senderId: sender.id };
+      if (await this.messages.insertMessage(newMessage)) {
+        await this.publishChange('message.new', newMessage);
+        return this.getSentMessage(sender.id, id);
+      }
+    }
+    throw new Error(
+      `Message ${id} passed its checks but ${MAX_INSERT_ATTEMPTS} inserts conflicted`,
+    );
   }
 
   async getMessage(viewerId: string, messageId: string): Promise<Message> {

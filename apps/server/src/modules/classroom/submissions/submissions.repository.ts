@@ -1,25 +1,37 @@
 import { Injectable } from '@nestjs/common';
-import { Pool } from 'pg';
+import { eq, sql } from 'drizzle-orm';
+import { Database } from '../../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
-import { defineMessageQuery } from '../messages/message-query.sql.js';
+import { selectMessageRows, selectVisibleMessages } from '../messages/message-query.sql.js';
+import { MessageReader } from '../messages/message-reader.js';
+import { messages } from '../../../database/schema/messages.schema.js';
+import { selectViewer } from '../../access/thread-access.sql.js';
+import { submissionMessages } from '../../../database/schema/submissions.schema.js';
 
-const selectByHomework = defineMessageQuery<[homeworkId: string, classId: string]>(
-  'select_submission_messages',
-  {
-    source: `(
-      select messages.* from submission_messages join messages on messages.id = message_id
-      where homework_id = $2
-    )`,
-    final: 'where thread.class_id = $3 order by message.sent_at',
-  },
-);
+function selectByHomework(database: Database) {
+  const viewer = selectViewer(sql.placeholder('viewerId'));
+  const message = selectMessageRows(database)
+    .innerJoin(submissionMessages, eq(submissionMessages.messageId, messages.id))
+    .where(eq(submissionMessages.homeworkId, sql.placeholder('homeworkId')))
+    .as('message');
+  return selectVisibleMessages(database, viewer, message)
+    .query.where(eq(viewer.classId, sql.placeholder('classId')))
+    .orderBy(message.sentAt);
+}
 
 @Injectable()
 export class SubmissionsRepository {
-  constructor(private readonly pool: Pool) {}
+  private readonly byHomeworkQuery;
+  private readonly reader;
+
+  constructor(database: Database) {
+    this.byHomeworkQuery = selectByHomework(database).prepare('select_submission_messages');
+    this.reader = new MessageReader(database);
+  }
 
   /** The submissions and returns that the viewer can see, oldest first. */
-  findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
-    return selectByHomework(this.pool, viewerId, id, classId);
+  async findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
+    const rows = await this.byHomeworkQuery.execute({ viewerId, homeworkId: id, classId });
+    return this.reader.toMessages(viewerId, rows);
   }
 }

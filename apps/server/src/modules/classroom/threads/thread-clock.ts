@@ -1,9 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../database/database.js';
+import type { ColumnsOf } from '../../../database/fragments.sql.js';
 import { threads } from '../../../database/schema/threads.schema.js';
 
 /** The next value of threads.clock_at: strictly increasing, even if the system clock steps back. */
-export const NEXT_CLOCK_SQL = `greatest(statement_timestamp(), clock_at + interval '1 millisecond')`;
+export function getNextClock(thread: ColumnsOf<typeof threads, 'clockAt'>): SQL<Date> {
+  return sql`greatest(statement_timestamp(), ${thread.clockAt} + interval '1 millisecond')`;
+}
 
 /**
  * Locks the thread until the transaction ends and returns a new timestamp, so that timestamps
@@ -14,7 +17,7 @@ export async function advanceThreadClock(
   threadId: string,
   { changesMessage = false } = {},
 ): Promise<Date> {
-  const nextClock = sql.raw(NEXT_CLOCK_SQL);
+  const nextClock = getNextClock(threads);
   const [thread] = await transaction
     .update(threads)
     .set({ clockAt: nextClock, updatedAt: changesMessage ? nextClock : undefined })

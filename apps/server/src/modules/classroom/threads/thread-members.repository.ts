@@ -6,8 +6,6 @@ import { insertRejoinNotices } from './membership-notices.js';
 import { advanceThreadClock } from './thread-clock.js';
 import { type Audience, threadMembers, threads } from '../../../database/schema/threads.schema.js';
 
-const IS_CURRENT_MEMBER = sql.raw(isCurrentMember('thread_members'));
-
 /** Callers that write hold the class row's lock, which serializes membership changes. */
 @Injectable()
 export class ThreadMembersRepository {
@@ -39,8 +37,8 @@ export class ThreadMembersRepository {
 
     const members = rows.flatMap(
       ({ id: threadId, clockAt: joinedAt, audienceType, audienceId }) => {
-        const teacher = { threadId, joinedAt, userId: teacherId, isTeacher: true };
-        const student = { threadId, joinedAt, userId: audienceId, isTeacher: false };
+        const teacher = { threadId, joinedAt, userId: teacherId };
+        const student = { threadId, joinedAt, userId: audienceId };
         return audienceType === 'student' ? [teacher, student] : [teacher];
       },
     );
@@ -76,9 +74,7 @@ export class ThreadMembersRepository {
     const periods = sql`tstzmultirange(tstzrange(${joinedAt}, null))`;
     await transaction
       .insert(threadMembers)
-      .values(
-        studentIds.map((userId) => ({ threadId, userId, isTeacher: false, joinedAt, periods })),
-      )
+      .values(studentIds.map((userId) => ({ threadId, userId, joinedAt, periods })))
       .onConflictDoUpdate({
         target: [threadMembers.threadId, threadMembers.userId],
         set: { joinedAt, periods: sql`${threadMembers.periods} + excluded.periods` },
@@ -114,7 +110,7 @@ export class ThreadMembersRepository {
           eq(threads.classId, classId),
           ne(threads.audienceType, 'student'),
           eq(threadMembers.userId, studentId),
-          IS_CURRENT_MEMBER,
+          isCurrentMember(threadMembers),
         ),
       );
     for (const { id } of sharedThreads) await this.removeStudents(transaction, id, [studentId]);
@@ -124,7 +120,7 @@ export class ThreadMembersRepository {
     const members = await this.database
       .select({ userId: threadMembers.userId })
       .from(threadMembers)
-      .where(and(eq(threadMembers.threadId, threadId), IS_CURRENT_MEMBER));
+      .where(and(eq(threadMembers.threadId, threadId), isCurrentMember(threadMembers)));
     return members.map((member) => member.userId);
   }
 

@@ -1,20 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
-import { Pool } from 'pg';
+import { and, eq, gt, lte, max, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../../../database/database.js';
-import { formatIsoTimestamp } from '../../../database/iso-timestamp.sql.js';
-import { definePreparedQuery } from '../../../database/prepared-query.js';
-import {
-  canSeeContent,
-  isCurrentMember,
-  isExpectedReader,
-  isInAudience,
-} from '../../access/audience.sql.js';
+import { formatIsoTimestamp, queryBuilder, selectValue } from '../../../database/fragments.sql.js';
+import { classes } from '../../../database/schema/classes.schema.js';
+import { groups } from '../../../database/schema/groups.schema.js';
+import { messages } from '../../../database/schema/messages.schema.js';
+import { isCurrentMember } from '../../access/audience.sql.js';
 import type { Thread } from './dto/thread.dto.js';
-import { CAN_SEND, CURRENT_THREADS, IS_ARCHIVED } from '../../access/thread-access.sql.js';
-import { type Audience, threads } from '../../../database/schema/threads.schema.js';
-
-const PREVIEW_LENGTH = 140;
+import { canSend, isArchived, selectViewer } from '../../access/thread-access.sql.js';
+import {
+  getVisibleUpdatedAt,
+  selectLastMessage,
+  selectReadCursors,
+  selectTitle,
+  selectUnreadCount,
+} from './thread-summary.sql.js';
+import { type Audience, threadMembers, threads } from '../../../database/schema/threads.schema.js';
 
 /** A thread and what one of its current members may do in it. */
 export interface ThreadAccess extends Audience {
@@ -26,124 +27,105 @@ export interface ThreadAccess extends Audience {
   canSend: boolean;
 }
 
-const ACCESS_COLUMNS = `
-  thread.id, thread.class_id as "classId", thread.audience_type as "audienceType",
-  thread.audience_id as "audienceId", thread.replies_enabled as "repliesEnabled",
-  ${IS_ARCHIVED} as archived, ${CAN_SEND} as "canSend"`;
+const viewer = selectViewer(sql.placeholder('userId'));
 
-const TITLE = `
-  case thread.audience_type
-    when 'class' then class.name
-    when 'group' then (select name from groups where id = thread.audience_id)
-    else (
-      select display_name from profiles
-      where id = case when member.is_teacher then thread.audience_id else class.teacher_id end
-    )
-  end`;
+const ACCESS_FIELDS = {
+  id: viewer.threadId,
+  classId: viewer.classId,
+  audienceType: viewer.audienceType,
+  audienceId: viewer.audienceId,
+  repliesEnabled: viewer.repliesEnabled,
+  archived: isArchived(viewer, classes),
+  canSend: canSend(viewer, viewer, classes),
+};
 
-// A submission waits in the teacher's list of work to correct instead.
-// The index messages_unread has the same condition and every column that this query reads.
-const UNREAD_COUNT = `(
-  select count(*)::int from messages message
-  where ${isExpectedReader('member')}
-    and message.sent_at > coalesce(member.read_at, '-infinity')
-    and message.sender_id <> member.user_id and not message.removed
-    and message.kind <> 'submission'
-)`;
+function selectThreads(database: Database) {
+  const title = selectTitle(viewer, classes).as('title');
+  return database
+    .select({
+      ...ACCESS_FIELDS,
+      className: classes.name,
+      title,
+      updatedAt: formatIsoTimestamp(getVisibleUpdatedAt(viewer)),
+      joinedAt: formatIsoTimestamp(sql`greatest(${viewer.joinedAt}, ${viewer.restoredAt})`),
+      readAt: formatIsoTimestamp(viewer.readAt),
+      unreadCount: selectUnreadCount(viewer),
+      lastMessage: selectLastMessage(viewer),
+      readCursors: selectReadCursors(viewer),
+    })
+    .from(viewer)
+    .innerJoin(classes, eq(classes.id, viewer.classId))
+    .where(isCurrentMember(viewer))
+    .orderBy(classes.createdAt, classes.id, viewer.audienceType, title, viewer.threadId);
+}
 
-const LAST_MESSAGE = `(
-  select json_build_object(
-    'id', message.id, 'kind', message.kind, 'senderId', message.sender_id,
-    'senderName', (select display_name from profiles where id = message.sender_id),
-    'text', left(message.text, ${PREVIEW_LENGTH}), 'removed', message.removed,
-    'sentAt', ${formatIsoTimestamp('message.sent_at')},
-    'homeworkTitle', (select title from homework where message_id = message.id),
-    'attachmentTitle', (select title from attachments where message_id = message.id and position = 0)
-  )
-  from messages message
-  where ${isInAudience('member')} and ${canSeeContent('member')}
-  order by message.sent_at desc limit 1
-)`;
+function selectAccess(database: Database, condition: SQL | undefined) {
+  return database
+    .select({ ...ACCESS_FIELDS, teacherId: classes.teacherId, isClassArchived: classes.archived })
+    .from(viewer)
+    .innerJoin(classes, eq(classes.id, viewer.classId))
+    .where(and(isCurrentMember(viewer), condition));
+}
 
-// The comparison skips the subquery for a student who has never left.
-const EARLIER_MEMBERSHIPS = `case when lower(student.periods) < student.joined_at then (
-  select coalesce(json_agg(json_build_object(
-    'joinedAt', ${formatIsoTimestamp('lower(period)')}, 'leftAt', ${formatIsoTimestamp('upper(period)')}
-  )), '[]')
-  from unnest(student.periods) period where not upper_inf(period)
-) end`;
-
-const READ_CURSORS = `(
-  select coalesce(json_agg(json_build_object(
-    'studentId', student.user_id, 'joinedAt', ${formatIsoTimestamp('student.joined_at')},
-    'readAt', ${formatIsoTimestamp('student.read_at')}, 'earlierMemberships', ${EARLIER_MEMBERSHIPS}
-  )), '[]')
-  from thread_members student
-  where member.is_teacher
-    and student.thread_id = thread.id and not student.is_teacher and ${isCurrentMember('student')}
-)`;
-
-// The clock also advances on classmates' progress and membership, which a student must not observe.
-const UPDATED_AT = `
-  case when member.is_teacher then thread.clock_at
-  else greatest(thread.updated_at, member.progress_changed_at) end`;
-
-const selectThreads = definePreparedQuery<Thread, [userId: string]>(
-  'select_threads',
-  `select ${ACCESS_COLUMNS}, class.name as "className", ${TITLE} as title,
-     ${formatIsoTimestamp(UPDATED_AT)} as "updatedAt",
-     ${formatIsoTimestamp('greatest(member.joined_at, thread.restored_at)')} as "joinedAt",
-     ${formatIsoTimestamp('member.read_at')} as "readAt",
-     ${UNREAD_COUNT} as "unreadCount", ${LAST_MESSAGE} as "lastMessage",
-     ${READ_CURSORS} as "readCursors"
-   from ${CURRENT_THREADS}
-   order by class.created_at, class.id, thread.audience_type, title, thread.id`,
-);
-
-const SELECT_ACCESS = `
-  select ${ACCESS_COLUMNS}, class.teacher_id as "teacherId", class.archived as "isClassArchived"
-  from ${CURRENT_THREADS}`;
-
-const selectAccessById = definePreparedQuery<ThreadAccess, [userId: string, threadId: string]>(
-  'select_thread_access_by_id',
-  `${SELECT_ACCESS} where thread.id = $2`,
-);
-
-const selectAccessByAudience = definePreparedQuery<
-  ThreadAccess,
-  [userId: string, classId: string | null, audienceType: string, audienceId: string]
->(
-  'select_thread_access_by_audience',
-  `${SELECT_ACCESS}
-   where thread.class_id = coalesce($2, (select class_id from groups where id = $4))
-     and thread.audience_type = $3 and thread.audience_id = $4`,
-);
+function selectAccessByAudience(database: Database) {
+  const audienceId = sql.placeholder('audienceId');
+  const groupClassId = selectValue(groups.classId, groups, eq(groups.id, audienceId));
+  return selectAccess(
+    database,
+    and(
+      eq(viewer.classId, sql`coalesce(${sql.placeholder('classId')}, ${groupClassId})`),
+      eq(viewer.audienceType, sql.placeholder('audienceType')),
+      eq(viewer.audienceId, audienceId),
+    ),
+  );
+}
 
 // The cursor stops at an existing message, so a wrong device clock cannot mark future ones read.
-const advanceReadCursor = definePreparedQuery<
-  { readAt: Date },
-  [userId: string, threadId: string, sentAt: Date]
->(
-  'advance_read_cursor',
-  `update thread_members set read_at = newest.sent_at
-   from (select max(sent_at) as sent_at from messages where thread_id = $2 and sent_at <= $3) newest
-   where user_id = $1 and thread_id = $2 and newest.sent_at > coalesce(read_at, '-infinity')
-   returning read_at as "readAt"`,
-);
+function updateReadCursor(database: Database) {
+  const threadId = sql.placeholder('threadId');
+  const newest = queryBuilder
+    .select({ sentAt: max(messages.sentAt).as('newest_sent_at') })
+    .from(messages)
+    .where(and(eq(messages.threadId, threadId), lte(messages.sentAt, sql.placeholder('sentAt'))))
+    .as('newest');
+  return database
+    .update(threadMembers)
+    .set({ readAt: sql`${newest.sentAt}` })
+    .from(newest)
+    .where(
+      and(
+        eq(threadMembers.userId, sql.placeholder('userId')),
+        eq(threadMembers.threadId, threadId),
+        gt(newest.sentAt, sql`coalesce(${threadMembers.readAt}, '-infinity')`),
+      ),
+    );
+}
 
 @Injectable()
 export class ThreadsRepository {
-  constructor(
-    private readonly pool: Pool,
-    private readonly database: Database,
-  ) {}
+  private readonly threadsQuery;
+  private readonly accessByIdQuery;
+  private readonly accessByAudienceQuery;
+  private readonly readCursorUpdate;
+
+  constructor(private readonly database: Database) {
+    const hasThreadId = eq(viewer.threadId, sql.placeholder('threadId'));
+    this.threadsQuery = selectThreads(database).prepare('select_threads');
+    this.accessByIdQuery = selectAccess(database, hasThreadId).prepare(
+      'select_thread_access_by_id',
+    );
+    this.accessByAudienceQuery = selectAccessByAudience(database).prepare(
+      'select_thread_access_by_audience',
+    );
+    this.readCursorUpdate = updateReadCursor(database).prepare('advance_read_cursor');
+  }
 
   findByMember(userId: string): Promise<Thread[]> {
-    return selectThreads(this.pool, userId);
+    return this.threadsQuery.execute({ userId });
   }
 
   async findAccessById(userId: string, threadId: string): Promise<ThreadAccess | undefined> {
-    const [access] = await selectAccessById(this.pool, userId, threadId);
+    const [access] = await this.accessByIdQuery.execute({ userId, threadId });
     return access;
   }
 
@@ -152,20 +134,15 @@ export class ThreadsRepository {
     userId: string,
     { classId, audienceType, audienceId }: Omit<Audience, 'classId'> & Partial<Audience>,
   ): Promise<ThreadAccess | undefined> {
-    const [access] = await selectAccessByAudience(
-      this.pool,
-      userId,
-      classId ?? null,
-      audienceType,
-      audienceId,
-    );
+    const values = { userId, classId, audienceType, audienceId };
+    const [access] = await this.accessByAudienceQuery.execute(values);
     return access;
   }
 
   /** Returns whether the cursor moved. */
   async advanceReadCursor(userId: string, threadId: string, sentAt: Date): Promise<boolean> {
-    const updatedRows = await advanceReadCursor(this.pool, userId, threadId, sentAt);
-    return updatedRows.length > 0;
+    const { rowCount } = await this.readCursorUpdate.execute({ userId, threadId, sentAt });
+    return rowCount === 1;
   }
 
   async setRepliesEnabled(threadId: string, repliesEnabled: boolean): Promise<void> {
