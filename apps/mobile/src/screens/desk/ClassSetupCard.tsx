@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useHasNoClass } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
@@ -15,7 +15,7 @@ import { createStyles, radii, spacing } from '@/theme';
 import { SetupCard } from './SetupCard';
 
 const STEPS = {
-  teacher: {
+  create: {
     title: defineMessage({
       id: 'desk.classSetup.createTitle',
       defaultMessage: 'Bring your students in',
@@ -28,7 +28,7 @@ const STEPS = {
     label: defineMessage({ id: 'desk.classSetup.createAction', defaultMessage: 'New class' }),
     FormSheet: ClassFormSheet,
   },
-  student: {
+  join: {
     title: defineMessage({ id: 'desk.classSetup.joinTitle', defaultMessage: 'Got a class code?' }),
     hint: defineMessage({
       id: 'desk.classSetup.joinHint',
@@ -44,7 +44,8 @@ export function ClassSetupCard() {
   const { formatMessage } = useIntl();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const { title, hint, label, FormSheet } = STEPS[useProfile().role];
+  const canCreateClass = usePermission('class.create');
+  const { title, hint, label, FormSheet } = canCreateClass ? STEPS.create : STEPS.join;
   const hasNoClass = useHasNoClass();
   const [isFormOpen, setIsFormOpen] = useState(false);
   const illustration = (

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
 import { ThreadAvatar } from '@/components/messages/ThreadAvatar';
 import { ThreadPreview } from '@/components/messages/ThreadPreview';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useOpenHomework } from '@/hooks/homework/useAgenda';
@@ -30,16 +30,16 @@ const MAX_OVERDUE_ROW_COUNT = 2;
 export function ClassroomSections() {
   const { isCompact } = useLayout();
   const hasClass = !!useClasses().data?.length;
-  const isTeacher = useProfile().role === 'teacher';
+  const canReview = usePermission('submission.review');
   if (!hasClass) return null;
   const columnStyle = [styles.column, !isCompact && styles.fill];
   return (
     <View style={isCompact ? styles.column : styles.row}>
       <View style={columnStyle}>
-        {isTeacher ? <ToCorrect /> : <DueSoon />}
-        {isTeacher && <NewMessages />}
+        {canReview ? <ToCorrect /> : <DueSoon />}
+        {canReview && <NewMessages />}
       </View>
-      <View style={columnStyle}>{isTeacher ? <DueSoon /> : <NewMessages />}</View>
+      <View style={columnStyle}>{canReview ? <DueSoon /> : <NewMessages />}</View>
     </View>
   );
 }
@@ -83,10 +83,13 @@ function ToCorrect() {
 function DueSoon() {
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCompleteHomework = usePermission('homework.complete');
   const { overdue, error } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
-  const entries = [...(isTeacher ? [] : overdue.slice(-MAX_OVERDUE_ROW_COUNT)), ...dueSoon];
+  const entries = [
+    ...(canCompleteHomework ? overdue.slice(-MAX_OVERDUE_ROW_COUNT) : []),
+    ...dueSoon,
+  ];
   return (
     <DeskSection
       title={formatMessage({ id: 'desk.dueSoon.title', defaultMessage: 'Due soon' })}

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { countItemsByType } from '@/database/library/libraryRepository';
 import { libraryItems } from '@/database/schema/library';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
@@ -98,7 +99,7 @@ function useClassroomSummary(): string {
 function useHomeworkSummary(): string {
   const { formatMessage } = useIntl();
   const today = useToday();
-  const isTeacher = useProfile().role === 'teacher';
+  const canCompleteHomework = usePermission('homework.complete');
   const { overdue, error } = useOpenHomework();
   const dueSoon = useDueSoonEntries();
   const { isComplete } = useClassroomCompletion();
@@ -123,7 +124,7 @@ function useHomeworkSummary(): string {
         id: 'desk.tile.overdue',
         defaultMessage: '{count, plural, other {# overdue}}',
       }),
-      count: isTeacher ? 0 : overdue.length,
+      count: canCompleteHomework ? overdue.length : 0,
     },
     {
       message: defineMessage<{ count: number }>({

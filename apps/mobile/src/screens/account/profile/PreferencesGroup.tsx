@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
-import { useProfile } from '@/hooks/common/useAccount';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { ReadingSettingsRow } from '@/screens/reader/readingSupport/ReadingSettingsRow';
 import { updatePreferences, usePreferencesStore } from '@/stores/common/preferencesStore';
@@ -70,7 +70,7 @@ function AppearanceRow() {
 
 export function PreferencesGroup() {
   const { formatMessage } = useIntl();
-  const isStudent = useProfile().role === 'student';
+  const canCompleteHomework = usePermission('homework.complete');
   return (
     <SettingsGroup
       caption={formatMessage({ id: 'account.preferences.title', defaultMessage: 'Preferences' })}
@@ -78,7 +78,7 @@ export function PreferencesGroup() {
       <AppearanceRow />
       <LanguageRow />
       <ReadingSettingsRow />
-      {isStudent && <RemindersRow />}
+      {canCompleteHomework && <RemindersRow />}
     </SettingsGroup>
   );
 }
