@@ -19,6 +19,12 @@ export interface Session extends Readonly<Schemas['AuthSession']> {
   readonly isNewAccount?: boolean;
 }
 
+/** Awaits a call that the API answers with 204. A captive portal answers 200. */
+export async function confirmNoContent(call: Promise<{ response: Response }>): Promise<void> {
+  const { status } = (await unwrapResponse(call)).response;
+  if (status !== 204) throw new NetworkError(`Status ${status} is not 204`);
+}
+
 export async function loadSession(secureStore: SecureStore): Promise<Session | null> {
   const storedSession = await secureStore.getItem(SESSION_KEY);
   return storedSession ? (JSON.parse(storedSession) as Session) : null;
@@ -55,7 +61,7 @@ export async function requestResetEmail(
   body: Schemas['ResetEmailRequest'],
 ): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl });
-  await unwrap(api.POST('/auth/reset-email', { body }));
+  await confirmNoContent(api.POST('/auth/reset-email', { body }));
 }
 
 export function fetchAuthOptions(serverUrl: string): Promise<Schemas['AuthOptions']> {
@@ -68,11 +74,7 @@ export async function revokeSession({ serverUrl, token }: Session): Promise<void
 
 export async function revokeByTokenHash(serverUrl: string, tokenHash: string): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl });
-  const { response } = await unwrapResponse(
-    api.POST('/auth/sessions/revocations', { body: { tokenHash } }),
-  );
-  // A captive portal answers 200.
-  if (response.status !== 204) throw new NetworkError(`Status ${response.status} is not 204`);
+  await confirmNoContent(api.POST('/auth/sessions/revocations', { body: { tokenHash } }));
 }
 
 /** Has its own client: deletion ends the session, which would abort a request of the account's. */
@@ -81,7 +83,7 @@ export async function deleteAccount(
   currentPassword: string,
 ): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl, token, timeoutMs: DELETION_TIMEOUT_MS });
-  await unwrap(api.POST('/account/deletion', { body: { currentPassword } }));
+  await confirmNoContent(api.POST('/account/deletion', { body: { currentPassword } }));
 }
 
 export async function fetchIsAccountDeleted(

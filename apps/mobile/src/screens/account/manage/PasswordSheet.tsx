@@ -1,4 +1,3 @@
-import { unwrap } from '@deskleaf/api-client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,6 +14,7 @@ import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useServerFieldError } from '@/hooks/common/useServerFieldError';
 import { getIntl } from '@/i18n/intl';
+import { confirmNoContent } from '@/services/account/session';
 import { showToast } from '@/stores/common/overlayStore';
 import { currentPasswordField, newPasswordField } from '@/utils/account/accountFields';
 import { createId } from '@/utils/common/createId';
@@ -44,7 +44,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const [requestId] = useState(createId);
   const change = useGuardedMutation({
     mutationFn: ({ repeatedPassword, ...passwords }: z.output<typeof formSchema>) =>
-      unwrap(api.POST('/auth/password', { body: { ...passwords, requestId } })),
+      confirmNoContent(api.POST('/auth/password', { body: { ...passwords, requestId } })),
     onSuccess: () => {
       onClose();
       showToast({
