@@ -4,6 +4,7 @@ import { clamp } from 'react-native-reanimated';
 
 import { Screen } from '@/components/common/Screen';
 import { getLastPageIndex } from '@/database/reader/readingPositionRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
@@ -30,7 +31,7 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
   });
   const homework = useReaderHomework(params.itemType, params.itemId, params.linkId);
   const isReady = !homework.isPending && !!data;
-  const isTeacher = account.session.profile.role === 'teacher';
+  const canReview = usePermission('submission.review');
   return (
     <Screen hasMiniPlayerSlot={!isReady}>
       {isReady ? (
@@ -41,7 +42,7 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
           linkId={params.linkId}
           {...data}
           isPageRequested={params.pageIndex !== undefined}
-          isCorrecting={isTeacher && homework.data?.owner?.kind === 'submission'}
+          isCorrecting={canReview && homework.data?.owner?.kind === 'submission'}
           reloadDocument={() => refetch({ throwOnError: true })}
         />
       ) : (
