@@ -41,10 +41,7 @@ async function activateWithKeyboard(control: Locator): Promise<void> {
   await keyboard.press('Enter');
 }
 
-test('a book page is reflowed offline and shares its page with the Reader', async ({
-  device,
-  page,
-}) => {
+test('a book page is reflowed offline', async ({ device, page }) => {
   await device.signIn(await createAccount('student', { books: ['Science 6'] }));
   await openWaterCyclePage(page);
   await device.goOffline();
@@ -52,9 +49,18 @@ test('a book page is reflowed offline and shares its page with the Reader', asyn
   const textView = await openTextView(page);
 
   await expect(textView.getByText(FIRST_PARAGRAPH, { exact: true })).toBeVisible();
+});
+
+test('a page turn in the text view also turns the Reader', async ({ device, page }) => {
+  await device.signIn(await createAccount('student', { books: ['Science 6'] }));
+  await openWaterCyclePage(page);
+  await device.goOffline();
+  const textView = await openTextView(page);
+
   await textView.getByRole('button', { name: 'Next page' }).click();
   await expect(textView).toContainText('Cleaning water');
   await getButton(page, 'Close text view').click();
+
   await expectPage(page, '5');
 });
 
