@@ -54,8 +54,8 @@ test('failed download', async ({ device, page, capture }) => {
 test('failed save', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Drafts');
-  await getShelfItem(page, 'Drafts').click();
+  await createNotebook(page, 'Sketches');
+  await getShelfItem(page, 'Sketches').click();
   await device.failStatements(/^insert into "annotations"/);
   await drawWithFinger(page, createLine({ x: 0.2, y: 0.4 }, { x: 0.8, y: 0.4 }));
   await expect(getButton(page, 'Retry')).toBeVisible();

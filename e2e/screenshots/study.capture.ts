@@ -58,8 +58,8 @@ test('search states', async ({ device, page, capture }) => {
 test('list states', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Drafts');
-  await getShelfItem(page, 'Drafts').click();
+  await createNotebook(page, 'Sketches');
+  await getShelfItem(page, 'Sketches').click();
   await expectPage(page, '1');
   await device.holdStatements(/from "annotations"/);
   await openStudyTab(page, 'Notes');

@@ -72,7 +72,11 @@ export class Device {
   /** Answers matching API requests with an error until `clearFaults`. */
   async failRequests(urlPattern: RegExp, statusCode = 500): Promise<void> {
     // Without the API's error body, the app treats a response as a lost connection.
-    const json = { statusCode, code: 'test_failure', message: 'Something went wrong. Try again.' };
+    const json = {
+      statusCode,
+      code: 'internal_error',
+      message: 'Something went wrong. Try again.',
+    };
     await this.page.route(urlPattern, (route) => route.fulfill({ status: statusCode, json }));
   }
 

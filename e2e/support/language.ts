@@ -21,6 +21,8 @@ export function listVisibleTexts(page: Page) {
     (root, eventSelector) =>
       [...root.querySelectorAll<HTMLElement>('[dir=auto], [aria-label]')]
         .filter((element) => element.checkVisibility())
+        // A book's own words, such as "Contents", can equal an English message.
+        .filter((element) => !element.closest('[data-testid=document-text]'))
         .map((element) => ({
           text: element.ariaLabel ?? element.textContent ?? '',
           isEventText: element.closest(eventSelector) !== null,

@@ -8,8 +8,8 @@ import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
-
 import { loadReaderDocument } from '@/services/reader/document/documentLoaders';
+
 import { useReaderHomework } from './homeworkBars/useReaderHomework';
 import { Reader } from './Reader';
 import { ReaderPlaceholder } from './ReaderPlaceholder';

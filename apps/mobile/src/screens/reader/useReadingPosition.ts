@@ -9,8 +9,8 @@ import {
 import { readingPositions } from '@/database/schema/library';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
-
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
+
 import type { AnnotationEditor } from './editing/annotationEditor';
 import { useCamera } from './viewport/useCamera';
 

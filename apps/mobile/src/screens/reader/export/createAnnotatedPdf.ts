@@ -43,6 +43,7 @@ function drawStrokes(page: PDFPage, strokes: Stroke[]): void {
   const opacity = page.doc.context.obj({ Type: 'ExtGState', ca: HIGHLIGHTER_OPACITY });
   drawInPageUnits(page, [
     pushGraphicsState(),
+    // eslint-disable-next-line deskleaf/no-bare-text -- A PDF resource name.
     setGraphicsState(page.node.newExtGState('Highlighter', opacity)),
     ...highlights.flatMap(createFilledStroke),
     popGraphicsState(),

@@ -1,3 +1,5 @@
+/* eslint-disable deskleaf/no-bare-text -- The capitalised strings are PDF name objects. */
+
 import {
   AnnotationFlags,
   drawObject,

@@ -22,5 +22,5 @@ export function PageFrame({ page, viewport, camera, style, ...props }: PageFrame
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  frame: { position: 'absolute', top: 0, left: 0, transformOrigin: '0% 0%' },
 });

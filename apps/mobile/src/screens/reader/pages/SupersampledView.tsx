@@ -33,5 +33,5 @@ export function SupersampledView({
 }
 
 const styles = StyleSheet.create({
-  view: { position: 'absolute', transformOrigin: 'top left', pointerEvents: 'box-none' },
+  view: { position: 'absolute', transformOrigin: '0% 0%', pointerEvents: 'box-none' },
 });

@@ -25,7 +25,7 @@ export function AccessiblePageText({ source, pageIndex }: AccessiblePageTextProp
     : [];
   const labels = notice ? [formatMessage(notice)] : (data?.paragraphs ?? fallbackLabels);
   return (
-    <View style={styles.page}>
+    <View testID="document-text" style={styles.page}>
       {labels.map((label, index) => (
         <View
           key={index}

@@ -54,7 +54,12 @@ export function ReflowedPage({ speech, language, highlight }: ReflowedPageProps)
   const columnStyle = { maxWidth: COLUMN_WIDTH * fontSize, gap: 0.6 * lineHeight };
   return (
     <ScrollView ref={scrollRef} contentContainerStyle={{ padding: screenPadding + spacing.xs }}>
-      <View ref={columnRef} collapsable={false} style={[styles.column, columnStyle]}>
+      <View
+        ref={columnRef}
+        testID="document-text"
+        collapsable={false}
+        style={[styles.column, columnStyle]}
+      >
         {paragraphs.map(({ startIndex, sentences, isHeading }, paragraphIndex) => (
           <Text
             key={startIndex}

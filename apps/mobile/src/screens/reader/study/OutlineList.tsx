@@ -76,6 +76,7 @@ export function OutlineList({
             <Text
               variant={entry.depth === 0 ? 'bodyStrong' : 'body'}
               color={isCurrent ? 'primary' : 'text'}
+              testID="document-text"
               numberOfLines={3}
               style={styles.title}
             >

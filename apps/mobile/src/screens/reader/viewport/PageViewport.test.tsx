@@ -1,4 +1,5 @@
 import { LIMITS } from '@deskleaf/api-client';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
@@ -9,7 +10,6 @@ import { FakePdfPageView } from '@test/adapters/fakePdf';
 import { installFakeServer } from '@test/fakeServer';
 import { addNotebook } from '@test/libraryFixtures';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 jest.mock('@/services/reader/document/documentLoaders');
 

@@ -6,8 +6,8 @@ import {
 } from '@/database/reader/annotationRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { coalesceRuns } from '@/services/common/coalesceRuns';
-import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground } from '@/services/common/connectivity';
+import { RetryTimer } from '@/services/common/retryTimer';
 
 type SaveStatus = 'saved' | 'saving' | 'failed';
 
