@@ -75,6 +75,7 @@ export class Device {
     const json = {
       statusCode,
       code: 'internal_error',
+      reason: 'internal_error',
       message: 'Something went wrong. Try again.',
     };
     await this.page.route(urlPattern, (route) => route.fulfill({ status: statusCode, json }));
