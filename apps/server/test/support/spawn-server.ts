@@ -15,8 +15,8 @@ async function waitForUrl(logStream: Readable): Promise<string> {
 }
 
 /** Starts the production build on a free loopback port. The caller must end `child`. */
-export async function spawnServer(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, [SERVER_PATH], {
+export async function spawnServer(environment: NodeJS.ProcessEnv, serverPath = SERVER_PATH) {
+  const child = spawn(process.execPath, [serverPath], {
     env: { PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
