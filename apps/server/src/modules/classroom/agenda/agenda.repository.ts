@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, between, eq, gte, isNull, lt, not, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { Pool } from 'pg';
 import { getEndOfDay, getStartOfDay } from '../../../common/calendar-dates.js';
 import { Database } from '../../../database/database.js';
 import { toLiteral } from '../../../database/fragments.sql.js';
@@ -11,7 +12,7 @@ import {
   selectMessageRows,
   selectVisibleMessages,
 } from '../messages/message-query.sql.js';
-import { MessageReader } from '../messages/message-reader.js';
+import { prepareMessageQuery } from '../messages/message-reader.js';
 import { messages } from '../../../database/schema/messages.schema.js';
 import { NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
 import { selectViewer } from '../../access/thread-access.sql.js';
@@ -54,19 +55,20 @@ function selectAgendaMessages(database: Database) {
 
 @Injectable()
 export class AgendaRepository {
-  private readonly messagesQuery;
-  private readonly reader;
+  private readonly selectMessages;
 
-  constructor(database: Database) {
-    this.messagesQuery = selectAgendaMessages(database).prepare('select_agenda_messages');
-    this.reader = new MessageReader(database);
+  constructor(pool: Pool, database: Database) {
+    this.selectMessages = prepareMessageQuery(
+      pool,
+      'select_agenda_messages',
+      selectAgendaMessages(database),
+    );
   }
 
   /** Homework due in the range and other messages sent in it, ordered by sentAt. */
-  async findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
+  findMessages(viewerId: string, query: AgendaQuery): Promise<Message[]> {
     const { startDate, endDate, timeZone, classId, groupId } = query;
-    const rows = await this.messagesQuery.execute({
-      viewerId,
+    return this.selectMessages(viewerId, {
       startDate,
       endDate,
       startsAt: getStartOfDay(startDate, timeZone),
@@ -74,6 +76,5 @@ export class AgendaRepository {
       classId,
       groupId,
     });
-    return this.reader.toMessages(viewerId, rows);
   }
 }

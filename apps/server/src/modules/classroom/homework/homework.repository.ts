@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, arrayContains, eq, gt, isNull, not, or, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { difference } from 'es-toolkit';
+import { Pool } from 'pg';
 import { Database, type Transaction } from '../../../database/database.js';
 import { toLiteral } from '../../../database/fragments.sql.js';
 import { classes } from '../../../database/schema/classes.schema.js';
@@ -11,7 +12,7 @@ import {
   selectMessageRows,
   selectVisibleMessages,
 } from '../messages/message-query.sql.js';
-import { MessageReader } from '../messages/message-reader.js';
+import { prepareMessageQuery } from '../messages/message-reader.js';
 import { messages } from '../../../database/schema/messages.schema.js';
 import { isAwaitingReturn } from '../messages/submission.sql.js';
 import { isArchived, selectViewer } from '../../access/thread-access.sql.js';
@@ -65,17 +66,21 @@ function selectOpenHomework(database: Database) {
 
 @Injectable()
 export class HomeworkRepository {
-  private readonly openHomeworkQuery;
-  private readonly reader;
+  private readonly selectOpen;
 
-  constructor(private readonly database: Database) {
-    this.openHomeworkQuery = selectOpenHomework(database).prepare('select_open_homework');
-    this.reader = new MessageReader(database);
+  constructor(
+    pool: Pool,
+    private readonly database: Database,
+  ) {
+    this.selectOpen = prepareMessageQuery(
+      pool,
+      'select_open_homework',
+      selectOpenHomework(database),
+    );
   }
 
-  async findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
-    const rows = await this.openHomeworkQuery.execute({ viewerId, afterId, limit });
-    return this.reader.toMessages(viewerId, rows);
+  findOpen(viewerId: string, afterId: string | null, limit: number): Promise<Message[]> {
+    return this.selectOpen(viewerId, { afterId, limit });
   }
 
   async applyCorrection(

@@ -1,37 +1,44 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { groupBy, minBy, uniq } from 'es-toolkit';
-import type { Database } from '../../../database/database.js';
-import { formatIsoTimestamp, selectIf, selectValue } from '../../../database/fragments.sql.js';
-import { canSeeActivity, isCurrentMember, isExpectedReader } from '../../access/audience.sql.js';
-import { selectViewer } from '../../access/thread-access.sql.js';
-import { threadMembers } from '../../../database/schema/threads.schema.js';
+import { groupBy } from 'es-toolkit';
+import type { Pool } from 'pg';
+import {
+  buildJsonObject,
+  formatIsoTimestamp,
+  queryBuilder,
+  selectIf,
+  selectValue,
+} from '../../../database/fragments.sql.js';
+import { nameColumns, prepareRowQuery, type SelectQuery } from '../../../database/row-query.js';
 import { classTeachers } from '../../../database/schema/classes.schema.js';
-import type { Message } from './dto/message.dto.js';
-import { type MessageRow, toMessage } from './message.mapper.js';
 import { messages } from '../../../database/schema/messages.schema.js';
+import { threadMembers } from '../../../database/schema/threads.schema.js';
+import { canSeeActivity, isCurrentMember, isExpectedReader } from '../../access/audience.sql.js';
+import { selectViewer, type Viewer } from '../../access/thread-access.sql.js';
+import type { Message } from './dto/message.dto.js';
+import { type MessageRow, toMessage, type VisibleMember } from './message.mapper.js';
 
-// One row for each member: listing the audience of each message costs members × messages.
-function prepareVisibleMembers(database: Database) {
-  const viewer = selectViewer(sql.placeholder('viewerId'));
+/** One entry for each member of `page`'s threads: each message's audience would cost members × messages. */
+function selectVisibleMembers(viewer: Viewer, page: SQLWrapper): SQL<VisibleMember[]> {
   const other = alias(threadMembers, 'other');
   const isExcluded = and(
-    sql`${messages.id} = any(${sql.placeholder('messageIds')})`,
+    eq(messages.id, sql`any(array(select id from ${page}))`),
     eq(messages.threadId, other.threadId),
     not(isExpectedReader(other, messages)),
   );
-  return database
-    .select({
-      threadId: other.threadId,
-      userId: other.userId,
-      isTeacher: sql<boolean>`${classTeachers.teacherId} is not null`,
-      readAt: formatIsoTimestamp(other.readAt),
-      // Only a member who joined after the oldest message was sent can be excluded.
-      excludedMessageIds: selectIf<string[]>(
-        gt(other.joinedAt, sql`${sql.placeholder('oldestSentAt')}`),
-        selectValue(sql`json_agg(${messages.id})`, messages, isExcluded),
-      ),
-    })
+  const member = buildJsonObject<VisibleMember>({
+    threadId: other.threadId,
+    userId: other.userId,
+    isTeacher: sql`${classTeachers.teacherId} is not null`,
+    readAt: formatIsoTimestamp(other.readAt),
+    // Only a member who joined after the oldest message was sent can be excluded.
+    excludedMessageIds: selectIf(
+      gt(other.joinedAt, sql`(select min("sentAt" collate "C")::timestamptz from ${page})`),
+      selectValue(sql`json_agg(${messages.id})`, messages, isExcluded),
+    ),
+  });
+  const query = queryBuilder
+    .select({ members: sql`json_agg(${member})` })
     .from(viewer)
     .innerJoin(other, and(eq(other.threadId, viewer.threadId), isCurrentMember(other)))
     .leftJoin(
@@ -40,32 +47,30 @@ function prepareVisibleMembers(database: Database) {
     )
     .where(
       and(
-        sql`${viewer.threadId} = any(${sql.placeholder('threadIds')})`,
+        eq(viewer.threadId, sql`any(array(select distinct "threadId" from ${page}))`),
         canSeeActivity(viewer, other.userId),
       ),
-    )
-    .prepare('select_visible_members');
+    );
+  return sql`${query}`;
 }
 
-/** Completes the rows of `selectVisibleMessages` with the receipts and assignees that the viewer can see. */
-export class MessageReader {
-  private readonly visibleMembersQuery;
-
-  constructor(database: Database) {
-    this.visibleMembersQuery = prepareVisibleMembers(database);
-  }
-
-  async toMessages(viewerId: string, rows: MessageRow[]): Promise<Message[]> {
-    const oldest = minBy(rows, (row) => Date.parse(row.sentAt));
-    if (!oldest) return [];
-
-    const members = await this.visibleMembersQuery.execute({
-      viewerId,
-      threadIds: uniq(rows.map((row) => row.threadId)),
-      messageIds: rows.map((row) => row.id),
-      oldestSentAt: oldest.sentAt,
-    });
-    const membersByThreadId = groupBy(members, (member) => member.threadId);
+/**
+ * Prepares a query from `selectVisibleMessages` whose viewer is the placeholder `viewerId`. Its
+ * first row also carries the members that receipts and assignees are derived from, which saves a
+ * round trip.
+ */
+export function prepareMessageQuery(pool: Pool, name: string, query: SelectQuery<MessageRow>) {
+  const page = sql.identifier('page');
+  const members = selectVisibleMembers(selectViewer(sql.placeholder('viewerId')), page);
+  const selectRows = prepareRowQuery<MessageRow & { members: VisibleMember[] | null }>(
+    pool,
+    name,
+    sql`with ${page} as materialized (${nameColumns(query)})
+      select *, ${selectIf(sql`row_number() over () = 1`, members)} as members from ${page}`,
+  );
+  return async (viewerId: string, values: Record<string, unknown>): Promise<Message[]> => {
+    const rows = await selectRows({ ...values, viewerId });
+    const membersByThreadId = groupBy(rows[0]?.members ?? [], (member) => member.threadId);
     return rows.map((row) => toMessage(row, membersByThreadId[row.threadId] ?? [], viewerId));
-  }
+  };
 }

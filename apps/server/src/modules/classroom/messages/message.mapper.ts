@@ -4,7 +4,8 @@ import type { Attachment } from './dto/attachment.dto.js';
 import type { Message } from './dto/message.dto.js';
 
 /** A current member of a thread whose activity the viewer can see. */
-interface VisibleMember {
+export interface VisibleMember {
+  threadId: string;
   userId: string;
   isTeacher: boolean;
   readAt: string | null;
@@ -66,7 +67,20 @@ export function toMessage(row: MessageRow, members: VisibleMember[], viewerId: s
     isExpectedReader(member) ? hasRead(member, row) : member.userId === viewerId,
   );
   return {
-    ...row,
+    id: row.id,
+    threadId: row.threadId,
+    classId: row.classId,
+    audienceType: row.audienceType,
+    audienceId: row.audienceId,
+    senderId: row.senderId,
+    senderName: row.senderName,
+    kind: row.kind,
+    removed: row.removed,
+    sentAt: row.sentAt,
+    updatedAt: row.updatedAt,
+    changedAt: row.changedAt,
+    text: row.text,
+    submission: row.submission,
     attachments: row.attachments ?? [],
     homework: row.homework && toHomework(row.homework, row.id, toUserIds(students), viewerId),
     readBy: toUserIds(readers),

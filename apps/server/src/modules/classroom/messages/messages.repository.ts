@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
+import { Pool } from 'pg';
 import { getViolatedConstraint } from '../../../database/database-errors.js';
 import { Database } from '../../../database/database.js';
 import { homework, type HomeworkContent } from '../../../database/schema/homework.schema.js';
@@ -17,7 +18,7 @@ import {
   selectMessageRows,
   selectVisibleMessages,
 } from './message-query.sql.js';
-import { MessageReader } from './message-reader.js';
+import { prepareMessageQuery } from './message-reader.js';
 import {
   type MessageKind,
   messages,
@@ -107,7 +108,7 @@ function selectChanged(database: Database) {
     .limit(sql.placeholder('limit'));
 }
 
-function prepareQueries(database: Database) {
+function prepareQueries(pool: Pool, database: Database) {
   return {
     insertText: buildMessageInsert(database, { hasParts: false }).prepare('insert_text_message'),
     insertWithParts: buildMessageInsert(database, { hasParts: true }).prepare('insert_message'),
@@ -122,20 +123,18 @@ function prepareQueries(database: Database) {
       .innerJoin(threadMembers, isInAudience(threadMembers, messages))
       .where(hasMessageId)
       .prepare('select_message_recipient_ids'),
-    byId: selectById(database).prepare('select_message'),
-    newest: selectNewest(database).prepare('select_newest_messages'),
-    changed: selectChanged(database).prepare('select_changed_messages'),
+    byId: prepareMessageQuery(pool, 'select_message', selectById(database)),
+    newest: prepareMessageQuery(pool, 'select_newest_messages', selectNewest(database)),
+    changed: prepareMessageQuery(pool, 'select_changed_messages', selectChanged(database)),
   };
 }
 
 @Injectable()
 export class MessagesRepository {
   private readonly queries;
-  private readonly reader;
 
-  constructor(database: Database) {
-    this.queries = prepareQueries(database);
-    this.reader = new MessageReader(database);
+  constructor(pool: Pool, database: Database) {
+    this.queries = prepareQueries(pool, database);
   }
 
   /**
@@ -170,29 +169,21 @@ export class MessagesRepository {
   }
 
   async findById(viewerId: string, messageId: string): Promise<Message | undefined> {
-    const rows = await this.queries.byId.execute({ viewerId, messageId });
-    const [message] = await this.reader.toMessages(viewerId, rows);
+    const [message] = await this.queries.byId(viewerId, { messageId });
     return message;
   }
 
   /** Newest first. */
-  async findNewest(
+  findNewest(
     viewerId: string,
     threadId: string,
     before: Date | null,
     limit: number,
   ): Promise<Message[]> {
-    const rows = await this.queries.newest.execute({ viewerId, threadId, before, limit });
-    return this.reader.toMessages(viewerId, rows);
+    return this.queries.newest(viewerId, { threadId, before, limit });
   }
 
-  async findChanged(
-    viewerId: string,
-    threadId: string,
-    since: Date,
-    limit: number,
-  ): Promise<Message[]> {
-    const rows = await this.queries.changed.execute({ viewerId, threadId, since, limit });
-    return this.reader.toMessages(viewerId, rows);
+  findChanged(viewerId: string, threadId: string, since: Date, limit: number): Promise<Message[]> {
+    return this.queries.changed(viewerId, { threadId, since, limit });
   }
 }

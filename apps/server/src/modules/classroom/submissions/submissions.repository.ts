@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
+import { Pool } from 'pg';
 import { Database } from '../../../database/database.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { selectMessageRows, selectVisibleMessages } from '../messages/message-query.sql.js';
-import { MessageReader } from '../messages/message-reader.js';
+import { prepareMessageQuery } from '../messages/message-reader.js';
 import { messages } from '../../../database/schema/messages.schema.js';
 import { selectViewer } from '../../access/thread-access.sql.js';
 import { submissionMessages } from '../../../database/schema/submissions.schema.js';
@@ -21,17 +22,18 @@ function selectByHomework(database: Database) {
 
 @Injectable()
 export class SubmissionsRepository {
-  private readonly byHomeworkQuery;
-  private readonly reader;
+  private readonly selectSubmissions;
 
-  constructor(database: Database) {
-    this.byHomeworkQuery = selectByHomework(database).prepare('select_submission_messages');
-    this.reader = new MessageReader(database);
+  constructor(pool: Pool, database: Database) {
+    this.selectSubmissions = prepareMessageQuery(
+      pool,
+      'select_submission_messages',
+      selectByHomework(database),
+    );
   }
 
   /** The submissions and returns that the viewer can see, oldest first. */
-  async findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
-    const rows = await this.byHomeworkQuery.execute({ viewerId, homeworkId: id, classId });
-    return this.reader.toMessages(viewerId, rows);
+  findByHomework(viewerId: string, { id, classId }: Message): Promise<Message[]> {
+    return this.selectSubmissions(viewerId, { homeworkId: id, classId });
   }
 }

@@ -1,4 +1,16 @@
-import { and, desc, eq, gt, lt, ne, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  lt,
+  ne,
+  not,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import {
   buildJsonObject,
@@ -73,7 +85,11 @@ export function selectLastMessage(viewer: Viewer): SQL<Thread['lastMessage']> {
     text: sql`left(${messages.text}, ${toLiteral(PREVIEW_LENGTH)})`,
     removed: messages.removed,
     sentAt: formatIsoTimestamp(messages.sentAt),
-    homeworkTitle: selectValue(homework.title, homework, eq(homework.messageId, messages.id)),
+    // Homework always has a deadline, so the condition only skips the subquery.
+    homeworkTitle: selectIf(
+      isNotNull(messages.deliverableUntil),
+      selectValue(homework.title, homework, eq(homework.messageId, messages.id)),
+    ),
     attachmentTitle: selectValue(
       attachments.title,
       attachments,

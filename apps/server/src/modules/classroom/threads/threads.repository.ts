@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lte, max, type SQL, sql } from 'drizzle-orm';
+import { Pool } from 'pg';
 import { Database } from '../../../database/database.js';
 import { formatIsoTimestamp, queryBuilder, selectValue } from '../../../database/fragments.sql.js';
+import { nameColumns, prepareRowQuery } from '../../../database/row-query.js';
 import { classes } from '../../../database/schema/classes.schema.js';
 import { groups } from '../../../database/schema/groups.schema.js';
 import { messages } from '../../../database/schema/messages.schema.js';
@@ -103,14 +105,21 @@ function updateReadCursor(database: Database) {
 
 @Injectable()
 export class ThreadsRepository {
-  private readonly threadsQuery;
+  private readonly selectByMember;
   private readonly accessByIdQuery;
   private readonly accessByAudienceQuery;
   private readonly readCursorUpdate;
 
-  constructor(private readonly database: Database) {
+  constructor(
+    pool: Pool,
+    private readonly database: Database,
+  ) {
     const hasThreadId = eq(viewer.threadId, sql.placeholder('threadId'));
-    this.threadsQuery = selectThreads(database).prepare('select_threads');
+    this.selectByMember = prepareRowQuery(
+      pool,
+      'select_threads',
+      nameColumns(selectThreads(database)),
+    );
     this.accessByIdQuery = selectAccess(database, hasThreadId).prepare(
       'select_thread_access_by_id',
     );
@@ -121,7 +130,7 @@ export class ThreadsRepository {
   }
 
   findByMember(userId: string): Promise<Thread[]> {
-    return this.threadsQuery.execute({ userId });
+    return this.selectByMember({ userId });
   }
 
   async findAccessById(userId: string, threadId: string): Promise<ThreadAccess | undefined> {
