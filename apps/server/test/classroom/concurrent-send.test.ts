@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import type { Transaction } from '../../src/database/database.js';
+import { MessagesRepository } from '../../src/modules/classroom/messages/messages.repository.js';
 import { ThreadMembersRepository } from '../../src/modules/classroom/threads/thread-members.repository.js';
 import { threads } from '../../src/database/schema/threads.schema.js';
 import { useTestClassroom } from '../support/classroom.js';
@@ -9,6 +11,8 @@ import { WAIT_OPTIONS } from '../support/wait-options.js';
 
 const server = useTestServer();
 const room = useTestClassroom(server);
+
+afterEach(() => vi.restoreAllMocks());
 
 async function hasBlockedStatement() {
   const { rows } = await server.database.execute(
@@ -58,4 +62,30 @@ it("accepts a send that overlaps a classmate's removal", async () => {
   await sendDuringChange((transaction) => removeFromClassThread(transaction, room.classmate.id));
 
   expect(await room.listTexts(room.teacher)).toEqual(['Hello']);
+});
+
+it('returns 500 after three inserts that conflict', async () => {
+  const repository = server.app.get(MessagesRepository);
+  const insertMessage = vi.spyOn(repository, 'insertMessage').mockResolvedValue(false);
+
+  await room.requestSend(room.member).expect(500);
+
+  expect(insertMessage).toHaveBeenCalledTimes(3);
+});
+
+it('throws a constraint violation that a concurrent request does not explain', async () => {
+  const id = randomUUID();
+  const submittedAt = new Date().toISOString();
+
+  const insert = server.app.get(MessagesRepository).insertMessage({
+    id,
+    threadId: room.classThreadId,
+    senderId: room.member.id,
+    kind: 'submission',
+    text: '',
+    attachments: [],
+    submission: { id, homeworkId: randomUUID(), homeworkTitle: 'Missing', submittedAt },
+  });
+
+  await expect(insert).rejects.toMatchObject({ cause: { code: '23503' } });
 });

@@ -10,7 +10,8 @@ export type DeliveryColumns = ColumnsOf<
 >;
 
 /** A member of a thread, and whether they teach its class. */
-export interface MemberRole extends ColumnsOf<typeof threadMembers, 'userId'> {
+export interface MemberRole {
+  userId: SQLWrapper;
   isTeacher: SQL<boolean> | SQL.Aliased<boolean>;
 }
 

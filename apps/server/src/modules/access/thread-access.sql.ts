@@ -41,8 +41,8 @@ export function isTeacherOfClass(userId: SQLWrapper, classId: SQLWrapper): SQL<b
  * One row for each thread that the user is or was a member of: the thread, the membership and the
  * user's role. The role is joined, because a subquery would run again for each rule that reads it.
  */
-export function selectViewer(userId: SQLWrapper) {
-  return queryBuilder
+export function selectViewer(userId: SQLWrapper, threadId?: SQLWrapper) {
+  const query = queryBuilder
     .select({
       ...getTableColumns(threads),
       ...getTableColumns(threadMembers),
@@ -57,8 +57,9 @@ export function selectViewer(userId: SQLWrapper) {
         eq(classTeachers.teacherId, threadMembers.userId),
       ),
     )
-    .where(eq(threadMembers.userId, userId))
-    .as('viewer');
+    .where(and(eq(threadMembers.userId, userId), threadId && eq(threads.id, threadId)));
+  // The limit stops PostgreSQL from repeating these joins for each of the thread's messages.
+  return (threadId ? query.limit(1) : query).as('viewer');
 }
 
 export type Viewer = ReturnType<typeof selectViewer>;

@@ -11,7 +11,7 @@ import type { Viewer } from '../../access/thread-access.sql.js';
 import { selectDisplayName } from '../threads/thread-summary.sql.js';
 import { selectAttachments } from './attachment-query.sql.js';
 import type { Attachment } from './dto/attachment.dto.js';
-import { messages } from '../../../database/schema/messages.schema.js';
+import { attachments, messages } from '../../../database/schema/messages.schema.js';
 
 type MessageSource = SubqueryWithSelection<(typeof messages)['_']['columns'], 'message'>;
 
@@ -35,6 +35,8 @@ export function selectHomeworkMessageRows(database: Database) {
  */
 export function selectVisibleMessages(database: Database, viewer: Viewer, message: MessageSource) {
   const ownProgress = alias(homeworkProgress, 'own_progress');
+  // The join is cheaper than the aggregate that it skips for a message without attachments.
+  const firstAttachment = alias(attachments, 'first_attachment');
   const isVisible = canSeeContent(viewer, message);
   const isHomework = isNotNull(homework.messageId);
   // A student's value ignores classmates' progress, so catch-up does not reveal it.
@@ -57,7 +59,10 @@ export function selectVisibleMessages(database: Database, viewer: Viewer, messag
       updatedAt: formatIsoTimestamp(message.updatedAt),
       changedAt: formatIsoTimestamp(changedAt),
       text: sql<string>`case when ${isVisible} then ${message.text} else '' end`,
-      attachments: selectIf<Attachment[]>(isVisible, selectAttachments(viewer, message)),
+      attachments: selectIf<Attachment[]>(
+        and(isVisible, isNotNull(firstAttachment.messageId))!,
+        selectAttachments(viewer, message),
+      ),
       homework: selectIf<HomeworkRow>(
         and(isVisible, isHomework)!,
         selectHomework(viewer, message, homework),
@@ -76,6 +81,10 @@ export function selectVisibleMessages(database: Database, viewer: Viewer, messag
     .leftJoin(
       ownProgress,
       and(eq(ownProgress.messageId, homework.messageId), eq(ownProgress.studentId, viewer.userId)),
+    )
+    .leftJoin(
+      firstAttachment,
+      and(eq(firstAttachment.messageId, message.id), eq(firstAttachment.position, toLiteral(0))),
     )
     .$dynamic();
   return { query, changedAt, isHomework };

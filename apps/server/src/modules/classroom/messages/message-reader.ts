@@ -14,12 +14,23 @@ import { classTeachers } from '../../../database/schema/classes.schema.js';
 import { messages } from '../../../database/schema/messages.schema.js';
 import { threadMembers } from '../../../database/schema/threads.schema.js';
 import { canSeeActivity, isCurrentMember, isExpectedReader } from '../../access/audience.sql.js';
-import { selectViewer, type Viewer } from '../../access/thread-access.sql.js';
 import type { Message } from './dto/message.dto.js';
 import { type MessageRow, toMessage, type VisibleMember } from './message.mapper.js';
 
 /** One entry for each member of `page`'s threads: each message's audience would cost members × messages. */
-function selectVisibleMembers(viewer: Viewer, page: SQLWrapper): SQL<VisibleMember[]> {
+function selectVisibleMembers(viewerId: SQLWrapper, page: SQLWrapper): SQL<VisibleMember[]> {
+  const thread = queryBuilder
+    .selectDistinct({
+      id: sql`"threadId"`.as('page_thread_id'),
+      classId: sql`"classId"`.as('page_class_id'),
+    })
+    .from(page.getSQL())
+    .as('page_thread');
+  const viewerTeacher = alias(classTeachers, 'viewer_teacher');
+  const viewer = {
+    userId: viewerId,
+    isTeacher: sql<boolean>`${viewerTeacher.teacherId} is not null`,
+  };
   const other = alias(threadMembers, 'other');
   const isExcluded = and(
     eq(messages.id, sql`any(array(select id from ${page}))`),
@@ -39,18 +50,17 @@ function selectVisibleMembers(viewer: Viewer, page: SQLWrapper): SQL<VisibleMemb
   });
   const query = queryBuilder
     .select({ members: sql`json_agg(${member})` })
-    .from(viewer)
-    .innerJoin(other, and(eq(other.threadId, viewer.threadId), isCurrentMember(other)))
+    .from(thread)
+    .leftJoin(
+      viewerTeacher,
+      and(eq(viewerTeacher.classId, thread.classId), eq(viewerTeacher.teacherId, viewerId)),
+    )
+    .innerJoin(other, and(eq(other.threadId, thread.id), isCurrentMember(other)))
     .leftJoin(
       classTeachers,
-      and(eq(classTeachers.classId, viewer.classId), eq(classTeachers.teacherId, other.userId)),
+      and(eq(classTeachers.classId, thread.classId), eq(classTeachers.teacherId, other.userId)),
     )
-    .where(
-      and(
-        eq(viewer.threadId, sql`any(array(select distinct "threadId" from ${page}))`),
-        canSeeActivity(viewer, other.userId),
-      ),
-    );
+    .where(canSeeActivity(viewer, other.userId));
   return sql`${query}`;
 }
 
@@ -61,7 +71,7 @@ function selectVisibleMembers(viewer: Viewer, page: SQLWrapper): SQL<VisibleMemb
  */
 export function prepareMessageQuery(pool: Pool, name: string, query: SelectQuery<MessageRow>) {
   const page = sql.identifier('page');
-  const members = selectVisibleMembers(selectViewer(sql.placeholder('viewerId')), page);
+  const members = selectVisibleMembers(sql.placeholder('viewerId'), page);
   const selectRows = prepareRowQuery<MessageRow & { members: VisibleMember[] | null }>(
     pool,
     name,

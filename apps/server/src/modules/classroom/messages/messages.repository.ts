@@ -43,7 +43,7 @@ const EXPECTED_CONFLICTS = [
   'attachments_snapshot_key_files_key_fk',
 ];
 
-const viewer = selectViewer(sql.placeholder('viewerId'));
+const viewerId = sql.placeholder('viewerId');
 const hasMessageId = eq(messages.id, sql.placeholder('messageId'));
 
 function toMessageParts(message: NewMessage): MessageParts {
@@ -70,10 +70,11 @@ function toMessageParts(message: NewMessage): MessageParts {
 
 function selectById(database: Database) {
   const message = selectMessageRows(database).where(hasMessageId).as('message');
-  return selectVisibleMessages(database, viewer, message).query;
+  return selectVisibleMessages(database, selectViewer(viewerId), message).query;
 }
 
 function selectNewest(database: Database) {
+  const viewer = selectViewer(viewerId, sql.placeholder('threadId'));
   const before = sql`coalesce(${sql.placeholder('before')}::timestamptz, 'infinity')`;
   // The page is cut before the other joins, so it applies the audience rule itself.
   const message = selectMessageRows(database)
@@ -81,9 +82,7 @@ function selectNewest(database: Database) {
     .orderBy(desc(messages.sentAt))
     .limit(sql.placeholder('limit'))
     .as('message');
-  return selectVisibleMessages(database, viewer, message)
-    .query.where(eq(viewer.threadId, sql.placeholder('threadId')))
-    .orderBy(desc(message.sentAt));
+  return selectVisibleMessages(database, viewer, message).query.orderBy(desc(message.sentAt));
 }
 
 function selectChanged(database: Database) {
@@ -101,11 +100,9 @@ function selectChanged(database: Database) {
       ),
     ),
   ).as('message');
+  const viewer = selectViewer(viewerId, threadId);
   const { query, changedAt } = selectVisibleMessages(database, viewer, message);
-  return query
-    .where(and(eq(viewer.threadId, threadId), gt(changedAt, since)))
-    .orderBy(changedAt)
-    .limit(sql.placeholder('limit'));
+  return query.where(gt(changedAt, since)).orderBy(changedAt).limit(sql.placeholder('limit'));
 }
 
 function prepareQueries(pool: Pool, database: Database) {
