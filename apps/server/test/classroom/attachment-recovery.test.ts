@@ -67,6 +67,39 @@ describe('the file of a former member', () => {
   });
 });
 
+describe("a classmate's attachment from before a student joined", () => {
+  async function joinAfterAttachment() {
+    const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
+    const request = { attachments: [buildAttachment({ fileKey })] };
+    const message = await room.sendMessage(room.member, request);
+    return { fileKey, attachmentId: message.attachments[0]!.id, student: await room.addStudent() };
+  }
+
+  it('is omitted from their lookup', async () => {
+    const { attachmentId, student } = await joinAfterAttachment();
+
+    expect(await lookUpMessages({ attachmentIds: [attachmentId] }, student)).toEqual([]);
+  });
+
+  it('answers 404 after they store an annotation under its ID', async () => {
+    const { fileKey, attachmentId, student } = await joinAfterAttachment();
+
+    await pushNote(server, student, attachmentId);
+
+    expect(await getFileStatus(fileKey, student)).toBe(404);
+  });
+});
+
+it('keeps annotated homework readable for a student who joined late and then left', async () => {
+  const { fileKey, attachmentId } = await sendWorksheet();
+  const student = await room.addStudent();
+  await pushNote(server, student, attachmentId);
+
+  await room.endMembership(room.teacher, student);
+
+  expect(await getFileStatus(fileKey, student)).toBe(200);
+});
+
 describe('a worksheet inside a submission', () => {
   async function withdrawSubmittedWorksheet() {
     const { message, fileKey } = await sendWorksheet();

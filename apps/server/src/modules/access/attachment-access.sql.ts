@@ -4,12 +4,7 @@ import { type ColumnsOf, queryBuilder, toLiteral } from '../../database/fragment
 import type { files } from '../../database/schema/files.schema.js';
 import { syncRecords } from '../../database/schema/sync.schema.js';
 import { submissionMessages } from '../../database/schema/submissions.schema.js';
-import {
-  canSeeContent,
-  isInAudience,
-  type MemberRole,
-  wasMemberSinceSent,
-} from './audience.sql.js';
+import { canSeeContent, isInAudience, type MemberRole, wasInAudience } from './audience.sql.js';
 import { selectViewer } from './thread-access.sql.js';
 import { attachments, messages } from '../../database/schema/messages.schema.js';
 
@@ -62,7 +57,7 @@ export function isAttachedForUser(
   const hasAccess = or(
     isInAudience(viewer, messages),
     // A former member keeps the attachments that they annotated.
-    and(wasMemberSinceSent(viewer, messages), isAnnotatedBy(viewer.userId, attachments)),
+    and(wasInAudience(viewer, messages), isAnnotatedBy(viewer.userId, attachments)),
   );
   return exists(
     queryBuilder

@@ -22,15 +22,22 @@ export function isCurrentMember(member: Pick<MemberColumns, 'periods'>): SQL<boo
   return sql`upper_inf(${member.periods})`;
 }
 
+function overlapsDelivery(
+  member: MemberColumns,
+  { sentAt }: DeliveryColumns,
+  deadline: SQLWrapper,
+) {
+  return sql`${member.periods} && tstzrange(${sentAt}, greatest(${sentAt}, ${deadline}), '[]')`;
+}
+
 function wasMemberBefore(member: MemberColumns, message: DeliveryColumns, deadline: SQLWrapper) {
-  const { sentAt } = message;
   return and(
     eq(member.threadId, message.threadId),
     isCurrentMember(member),
     or(
       // The current period starts at joinedAt, so this comparison only avoids the slower range test.
-      lte(member.joinedAt, sentAt),
-      sql`${member.periods} && tstzrange(${sentAt}, greatest(${sentAt}, ${deadline}), '[]')`,
+      lte(member.joinedAt, message.sentAt),
+      overlapsDelivery(member, message, deadline),
     ),
   )!;
 }
@@ -50,11 +57,11 @@ export function isExpectedReader(member: MemberColumns, message: DeliveryColumns
   return wasMemberBefore(member, message, deadline);
 }
 
-/** Whether `member` was in the thread at any time since `message` was sent. */
-export function wasMemberSinceSent(member: MemberColumns, message: DeliveryColumns): SQL {
+/** Whether `member` is in the audience of `message`, or was until they left the thread. */
+export function wasInAudience(member: MemberColumns, message: DeliveryColumns): SQL {
   return and(
     eq(member.threadId, message.threadId),
-    sql`${member.periods} && tstzrange(${message.sentAt}, null)`,
+    overlapsDelivery(member, message, message.deliverableUntil),
   )!;
 }
 

@@ -4,7 +4,7 @@ import { Database } from '../../database/database.js';
 import { selectValue } from '../../database/fragments.sql.js';
 import { selectAttachments } from '../classroom/messages/attachment-query.sql.js';
 import { attachments, messages } from '../../database/schema/messages.schema.js';
-import { canSeeContent, isInAudience, wasMemberSinceSent } from '../access/audience.sql.js';
+import { canSeeContent, isInAudience, wasInAudience } from '../access/audience.sql.js';
 import { selectViewer } from '../access/thread-access.sql.js';
 import { selectDisplayName } from '../classroom/threads/thread-summary.sql.js';
 import type { MessageLookup, MessageLookupRequest } from './dto/recovery.dto.js';
@@ -26,7 +26,7 @@ function selectLookups(database: Database) {
         ${selectAttachments(viewer, messages, attachmentIds)}, '[]')`,
     })
     .from(messages)
-    .innerJoin(viewer, wasMemberSinceSent(viewer, messages))
+    .innerJoin(viewer, wasInAudience(viewer, messages))
     .where(inArray(messages.id, messageIds));
 }
 
