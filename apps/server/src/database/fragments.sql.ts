@@ -19,7 +19,7 @@ export function selectIf<Value>(condition: SQLWrapper, value: SQLWrapper): SQL<V
   return sql`case when ${condition} then ${value} end`;
 }
 
-/** A subquery of one column, as the value in its first row. */
+/** A subquery of one column: a scalar if it has at most one row, or the operand of `in` or `array`. */
 export function selectValue<Value>(
   value: SQLWrapper,
   table: PgTable,

@@ -37,7 +37,7 @@ export class AccountDeletionRepository {
       .select({ key: attachments.snapshotKey })
       .from(attachments)
       .innerJoin(messages, eq(messages.id, attachments.messageId))
-      .where(isReturnTo(studentId));
+      .where(isReturnTo(messages, studentId));
     return rows.flatMap(({ key }) => key ?? []);
   }
 
@@ -52,12 +52,14 @@ export class AccountDeletionRepository {
 
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
     // A return holds a copy of the student's work.
-    const isReturn = isReturnTo(studentId);
+    const isReturn = isReturnTo(messages, studentId);
     const isOwnMessage = and(eq(messages.senderId, studentId), isNull(messages.purgeAt));
     await this.eraseUserMessages(transaction, studentId, or(isOwnMessage, isReturn)!);
     await this.retainRemovedMessages(transaction, studentId);
     await transaction.delete(mutedStudents).where(eq(mutedStudents.studentId, studentId));
-    await transaction.delete(homeworkProgress).where(isProgressOfStudent(studentId));
+    await transaction
+      .delete(homeworkProgress)
+      .where(isProgressOfStudent(homeworkProgress, studentId));
     await transaction.delete(threadMembers).where(eq(threadMembers.userId, studentId));
   }
 

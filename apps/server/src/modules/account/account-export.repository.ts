@@ -19,7 +19,7 @@ const attachmentList = sql<object[]>`(
 )`;
 
 function isVisibleReturnTo(userId: string) {
-  return and(isReturnTo(userId), eq(messages.removed, false));
+  return and(isReturnTo(messages, userId), eq(messages.removed, false));
 }
 
 /** Each query lists its columns, so a new column or another person's data is left out by default. */
@@ -101,7 +101,7 @@ export class AccountExportRepository {
       })
       .from(homeworkProgress)
       .innerJoin(homework, eq(homework.messageId, homeworkProgress.messageId))
-      .where(isProgressOfStudent(userId));
+      .where(isProgressOfStudent(homeworkProgress, userId));
   }
 
   /** Lists the user's uploads, and the files of the work that was returned to them. */
