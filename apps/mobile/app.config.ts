@@ -10,8 +10,29 @@ const variant = isDevelopmentBuild
   ? { name: 'Deskleaf Dev', applicationId: `${APPLICATION_ID}.dev`, scheme: 'deskleaf-dev' }
   : { name: 'Deskleaf', applicationId: APPLICATION_ID, scheme: 'deskleaf' };
 
-const CAMERA_PERMISSION = 'Deskleaf uses the camera only to scan the QR code of your class.';
-const MICROPHONE_PERMISSION = 'Deskleaf uses the microphone only while you record audio.';
+// Android writes its own permission prompts.
+const ENGLISH_PERMISSIONS = {
+  NSCameraUsageDescription: 'Deskleaf uses the camera only to scan the QR code of your class.',
+  NSLocalNetworkUsageDescription: "Deskleaf connects to your school's server.",
+  NSMicrophoneUsageDescription: 'Deskleaf uses the microphone only while you record audio.',
+  NSPhotoLibraryUsageDescription: 'Deskleaf copies the videos that you choose into your library.',
+};
+
+const ITALIAN_PERMISSIONS: typeof ENGLISH_PERMISSIONS = {
+  NSCameraUsageDescription:
+    'Deskleaf usa la fotocamera solo per leggere il codice QR della tua classe.',
+  NSLocalNetworkUsageDescription: 'Deskleaf si collega al server della tua scuola.',
+  NSMicrophoneUsageDescription: 'Deskleaf usa il microfono solo mentre registri un audio.',
+  NSPhotoLibraryUsageDescription: 'Deskleaf copia nella tua libreria i video che scegli.',
+};
+
+const LOCALES = { en: { ios: ENGLISH_PERMISSIONS }, it: { ios: ITALIAN_PERMISSIONS } };
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSMicrophoneUsageDescription: microphonePermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = ENGLISH_PERMISSIONS;
 
 // Libraries declare these for features that the app does not use.
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -52,6 +73,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: LOCALES,
   ios: {
     bundleIdentifier: variant.applicationId,
     buildNumber: '1',
@@ -63,7 +85,8 @@ const config: ExpoConfig = {
         // iOS has one Info.plist for debug and release. Android allows HTTP in its debug manifest.
         NSAllowsLocalNetworking: isDevelopmentBuild,
       },
-      NSLocalNetworkUsageDescription: "Deskleaf connects to your school's server.",
+      NSLocalNetworkUsageDescription: ENGLISH_PERMISSIONS.NSLocalNetworkUsageDescription,
+      CFBundleAllowMixedLocalizations: true,
     },
   },
   android: {
@@ -87,6 +110,7 @@ const config: ExpoConfig = {
     ],
     // Metro's QR code uses the generated scheme, and must not open the store build.
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    ['expo-localization', { supportedLocales: Object.keys(LOCALES), supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // Without its own icon, Android draws a notification's icon as a blank disc.
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2F6FB5' }],
@@ -99,19 +123,16 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#111827' },
       },
     ],
-    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION }],
+    ['expo-audio', { microphonePermission }],
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_PERMISSION,
-        photosPermission: 'Deskleaf copies the videos that you choose into your library.',
-        microphonePermission: MICROPHONE_PERMISSION,
+        cameraPermission,
+        photosPermission,
+        microphonePermission,
       },
     ],
-    [
-      'expo-camera',
-      { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
-    ],
+    ['expo-camera', { cameraPermission, microphonePermission }],
     '@react-native-vector-icons/ionicons',
     '@react-native-vector-icons/lucide',
   ],

@@ -9,7 +9,7 @@ import {
   symlinkSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
@@ -124,6 +124,56 @@ describe('the development build', () => {
     );
 
     expect(schemes).toEqual(['deskleaf', 'app.deskleaf.mobile']);
+  });
+});
+
+describe('the languages', () => {
+  const languages = readdirSync(join(APP_DIRECTORY, 'src/i18n/catalogs'))
+    .map((fileName) => basename(fileName, '.json'))
+    .sort();
+
+  function readPermissionTexts(language: string) {
+    const path = join(
+      projectDirectory,
+      `ios/Deskleaf/Supporting/${language}.lproj/InfoPlist.strings`,
+    );
+    const matches = readFileSync(path, 'utf8').matchAll(/^"?(\w+)"? = "(.*)";$/gm);
+    return Object.fromEntries([...matches].map(([, key, text]) => [key, text]));
+  }
+
+  it('are those of the catalogues on iOS', () => {
+    expect(readPlist('Info.plist').CFBundleLocalizations.toSorted()).toEqual(languages);
+  });
+
+  it('are those of the catalogues on Android', async () => {
+    const resource = (await readApplication()).$['android:localeConfig'].slice(1);
+
+    const config = await XML.readXMLAsync({ path: join(androidDirectory, `res/${resource}.xml`) });
+
+    const names = config['locale-config'].locale.map(({ $ }) => $['android:name']);
+    expect(names.sort()).toEqual(languages);
+  });
+
+  it.each(languages)('have every iOS permission text in %s', (language) => {
+    const keys = Object.keys(readPlist('Info.plist')).filter((key) =>
+      key.endsWith('UsageDescription'),
+    );
+
+    expect(Object.keys(readPermissionTexts(language)).sort()).toEqual(keys.sort());
+  });
+
+  it('include a translated camera prompt', () => {
+    expect(readPermissionTexts('it').NSCameraUsageDescription).toContain('fotocamera');
+  });
+
+  it('do not mirror the layout on iOS', () => {
+    expect(readPlist('Info.plist').ExpoLocalization_supportsRTL).toBe(false);
+  });
+
+  it('do not mirror the layout on Android', () => {
+    const strings = readFileSync(join(androidDirectory, 'res/values/strings.xml'), 'utf8');
+
+    expect(strings).toMatch(/name="ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 });
 
