@@ -60,6 +60,21 @@ describe('POST /auth/reset-email', () => {
     await requestSignIn(server, user.email, { password: NEW_PASSWORD }).expect(200);
   });
 
+  it.each([
+    ['it', 'Il tuo codice Deskleaf', 'Inserisci questo codice'],
+    ['en', 'Your Deskleaf code', 'Enter this code'],
+    ['ja', 'Your Deskleaf code', 'Enter this code'],
+    [undefined, 'Your Deskleaf code', 'Enter this code'],
+  ])('for the language %s, sends "%s"', async (language, subject, instruction) => {
+    const { email } = await createUser(server);
+
+    await server.createClient().post('/auth/reset-email').send({ email, language }).expect(204);
+
+    const content = await vi.waitUntil(() => emailsByRecipient.get(email), WAIT_OPTIONS);
+    expect(content).toContain(`Subject: ${subject}`);
+    expect(content).toContain(instruction);
+  });
+
   it('answers before it knows whether the account exists', async () => {
     let finishLookup = () => {};
     const lookup = new Promise<undefined>((resolve) => (finishLookup = () => resolve(undefined)));

@@ -38,7 +38,7 @@ const ACCOUNT_REQUESTS: RequestFactories = {
     return { body: { email, code, newPassword: NEW_PASSWORD, ...DEVICE, requestId } };
   },
   // No account has this address, so no email is sent.
-  requestResetEmail: () => ({ body: { email: 'unknown@example.com', requestId } }),
+  requestResetEmail: () => ({ body: { email: 'unknown@example.com', language: 'it', requestId } }),
   signOut: async ({ server }) => ({ user: await createUser(server) }),
   getProfile: ({ teacher }) => ({ user: teacher }),
   updateProfile: ({ teacher }) => ({ user: teacher, body: { displayName: 'Ada' } }),

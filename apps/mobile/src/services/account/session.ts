@@ -7,6 +7,7 @@ import {
 } from '@deskleaf/api-client';
 
 import type { SecureStore } from '@/platform/secureStore';
+import { getIntl } from '@/i18n/intl';
 
 const SESSION_KEY = 'deskleaf.session';
 // The server deletes the account's files before it answers.
@@ -61,7 +62,8 @@ export async function requestResetEmail(
   body: Schemas['ResetEmailRequest'],
 ): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl });
-  await confirmNoContent(api.POST('/auth/reset-email', { body }));
+  const { language } = getIntl();
+  await confirmNoContent(api.POST('/auth/reset-email', { body: { ...body, language } }));
 }
 
 export function fetchAuthOptions(serverUrl: string): Promise<Schemas['AuthOptions']> {

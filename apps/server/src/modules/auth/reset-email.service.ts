@@ -1,6 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
-import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
 import { MailService } from '../mail/mail.service.js';
@@ -8,17 +7,8 @@ import { RESET_EMAIL_IP_LIMIT, RESET_EMAIL_LIMIT, RESET_REQUEST_LIMIT } from './
 import type { ResetEmailRequest } from './dto/auth-requests.dto.js';
 import { hashRequest } from './hash-secret.js';
 import { ProfilesRepository } from './profiles.repository.js';
+import { createResetEmail } from './reset-email-texts.js';
 import { SignInCodesRepository } from './sign-in-codes.repository.js';
-
-// The text omits the display name, which whoever signed up with this address chose.
-function createEmailText(code: string): string {
-  return [
-    'Enter this code in Deskleaf to choose a new password:',
-    code,
-    `It works once, within ${LIMITS.emailedCodeExpiryMin} minutes.`,
-    'If you did not ask for it, ignore this email. Your password stays the same.',
-  ].join('\n\n');
-}
 
 @Injectable()
 export class ResetEmailService implements OnModuleDestroy {
@@ -40,7 +30,7 @@ export class ResetEmailService implements OnModuleDestroy {
     }
     if (!(await this.admitRequest(request, ipAddress))) return;
 
-    const delivery = this.deliverCode(request.email)
+    const delivery = this.deliverCode(request)
       .catch((error) => this.logger.error(error))
       .finally(() => this.pendingDeliveries.delete(delivery));
     this.pendingDeliveries.add(delivery);
@@ -69,10 +59,11 @@ export class ResetEmailService implements OnModuleDestroy {
     });
   }
 
-  private async deliverCode(email: string): Promise<void> {
+  private async deliverCode({ email, language }: ResetEmailRequest): Promise<void> {
     const profile = await this.profiles.findByEmail(email);
     if (!profile) return;
     const { code } = await this.codes.issueCode(profile.id, 'email');
-    await this.mail.sendText(email, 'Your Deskleaf code', createEmailText(code));
+    const { subject, text } = createResetEmail(code, language);
+    await this.mail.sendText(email, subject, text);
   }
 }

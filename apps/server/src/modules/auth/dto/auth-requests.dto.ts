@@ -14,6 +14,8 @@ import {
 } from '../../../common/validation/field.decorators.js';
 import { rejectWith } from '../../../common/validation/reject-with.js';
 
+const LANGUAGE_CODE_MAX_LENGTH = 35;
+
 function EmailField() {
   return applyDecorators(
     ApiProperty({ format: 'email', maxLength: LIMITS.emailMaxLength }),
@@ -60,6 +62,10 @@ function DisplayNameField() {
 export class ResetEmailRequest {
   @EmailField()
   email!: string;
+
+  /** The email's language code. For one that the server lacks, the email is in English. */
+  @TextField({ maxLength: LANGUAGE_CODE_MAX_LENGTH, optional: true })
+  language?: string;
 
   @RequestIdField()
   requestId?: string;
