@@ -10,6 +10,7 @@ import { API_VERSION_HEADER, checkApiVersion } from './common/api-version.js';
 import { LIMITS } from './common/limits.js';
 import { createNestLogger, createRequestLogger } from './common/logging/logger.js';
 import { serializePipelinedRequests } from './common/serialize-pipelined-requests.js';
+import { addVersion1Texts } from './common/version-1-texts.js';
 import type { ServerConfig } from './config/server-config.js';
 import { createOpenApiDocument } from './openapi/create-document.js';
 
@@ -63,6 +64,7 @@ export async function createApp(
     maxAge: CORS_PREFLIGHT_MAX_AGE_SEC,
   });
   app.use(checkApiVersion);
+  app.use(addVersion1Texts);
   app.useBodyParser('json', { limit: LIMITS.jsonBodyMaxBytes, type: hasJsonBody });
   limitConnections(app.getHttpServer());
 

@@ -3,6 +3,7 @@ import type { Schemas } from '@deskleaf/api-client';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/IconTile';
 import { selectByHash } from '@/utils/common/selectByHash';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 const GROUP_TONES = ['watch', 'success', 'listen'] as const;
 
@@ -12,7 +13,7 @@ interface ThreadAvatarProps {
 }
 
 export function ThreadAvatar({ thread: { audienceType, title }, size }: ThreadAvatarProps) {
-  if (audienceType === 'student') return <Avatar name={title} size={size} />;
+  if (audienceType === 'student') return <Avatar name={formatPersonName(title)} size={size} />;
   if (audienceType === 'class') return <IconTile icon="school" tone="primary" size={size} />;
   return <IconTile icon="people" tone={selectByHash(GROUP_TONES, title)} size={size} />;
 }

@@ -11,6 +11,16 @@ export interface Sender {
   isTeacher: boolean;
 }
 
+/** Translates the marker that the server has in place of a deleted account's name. */
+export function formatPersonName(name: string): string {
+  const { formatMessage } = getIntl();
+  if (name === 'deleted:student')
+    return formatMessage({ id: 'classes.person.deletedStudent', defaultMessage: 'Former student' });
+  if (name === 'deleted:teacher')
+    return formatMessage({ id: 'classes.person.deletedTeacher', defaultMessage: 'Former teacher' });
+  return name;
+}
+
 /** Removes what follows a name in brackets, as in "Sofia Rossi (srossi2)". */
 export function removeNameQualifier(name: string): string {
   return name.replace(/\s+\(.*\)$/, '');
@@ -86,8 +96,15 @@ export type SenderFields = Pick<
 export function getSender(message: SenderFields, classRoom?: ClassRoom | null): Sender {
   const { senderId, senderName, audienceType, audienceId } = message;
   if (!classRoom) {
-    return { name: senderName, isTeacher: audienceType === 'student' && senderId !== audienceId };
+    return {
+      name: formatPersonName(senderName),
+      isTeacher: audienceType === 'student' && senderId !== audienceId,
+    };
   }
-  if (senderId === classRoom.teacherId) return { name: classRoom.teacherName, isTeacher: true };
-  return { name: getStudentName(classRoom, senderId, senderName), isTeacher: false };
+  if (senderId === classRoom.teacherId)
+    return { name: formatPersonName(classRoom.teacherName), isTeacher: true };
+  return {
+    name: formatPersonName(getStudentName(classRoom, senderId, senderName)),
+    isTeacher: false,
+  };
 }

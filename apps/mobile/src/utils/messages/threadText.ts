@@ -1,12 +1,13 @@
 import type { Schemas } from '@deskleaf/api-client';
 
 import { getIntl } from '@/i18n/intl';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 /** The title of a thread where its class is already named. */
 export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>): string {
   return thread.audienceType === 'class'
     ? getIntl().formatMessage({ id: 'messages.thread.wholeClass', defaultMessage: 'Whole class' })
-    : thread.title;
+    : formatPersonName(thread.title);
 }
 
 export type PreviewContent = Pick<
@@ -30,6 +31,16 @@ export function describeMessage({
     return getIntl().formatMessage({
       id: 'messages.preview.return',
       defaultMessage: 'Returned work',
+    });
+  if (kind === 'studentLeft')
+    return getIntl().formatMessage({
+      id: 'messages.preview.studentLeft',
+      defaultMessage: 'Left the class',
+    });
+  if (kind === 'studentRejoined')
+    return getIntl().formatMessage({
+      id: 'messages.preview.studentRejoined',
+      defaultMessage: 'Rejoined the class',
     });
   if (homeworkTitle)
     return getIntl().formatMessage(
@@ -93,7 +104,7 @@ export function getAudienceLabel(
 ): string {
   return thread.audienceType === 'class'
     ? thread.className
-    : `${thread.title} · ${thread.className}`;
+    : `${formatPersonName(thread.title)} · ${thread.className}`;
 }
 
 export function appendUnreadCount(label: string, unreadCount: number): string {

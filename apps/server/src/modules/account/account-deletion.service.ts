@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import pLimit from 'p-limit';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
+import { DELETED_NAMES } from '../../common/deleted-names.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { CredentialsService } from '../auth/credentials.service.js';
 import { ProfilesRepository } from '../auth/profiles.repository.js';
@@ -12,7 +13,6 @@ import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionStatus } from './dto/deletion-status.dto.js';
 
-const ANONYMOUS_NAMES = { student: 'Former student', teacher: 'Former teacher' };
 const FILE_DELETION_CONCURRENCY = 4;
 
 function getAnonymousEmail(profileId: string): string {
@@ -93,7 +93,7 @@ export class AccountDeletionService {
     { id, role }: AuthenticatedUser,
   ): Promise<void> {
     await this.credentials.replaceCredentials(transaction, id, null);
-    const changes = { email: getAnonymousEmail(id), displayName: ANONYMOUS_NAMES[role] };
+    const changes = { email: getAnonymousEmail(id), displayName: DELETED_NAMES[role] };
     await this.profiles.updateProfile(id, changes, transaction);
   }
 }

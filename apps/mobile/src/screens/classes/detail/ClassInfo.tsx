@@ -23,6 +23,7 @@ import { formatStudentCount } from '@/utils/classes/formatStudentCount';
 
 import { GroupCard } from './GroupCard';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 /** A student's view of their class. */
 export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
@@ -52,12 +53,12 @@ export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {
         caption={formatMessage({ id: 'classes.info.teacher', defaultMessage: 'Your teacher' })}
       >
         <ListRow
-          title={teacherName}
+          title={formatPersonName(teacherName)}
           subtitle={formatMessage({
             id: 'classes.info.privateMessages',
             defaultMessage: 'Private messages',
           })}
-          leading={<Avatar name={teacherName} />}
+          leading={<Avatar name={formatPersonName(teacherName)} />}
           trailing={<Icon name="chevron-forward" size={18} color="mutedText" />}
           onPress={() => openPrivateThread(studentId)}
         />

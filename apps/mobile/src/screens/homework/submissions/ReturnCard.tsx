@@ -9,6 +9,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { formatInstant } from './submissionText';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 /** The teacher's comment and the corrected pages. */
 export function ReturnCard({
@@ -25,7 +26,7 @@ export function ReturnCard({
         <SenderLine isTeacher variant="label" color="success">
           {formatMessage(
             { id: 'homework.return.heading', defaultMessage: 'Returned by {senderName} · {time}' },
-            { senderName, time: formatInstant(sentAt) },
+            { senderName: formatPersonName(senderName), time: formatInstant(sentAt) },
           )}
         </SenderLine>
       </View>

@@ -18,6 +18,7 @@ import { KeptMessage, RecipientLabel } from './KeptMessage';
 import { LostMessages } from './LostMessages';
 import { useEditElsewhere } from './useEditElsewhere';
 import { useKeptItems } from './useKeptItems';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
   const { formatMessage } = useIntl();
@@ -105,7 +106,7 @@ export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
           <AttachmentTile
             key={id}
             attachment={attachment}
-            caption={`${describeAttachment(attachment)} · ${formatMessage({ id: 'messages.kept.sender', defaultMessage: 'from {senderName}' }, { senderName })}`}
+            caption={`${describeAttachment(attachment)} · ${formatMessage({ id: 'messages.kept.sender', defaultMessage: 'from {senderName}' }, { senderName: formatPersonName(senderName) })}`}
             onPress={() => navigation.navigate('Reader', { itemType: 'attachment', itemId: id })}
           />
         ))}

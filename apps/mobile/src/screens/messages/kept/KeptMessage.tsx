@@ -10,6 +10,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { MessageBubble } from '@/screens/messages/thread/messages/MessageBubble';
 import { getContentType, MessageLayout } from '@/screens/messages/thread/messages/MessageLayout';
 import { spacing } from '@/theme';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 export function RecipientLabel({ threadTitle }: { threadTitle: string | null }) {
   const { formatMessage } = useIntl();
@@ -22,7 +23,7 @@ export function RecipientLabel({ threadTitle }: { threadTitle: string | null }) 
           })
         : formatMessage(
             { id: 'messages.kept.recipient', defaultMessage: 'To {threadTitle}' },
-            { threadTitle },
+            { threadTitle: formatPersonName(threadTitle) },
           )}
     </Text>
   );

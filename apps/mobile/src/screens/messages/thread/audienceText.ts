@@ -4,6 +4,7 @@ import type { ClassRoom } from '@/database/classes/classRepository';
 import type { Thread } from '@/database/messages/threadRepository';
 import { getIntl } from '@/i18n/intl';
 import { formatStudentCount } from '@/utils/classes/formatStudentCount';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 /** Returns the students who are in the thread now, by name. */
 export function listThreadStudents({ audienceType, audienceId }: Thread, classRoom: ClassRoom) {
@@ -27,7 +28,7 @@ export function getThreadSubtitle(thread: Thread, classRoom?: ClassRoom | null):
 /** Returns the ICU values for who receives a message that the user writes in the thread. */
 export function getRecipientValues(thread: Thread, role: Schemas['Role']) {
   const { audienceType, title, className, readCursors } = thread;
-  if (audienceType === 'student') return { recipients: 'person', name: title };
+  if (audienceType === 'student') return { recipients: 'person', name: formatPersonName(title) };
   if (audienceType === 'class') return { recipients: 'members', name: className };
   if (role === 'student') return { recipients: 'membersAndTeacher', name: title };
   // Unlike a class, a group does not show its earlier messages to a student who joins it.

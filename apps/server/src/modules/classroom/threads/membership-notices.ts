@@ -5,20 +5,17 @@ import { messages } from '../../../database/schema/messages.schema.js';
 import { advanceThreadClock } from './thread-clock.js';
 import { threads } from '../../../database/schema/threads.schema.js';
 
-const NOTICE_TEXTS = { studentLeft: 'Left the class', studentRejoined: 'Rejoined the class' };
-
 /** Writes to the student's private thread, and returns the notice's message ID. */
 export async function insertMembershipNotice(
   transaction: Transaction,
-  kind: keyof typeof NOTICE_TEXTS,
+  kind: 'studentLeft' | 'studentRejoined',
   { threadId, studentId }: { threadId: string; studentId: string },
 ): Promise<string> {
   const id = randomUUID();
   const sentAt = await advanceThreadClock(transaction, threadId, { changesMessage: true });
-  const text = NOTICE_TEXTS[kind];
   await transaction
     .insert(messages)
-    .values({ id, threadId, senderId: studentId, kind, text, sentAt, updatedAt: sentAt });
+    .values({ id, threadId, senderId: studentId, kind, text: '', sentAt, updatedAt: sentAt });
   return id;
 }
 
