@@ -66,7 +66,7 @@ it("accepts a send that overlaps a classmate's removal", async () => {
 
 it('returns 500 after three inserts that conflict', async () => {
   const repository = server.app.get(MessagesRepository);
-  const insertMessage = vi.spyOn(repository, 'insertMessage').mockResolvedValue(false);
+  const insertMessage = vi.spyOn(repository, 'insertMessage').mockResolvedValue(undefined);
 
   await room.requestSend(room.member).expect(500);
 

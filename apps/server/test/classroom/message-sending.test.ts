@@ -128,3 +128,12 @@ describe('turning replies off', () => {
     expect((await requestRepliesOff(thread.id)).body.code).toBe('private_thread');
   });
 });
+
+it.each(['teacher', 'member'] as const)(
+  'answers a send by the %s with the message as it is read',
+  async (sender) => {
+    const message = await room.sendMessage(room[sender]);
+
+    expect(message).toEqual(await room.getMessage(room[sender], message));
+  },
+);

@@ -1,13 +1,19 @@
 import { and, eq, exists, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../database/database.js';
-import { selectIf, selectJsonRows, toLiteral } from '../../../database/fragments.sql.js';
+import {
+  formatIsoTimestamp,
+  selectIf,
+  selectJsonRows,
+  toLiteral,
+} from '../../../database/fragments.sql.js';
 import { classes } from '../../../database/schema/classes.schema.js';
 import { homework } from '../../../database/schema/homework.schema.js';
 import { submissionMessages } from '../../../database/schema/submissions.schema.js';
 import { isCurrentMember, NO_DELIVERY_DEADLINE } from '../../access/audience.sql.js';
 import { canSend, isTeacherOfClass } from '../../access/thread-access.sql.js';
 import { getNextClock } from '../threads/thread-clock.js';
+import { selectDisplayName } from '../threads/thread-summary.sql.js';
 import { threadMembers, threads } from '../../../database/schema/threads.schema.js';
 import { attachments, messages } from '../../../database/schema/messages.schema.js';
 
@@ -25,7 +31,13 @@ function lockSendableThread(database: Database) {
   const isAnnouncement = and(eq(threads.audienceType, toLiteral('class')), sender.isTeacher)!;
   return database.$with('sendable_thread').as(
     database
-      .select({ id: threads.id, isAnnouncement: isAnnouncement.as('is_announcement') })
+      .select({
+        id: threads.id,
+        classId: threads.classId,
+        audienceType: threads.audienceType,
+        audienceId: threads.audienceId,
+        isAnnouncement: isAnnouncement.as('is_announcement'),
+      })
       .from(threadMembers)
       .innerJoin(threads, eq(threads.id, threadMembers.threadId))
       .innerJoin(classes, eq(classes.id, threads.classId))
@@ -79,7 +91,12 @@ export function buildMessageInsert(database: Database, { hasParts }: { hasParts:
     .crossJoin(clock);
   const message = database
     .$with('message')
-    .as(database.insert(messages).select(messageRow).returning({ id: messages.id }));
+    .as(
+      database
+        .insert(messages)
+        .select(messageRow)
+        .returning({ senderId: messages.senderId, sentAt: messages.sentAt }),
+    );
 
   const isStored = exists(database.select().from(message));
   const partInserts = Object.entries<PgTable>(hasParts ? PART_TABLES : {}).map(([name, table]) => {
@@ -88,6 +105,13 @@ export function buildMessageInsert(database: Database, { hasParts }: { hasParts:
   });
   return database
     .with(sendableThread, clock, message, ...partInserts)
-    .select()
-    .from(message);
+    .select({
+      classId: sendableThread.classId,
+      audienceType: sendableThread.audienceType,
+      audienceId: sendableThread.audienceId,
+      senderName: selectDisplayName(message.senderId),
+      sentAt: formatIsoTimestamp(message.sentAt),
+    })
+    .from(message)
+    .crossJoin(sendableThread);
 }

@@ -86,3 +86,31 @@ export function toMessage(row: MessageRow, members: VisibleMember[], viewerId: s
     readBy: toUserIds(readers),
   };
 }
+
+/** A message without parts at the instant of its insert, when only its sender has read it. */
+export function toInsertedMessage(
+  {
+    id,
+    threadId,
+    senderId,
+    kind,
+    text,
+  }: Pick<Message, 'id' | 'threadId' | 'senderId' | 'kind' | 'text'>,
+  row: Pick<Message, 'classId' | 'audienceType' | 'audienceId' | 'senderName' | 'sentAt'>,
+): Message {
+  return {
+    id,
+    threadId,
+    senderId,
+    kind,
+    text,
+    ...row,
+    updatedAt: row.sentAt,
+    changedAt: row.sentAt,
+    removed: false,
+    attachments: [],
+    homework: null,
+    submission: null,
+    readBy: [senderId],
+  };
+}

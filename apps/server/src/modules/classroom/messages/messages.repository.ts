@@ -19,6 +19,7 @@ import {
   selectVisibleMessages,
 } from './message-query.sql.js';
 import { prepareMessageQuery } from './message-reader.js';
+import { toInsertedMessage } from './message.mapper.js';
 import {
   type MessageKind,
   messages,
@@ -45,6 +46,10 @@ const EXPECTED_CONFLICTS = [
 
 const viewerId = sql.placeholder('viewerId');
 const hasMessageId = eq(messages.id, sql.placeholder('messageId'));
+
+export function hasParts({ attachments, homework, submission }: NewMessage): boolean {
+  return attachments.length > 0 || homework !== undefined || submission !== undefined;
+}
 
 function toMessageParts(message: NewMessage): MessageParts {
   const { id: messageId, threadId, submission } = message;
@@ -135,22 +140,21 @@ export class MessagesRepository {
   }
 
   /**
-   * Stores nothing and returns false if the ID is taken, an attached file has been deleted, or the
-   * sender can no longer send to the thread.
+   * Returns the stored message without its parts. Stores nothing and returns undefined if the ID is
+   * taken, an attached file has been deleted, or the sender can no longer send to the thread.
    */
-  async insertMessage(message: NewMessage): Promise<boolean> {
+  async insertMessage(message: NewMessage): Promise<Message | undefined> {
     const parts = toMessageParts(message);
-    const hasParts = Object.values(parts).some((rows) => rows.length > 0);
-    const statement = hasParts ? this.queries.insertWithParts : this.queries.insertText;
+    const statement = hasParts(message) ? this.queries.insertWithParts : this.queries.insertText;
     try {
-      const rows = await statement.execute({
+      const [row] = await statement.execute({
         ...message,
         ...mapValues(parts, (rows) => JSON.stringify(rows)),
         deliverableUntil: message.homework?.deliverableUntil,
       });
-      return rows.length > 0;
+      return row && toInsertedMessage(message, row);
     } catch (error) {
-      if (EXPECTED_CONFLICTS.includes(getViolatedConstraint(error) ?? '')) return false;
+      if (EXPECTED_CONFLICTS.includes(getViolatedConstraint(error) ?? '')) return undefined;
       throw error;
     }
   }

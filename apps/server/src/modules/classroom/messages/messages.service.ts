@@ -8,7 +8,7 @@ import { ThreadsService } from '../threads/threads.service.js';
 import { AttachmentsService } from './attachments.service.js';
 import type { MessagePageQuery, SendMessageRequest } from './dto/message-requests.dto.js';
 import { type Message, type MessagePage, toMessagePage } from './dto/message.dto.js';
-import { MessagesRepository, type NewMessage } from './messages.repository.js';
+import { hasParts, MessagesRepository, type NewMessage } from './messages.repository.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
 const MAX_INSERT_ATTEMPTS = 3;
@@ -46,9 +46,10 @@ export class MessagesService {
       if (storedSenderId) throw ApiException.createIdConflict();
 
       const newMessage = { ...(await prepareContent()), id, senderId: sender.id };
-      if (await this.messages.insertMessage(newMessage)) {
+      const inserted = await this.messages.insertMessage(newMessage);
+      if (inserted) {
         await this.publishChange('message.new', newMessage);
-        return this.getSentMessage(sender.id, id);
+        return hasParts(newMessage) ? this.getSentMessage(sender.id, id) : inserted;
       }
     }
     throw new Error(

@@ -130,7 +130,9 @@ export function selectReadCursors(viewer: Viewer): SQL<ReadCursor[]> {
   const isStudent = and(
     eq(student.threadId, viewer.threadId),
     isCurrentMember(student),
-    not(isTeacherOfClass(student.userId, viewer.classId)),
+    // The comparison skips the subquery in a private thread, whose only student is its audience.
+    sql`case when ${viewer.audienceType} = 'student' then ${eq(student.userId, viewer.audienceId)}
+      else ${not(isTeacherOfClass(student.userId, viewer.classId))} end`,
   );
   const cursors = selectValue(sql`json_agg(${cursor})`, student, isStudent);
   return sql`coalesce(${selectIf(viewer.isTeacher, cursors)}, '[]')`;
