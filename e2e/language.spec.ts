@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, expect, test } from './support';
+import { submitSignInCode } from './support/accountCodes';
 import { getButton } from './support/classes';
 import { setDeviceLanguage } from './support/language';
 import { createClassWithStudent } from './support/messages';
@@ -56,6 +57,17 @@ test('translates a field error that is already shown', async ({ page }) => {
   await chooseLanguage(page, 'Italiano');
 
   await expect(page.getByText('Scrivi la tua password.')).toBeVisible();
+});
+
+test("keeps the server's field error when the language changes", async ({ page }) => {
+  await getButton(page, /school code/).click();
+  await submitSignInCode(page, { email: 'unknown@school.example', code: 'K7QM-2XWD-9FHT' });
+  await expect(page.getByText(/does not work/)).toBeVisible();
+
+  await chooseLanguage(page, 'Italiano');
+
+  await expect(getButton(page, 'Salva e accedi')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeVisible();
 });
 
 test('translates a tab that was mounted before the choice', async ({ device, page }) => {

@@ -26,7 +26,7 @@ test('denied and stopped imports', async ({ device, page, capture }) => {
   await capture('import-denied');
 });
 
-test('delayed and refused backups', async ({ device, page, capture }) => {
+test('delayed and rejected backups', async ({ device, page, capture }) => {
   await device.failRequests(/\/sync\/push$/);
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');

@@ -10,8 +10,9 @@ export function useRevalidation<Values extends FieldValues>(
 ): void {
   const { language } = useIntl();
   const revalidateFields = useEffectEvent(() => {
-    const fieldNames = Object.keys(errors) as FieldPath<Values>[];
-    if (fieldNames.length > 0) void trigger(fieldNames);
+    // An error from the server has no `type`, and validation would remove it.
+    const fieldNames = Object.keys(errors).filter((name) => errors[name]?.type);
+    if (fieldNames.length > 0) void trigger(fieldNames as FieldPath<Values>[]);
   });
 
   useEffect(() => revalidateFields(), [language]);
