@@ -8,7 +8,6 @@ import { Cover, COVER_ASPECT_RATIO } from '@/components/library/Cover';
 import { describeDownload } from '@/components/library/describeItem';
 import type { ReadableItem } from '@/database/library/libraryRepository';
 import { useIntl } from '@/hooks/common/useIntl';
-import { useLayout } from '@/hooks/common/useLayout';
 import { useBookDownloadState } from '@/hooks/library/useBookDownloads';
 import { useOpenItem } from '@/hooks/library/useOpenItem';
 import { coverColors, radii, spacing } from '@/theme';
@@ -31,7 +30,6 @@ interface ItemTileProps {
 export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileProps) {
   const { formatMessage } = useIntl();
   const openItem = useOpenItem();
-  const { hasLargeText } = useLayout();
   const download = useBookDownloadState(item.type === 'book' ? item.id : null);
   const status = describeDownload(download);
   return (
@@ -58,7 +56,7 @@ export function ItemTile({ item, width, caption, footer, onOpenMenu }: ItemTileP
           <Text
             variant={width < MIN_WIDTH_FOR_DETAIL_TEXT ? 'caption' : 'detail'}
             color={status?.color ?? 'mutedText'}
-            numberOfLines={status || hasLargeText ? 2 : 1}
+            numberOfLines={2}
           >
             {status?.label ?? caption}
           </Text>
