@@ -5,9 +5,10 @@ const messages = {
 };
 
 const PLACEHOLDER = '\uFFFC';
-// A capitalized word, or a word with a space between it and another word or a value.
+// A capitalized word that is no suffix of a value, or a word with a space between it and another
+// word or a value.
 const PROSE_PATTERN =
-  /^[^\p{L}]*\p{Lu}\p{Ll}+(?![\p{L}\d_/-])|(^|\s)\p{L}{2,}[,.:]? [\p{L}\uFFFC]|\uFFFC,? \p{L}{2,}/u;
+  /^[^\p{L}]*(?<!\uFFFC)\p{Lu}\p{Ll}+(?![\p{L}\d_/-])|(^|\s)\p{L}{2,}[,.:]? [\p{L}\uFFFC]|\uFFFC,? \p{L}{2,}/u;
 const TEXT_PROPERTY_PATTERN =
   /^(aria-label|aria-valuetext|caption|hint|label|placeholder|subtitle|title)$|(Hint|Label|Title)$/;
 const MESSAGE_PROPERTY_NAMES = ['defaultMessage', 'nativeName'];

@@ -24,6 +24,7 @@ function getArchivePath(context: AccountContext): string {
 export async function removeDataExport(context: AccountContext): Promise<void> {
   await context.adapters.files.remove(getArchiveDirectoryPath(context));
   // Version 1.0.0 stored the archive here.
+  // eslint-disable-next-line deskleaf/no-bare-text -- a stored path
   await context.adapters.files.remove(`${context.directoryPath}/Deskleaf data.zip`);
 }
 

@@ -37,6 +37,7 @@ export async function removeAccountData(
   if (storedSession && getStorageId(storedSession) === storageId) await removeSession(secureStore);
   // A missing database cannot be deleted, and closing also removes a crashed run's write-ahead log.
   const connection = await sqlite.openConnection(databaseName);
+  // eslint-disable-next-line deskleaf/no-bare-text -- SQL
   await connection.runScript('PRAGMA journal_mode = DELETE').finally(() => connection.close());
   await sqlite.deleteDatabase(databaseName);
   await files.remove(directoryPath);

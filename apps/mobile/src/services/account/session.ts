@@ -6,8 +6,8 @@ import {
   type Schemas,
 } from '@deskleaf/api-client';
 
-import type { SecureStore } from '@/platform/secureStore';
 import { getIntl } from '@/i18n/intl';
+import type { SecureStore } from '@/platform/secureStore';
 
 const SESSION_KEY = 'deskleaf.session';
 // The server deletes the account's files before it answers.

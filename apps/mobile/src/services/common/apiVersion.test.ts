@@ -3,11 +3,11 @@ import { waitFor } from '@testing-library/react-native';
 
 import { enqueueSend, listQueueEntries } from '@/database/sync/sendQueueRepository';
 import { startSendQueue } from '@/services/sync/sendQueue/sendQueue';
+import { getUserMessage } from '@/utils/common/userError';
 import { createErrorResponse, FAKE_SERVER_URL, installFakeServer } from '@test/fakeServer';
 import { createTestContext } from '@test/testAccount';
 
 import { checkServerUrl } from './serverAddress';
-import { getUserMessage } from '@/utils/common/userError';
 
 const UPDATE_MESSAGE = 'Update Deskleaf';
 

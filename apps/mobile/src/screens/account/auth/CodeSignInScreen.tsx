@@ -104,6 +104,7 @@ export function CodeSignInScreen({
         name="code"
         label={formatMessage({ id: 'account.code.label', defaultMessage: 'Code' })}
         icon="key-outline"
+        // eslint-disable-next-line deskleaf/no-bare-text -- the shape of a code
         placeholder="XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoComplete="one-time-code"
