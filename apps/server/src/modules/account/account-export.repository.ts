@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
-import { bookLicences, catalogBooks } from '../../database/schema/catalog.schema.js';
-import { classes, memberships } from '../../database/schema/classes.schema.js';
+import { bookCodes, bookLicences, catalogBooks } from '../../database/schema/catalog.schema.js';
+import { mutedStudents, classes, memberships } from '../../database/schema/classes.schema.js';
 import { files } from '../../database/schema/files.schema.js';
+import { groups } from '../../database/schema/groups.schema.js';
 import { homework, homeworkProgress } from '../../database/schema/homework.schema.js';
 import { libraryItems } from '../../database/schema/library.schema.js';
 import { attachments, messages } from '../../database/schema/messages.schema.js';
 import { submissionMessages } from '../../database/schema/submissions.schema.js';
-import { threads } from '../../database/schema/threads.schema.js';
+import { threadMembers, threads } from '../../database/schema/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 const attachmentList = sql<object[]>`(
@@ -45,6 +46,37 @@ export class AccountExportRepository {
       .select({ id, name, schoolYear, archived })
       .from(classes)
       .where(or(eq(classes.teacherId, userId), inArray(id, joinedClassIds)));
+  }
+
+  findRedeemedCodes(userId: string) {
+    return this.database
+      .select({ code: bookCodes.code, bookId: bookCodes.catalogBookId })
+      .from(bookCodes)
+      .where(eq(bookCodes.redeemedBy, userId));
+  }
+
+  findMutedClasses(userId: string) {
+    return this.database
+      .select({ mutedInClassId: mutedStudents.classId })
+      .from(mutedStudents)
+      .where(eq(mutedStudents.studentId, userId));
+  }
+
+  /** Lists the groups that the user teaches or is currently in. */
+  findGroups(userId: string) {
+    return this.database
+      .select({ id: groups.id, classId: groups.classId, name: groups.name })
+      .from(threadMembers)
+      .innerJoin(threads, eq(threads.id, threadMembers.threadId))
+      .innerJoin(groups, eq(groups.id, threads.audienceId))
+      .where(
+        and(
+          eq(threadMembers.userId, userId),
+          sql`upper_inf(${threadMembers.periods})`,
+          eq(threads.audienceType, 'group'),
+          eq(groups.deleted, false),
+        ),
+      );
   }
 
   findSentMessages(userId: string) {

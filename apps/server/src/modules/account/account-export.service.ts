@@ -69,7 +69,10 @@ export class AccountExportService {
     return [
       createJsonEntry('profile.json', () => this.readProfile(user)),
       createJsonEntry('books.json', () => repository.findBooks(user.id)),
+      createJsonEntry('book-codes.json', () => repository.findRedeemedCodes(user.id)),
       createJsonEntry('classes.json', () => repository.findClasses(user.id)),
+      createJsonEntry('groups.json', () => repository.findGroups(user.id)),
+      createJsonEntry('muting.json', () => repository.findMutedClasses(user.id)),
       createJsonEntry('messages.json', () => repository.findSentMessages(user.id)),
       createJsonEntry('returned-work.json', () => repository.findReceivedReturns(user.id)),
       createJsonEntry('homework-progress.json', () => repository.findHomeworkProgress(user.id)),
