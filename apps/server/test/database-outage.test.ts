@@ -15,7 +15,7 @@ async function terminateBlockedConnection() {
 }
 
 describe('a lost database connection', () => {
-  it('answers the request that used it with 503', async () => {
+  it('responds to the request that used it with 503', async () => {
     const user = await createUser(server);
 
     const response = await server.database.transaction(async (transaction) => {

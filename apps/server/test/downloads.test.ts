@@ -50,7 +50,7 @@ describe('GET /files/:key', () => {
     expect(headers['cache-control']).toBe('no-store');
   });
 
-  it('answers HEAD with the type and length', async () => {
+  it('responds to HEAD with the type and length', async () => {
     const { headers } = await server.createClient(owner).head(paths.page);
 
     expect(headers).toMatchObject({ 'content-type': 'image/webp', 'content-length': '10' });

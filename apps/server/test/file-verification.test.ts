@@ -83,17 +83,17 @@ describe('handouts', () => {
     });
   });
 
-  it('refuses a truncated PDF', async () => {
+  it('rejects a truncated PDF', async () => {
     expect(await importFile((await createBlankPdf()).subarray(0, 100))).toEqual(UNREADABLE);
   });
 
-  it('refuses a PDF with too many pages', async () => {
+  it('rejects a PDF with too many pages', async () => {
     const body = await importFile(await createBlankPdf(LIMITS.handoutMaxPages + 1));
 
     expect(body.message).toBe('This PDF has too many pages. The limit is 2,000.');
   });
 
-  it('releases the quota of a refused file', async () => {
+  it('releases the quota of a rejected file', async () => {
     await importFile(createSilentWav(1));
 
     expect(await getUsedBytes(server, user)).toBe(0);
@@ -125,17 +125,17 @@ describe('media', () => {
     expect(await importFile(readMedia(path), kind)).toMatchObject({ kind, shared: true });
   });
 
-  it.each(listMedia('unplayable'))('refuses to share %s', async (path, kind) => {
+  it.each(listMedia('unplayable'))('rejects to share %s', async (path, kind) => {
     expect(await importFile(readMedia(path), kind)).toMatchObject(UNPLAYABLE);
   });
 
-  it('refuses to attach a WebM video', async () => {
+  it('rejects to attach a WebM video', async () => {
     const fileKey = await uploadFile(server, user, readMedia('unplayable/vp9-opus.webm'), 'video');
 
     await expect(attachVideo(fileKey)).rejects.toMatchObject({ body: UNPLAYABLE });
   });
 
-  it('refuses to attach a WebM video that an earlier release verified', async () => {
+  it('rejects to attach a WebM video that an earlier release verified', async () => {
     const fileKey = await uploadFile(server, user, readMedia('unplayable/vp9-opus.webm'), 'video');
     const metadata = { mimeType: 'video/webm', extension: 'webm' };
     await server.database.update(files).set(metadata).where(eq(files.key, fileKey));
@@ -143,11 +143,11 @@ describe('media', () => {
     await expect(attachVideo(fileKey)).rejects.toMatchObject({ body: UNPLAYABLE });
   });
 
-  it('refuses audio without an audio track', async () => {
+  it('rejects audio without an audio track', async () => {
     expect(await importFile(readMedia('playable/silent-video.mov'), 'audio')).toEqual(UNREADABLE);
   });
 
-  it('refuses a large file that is not media', async () => {
+  it('rejects a large file that is not media', async () => {
     const content = Buffer.concat([await createBlankPdf(), randomBytes(1_000_000)]);
 
     expect(await importFile(content, 'video')).toEqual(UNREADABLE);
@@ -166,7 +166,7 @@ describe('annotation snapshots', () => {
     expect(await verifySnapshot('{"pages":[]}')).toMatchObject({ mimeType: 'application/json' });
   });
 
-  it('refuses other content', async () => {
+  it('rejects other content', async () => {
     await expect(verifySnapshot('<html>')).rejects.toMatchObject({ body: UNREADABLE });
   });
 });
@@ -177,14 +177,14 @@ describe('the inspector process', () => {
   it('is ended by the timeout', async () => {
     const content = new PassThrough().end('0123456789');
 
-    expect(await runInspector(content, file, 1)).toEqual({ refusal: 'unreadable' });
+    expect(await runInspector(content, file, 1)).toEqual({ rejection: 'unreadable' });
   });
 
-  it('reports a stalled storage as an error instead of a refusal', async () => {
+  it('reports a stalled storage as an error instead of a rejection', async () => {
     await expect(runInspector(new PassThrough(), file, 200)).rejects.toThrow('did not deliver');
   });
 
-  it('reports a storage failure as an error instead of a refusal', async () => {
+  it('reports a storage failure as an error instead of a rejection', async () => {
     const content = new PassThrough();
 
     const result = runInspector(content, file);

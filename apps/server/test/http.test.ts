@@ -51,7 +51,7 @@ describe('requests', () => {
       'validation_failed',
     ],
     ['an oversized body', `"${'A'.repeat(LIMITS.jsonBodyMaxBytes)}"`, 413, 'payload_too_large'],
-  ])('refuses %s', async (_name, body, statusCode, code) => {
+  ])('rejects %s', async (_name, body, statusCode, code) => {
     const user = await createUser(server);
 
     const response = await server.createClient(user).post('/codes/redeem').type('json').send(body);
@@ -63,7 +63,7 @@ describe('requests', () => {
     ['/unknown', 404],
     ['/books/%00', 422],
     ['/books/%E0%A4%A', 400],
-  ])('answers GET %s with %i in the error shape', async (path, statusCode) => {
+  ])('responds to GET %s with %i in the error shape', async (path, statusCode) => {
     const response = await server.createClient(await createUser(server)).get(path);
 
     expect(response.body).toMatchObject({ statusCode, code: expect.any(String) });
@@ -96,20 +96,20 @@ describe('database failures', () => {
   const server = useTestServer();
 
   it('keeps query parameters out of the response and the log', async () => {
-    await server.database.execute(sql`alter table profiles add check (display_name <> 'Refused')`);
+    await server.database.execute(sql`alter table profiles add check (display_name <> 'Rejected')`);
     const email = 'private@example.com';
 
     const response = await server
       .createClient()
       .post('/auth/signup')
-      .send({ email, password: 'long enough', displayName: 'Refused', role: 'student' });
+      .send({ email, password: 'long enough', displayName: 'Rejected', role: 'student' });
 
     expect(response.body.code).toBe('internal_error');
     expect(server.logLines.join('')).toContain('violates check constraint');
     expect(response.text + server.logLines.join('')).not.toContain(email);
   });
 
-  it('answers /health with 503 once the database is gone', async () => {
+  it('responds to /health with 503 once the database is gone', async () => {
     await server.createClient().get('/health').expect(200);
 
     await server.dropDatabase();

@@ -95,7 +95,7 @@ describe('a slow HTTP client', () => {
     await expect.poll(() => getUsedBytes(server, user), WAIT_OPTIONS).toBe((poolSize + 1) * 10);
   });
 
-  it('is refused beyond the connection limit', async () => {
+  it('is rejected beyond the connection limit', async () => {
     await startStalledJsonBody();
     reduceLimit('maxConnections', LIMITS.instanceMaxConnections);
 

@@ -82,13 +82,13 @@ describe('sync', () => {
     { data: null },
     { data: '{"pageIndex":-1}' },
     { data: '['.repeat(100_000) },
-  ])('refuses only the invalid change %#', async (overrides) => {
+  ])('rejects only the invalid change %#', async (overrides) => {
     const outcomes = await pushChanges([{ ...createNote(), ...overrides }, createNote()]);
 
     expect(outcomes).toEqual(['invalid', 'accepted']);
   });
 
-  it('refuses a stroke whose canonical form exceeds the record size', async () => {
+  it('rejects a stroke whose canonical form exceeds the record size', async () => {
     const points = Array(45_000).fill('1e6').join();
     const content = `{"kind":"pen","color":"#000000","width":1,"points":[${points}]}`;
     const data = `{"pageIndex":0,"zIndex":1,"content":${content}}`;

@@ -32,11 +32,11 @@ export function createDatabase(pool: pg.Pool): NodePgDatabase {
   const database = createDrizzle(pool);
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle never releases a client whose BEGIN fails, so PostgreSQL restarts would empty the pool.
-  database.transaction = async (work, config) => {
+  database.transaction = async (callback, config) => {
     const client = await pool.connect();
     const clientDatabase = databasesByClient.get(client) ?? createDrizzle(client);
     databasesByClient.set(client, clientDatabase);
-    return clientDatabase.transaction(work, config).finally(() => client.release());
+    return clientDatabase.transaction(callback, config).finally(() => client.release());
   };
   return database;
 }

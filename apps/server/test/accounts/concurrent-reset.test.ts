@@ -19,7 +19,7 @@ async function resetPassword(user: TestUser) {
   await requestCodeSignIn(server, user.email, code).expect(200);
 }
 
-it('refuses a sign-in whose password is reset after its verification', async () => {
+it('rejects a sign-in whose password is reset after its verification', async () => {
   const user = await createUserWithPassword(server);
   const sessions = server.app.get(SessionsService);
   vi.spyOn(sessions, 'createSession').mockImplementationOnce(async (profile) => {

@@ -229,7 +229,7 @@ describe('a teacher', () => {
   });
 });
 
-it("erases the returned copy of a deleted student's work", async () => {
+it("erases the returned copy of a deleted student's submission", async () => {
   const { key } = await createFile(server, { ownerId: room.member.id });
   const attachments = [buildAttachment({ fileKey: key })];
   const submission = await room.submitHomework(room.member, await room.sendHomework(), {
@@ -242,7 +242,7 @@ it("erases the returned copy of a deleted student's work", async () => {
   expect(await findTablesContaining(key)).not.toContain('attachments');
 });
 
-it("deletes the teacher's snapshot of a deleted student's returned work", async () => {
+it("deletes the teacher's snapshot of a deleted student's returned submission", async () => {
   const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
   const submission = await room.submitHomework(room.member, await room.sendHomework(), {
     attachments: [buildAttachment({ fileKey })],

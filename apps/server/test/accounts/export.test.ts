@@ -59,7 +59,7 @@ it('contains the homework progress', async () => {
   expect(progress).toMatchObject([{ title: 'The water cycle', done: true }]);
 });
 
-it('contains handed-in homework', async () => {
+it('contains submissions', async () => {
   const { key: fileKey } = await createFile(server, { ownerId: room.member.id });
   await room.submitHomework(room.member, await room.sendHomework(), {
     attachments: [buildAttachment({ fileKey })],
@@ -70,7 +70,7 @@ it('contains handed-in homework', async () => {
   expect(messages).toMatchObject([{ attachments: [{ fileKey }] }]);
 });
 
-describe('returned work', () => {
+describe('returned submissions', () => {
   async function returnWorksheet() {
     const submission = await room.submitHomework(room.member, await room.sendHomework());
     const ownerId = room.teacher.id;

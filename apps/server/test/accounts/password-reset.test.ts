@@ -75,7 +75,7 @@ describe('POST /auth/reset-email', () => {
     expect(content).toContain(instruction);
   });
 
-  it('answers before it knows whether the account exists', async () => {
+  it('responds before it knows whether the account exists', async () => {
     let finishLookup = () => {};
     const lookup = new Promise<undefined>((resolve) => (finishLookup = () => resolve(undefined)));
     vi.spyOn(server.app.get(ProfilesRepository), 'findByEmail').mockReturnValueOnce(lookup);
@@ -137,7 +137,7 @@ describe('POST /auth/code-signin', () => {
     await server.createClient(user).get('/auth/me').expect(401);
   });
 
-  it('refuses an expired code', async () => {
+  it('rejects an expired code', async () => {
     const { id, email, code } = await createUserWithCode();
     await server.database
       .update(signInCodes)

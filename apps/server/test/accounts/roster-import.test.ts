@@ -229,7 +229,7 @@ describe('a class that version 1.0.0 imported as "Year 1/2"', () => {
 });
 
 describe('an account from sign-up', () => {
-  it('is refused by default', async () => {
+  it('is rejected by default', async () => {
     await createUser(server, { email: `neri@${domain}`, role: 'teacher' });
 
     const { stderr } = await importRoster([buildRow('zoe')]);
@@ -259,7 +259,7 @@ describe('an account from sign-up', () => {
     expect((await client.get('/classes')).body).toMatchObject([{ name: 'Owls' }]);
   });
 
-  it('is refused when its role differs', async () => {
+  it('is rejected when its role differs', async () => {
     await createUser(server, { email: `neri@${domain}`, role: 'student' });
 
     const { stderr } = await importRoster([buildRow('zoe')], '--include-existing');
@@ -289,7 +289,7 @@ describe("a teacher's reset code", () => {
     await requestCodeSignIn(server, `zoe@${domain}`, body.code).expect(200);
   });
 
-  it('is refused for a roster student who joined the class by code', async () => {
+  it('is rejected for a roster student who joined the class by code', async () => {
     const { teacher, otherStudent, requestCode } = await importTwoClasses();
     await teacher.client.patch(`/classes/${teacher.classRoom.id}`).send({ joiningOpen: true });
     await otherStudent.client
@@ -300,7 +300,7 @@ describe("a teacher's reset code", () => {
     await requestCode(otherStudent).expect(403);
   });
 
-  it('is refused after the student has been removed', async () => {
+  it('is rejected after the student has been removed', async () => {
     const { teacher, ownStudent, requestCode } = await importTwoClasses();
     await teacher.client
       .delete(`/classes/${teacher.classRoom.id}/students/${ownStudent.id}`)

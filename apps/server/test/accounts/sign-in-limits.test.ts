@@ -161,13 +161,13 @@ describe('a full queue of password hashes', () => {
     };
   });
 
-  it('refuses a sign-in without waiting', async () => {
+  it('rejects a sign-in without waiting', async () => {
     const { body } = await requestSignIn(server, user.email);
 
     expect(body).toMatchObject({ statusCode: 429, code: 'rate_limited' });
   });
 
-  it('counts no attempt for a refused sign-in', async () => {
+  it('counts no attempt for a rejected sign-in', async () => {
     await requestSignIn(server, user.email).expect(429);
 
     expect(await server.database.$count(attemptCounters)).toBe(0);

@@ -89,7 +89,7 @@ describe('TEACHER_SIGNUP_CODE', () => {
     ['teacher', 'Staff-Room-26', 403],
     ['teacher', ' staff room 27', 201],
     ['student', undefined, 201],
-  ])('answers a %s with the code %j with %i', async (role, teacherCode, expectedStatus) => {
+  ])('responds to a %s with the code %j with %i', async (role, teacherCode, expectedStatus) => {
     await requestSignUp(server, { role, teacherCode }).expect(expectedStatus);
   });
 

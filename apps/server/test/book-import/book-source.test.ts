@@ -39,13 +39,13 @@ describe('a bare PDF', () => {
     expect(pdf.pageCount).toBe(1);
   });
 
-  it('is refused when it needs a password', async () => {
+  it('is rejected when it needs a password', async () => {
     await expect(readPdfSource(await createEncryptedPdf('secret'))).rejects.toThrow(
       'book.pdf: needs a password',
     );
   });
 
-  it('is refused when it is truncated', async () => {
+  it('is rejected when it is truncated', async () => {
     const content = (await createBlankPdf()).subarray(0, 100);
 
     await expect(readPdfSource(content)).rejects.toThrow('book.pdf: is not a PDF, or is damaged');
@@ -97,13 +97,13 @@ describe('book.json', () => {
       { extras: [createExtra('watch', 'a.wav')] },
       'extras[0].media[0].file "a.wav": is audio; expected image or video',
     ],
-  ])('is refused with %j', async (fields, expectedFault) => {
+  ])('is rejected with %j', async (fields, expectedFault) => {
     const directory = await createBookDirectory(fields, { 'a.wav': createSilentWav(1) });
 
     await expect(readBookSource(directory)).rejects.toThrow(`book.json: ${expectedFault}`);
   });
 
-  it('is refused when it is not JSON', async () => {
+  it('is rejected when it is not JSON', async () => {
     const directory = await createBookDirectory({}, { 'book.json': '{ "version": 1,' });
 
     await expect(readBookSource(directory)).rejects.toThrow('book.json: is not valid JSON');
@@ -132,28 +132,28 @@ describe('media files', () => {
     expect(extra?.media).toMatchObject([{ kind: 'video', mimeType: 'video/mp4', durationSec: 2 }]);
   });
 
-  it('refuses content that is not media, whatever its name', async () => {
+  it('rejects content that is not media, whatever its name', async () => {
     await expect(readWatchExtra('<html>')).rejects.toThrow('"a.mp4": has unrecognised content');
   });
 
-  it('refuses a truncated video', async () => {
+  it('rejects a truncated video', async () => {
     await expect(readWatchExtra((await readMp4()).subarray(0, -10))).rejects.toThrow('is damaged');
   });
 
-  it('refuses a truncated image', async () => {
+  it('rejects a truncated image', async () => {
     await expect(readWatchExtra((await createPng()).subarray(0, -30))).rejects.toThrow(
       'is not a readable picture',
     );
   });
 
-  it('refuses a video codec other than H.264', async () => {
+  it('rejects a video codec other than H.264', async () => {
     const content = await readMp4();
     content.write('vp09', content.lastIndexOf('avc1'));
 
     await expect(readWatchExtra(content)).rejects.toThrow('uses codec <vp09>');
   });
 
-  it('refuses 10-bit H.264', async () => {
+  it('rejects 10-bit H.264', async () => {
     const content = await readMp4();
     content.writeUInt8(110, content.indexOf('avcC') + 5);
 

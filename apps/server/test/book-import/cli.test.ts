@@ -159,18 +159,18 @@ describe('import-book', () => {
     });
   });
 
-  it('leaves no row or file when the database refuses a row', async () => {
+  it('leaves no row or file when the database rejects a row', async () => {
     await server.database.execute(
-      sql`alter table catalog_pages add constraint refuse_rows check (false) not valid`,
+      sql`alter table catalog_pages add constraint reject_rows check (false) not valid`,
     );
     onTestFinished(async () => {
-      await server.database.execute(sql`alter table catalog_pages drop constraint refuse_rows`);
+      await server.database.execute(sql`alter table catalog_pages drop constraint reject_rows`);
     });
     const initialCounts = await countStoredItems();
 
     const { stderr } = await runCli(['import-book', await createBookDirectory()]);
 
-    expect(stderr).toContain('refuse_rows');
+    expect(stderr).toContain('reject_rows');
     expect(await countStoredItems()).toEqual(initialCounts);
   });
 
@@ -208,7 +208,7 @@ describe('create-codes', () => {
     ['science', '1', 'bookId: no book has the ID "science"'],
     [UNKNOWN_BOOK_ID, '0', 'count: must be an integer from 1 to 100000'],
     [UNKNOWN_BOOK_ID, 'ten', 'count: must be an integer from 1 to 100000'],
-  ])('refuses the book ID %s with the count %s', async (bookId, count, expectedFault) => {
+  ])('rejects the book ID %s with the count %s', async (bookId, count, expectedFault) => {
     const result = await runCli(['create-codes', bookId, count]);
 
     expect(result).toEqual({

@@ -61,7 +61,7 @@ describe('game packages', () => {
     ['image.src = "https://example.com/a.png"', '"https://example.com/a.png" is a remote URL'],
     ['load("levels.json")', 'a script cannot load "levels.json"'],
     ['function (', 'is not valid JavaScript'],
-  ])('refuses the script %s', async (script, expectedFault) => {
+  ])('rejects the script %s', async (script, expectedFault) => {
     const path = await createDirectory({
       'index.html': '<script src="game.js"></script>',
       'game.js': script,
@@ -85,20 +85,20 @@ describe('game packages', () => {
     ['<button onclick="fetch(url)">', 'fetch is not available to games'],
     ['<video poster="a.png"></video>', '<video poster="a.png"> is not a supported reference'],
     ['<iframe></iframe>', '<iframe> is not supported'],
-  ])('refuses the markup %s', async (markup, expectedFault) => {
+  ])('rejects the markup %s', async (markup, expectedFault) => {
     const path = await createDirectory({ 'index.html': markup });
 
     await expect(readGamePackage(path)).rejects.toThrow(`index.html: ${expectedFault}`);
   });
 
-  it('refuses a package without index.html at its root', async () => {
+  it('rejects a package without index.html at its root', async () => {
     const path = await createArchive({ 'game/index.html': '' });
 
     await expect(readGamePackage(path)).rejects.toThrow('index.html: is not at the root');
   });
 
   it.each(['../a.js', '..\\a.js', '/a.js', 'C:\\a.js'])(
-    'refuses the entry path %s',
+    'rejects the entry path %s',
     async (name) => {
       const path = await createArchive({ 'index.html': '', [name]: '' });
 
@@ -106,27 +106,27 @@ describe('game packages', () => {
     },
   );
 
-  it('refuses a symbolic link', async () => {
+  it('rejects a symbolic link', async () => {
     const path = await createDirectory({ 'index.html': '' });
     await symlink('index.html', join(path, 'link.html'));
 
     await expect(readGamePackage(path)).rejects.toThrow('link.html: is a link');
   });
 
-  it('refuses more entries than the limit', async () => {
+  it('rejects more entries than the limit', async () => {
     const entries = Array.from({ length: LIMITS.gameMaxEntryCount + 1 }, (_, index) => [index, '']);
     const path = await createArchive(Object.fromEntries(entries));
 
     await expect(readGamePackage(path)).rejects.toThrow('entry count 501 exceeds the limit of 500');
   });
 
-  it('refuses a small archive that unpacks past the limit', async () => {
+  it('rejects a small archive that unpacks past the limit', async () => {
     const path = await createArchive({ 'a.bin': new Uint8Array(LIMITS.gameMaxUnpackedBytes + 1) });
 
     await expect(readGamePackage(path)).rejects.toThrow('a.bin: unpacked size in bytes exceeds');
   });
 
-  it('refuses a directory that zips past the limit', async () => {
+  it('rejects a directory that zips past the limit', async () => {
     const path = await createDirectory({
       'index.html': '',
       'a.bin': randomBytes(LIMITS.gamePackageMaxBytes),

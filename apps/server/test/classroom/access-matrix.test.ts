@@ -30,9 +30,9 @@ async function setUpScenario() {
   const snapshot = await createFile(server, { ownerId: teacher.id, kind: 'annotationSnapshot' });
   const attachments = [buildAttachment({ fileKey: file.key, snapshotKey: snapshot.key })];
   const groupHomework = await room.sendHomework({}, { ...room.groupAudience, attachments });
-  const work = await createFile(server, { ownerId: member.id });
+  const submittedFile = await createFile(server, { ownerId: member.id });
   const submission = await room.submitHomework(member, groupHomework, {
-    attachments: [buildAttachment({ fileKey: work.key })],
+    attachments: [buildAttachment({ fileKey: submittedFile.key })],
   });
   await room.endMembership(teacher, removed);
 
@@ -47,7 +47,7 @@ async function setUpScenario() {
     homework: groupHomework.id,
     sentAt: groupHomework.sentAt,
     submission: submission.id,
-    work: work.key,
+    submittedFile: submittedFile.key,
     file: file.key,
     snapshot: snapshot.key,
     joinCode: room.classRoom.joinCode,
@@ -121,7 +121,7 @@ const ROUTES: [statuses: number[], route: string, body?: object][] = [
   [[200, 404, 200, 404, 404, 401], 'GET /homework/:homework/submissions'],
   [[201, 404, 403, 403, 403, 401], 'POST /submissions/:submission/return', NEW_RETURN],
   [[200, 404, 200, 404, 404, 401], 'GET /messages/:submission'],
-  [[200, 404, 200, 404, 404, 401], 'GET /files/:work'],
+  [[200, 404, 200, 404, 404, 401], 'GET /files/:submittedFile'],
   [[200, 200, 200, 200, 200, 401], `GET ${AGENDA}`],
   [[200, 404, 200, 200, 404, 401], `GET ${AGENDA}&classId=:class`],
   [[200, 404, 200, 404, 404, 401], `GET ${AGENDA}&groupId=:group`],
@@ -217,6 +217,6 @@ it.each(EVENTS)('sends %s to %j when %s calls %s', async (...row) => {
   expect(receivedEvents).toEqual(Object.fromEntries(expectedEvents));
 });
 
-it('refuses an anonymous socket', async () => {
+it('rejects an anonymous socket', async () => {
   await expect(openSocket(server, { id: '', token: '' })).rejects.toThrow('401');
 });

@@ -47,7 +47,7 @@ describe('the file of a former member', () => {
     expect(await getFileStatus(fileKey)).toBe(200);
   });
 
-  it('answers 404 once its message is removed', async () => {
+  it('returns 404 once its message is removed', async () => {
     const { message, fileKey, attachmentId } = await sendWorksheet();
     await pushNote(server, room.member, attachmentId);
     await room.endMembership(room.teacher, room.member);
@@ -57,7 +57,7 @@ describe('the file of a former member', () => {
     expect(await getFileStatus(fileKey)).toBe(404);
   });
 
-  it('answers 404 when it was sent after they left', async () => {
+  it('returns 404 when it was sent after they left', async () => {
     await room.endMembership(room.teacher, room.member);
     const { fileKey, attachmentId } = await sendWorksheet();
 
@@ -81,7 +81,7 @@ describe("a classmate's attachment from before a student joined", () => {
     expect(await lookUpMessages({ attachmentIds: [attachmentId] }, student)).toEqual([]);
   });
 
-  it('answers 404 after they store an annotation under its ID', async () => {
+  it('returns 404 after they store an annotation under its ID', async () => {
     const { fileKey, attachmentId, student } = await joinAfterAttachment();
 
     await pushNote(server, student, attachmentId);

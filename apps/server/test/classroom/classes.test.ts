@@ -70,7 +70,7 @@ describe('joining', () => {
     expect((await room.requestJoin(student, body.joinCode)).status).toBe(200);
   });
 
-  it.each([{ joiningOpen: false }, { archived: true }])('refuses after %j', async (changes) => {
+  it.each([{ joiningOpen: false }, { archived: true }])('rejects after %j', async (changes) => {
     await room.requestUpdate(changes).expect(200);
 
     const response = await room.requestJoin(await createUser(server));
@@ -138,7 +138,7 @@ describe('leaving and removal', () => {
     });
   });
 
-  it("refuses a removed student's join", async () => {
+  it("rejects a removed student's join", async () => {
     await room.endMembership(room.teacher, room.member);
 
     expect((await room.requestJoin(room.member)).body.code).toBe('removed_from_class');
@@ -166,19 +166,19 @@ describe('leaving and removal', () => {
 });
 
 describe('archiving', () => {
-  it('refuses messages', async () => {
+  it('rejects messages', async () => {
     await room.requestUpdate({ archived: true }).expect(200);
 
     expect((await room.requestSend(room.teacher)).body.code).toBe('thread_archived');
   });
 
-  it('refuses changes to the class', async () => {
+  it('rejects changes to the class', async () => {
     await room.requestUpdate({ archived: true }).expect(200);
 
     expect((await room.requestUpdate({ name: 'Biology' })).body.code).toBe('class_archived');
   });
 
-  it('refuses changes to its groups', async () => {
+  it('rejects changes to its groups', async () => {
     await room.requestUpdate({ archived: true }).expect(200);
 
     expect((await room.requestGroupUpdate({ name: 'Stars' })).body.code).toBe('class_archived');

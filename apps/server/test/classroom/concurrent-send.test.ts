@@ -37,7 +37,7 @@ function removeFromClassThread(transaction: Transaction, studentId: string) {
   return members.removeStudents(transaction, room.classThreadId, [studentId]);
 }
 
-it("refuses a send that overlaps the sender's removal", async () => {
+it("rejects a send that overlaps the sender's removal", async () => {
   const { body } = await sendDuringChange((transaction) =>
     removeFromClassThread(transaction, room.member.id),
   );
@@ -46,7 +46,7 @@ it("refuses a send that overlaps the sender's removal", async () => {
   expect(await room.listTexts(room.teacher)).toEqual([]);
 });
 
-it('refuses a send that overlaps turning replies off', async () => {
+it('rejects a send that overlaps turning replies off', async () => {
   const { body } = await sendDuringChange((transaction) =>
     transaction
       .update(threads)

@@ -67,7 +67,7 @@ describe('removing', () => {
     expect(await room.getMessage(room.member, message)).toMatchObject({ removed: true });
   });
 
-  it('is refused in an archived class', async () => {
+  it('is rejected in an archived class', async () => {
     const { id } = await room.sendMessage(room.member);
     await room.requestUpdate({ archived: true }).expect(200);
 

@@ -20,7 +20,7 @@ describe('sending', () => {
     });
   });
 
-  it('answers already_sent to the retry of a sender who has left the group', async () => {
+  it('returns already_sent to the retry of a sender who has left the group', async () => {
     const { id } = await room.sendMessage(room.member, room.groupAudience);
     await room.requestGroupUpdate({ studentIds: [] }).expect(200);
 
@@ -115,7 +115,7 @@ describe('turning replies off', () => {
     return request.send({ repliesEnabled: false });
   }
 
-  it('refuses students but not the teacher', async () => {
+  it('rejects students but not the teacher', async () => {
     await requestRepliesOff(room.classThreadId).expect(200);
 
     expect((await room.requestSend(room.member)).body.code).toBe('replies_disabled');

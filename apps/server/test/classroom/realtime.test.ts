@@ -56,11 +56,11 @@ describe('events', () => {
 });
 
 describe('connections', () => {
-  it('refuses an unknown token with 401', async () => {
+  it('rejects an unknown token with 401', async () => {
     await expect(openSocket(server, { id: '', token: 'unknown' })).rejects.toThrow('401');
   });
 
-  it("refuses a socket beyond the account's limit with 429", async () => {
+  it("rejects a socket beyond the account's limit with 429", async () => {
     for (let count = 0; count < LIMITS.accountMaxSockets; count++)
       await openSocket(server, room.member);
 
@@ -93,7 +93,7 @@ describe('connections', () => {
     expect(await drainFrames()).toContainEqual({ event: 'heartbeat', data: {} });
   });
 
-  it('terminates a socket that does not answer a ping', async () => {
+  it('terminates a socket that does not respond to a ping', async () => {
     const { socket, closeCode } = await openSocket(server, room.member, { autoPong: false });
     server.app.get(SocketRegistry).sendHeartbeats();
     await once(socket, 'ping');

@@ -18,7 +18,7 @@ async function listAwaitingIds() {
 }
 
 describe('submitHomework', () => {
-  it('stores the work in the private thread', async () => {
+  it('stores the submission in the private thread', async () => {
     const homework = await room.sendHomework();
 
     const submission = await room.submitHomework(room.member, homework);

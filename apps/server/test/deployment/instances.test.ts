@@ -61,7 +61,7 @@ describe('sign-out', () => {
     expect(await closeCode).toBe(4401);
   });
 
-  it('makes the other instance refuse the token at once', async () => {
+  it('makes the other instance reject the token at once', async () => {
     await secondServer.createClient(room.member).get('/threads').expect(200);
 
     await firstServer.createClient(room.member).post('/auth/signout').expect(204);
@@ -135,7 +135,7 @@ describe('the send limit', () => {
     expect(await firstServer.database.$count(attemptCounters, isSendCounter())).toBe(0);
   });
 
-  it('refuses only the account that has reached it', async () => {
+  it('rejects only the account that has reached it', async () => {
     await countAdmittedSends(servers, MAX_COUNT);
 
     const response = await room.requestSend(room.member);

@@ -34,7 +34,7 @@ describe('applyMigrations', () => {
 });
 
 describe('the built server exits with status 1 and the cause', () => {
-  async function expectRefusal(environment: NodeJS.ProcessEnv, cause: string) {
+  async function expectRejection(environment: NodeJS.ProcessEnv, cause: string) {
     const { url } = await openEmptyDatabase();
     const env = { DATABASE_URL: url, STORAGE_DIRECTORY: tmpdir(), PORT: '0', ...environment };
 
@@ -51,17 +51,17 @@ describe('the built server exits with status 1 and the cause', () => {
   }
 
   it('for an invalid variable', () =>
-    expectRefusal({ PORT: 'http' }, 'Invalid configuration. PORT'));
+    expectRejection({ PORT: 'http' }, 'Invalid configuration. PORT'));
 
-  it('for a database without migrations', () => expectRefusal({}, 'npm run db:migrate'));
+  it('for a database without migrations', () => expectRejection({}, 'npm run db:migrate'));
 
   it('for a storage directory that is a file', () =>
-    expectRefusal({ STORAGE_DIRECTORY: SERVER_PATH }, 'is not a writable directory'));
+    expectRejection({ STORAGE_DIRECTORY: SERVER_PATH }, 'is not a writable directory'));
 
   it('for an unreachable database', async () => {
     const DATABASE_URL = await getClosedLoopbackUrl('postgres://127.0.0.1/school');
 
-    await expectRefusal({ DATABASE_URL }, 'Cannot connect to PostgreSQL');
+    await expectRejection({ DATABASE_URL }, 'Cannot connect to PostgreSQL');
   });
 
   it('for an unreachable bucket', async () => {
@@ -73,6 +73,6 @@ describe('the built server exits with status 1 and the cause', () => {
       S3_SECRET_ACCESS_KEY: 'secret',
     };
 
-    await expectRefusal(environment, 'Cannot use the bucket files');
+    await expectRejection(environment, 'Cannot use the bucket files');
   });
 });

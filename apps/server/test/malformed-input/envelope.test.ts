@@ -5,7 +5,7 @@ import { LIMITS } from '../../src/common/limits.js';
 import { useTestServer } from '../support/test-server.js';
 import { createFixture, type Fixture } from './fixture.js';
 import { type Route, ROUTES } from './openapi-routes.js';
-import { checkValues, expectRefusal, SERVER_ENVIRONMENT } from './properties.js';
+import { checkValues, expectRejection, SERVER_ENVIRONMENT } from './properties.js';
 import { type RouteRequest, sendRequest } from './route-request.js';
 import { VALID_REQUESTS } from './valid-requests.js';
 
@@ -43,18 +43,18 @@ describe('an unreadable JSON body', () => {
   // The body of a request to /files is never parsed.
   const routes = ROUTES.filter(({ path }) => !path.startsWith('/files/'));
 
-  it.each(routes)('is refused by $method $path', (route) =>
+  it.each(routes)('is rejected by $method $path', (route) =>
     checkValues(route.operationId, UNREADABLE_BODIES, async (changes) =>
-      expectRefusal(await sendWithChanges(route, changes as RouteRequest), [400, 413, 415]),
+      expectRejection(await sendWithChanges(route, changes as RouteRequest), [400, 413, 415]),
     ),
   );
 });
 
 describe('an invalid Authorization header', () => {
-  it.each(ROUTES.filter(({ isPublic }) => !isPublic))('is refused by $method $path', (route) =>
+  it.each(ROUTES.filter(({ isPublic }) => !isPublic))('is rejected by $method $path', (route) =>
     checkValues(route.operationId, INVALID_AUTHORIZATIONS, async (value) => {
       const header = { Authorization: String(value) };
-      expectRefusal(await sendWithChanges(route, { header }), [401]);
+      expectRejection(await sendWithChanges(route, { header }), [401]);
     }),
   );
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { PATH_LIKE_TEXTS, PROTOTYPE_KEYS } from './invalid-values.js';
 import type { Schema } from './openapi-routes.js';
 
-// Values that fit a field's schema, so they reach the services, which may accept or refuse them.
+// Values that fit a field's schema, so they reach the services, which may accept or reject them.
 
 const EXTREME_TEXTS_BY_FORMAT: Record<string, string[]> = {
   uuid: ['00000000-0000-0000-0000-000000000000', 'FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF'],

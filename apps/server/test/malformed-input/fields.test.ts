@@ -10,8 +10,8 @@ import { type Field, openApiDocument, ROUTES } from './openapi-routes.js';
 import {
   checkValues,
   expectReadsToSucceed,
-  expectRefusal,
-  expectSuccessOrRefusal,
+  expectRejection,
+  expectSuccessOrRejection,
   SERVER_ENVIRONMENT,
 } from './properties.js';
 import { sendRequest } from './route-request.js';
@@ -39,22 +39,22 @@ describe.each(ROUTES.map((route) => [`${route.method} ${route.path}`, route] as 
       return sendRequest(server, route, set(cloneDeep(await createValidRequest()), keys, value));
     }
 
-    it.each(namedFields)('refuses an invalid %s', async (fieldName, field) => {
+    it.each(namedFields)('rejects an invalid %s', async (fieldName, field) => {
       const values = createInvalidValues(field, get(await createValidRequest(), field.keys));
 
       await checkValues(routeName + fieldName, values, async (value) =>
-        expectRefusal(await sendWithValue(field, value), [400, 404, 413, 416, 422]),
+        expectRejection(await sendWithValue(field, value), [400, 404, 413, 416, 422]),
       );
     });
 
     it.each(namedFields.filter(([, { keys }]) => keys[0] !== 'header'))(
-      'accepts or refuses an extreme %s',
+      'accepts or rejects an extreme %s',
       async (fieldName, field) => {
         const validValue = get(await createValidRequest(), field.keys);
         const values = createExtremeValues(field.schema, field.keys.at(-1), validValue);
 
         await checkValues(routeName + fieldName, values, async (value) =>
-          expectSuccessOrRefusal(await sendWithValue(field, value)),
+          expectSuccessOrRejection(await sendWithValue(field, value)),
         );
       },
     );

@@ -3,7 +3,7 @@ import { LIMITS } from '../../src/common/limits.js';
 import type { Field, Schema } from './openapi-routes.js';
 import { RawText } from './route-request.js';
 
-// Values that the API must refuse.
+// Values that the API must reject.
 
 const UUID = '3f2b8c1e-7a4d-4e9b-8c5f-1d2e3f4a5b6c';
 export const PATH_LIKE_TEXTS = [

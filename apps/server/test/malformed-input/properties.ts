@@ -36,7 +36,7 @@ export function checkValues(
   });
 }
 
-export function expectRefusal({ statusCode, text }: RouteResponse, statusCodes: number[]): void {
+export function expectRejection({ statusCode, text }: RouteResponse, statusCodes: number[]): void {
   expect(statusCodes, text.slice(0, 200)).toContain(statusCode);
   expect(JSON.parse(text)).toMatchObject({
     statusCode,
@@ -45,8 +45,9 @@ export function expectRefusal({ statusCode, text }: RouteResponse, statusCodes: 
   });
 }
 
-export function expectSuccessOrRefusal(response: RouteResponse): void {
-  if (response.statusCode >= 300) expectRefusal(response, [400, 401, 403, 404, 409, 413, 416, 422]);
+export function expectSuccessOrRejection(response: RouteResponse): void {
+  if (response.statusCode >= 300)
+    expectRejection(response, [400, 401, 403, 404, 409, 413, 416, 422]);
 }
 
 /** An accepted value must not break the routes that return it. */

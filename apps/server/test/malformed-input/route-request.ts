@@ -47,13 +47,13 @@ function encodeBody(body: unknown): Buffer {
   return Buffer.from(json?.replace(`"${placeholder}"`, () => rawText) ?? '');
 }
 
-/** Uses node:http, because other clients normalize or refuse a malformed URL. */
+/** Uses node:http, because other clients normalize or reject a malformed URL. */
 export async function sendRequest(
   server: TestServer,
   route: Route,
   request: RouteRequest,
 ): Promise<RouteResponse> {
-  // A 429 would hide the route's answer to the input.
+  // A 429 would hide the route's response to the input.
   await server.database.delete(attemptCounters);
 
   const body = encodeBody(request.body);

@@ -6,8 +6,8 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { isConnectionFailure } from '../../src/database/database-errors.js';
 import { S3Storage } from '../../src/storage/s3-storage.js';
 
-it('treats a connect timeout as a connection failure, which the API answers with 503', async () => {
-  // The lookup never answers, so the socket stays in its connecting state.
+it('treats a connect timeout as a connection failure, which the API reports with 503', async () => {
+  // The lookup never completes, so the socket stays in its connecting state.
   const createConnection = vi
     .spyOn(Agent.prototype, 'createConnection')
     .mockImplementation(() => new Socket().connect({ host: 'localhost', port: 1, lookup() {} }));

@@ -13,7 +13,7 @@ const READ_TIMEOUT_MS = 1000;
 // Larger than the socket and stream buffers, so that backpressure reaches the store.
 const LARGE_OBJECT_BYTES = 32 * 1024 ** 2;
 
-/** Starts a mock store that answers every request with `writeResponse`. */
+/** Starts a mock store that responds to every request with `writeResponse`. */
 async function startMockStore(writeResponse: (response: ServerResponse) => unknown) {
   const responses: ServerResponse[] = [];
   const store = createServer((_request, response) => {

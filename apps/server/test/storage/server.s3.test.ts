@@ -102,7 +102,7 @@ describe('failures', () => {
     return get(`${server.url}/files/${key}`, { headers }).on('error', () => {});
   }
 
-  it('answers a chunk with a server error while the store is down', async () => {
+  it('responds to a chunk with a server error while the store is down', async () => {
     const { relay, relayedServer } = await startRelayedServer();
     relay.closeRelay();
     const upload = new TestUpload(relayedServer, user, Buffer.alloc(CHUNK_BYTES));

@@ -7,7 +7,7 @@ import type { TestUser } from './factories.js';
 import type { TestServer } from './test-server.js';
 import { WAIT_OPTIONS } from './wait-options.js';
 
-/** Opens /ws for the current test. Rejects when the server refuses the upgrade. */
+/** Opens /ws for the current test. Rejects when the server rejects the upgrade. */
 export async function openSocket(
   server: TestServer,
   user: Pick<TestUser, 'id' | 'token'>,

@@ -63,7 +63,7 @@ export const messages = pgTable(
   ],
 );
 
-/** A frozen copy: it refers to immutable files and never to the sender's library item. */
+/** A snapshot: it refers to immutable files and never to the sender's library item. */
 export const attachments = pgTable(
   'attachments',
   {

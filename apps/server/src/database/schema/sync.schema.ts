@@ -43,7 +43,7 @@ export const syncRecords = pgTable(
     itemId: uuid().notNull(),
     stream: text().$type<SyncStream>().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
-    /** Validated JSON, or null for a removed record. jsonb would refuse U+0000 in a note. */
+    /** Validated JSON, or null for a removed record. jsonb would reject U+0000 in a note. */
     data: text(),
     sizeBytes: integer().notNull(),
     /** The last writer. For a deleted item, the device that deleted it. */

@@ -31,7 +31,7 @@ export class AccountDeletionRepository {
     await transaction.delete(libraryItems).where(eq(libraryItems.ownerId, userId));
   }
 
-  /** Lists the snapshots that teachers uploaded to return work, which include the student's ink. */
+  /** Lists the snapshots that teachers uploaded for returns, which include the student's annotations. */
   async findReturnSnapshotKeys(transaction: Transaction, studentId: string): Promise<string[]> {
     const rows = await transaction
       .select({ key: attachments.snapshotKey })
@@ -51,7 +51,7 @@ export class AccountDeletionRepository {
   }
 
   async deleteStudentActivity(transaction: Transaction, studentId: string): Promise<void> {
-    // A return holds a copy of the student's work.
+    // A return holds a copy of the student's submission.
     const isReturn = isReturnTo(messages, studentId);
     const isOwnMessage = and(eq(messages.senderId, studentId), isNull(messages.purgeAt));
     await this.eraseUserMessages(transaction, studentId, or(isOwnMessage, isReturn)!);

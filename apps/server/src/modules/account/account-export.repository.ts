@@ -136,7 +136,7 @@ export class AccountExportRepository {
       .where(isProgressOfStudent(homeworkProgress, userId));
   }
 
-  /** Lists the user's uploads, and the files of the work that was returned to them. */
+  /** Lists the user's uploads, and the files of the submissions that were returned to them. */
   findFiles(userId: string) {
     const { key, kind, extension, sizeBytes, createdAt } = files;
     const returnedKeys = this.database

@@ -34,7 +34,7 @@ export class AttemptsService {
     );
   }
 
-  /** Call before the guarded work, so that concurrent attempts cannot exceed the limit. */
+  /** Call before the guarded operation, so that concurrent attempts cannot exceed the limit. */
   async consumeAttempt(
     limit: AttemptLimit,
     subject: string,

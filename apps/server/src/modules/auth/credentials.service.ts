@@ -32,7 +32,7 @@ export class CredentialsService {
     private readonly attempts: AttemptsService,
   ) {}
 
-  /** A wrong password answers 403, because clients end their session on 401. */
+  /** A wrong password returns 403, because clients end their session on 401. */
   async assertPassword({ id, sessionId }: AuthenticatedUser, password: string): Promise<void> {
     await this.attempts.limitGuesses(
       CONFIRM_PASSWORD_LIMIT,

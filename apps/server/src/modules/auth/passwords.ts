@@ -16,7 +16,7 @@ const limitConcurrency = pLimit(availableParallelism() >= 8 ? 2 : 1);
 
 /**
  * A request keeps its position after its client times out, so retries would lengthen the queue
- * until none succeeds. Call this before counting an attempt, so that a refusal costs none.
+ * until none succeeds. Call this before counting an attempt, so that a rejection costs none.
  */
 export function assertHashQueueAvailable(): void {
   if (limitConcurrency.pendingCount < MAX_QUEUED_HASH_COUNT) return;

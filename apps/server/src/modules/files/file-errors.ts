@@ -1,6 +1,6 @@
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
-import type { InspectionRefusal } from './inspection/inspection-result.js';
+import type { InspectionRejection } from './inspection/inspection-result.js';
 
 export function createFileMissingError(fileKeys: string[]): ApiException {
   return new ApiException('file_missing', { details: { fileKeys } });
@@ -23,8 +23,8 @@ export function createOffsetMismatchError(receivedBytes: number): ApiException {
   return new ApiException('offset_mismatch', { details: { receivedBytes } });
 }
 
-export function createRefusalError(refusal: InspectionRefusal): ApiException {
-  switch (refusal) {
+export function createRejectionError(rejection: InspectionRejection): ApiException {
+  switch (rejection) {
     case 'unreadable':
       return new ApiException('file_unreadable');
     case 'unplayable':

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { FileStorage } from '../../storage/file-storage.js';
 import { FileCleanupService } from './file-cleanup.service.js';
-import { createFileMissingError, createRefusalError } from './file-errors.js';
+import { createFileMissingError, createRejectionError } from './file-errors.js';
 import { FilesRepository } from './files.repository.js';
 import type { FileRow, UploadKind } from '../../database/schema/files.schema.js';
 import { inspectFile } from './inspection/inspect-file.js';
@@ -16,20 +16,20 @@ export class FileVerificationService {
 
   /**
    * Returns the owner's complete upload with its metadata, and discards one whose content is
-   * refused. The first call for a file can take seconds, so make it outside a transaction.
+   * rejected. The first call for a file can take seconds, so make it outside a transaction.
    */
   async getVerifiedFile(ownerId: string, key: string, kinds: UploadKind[]): Promise<FileRow> {
     const file = await this.files.findFile(key);
     if (file?.ownerId !== ownerId || file.receivedBytes !== null) {
       throw createFileMissingError([key]);
     }
-    if (!kinds.some((kind) => kind === file.kind)) throw createRefusalError('unreadable');
+    if (!kinds.some((kind) => kind === file.kind)) throw createRejectionError('unreadable');
     if (file.mimeType) return file;
 
     const result = await inspectFile(this.storage, file);
-    if ('refusal' in result) {
+    if ('rejection' in result) {
       await this.cleanup.discardUpload(ownerId, key);
-      throw createRefusalError(result.refusal);
+      throw createRejectionError(result.rejection);
     }
     // The text is stored first, so that a verified handout always has it.
     if (result.text) await this.files.insertText(key, result.text);

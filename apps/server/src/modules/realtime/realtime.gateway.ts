@@ -9,12 +9,12 @@ import { SessionsService } from '../auth/sessions.service.js';
 import { NotificationListener } from './notification-listener.js';
 import { SocketRegistry } from './socket-registry.js';
 
-// A suspended device never answers a close frame, and its socket would delay a shutdown.
+// A suspended device never responds to a close frame, and its socket would delay a shutdown.
 const CLOSE_TIMEOUT_MS = 2000;
 // Each buffered fragment keeps the 64 KB read buffer that it arrived in.
 const MAX_FRAGMENTS_PER_MESSAGE = 4;
 
-function refuseUpgrade(stream: Duplex, statusCode: number): void {
+function rejectUpgrade(stream: Duplex, statusCode: number): void {
   const statusLine = `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`;
   stream.end(`${statusLine}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
 }
@@ -59,18 +59,18 @@ export class RealtimeGateway implements OnApplicationBootstrap {
     head: Buffer,
   ): Promise<void> {
     const [path, query] = (request.url ?? '').split('?');
-    if (path !== '/ws') return refuseUpgrade(stream, 404);
+    if (path !== '/ws') return rejectUpgrade(stream, 404);
 
     const parameters = new URLSearchParams(query);
     const versionError = findApiVersionError(parameters.get('apiVersion') ?? undefined);
-    if (versionError) return refuseUpgrade(stream, versionError.body.statusCode);
+    if (versionError) return rejectUpgrade(stream, versionError.body.statusCode);
 
     const token = parameters.get('token') ?? '';
     const user = await this.sessions.findUserByToken(token);
-    if (!user) return refuseUpgrade(stream, 401);
-    if (!this.listener.isListening) return refuseUpgrade(stream, 503);
+    if (!user) return rejectUpgrade(stream, 401);
+    if (!this.listener.isListening) return rejectUpgrade(stream, 503);
     if (this.sockets.countSockets(user.id) >= LIMITS.accountMaxSockets) {
-      return refuseUpgrade(stream, 429);
+      return rejectUpgrade(stream, 429);
     }
 
     this.server.handleUpgrade(request, stream, head, (socket) => {

@@ -25,7 +25,7 @@ function sendFrame(socket: WebSocket, frame: string): void {
   if (socket.bufferedAmount > LIMITS.socketMaxBufferedBytes) socket.terminate();
 }
 
-/** The app sends only pongs. The limit also bounds the pongs that ws queues in answer to pings. */
+/** The app sends only pongs. The limit also bounds the pongs that ws queues in response to pings. */
 function limitReceivedFrames(connection: Connection): void {
   const countFrame = () => {
     connection.receivedFrameCount += 1;

@@ -55,11 +55,11 @@ export class ItemWriterService {
 
     const merged = incoming && mergeItem(previous, incoming, fields);
     const scope = { ownerId, itemId, deviceId, baseVersion };
-    const isDeletionRefused =
+    const isDeletionRejected =
       isDeleted(merged) &&
       (!isDeleted(previous) || merged === null) &&
       (await this.records.hasConcurrentAnnotation(transaction, scope));
-    const next = isDeletionRefused
+    const next = isDeletionRejected
       ? { ...(merged ?? previous), deletedAt: previous.deletedAt }
       : merged;
     return this.writeItem(write, { itemId, stored, next });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { BooksRepository } from '../../catalog/books.repository.js';
-import { createRefusalError } from '../../files/file-errors.js';
+import { createRejectionError } from '../../files/file-errors.js';
 import { FileVerificationService } from '../../files/file-verification.service.js';
 import { isPlayableContainer } from '../../files/inspection/playable-media.js';
 import { LibraryItemsRepository } from '../../library/library-items.repository.js';
@@ -19,7 +19,7 @@ export class AttachmentsService {
 
   /**
    * Checks that every key is a complete upload of the sender, of the kind that its use needs. The
-   * only exception is a file of `source`: the homework being submitted, or the work being returned.
+   * only exception is a file of `source`: the homework being submitted, or the submission being returned.
    */
   async verifyAttachments(
     senderId: string,
@@ -66,7 +66,7 @@ export class AttachmentsService {
     const { extension } = await this.files.getVerifiedFile(senderId, key, [kind]);
     // Release 1.0.0 verified media in any container.
     if (kind !== 'handout' && !isPlayableContainer(extension ?? '')) {
-      throw createRefusalError('unplayable');
+      throw createRejectionError('unplayable');
     }
   }
 

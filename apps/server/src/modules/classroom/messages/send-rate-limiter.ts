@@ -57,7 +57,7 @@ export class SendRateLimiter {
 
   private createBatch(senderId: string, maxCount: number, previous?: Batch): Batch {
     const size = maxCount / BATCH_COUNT_PER_WINDOW;
-    // One reservation at a time, so that a flood takes one connection and is refused in order.
+    // One reservation at a time, so that a flood takes one connection and is rejected in order.
     const isGranted = previous?.isGranted.then(() =>
       this.reserveBatch(senderId, size, maxCount - size),
     );
@@ -70,7 +70,7 @@ export class SendRateLimiter {
       await this.attempts.consumeAttempt(limit, senderId, { cost });
     } catch (error) {
       if (error instanceof ApiException) return false;
-      // Refusing the batch would block the sender after the database has recovered.
+      // Rejecting the batch would block the sender after the database has recovered.
       this.logger.error(error);
     }
     return true;

@@ -37,7 +37,7 @@ export function parseInspectorOutput(stdout: string): InspectionResult | null {
   const [resultLine, ...recordLines] = stdout.split('\n').slice(0, -1);
   if (!resultLine) return null;
   const result = JSON.parse(resultLine) as InspectionResult;
-  if ('refusal' in result || !result.metadata.pages) return result;
+  if ('rejection' in result || !result.metadata.pages) return result;
 
   const records = recordLines.map((line) => JSON.parse(line) as TextRecord);
   const language = records.find((record) => 'language' in record)?.language ?? null;
@@ -62,7 +62,7 @@ export function runInspector(
         if (result) resolve(result);
         else if (error?.killed && isAwaitingContent)
           reject(new Error(`The storage did not deliver the file within ${timeoutMs} ms`));
-        else if (error && hasExceededLimit(error)) resolve({ refusal: 'unreadable' });
+        else if (error && hasExceededLimit(error)) resolve({ rejection: 'unreadable' });
         else reject(new Error(`The inspector failed: ${error?.message ?? 'no output'}`));
       },
     );
@@ -77,7 +77,7 @@ export function runInspector(
 }
 
 async function inspectSnapshot(content: Readable): Promise<InspectionResult> {
-  if (!isJSON(await text(content))) return { refusal: 'unreadable' };
+  if (!isJSON(await text(content))) return { rejection: 'unreadable' };
   return {
     metadata: { mimeType: 'application/json', extension: 'json', pages: null, durationSec: null },
   };

@@ -16,8 +16,8 @@ export async function inspectMedia(
   kind: 'audio' | 'video',
 ): Promise<InspectionResult> {
   const probe = await probeMedia(content, sizeBytes).catch(() => undefined);
-  if (!probe || (kind === 'audio' && !probe.hasAudio)) return { refusal: 'unreadable' };
-  if (!isPlayableMedia(probe, kind)) return { refusal: 'unplayable' };
+  if (!probe || (kind === 'audio' && !probe.hasAudio)) return { rejection: 'unreadable' };
+  if (!isPlayableMedia(probe, kind)) return { rejection: 'unplayable' };
 
   const { mimeType, extension, durationSec } = probe;
   return {

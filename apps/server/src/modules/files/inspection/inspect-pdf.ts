@@ -47,8 +47,8 @@ export async function inspectPdf(
   try {
     const document = new PdfDocument(pdfium, await buffer(content));
     const pageCount = pdfium.FPDF_GetPageCount(document.handle);
-    if (pageCount < 1) return { refusal: 'unreadable' };
-    if (pageCount > LIMITS.handoutMaxPages) return { refusal: 'tooManyPages' };
+    if (pageCount < 1) return { rejection: 'unreadable' };
+    if (pageCount > LIMITS.handoutMaxPages) return { rejection: 'tooManyPages' };
 
     const pages = readPageSizes(pdfium, document.handle, pageCount);
     return {
@@ -57,6 +57,6 @@ export async function inspectPdf(
     };
   } catch (error) {
     const isPasswordRequired = error instanceof PdfOpenError && error.isPasswordRequired;
-    return { refusal: isPasswordRequired ? 'passwordRequired' : 'unreadable' };
+    return { rejection: isPasswordRequired ? 'passwordRequired' : 'unreadable' };
   }
 }

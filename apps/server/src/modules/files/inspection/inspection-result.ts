@@ -7,10 +7,10 @@ export type FileMetadata = Pick<FileRow, 'pages' | 'durationSec'> & {
   extension: string;
 };
 
-export type InspectionRefusal = 'unreadable' | 'unplayable' | 'passwordRequired' | 'tooManyPages';
+export type InspectionRejection = 'unreadable' | 'unplayable' | 'passwordRequired' | 'tooManyPages';
 
 /** One line of the inspector's output after its result. */
 export type TextRecord = { language: string } | { page: PageText };
 
 export type InspectionResult =
-  { metadata: FileMetadata; text?: FileText } | { refusal: InspectionRefusal };
+  { metadata: FileMetadata; text?: FileText } | { rejection: InspectionRejection };
