@@ -56,17 +56,29 @@ it('sends class.updated to an enrolled student when a classmate is added', async
   expect(await drainFrames()).toMatchObject([{ event: 'class.updated' }]);
 });
 
-it('gives a student an account, a class with its threads, and books', async () => {
-  const book = await createBook(server);
+it('gives a student an account in their class', async () => {
+  const { signIn } = await importRoster([buildRow('zoe')]);
 
-  const { signIn } = await importRoster([buildRow('zoe', { books: book.id })]);
-
-  const { client, classRoom } = await signIn('zoe');
+  const { classRoom } = await signIn('zoe');
   expect(classRoom).toMatchObject({ name: '6B', teacherName: 'neri' });
+});
+
+it("gives a student their class's threads", async () => {
+  const { signIn } = await importRoster([buildRow('zoe')]);
+
+  const { client } = await signIn('zoe');
   expect((await client.get('/threads')).body).toMatchObject([
     { audienceType: 'class', canSend: true },
     { audienceType: 'student', canSend: true },
   ]);
+});
+
+it('gives a student their books', async () => {
+  const book = await createBook(server);
+
+  const { signIn } = await importRoster([buildRow('zoe', { books: book.id })]);
+
+  const { client } = await signIn('zoe');
   await client.get(`/books/${book.id}`).expect(200);
 });
 
