@@ -217,7 +217,12 @@ const MESSAGE_REQUESTS: RequestFactories = {
   saveHomeworkProgress: ({ student, homework: { id, homework } }) => ({
     user: student,
     path: { id },
-    body: { done: false, completedStepIds: homework.stepIds },
+    body: {
+      done: false,
+      completedStepIds: homework.stepIds,
+      addedStepIds: homework.stepIds,
+      removedStepIds: [randomUUID()],
+    },
   }),
   listSubmissions: ({ teacher, homework }) => ({ user: teacher, path: { id: homework.id } }),
   submitHomework: ({ student, studentAttachment, homework: { id, sentAt } }) => ({
