@@ -1,9 +1,7 @@
-import { unwrap } from '@deskleaf/api-client';
 import { createStore } from 'zustand';
 
 import {
   findBookContent,
-  insertBookContent,
   listPendingDownloadIds,
   setDownloadPending,
   type BookContent,
@@ -11,18 +9,12 @@ import {
 import type { AccountContext } from '@/services/common/accountContext';
 import { getBookDirectoryPath } from '@/services/common/filePaths';
 
-import {
-  getPageFileRank,
-  listPageFiles,
-  ON_SCREEN_RANK,
-  sumEstimatedBytes,
-  TEXT_RANK,
-  type CurrentPage,
-  type PageFile,
-  type PublisherFile,
-} from './bookFiles';
+import { createBookContentLoader } from './bookContent';
+import { TEXT_RANK, type PublisherFile } from './bookFiles';
 import { ensureBookText } from './bookTexts';
-import { DownloadQueue, URGENT_RANK, type DownloadTask, type PauseReason } from './downloadQueue';
+import { DownloadQueue, URGENT_RANK, type PauseReason } from './downloadQueue';
+import { FileTaskFactory } from './fileTaskFactory';
+import { PageFileIndex } from './pageFileIndex';
 import { PublisherCache } from './publisherCache';
 
 export interface BookDownloadState {
@@ -30,47 +22,27 @@ export interface BookDownloadState {
   percent: number;
 }
 
-async function ensureBookContent(
-  { api, database }: AccountContext,
-  bookId: string,
-): Promise<BookContent> {
-  const storedContent = await findBookContent(database, bookId);
-  if (storedContent) return storedContent;
-  const { pages, outline, extras } = await unwrap(
-    api.GET('/books/{id}', { params: { path: { id: bookId } } }),
-  );
-  await insertBookContent(database, bookId, { pages, outline, extras });
-  return { pages, outline, extras };
-}
-
 /** Downloads books in the background and reports what is on the device. */
 export class BookDownloads {
   /** States by book ID, after `inspectBook`. It also notifies when a file arrives or is removed. */
   readonly store = createStore<Record<string, BookDownloadState>>(() => ({}));
 
+  /** Returns the book's pages, outline and extras. Only the first call needs the network. */
+  readonly loadBookContent: (bookId: string) => Promise<BookContent>;
+
   private readonly cache: PublisherCache;
   private readonly queue: DownloadQueue;
-  private readonly pageFilesByBookId = new Map<string, PageFile[]>();
+  private readonly pageFiles: PageFileIndex;
+  private readonly fileTasks: FileTaskFactory;
   private readonly pendingBookIds = new Set<string>();
-  private readonly requestCountsByPath = new Map<string, number>();
-  private readonly contentLoadsByBookId = new Map<string, Promise<BookContent>>();
-  private currentPage: CurrentPage | null = null;
 
   constructor(private readonly context: AccountContext) {
+    this.loadBookContent = createBookContentLoader(context);
     this.cache = new PublisherCache(context);
+    this.pageFiles = new PageFileIndex(this.cache);
+    this.fileTasks = new FileTaskFactory(this.cache);
     this.queue = new DownloadQueue(context, () => this.publishStates(this.pendingBookIds));
     this.runInBackground(this.resumePendingDownloads());
-  }
-
-  /** Returns the book's pages, outline and extras. Only the first call needs the network. */
-  loadBookContent(bookId: string): Promise<BookContent> {
-    const load =
-      this.contentLoadsByBookId.get(bookId) ??
-      ensureBookContent(this.context, bookId).finally(() =>
-        this.contentLoadsByBookId.delete(bookId),
-      );
-    this.contentLoadsByBookId.set(bookId, load);
-    return load;
   }
 
   /** Queues the book's text, and its page list, without which a search hit cannot open offline. */
@@ -89,7 +61,7 @@ export class BookDownloads {
 
   /** Starts the book's download, or moves `pageIndex` and its neighbours to the front. */
   setCurrentPage(bookId: string, pageIndex: number): void {
-    this.currentPage = { bookId, pageIndex };
+    this.fileTasks.currentPage = { bookId, pageIndex };
     this.runInBackground(this.startDownload(bookId));
   }
 
@@ -107,7 +79,7 @@ export class BookDownloads {
 
   /** Replaces the page's images, which are stored but unreadable. Other pages stay. */
   async redownloadPage(bookId: string, pageIndex: number): Promise<void> {
-    for (const file of this.pageFilesByBookId.get(bookId) ?? []) {
+    for (const file of this.pageFiles.listFiles(bookId)) {
       if (file.pageIndex === pageIndex) await this.cache.removeFile(file.path);
     }
     this.publishStates([bookId]);
@@ -130,9 +102,9 @@ export class BookDownloads {
 
   /** Derives the book's state from its files and puts it in `store`. */
   async inspectBook(bookId: string): Promise<void> {
-    if (!this.pageFilesByBookId.has(bookId)) {
+    if (!this.pageFiles.hasBook(bookId)) {
       const content = await findBookContent(this.context.database, bookId);
-      if (content) await this.registerPageFiles(bookId, content);
+      if (content) await this.pageFiles.addBook(bookId, content);
     }
     this.publishStates([bookId]);
   }
@@ -143,20 +115,15 @@ export class BookDownloads {
 
   /** Downloads `file` ahead of the others, until the returned function is called. */
   requestFile(file: PublisherFile): () => void {
-    this.changeRequestCount(file.path, 1);
     this.runInBackground(this.queueFile(file));
-    return () => this.changeRequestCount(file.path, -1);
-  }
-
-  private changeRequestCount(path: string, difference: number): void {
-    this.requestCountsByPath.set(path, (this.requestCountsByPath.get(path) ?? 0) + difference);
+    return this.fileTasks.markOnScreen(file.path);
   }
 
   private async queueFile(file: PublisherFile): Promise<void> {
     await this.cache.scanDirectory(file.path.slice(0, file.path.lastIndexOf('/')));
     if (this.cache.hasFile(file.path)) return this.publishStates([]);
     if (this.queue.hasTask(file.path)) return;
-    this.queue.addTasks([this.createFileTask(file, () => ON_SCREEN_RANK)]);
+    this.queue.addTasks([this.fileTasks.createOnScreenTask(file)]);
   }
 
   private async resumePendingDownloads(): Promise<void> {
@@ -166,49 +133,23 @@ export class BookDownloads {
     for (const bookId of bookIds) await this.inspectBook(bookId);
   }
 
-  private async registerPageFiles(bookId: string, content: BookContent): Promise<void> {
-    await this.cache.scanDirectory(getBookDirectoryPath(bookId));
-    this.pageFilesByBookId.set(bookId, listPageFiles(bookId, content));
-  }
-
-  private listMissingFiles(bookId: string): PageFile[] {
-    const pageFiles = this.pageFilesByBookId.get(bookId) ?? [];
-    return pageFiles.filter((file) => !this.cache.hasFile(file.path));
-  }
-
-  private createFileTask(file: PublisherFile, getRank: () => number): DownloadTask {
-    const run = (signal: AbortSignal) => this.cache.storeFile(file, signal);
-    return { id: file.path, bookId: file.bookId, getRank, run };
-  }
-
-  private createPageTask(file: PageFile): DownloadTask {
-    return this.createFileTask(file, () =>
-      getPageFileRank(file, this.currentPage, !!this.requestCountsByPath.get(file.path)),
-    );
-  }
-
   /** Queues the missing images or, while they are unknown, a task that loads the page list first. */
   private queueBook(bookId: string): void {
-    if (this.pageFilesByBookId.has(bookId)) {
-      this.queue.addTasks(this.listMissingFiles(bookId).map((file) => this.createPageTask(file)));
+    if (this.pageFiles.hasBook(bookId)) {
+      const missingFiles = this.pageFiles.listMissingFiles(bookId);
+      this.queue.addTasks(missingFiles.map((file) => this.fileTasks.createPageTask(file)));
       return;
     }
     const run = async (signal: AbortSignal) => {
-      await this.registerPageFiles(bookId, await this.loadBookContent(bookId));
+      await this.pageFiles.addBook(bookId, await this.loadBookContent(bookId));
       if (!signal.aborted) this.queueBook(bookId);
     };
     this.queue.addTasks([{ id: bookId, bookId, getRank: () => URGENT_RANK, run }]);
   }
 
   private getDownloadState(bookId: string): BookDownloadState {
-    const pageFiles = this.pageFilesByBookId.get(bookId);
-    const missingFiles = this.listMissingFiles(bookId);
-    if (pageFiles && missingFiles.length === 0) return { status: 'downloaded', percent: 100 };
-
-    const missingShare = pageFiles
-      ? sumEstimatedBytes(missingFiles) / sumEstimatedBytes(pageFiles)
-      : 1;
-    const percent = Math.floor((1 - missingShare) * 100);
+    const { isComplete, percent } = this.pageFiles.getProgress(bookId);
+    if (isComplete) return { status: 'downloaded', percent };
     if (!this.pendingBookIds.has(bookId)) return { status: 'notDownloaded', percent };
     if (!this.queue.hasTasksOfBook(bookId)) return { status: 'failed', percent };
     return { status: this.queue.pauseReason ?? 'downloading', percent };
@@ -225,8 +166,8 @@ export class BookDownloads {
     this.store.setState(Object.fromEntries(entries));
   }
 
-  private runInBackground(work: Promise<void>): void {
-    work.catch((error: unknown) => {
+  private runInBackground(operation: Promise<void>): void {
+    operation.catch((error: unknown) => {
       if (!this.context.signal.aborted) console.error('A book download step failed', error);
     });
   }
