@@ -104,7 +104,7 @@ test('downloads a game, plays it to its end and returns to the page', async ({ p
 });
 
 test.describe('offline', () => {
-  test('refuses a game download at once', async ({ device, page }) => {
+  test('rejects a game download at once', async ({ device, page }) => {
     await device.goOffline();
     await getButton(page, GAME).click();
 

@@ -6,7 +6,7 @@ import {
   createLargePdf,
   importHandouts,
   importMedia,
-  refuseUploads,
+  rejectUploads,
   SAMPLE_PATHS,
   writeDeviceFile,
 } from './support/imports';
@@ -43,7 +43,7 @@ test.describe('handouts', () => {
     expect(content.equals(Buffer.from(stored))).toBe(true);
   });
 
-  test('each refused file of a batch gets its own reason', async ({ page }) => {
+  test('each rejected file of a batch gets its own reason', async ({ page }) => {
     await importHandouts(
       page,
       await writeDeviceFile('Broken.pdf', '%PDF-1.7 and nothing else'),
@@ -59,7 +59,7 @@ test.describe('handouts', () => {
   });
 
   test('a failed upload names its cause and succeeds on retry', async ({ page }) => {
-    await refuseUploads(page);
+    await rejectUploads(page);
     await importHandouts(page, SAMPLE_PATHS.pdf);
     await page.getByRole('button', { name: 'Retry uploading water-cycle-diagram' }).click();
     await expect(page.getByText("You have reached today's upload limit")).toBeVisible();

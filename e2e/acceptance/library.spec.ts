@@ -21,7 +21,7 @@ test('lists a redeemed book with its title and subject in list view', async ({ d
   await expect(getShelfItem(page, 'Science 6')).toContainText('Science · Grade 6');
 });
 
-test('refuses a redeemed code with "Code already used" and adds no licence', async ({
+test('rejects a redeemed code with "Code already used" and adds no licence', async ({
   device,
   page,
 }) => {

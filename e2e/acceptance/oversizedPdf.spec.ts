@@ -2,7 +2,7 @@ import { createAccount, expect, test, unwrap } from '../support';
 import { createLargePdf, importHandouts, writeDeviceFile } from '../support/imports';
 import { openLibraryTab } from '../support/library';
 
-test('check 5: a 60 MB PDF is refused with the 50 MB limit message', async ({ device, page }) => {
+test('check 5: a 60 MB PDF is rejected with the 50 MB limit message', async ({ device, page }) => {
   const account = await createAccount('student');
   await device.signIn(account);
   await openLibraryTab(page, 'Handouts');

@@ -8,7 +8,7 @@ import {
   denyMicrophone,
   importHandouts,
   importMedia,
-  refuseUploads,
+  rejectUploads,
   SAMPLE_PATHS,
   writeDeviceFile,
 } from '../support/imports';
@@ -36,7 +36,7 @@ test('handouts', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByText('In the cloud')).toBeVisible();
 
-  await refuseUploads(page);
+  await rejectUploads(page);
   await importHandouts(page, await copySample('pdf', `${LONG_TITLE}.pdf`));
   await page.getByRole('button', { name: /^Retry uploading/ }).click();
   await capture('upload-failed');

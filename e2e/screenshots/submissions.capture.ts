@@ -4,7 +4,7 @@ import { uploadSampleFile } from '../../dev/seed/classroom/uploadSampleFile';
 import { expect, getSampleAccount, test, unwrap } from '../support';
 import { getHomeworkRow, openCalendarDay, postHomework } from '../support/agenda';
 import { getButton } from '../support/classes';
-import { refuseUploads } from '../support/imports';
+import { rejectUploads } from '../support/imports';
 import { createNotebook, getShelfItem, openLibraryTab } from '../support/library';
 import { createLongNamedClass, LONG_TITLE } from '../support/longNames';
 import { createClassWithStudent } from '../support/messages';
@@ -63,7 +63,7 @@ test('a refused notebook', async ({ device, page, capture }) => {
   await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('hand-in-choose-homework');
 
-  await refuseUploads(page);
+  await rejectUploads(page);
   await getButton(page, /^Cloud diary/).click();
   await getButton(page, 'Hand in').click();
   await getButton(page, 'Back').click();

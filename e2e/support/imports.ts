@@ -101,7 +101,7 @@ export async function denyMicrophone(page: Page): Promise<void> {
 }
 
 /** Makes the API refuse uploads as over the daily limit, until `page.unrouteAll()`. */
-export async function refuseUploads(page: Page): Promise<void> {
+export async function rejectUploads(page: Page): Promise<void> {
   const message = "You have reached today's upload limit. Try again tomorrow.";
   await page.route('**/files/*?kind=*', (route) =>
     route.fulfill({ status: 413, json: { statusCode: 413, code: 'daily_upload_limit', message } }),

@@ -63,7 +63,7 @@ function HandoutCover({ item }: { item: HandoutSource }) {
   const isOnline = useIsOnline();
   const [isMissing, setIsMissing] = useState(false);
   const { data: isRendered = false } = useQuery({
-    // Opening a handout downloads it, so a missing cover is worth another attempt.
+    // Opening a handout downloads it, so a missing cover is requested again.
     queryKey: ['handoutCover', item.fileKey, item.openedAt, isOnline],
     queryFn: () => ensureHandoutCover(account, item),
     enabled: isMissing,

@@ -66,7 +66,7 @@ function describeStatus(status: FileStatus): string {
       { percent: Math.round(status.fraction * 100) },
     );
   }
-  if (status.phase !== 'refused') return formatMessage(PHASE_LABELS[status.phase]);
+  if (status.phase !== 'rejected') return formatMessage(PHASE_LABELS[status.phase]);
   return isPermissionError(status.error)
     ? formatMessage({ id: 'library.import.accessDenied', defaultMessage: 'Access was denied' })
     : getUserMessage(status.error);
@@ -76,21 +76,21 @@ function FileRow({ kind, name, status }: { kind: ImportKind; name: string; statu
   const { formatMessage } = useIntl();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isRefused = status.phase === 'refused';
+  const isRejected = status.phase === 'rejected';
   return (
     <View style={styles.row}>
       <IconTile
-        icon={isRefused ? 'alert-circle' : KINDS[kind].icon}
-        tone={isRefused ? 'error' : KINDS[kind].tone}
+        icon={isRejected ? 'alert-circle' : KINDS[kind].icon}
+        tone={isRejected ? 'error' : KINDS[kind].tone}
       />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         <Text
-          role={isRefused ? 'alert' : undefined}
+          role={isRejected ? 'alert' : undefined}
           variant="detail"
-          color={isRefused ? 'error' : 'mutedText'}
+          color={isRejected ? 'error' : 'mutedText'}
         >
           {describeStatus(status)}
         </Text>
@@ -112,15 +112,15 @@ function FileRow({ kind, name, status }: { kind: ImportKind; name: string; statu
   );
 }
 
-/** Shows each picked file's progress, and the reason for each refusal. */
+/** Shows each picked file's progress, and the reason for each rejection. */
 export function ImportSheet({ batch, onClose }: { batch: ImportBatch; onClose: () => void }) {
   const { formatMessage } = useIntl();
   const styles = useStyles();
   const statuses = batch.files.map(({ status }) => status);
-  const refusals = statuses.filter((status) => status.phase === 'refused');
+  const rejections = statuses.filter((status) => status.phase === 'rejected');
   const importedCount = statuses.filter(({ phase }) => phase === 'imported').length;
-  const isRunning = importedCount + refusals.length < statuses.length;
-  const isAccessDenied = [batch, ...refusals].some(({ error }) => isPermissionError(error));
+  const isRunning = importedCount + rejections.length < statuses.length;
+  const isAccessDenied = [batch, ...rejections].some(({ error }) => isPermissionError(error));
   const summary = formatMessage(
     {
       id: 'library.import.summary',

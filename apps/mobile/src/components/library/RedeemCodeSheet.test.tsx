@@ -17,7 +17,7 @@ it.each([
   [409, 'code_already_used', 'Code already used'],
   [409, 'book_already_owned', 'You already have this book.'],
   [429, 'too_many_attempts', 'Too many attempts.'],
-])('shows the refusal %i %s', async (statusCode, code, message) => {
+])('shows the rejection %i %s', async (statusCode, code, message) => {
   installBookServer([]).routes['POST /codes/redeem'] = () =>
     createErrorResponse(statusCode, code, message);
 

@@ -22,7 +22,7 @@ import { getUserMessage } from '@/utils/common/userError';
 
 const formSchema = z.object({ code: bookCodeField });
 
-function isCodeRefusal(error: unknown): error is ApiError {
+function isCodeRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && [409, 422].includes(error.statusCode);
 }
 
@@ -53,10 +53,13 @@ export function RedeemCodeSheet({ subtitle, onRedeemed, onClose }: RedeemCodeShe
       onRedeemed?.(book.id);
     },
     onError(error) {
-      if (isCodeRefusal(error)) setError('code', { message: getUserMessage(error) });
+      if (isCodeRejection(error)) setError('code', { message: getUserMessage(error) });
     },
   });
-  const requestClose = useDiscardGuard(formState.isDirty && !isCodeRefusal(redeem.error), onClose);
+  const requestClose = useDiscardGuard(
+    formState.isDirty && !isCodeRejection(redeem.error),
+    onClose,
+  );
   // The keyboard's return key stays active while the button is disabled.
   const submitForm = handleSubmit(({ code }) => redeem.mutate(code));
 
@@ -96,7 +99,7 @@ export function RedeemCodeSheet({ subtitle, onRedeemed, onClose }: RedeemCodeShe
         style={styles.code}
         onSubmitEditing={() => submitForm()}
       />
-      {!isCodeRefusal(redeem.error) && <ErrorBanner error={redeem.error} />}
+      {!isCodeRejection(redeem.error) && <ErrorBanner error={redeem.error} />}
       <Button
         label={formatMessage({ id: 'library.redeem.submit', defaultMessage: 'Redeem' })}
         isLoading={redeem.isPending}

@@ -11,7 +11,7 @@ import { showToast } from '@/stores/common/overlayStore';
 export type FileStatus =
   | { phase: 'waiting' | 'copying' | 'imported' }
   | { phase: 'compressing'; fraction: number }
-  | { phase: 'refused'; error: unknown };
+  | { phase: 'rejected'; error: unknown };
 
 export interface ImportBatch {
   kind: ImportKind;
@@ -20,7 +20,7 @@ export interface ImportBatch {
   error?: unknown;
 }
 
-/** Picks files and imports them one at a time. `batch` stays set while a refusal is to be read. */
+/** Picks files and imports them one at a time. `batch` stays set while a rejection is to be read. */
 export function useImportBatch(
   onImported: (collectionId: string | null, items: FileItem[]) => void,
 ) {
@@ -58,7 +58,7 @@ export function useImportBatch(
         items.push(item);
         setStatus(file, { phase: 'imported' });
       } catch (error) {
-        setStatus(file, { phase: 'refused', error });
+        setStatus(file, { phase: 'rejected', error });
       }
     }
     return items;

@@ -41,7 +41,7 @@ export async function isFileKeyInUse(database: Queryable, fileKey: string): Prom
   return rowCounts.some((rowCount) => rowCount > 0);
 }
 
-/** Returns the size of the items that are on the server or on their way to it. */
+/** Returns the size of the items that are on the server or queued for upload. */
 export async function getCloudBytes(database: Queryable): Promise<number> {
   let totalBytes = 0;
   for (const table of Object.values(FILE_TABLES)) {
@@ -55,7 +55,7 @@ export async function getCloudBytes(database: Queryable): Promise<number> {
   return totalBytes;
 }
 
-/** Counts the handouts and media items on the shelf by upload state. */
+/** Counts the handouts and media items that are not deleted by upload state. */
 export async function countUploadStates(database: Queryable) {
   const counts: Partial<Record<UploadState, number>> = {};
   for (const table of Object.values(FILE_TABLES)) {

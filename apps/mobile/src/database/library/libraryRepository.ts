@@ -48,7 +48,7 @@ interface ItemQuery {
   limit?: number;
 }
 
-const isOnShelf = isNull(libraryItems.deletedAt);
+const isNotDeleted = isNull(libraryItems.deletedAt);
 
 const pageLabel = sql<string | null>`(
   select ${bookContents.content} ->> ('$.pages[' || ${readingPositions.pageIndex} || '].label')
@@ -80,7 +80,7 @@ async function selectItems<Type extends LibraryItemType>(
 
 /** Returns the items that are neither deleted nor hidden, newest first. */
 export function listItems<Type extends LibraryItemType>(database: Queryable, type: Type) {
-  return selectItems(database, type, { condition: isOnShelf });
+  return selectItems(database, type, { condition: isNotDeleted });
 }
 
 /** Returns deleted items or hidden books, the most recently removed first. */
@@ -104,7 +104,7 @@ export async function findItem<Type extends LibraryItemType>(
 
 /** Returns the most recently opened items, followed by the newest unopened ones. */
 export async function listRecentItems(database: Queryable, limit: number): Promise<ReadableItem[]> {
-  const query = { condition: isOnShelf, order: desc(readingPositions.openedAt), limit };
+  const query = { condition: isNotDeleted, order: desc(readingPositions.openedAt), limit };
   const types = ['book', 'notebook', 'handout'] as const;
   const itemLists = await Promise.all(types.map((type) => selectItems(database, type, query)));
   return itemLists
@@ -119,7 +119,7 @@ export async function countItemsByType(
   const rows = await database
     .select({ type: libraryItems.type, itemCount: count() })
     .from(libraryItems)
-    .where(isOnShelf)
+    .where(isNotDeleted)
     .groupBy(libraryItems.type);
   return Object.fromEntries(rows.map(({ type, itemCount }) => [type, itemCount]));
 }
@@ -132,7 +132,7 @@ export async function updateItem(
   await database.update(libraryItems).set(changes).where(eq(libraryItems.id, itemId));
 }
 
-/** Removes the item and its annotations for good. Its files are the caller's to remove. */
+/** Permanently removes the item and its annotations. Its files are the caller's to remove. */
 export async function purgeItemRows(transaction: Queryable, itemId: string): Promise<void> {
   await transaction.delete(annotations).where(eq(annotations.itemId, itemId));
   await transaction.delete(annotationTombstones).where(eq(annotationTombstones.itemId, itemId));

@@ -32,7 +32,7 @@ export async function deletePurgedFile(database: Queryable, itemId: string): Pro
   await database.delete(purgedFiles).where(eq(purgedFiles.itemId, itemId));
 }
 
-/** Deletes an item for good, unless it has left Recently deleted in the meantime. */
+/** Permanently deletes an item, unless it has left Recently deleted in the meantime. */
 export async function requestPurge(transaction: Queryable, itemId: string): Promise<void> {
   const condition = and(eq(libraryItems.id, itemId), isInRecentlyDeleted);
   if ((await transaction.$count(libraryItems, condition)) === 0) return;

@@ -32,17 +32,17 @@ export function ExtraMarkers({ extras, onOpen }: ExtraMarkersProps) {
     <View style={styles.column}>
       {markedExtras.map((extra, index) => (
         <Fragment key={extra.id}>
-          <Gap share={getPosition(extra) - getPosition(markedExtras[index - 1])} />
+          <Gap fraction={getPosition(extra) - getPosition(markedExtras[index - 1])} />
           <Marker extra={extra} onPress={() => onOpen(extra)} />
         </Fragment>
       ))}
-      <Gap share={1 - getPosition(markedExtras.at(-1))} />
+      <Gap fraction={1 - getPosition(markedExtras.at(-1))} />
     </View>
   );
 }
 
-function Gap({ share }: { share: number }) {
-  return <View style={[styles.gap, { flexGrow: share }]} />;
+function Gap({ fraction }: { fraction: number }) {
+  return <View style={[styles.gap, { flexGrow: fraction }]} />;
 }
 
 function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {

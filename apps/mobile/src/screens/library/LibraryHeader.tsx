@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 
 import type { TabAction } from './useTabActions';
 
-// Narrower windows have no room for a search field between the title and the buttons.
+// Narrower windows have no space for a search field between the title and the buttons.
 const MIN_WIDTH_FOR_INLINE_SEARCH = 800;
 
 const VIEW_MODES = [

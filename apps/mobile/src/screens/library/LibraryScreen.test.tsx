@@ -13,7 +13,6 @@ import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
 import { LibraryScreen } from './LibraryScreen';
 
-
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const science = createLicence({ title: 'Science 6', subject: 'Science' });
 const maths = createLicence({ title: 'Maths 6', subject: 'Mathematics' });
@@ -162,7 +161,7 @@ it('lists a media item with its duration', async () => {
   expect(await screen.findByText(/^1:35 · /)).toBeOnTheScreen();
 });
 
-it('refuses a collection name that differs only in case', async () => {
+it('rejects a collection name that differs only in case', async () => {
   await saveCollection(account.database, { tab: 'books', name: 'This term' });
   await renderLibrary('books');
 

@@ -9,7 +9,7 @@ import { createStyles, radii, spacing } from '@/theme';
 
 import { SEARCH_LABEL } from './SearchScreen';
 
-/** Opens the search. It looks like a search field wherever there is room for one. */
+/** Opens the search. It looks like a search field wherever there is space for one. */
 export function SearchButton() {
   const { formatMessage } = useIntl();
   const styles = useStyles();

@@ -32,7 +32,7 @@ it('opens the page of a hit', async () => {
   );
 });
 
-it("searches the book's text within handed-in book pages", async () => {
+it("searches the book's text within submitted book pages", async () => {
   const context = await createContextWithPages(1);
   const data = { type: 'book', itemId: licence.book.id };
   await context.database

@@ -17,7 +17,7 @@ async function setUpPurgedItem() {
   return { context, item, files: adapters.files };
 }
 
-it('removes the file of an item that is deleted for good', async () => {
+it('removes the file of an item that is purged', async () => {
   const { context, files } = await setUpPurgedItem();
 
   await removePurgedFiles(context);
@@ -25,7 +25,7 @@ it('removes the file of an item that is deleted for good', async () => {
   expect(files.listPaths()).toEqual([]);
 });
 
-it('keeps the file of an item that has come back', async () => {
+it('keeps the file of an item that is restored', async () => {
   const { context, item, files } = await setUpPurgedItem();
   await updateItem(context.database, item.id, { deletedAt: null });
 

@@ -6,7 +6,7 @@ import type { AccountContext } from '@/services/common/accountContext';
 
 import { removeInterruptedImports, removeItemFiles } from './imports/importJournal';
 
-/** A file stays while a queued message has to upload it, and when its item has come back. */
+/** A file stays while a queued message has to upload it, and when its item is restored. */
 export async function removePurgedFiles(context: AccountContext): Promise<void> {
   const { database } = context;
   for (const { itemId, fileKey, extension } of await listPurgedFiles(database)) {

@@ -66,7 +66,7 @@ it("creates the item again after a Wi-Fi portal's 200", async () => {
   });
 });
 
-it('keeps the item and its file when the upload is refused', async () => {
+it('keeps the item and its file when the upload is rejected', async () => {
   server.routes['PUT /files/:key'] = () => createErrorResponse(413, 'quota_exceeded');
   const { account, item, readItem } = await setUpItem();
 

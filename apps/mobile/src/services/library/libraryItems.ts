@@ -26,7 +26,7 @@ export async function restoreItem(account: Account, item: LibraryItem): Promise<
   await changeItem(account, item.id, { deletedAt: null });
 }
 
-/** Removes items from Recently deleted for good, here and on every other device. */
+/** Purges items from Recently deleted, here and on every other device. */
 export async function purgeItems(account: Account, items: LibraryItem[]): Promise<void> {
   await account.database.runTransaction(async (transaction) => {
     for (const { id } of items) await requestPurge(transaction, id);

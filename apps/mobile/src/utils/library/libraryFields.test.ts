@@ -28,7 +28,7 @@ it.each([
   expect(titleField.safeParse(` ${'a'.repeat(length)} `).success).toBe(isValid);
 });
 
-it('refuses a collection name of 41 characters', () => {
+it('rejects a collection name of 41 characters', () => {
   expect(collectionNameField.safeParse('a'.repeat(41)).success).toBe(false);
 });
 
@@ -39,7 +39,7 @@ it.each([
   expect(pageCountField.parse(input)).toBe(expected);
 });
 
-it.each(['', '0', '201', '2.5', '-1', '1e2', 'ten'])('refuses the page count %j', (input) => {
+it.each(['', '0', '201', '2.5', '-1', '1e2', 'ten'])('rejects the page count %j', (input) => {
   expect(pageCountField.safeParse(input).error?.issues[0]?.message).toBe(
     'Enter a number from 1 to 200.',
   );

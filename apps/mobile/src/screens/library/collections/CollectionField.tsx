@@ -17,7 +17,7 @@ interface CollectionFieldProps {
   onChange: (collectionId: string | null) => void;
 }
 
-/** A form's optional collection, which can be created on the spot. */
+/** A form's optional collection, which can be created from the form. */
 export function CollectionField({ tab, collectionId, onChange }: CollectionFieldProps) {
   const { formatMessage } = useIntl();
   const collections = useCollections(tab);

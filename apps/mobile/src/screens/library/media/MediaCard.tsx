@@ -24,7 +24,7 @@ interface MediaCardProps {
   onShowUploadFailure: () => void;
 }
 
-/** An audio or video item that plays in place. */
+/** An audio or video item that plays inline. */
 export function MediaCard({ item, layout, onOpenMenu, onShowUploadFailure }: MediaCardProps) {
   const { formatMessage } = useIntl();
   const styles = useStyles();

@@ -56,7 +56,7 @@ async function createPolicy(scripts: string[]): Promise<string> {
 
 /**
  * Puts the game in a sandboxed frame of a document that has no scripts of its own. The frame
- * inherits the host's policy before any of its markup is parsed, and that policy also refuses the
+ * inherits the host's policy before any of its markup is parsed, and that policy also rejects the
  * frame's own navigations. The sandbox denies storage, cookies, forms, windows and the host.
  */
 export async function createHostDocument({ html, scripts }: InlinedGame): Promise<string> {

@@ -178,7 +178,7 @@ it('retries after a server error', async () => {
   expect(await listFileNames()).toHaveLength(FILE_COUNT);
 });
 
-it('downloads the other files and reports a failure when one file is refused', async () => {
+it('downloads the other files and reports a failure when one file is rejected', async () => {
   const { downloads, waitForStatus, listFileNames } = await openDownloads();
   server.files.onFileRequest = (fileKey) =>
     fileKey === 'screen-1' && createErrorResponse(404, 'not_found');

@@ -24,11 +24,11 @@ export interface CurrentPage {
   pageIndex: number;
 }
 
-// The API gives one size per page, so `sizeShare` estimates each image's part of it for progress.
+// The API gives one size per page, so `sizeFraction` estimates each image's part of it for progress.
 const RESOLUTIONS = {
-  screen: { keyName: 'imageKey', sizeShare: 0.25, tier: 2 },
-  thumbnail: { keyName: 'thumbnailKey', sizeShare: 0.03, tier: 3 },
-  zoom: { keyName: 'zoomImageKey', sizeShare: 0.72, tier: 4 },
+  screen: { keyName: 'imageKey', sizeFraction: 0.25, tier: 2 },
+  thumbnail: { keyName: 'thumbnailKey', sizeFraction: 0.03, tier: 3 },
+  zoom: { keyName: 'zoomImageKey', sizeFraction: 0.72, tier: 4 },
 } as const;
 
 const RANKS_PER_TIER = 2 * LIMITS.bookMaxPages;
@@ -41,14 +41,14 @@ export const TEXT_RANK = RESOLUTIONS.screen.tier * RANKS_PER_TIER + PAGE_DISTANC
 
 export function listPageFiles(bookId: string, { pages }: BookContent): PageFile[] {
   return (['screen', 'thumbnail', 'zoom'] as const).flatMap((resolution) => {
-    const { keyName, sizeShare } = RESOLUTIONS[resolution];
+    const { keyName, sizeFraction } = RESOLUTIONS[resolution];
     return pages.map((page) => ({
       bookId,
       fileKey: page[keyName],
       path: getBookFilePath(bookId, page[keyName]),
       resolution,
       pageIndex: page.index,
-      estimatedBytes: page.sizeBytes * sizeShare,
+      estimatedBytes: page.sizeBytes * sizeFraction,
     }));
   });
 }

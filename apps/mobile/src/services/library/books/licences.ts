@@ -49,7 +49,7 @@ export function mirrorLicences(context: AccountContext) {
   return { status, refresh: startRefresh };
 }
 
-/** A 409 can mean that the user owns a book which this device has hidden or has not heard of. */
+/** A 409 can mean that the user owns a book which this device has hidden or has not synced. */
 async function revealOwnedBook(context: LicenceContext, conflict: ApiError): Promise<void> {
   await refreshLicences(context).catch(() => undefined);
   const bookId = conflict.details?.catalogBookId;

@@ -80,7 +80,7 @@ describe('handouts', () => {
     expect(JSON.stringify([item, entries])).not.toContain('file://');
   });
 
-  it('refuses a 60 MB file before copying it', async () => {
+  it('rejects a 60 MB file before copying it', async () => {
     const { files, runImport } = await setUpImport();
     const copyFromUri = jest.spyOn(files, 'copyFromUri');
 
@@ -96,7 +96,7 @@ describe('handouts', () => {
     await expect(runImport({ sizeBytes: LIMITS.handoutMaxBytes })).resolves.toBeDefined();
   });
 
-  it('refuses an oversized file whose provider states no size', async () => {
+  it('rejects an oversized file whose provider states no size', async () => {
     const { files, runImport, expectNothingStored } = await setUpImport();
     jest.spyOn(files, 'getSize').mockResolvedValue(LIMITS.handoutMaxBytes + 1);
 
@@ -108,7 +108,7 @@ describe('handouts', () => {
     [{ status: 'unreadable' }, 'This file cannot be opened'],
     [{ status: 'opened', pageSizes: [] }, 'This file cannot be opened'],
     [{ status: 'passwordRequired' }, 'This PDF is protected by a password'],
-  ])('refuses the inspection result %j', async (inspection, expectedMessage) => {
+  ])('rejects the inspection result %j', async (inspection, expectedMessage) => {
     const { pdfInspector, runImport, expectNothingStored } = await setUpImport();
     jest.spyOn(pdfInspector, 'inspect').mockResolvedValue(inspection as never);
 
@@ -178,7 +178,7 @@ describe('media', () => {
     expect(await context.database.$count(sendQueueEntries)).toBe(0);
   });
 
-  it('refuses audio that does not decode', async () => {
+  it('rejects audio that does not decode', async () => {
     const { mediaProcessor, runImport, expectNothingStored } = await setUpImport();
     jest.spyOn(mediaProcessor, 'readDurationSec').mockRejectedValue(new Error('decoder'));
 
@@ -196,7 +196,7 @@ describe('media', () => {
     expect(item).toMatchObject({ sizeBytes: 4, extension: 'mp4' });
   });
 
-  it('refuses a video that is over 500 MB after compression', async () => {
+  it('rejects a video that is over 500 MB after compression', async () => {
     const { files, runImport, expectNothingStored } = await setUpImport();
     jest.spyOn(files, 'getSize').mockResolvedValue(600 * MEBIBYTE);
 

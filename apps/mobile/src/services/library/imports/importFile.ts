@@ -24,12 +24,12 @@ export interface ImportRequest {
   onCompressionProgress: (fraction: number) => void;
 }
 
-function refuseAsUnreadable(cause: unknown): never {
+function throwUnreadableFileError(cause: unknown): never {
   throw new UnreadableFileError({ cause });
 }
 
 async function readPageSizes({ adapters }: AccountContext, uri: string) {
-  const inspection = await adapters.pdfInspector.inspect(uri).catch(refuseAsUnreadable);
+  const inspection = await adapters.pdfInspector.inspect(uri).catch(throwUnreadableFileError);
   if (inspection.status === 'passwordRequired') {
     throw new UserError(
       getIntl().formatMessage({
@@ -86,7 +86,9 @@ function importMedia(
     signal,
     async describe(uri, base) {
       assertSizeAllowed(kind, base.sizeBytes, usedBytes);
-      const durationSec = await mediaProcessor.readDurationSec(uri, kind).catch(refuseAsUnreadable);
+      const durationSec = await mediaProcessor
+        .readDurationSec(uri, kind)
+        .catch(throwUnreadableFileError);
       if (!Number.isFinite(durationSec) || durationSec < 0) throw new UnreadableFileError();
       return { ...base, type: 'media', kind, extension, durationSec, shared: false };
     },
@@ -101,7 +103,7 @@ async function importVideo(context: AccountContext, request: ImportRequest) {
   onCompressionProgress(0);
   const uri = await mediaProcessor
     .compressVideo(file.uri, { signal, onProgress: onCompressionProgress })
-    .catch(refuseAsUnreadable);
+    .catch(throwUnreadableFileError);
   try {
     assertNotAborted(signal);
     const extension = (uri === file.uri && getExtension(file.name)) || 'mp4';
@@ -112,7 +114,7 @@ async function importVideo(context: AccountContext, request: ImportRequest) {
   }
 }
 
-/** Adds a picked file to the library. A refusal is a `UserError`, and leaves no file or row. */
+/** Adds a picked file to the library. A rejection is a `UserError`, and leaves no file or row. */
 export async function importFile(
   context: AccountContext,
   request: ImportRequest,

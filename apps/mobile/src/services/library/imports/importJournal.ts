@@ -29,12 +29,12 @@ async function closeJournalEntry(context: AccountContext, entryName: string): Pr
 export async function runJournaledImport<Result>(
   context: AccountContext,
   { fileKey, extension }: { fileKey: string; extension: string },
-  work: () => Promise<Result>,
+  operation: () => Promise<Result>,
 ): Promise<Result> {
   const entryName = `${fileKey}.${extension}`;
   await context.adapters.files.write(`${getJournalPath(context)}/${entryName}`, '');
   try {
-    return await work();
+    return await operation();
   } finally {
     await closeJournalEntry(context, entryName);
   }

@@ -17,7 +17,7 @@ interface ItemSource<Item> {
   title: string;
   collectionId?: string | null;
   signal?: AbortSignal;
-  /** Checks the stored copy at `uri` and completes the item. It throws to refuse the file. */
+  /** Checks the stored copy at `uri` and completes the item. It throws to reject the file. */
   describe(uri: string, base: ItemBase): Promise<Item>;
   /** Returns the URI of a temporary JPEG file. */
   renderPreview?(uri: string): Promise<string>;
