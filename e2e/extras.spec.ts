@@ -28,6 +28,12 @@ function getPicture(page: Page, captionStart: string) {
   return page.locator(`img[alt^="${captionStart}"]`);
 }
 
+async function startGame(page: Page): Promise<void> {
+  await getButton(page, GAME).click();
+  await getButton(page, /^Download and play/).click();
+  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+}
+
 test.beforeEach(({ device }) => openWaterCyclePage(device));
 
 test.describe('audio', () => {
@@ -88,7 +94,7 @@ test('zooms a picture with a double tap', async ({ page }) => {
   await expect.poll(async () => (await picture.boundingBox())?.width).toBeCloseTo(390 * 2.5, 0);
 });
 
-test('downloads a game, plays it to its end and returns to the page', async ({ page }) => {
+test('plays a downloaded game to its end', async ({ page }) => {
   await getButton(page, GAME).click();
   await getButton(page, /^Download and play/).click();
   const game = getGameFrame(page);
@@ -99,7 +105,13 @@ test('downloads a game, plays it to its end and returns to the page', async ({ p
   }
 
   await expect(game.getByText('You collected 9 of 9 stars.')).toBeVisible();
+});
+
+test('returns to the page when a running game closes', async ({ page }) => {
+  await startGame(page);
+
   await getButton(page, 'Close').click();
+
   await expect(getButton(page, GAME)).toBeVisible();
 });
 
@@ -159,9 +171,7 @@ test('starts a damaged game after Download again', async ({ device, page }) => {
 });
 
 test('restarts a stopped game with Start again', async ({ page }) => {
-  await getButton(page, GAME).click();
-  await getButton(page, /^Download and play/).click();
-  await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
+  await startGame(page);
   await unloadGame(page);
 
   await getButton(page, 'Start again').click();

@@ -58,24 +58,32 @@ test.describe('handouts', () => {
     ]);
   });
 
-  test('a failed upload names its cause and succeeds on retry', async ({ page }) => {
-    await rejectUploads(page);
-    await importHandouts(page, SAMPLE_PATHS.pdf);
-    await page.getByRole('button', { name: 'Retry uploading water-cycle-diagram' }).click();
-    await expect(page.getByText("You have reached today's upload limit")).toBeVisible();
-    await page.unrouteAll();
+  test.describe('after a failed upload', () => {
+    test.beforeEach(async ({ page }) => {
+      await rejectUploads(page);
+      await importHandouts(page, SAMPLE_PATHS.pdf);
+      await page.getByRole('button', { name: 'Retry uploading water-cycle-diagram' }).click();
+    });
 
-    await page.getByRole('button', { name: 'Retry upload', exact: true }).click();
+    test('the sheet names the cause', async ({ page }) => {
+      await expect(page.getByText("You have reached today's upload limit")).toBeVisible();
+    });
 
-    await expect(page.getByText('In the cloud')).toBeVisible();
+    test('a retry uploads the file', async ({ page }) => {
+      await page.unrouteAll();
+
+      await page.getByRole('button', { name: 'Retry upload', exact: true }).click();
+
+      await expect(page.getByText('In the cloud')).toBeVisible();
+    });
   });
 
-  test('deleting releases the quota and undo restores the item', async ({ page }) => {
+  test('undo restores an item whose deletion has reached the server', async ({ page }) => {
     await importHandouts(page, SAMPLE_PATHS.pdf);
     await expect(page.getByText('In the cloud')).toBeVisible();
-
     await chooseItemOption(page, 'water-cycle-diagram', 'Delete');
     await expect.poll(async () => (await getServerLibrary()).usedBytes).toBe(0);
+
     await page.getByRole('button', { name: 'Undo' }).click();
 
     await expect.poll(async () => (await getServerLibrary()).handouts.length).toBe(1);

@@ -24,13 +24,18 @@ test('filters by a collection that was created while moving a book', async ({ pa
   await expect(getShelfItem(page, 'Maths 6')).toBeHidden();
 });
 
-test('opens the menu on a long press and undoes the deletion of a notebook', async ({ page }) => {
+test('opens the menu on a long press', async ({ page }) => {
+  await getShelfItem(page, 'Science 6').click({ delay: 800 });
+
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
+});
+
+test('undoes the deletion of a notebook', async ({ page }) => {
   await openLibraryTab(page, 'Notebooks');
   await createNotebook(page, 'Geometry');
-
-  await getShelfItem(page, 'Geometry').click({ delay: 800 });
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await chooseItemOption(page, 'Geometry', 'Delete');
   await expect(page.getByRole('heading', { name: 'No notebooks yet' })).toBeVisible();
+
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(getShelfItem(page, 'Geometry')).toBeVisible();
