@@ -21,7 +21,7 @@ async function assertNameAvailable(database: Queryable, { tab, name, id }: Colle
     (collection) => collection.id !== id && collection.name.toLowerCase() === name.toLowerCase(),
   );
   if (isTaken)
-    throw new UserError(
+    throw new UserError(() =>
       getIntl().formatMessage({
         id: 'library.collection.nameTaken',
         defaultMessage: 'You already have a collection with this name.',

@@ -18,7 +18,7 @@ export async function resolveMediaSource(
 ): Promise<MediaSource> {
   if ((await adapters.files.getSize(path)) !== null) return { uri: adapters.files.getUri(path) };
   if (!fileKey)
-    throw new UserError(
+    throw new UserError(() =>
       getIntl().formatMessage({
         id: 'media.player.missingFile',
         defaultMessage: 'This file is not on this device.',
@@ -35,14 +35,15 @@ export async function resolveMediaSource(
 
 /** Players report a lost connection and a damaged file alike, so the source decides the message. */
 export function createPlaybackError(source: MediaSource, cause: unknown): UserError {
-  const message = source.headers
-    ? getIntl().formatMessage({
-        id: 'media.player.streamError',
-        defaultMessage: 'This could not be played. Check your connection and try again.',
-      })
-    : getIntl().formatMessage({
-        id: 'media.player.fileError',
-        defaultMessage: 'This file cannot be played.',
-      });
-  return new UserError(message, { cause });
+  const formatCause = () =>
+    source.headers
+      ? getIntl().formatMessage({
+          id: 'media.player.streamError',
+          defaultMessage: 'This could not be played. Check your connection and try again.',
+        })
+      : getIntl().formatMessage({
+          id: 'media.player.fileError',
+          defaultMessage: 'This file cannot be played.',
+        });
+  return new UserError(formatCause, { cause });
 }

@@ -8,6 +8,12 @@ import { SERVER_ERROR_MESSAGES } from './serverErrorMessages';
 /** An error whose `message` is already in the user's language. */
 export class UserError extends Error {
   override name = 'UserError';
+
+  /** A function as `message` runs at each read, so an error on screen follows the language. */
+  constructor(message: string | (() => string), options?: ErrorOptions) {
+    super(typeof message === 'string' ? message : undefined, options);
+    if (typeof message === 'function') Object.defineProperty(this, 'message', { get: message });
+  }
 }
 
 /** An error as data, which can be stored and later shown in any language. */

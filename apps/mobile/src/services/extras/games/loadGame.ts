@@ -17,10 +17,11 @@ export async function loadGame(files: FileStore, path: string): Promise<string> 
     return await createHostDocument(inlineGame(gameFiles));
   } catch (cause) {
     throw new UserError(
-      getIntl().formatMessage({
-        id: 'extras.game.damaged',
-        defaultMessage: 'This game is damaged. Download it again.',
-      }),
+      () =>
+        getIntl().formatMessage({
+          id: 'extras.game.damaged',
+          defaultMessage: 'This game is damaged. Download it again.',
+        }),
       { cause },
     );
   }

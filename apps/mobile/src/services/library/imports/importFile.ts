@@ -31,7 +31,7 @@ function throwUnreadableFileError(cause: unknown): never {
 async function readPageSizes({ adapters }: AccountContext, uri: string) {
   const inspection = await adapters.pdfInspector.inspect(uri).catch(throwUnreadableFileError);
   if (inspection.status === 'passwordRequired') {
-    throw new UserError(
+    throw new UserError(() =>
       getIntl().formatMessage({
         id: 'library.import.passwordProtected',
         defaultMessage: 'This PDF is protected by a password. Import a copy without one.',
@@ -41,7 +41,7 @@ async function readPageSizes({ adapters }: AccountContext, uri: string) {
   const pageSizes = inspection.status === 'opened' ? inspection.pageSizes : [];
   if (pageSizes.length === 0) throw new UnreadableFileError();
   if (pageSizes.length > LIMITS.handoutMaxPages) {
-    throw new UserError(
+    throw new UserError(() =>
       getIntl().formatMessage(
         {
           id: 'library.import.tooManyPages',
@@ -145,7 +145,7 @@ export async function importRecording(
     sizeBytes: null,
     async describe(_uri, base) {
       if (base.sizeBytes === 0)
-        throw new UserError(
+        throw new UserError(() =>
           getIntl().formatMessage({
             id: 'library.import.emptyRecording',
             defaultMessage: 'Nothing was recorded. Please record again.',

@@ -19,10 +19,11 @@ const MAX_BYTES: Record<ImportKind, number> = {
 export class UnreadableFileError extends UserError {
   constructor(options?: ErrorOptions) {
     super(
-      getIntl().formatMessage({
-        id: 'library.import.unreadable',
-        defaultMessage: 'This file cannot be opened',
-      }),
+      () =>
+        getIntl().formatMessage({
+          id: 'library.import.unreadable',
+          defaultMessage: 'This file cannot be opened',
+        }),
       options,
     );
   }
@@ -38,15 +39,14 @@ export async function getUsedBytes(context: AccountContext): Promise<number> {
 }
 
 export function assertSizeAllowed(kind: ImportKind, sizeBytes: number, usedBytes: number): void {
-  const { formatMessage } = getIntl();
   const maxBytes = MAX_BYTES[kind];
   if (sizeBytes === 0) throw new UnreadableFileError();
   if (sizeBytes > maxBytes) {
     const size = formatBytes(sizeBytes);
     const limit = formatBytes(maxBytes);
-    throw new UserError(
+    throw new UserError(() =>
       size === limit
-        ? formatMessage(
+        ? getIntl().formatMessage(
             {
               id: 'library.import.justOverLimit',
               defaultMessage:
@@ -54,7 +54,7 @@ export function assertSizeAllowed(kind: ImportKind, sizeBytes: number, usedBytes
             },
             { kind, size, limit },
           )
-        : formatMessage(
+        : getIntl().formatMessage(
             {
               id: 'library.import.tooLarge',
               defaultMessage:
@@ -65,8 +65,8 @@ export function assertSizeAllowed(kind: ImportKind, sizeBytes: number, usedBytes
     );
   }
   if (usedBytes + sizeBytes > LIMITS.storageQuotaBytes) {
-    throw new UserError(
-      formatMessage(
+    throw new UserError(() =>
+      getIntl().formatMessage(
         {
           id: 'library.import.quotaExceeded',
           defaultMessage:
