@@ -15,6 +15,9 @@ export const annotationSchema = annotationDataSchema.extend({ id: z.uuid() });
 export type AnnotationContent = z.infer<typeof annotationSchema>['content'];
 export type Stroke = Extract<AnnotationContent, { kind: 'pen' | 'highlighter' }>;
 export type Note = Extract<AnnotationContent, { kind: 'note' }>;
+export type TextBox = Extract<AnnotationContent, { kind: 'text' }>;
+export type Picture = Extract<AnnotationContent, { kind: 'picture' }>;
+export type Clip = Extract<AnnotationContent, { kind: 'clip' }>;
 export type Annotation<Content = AnnotationContent> = Omit<
   z.infer<typeof annotationSchema>,
   'content'

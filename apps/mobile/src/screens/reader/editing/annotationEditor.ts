@@ -1,7 +1,13 @@
 import { createStore } from 'zustand';
 
 import { listPageAnnotations, type AnnotationChange } from '@/database/reader/annotationRepository';
-import { isStroke, type Annotation, type Note, type Stroke } from '@/database/schema/annotations';
+import {
+  isStroke,
+  type Annotation,
+  type AnnotationContent,
+  type Note,
+  type Stroke,
+} from '@/database/schema/annotations';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import type { Account } from '@/services/account/account';
@@ -102,6 +108,28 @@ export function createAnnotationEditor(
 
     addStroke(pageIndex: number, stroke: Stroke): void {
       commitChange({ pageIndex, added: [createAnnotation(pageIndex, stroke)], removed: [] });
+    },
+
+    /** Adds `contents` above the page's annotations, in order, as one undo step. */
+    addAnnotations(pageIndex: number, contents: AnnotationContent[]): Annotation[] {
+      const added = contents
+        .map((content) => createAnnotation(pageIndex, content))
+        .map((annotation, index) => ({ ...annotation, zIndex: annotation.zIndex + index }));
+      commitChange({ pageIndex, added, removed: [] });
+      return added;
+    },
+
+    /** Gives annotations of the page new content, and returns them as they are now stored. */
+    updateAnnotations(pageIndex: number, updates: Annotation[], groupKey?: string): Annotation[] {
+      const updatedIds = new Set(updates.map(({ id }) => id));
+      const removed = getOwnAnnotations(pageIndex).filter(({ id }) => updatedIds.has(id));
+      const added = updates.map((annotation) => ({ ...annotation, id: createId() }));
+      commitChange({ pageIndex, added, removed }, groupKey);
+      return added;
+    },
+
+    removeAnnotations(pageIndex: number, removed: Annotation[]): void {
+      commitChange({ pageIndex, added: [], removed });
     },
 
     eraseStrokes(pageIndex: number, path: Point[], radius: number, groupKey: string): void {
