@@ -1,8 +1,8 @@
 import { stringify } from 'csv-stringify/sync';
-import { ProfileChangePublisher } from '../modules/auth/profile-change.publisher.js';
-import { ProfilesRepository } from '../modules/auth/profiles.repository.js';
 import { SignInCodesRepository } from '../modules/auth/sign-in-codes.repository.js';
+import { EventNotifier } from '../modules/events/event-notifier.js';
 import { RealtimePublisher } from '../modules/events/realtime.publisher.js';
+import { RecipientsRepository } from '../modules/events/recipients.repository.js';
 import { readRosterFile } from '../modules/roster/roster-file.js';
 import {
   type RosterImportOptions,
@@ -16,13 +16,12 @@ const CODE_COLUMNS = ['name', 'email', 'role', 'classes', 'code', 'expires'];
 export async function runImportRoster(path: string, options: RosterImportOptions): Promise<void> {
   const { rows, ignoredHeadings } = await readRosterFile(path);
   const { counts, codeRows, renames } = await runWithDatabase((database) => {
-    const realtime = new RealtimePublisher(database);
+    const recipients = new RecipientsRepository(database);
     return new RosterImportService(
       database,
-      new ThreadMembersRepository(database),
+      new ThreadMembersRepository(),
       new SignInCodesRepository(database),
-      realtime,
-      new ProfileChangePublisher(new ProfilesRepository(database), realtime),
+      new EventNotifier(recipients, new RealtimePublisher(database)),
     ).importRoster(rows, options);
   });
 

@@ -86,3 +86,15 @@ export function canSend(
   const canReply = and(thread.repliesEnabled, not(isMuted(member, thread)));
   return sql`${and(not(isArchived(thread, threadClass)), or(member.isTeacher, canReply))}`;
 }
+
+export function getAccessFields(viewer: Viewer, threadClass: ClassColumns) {
+  return {
+    id: viewer.threadId,
+    classId: viewer.classId,
+    audienceType: viewer.audienceType,
+    audienceId: viewer.audienceId,
+    repliesEnabled: viewer.repliesEnabled,
+    archived: isArchived(viewer, threadClass),
+    canSend: canSend(viewer, viewer, threadClass),
+  };
+}

@@ -6,10 +6,9 @@ import { Database, type Transaction } from '../../database/database.js';
 import { CredentialsService } from '../auth/credentials.service.js';
 import { ProfilesRepository } from '../auth/profiles.repository.js';
 import { ClassesRepository } from '../classroom/classes/classes.repository.js';
-import { MembershipsRepository } from '../classroom/classes/memberships.repository.js';
 import { MembershipsService } from '../classroom/classes/memberships.service.js';
+import { EventNotifier } from '../events/event-notifier.js';
 import { FileCleanupService } from '../files/file-cleanup.service.js';
-import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import type { DeletionStatus } from './dto/deletion-status.dto.js';
 
@@ -17,11 +16,6 @@ const FILE_DELETION_CONCURRENCY = 4;
 
 function getAnonymousEmail(profileId: string): string {
   return `deleted:${profileId}`;
-}
-
-interface ClassChange {
-  classId: string;
-  recipientIds: string[];
 }
 
 @Injectable()
@@ -34,28 +28,25 @@ export class AccountDeletionService {
     private readonly credentials: CredentialsService,
     private readonly profiles: ProfilesRepository,
     private readonly classes: ClassesRepository,
-    private readonly membershipRows: MembershipsRepository,
     private readonly memberships: MembershipsService,
     private readonly fileCleanup: FileCleanupService,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async deleteAccount(user: AuthenticatedUser, password: string): Promise<void> {
     await this.credentials.assertPassword(user, password);
 
-    const { classChanges, expiredFiles } = await this.database.transaction(async (transaction) => {
+    const { classIds, expiredFiles } = await this.database.transaction(async (transaction) => {
       const snapshotKeys = await this.repository.findReturnSnapshotKeys(transaction, user.id);
-      const classChanges = await this.leaveClasses(transaction, user);
+      const classIds = await this.leaveClasses(transaction, user);
       await this.repository.deleteLibrary(transaction, user.id);
       const expiredFiles = await this.repository.expireFiles(transaction, user.id, snapshotKeys);
       await this.anonymizeProfile(transaction, user);
       await this.repository.deleteKnownDevices(transaction, user.id);
-      return { classChanges, expiredFiles };
+      return { classIds, expiredFiles };
     });
 
-    for (const { classId, recipientIds } of classChanges) {
-      await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
-    }
+    for (const classId of classIds) await this.notifier.notifyRosterChange(classId);
     // Files that students received stay. The hourly cleanup repeats any deletion that fails here.
     const limitConcurrency = pLimit(FILE_DELETION_CONCURRENCY);
     await Promise.all(
@@ -72,19 +63,18 @@ export class AccountDeletionService {
     return { isDeleted: profile?.email === getAnonymousEmail(profileId) };
   }
 
+  /** Returns the IDs of the classes. */
   private async leaveClasses(
     transaction: Transaction,
     { id: userId, role }: AuthenticatedUser,
-  ): Promise<ClassChange[]> {
-    const changes: ClassChange[] = [];
-    for (const { id: classId, teacherId } of await this.classes.lockByUser(transaction, userId)) {
+  ): Promise<string[]> {
+    const classIds = (await this.classes.lockByUser(transaction, userId)).map(({ id }) => id);
+    for (const classId of classIds) {
       if (role === 'student') await this.memberships.eraseMembership(transaction, classId, userId);
-      const studentIds = await this.membershipRows.findActiveStudentIds(transaction, classId);
-      changes.push({ classId, recipientIds: [teacherId, ...studentIds] });
     }
     if (role === 'student') await this.repository.deleteStudentActivity(transaction, userId);
     else await this.repository.archiveClasses(transaction, userId);
-    return changes;
+    return classIds;
   }
 
   /** The row stays for the messages and book codes that refer to it. Its email is not an address. */

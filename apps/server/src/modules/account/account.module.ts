@@ -1,9 +1,10 @@
 import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module.js';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { AuthModule } from '../auth/auth.module.js';
 import { ClassesModule } from '../classroom/classes/classes.module.js';
+import { EventsModule } from '../events/events.module.js';
 import { FilesModule } from '../files/files.module.js';
-import { RealtimeModule } from '../realtime/realtime.module.js';
 import { SyncModule } from '../sync/sync.module.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 import { AccountDeletionService } from './account-deletion.service.js';
@@ -14,7 +15,15 @@ import { StudentResetController } from './student-reset.controller.js';
 import { StudentResetService } from './student-reset.service.js';
 
 @Module({
-  imports: [AttemptsModule, AuthModule, ClassesModule, FilesModule, RealtimeModule, SyncModule],
+  imports: [
+    AccessModule,
+    AttemptsModule,
+    AuthModule,
+    ClassesModule,
+    EventsModule,
+    FilesModule,
+    SyncModule,
+  ],
   controllers: [AccountController, StudentResetController],
   providers: [
     AccountDeletionRepository,

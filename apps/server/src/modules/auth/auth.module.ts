@@ -1,15 +1,14 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AttemptsModule } from '../attempts/attempts.module.js';
+import { EventsModule } from '../events/events.module.js';
 import { MailModule } from '../mail/mail.module.js';
-import { RealtimePublisher } from '../events/realtime.publisher.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
 import { CredentialsController } from './credentials.controller.js';
 import { CredentialsService } from './credentials.service.js';
 import { KnownDevicesRepository } from './known-devices.repository.js';
-import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { ResetEmailService } from './reset-email.service.js';
 import { SessionsController } from './sessions.controller.js';
@@ -20,16 +19,13 @@ import { TeacherCodeRepository } from './teacher-code.repository.js';
 import { TeacherCodeService } from './teacher-code.service.js';
 
 @Module({
-  imports: [AttemptsModule, MailModule],
+  imports: [AttemptsModule, EventsModule, MailModule],
   controllers: [AuthController, CredentialsController, SessionsController],
   providers: [
     AuthService,
     CredentialsService,
     KnownDevicesRepository,
-    ProfileChangePublisher,
     ProfilesRepository,
-    // Provided here because RealtimeModule imports this module. It holds no state.
-    RealtimePublisher,
     ResetEmailService,
     SessionsRepository,
     SessionsService,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
+import { EventNotifier } from '../events/event-notifier.js';
 import {
   getDeviceSubject,
   KNOWN_DEVICE_LIMIT,
@@ -19,7 +20,6 @@ import { hashRequest } from './hash-secret.js';
 import { KnownDevicesRepository } from './known-devices.repository.js';
 import { areNamesSimilar, hasVisibleCharacters } from './name-similarity.js';
 import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
-import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 import { TeacherCodeService } from './teacher-code.service.js';
@@ -31,7 +31,7 @@ export class AuthService {
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
-    private readonly profileChanges: ProfileChangePublisher,
+    private readonly notifier: EventNotifier,
     private readonly knownDevices: KnownDevicesRepository,
     private readonly teacherCode: TeacherCodeService,
   ) {}
@@ -104,7 +104,7 @@ export class AuthService {
     if (displayName === profile.displayName) return profile;
     await this.assertRenameAllowed(profile, displayName);
     const renamedProfile = await this.profiles.updateProfile(profileId, { displayName });
-    await this.profileChanges.publishChange(profileId);
+    await this.notifier.notifyProfileChange(profileId);
     return toProfile(renamedProfile);
   }
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../database/database.js';
-import { classes, memberships } from '../../database/schema/classes.schema.js';
+import { classTeachers, memberships } from '../../database/schema/classes.schema.js';
 import { type ProfileRow, profiles } from '../../database/schema/auth.schema.js';
 
 @Injectable()
@@ -57,18 +57,6 @@ export class ProfilesRepository {
     return profile?.passwordHash;
   }
 
-  /** Lists the current members of each thread that the profile is or was in, by class. */
-  async findViewersByClass(profileId: string) {
-    const { rows } = await this.database.execute<{ classId: string; viewerIds: string[] }>(sql`
-      select thread.class_id as "classId", array_agg(distinct viewer.user_id) as "viewerIds"
-      from thread_members own
-      join threads thread on thread.id = own.thread_id
-      join thread_members viewer on viewer.thread_id = thread.id and upper_inf(viewer.periods)
-      where own.user_id = ${profileId}
-      group by thread.class_id`);
-    return rows;
-  }
-
   async hasRosterProfile(): Promise<boolean> {
     const rows = await this.database
       .select({ id: profiles.id })
@@ -82,9 +70,9 @@ export class ProfilesRepository {
   async findClassMemberNames(userId: string): Promise<string[]> {
     const isActive = eq(memberships.status, 'active');
     const classIds = this.database
-      .select({ id: classes.id })
-      .from(classes)
-      .where(eq(classes.teacherId, userId))
+      .select({ id: classTeachers.classId })
+      .from(classTeachers)
+      .where(eq(classTeachers.teacherId, userId))
       .union(
         this.database
           .select({ id: memberships.classId })
@@ -92,9 +80,9 @@ export class ProfilesRepository {
           .where(and(eq(memberships.studentId, userId), isActive)),
       );
     const memberIds = this.database
-      .select({ id: classes.teacherId })
-      .from(classes)
-      .where(inArray(classes.id, classIds))
+      .select({ id: classTeachers.teacherId })
+      .from(classTeachers)
+      .where(inArray(classTeachers.classId, classIds))
       .union(
         this.database
           .select({ id: memberships.studentId })

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AttemptsModule } from '../attempts/attempts.module.js';
-import { RealtimeModule } from '../realtime/realtime.module.js';
+import { EventsModule } from '../events/events.module.js';
 import { BooksRepository } from './books.repository.js';
 import { BooksService } from './books.service.js';
 import { CatalogController } from './catalog.controller.js';
@@ -8,7 +8,7 @@ import { LicencesRepository } from './licences.repository.js';
 import { LicencesService } from './licences.service.js';
 
 @Module({
-  imports: [AttemptsModule, RealtimeModule],
+  imports: [AttemptsModule, EventsModule],
   controllers: [CatalogController],
   providers: [BooksRepository, BooksService, LicencesRepository, LicencesService],
   exports: [BooksRepository, LicencesService],

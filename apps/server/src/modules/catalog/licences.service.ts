@@ -4,7 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { Database, type Transaction } from '../../database/database.js';
 import { defineAttemptLimit } from '../attempts/attempt-limit.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
-import { RealtimePublisher } from '../events/realtime.publisher.js';
+import { EventNotifier } from '../events/event-notifier.js';
 import { type BookLicence, type RedeemCodeRequest, toBookLicence } from './dto/book-licence.dto.js';
 import { LicencesRepository } from './licences.repository.js';
 
@@ -16,7 +16,7 @@ export class LicencesService {
     private readonly database: Database,
     private readonly licences: LicencesRepository,
     private readonly attempts: AttemptsService,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async getLicences(ownerId: string): Promise<BookLicence[]> {
@@ -27,7 +27,7 @@ export class LicencesService {
     const licence = await this.attempts.limitGuesses(REDEEM_LIMIT, ownerId, 'invalid_code', () =>
       this.database.transaction((transaction) => this.exchangeCode(transaction, ownerId, request)),
     );
-    await this.realtime.publishEvent([ownerId], 'library.updated', {});
+    await this.notifier.notifyNewLicences([{ ownerId }]);
     return licence;
   }
 

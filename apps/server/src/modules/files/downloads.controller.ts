@@ -7,8 +7,8 @@ import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
 import { UuidParam } from '../../common/decorators/uuid-param.decorator.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { FileStorage } from '../../storage/file-storage.js';
+import { AccessService } from '../access/access.service.js';
 import { FileText } from './dto/file-text.dto.js';
-import { FileAccessRepository } from '../access/file-access.repository.js';
 import { FilesRepository } from './files.repository.js';
 import { sendFile } from './send-file.js';
 
@@ -25,7 +25,7 @@ function ApiFileResponse(mimeType: string) {
 @Controller()
 export class DownloadsController {
   constructor(
-    private readonly access: FileAccessRepository,
+    private readonly access: AccessService,
     private readonly files: FilesRepository,
     private readonly storage: FileStorage,
   ) {}
@@ -38,8 +38,7 @@ export class DownloadsController {
     @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
-    const file = await this.access.findReadableFile(user.id, key);
-    if (!file) throw ApiException.createNotFound();
+    const file = await this.access.requirePermission(user.id, 'file.read', { key });
     await sendFile(this.storage, file, request, response);
   }
 
@@ -50,8 +49,8 @@ export class DownloadsController {
     @CurrentUser() user: AuthenticatedUser,
     @UuidParam('key') key: string,
   ): Promise<FileText> {
-    const file = await this.access.findReadableFile(user.id, key);
-    const text = file && (await this.files.findText(key));
+    await this.access.requirePermission(user.id, 'file.read', { key });
+    const text = await this.files.findText(key);
     if (!text) throw ApiException.createNotFound();
     return text;
   }
@@ -64,8 +63,8 @@ export class DownloadsController {
     @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
-    const file = await this.access.findReadableFile(user.id, key);
-    if (file?.kind !== 'gamePackage') throw ApiException.createNotFound();
+    const file = await this.access.requirePermission(user.id, 'file.read', { key });
+    if (file.kind !== 'gamePackage') throw ApiException.createNotFound();
     await sendFile(this.storage, file, request, response);
   }
 }

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module.js';
 import { AttemptsModule } from '../attempts/attempts.module.js';
 import { DownloadsController } from './downloads.controller.js';
-import { FileAccessRepository } from '../access/file-access.repository.js';
 import { FileCleanupService } from './file-cleanup.service.js';
 import { FileVerificationService } from './file-verification.service.js';
 import { FilesRepository } from './files.repository.js';
@@ -10,10 +10,9 @@ import { UploadsController } from './uploads.controller.js';
 import { UploadsService } from './uploads.service.js';
 
 @Module({
-  imports: [AttemptsModule],
+  imports: [AccessModule, AttemptsModule],
   controllers: [UploadsController, DownloadsController],
   providers: [
-    FileAccessRepository,
     FileCleanupService,
     FileVerificationService,
     FilesRepository,

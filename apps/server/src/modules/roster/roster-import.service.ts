@@ -3,11 +3,10 @@ import { difference, groupBy, zip } from 'es-toolkit';
 import { LIMITS } from '../../common/limits.js';
 import type { Database, Transaction } from '../../database/database.js';
 import type { ProfileRow } from '../../database/schema/auth.schema.js';
-import type { ProfileChangePublisher } from '../auth/profile-change.publisher.js';
 import type { SignInCodesRepository } from '../auth/sign-in-codes.repository.js';
 import type { ClassRow } from '../../database/schema/classes.schema.js';
-import type { RealtimePublisher } from '../events/realtime.publisher.js';
 import type { ThreadMembersRepository } from '../classroom/threads/thread-members.repository.js';
+import type { EventNotifier } from '../events/event-notifier.js';
 import { findImportedLabels, getClassKey } from './class-key.js';
 import { createRosterPlan, type PlannedClass, type PlannedPerson } from './roster-plan.js';
 import { assertNoFaults, type RosterRow } from './roster-row.js';
@@ -23,8 +22,8 @@ interface RosterImportResult {
   counts: Record<'accounts' | 'classes' | 'memberships' | 'licences' | 'codes', number>;
   codeRows: Record<'name' | 'email' | 'role' | 'classes' | 'code' | 'expires', string>[];
   renames: { profileId: string; email: string; previousName: string; name: string }[];
-  classChanges: { classId: string; recipientIds: string[] }[];
-  newLicenceOwnerIds: string[];
+  changedClassIds: string[];
+  newLicences: { ownerId: string }[];
 }
 
 interface ImportRun {
@@ -71,8 +70,7 @@ export class RosterImportService {
     private readonly database: Database,
     private readonly threadMembers: ThreadMembersRepository,
     private readonly codes: SignInCodesRepository,
-    private readonly realtime: RealtimePublisher,
-    private readonly profileChanges: ProfileChangePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   /** All or nothing. A dry run performs the same writes and rolls them back. */
@@ -82,8 +80,8 @@ export class RosterImportService {
       counts,
       codeRows: [],
       renames: [],
-      classChanges: [],
-      newLicenceOwnerIds: [],
+      changedClassIds: [],
+      newLicences: [],
     };
     try {
       await this.database.transaction(async (transaction) => {
@@ -101,11 +99,9 @@ export class RosterImportService {
       if (error instanceof TransactionRollbackError) return result;
       throw error;
     }
-    for (const { classId, recipientIds } of result.classChanges) {
-      await this.realtime.publishEvent(recipientIds, 'class.updated', { classId });
-    }
-    await this.realtime.publishEvent(result.newLicenceOwnerIds, 'library.updated', {});
-    for (const { profileId } of result.renames) await this.profileChanges.publishChange(profileId);
+    for (const classId of result.changedClassIds) await this.notifier.notifyRosterChange(classId);
+    await this.notifier.notifyNewLicences(result.newLicences);
+    for (const { profileId } of result.renames) await this.notifier.notifyProfileChange(profileId);
     return result;
   }
 
@@ -143,8 +139,8 @@ export class RosterImportService {
         catalogBookId,
       })),
     );
-    result.newLicenceOwnerIds = await repository.insertLicences(licences);
-    result.counts.licences = result.newLicenceOwnerIds.length;
+    result.newLicences = await repository.insertLicences(licences);
+    result.counts.licences = result.newLicences.length;
   }
 
   /** The app locks a roster account's name, so an import is the only way to correct it. */
@@ -222,17 +218,15 @@ export class RosterImportService {
     run: ImportRun,
   ): Promise<void> {
     const { transaction, repository, result } = run;
-    const { id: classId, teacherId } = classRow;
+    const classId = classRow.id;
     const studentIds = [...studentEmails].map((email) => run.profilesByEmail.get(email)!.id);
     const memberships = await repository.findMemberships(classId);
     const newIds = difference(
       studentIds,
       memberships.map((row) => row.studentId),
     );
-    const activeIds = memberships
-      .filter((row) => row.status === 'active')
-      .map((row) => row.studentId);
-    const studentCount = newIds.length + activeIds.length;
+    const studentCount =
+      newIds.length + memberships.filter((row) => row.status === 'active').length;
 
     const subject = `${firstRow.locateCell('className')}: ${JSON.stringify(classRow.name)}`;
     if (studentCount > LIMITS.classMaxStudents) {
@@ -247,11 +241,11 @@ export class RosterImportService {
     const privateAudiences = newIds.map(
       (audienceId) => ({ classId, audienceType: 'student', audienceId }) as const,
     );
-    await this.threadMembers.openThreads(transaction, privateAudiences, teacherId);
+    await this.threadMembers.openThreads(transaction, privateAudiences);
     const classAudience = { classId, audienceType: 'class', audienceId: classId } as const;
-    const threadId = await this.threadMembers.openThread(transaction, classAudience, teacherId);
+    const threadId = await this.threadMembers.openThread(transaction, classAudience);
     await this.threadMembers.addStudents(transaction, threadId, newIds);
     result.counts.memberships += newIds.length;
-    result.classChanges.push({ classId, recipientIds: [teacherId, ...activeIds, ...newIds] });
+    result.changedClassIds.push(classId);
   }
 }

@@ -63,13 +63,15 @@ export class RosterRepository {
     await this.transaction.update(profiles).set({ displayName }).where(eq(profiles.id, id));
   }
 
-  /** Returns the owner's ID for each new licence. */
-  async insertLicences(values: { ownerId: string; catalogBookId: string }[]): Promise<string[]> {
+  /** Returns the licences that are new. */
+  async insertLicences(
+    values: { ownerId: string; catalogBookId: string }[],
+  ): Promise<{ ownerId: string }[]> {
     if (values.length === 0) return [];
     const { rows } = await this.transaction.execute<{ ownerId: string }>(sql`
       ${buildBulkInsert(bookLicences, values)}
       on conflict do nothing returning owner_id as "ownerId"`);
-    return rows.map((row) => row.ownerId);
+    return rows;
   }
 
   lockClasses(teacherId: string): Promise<ClassRow[]> {

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { ThreadsModule } from '../threads/threads.module.js';
+import { AccessModule } from '../../access/access.module.js';
 import { AgendaController } from './agenda.controller.js';
 import { AgendaRepository } from './agenda.repository.js';
 import { AgendaService } from './agenda.service.js';
 
 @Module({
-  imports: [ThreadsModule],
+  imports: [AccessModule],
   controllers: [AgendaController],
   providers: [AgendaService, AgendaRepository],
 })

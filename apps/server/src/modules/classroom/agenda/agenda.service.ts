@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { addDays, toCalendarDate } from '../../../common/calendar-dates.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
-import { ThreadsRepository } from '../threads/threads.repository.js';
+import { AccessService } from '../../access/access.service.js';
 import { AgendaRepository } from './agenda.repository.js';
 import type { Agenda, AgendaQuery } from './dto/agenda.dto.js';
 
@@ -18,8 +18,8 @@ function assertValidRange({ startDate, endDate }: AgendaQuery): void {
 @Injectable()
 export class AgendaService {
   constructor(
+    private readonly access: AccessService,
     private readonly agenda: AgendaRepository,
-    private readonly threads: ThreadsRepository,
   ) {}
 
   async getAgenda(viewerId: string, query: AgendaQuery): Promise<Agenda> {
@@ -40,8 +40,6 @@ export class AgendaService {
     const audienceId = groupId ?? classId;
     if (!audienceId) return;
     const audience = { classId, audienceId, audienceType: groupId ? 'group' : 'class' } as const;
-    if (!(await this.threads.findAccessByAudience(viewerId, audience))) {
-      throw new ApiException(`${audience.audienceType}_not_found`);
-    }
+    await this.access.requirePermission(viewerId, 'audience.read', audience);
   }
 }

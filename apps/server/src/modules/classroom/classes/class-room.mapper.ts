@@ -49,6 +49,9 @@ function toStudentView(details: ClassDetails, studentId: string): ClassRoom {
   };
 }
 
-export function toClassRoom(details: ClassDetails, viewerId: string): ClassRoom {
-  return details.teacherId === viewerId ? toTeacherView(details) : toStudentView(details, viewerId);
+export function toClassRoom(
+  { isViewerTeacher, ...details }: ClassDetails & { isViewerTeacher: boolean },
+  viewerId: string,
+): ClassRoom {
+  return isViewerTeacher ? toTeacherView(details) : toStudentView(details, viewerId);
 }

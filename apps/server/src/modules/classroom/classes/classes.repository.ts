@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { Database, type Transaction } from '../../../database/database.js';
+import { queryBuilder } from '../../../database/fragments.sql.js';
 import { profiles } from '../../../database/schema/auth.schema.js';
 import {
   classes,
@@ -10,6 +11,14 @@ import {
   classTeachers,
   memberships,
 } from '../../../database/schema/classes.schema.js';
+import { isTeacherOfClass } from '../../access/thread-access.sql.js';
+
+function selectTaughtClassIds(teacherId: string) {
+  return queryBuilder
+    .select({ classId: classTeachers.classId })
+    .from(classTeachers)
+    .where(eq(classTeachers.teacherId, teacherId));
+}
 
 @Injectable()
 export class ClassesRepository {
@@ -54,11 +63,12 @@ export class ClassesRepository {
   findVisible(
     user: AuthenticatedUser,
     classId?: string,
-  ): Promise<(Omit<ClassRow, 'rosterKey'> & { teacherName: string })[]> {
+  ): Promise<(Omit<ClassRow, 'rosterKey'> & { teacherName: string; isViewerTeacher: boolean })[]> {
     return this.database
       .select({
         ...omit(getTableColumns(classes), ['rosterKey']),
         teacherName: profiles.displayName,
+        isViewerTeacher: isTeacherOfClass(sql.param(user.id), classes.id),
       })
       .from(classes)
       .innerJoin(profiles, eq(profiles.id, classes.teacherId))
@@ -79,7 +89,7 @@ export class ClassesRepository {
     return transaction
       .select()
       .from(classes)
-      .where(or(eq(classes.teacherId, userId), inArray(classes.id, memberClassIds)))
+      .where(inArray(classes.id, selectTaughtClassIds(userId).union(memberClassIds)))
       .orderBy(classes.id)
       .for('no key update');
   }
@@ -95,7 +105,7 @@ export class ClassesRepository {
   }
 
   private isVisibleTo(user: AuthenticatedUser): SQL {
-    if (user.role === 'teacher') return eq(classes.teacherId, user.id);
+    if (user.role === 'teacher') return inArray(classes.id, selectTaughtClassIds(user.id));
     const joinedClassIds = this.database
       .select({ classId: memberships.classId })
       .from(memberships)

@@ -3,10 +3,10 @@ import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { isUniqueViolation } from '../../../database/database-errors.js';
 import { Database, type Transaction } from '../../../database/database.js';
+import { AccessService } from '../../access/access.service.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { GroupsRepository } from '../groups/groups.repository.js';
-import { RealtimePublisher } from '../../events/realtime.publisher.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
-import { assertEditableClass, assertOwnClass, createClassNotFoundError } from './class-access.js';
 import { toClassRoom } from './class-room.mapper.js';
 import { ClassesRepository } from './classes.repository.js';
 import type { CreateClassRequest, UpdateClassRequest } from './dto/class-requests.dto.js';
@@ -17,12 +17,13 @@ import { MembershipsRepository } from './memberships.repository.js';
 @Injectable()
 export class ClassesService {
   constructor(
+    private readonly access: AccessService,
     private readonly database: Database,
     private readonly classes: ClassesRepository,
     private readonly memberships: MembershipsRepository,
     private readonly groups: GroupsRepository,
     private readonly threadMembers: ThreadMembersRepository,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async listClasses(user: AuthenticatedUser, classId?: string): Promise<ClassRoom[]> {
@@ -41,7 +42,7 @@ export class ClassesService {
 
   async getClass(user: AuthenticatedUser, classId: string): Promise<ClassRoom> {
     const [classRoom] = await this.listClasses(user, classId);
-    if (!classRoom) throw createClassNotFoundError();
+    if (!classRoom) throw new ApiException('class_not_found');
     return classRoom;
   }
 
@@ -50,13 +51,13 @@ export class ClassesService {
     const classId = await this.runWithUnusedJoinCode(async (transaction, joinCode) => {
       const row = await this.classes.upsertClass(transaction, { ...request, teacherId, joinCode });
       if (!row) throw ApiException.createIdConflict();
-      assertEditableClass(row, teacherId);
       const { id } = row;
+      await this.access.requirePermission(teacherId, 'class.update', { transaction, classId: id });
       const audience = { classId: id, audienceType: 'class', audienceId: id } as const;
-      await this.threadMembers.openThread(transaction, audience, teacherId);
+      await this.threadMembers.openThread(transaction, audience);
       return id;
     });
-    await this.realtime.publishEvent([teacherId], 'class.updated', { classId });
+    await this.notifier.notifyClassChange(classId);
     return this.getClass(teacher, classId);
   }
 
@@ -67,27 +68,22 @@ export class ClassesService {
   ): Promise<ClassRoom> {
     const { name, schoolYear, archived, joiningOpen } = request;
     const isArchiveChangeOnly = (name ?? schoolYear ?? joiningOpen) === undefined;
-    const isVisibleToStudents = (name ?? schoolYear ?? archived) !== undefined;
+    const permission = isArchiveChangeOnly || archived === false ? 'class.archive' : 'class.update';
 
     await this.database.transaction(async (transaction) => {
-      const row = await this.classes.lockById(transaction, classId);
-      if (isArchiveChangeOnly || archived === false) assertOwnClass(row, teacher.id);
-      else assertEditableClass(row, teacher.id);
+      await this.access.requirePermission(teacher.id, permission, { transaction, classId });
       await this.classes.updateClass(transaction, classId, request);
     });
-
-    const classRoom = await this.getClass(teacher, classId);
-    const studentIds = isVisibleToStudents ? classRoom.students.map(({ id }) => id) : [];
-    await this.realtime.publishEvent([teacher.id, ...studentIds], 'class.updated', { classId });
-    return classRoom;
+    await this.notifier.notifyClassChange(classId, request);
+    return this.getClass(teacher, classId);
   }
 
   async resetJoinCode(teacher: AuthenticatedUser, classId: string): Promise<ClassRoom> {
     await this.runWithUnusedJoinCode(async (transaction, joinCode) => {
-      assertEditableClass(await this.classes.lockById(transaction, classId), teacher.id);
+      await this.access.requirePermission(teacher.id, 'class.update', { transaction, classId });
       await this.classes.updateClass(transaction, classId, { joinCode });
     });
-    await this.realtime.publishEvent([teacher.id], 'class.updated', { classId });
+    await this.notifier.notifyClassChange(classId);
     return this.getClass(teacher, classId);
   }
 

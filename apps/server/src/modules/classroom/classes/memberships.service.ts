@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
 import { Database, type Transaction } from '../../../database/database.js';
+import { AccessService } from '../../access/access.service.js';
 import { defineAttemptLimit } from '../../attempts/attempt-limit.js';
 import { AttemptsService } from '../../attempts/attempts.service.js';
-import { RealtimePublisher } from '../../events/realtime.publisher.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { insertMembershipNotice } from '../threads/membership-notices.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
-import { assertEditableClass, createClassNotFoundError } from './class-access.js';
 import { ClassesRepository } from './classes.repository.js';
 import type { ClassRow } from '../../../database/schema/classes.schema.js';
 import { MembershipsRepository } from './memberships.repository.js';
@@ -17,59 +17,60 @@ const JOIN_LIMIT = defineAttemptLimit('join-class', LIMITS.joinMaxAttempts);
 @Injectable()
 export class MembershipsService {
   constructor(
+    private readonly access: AccessService,
     private readonly database: Database,
     private readonly classes: ClassesRepository,
     private readonly memberships: MembershipsRepository,
     private readonly threadMembers: ThreadMembersRepository,
     private readonly attempts: AttemptsService,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   /** Returns the class ID. */
   async joinClass(studentId: string, joinCode: string): Promise<string> {
-    const { id: classId, teacherId } = await this.attempts.limitGuesses(
+    const { id: classId } = await this.attempts.limitGuesses(
       JOIN_LIMIT,
       studentId,
       'join_code_invalid',
       () => this.joinByCode(studentId, joinCode),
     );
-    await this.publishRosterChange(classId, [teacherId, studentId]);
+    await this.notifier.notifyRosterChange(classId);
     return classId;
   }
 
   async leaveClass(studentId: string, classId: string): Promise<void> {
-    const { teacherId, ...notice } = await this.database.transaction(async (transaction) => {
+    const notice = await this.database.transaction(async (transaction) => {
       const row = await this.classes.lockById(transaction, classId);
-      if (!row) throw createClassNotFoundError();
+      if (!row) throw new ApiException('class_not_found');
       const threadId = await this.leaveThreads(transaction, classId, studentId);
       await this.memberships.deleteMembership(transaction, classId, studentId);
-      const messageId = await insertMembershipNotice(transaction, 'studentLeft', {
+      const id = await insertMembershipNotice(transaction, 'studentLeft', {
         threadId,
         studentId,
       });
-      return { teacherId: row.teacherId, threadId, messageId };
+      return { id, classId, threadId };
     });
-    await this.publishRosterChange(classId, [teacherId, studentId]);
-    await this.realtime.publishEvent([teacherId, studentId], 'message.new', { classId, ...notice });
+    await this.notifier.notifyRosterChange(classId, studentId);
+    await this.notifier.notifyMessageChange('message.new', notice);
   }
 
   async removeStudent(teacherId: string, classId: string, studentId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
-      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      await this.access.requirePermission(teacherId, 'class.update', { transaction, classId });
       await this.leaveThreads(transaction, classId, studentId);
       await this.memberships.markRemoved(transaction, classId, studentId);
     });
-    await this.publishRosterChange(classId, [teacherId, studentId]);
+    await this.notifier.notifyRosterChange(classId, studentId);
   }
 
   async allowRejoin(teacherId: string, classId: string, studentId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
-      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      await this.access.requirePermission(teacherId, 'class.update', { transaction, classId });
       if ((await this.memberships.findStatus(transaction, classId, studentId)) === 'removed') {
         await this.memberships.deleteMembership(transaction, classId, studentId);
       }
     });
-    await this.realtime.publishEvent([teacherId], 'class.updated', { classId });
+    await this.notifier.notifyClassChange(classId);
   }
 
   async setMuted(
@@ -79,13 +80,13 @@ export class MembershipsService {
     isMuted: boolean,
   ): Promise<void> {
     await this.database.transaction(async (transaction) => {
-      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      await this.access.requirePermission(teacherId, 'class.update', { transaction, classId });
       if ((await this.memberships.findStatus(transaction, classId, studentId)) !== 'active') {
         throw new ApiException('membership_ended');
       }
       await this.memberships.setMuted(transaction, classId, studentId, isMuted);
     });
-    await this.realtime.publishEvent([teacherId, studentId], 'class.updated', { classId });
+    await this.notifier.notifyMuteChange(classId, studentId);
   }
 
   /** Ends any membership without a notice. The caller holds the class's lock. */
@@ -98,14 +99,6 @@ export class MembershipsService {
       await this.leaveThreads(transaction, classId, studentId);
     }
     await this.memberships.deleteMembership(transaction, classId, studentId);
-  }
-
-  /** Every student's device lists the class's members, so each of them receives the event. */
-  private async publishRosterChange(classId: string, otherUserIds: string[]): Promise<void> {
-    const studentIds = await this.memberships.findActiveStudentIds(this.database, classId);
-    await this.realtime.publishEvent([...otherUserIds, ...studentIds], 'class.updated', {
-      classId,
-    });
   }
 
   private joinByCode(studentId: string, joinCode: string): Promise<ClassRow> {
@@ -125,7 +118,7 @@ export class MembershipsService {
 
   private async addStudent(
     transaction: Transaction,
-    { id: classId, teacherId, archived, joiningOpen }: ClassRow,
+    { id: classId, archived, joiningOpen }: ClassRow,
     studentId: string,
   ): Promise<void> {
     if (archived || !joiningOpen) {
@@ -138,7 +131,7 @@ export class MembershipsService {
 
     await this.memberships.insertMembership(transaction, classId, studentId);
     const openThread = (audienceType: 'class' | 'student', audienceId: string) =>
-      this.threadMembers.openThread(transaction, { classId, audienceType, audienceId }, teacherId);
+      this.threadMembers.openThread(transaction, { classId, audienceType, audienceId });
     await openThread('student', studentId);
     const classThreadId = await openThread('class', classId);
     await this.threadMembers.addStudents(transaction, classThreadId, [studentId]);
@@ -151,7 +144,7 @@ export class MembershipsService {
     studentId: string,
   ): Promise<string> {
     if ((await this.memberships.findStatus(transaction, classId, studentId)) !== 'active') {
-      throw createClassNotFoundError();
+      throw new ApiException('class_not_found');
     }
     await this.threadMembers.removeFromSharedThreads(transaction, classId, studentId);
     const audience = { classId, audienceType: 'student', audienceId: studentId } as const;

@@ -1,13 +1,15 @@
 import { Module } from '@nestjs/common';
-import { ClassesModule } from '../classes/classes.module.js';
-import { RealtimeModule } from '../../realtime/realtime.module.js';
+import { AccessModule } from '../../access/access.module.js';
+import { EventsModule } from '../../events/events.module.js';
 import { ThreadsModule } from '../threads/threads.module.js';
 import { GroupsController } from './groups.controller.js';
+import { GroupsRepository } from './groups.repository.js';
 import { GroupsService } from './groups.service.js';
 
 @Module({
-  imports: [ClassesModule, RealtimeModule, ThreadsModule],
+  imports: [AccessModule, EventsModule, ThreadsModule],
   controllers: [GroupsController],
-  providers: [GroupsService],
+  providers: [GroupsService, GroupsRepository],
+  exports: [GroupsRepository],
 })
 export class GroupsModule {}

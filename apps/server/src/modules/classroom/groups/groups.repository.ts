@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor, type Transaction } from '../../../database/database.js';
 import { type ColumnsOf, queryBuilder } from '../../../database/fragments.sql.js';
+import { memberships } from '../../../database/schema/classes.schema.js';
 import { isCurrentMember } from '../../access/audience.sql.js';
 import { isTeacherOfClass } from '../../access/thread-access.sql.js';
 import { threadMembers, threads } from '../../../database/schema/threads.schema.js';
@@ -65,6 +66,23 @@ export class GroupsRepository {
 
   countInClass(transaction: Transaction, classId: string): Promise<number> {
     return transaction.$count(groups, and(eq(groups.classId, classId), not(groups.deleted)));
+  }
+
+  /** `studentIds` has no duplicates. */
+  async areClassStudents(
+    transaction: Transaction,
+    classId: string,
+    studentIds: string[],
+  ): Promise<boolean> {
+    const studentCount = await transaction.$count(
+      memberships,
+      and(
+        eq(memberships.classId, classId),
+        eq(memberships.status, 'active'),
+        inArray(memberships.studentId, studentIds),
+      ),
+    );
+    return studentCount === studentIds.length;
   }
 
   /** Returns the group's ID, or undefined when it belongs to a deleted group or another class. */

@@ -3,10 +3,8 @@ import { difference, uniq } from 'es-toolkit';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
 import { Database, type Transaction } from '../../../database/database.js';
-import { assertEditableClass } from '../classes/class-access.js';
-import { ClassesRepository } from '../classes/classes.repository.js';
-import { MembershipsRepository } from '../classes/memberships.repository.js';
-import { RealtimePublisher } from '../../events/realtime.publisher.js';
+import { AccessService } from '../../access/access.service.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { ThreadMembersRepository } from '../threads/thread-members.repository.js';
 import type { CreateGroupRequest, UpdateGroupRequest } from './dto/group-requests.dto.js';
 import type { Group } from './dto/group.dto.js';
@@ -15,18 +13,17 @@ import { GroupsRepository } from './groups.repository.js';
 @Injectable()
 export class GroupsService {
   constructor(
+    private readonly access: AccessService,
     private readonly database: Database,
-    private readonly classes: ClassesRepository,
-    private readonly memberships: MembershipsRepository,
     private readonly groups: GroupsRepository,
     private readonly threadMembers: ThreadMembersRepository,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async createGroup(teacherId: string, request: CreateGroupRequest): Promise<Group> {
     const { classId, name, focusNote, studentIds } = request;
     const { previous, updated } = await this.database.transaction(async (transaction) => {
-      assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+      await this.access.requirePermission(teacherId, 'class.update', { transaction, classId });
       const values = { id: request.id, classId, name, focusNote: focusNote || null };
       const id = await this.groups.upsertGroup(transaction, values);
       if (!id) throw ApiException.createIdConflict();
@@ -35,11 +32,11 @@ export class GroupsService {
       }
 
       const audience = { classId, audienceType: 'group', audienceId: id } as const;
-      await this.threadMembers.openThread(transaction, audience, teacherId);
+      await this.threadMembers.openThread(transaction, audience);
       const previous = await this.getGroup(transaction, id);
       return { previous, updated: await this.setStudents(transaction, previous, studentIds) };
     });
-    await this.publishChange(teacherId, updated, previous.studentIds);
+    await this.notifier.notifyGroupChange(previous);
     return updated;
   }
 
@@ -54,7 +51,7 @@ export class GroupsService {
       await this.groups.updateGroup(transaction, groupId, { name, focusNote: focusNote || null });
       return { previous, updated: await this.setStudents(transaction, previous, studentIds) };
     });
-    await this.publishChange(teacherId, updated, previous.studentIds);
+    await this.notifier.notifyGroupChange(previous);
     return updated;
   }
 
@@ -69,7 +66,7 @@ export class GroupsService {
       });
       return group;
     });
-    await this.publishChange(teacherId, group);
+    await this.notifier.notifyGroupChange(group);
   }
 
   private async getGroup(transaction: Transaction, groupId: string): Promise<Group> {
@@ -84,7 +81,7 @@ export class GroupsService {
     groupId: string,
   ): Promise<Group> {
     const { classId } = await this.getGroup(transaction, groupId);
-    assertEditableClass(await this.classes.lockById(transaction, classId), teacherId);
+    await this.access.requirePermission(teacherId, 'class.update', { transaction, classId });
     // The group can change while this transaction waits for the class lock.
     return this.getGroup(transaction, groupId);
   }
@@ -94,8 +91,7 @@ export class GroupsService {
     group: Group,
     studentIds: string[],
   ): Promise<Group> {
-    const rosterIds = await this.memberships.findActiveStudentIds(transaction, group.classId);
-    if (difference(studentIds, rosterIds).length > 0) {
+    if (!(await this.groups.areClassStudents(transaction, group.classId, uniq(studentIds)))) {
       throw new ApiException('student_not_in_class');
     }
     const addedIds = difference(uniq(studentIds), group.studentIds);
@@ -103,14 +99,5 @@ export class GroupsService {
     await this.threadMembers.addStudents(transaction, group.threadId, addedIds);
     await this.threadMembers.removeStudents(transaction, group.threadId, removedIds);
     return this.getGroup(transaction, group.id);
-  }
-
-  private publishChange(
-    teacherId: string,
-    { id: groupId, classId, studentIds }: Group,
-    formerStudentIds: string[] = [],
-  ): Promise<void> {
-    const recipientIds = [teacherId, ...studentIds, ...formerStudentIds];
-    return this.realtime.publishEvent(recipientIds, 'group.updated', { classId, groupId });
   }
 }

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
+import { AccessService } from '../../access/access.service.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { type Message, type MessagePage, toMessagePage } from '../messages/dto/message.dto.js';
 import { MessagesService } from '../messages/messages.service.js';
-import { RealtimePublisher } from '../../events/realtime.publisher.js';
-import { ThreadsService } from '../threads/threads.service.js';
 import type {
   CorrectHomeworkRequest,
   HomeworkProgressRequest,
@@ -16,10 +16,10 @@ import { HomeworkRepository } from './homework.repository.js';
 @Injectable()
 export class HomeworkService {
   constructor(
+    private readonly access: AccessService,
     private readonly homework: HomeworkRepository,
     private readonly messages: MessagesService,
-    private readonly threads: ThreadsService,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async listOpenHomework(viewerId: string, afterId?: string): Promise<MessagePage> {
@@ -33,7 +33,7 @@ export class HomeworkService {
     request: CorrectHomeworkRequest,
   ): Promise<Message> {
     const message = await this.getHomeworkMessage(teacherId, messageId);
-    await this.threads.getWritableThread(teacherId, message.threadId);
+    await this.access.requirePermission(teacherId, 'thread.manage', message);
 
     const { title, text, isStudyPlan, dueDate, steps, stepIds } = request;
     const isRescheduled = dueDate !== undefined && dueDate !== message.homework.dueDate;
@@ -45,7 +45,7 @@ export class HomeworkService {
       steps: steps && createSteps({ steps, stepIds }, message.homework),
       deliverableUntil: isRescheduled ? verifyDueDate({ ...request, dueDate }) : undefined,
     });
-    await this.messages.publishChange('message.updated', message);
+    await this.notifier.notifyMessageChange('message.updated', message);
     return this.messages.getMessage(teacherId, messageId);
   }
 
@@ -56,11 +56,10 @@ export class HomeworkService {
   ): Promise<Homework> {
     const message = await this.getHomeworkMessage(studentId, messageId);
     const { classId, threadId } = message;
-    const { teacherId } = await this.threads.getWritableThread(studentId, threadId);
+    await this.access.requirePermission(studentId, 'thread.recordProgress', { threadId });
 
     await this.homework.saveProgress(message, studentId, request);
-    const data = { classId, threadId, messageId, userId: studentId };
-    await this.realtime.publishEvent([studentId, teacherId], 'homework.done', data);
+    await this.notifier.notifyHomeworkProgress({ classId, threadId, messageId, userId: studentId });
     return (await this.getHomeworkMessage(studentId, messageId)).homework;
   }
 

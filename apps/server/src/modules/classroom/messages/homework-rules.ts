@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getEndOfDay, getToday } from '../../../common/calendar-dates.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
-import type { HomeworkRequest } from '../homework/dto/homework-requests.dto.js';
+import type { HomeworkRequest } from './dto/homework-request.dto.js';
 import type { Homework } from './dto/homework.dto.js';
 import type { HomeworkContent, StudyStep } from '../../../database/schema/homework.schema.js';
 

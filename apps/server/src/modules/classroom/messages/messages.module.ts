@@ -1,10 +1,10 @@
 import { Module } from '@nestjs/common';
+import { AccessModule } from '../../access/access.module.js';
 import { AttemptsModule } from '../../attempts/attempts.module.js';
 import { CatalogModule } from '../../catalog/catalog.module.js';
+import { EventsModule } from '../../events/events.module.js';
 import { FilesModule } from '../../files/files.module.js';
 import { LibraryModule } from '../../library/library.module.js';
-import { RealtimeModule } from '../../realtime/realtime.module.js';
-import { ThreadsModule } from '../threads/threads.module.js';
 import { AttachmentsService } from './attachments.service.js';
 import { MessagesController } from './messages.controller.js';
 import { MessagesRepository } from './messages.repository.js';
@@ -14,14 +14,7 @@ import { ModerationService } from './moderation.service.js';
 import { SendRateLimiter } from './send-rate-limiter.js';
 
 @Module({
-  imports: [
-    AttemptsModule,
-    CatalogModule,
-    FilesModule,
-    LibraryModule,
-    RealtimeModule,
-    ThreadsModule,
-  ],
+  imports: [AccessModule, AttemptsModule, CatalogModule, EventsModule, FilesModule, LibraryModule],
   controllers: [MessagesController],
   providers: [
     MessagesService,

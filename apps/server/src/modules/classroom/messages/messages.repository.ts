@@ -9,7 +9,6 @@ import { homework, type HomeworkContent } from '../../../database/schema/homewor
 import type { Submission } from './dto/submission.dto.js';
 import { isInAudience } from '../../access/audience.sql.js';
 import { selectViewer } from '../../access/thread-access.sql.js';
-import { threadMembers } from '../../../database/schema/threads.schema.js';
 import { deriveAttachmentId } from './attachment-id.js';
 import type { Message } from './dto/message.dto.js';
 import { buildMessageInsert, type MessageParts } from './message-insert.sql.js';
@@ -119,12 +118,6 @@ function prepareQueries(pool: Pool, database: Database) {
       .from(messages)
       .where(hasMessageId)
       .prepare('select_message_sender_id'),
-    recipientIds: database
-      .select({ userIds: sql<string[] | null>`json_agg(${threadMembers.userId})` })
-      .from(messages)
-      .innerJoin(threadMembers, isInAudience(threadMembers, messages))
-      .where(hasMessageId)
-      .prepare('select_message_recipient_ids'),
     byId: prepareMessageQuery(pool, 'select_message', selectById(database)),
     newest: prepareMessageQuery(pool, 'select_newest_messages', selectNewest(database)),
     changed: prepareMessageQuery(pool, 'select_changed_messages', selectChanged(database)),
@@ -162,11 +155,6 @@ export class MessagesRepository {
   async findSenderId(messageId: string): Promise<string | undefined> {
     const [row] = await this.queries.senderId.execute({ messageId });
     return row?.senderId;
-  }
-
-  async findRecipientIds(messageId: string): Promise<string[]> {
-    const [row] = await this.queries.recipientIds.execute({ messageId });
-    return row?.userIds ?? [];
   }
 
   async findById(viewerId: string, messageId: string): Promise<Message | undefined> {

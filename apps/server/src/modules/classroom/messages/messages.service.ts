@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { LIMITS } from '../../../common/limits.js';
+import { AccessService } from '../../access/access.service.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { createHomework } from './homework-rules.js';
-import { RealtimePublisher } from '../../events/realtime.publisher.js';
-import { ThreadsService } from '../threads/threads.service.js';
 import { AttachmentsService } from './attachments.service.js';
 import type { MessagePageQuery, SendMessageRequest } from './dto/message-requests.dto.js';
 import { type Message, type MessagePage, toMessagePage } from './dto/message.dto.js';
@@ -18,10 +18,10 @@ export type PreparedMessage = Omit<NewMessage, 'id' | 'senderId'> & { classId: s
 @Injectable()
 export class MessagesService {
   constructor(
+    private readonly access: AccessService,
     private readonly messages: MessagesRepository,
-    private readonly threads: ThreadsService,
     private readonly attachments: AttachmentsService,
-    private readonly realtime: RealtimePublisher,
+    private readonly notifier: EventNotifier,
     private readonly rateLimiter: SendRateLimiter,
   ) {}
 
@@ -48,7 +48,7 @@ export class MessagesService {
       const newMessage = { ...(await prepareContent()), id, senderId: sender.id };
       const inserted = await this.messages.insertMessage(newMessage);
       if (inserted) {
-        await this.publishChange('message.new', newMessage);
+        await this.notifier.notifyMessageChange('message.new', newMessage);
         return hasParts(newMessage) ? this.getSentMessage(sender.id, id) : inserted;
       }
     }
@@ -73,16 +73,10 @@ export class MessagesService {
     }
     const page = await this.findPage(viewerId, threadId, query);
     // The page's query applies the audience rule, so only an empty page can mean "no access".
-    if (page.items.length === 0) await this.threads.getReadableThread(viewerId, threadId);
+    if (page.items.length === 0) {
+      await this.access.requirePermission(viewerId, 'thread.read', { threadId });
+    }
     return page;
-  }
-
-  async publishChange(
-    event: 'message.new' | 'message.updated',
-    { id: messageId, classId, threadId }: Pick<Message, 'id' | 'classId' | 'threadId'>,
-  ): Promise<void> {
-    const recipientIds = await this.messages.findRecipientIds(messageId);
-    await this.realtime.publishEvent(recipientIds, event, { classId, threadId, messageId });
   }
 
   private async findPage(
@@ -102,7 +96,7 @@ export class MessagesService {
   private async handleRetry(senderId: string, messageId: string): Promise<Message> {
     const message = await this.getSentMessage(senderId, messageId);
     // The first attempt may have ended between its commit and its event.
-    await this.publishChange('message.updated', message);
+    await this.notifier.notifyMessageChange('message.updated', message);
     return message;
   }
 
@@ -121,7 +115,7 @@ export class MessagesService {
     if (homework && sender.role !== 'teacher') {
       throw new ApiException('homework_forbidden');
     }
-    const thread = await this.threads.getSendableThread(sender.id, request);
+    const thread = await this.access.requirePermission(sender.id, 'audience.send', request);
     if (!text && !homework && attachments.length === 0) {
       throw new ApiException('empty_message');
     }

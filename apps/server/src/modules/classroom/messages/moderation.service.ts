@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { ThreadsService } from '../threads/threads.service.js';
+import { AccessService } from '../../access/access.service.js';
+import { EventNotifier } from '../../events/event-notifier.js';
 import { MessagesService } from './messages.service.js';
 import { ModerationRepository } from './moderation.repository.js';
 
@@ -9,24 +10,28 @@ export class ModerationService {
   private readonly logger = new Logger(ModerationService.name);
 
   constructor(
+    private readonly access: AccessService,
     private readonly repository: ModerationRepository,
     private readonly messages: MessagesService,
-    private readonly threads: ThreadsService,
+    private readonly notifier: EventNotifier,
   ) {}
 
   async removeMessage(teacherId: string, messageId: string): Promise<void> {
     const message = await this.messages.getMessage(teacherId, messageId);
-    if (!message.removed) {
-      await this.threads.getModeratableThread(teacherId, message.threadId);
-      await this.repository.markRemoved(teacherId, message.threadId, [messageId]);
+    const { threadId, removed } = message;
+    if (!removed) {
+      await this.access.requirePermission(teacherId, 'thread.moderate', { threadId });
+      await this.repository.markRemoved(teacherId, threadId, [messageId]);
     }
-    await this.messages.publishChange('message.updated', message);
+    await this.notifier.notifyMessageChange('message.updated', message);
   }
 
   async removeMessages(teacherId: string, threadId: string, messageIds: string[]): Promise<void> {
-    const { classId } = await this.threads.getModeratableThread(teacherId, threadId);
+    const { classId } = await this.access.requirePermission(teacherId, 'thread.moderate', {
+      threadId,
+    });
     await this.repository.markRemoved(teacherId, threadId, messageIds);
-    await this.threads.publishChange(classId, threadId);
+    await this.notifier.notifyThreadChange({ classId, threadId });
   }
 
   @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })

@@ -2,11 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { clamp } from 'es-toolkit';
 import type { AuthenticatedUser } from '../../../common/authenticated-user.js';
 import { ApiException } from '../../../common/errors/api-exception.js';
+import { AccessService } from '../../access/access.service.js';
 import { HomeworkService } from '../homework/homework.service.js';
 import { AttachmentsService } from '../messages/attachments.service.js';
 import type { Message } from '../messages/dto/message.dto.js';
 import { MessagesService, type PreparedMessage } from '../messages/messages.service.js';
-import { ThreadsService } from '../threads/threads.service.js';
 import type {
   ReturnSubmissionRequest,
   SubmitHomeworkRequest,
@@ -16,11 +16,11 @@ import { SubmissionsRepository } from './submissions.repository.js';
 @Injectable()
 export class SubmissionsService {
   constructor(
+    private readonly access: AccessService,
     private readonly submissions: SubmissionsRepository,
     private readonly messages: MessagesService,
     private readonly attachments: AttachmentsService,
     private readonly homework: HomeworkService,
-    private readonly threads: ThreadsService,
   ) {}
 
   async listSubmissions(viewerId: string, homeworkId: string): Promise<Message[]> {
@@ -59,7 +59,7 @@ export class SubmissionsService {
     const source = await this.homework.getHomeworkMessage(studentId, homeworkId);
     const { classId, sentAt, homework } = source;
     const audience = { classId, audienceType: 'student', audienceId: studentId } as const;
-    const thread = await this.threads.getSendableThread(studentId, audience);
+    const thread = await this.access.requirePermission(studentId, 'audience.send', audience);
     if (attachments.length === 0) {
       throw new ApiException('empty_submission');
     }
@@ -89,7 +89,7 @@ export class SubmissionsService {
     if (submission?.id !== submissionId || removed) {
       throw new ApiException('submission_not_found');
     }
-    await this.threads.getWritableThread(teacherId, threadId);
+    await this.access.requirePermission(teacherId, 'thread.manage', { threadId });
     return {
       classId,
       threadId,

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { Database, type Transaction } from '../../../database/database.js';
+import { uniq } from 'es-toolkit';
+import type { Transaction } from '../../../database/database.js';
+import { classTeachers } from '../../../database/schema/classes.schema.js';
 import { isCurrentMember } from '../../access/audience.sql.js';
 import { insertRejoinNotices } from './membership-notices.js';
 import { advanceThreadClock } from './thread-clock.js';
@@ -9,23 +11,13 @@ import { type Audience, threadMembers, threads } from '../../../database/schema/
 /** Callers that write hold the class row's lock, which serializes membership changes. */
 @Injectable()
 export class ThreadMembersRepository {
-  constructor(private readonly database: Database) {}
-
   /** Creates or unarchives the audience's thread with its permanent members; returns its ID. */
-  async openThread(
-    transaction: Transaction,
-    audience: Audience,
-    teacherId: string,
-  ): Promise<string> {
-    const [threadId] = await this.openThreads(transaction, [audience], teacherId);
+  async openThread(transaction: Transaction, audience: Audience): Promise<string> {
+    const [threadId] = await this.openThreads(transaction, [audience]);
     return threadId!;
   }
 
-  async openThreads(
-    transaction: Transaction,
-    audiences: Audience[],
-    teacherId: string,
-  ): Promise<string[]> {
+  async openThreads(transaction: Transaction, audiences: Audience[]): Promise<string[]> {
     const rows = await transaction
       .insert(threads)
       .values(audiences)
@@ -35,13 +27,18 @@ export class ThreadMembersRepository {
       })
       .returning();
 
-    const members = rows.flatMap(
-      ({ id: threadId, clockAt: joinedAt, audienceType, audienceId }) => {
-        const teacher = { threadId, joinedAt, userId: teacherId };
-        const student = { threadId, joinedAt, userId: audienceId };
-        return audienceType === 'student' ? [teacher, student] : [teacher];
-      },
-    );
+    const classIds = uniq(audiences.map(({ classId }) => classId));
+    const teachers = await transaction
+      .select()
+      .from(classTeachers)
+      .where(inArray(classTeachers.classId, classIds));
+    const members = rows.flatMap(({ id: threadId, clockAt: joinedAt, ...audience }) => {
+      const userIds = teachers
+        .filter(({ classId }) => classId === audience.classId)
+        .map(({ teacherId }) => teacherId);
+      if (audience.audienceType === 'student') userIds.push(audience.audienceId);
+      return userIds.map((userId) => ({ threadId, joinedAt, userId }));
+    });
     await transaction.insert(threadMembers).values(members).onConflictDoNothing();
     const threadIds = rows.map((row) => row.id);
     await insertRejoinNotices(transaction, threadIds);
@@ -114,14 +111,6 @@ export class ThreadMembersRepository {
         ),
       );
     for (const { id } of sharedThreads) await this.removeStudents(transaction, id, [studentId]);
-  }
-
-  async findMemberIds(threadId: string): Promise<string[]> {
-    const members = await this.database
-      .select({ userId: threadMembers.userId })
-      .from(threadMembers)
-      .where(and(eq(threadMembers.threadId, threadId), isCurrentMember(threadMembers)));
-    return members.map((member) => member.userId);
   }
 
   /** Lets the teacher's catch-up refresh assignedTo. Paging needs a distinct timestamp per row. */

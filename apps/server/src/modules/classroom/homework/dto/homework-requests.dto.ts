@@ -1,5 +1,4 @@
-import { ApiProperty, OmitType, PartialType } from '@nestjs/swagger';
-import { ArrayMaxSize, ArrayUnique, IsArray, MaxLength } from 'class-validator';
+import { OmitType, PartialType } from '@nestjs/swagger';
 import { LIMITS } from '../../../../common/limits.js';
 import {
   BooleanField,
@@ -7,57 +6,9 @@ import {
   UuidField,
 } from '../../../../common/validation/field.decorators.js';
 import { rejectWith } from '../../../../common/validation/reject-with.js';
-import {
-  TransformEachString,
-  UuidListField,
-} from '../../../../common/validation/list-field.decorators.js';
-import {
-  CalendarDateField,
-  TimeZoneField,
-} from '../../../../common/validation/time-field.decorators.js';
-
-export class HomeworkRequest {
-  @TextField({ reason: 'homework_title_length', maxLength: LIMITS.homeworkTitleMaxLength })
-  title!: string;
-
-  @CalendarDateField()
-  dueDate!: string;
-
-  @BooleanField()
-  isStudyPlan!: boolean;
-
-  @ApiProperty({
-    type: 'array',
-    items: { type: 'string', maxLength: LIMITS.studyStepMaxLength },
-    maxItems: LIMITS.studyPlanMaxSteps,
-    description: 'Blank steps are dropped.',
-  })
-  @TransformEachString((step) => step.trim().toWellFormed())
-  @MaxLength(LIMITS.studyStepMaxLength, {
-    each: true,
-    ...rejectWith('step_length', { maxLength: LIMITS.studyStepMaxLength }),
-  })
-  @ArrayMaxSize(
-    LIMITS.studyPlanMaxSteps,
-    rejectWith('too_many_steps', { maxCount: LIMITS.studyPlanMaxSteps }),
-  )
-  @IsArray()
-  steps!: string[];
-
-  @ArrayUnique()
-  @UuidListField({
-    maxItems: LIMITS.studyPlanMaxSteps,
-    optional: true,
-    description: 'One for each step. When omitted, a step whose text is unchanged keeps its ID.',
-  })
-  stepIds?: string[];
-
-  @TimeZoneField()
-  timeZone!: string;
-
-  @CalendarDateField({ optional: true })
-  createdDate?: string;
-}
+import { UuidListField } from '../../../../common/validation/list-field.decorators.js';
+import { TimeZoneField } from '../../../../common/validation/time-field.decorators.js';
+import { HomeworkRequest } from '../../messages/dto/homework-request.dto.js';
 
 export class CorrectHomeworkRequest extends PartialType(OmitType(HomeworkRequest, ['timeZone']), {
   skipNullProperties: false,

@@ -2,6 +2,7 @@ import { ApiPropertyOptional } from '@nestjs/swagger';
 import { Type } from 'class-transformer';
 import { ArrayMaxSize, IsArray, IsObject, ValidateNested } from 'class-validator';
 import { LIMITS } from '../../../../common/limits.js';
+import { type Paper, PAPERS } from '../../../../common/papers.js';
 import {
   EnumField,
   IntegerField,
@@ -12,8 +13,7 @@ import {
 import { rejectWith } from '../../../../common/validation/reject-with.js';
 import { UuidListField } from '../../../../common/validation/list-field.decorators.js';
 import { InstantField } from '../../../../common/validation/time-field.decorators.js';
-import { HomeworkRequest } from '../../homework/dto/homework-requests.dto.js';
-import { type Paper, PAPERS } from '../../../sync/record-types.js';
+import { HomeworkRequest } from './homework-request.dto.js';
 import { AUDIENCE_TYPES, type AudienceType } from '../../../../database/schema/threads.schema.js';
 import {
   ATTACHMENT_TYPES,
