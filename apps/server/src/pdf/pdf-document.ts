@@ -1,4 +1,4 @@
-import type { OutlineEntry } from '../modules/catalog/dto/catalog-book.dto.js';
+import type { StoredOutlineEntry } from '../database/schema/catalog.schema.js';
 import { type BitmapCallback, getPageSize, runWithBitmap } from './page-bitmap.js';
 import { openPdfDocument, type Pdfium } from './pdfium.js';
 
@@ -6,7 +6,7 @@ export interface PdfSummary {
   pageCount: number;
   title: string;
   language: string;
-  outline: OutlineEntry[];
+  outline: StoredOutlineEntry[];
 }
 
 interface PdfPage {
@@ -111,9 +111,9 @@ export class PdfDocument {
     parent: number,
     depth: number,
     visitedBookmarks: Set<number>,
-  ): OutlineEntry[] {
+  ): StoredOutlineEntry[] {
     const { pdfium, handle } = this;
-    const entries: OutlineEntry[] = [];
+    const entries: StoredOutlineEntry[] = [];
     let bookmark = pdfium.FPDFBookmark_GetFirstChild(handle, parent);
     while (bookmark && !visitedBookmarks.has(bookmark)) {
       visitedBookmarks.add(bookmark);

@@ -13,10 +13,27 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from '../columns.js';
 import { profiles } from './auth.schema.js';
-import type { ExtraMedia, OutlineEntry } from '../../modules/catalog/dto/catalog-book.dto.js';
 
 export const EXTRA_KINDS = ['listen', 'watch', 'play'] as const;
 export const extraKindEnum = pgEnum('extra_kind', EXTRA_KINDS);
+
+export const EXTRA_MEDIA_KINDS = ['audio', 'image', 'video'] as const;
+
+export interface StoredOutlineEntry {
+  title: string;
+  pageIndex: number;
+  depth: number;
+}
+
+export interface StoredExtraMedia {
+  key: string;
+  kind: (typeof EXTRA_MEDIA_KINDS)[number];
+  mimeType: string;
+  extension: string;
+  sizeBytes: number;
+  durationSec: number | null;
+  caption: string | null;
+}
 
 // Every key below names a row of `files` whose catalogBookId is the book's ID.
 
@@ -29,7 +46,7 @@ export const catalogBooks = pgTable('catalog_books', {
   language: text().notNull(),
   coverKey: uuid().notNull(),
   pageCount: integer().notNull(),
-  outline: jsonb().$type<OutlineEntry[]>().notNull(),
+  outline: jsonb().$type<StoredOutlineEntry[]>().notNull(),
   createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
@@ -67,7 +84,7 @@ export const catalogExtras = pgTable(
     kind: extraKindEnum().notNull(),
     title: text().notNull(),
     markerPosition: doublePrecision(),
-    media: jsonb().$type<ExtraMedia[]>().notNull(),
+    media: jsonb().$type<StoredExtraMedia[]>().notNull(),
     gamePackageKey: uuid(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
   },

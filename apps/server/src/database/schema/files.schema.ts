@@ -14,8 +14,6 @@ import {
 import { createTimestampColumn } from '../columns.js';
 import { profiles } from './auth.schema.js';
 import { catalogBooks } from './catalog.schema.js';
-import type { PageText } from '../../modules/catalog/dto/book-text.dto.js';
-import type { PageSize } from '../../modules/files/dto/page-size.dto.js';
 
 export const UPLOAD_KINDS = ['handout', 'audio', 'video', 'annotationSnapshot'] as const;
 export type UploadKind = (typeof UPLOAD_KINDS)[number];
@@ -39,7 +37,7 @@ export const files = pgTable(
     /** Derived from the content; null until the content has been verified. */
     mimeType: text(),
     extension: text(),
-    pages: jsonb().$type<PageSize[]>(),
+    pages: jsonb().$type<{ width: number; height: number }[]>(),
     durationSec: integer(),
     countsTowardQuota: boolean().notNull().default(false),
     /** When garbage collection next tries to delete the file; null while a library item uses it. */
@@ -60,7 +58,7 @@ export const fileTexts = pgTable('file_texts', {
     .primaryKey()
     .references(() => files.key, { onDelete: 'cascade' }),
   language: text(),
-  pages: jsonb().$type<PageText[]>().notNull(),
+  pages: jsonb().$type<{ index: number; text: string }[]>().notNull(),
 });
 
 export type FileRow = typeof files.$inferSelect;

@@ -9,10 +9,10 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Paper } from '../../common/papers.js';
 import { createTimestampColumn } from '../columns.js';
 import { profiles } from './auth.schema.js';
 import { files } from './files.schema.js';
-import type { Paper } from '../../modules/sync/record-types.js';
 import { threads } from './threads.schema.js';
 
 export const MESSAGE_KINDS = [

@@ -3,7 +3,12 @@ import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle
 import { createTimestampColumn } from '../columns.js';
 import { profiles } from './auth.schema.js';
 import { files } from './files.schema.js';
-import type { RecordType, SyncStream } from '../../modules/sync/record-types.js';
+
+export const SYNC_STREAMS = ['library', 'annotations'] as const;
+export type SyncStream = (typeof SYNC_STREAMS)[number];
+
+export type RecordType =
+  'item' | 'collection' | 'annotation' | 'readingPosition' | 'bookmark' | 'annotatedAttachment';
 
 /** Every write to an account's records locks this row, so versions commit in ascending order. */
 export const syncAccounts = pgTable('sync_accounts', {

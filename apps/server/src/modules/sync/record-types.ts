@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
+import { PAPERS } from '../../common/papers.js';
+import type { RecordType } from '../../database/schema/sync.schema.js';
 import { annotationDataSchema, pageIndexSchema } from './annotation-schema.js';
 import type { SyncChange } from './dto/sync.dto.js';
-
-export const SYNC_STREAMS = ['library', 'annotations'] as const;
-export type SyncStream = (typeof SYNC_STREAMS)[number];
-
-export const PAPERS = ['ruled', 'squared'] as const;
-export type Paper = (typeof PAPERS)[number];
 
 export const COLLECTION_TABS = ['books', 'notebooks', 'handouts'] as const;
 
@@ -96,7 +92,7 @@ const annotatedAttachmentSchema = z.object({
   }),
 });
 
-/** A new synced table needs one line here. Its records then merge by order of arrival. */
+/** A new synced table needs one line here and a RecordType. Its records then merge by order of arrival. */
 const DATA_SCHEMAS = {
   item: itemSchema.nullable(),
   collection: collectionSchema.nullable(),
@@ -104,9 +100,8 @@ const DATA_SCHEMAS = {
   readingPosition: z.object({ pageIndex: pageIndexSchema, openedAt: timestampSchema }).nullable(),
   bookmark: z.object({}).nullable(),
   annotatedAttachment: annotatedAttachmentSchema.nullable(),
-};
+} satisfies Record<RecordType, z.ZodType>;
 
-export type RecordType = keyof typeof DATA_SCHEMAS;
 export type ItemData = z.infer<typeof itemSchema>;
 export type CollectionData = z.infer<typeof collectionSchema>;
 

@@ -4,8 +4,13 @@ import { LIMITS } from '../../common/limits.js';
 import { buildBulkInsert } from '../../database/bulk-insert.js';
 import { Database, type Transaction } from '../../database/database.js';
 import type { AnnotatedItem, SyncRecord } from './dto/sync.dto.js';
-import { ERASED_DATA, SYNC_STREAMS, type SyncStream } from './record-types.js';
-import { type SyncRecordRow, syncRecords } from '../../database/schema/sync.schema.js';
+import { ERASED_DATA } from './record-types.js';
+import {
+  SYNC_STREAMS,
+  type SyncStream,
+  type SyncRecordRow,
+  syncRecords,
+} from '../../database/schema/sync.schema.js';
 
 /** The versions above `cursor`, up to and including `version`. */
 interface VersionRange {

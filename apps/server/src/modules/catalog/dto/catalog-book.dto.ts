@@ -1,7 +1,11 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { type CatalogExtraRow, EXTRA_KINDS } from '../../../database/schema/catalog.schema.js';
-
-const EXTRA_MEDIA_KINDS = ['audio', 'image', 'video'] as const;
+import {
+  type CatalogExtraRow,
+  EXTRA_KINDS,
+  EXTRA_MEDIA_KINDS,
+  type StoredExtraMedia,
+  type StoredOutlineEntry,
+} from '../../../database/schema/catalog.schema.js';
 
 export class BookSummary {
   @ApiProperty({ format: 'uuid' })
@@ -58,7 +62,7 @@ export class PageRef {
   sizeBytes!: number;
 }
 
-export class OutlineEntry {
+export class OutlineEntry implements StoredOutlineEntry {
   @ApiProperty()
   title!: string;
 
@@ -69,7 +73,7 @@ export class OutlineEntry {
   depth!: number;
 }
 
-export class ExtraMedia {
+export class ExtraMedia implements StoredExtraMedia {
   @ApiProperty({ format: 'uuid' })
   key!: string;
 

@@ -1,7 +1,8 @@
 import { ApiProperty } from '@nestjs/swagger';
+import { type Paper, PAPERS } from '../../../common/papers.js';
 import { BookLicence } from '../../catalog/dto/book-licence.dto.js';
 import { PageSize } from '../../files/dto/page-size.dto.js';
-import { COLLECTION_TABS, type Paper, PAPERS } from '../../sync/record-types.js';
+import { COLLECTION_TABS } from '../../sync/record-types.js';
 import type { ItemWithFile } from '../library-items.repository.js';
 
 export const MEDIA_KINDS = ['audio', 'video'] as const;

@@ -9,7 +9,7 @@ import {
   UuidField,
   ValidateIfPresent,
 } from '../../../common/validation/field.decorators.js';
-import { SYNC_STREAMS, type SyncStream } from '../record-types.js';
+import { SYNC_STREAMS, type SyncStream } from '../../../database/schema/sync.schema.js';
 
 const VERSION_RANGE = { minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 

@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
+import { type Paper, PAPERS } from '../../../../common/papers.js';
 import { PageSize } from '../../../files/dto/page-size.dto.js';
-import { type Paper, PAPERS } from '../../../sync/record-types.js';
 import {
   ATTACHMENT_TYPES,
   type AttachmentType,

@@ -1,0 +1,2 @@
+export const PAPERS = ['ruled', 'squared'] as const;
+export type Paper = (typeof PAPERS)[number];
