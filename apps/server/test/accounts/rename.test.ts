@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { requestSignUp } from '../support/accounts.js';
 import { useTestClassroom } from '../support/classroom.js';
 import { createUser, type TestUser } from '../support/factories.js';
 import { areNamesSimilar } from '../../src/modules/auth/name-similarity.js';
@@ -35,6 +36,12 @@ it('accepts the unchanged name of a student who has a namesake', async () => {
 
 it('rejects a name of invisible characters', async () => {
   await requestRename(room.member, '\u3164\u200b').expect(422);
+});
+
+it('rejects a name of invisible characters at sign-up', async () => {
+  const { body } = await requestSignUp(server, { displayName: '\u3164\u200b' });
+
+  expect(body).toMatchObject({ statusCode: 422, reason: 'name_without_letters' });
 });
 
 it('removes a direction override', async () => {

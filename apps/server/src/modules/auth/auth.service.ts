@@ -24,6 +24,12 @@ import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 import { TeacherCodeService } from './teacher-code.service.js';
 
+function assertVisibleName(displayName: string): void {
+  if (!hasVisibleCharacters(displayName)) {
+    throw ApiException.createFieldError('displayName', 'name_without_letters');
+  }
+}
+
 @Injectable()
 export class AuthService {
   constructor(
@@ -44,6 +50,7 @@ export class AuthService {
   }
 
   async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
+    assertVisibleName(request.displayName);
     assertHashQueueAvailable();
     // Hashing first makes the hash queue limit the rate of failed sign-ups, which no counter does.
     const passwordHash = await hashPassword(request.password);
@@ -112,9 +119,7 @@ export class AuthService {
     if (profile.isNameLocked) {
       throw new ApiException('name_locked');
     }
-    if (!hasVisibleCharacters(displayName)) {
-      throw ApiException.createFieldError('displayName', 'name_without_letters');
-    }
+    assertVisibleName(displayName);
     const memberNames = await this.profiles.findClassMemberNames(profile.id);
     if (memberNames.some((name) => areNamesSimilar(name, displayName))) {
       throw new ApiException('name_taken');
