@@ -5,7 +5,6 @@ import {
   TextField,
   UuidField,
 } from '../../../../common/validation/field.decorators.js';
-import { rejectWith } from '../../../../common/validation/reject-with.js';
 import { UuidListField } from '../../../../common/validation/list-field.decorators.js';
 import { TimeZoneField } from '../../../../common/validation/time-field.decorators.js';
 import { HomeworkRequest } from '../../messages/dto/homework-request.dto.js';
