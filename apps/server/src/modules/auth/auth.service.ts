@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { ServerConfig } from '../../config/server-config.js';
 import { AttemptsService } from '../attempts/attempts.service.js';
+import { EventNotifier } from '../events/event-notifier.js';
 import {
   getDeviceSubject,
   KNOWN_DEVICE_LIMIT,
@@ -19,10 +20,15 @@ import { hashRequest } from './hash-secret.js';
 import { KnownDevicesRepository } from './known-devices.repository.js';
 import { areNamesSimilar, hasVisibleCharacters } from './name-similarity.js';
 import { assertHashQueueAvailable, hashPassword, verifyPassword } from './passwords.js';
-import { ProfileChangePublisher } from './profile-change.publisher.js';
 import { ProfilesRepository } from './profiles.repository.js';
 import { createInvalidCredentialsError, SessionsService } from './sessions.service.js';
 import { TeacherCodeService } from './teacher-code.service.js';
+
+function assertVisibleName(displayName: string): void {
+  if (!hasVisibleCharacters(displayName)) {
+    throw ApiException.createFieldError('displayName', 'name_without_letters');
+  }
+}
 
 @Injectable()
 export class AuthService {
@@ -31,7 +37,7 @@ export class AuthService {
     private readonly profiles: ProfilesRepository,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
-    private readonly profileChanges: ProfileChangePublisher,
+    private readonly notifier: EventNotifier,
     private readonly knownDevices: KnownDevicesRepository,
     private readonly teacherCode: TeacherCodeService,
   ) {}
@@ -44,6 +50,7 @@ export class AuthService {
   }
 
   async signUp(request: SignUpRequest, ipAddress: string): Promise<AuthSession> {
+    assertVisibleName(request.displayName);
     assertHashQueueAvailable();
     // Hashing first makes the hash queue limit the rate of failed sign-ups, which no counter does.
     const passwordHash = await hashPassword(request.password);
@@ -104,7 +111,7 @@ export class AuthService {
     if (displayName === profile.displayName) return profile;
     await this.assertRenameAllowed(profile, displayName);
     const renamedProfile = await this.profiles.updateProfile(profileId, { displayName });
-    await this.profileChanges.publishChange(profileId);
+    await this.notifier.notifyProfileChange(profileId);
     return toProfile(renamedProfile);
   }
 
@@ -112,9 +119,7 @@ export class AuthService {
     if (profile.isNameLocked) {
       throw new ApiException('name_locked');
     }
-    if (!hasVisibleCharacters(displayName)) {
-      throw ApiException.createFieldError('displayName', 'name_without_letters');
-    }
+    assertVisibleName(displayName);
     const memberNames = await this.profiles.findClassMemberNames(profile.id);
     if (memberNames.some((name) => areNamesSimilar(name, displayName))) {
       throw new ApiException('name_taken');
