@@ -1,5 +1,6 @@
 import { createClassRoom, createMessage, createThread, getInstant } from '@test/classroomFixtures';
 
+import { getThreadTitle } from '@/utils/messages/threadText';
 import { getSender, qualifyDuplicateNames, qualifyThreadTitle } from './personNames';
 
 function createClassWith(...students: [displayName: string, email?: string][]) {
@@ -54,6 +55,17 @@ it("qualifies the title of the teacher's private thread", () => {
   const thread = createThread({ audienceType: 'student', audienceId: 'student-1', title: 'Max' });
 
   expect(qualifyThreadTitle(thread, classRoom, 'teacher-1').title).toBe('Max (max2)');
+});
+
+it('formats the qualifier of a former namesake at display, and stores no text', () => {
+  const thread = createThread({ audienceType: 'student', audienceId: 'former', title: 'Max' });
+
+  const storedThread = qualifyThreadTitle(thread, createClassWith(['Max']), 'teacher-1');
+
+  expect([storedThread.title, getThreadTitle(storedThread)]).toEqual([
+    'Max',
+    'Max (former student)',
+  ]);
 });
 
 describe('getSender', () => {

@@ -62,19 +62,27 @@ export function qualifyDuplicateNames(classRoom: ClassRoom): ClassRoom {
   };
 }
 
+export interface NameQualifier {
+  /** True for a student who has left the roster, in which another student has the same name. */
+  isFormerNamesake?: boolean;
+}
+
 /** Returns the name in the roster. `storedName` serves for a student who is no longer in it. */
-function getStudentName(classRoom: ClassRoom, studentId: string, storedName: string): string {
+function getStudentName(classRoom: ClassRoom, studentId: string, storedName: string) {
   const students = listAllStudents(classRoom);
   const student = students.find(({ id }) => id === studentId);
-  if (student) return student.displayName;
+  if (student) return { name: student.displayName, isFormerNamesake: false };
   const nameKey = getNameKey(storedName);
-  const hasNamesake = students.some(({ displayName }) => getNameKey(displayName) === nameKey);
-  return hasNamesake
-    ? getIntl().formatMessage(
-        { id: 'classes.student.formerNamesake', defaultMessage: '{name} (former student)' },
-        { name: storedName },
-      )
-    : storedName;
+  const isFormerNamesake = students.some(({ displayName }) => getNameKey(displayName) === nameKey);
+  return { name: storedName, isFormerNamesake };
+}
+
+export function formatQualifiedName(name: string, { isFormerNamesake }: NameQualifier): string {
+  if (!isFormerNamesake) return formatPersonName(name);
+  return getIntl().formatMessage(
+    { id: 'classes.student.formerNamesake', defaultMessage: '{name} (former student)' },
+    { name: formatPersonName(name) },
+  );
 }
 
 /** Gives a private thread of the teacher the name that its student has in the roster. */
@@ -82,9 +90,10 @@ export function qualifyThreadTitle(
   thread: Schemas['Thread'],
   classRoom: ClassRoom | undefined,
   userId: string,
-): Schemas['Thread'] {
+): Schemas['Thread'] & NameQualifier {
   if (thread.audienceType !== 'student' || classRoom?.teacherId !== userId) return thread;
-  return { ...thread, title: getStudentName(classRoom, thread.audienceId, thread.title) };
+  const { name, isFormerNamesake } = getStudentName(classRoom, thread.audienceId, thread.title);
+  return { ...thread, title: name, isFormerNamesake };
 }
 
 export type SenderFields = Pick<
@@ -103,8 +112,6 @@ export function getSender(message: SenderFields, classRoom?: ClassRoom | null): 
   }
   if (senderId === classRoom.teacherId)
     return { name: formatPersonName(classRoom.teacherName), isTeacher: true };
-  return {
-    name: formatPersonName(getStudentName(classRoom, senderId, senderName)),
-    isTeacher: false,
-  };
+  const student = getStudentName(classRoom, senderId, senderName);
+  return { name: formatQualifiedName(student.name, student), isTeacher: false };
 }

@@ -1,13 +1,15 @@
 import type { Schemas } from '@deskleaf/api-client';
 
 import { getIntl } from '@/i18n/intl';
-import { formatPersonName } from '@/utils/classes/personNames';
+import { formatQualifiedName, type NameQualifier } from '@/utils/classes/personNames';
 
 /** The title of a thread where its class is already named. */
-export function getThreadTitle(thread: Pick<Schemas['Thread'], 'audienceType' | 'title'>): string {
+export function getThreadTitle(
+  thread: Pick<Schemas['Thread'], 'audienceType' | 'title'> & NameQualifier,
+): string {
   return thread.audienceType === 'class'
     ? getIntl().formatMessage({ id: 'messages.thread.wholeClass', defaultMessage: 'Whole class' })
-    : formatPersonName(thread.title);
+    : formatQualifiedName(thread.title, thread);
 }
 
 export type PreviewContent = Pick<
@@ -100,11 +102,11 @@ export function getThreadPreview(
 
 /** Names a thread's audience and its class, for lists that mix classes. */
 export function getAudienceLabel(
-  thread: Pick<Schemas['Thread'], 'audienceType' | 'title' | 'className'>,
+  thread: Pick<Schemas['Thread'], 'audienceType' | 'title' | 'className'> & NameQualifier,
 ): string {
   return thread.audienceType === 'class'
     ? thread.className
-    : `${formatPersonName(thread.title)} · ${thread.className}`;
+    : `${getThreadTitle(thread)} · ${thread.className}`;
 }
 
 export function appendUnreadCount(label: string, unreadCount: number): string {
