@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createEmptyHomework } from '@/utils/homework/homeworkValues';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { listUnconfirmedMessageIds } from '@/database/messages/unconfirmedMessageRepository';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -97,6 +98,16 @@ describe('a draft of a closed thread', () => {
 
     expect(await screen.findByText('Half a question')).toBeOnTheScreen();
     expect(screen.getByText(`To ${title}`)).toBeOnTheScreen();
+  });
+
+  it('shows the title of its homework', async () => {
+    const { account, id } = await closeThreadWithDraft();
+    const homework = { ...createEmptyHomework(), title: 'Clouds' };
+    await account.drafts.updateDraft(id, { isHomework: true, homework });
+
+    await renderScreen(account);
+
+    expect(await screen.findByText('Homework: Clouds')).toBeOnTheScreen();
   });
 
   it("moves into another thread's draft", async () => {

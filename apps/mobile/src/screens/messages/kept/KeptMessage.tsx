@@ -75,7 +75,17 @@ export function KeptMessage(props: KeptMessageProps) {
     <View>
       <RecipientLabel threadTitle={threadTitle} />
       <MessageLayout contentType={getContentType({ homework: null, attachments })} footer={footer}>
-        <MessageBubble variant="muted" heading={heading} text={text}>
+        <MessageBubble
+          variant="muted"
+          heading={
+            heading !== undefined && (
+              <Text variant="bodyStrong" color="mutedText">
+                {heading}
+              </Text>
+            )
+          }
+          text={text}
+        >
           {attachments.map((attachment, index) => (
             <AttachmentTile key={index} attachment={attachment} />
           ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -6,7 +6,7 @@ import { createStyles, radii, spacing } from '@/theme';
 
 interface MessageBubbleProps {
   variant: 'own' | 'received' | 'muted';
-  heading?: ReactNode;
+  heading?: ReactElement | false;
   text: string;
   /** The attachments. */
   children?: ReactNode;
