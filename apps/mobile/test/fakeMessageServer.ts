@@ -67,7 +67,8 @@ export function installFakeMessageServer(initialThreads = [createThread()]) {
       const attachments = message.attachments.filter((each) => attachmentIds.includes(each.id));
       if (!messageIds.includes(id) && attachments.length === 0) return [];
       const access = state.threads.some((thread) => thread.id === threadId) ? 'current' : 'closed';
-      return { id, senderName, attachments, access: removed ? 'removed' : access };
+      const isFromTeacher = message.senderId === createClassRoom().teacherId;
+      return { id, senderName, isFromTeacher, attachments, access: removed ? 'removed' : access };
     });
   }
 

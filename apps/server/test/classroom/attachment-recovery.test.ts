@@ -159,6 +159,14 @@ describe('POST /message-lookups', () => {
     ]);
   });
 
+  it("marks the teacher's message", async () => {
+    const { message } = await sendWorksheet();
+
+    expect(await lookUpMessages({ messageIds: [message.id] })).toMatchObject([
+      { isFromTeacher: true },
+    ]);
+  });
+
   it('describes an attachment to a former member', async () => {
     const { message, attachmentId } = await sendWorksheet();
     await room.endMembership(room.teacher, room.member);

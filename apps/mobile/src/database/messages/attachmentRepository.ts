@@ -1,6 +1,8 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, eq, not, notInArray, or, sql } from 'drizzle-orm';
 
+import { getSender } from '@/utils/classes/personNames';
+import { listClasses } from '@/database/classes/classRepository';
 import type { Queryable } from '@/database/database';
 import { messages } from '@/database/schema/classroom';
 import { handouts, libraryItems, mediaItems } from '@/database/schema/library';
@@ -19,10 +21,17 @@ export type StoredAttachment = typeof storedAttachments.$inferSelect;
 /** The tables that decide whether an attachment is available, for `useLocalQuery`. */
 export const ATTACHMENT_TABLES = [messages, storedAttachments, annotatedAttachments, libraryItems];
 
+/** Returns the columns that describe `message` after it and its class have left the device. */
+async function readMessageColumns(database: Queryable, message: Message) {
+  const classRoom = (await listClasses(database)).find(({ id }) => id === message.classId);
+  const isFromTeacher = getSender(message, classRoom).isTeacher;
+  return { messageId: message.id, senderName: message.senderName, isFromTeacher };
+}
+
 export async function storeAttachments(database: Queryable, message: Message): Promise<void> {
   if (message.attachments.length === 0) return;
-  const { id: messageId, senderName } = message;
-  const rows = message.attachments.map((data) => ({ id: data.id, messageId, senderName, data }));
+  const messageColumns = await readMessageColumns(database, message);
+  const rows = message.attachments.map((data) => ({ id: data.id, ...messageColumns, data }));
   await database.insert(storedAttachments).values(rows).onConflictDoNothing();
 }
 
@@ -47,7 +56,7 @@ export async function findAttachment(database: Queryable, id: string) {
     : findAttachmentMessage(database, id));
   const data = message?.attachments.find((attachment) => attachment.id === id);
   if (!message || !data) return null;
-  return { id, messageId: message.id, senderName: message.senderName, data, isKept: false };
+  return { id, ...(await readMessageColumns(database, message)), data, isKept: false };
 }
 
 /** Records that an attachment's files may be on the device, so that a removal finds them. */

@@ -35,6 +35,7 @@ function createAttachmentColumns() {
     id: text().primaryKey(),
     messageId: text().notNull(),
     senderName: text().notNull(),
+    isFromTeacher: integer({ mode: 'boolean' }).notNull().default(false),
     data: text({ mode: 'json' }).$type<Schemas['Attachment']>().notNull(),
   };
 }

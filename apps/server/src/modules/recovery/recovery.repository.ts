@@ -3,6 +3,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { selectValue } from '../../database/fragments.sql.js';
 import { selectAttachments } from '../classroom/messages/attachment-query.sql.js';
+import { profiles } from '../../database/schema/auth.schema.js';
 import { attachments, messages } from '../../database/schema/messages.schema.js';
 import { canSeeContent, isInAudience, wasInAudience } from '../access/audience.sql.js';
 import { selectViewer } from '../access/thread-access.sql.js';
@@ -19,6 +20,7 @@ function selectLookups(database: Database) {
     .select({
       id: messages.id,
       senderName: selectDisplayName(messages.senderId),
+      isFromTeacher: sql<boolean>`${selectValue(profiles.role, profiles, eq(profiles.id, messages.senderId))} = 'teacher'`,
       access: sql<MessageLookup['access']>`case
         when not ${canSeeContent(viewer, messages)} then 'removed'
         when ${isInAudience(viewer, messages)} then 'current' else 'closed' end`,

@@ -74,6 +74,7 @@ const collectionSchema = z.object({
 const annotatedAttachmentSchema = z.object({
   messageId: idSchema,
   senderName: z.string(),
+  isFromTeacher: z.boolean().default(false),
   data: z.object({
     id: idSchema,
     type: z.enum(['notebook', 'handout', 'book']),

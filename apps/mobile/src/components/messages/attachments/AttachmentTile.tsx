@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { SenderLine } from '@/components/messages/SenderLine';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -13,6 +14,8 @@ import { ATTACHMENT_FORMATS, describeAttachment } from './attachmentFormats';
 interface AttachmentTileProps {
   attachment: AttachmentContent;
   caption?: string;
+  /** Puts the teacher's badge before a `caption` that names the sender. */
+  isFromTeacher?: boolean;
   trailing?: ReactNode;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +24,7 @@ interface AttachmentTileProps {
 export function AttachmentTile({
   attachment,
   caption,
+  isFromTeacher = false,
   trailing,
   onPress,
   style,
@@ -36,22 +40,23 @@ export function AttachmentTile({
         <Text variant="label" numberOfLines={2}>
           {attachment.title}
         </Text>
-        <Text variant="caption" color="mutedText" numberOfLines={2}>
+        <SenderLine isTeacher={isFromTeacher} variant="caption" color="mutedText" numberOfLines={2}>
           {description}
-        </Text>
+        </SenderLine>
       </View>
       {trailing}
     </>
   );
+  const openLabel = formatMessage(
+    { id: 'messages.attachment.open', defaultMessage: 'Open {title}, {caption}' },
+    { title: attachment.title, caption: description },
+  );
+  // The role comes first, where no title or name can imitate it.
+  const label = isFromTeacher
+    ? `${formatMessage({ id: 'messages.attachment.fromTeacher', defaultMessage: 'From your teacher.' })} ${openLabel}`
+    : openLabel;
   return onPress ? (
-    <Touchable
-      aria-label={formatMessage(
-        { id: 'messages.attachment.open', defaultMessage: 'Open {title}, {caption}' },
-        { title: attachment.title, caption: description },
-      )}
-      style={[styles.tile, style]}
-      onPress={onPress}
-    >
+    <Touchable aria-label={label} style={[styles.tile, style]} onPress={onPress}>
       {content}
     </Touchable>
   ) : (

@@ -9,7 +9,7 @@ import { countUnsentWork } from '@/services/account/unsentWork';
 import { downloadAttachment } from '@/services/messages/attachments/attachmentFiles';
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { createThread } from '@test/classroomFixtures';
-import { createAttachment } from '@test/fakeMessageServer';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { renderWithAccount } from '@test/testAccount';
 
 import { KeptItemsScreen } from './KeptItemsScreen';
@@ -78,6 +78,24 @@ describe('after a restore', () => {
     await waitFor(async () =>
       expect(await listUnconfirmedMessageIds(account.database)).toEqual([]),
     );
+  });
+});
+
+describe('a kept copy', () => {
+  it.each([
+    { senderId: 'teacher-1', badgeCount: 1 },
+    { senderId: 'classmate', badgeCount: 0 },
+  ])('from $senderId has $badgeCount teacher badges', async ({ senderId, badgeCount }) => {
+    const { account, receiveAttachment, leaveClass } = await createAttachmentScenario();
+    const { attachment } = await receiveAttachment({ senderId, senderName: 'Sample Teacher' });
+    await downloadAttachment(account, attachment.id);
+    await addTextNote(account, attachment.id, 'Evaporation');
+    await leaveClass();
+
+    await renderScreen(account);
+
+    await screen.findByText(/from Sample Teacher/);
+    expect(screen.queryAllByTestId('teacherBadge')).toHaveLength(badgeCount);
   });
 });
 

@@ -102,10 +102,11 @@ export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
             })}
           />
         )}
-        {copies.map(({ id, senderName, data: attachment }) => (
+        {copies.map(({ id, senderName, isFromTeacher, data: attachment }) => (
           <AttachmentTile
             key={id}
             attachment={attachment}
+            isFromTeacher={isFromTeacher}
             caption={`${describeAttachment(attachment)} · ${formatMessage({ id: 'messages.kept.sender', defaultMessage: 'from {senderName}' }, { senderName: formatPersonName(senderName) })}`}
             onPress={() => navigation.navigate('Reader', { itemType: 'attachment', itemId: id })}
           />

@@ -64,8 +64,8 @@ function getAccess(lookups: Lookup[], { id, messageId }: StoredAttachment) {
 
 async function storeLookups(transaction: Queryable, subjects: Subjects, lookups: Lookup[]) {
   const adopted = lookups
-    .flatMap(({ id: messageId, senderName, attachments }) =>
-      attachments.map((data) => ({ id: data.id, messageId, senderName, data })),
+    .flatMap(({ id: messageId, senderName, isFromTeacher, attachments }) =>
+      attachments.map((data) => ({ id: data.id, messageId, senderName, isFromTeacher, data })),
     )
     .filter(({ id }) => subjects.orphanedIds.includes(id));
   for (const row of adopted) await insertAnnotatedAttachment(transaction, row);

@@ -21,6 +21,9 @@ export class MessageLookup {
   @ApiProperty()
   senderName!: string;
 
+  @ApiProperty()
+  isFromTeacher!: boolean;
+
   @ApiProperty({
     enum: MESSAGE_ACCESS_VALUES,
     enumName: 'MessageAccess',
