@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createEmptyHomework } from '@/utils/homework/homeworkValues';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { listUnconfirmedMessageIds } from '@/database/messages/unconfirmedMessageRepository';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -8,7 +9,7 @@ import { countUnsentWork } from '@/services/account/unsentWork';
 import { downloadAttachment } from '@/services/messages/attachments/attachmentFiles';
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { createThread } from '@test/classroomFixtures';
-import { createAttachment } from '@test/fakeMessageServer';
+import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { renderWithAccount } from '@test/testAccount';
 
 import { KeptItemsScreen } from './KeptItemsScreen';
@@ -80,6 +81,24 @@ describe('after a restore', () => {
   });
 });
 
+describe('a kept copy', () => {
+  it.each([
+    { senderId: 'teacher-1', badgeCount: 1 },
+    { senderId: 'classmate', badgeCount: 0 },
+  ])('from $senderId has $badgeCount teacher badges', async ({ senderId, badgeCount }) => {
+    const { account, receiveAttachment, leaveClass } = await createAttachmentScenario();
+    const { attachment } = await receiveAttachment({ senderId, senderName: 'Sample Teacher' });
+    await downloadAttachment(account, attachment.id);
+    await addTextNote(account, attachment.id, 'Evaporation');
+    await leaveClass();
+
+    await renderScreen(account);
+
+    await screen.findByText(/from Sample Teacher/);
+    expect(screen.queryAllByTestId('teacherBadge')).toHaveLength(badgeCount);
+  });
+});
+
 describe('a draft of a closed thread', () => {
   async function closeThreadWithDraft() {
     const scenario = await createAttachmentScenario();
@@ -97,6 +116,16 @@ describe('a draft of a closed thread', () => {
 
     expect(await screen.findByText('Half a question')).toBeOnTheScreen();
     expect(screen.getByText(`To ${title}`)).toBeOnTheScreen();
+  });
+
+  it('shows the title of its homework', async () => {
+    const { account, id } = await closeThreadWithDraft();
+    const homework = { ...createEmptyHomework(), title: 'Clouds' };
+    await account.drafts.updateDraft(id, { isHomework: true, homework });
+
+    await renderScreen(account);
+
+    expect(await screen.findByText('Homework: Clouds')).toBeOnTheScreen();
   });
 
   it("moves into another thread's draft", async () => {
