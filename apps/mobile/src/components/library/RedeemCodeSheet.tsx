@@ -17,8 +17,8 @@ import { redeemCode } from '@/services/library/books/licences';
 import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies, LARGE_FONT_SCALE } from '@/theme';
 import { createId } from '@/utils/common/createId';
-import { bookCodeField } from '@/utils/library/libraryFields';
 import { getUserMessage } from '@/utils/common/userError';
+import { bookCodeField } from '@/utils/library/libraryFields';
 
 const formSchema = z.object({ code: bookCodeField });
 

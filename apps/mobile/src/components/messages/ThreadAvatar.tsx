@@ -2,8 +2,8 @@ import type { Schemas } from '@deskleaf/api-client';
 
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/IconTile';
-import { selectByHash } from '@/utils/common/selectByHash';
 import { formatPersonName } from '@/utils/classes/personNames';
+import { selectByHash } from '@/utils/common/selectByHash';
 
 const GROUP_TONES = ['watch', 'success', 'listen'] as const;
 

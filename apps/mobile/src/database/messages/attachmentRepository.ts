@@ -1,7 +1,6 @@
 import type { Schemas } from '@deskleaf/api-client';
 import { and, eq, not, notInArray, or, sql } from 'drizzle-orm';
 
-import { getSender } from '@/utils/classes/personNames';
 import { listClasses } from '@/database/classes/classRepository';
 import type { Queryable } from '@/database/database';
 import { messages } from '@/database/schema/classroom';
@@ -11,6 +10,7 @@ import {
   storedAttachments,
   unconfirmedMessages,
 } from '@/database/schema/messaging';
+import { getSender } from '@/utils/classes/personNames';
 
 import { isFileWithdrawn, isInMessage, isKept } from './attachmentConditions';
 import { findMessage, listMessages, type Message } from './messageRepository';

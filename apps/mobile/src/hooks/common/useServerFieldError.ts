@@ -1,6 +1,7 @@
 import { ApiError, type Schemas } from '@deskleaf/api-client';
 import { useEffect } from 'react';
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
+
 import { getUserMessage } from '@/utils/common/userError';
 
 /** Shows a rejection with `code` beside the field `name`. Returns any other error, for a banner. */

@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermission } from '@/hooks/account/usePermission';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { SplitView } from '@/components/common/SplitView';
 import { TabHeader } from '@/components/common/TabHeader';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation, type TabRoutes } from '@/navigation/routes';

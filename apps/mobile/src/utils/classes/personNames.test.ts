@@ -1,6 +1,6 @@
+import { getThreadTitle } from '@/utils/messages/threadText';
 import { createClassRoom, createMessage, createThread, getInstant } from '@test/classroomFixtures';
 
-import { getThreadTitle } from '@/utils/messages/threadText';
 import { getSender, qualifyDuplicateNames, qualifyThreadTitle } from './personNames';
 
 function createClassWith(...students: [displayName: string, email?: string][]) {

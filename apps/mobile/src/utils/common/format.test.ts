@@ -1,4 +1,4 @@
-import { formatBytes, formatCount, formatDuration } from './format';
+import { formatBytes, formatDuration } from './format';
 
 it.each([
   [0, '0 KB'],
@@ -16,11 +16,4 @@ it.each([
   [3725, '1:02:05'],
 ])('formats %d seconds as %s', (durationSec, expected) => {
   expect(formatDuration(durationSec)).toBe(expected);
-});
-
-it.each([
-  [1, '1 page'],
-  [2, '2 pages'],
-])('formats a count of %d as %s', (count, expected) => {
-  expect(formatCount(count, 'page')).toBe(expected);
 });

@@ -41,7 +41,7 @@ export function formatErrorRecord({ reason, params = {}, message }: ErrorRecord)
   if (!isKnownReason(reason)) return message ?? formatMessage(SERVER_ERROR_MESSAGES.internal_error);
   const values = Object.entries(params).map(([name, value]) => [
     name,
-    name.endsWith('Bytes') ? formatBytes(value) : value,
+    /Bytes$/.test(name) ? formatBytes(value) : value,
   ]);
   return formatMessage(SERVER_ERROR_MESSAGES[reason], Object.fromEntries(values));
 }

@@ -3,7 +3,6 @@ import { defineMessage } from '@formatjs/intl';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermission } from '@/hooks/account/usePermission';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -14,6 +13,7 @@ import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import {
   createDraftAttachment,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SenderLine } from '@/components/messages/SenderLine';
 import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { SenderLine } from '@/components/messages/SenderLine';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';

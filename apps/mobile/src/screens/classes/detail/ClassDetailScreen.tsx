@@ -1,6 +1,6 @@
-import { usePermission } from '@/hooks/account/usePermission';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useClass } from '@/hooks/messages/useClassroom';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -20,10 +20,10 @@ import { removeStudent } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatStudentCount } from '@/utils/classes/formatStudentCount';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 import { GroupCard } from './GroupCard';
 import { useOpenPrivateThread } from './useOpenPrivateThread';
-import { formatPersonName } from '@/utils/classes/personNames';
 
 /** A student's view of their class. */
 export function ClassInfo({ classRoom }: { classRoom: ClassRoom }) {

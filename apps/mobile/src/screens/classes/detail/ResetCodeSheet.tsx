@@ -1,6 +1,4 @@
 import { unwrap, type Schemas } from '@deskleaf/api-client';
-import { useIntl } from '@/hooks/common/useIntl';
-import { formatDate, formatTime } from '@/utils/common/dateFormats';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -9,7 +7,9 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
+import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
+import { formatDate, formatTime } from '@/utils/common/dateFormats';
 
 interface ResetCodeSheetProps {
   classId: string;

@@ -21,9 +21,9 @@ import { joinCodeField } from '@/screens/classes/classFields';
 import { joinClass } from '@/services/classes/classManagement';
 import { showToast } from '@/stores/common/overlayStore';
 import { fontFamilies } from '@/theme';
+import { getUserMessage } from '@/utils/common/userError';
 
 import { JoinCodeScanner } from './JoinCodeScanner';
-import { getUserMessage } from '@/utils/common/userError';
 
 const formSchema = z.object({ joinCode: joinCodeField });
 

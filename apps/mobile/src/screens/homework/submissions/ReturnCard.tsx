@@ -7,9 +7,9 @@ import { SenderLine } from '@/components/messages/SenderLine';
 import type { Message } from '@/database/messages/messageRepository';
 import { useIntl } from '@/hooks/common/useIntl';
 import { createStyles, radii, spacing } from '@/theme';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 import { formatInstant } from './submissionText';
-import { formatPersonName } from '@/utils/classes/personNames';
 
 /** The teacher's comment and the corrected pages. */
 export function ReturnCard({

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createEmptyHomework } from '@/utils/homework/homeworkValues';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { listUnconfirmedMessageIds } from '@/database/messages/unconfirmedMessageRepository';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Account } from '@/services/account/account';
 import { countUnsentWork } from '@/services/account/unsentWork';
 import { downloadAttachment } from '@/services/messages/attachments/attachmentFiles';
+import { createEmptyHomework } from '@/utils/homework/homeworkValues';
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { createThread } from '@test/classroomFixtures';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';

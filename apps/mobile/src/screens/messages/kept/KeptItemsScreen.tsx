@@ -13,12 +13,12 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import type { RootScreenProps } from '@/navigation/routes';
 import { QueuedMessage } from '@/screens/messages/thread/messages/QueuedMessage';
+import { formatPersonName } from '@/utils/classes/personNames';
 
 import { KeptMessage, RecipientLabel } from './KeptMessage';
 import { LostMessages } from './LostMessages';
 import { useEditElsewhere } from './useEditElsewhere';
 import { useKeptItems } from './useKeptItems';
-import { formatPersonName } from '@/utils/classes/personNames';
 
 export function KeptItemsScreen({ navigation }: RootScreenProps<'KeptItems'>) {
   const { formatMessage } = useIntl();

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermission } from '@/hooks/account/usePermission';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import {
@@ -11,6 +10,7 @@ import {
   SEARCHABLE_LIST_PROPS,
 } from '@/components/common/searchableList';
 import { SearchField } from '@/components/common/SearchField';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useRootNavigation } from '@/navigation/routes';

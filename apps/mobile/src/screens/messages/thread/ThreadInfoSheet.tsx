@@ -1,10 +1,10 @@
-import { usePermission } from '@/hooks/account/usePermission';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import type { Thread } from '@/database/messages/threadRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount, useProfile } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';

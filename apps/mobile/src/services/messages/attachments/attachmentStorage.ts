@@ -1,7 +1,6 @@
 import { isTransientError } from '@deskleaf/api-client';
 import { getTableName, isNotNull } from 'drizzle-orm';
 
-import { hasPermission } from '@/utils/account/permissions';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { ATTACHMENT_TABLES } from '@/database/messages/attachmentRepository';
 import { listMessages } from '@/database/messages/messageRepository';
@@ -14,6 +13,7 @@ import { subscribeToForeground, subscribeToReconnect } from '@/services/common/c
 import { createTrigger } from '@/services/common/createTrigger';
 import type { PlaybackService } from '@/services/media/playbackService';
 import { isUnauthenticatedError } from '@/services/sync/sendQueue/entrySender';
+import { hasPermission } from '@/utils/account/permissions';
 
 import { removeRevokedAttachments, removeUnusedSnapshots } from './attachmentCleanup';
 import { downloadAttachment } from './attachmentFiles';

@@ -3,8 +3,8 @@ import { throttle } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { AccountContext } from '@/services/common/accountContext';
-import { RetryTimer } from '@/services/common/retryTimer';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
+import { RetryTimer } from '@/services/common/retryTimer';
 
 import type { ClassroomSync } from './classroomSync';
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
-import { usePermission } from '@/hooks/account/usePermission';
 import { Chip } from '@/components/common/Chip';
 import { FieldError } from '@/components/common/FieldError';
 import { IconButton } from '@/components/common/IconButton';
@@ -11,6 +10,7 @@ import { HomeworkFields } from '@/components/homework/HomeworkFields';
 import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
 import { DraftAttachmentList } from '@/components/messages/attachmentPicker/DraftAttachmentList';
 import type { Thread } from '@/database/messages/threadRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';

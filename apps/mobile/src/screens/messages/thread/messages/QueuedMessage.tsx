@@ -16,12 +16,12 @@ import {
   type OutgoingMessage,
 } from '@/services/messages/messageHandler';
 import { spacing, useTheme } from '@/theme';
+import { formatErrorRecord } from '@/utils/common/userError';
 import { getBubbleText } from '@/utils/messages/threadText';
 
 import { HomeworkSummary } from './HomeworkSummary';
 import { MessageBubble } from './MessageBubble';
 import { getContentType, MessageLayout, MessageStatus } from './MessageLayout';
-import { formatErrorRecord } from '@/utils/common/userError';
 
 interface QueuedMessageProps {
   entry: QueueEntry<OutgoingMessage>;

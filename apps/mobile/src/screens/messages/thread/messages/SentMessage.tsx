@@ -3,7 +3,6 @@ import { defineMessage } from '@formatjs/intl';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePermission } from '@/hooks/account/usePermission';
 import { CheckMark } from '@/components/common/CheckMark';
 import { Touchable } from '@/components/common/Touchable';
 import { HomeworkCard } from '@/components/homework/HomeworkCard';
@@ -12,6 +11,7 @@ import { AttachmentList } from '@/components/messages/attachments/AttachmentList
 import { SenderLine } from '@/components/messages/SenderLine';
 import type { Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useProfile } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useSender } from '@/hooks/messages/useSender';

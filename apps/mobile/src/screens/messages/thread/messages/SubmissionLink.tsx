@@ -1,6 +1,6 @@
-import { usePermission } from '@/hooks/account/usePermission';
 import { Button } from '@/components/common/Button';
 import type { Message } from '@/database/messages/messageRepository';
+import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
 
