@@ -12,7 +12,7 @@ import {
   turnToPage,
   unloadGame,
 } from './support/extras';
-import { expectPage } from './support/reader';
+import { expectPage, tapPageTarget } from './support/reader';
 
 const READING = 'Listen: The journey of a raindrop';
 const GALLERY = 'Watch: Ten kinds of cloud';
@@ -29,7 +29,7 @@ function getPicture(page: Page, captionStart: string) {
 }
 
 async function startGame(page: Page): Promise<void> {
-  await getButton(page, GAME).click();
+  await tapPageTarget(getButton(page, GAME));
   await getButton(page, /^Download and play/).click();
   await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
 }
@@ -38,7 +38,7 @@ test.beforeEach(({ device }) => openWaterCyclePage(device));
 
 test.describe('audio', () => {
   test.beforeEach(async ({ page }) => {
-    await getButton(page, READING).click();
+    await tapPageTarget(getButton(page, READING));
     await expectPlaybackToAdvance(page, 'audio');
   });
 
@@ -67,7 +67,7 @@ test.describe('audio', () => {
   });
 
   test('pauses when a video starts', async ({ page }) => {
-    await getButton(page, VIDEO).click();
+    await tapPageTarget(getButton(page, VIDEO));
 
     await expectPlaybackToAdvance(page, 'video');
     expect(await readPlayer(page, 'audio')).toMatchObject({ isPaused: true });
@@ -75,7 +75,7 @@ test.describe('audio', () => {
 });
 
 test('shows the next caption after a swipe in the gallery', async ({ page }) => {
-  await getButton(page, GALLERY).click();
+  await tapPageTarget(getButton(page, GALLERY));
   await getPicture(page, 'Cumulus.').hover();
 
   await page.mouse.wheel(300, 0);
@@ -86,7 +86,7 @@ test('shows the next caption after a swipe in the gallery', async ({ page }) => 
 });
 
 test('zooms a picture with a double tap', async ({ page }) => {
-  await getButton(page, GALLERY).click();
+  await tapPageTarget(getButton(page, GALLERY));
   const picture = getPicture(page, 'Cumulus.');
 
   await picture.dblclick({ delay: 30 });
@@ -95,7 +95,7 @@ test('zooms a picture with a double tap', async ({ page }) => {
 });
 
 test('plays a downloaded game to its end', async ({ page }) => {
-  await getButton(page, GAME).click();
+  await tapPageTarget(getButton(page, GAME));
   await getButton(page, /^Download and play/).click();
   const game = getGameFrame(page);
 
@@ -118,7 +118,7 @@ test('returns to the page when a running game closes', async ({ page }) => {
 test.describe('offline', () => {
   test('rejects a game download at once', async ({ device, page }) => {
     await device.goOffline();
-    await getButton(page, GAME).click();
+    await tapPageTarget(getButton(page, GAME));
 
     await getButton(page, /^Download and play/).click();
 
@@ -128,7 +128,7 @@ test.describe('offline', () => {
   test('explains why a reading that is not downloaded does not play', async ({ device, page }) => {
     await device.goOffline();
 
-    await getButton(page, READING).click();
+    await tapPageTarget(getButton(page, READING));
 
     await expect(page.getByRole('region', { name: 'Mini player' })).toContainText(
       'Check your connection',
@@ -145,22 +145,22 @@ test.describe('offline', () => {
     await openBook(device, 'Science 6');
     await turnToPage(page, '4');
 
-    await getButton(page, READING).click();
+    await tapPageTarget(getButton(page, READING));
     await expectPlaybackToAdvance(page, 'audio');
-    await getButton(page, VIDEO).click();
+    await tapPageTarget(getButton(page, VIDEO));
     await expectPlaybackToAdvance(page, 'video');
     await getButton(page, 'Close').click();
-    await getButton(page, GALLERY).click();
+    await tapPageTarget(getButton(page, GALLERY));
     await expect(getPicture(page, 'Cumulus.')).not.toHaveJSProperty('naturalWidth', 0);
     await getButton(page, 'Close').click();
-    await getButton(page, GAME).click();
+    await tapPageTarget(getButton(page, GAME));
     await expect(getGameFrame(page).getByText('Round 1 of 3')).toBeVisible();
   });
 });
 
 test('starts a damaged game after Download again', async ({ device, page }) => {
   await corruptDownloads(page, /\/games\//);
-  await getButton(page, GAME).click();
+  await tapPageTarget(getButton(page, GAME));
   await getButton(page, /^Download and play/).click();
   await expect(page.getByText('The game did not start')).toBeVisible();
   await device.clearFaults();

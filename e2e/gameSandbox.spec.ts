@@ -8,6 +8,7 @@ import { expect, test } from './support';
 import { getButton } from './support/classes';
 import { getGameFrame, openOwnedBook } from './support/extras';
 import { importProbeBook } from './support/probeGame';
+import { tapPageTarget } from './support/reader';
 
 const REQUEST_GRACE_MS = 1000;
 
@@ -35,7 +36,7 @@ function getOutput(page: Page) {
 
 async function restartGame(page: Page): Promise<void> {
   await getButton(page, 'Close').click();
-  await getButton(page, 'Play: Probe').click();
+  await tapPageTarget(getButton(page, 'Play: Probe'));
 }
 
 test.beforeAll(async () => {
@@ -44,7 +45,7 @@ test.beforeAll(async () => {
 
 test.beforeEach(async ({ device, page }) => {
   await openOwnedBook(device, bookTitle);
-  await getButton(page, 'Play: Probe').click();
+  await tapPageTarget(getButton(page, 'Play: Probe'));
   await getButton(page, /^Download and play/).click();
 });
 

@@ -17,6 +17,7 @@ import {
   expectNoInk,
   expectPage,
   getPageBox,
+  holdAndDrag,
   readPixels,
   selectTool,
   selectZoom,
@@ -149,13 +150,13 @@ test('a tap with the note tool focuses the text field of the new note', async ({
   await expect(page.getByLabel('Note text')).toBeFocused();
 });
 
-test('a note can be dragged, and undo moves it back', async ({ page }) => {
+test('a note can be held and dragged, and undo moves it back', async ({ page }) => {
   await addNote(page, { x: 0.2, y: 0.2 }, 'Check this sum');
   const note = page.getByRole('button', { name: 'Note: Check this sum' });
   const getTop = async () => (await note.boundingBox())?.y ?? NaN;
   const initialTop = await getTop();
 
-  await drawWithFinger(page, createLine({ x: 0.25, y: 0.22 }, { x: 0.25, y: 0.62 }));
+  await holdAndDrag(page, { x: 0.25, y: 0.22 }, { x: 0.25, y: 0.62 });
   await expect.poll(getTop).toBeGreaterThan(initialTop + 300);
   await page.getByRole('button', { name: 'Undo' }).click();
 

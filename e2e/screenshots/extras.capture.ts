@@ -10,6 +10,7 @@ import {
   unloadGame,
 } from '../support/extras';
 import { getShelfItem } from '../support/library';
+import { tapPageTarget } from '../support/reader';
 
 test.beforeEach(({ device }) => openWaterCyclePage(device));
 
@@ -48,7 +49,7 @@ test('page without extras', async ({ page, capture }) => {
 });
 
 test('audio', async ({ page, capture }) => {
-  await getButton(page, 'Listen: The journey of a raindrop').click();
+  await tapPageTarget(getButton(page, 'Listen: The journey of a raindrop'));
   await expectPlaybackToAdvance(page, 'audio');
   await getButton(page, 'Pause The journey of a raindrop').click();
   await getButton(page, /^Open audio player/).click();
@@ -63,19 +64,19 @@ test('audio', async ({ page, capture }) => {
 });
 
 test('viewers', async ({ page, capture }) => {
-  await getButton(page, 'Watch: Ten kinds of cloud').click();
+  await tapPageTarget(getButton(page, 'Watch: Ten kinds of cloud'));
   await getButton(page, 'Next picture').click();
   await expect(page.locator('img[alt^="Cumulonimbus"]')).toBeInViewport({ ratio: 0.99 });
   await capture('gallery');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Watch: Make it rain in a jar').click();
+  await tapPageTarget(getButton(page, 'Watch: Make it rain in a jar'));
   await expectPlaybackToAdvance(page, 'video');
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
   await capture('video');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Play: Order the water cycle').click();
+  await tapPageTarget(getButton(page, 'Play: Order the water cycle'));
   await capture('game-download');
 
   await getButton(page, /^Download and play/).click();
@@ -93,44 +94,44 @@ test('offline', async ({ device, page, capture }) => {
   await expect(getShelfItem(page, 'Science 6')).toHaveAccessibleName(/Our living planet/);
   await openBook(device, 'Science 6');
   await device.goOffline();
-  await getButton(page, 'Listen: The journey of a raindrop').click();
+  await tapPageTarget(getButton(page, 'Listen: The journey of a raindrop'));
   await capture('mini-player-offline');
 
   await getButton(page, /^Open audio player/).click();
   await capture('audio-player-offline');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Watch: Ten kinds of cloud').click();
+  await tapPageTarget(getButton(page, 'Watch: Ten kinds of cloud'));
   await capture('gallery-offline');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Watch: Make it rain in a jar').click();
+  await tapPageTarget(getButton(page, 'Watch: Make it rain in a jar'));
   await capture('video-offline');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Play: Order the water cycle').click();
+  await tapPageTarget(getButton(page, 'Play: Order the water cycle'));
   await getButton(page, /^Download and play/).click();
   await capture('game-offline');
 });
 
 test('loading', async ({ device, page, capture }) => {
   await device.holdRequests(/\/(files|games)\//);
-  await getButton(page, 'Watch: Ten kinds of cloud').click();
+  await tapPageTarget(getButton(page, 'Watch: Ten kinds of cloud'));
   await capture('gallery-loading');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Watch: Make it rain in a jar').click();
+  await tapPageTarget(getButton(page, 'Watch: Make it rain in a jar'));
   await capture('video-loading');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Play: Order the water cycle').click();
+  await tapPageTarget(getButton(page, 'Play: Order the water cycle'));
   await getButton(page, /^Download and play/).click();
   await capture('game-loading');
 });
 
 test('damaged game', async ({ page, capture }) => {
   await corruptDownloads(page, /\/games\//);
-  await getButton(page, 'Play: Order the water cycle').click();
+  await tapPageTarget(getButton(page, 'Play: Order the water cycle'));
   await getButton(page, /^Download and play/).click();
   await expect(page.getByText('The game did not start')).toBeVisible();
   await capture('game-error');

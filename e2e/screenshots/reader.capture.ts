@@ -22,6 +22,7 @@ import {
   jumpToPage,
   selectTool,
   selectZoom,
+  tapPageTarget,
 } from '../support/reader';
 
 const LONG_TITLE = 'Geometry: triangles, circles and everything about angles';
@@ -98,7 +99,7 @@ test('notebook', async ({ device, page, capture }) => {
   await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('reader-notebook');
 
-  await page.getByRole('button', { name: /^Note:/ }).click();
+  await tapPageTarget(page.getByRole('button', { name: /^Note:/ }));
   await capture('reader-note');
   await page.getByRole('button', { name: 'Done' }).click();
   await selectZoom(page, 300);
@@ -149,7 +150,7 @@ test('received worksheet', async ({ device, page, capture }) => {
   await expect(note).toBeVisible();
   await capture('reader-attachment');
 
-  await note.click();
+  await tapPageTarget(note);
   await capture('reader-read-only-note');
 });
 

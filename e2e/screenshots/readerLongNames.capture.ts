@@ -3,6 +3,7 @@ import { getButton } from '../support/classes';
 import { openOwnedBook } from '../support/extras';
 import { importLongNameBook, LONG_BOOK_TITLE, LONG_EXTRA_TITLE } from '../support/longNameBook';
 import { openStudyTab, searchInItem } from '../support/study';
+import { tapPageTarget } from '../support/reader';
 
 test.use({ viewport: VIEWPORTS.landscape });
 
@@ -18,7 +19,7 @@ test('book with long names', async ({ device, page, capture }, testInfo) => {
   await capture('study-item-search-start');
 
   await getButton(page, 'Close').click();
-  await getButton(page, `Listen: ${LONG_EXTRA_TITLE}`).click();
+  await tapPageTarget(getButton(page, `Listen: ${LONG_EXTRA_TITLE}`));
   await getButton(page, `Pause ${LONG_EXTRA_TITLE}`).click();
   await getButton(page, /^Open audio player/).click();
   await capture('audio-player-long-names');

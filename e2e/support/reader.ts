@@ -1,6 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { createLine, moveFingers, moveStylus, type Point } from './pointers';
+import { createLine, moveFingers, moveStylus, sendTouchEvent, type Point } from './pointers';
 
 // Unless stated otherwise, a point is a pair of fractions of the page's width and height.
 
@@ -11,20 +13,25 @@ const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
 export const PEN_RED: Color = [0xdc, 0x26, 0x26];
 const COLOR_TOLERANCE = 60;
 const PROBE_SIZE = 12;
+const HOLD_DURATION_MS = 600;
 
 /** Returns the page that the Reader shows. */
 export function getCurrentPage(page: Page): Locator {
   return page.getByRole('group', { name: /^Page / });
 }
 
-/** Returns the page's rectangle in the window once it has stopped moving. */
-export async function getPageBox(page: Page) {
-  const element = await getCurrentPage(page).elementHandle();
+async function getStableBox(locator: Locator) {
+  const element = await locator.elementHandle();
   await element?.waitForElementState('stable');
   const box = await element?.boundingBox();
   await element?.dispose();
-  if (!box) throw new Error('The Reader shows no page');
+  if (!box) throw new Error(`${locator.toString()} has no bounding box`);
   return box;
+}
+
+/** Returns the page's rectangle in the window once it has stopped moving. */
+export function getPageBox(page: Page) {
+  return getStableBox(getCurrentPage(page));
 }
 
 export async function convertToWindow(page: Page, points: Point[]): Promise<Point[]> {
@@ -67,8 +74,29 @@ export async function drawWithFinger(page: Page, path: Point[]): Promise<void> {
   await moveFingers(page, await convertToWindow(page, path));
 }
 
+export async function holdAndDrag(page: Page, from: Point, to: Point): Promise<void> {
+  const path = await convertToWindow(page, createLine(from, to));
+  await sendTouchEvent(page, 'touchStart', path.slice(0, 1));
+  await setTimeout(HOLD_DURATION_MS);
+  for (const point of path) await sendTouchEvent(page, 'touchMove', [point]);
+  await sendTouchEvent(page, 'touchEnd', []);
+}
+
 export function swipeToNextPage(page: Page): Promise<void> {
   return drawWithFinger(page, createLine({ x: 0.8, y: 0.5 }, { x: 0.1, y: 0.5 }));
+}
+
+/** Presses a note, marker or link. The page's gesture surface receives the pointer in its place. */
+export async function tapPageTarget(target: Locator): Promise<void> {
+  const box = await getStableBox(target);
+  const surface = target
+    .page()
+    .getByTestId('page-viewport')
+    .filter({ has: target })
+    .getByTestId('page-surface');
+  const origin = await getStableBox(surface);
+  const position = { x: box.x + box.width / 2 - origin.x, y: box.y + box.height / 2 - origin.y };
+  await surface.click({ position });
 }
 
 export async function addNote(page: Page, point: Point, text: string): Promise<void> {

@@ -1,13 +1,12 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { PageTarget } from '@/screens/reader/viewport/targets/PageTarget';
 import type { BookExtra } from '@/services/extras/extraFiles';
-import { palettes, radii } from '@/theme';
+import { MIN_TOUCH_SIZE, palettes, radii } from '@/theme';
 
 import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';
 
@@ -16,36 +15,32 @@ const MAX_MARKER_COUNT = 6;
 
 interface ExtraMarkersProps {
   extras: BookExtra[];
+  /** The height of the marker column. */
+  height: number;
   onOpen: (extra: BookExtra) => void;
 }
 
-function getPosition(extra: BookExtra | undefined): number {
-  return extra?.markerPosition ?? 0;
+function getPosition(extra: BookExtra): number {
+  return extra.markerPosition ?? 0;
 }
 
-/** A column as tall as the page. Flexible gaps put markers near their positions without overlap. */
-export function ExtraMarkers({ extras, onOpen }: ExtraMarkersProps) {
+/** Puts each marker near its position on the page, without overlap. */
+export function ExtraMarkers({ extras, height, onOpen }: ExtraMarkersProps) {
   const markedExtras = extras
     .slice(0, MAX_MARKER_COUNT)
     .sort((first, second) => getPosition(first) - getPosition(second));
-  return (
-    <View style={styles.column}>
-      {markedExtras.map((extra, index) => (
-        <Fragment key={extra.id}>
-          <Gap fraction={getPosition(extra) - getPosition(markedExtras[index - 1])} />
-          <Marker extra={extra} onPress={() => onOpen(extra)} />
-        </Fragment>
-      ))}
-      <Gap fraction={1 - getPosition(markedExtras.at(-1))} />
-    </View>
-  );
+  const freeHeight = Math.max(0, height - markedExtras.length * MIN_TOUCH_SIZE);
+  return markedExtras.map((extra, index) => (
+    <Marker
+      key={extra.id}
+      extra={extra}
+      top={getPosition(extra) * freeHeight + index * MIN_TOUCH_SIZE}
+      onPress={() => onOpen(extra)}
+    />
+  ));
 }
 
-function Gap({ fraction }: { fraction: number }) {
-  return <View style={[styles.gap, { flexGrow: fraction }]} />;
-}
-
-function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
+function Marker({ extra, top, onPress }: { extra: BookExtra; top: number; onPress: () => void }) {
   const { formatMessage } = useIntl();
   const isPlaying = useTrackPlayback(extra.id, (state) => state.isPlaying);
   const { icon, tone } = EXTRA_FORMATS[getExtraFormat(extra)];
@@ -57,19 +52,27 @@ function Marker({ extra, onPress }: { extra: BookExtra; onPress: () => void }) {
     ? formatMessage({ id: 'extras.list.pause', defaultMessage: 'Pause' })
     : formatMessage(EXTRA_KIND_TITLES[extra.kind]);
   return (
-    <Touchable aria-label={`${actionName}: ${extra.title}`} style={styles.target} onPress={onPress}>
+    <PageTarget
+      isControl
+      space="markers"
+      rect={{ x: 0, y: top, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE }}
+      style={[styles.target, { top }]}
+      pageIndex={extra.pageIndex}
+      label={`${actionName}: ${extra.title}`}
+      onPress={onPress}
+    >
       <View style={[styles.marker, { width: size, height: size, backgroundColor }]}>
         <Icon name={isPlaying ? 'pause' : icon} size={size / 2 + 1} fixedColor={onPrimary} />
       </View>
-    </Touchable>
+    </PageTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, pointerEvents: 'box-none' },
-  gap: { pointerEvents: 'none' },
-  target: { alignItems: 'flex-end', justifyContent: 'center' },
+  target: { position: 'absolute' },
   marker: {
+    alignSelf: 'flex-end',
+    marginVertical: 'auto',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 
+import type { PageLayout } from './viewport/geometry';
+
 export interface ReaderSlotContext {
   itemType: ReaderItemType;
   itemId: string;
@@ -18,7 +20,7 @@ export interface ReaderSlotContext {
 /** Where other features appear in the Reader. */
 export interface ReaderSlots {
   /** A column as tall as the page, at its right edge. It keeps its size at every zoom. */
-  pageMarkers?: ReactNode;
+  pageMarkers?: (page: PageLayout) => ReactNode;
   /** Inside the current page, for screen readers. */
   pageText?: ReactNode;
   /** Between the page and the bottom bar, beside `sidePanel`. */

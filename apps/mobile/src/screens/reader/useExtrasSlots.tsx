@@ -32,7 +32,7 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
     if (isWholeBook && !isWide) setIsOpen(false);
   }
 
-  const pageExtras = book.extras.filter((extra) => extra.pageIndex === pageIndex);
+  const listExtras = (index: number) => book.extras.filter((extra) => extra.pageIndex === index);
   const listProps = {
     book,
     pageIndex,
@@ -44,10 +44,12 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
   };
   const isDocked = isOpen && isWide;
   return {
-    pageMarkers: pageExtras.length > 0 && <ExtraMarkers extras={pageExtras} onOpen={openExtra} />,
+    pageMarkers: (page) => (
+      <ExtraMarkers extras={listExtras(page.pageIndex)} height={page.height} onOpen={openExtra} />
+    ),
     bottomBarButton: (
       <BeyondTheTextButton
-        hasPageExtras={pageExtras.length > 0}
+        hasPageExtras={listExtras(pageIndex).length > 0}
         isOpen={isOpen}
         onPress={toggleList}
       />

@@ -19,7 +19,6 @@ interface PageNotesProps {
   editor: AnnotationEditor;
   page: PageLayout;
   scale: number;
-  isTouchable: boolean;
   /** Whether the user's own notes are read-only too. */
   isReadOnly: boolean;
   onOpen: (note: OpenNote) => void;
@@ -32,7 +31,7 @@ function useLayerNotes(editor: AnnotationEditor, pageIndex: number, layer: 'base
   );
 }
 
-export function PageNotes({ editor, page, scale, isTouchable, onOpen, ...props }: PageNotesProps) {
+export function PageNotes({ editor, page, scale, onOpen, ...props }: PageNotesProps) {
   const { pageIndex } = page;
   const baseNotes = useLayerNotes(editor, pageIndex, 'base');
   const ownNotes = useLayerNotes(editor, pageIndex, 'own');
@@ -44,18 +43,18 @@ export function PageNotes({ editor, page, scale, isTouchable, onOpen, ...props }
     ...(sizesById[stored.id] ?? UNMEASURED_SIZE),
   }));
   if (cards.length === 0) return null;
-  // A touch area extends below and to the right of a small card, so the cards there go on top.
+  // Screen readers follow this order.
   const sortedCards = separateCards(cards, page).sort((a, b) => a.y - b.y || a.x - b.x);
   return (
     <SupersampledView size={page} factor={scale}>
-      {sortedCards.map(({ stored, isReadOnly, x, y }) => (
+      {sortedCards.map(({ stored, isReadOnly, x, y, width, height }) => (
         <NoteCard
           key={stored.id}
           note={stored.content}
-          position={{ x, y }}
+          pageIndex={pageIndex}
+          rect={{ x, y, width, height }}
           page={{ width: page.width * scale, height: page.height * scale }}
           isReadOnly={isReadOnly}
-          isTouchable={isTouchable}
           onMeasure={(size) => setSizesById((sizes) => ({ ...sizes, [stored.id]: size }))}
           onPress={() => {
             const note = { ...stored.content, ...clampNotePosition({ x, y }, page) };

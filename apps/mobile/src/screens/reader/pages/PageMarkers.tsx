@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPageRect, type PageLayout, type Size } from '@/screens/reader/viewport/geometry';
+import { getMarkerOrigin, type PageLayout, type Size } from '@/screens/reader/viewport/geometry';
 import type { Camera } from '@/screens/reader/viewport/useCamera';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 interface PageMarkersProps {
   page: PageLayout;
@@ -17,14 +17,11 @@ interface PageMarkersProps {
 export function PageMarkers({ page, viewport, camera, children }: PageMarkersProps) {
   const { zoom, position } = camera;
   const transformStyle = useAnimatedStyle(() => {
-    const { x, width } = getPageRect(page, viewport, zoom.get(), page.pageIndex);
-    const swipeOffset = (page.pageIndex - position.get()) * viewport.width;
-    const translateX = Math.min(0, x + width - viewport.width) + swipeOffset;
-    return { transform: [{ translateX }] };
+    const { x, y } = getMarkerOrigin(page, viewport, zoom.get(), position.get());
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  const bounds = { top: (viewport.height - page.height) / 2, height: page.height };
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.markers, bounds, transformStyle]}>
+    <Animated.View style={[styles.markers, { height: page.height }, transformStyle]}>
       {children}
     </Animated.View>
   );
@@ -33,6 +30,9 @@ export function PageMarkers({ page, viewport, camera, children }: PageMarkersPro
 const styles = StyleSheet.create({
   markers: {
     position: 'absolute',
-    right: spacing.xs,
+    top: 0,
+    left: 0,
+    width: MIN_TOUCH_SIZE,
+    pointerEvents: 'none',
   },
 });

@@ -167,6 +167,27 @@ describe('tool handlers', () => {
   });
 });
 
+describe('targets', () => {
+  async function tapWithFinger(pageX) {
+    await sendTouch('onTouchesDown', createTouch(PALM_ID, pageX));
+    await sendTouch('onTouchesUp', createTouch(PALM_ID, pageX));
+  }
+
+  it('opens a note with a finger tap while the stylus has the pen', async () => {
+    await openPdf();
+    await selectTool('Text note');
+    await tapWithFinger(100);
+    fireEvent.changeText(screen.getByLabelText('Note text'), 'Check this');
+    await act(async () => fireEvent.press(screen.getByText('Done')));
+    await selectTool('Pen');
+    await dragStylus(700, 800);
+
+    await tapWithFinger(150);
+
+    expect(screen.getByLabelText('Note text').props.value).toBe('Check this');
+  });
+});
+
 describe('PDF views', () => {
   it('gives one view the new page at a page turn, and neither mounts nor reorders any', async () => {
     await openPdf();

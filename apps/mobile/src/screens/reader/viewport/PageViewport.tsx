@@ -19,6 +19,7 @@ import type { Inks } from '@/screens/reader/tools/useInks';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import { getPageZoom, type PageLayout, type Size, type Zoom } from './geometry';
+import { createTargetRegistry, TargetRegistryContext } from './targets/targetRegistry';
 import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';
 import { usePageLayout } from './usePageLayout';
@@ -33,7 +34,7 @@ interface PageViewportProps {
   settledZoom: Zoom;
   tool: Tool;
   inks: Inks;
-  markers: ReactNode;
+  markers?: (page: PageLayout) => ReactNode;
   pageText: ReactNode;
 }
 
@@ -88,18 +89,41 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
 
   const { pen, highlighter } = props.inks;
   const dragTool = useSharedValue(tool);
+  const [targetRegistry] = useState(createTargetRegistry);
+  const targets = targetRegistry.shared;
   const gesture = usePageGesture(
     useMemo(() => {
       if (!currentPage) return null;
       const inks = { pen, highlighter };
-      return { camera, page: currentPage, viewport, pageCount, handlers, tool, dragTool, inks };
-    }, [camera, currentPage, viewport, pageCount, handlers, tool, dragTool, pen, highlighter]),
+      return {
+        camera,
+        page: currentPage,
+        viewport,
+        pageCount,
+        handlers,
+        tool,
+        dragTool,
+        inks,
+        targets,
+      };
+    }, [
+      camera,
+      currentPage,
+      viewport,
+      pageCount,
+      handlers,
+      tool,
+      dragTool,
+      pen,
+      highlighter,
+      targets,
+    ]),
   );
 
   const getScale = (page: PageLayout) => getPageZoom(settledZoom, page.pageIndex).scale;
   const frameProps = { viewport, camera };
   return (
-    <>
+    <TargetRegistryContext value={targetRegistry}>
       {assignViewKeys(document, openPages).map(({ key, info, page }) => (
         <PageFrame
           key={key}
@@ -123,7 +147,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
         </PageFrame>
       ))}
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View testID="page-surface" collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
       {pages.map((page) => (
         <PageFrame
@@ -136,7 +160,6 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           <PageNotes
             editor={editor}
             page={page}
-            isTouchable={!handlers[tool].drag}
             isReadOnly={document.isReadOnly === true}
             scale={getScale(page)}
             onOpen={(openNote) => showNoteSheet(toolContext, openNote)}
@@ -154,11 +177,11 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
       </View>
       {markers && currentPage && (
         <PageMarkers {...frameProps} page={currentPage}>
-          {markers}
+          {markers(currentPage)}
         </PageMarkers>
       )}
       {overlay}
-    </>
+    </TargetRegistryContext>
   );
 }
 

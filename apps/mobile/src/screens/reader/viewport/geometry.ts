@@ -5,10 +5,12 @@
 import { clamp } from 'react-native-reanimated';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 4;
 const PAGE_MARGIN = 12;
+const MARKER_INSET = 4;
 const TURN_DISTANCE_RATIO = 0.3;
 const MIN_TURN_DISTANCE = 24;
 /** How far ahead, in seconds, a released pan is projected. */
@@ -110,6 +112,16 @@ export function getPageRect(page: PageLayout, viewport: Size, zoom: Zoom, positi
     overflow.y,
   );
   return { x: x + (page.pageIndex - position) * viewport.width, y, width, height };
+}
+
+/** Returns the top left corner of the marker column, at the right edge of the page's visible part. */
+export function getMarkerOrigin(page: PageLayout, viewport: Size, zoom: Zoom, position: number) {
+  const { x, width } = getPageRect(page, viewport, zoom, page.pageIndex);
+  const swipeOffset = (page.pageIndex - position) * viewport.width;
+  return {
+    x: Math.min(x + width, viewport.width) - MARKER_INSET - MIN_TOUCH_SIZE + swipeOffset,
+    y: (viewport.height - page.height) / 2,
+  };
 }
 
 export function convertToPageUnits(point: Point, pageRect: Rect): Point {

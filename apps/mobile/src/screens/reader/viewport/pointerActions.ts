@@ -12,6 +12,7 @@ import type { DragHandler, DragStart } from '@/screens/reader/tools/toolDefiniti
 import {
   convertToPageUnits,
   doRectsIntersect,
+  getMarkerOrigin,
   getPageRect,
   type Point,
   type Rect,
@@ -24,7 +25,9 @@ import {
   toggleZoom,
   type PageContext,
 } from './navigationActions';
-import type { PointerAction, PointerSample } from './pointerTracker';
+import type { PointerAction, PointerSample, PointerTracker } from './pointerTracker';
+import { findTarget } from './targets/targetHitTest';
+import type { TargetRegistry } from './targets/targetRegistry';
 
 export interface GestureContext extends PageContext {
   handlers: ToolHandlers;
@@ -32,6 +35,7 @@ export interface GestureContext extends PageContext {
   /** The tool that got the latest drag. It keeps that drag when the selection changes. */
   dragTool: SharedValue<Tool>;
   inks: DragStart['inks'];
+  targets: TargetRegistry['shared'];
 }
 
 function getCurrentPageRect({ page, viewport, camera }: PageContext): Rect {
@@ -52,6 +56,29 @@ export function isPointOnPaper(context: PageContext, point: Point): boolean {
   const { inkBounds } = context.page;
   const pointRect = { ...getPagePoint(context, point), width: 0, height: 0 };
   return isPointOnPage(context, point) || (!!inkBounds && doRectsIntersect(pointRect, inkBounds));
+}
+
+export function findTargetAt(context: GestureContext, point: Point) {
+  const { page, viewport, camera, targets } = context;
+  const placement = {
+    pageIndex: page.pageIndex,
+    pageRect: getCurrentPageRect(context),
+    markerOrigin: getMarkerOrigin(page, viewport, camera.zoom.get(), camera.position.get()),
+  };
+  return findTarget(targets.areas.get(), [placement], point);
+}
+
+function getPageOffset(context: PageContext, from: Point, to: Point): Point {
+  return convertToPageUnits(to, { ...getCurrentPageRect(context), x: from.x, y: from.y });
+}
+
+/** Shows the target under the pointer as pressed, or at the position to which it is dragged. */
+function updateActiveTarget(context: GestureContext, tracker: PointerTracker): void {
+  const { target, mode, startPoint, pointers } = tracker;
+  const { active } = context.targets;
+  if (!target || !pointers[0]) return active.set(null);
+  const to = mode === 'draggingTarget' ? pointers[0] : startPoint;
+  active.set({ id: target.id, offset: getPageOffset(context, startPoint, to) });
 }
 
 export function getDragHandler({ handlers, dragTool }: GestureContext): DragHandler | undefined {
@@ -108,6 +135,12 @@ function runAction(context: GestureContext, action: PointerAction, velocity: Poi
       return releasePage(context, velocity);
     case 'cancelSwipe':
       return cancelSwipe(context);
+    case 'pressTarget':
+      return scheduleOnRN(context.targets.pressTarget, action.id);
+    case 'dropTarget': {
+      const offset = getPageOffset(context, action.from, action.to);
+      return scheduleOnRN(context.targets.dropTarget, action.id, offset);
+    }
     case 'tap':
     case 'doubleTap':
       return handleTap(context, action.point, action.type === 'doubleTap');
@@ -116,8 +149,10 @@ function runAction(context: GestureContext, action: PointerAction, velocity: Poi
 
 export function runPointerActions(
   context: GestureContext,
+  tracker: PointerTracker,
   actions: PointerAction[],
   velocity?: Point,
 ): void {
   for (const action of actions) runAction(context, action, velocity ?? { x: 0, y: 0 });
+  updateActiveTarget(context, tracker);
 }

@@ -134,3 +134,66 @@ it.each([
 
   expect(listTypes()).toEqual(['tap', expectedType]);
 });
+
+describe('targets', () => {
+  const NOTE = { id: 'note', isControl: false, isDraggable: true };
+  const MARKER = { id: 'marker', isControl: true, isDraggable: false };
+
+  it.each([
+    ['a navigating finger on a note', { ...FINGER, target: NOTE }, ['pressTarget']],
+    ['a stylus on a note', { ...STYLUS, target: NOTE }, ['startDrag', 'endDrag']],
+    [
+      'a stylus on a marker',
+      { ...STYLUS, target: MARKER },
+      ['startDrag', 'cancelDrag', 'pressTarget'],
+    ],
+  ])('routes the tap of %s', (_, kind, expectedTypes) => {
+    const { press, lift, listTypes } = createRecorder();
+
+    press(kind, 0, 100, 0);
+    lift(0, 50);
+
+    expect(listTypes()).toEqual(expectedTypes);
+  });
+
+  it.each([
+    ['pans with a swipe that starts on a note', { ...FINGER, target: NOTE }, 50, ['pan']],
+    ['drags a note that is held first', { ...FINGER, target: NOTE }, 500, ['dropTarget']],
+    [
+      'draws a stroke that starts on a marker',
+      { ...STYLUS, target: MARKER },
+      500,
+      ['startDrag', 'moveDrag', 'endDrag'],
+    ],
+  ])('%s', (_, kind, moveTimeMs, expectedTypes) => {
+    const { press, move, lift, listTypes } = createRecorder();
+
+    press(kind, 0, 100, 0);
+    move(0, 200, moveTimeMs);
+    lift(0, 600);
+
+    expect(listTypes()).toEqual(expectedTypes);
+  });
+
+  it('zooms with a slow pinch that starts on a note', () => {
+    const { press, move, lift, listTypes } = createRecorder();
+
+    press({ ...FINGER, target: NOTE }, 0, 100, 0);
+    press(FINGER, 1, 200, 50);
+    move(0, 0, 600);
+    lift(1, 700);
+    lift(0, 700);
+
+    expect(listTypes()).toEqual(['pinch']);
+  });
+
+  it('does not move a note whose drag the system cancels', () => {
+    const { press, move, cancel, listTypes } = createRecorder();
+
+    press({ ...FINGER, target: NOTE }, 0, 100, 0);
+    move(0, 200, 500);
+    cancel(600);
+
+    expect(listTypes()).toEqual([]);
+  });
+});

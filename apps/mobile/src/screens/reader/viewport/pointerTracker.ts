@@ -8,6 +8,8 @@ const TAP_MAX_DISTANCE = 10;
 const TAP_MAX_DURATION_MS = 400;
 const DOUBLE_TAP_MAX_DISTANCE = 40;
 const DOUBLE_TAP_MAX_DELAY_MS = 350;
+/** A pointer that rests on a target for this long drags the target instead of the page. */
+const HOLD_MIN_DURATION_MS = 400;
 /** The second finger of a pinch lands within this time of the first. */
 const PINCH_MAX_DELAY_MS = 200;
 const PINCH_MIN_SPREAD_CHANGE = 20;
@@ -28,10 +30,18 @@ interface PointerInput {
   timeMs: number;
 }
 
+/** A note, marker or other pressable object under a pointer. */
+export interface PointerTarget {
+  id: string;
+  isControl: boolean;
+  isDraggable: boolean;
+}
+
 interface PointerDownInput extends PointerInput {
   isStylus: boolean;
   /** Whether this kind of pointer draws with the selected tool. */
   canDraw: boolean;
+  target?: PointerTarget;
 }
 
 export type PointerAction =
@@ -45,14 +55,18 @@ export type PointerAction =
   | { type: 'release' }
   /** The navigating pointers were a palm, so the page does not turn. */
   | { type: 'cancelSwipe' }
+  | { type: 'pressTarget'; id: string }
+  | { type: 'dropTarget'; id: string; from: Point; to: Point }
   | { type: 'tap' | 'doubleTap'; point: Point };
 
 /** Follows pointers by ID, so one pointer's position never enters another's stroke. */
 export interface PointerTracker {
-  mode: 'idle' | 'drawing' | 'navigating';
+  mode: 'idle' | 'drawing' | 'navigating' | 'draggingTarget';
   /** The drawing pointer, or the navigating ones. */
   pointers: Pointer[];
   isStylus: boolean;
+  /** The target on which the gesture started, until the gesture turns out to be something else. */
+  target?: PointerTarget;
   startPoint: Point;
   startTimeMs: number;
   hasMoved: boolean;
@@ -94,18 +108,19 @@ export function endGesture(tracker: PointerTracker, timeMs: number): PointerActi
   tracker.mode = 'idle';
   tracker.pointers = [];
   if (mode === 'navigating') return [{ type: 'release' }];
-  if (mode === 'idle') return [];
+  if (mode !== 'drawing') return [];
   return [{ type: isDragConfirmed(tracker, timeMs) ? 'endDrag' : 'cancelDrag' }];
 }
 
 function startGesture(
   tracker: PointerTracker,
   pointer: Pointer,
-  { isStylus, canDraw, timeMs }: PointerDownInput,
+  { isStylus, canDraw, target, timeMs }: PointerDownInput,
 ): PointerAction[] {
   tracker.mode = canDraw ? 'drawing' : 'navigating';
   tracker.pointers = [pointer];
   tracker.isStylus = isStylus;
+  tracker.target = canDraw && !target?.isControl ? undefined : target;
   tracker.startPoint = pointer;
   tracker.startTimeMs = timeMs;
   tracker.hasMoved = false;
@@ -128,6 +143,7 @@ function addPointer(
   }
   if (isDrawing && isDragConfirmed(tracker, input.timeMs)) return [];
   tracker.mode = 'navigating';
+  tracker.target = undefined;
   tracker.hasMoved = true;
   tracker.pointers.push(pointer);
   tracker.startSpread = measurePointers(tracker.pointers).spread;
@@ -138,6 +154,17 @@ export function trackPointerDown(tracker: PointerTracker, input: PointerDownInpu
   return input.pointers.flatMap((pointer) => addPointer(tracker, pointer, input));
 }
 
+/** Decides, when the pointer first leaves the tap distance, whether it drags its target. */
+function startMoving(tracker: PointerTracker, timeMs: number): void {
+  tracker.hasMoved = true;
+  const isHeld = timeMs - tracker.startTimeMs >= HOLD_MIN_DURATION_MS;
+  if (tracker.mode === 'navigating' && tracker.target?.isDraggable && isHeld) {
+    tracker.mode = 'draggingTarget';
+  } else {
+    tracker.target = undefined;
+  }
+}
+
 export function trackPointerMove(tracker: PointerTracker, input: PointerInput): PointerAction[] {
   const from = measurePointers(tracker.pointers);
   tracker.pointers = tracker.pointers.map(
@@ -145,8 +172,11 @@ export function trackPointerMove(tracker: PointerTracker, input: PointerInput): 
   );
   const to = measurePointers(tracker.pointers);
   if (getDistance(from, to) === 0 && from.spread === to.spread) return [];
-  if (getDistance(tracker.startPoint, to) > TAP_MAX_DISTANCE) tracker.hasMoved = true;
+  if (!tracker.hasMoved && getDistance(tracker.startPoint, to) > TAP_MAX_DISTANCE) {
+    startMoving(tracker, input.timeMs);
+  }
 
+  if (tracker.mode === 'draggingTarget') return [];
   if (tracker.mode === 'drawing') {
     const isConfirmed = isDragConfirmed(tracker, input.timeMs);
     const samples = tracker.pointers[0]?.samples ?? [to];
@@ -183,11 +213,20 @@ export function trackPointerCancel(tracker: PointerTracker, input: PointerInput)
   return tracker.pointers.length > 0 ? [] : endGesture(tracker, input.timeMs);
 }
 
+function releaseTarget(tracker: PointerTracker, id: string, to: Point): PointerAction[] {
+  const { mode, startPoint } = tracker;
+  tracker.mode = 'idle';
+  if (mode === 'draggingTarget') return [{ type: 'dropTarget', id, from: startPoint, to }];
+  const press = { type: 'pressTarget', id } as const;
+  return mode === 'drawing' ? [{ type: 'cancelDrag' }, press] : [press];
+}
+
 /** A pan stays in `navigating` mode until `endGesture`, whose event carries the velocity. */
 export function trackPointerUp(tracker: PointerTracker, input: PointerInput): PointerAction[] {
-  const pointerCount = tracker.pointers.length;
+  const [lastPointer] = tracker.pointers;
   removePointers(tracker, input);
-  if (tracker.pointers.length > 0 || pointerCount === 0) return [];
+  if (tracker.pointers.length > 0 || !lastPointer) return [];
+  if (tracker.target) return releaseTarget(tracker, tracker.target.id, lastPointer);
   const isDrawing = tracker.mode === 'drawing';
   const isTap = !tracker.hasMoved && input.timeMs - tracker.startTimeMs < TAP_MAX_DURATION_MS;
   if (!isDrawing && !isTap) return [];

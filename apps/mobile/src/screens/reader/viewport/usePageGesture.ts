@@ -8,6 +8,7 @@ import { showToast } from '@/stores/common/overlayStore';
 import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
 
 import {
+  findTargetAt,
   getDragHandler,
   isPointOnPaper,
   runPointerActions,
@@ -61,20 +62,34 @@ function createPageGesture(
       const isDrawingFinger =
         canFingerDraw && event.changedTouches.every((touch) => isPointOnPaper(context, touch));
       const canDraw = !!context.handlers[context.tool].drag && (isStylus || isDrawingFinger);
-      const input = { ...toPointerInput(event), isStylus, canDraw };
-      runPointerActions(context, trackPointerDown(tracker.get(), input));
+      const [touch] = event.changedTouches;
+      const target = touch && findTargetAt(context, touch);
+      const input = { ...toPointerInput(event), isStylus, canDraw, target };
+      runPointerActions(context, tracker.get(), trackPointerDown(tracker.get(), input));
     })
     .onTouchesMove((event) => {
       'worklet';
-      runPointerActions(context, trackPointerMove(tracker.get(), toPointerInput(event)));
+      runPointerActions(
+        context,
+        tracker.get(),
+        trackPointerMove(tracker.get(), toPointerInput(event)),
+      );
     })
     .onTouchesUp((event) => {
       'worklet';
-      runPointerActions(context, trackPointerUp(tracker.get(), toPointerInput(event)));
+      runPointerActions(
+        context,
+        tracker.get(),
+        trackPointerUp(tracker.get(), toPointerInput(event)),
+      );
     })
     .onTouchesCancelled((event) => {
       'worklet';
-      runPointerActions(context, trackPointerCancel(tracker.get(), toPointerInput(event)));
+      runPointerActions(
+        context,
+        tracker.get(),
+        trackPointerCancel(tracker.get(), toPointerInput(event)),
+      );
     })
     .onBegin((event) => {
       'worklet';
@@ -87,7 +102,7 @@ function createPageGesture(
     .onFinalize(({ velocityX, velocityY }) => {
       'worklet';
       const velocity = tracker.get().isPinching ? undefined : { x: velocityX, y: velocityY };
-      runPointerActions(context, endGesture(tracker.get(), Date.now()), velocity);
+      runPointerActions(context, tracker.get(), endGesture(tracker.get(), Date.now()), velocity);
     });
 }
 
