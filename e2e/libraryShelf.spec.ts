@@ -11,6 +11,7 @@ test.beforeEach(async ({ device, page }) => {
   await device.signIn(await createAccount('student', { books: ['Science 6', 'Maths 6'] }));
   await openLibraryTab(page, 'Books');
   await expect(getShelfItem(page, 'Science 6')).toBeVisible();
+  await expect(page.getByTestId('backup-status')).toHaveAccessibleName('Everything is backed up');
   await device.goOffline();
 });
 
