@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, createBookCode, expect, test, type Device } from './support';
 import { chooseItemOption, getShelfItem, openLibraryTab, submitBookCode } from './support/library';
+import { turnToPage } from './support/reader';
 
 const TITLE = 'Science 6';
 // The subtitle replaces the download's status once every page is on the device.
@@ -58,7 +59,7 @@ test('opens a downloaded book offline after a restart', async ({ device, page })
   await openLibraryTab(page, 'Books');
 
   await getShelfItem(page, TITLE).click();
-  await page.getByRole('tab', { name: 'Page 5', exact: true }).click();
+  await turnToPage(page, '5');
 
   await expectPageImage(page, '5');
 });

@@ -9,10 +9,9 @@ import {
   openBook,
   openWaterCyclePage,
   readPlayer,
-  turnToPage,
   unloadGame,
 } from './support/extras';
-import { expectPage, tapPageTarget } from './support/reader';
+import { expectPage, tapPageTarget, turnToPage } from './support/reader';
 
 const READING = 'Listen: The journey of a raindrop';
 const GALLERY = 'Watch: Ten kinds of cloud';

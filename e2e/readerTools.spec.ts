@@ -19,6 +19,7 @@ import {
   getPageBox,
   holdAndDrag,
   readPixels,
+  selectInkColor,
   selectTool,
   selectZoom,
   swipeToNextPage,
@@ -164,14 +165,15 @@ test('a note can be held and dragged, and undo moves it back', async ({ page }) 
 });
 
 test('pen settings persist across a restart', async ({ device, page }) => {
-  await page.getByRole('radio', { name: 'Red pen' }).click();
+  await selectInkColor(page, 'Red');
   await waitUntilSaved(page);
 
   await device.restart();
   await openLibraryTab(page, 'Notebooks');
   await getShelfItem(page, 'Drafts').click();
 
-  await expect(page.getByRole('radio', { name: 'Red pen' })).toBeChecked();
+  await page.getByRole('button', { name: 'Colour and thickness' }).click();
+  await expect(page.getByRole('radio', { name: 'Red', exact: true })).toBeChecked();
 });
 
 test('ink across a note is drawn over its card', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 import { getButton } from '../support/classes';
-import { expectPlaybackToAdvance, openWaterCyclePage, turnToPage } from '../support/extras';
+import { expectPlaybackToAdvance, openWaterCyclePage } from '../support/extras';
+import { turnToPage } from '../support/reader';
 
 test('keeps playing a listen extra of page 4 on page 5', async ({ device, page }) => {
   await openWaterCyclePage(device);

@@ -8,10 +8,11 @@ import {
   ITEM_LIST_STATEMENT,
   openLibraryTab,
 } from '../support/library';
+import { turnToPage } from '../support/reader';
 
 async function readToPage(page: Page, title: string, pageNumber: number) {
   await getShelfItem(page, title).click();
-  await page.getByRole('tab', { name: `Page ${pageNumber}`, exact: true }).click();
+  await turnToPage(page, String(pageNumber));
   await expect(page.getByRole('group', { name: `Page ${pageNumber}` })).toBeVisible();
   await getButton(page, 'Back').click();
 }

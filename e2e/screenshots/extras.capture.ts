@@ -6,11 +6,10 @@ import {
   getGameFrame,
   openBook,
   openWaterCyclePage,
-  turnToPage,
   unloadGame,
 } from '../support/extras';
 import { getShelfItem } from '../support/library';
-import { tapPageTarget } from '../support/reader';
+import { tapPageTarget, turnToPage } from '../support/reader';
 
 test.beforeEach(({ device }) => openWaterCyclePage(device));
 

@@ -20,6 +20,8 @@ import {
   drawWithStylus,
   expectPage,
   jumpToPage,
+  openPageStrip,
+  selectInkColor,
   selectTool,
   selectZoom,
   tapPageTarget,
@@ -63,7 +65,7 @@ test('book', async ({ device, page, capture }) => {
   await drawWithStylus(page, createLine({ x: 0.1, y: 0.195 }, { x: 0.55, y: 0.195 }));
   await addNote(page, { x: 0.5, y: 0.88 }, 'The heat turns it into vapour sooner');
   await selectTool(page, 'Pen');
-  await page.getByRole('radio', { name: 'Red pen' }).click();
+  await selectInkColor(page, 'Red');
   await drawWithStylus(page, createEllipse({ x: 0.3, y: 0.45 }, 0.1, 0.08));
   await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('reader-book');
@@ -71,7 +73,9 @@ test('book', async ({ device, page, capture }) => {
   await page.getByRole('button', { name: 'Colour and thickness' }).click();
   await capture('reader-pen-options');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Go to page' }).click();
+  await openPageStrip(page);
+  await capture('reader-page-strip');
+  await page.getByRole('button', { name: 'Type a page number' }).click();
   await page.getByLabel('Page number').fill('99');
   await page.getByRole('button', { name: 'Go', exact: true }).click();
   await capture('reader-jump');

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { createAccount } from './accounts';
 import type { Device } from './device';
 import { getShelfItem } from './library';
+import { turnToPage } from './reader';
 
 /** Signs in as a new student who owns the book, and opens it. */
 export async function openOwnedBook(device: Device, title: string): Promise<void> {
@@ -14,10 +15,6 @@ export async function openBook(device: Device, title: string): Promise<void> {
   await device.openTab('Library');
   await getShelfItem(device.page, title).click();
   await expect(device.page.getByRole('button', { name: 'Beyond the text' })).toBeVisible();
-}
-
-export async function turnToPage(page: Page, label: string): Promise<void> {
-  await page.getByRole('tab', { name: `Page ${label}`, exact: true }).click();
 }
 
 /** Opens page 4 of Science 6, which has a reading, a gallery, a video and a game. */

@@ -6,7 +6,6 @@ import { createLine, moveFingers, moveStylus, sendTouchEvent, type Point } from 
 
 // Unless stated otherwise, a point is a pair of fractions of the page's width and height.
 
-type ToolName = 'Hand' | 'Pen' | 'Highlighter' | 'Eraser' | 'Text note';
 type Color = [red: number, green: number, blue: number];
 
 const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
@@ -43,16 +42,38 @@ export async function expectPage(page: Page, label: string): Promise<void> {
   await expect(getCurrentPage(page)).toHaveAccessibleName(new RegExp(`^Page ${label}(,|$)`));
 }
 
+export async function openPageStrip(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Go to page. Now on' }).click();
+}
+
+export async function turnToPage(page: Page, label: string): Promise<void> {
+  await openPageStrip(page);
+  await page.getByRole('tab', { name: `Page ${label}`, exact: true }).click();
+}
+
 export async function jumpToPage(page: Page, label: string): Promise<void> {
-  await page.getByRole('button', { name: 'Go to page' }).click();
+  await openPageStrip(page);
+  await page.getByRole('button', { name: 'Type a page number' }).click();
   await page.getByLabel('Page number').fill(label);
   await page.getByRole('button', { name: 'Go', exact: true }).click();
   await expectPage(page, label);
 }
 
-export async function selectTool(page: Page, name: ToolName): Promise<void> {
+/** Selects a tool in the bar, or else under "Other tools". */
+export async function selectTool(page: Page, name: string): Promise<void> {
+  await page.getByRole('radiogroup', { name: 'Tool', exact: true }).waitFor();
   const tool = page.getByRole('radio', { name, exact: true });
-  if (!(await tool.isChecked())) await tool.click();
+  const isInBar = await tool.isVisible();
+  if (!isInBar) await page.getByRole('button', { name: /^Other tools/ }).click();
+  if (!isInBar || !(await tool.isChecked())) await tool.click();
+  await expect(page.getByRole('dialog', { name: 'Other tools' })).toBeHidden();
+}
+
+export async function selectInkColor(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: 'Colour and thickness' }).click();
+  await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 export async function selectZoom(page: Page, percent: number): Promise<void> {

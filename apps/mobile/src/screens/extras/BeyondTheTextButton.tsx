@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
+import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { BEYOND_THE_TEXT } from './extraFormats';
 
@@ -20,7 +23,12 @@ export function BeyondTheTextButton({ hasPageExtras, isOpen, onPress }: BeyondTh
       icon={hasPageExtras ? 'sparkles' : 'sparkles-outline'}
       variant={hasPageExtras ? 'primary' : 'tinted'}
       aria-expanded={isOpen}
+      style={styles.button}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.pill },
+});

@@ -2,17 +2,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { useAccount } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { usePageInfo } from '@/hooks/reader/usePageInfo';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
-import { useReaderToolStore } from '@/stores/reader/readerToolStore';
+import { isFingerDrawingOn, type ToolSettings } from '@/stores/reader/readerToolStore';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
 
 import { AddPageButton } from './bars/AddPageButton';
-import { ReaderBottomBar } from './bars/ReaderBottomBar';
+import { PageControls } from './bars/PageControls';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';
 import { ReaderTopBar } from './bars/ReaderTopBar';
+import { ZoomButton } from './bars/ZoomButton';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useAnnotationEditor } from './editing/useAnnotationEditor';
 import { useRemoteChanges } from './editing/useRemoteChanges';
@@ -20,8 +22,9 @@ import { HomeworkBar } from './homeworkBars/HomeworkBar';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
 import { ReaderLayout } from './ReaderLayout';
-import { TOOLS, type Tool } from './tools/tool';
+import { listAvailableTools, TOOLS, type Tool } from './tools/tool';
 import { useInks } from './tools/useInks';
+import { usePaneContext } from './tools/usePaneContext';
 import { useReaderSlots } from './useReaderSlots';
 import { useReadingPosition } from './useReadingPosition';
 import { PageViewport } from './viewport/PageViewport';
@@ -40,9 +43,8 @@ interface ReaderProps {
 }
 
 /** The pen is ready in a notebook, and wherever it does not take the swipe away from a finger. */
-function getInitialTool(itemType: ReaderItemType): Tool {
-  const { hasSeenStylus, allowsFingerDrawing } = useReaderToolStore.getState();
-  return itemType === 'notebook' || (hasSeenStylus && !allowsFingerDrawing) ? 'pen' : 'hand';
+function getInitialTool(itemType: ReaderItemType, settings: ToolSettings): Tool {
+  return itemType === 'notebook' || !isFingerDrawingOn(settings) ? 'pen' : 'hand';
 }
 
 export function Reader({
@@ -64,7 +66,10 @@ export function Reader({
     initialPageIndex,
     isPageRequested,
   });
-  const [tool, setTool] = useState(() => getInitialTool(itemType));
+  const { toolSettings } = useAccount();
+  const [selectedTool, setTool] = useState(() => getInitialTool(itemType, toolSettings.getState()));
+  const availableTools = listAvailableTools(document);
+  const tool = availableTools.includes(selectedTool) ? selectedTool : 'hand';
   const inks = useInks(isCorrecting);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
   useRemoteChanges({ itemType, itemId, pageCount: document.pageCount, editor, reloadDocument });
@@ -73,6 +78,7 @@ export function Reader({
   const pageLabel = pageInfo?.label ?? '';
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage, jumpToPage };
   const slots = useReaderSlots(slotContext);
+  const pane = usePaneContext(editor, slotContext);
 
   async function jumpToPage(targetIndex: number): Promise<void> {
     await savePosition(targetIndex);
@@ -84,9 +90,9 @@ export function Reader({
     goToPage(addedPageIndex);
   }
 
-  function selectTool(selectedTool: Tool): void {
-    setTool(selectedTool);
-    const { hint } = TOOLS[selectedTool];
+  function selectTool(nextTool: Tool): void {
+    setTool(nextTool);
+    const { hint } = TOOLS[nextTool];
     if (hint) showToast({ message: formatMessage(hint) });
   }
 
@@ -96,7 +102,8 @@ export function Reader({
       isReadOnly={document.isReadOnly}
       tool={tool}
       inks={inks}
-      editor={editor}
+      pane={pane}
+      availableTools={availableTools}
       goToPage={goToPage}
       onSelectTool={selectTool}
     >
@@ -108,11 +115,12 @@ export function Reader({
       />
     </ReaderTopBar>
   );
-  const bottomBar = (
-    <ReaderBottomBar {...slotContext} scale={settledZoom.scale} setScale={setScale}>
+  const pageControls = (
+    <PageControls {...slotContext}>
+      <ZoomButton scale={settledZoom.scale} setScale={setScale} />
       {itemType === 'notebook' && <AddPageButton notebookId={itemId} onAdd={showAddedPage} />}
-      {slots.bottomBarButton}
-    </ReaderBottomBar>
+      {slots.pageControl}
+    </PageControls>
   );
   return (
     <>
@@ -129,16 +137,17 @@ export function Reader({
             />
           </>
         }
-        bottomBar={bottomBar}
+        pageControls={pageControls}
         sidePanel={slots.sidePanel}
         pageFooter={slots.pageFooter}
       >
         <PageViewport
           document={document}
           editor={editor}
+          pane={pane}
           camera={camera}
           settledZoom={settledZoom}
-          tool={document.isReadOnly ? 'hand' : tool}
+          tool={tool}
           inks={inks}
           markers={slots.pageMarkers}
           pageText={slots.pageText}

@@ -7,7 +7,7 @@ import { createStyles, MAX_FORM_WIDTH } from '@/theme';
 interface ReaderLayoutProps {
   areBarsHidden?: boolean;
   topBar: ReactNode;
-  bottomBar: ReactNode;
+  pageControls?: ReactNode;
   /** Docked at the end side of the page; it sets its own width. */
   sidePanel?: ReactNode;
   pageFooter?: ReactNode;
@@ -24,7 +24,7 @@ function SafeAreaBackground() {
 export function ReaderLayout({
   areBarsHidden = false,
   topBar,
-  bottomBar,
+  pageControls,
   sidePanel,
   pageFooter,
   children,
@@ -35,12 +35,14 @@ export function ReaderLayout({
       {areBarsHidden ? <SafeAreaBackground /> : topBar}
       <View style={styles.body}>
         <View style={styles.pageArea}>
-          {children}
+          <View style={styles.page}>
+            {children}
+            {!areBarsHidden && pageControls}
+          </View>
           <View style={styles.pageFooter}>{pageFooter}</View>
         </View>
         {sidePanel}
       </View>
-      {!areBarsHidden && bottomBar}
     </>
   );
 }
@@ -48,6 +50,7 @@ export function ReaderLayout({
 const useStyles = createStyles((colors) => ({
   safeAreaBackground: { position: 'absolute', backgroundColor: colors.surface },
   body: { flex: 1, flexDirection: 'row' },
+  page: { flex: 1 },
   pageFooter: { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },
   pageArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
 }));

@@ -47,7 +47,7 @@ export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
     );
   }
   return (
-    <ReaderLayout topBar={topBar} bottomBar={null}>
+    <ReaderLayout topBar={topBar}>
       <View
         role="progressbar"
         aria-label={formatMessage({ id: 'reader.opening.label', defaultMessage: 'Opening' })}

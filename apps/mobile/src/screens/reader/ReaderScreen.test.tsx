@@ -59,6 +59,7 @@ async function editNote(text) {
 
 async function submitPageLabel(label) {
   fireEvent.press(screen.getByLabelText(/^Go to page/));
+  fireEvent.press(screen.getByLabelText('Type a page number'));
   fireEvent.changeText(screen.getByLabelText('Page number'), label);
   await act(async () => fireEvent.press(screen.getByLabelText('Go')));
 }
@@ -151,6 +152,7 @@ it('announces the printed label and never the index', async () => {
 
 it('opens the page that is pressed in the page strip', async () => {
   await openReader(await createNotebookAccount());
+  fireEvent.press(screen.getByLabelText(/^Go to page/));
   fireEvent(screen.getByLabelText('Pages'), 'layout', { nativeEvent: { layout: { width: 400 } } });
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Page 3' }));

@@ -5,6 +5,9 @@ import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/
 
 import type { PageLayout } from './viewport/geometry';
 
+/** Below this window width, search and contents are menu items instead of `topBarButtons`. */
+export const BAR_BUTTONS_MIN_WIDTH = 1000;
+
 export interface ReaderSlotContext {
   itemType: ReaderItemType;
   itemId: string;
@@ -23,10 +26,10 @@ export interface ReaderSlots {
   pageMarkers?: (page: PageLayout) => ReactNode;
   /** Inside the current page, for screen readers. */
   pageText?: ReactNode;
-  /** Between the page and the bottom bar, beside `sidePanel`. */
+  /** Below the page and its controls, beside `sidePanel`. */
   pageFooter?: ReactNode;
-  /** The last control of the bottom bar. */
-  bottomBarButton?: ReactNode;
+  /** The last of the floating page controls. */
+  pageControl?: ReactNode;
   /** Docked at the end side of the page; it sets its own width. */
   sidePanel?: ReactNode;
   /** Covers the whole screen, above the bars. */

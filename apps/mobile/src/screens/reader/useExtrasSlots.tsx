@@ -47,7 +47,7 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
     pageMarkers: (page) => (
       <ExtraMarkers extras={listExtras(page.pageIndex)} height={page.height} onOpen={openExtra} />
     ),
-    bottomBarButton: (
+    pageControl: (
       <BeyondTheTextButton
         hasPageExtras={listExtras(pageIndex).length > 0}
         isOpen={isOpen}

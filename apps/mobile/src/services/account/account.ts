@@ -20,8 +20,10 @@ import { startRealtime } from '@/services/messages/catchUp/realtime';
 import { DraftService } from '@/services/messages/draftService';
 import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
 import { startHandoutTextDownloads } from '@/services/reader/readingSupport/handoutTexts';
+import { loadToolSettings } from '@/services/reader/toolSettingsStorage';
 import { LibrarySync } from '@/services/sync/librarySync';
 import { startAccountSendQueue } from '@/services/sync/sendQueue/accountSendQueue';
+import type { ToolSettingsStore } from '@/stores/reader/readerToolStore';
 
 import { removeDataExport } from './dataExport';
 
@@ -58,16 +60,18 @@ function startServices(context: AccountContext) {
 }
 
 export type Account = AccountContext &
-  ReturnType<typeof startServices> & { close(): Promise<void> };
+  ReturnType<typeof startServices> & { toolSettings: ToolSettingsStore; close(): Promise<void> };
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const abortController = new AbortController();
   const context = await createAccountContext(options, abortController.signal);
   if (options.session.isNewAccount) await markSyncsCompleted(context.database, SYNC_SCOPES);
+  const toolSettings = await loadToolSettings(context);
   let closing: Promise<void> | undefined;
   return {
     ...context,
     ...startServices(context),
+    toolSettings,
     close() {
       abortController.abort();
       return (closing ??= context.database.close());

@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type InkTool = 'pen' | 'highlighter';
 
@@ -10,8 +8,8 @@ export interface InkSettings {
   width: number;
 }
 
-/** Settings of the device, shared by everyone who signs in on it. */
-interface ToolSettings extends Record<InkTool, InkSettings> {
+/** One account's settings on this device. A key that is not stored yet takes its default. */
+export interface ToolSettings extends Record<InkTool, InkSettings> {
   /** Replaces `pen` on a student's submission, so that corrections stand out from the answers. */
   correctionPen: InkSettings;
   hasSeenStylus: boolean;
@@ -55,20 +53,12 @@ const DEFAULT_SETTINGS: ToolSettings = {
   allowsFingerDrawing: false,
 };
 
-export const useReaderToolStore = create<ToolSettings>()(
-  persist(() => DEFAULT_SETTINGS, {
-    name: 'deskleaf.readerTools',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export type ToolSettingsStore = StoreApi<ToolSettings>;
 
-export function updateToolSettings(changes: Partial<ToolSettings>): void {
-  useReaderToolStore.setState(changes);
+export function createToolSettingsStore(stored: Partial<ToolSettings> = {}): ToolSettingsStore {
+  return createStore(() => ({ ...DEFAULT_SETTINGS, ...stored }));
 }
 
-export function updateInkSettings(
-  key: InkTool | 'correctionPen',
-  changes: Partial<InkSettings>,
-): void {
-  useReaderToolStore.setState((settings) => ({ [key]: { ...settings[key], ...changes } }));
+export function isFingerDrawingOn(settings: ToolSettings): boolean {
+  return !settings.hasSeenStylus || settings.allowsFingerDrawing;
 }

@@ -1,13 +1,11 @@
 import { LIMITS } from '@deskleaf/api-client';
 
-import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { appendNotebookPage } from '@/database/reader/readerRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
-import { useLayout } from '@/hooks/common/useLayout';
 import { UserError } from '@/utils/common/userError';
 
 interface AddPageButtonProps {
@@ -18,7 +16,6 @@ interface AddPageButtonProps {
 export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
   const { formatMessage } = useIntl();
   const { database } = useAccount();
-  const { isCompact } = useLayout();
   const addPage = useAction(
     async () => {
       const pageIndex = await appendNotebookPage(database, notebookId);
@@ -38,12 +35,11 @@ export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
     },
     { cooldownMs: DOUBLE_TAP_MS },
   );
-  const Control = isCompact ? IconButton : Button;
   return (
-    <Control
+    <IconButton
       icon="add"
       label={formatMessage({ id: 'reader.addPage.label', defaultMessage: 'Add page' })}
-      variant="tinted"
+      color="primary"
       onPress={() => addPage.mutate()}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIntl } from '@/hooks/common/useIntl';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
+import { MAX_FORM_WIDTH } from '@/theme';
 
 import { PageThumbnail, THUMBNAIL_CELL_WIDTH } from './PageThumbnail';
 
@@ -68,7 +69,7 @@ export function PageStrip(props: PageStripProps) {
     <View
       role="tablist"
       aria-label={formatMessage({ id: 'reader.pageStrip.label', defaultMessage: 'Pages' })}
-      style={[styles.strip, { maxWidth: props.document.pageCount * THUMBNAIL_CELL_WIDTH }]}
+      style={[styles.strip, { width: props.document.pageCount * THUMBNAIL_CELL_WIDTH }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && <ThumbnailList {...props} width={width} />}
@@ -77,5 +78,5 @@ export function PageStrip(props: PageStripProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, height: STRIP_HEIGHT },
+  strip: { flexShrink: 1, maxWidth: MAX_FORM_WIDTH, height: STRIP_HEIGHT },
 });

@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useAccount } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
-import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
+import { useToolSettings } from '@/hooks/reader/useToolSettings';
 
 interface ReaderMenuButtonProps {
   title: string;
@@ -14,7 +15,8 @@ interface ReaderMenuButtonProps {
 export function ReaderMenuButton({ title, items, onHideBars }: ReaderMenuButtonProps) {
   const { formatMessage } = useIntl();
   const [isOpen, setIsOpen] = useState(false);
-  const { hasSeenStylus, allowsFingerDrawing } = useReaderToolStore();
+  const { toolSettings } = useAccount();
+  const { hasSeenStylus, allowsFingerDrawing } = useToolSettings((settings) => settings);
   const fingerDrawingItem: MenuItem = {
     label: allowsFingerDrawing
       ? formatMessage({
@@ -23,7 +25,7 @@ export function ReaderMenuButton({ title, items, onHideBars }: ReaderMenuButtonP
         })
       : formatMessage({ id: 'reader.tools.fingerDrawing', defaultMessage: 'Draw with a finger' }),
     icon: 'finger-print-outline',
-    onPress: () => updateToolSettings({ allowsFingerDrawing: !allowsFingerDrawing }),
+    onPress: () => toolSettings.setState({ allowsFingerDrawing: !allowsFingerDrawing }),
   };
   return (
     <>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,13 +10,11 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
-import { InkOptionsSheet } from '@/screens/reader/tools/InkOptionsSheet';
-import { isInkTool, type Tool } from '@/screens/reader/tools/tool';
-import { ToolPicker } from '@/screens/reader/tools/ToolPicker';
-import type { Inks } from '@/screens/reader/tools/useInks';
-import { createStyles, LARGE_FONT_SCALE, spacing } from '@/theme';
+import { BAR_BUTTONS_MIN_WIDTH } from '@/screens/reader/readerSlots';
+import { ToolPicker, type ToolPickerProps } from '@/screens/reader/tools/ToolPicker';
+import { createStyles, LARGE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-const SINGLE_ROW_MIN_WIDTH = 780;
+const SINGLE_ROW_MIN_WIDTH = 660;
 
 function SaveStatusText() {
   const { formatMessage } = useIntl();
@@ -65,23 +63,20 @@ function HistoryButton({ editor, direction, goToPage }: HistoryButtonProps) {
   );
 }
 
-interface ReaderTopBarProps extends Omit<HistoryButtonProps, 'direction'> {
+interface ReaderTopBarProps extends ToolPickerProps, Pick<HistoryButtonProps, 'goToPage'> {
   title: string;
   isReadOnly?: boolean;
-  tool: Tool;
-  inks: Inks;
-  onSelectTool: (tool: Tool) => void;
   /** The buttons at the trailing end. */
   children: ReactNode;
 }
 
 export function ReaderTopBar(props: ReaderTopBarProps) {
   const { formatMessage } = useIntl();
-  const { title, isReadOnly, tool, inks, editor, goToPage, onSelectTool, children } = props;
+  const { title, isReadOnly, goToPage, children, ...pickerProps } = props;
+  const { editor } = props.pane;
   const styles = useStyles();
   const navigation = useNavigation();
-  const { windowWidth, isWide } = useLayout();
-  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const { windowWidth } = useLayout();
   const isSingleRow = windowWidth >= SINGLE_ROW_MIN_WIDTH;
   const toolPicker = isReadOnly ? (
     <Tag
@@ -89,13 +84,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
       tone="warning"
     />
   ) : (
-    <ToolPicker
-      tool={tool}
-      inks={inks}
-      hasQuickColors={isSingleRow}
-      onSelect={onSelectTool}
-      onOpenOptions={() => setIsOptionsOpen(true)}
-    />
+    <ToolPicker {...pickerProps} />
   );
   return (
     <View style={styles.bar}>
@@ -121,22 +110,24 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
         {isSingleRow && toolPicker}
         <HistoryButton editor={editor} direction="undo" goToPage={goToPage} />
         <HistoryButton editor={editor} direction="redo" goToPage={goToPage} />
-        <View style={[styles.trailing, isWide && styles.balancedTrailing]}>{children}</View>
+        <View
+          style={[styles.trailing, windowWidth >= BAR_BUTTONS_MIN_WIDTH && styles.balancedTrailing]}
+        >
+          {children}
+        </View>
       </View>
       {!isSingleRow && <View style={styles.toolRow}>{toolPicker}</View>}
-      {isOptionsOpen && isInkTool(tool) && (
-        <InkOptionsSheet tool={tool} inks={inks} onClose={() => setIsOptionsOpen(false)} />
-      )}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { padding: spacing.sm, gap: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
+  bar: { padding: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center' },
-  leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  leading: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, paddingEnd: spacing.sm },
   trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
-  balancedTrailing: { flex: 1 },
+  // The width of its buttons on a book, so that the tools stay still from one item to the next.
+  balancedTrailing: { flex: 1, minWidth: 6 * MIN_TOUCH_SIZE },
   toolRow: { alignItems: 'center' },
 }));

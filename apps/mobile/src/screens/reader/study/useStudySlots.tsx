@@ -5,13 +5,15 @@ import type { MenuItem } from '@/components/common/MenuSheet';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
-import type { ReaderSlotContext, ReaderSlots } from '@/screens/reader/readerSlots';
+import {
+  BAR_BUTTONS_MIN_WIDTH,
+  type ReaderSlotContext,
+  type ReaderSlots,
+} from '@/screens/reader/readerSlots';
 import { ItemSearchSheet } from '@/screens/search/ItemSearchSheet';
 
 import { BookmarkButton } from './BookmarkButton';
 import { StudySheet } from './StudySheet';
-
-const BAR_BUTTONS_MIN_WIDTH = 1000;
 
 /** Returns the parts of the Reader for search, contents, bookmarks, notes and export. */
 export function useStudySlots(context: ReaderSlotContext): ReaderSlots {

@@ -1,55 +1,52 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { getIntl } from '@/i18n/intl';
-import type { InkTool } from '@/stores/reader/readerToolStore';
+import { Sheet } from '@/components/common/Sheet';
+import { useIntl } from '@/hooks/common/useIntl';
+import { useLayout } from '@/hooks/common/useLayout';
 import { createStyles, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
-import { listInkColors } from './inkOptions';
-import { isInkTool, TOOL_NAMES, TOOLS, type Tool } from './tool';
+import { MoreToolsButton } from './MoreToolsButton';
+import { QuickColors } from './QuickColors';
+import { isInkTool, PRIMARY_TOOLS, TOOLS, type Tool } from './tool';
+import type { PaneContext } from './toolDefinition';
 import type { Inks } from './useInks';
 
-const QUICK_COLOR_COUNT = 3;
+const ALL_TOOLS_MIN_WIDTH = 1130;
 
-/** Returns the first colours of the palette, the last one replaced by a selection beyond them. */
-function listQuickColors(inkTool: InkTool, selectedColor: string) {
-  const colors = listInkColors(inkTool);
-  const selectedIndex = colors.findIndex(({ value }) => value === selectedColor);
-  const lastIndex = Math.max(selectedIndex, QUICK_COLOR_COUNT - 1);
-  return colors.filter((_, index) => index < QUICK_COLOR_COUNT - 1 || index === lastIndex);
-}
-
-interface ToolPickerProps {
+export interface ToolPickerProps {
+  pane: PaneContext;
+  availableTools: Tool[];
   tool: Tool;
   inks: Inks;
-  hasQuickColors: boolean;
-  onSelect: (tool: Tool) => void;
-  onOpenOptions: () => void;
+  onSelectTool: (tool: Tool) => void;
 }
 
-export function ToolPicker({
-  tool,
-  inks,
-  hasQuickColors,
-  onSelect,
-  onOpenOptions,
-}: ToolPickerProps) {
+export function ToolPicker({ pane, availableTools, tool, inks, onSelectTool }: ToolPickerProps) {
+  const { formatMessage } = useIntl();
   const styles = useStyles();
+  const { windowWidth, isWide } = useLayout();
+  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
+  const isInBar = (option: Tool) =>
+    windowWidth >= ALL_TOOLS_MIN_WIDTH || PRIMARY_TOOLS.includes(option);
+  const otherTools = availableTools.filter((option) => !isInBar(option));
   const inkTool = isInkTool(tool) ? tool : 'pen';
-  const selectedColor = inks[inkTool].color;
-  const optionsLabel = getIntl().formatMessage({
-    id: 'reader.ink.options',
-    defaultMessage: 'Colour and thickness',
-  });
+  const { Options, label } = TOOLS[tool];
+  const hasOwnOptions = !!Options && !isInkTool(tool);
+  const optionsLabel = hasOwnOptions
+    ? formatMessage({ id: 'reader.tools.options', defaultMessage: 'Tool options' })
+    : formatMessage({ id: 'reader.ink.options', defaultMessage: 'Colour and thickness' });
+  const closeOptions = () => setIsOptionsOpen(false);
 
   function openOptions(): void {
-    onSelect(inkTool);
-    onOpenOptions();
+    if (!Options) onSelectTool(inkTool);
+    setIsOptionsOpen(true);
   }
 
   function selectColor(color: string): void {
-    onSelect(inkTool);
+    onSelectTool(inkTool);
     inks.updateInk(inkTool, { color });
   }
 
@@ -57,51 +54,43 @@ export function ToolPicker({
     <View style={styles.row}>
       <View
         role="radiogroup"
-        aria-label={getIntl().formatMessage({ id: 'reader.tools.group', defaultMessage: 'Tool' })}
-        style={styles.tools}
+        aria-label={formatMessage({ id: 'reader.tools.group', defaultMessage: 'Tool' })}
+        style={styles.row}
       >
-        {TOOL_NAMES.map((option) => (
+        {availableTools.filter(isInBar).map((option) => (
           <IconButton
             key={option}
             role="radio"
             aria-checked={option === tool}
             icon={TOOLS[option].icon}
-            label={getIntl().formatMessage(TOOLS[option].label)}
+            label={formatMessage(TOOLS[option].label)}
             variant={option === tool ? 'tinted' : 'plain'}
-            onPress={() => (option === tool && isInkTool(tool) ? openOptions() : onSelect(option))}
+            onPress={() => (option === tool && Options ? openOptions() : onSelectTool(option))}
           />
         ))}
       </View>
+      {otherTools.length > 0 && (
+        <MoreToolsButton tools={otherTools} selectedTool={tool} onSelect={onSelectTool} />
+      )}
       <View style={styles.divider} />
-      {hasQuickColors ? (
-        <>
-          {listQuickColors(inkTool, selectedColor).map(({ label, value: color }) => (
-            <ColorSwatch
-              key={color}
-              label={getIntl().formatMessage(
-                {
-                  id: 'reader.ink.quickColor',
-                  defaultMessage:
-                    '{inkTool, select, pen {{colorName} pen} other {{colorName} highlighter}}',
-                },
-                { inkTool, colorName: getIntl().formatMessage(label) },
-              )}
-              color={color}
-              isSelected={color === selectedColor}
-              onPress={() => selectColor(color)}
-            />
-          ))}
-          <IconButton icon="options-outline" label={optionsLabel} onPress={openOptions} />
-          <View style={styles.divider} />
-        </>
+      {isWide && (
+        <QuickColors inkTool={inkTool} selectedColor={inks[inkTool].color} onSelect={selectColor} />
+      )}
+      {isWide || hasOwnOptions ? (
+        <IconButton icon="options-outline" label={optionsLabel} onPress={openOptions} />
       ) : (
         <ColorSwatch
           role="button"
           label={optionsLabel}
-          color={selectedColor}
+          color={inks[inkTool].color}
           isSelected
           onPress={openOptions}
         />
+      )}
+      {isOptionsOpen && Options && (
+        <Sheet title={formatMessage(label)} onClose={closeOptions}>
+          <Options pane={pane} inks={inks} onClose={closeOptions} />
+        </Sheet>
       )}
     </View>
   );
@@ -109,6 +98,5 @@ export function ToolPicker({
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  tools: { flexDirection: 'row', gap: spacing.xs },
-  divider: { width: 1, height: 24, marginHorizontal: spacing.sm, backgroundColor: colors.border },
+  divider: { width: 1, height: 24, marginHorizontal: spacing.xs, backgroundColor: colors.border },
 }));

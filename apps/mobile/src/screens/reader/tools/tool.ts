@@ -1,3 +1,4 @@
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import type { InkTool } from '@/stores/reader/readerToolStore';
 
 import { eraserTool } from './eraserTool';
@@ -19,6 +20,14 @@ export type Tool = keyof typeof TOOLS;
 export type ToolHandlers = Record<Tool, ToolHandler>;
 
 export const TOOL_NAMES = Object.keys(TOOLS) as Tool[];
+
+/** These are in the bar at every width. A narrow bar lists the rest under "Other tools". */
+export const PRIMARY_TOOLS: Tool[] = ['hand', 'pen', 'highlighter', 'eraser', 'note'];
+
+export function listAvailableTools(document: ReaderDocument): Tool[] {
+  if (document.isReadOnly) return ['hand'];
+  return TOOL_NAMES.filter((tool) => TOOLS[tool].isAvailable?.(document) ?? true);
+}
 
 export function createToolHandlers(context: ToolContext): ToolHandlers {
   const entries = TOOL_NAMES.map((tool) => [tool, TOOLS[tool].createHandler(context)]);

@@ -1,12 +1,15 @@
 import type { MessageDescriptor } from '@formatjs/intl';
 import type { SkCanvas } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { PageLayout, Point } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
-import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
+import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
+import type { InkSettings, InkTool, ToolSettingsStore } from '@/stores/reader/readerToolStore';
+
+import type { Inks } from './useInks';
 
 // Every position in this file is in page units.
 
@@ -51,11 +54,28 @@ export interface ToolHandler {
   onTap?: (page: PageLayout, point: Point) => void;
 }
 
-/** Available on the JavaScript thread only: a worklet reaches it through `scheduleOnRN`. */
-export interface ToolContext {
+/** The item that one pane shows. */
+export interface PaneContext {
   editor: AnnotationEditor;
+  itemType: ReaderItemType;
+  itemId: string;
+  toolSettings: ToolSettingsStore;
+  /** The document is replaced when its pages change. */
+  getDocument: () => ReaderDocument;
+  getPageIndex: () => number;
+}
+
+/** Available on the JavaScript thread only: a worklet reaches it through `scheduleOnRN`. */
+export interface ToolContext extends PaneContext {
   /** Renders a sheet or controls above the viewport, in place of the previous ones. */
   setOverlay: (overlay: ReactNode) => void;
+}
+
+export interface ToolOptionsProps {
+  /** The active pane. */
+  pane: PaneContext;
+  inks: Inks;
+  onClose: () => void;
 }
 
 export interface ToolDefinition {
@@ -63,6 +83,10 @@ export interface ToolDefinition {
   label: MessageDescriptor;
   /** Shown in a toast when the tool is selected. */
   hint?: MessageDescriptor;
+  /** The content of the sheet that opens from the options button, or from the selected tool. */
+  Options?: ComponentType<ToolOptionsProps>;
+  /** Without it, the tool is offered for every writable document. */
+  isAvailable?: (document: ReaderDocument) => boolean;
   /** Called once per viewport. State that worklets write goes in `makeMutable` values. */
   createHandler: (context: ToolContext) => ToolHandler;
 }

@@ -1,9 +1,6 @@
-import {
-  updateInkSettings,
-  useReaderToolStore,
-  type InkSettings,
-  type InkTool,
-} from '@/stores/reader/readerToolStore';
+import { useAccount } from '@/hooks/common/useAccount';
+import { useToolSettings } from '@/hooks/reader/useToolSettings';
+import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
 
 export interface Inks extends Record<InkTool, InkSettings> {
   updateInk: (tool: InkTool, changes: Partial<InkSettings>) => void;
@@ -11,10 +8,14 @@ export interface Inks extends Record<InkTool, InkSettings> {
 
 /** Returns the colour and width of each ink tool. Corrections have a pen of their own. */
 export function useInks(isCorrecting: boolean): Inks {
+  const { toolSettings } = useAccount();
   const penKey = isCorrecting ? 'correctionPen' : 'pen';
   return {
-    pen: useReaderToolStore((settings) => settings[penKey]),
-    highlighter: useReaderToolStore((settings) => settings.highlighter),
-    updateInk: (tool, changes) => updateInkSettings(tool === 'pen' ? penKey : tool, changes),
+    pen: useToolSettings((settings) => settings[penKey]),
+    highlighter: useToolSettings((settings) => settings.highlighter),
+    updateInk: (tool, changes) => {
+      const key = tool === 'pen' ? penKey : tool;
+      toolSettings.setState((settings) => ({ [key]: { ...settings[key], ...changes } }));
+    },
   };
 }

@@ -15,6 +15,7 @@ import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
 import { showNoteSheet } from '@/screens/reader/tools/noteTool';
 import { createToolHandlers, type Tool } from '@/screens/reader/tools/tool';
+import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
 import type { Inks } from '@/screens/reader/tools/useInks';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
@@ -29,6 +30,7 @@ const OPEN_PAGE_COUNT = 3;
 interface PageViewportProps {
   document: ReaderDocument;
   editor: AnnotationEditor;
+  pane: PaneContext;
   camera: Camera;
   /** Its `pageIndex` is the current page. */
   settledZoom: Zoom;
@@ -68,14 +70,14 @@ function assignViewKeys<OpenPage extends { page: PageLayout }>(
 }
 
 /** The handlers last as long as the viewport, so a change of tool interrupts no drag. */
-function useToolHandlers(editor: AnnotationEditor) {
+function useToolHandlers(pane: PaneContext) {
   const [overlay, setOverlay] = useState<ReactNode>(null);
   const tools = useMemo(() => {
-    const toolContext = { editor, setOverlay };
+    const toolContext = { ...pane, setOverlay };
     const handlers = createToolHandlers(toolContext);
     const liveLayers = Object.values(handlers).flatMap(({ liveLayer }) => liveLayer ?? []);
     return { toolContext, handlers, liveLayers };
-  }, [editor]);
+  }, [pane]);
   return { ...tools, overlay };
 }
 
@@ -84,7 +86,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { pageCount, source } = document;
   const paper = source.kind === 'paper' ? source.paper : null;
   const { openPages, pages, currentPage } = useOpenPages(props, viewport);
-  const { toolContext, handlers, liveLayers, overlay } = useToolHandlers(editor);
+  const { toolContext, handlers, liveLayers, overlay } = useToolHandlers(props.pane);
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
 
   const { pen, highlighter } = props.inks;

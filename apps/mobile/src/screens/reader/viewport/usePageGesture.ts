@@ -3,9 +3,11 @@ import { Gesture, PointerType, type GestureTouchEvent } from 'react-native-gestu
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useAccount } from '@/hooks/common/useAccount';
+import { useToolSettings } from '@/hooks/reader/useToolSettings';
 import { getIntl } from '@/i18n/intl';
 import { showToast } from '@/stores/common/overlayStore';
-import { updateToolSettings, useReaderToolStore } from '@/stores/reader/readerToolStore';
+import { isFingerDrawingOn, type ToolSettingsStore } from '@/stores/reader/readerToolStore';
 
 import {
   findTargetAt,
@@ -26,9 +28,9 @@ import {
 
 const STYLUS = PointerType.STYLUS;
 
-function recordStylus(): void {
-  if (useReaderToolStore.getState().hasSeenStylus) return;
-  updateToolSettings({ hasSeenStylus: true });
+function recordStylus(toolSettings: ToolSettingsStore): void {
+  if (toolSettings.getState().hasSeenStylus) return;
+  toolSettings.setState({ hasSeenStylus: true });
   showToast({
     message: getIntl().formatMessage({
       id: 'reader.tools.stylusFound',
@@ -51,13 +53,14 @@ function createPageGesture(
   context: GestureContext,
   tracker: SharedValue<PointerTracker>,
   canFingerDraw: boolean,
+  onStylusDown: () => void,
 ) {
   return Gesture.Pan()
     .minDistance(0)
     .onTouchesDown((event) => {
       'worklet';
       const isStylus = event.pointerType === STYLUS;
-      if (isStylus) scheduleOnRN(recordStylus);
+      if (isStylus) scheduleOnRN(onStylusDown);
       // A finger beside the page navigates; a stylus may start its stroke there.
       const isDrawingFinger =
         canFingerDraw && event.changedTouches.every((touch) => isPointOnPaper(context, touch));
@@ -109,11 +112,10 @@ function createPageGesture(
 /** `context` is `null` while the current page's size is unknown. */
 export function usePageGesture(context: GestureContext | null) {
   const tracker = useSharedValue(createPointerTracker());
-  const canFingerDraw = useReaderToolStore(
-    (settings) => !settings.hasSeenStylus || settings.allowsFingerDrawing,
-  );
-  return useMemo(
-    () => (context ? createPageGesture(context, tracker, canFingerDraw) : Gesture.Pan()),
-    [context, tracker, canFingerDraw],
-  );
+  const { toolSettings } = useAccount();
+  const canFingerDraw = useToolSettings(isFingerDrawingOn);
+  return useMemo(() => {
+    if (!context) return Gesture.Pan();
+    return createPageGesture(context, tracker, canFingerDraw, () => recordStylus(toolSettings));
+  }, [context, tracker, canFingerDraw, toolSettings]);
 }

@@ -8,6 +8,7 @@ import { encodeSamples } from '@/screens/reader/ink/strokeGeometry';
 import type { ToolDefinition, ToolHandler } from '@/screens/reader/tools/toolDefinition';
 import type { InkTool } from '@/stores/reader/readerToolStore';
 
+import { HighlighterOptions, PenOptions } from './InkOptionsPanel';
 import {
   extendStroke,
   finishStroke,
@@ -74,11 +75,13 @@ function createInkHandler(kind: InkTool, editor: AnnotationEditor): ToolHandler 
 export const penTool: ToolDefinition = {
   icon: 'tool-pen',
   label: defineMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' }),
+  Options: PenOptions,
   createHandler: ({ editor }) => createInkHandler('pen', editor),
 };
 
 export const highlighterTool: ToolDefinition = {
   icon: 'tool-highlighter',
   label: defineMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' }),
+  Options: HighlighterOptions,
   createHandler: ({ editor }) => createInkHandler('highlighter', editor),
 };

@@ -2,25 +2,18 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SettingsGroup } from '@/components/common/SettingsGroup';
-import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useIntl } from '@/hooks/common/useIntl';
+import { useToolSettings } from '@/hooks/reader/useToolSettings';
 import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
-import {
-  updateToolSettings,
-  useReaderToolStore,
-  type InkSettings,
-  type InkTool,
-} from '@/stores/reader/readerToolStore';
+import { ColorSwatch } from '@/screens/reader/tools/ColorSwatch';
+import { listInkColors, listInkWidths } from '@/screens/reader/tools/inkOptions';
+import type { ToolOptionsProps } from '@/screens/reader/tools/toolDefinition';
+import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
-
-import { ColorSwatch } from './ColorSwatch';
-import { listInkColors, listInkWidths } from './inkOptions';
-import { TOOLS } from './tool';
-import type { Inks } from './useInks';
 
 /** In page units. */
 const SAMPLE_VIEW_BOX = '0 0 1500 800';
@@ -44,19 +37,21 @@ function StrokeSample({ tool, color, width }: InkSettings & { tool: InkTool }) {
   );
 }
 
-interface InkOptionsSheetProps {
-  tool: InkTool;
-  inks: Inks;
-  onClose: () => void;
+export function PenOptions(props: ToolOptionsProps) {
+  return <InkOptionsPanel {...props} tool="pen" />;
 }
 
-export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
+export function HighlighterOptions(props: ToolOptionsProps) {
+  return <InkOptionsPanel {...props} tool="highlighter" />;
+}
+
+function InkOptionsPanel({ tool, pane, inks }: ToolOptionsProps & { tool: InkTool }) {
   const { formatMessage } = useIntl();
   const styles = useStyles();
-  const settings = useReaderToolStore();
+  const settings = useToolSettings((current) => current);
   const ink = inks[tool];
   return (
-    <Sheet title={formatMessage(TOOLS[tool].label)} onClose={onClose}>
+    <>
       <View
         role="radiogroup"
         aria-label={formatMessage({ id: 'reader.ink.color', defaultMessage: 'Colour' })}
@@ -111,11 +106,11 @@ export function InkOptionsSheet({ tool, inks, onClose }: InkOptionsSheetProps) {
               defaultMessage: 'When off, only a stylus writes and fingers turn pages.',
             })}
             isOn={settings.allowsFingerDrawing}
-            onChange={(allowsFingerDrawing) => updateToolSettings({ allowsFingerDrawing })}
+            onChange={(allowsFingerDrawing) => pane.toolSettings.setState({ allowsFingerDrawing })}
           />
         </SettingsGroup>
       )}
-    </Sheet>
+    </>
   );
 }
 
