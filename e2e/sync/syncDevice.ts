@@ -13,6 +13,7 @@ import { findAnyItem } from '../../apps/mobile/src/database/sync/itemRecords';
 import { LibraryReplica } from '../../apps/mobile/src/services/sync/libraryReplica';
 import { createMemoryDatabase } from '../support/memoryDatabase';
 import { getStack } from '../support/stack';
+import { createMemoryFileStore } from '../../apps/mobile/test/adapters/memoryFileStore';
 
 export function createStroke(pointCount = 20, pageIndex = 0) {
   const points = Array.from({ length: pointCount }, () => [12, -7, 1]).flat();
@@ -26,6 +27,7 @@ export class SyncDevice {
   network: { onRequest?(request: Request): unknown; onResponse?(request: Request): unknown } = {};
   api;
   database;
+  readonly files = createMemoryFileStore();
   replica: LibraryReplica;
 
   static async open(account: { token: string }): Promise<SyncDevice> {
@@ -43,7 +45,13 @@ export class SyncDevice {
   async restart() {
     await this.database?.close();
     this.database = await this.openDatabase();
-    const context = { database: this.database, api: this.api, directoryPath: 'account' };
+    const context = {
+      database: this.database,
+      api: this.api,
+      transferApi: this.api,
+      adapters: { files: this.files },
+      directoryPath: 'account',
+    };
     this.replica = new LibraryReplica(context, () => undefined);
   }
 

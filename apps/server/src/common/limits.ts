@@ -65,6 +65,8 @@ export const LIMITS = {
   mediaMaxBytes: 500 * MEBIBYTE,
   mediaMaxDurationSec: 24 * 60 * 60,
   annotationSnapshotMaxBytes: 10 * MEBIBYTE,
+  imageMaxBytes: 5 * MEBIBYTE,
+  attachmentMaxImages: 1000,
   storageQuotaBytes: 2 * GIBIBYTE,
   dailyUploadMaxBytes: 4 * GIBIBYTE,
   dailyUploadMaxFiles: 2000,

@@ -24,6 +24,7 @@ const IMPERSONAL_TABLES = [
 
 /** A text that is in the student's or the teacher's archive only if the table is exported. */
 const EXPORTED_TEXTS = {
+  attachment_images: 'files/image',
   attachments: 'Attached diagram',
   book_codes: 'REDEEMED',
   book_licences: 'Test book',
@@ -64,7 +65,14 @@ const RETAINED_STUDENT_TABLES = ['book_codes', 'messages', 'profiles', 'submissi
 const RETAINED_TEACHER_TABLES = [
   ...RETAINED_STUDENT_TABLES,
   ...['classes', 'class_teachers', 'groups', 'memberships', 'muted_students'],
-  ...['threads', 'thread_members', 'attachments', 'homework', 'homework_progress'],
+  ...[
+    'threads',
+    'thread_members',
+    'attachments',
+    'attachment_images',
+    'homework',
+    'homework_progress',
+  ],
 ];
 
 const server = useTestServer();
@@ -91,7 +99,10 @@ async function createUsedClassroom() {
   await fillAccount(teacher);
   await fillAccount(student);
   const { key: fileKey } = await createFile(server, { ownerId: student.id });
-  const attachments = [buildAttachment({ fileKey, title: 'Attached diagram' })];
+  const { key: imageKey } = await createFile(server, { ownerId: student.id, kind: 'image' });
+  const attachments = [
+    buildAttachment({ fileKey, title: 'Attached diagram', imageKeys: [imageKey] }),
+  ];
   await room.sendMessage(student, { text: 'A sent message', attachments });
   await room.sendHomework({ isStudyPlan: true, steps: ['A study step'] });
   const homework = await room.sendHomework();

@@ -33,11 +33,20 @@ export async function createItemBody(
 async function createAttachment(server: TestServer, owner: TestUser, bookId: string) {
   const ownerId = owner.id;
   const { key: fileKey } = await createFile(server, { ownerId });
+  const { key: imageKey } = await createFile(server, { ownerId, kind: 'image' });
   const { key: snapshotKey } = await createFile(server, { ownerId, kind: 'annotationSnapshot' });
   await server.app.get(FilesRepository).insertText(fileKey, { language: null, pages: [] });
   // With these fields, `type` can change to each of the other types of document.
   const pageFields = { paper: 'ruled', pageCount: 1, firstPageIndex: 0, pageHeight: 842 };
-  return { type: 'notebook', itemId: bookId, title: 'Notes', fileKey, snapshotKey, ...pageFields };
+  return {
+    type: 'notebook',
+    itemId: bookId,
+    title: 'Notes',
+    fileKey,
+    snapshotKey,
+    imageKeys: [imageKey],
+    ...pageFields,
+  };
 }
 
 /** The existing resources that the valid requests refer to. */

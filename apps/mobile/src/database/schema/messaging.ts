@@ -8,7 +8,8 @@ export type AttachmentContent = Omit<
   Schemas['Attachment'],
   'id' | 'pageSizes' | 'sizeBytes' | 'mimeType'
 > &
-  Partial<Pick<Schemas['Attachment'], 'pageSizes'>>;
+  Partial<Pick<Schemas['Attachment'], 'pageSizes'>> &
+  Pick<Schemas['AttachmentRequest'], 'imageKeys'>;
 
 export interface DraftAttachment extends AttachmentContent {
   /** Set while the attachment follows its library item. Without it, the content is frozen. */

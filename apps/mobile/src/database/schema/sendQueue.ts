@@ -4,7 +4,7 @@ import type { ErrorRecord } from '@/utils/common/userError';
 
 export interface QueuedFile {
   key: string;
-  kind: 'handout' | 'audio' | 'video' | 'annotationSnapshot';
+  kind: 'handout' | 'audio' | 'video' | 'annotationSnapshot' | 'image';
   /** Relative to the document directory. A file that is not there must be on the server already. */
   path: string;
 }

@@ -41,10 +41,11 @@ export async function deleteChanges(database: Queryable, sequences: number[]): P
   await database.delete(syncChanges).where(inArray(syncChanges.sequence, sequences));
 }
 
+/** A `rejection` of `null` offers the changes again. */
 export async function rejectChanges(
   database: Queryable,
   sequences: number[],
-  rejection: Rejection,
+  rejection: Rejection | null,
 ): Promise<void> {
   await database
     .update(syncChanges)

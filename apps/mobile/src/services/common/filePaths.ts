@@ -1,3 +1,5 @@
+import { v5 } from 'uuid';
+
 import type { AccountContext } from './accountContext';
 
 /** Publishers' files are cached once per device; only a licence reveals their keys. */
@@ -29,4 +31,12 @@ export function getPreviewImagePath(
   fileKey: string,
 ): string {
   return getAccountFilePath(context, fileKey, 'preview.jpg');
+}
+
+/**
+ * Names the user's own upload of a file that a restore has lost. The original key stays free
+ * for the sender, who may upload the file again.
+ */
+export function getBackupKey({ session }: AccountContext, fileKey: string): string {
+  return v5(fileKey, session.profile.authUserId);
 }

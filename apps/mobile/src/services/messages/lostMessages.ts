@@ -7,6 +7,7 @@ import {
 import type { AccountContext } from '@/services/common/accountContext';
 import { createHomeworkRequest, getHomeworkValues } from '@/utils/homework/homeworkValues';
 
+import { addImageKeys } from './attachments/snapshotImages';
 import { enqueueMessage, type OutgoingMessage } from './messageHandler';
 
 function createOutgoingMessage(
@@ -39,7 +40,9 @@ export function resendLostMessages(context: AccountContext, ids: string[]): Prom
     const ownFileKeys = await listLibraryFileKeys(transaction);
     for (const row of await listLostMessages(transaction)) {
       if (!ids.includes(row.id)) continue;
-      await enqueueMessage(transaction, createOutgoingMessage(context, row, ownFileKeys));
+      const message = createOutgoingMessage(context, row, ownFileKeys);
+      const attachments = await addImageKeys(context, message.attachments);
+      await enqueueMessage(transaction, { ...message, attachments });
       await deleteUnconfirmedMessage(transaction, row.id);
     }
   });

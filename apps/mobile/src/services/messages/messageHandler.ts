@@ -1,16 +1,19 @@
 import { NetworkError, unwrap, type ApiClient, type Schemas } from '@deskleaf/api-client';
 import { eq } from 'drizzle-orm';
+import { intersection, uniq } from 'es-toolkit';
 
 import type { Queryable } from '@/database/database';
 import { findItem } from '@/database/library/libraryRepository';
 import { storeAttachments } from '@/database/messages/attachmentRepository';
 import { listMessages, upsertMessages, type Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
+import { listOwnImageKeys } from '@/database/reader/annotationImageRepository';
 import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
+import { getImageFile } from '@/services/reader/annotations/annotationImages';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 import { listAttachmentFiles } from './attachments/attachmentFiles';
@@ -41,7 +44,8 @@ function createAttachmentRequest(content: AttachmentContent): Schemas['Attachmen
   const notebookFields = paper && pageCount ? { paper, pageCount, pageHeight } : {};
   const bookFields =
     type === 'book' && pageCount ? { firstPageIndex: firstPageIndex ?? 0, pageCount } : {};
-  return { type, itemId, title, fileKey, snapshotKey, ...notebookFields, ...bookFields };
+  const { imageKeys } = content;
+  return { type, itemId, title, fileKey, snapshotKey, imageKeys, ...notebookFields, ...bookFields };
 }
 
 export function getOutgoingKind({ id, submission }: OutgoingMessage): Message['kind'] {
@@ -119,13 +123,26 @@ export const messageHandler: SendHandler<OutgoingMessage, Message> = {
   },
 };
 
-export function enqueueMessage(transaction: Queryable, message: OutgoingMessage): Promise<void> {
+/** The images of a submission or a return that are not the user's own are on the server already. */
+async function listImageFiles(transaction: Queryable, message: OutgoingMessage) {
+  const keys = uniq(message.attachments.flatMap(({ imageKeys = [] }) => imageKeys));
+  const ownKeys = message.submission
+    ? intersection(keys, await listOwnImageKeys(transaction))
+    : keys;
+  return ownKeys.map((key) => getImageFile(message, key));
+}
+
+export async function enqueueMessage(
+  transaction: Queryable,
+  message: OutgoingMessage,
+): Promise<void> {
   return enqueueSend(transaction, messageHandler, {
     id: message.id,
     partitionKey: message.thread.id,
     payload: message,
     files: message.attachments
       .flatMap((attachment) => listAttachmentFiles(message, attachment))
-      .filter(({ key }) => !message.receivedFileKeys?.includes(key)),
+      .filter(({ key }) => !message.receivedFileKeys?.includes(key))
+      .concat(await listImageFiles(transaction, message)),
   });
 }

@@ -3,6 +3,7 @@ import { createId } from '@/utils/common/createId';
 import { createHomeworkRequest, type HomeworkValues } from '@/utils/homework/homeworkValues';
 
 import { snapshotAttachments, type SnapshotContext } from './attachments/snapshotAttachments';
+import { addImageKeys } from './attachments/snapshotImages';
 import { enqueueMessage, type MessageAudience, type OutgoingMessage } from './messageHandler';
 
 export interface NewMessage {
@@ -25,7 +26,7 @@ export async function prepareMessage(
     id: messageId,
     thread: { id, title, classId, audienceType, audienceId },
     text: text.trim(),
-    attachments: await snapshotAttachments(context, attachments),
+    attachments: await addImageKeys(context, await snapshotAttachments(context, attachments)),
     homework: homework && createHomeworkRequest(homework),
     directoryPath: context.directoryPath,
   };

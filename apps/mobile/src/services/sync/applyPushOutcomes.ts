@@ -71,8 +71,8 @@ export async function applyPushOutcomes(
     if (outcome === 'accepted') continue;
     await rejectChanges(transaction, getSequences(getEntries(outcome)), outcome);
   }
-  for (const itemId of new Set(getEntries('file_missing').map(({ change }) => change.itemId))) {
-    await uploadFileAgain(transaction, context, itemId);
+  for (const { change } of getEntries('file_missing')) {
+    if (change.type === 'item') await uploadFileAgain(transaction, context, change.itemId);
   }
   const orphans = getEntries('item_purged');
   for (const itemId of new Set(orphans.map(({ change }) => change.itemId))) {

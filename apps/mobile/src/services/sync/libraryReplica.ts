@@ -19,8 +19,9 @@ import type { AccountContext } from '@/services/common/accountContext';
 
 import { applyPushOutcomes } from './applyPushOutcomes';
 import { readBatch } from './readBatch';
+import { uploadMissingImages, type ImageUploadContext } from './uploadImages';
 
-type ReplicaContext = Pick<AccountContext, 'database' | 'api' | 'directoryPath'>;
+type ReplicaContext = ImageUploadContext & Pick<AccountContext, 'api'>;
 type PullQuery = Pick<Schemas['SyncPullRequest'], 'stream' | 'cursor' | 'itemId'>;
 
 /** Skips the records with a pending change: the server sends them again after merging it. */
@@ -88,6 +89,8 @@ export class LibraryReplica {
       if (annotationCursor >= libraryCursor) return false;
       return this.pullAnnotations(annotationCursor);
     });
+    // Last, so that a slow upload delays no stroke.
+    if (await uploadMissingImages(this.context)) await this.repeatStep(() => this.pushBatch());
   }
 
   /** Runs `step` until it resolves to false. `fetchAnnotations` can run between two steps. */

@@ -15,7 +15,7 @@ import { createTimestampColumn } from '../columns.js';
 import { profiles } from './auth.schema.js';
 import { catalogBooks } from './catalog.schema.js';
 
-export const UPLOAD_KINDS = ['handout', 'audio', 'video', 'annotationSnapshot'] as const;
+export const UPLOAD_KINDS = ['handout', 'audio', 'video', 'annotationSnapshot', 'image'] as const;
 export type UploadKind = (typeof UPLOAD_KINDS)[number];
 
 export const fileKindEnum = pgEnum('file_kind', [...UPLOAD_KINDS, 'bookAsset', 'gamePackage']);
@@ -40,7 +40,7 @@ export const files = pgTable(
     pages: jsonb().$type<{ width: number; height: number }[]>(),
     durationSec: integer(),
     countsTowardQuota: boolean().notNull().default(false),
-    /** When garbage collection next tries to delete the file; null while a library item uses it. */
+    /** When garbage collection next tries to delete the file; null while the library uses it. */
     expiresAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },

@@ -5,6 +5,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -93,4 +94,23 @@ export const attachments = pgTable(
   ],
 );
 
-export type NewAttachment = Omit<typeof attachments.$inferInsert, 'id' | 'messageId'>;
+/** The images that the annotations in an attachment's snapshot show. */
+export const attachmentImages = pgTable(
+  'attachment_images',
+  {
+    attachmentId: uuid()
+      .notNull()
+      .references(() => attachments.id, { onDelete: 'cascade' }),
+    fileKey: uuid()
+      .notNull()
+      .references(() => files.key),
+  },
+  (table) => [
+    primaryKey({ columns: [table.attachmentId, table.fileKey] }),
+    index().on(table.fileKey),
+  ],
+);
+
+export type NewAttachment = Omit<typeof attachments.$inferInsert, 'id' | 'messageId'> & {
+  imageKeys?: string[];
+};

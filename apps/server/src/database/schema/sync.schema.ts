@@ -55,7 +55,7 @@ export const syncRecords = pgTable(
     deviceId: text().notNull(),
     /** Set while an item is in Recently deleted. */
     purgeAt: createTimestampColumn(),
-    /** Keeps the file of a deleted handout or media item until `purgeAt`. */
+    /** Keeps the file of a deleted handout or media item until `purgeAt`, or an annotation's image. */
     fileKey: uuid().references(() => files.key),
   },
   (table) => [

@@ -1,4 +1,15 @@
-import { and, eq, exists, isNotNull, ne, not, or, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  isNotNull,
+  ne,
+  not,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type ColumnsOf, queryBuilder, toLiteral } from '../../database/fragments.sql.js';
 import type { files } from '../../database/schema/files.schema.js';
@@ -6,7 +17,7 @@ import { syncRecords } from '../../database/schema/sync.schema.js';
 import { submissionMessages } from '../../database/schema/submissions.schema.js';
 import { canSeeContent, isInAudience, type MemberRole, wasInAudience } from './audience.sql.js';
 import { selectViewer } from './thread-access.sql.js';
-import { attachments, messages } from '../../database/schema/messages.schema.js';
+import { attachmentImages, attachments, messages } from '../../database/schema/messages.schema.js';
 
 /** A submission or return refers to its homework's file, which a withdrawal takes from students. */
 export function isWithdrawnFile(
@@ -50,9 +61,15 @@ export function isAttachedForUser(
   userId: SQLWrapper,
 ): SQL {
   const viewer = selectViewer(userId);
+  const showingAttachmentIds = queryBuilder
+    .select({ id: attachmentImages.attachmentId })
+    .from(attachmentImages)
+    .where(eq(attachmentImages.fileKey, file.key));
   const holdsFile = or(
     and(eq(attachments.fileKey, file.key), not(isWithdrawnFile(viewer, messages, file))),
     eq(attachments.snapshotKey, file.key),
+    // Unlike `in`, an array lets PostgreSQL use an index for each of the three alternatives.
+    sql`${attachments.id} = any(array${showingAttachmentIds})`,
   );
   const hasAccess = or(
     isInAudience(viewer, messages),

@@ -7,7 +7,7 @@ import { files } from '../../database/schema/files.schema.js';
 import { groups } from '../../database/schema/groups.schema.js';
 import { homework, homeworkProgress } from '../../database/schema/homework.schema.js';
 import { libraryItems } from '../../database/schema/library.schema.js';
-import { attachments, messages } from '../../database/schema/messages.schema.js';
+import { attachmentImages, attachments, messages } from '../../database/schema/messages.schema.js';
 import { submissionMessages } from '../../database/schema/submissions.schema.js';
 import { threadMembers, threads } from '../../database/schema/threads.schema.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
@@ -140,8 +140,12 @@ export class AccountExportRepository {
   findFiles(userId: string) {
     const { key, kind, extension, sizeBytes, createdAt } = files;
     const returnedKeys = this.database
-      .select({ key: sql`unnest(array[${attachments.fileKey}, ${attachments.snapshotKey}])` })
+      .select({
+        key: sql`unnest(array[${attachments.fileKey}, ${attachments.snapshotKey},
+        ${attachmentImages.fileKey}])`,
+      })
       .from(attachments)
+      .leftJoin(attachmentImages, eq(attachmentImages.attachmentId, attachments.id))
       .innerJoin(messages, eq(messages.id, attachments.messageId))
       .where(isVisibleReturnTo(userId));
     const isExported = or(eq(files.ownerId, userId), sql`${key} = any(array${returnedKeys})`);

@@ -29,6 +29,7 @@ const MAX_BYTES_BY_KIND: Record<UploadKind, number> = {
   audio: LIMITS.mediaMaxBytes,
   video: LIMITS.mediaMaxBytes,
   annotationSnapshot: LIMITS.annotationSnapshotMaxBytes,
+  image: LIMITS.imageMaxBytes,
 };
 
 const DAILY_BYTES_LIMIT: AttemptLimit = {

@@ -20,7 +20,7 @@ export class RecoveryService {
 
   /** Keeps the owner's upload, within their quota, until the account is deleted. */
   async retainBackup(ownerId: string, fileKey: string): Promise<void> {
-    await this.files.getVerifiedFile(ownerId, fileKey, ['handout', 'annotationSnapshot']);
+    await this.files.getVerifiedFile(ownerId, fileKey, ['handout', 'annotationSnapshot', 'image']);
     await this.database.transaction((transaction) =>
       this.quota.retainFile(transaction, ownerId, fileKey, null),
     );

@@ -11,6 +11,12 @@ export function getRecordBytes(data: string | null): number {
   return RECORD_OVERHEAD_BYTES + Buffer.byteLength(data ?? '');
 }
 
+/** Returns the `fileKey` of a picture or a clip. The text search spares parsing each stroke. */
+export function getImageKey({ type, data }: Pick<ValidChange, 'type' | 'data'>): string | null {
+  if (type !== 'annotation' || !data?.includes('"fileKey":')) return null;
+  return (JSON.parse(data) as { content: { fileKey?: string } }).content.fileKey ?? null;
+}
+
 type RecordKey = Pick<SyncRecordRow, 'type' | 'id'>;
 
 function formatKey({ type, id }: RecordKey): string {
@@ -22,6 +28,8 @@ function formatKey({ type, id }: RecordKey): string {
  * the changed records, so that one statement stores them all.
  */
 export class AccountWrite {
+  /** The images that have gained or lost an annotation, or whose item was deleted or restored. */
+  readonly changedImageKeys = new Set<string>();
   private readonly storedRecords = new Map<string, SyncRecordRow>();
   private readonly changedRecords = new Map<string, SyncRecordRow>();
 
@@ -46,6 +54,11 @@ export class AccountWrite {
   }
 
   saveRecord(row: SyncRecordRow): void {
+    if (row.type === 'annotation') {
+      for (const key of [this.findRecord(row)?.fileKey, row.fileKey]) {
+        if (key) this.changedImageKeys.add(key);
+      }
+    }
     this.changedRecords.set(formatKey(row), row);
   }
 
@@ -85,7 +98,7 @@ export class AccountWrite {
       sizeBytes: getRecordBytes(data),
       deviceId: this.deviceId,
       purgeAt: null,
-      fileKey: null,
+      fileKey: getImageKey({ type, data }),
     };
   }
 }

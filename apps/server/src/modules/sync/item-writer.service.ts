@@ -4,6 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { FilesRepository } from '../files/files.repository.js';
 import type { FileRow } from '../../database/schema/files.schema.js';
 import { type AccountWrite, getRecordBytes } from './account-write.js';
+import { AnnotationImagesService } from './annotation-images.service.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { FileItemsRepository } from './file-items.repository.js';
 import { ALL_FIELDS, isDeleted, isRecordDeleted, mergeItem } from './merge-item.js';
@@ -29,6 +30,7 @@ export class ItemWriterService {
     private readonly records: SyncRecordsRepository,
     private readonly fileItems: FileItemsRepository,
     private readonly files: FilesRepository,
+    private readonly images: AnnotationImagesService,
   ) {}
 
   /** Writes the record even when nothing changes, so that the device pulls the merged result. */
@@ -72,7 +74,7 @@ export class ItemWriterService {
     const fileKey = next && 'fileKey' in next ? next.fileKey : stored?.fileKey;
     const file = fileKey ? await this.files.lockFile(transaction, ownerId, fileKey) : undefined;
     if (next && fileKey && !file?.mimeType) return 'file_missing';
-    if (file?.kind === 'annotationSnapshot') return 'invalid';
+    if (file?.kind === 'annotationSnapshot' || file?.kind === 'image') return 'invalid';
     if (!(await this.reserveBytes(write, transition, file))) return 'quota_exceeded';
 
     if (file) await this.updateFileItem(write, transition, file);
@@ -112,9 +114,11 @@ export class ItemWriterService {
     const previousBytes = wasCounted ? (stored?.sizeBytes ?? 0) + childBytes : 0;
     const nextBytes = isCounted ? getRecordBytes(JSON.stringify(next)) + childBytes : 0;
     const fileBytes = isCounted && file && !file.countsTowardQuota ? file.sizeBytes : 0;
+    const imageBytes =
+      wasCounted === isCounted && next ? 0 : await this.images.markItemChanged(write, itemId);
     return write.reserveBytes({
       recordBytes: nextBytes - previousBytes,
-      fileBytes,
+      fileBytes: fileBytes + (isCounted ? imageBytes : 0),
       hasMargin: true,
     });
   }

@@ -101,7 +101,8 @@ export class SyncRecordsRepository {
   async clearChildren(transaction: Transaction, item: ItemKey, version: number): Promise<number> {
     const { rowCount } = await transaction.execute(sql`
       update ${syncRecords} as target
-      set data = null, size_bytes = 0, version = ${version}::bigint + child.row_index
+      set data = null, size_bytes = 0, file_key = null,
+        version = ${version}::bigint + child.row_index
       from (
         select id, type, row_number() over () as row_index
         from ${syncRecords} where ${and(isChildOf(item), hasContent)}

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { FilesModule } from '../files/files.module.js';
+import { AnnotationImagesRepository } from './annotation-images.repository.js';
+import { AnnotationImagesService } from './annotation-images.service.js';
 import { FileItemsRepository } from './file-items.repository.js';
 import { ItemWriterService } from './item-writer.service.js';
 import { RecordWriterService } from './record-writer.service.js';
@@ -12,6 +14,8 @@ import { SyncService } from './sync.service.js';
   imports: [FilesModule],
   controllers: [SyncController],
   providers: [
+    AnnotationImagesRepository,
+    AnnotationImagesService,
     FileItemsRepository,
     ItemWriterService,
     RecordWriterService,

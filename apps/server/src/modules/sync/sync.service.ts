@@ -6,6 +6,7 @@ import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
 import { FilesRepository } from '../files/files.repository.js';
 import { AccountWrite } from './account-write.js';
+import { AnnotationImagesService } from './annotation-images.service.js';
 import type {
   SyncOutcome,
   SyncPullRequest,
@@ -37,14 +38,16 @@ export class SyncService {
     private readonly itemWriter: ItemWriterService,
     private readonly recordWriter: RecordWriterService,
     private readonly files: FilesRepository,
+    private readonly images: AnnotationImagesService,
   ) {}
 
   async pushChanges(ownerId: string, request: SyncPushRequest): Promise<SyncPushResponse> {
     const { deviceId } = request;
     await this.getVerifiedVersions(ownerId, request);
     const changes = request.changes.map(validateChange);
+    const validChanges = changes.filter((change) => change !== undefined);
+    await this.images.verifyUploads(ownerId, validChanges);
     return this.runWrite(ownerId, deviceId, async (write) => {
-      const validChanges = changes.filter((change) => change !== undefined);
       const outcomesByChange = await this.applyChanges(write, validChanges);
       const { version } = write.account;
       const device = { ownerId, deviceId, seenVersion: version };
@@ -107,6 +110,7 @@ export class SyncService {
       const write = new AccountWrite(transaction, account, deviceId, freeBytes);
       const result = await applyWrite(write);
       await this.records.upsertRecords(transaction, write.listChangedRecords());
+      await this.images.updateRetention(write);
       await this.accounts.updateAccount(transaction, account);
       return result;
     });
@@ -129,7 +133,13 @@ export class SyncService {
     }
     // Purging an item clears its other records, so those are loaded after the items are written.
     await this.loadRecords(write, otherChanges);
-    for (const [itemId, group] of Object.entries(groupBy(otherChanges, ({ itemId }) => itemId))) {
+    const imageRejections = await this.images.reserveImages(write, otherChanges);
+    imageRejections.forEach((outcome, change) => outcomesByChange.set(change, outcome));
+    const changesByItemId = groupBy(
+      otherChanges.filter((change) => !imageRejections.has(change)),
+      ({ itemId }) => itemId,
+    );
+    for (const [itemId, group] of Object.entries(changesByItemId)) {
       const outcomes = await this.recordWriter.applyChanges(write, itemId, group);
       group.forEach((change, index) => outcomesByChange.set(change, outcomes[index]!));
     }

@@ -8,6 +8,7 @@ import { getIntl } from '@/i18n/intl';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
 import { PageNotes } from '@/screens/reader/notes/PageNotes';
+import { PageObjects } from '@/screens/reader/objects/PageObjects';
 import { PageContent } from '@/screens/reader/pages/PageContent';
 import { PageFrame } from '@/screens/reader/pages/PageFrame';
 import { PageMarkers } from '@/screens/reader/pages/PageMarkers';
@@ -145,6 +146,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
         >
           <PaperExtension page={page} viewport={viewport} />
           <PageContent source={source} info={info} page={page} scale={getScale(page)} />
+          <PageObjects editor={editor} page={page} scale={getScale(page)} />
           {page === currentPage && props.pageText}
         </PageFrame>
       ))}

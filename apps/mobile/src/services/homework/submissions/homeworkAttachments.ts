@@ -9,6 +9,7 @@ import {
   listItemAnnotations,
 } from '@/database/reader/annotationRepository';
 import { messages } from '@/database/schema/classroom';
+import type { AttachmentContent } from '@/database/schema/messaging';
 import type { AccountContext } from '@/services/common/accountContext';
 import { listCurrentHomework } from '@/services/homework/agendaEntries';
 import { isBookLink, readSnapshot } from '@/services/messages/attachments/attachmentFiles';
@@ -76,7 +77,7 @@ async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: s
   const stored = await listMessages(database, eq(messages.submissionHomeworkId, homeworkId));
   const snapshots = await Promise.all(
     [...queued.map(({ payload }) => payload), ...stored]
-      .flatMap(({ attachments }) => attachments)
+      .flatMap(({ attachments }): AttachmentContent[] => attachments)
       .map((attachment) => readSnapshot(context, attachment).catch(() => [])),
   );
   return new Set(snapshots.flat().map(({ id }) => id));

@@ -3,9 +3,12 @@ import { unwrap } from '@deskleaf/api-client';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
+import { getBackupKey } from '@/services/common/filePaths';
+import { getImageFile } from '@/services/reader/annotations/annotationImages';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
-import { getBackupKey, listAttachmentFiles } from './attachmentFiles';
+import { listAttachmentFiles } from './attachmentFiles';
+import { listSnapshotImageKeys } from './snapshotImages';
 
 export const attachmentBackupHandler: SendHandler<{ fileKey: string }> = {
   kind: 'attachmentBackup',
@@ -16,7 +19,9 @@ export const attachmentBackupHandler: SendHandler<{ fileKey: string }> = {
 
 /** Uploads this device's files of an attachment that the server has lost, as the user's own. */
 export async function enqueueBackup(context: AccountContext, attachment: Attachment) {
-  for (const file of listAttachmentFiles(context, attachment)) {
+  const imageKeys = await listSnapshotImageKeys(context, attachment.snapshotKey);
+  const imageFiles = imageKeys.map((key) => getImageFile(context, key));
+  for (const file of [...listAttachmentFiles(context, attachment), ...imageFiles]) {
     if ((await context.adapters.files.getSize(file.path)) === null) continue;
     const key = getBackupKey(context, file.key);
     const entry = {

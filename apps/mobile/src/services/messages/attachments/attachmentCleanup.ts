@@ -11,6 +11,8 @@ import type { AccountContext } from '@/services/common/accountContext';
 import { removeExportFile } from '@/services/common/exportFiles';
 
 import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
+import { removeUnusedImages } from './imageStorage';
+import { listSnapshotImageKeys } from './snapshotImages';
 
 /** Returns the keys that anything refers to, other than the attachments in `ignoredIds`. */
 async function getReferencedKeys(transaction: Queryable, ignoredIds: string[] = []) {
@@ -37,11 +39,13 @@ export async function removeRevokedAttachments(context: AccountContext): Promise
     getReferencedKeys(transaction, revokedIds),
   );
   for (const { id, data } of revoked) {
+    const imageKeys = await listSnapshotImageKeys(context, data.snapshotKey);
     for (const { key, path } of listAttachmentFiles(context, data)) {
       if (referencedKeys.has(key)) continue;
       await adapters.files.remove(path);
       await adapters.files.remove(`${path}.part`);
     }
+    await removeUnusedImages(context, imageKeys);
     await removeExportFile(context, data.title);
     // Last, so that an interrupted removal is repeated.
     await deleteStoredAttachment(database, id);

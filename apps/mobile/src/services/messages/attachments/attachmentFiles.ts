@@ -1,5 +1,4 @@
 import { ApiError } from '@deskleaf/api-client';
-import { v5 } from 'uuid';
 
 import {
   claimAttachment,
@@ -12,7 +11,7 @@ import type { QueuedFile } from '@/database/schema/sendQueue';
 import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
 import { downloadFile } from '@/services/common/downloadFile';
-import { getAccountFilePath } from '@/services/common/filePaths';
+import { getAccountFilePath, getBackupKey } from '@/services/common/filePaths';
 import { getHandoutPath } from '@/services/library/itemFiles';
 import { parseAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
 import { UserError } from '@/utils/common/userError';
@@ -35,7 +34,7 @@ export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
 /** Returns the sender's annotations of a downloaded attachment. */
 export async function readSnapshot(
   context: AccountContext,
-  { snapshotKey }: AttachmentContent,
+  { snapshotKey }: Pick<AttachmentContent, 'snapshotKey'>,
 ): Promise<Annotation[]> {
   if (!snapshotKey) return [];
   return parseAnnotationSnapshot(
@@ -65,11 +64,6 @@ export function listAttachmentFiles(
     ? { key, kind: 'annotationSnapshot', path: getSnapshotPath(context, key) }
     : null;
   return [getContentFile(context, attachment), snapshotFile].filter((file) => file !== null);
-}
-
-/** The original key stays free for the sender, who may upload the file again. */
-export function getBackupKey({ session }: AccountContext, fileKey: string): string {
-  return v5(fileKey, session.profile.authUserId);
 }
 
 /** Resolves to false when the server has neither the file nor the user's backup of it. */

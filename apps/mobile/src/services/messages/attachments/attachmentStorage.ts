@@ -17,6 +17,7 @@ import { hasPermission } from '@/utils/account/permissions';
 
 import { removeRevokedAttachments, removeUnusedSnapshots } from './attachmentCleanup';
 import { downloadAttachment } from './attachmentFiles';
+import { removeUnusedImageLists, removeUnusedImages, startImagePrefetch } from './imageStorage';
 import { MessageLookups } from './messageLookups';
 import { preserveAnnotations } from './preserveAnnotations';
 
@@ -82,7 +83,10 @@ function startMessageLookups(context: AccountContext): () => void {
 export function startAttachmentStorage(context: AccountContext, playback: PlaybackService): void {
   const { database, connectivity, signal } = context;
   const storedIds = new Set<string>();
-  const prefetch = createTrigger(context, () => prefetchAttachments(context, storedIds));
+  const prefetchImages = startImagePrefetch(context);
+  const prefetch = createTrigger(context, () =>
+    prefetchAttachments(context, storedIds).then(prefetchImages),
+  );
   const updateLookups = startMessageLookups(context);
   const reconcile = createTrigger(context, async () => {
     await database.runTransaction(preserveAnnotations);
@@ -109,7 +113,11 @@ export function startAttachmentStorage(context: AccountContext, playback: Playba
   });
   subscribeToReconnect(connectivity, signal, prefetch);
   subscribeToForeground(signal, prefetch);
-  createTrigger(context, () => removeUnusedSnapshots(context))();
+  createTrigger(context, async () => {
+    await removeUnusedSnapshots(context);
+    await removeUnusedImageLists(context);
+    await removeUnusedImages(context);
+  })();
   reconcile();
   prefetch();
 }

@@ -15,7 +15,8 @@ import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestAccount } from '@test/testAccount';
 
-import { downloadAttachment, getBackupKey } from './attachmentFiles';
+import { downloadAttachment } from './attachmentFiles';
+import { getBackupKey } from '@/services/common/filePaths';
 
 const WAIT_OPTIONS = { timeout: 4000 };
 

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { difference, uniq } from 'es-toolkit';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { BooksRepository } from '../../catalog/books.repository.js';
 import { createRejectionError } from '../../files/file-errors.js';
 import { FileVerificationService } from '../../files/file-verification.service.js';
 import { isPlayableContainer } from '../../files/inspection/playable-media.js';
 import { LibraryItemsRepository } from '../../library/library-items.repository.js';
+import { AttachmentImagesRepository } from './attachment-images.repository.js';
 import type { AttachmentRequest } from './dto/message-requests.dto.js';
 import type { Message } from './dto/message.dto.js';
 import type { NewAttachment } from '../../../database/schema/messages.schema.js';
@@ -15,6 +17,7 @@ export class AttachmentsService {
     private readonly files: FileVerificationService,
     private readonly libraryItems: LibraryItemsRepository,
     private readonly books: BooksRepository,
+    private readonly images: AttachmentImagesRepository,
   ) {}
 
   /**
@@ -28,9 +31,21 @@ export class AttachmentsService {
   ): Promise<NewAttachment[]> {
     const attachments: NewAttachment[] = [];
     for (const [position, request] of requests.entries()) {
-      attachments.push({ position, ...(await this.verifyAttachment(senderId, request, source)) });
+      const attachment = await this.verifyAttachment(senderId, request, source);
+      const imageKeys = await this.verifyImages(senderId, request, source);
+      attachments.push({ position, ...attachment, imageKeys });
     }
     return attachments;
+  }
+
+  private async verifyImages(senderId: string, request: AttachmentRequest, source?: Message) {
+    const imageKeys = uniq(request.imageKeys ?? []);
+    if (imageKeys.length === 0) return [];
+    const receivedKeys = source ? await this.images.findReceivedKeys(senderId, source.id) : [];
+    for (const key of difference(imageKeys, receivedKeys)) {
+      await this.files.getVerifiedFile(senderId, key, ['image']);
+    }
+    return imageKeys;
   }
 
   private async verifyAttachment(

@@ -15,10 +15,14 @@ import { canSend, isTeacherOfClass } from '../../access/thread-access.sql.js';
 import { getNextClock } from '../threads/thread-clock.js';
 import { selectDisplayName } from '../threads/thread-summary.sql.js';
 import { threadMembers, threads } from '../../../database/schema/threads.schema.js';
-import { attachments, messages } from '../../../database/schema/messages.schema.js';
+import {
+  attachmentImages,
+  attachments,
+  messages,
+} from '../../../database/schema/messages.schema.js';
 
 /** The tables that hold the parts of a message, by the name of the placeholder for their JSON rows. */
-const PART_TABLES = { attachments, homework, submissionMessages };
+const PART_TABLES = { attachments, attachmentImages, homework, submissionMessages };
 
 export type MessageParts = {
   [Name in keyof typeof PART_TABLES]: (typeof PART_TABLES)[Name]['$inferInsert'][];

@@ -5,6 +5,7 @@ import { CatalogModule } from '../../catalog/catalog.module.js';
 import { EventsModule } from '../../events/events.module.js';
 import { FilesModule } from '../../files/files.module.js';
 import { LibraryModule } from '../../library/library.module.js';
+import { AttachmentImagesRepository } from './attachment-images.repository.js';
 import { AttachmentsService } from './attachments.service.js';
 import { MessagesController } from './messages.controller.js';
 import { MessagesRepository } from './messages.repository.js';
@@ -17,6 +18,7 @@ import { SendRateLimiter } from './send-rate-limiter.js';
   imports: [AccessModule, AttemptsModule, CatalogModule, EventsModule, FilesModule, LibraryModule],
   controllers: [MessagesController],
   providers: [
+    AttachmentImagesRepository,
     MessagesService,
     AttachmentsService,
     MessagesRepository,

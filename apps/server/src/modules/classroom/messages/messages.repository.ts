@@ -41,6 +41,7 @@ const EXPECTED_CONFLICTS = [
   'messages_pkey',
   'attachments_file_key_files_key_fk',
   'attachments_snapshot_key_files_key_fk',
+  'attachment_images_file_key_files_key_fk',
 ];
 
 const viewerId = sql.placeholder('viewerId');
@@ -58,6 +59,12 @@ function toMessageParts(message: NewMessage): MessageParts {
       messageId,
       id: deriveAttachmentId(message, attachment.position),
     })),
+    attachmentImages: message.attachments.flatMap(({ position, imageKeys = [] }) =>
+      imageKeys.map((fileKey) => ({
+        attachmentId: deriveAttachmentId(message, position),
+        fileKey,
+      })),
+    ),
     homework: message.homework ? [{ ...message.homework, messageId, threadId }] : [],
     submissionMessages: submission
       ? [

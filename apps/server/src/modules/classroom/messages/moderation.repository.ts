@@ -37,9 +37,10 @@ export class ModerationRepository {
       await transaction.execute(sql`
         update files set expires_at = now()
         from messages join attachments on attachments.message_id = messages.id
+          left join attachment_images on attachment_images.attachment_id = attachments.id
         where messages.thread_id = ${threadId} and ${IS_DUE_FOR_PURGE}
           and messages.retained_sender_name is not null and files.owner_id = messages.sender_id
-          and files.key in (attachments.file_key, attachments.snapshot_key)`);
+          and files.key in (attachments.file_key, attachments.snapshot_key, attachment_images.file_key)`);
       await eraseMessages(transaction, threadId, IS_DUE_FOR_PURGE);
     });
   }

@@ -1,8 +1,9 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import type { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { isJSON } from 'es-toolkit';
+import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../../common/limits.js';
 import type { FileStorage } from '../../../storage/file-storage.js';
@@ -83,7 +84,15 @@ async function inspectSnapshot(content: Readable): Promise<InspectionResult> {
   };
 }
 
+/** The server never decodes an image, so its signature is all that is checked. */
+async function inspectImage(content: Readable): Promise<InspectionResult> {
+  const fileType = await fileTypeFromBuffer(await buffer(content));
+  if (fileType?.mime !== 'image/jpeg') return { rejection: 'unreadable' };
+  return { metadata: { mimeType: 'image/jpeg', extension: 'jpg', pages: null, durationSec: null } };
+}
+
 export async function inspectFile(storage: FileStorage, file: FileRow): Promise<InspectionResult> {
+  if (file.kind === 'image') return inspectImage(await storage.readObject(file.key));
   if (file.kind === 'annotationSnapshot')
     return inspectSnapshot(await storage.readObject(file.key));
   return limitConcurrency(async () => runInspector(await storage.readObject(file.key), file));

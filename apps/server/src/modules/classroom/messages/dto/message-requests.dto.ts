@@ -36,6 +36,13 @@ export class AttachmentRequest {
   @UuidField({ optional: true, nullable: true })
   snapshotKey?: string | null;
 
+  @UuidListField({
+    maxItems: LIMITS.attachmentMaxImages,
+    optional: true,
+    description: "The images that the snapshot's annotations show, which recipients may then read.",
+  })
+  imageKeys?: string[];
+
   @EnumField(PAPERS, { enumName: 'Paper', optional: true })
   paper?: Paper;
 

@@ -1,0 +1,25 @@
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Queryable } from '@/database/database';
+import { annotations } from '@/database/schema/annotations';
+import { syncChanges } from '@/database/schema/sync';
+
+const imageKey = sql<string>`${annotations.content} ->> 'fileKey'`;
+
+/** Lists the images that the user's own pictures and clips show. */
+export async function listOwnImageKeys(database: Queryable): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ imageKey })
+    .from(annotations)
+    .where(isNotNull(imageKey));
+  return rows.map((row) => row.imageKey);
+}
+
+/** Lists the annotation changes that the server rejected because it lacks their image. */
+export function listChangesAwaitingImage(database: Queryable) {
+  return database
+    .select({ sequence: syncChanges.sequence, imageKey })
+    .from(syncChanges)
+    .innerJoin(annotations, eq(annotations.id, syncChanges.id))
+    .where(and(eq(syncChanges.rejection, 'file_missing'), isNotNull(imageKey)));
+}

@@ -1,0 +1,53 @@
+import { ApiError } from '@deskleaf/api-client';
+import { uniq } from 'es-toolkit';
+
+import type { Annotation } from '@/database/schema/annotations';
+import type { QueuedFile } from '@/database/schema/sendQueue';
+import type { AccountContext } from '@/services/common/accountContext';
+import { assertSpaceAvailable, downloadFile } from '@/services/common/downloadFile';
+import { getBackupKey } from '@/services/common/filePaths';
+import { createId } from '@/utils/common/createId';
+
+type PathContext = Pick<AccountContext, 'directoryPath'>;
+
+export function getImageDirectoryPath({ directoryPath }: PathContext): string {
+  return `${directoryPath}/images`;
+}
+
+/** The JPEG file of a picture or a clip. */
+export function getImageFile(context: PathContext, key: string): QueuedFile {
+  return { key, kind: 'image', path: `${getImageDirectoryPath(context)}/${key}.jpg` };
+}
+
+export function listImageKeys(annotations: Pick<Annotation, 'content'>[]): string[] {
+  return uniq(
+    annotations.flatMap(({ content }) => ('fileKey' in content && content.fileKey) || []),
+  );
+}
+
+/**
+ * Stores a JPEG, given as bytes or as the URI of a file, and returns the `fileKey` for an
+ * annotation. Syncing and sending that annotation upload the file.
+ */
+export async function storeImage(
+  context: AccountContext,
+  source: Uint8Array | string,
+): Promise<string> {
+  const { files } = context.adapters;
+  const { key, path } = getImageFile(context, createId());
+  await assertSpaceAvailable(context, 0);
+  await (typeof source === 'string' ? files.copyFromUri(source, path) : files.write(path, source));
+  return key;
+}
+
+/** Returns the image's path once it is on the device. After a restore it may be the user's backup. */
+export async function downloadImage(context: AccountContext, key: string): Promise<string> {
+  const { path } = getImageFile(context, key);
+  try {
+    await downloadFile(context, { fileKey: key, path });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.statusCode === 404)) throw error;
+    await downloadFile(context, { fileKey: getBackupKey(context, key), path });
+  }
+  return path;
+}
