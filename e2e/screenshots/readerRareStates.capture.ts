@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { uploadSampleFile } from '../../dev/seed/classroom/uploadSampleFile';
 import { createAccount, type Device, expect, test, unwrap } from '../support';
 import { getButton } from '../support/classes';
@@ -15,18 +13,6 @@ import { expectPage } from '../support/reader';
 import { openTextView } from '../support/reading';
 import { pressReaderAction } from '../support/study';
 import { drawLineAt } from '../support/submissions';
-
-const TOAST_TIMEOUT_MS = 4000;
-
-/** Drops timers with the toast's delay, which is shorter than one capture. */
-async function disableToastTimeout(page: Page): Promise<void> {
-  await page.evaluate((toastTimeoutMs) => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (target, _thisArgument, timerArguments) =>
-        timerArguments[1] === toastTimeoutMs ? 0 : Reflect.apply(target, window, timerArguments),
-    });
-  }, TOAST_TIMEOUT_MS);
-}
 
 async function openReceivedWorksheet(device: Device) {
   const { teacher, student, classId } = await createClassWithStudent();
@@ -45,7 +31,6 @@ test('export in progress', async ({ device, page, capture }) => {
   await createNotebook(page, 'Geometry');
   await getShelfItem(page, 'Geometry').click();
   await drawLineAt(page, { y: 0.4 });
-  await disableToastTimeout(page);
   await device.holdStatements(/from "annotations"/);
   await pressReaderAction(page, 'Export as PDF');
   await expect(page.getByText('Preparing the PDF…')).toBeVisible();

@@ -113,6 +113,84 @@ it.each([
   await expectSameAsScreen(await createHandout((page) => page.setCropBox(...box)));
 });
 
+it('draws curves, corners and dots as the Reader does', async () => {
+  const wave = Array.from({ length: 30 }, (_, index) => [
+    150,
+    Math.round(200 * Math.cos(index / 2)),
+    index % 10 < 5 ? 12 : -12,
+  ]);
+  const strokes = [
+    PEN,
+    { ...PEN, width: 40, points: [1000, 6000, 20, ...wave.flat()] },
+    { ...PEN, width: 40, points: [1000, 8000, 50, 900, 900, 0, 0, -900, 40, -900, 0, -40] },
+    { ...PEN, width: 120, points: [5000, 9000, 50] },
+  ];
+
+  await expectSameAsScreen(await createHandout(), strokes);
+});
+
+it('does not darken a highlighter stroke where it crosses itself', async () => {
+  const cross = {
+    ...HIGHLIGHTER,
+    points: [1000, 1000, 0, 4000, 4000, 0, 0, -4000, 0, -4000, 4000, 0],
+  };
+
+  const rendering = await renderPdfPage(await exportPdf(await createHandout(), [cross]));
+
+  expect(getColor(rendering, 3000, 3000)).toEqual(getColor(rendering, 1500, 1500));
+});
+
+describe('a document of 3 pages', () => {
+  async function exportPages(options) {
+    const document = await PDFDocument.create();
+    const pages = ['Alpha', 'Beta', 'Gamma'].map((text) => {
+      const page = document.addPage();
+      page.drawText(text);
+      page.node.set(PDFName.of('Marker'), PDFName.of(text));
+      return page;
+    });
+    const link = { Subtype: 'Link', Rect: [0, 0, 1, 1], Dest: [pages[0].ref, 'Fit'] };
+    pages[1].node.addAnnot(document.context.register(document.context.obj(link)));
+    const listAnnotations = async (pageIndex) => [{ content: createNote(`Note${pageIndex}`) }];
+    return createAnnotatedPdf(
+      { bytes: await document.save() },
+      listAnnotations,
+      typefaces,
+      options,
+    );
+  }
+
+  it('exports the pages of a range with their own annotations', async () => {
+    const bytes = await exportPages({ pages: { startIndex: 1, endIndex: 2 } });
+
+    expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
+    expect((await renderPdfPage(bytes)).text.split(/\s+/).sort()).toEqual(['Beta', 'Note1']);
+  });
+
+  it('stores nothing of a page outside the range, even when a link refers to it', async () => {
+    const bytes = await exportPages({ pages: { startIndex: 1, endIndex: 2 } });
+
+    const objects = (await PDFDocument.load(bytes)).context.enumerateIndirectObjects();
+    expect(objects.join().match(/Alpha|Beta|Gamma/g)).toEqual(['Beta']);
+  });
+
+  it('reports its progress before each page', async () => {
+    const onProgress = jest.fn();
+
+    await exportPages({ onProgress });
+
+    expect(onProgress.mock.calls.flat()).toEqual([0, 1 / 3, 2 / 3]);
+  });
+
+  it('stops at the next page when it is aborted', async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn((fraction) => fraction > 0 && controller.abort());
+
+    await expect(exportPages({ signal: controller.signal, onProgress })).rejects.toThrow();
+    expect(onProgress).toHaveBeenCalledTimes(2);
+  });
+});
+
 it('is not affected by a transformation that the page leaves active', async () => {
   await expectSameAsScreen(await createHandout((page) => page.pushOperators(scale(2, 2))));
 });

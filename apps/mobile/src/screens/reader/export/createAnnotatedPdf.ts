@@ -1,33 +1,22 @@
-import {
-  PageSizes,
-  PDFDocument,
-  popGraphicsState,
-  pushGraphicsState,
-  setGraphicsState,
-  StandardFonts,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { PageSizes, PDFDocument, StandardFonts, type PDFPage } from '@cantoo/pdf-lib';
 import type { SkTypeface } from '@shopify/react-native-skia';
+import { delay } from 'es-toolkit';
 
-import {
-  isStroke,
-  PAGE_WIDTH_UNITS,
-  type Annotation,
-  type Stroke,
-} from '@/database/schema/annotations';
+import { isStroke, PAGE_WIDTH_UNITS, type Annotation } from '@/database/schema/annotations';
 import type { Paper } from '@/database/schema/library';
 import { getIntl } from '@/i18n/intl';
 import { getInkBounds, getPaperBounds } from '@/screens/reader/ink/inkBounds';
-import { HIGHLIGHTER_OPACITY } from '@/screens/reader/ink/strokeDrawing';
 import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
 import { UserError } from '@/utils/common/userError';
 import { A4_SIZE } from '@/utils/reader/paperSize';
 
 import { flattenPage } from './flattenPage';
 import { createTextLayout } from './noteText';
+import { extractPages, type PageRange } from './pageRange';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 import { appendNotePages, drawNotes } from './pdfNotes';
-import { createFilledStroke, createPaperLines } from './pdfOperators';
+import { createPaperLines } from './pdfOperators';
+import { drawStrokes } from './pdfStrokes';
 
 interface PaperSource {
   paper: Paper;
@@ -37,18 +26,12 @@ interface PaperSource {
 
 export type PdfSource = PaperSource | { bytes: Uint8Array };
 
-function drawStrokes(page: PDFPage, strokes: Stroke[]): void {
-  // As in the Reader, each highlighter stroke lies under all earlier strokes.
-  const highlights = strokes.filter(({ kind }) => kind === 'highlighter').reverse();
-  const opacity = page.doc.context.obj({ Type: 'ExtGState', ca: HIGHLIGHTER_OPACITY });
-  drawInPageUnits(page, [
-    pushGraphicsState(),
-    // eslint-disable-next-line deskleaf/no-bare-text -- A PDF resource name.
-    setGraphicsState(page.node.newExtGState('Highlighter', opacity)),
-    ...highlights.flatMap(createFilledStroke),
-    popGraphicsState(),
-    ...strokes.filter(({ kind }) => kind === 'pen').flatMap(createFilledStroke),
-  ]);
+export interface ExportOptions {
+  /** All pages by default. */
+  pages?: PageRange;
+  signal?: AbortSignal;
+  /** Receives the fraction of the pages that are done, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
 }
 
 /** Enlarges the page to include the ink beside it. That changes its page units, so it comes last. */
@@ -95,14 +78,20 @@ export async function createAnnotatedPdf(
   source: PdfSource,
   listAnnotations: (pageIndex: number) => Promise<Annotation[]>,
   typefaces: SkTypeface[],
+  { pages = { startIndex: 0, endIndex: Infinity }, signal, onProgress }: ExportOptions = {},
 ): Promise<Uint8Array> {
-  const document = await ('bytes' in source
-    ? loadDocument(source.bytes)
-    : createPaperDocument(source));
+  const document = await extractPages(
+    await ('bytes' in source ? loadDocument(source.bytes) : createPaperDocument(source)),
+    pages,
+  );
   const font = await document.embedFont(StandardFonts.Helvetica);
   const printer = { font, layOutText: createTextLayout(typefaces) };
   const appendixTexts: string[] = [];
-  for (const [pageIndex, page] of document.getPages().entries()) {
+  for (const [outputIndex, page] of document.getPages().entries()) {
+    onProgress?.(outputIndex / document.getPageCount());
+    // A timer lets the progress render and a tap on Cancel arrive.
+    await delay(0, { signal });
+    const pageIndex = pages.startIndex + outputIndex;
     const annotations = await listAnnotations(pageIndex);
     if (annotations.length === 0) continue;
     const contents = annotations.map(({ content }) => content);
@@ -112,7 +101,7 @@ export async function createAnnotatedPdf(
     const incompleteTexts = await drawNotes(page, notes, printer);
     const heading = getIntl().formatMessage(
       { id: 'reader.export.appendixHeading', defaultMessage: 'Note on page {pageNumber}' },
-      { pageNumber: pageIndex + 1 },
+      { pageNumber: outputIndex + 1 },
     );
     appendixTexts.push(...incompleteTexts.map((text) => `${heading}\n${text}`));
     drawStrokes(page, strokes);

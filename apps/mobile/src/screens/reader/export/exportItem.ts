@@ -16,7 +16,7 @@ import { requireItem } from '@/services/reader/document/requireItem';
 import { UserError } from '@/utils/common/userError';
 import { getPaperHeight } from '@/utils/reader/paperSize';
 
-import { createAnnotatedPdf, type PdfSource } from './createAnnotatedPdf';
+import { createAnnotatedPdf, type ExportOptions, type PdfSource } from './createAnnotatedPdf';
 
 export type ExportableType = 'notebook' | 'handout' | 'attachment';
 
@@ -58,7 +58,12 @@ async function loadAttachmentContent(account: Account, id: string): Promise<Expo
 }
 
 /** Opens the share sheet with the item as a PDF file that includes its annotations. */
-export async function exportItem(account: Account, type: ExportableType, itemId: string) {
+export async function exportItem(
+  account: Account,
+  type: ExportableType,
+  itemId: string,
+  options: ExportOptions = {},
+) {
   const {
     title,
     source,
@@ -72,9 +77,10 @@ export async function exportItem(account: Account, type: ExportableType, itemId:
     ...(await listPageAnnotations(account.database, itemId, pageIndex)),
   ];
   const typefaces = await account.adapters.loadPrintFonts();
-  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces);
+  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces, options);
   // The teacher can remove it while a long export is prepared.
   if (type === 'attachment') await requireAttachment(account, itemId);
   const uri = await writeExportFile(account, title, bytes);
+  if (options.signal?.aborted) return;
   await account.adapters.shareFile({ uri, mimeType: 'application/pdf', title });
 }

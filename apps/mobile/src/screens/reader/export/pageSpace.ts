@@ -4,13 +4,21 @@ import {
   pushGraphicsState,
   type PDFOperator,
   type PDFPage,
+  typedArrayFor,
 } from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import { getSampleBounds } from '@/screens/reader/ink/strokeGeometry';
 import type { Rect, Size } from '@/screens/reader/viewport/geometry';
 
+/** The default of 6 takes most of an export's time, for a file that is a tenth smaller. */
+const COMPRESSION_LEVEL = 2;
+
 export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
+
+/** A string holds operators that are already in PDF syntax. */
+type Operator = PDFOperator | string;
 
 interface PageSpace {
   /** Maps page units to the PDF's user space. */
@@ -70,13 +78,15 @@ export function transformRect([a, b, c, d, e, f]: Matrix, rect: Rect): Rect {
 }
 
 /** Appends a compressed stream, so that a long notebook's operators are not all held in memory. */
-export function drawTransformed(page: PDFPage, matrix: Matrix, operators: PDFOperator[]): void {
+export function drawTransformed(page: PDFPage, matrix: Matrix, operators: Operator[]): void {
   const { context } = page.doc;
   const transform = concatTransformationMatrix(...matrix);
   const content = [pushGraphicsState(), transform, ...operators, popGraphicsState()].join('\n');
-  page.node.addContentStream(context.register(context.flateStream(content)));
+  const bytes = zlibSync(typedArrayFor(content), { level: COMPRESSION_LEVEL });
+  // eslint-disable-next-line deskleaf/no-bare-text -- A PDF name.
+  page.node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
 }
 
-export function drawInPageUnits(page: PDFPage, operators: PDFOperator[]): void {
+export function drawInPageUnits(page: PDFPage, operators: Operator[]): void {
   drawTransformed(page, getPageSpace(page).matrix, operators);
 }

@@ -1,23 +1,12 @@
-import {
-  appendBezierCurve,
-  closePath,
-  colorString,
-  fill,
-  moveTo,
-  rectangle,
-  setFillingColor,
-  type PDFOperator,
-} from '@cantoo/pdf-lib';
+import { colorString, fill, rectangle, setFillingColor, type PDFOperator } from '@cantoo/pdf-lib';
 
-import type { Stroke } from '@/database/schema/annotations';
 import type { Paper } from '@/database/schema/library';
-import { createStrokeOutlines, decodeSamples } from '@/screens/reader/ink/strokeGeometry';
 import {
   getPaperLines,
   MARGIN_LINE_COLOR,
   PAPER_LINE_COLOR,
 } from '@/screens/reader/pages/paperLines';
-import type { Point, Rect, Size } from '@/screens/reader/viewport/geometry';
+import type { Rect, Size } from '@/screens/reader/viewport/geometry';
 
 // Every coordinate in this file is in page units.
 
@@ -29,33 +18,6 @@ function createFillColor(hexColor: string): PDFOperator {
 
 function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFOperator[] {
   return [createFillColor(hexColor), rectangle(x, y, width, height), fill()];
-}
-
-/** Rounds to a tenth of a unit, which is invisible and halves the file's size. */
-function interpolatePoint(from: Point, to: Point, fraction: number): [x: number, y: number] {
-  const interpolateCoordinate = (start: number, end: number) =>
-    Math.round(10 * (start + (end - start) * fraction)) / 10;
-  return [interpolateCoordinate(from.x, to.x), interpolateCoordinate(from.y, to.y)];
-}
-
-/** The curves of `createStrokePath`, raised to cubics because PDF has no quadratic curve. */
-function createOutlinePath(outline: Point[]): PDFOperator[] {
-  const curves = outline.flatMap((vertex, index) => {
-    const previous = outline.at(index - 1) ?? vertex;
-    const next = outline[(index + 1) % outline.length] ?? vertex;
-    const curve = appendBezierCurve(
-      ...interpolatePoint(vertex, previous, 1 / 6),
-      ...interpolatePoint(vertex, next, 1 / 6),
-      ...interpolatePoint(vertex, next, 1 / 2),
-    );
-    return index === 0 ? [moveTo(...interpolatePoint(vertex, previous, 1 / 2)), curve] : [curve];
-  });
-  return [...curves, closePath()];
-}
-
-export function createFilledStroke(stroke: Stroke): PDFOperator[] {
-  const outlines = createStrokeOutlines(stroke, decodeSamples(stroke.points));
-  return [createFillColor(stroke.color), ...outlines.flatMap(createOutlinePath), fill()];
 }
 
 export function createPaperLines(paper: Paper, { width, height }: Size): PDFOperator[] {

@@ -20,7 +20,7 @@ export interface Sample extends Point {
 
 export type StrokeStyle = Omit<Stroke, 'points'>;
 
-type Disc = Point & { radius: number };
+export type Disc = Point & { radius: number };
 
 export function encodeSamples(samples: Sample[]): number[] {
   return samples.flatMap(({ x, y, pressure }, index) => {
@@ -107,9 +107,14 @@ function createHalfOutline(run: Disc[], dotAngle: number): Point[] {
   return outline;
 }
 
+/** Returns the smooth parts of a stroke. Each starts at the corner where the previous one ends. */
+export function createStrokeRuns(style: StrokeStyle, samples: Sample[]): Disc[][] {
+  return splitAtCorners(smoothSamples(style, samples));
+}
+
 /** Returns closed polygons of one orientation, so that a non-zero fill covers their union once. */
 export function createStrokeOutlines(style: StrokeStyle, samples: Sample[]): Point[][] {
-  return splitAtCorners(smoothSamples(style, samples)).map((run) => [
+  return createStrokeRuns(style, samples).map((run) => [
     ...createHalfOutline(run, 0),
     ...createHalfOutline([...run].reverse(), Math.PI),
   ]);

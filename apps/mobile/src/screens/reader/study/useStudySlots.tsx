@@ -25,7 +25,11 @@ export function useStudySlots(context: ReaderSlotContext): ReaderSlots {
   // An attachment can be pages of a book.
   const isBook = document.source.kind === 'book';
   const exportType = isBook ? 'book' : itemType;
-  const exportItems = useExportMenuItems({ type: exportType, id: itemId });
+  const exportItems = useExportMenuItems({
+    type: exportType,
+    id: itemId,
+    pageCount: document.pageCount,
+  });
   const closeSheet = () => setOpenSheet(null);
 
   function openPage(selectedIndex: number, query = lastQuery): void {
