@@ -49,7 +49,10 @@ export function findTranslationViolations(
   return translatedTexts.flatMap(({ text, isEventText, isClipped }, index) => {
     const isEnglish = englishMessages.has(text) && !translations.has(text);
     if (isEnglish && !isEventText) return [`untranslated: "${text}"`];
-    return isClipped && !englishTexts[index]?.isClipped ? [`clipped: "${text}"`] : [];
+    // A user's own text is the same in every language, and a preview of it may be cut short.
+    const isUserText = englishTexts.some((english) => english.text === text);
+    const isNewlyClipped = isClipped && !isUserText && !englishTexts[index]?.isClipped;
+    return isNewlyClipped ? [`clipped: "${text}"`] : [];
   });
 }
 

@@ -61,7 +61,7 @@ export function StackHeader({
               style={styles.titles}
               variant="detail"
               color="mutedText"
-              numberOfLines={1}
+              numberOfLines={subtitleLeading ? 2 : 1}
               maxFontSizeMultiplier={LARGE_FONT_SCALE}
             >
               {subtitle}
