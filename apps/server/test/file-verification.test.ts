@@ -22,6 +22,7 @@ const server = useTestServer();
 const UNREADABLE = {
   statusCode: 422,
   code: 'file_unreadable',
+  reason: 'file_unreadable',
   message: 'This file cannot be opened',
 };
 const UNPLAYABLE = { statusCode: 422, code: 'media_unplayable' };
