@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  'fractional-indexing',
   'intl-messageformat',
   'react-error-boundary',
   'standard-navigation',

@@ -20,7 +20,6 @@ import {
   listItems,
   updateItem,
 } from '../../apps/mobile/src/database/library/libraryRepository';
-import { appendNotebookPage } from '../../apps/mobile/src/database/reader/readerRepository';
 import { saveReadingPosition } from '../../apps/mobile/src/database/reader/readingPositionRepository';
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
 import { TRACKED_TABLES } from '../../apps/mobile/src/database/sync/trackedTables';
@@ -101,10 +100,10 @@ const ACTIONS: Record<string, [weight: number, run: (step: Step) => unknown]> = 
     }),
   ],
   createNotebook: [1, ({ device }) => device.createNotebook()],
-  addPage: [2, withNotebook((id, { device }) => appendNotebookPage(device.database, id))],
+  addPage: [2, withNotebook((id, { device }) => device.insertPage(id))],
   turnPage: [
     2,
-    withNotebook((id, step) => saveReadingPosition(step.device.database, id, step.choice)),
+    withNotebook((id, step) => saveReadingPosition(step.device.database, id, String(step.choice))),
   ],
   addBookmark: [
     2,

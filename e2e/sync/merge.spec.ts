@@ -8,7 +8,6 @@ import {
   insertCollection,
 } from '../../apps/mobile/src/database/library/collectionRepository';
 import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
-import { appendNotebookPage } from '../../apps/mobile/src/database/reader/readerRepository';
 import { createAccount } from '../support/accounts';
 import { backUpServer, queryServer } from './serverBackup';
 import { createStroke, SyncDevice, synchronizeAll } from './syncDevice';
@@ -79,8 +78,7 @@ test('sends a row again that changed while its push was in flight', async () => 
 
 test('keeps a rename and the larger page count', async () => {
   await updateItem(tablet.database, notebookId, { title: 'Volcanoes' });
-  for (const device of [tablet, tablet, phone])
-    await appendNotebookPage(device.database, notebookId);
+  for (const device of [tablet, tablet, phone]) await device.insertPage(notebookId);
 
   await synchronizeAll(tablet, phone);
 

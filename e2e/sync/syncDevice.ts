@@ -5,6 +5,14 @@ import { createApiClient } from '@deskleaf/api-client';
 
 import { saveAnnotationChange } from '../../apps/mobile/src/database/reader/annotationRepository';
 import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
+import {
+  deleteNotebookPage,
+  insertNotebookPage,
+  listNotebookPages,
+  moveNotebookPage,
+  restoreNotebookPage,
+  setNotebookPagePaper,
+} from '../../apps/mobile/src/database/library/notebookPageRepository';
 import { insertNotebook } from '../../apps/mobile/src/database/library/notebookRepository';
 import { requestPurge } from '../../apps/mobile/src/database/library/purgeRepository';
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
@@ -15,10 +23,10 @@ import { createMemoryDatabase } from '../support/memoryDatabase';
 import { getStack } from '../support/stack';
 import { createMemoryFileStore } from '../../apps/mobile/test/adapters/memoryFileStore';
 
-export function createStroke(pointCount = 20, pageIndex = 0) {
+export function createStroke(pointCount = 20, pageId: number | string = 0) {
   const points = Array.from({ length: pointCount }, () => [12, -7, 1]).flat();
   const content = { kind: 'pen', color: '#1D4ED8', width: 20, points };
-  return { id: randomUUID(), pageIndex, zIndex: 1, content };
+  return { id: randomUUID(), pageId: String(pageId), zIndex: 1, content };
 }
 
 export class SyncDevice {
@@ -67,13 +75,48 @@ export class SyncDevice {
 
   saveAnnotations(itemId: string, added, removed = []) {
     return this.database.runTransaction((transaction) =>
-      saveAnnotationChange(transaction, itemId, { pageIndex: 0, added, removed }),
+      saveAnnotationChange(transaction, itemId, { pageId: '0', added, removed }),
     );
   }
 
   async drawStroke(itemId: string, stroke = createStroke()) {
     await this.saveAnnotations(itemId, [stroke]);
     return stroke.id;
+  }
+
+  async insertPage(itemId: string, pageIndex?: number): Promise<string | undefined> {
+    const page = await this.database.runTransaction((transaction) =>
+      insertNotebookPage(transaction, itemId, { pageId: randomUUID(), pageIndex }),
+    );
+    return page?.pageId;
+  }
+
+  movePage(itemId: string, pageId: string, pageIndex: number) {
+    return this.database.runTransaction((transaction) =>
+      moveNotebookPage(transaction, itemId, pageId, pageIndex),
+    );
+  }
+
+  deletePage(itemId: string, pageId: string): Promise<boolean> {
+    return this.database.runTransaction((transaction) =>
+      deleteNotebookPage(transaction, itemId, pageId),
+    );
+  }
+
+  restorePage(itemId: string, pageId: string) {
+    return this.database.runTransaction((transaction) =>
+      restoreNotebookPage(transaction, itemId, pageId),
+    );
+  }
+
+  setPaper(itemId: string, pageId: string, paper: 'ruled' | 'squared') {
+    return this.database.runTransaction((transaction) =>
+      setNotebookPagePaper(transaction, itemId, pageId, paper),
+    );
+  }
+
+  async listPageIds(itemId: string): Promise<string[]> {
+    return (await listNotebookPages(this.database, itemId)).map(({ id }) => id);
   }
 
   deleteItem(itemId: string, deletedAt = Date.now()) {

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
 const APP_DIRECTORY = join(import.meta.dirname, '..');
-const OUTPUT_PATH = join(APP_DIRECTORY, 'src/screens/profile/licences/licences.json');
+const OUTPUT_PATH = join(APP_DIRECTORY, 'src/screens/account/licences/licences.json');
 
 // Expo and React Native list their build tools as dependencies, but no build ships them.
 const BUILD_TOOL_PATTERN =

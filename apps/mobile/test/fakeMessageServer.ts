@@ -99,7 +99,7 @@ export function installFakeMessageServer(initialThreads = [createThread()]) {
 
 export function addTextNote({ database }: Account, itemId: string, text: string): Promise<void> {
   const content = { kind: 'note', x: 0, y: 0, text } as const;
-  const added = [{ id: randomUUID(), pageIndex: 0, zIndex: 0, content }];
+  const added = [{ id: randomUUID(), pageId: '0', zIndex: 0, content }];
   return database.runTransaction((transaction) =>
     saveAnnotationChange(transaction, itemId, { added, removed: [] }),
   );

@@ -16,7 +16,7 @@ export {
   NetworkError,
   ServerUnavailableError,
 } from './errors';
-export { annotationDataSchema } from './generated/annotationSchema';
+export { annotationDataSchema, pageIndexSchema } from './generated/annotationSchema';
 export { LIMITS } from './generated/limits';
 export { API_VERSION, API_VERSION_HEADER } from './generated/version';
 

@@ -11,8 +11,8 @@ it('lists opened items of every type, the latest first, before unopened ones', a
   const notebook = await addNotebook(database, { title: 'Geometry' });
   await addNotebook(database, { title: 'Unopened' });
   await database.insert(readingPositions).values([
-    { itemId: licence.book.id, pageIndex: 2, openedAt: 1 },
-    { itemId: notebook.id, pageIndex: 5, openedAt: 2 },
+    { itemId: licence.book.id, pageId: '2', openedAt: 1 },
+    { itemId: notebook.id, pageId: '5', openedAt: 2 },
   ]);
 
   expect(await listRecentItems(database, 10)).toMatchObject([

@@ -8,12 +8,15 @@ import {
   handouts,
   libraryItems,
   mediaItems,
+  notebookPages,
   notebooks,
   PURGE_REQUESTED,
   readingPositions,
   type LibraryItemType,
 } from '@/database/schema/library';
 import { bookmarks, pageTexts } from '@/database/schema/study';
+
+import { excludeDeletedPages, getNearestPageIndex, listPagesByNotebook } from './pageOrder';
 
 const DETAIL_TABLES = { book: books, notebook: notebooks, handout: handouts, media: mediaItems };
 
@@ -22,6 +25,7 @@ export const LIBRARY_TABLES = [
   libraryItems,
   readingPositions,
   bookContents,
+  notebookPages,
   ...Object.values(DETAIL_TABLES),
 ];
 
@@ -34,7 +38,7 @@ type ItemsByType = {
       openedAt: number | null;
       /** The printed label of `pageIndex`, for a book whose page list is on the device. */
       pageLabel?: string | null;
-    };
+    } & (Type extends 'notebook' ? { pageCount: number } : unknown);
 };
 
 export type LibraryItem<Type extends LibraryItemType = LibraryItemType> = ItemsByType[Type];
@@ -51,8 +55,20 @@ interface ItemQuery {
 const isNotDeleted = isNull(libraryItems.deletedAt);
 
 const pageLabel = sql<string | null>`(
-  select ${bookContents.content} ->> ('$.pages[' || ${readingPositions.pageIndex} || '].label')
+  select ${bookContents.content} ->> ('$.pages[' || ${readingPositions.pageId} || '].label')
   from ${bookContents} where ${bookContents.id} = ${readingPositions.itemId})`;
+
+type NotebookRow = typeof notebooks.$inferSelect & { pageId: string | null };
+
+/** A notebook's `pageCount` and `pageIndex` follow from its page order. */
+async function addPageFields(database: Queryable, rows: NotebookRow[]): Promise<unknown[]> {
+  const pageLists = await listPagesByNotebook(database, rows);
+  return rows.map(({ pageId, ...notebook }, index) => {
+    const allPages = pageLists[index] ?? [];
+    const pageIndex = pageId === null ? null : getNearestPageIndex(allPages, pageId);
+    return { ...notebook, pageCount: excludeDeletedPages(allPages).length, pageIndex };
+  });
+}
 
 async function selectItems<Type extends LibraryItemType>(
   database: Queryable,
@@ -64,7 +80,8 @@ async function selectItems<Type extends LibraryItemType>(
     .select({
       ...getTableColumns(detailTable),
       ...getTableColumns(libraryItems),
-      pageIndex: readingPositions.pageIndex,
+      pageIndex: sql`cast(${readingPositions.pageId} as integer)`,
+      ...(type === 'notebook' && { pageId: readingPositions.pageId }),
       openedAt: readingPositions.openedAt,
       ...(type === 'book' && { pageLabel }),
     })
@@ -75,7 +92,8 @@ async function selectItems<Type extends LibraryItemType>(
     .orderBy(order)
     .limit(limit);
   // Drizzle cannot infer the columns of a table that is selected by a type parameter.
-  return rows as LibraryItem<Type>[];
+  const items = type === 'notebook' ? await addPageFields(database, rows as NotebookRow[]) : rows;
+  return items as LibraryItem<Type>[];
 }
 
 /** Returns the items that are neither deleted nor hidden, newest first. */
@@ -138,6 +156,7 @@ export async function purgeItemRows(transaction: Queryable, itemId: string): Pro
   await transaction.delete(annotationTombstones).where(eq(annotationTombstones.itemId, itemId));
   await transaction.delete(readingPositions).where(eq(readingPositions.itemId, itemId));
   await transaction.delete(bookmarks).where(eq(bookmarks.itemId, itemId));
+  await transaction.delete(notebookPages).where(eq(notebookPages.itemId, itemId));
   await transaction.delete(pageTexts).where(eq(pageTexts.itemId, itemId));
   await transaction.delete(libraryItems).where(eq(libraryItems.id, itemId));
 }

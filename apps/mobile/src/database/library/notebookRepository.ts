@@ -19,5 +19,5 @@ export async function insertNotebook(
     .values({ id, type: 'notebook', title, collectionId, createdAt });
   await transaction
     .insert(notebooks)
-    .values({ id, paper, pageCount, pageHeight, updatedAt: createdAt });
+    .values({ id, paper, numberedPageCount: pageCount, pageHeight, updatedAt: createdAt });
 }

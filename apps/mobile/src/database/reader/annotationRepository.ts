@@ -1,32 +1,34 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
+import { addPageIndexes, getPageOrder } from '@/database/library/pageOrder';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
 
 /** One edit of one page. */
 export interface AnnotationChange {
-  pageIndex: number;
+  pageId: string;
   added: Annotation[];
   removed: Annotation[];
 }
 
 function selectAnnotations(database: Queryable, condition?: SQL): Promise<Annotation[]> {
-  const { id, pageIndex, zIndex, content } = annotations;
+  const { id, pageId, zIndex, content } = annotations;
   return database
-    .select({ id, pageIndex, zIndex, content })
+    .select({ id, pageId, zIndex, content })
     .from(annotations)
     .where(condition)
-    .orderBy(pageIndex, zIndex, id);
+    .orderBy(pageId, zIndex, id);
 }
 
 /** Returns the page's annotations in drawing order. */
-export function listPageAnnotations(database: Queryable, itemId: string, pageIndex: number) {
+export function listPageAnnotations(database: Queryable, itemId: string, pageId: string) {
   return selectAnnotations(
     database,
-    and(eq(annotations.itemId, itemId), eq(annotations.pageIndex, pageIndex)),
+    and(eq(annotations.itemId, itemId), eq(annotations.pageId, pageId)),
   );
 }
 
+/** Includes the annotations of deleted pages. */
 export function listItemAnnotations(database: Queryable, itemId: string) {
   return selectAnnotations(database, eq(annotations.itemId, itemId));
 }
@@ -36,10 +38,10 @@ export async function listAnnotatedPageIndexes(
   itemId: string,
 ): Promise<number[]> {
   const rows = await database
-    .selectDistinct({ pageIndex: annotations.pageIndex })
+    .selectDistinct({ pageId: annotations.pageId })
     .from(annotations)
     .where(eq(annotations.itemId, itemId));
-  return rows.map((row) => row.pageIndex);
+  return addPageIndexes(await getPageOrder(database, itemId), rows).map((row) => row.pageIndex);
 }
 
 export async function hasAnnotations(database: Queryable, itemId: string): Promise<boolean> {
@@ -74,18 +76,21 @@ export interface AnnotatedPage {
 }
 
 /** Summarises the item's pages without reading any stroke into JavaScript. */
-export function listAnnotatedPages(database: Queryable, itemId: string): Promise<AnnotatedPage[]> {
-  const { content, pageIndex, zIndex } = annotations;
+export async function listAnnotatedPages(
+  database: Queryable,
+  itemId: string,
+): Promise<AnnotatedPage[]> {
+  const { content, pageId, zIndex } = annotations;
   const isNote = sql`${content} ->> 'kind' = 'note'`;
-  return database
+  const rows = await database
     .select({
-      pageIndex,
+      pageId,
       strokeCount: sql<number>`count(*) filter (where not ${isNote})`,
       noteTexts: sql`json_group_array(${content} ->> 'text' order by ${zIndex})
         filter (where ${isNote})`.mapWith((json: string) => JSON.parse(json) as string[]),
     })
     .from(annotations)
     .where(eq(annotations.itemId, itemId))
-    .groupBy(pageIndex)
-    .orderBy(pageIndex);
+    .groupBy(pageId);
+  return addPageIndexes(await getPageOrder(database, itemId), rows);
 }

@@ -1,5 +1,5 @@
-import { LIMITS, type Schemas } from '@deskleaf/api-client';
-import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import type { Schemas } from '@deskleaf/api-client';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
 import { bookContents, notebooks } from '@/database/schema/library';
@@ -49,19 +49,6 @@ export async function listOutlineTitles(
     from ${bookContents}, json_each(${bookContents.content}, '$.outline') as entry
     where ${bookContents.id} = ${itemId} and entry.value ->> 'pageIndex' = ${pageIndex}`);
   return rows.map(([title]) => title);
-}
-
-/** Returns the new page's index, or `null` when the notebook is full. */
-export async function appendNotebookPage(
-  database: Queryable,
-  notebookId: string,
-): Promise<number | null> {
-  const [notebook] = await database
-    .update(notebooks)
-    .set({ pageCount: sql`${notebooks.pageCount} + 1`, updatedAt: Date.now() })
-    .where(and(eq(notebooks.id, notebookId), lt(notebooks.pageCount, LIMITS.notebookMaxPages)))
-    .returning({ pageCount: notebooks.pageCount });
-  return notebook ? notebook.pageCount - 1 : null;
 }
 
 export async function markNotebookUpdated(database: Queryable, notebookId: string): Promise<void> {

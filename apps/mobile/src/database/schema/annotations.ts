@@ -34,11 +34,11 @@ export const annotations = sqliteTable(
     id: text().primaryKey(),
     /** A library item or a received attachment. */
     itemId: text().notNull(),
-    pageIndex: integer().notNull(),
+    pageId: text().notNull(),
     zIndex: integer().notNull(),
     content: text({ mode: 'json' }).$type<AnnotationContent>().notNull(),
   },
-  (table) => [index('annotations_page_index').on(table.itemId, table.pageIndex, table.zIndex)],
+  (table) => [index('annotations_page_index').on(table.itemId, table.pageId, table.zIndex)],
 );
 
 /** The IDs of removed annotations, so that a merge with another device cannot restore them. */

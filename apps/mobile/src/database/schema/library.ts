@@ -1,10 +1,11 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Timestamps are epoch milliseconds from the device clock; they order lists and decide nothing else.
 
 export type LibraryItemType = 'book' | 'notebook' | 'handout' | 'media';
-export type Paper = 'ruled' | 'squared';
+export const PAPERS = ['ruled', 'squared'] as const;
+export type Paper = (typeof PAPERS)[number];
 /** `uploading` lasts from entering the send queue, even offline, until the server answers. */
 export type UploadState = 'local' | 'uploading' | 'synced' | 'failed';
 
@@ -71,9 +72,25 @@ export const notebooks = sqliteTable('notebooks', {
   paper: text().$type<Paper>().notNull(),
   /** In points at the width of A4, or `null` for A4. */
   pageHeight: integer(),
-  pageCount: integer().notNull(),
+  /** Counts the pages with the IDs "0", "1" and so on, deleted ones included. */
+  numberedPageCount: integer('page_count').notNull(),
   updatedAt: integer().notNull(),
 });
+
+/** Has a row for each inserted page, and for each numbered page that the user has changed. */
+export const notebookPages = sqliteTable(
+  'notebook_pages',
+  {
+    itemId: text().notNull(),
+    id: text().notNull(),
+    /** A fractional index. Equal keys are ordered by `id`. */
+    sortKey: text().notNull(),
+    paper: text().$type<Paper>().notNull(),
+    /** A deleted page keeps its annotations, so that it can return. */
+    isDeleted: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.itemId, table.id] })],
+);
 
 export const handouts = sqliteTable('handouts', {
   id: createItemIdColumn(),
@@ -100,6 +117,6 @@ export const mediaItems = sqliteTable('media_items', {
 /** `itemId` is a library item or a received attachment. */
 export const readingPositions = sqliteTable('reading_positions', {
   itemId: text().primaryKey(),
-  pageIndex: integer().notNull(),
+  pageId: text().notNull(),
   openedAt: integer().notNull(),
 });

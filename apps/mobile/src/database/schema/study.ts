@@ -6,9 +6,9 @@ export const bookmarks = sqliteTable(
   'bookmarks',
   {
     itemId: text().notNull(),
-    pageIndex: integer().notNull(),
+    pageId: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.itemId, table.pageIndex] })],
+  (table) => [primaryKey({ columns: [table.itemId, table.pageId] })],
 );
 
 /** A page without text has an empty `text`; one that the server could not extract has no row. */

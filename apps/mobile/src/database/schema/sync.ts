@@ -3,7 +3,13 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 export type RecordType =
-  'collection' | 'item' | 'readingPosition' | 'bookmark' | 'annotatedAttachment' | 'annotation';
+  | 'collection'
+  | 'item'
+  | 'notebookPage'
+  | 'readingPosition'
+  | 'bookmark'
+  | 'annotatedAttachment'
+  | 'annotation';
 export type Rejection = Exclude<Schemas['SyncOutcome'], 'accepted'>;
 
 /** The `field` that sends a whole item again, and brings it back if the server has purged it. */
@@ -17,7 +23,7 @@ export const syncChanges = sqliteTable(
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     itemId: text().notNull(),
-    /** The changed field of an item. Empty for a new item and for every other type. */
+    /** The changed field of an item or page. Empty for a new one and for every other type. */
     field: text().notNull(),
     /** `libraryCursor` at the time of the change. */
     baseVersion: integer().notNull(),

@@ -30,7 +30,7 @@ async function addBook(texts) {
 
 async function addNote(itemId, text) {
   const content = { kind: 'note', x: 0, y: 0, text };
-  const note = { id: randomUUID(), pageIndex: 2, zIndex: 0, content };
+  const note = { id: randomUUID(), pageId: '2', zIndex: 0, content };
   await database.insert(annotations).values({ ...note, itemId });
   return note;
 }
@@ -139,7 +139,7 @@ it('finds a note whichever code inserted its row', async () => {
 
 it('does not find an erased note', async () => {
   const { id } = await addNotebook(database);
-  const change = { pageIndex: 2, added: [], removed: [await addNote(id, 'angle')] };
+  const change = { pageId: '2', added: [], removed: [await addNote(id, 'angle')] };
 
   await database.runTransaction((transaction) => saveAnnotationChange(transaction, id, change));
 

@@ -4,7 +4,7 @@ import type { Queryable } from '@/database/database';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
 
 import { hasUnsentEdits, resendItem } from './changeRepository';
-import type { RecordAdapter, SyncRecord } from './recordAdapter';
+import { parseRecordData, type RecordAdapter, type SyncRecord } from './recordAdapter';
 
 const ERASED = { isErased: true };
 const ERASED_DATA = JSON.stringify(ERASED);
@@ -36,7 +36,7 @@ export async function deleteAnnotations(database: Queryable, ids: string[]): Pro
 async function applyAdditions(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
   const erasedIds = new Set(await listErasedIds(transaction, getIds(records)));
   const newRows = records.flatMap(({ id, itemId, data }) =>
-    data && !erasedIds.has(id) ? [{ ...(JSON.parse(data) as Annotation), id, itemId }] : [],
+    data && !erasedIds.has(id) ? [{ ...(parseRecordData(data) as Annotation), id, itemId }] : [],
   );
   if (newRows.length === 0) return [];
   const insertedRows = await transaction
@@ -74,7 +74,7 @@ export const annotationAdapter: RecordAdapter = {
   async read(database, ids) {
     const rows = await database.select().from(annotations).where(inArray(annotations.id, ids));
     const dataById = new Map<string, object>(
-      rows.map(({ id, pageIndex, zIndex, content }) => [id, { pageIndex, zIndex, content }]),
+      rows.map(({ id, pageId, zIndex, content }) => [id, { pageId, zIndex, content }]),
     );
     for (const id of await listErasedIds(database, ids)) dataById.set(id, ERASED);
     return dataById;

@@ -63,7 +63,7 @@ export async function clearRejections(database: Queryable): Promise<void> {
 /** Marks every record as changed, or with `itemId` those of one item. */
 export async function markRecordsChanged(transaction: Queryable, itemId?: string): Promise<void> {
   for (const table of TRACKED_TABLES.filter(({ events }) => events.includes('insert'))) {
-    const field = table.type === 'item' ? ALL_FIELDS : '';
+    const field = table.fieldsByColumn ? ALL_FIELDS : '';
     const statement = sql.raw(
       `insert or replace into ${getChangeSql(table, table.name, field)} from ${table.name}`,
     );

@@ -21,7 +21,8 @@ import {
 import { deleteItemChanges, hasUnsentEdits, resendItem } from './changeRepository';
 import type { RecordAdapter } from './recordAdapter';
 
-type DeviceOnlyField = 'pageIndex' | 'pageLabel' | 'openedAt' | 'uploadState' | 'shared';
+type DeviceOnlyField =
+  'pageIndex' | 'pageLabel' | 'numberedPageCount' | 'openedAt' | 'uploadState' | 'shared';
 type WithoutDeviceFields<Item> = Item extends unknown ? Omit<Item, DeviceOnlyField> : never;
 /** An item as the server stores it. A book has only the fields that every item has. */
 type ItemData = WithoutDeviceFields<LibraryItem>;
@@ -42,7 +43,7 @@ async function insertItem(transaction: Queryable, item: ItemData): Promise<void>
   if (item.type === 'book') return;
   await transaction.insert(libraryItems).values(item);
   if (item.type === 'notebook') {
-    await transaction.insert(notebooks).values(item);
+    await transaction.insert(notebooks).values({ ...item, numberedPageCount: item.pageCount });
   } else if (item.type === 'handout') {
     await transaction.insert(handouts).values({ ...item, uploadState: 'synced' });
   } else {
@@ -66,7 +67,7 @@ async function saveItem(transaction: Queryable, pulled: ItemData): Promise<void>
     const { pageCount, pageHeight, updatedAt } = pulled;
     await transaction
       .update(notebooks)
-      .set({ pageCount, pageHeight, updatedAt })
+      .set({ numberedPageCount: pageCount, pageHeight, updatedAt })
       .where(eq(notebooks.id, id));
   }
 }
@@ -86,8 +87,12 @@ export const itemAdapter: RecordAdapter = {
     const dataById = new Map<string, object>();
     for (const id of ids) {
       const item = await findAnyItem(database, id);
+      if (!item || item.deletedAt === PURGE_REQUESTED) continue;
       // The server keeps only the fields of its schema.
-      if (item && item.deletedAt !== PURGE_REQUESTED) dataById.set(id, item);
+      dataById.set(
+        id,
+        item.type === 'notebook' ? { ...item, pageCount: item.numberedPageCount } : item,
+      );
     }
     return dataById;
   },

@@ -14,6 +14,12 @@ export interface RecordAdapter {
   apply(transaction: Queryable, records: SyncRecord[]): Promise<string[]>;
 }
 
+/** A record written with API version 1 has a `pageIndex`, which is the ID of a numbered page. */
+export function parseRecordData(data: string): object {
+  const { pageIndex, ...fields } = JSON.parse(data) as { pageIndex?: number };
+  return pageIndex === undefined ? fields : { ...fields, pageId: String(pageIndex) };
+}
+
 /** The adapter of a table whose whole row is the record. `keys` gives the parts of the record's ID. */
 export function createRowAdapter(
   table: SQLiteTable,
@@ -36,7 +42,7 @@ export function createRowAdapter(
         }
         const idParts = id.split(':');
         const key = Object.fromEntries(keyNames.map((name, index) => [name, idParts[index]]));
-        const values = { ...(JSON.parse(data) as object), ...key };
+        const values = { ...parseRecordData(data), ...key };
         await transaction
           .insert(table)
           .values(values)

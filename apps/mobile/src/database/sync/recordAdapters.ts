@@ -1,5 +1,5 @@
 import { deleteCollection } from '@/database/library/collectionRepository';
-import { collections, readingPositions } from '@/database/schema/library';
+import { collections, notebookPages, readingPositions } from '@/database/schema/library';
 import { annotatedAttachments } from '@/database/schema/messaging';
 import { bookmarks } from '@/database/schema/study';
 import type { RecordType } from '@/database/schema/sync';
@@ -25,11 +25,12 @@ const collectionAdapter: RecordAdapter = {
 export const RECORD_ADAPTERS = new Map<RecordType, RecordAdapter>([
   ['collection', collectionAdapter],
   ['item', itemAdapter],
-  ['readingPosition', createRowAdapter(readingPositions, { itemId: readingPositions.itemId })],
   [
-    'bookmark',
-    createRowAdapter(bookmarks, { itemId: bookmarks.itemId, pageIndex: bookmarks.pageIndex }),
+    'notebookPage',
+    createRowAdapter(notebookPages, { itemId: notebookPages.itemId, id: notebookPages.id }),
   ],
+  ['readingPosition', createRowAdapter(readingPositions, { itemId: readingPositions.itemId })],
+  ['bookmark', createRowAdapter(bookmarks, { itemId: bookmarks.itemId, pageId: bookmarks.pageId })],
   ['annotatedAttachment', createRowAdapter(annotatedAttachments, { id: annotatedAttachments.id })],
   ['annotation', annotationAdapter],
 ]);

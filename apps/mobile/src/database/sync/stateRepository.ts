@@ -1,5 +1,5 @@
 import type { Schemas } from '@deskleaf/api-client';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database, Queryable } from '@/database/database';
 import { incompleteItems, syncChanges, syncState } from '@/database/schema/sync';
@@ -79,4 +79,18 @@ export async function findItemCursor(database: Queryable, itemId: string): Promi
     .crossJoin(syncState)
     .where(eq(incompleteItems.itemId, itemId));
   return item && item.cursor < item.version ? item.cursor : null;
+}
+
+/** Annotations that the device has yet to fetch count as concurrent with the page's changes. */
+export async function lowerPageBaseVersion(
+  transaction: Queryable,
+  itemId: string,
+  pageId: string,
+): Promise<void> {
+  const baseVersion = await findItemCursor(transaction, itemId);
+  if (baseVersion === null) return;
+  await transaction
+    .update(syncChanges)
+    .set({ baseVersion })
+    .where(and(eq(syncChanges.id, `${itemId}:${pageId}`), eq(syncChanges.type, 'notebookPage')));
 }

@@ -8,7 +8,7 @@ interface TrackedTable {
   itemIdColumn: string;
   /** The statements that change the whole record. */
   events: ('insert' | 'update' | 'delete')[];
-  /** The item field that an update of each column changes. */
+  /** The record's field that an update of each column changes. */
   fieldsByColumn?: Record<string, string>;
 }
 
@@ -42,6 +42,14 @@ export const TRACKED_TABLES: TrackedTable[] = [
   { ...ITEM_KEY, name: 'handouts', events: [], fieldsByColumn: { upload_state: ALL_FIELDS } },
   { ...ITEM_KEY, name: 'media_items', events: [], fieldsByColumn: { upload_state: ALL_FIELDS } },
   {
+    name: 'notebook_pages',
+    type: 'notebookPage',
+    idColumns: ['item_id', 'id'],
+    itemIdColumn: 'item_id',
+    events: ['insert'],
+    fieldsByColumn: { sort_key: 'sortKey', paper: 'paper', is_deleted: 'isDeleted' },
+  },
+  {
     name: 'reading_positions',
     type: 'readingPosition',
     idColumns: ['item_id'],
@@ -51,7 +59,7 @@ export const TRACKED_TABLES: TrackedTable[] = [
   {
     name: 'bookmarks',
     type: 'bookmark',
-    idColumns: ['item_id', 'page_index'],
+    idColumns: ['item_id', 'page_id'],
     itemIdColumn: 'item_id',
     events: ['insert', 'delete'],
   },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { listBookPages, type BookPage } from '@/database/reader/readerRepository';
-import { bookContents, type PageSize } from '@/database/schema/library';
+import { bookContents, type PageSize, type Paper } from '@/database/schema/library';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import { A4_SIZE, getPaperSize } from '@/utils/reader/paperSize';
@@ -15,6 +15,7 @@ export interface PageInfo {
   label: string;
   size: PageSize;
   bookPage?: BookPage;
+  paper?: Paper;
 }
 
 /** Returns `null` outside the document, and while a book's page is being read from SQLite. */
@@ -38,6 +39,7 @@ export function usePageInfo({ source, pageCount }: ReaderDocument, pageIndex: nu
     }
     const size =
       source.kind === 'pdf' ? source.pageSizes?.[pageIndex] : getPaperSize(source.pageHeight);
-    return { pageIndex, label: String(pageIndex + 1), size: size ?? A4_SIZE };
+    const paper = source.kind === 'paper' ? source.papers[pageIndex] : undefined;
+    return { pageIndex, label: String(pageIndex + 1), size: size ?? A4_SIZE, paper };
   }, [isInRange, source, pageIndex, bookPage]);
 }

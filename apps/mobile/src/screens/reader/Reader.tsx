@@ -16,8 +16,7 @@ import { ReaderMenuButton } from './bars/ReaderMenuButton';
 import { ReaderTopBar } from './bars/ReaderTopBar';
 import { ZoomButton } from './bars/ZoomButton';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
-import { useAnnotationEditor } from './editing/useAnnotationEditor';
-import { useRemoteChanges } from './editing/useRemoteChanges';
+import { useOpenDocument } from './editing/useOpenDocument';
 import { HomeworkBar } from './homeworkBars/HomeworkBar';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
@@ -39,7 +38,6 @@ interface ReaderProps {
   isPageRequested: boolean;
   /** True when a teacher has a student's submission open. */
   isCorrecting: boolean;
-  reloadDocument: () => Promise<unknown>;
 }
 
 /** The pen is ready in a notebook, and wherever it does not take the swipe away from a finger. */
@@ -51,18 +49,18 @@ export function Reader({
   itemType,
   itemId,
   linkId,
-  document,
+  document: initialDocument,
   initialPageIndex,
   isPageRequested,
   isCorrecting,
-  reloadDocument,
 }: ReaderProps) {
   const { formatMessage } = useIntl();
-  const editor = useAnnotationEditor(itemId, document.baseAnnotations);
+  const { document, editor, reloadDocument } = useOpenDocument(itemType, itemId, initialDocument);
   const { camera, pageIndex, settledZoom, goToPage, setScale, savePosition } = useReadingPosition({
     itemId,
     document,
     editor,
+    reloadDocument,
     initialPageIndex,
     isPageRequested,
   });
@@ -72,7 +70,6 @@ export function Reader({
   const tool = availableTools.includes(selectedTool) ? selectedTool : 'hand';
   const inks = useInks(isCorrecting);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
-  useRemoteChanges({ itemType, itemId, pageCount: document.pageCount, editor, reloadDocument });
 
   const pageInfo = usePageInfo(document, pageIndex);
   const pageLabel = pageInfo?.label ?? '';

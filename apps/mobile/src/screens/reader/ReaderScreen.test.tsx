@@ -4,10 +4,10 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { insertBookContent, insertNewLicences } from '@/database/library/bookRepository';
 import { findItem } from '@/database/library/libraryRepository';
+import { listNotebookPages } from '@/database/library/notebookPageRepository';
 import { insertNotebook } from '@/database/library/notebookRepository';
 import { listPageAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { getLastPageIndex, saveReadingPosition } from '@/database/reader/readingPositionRepository';
-import { notebooks } from '@/database/schema/library';
 import { getChangedIds } from '@/database/sync/changeRepository';
 import { installFakeServer } from '@test/fakeServer';
 import { createTestAccount, renderWithAccount } from '@test/testAccount';
@@ -20,7 +20,7 @@ async function createNotebookAccount(pageCount = 10, isOnline = true) {
   installFakeServer().isOnline = isOnline;
   const account = await createTestAccount();
   await insertNotebook(account.database, { id: 'item', title: 'Maths', paper: 'ruled', pageCount });
-  const added = [{ id: 'note', pageIndex: 0, zIndex: 1, content: NOTE }];
+  const added = [{ id: 'note', pageId: '0', zIndex: 1, content: NOTE }];
   await saveAnnotationChange(account.database, 'item', { added, removed: [] });
   return account;
 }
@@ -69,12 +69,12 @@ function getAbsoluteTop(element) {
 }
 
 async function listNoteTexts({ database }) {
-  return (await listPageAnnotations(database, 'item', 0)).map(({ content }) => content.text);
+  return (await listPageAnnotations(database, 'item', '0')).map(({ content }) => content.text);
 }
 
 it('reopens at the last page', async () => {
   const account = await createNotebookAccount();
-  await saveReadingPosition(account.database, 'item', 6);
+  await saveReadingPosition(account.database, 'item', '6');
 
   await openReader(account);
 
@@ -179,7 +179,7 @@ it('adds one page for a double tap', async () => {
   nowSpy.mockRestore();
 
   await act(() => new Promise((resolve) => setTimeout(resolve)));
-  expect(await account.database.select().from(notebooks)).toMatchObject([{ pageCount: 11 }]);
+  expect(await listNotebookPages(account.database, 'item')).toHaveLength(11);
 });
 
 it('rejects page 201', async () => {
@@ -229,7 +229,7 @@ it('saves typed text when the Reader closes with the note still open', async () 
 
 it('shows two edits of one note apart', async () => {
   const account = await createNotebookAccount();
-  const added = [{ id: 'other', pageIndex: 0, zIndex: 1, content: { ...NOTE, text: 'Edit' } }];
+  const added = [{ id: 'other', pageId: '0', zIndex: 1, content: { ...NOTE, text: 'Edit' } }];
   await saveAnnotationChange(account.database, 'item', { added, removed: [] });
 
   await openReader(account);

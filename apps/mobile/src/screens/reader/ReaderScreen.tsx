@@ -43,7 +43,6 @@ export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
           {...data}
           isPageRequested={params.pageIndex !== undefined}
           isCorrecting={canReview && homework.data?.owner?.kind === 'submission'}
-          reloadDocument={() => refetch({ throwOnError: true })}
         />
       ) : (
         <ReaderPlaceholder error={error} onRetry={refetch} />

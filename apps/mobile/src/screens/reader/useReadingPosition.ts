@@ -1,6 +1,8 @@
 import { getTableName } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
+import type { PageOrder } from '@/database/library/pageOrder';
 import {
   getLastPageIndex,
   markItemOpened,
@@ -18,9 +20,15 @@ interface OpenItem {
   itemId: string;
   document: ReaderDocument;
   editor: AnnotationEditor;
+  reloadDocument: () => Promise<void>;
   initialPageIndex: number;
   /** True when a link or a search hit named `initialPageIndex`. */
   isPageRequested: boolean;
+}
+
+/** Returns `pageIndex`, or the last page's index when the item is shorter. */
+function findLastValidIndex(pageOrder: PageOrder, pageIndex: number): number {
+  return range(pageIndex + 1).findLast((index) => pageOrder.getPageId(index) !== undefined) ?? 0;
 }
 
 /** Calls `onChange` after each write of a reading position, until a fresh pull has succeeded. */
@@ -47,44 +55,66 @@ export function useReadingPosition(item: OpenItem) {
   const { database, bookDownloads } = useAccount();
   const bookId = document.source.kind === 'book' ? document.source.bookId : null;
   /** The page that was restored from the database; `null` once the user has selected one. */
-  const restoredIndexRef = useRef(isPageRequested ? null : initialPageIndex);
+  const restoredIdRef = useRef(
+    isPageRequested ? null : (document.pageIds[initialPageIndex] ?? null),
+  );
+  const currentIndexRef = useRef(initialPageIndex);
 
   const savePosition = useCallback(
     (pageIndex: number) => {
-      if (pageIndex !== restoredIndexRef.current) restoredIndexRef.current = null;
+      const pageId = editor.getPageId(pageIndex);
+      currentIndexRef.current = pageIndex;
+      if (pageId !== restoredIdRef.current) restoredIdRef.current = null;
       const saving =
-        restoredIndexRef.current === null
-          ? saveReadingPosition(database, itemId, pageIndex)
-          : markItemOpened(database, itemId);
+        restoredIdRef.current === null
+          ? saveReadingPosition(database, itemId, pageId)
+          : markItemOpened(database, itemId, pageId);
       if (bookId) bookDownloads.setCurrentPage(bookId, pageIndex);
       return saving.catch((error: unknown) =>
         console.error(`Saving pageIndex ${pageIndex} failed`, error),
       );
     },
-    [database, bookDownloads, itemId, bookId],
+    [database, bookDownloads, editor, itemId, bookId],
   );
   const cameraState = useCamera(initialPageIndex, savePosition);
 
-  // A reloaded document has a new `initialPageIndex`, which the Reader does not show.
   const saveInitialPosition = useEffectEvent(() => void savePosition(initialPageIndex));
   useEffect(() => saveInitialPosition(), []);
 
   useEffect(
     () =>
       editor.store.subscribe(({ history }) => {
-        const pageIndex = restoredIndexRef.current;
-        if (pageIndex === null || history.undo.length === 0) return;
-        restoredIndexRef.current = null;
-        void savePosition(pageIndex);
+        if (restoredIdRef.current === null || history.undo.length === 0) return;
+        restoredIdRef.current = null;
+        void savePosition(currentIndexRef.current);
       }),
     [editor, savePosition],
   );
 
+  const followPage = useEffectEvent((pageOrder: PageOrder, previousOrder: PageOrder) => {
+    const previousIndex = currentIndexRef.current;
+    const pageId = previousOrder.getPageId(previousIndex) ?? '';
+    const pageIndex =
+      pageOrder.findPageIndex(pageId) ?? findLastValidIndex(pageOrder, previousIndex);
+    if (restoredIdRef.current !== null) restoredIdRef.current = editor.getPageId(pageIndex);
+    if (pageIndex !== previousIndex) cameraState.goToPage(pageIndex);
+  });
+  useEffect(
+    () =>
+      editor.store.subscribe(({ pageOrder }, previous) => {
+        if (pageOrder !== previous.pageOrder) followPage(pageOrder, previous.pageOrder);
+      }),
+    [editor],
+  );
+
   usePulledPosition(itemId, async () => {
-    if (restoredIndexRef.current === null) return;
-    const storedIndex = Math.min(await getLastPageIndex(database, itemId), document.pageCount - 1);
-    if (restoredIndexRef.current === null || restoredIndexRef.current === storedIndex) return;
-    restoredIndexRef.current = storedIndex;
+    if (restoredIdRef.current === null) return;
+    await item.reloadDocument();
+    const lastIndex = await getLastPageIndex(database, itemId);
+    const storedIndex = findLastValidIndex(editor.store.getState().pageOrder, lastIndex);
+    const storedId = editor.getPageId(storedIndex);
+    if (restoredIdRef.current === null || restoredIdRef.current === storedId) return;
+    restoredIdRef.current = storedId;
     cameraState.goToPage(storedIndex);
   });
 

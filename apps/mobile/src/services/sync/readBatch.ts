@@ -32,7 +32,7 @@ function groupChanges(rows: ChangeRow[], dataById: Map<string, object>): BatchEn
     };
     entry.sequences.push(sequence);
     if (field) entry.change.fields.push(field);
-    if (field === 'deletedAt') entry.change.baseVersion = baseVersion;
+    if (field === 'deletedAt' || field === 'isDeleted') entry.change.baseVersion = baseVersion;
     entriesById.set(id, entry);
   }
   return [...entriesById.values()];

@@ -8,7 +8,13 @@ export const SYNC_STREAMS = ['library', 'annotations'] as const;
 export type SyncStream = (typeof SYNC_STREAMS)[number];
 
 export type RecordType =
-  'item' | 'collection' | 'annotation' | 'readingPosition' | 'bookmark' | 'annotatedAttachment';
+  | 'item'
+  | 'notebookPage'
+  | 'collection'
+  | 'annotation'
+  | 'readingPosition'
+  | 'bookmark'
+  | 'annotatedAttachment';
 
 /** Every write to an account's records locks this row, so versions commit in ascending order. */
 export const syncAccounts = pgTable('sync_accounts', {

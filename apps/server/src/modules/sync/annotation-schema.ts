@@ -10,6 +10,9 @@ const lengthSchema = z.int().min(1).max(1_000_000);
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
 const idSchema = z.uuid().lowercase();
 
+/** A numbered page's ID is its original index. A page inserted into a notebook has a UUID. */
+export const pageIdSchema = z.union([z.string().regex(/^(0|[1-9]\d{0,3})$/), idSchema]);
+
 const rectSchema = z.object({
   x: coordinateSchema,
   y: coordinateSchema,
@@ -62,7 +65,7 @@ const clipSchema = rectSchema.extend({
 
 /** An annotation without its ID. Lengths are in page units, of which a page's width has 10,000. */
 export const annotationDataSchema = z.object({
-  pageIndex: pageIndexSchema,
+  pageId: pageIdSchema,
   /** One above the page's highest value at creation. Merged devices break ties by `id`. */
   zIndex: z.int().min(0),
   content: z.discriminatedUnion('kind', [

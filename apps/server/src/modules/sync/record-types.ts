@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
 import { PAPERS } from '../../common/papers.js';
 import type { RecordType } from '../../database/schema/sync.schema.js';
-import { annotationDataSchema, pageIndexSchema } from './annotation-schema.js';
+import { annotationDataSchema, pageIdSchema, pageIndexSchema } from './annotation-schema.js';
 import type { SyncChange } from './dto/sync.dto.js';
 
 export const COLLECTION_TABS = ['books', 'notebooks', 'handouts'] as const;
@@ -12,6 +12,7 @@ export const ERASED_DATA = JSON.stringify({ isErased: true });
 
 const MAX_DATE_MS = 8.64e15;
 const BOOK_TITLE_MAX_LENGTH = 1000;
+const SORT_KEY_MAX_LENGTH = 2000;
 
 const idSchema = z.uuid().lowercase();
 const timestampSchema = z.int().min(-MAX_DATE_MS).max(MAX_DATE_MS);
@@ -44,6 +45,7 @@ const itemSchema = z.discriminatedUnion('type', [
   itemBaseSchema.extend({
     type: z.literal('notebook'),
     paper: z.enum(PAPERS),
+    // The count of numbered pages, deleted ones included.
     // A notebook that replaces a removed attachment has that attachment's page count and shape.
     pageCount: z.int().min(1).max(LIMITS.handoutMaxPages),
     pageHeight: z.int().min(1).max(LIMITS.notebookMaxPageHeight).nullish(),
@@ -62,7 +64,29 @@ const itemSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-const annotationSchema = z.union([z.object({ isErased: z.literal(true) }), annotationDataSchema]);
+// API version 1 has only numbered pages, which it names by `pageIndex`.
+const version1PageSchema = z.object({ pageIndex: pageIndexSchema });
+
+const annotationSchema = z.union([
+  z.object({ isErased: z.literal(true) }),
+  annotationDataSchema,
+  version1PageSchema.extend(annotationDataSchema.pick({ zIndex: true, content: true }).shape),
+]);
+
+const readingPositionSchema = z.union([
+  z.object({ pageId: pageIdSchema, openedAt: timestampSchema }),
+  version1PageSchema.extend({ openedAt: timestampSchema }),
+]);
+
+const notebookPageSchema = z.object({
+  // Devices calculate with it, and fractional-indexing throws on a key of any other form.
+  sortKey: z
+    .string()
+    .max(SORT_KEY_MAX_LENGTH)
+    .regex(/^(c[0-9A-Za-z]{3}|d[0-9A-Za-z]{4}|e[0-9A-Za-z]{5})([0-9A-Za-z]*[1-9A-Za-z])?$/),
+  paper: z.enum(PAPERS),
+  isDeleted: z.boolean(),
+});
 
 const collectionSchema = z.object({
   tab: z.enum(COLLECTION_TABS),
@@ -98,12 +122,14 @@ const DATA_SCHEMAS = {
   item: itemSchema.nullable(),
   collection: collectionSchema.nullable(),
   annotation: annotationSchema,
-  readingPosition: z.object({ pageIndex: pageIndexSchema, openedAt: timestampSchema }).nullable(),
+  notebookPage: notebookPageSchema.nullable(),
+  readingPosition: readingPositionSchema.nullable(),
   bookmark: z.object({}).nullable(),
   annotatedAttachment: annotatedAttachmentSchema.nullable(),
 } satisfies Record<RecordType, z.ZodType>;
 
 export type ItemData = z.infer<typeof itemSchema>;
+export type PageData = z.infer<typeof notebookPageSchema>;
 export type CollectionData = z.infer<typeof collectionSchema>;
 
 /** A change whose `data` has passed its type's schema. */
@@ -113,11 +139,18 @@ function isRecordType(type: string): type is RecordType {
   return Object.hasOwn(DATA_SCHEMAS, type);
 }
 
-/** An annotation has an ID of its own, and a bookmark's is `<itemId>:<pageIndex>`. */
+/** Returns the page ID within the ID of a bookmark or page record. */
+export function getRecordPageId(recordId: string): string {
+  return recordId.slice(recordId.indexOf(':') + 1);
+}
+
+/** An annotation has an ID of its own, and that of a bookmark or page is `<itemId>:<pageId>`. */
 function hasValidIds({ type, id, itemId }: SyncChange): boolean {
   if (!idSchema.safeParse(itemId).success) return false;
   if (type === 'annotation') return idSchema.safeParse(id).success;
-  if (type === 'bookmark') return new RegExp(`^${itemId}:(0|[1-9]\\d{0,3})$`).test(id);
+  if (type === 'bookmark' || type === 'notebookPage') {
+    return id.startsWith(`${itemId}:`) && pageIdSchema.safeParse(getRecordPageId(id)).success;
+  }
   return id === itemId;
 }
 

@@ -1,11 +1,12 @@
 import { LIMITS } from '@deskleaf/api-client';
 
 import { IconButton } from '@/components/common/IconButton';
-import { appendNotebookPage } from '@/database/reader/readerRepository';
+import { insertNotebookPage } from '@/database/library/notebookPageRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
+import { createId } from '@/utils/common/createId';
 import { UserError } from '@/utils/common/userError';
 
 interface AddPageButtonProps {
@@ -18,8 +19,10 @@ export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
   const { database } = useAccount();
   const addPage = useAction(
     async () => {
-      const pageIndex = await appendNotebookPage(database, notebookId);
-      if (pageIndex === null) {
+      const page = await database.runTransaction((transaction) =>
+        insertNotebookPage(transaction, notebookId, { pageId: createId() }),
+      );
+      if (!page) {
         throw new UserError(
           formatMessage(
             {
@@ -31,7 +34,7 @@ export function AddPageButton({ notebookId, onAdd }: AddPageButtonProps) {
           ),
         );
       }
-      await onAdd(pageIndex);
+      await onAdd(page.pageIndex);
     },
     { cooldownMs: DOUBLE_TAP_MS },
   );

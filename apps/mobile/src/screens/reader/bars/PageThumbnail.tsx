@@ -41,7 +41,7 @@ function PagePreview({ source, info }: { source: PageSource; info: PageInfo | nu
         )
       );
     case 'paper':
-      return <PaperBackground paper={source.paper} {...PREVIEW_SIZE} isThumbnail />;
+      return info?.paper && <PaperBackground paper={info.paper} {...PREVIEW_SIZE} isThumbnail />;
     case 'pdf':
       // The key keeps a recycled cell from showing the previous page's image.
       return (

@@ -26,7 +26,7 @@ async function openEditor(baseAnnotations = []) {
     editor,
     writer,
     database,
-    listStored: () => listPageAnnotations(database, 'item', 0),
+    listStored: () => listPageAnnotations(database, 'item', '0'),
     setReadOnly: (isOn) => database.run(sql.raw(`PRAGMA query_only = ${isOn}`)),
   };
 }
@@ -64,7 +64,7 @@ it('leaves a tombstone for an erased stroke and restores it under a new ID', asy
 });
 
 it('does not erase base annotations', async () => {
-  const { editor } = await openEditor([{ id: 'base', pageIndex: 0, zIndex: 1, content: STROKE }]);
+  const { editor } = await openEditor([{ id: 'base', pageId: '0', zIndex: 1, content: STROKE }]);
 
   editor.eraseStrokes(0, CROSSING_PATH, 10, 'erase');
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { addPageIndexes, NUMBERED_PAGE_ORDER, type PageOrder } from '@/database/library/pageOrder';
 import { listPageAnnotations, type AnnotationChange } from '@/database/reader/annotationRepository';
 import {
   isStroke,
@@ -13,7 +14,14 @@ import type { Point } from '@/screens/reader/viewport/geometry';
 import type { Account } from '@/services/account/account';
 import { createId } from '@/utils/common/createId';
 
-import { applyChange, EMPTY_HISTORY, recordChange, revertChange, type History } from './history';
+import {
+  applyChange,
+  EMPTY_HISTORY,
+  filterHistory,
+  recordChange,
+  revertChange,
+  type History,
+} from './history';
 
 export interface PageAnnotations {
   /** Somebody else's annotations, which cannot be edited. */
@@ -25,6 +33,7 @@ export interface PageAnnotations {
 interface EditorState {
   pages: ReadonlyMap<number, PageAnnotations>;
   history: History;
+  pageOrder: PageOrder;
 }
 
 export type AnnotationEditor = ReturnType<typeof createAnnotationEditor>;
@@ -38,15 +47,36 @@ export function createAnnotationEditor(
   { database, annotationWriter }: Pick<Account, 'database' | 'annotationWriter'>,
   itemId: string,
   baseAnnotations: Annotation[] = [],
+  initialPageOrder = NUMBERED_PAGE_ORDER,
 ) {
-  const store = createStore<EditorState>(() => ({ pages: new Map(), history: EMPTY_HISTORY }));
+  const store = createStore<EditorState>(() => ({
+    pages: new Map(),
+    history: EMPTY_HISTORY,
+    pageOrder: initialPageOrder,
+  }));
   /** For each page that is being read, the changes that the read may have missed. */
-  const concurrentChangesByPage = new Map<number, AnnotationChange[]>();
+  const concurrentChangesByPage = new Map<string, AnnotationChange[]>();
 
-  function updatePage(pageIndex: number, changes: Partial<PageAnnotations>): void {
+  function getPageId(pageIndex: number): string {
+    const pageId = store.getState().pageOrder.getPageId(pageIndex);
+    if (pageId === undefined)
+      throw new RangeError(`pageIndex ${pageIndex} is not in itemId ${itemId}`);
+    return pageId;
+  }
+
+  function findPageIndex(pageId: string): number | null {
+    return store.getState().pageOrder.findPageIndex(pageId);
+  }
+
+  function updatePage(
+    pageId: string,
+    getChanges: (page: PageAnnotations) => Partial<PageAnnotations>,
+  ): void {
     const { pages } = store.getState();
+    const pageIndex = findPageIndex(pageId) ?? -1;
     const page = pages.get(pageIndex);
-    if (page) store.setState({ pages: new Map(pages).set(pageIndex, { ...page, ...changes }) });
+    if (page)
+      store.setState({ pages: new Map(pages).set(pageIndex, { ...page, ...getChanges(page) }) });
   }
 
   function getOwnAnnotations(pageIndex: number): Annotation[] {
@@ -54,38 +84,65 @@ export function createAnnotationEditor(
   }
 
   async function loadPage(pageIndex: number): Promise<void> {
-    const changes = annotationWriter.listUnsavedChanges(itemId, pageIndex);
-    concurrentChangesByPage.set(pageIndex, changes);
-    const stored = await listPageAnnotations(database, itemId, pageIndex).catch(() => null);
-    if (concurrentChangesByPage.get(pageIndex) !== changes) return;
-    concurrentChangesByPage.delete(pageIndex);
+    const pageId = getPageId(pageIndex);
+    const changes = annotationWriter.listUnsavedChanges(itemId, pageId);
+    concurrentChangesByPage.set(pageId, changes);
+    const stored = await listPageAnnotations(database, itemId, pageId).catch(() => null);
+    if (concurrentChangesByPage.get(pageId) !== changes) return;
+    concurrentChangesByPage.delete(pageId);
     if (stored) {
-      updatePage(pageIndex, { own: changes.reduce(applyChange, stored), hasLoadFailed: false });
+      updatePage(pageId, () => ({
+        own: changes.reduce(applyChange, stored),
+        hasLoadFailed: false,
+      }));
     } else {
-      updatePage(pageIndex, { hasLoadFailed: true });
+      updatePage(pageId, () => ({ hasLoadFailed: true }));
     }
   }
 
   function saveChange(change: AnnotationChange, history: History): void {
     annotationWriter.saveChange(itemId, change);
-    concurrentChangesByPage.get(change.pageIndex)?.push(change);
+    concurrentChangesByPage.get(change.pageId)?.push(change);
     store.setState({ history });
-    updatePage(change.pageIndex, { own: applyChange(getOwnAnnotations(change.pageIndex), change) });
+    updatePage(change.pageId, ({ own }) => ({ own: applyChange(own, change) }));
   }
 
-  function commitChange(change: AnnotationChange, groupKey?: string): void {
-    if (change.added.length + change.removed.length === 0) return;
+  function commitChange(
+    pageIndex: number,
+    edit: Omit<AnnotationChange, 'pageId'>,
+    groupKey?: string,
+  ): void {
+    if (edit.added.length + edit.removed.length === 0) return;
+    const change = { ...edit, pageId: getPageId(pageIndex) };
     saveChange(change, recordChange(store.getState().history, { ...change, groupKey }));
   }
 
   function createAnnotation<Content>(pageIndex: number, content: Content): Annotation<Content> {
     const zIndex = (getOwnAnnotations(pageIndex).at(-1)?.zIndex ?? 0) + 1;
-    return { id: createId(), pageIndex, zIndex, content };
+    return { id: createId(), pageId: getPageId(pageIndex), zIndex, content };
   }
 
   return {
     store,
     loadPage,
+    getPageId,
+
+    /** Keeps the open pages under their new indexes, and drops the history of deleted pages. */
+    setPageOrder(pageOrder: PageOrder): void {
+      const { pages, history } = store.getState();
+      const openPages = [...pages].map(([pageIndex, page]) => ({
+        pageId: getPageId(pageIndex),
+        page,
+      }));
+      const hasPage = ({ pageId }: AnnotationChange) => pageOrder.findPageIndex(pageId) !== null;
+      store.setState({
+        pageOrder,
+        pages: new Map(
+          addPageIndexes(pageOrder, openPages).map(({ pageIndex, page }) => [pageIndex, page]),
+        ),
+        history: filterHistory(history, hasPage),
+      });
+    },
 
     /** Loads these pages and releases all others. */
     setOpenPages(pageIndexes: number[]): void {
@@ -94,7 +151,9 @@ export function createAnnotationEditor(
         pageIndexes.map((pageIndex) => [
           pageIndex,
           previousPages.get(pageIndex) ?? {
-            base: baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
+            base: baseAnnotations.filter(
+              (annotation) => annotation.pageId === getPageId(pageIndex),
+            ),
             own: [],
             hasLoadFailed: false,
           },
@@ -107,7 +166,7 @@ export function createAnnotationEditor(
     },
 
     addStroke(pageIndex: number, stroke: Stroke): void {
-      commitChange({ pageIndex, added: [createAnnotation(pageIndex, stroke)], removed: [] });
+      commitChange(pageIndex, { added: [createAnnotation(pageIndex, stroke)], removed: [] });
     },
 
     /** Adds `contents` above the page's annotations, in order, as one undo step. */
@@ -115,7 +174,7 @@ export function createAnnotationEditor(
       const added = contents
         .map((content) => createAnnotation(pageIndex, content))
         .map((annotation, index) => ({ ...annotation, zIndex: annotation.zIndex + index }));
-      commitChange({ pageIndex, added, removed: [] });
+      commitChange(pageIndex, { added, removed: [] });
       return added;
     },
 
@@ -124,12 +183,12 @@ export function createAnnotationEditor(
       const updatedIds = new Set(updates.map(({ id }) => id));
       const removed = getOwnAnnotations(pageIndex).filter(({ id }) => updatedIds.has(id));
       const added = updates.map((annotation) => ({ ...annotation, id: createId() }));
-      commitChange({ pageIndex, added, removed }, groupKey);
+      commitChange(pageIndex, { added, removed }, groupKey);
       return added;
     },
 
     removeAnnotations(pageIndex: number, removed: Annotation[]): void {
-      commitChange({ pageIndex, added: [], removed });
+      commitChange(pageIndex, { added: [], removed });
     },
 
     eraseStrokes(pageIndex: number, path: Point[], radius: number, groupKey: string): void {
@@ -137,7 +196,7 @@ export function createAnnotationEditor(
       const removed = getOwnAnnotations(pageIndex).filter(
         ({ content }) => isStroke(content) && isHit(content),
       );
-      commitChange({ pageIndex, added: [], removed }, groupKey);
+      commitChange(pageIndex, { added: [], removed }, groupKey);
     },
 
     /** Adds, edits, moves or (with empty text) deletes a note. Returns the row that now holds it. */
@@ -149,7 +208,8 @@ export function createAnnotationEditor(
     ): Annotation<Note> | null {
       const saved = note.text === '' ? null : createAnnotation(pageIndex, note);
       commitChange(
-        { pageIndex, added: saved ? [saved] : [], removed: previous ? [previous] : [] },
+        pageIndex,
+        { added: saved ? [saved] : [], removed: previous ? [previous] : [] },
         groupKey,
       );
       return saved;
@@ -159,7 +219,7 @@ export function createAnnotationEditor(
     revertChange(direction: keyof History): number | null {
       const result = revertChange(store.getState().history, direction, createId);
       if (result) saveChange(result.change, result.history);
-      return result?.change.pageIndex ?? null;
+      return result && findPageIndex(result.change.pageId);
     },
   };
 }

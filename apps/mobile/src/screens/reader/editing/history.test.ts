@@ -1,11 +1,11 @@
 import { applyChange, EMPTY_HISTORY, recordChange, revertChange } from './history';
 
 function createNote(id, zIndex = 1) {
-  return { id, pageIndex: 0, zIndex, content: { kind: 'note', x: 0, y: 0, text: id } };
+  return { id, pageId: '0', zIndex, content: { kind: 'note', x: 0, y: 0, text: id } };
 }
 
 function createChange(added, removed = [], groupKey = undefined) {
-  return { pageIndex: 0, added, removed, groupKey };
+  return { pageId: '0', added, removed, groupKey };
 }
 
 const [first, second, third] = [createNote('a', 1), createNote('b', 2), createNote('c', 3)];

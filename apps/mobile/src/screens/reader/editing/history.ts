@@ -35,6 +35,12 @@ export function applyChange(annotations: Annotation[], change: AnnotationChange)
   return result;
 }
 
+/** Returns `history` itself when it keeps every entry. */
+export function filterHistory(history: History, isKept: (entry: HistoryEntry) => boolean): History {
+  if ([...history.undo, ...history.redo].every(isKept)) return history;
+  return { undo: history.undo.filter(isKept), redo: history.redo.filter(isKept) };
+}
+
 export function recordChange(history: History, entry: HistoryEntry): History {
   const lastEntry = history.undo.at(-1);
   if (!lastEntry || entry.groupKey === undefined || lastEntry.groupKey !== entry.groupKey) {
@@ -59,7 +65,7 @@ export function revertChange(
   if (!entry) return null;
   const restoredById = new Map(entry.removed.map((old) => [old.id, { ...old, id: createId() }]));
   const change = {
-    pageIndex: entry.pageIndex,
+    pageId: entry.pageId,
     added: [...restoredById.values()],
     removed: entry.added,
   };

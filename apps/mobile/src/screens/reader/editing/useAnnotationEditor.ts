@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { createPageOrder } from '@/database/library/pageOrder';
 import { markNotebookUpdated } from '@/database/reader/readerRepository';
-import type { Annotation } from '@/database/schema/annotations';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { getIntl } from '@/i18n/intl';
 import type { Account } from '@/services/account/account';
+import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
 
 import { createAnnotationEditor, type AnnotationEditor } from './annotationEditor';
@@ -32,9 +33,11 @@ async function finishEditing(account: Account, editor: AnnotationEditor, itemId:
 }
 
 /** The editor lasts as long as the component, which must be keyed by `itemId`. */
-export function useAnnotationEditor(itemId: string, baseAnnotations?: Annotation[]) {
+export function useAnnotationEditor(itemId: string, { baseAnnotations, pageIds }: ReaderDocument) {
   const account = useAccount();
-  const [editor] = useState(() => createAnnotationEditor(account, itemId, baseAnnotations));
+  const [editor] = useState(() =>
+    createAnnotationEditor(account, itemId, baseAnnotations, createPageOrder(pageIds)),
+  );
   useEffect(
     () => () => void finishEditing(account, editor, itemId).catch(showErrorToast),
     [account, editor, itemId],

@@ -13,19 +13,11 @@ import type { AnnotationEditor } from './annotationEditor';
 interface OpenItem {
   itemType: ReaderItemType;
   itemId: string;
-  pageCount: number;
   editor: AnnotationEditor;
-  reloadDocument: () => Promise<unknown>;
 }
 
 /** Fetches the item's missing annotations first, and shows what other devices change in it. */
-export function useRemoteChanges({
-  itemType,
-  itemId,
-  pageCount,
-  editor,
-  reloadDocument,
-}: OpenItem) {
+export function useRemoteChanges({ itemType, itemId, editor }: OpenItem) {
   const { formatMessage } = useIntl();
   const { database, librarySync } = useAccount();
   const navigation = useRootNavigation();
@@ -43,8 +35,6 @@ export function useRemoteChanges({
         }),
       });
       navigation.popToTop();
-    } else if (item.pageCount !== pageCount) {
-      await reloadDocument();
     }
   });
 

@@ -11,7 +11,7 @@ import { createAnnotatedPdf } from './createAnnotatedPdf';
 const UNITS_PER_PIXEL = 10;
 const RED = [255, 0, 0];
 const WHITE = [255, 255, 255];
-const PAPER = { paper: 'ruled', pageCount: 1 };
+const PAPER = { papers: ['ruled'] };
 
 // An L with rising pressure, which no rotation or reflection maps to itself.
 const PEN = {
@@ -258,7 +258,7 @@ it('draws a translucent highlighter under earlier pen strokes', async () => {
 });
 
 it('draws ruled paper with a margin on every page', async () => {
-  const rendering = await renderPdfPage(await exportPdf({ ...PAPER, pageCount: 2 }, []), 1);
+  const rendering = await renderPdfPage(await exportPdf({ papers: ['ruled', 'ruled'] }, []), 1);
 
   expect(getColor(rendering, 5200, 1505)).toEqual([0xc9, 0xda, 0xee]);
   expect(getColor(rendering, 1005, 1700)).toEqual([0xf2, 0xb8, 0xb5]);

@@ -19,8 +19,7 @@ import { createPaperLines } from './pdfOperators';
 import { drawStrokes } from './pdfStrokes';
 
 interface PaperSource {
-  paper: Paper;
-  pageCount: number;
+  papers: Paper[];
   pageHeight?: number | null;
 }
 
@@ -44,13 +43,9 @@ function extendPage(page: PDFPage, annotations: Annotation[]): void {
   page.setCropBox(x, y, width, height);
 }
 
-async function createPaperDocument({
-  paper,
-  pageCount,
-  pageHeight,
-}: PaperSource): Promise<PDFDocument> {
+async function createPaperDocument({ papers, pageHeight }: PaperSource): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+  for (const paper of papers) {
     const page = document.addPage(pageHeight ? [A4_SIZE.width, pageHeight] : PageSizes.A4);
     const size = { width: PAGE_WIDTH_UNITS, height: getPageHeightUnits(page.getSize()) };
     drawInPageUnits(page, createPaperLines(paper, size));

@@ -1,4 +1,6 @@
 import { findItem } from '@/database/library/libraryRepository';
+import { listNotebookPages } from '@/database/library/notebookPageRepository';
+import { getPageOrder } from '@/database/library/pageOrder';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
 import { getIntl } from '@/i18n/intl';
@@ -8,6 +10,7 @@ import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles'
 import {
   downloadAttachment,
   getContentFile,
+  listAttachmentPapers,
   readSnapshot,
   requireAttachment,
 } from '@/services/messages/attachments/attachmentFiles';
@@ -33,7 +36,10 @@ async function loadLibraryContent(
   itemId: string,
 ): Promise<ExportContent> {
   const item = requireItem(await findItem(account.database, type, itemId));
-  if (item.type === 'notebook') return { title: item.title, source: item };
+  if (item.type === 'notebook') {
+    const papers = (await listNotebookPages(account.database, itemId)).map(({ paper }) => paper);
+    return { title: item.title, source: { papers, pageHeight: item.pageHeight } };
+  }
   await ensureHandoutFile(account, item.fileKey);
   const path = getHandoutPath(account, item.fileKey);
   const bytes = await account.adapters.files.readBytes(path, 0, item.sizeBytes);
@@ -42,7 +48,7 @@ async function loadLibraryContent(
 
 async function loadAttachmentContent(account: Account, id: string): Promise<ExportContent> {
   const attachment = await downloadAttachment(account, id);
-  const { type, title, paper, pageCount, pageSizes, sizeBytes } = attachment;
+  const { type, title, pageSizes, sizeBytes } = attachment;
   if (type === 'book')
     throw new UserError(
       getIntl().formatMessage({
@@ -50,11 +56,12 @@ async function loadAttachmentContent(account: Account, id: string): Promise<Expo
         defaultMessage: 'Textbooks cannot be exported.',
       }),
     );
+  const snapshot = await readSnapshot(account, attachment);
   const pdfFile = getContentFile(account, attachment);
   const source: PdfSource = pdfFile
     ? { bytes: await account.adapters.files.readBytes(pdfFile.path, 0, sizeBytes ?? 0) }
-    : { paper: paper ?? 'ruled', pageCount: pageCount ?? 1, pageHeight: getPaperHeight(pageSizes) };
-  return { title, source, baseAnnotations: await readSnapshot(account, attachment) };
+    : { papers: listAttachmentPapers(attachment, snapshot), pageHeight: getPaperHeight(pageSizes) };
+  return { title, source, baseAnnotations: snapshot.annotations };
 }
 
 /** Opens the share sheet with the item as a PDF file that includes its annotations. */
@@ -72,10 +79,15 @@ export async function exportItem(
     ? loadAttachmentContent(account, itemId)
     : loadLibraryContent(account, type, itemId));
   await waitForAnnotations(account, itemId);
-  const listAnnotations = async (pageIndex: number) => [
-    ...baseAnnotations.filter((annotation) => annotation.pageIndex === pageIndex),
-    ...(await listPageAnnotations(account.database, itemId, pageIndex)),
-  ];
+  const pageOrder = await getPageOrder(account.database, itemId);
+  const listAnnotations = async (pageIndex: number) => {
+    const pageId = pageOrder.getPageId(pageIndex);
+    if (pageId === undefined) return [];
+    return [
+      ...baseAnnotations.filter((annotation) => annotation.pageId === pageId),
+      ...(await listPageAnnotations(account.database, itemId, pageId)),
+    ];
+  };
   const typefaces = await account.adapters.loadPrintFonts();
   const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces, options);
   // The teacher can remove it while a long export is prepared.

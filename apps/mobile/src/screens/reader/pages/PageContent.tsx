@@ -16,7 +16,7 @@ interface PageContentProps {
 }
 
 /** Everything of a page that lies under the annotations. */
-export function PageContent({ source, info: { bookPage }, page, scale }: PageContentProps) {
+export function PageContent({ source, info: { bookPage, paper }, page, scale }: PageContentProps) {
   switch (source.kind) {
     case 'book':
       return (
@@ -28,13 +28,15 @@ export function PageContent({ source, info: { bookPage }, page, scale }: PageCon
       return <PdfPage uri={source.uri} page={page} scale={scale} />;
     case 'paper':
       return (
-        <SupersampledView size={page} factor={scale}>
-          <PaperBackground
-            paper={source.paper}
-            width={page.width * scale}
-            height={page.height * scale}
-          />
-        </SupersampledView>
+        paper && (
+          <SupersampledView size={page} factor={scale}>
+            <PaperBackground
+              paper={paper}
+              width={page.width * scale}
+              height={page.height * scale}
+            />
+          </SupersampledView>
+        )
       );
   }
 }

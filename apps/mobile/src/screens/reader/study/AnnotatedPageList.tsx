@@ -5,6 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { listAnnotatedPages, type AnnotatedPage } from '@/database/reader/annotationRepository';
 import { annotations } from '@/database/schema/annotations';
+import { notebookPages } from '@/database/schema/library';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { createStyles, radii, spacing } from '@/theme';
@@ -37,7 +38,7 @@ export function AnnotatedPageList(props: PageListProps) {
   const { formatMessage } = useIntl();
   const query = useLocalQuery({
     queryKey: ['annotatedPages', props.itemId],
-    tables: [annotations],
+    tables: [annotations, notebookPages],
     read: (database) => listAnnotatedPages(database, props.itemId),
     gcTime: 0,
   });

@@ -3,6 +3,7 @@ import {
   listBookmarkedPages,
   removeBookmark,
 } from '@/database/reader/bookmarkRepository';
+import { notebookPages } from '@/database/schema/library';
 import { bookmarks } from '@/database/schema/study';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
@@ -12,7 +13,7 @@ export function useBookmarks(itemId: string) {
   const { database } = useAccount();
   const query = useLocalQuery({
     queryKey: ['bookmarks', itemId],
-    tables: [bookmarks],
+    tables: [bookmarks, notebookPages],
     read: (queryable) => listBookmarkedPages(queryable, itemId),
   });
   const add = useAction((pageIndex: number) => addBookmark(database, itemId, pageIndex));

@@ -26,6 +26,7 @@ async function openPdf() {
   loadReaderDocument.mockResolvedValue({
     title: 'Worksheet',
     pageCount: PAGE_SIZES.length,
+    pageIds: PAGE_SIZES.map((_size, index) => String(index)),
     source: { kind: 'pdf', uri: 'file:///worksheet.pdf', pageSizes: PAGE_SIZES },
   });
   const params = { itemType: 'notebook', itemId: 'item' };
@@ -49,7 +50,7 @@ async function moveStylus(samples) {
 }
 
 async function readStrokes({ database }, strokeCount) {
-  const listAnnotations = () => listPageAnnotations(database, 'item', 0);
+  const listAnnotations = () => listPageAnnotations(database, 'item', '0');
   await waitFor(async () => expect(await listAnnotations()).toHaveLength(strokeCount));
   return (await listAnnotations()).map(({ content }) => content);
 }

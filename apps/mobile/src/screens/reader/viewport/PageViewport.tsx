@@ -85,7 +85,6 @@ function useToolHandlers(pane: PaneContext) {
 function PageLayers(props: PageViewportProps & { viewport: Size }) {
   const { document, editor, camera, settledZoom, tool, markers, viewport } = props;
   const { pageCount, source } = document;
-  const paper = source.kind === 'paper' ? source.paper : null;
   const { openPages, pages, currentPage } = useOpenPages(props, viewport);
   const { toolContext, handlers, liveLayers, overlay } = useToolHandlers(props.pane);
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
@@ -139,7 +138,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
               defaultMessage:
                 '{paper, select, ruled {Page {pageLabel}, ruled paper} squared {Page {pageLabel}, squared paper} other {Page {pageLabel}}}',
             },
-            { paper, pageLabel: info.label },
+            { paper: info.paper, pageLabel: info.label },
           )}
           aria-hidden={page !== currentPage}
           style={styles.page}

@@ -78,9 +78,9 @@ async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: s
   const snapshots = await Promise.all(
     [...queued.map(({ payload }) => payload), ...stored]
       .flatMap(({ attachments }): AttachmentContent[] => attachments)
-      .map((attachment) => readSnapshot(context, attachment).catch(() => [])),
+      .map((attachment) => readSnapshot(context, attachment).catch(() => null)),
   );
-  return new Set(snapshots.flat().map(({ id }) => id));
+  return new Set(snapshots.flatMap((snapshot) => snapshot?.annotations ?? []).map(({ id }) => id));
 }
 
 /** Returns the attachment IDs of the options with annotations that are not known to be submitted. */
@@ -94,7 +94,7 @@ export async function listNewlyAnnotatedIds(
   for (const { attachment } of options) {
     const annotations = await listItemAnnotations(context.database, getAnnotatedItemId(attachment));
     const hasNewAnnotations = annotations.some(
-      ({ id, pageIndex }) => !submittedIds.has(id) && includesPage(attachment, pageIndex),
+      ({ id, pageId }) => !submittedIds.has(id) && includesPage(attachment, Number(pageId)),
     );
     if (hasNewAnnotations) attachmentIds.push(attachment.id);
   }

@@ -41,10 +41,10 @@ async function snapshotReceived(
     return { ...attachment, snapshotKey };
   }
   await downloadAttachment(context, attachment.id);
-  const baseAnnotations = await readSnapshot(context, attachment);
+  const base = await readSnapshot(context, attachment);
   return {
     ...attachment,
-    snapshotKey: await writeSnapshot(context, attachment.id, { baseAnnotations }),
+    snapshotKey: await writeSnapshot(context, attachment.id, { base }),
   };
 }
 

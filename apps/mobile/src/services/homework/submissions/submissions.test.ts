@@ -79,12 +79,19 @@ async function setUp(messages = []) {
 }
 
 function createNote(pageIndex: number, text: string) {
-  return { id: randomUUID(), pageIndex, zIndex: 0, content: { kind: 'note', x: 0, y: 0, text } };
+  return {
+    id: randomUUID(),
+    pageId: String(pageIndex),
+    zIndex: 0,
+    content: { kind: 'note', x: 0, y: 0, text },
+  };
 }
 
 async function readQueuedNotes(context) {
   const [{ payload }] = await listQueueEntries(context.database, messageHandler);
-  return (await readSnapshot(context, payload.attachments[0])).map(({ content }) => content.text);
+  return (await readSnapshot(context, payload.attachments[0])).annotations.map(
+    ({ content }) => content.text,
+  );
 }
 
 async function submitWorksheet(messages = []) {
@@ -209,7 +216,10 @@ describe('returnSubmission', () => {
   it("puts the corrections over the student's annotations", async () => {
     const submittedPages = { ...BOOK_PAGES, id: randomUUID(), snapshotKey: randomUUID() };
     const context = await setUp([createSubmission(2, { attachments: [submittedPages] })]);
-    const snapshot = JSON.stringify({ version: 1, annotations: [createNote(3, 'Answer')] });
+    const snapshot = JSON.stringify({
+      version: 1,
+      annotations: [{ ...createNote(3, 'Answer'), pageIndex: 3 }],
+    });
     await context.adapters.files.write(
       getSnapshotPath(context, submittedPages.snapshotKey),
       snapshot,

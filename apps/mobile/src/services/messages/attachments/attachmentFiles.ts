@@ -5,7 +5,7 @@ import {
   findAttachment,
   type Attachment,
 } from '@/database/messages/attachmentRepository';
-import type { Annotation } from '@/database/schema/annotations';
+import type { Paper } from '@/database/schema/library';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import type { QueuedFile } from '@/database/schema/sendQueue';
 import { getIntl } from '@/i18n/intl';
@@ -13,7 +13,10 @@ import type { AccountContext } from '@/services/common/accountContext';
 import { downloadFile } from '@/services/common/downloadFile';
 import { getAccountFilePath, getBackupKey } from '@/services/common/filePaths';
 import { getHandoutPath } from '@/services/library/itemFiles';
-import { parseAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
+import {
+  parseAnnotationSnapshot,
+  type Snapshot,
+} from '@/services/reader/annotations/annotationSnapshot';
 import { UserError } from '@/utils/common/userError';
 
 type PathContext = Pick<AccountContext, 'directoryPath'>;
@@ -35,11 +38,19 @@ export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
 export async function readSnapshot(
   context: AccountContext,
   { snapshotKey }: Pick<AttachmentContent, 'snapshotKey'>,
-): Promise<Annotation[]> {
-  if (!snapshotKey) return [];
+): Promise<Snapshot> {
+  if (!snapshotKey) return { annotations: [] };
   return parseAnnotationSnapshot(
     await context.adapters.files.readText(getSnapshotPath(context, snapshotKey)),
   );
+}
+
+/** Returns each page's paper, for an attachment that opens on paper. */
+export function listAttachmentPapers(
+  { pageCount, paper }: AttachmentContent,
+  { papers }: Snapshot,
+): Paper[] {
+  return Array.from({ length: pageCount ?? 1 }, (_, index) => papers?.[index] ?? paper ?? 'ruled');
 }
 
 /** Returns the PDF, audio or video file. It has the path of the library item with the same key. */

@@ -1,4 +1,5 @@
 import { findItem, type LibraryItem } from '@/database/library/libraryRepository';
+import { listNotebookPages } from '@/database/library/notebookPageRepository';
 import type { AttachmentContent, DraftAttachment } from '@/database/schema/messaging';
 import { getIntl } from '@/i18n/intl';
 import type { AccountContext } from '@/services/common/accountContext';
@@ -87,8 +88,16 @@ async function snapshotAttachment(
       ),
     );
   }
-  const snapshotKey = selection.includesAnnotations ? await writeSnapshot(context, itemId) : null;
-  return { ...getItemContent(item), snapshotKey };
+  const pages =
+    item.type === 'notebook' ? await listNotebookPages(context.database, itemId) : undefined;
+  const snapshotKey = selection.includesAnnotations
+    ? await writeSnapshot(context, itemId, { pages })
+    : null;
+  return {
+    ...getItemContent(item),
+    ...(pages?.[0] && { pageCount: pages.length, paper: pages[0].paper }),
+    snapshotKey,
+  };
 }
 
 /** Snapshots the current content of the attachments. Call it outside a transaction. */

@@ -26,7 +26,7 @@ export async function listSnapshotImageKeys(
   const cachedList = (await files.getSize(listPath)) ? await files.readText(listPath) : '';
   if (isJSON(cachedList)) return JSON.parse(cachedList) as string[];
   try {
-    const imageKeys = listImageKeys(await readSnapshot(context, { snapshotKey }));
+    const imageKeys = listImageKeys((await readSnapshot(context, { snapshotKey })).annotations);
     await files.write(listPath, JSON.stringify(imageKeys));
     return imageKeys;
   } catch (error) {

@@ -8,7 +8,7 @@ import { createAnnotationSnapshot, parseAnnotationSnapshot } from './annotationS
 const STROKE = { kind: 'pen', color: '#1D4ED8', width: 38, points: [10, 20, 50] };
 
 function createAnnotation(content = STROKE) {
-  return { id: randomUUID(), pageIndex: 2, zIndex: 1, content };
+  return { id: randomUUID(), pageId: '2', zIndex: 1, content };
 }
 
 function createSnapshot(changes) {
@@ -23,7 +23,7 @@ it("round-trips the annotations of one item, without another item's", async () =
 
   const snapshot = await createAnnotationSnapshot(database, 'sent');
 
-  expect(parseAnnotationSnapshot(snapshot)).toEqual(added);
+  expect(parseAnnotationSnapshot(snapshot).annotations).toEqual(added);
 });
 
 it('returns null for an item without annotations', async () => {
@@ -42,5 +42,5 @@ it.each([
 });
 
 it('asks for an update when the version is newer', () => {
-  expect(() => parseAnnotationSnapshot('{"version":2}')).toThrow('Update Deskleaf');
+  expect(() => parseAnnotationSnapshot('{"version":99}')).toThrow('Update Deskleaf');
 });

@@ -1,36 +1,75 @@
-import { LIMITS } from '@deskleaf/api-client';
+import { LIMITS, pageIndexSchema } from '@deskleaf/api-client';
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Queryable } from '@/database/database';
+import {
+  addPageIndexes,
+  createPageOrder,
+  getPageOrder,
+  type NotebookPage,
+} from '@/database/library/pageOrder';
 import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { annotationSchema, type Annotation } from '@/database/schema/annotations';
+import { PAPERS, type Paper } from '@/database/schema/library';
 import { getIntl } from '@/i18n/intl';
 import { UserError } from '@/utils/common/userError';
 import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 
-const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 2;
+const VERSION_1_KINDS = ['pen', 'highlighter', 'note'];
 
 const headerSchema = z.object({ version: z.int().min(1) });
-const snapshotSchema = z.object({ annotations: z.array(annotationSchema) });
+// A sent copy has numbered pages, so a snapshot names each page by its index in the copy.
+const snapshotSchema = z.object({
+  annotations: z.array(
+    annotationSchema.omit({ pageId: true }).extend({ pageIndex: pageIndexSchema }),
+  ),
+  papers: z.array(z.enum(PAPERS)).optional(),
+});
+
+export interface Snapshot {
+  annotations: Annotation[];
+  /** Each page's paper, when the pages of a notebook differ in it. */
+  papers?: Paper[];
+}
 
 export interface SnapshotOptions {
   /** Leaves out the annotations of all other pages. */
   pageRange?: PageRange;
-  /** Somebody else's annotations, which go under the item's own. */
-  baseAnnotations?: Annotation[];
+  /** The notebook pages that the copy consists of, in order. By default, all of them. */
+  pages?: NotebookPage[];
+  /** Somebody else's snapshot, whose annotations go under the item's own. */
+  base?: Snapshot;
 }
 
-/** Returns the item's annotations as the text of a snapshot file, or `null` when it has none. */
+/** Uses the oldest version that can hold the content, so that an older app opens what it can show. */
+function getSnapshotVersion({ annotations, papers }: Snapshot): number {
+  const hasNewerKind = annotations.some(({ content }) => !VERSION_1_KINDS.includes(content.kind));
+  return hasNewerKind || papers ? SNAPSHOT_VERSION : 1;
+}
+
+/** Returns the text of the item's snapshot file, or `null` when the file would be empty. */
 export async function createAnnotationSnapshot(
   database: Queryable,
   itemId: string,
-  { pageRange, baseAnnotations = [] }: SnapshotOptions = {},
+  { pageRange, pages, base }: SnapshotOptions = {},
 ): Promise<string | null> {
-  const annotations = [...baseAnnotations, ...(await listItemAnnotations(database, itemId))].filter(
-    ({ pageIndex }) => !pageRange || isInPageRange(pageRange, pageIndex),
-  );
-  if (annotations.length === 0) return null;
-  const snapshot = JSON.stringify({ version: SNAPSHOT_VERSION, annotations });
+  const pageOrder = pages
+    ? createPageOrder(pages.map(({ id }) => id))
+    : await getPageOrder(database, itemId);
+  const pagePapers = pages?.map(({ paper }) => paper);
+  const papers = new Set(pagePapers).size > 1 ? pagePapers : base?.papers;
+  const annotations = addPageIndexes(pageOrder, [
+    ...(base?.annotations ?? []),
+    ...(await listItemAnnotations(database, itemId)),
+  ]).filter(({ pageIndex }) => !pageRange || isInPageRange(pageRange, pageIndex));
+  if (annotations.length === 0 && !papers) return null;
+  const snapshot = JSON.stringify({
+    version: getSnapshotVersion({ annotations, papers }),
+    annotations: annotations.map((annotation) => omit(annotation, ['pageId'])),
+    papers,
+  });
   if (new TextEncoder().encode(snapshot).length > LIMITS.annotationSnapshotMaxBytes) {
     throw new UserError(
       getIntl().formatMessage({
@@ -43,11 +82,18 @@ export async function createAnnotationSnapshot(
 }
 
 /** Validates a snapshot from another device. It throws a `UserError` when it is unusable. */
-export function parseAnnotationSnapshot(snapshot: string): Annotation[] {
+export function parseAnnotationSnapshot(snapshot: string): Snapshot {
   try {
     const json: unknown = JSON.parse(snapshot);
-    if (headerSchema.parse(json).version === SNAPSHOT_VERSION) {
-      return snapshotSchema.parse(json).annotations;
+    if (headerSchema.parse(json).version <= SNAPSHOT_VERSION) {
+      const { annotations, papers } = snapshotSchema.parse(json);
+      return {
+        annotations: annotations.map(({ pageIndex, ...annotation }) => ({
+          ...annotation,
+          pageId: String(pageIndex),
+        })),
+        papers,
+      };
     }
   } catch (cause) {
     throw new UserError(

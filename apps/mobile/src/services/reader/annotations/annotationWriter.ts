@@ -60,9 +60,9 @@ export function createAnnotationWriter({ database, signal }: AccountContext) {
       if (retryTimer.failureCount === 0) store.setState({ status: 'saving' });
       void flushWrites();
     },
-    listUnsavedChanges(itemId: string, pageIndex: number): AnnotationChange[] {
+    listUnsavedChanges(itemId: string, pageId: string): AnnotationChange[] {
       return unsavedEntries
-        .filter((entry) => entry.itemId === itemId && entry.change.pageIndex === pageIndex)
+        .filter((entry) => entry.itemId === itemId && entry.change.pageId === pageId)
         .map((entry) => entry.change);
     },
   };

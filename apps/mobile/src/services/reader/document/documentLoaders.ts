@@ -1,4 +1,6 @@
 import { findItem } from '@/database/library/libraryRepository';
+import { listNotebookPages } from '@/database/library/notebookPageRepository';
+import { createNumberedPageIds } from '@/database/library/pageOrder';
 import type { Account } from '@/services/account/account';
 import { ensureHandoutFile } from '@/services/library/itemFiles';
 
@@ -8,17 +10,26 @@ import type { ReaderDocument, ReaderDocumentLoader, ReaderItemType } from './rea
 import { requireItem } from './requireItem';
 
 const loadNotebook: ReaderDocumentLoader = async ({ database }, itemId) => {
-  const { title, pageCount, paper, pageHeight } = requireItem(
-    await findItem(database, 'notebook', itemId),
-  );
-  return { title, pageCount, source: { kind: 'paper', paper, pageHeight } };
+  const { title, pageHeight } = requireItem(await findItem(database, 'notebook', itemId));
+  const pages = await listNotebookPages(database, itemId);
+  return {
+    title,
+    pageCount: pages.length,
+    pageIds: pages.map(({ id }) => id),
+    source: { kind: 'paper', papers: pages.map(({ paper }) => paper), pageHeight },
+  };
 };
 
 const loadHandout: ReaderDocumentLoader = async (account, itemId) => {
   const handout = requireItem(await findItem(account.database, 'handout', itemId));
   const { title, pageCount, pageSizes, fileKey } = handout;
   const uri = await ensureHandoutFile(account, fileKey);
-  return { title, pageCount, source: { kind: 'pdf', uri, pageSizes } };
+  return {
+    title,
+    pageCount,
+    pageIds: createNumberedPageIds(pageCount),
+    source: { kind: 'pdf', uri, pageSizes },
+  };
 };
 
 const DOCUMENT_LOADERS: Record<ReaderItemType, ReaderDocumentLoader> = {

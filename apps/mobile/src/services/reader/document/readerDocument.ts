@@ -8,12 +8,14 @@ export type ReaderItemType = RootRoutes['Reader']['itemType'];
 /** What is drawn under the annotations. */
 export type PageSource =
   | { kind: 'book'; bookId: string }
-  | { kind: 'paper'; paper: Paper; pageHeight?: number | null }
+  | { kind: 'paper'; papers: Paper[]; pageHeight?: number | null }
   | { kind: 'pdf'; uri: string; pageSizes: PageSize[] | null };
 
 export interface ReaderDocument {
   title: string;
   pageCount: number;
+  /** By page index. Only a notebook's can change. */
+  pageIds: string[];
   source: PageSource;
   /** Somebody else's annotations, shown read-only under the user's own. */
   baseAnnotations?: Annotation[];
