@@ -17,7 +17,7 @@ import { ToCorrectScreen } from '@/screens/homework/submissions/ToCorrectScreen'
 import { RecentlyDeletedScreen } from '@/screens/library/deleted/RecentlyDeletedScreen';
 import { KeptItemsScreen } from '@/screens/messages/kept/KeptItemsScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
-import { GuardedReaderScreen } from '@/screens/reader/GuardedReaderScreen';
+import { ReaderScreen } from '@/screens/reader/ReaderScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 
 import { NavigationRoot } from './NavigationRoot';
@@ -39,11 +39,7 @@ export function RootNavigator() {
 
         {/* Reader */}
         {/* The iOS back swipe would take over strokes and page turns that move to the right. */}
-        <Stack.Screen
-          name="Reader"
-          component={GuardedReaderScreen}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
 
         {/* Extras */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>

@@ -10,6 +10,7 @@ const TOOL_GLYPHS = {
   'tool-eraser': 'eraser',
   'tool-note': 'sticky-note',
   'tool-hand': 'hand',
+  'tool-split': 'columns-2',
   'tool-other': 'pencil-ruler',
   'tool-undo': 'undo-2',
   'tool-redo': 'redo-2',

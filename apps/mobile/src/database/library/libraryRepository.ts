@@ -121,7 +121,10 @@ export async function findItem<Type extends LibraryItemType>(
 }
 
 /** Returns the most recently opened items, followed by the newest unopened ones. */
-export async function listRecentItems(database: Queryable, limit: number): Promise<ReadableItem[]> {
+export async function listRecentItems(
+  database: Queryable,
+  limit?: number,
+): Promise<ReadableItem[]> {
   const query = { condition: isNotDeleted, order: desc(readingPositions.openedAt), limit };
   const types = ['book', 'notebook', 'handout'] as const;
   const itemLists = await Promise.all(types.map((type) => selectItems(database, type, query)));

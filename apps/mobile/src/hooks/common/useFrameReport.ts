@@ -19,6 +19,7 @@ export function useFrameReport(
     if (!isFocused) return;
     viewRef.current?.measure((_left, _top, width, height, x, y) => {
       if (viewRef.current && width > 0) setFrame(viewId, { x, y, width, height });
+      else removeFrame(viewId);
     });
   }
 

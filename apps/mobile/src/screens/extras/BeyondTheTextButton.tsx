@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useIntl } from '@/hooks/common/useIntl';
-import { useLayout } from '@/hooks/common/useLayout';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import { BEYOND_THE_TEXT } from './extraFormats';
@@ -11,12 +10,18 @@ import { BEYOND_THE_TEXT } from './extraFormats';
 interface BeyondTheTextButtonProps {
   hasPageExtras: boolean;
   isOpen: boolean;
+  hasLabel: boolean;
   onPress: () => void;
 }
 
-export function BeyondTheTextButton({ hasPageExtras, isOpen, onPress }: BeyondTheTextButtonProps) {
+export function BeyondTheTextButton({
+  hasPageExtras,
+  isOpen,
+  hasLabel,
+  onPress,
+}: BeyondTheTextButtonProps) {
   const { formatMessage } = useIntl();
-  const Control = useLayout().isCompact ? IconButton : Button;
+  const Control = hasLabel ? Button : IconButton;
   return (
     <Control
       label={formatMessage(BEYOND_THE_TEXT)}

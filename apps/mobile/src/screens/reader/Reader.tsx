@@ -1,13 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/common/IconButton';
-import { useAccount } from '@/hooks/common/useAccount';
 import { useIntl } from '@/hooks/common/useIntl';
 import { usePageInfo } from '@/hooks/reader/usePageInfo';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
-import { isFingerDrawingOn, type ToolSettings } from '@/stores/reader/readerToolStore';
 import { MAX_FORM_WIDTH, spacing } from '@/theme';
 
 import { AddPageButton } from './bars/AddPageButton';
@@ -27,6 +23,10 @@ import { usePaneContext } from './tools/usePaneContext';
 import { useReaderSlots } from './useReaderSlots';
 import { useReadingPosition } from './useReadingPosition';
 import { PageViewport } from './viewport/PageViewport';
+import { OpenBesideButton } from './workspace/OpenBesideButton';
+import { SwitchItemButton } from './workspace/SwitchItemButton';
+import { usePaneEvents } from './workspace/usePaneEvents';
+import { useCurrentPane, useWorkspace } from './workspace/workspaceContext';
 
 interface ReaderProps {
   itemType: ReaderItemType;
@@ -38,11 +38,6 @@ interface ReaderProps {
   isPageRequested: boolean;
   /** True when a teacher has a student's submission open. */
   isCorrecting: boolean;
-}
-
-/** The pen is ready in a notebook, and wherever it does not take the swipe away from a finger. */
-function getInitialTool(itemType: ReaderItemType, settings: ToolSettings): Tool {
-  return itemType === 'notebook' || !isFingerDrawingOn(settings) ? 'pen' : 'hand';
 }
 
 export function Reader({
@@ -64,18 +59,18 @@ export function Reader({
     initialPageIndex,
     isPageRequested,
   });
-  const { toolSettings } = useAccount();
-  const [selectedTool, setTool] = useState(() => getInitialTool(itemType, toolSettings.getState()));
+  const workspace = useWorkspace();
+  const { tool: selectedTool } = useCurrentPane();
   const availableTools = listAvailableTools(document);
   const tool = availableTools.includes(selectedTool) ? selectedTool : 'hand';
   const inks = useInks(isCorrecting);
-  const [areBarsHidden, setAreBarsHidden] = useState(false);
 
   const pageInfo = usePageInfo(document, pageIndex);
   const pageLabel = pageInfo?.label ?? '';
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage, jumpToPage };
   const slots = useReaderSlots(slotContext);
   const pane = usePaneContext(editor, slotContext);
+  usePaneEvents(editor, slotContext);
 
   async function jumpToPage(targetIndex: number): Promise<void> {
     await savePosition(targetIndex);
@@ -88,7 +83,7 @@ export function Reader({
   }
 
   function selectTool(nextTool: Tool): void {
-    setTool(nextTool);
+    workspace.selectTool(nextTool);
     const { hint } = TOOLS[nextTool];
     if (hint) showToast({ message: formatMessage(hint) });
   }
@@ -96,6 +91,7 @@ export function Reader({
   const topBar = (
     <ReaderTopBar
       title={document.title}
+      titleButton={<SwitchItemButton itemId={itemId} />}
       isReadOnly={document.isReadOnly}
       tool={tool}
       inks={inks}
@@ -104,11 +100,12 @@ export function Reader({
       goToPage={goToPage}
       onSelectTool={selectTool}
     >
+      <OpenBesideButton itemId={itemId} />
       {slots.topBarButtons}
       <ReaderMenuButton
         title={document.title}
         items={slots.menuItems ?? []}
-        onHideBars={() => setAreBarsHidden(true)}
+        onHideBars={() => workspace.store.setState({ areBarsHidden: true })}
       />
     </ReaderTopBar>
   );
@@ -122,17 +119,9 @@ export function Reader({
   return (
     <>
       <ReaderLayout
-        areBarsHidden={areBarsHidden}
-        topBar={
-          <>
-            {topBar}
-            <HomeworkBar
-              itemType={itemType}
-              itemId={itemId}
-              linkId={linkId}
-              pageIndex={pageIndex}
-            />
-          </>
+        topBar={topBar}
+        pageHeader={
+          <HomeworkBar itemType={itemType} itemId={itemId} linkId={linkId} pageIndex={pageIndex} />
         }
         pageControls={pageControls}
         sidePanel={slots.sidePanel}
@@ -158,15 +147,6 @@ export function Reader({
             </>
           )}
         </View>
-        {areBarsHidden && (
-          <IconButton
-            icon="contract-outline"
-            label={formatMessage({ id: 'reader.bars.show', defaultMessage: 'Show toolbars' })}
-            variant="tinted"
-            style={styles.showBarsButton}
-            onPress={() => setAreBarsHidden(false)}
-          />
-        )}
       </ReaderLayout>
       {slots.overlay}
     </>
@@ -184,5 +164,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  showBarsButton: { position: 'absolute', top: spacing.sm, start: spacing.sm },
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MAX_FORM_WIDTH } from '@/theme';
 
+import { PaneTopBar } from './workspace/PaneTopBar';
+import { useWorkspaceState } from './workspace/workspaceContext';
+
 interface ReaderLayoutProps {
-  areBarsHidden?: boolean;
   topBar: ReactNode;
+  /** Above the page, in this pane only. */
+  pageHeader?: ReactNode;
   pageControls?: ReactNode;
   /** Docked at the end side of the page; it sets its own width. */
   sidePanel?: ReactNode;
@@ -14,25 +17,15 @@ interface ReaderLayoutProps {
   children: ReactNode;
 }
 
-/** Extends the page area's colour under the status bar and the home indicator. */
-function SafeAreaBackground() {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const edges = { top: -top, right: -right, bottom: -bottom, left: -left };
-  return <View style={[useStyles().safeAreaBackground, edges]} />;
-}
-
-export function ReaderLayout({
-  areBarsHidden = false,
-  topBar,
-  pageControls,
-  sidePanel,
-  pageFooter,
-  children,
-}: ReaderLayoutProps) {
+/** The parts of one pane. */
+export function ReaderLayout(props: ReaderLayoutProps) {
+  const { topBar, pageHeader, pageControls, sidePanel, pageFooter, children } = props;
   const styles = useStyles();
+  const areBarsHidden = useWorkspaceState((state) => state.areBarsHidden);
   return (
     <>
-      {areBarsHidden ? <SafeAreaBackground /> : topBar}
+      <PaneTopBar>{topBar}</PaneTopBar>
+      {!areBarsHidden && <View style={styles.pageHeader}>{pageHeader}</View>}
       <View style={styles.body}>
         <View style={styles.pageArea}>
           <View style={styles.page}>
@@ -48,7 +41,7 @@ export function ReaderLayout({
 }
 
 const useStyles = createStyles((colors) => ({
-  safeAreaBackground: { position: 'absolute', backgroundColor: colors.surface },
+  pageHeader: { backgroundColor: colors.background },
   body: { flex: 1, flexDirection: 'row' },
   page: { flex: 1 },
   pageFooter: { alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH },

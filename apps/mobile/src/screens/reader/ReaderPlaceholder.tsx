@@ -10,6 +10,11 @@ import { radii, spacing } from '@/theme';
 import { PageMessage } from './pages/PageMessage';
 import { PAGE_COLOR } from './pages/PaperBackground';
 import { ReaderLayout } from './ReaderLayout';
+import { OpenBesideButton } from './workspace/OpenBesideButton';
+import { PaneMiniPlayerSlot } from './workspace/PaneMiniPlayerSlot';
+import { PaneTopBar } from './workspace/PaneTopBar';
+import { SwitchItemButton } from './workspace/SwitchItemButton';
+import { useCurrentPane, useIsSideBySide } from './workspace/workspaceContext';
 
 interface ReaderPlaceholderProps {
   /** `null` while the item is opening. */
@@ -21,6 +26,8 @@ interface ReaderPlaceholderProps {
 export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
   const { formatMessage } = useIntl();
   const navigation = useNavigation();
+  const { itemId } = useCurrentPane().item;
+  const isSideBySide = useIsSideBySide();
   const topBar = (
     <View style={styles.bar}>
       <IconButton
@@ -28,13 +35,15 @@ export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
         label={formatMessage({ id: 'common.back', defaultMessage: 'Back' })}
         onPress={() => navigation.goBack()}
       />
-      {!error && <Skeleton style={styles.title} />}
+      <View style={styles.titleArea}>{!error && <Skeleton style={styles.title} />}</View>
+      <SwitchItemButton itemId={itemId} />
+      {isSideBySide && <OpenBesideButton itemId={itemId} />}
     </View>
   );
   if (error) {
     return (
       <>
-        {topBar}
+        <PaneTopBar>{topBar}</PaneTopBar>
         <ErrorState
           title={formatMessage({
             id: 'reader.opening.failed',
@@ -43,11 +52,12 @@ export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
           error={error}
           onRetry={onRetry}
         />
+        <PaneMiniPlayerSlot />
       </>
     );
   }
   return (
-    <ReaderLayout topBar={topBar}>
+    <ReaderLayout topBar={topBar} pageFooter={<PaneMiniPlayerSlot />}>
       <View
         role="progressbar"
         aria-label={formatMessage({ id: 'reader.opening.label', defaultMessage: 'Opening' })}
@@ -64,7 +74,14 @@ export function ReaderPlaceholder({ error, onRetry }: ReaderPlaceholderProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  // As tall as `ReaderTopBar` with its border, so that the other pane does not move.
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingBottom: spacing.xs + 1,
+  },
+  titleArea: { flex: 1 },
   title: { width: 160, height: 20, borderRadius: radii.sm },
   pageArea: { flex: 1, alignItems: 'center', padding: spacing.gap },
   page: { flex: 1, aspectRatio: 3 / 4, maxWidth: '100%', backgroundColor: PAGE_COLOR },

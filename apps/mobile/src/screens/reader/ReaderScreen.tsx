@@ -1,52 +1,32 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
-import { clamp } from 'react-native-reanimated';
+import { useEffect, useRef, useState } from 'react';
 
 import { Screen } from '@/components/common/Screen';
-import { getLastPageIndex } from '@/database/reader/readingPositionRepository';
-import { usePermission } from '@/hooks/account/usePermission';
 import { useAccount } from '@/hooks/common/useAccount';
-import type { RootRoutes, RootScreenProps } from '@/navigation/routes';
-import type { Account } from '@/services/account/account';
-import { loadReaderDocument } from '@/services/reader/document/documentLoaders';
+import type { RootScreenProps } from '@/navigation/routes';
 
-import { useReaderHomework } from './homeworkBars/useReaderHomework';
-import { Reader } from './Reader';
-import { ReaderPlaceholder } from './ReaderPlaceholder';
-
-async function openItem(account: Account, { itemType, itemId, pageIndex }: RootRoutes['Reader']) {
-  const document = await loadReaderDocument(account, itemType, itemId);
-  const requestedIndex = pageIndex ?? (await getLastPageIndex(account.database, itemId));
-  return { document, initialPageIndex: clamp(requestedIndex, 0, document.pageCount - 1) };
-}
+import { ReaderPane } from './ReaderPane';
+import { WorkspaceContext } from './workspace/workspaceContext';
+import { WorkspaceLayout } from './workspace/WorkspaceLayout';
+import { createWorkspace } from './workspace/workspaceStore';
 
 export function ReaderScreen({ route: { params } }: RootScreenProps<'Reader'>) {
-  const account = useAccount();
-  const screenId = useId();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['readerItem', screenId, params],
-    queryFn: () => openItem(account, params),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  const homework = useReaderHomework(params.itemType, params.itemId, params.linkId);
-  const isReady = !homework.isPending && !!data;
-  const canReview = usePermission('submission.review');
+  const { toolSettings } = useAccount();
+  const [workspace] = useState(() => createWorkspace(params, toolSettings));
+
+  // Navigating to the Reader from inside it replaces `params`.
+  const openedParamsRef = useRef(params);
+  useEffect(() => {
+    if (openedParamsRef.current !== params) workspace.openItem(params);
+    openedParamsRef.current = params;
+  }, [workspace, params]);
+
   return (
-    <Screen hasMiniPlayerSlot={!isReady}>
-      {isReady ? (
-        <Reader
-          key={params.itemId}
-          itemType={params.itemType}
-          itemId={params.itemId}
-          linkId={params.linkId}
-          {...data}
-          isPageRequested={params.pageIndex !== undefined}
-          isCorrecting={canReview && homework.data?.owner?.kind === 'submission'}
-        />
-      ) : (
-        <ReaderPlaceholder error={error} onRetry={refetch} />
-      )}
+    <Screen hasMiniPlayerSlot={false}>
+      <WorkspaceContext value={workspace}>
+        <WorkspaceLayout>
+          <ReaderPane />
+        </WorkspaceLayout>
+      </WorkspaceContext>
     </Screen>
   );
 }

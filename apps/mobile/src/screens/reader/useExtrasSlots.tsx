@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { MiniPlayerSlot } from '@/components/common/MiniPlayerSlot';
 import { useLayout } from '@/hooks/common/useLayout';
 import { BeyondTheTextButton } from '@/screens/extras/BeyondTheTextButton';
 import { ExtraMarkers } from '@/screens/extras/ExtraMarkers';
@@ -10,16 +9,23 @@ import { useBookExtras } from '@/screens/extras/useBookExtras';
 import { useOpenExtra } from '@/screens/extras/useOpenExtra';
 
 import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
+import { PaneMiniPlayerSlot } from './workspace/PaneMiniPlayerSlot';
+import { useCurrentPane, useIsSideBySide } from './workspace/workspaceContext';
 
 /** Returns the parts of the Reader that show a book's extras and the mini player. */
 export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotContext): ReaderSlots {
-  const { isWide } = useLayout();
+  const { isCompact, isWide } = useLayout();
+  const { isActive } = useCurrentPane();
+  const isSideBySide = useIsSideBySide();
+  const canDock = isWide && !isSideBySide;
   const book = useBookExtras(document.source.kind === 'book' ? document.source.bookId : null);
   const openExtra = useOpenExtra(document.title);
   const [isOpen, setIsOpen] = useState(false);
   // Rotation swaps the sheet for the panel, so the scope cannot be their state.
   const [isWholeBook, setIsWholeBook] = useState(false);
-  if (!book?.extras.length) return { pageFooter: <MiniPlayerSlot /> };
+  // A docked list would otherwise turn into a sheet over the pane that has just opened.
+  useEffect(() => (isActive ? () => setIsOpen(false) : undefined), [isActive]);
+  if (!book?.extras.length) return { pageFooter: <PaneMiniPlayerSlot /> };
 
   function toggleList(): void {
     if (!isOpen) setIsWholeBook(false);
@@ -29,7 +35,7 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
   function showPage(targetIndex: number): void {
     goToPage(targetIndex);
     // The sheet would cover the page without any sign that it has turned.
-    if (isWholeBook && !isWide) setIsOpen(false);
+    if (isWholeBook && !canDock) setIsOpen(false);
   }
 
   const listExtras = (index: number) => book.extras.filter((extra) => extra.pageIndex === index);
@@ -42,7 +48,7 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
     onGoToPage: showPage,
     onClose: () => setIsOpen(false),
   };
-  const isDocked = isOpen && isWide;
+  const isDocked = isOpen && canDock;
   return {
     pageMarkers: (page) => (
       <ExtraMarkers extras={listExtras(page.pageIndex)} height={page.height} onOpen={openExtra} />
@@ -51,11 +57,12 @@ export function useExtrasSlots({ document, pageIndex, goToPage }: ReaderSlotCont
       <BeyondTheTextButton
         hasPageExtras={listExtras(pageIndex).length > 0}
         isOpen={isOpen}
+        hasLabel={!isCompact && !isSideBySide}
         onPress={toggleList}
       />
     ),
-    pageFooter: !isDocked && <MiniPlayerSlot />,
+    pageFooter: !isDocked && <PaneMiniPlayerSlot />,
     sidePanel: isDocked && <BeyondTheTextPanel {...listProps} />,
-    overlay: isOpen && !isWide && <BeyondTheTextSheet {...listProps} />,
+    overlay: isOpen && !canDock && <BeyondTheTextSheet {...listProps} />,
   };
 }

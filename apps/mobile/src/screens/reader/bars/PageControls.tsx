@@ -6,6 +6,7 @@ import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+import { useIsSideBySide } from '@/screens/reader/workspace/workspaceContext';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { JumpToPageSheet } from './JumpToPageSheet';
@@ -23,6 +24,7 @@ export function PageControls(props: PageControlsProps) {
   const { document, pageIndex, pageLabel, goToPage, jumpToPage, children } = props;
   const styles = useStyles();
   const { isCompact } = useLayout();
+  const isSideBySide = useIsSideBySide();
   const [openPanel, setOpenPanel] = useState<'strip' | 'jump' | null>(null);
   const isStripOpen = openPanel === 'strip';
 
@@ -32,12 +34,13 @@ export function PageControls(props: PageControlsProps) {
   }
 
   const progress = `${pageIndex + 1} / ${document.pageCount}`;
-  const printedPosition = isCompact
-    ? formatMessage(
-        { id: 'reader.page.shortTitle', defaultMessage: 'Page {pageLabel}' },
-        { pageLabel },
-      )
-    : `${pageLabel} (${progress})`;
+  const printedPosition =
+    isCompact || isSideBySide
+      ? formatMessage(
+          { id: 'reader.page.shortTitle', defaultMessage: 'Page {pageLabel}' },
+          { pageLabel },
+        )
+      : `${pageLabel} (${progress})`;
   return (
     <View style={styles.area}>
       <View style={styles.toastArea}>

@@ -65,6 +65,7 @@ function HistoryButton({ editor, direction, goToPage }: HistoryButtonProps) {
 
 interface ReaderTopBarProps extends ToolPickerProps, Pick<HistoryButtonProps, 'goToPage'> {
   title: string;
+  titleButton: ReactNode;
   isReadOnly?: boolean;
   /** The buttons at the trailing end. */
   children: ReactNode;
@@ -72,7 +73,7 @@ interface ReaderTopBarProps extends ToolPickerProps, Pick<HistoryButtonProps, 'g
 
 export function ReaderTopBar(props: ReaderTopBarProps) {
   const { formatMessage } = useIntl();
-  const { title, isReadOnly, goToPage, children, ...pickerProps } = props;
+  const { title, titleButton, isReadOnly, goToPage, children, ...pickerProps } = props;
   const { editor } = props.pane;
   const styles = useStyles();
   const navigation = useNavigation();
@@ -106,6 +107,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
             </Text>
             <SaveStatusText />
           </View>
+          {titleButton}
         </View>
         {isSingleRow && toolPicker}
         <HistoryButton editor={editor} direction="undo" goToPage={goToPage} />
@@ -125,7 +127,7 @@ const useStyles = createStyles((colors) => ({
   bar: { padding: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center' },
   leading: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1, paddingEnd: spacing.sm },
+  titles: { flexShrink: 1, paddingEnd: spacing.xs },
   trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   // The width of its buttons on a book, so that the tools stay still from one item to the next.
   balancedTrailing: { flex: 1, minWidth: 6 * MIN_TOUCH_SIZE },

@@ -5,6 +5,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useRootNavigation } from '@/navigation/routes';
+import { useCurrentPane, useWorkspace } from '@/screens/reader/workspace/workspaceContext';
 import type { ReaderItemType } from '@/services/reader/document/readerDocument';
 import { showToast } from '@/stores/common/overlayStore';
 
@@ -21,6 +22,8 @@ export function useRemoteChanges({ itemType, itemId, editor }: OpenItem) {
   const { formatMessage } = useIntl();
   const { database, librarySync } = useAccount();
   const navigation = useRootNavigation();
+  const { closePane } = useWorkspace();
+  const { paneId } = useCurrentPane();
 
   const showChanges = useEffectEvent(async () => {
     for (const pageIndex of editor.store.getState().pages.keys()) void editor.loadPage(pageIndex);
@@ -34,7 +37,7 @@ export function useRemoteChanges({ itemType, itemId, editor }: OpenItem) {
           defaultMessage: 'This was deleted for good on another device.',
         }),
       });
-      navigation.popToTop();
+      if (!closePane(paneId)) navigation.popToTop();
     }
   });
 

@@ -9,6 +9,7 @@ import { useThread } from '@/hooks/messages/useClassroom';
 import { useRootNavigation } from '@/navigation/routes';
 import { ReturnSheet } from '@/screens/homework/submissions/ReturnSheet';
 import { formatSubmissionTimes } from '@/screens/homework/submissions/submissionText';
+import { useCurrentPane, useWorkspace } from '@/screens/reader/workspace/workspaceContext';
 import { isPagedAttachment, isReturned } from '@/services/homework/submissions/submissionQueries';
 
 import { getCorrectionSteps, type CorrectionStep } from './correctionSteps';
@@ -23,6 +24,8 @@ export function CorrectionBar({
 }) {
   const { formatMessage } = useIntl();
   const navigation = useRootNavigation();
+  const { openItem } = useWorkspace();
+  const { paneId } = useCurrentPane();
   const [isReturning, setIsReturning] = useState(false);
   const submissions = useSubmissions(homeworkId).data?.submissions;
   const { current, previous, next, nextToCorrect, position } = getCorrectionSteps(
@@ -34,7 +37,7 @@ export function CorrectionBar({
   if (!current) return null;
 
   function openStep(step: CorrectionStep | undefined) {
-    if (step) navigation.setParams(getReaderParams(step.attachment));
+    if (step) openItem(getReaderParams(step.attachment), paneId);
   }
 
   const { submission } = current;
