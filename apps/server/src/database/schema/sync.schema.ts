@@ -24,6 +24,8 @@ export const syncAccounts = pgTable('sync_accounts', {
   version: bigint({ mode: 'number' }).notNull().default(0),
   /** The size of the records whose item is not deleted. */
   usedBytes: bigint({ mode: 'number' }).notNull().default(0),
+  /** The oldest API version that can read the account's records. */
+  minApiVersion: integer().notNull().default(1),
 });
 
 function createOwnerIdColumn() {
@@ -57,7 +59,7 @@ export const syncRecords = pgTable(
     /** Validated JSON, or null for a removed record. jsonb would reject U+0000 in a note. */
     data: text(),
     sizeBytes: integer().notNull(),
-    /** The last writer. For a deleted item, the device that deleted it. */
+    /** The last writer. For a deleted item or page, the device that deleted it. */
     deviceId: text().notNull(),
     /** Set while an item is in Recently deleted. */
     purgeAt: createTimestampColumn(),

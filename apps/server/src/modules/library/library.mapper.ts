@@ -1,4 +1,6 @@
+import { groupBy } from 'es-toolkit';
 import { isDeleted } from '../sync/merge-item.js';
+import { countPages } from '../sync/merge-page.js';
 import { type CollectionData, parseItemData } from '../sync/record-types.js';
 import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 import type { Collection, Notebook } from './dto/library.dto.js';
@@ -6,7 +8,7 @@ import type { Collection, Notebook } from './dto/library.dto.js';
 /** Reads an account's synced items and collections as the resources of `GET /library`. */
 export function mapLibraryRecords(
   ownerId: string,
-  rows: Pick<SyncRecordRow, 'type' | 'id' | 'data'>[],
+  rows: Pick<SyncRecordRow, 'type' | 'id' | 'itemId' | 'data'>[],
 ) {
   const collections = rows
     .filter(({ type }) => type === 'collection')
@@ -19,6 +21,8 @@ export function mapLibraryRecords(
     rows.filter(({ type }) => type === 'item').map(({ id, data }) => [id, parseItemData(data)]),
   );
 
+  const pageRecordsByItemId = groupBy(rows.filter(({ type }) => type === 'notebookPage'), ({ itemId }) => itemId);
+
   function getCollectionId(itemId: string): string | null {
     const collectionId = itemsById.get(itemId)?.collectionId;
     return collectionId && collectionIds.has(collectionId) ? collectionId : null;
@@ -26,7 +30,8 @@ export function mapLibraryRecords(
 
   const notebooks = [...itemsById].flatMap(([id, item]): Notebook[] => {
     if (item?.type !== 'notebook' || isDeleted(item)) return [];
-    const { title, paper, pageCount } = item;
+    const { title, paper } = item;
+    const pageCount = countPages(item.pageCount, pageRecordsByItemId[id] ?? []);
     const updatedAt = new Date(item.updatedAt);
     return [{ id, ownerId, title, paper, pageCount, collectionId: getCollectionId(id), updatedAt }];
   });

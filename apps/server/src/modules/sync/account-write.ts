@@ -62,6 +62,11 @@ export class AccountWrite {
     this.changedRecords.set(formatKey(row), row);
   }
 
+  /** Returns the current state of every record that `findRecord` finds. */
+  listRecords(): SyncRecordRow[] {
+    return [...new Map([...this.storedRecords, ...this.changedRecords]).values()];
+  }
+
   listChangedRecords(): SyncRecordRow[] {
     return [...this.changedRecords.values()];
   }

@@ -122,7 +122,7 @@ const DATA_SCHEMAS = {
   item: itemSchema.nullable(),
   collection: collectionSchema.nullable(),
   annotation: annotationSchema,
-  notebookPage: notebookPageSchema.nullable(),
+  notebookPage: notebookPageSchema,
   readingPosition: readingPositionSchema.nullable(),
   bookmark: z.object({}).nullable(),
   annotatedAttachment: annotatedAttachmentSchema.nullable(),
@@ -168,6 +168,14 @@ export function validateChange(change: SyncChange): ValidChange | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** Captures the page ID in an annotation's canonical data, which starts with it. Also valid in SQL. */
+export const ANNOTATION_PAGE_PATTERN = /^\{"page(?:Id|Index)":"?([^",]+)/;
+
+/** Returns undefined for an erased annotation. */
+export function getAnnotationPageId(data: string): string | undefined {
+  return ANNOTATION_PAGE_PATTERN.exec(data)?.[1];
 }
 
 export function parseItemData(data: string | null | undefined): ItemData | null {

@@ -22,7 +22,7 @@ function mergeData(change: ValidChange, stored: SyncRecordRow | undefined, isPur
   return isPurged && change.type !== 'annotation' ? null : change.data;
 }
 
-/** Writes every type of record except items. */
+/** Writes every type of record except items and pages. */
 @Injectable()
 export class RecordWriterService {
   constructor(private readonly itemWriter: ItemWriterService) {}

@@ -4,7 +4,7 @@ import { LIMITS } from '../../common/limits.js';
 import { buildBulkInsert } from '../../database/bulk-insert.js';
 import { Database, type Transaction } from '../../database/database.js';
 import type { AnnotatedItem, SyncRecord } from './dto/sync.dto.js';
-import { ERASED_DATA } from './record-types.js';
+import { ANNOTATION_PAGE_PATTERN, ERASED_DATA } from './record-types.js';
 import {
   SYNC_STREAMS,
   type SyncStream,
@@ -22,6 +22,8 @@ interface VersionRange {
 type ItemKey = Pick<SyncRecordRow, 'ownerId' | 'itemId'>;
 
 const hasContent = and(isNotNull(syncRecords.data), ne(syncRecords.data, ERASED_DATA));
+
+const annotationPageId = sql`substring(${syncRecords.data} from ${ANNOTATION_PAGE_PATTERN.source}::text)`;
 
 function isInRange({ ownerId, cursor, version }: VersionRange, stream: SyncStream) {
   return and(
@@ -53,6 +55,13 @@ export class SyncRecordsRepository {
       );
   }
 
+  findPageRecords(transaction: Transaction, ownerId: string, itemIds: string[]) {
+    return transaction
+      .select()
+      .from(syncRecords)
+      .where(and(eq(syncRecords.ownerId, ownerId), inArray(syncRecords.itemId, itemIds), eq(syncRecords.type, 'notebookPage')));
+  }
+
   async findItem(transaction: Transaction, { ownerId, itemId }: ItemKey) {
     return (await this.findByIds(transaction, ownerId, [itemId])).find(
       (row) => row.type === 'item',
@@ -76,10 +85,10 @@ export class SyncRecordsRepository {
     return row!.sizeBytes;
   }
 
-  /** Whether a device other than `deviceId` added an annotation to the item after `baseVersion`. */
+  /** Whether a device other than `deviceId` annotated the item, or its page, after `baseVersion`. */
   async hasConcurrentAnnotation(
     transaction: Transaction,
-    item: ItemKey & { deviceId: string; baseVersion: number },
+    item: ItemKey & { deviceId: string; baseVersion: number; pageId?: string },
   ): Promise<boolean> {
     const rows = await transaction
       .select({ id: syncRecords.id })
@@ -91,6 +100,7 @@ export class SyncRecordsRepository {
           eq(syncRecords.type, 'annotation'),
           ne(syncRecords.deviceId, item.deviceId),
           hasContent,
+          item.pageId === undefined ? undefined : eq(annotationPageId, item.pageId),
         ),
       )
       .limit(1);
@@ -151,15 +161,15 @@ export class SyncRecordsRepository {
   }
 
   findShelfRecords(ownerId: string) {
-    const { type, id, data, stream } = syncRecords;
+    const { type, id, itemId, data, stream } = syncRecords;
     return this.database
-      .select({ type, id, data })
+      .select({ type, id, itemId, data })
       .from(syncRecords)
       .where(
         and(
           eq(syncRecords.ownerId, ownerId),
           eq(stream, 'library'),
-          inArray(type, ['item', 'collection']),
+          inArray(type, ['item', 'collection', 'notebookPage']),
           isNotNull(data),
         ),
       );

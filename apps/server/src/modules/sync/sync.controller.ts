@@ -3,6 +3,7 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import type { AuthenticatedUser } from '../../common/authenticated-user.js';
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
 import { ApiErrors } from '../../common/decorators/api-errors.decorator.js';
+import { ApiVersion } from '../../common/decorators/api-version.decorator.js';
 import {
   SyncPullRequest,
   SyncPullResponse,
@@ -22,8 +23,9 @@ export class SyncController {
   pushChanges(
     @CurrentUser() user: AuthenticatedUser,
     @Body() request: SyncPushRequest,
+    @ApiVersion() apiVersion?: string,
   ): Promise<SyncPushResponse> {
-    return this.sync.pushChanges(user.id, request);
+    return this.sync.pushChanges(user.id, request, apiVersion);
   }
 
   @Post('pull')
@@ -33,7 +35,8 @@ export class SyncController {
   pullRecords(
     @CurrentUser() user: AuthenticatedUser,
     @Body() request: SyncPullRequest,
+    @ApiVersion() apiVersion?: string,
   ): Promise<SyncPullResponse> {
-    return this.sync.pullRecords(user.id, request);
+    return this.sync.pullRecords(user.id, request, apiVersion);
   }
 }

@@ -4,6 +4,7 @@ import { AnnotationImagesRepository } from './annotation-images.repository.js';
 import { AnnotationImagesService } from './annotation-images.service.js';
 import { FileItemsRepository } from './file-items.repository.js';
 import { ItemWriterService } from './item-writer.service.js';
+import { PageWriterService } from './page-writer.service.js';
 import { RecordWriterService } from './record-writer.service.js';
 import { SyncAccountsRepository } from './sync-accounts.repository.js';
 import { SyncRecordsRepository } from './sync-records.repository.js';
@@ -18,6 +19,7 @@ import { SyncService } from './sync.service.js';
     AnnotationImagesService,
     FileItemsRepository,
     ItemWriterService,
+    PageWriterService,
     RecordWriterService,
     SyncAccountsRepository,
     SyncRecordsRepository,

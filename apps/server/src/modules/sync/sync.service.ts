@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { groupBy, partition, uniq } from 'es-toolkit';
+import { findApiVersionError } from '../../common/api-version.js';
 import { ApiException } from '../../common/errors/api-exception.js';
 import { LIMITS } from '../../common/limits.js';
 import { Database } from '../../database/database.js';
@@ -16,12 +17,15 @@ import type {
   SyncRequest,
 } from './dto/sync.dto.js';
 import { ItemWriterService } from './item-writer.service.js';
+import { PageWriterService } from './page-writer.service.js';
 import { type ValidChange, validateChange } from './record-types.js';
 import { RecordWriterService } from './record-writer.service.js';
 import { SyncAccountsRepository } from './sync-accounts.repository.js';
 import { SyncRecordsRepository } from './sync-records.repository.js';
 
 const SERVER_DEVICE_ID = 'server';
+/** An older app cannot read the records of this version, and would move its cursor past them. */
+const PAGE_ID_API_VERSION = 2;
 
 function createUnknownCursorError(): ApiException {
   return new ApiException('sync_cursor_unknown');
@@ -36,12 +40,13 @@ export class SyncService {
     private readonly accounts: SyncAccountsRepository,
     private readonly records: SyncRecordsRepository,
     private readonly itemWriter: ItemWriterService,
+    private readonly pageWriter: PageWriterService,
     private readonly recordWriter: RecordWriterService,
     private readonly files: FilesRepository,
     private readonly images: AnnotationImagesService,
   ) {}
 
-  async pushChanges(ownerId: string, request: SyncPushRequest): Promise<SyncPushResponse> {
+  async pushChanges(ownerId: string, request: SyncPushRequest, apiVersion?: string): Promise<SyncPushResponse> {
     const { deviceId } = request;
     await this.getVerifiedVersions(ownerId, request);
     const changes = request.changes.map(validateChange);
@@ -50,6 +55,9 @@ export class SyncService {
     return this.runWrite(ownerId, deviceId, async (write) => {
       const outcomesByChange = await this.applyChanges(write, validChanges);
       const { version } = write.account;
+      if (write.listChangedRecords().length > 0 && Number(apiVersion) >= PAGE_ID_API_VERSION) {
+        write.account.minApiVersion = PAGE_ID_API_VERSION;
+      }
       const device = { ownerId, deviceId, seenVersion: version };
       await this.accounts.raiseSeenVersion(device, write.transaction);
       const outcomes = changes.map(
@@ -59,9 +67,11 @@ export class SyncService {
     });
   }
 
-  async pullRecords(ownerId: string, request: SyncPullRequest): Promise<SyncPullResponse> {
+  async pullRecords(ownerId: string, request: SyncPullRequest, apiVersion?: string): Promise<SyncPullResponse> {
     const { deviceId, stream, cursor, itemId } = request;
-    const { version, seenVersion } = await this.getVerifiedVersions(ownerId, request);
+    const { version, seenVersion, minApiVersion } = await this.getVerifiedVersions(ownerId, request);
+    const versionError = findApiVersionError(apiVersion, minApiVersion);
+    if (versionError) throw versionError;
     if (cursor > version) throw createUnknownCursorError();
     if (version > seenVersion) {
       await this.accounts.raiseSeenVersion({ ownerId, deviceId, seenVersion: version });
@@ -126,13 +136,16 @@ export class SyncService {
   /** Items go first, because their state decides what happens to their other records. */
   private async applyChanges(write: AccountWrite, changes: ValidChange[]) {
     const outcomesByChange = new Map<ValidChange, SyncOutcome>();
-    const [itemChanges, otherChanges] = partition(changes, ({ type }) => type === 'item');
+    const [itemChanges, childChanges] = partition(changes, ({ type }) => type === 'item');
+    const [pageChanges, otherChanges] = partition(childChanges, ({ type }) => type === 'notebookPage');
     await this.loadRecords(write, itemChanges);
     for (const change of itemChanges) {
       outcomesByChange.set(change, await this.itemWriter.applyChange(write, change));
     }
     // Purging an item clears its other records, so those are loaded after the items are written.
-    await this.loadRecords(write, otherChanges);
+    await this.loadRecords(write, childChanges);
+    const pageOutcomes = await this.pageWriter.applyChanges(write, pageChanges);
+    pageOutcomes.forEach((outcome, change) => outcomesByChange.set(change, outcome));
     const imageRejections = await this.images.reserveImages(write, otherChanges);
     imageRejections.forEach((outcome, change) => outcomesByChange.set(change, outcome));
     const changesByItemId = groupBy(
@@ -143,6 +156,7 @@ export class SyncService {
       const outcomes = await this.recordWriter.applyChanges(write, itemId, group);
       group.forEach((change, index) => outcomesByChange.set(change, outcomes[index]!));
     }
+    await this.pageWriter.restoreAnnotatedPages(write);
     return outcomesByChange;
   }
 }

@@ -45,7 +45,7 @@ export class SyncRecord {
 export class SyncChange extends SyncRecord {
   @ApiProperty({
     type: [String],
-    description: 'The fields of an item that changed. `*` sends the whole item again.',
+    description: 'The fields of an item or page that changed. `*` sends the whole record again.',
   })
   @IsArray()
   @IsString({ each: true })
