@@ -20,12 +20,17 @@ import {
   listItems,
   updateItem,
 } from '../../apps/mobile/src/database/library/libraryRepository';
+import {
+  excludeDeletedPages,
+  listAllPages,
+} from '../../apps/mobile/src/database/library/pageOrder';
+import { listPageAnnotations } from '../../apps/mobile/src/database/reader/annotationRepository';
 import { saveReadingPosition } from '../../apps/mobile/src/database/reader/readingPositionRepository';
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
 import { TRACKED_TABLES } from '../../apps/mobile/src/database/sync/trackedTables';
 import { createAccount } from '../support/accounts';
 import { backUpServer } from './serverBackup';
-import { SyncDevice, synchronizeAll } from './syncDevice';
+import { createStroke, SyncDevice, synchronizeAll } from './syncDevice';
 
 const SEED = Number(process.env.SYNC_SEED ?? 2027);
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 15);
@@ -36,6 +41,11 @@ interface Model {
   /** Neither erased, nor drawn before their notebook was deleted for good. */
   notebookIdsByStrokeId: Map<string, string>;
   erasedIds: Set<string>;
+  pageIdsByStrokeId: Map<string, string>;
+  /** The strokes that a device had on a page when it deleted that page. */
+  deletedPageStrokeIds: Set<string>;
+  /** Inserted pages that no device has deleted, alone or for good with their notebook. */
+  notebookIdsByPageId: Map<string, string>;
   restoreServer: () => Promise<void>;
 }
 
@@ -43,6 +53,7 @@ interface Step {
   device: SyncDevice;
   model: Model;
   choice: number;
+  pageChoice: number;
 }
 
 function selectElement(elements, choice: number) {
@@ -63,8 +74,20 @@ function withCollection(edit) {
   };
 }
 
-const drawStroke = withNotebook(async (id, { device, model }) => {
-  model.notebookIdsByStrokeId.set(await device.drawStroke(id), id);
+function withPage(edit, isDeleted = false) {
+  return withNotebook(async (id, step: Step) => {
+    const allPages = await listAllPages(step.device.database, id);
+    const pages = isDeleted
+      ? allPages.filter((page) => page.isDeleted)
+      : excludeDeletedPages(allPages);
+    if (pages.length > 0) await edit(id, selectElement(pages, step.pageChoice).id, step);
+  });
+}
+
+const drawStroke = withPage(async (id, pageId, { device, model }) => {
+  const strokeId = await device.drawStroke(id, createStroke(20, pageId));
+  model.notebookIdsByStrokeId.set(strokeId, id);
+  model.pageIdsByStrokeId.set(strokeId, pageId);
 });
 
 function loseConnection(): never {
@@ -100,7 +123,28 @@ const ACTIONS: Record<string, [weight: number, run: (step: Step) => unknown]> = 
     }),
   ],
   createNotebook: [1, ({ device }) => device.createNotebook()],
-  addPage: [2, withNotebook((id, { device }) => device.insertPage(id))],
+  insertPage: [
+    4,
+    withNotebook(async (id, { device, model, pageChoice }) => {
+      model.notebookIdsByPageId.set(await device.insertPage(id, pageChoice), id);
+    }),
+  ],
+  movePage: [
+    4,
+    withPage((id, pageId, { device, choice }) => device.movePage(id, pageId, choice % 4)),
+  ],
+  setPaper: [1, withPage((id, pageId, { device }) => device.setPaper(id, pageId, 'squared'))],
+  deletePage: [
+    5,
+    withPage(async (id, pageId, { device, model }) => {
+      if (!(await device.deletePage(id, pageId))) return;
+      model.notebookIdsByPageId.delete(pageId);
+      for (const stroke of await listPageAnnotations(device.database, id, pageId)) {
+        model.deletedPageStrokeIds.add(stroke.id);
+      }
+    }),
+  ],
+  restorePage: [2, withPage((id, pageId, { device }) => device.restorePage(id, pageId), true)],
   turnPage: [
     2,
     withNotebook((id, step) => saveReadingPosition(step.device.database, id, String(step.choice))),
@@ -136,6 +180,9 @@ const ACTIONS: Record<string, [weight: number, run: (step: Step) => unknown]> = 
       await device.purgeItem(id);
       for (const [strokeId, notebookId] of model.notebookIdsByStrokeId) {
         if (notebookId === id) model.notebookIdsByStrokeId.delete(strokeId);
+      }
+      for (const [pageId, notebookId] of model.notebookIdsByPageId) {
+        if (notebookId === id) model.notebookIdsByPageId.delete(pageId);
       }
       // Erasures that were not sent yet go with the notebook.
       model.erasedIds.clear();
@@ -188,6 +235,7 @@ const stepArbitrary = fc.record({
   ),
   deviceIndex: fc.nat(2),
   choice: fc.nat(30),
+  pageChoice: fc.nat(5),
 });
 
 /** Tombstones are left out: a device drops those of a purged item. */
@@ -200,17 +248,38 @@ async function readTables({ database }: SyncDevice) {
   );
 }
 
+/** Each stroke is on its page, and a page is gone only if its deleter had all of its strokes. */
+async function expectPagesKept(device: SyncDevice, model: Model) {
+  for (const [pageId, notebookId] of model.notebookIdsByPageId) {
+    expect(await device.listPageIds(notebookId)).toContain(pageId);
+  }
+  for (const { id, itemId, pageId } of await device.database.select().from(annotations)) {
+    expect(pageId).toBe(model.pageIdsByStrokeId.get(id));
+    if (model.notebookIdsByStrokeId.has(id) && !model.deletedPageStrokeIds.has(id)) {
+      expect(await device.listPageIds(itemId)).toContain(pageId);
+    }
+  }
+}
+
 async function runScenario(account, steps) {
   const ownerId = account.profile.id;
   const restoreServer = await backUpServer(ownerId);
-  const model = { ownerId, notebookIdsByStrokeId: new Map(), erasedIds: new Set(), restoreServer };
+  const model = {
+    ownerId,
+    notebookIdsByStrokeId: new Map(),
+    erasedIds: new Set(),
+    pageIdsByStrokeId: new Map(),
+    deletedPageStrokeIds: new Set(),
+    notebookIdsByPageId: new Map(),
+    restoreServer,
+  };
   const devices = await Promise.all([0, 1, 2].map(() => SyncDevice.open(account)));
   await devices[0].createNotebook();
   await devices[0].createNotebook();
   for (const device of devices) await device.synchronize();
 
-  for (const { action, deviceIndex, choice } of steps) {
-    await ACTIONS[action][1]({ device: devices[deviceIndex], model, choice });
+  for (const { action, deviceIndex, ...choices } of steps) {
+    await ACTIONS[action][1]({ device: devices[deviceIndex], model, ...choices });
   }
   await synchronizeAll(...devices);
   const newDevice = await SyncDevice.open(account);
@@ -224,6 +293,7 @@ async function runScenario(account, steps) {
   const strokeIds = await newDevice.getStrokeIds();
   expect([...model.notebookIdsByStrokeId.keys()].filter((id) => !strokeIds.has(id))).toEqual([]);
   expect([...model.erasedIds].filter((id) => strokeIds.has(id))).toEqual([]);
+  await expectPagesKept(newDevice, model);
 }
 
 test('three devices converge with no lost stroke under random edits and faults', async () => {

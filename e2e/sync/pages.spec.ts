@@ -38,7 +38,9 @@ test('keeps the pages that two devices added offline, each with its own stroke',
 
   await expectPageIds(['0', '1', '2', ...[...pageIds].sort()]);
   for (const [index, pageId] of pageIds.entries()) {
-    expect(await listPageAnnotations(phone.database, notebookId, pageId)).toMatchObject([{ id: strokeIds[index] }]);
+    expect(await listPageAnnotations(phone.database, notebookId, pageId)).toMatchObject([
+      { id: strokeIds[index] },
+    ]);
   }
 });
 
@@ -58,7 +60,10 @@ test("merges one device's move with another's change of paper", async () => {
 
   await synchronizeAll(tablet, phone);
 
-  expect((await listNotebookPages(tablet.database, notebookId))[0]).toMatchObject({ id: '2', paper: 'squared' });
+  expect((await listNotebookPages(tablet.database, notebookId))[0]).toMatchObject({
+    id: '2',
+    paper: 'squared',
+  });
 });
 
 test('deletes a page that another device has only moved', async () => {

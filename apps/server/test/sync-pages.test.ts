@@ -4,7 +4,16 @@ import { API_VERSION, API_VERSION_HEADER } from '../src/common/api-version.js';
 import { createUser, type TestUser } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 
-const NOTEBOOK = { type: 'notebook', title: 'Notes', paper: 'ruled', pageCount: 2, collectionId: null, createdAt: 1, updatedAt: 1, deletedAt: null };
+const NOTEBOOK = {
+  type: 'notebook',
+  title: 'Notes',
+  paper: 'ruled',
+  pageCount: 2,
+  collectionId: null,
+  createdAt: 1,
+  updatedAt: 1,
+  deletedAt: null,
+};
 const PAGE = { sortKey: 'd0001', paper: 'ruled', isDeleted: false };
 const CONTENT = { kind: 'note', x: 0, y: 0, text: 'Revise' };
 const RELEASED_APP = { deviceId: 'released', headers: {} };
@@ -19,7 +28,12 @@ function createChange(type: string, id: string, data: object, fields: string[] =
 }
 
 function createPageChange(pageId: string, values: object = {}) {
-  return createChange('notebookPage', `${itemId}:${pageId}`, { ...PAGE, ...values }, Object.keys(values));
+  return createChange(
+    'notebookPage',
+    `${itemId}:${pageId}`,
+    { ...PAGE, ...values },
+    Object.keys(values),
+  );
 }
 
 function createNoteChange(page: object) {
@@ -27,7 +41,11 @@ function createNoteChange(page: object) {
 }
 
 function sendRequest({ deviceId, headers }: typeof RELEASED_APP, path: string, body: object) {
-  return server.createClient(user).post(path).set(headers).send({ deviceId, knownVersion: 0, ...body });
+  return server
+    .createClient(user)
+    .post(path)
+    .set(headers)
+    .send({ deviceId, knownVersion: 0, ...body });
 }
 
 async function pushChanges(app: typeof RELEASED_APP, ...changes: object[]) {
@@ -81,13 +99,16 @@ describe('an app with API version 1', () => {
     expect((await pullRecords(RELEASED_APP)).body.records).toHaveLength(1);
   });
 
-  it.each(['library', 'annotations'])('cannot pull the %s stream once the current app has written', async (stream) => {
-    await pushChanges(CURRENT_APP, createNoteChange({ pageId: '0' }));
+  it.each(['library', 'annotations'])(
+    'cannot pull the %s stream once the current app has written',
+    async (stream) => {
+      await pushChanges(CURRENT_APP, createNoteChange({ pageId: '0' }));
 
-    const response = await pullRecords(RELEASED_APP, stream);
+      const response = await pullRecords(RELEASED_APP, stream);
 
-    expect(response.body).toMatchObject({ statusCode: 503, code: 'app_update_required' });
-  });
+      expect(response.body).toMatchObject({ statusCode: 503, code: 'app_update_required' });
+    },
+  );
 
   it('gets 426 when it states its version', async () => {
     await pushChanges(CURRENT_APP, createPageChange(randomUUID()));

@@ -21,7 +21,10 @@ export function mapLibraryRecords(
     rows.filter(({ type }) => type === 'item').map(({ id, data }) => [id, parseItemData(data)]),
   );
 
-  const pageRecordsByItemId = groupBy(rows.filter(({ type }) => type === 'notebookPage'), ({ itemId }) => itemId);
+  const pageRecordsByItemId = groupBy(
+    rows.filter(({ type }) => type === 'notebookPage'),
+    ({ itemId }) => itemId,
+  );
 
   function getCollectionId(itemId: string): string | null {
     const collectionId = itemsById.get(itemId)?.collectionId;

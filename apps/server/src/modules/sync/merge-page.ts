@@ -12,7 +12,10 @@ export function isNumberedPage(pageId: string): boolean {
 }
 
 /** Counts a notebook's pages that are not deleted. */
-export function countPages(numberedPageCount: number, pageRecords: Pick<SyncRecordRow, 'id' | 'data'>[]): number {
+export function countPages(
+  numberedPageCount: number,
+  pageRecords: Pick<SyncRecordRow, 'id' | 'data'>[],
+): number {
   let pageCount = numberedPageCount;
   for (const { id, data } of pageRecords) {
     const page = parsePageData(data);

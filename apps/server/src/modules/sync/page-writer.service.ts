@@ -4,7 +4,13 @@ import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { isRecordDeleted } from './merge-item.js';
 import { countPages, isNumberedPage, mergePage, parsePageData } from './merge-page.js';
-import { getAnnotationPageId, getRecordPageId, type PageData, parseItemData, type ValidChange } from './record-types.js';
+import {
+  getAnnotationPageId,
+  getRecordPageId,
+  type PageData,
+  parseItemData,
+  type ValidChange,
+} from './record-types.js';
 import { SyncRecordsRepository } from './sync-records.repository.js';
 
 const TYPE = 'notebookPage';
@@ -18,8 +24,13 @@ function findNotebook(write: AccountWrite, itemId: string) {
   return item?.type === 'notebook' ? item : undefined;
 }
 
-/** Returns false when the record does not fit in the quota. A restoration always fits. */
-function savePage(write: AccountWrite, key: PageKey, page: PageData | null, deviceId = write.deviceId): boolean {
+/** Returns false when the record does not fit in the quota. */
+function savePage(
+  write: AccountWrite,
+  key: PageKey,
+  page: PageData | null,
+  deviceId = write.deviceId,
+): boolean {
   const data = page && JSON.stringify(page);
   const stored = write.findRecord({ type: TYPE, id: key.id });
   const isCounted = !isRecordDeleted(write.findRecord({ type: 'item', id: key.itemId }));
@@ -39,7 +50,9 @@ export class PageWriterService {
     const outcomesByChange = new Map<ValidChange, SyncOutcome>();
     if (changes.length === 0) return outcomesByChange;
     const itemIds = uniq(changes.map(({ itemId }) => itemId));
-    write.addStoredRecords(await this.records.findPageRecords(write.transaction, write.ownerId, itemIds));
+    write.addStoredRecords(
+      await this.records.findPageRecords(write.transaction, write.ownerId, itemIds),
+    );
     for (const change of sortBy(changes, [({ data }) => Number(parsePageData(data)?.isDeleted)])) {
       outcomesByChange.set(change, await this.applyChange(write, change));
     }
@@ -76,7 +89,8 @@ export class PageWriterService {
     const stored = write.findRecord(change);
     const previous = parsePageData(stored?.data);
     const next = previous ? mergePage(previous, incoming, fields) : incoming;
-    if (next.isDeleted && !previous?.isDeleted) next.isDeleted = await this.canDeletePage(write, change);
+    if (next.isDeleted && !previous?.isDeleted)
+      next.isDeleted = await this.canDeletePage(write, change);
 
     const isPurged = write.findRecord({ type: 'item', id: itemId })?.data === null;
     const keepsDeleter = previous?.isDeleted && next.isDeleted && !fields.includes('isDeleted');

@@ -37,14 +37,22 @@ export class SyncAccountsRepository {
   /** Returns the account's version and the highest one that the device was given. */
   async getVersions(ownerId: string, deviceId: string) {
     const [row] = await this.database
-      .select({ version: syncAccounts.version, minApiVersion: syncAccounts.minApiVersion, seenVersion: syncDevices.seenVersion })
+      .select({
+        version: syncAccounts.version,
+        minApiVersion: syncAccounts.minApiVersion,
+        seenVersion: syncDevices.seenVersion,
+      })
       .from(syncAccounts)
       .leftJoin(
         syncDevices,
         and(eq(syncDevices.ownerId, ownerId), eq(syncDevices.deviceId, deviceId)),
       )
       .where(eq(syncAccounts.ownerId, ownerId));
-    return { version: row?.version ?? 0, seenVersion: row?.seenVersion ?? 0, minApiVersion: row?.minApiVersion };
+    return {
+      version: row?.version ?? 0,
+      seenVersion: row?.seenVersion ?? 0,
+      minApiVersion: row?.minApiVersion,
+    };
   }
 
   async raiseSeenVersion(

@@ -59,7 +59,13 @@ export class SyncRecordsRepository {
     return transaction
       .select()
       .from(syncRecords)
-      .where(and(eq(syncRecords.ownerId, ownerId), inArray(syncRecords.itemId, itemIds), eq(syncRecords.type, 'notebookPage')));
+      .where(
+        and(
+          eq(syncRecords.ownerId, ownerId),
+          inArray(syncRecords.itemId, itemIds),
+          eq(syncRecords.type, 'notebookPage'),
+        ),
+      );
   }
 
   async findItem(transaction: Transaction, { ownerId, itemId }: ItemKey) {

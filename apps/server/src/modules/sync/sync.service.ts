@@ -46,7 +46,11 @@ export class SyncService {
     private readonly images: AnnotationImagesService,
   ) {}
 
-  async pushChanges(ownerId: string, request: SyncPushRequest, apiVersion?: string): Promise<SyncPushResponse> {
+  async pushChanges(
+    ownerId: string,
+    request: SyncPushRequest,
+    apiVersion?: string,
+  ): Promise<SyncPushResponse> {
     const { deviceId } = request;
     await this.getVerifiedVersions(ownerId, request);
     const changes = request.changes.map(validateChange);
@@ -67,9 +71,16 @@ export class SyncService {
     });
   }
 
-  async pullRecords(ownerId: string, request: SyncPullRequest, apiVersion?: string): Promise<SyncPullResponse> {
+  async pullRecords(
+    ownerId: string,
+    request: SyncPullRequest,
+    apiVersion?: string,
+  ): Promise<SyncPullResponse> {
     const { deviceId, stream, cursor, itemId } = request;
-    const { version, seenVersion, minApiVersion } = await this.getVerifiedVersions(ownerId, request);
+    const { version, seenVersion, minApiVersion } = await this.getVerifiedVersions(
+      ownerId,
+      request,
+    );
     const versionError = findApiVersionError(apiVersion, minApiVersion);
     if (versionError) throw versionError;
     if (cursor > version) throw createUnknownCursorError();
@@ -137,7 +148,10 @@ export class SyncService {
   private async applyChanges(write: AccountWrite, changes: ValidChange[]) {
     const outcomesByChange = new Map<ValidChange, SyncOutcome>();
     const [itemChanges, childChanges] = partition(changes, ({ type }) => type === 'item');
-    const [pageChanges, otherChanges] = partition(childChanges, ({ type }) => type === 'notebookPage');
+    const [pageChanges, otherChanges] = partition(
+      childChanges,
+      ({ type }) => type === 'notebookPage',
+    );
     await this.loadRecords(write, itemChanges);
     for (const change of itemChanges) {
       outcomesByChange.set(change, await this.itemWriter.applyChange(write, change));

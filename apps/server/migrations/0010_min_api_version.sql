@@ -1,0 +1,1 @@
+ALTER TABLE "sync_accounts" ADD COLUMN "min_api_version" integer DEFAULT 1 NOT NULL;
