@@ -1,5 +1,7 @@
 import { v5 } from 'uuid';
 
+import type { QueuedFile } from '@/database/schema/sendQueue';
+
 import type { AccountContext } from './accountContext';
 
 /** Publishers' files are cached once per device; only a licence reveals their keys. */
@@ -39,4 +41,18 @@ export function getPreviewImagePath(
  */
 export function getBackupKey({ session }: AccountContext, fileKey: string): string {
   return v5(fileKey, session.profile.authUserId);
+}
+
+export function getImageDirectoryPath({
+  directoryPath,
+}: Pick<AccountContext, 'directoryPath'>): string {
+  return `${directoryPath}/images`;
+}
+
+/** The JPEG file of a picture or a clip. */
+export function getImageFile(
+  context: Pick<AccountContext, 'directoryPath'>,
+  key: string,
+): QueuedFile {
+  return { key, kind: 'image', path: `${getImageDirectoryPath(context)}/${key}.jpg` };
 }

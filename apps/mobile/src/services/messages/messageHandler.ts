@@ -13,7 +13,7 @@ import type { AttachmentContent } from '@/database/schema/messaging';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
-import { getImageFile } from '@/services/reader/annotations/annotationImages';
+import { getImageFile } from '@/services/common/filePaths';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 import { listAttachmentFiles } from './attachments/attachmentFiles';

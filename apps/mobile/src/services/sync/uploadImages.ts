@@ -5,7 +5,7 @@ import { listChangesAwaitingImage } from '@/database/reader/annotationImageRepos
 import type { Rejection } from '@/database/schema/sync';
 import { rejectChanges } from '@/database/sync/changeRepository';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getImageFile } from '@/services/reader/annotations/annotationImages';
+import { getImageFile } from '@/services/common/filePaths';
 
 import { createFileUploader } from './uploadFile';
 

@@ -3,8 +3,7 @@ import { unwrap } from '@deskleaf/api-client';
 import type { Attachment } from '@/database/messages/attachmentRepository';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
-import { getBackupKey } from '@/services/common/filePaths';
-import { getImageFile } from '@/services/reader/annotations/annotationImages';
+import { getBackupKey, getImageFile } from '@/services/common/filePaths';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 import { listAttachmentFiles } from './attachmentFiles';

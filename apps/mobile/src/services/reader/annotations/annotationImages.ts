@@ -2,22 +2,10 @@ import { ApiError } from '@deskleaf/api-client';
 import { uniq } from 'es-toolkit';
 
 import type { Annotation } from '@/database/schema/annotations';
-import type { QueuedFile } from '@/database/schema/sendQueue';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertSpaceAvailable, downloadFile } from '@/services/common/downloadFile';
-import { getBackupKey } from '@/services/common/filePaths';
+import { getBackupKey, getImageFile } from '@/services/common/filePaths';
 import { createId } from '@/utils/common/createId';
-
-type PathContext = Pick<AccountContext, 'directoryPath'>;
-
-export function getImageDirectoryPath({ directoryPath }: PathContext): string {
-  return `${directoryPath}/images`;
-}
-
-/** The JPEG file of a picture or a clip. */
-export function getImageFile(context: PathContext, key: string): QueuedFile {
-  return { key, kind: 'image', path: `${getImageDirectoryPath(context)}/${key}.jpg` };
-}
 
 export function listImageKeys(annotations: Pick<Annotation, 'content'>[]): string[] {
   return uniq(
