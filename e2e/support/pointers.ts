@@ -21,6 +21,11 @@ export function createLine(start: Point, end: Point, stepCount = 10): Point[] {
   }));
 }
 
+/** Returns the closed outline of the rectangle with these opposite corners. */
+export function createLoop(start: Point, end: Point): Point[] {
+  return [start, { x: end.x, y: start.y }, end, { x: start.x, y: end.y }, start];
+}
+
 export async function sendStylusEvent(
   page: Page,
   type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',

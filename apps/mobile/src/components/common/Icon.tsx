@@ -8,6 +8,8 @@ const TOOL_GLYPHS = {
   'tool-pen': 'pen',
   'tool-highlighter': 'highlighter',
   'tool-eraser': 'eraser',
+  'tool-stroke': 'spline',
+  'tool-lasso': 'lasso',
   'tool-note': 'sticky-note',
   'tool-hand': 'hand',
   'tool-split': 'columns-2',

@@ -18,6 +18,7 @@ import { startAttachmentStorage } from '@/services/messages/attachments/attachme
 import { ClassroomSync } from '@/services/messages/catchUp/classroomSync';
 import { startRealtime } from '@/services/messages/catchUp/realtime';
 import { DraftService } from '@/services/messages/draftService';
+import { createAnnotationClipboard } from '@/services/reader/annotations/annotationClipboard';
 import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
 import { startHandoutTextDownloads } from '@/services/reader/readingSupport/handoutTexts';
 import { loadToolSettings } from '@/services/reader/toolSettingsStorage';
@@ -55,6 +56,7 @@ function startServices(context: AccountContext) {
     bookDownloads,
     sendQueue: startAccountSendQueue(context),
     annotationWriter,
+    annotationClipboard: createAnnotationClipboard(),
     drafts: new DraftService({ ...context, annotationWriter, librarySync }),
   };
 }

@@ -12,6 +12,8 @@ export interface InkSettings {
 export interface ToolSettings extends Record<InkTool, InkSettings> {
   /** Replaces `pen` on a student's submission, so that corrections stand out from the answers. */
   correctionPen: InkSettings;
+  /** Whether the eraser removes the part of a stroke that it touches, or all of it. */
+  eraserMode: 'partial' | 'stroke';
   hasSeenStylus: boolean;
   /** Applies once `hasSeenStylus` is set; until then fingers always draw. */
   allowsFingerDrawing: boolean;
@@ -49,6 +51,7 @@ const DEFAULT_SETTINGS: ToolSettings = {
   pen: { color: pen.colors.blue, width: pen.widths.medium },
   highlighter: { color: highlighter.colors.yellow, width: highlighter.widths.medium },
   correctionPen: { color: pen.colors.red, width: pen.widths.medium },
+  eraserMode: 'partial',
   hasSeenStylus: false,
   allowsFingerDrawing: false,
 };

@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import type { AnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
 
@@ -16,7 +18,7 @@ export interface History {
 export const EMPTY_HISTORY: History = { undo: [], redo: [] };
 
 function excludeAnnotations(annotations: Annotation[], excluded: Annotation[]): Annotation[] {
-  return annotations.filter(({ id }) => !excluded.some((other) => other.id === id));
+  return differenceBy(annotations, excluded, ({ id }) => id);
 }
 
 /** Matches the order of `listPageAnnotations`. */
@@ -26,11 +28,13 @@ function isDrawnAfter(first: Annotation, second: Annotation): boolean {
 
 /** Returns the page's annotations after `change`, in drawing order. Repeating it is harmless. */
 export function applyChange(annotations: Annotation[], change: AnnotationChange): Annotation[] {
-  const result =
-    change.removed.length > 0 ? excludeAnnotations(annotations, change.removed) : [...annotations];
-  for (const annotation of change.added) {
+  const { added, removed } = change;
+  // An update does not restore an annotation that another device has erased.
+  const erased = removed.length > 0 ? excludeAnnotations(removed, annotations) : [];
+  const result = excludeAnnotations(annotations, [...removed, ...added]);
+  for (const annotation of excludeAnnotations(added, erased)) {
     const index = result.findLastIndex((other) => !isDrawnAfter(other, annotation));
-    if (result[index]?.id !== annotation.id) result.splice(index + 1, 0, annotation);
+    result.splice(index + 1, 0, annotation);
   }
   return result;
 }
@@ -55,6 +59,7 @@ export function recordChange(history: History, entry: HistoryEntry): History {
 /**
  * Reverts the latest entry of one stack and records the reversal on the other. A removed ID has a
  * tombstone, so its annotation returns under a new ID, which the remaining entries then refer to.
+ * An updated annotation keeps its ID.
  */
 export function revertChange(
   history: History,
@@ -63,15 +68,23 @@ export function revertChange(
 ): { history: History; change: AnnotationChange } | null {
   const entry = history[direction].at(-1);
   if (!entry) return null;
-  const restoredById = new Map(entry.removed.map((old) => [old.id, { ...old, id: createId() }]));
+  const newIdsByOldId = new Map(
+    excludeAnnotations(entry.removed, entry.added).map(({ id }) => [id, createId()]),
+  );
+  const replaceIds = (annotations: Annotation[]) =>
+    annotations.map((annotation) => {
+      const id = newIdsByOldId.get(annotation.id);
+      return id ? { ...annotation, id } : annotation;
+    });
   const change = {
     pageId: entry.pageId,
-    added: [...restoredById.values()],
+    added: replaceIds(entry.removed),
     removed: entry.added,
   };
   const remainingEntries = history[direction].slice(0, -1).map((other) => ({
     ...other,
-    added: other.added.map((annotation) => restoredById.get(annotation.id) ?? annotation),
+    added: replaceIds(other.added),
+    removed: replaceIds(other.removed),
   }));
   return {
     change,

@@ -19,14 +19,14 @@ import {
 } from '@/screens/reader/viewport/geometry';
 import type { Camera } from '@/screens/reader/viewport/useCamera';
 
-import { createInkCache, type InkView } from './inkCache';
+import { createInkCache, type InkLayer, type InkView } from './inkCache';
 import { recordInkFrame } from './inkFrame';
 
 /** Skia reads the current frame from the JavaScript thread at mount, so disposal trails behind. */
 const RETAINED_FRAME_COUNT = 4;
 
-/** Returns the pictures of the stored strokes by page index. It follows the editor without renders. */
-function useStoredInk(editor: AnnotationEditor, view: InkView) {
+/** Returns the pictures of `layer` by page index. It follows the editor without renders. */
+function useStoredInk(editor: AnnotationEditor, view: InkView, layer: InkLayer) {
   const pictures = useSharedValue<Record<number, SkPicture>>({});
   const inkCache = useMemo(() => {
     const replacePicture = (pageIndex: number, picture: SkPicture | null) => {
@@ -37,12 +37,15 @@ function useStoredInk(editor: AnnotationEditor, view: InkView) {
       if (picture) nextPictures[pageIndex] = picture;
       pictures.set(nextPictures);
     };
-    return createInkCache((pageIndex, picture) => scheduleOnUI(replacePicture, pageIndex, picture));
-  }, [pictures]);
+    return createInkCache(layer, (pageIndex, picture) => scheduleOnUI(replacePicture, pageIndex, picture));
+  }, [pictures, layer]);
 
   useEffect(() => {
-    inkCache.update(view, editor.store.getState().pages);
-    return editor.store.subscribe(({ pages }) => inkCache.update(view, pages));
+    const { store, selection } = editor;
+    const updateInk = () => inkCache.update(view, store.getState().pages, selection.store.getState().selected);
+    updateInk();
+    const subscriptions = [store.subscribe(updateInk), selection.store.subscribe(updateInk)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [editor, inkCache, view]);
   useEffect(() => inkCache.clear, [inkCache]);
   return pictures;
@@ -89,7 +92,9 @@ export function InkCanvas({
     () => ({ pages, viewport, zoom: settledZoom, pixelRatio }),
     [pages, viewport, settledZoom, pixelRatio],
   );
-  const storedInk = useStoredInk(editor, view);
+  const storedInk = useStoredInk(editor, view, 'stored');
+  const selectedInk = useStoredInk(editor, view, 'selected');
+  const baseInk = useStoredInk(editor, view, 'base');
   const { zoom, position } = camera;
 
   const frame = useDerivedValue(() => {
@@ -97,6 +102,8 @@ export function InkCanvas({
       pageIndex: page.pageIndex,
       rect: getPageRect(page, viewport, zoom.get(), position.get()),
       storedInk: storedInk.get()[page.pageIndex],
+      selectedInk: selectedInk.get()[page.pageIndex],
+      baseInk: baseInk.get()[page.pageIndex],
     }));
     return recordInkFrame(framePages, liveLayers, viewport, pixelRatio);
   });

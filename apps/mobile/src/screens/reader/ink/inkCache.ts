@@ -1,7 +1,10 @@
 import type { SkPicture } from '@shopify/react-native-skia';
+import { difference, intersection } from 'es-toolkit';
+import { shallow } from 'zustand/shallow';
 
-import { isStroke, PAGE_WIDTH_UNITS, type Stroke } from '@/database/schema/annotations';
+import { isStroke, PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
 import type { PageAnnotations } from '@/screens/reader/editing/annotationEditor';
+import type { SelectedAnnotations } from '@/screens/reader/selection/selection';
 import {
   convertToPageUnits,
   getPageRect,
@@ -39,15 +42,30 @@ function getDetailRegion(page: PageLayout, { viewport, zoom, pixelRatio }: InkVi
   };
 }
 
-function listStrokes(page: PageAnnotations | undefined): Stroke[] {
-  return [...(page?.base ?? []), ...(page?.own ?? [])]
+/** The annotations that each of a page's pictures shows. */
+const LAYER_FILTERS = {
+  stored: ({ base, own }, selected) => [...base, ...(selected ? difference(own, selected) : own)],
+  selected: ({ own }, selected) => (selected ? intersection(own, selected) : []),
+  base: ({ base }) => base,
+} satisfies Record<string, (page: PageAnnotations, selected?: Annotation[]) => Annotation[]>;
+
+export type InkLayer = keyof typeof LAYER_FILTERS;
+
+interface InkSource {
+  annotations?: PageAnnotations;
+  selected?: Annotation[];
+}
+
+function listStrokes(layer: InkLayer, { annotations, selected }: InkSource): Stroke[] {
+  if (!annotations) return [];
+  return LAYER_FILTERS[layer](annotations, selected)
     .map(({ content }) => content)
     .filter(isStroke);
 }
 
-/** Keeps a picture for each page of the view. `onPicture` takes ownership; `null` releases a page. */
-export function createInkCache(onPicture: (pageIndex: number, picture: SkPicture | null) => void) {
-  const entries = new Map<number, { ink: PageInk; annotations?: PageAnnotations }>();
+/** Keeps a picture of `layer` for each page with such strokes. `onPicture` takes ownership; `null` releases a page. */
+export function createInkCache(layer: InkLayer, onPicture: (pageIndex: number, picture: SkPicture | null) => void) {
+  const entries = new Map<number, { ink: PageInk; source?: InkSource }>();
 
   function retainPages(pages: PageLayout[]): void {
     for (const [pageIndex, { ink }] of entries) {
@@ -58,18 +76,21 @@ export function createInkCache(onPicture: (pageIndex: number, picture: SkPicture
     }
   }
 
-  function updatePage(page: PageLayout, view: InkView, annotations?: PageAnnotations): void {
-    const { ink, annotations: drawn } = entries.get(page.pageIndex) ?? { ink: createPageInk() };
-    entries.set(page.pageIndex, { ink, annotations });
+  function updatePage(page: PageLayout, view: InkView, source: InkSource): void {
+    const { ink, source: drawn } = entries.get(page.pageIndex) ?? { ink: createPageInk() };
+    entries.set(page.pageIndex, { ink, source });
     const isRedrawn = ink.setRegions(getOverviewRegion(page, view), getDetailRegion(page, view));
-    if (annotations !== drawn) ink.setStrokes(listStrokes(annotations));
-    if (isRedrawn || annotations !== drawn) onPicture(page.pageIndex, ink.recordPicture());
+    const hasNewStrokes = !shallow(source, drawn) && ink.setStrokes(listStrokes(layer, source));
+    if (isRedrawn || hasNewStrokes) onPicture(page.pageIndex, ink.recordPicture());
   }
 
   return {
-    update(view: InkView, annotationsByPage: ReadonlyMap<number, PageAnnotations>): void {
+    update(view: InkView, annotationsByPage: ReadonlyMap<number, PageAnnotations>, selection: SelectedAnnotations | null): void {
       retainPages(view.pages);
-      for (const page of view.pages) updatePage(page, view, annotationsByPage.get(page.pageIndex));
+      for (const page of view.pages) {
+        const selected = selection?.pageIndex === page.pageIndex ? selection.annotations : undefined;
+        updatePage(page, view, { annotations: annotationsByPage.get(page.pageIndex), selected });
+      }
     },
     clear: () => retainPages([]),
   };

@@ -5,12 +5,11 @@
 import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
-import type { LiveLayer } from '@/screens/reader/tools/toolDefinition';
-import type { Rect, Size } from '@/screens/reader/viewport/geometry';
+import type { LiveLayer, LivePage } from '@/screens/reader/tools/toolDefinition';
+import type { Size } from '@/screens/reader/viewport/geometry';
 
-interface FramePage {
+interface FramePage extends LivePage {
   pageIndex: number;
-  rect: Rect;
   storedInk: SkPicture | undefined;
 }
 
@@ -30,7 +29,7 @@ function drawPage(
   );
   canvas.scale(scale, scale);
   if (page.storedInk) canvas.drawPicture(page.storedInk);
-  for (const layer of liveLayers) layer.draw(canvas, page.pageIndex);
+  for (const layer of liveLayers) layer.draw(canvas, page.pageIndex, page);
   canvas.restore();
 }
 

@@ -1,4 +1,5 @@
 import { ClipOp, Skia, type SkPath, type SkPicture } from '@shopify/react-native-skia';
+import { difference } from 'es-toolkit';
 
 import type { Stroke } from '@/database/schema/annotations';
 import type { Rect } from '@/screens/reader/viewport/geometry';
@@ -22,11 +23,6 @@ function isRectInside(inner: Rect, outer: Rect): boolean {
     inner.x + inner.width <= outer.x + outer.width &&
     inner.y + inner.height <= outer.y + outer.height
   );
-}
-
-function subtractStrokes(strokes: Stroke[], excludedStrokes: Stroke[]): Stroke[] {
-  const excludedSet = new Set(excludedStrokes);
-  return strokes.filter((stroke) => !excludedSet.has(stroke));
 }
 
 /**
@@ -59,8 +55,8 @@ export function createPageInk() {
   }
 
   function repaintChanges(previousStrokes: Stroke[]): void {
-    const removedStrokes = subtractStrokes(previousStrokes, strokes);
-    const changedStrokes = [...removedStrokes, ...subtractStrokes(strokes, previousStrokes)];
+    const removedStrokes = difference(previousStrokes, strokes);
+    const changedStrokes = [...removedStrokes, ...difference(strokes, previousStrokes)];
     for (const layer of [overview, detail]) layer?.repaintStrokes(strokes, changedStrokes);
     for (const stroke of removedStrokes) {
       pathsByStroke.get(stroke)?.dispose();
@@ -77,20 +73,22 @@ export function createPageInk() {
       return overview !== previousOverview || detail !== previousDetail;
     },
 
-    /** `nextStrokes` are in drawing order and compared by identity. */
-    setStrokes(nextStrokes: Stroke[]): void {
+    /** `nextStrokes` are in drawing order and compared by identity. Returns whether they differ. */
+    setStrokes(nextStrokes: Stroke[]): boolean {
       const previousStrokes = strokes;
       strokes = nextStrokes;
       if (previousStrokes.some((stroke, index) => stroke !== nextStrokes[index])) {
         repaintChanges(previousStrokes);
-        return;
+        return true;
       }
       const addedStrokes = nextStrokes.slice(previousStrokes.length);
       for (const layer of [overview, detail]) layer?.appendStrokes(addedStrokes);
+      return addedStrokes.length > 0;
     },
 
-    /** The picture is in page units and keeps its tiles alive. The caller disposes it. */
-    recordPicture(): SkPicture {
+    /** The picture is in page units and keeps its tiles alive. The caller disposes it. `null` is no ink. */
+    recordPicture(): SkPicture | null {
+      if (strokes.length === 0) return null;
       const recorder = Skia.PictureRecorder();
       const canvas = recorder.beginRecording(overview?.area);
       if (detail) {

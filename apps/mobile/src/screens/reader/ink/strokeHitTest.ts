@@ -27,11 +27,12 @@ export function getStrokeBounds(stroke: Stroke): Rect {
   return bounds;
 }
 
-function listSegments(points: Point[]): Segment[] {
+/** The first segment has no length, so a single point has one too. */
+export function listSegments<Vertex extends Point>(points: Vertex[]): [Vertex, Vertex][] {
   return points.map((point, index) => [points[index - 1] ?? point, point]);
 }
 
-function getDistanceToSegment(point: Point, [start, end]: Segment): number {
+export function getDistanceToSegment(point: Point, [start, end]: Segment): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
@@ -53,16 +54,35 @@ function getSegmentDistance(first: Segment, second: Segment): number {
   );
 }
 
+/** Returns a function that lists the segments of `path` within `radius` of a stroke's bounds. */
+export function createSegmentFilter(path: Point[], radius: number): (stroke: Stroke) => Segment[] {
+  const pathBounds = getSampleBounds(path, radius);
+  const entries = listSegments(path).map((segment) => ({
+    segment,
+    bounds: getSampleBounds(segment, radius),
+  }));
+  return (stroke) => {
+    const strokeBounds = getStrokeBounds(stroke);
+    if (!doRectsIntersect(strokeBounds, pathBounds)) return [];
+    return entries
+      .filter(({ bounds }) => doRectsIntersect(strokeBounds, bounds))
+      .map(({ segment }) => segment);
+  };
+}
+
 /** Returns a test for the strokes that a disc of `radius` touches as it moves along `path`. */
 export function createStrokeHitTest(path: Point[], radius: number): (stroke: Stroke) => boolean {
-  const pathBounds = getSampleBounds(path, radius);
-  const pathSegments = listSegments(path);
-  return (stroke) =>
-    doRectsIntersect(getStrokeBounds(stroke), pathBounds) &&
-    listSegments(decodeSamples(stroke.points)).some((strokeSegment) =>
-      pathSegments.some(
-        (pathSegment) =>
-          getSegmentDistance(strokeSegment, pathSegment) <= radius + stroke.width / 2,
-      ),
+  const listNearbySegments = createSegmentFilter(path, radius);
+  return (stroke) => {
+    const pathSegments = listNearbySegments(stroke);
+    return (
+      pathSegments.length > 0 &&
+      listSegments(decodeSamples(stroke.points)).some((strokeSegment) =>
+        pathSegments.some(
+          (pathSegment) =>
+            getSegmentDistance(strokeSegment, pathSegment) <= radius + stroke.width / 2,
+        ),
+      )
     );
+  };
 }

@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   Skia,
@@ -10,6 +11,7 @@ import {
 import type { Stroke } from '@/database/schema/annotations';
 import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
 
+import { getSampleBounds } from './strokeGeometry';
 import { getStrokeBounds } from './strokeHitTest';
 
 const TILE_PIXELS = 512;
@@ -46,8 +48,17 @@ function createTiles(area: Rect, tileUnits: number): Tile[] {
   });
 }
 
-function filterStrokes(strokes: Stroke[], { rect }: Tile): Stroke[] {
+function filterStrokes(strokes: Stroke[], rect: Rect): Stroke[] {
   return strokes.filter((stroke) => doRectsIntersect(getStrokeBounds(stroke), rect));
+}
+
+/** Returns the bounds of `strokes` with a margin of two pixels for their anti-aliased edges. */
+function getDirtyRect(strokes: Stroke[], pixelsPerUnit: number): Rect {
+  const corners = strokes.map(getStrokeBounds).flatMap(({ x, y, width, height }) => [
+    { x, y },
+    { x: x + width, y: y + height },
+  ]);
+  return getSampleBounds(corners, 2 / pixelsPerUnit);
 }
 
 function clearTile(tile: Tile): void {
@@ -71,13 +82,20 @@ export function createTileLayer(area: Rect, pixelsPerUnit: number, paintStroke: 
     return surface;
   }
 
-  function paintTile(tile: Tile, strokes: Stroke[]): void {
-    const tileStrokes = filterStrokes(strokes, tile);
-    if (tileStrokes.length === 0) return;
+  /** With `dirtyRect`, it clears that part of the tile first and paints only there. */
+  function paintTile(tile: Tile, strokes: Stroke[], dirtyRect?: Rect): void {
+    const tileStrokes = filterStrokes(strokes, tile.rect);
+    if (tileStrokes.length === 0 && !(dirtyRect && tile.pixels)) return;
     const surface = tile.pixels?.surface ?? createSurface(tile);
     tile.pixels?.image.dispose();
     const canvas = surface.getCanvas();
+    canvas.save();
+    if (dirtyRect) {
+      canvas.clipRect(dirtyRect, ClipOp.Intersect, false);
+      canvas.clear(Skia.Color('transparent'));
+    }
     for (const stroke of tileStrokes) paintStroke(canvas, stroke);
+    canvas.restore();
     tile.pixels = { surface, image: surface.makeImageSnapshot() };
   }
 
@@ -90,12 +108,13 @@ export function createTileLayer(area: Rect, pixelsPerUnit: number, paintStroke: 
       for (const tile of tiles) paintTile(tile, strokes);
     },
 
-    /** Draws `strokes` afresh in the tiles that `changedStrokes` reach. */
+    /** Draws `strokes` afresh within the bounds of `changedStrokes`. */
     repaintStrokes(strokes: Stroke[], changedStrokes: Stroke[]): void {
+      const dirtyRect = getDirtyRect(changedStrokes, pixelsPerUnit);
+      const dirtyStrokes = filterStrokes(strokes, dirtyRect);
       for (const tile of tiles) {
-        if (filterStrokes(changedStrokes, tile).length === 0) continue;
-        clearTile(tile);
-        paintTile(tile, strokes);
+        if (strokes.length === 0) clearTile(tile);
+        else if (doRectsIntersect(tile.rect, dirtyRect)) paintTile(tile, dirtyStrokes, dirtyRect);
       }
     },
 

@@ -1,9 +1,10 @@
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import type { InkTool } from '@/stores/reader/readerToolStore';
 
-import { eraserTool } from './eraserTool';
+import { eraserTool } from './eraser/eraserTool';
 import { handTool } from './handTool';
 import { highlighterTool, penTool } from './ink/inkTools';
+import { lassoTool } from './lasso/lassoTool';
 import { noteTool } from './noteTool';
 import type { ToolContext, ToolHandler } from './toolDefinition';
 
@@ -13,6 +14,7 @@ export const TOOLS = {
   pen: penTool,
   highlighter: highlighterTool,
   eraser: eraserTool,
+  lasso: lassoTool,
   note: noteTool,
 };
 

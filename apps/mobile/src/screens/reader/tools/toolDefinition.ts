@@ -1,10 +1,10 @@
 import type { MessageDescriptor } from '@formatjs/intl';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import type { ComponentType, ReactNode } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
-import type { PageLayout, Point } from '@/screens/reader/viewport/geometry';
+import type { PageLayout, Point, Rect } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
 import type { InkSettings, InkTool, ToolSettingsStore } from '@/stores/reader/readerToolStore';
@@ -21,6 +21,7 @@ type Worklet<Args extends unknown[]> = (...args: Args) => void;
 
 export interface DragStart {
   pageIndex: number;
+  pageHeight: number;
   point: Point;
   isStylus: boolean;
   /** The size of one point on screen at the current zoom. */
@@ -39,11 +40,20 @@ export interface DragHandler {
   setPressure?: Worklet<[pressure: number | undefined]>;
 }
 
+export interface LivePage {
+  /** In points, in the viewport. */
+  rect: Rect;
+  /** The selected strokes, which the page's stored ink leaves out. */
+  selectedInk?: SkPicture;
+  /** Somebody else's strokes, which the page's stored ink includes. */
+  baseInk?: SkPicture;
+}
+
 /** What a tool shows above a page's stored ink, also while another tool is selected. */
 export interface LiveLayer {
   /** The shared values that `draw` reads. Reanimated does not find those in its closure. */
   dependencies: unknown[];
-  draw: Worklet<[canvas: SkCanvas, pageIndex: number]>;
+  draw: Worklet<[canvas: SkCanvas, pageIndex: number, page: LivePage]>;
 }
 
 export interface ToolHandler {
