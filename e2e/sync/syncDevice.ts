@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '@deskleaf/api-client';
 
-import { saveAnnotationChange } from '../../apps/mobile/src/database/reader/annotationRepository';
+import { listItemAnnotations, saveAnnotationChange } from '../../apps/mobile/src/database/reader/annotationRepository';
 import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
 import {
   deleteNotebookPage,
@@ -77,6 +77,23 @@ export class SyncDevice {
     return this.database.runTransaction((transaction) =>
       saveAnnotationChange(transaction, itemId, { pageId: '0', added, removed }),
     );
+  }
+
+  /** Updates the stroke in place, as the lasso does. */
+  moveStroke(itemId: string, stroke, x: number) {
+    const content = { ...stroke.content, points: [x, ...stroke.content.points.slice(1)] };
+    return this.saveAnnotations(itemId, [{ ...stroke, content }], [stroke]);
+  }
+
+  /** Replaces the stroke with two fragments, as the eraser does, and returns their IDs. */
+  async splitStroke(itemId: string, stroke): Promise<string[]> {
+    const fragments = [createStroke(5, stroke.pageId), createStroke(5, stroke.pageId)];
+    await this.saveAnnotations(itemId, fragments, [stroke]);
+    return fragments.map(({ id }) => id);
+  }
+
+  listAnnotations(itemId: string) {
+    return listItemAnnotations(this.database, itemId);
   }
 
   async drawStroke(itemId: string, stroke = createStroke()) {

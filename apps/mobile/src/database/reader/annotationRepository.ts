@@ -1,10 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { differenceBy, intersectionBy } from 'es-toolkit';
 
 import type { Queryable } from '@/database/database';
 import { addPageIndexes, getPageOrder } from '@/database/library/pageOrder';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
 
-/** One edit of one page. */
+/** One edit of one page. An ID that is both removed and added is updated in place. */
 export interface AnnotationChange {
   pageId: string;
   added: Annotation[];
@@ -48,20 +49,36 @@ export async function hasAnnotations(database: Queryable, itemId: string): Promi
   return (await database.$count(annotations, eq(annotations.itemId, itemId))) > 0;
 }
 
+/** One statement for any number of rows. It skips those that another device has erased. */
+async function updateAnnotationRows(transaction: Queryable, updates: Annotation[]): Promise<void> {
+  if (updates.length === 0) return;
+  await transaction
+    .update(annotations)
+    .set({
+      zIndex: sql`entry.value ->> 'zIndex'`,
+      content: sql`entry.value -> 'content'`,
+      revision: sql`${annotations.revision} + 1`,
+    })
+    .from(sql`json_each(${JSON.stringify(updates)}) as entry`)
+    .where(sql`${annotations.id} = entry.value ->> 'id'`);
+}
+
 /** Writes several statements, so `transaction` must be one. Repeating a change is harmless. */
 export async function saveAnnotationChange(
   transaction: Queryable,
   itemId: string,
   { added, removed }: AnnotationChange,
 ): Promise<void> {
-  for (const { id } of removed) {
+  const getId = ({ id }: Annotation) => id;
+  await updateAnnotationRows(transaction, intersectionBy(added, removed, getId));
+  for (const { id } of differenceBy(removed, added, getId)) {
     await transaction.delete(annotations).where(eq(annotations.id, id));
     await transaction
       .insert(annotationTombstones)
       .values({ annotationId: id, itemId })
       .onConflictDoNothing();
   }
-  for (const annotation of added) {
+  for (const annotation of differenceBy(added, removed, getId)) {
     await transaction
       .insert(annotations)
       .values({ ...annotation, itemId })

@@ -27,7 +27,7 @@ export function isStroke(content: AnnotationContent): content is Stroke {
   return content.kind === 'pen' || content.kind === 'highlighter';
 }
 
-/** Rows are never updated: an edit removes one row and inserts another with a new ID. */
+/** A row's text never changes: such an edit removes the row and inserts one with a new ID. */
 export const annotations = sqliteTable(
   'annotations',
   {
@@ -37,6 +37,8 @@ export const annotations = sqliteTable(
     pageId: text().notNull(),
     zIndex: integer().notNull(),
     content: text({ mode: 'json' }).$type<AnnotationContent>().notNull(),
+    /** Counts the row's updates. In a merge the higher revision wins. */
+    revision: integer().notNull().default(0),
   },
   (table) => [index('annotations_page_index').on(table.itemId, table.pageId, table.zIndex)],
 );

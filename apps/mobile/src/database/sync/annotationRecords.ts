@@ -1,7 +1,8 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
+import { syncChanges } from '@/database/schema/sync';
 
 import { hasUnsentEdits, resendItem } from './changeRepository';
 import { parseRecordData, type RecordAdapter, type SyncRecord } from './recordAdapter';
@@ -33,18 +34,33 @@ export async function deleteAnnotations(database: Queryable, ids: string[]): Pro
   return rows.map(({ itemId }) => itemId);
 }
 
-async function applyAdditions(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
+/** Whether a pulled record replaces the row. An unsent update yields only to a higher revision. */
+const IS_ROW_OUTDATED = sql`excluded.revision > ${annotations.revision} or (
+  ${annotations.revision} > 0
+  and (excluded.revision, excluded.z_index, excluded.content)
+    <> (${annotations.revision}, ${annotations.zIndex}, ${annotations.content})
+  and not exists (
+    select 1 from ${syncChanges}
+    where ${syncChanges.id} = excluded.id and ${syncChanges.type} = 'annotation'
+  )
+)`;
+
+async function applyContents(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
   const erasedIds = new Set(await listErasedIds(transaction, getIds(records)));
   const newRows = records.flatMap(({ id, itemId, data }) =>
     data && !erasedIds.has(id) ? [{ ...(parseRecordData(data) as Annotation), id, itemId }] : [],
   );
   if (newRows.length === 0) return [];
-  const insertedRows = await transaction
+  const changedRows = await transaction
     .insert(annotations)
     .values(newRows)
-    .onConflictDoNothing()
+    .onConflictDoUpdate({
+      target: annotations.id,
+      set: { zIndex: sql`excluded.z_index`, content: sql`excluded.content`, revision: sql`excluded.revision` },
+      setWhere: IS_ROW_OUTDATED,
+    })
     .returning({ itemId: annotations.itemId });
-  return insertedRows.map(({ itemId }) => itemId);
+  return changedRows.map(({ itemId }) => itemId);
 }
 
 async function applyErasures(transaction: Queryable, records: SyncRecord[]): Promise<string[]> {
@@ -74,18 +90,18 @@ export const annotationAdapter: RecordAdapter = {
   async read(database, ids) {
     const rows = await database.select().from(annotations).where(inArray(annotations.id, ids));
     const dataById = new Map<string, object>(
-      rows.map(({ id, pageId, zIndex, content }) => [id, { pageId, zIndex, content }]),
+      rows.map(({ id, pageId, zIndex, content, revision }) => [id, { pageId, zIndex, content, ...(revision > 0 && { revision }) }]),
     );
     for (const id of await listErasedIds(database, ids)) dataById.set(id, ERASED);
     return dataById;
   },
 
   async apply(transaction, records) {
-    const additions = records.filter(({ data }) => data !== null && data !== ERASED_DATA);
+    const contents = records.filter(({ data }) => data !== null && data !== ERASED_DATA);
     const erasures = records.filter(({ data }) => data === ERASED_DATA);
     const purges = records.filter(({ data }) => data === null);
     return [
-      ...(await applyAdditions(transaction, additions)),
+      ...(await applyContents(transaction, contents)),
       ...(await applyErasures(transaction, erasures)),
       ...(await applyPurges(transaction, purges)),
     ];

@@ -75,7 +75,7 @@ export const TRACKED_TABLES: TrackedTable[] = [
     type: 'annotation',
     idColumns: ['id'],
     itemIdColumn: 'item_id',
-    events: ['insert'],
+    events: ['insert', 'update'],
   },
   {
     name: 'annotation_tombstones',

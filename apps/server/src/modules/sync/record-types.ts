@@ -69,7 +69,7 @@ const version1PageSchema = z.object({ pageIndex: pageIndexSchema });
 
 const annotationSchema = z.union([
   z.object({ isErased: z.literal(true) }),
-  annotationDataSchema,
+  annotationDataSchema.extend({ revision: z.int32().min(1).optional() }),
   version1PageSchema.extend(annotationDataSchema.pick({ zIndex: true, content: true }).shape),
 ]);
 
@@ -176,6 +176,12 @@ export const ANNOTATION_PAGE_PATTERN = /^\{"page(?:Id|Index)":"?([^",]+)/;
 /** Returns undefined for an erased annotation. */
 export function getAnnotationPageId(data: string): string | undefined {
   return ANNOTATION_PAGE_PATTERN.exec(data)?.[1];
+}
+
+/** Returns how often an annotation was updated. The text search spares parsing each stroke. */
+export function getRevision(data: string | null): number {
+  if (!data?.includes('"revision":')) return 0;
+  return (JSON.parse(data) as { revision?: number }).revision ?? 0;
 }
 
 export function parseItemData(data: string | null | undefined): ItemData | null {

@@ -3,17 +3,20 @@ import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
 import { ItemWriterService } from './item-writer.service.js';
 import { isRecordDeleted } from './merge-item.js';
-import { ERASED_DATA, parseItemData, type ValidChange } from './record-types.js';
+import { ERASED_DATA, getRevision, parseItemData, type ValidChange } from './record-types.js';
 import type { SyncRecordRow } from '../../database/schema/sync.schema.js';
 
-function isNewAnnotation(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
-  return change.type === 'annotation' && change.data !== ERASED_DATA && !stored?.data;
-}
-
-/** An annotation is immutable, so only its erasure changes a stored one. */
+/** An erasure is final. Of two updates the higher revision wins, or else the last to arrive. */
 function isRedundant(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
   if (change.type !== 'annotation' || !stored?.data) return false;
-  return stored.data === ERASED_DATA || change.data !== ERASED_DATA;
+  if (stored.data === ERASED_DATA || stored.data === change.data) return true;
+  if (change.data === ERASED_DATA) return false;
+  return getRevision(change.data) < Math.max(1, getRevision(stored.data));
+}
+
+/** Whether the change adds or updates an annotation. */
+function isAnnotationWrite(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
+  return change.type === 'annotation' && change.data !== ERASED_DATA && !isRedundant(change, stored);
 }
 
 /** The last change to arrive wins, unless its collection was deleted or its item purged. */
@@ -31,17 +34,17 @@ export class RecordWriterService {
   async applyChanges(write: AccountWrite, itemId: string, changes: ValidChange[]) {
     const item = write.findRecord({ type: 'item', id: itemId });
     const isPurged = item?.data === null;
-    const hasNewAnnotation = changes.some((change) =>
-      isNewAnnotation(change, write.findRecord(change)),
+    const hasAnnotationWrite = changes.some((change) =>
+      isAnnotationWrite(change, write.findRecord(change)),
     );
-    const itemOutcome = hasNewAnnotation ? await this.restoreItem(write, item) : undefined;
+    const itemOutcome = hasAnnotationWrite ? await this.restoreItem(write, item) : undefined;
     const isCounted = !isRecordDeleted(item) || itemOutcome === 'accepted';
 
     return changes.map((change): SyncOutcome => {
       const stored = write.findRecord(change);
       if (stored && stored.itemId !== itemId) return 'invalid';
       if (isRedundant(change, stored)) return 'accepted';
-      if (itemOutcome && itemOutcome !== 'accepted' && isNewAnnotation(change, stored)) {
+      if (itemOutcome && itemOutcome !== 'accepted' && isAnnotationWrite(change, stored)) {
         return itemOutcome;
       }
       const data = mergeData(change, stored, isPurged);

@@ -1,3 +1,4 @@
+import { intersectionBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import { addPageIndexes, NUMBERED_PAGE_ORDER, type PageOrder } from '@/database/library/pageOrder';
@@ -9,7 +10,9 @@ import {
   type Note,
   type Stroke,
 } from '@/database/schema/annotations';
+import { createStrokeSplitter } from '@/screens/reader/ink/splitStroke';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
+import { createSelection } from '@/screens/reader/selection/selection';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import type { Account } from '@/services/account/account';
 import { createId } from '@/utils/common/createId';
@@ -40,6 +43,10 @@ export type AnnotationEditor = ReturnType<typeof createAnnotationEditor>;
 
 export function isNote(annotation: Annotation): annotation is Annotation<Note> {
   return annotation.content.kind === 'note';
+}
+
+function getText({ content }: Annotation): string | null {
+  return 'text' in content ? content.text : null;
 }
 
 /** Holds the annotations of the open pages and the undo history of one open item. */
@@ -122,8 +129,28 @@ export function createAnnotationEditor(
     return { id: createId(), pageId: getPageId(pageIndex), zIndex, content };
   }
 
+  /**
+   * Gives annotations of the page new content, and returns them as they are now stored. Each keeps
+   * its ID unless its text changes, so that two devices' texts both remain after a merge.
+   */
+  function updateAnnotations(pageIndex: number, updates: Annotation[], groupKey?: string) {
+    const removed = intersectionBy(getOwnAnnotations(pageIndex), updates, ({ id }) => id);
+    const textsById = new Map(removed.map((annotation) => [annotation.id, getText(annotation)]));
+    const added = updates.flatMap((update) => {
+      const text = getText(update);
+      if (textsById.get(update.id) === text) return [update];
+      // Typed text is kept even if another device has erased its annotation meanwhile.
+      return text === null ? [] : [{ ...update, id: createId() }];
+    });
+    commitChange(pageIndex, { added, removed }, groupKey);
+    return added;
+  }
+
   return {
     store,
+    selection: createSelection(store),
+    getOwnAnnotations,
+    updateAnnotations,
     loadPage,
     getPageId,
 
@@ -178,15 +205,6 @@ export function createAnnotationEditor(
       return added;
     },
 
-    /** Gives annotations of the page new content, and returns them as they are now stored. */
-    updateAnnotations(pageIndex: number, updates: Annotation[], groupKey?: string): Annotation[] {
-      const updatedIds = new Set(updates.map(({ id }) => id));
-      const removed = getOwnAnnotations(pageIndex).filter(({ id }) => updatedIds.has(id));
-      const added = updates.map((annotation) => ({ ...annotation, id: createId() }));
-      commitChange(pageIndex, { added, removed }, groupKey);
-      return added;
-    },
-
     removeAnnotations(pageIndex: number, removed: Annotation[]): void {
       commitChange(pageIndex, { added: [], removed });
     },
@@ -199,6 +217,20 @@ export function createAnnotationEditor(
       commitChange(pageIndex, { added: [], removed }, groupKey);
     },
 
+    /** Replaces each stroke that the eraser touches with its remaining fragments, at its depth. */
+    eraseStrokeParts(pageIndex: number, path: Point[], radius: number): void {
+      const splitStroke = createStrokeSplitter(path, radius);
+      const added: Annotation[] = [];
+      const removed: Annotation[] = [];
+      for (const annotation of getOwnAnnotations(pageIndex)) {
+        const fragments = isStroke(annotation.content) && splitStroke(annotation.content);
+        if (!fragments) continue;
+        removed.push(annotation);
+        added.push(...fragments.map((content) => ({ ...annotation, id: createId(), content })));
+      }
+      commitChange(pageIndex, { added, removed });
+    },
+
     /** Adds, edits, moves or (with empty text) deletes a note. Returns the row that now holds it. */
     saveNote(
       pageIndex: number,
@@ -207,6 +239,10 @@ export function createAnnotationEditor(
       groupKey?: string,
     ): Annotation<Note> | null {
       const saved = note.text === '' ? null : createAnnotation(pageIndex, note);
+      if (saved && previous) {
+        const [updated] = updateAnnotations(pageIndex, [{ ...saved, id: previous.id }], groupKey);
+        return { ...saved, id: updated?.id ?? saved.id };
+      }
       commitChange(
         pageIndex,
         { added: saved ? [saved] : [], removed: previous ? [previous] : [] },

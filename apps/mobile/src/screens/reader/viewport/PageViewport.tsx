@@ -14,6 +14,7 @@ import { PageFrame } from '@/screens/reader/pages/PageFrame';
 import { PageMarkers } from '@/screens/reader/pages/PageMarkers';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
+import { LassoControls } from '@/screens/reader/selection/LassoControls';
 import { showNoteSheet } from '@/screens/reader/tools/noteTool';
 import { createToolHandlers, type Tool } from '@/screens/reader/tools/tool';
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
@@ -183,6 +184,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           {markers(currentPage)}
         </PageMarkers>
       )}
+      {tool === 'lasso' && currentPage && <LassoControls {...frameProps} editor={editor} page={currentPage} />}
       {overlay}
     </TargetRegistryContext>
   );

@@ -13,6 +13,7 @@ import {
   convertToPageUnits,
   doRectsIntersect,
   getMarkerOrigin,
+  getPageHeightUnits,
   getPageRect,
   type Point,
   type Rect,
@@ -89,6 +90,7 @@ function startDrag(context: GestureContext, point: Point, isStylus: boolean): vo
   context.dragTool.set(context.tool);
   getDragHandler(context)?.start({
     pageIndex: context.page.pageIndex,
+    pageHeight: getPageHeightUnits(context.page),
     point: getPagePoint(context, point),
     isStylus,
     unitsPerPoint: PAGE_WIDTH_UNITS / getCurrentPageRect(context).width,
