@@ -48,10 +48,12 @@ test('does not let one late move revert several newer ones', async () => {
 test('keeps a move that is made while an earlier one is being pulled', async () => {
   await tablet.moveStroke(notebookId, stroke, 100);
   await tablet.synchronize();
-  phone.network = { onResponse: async () => {
-    phone.network = {};
-    await phone.moveStroke(notebookId, stroke, 200);
-  } };
+  phone.network = {
+    onResponse: async () => {
+      phone.network = {};
+      await phone.moveStroke(notebookId, stroke, 200);
+    },
+  };
 
   await synchronizeAll(phone, tablet);
 

@@ -34,6 +34,8 @@ import { createStroke, SyncDevice, synchronizeAll } from './syncDevice';
 
 const SEED = Number(process.env.SYNC_SEED ?? 2027);
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 15);
+/** A moved stroke starts at or beyond this x coordinate, and no other stroke does. */
+const MIN_MOVED_X = 1000;
 
 /** What the devices must hold in the end. */
 interface Model {
@@ -46,6 +48,7 @@ interface Model {
   deletedPageStrokeIds: Set<string>;
   /** Inserted pages that no device has deleted, alone or for good with their notebook. */
   notebookIdsByPageId: Map<string, string>;
+  movedIds: Set<string>;
   restoreServer: () => Promise<void>;
 }
 
@@ -90,6 +93,27 @@ const drawStroke = withPage(async (id, pageId, { device, model }) => {
   model.pageIdsByStrokeId.set(strokeId, pageId);
 });
 
+function withStroke(edit) {
+  return withNotebook(async (id, step) => {
+    const pageIds = await step.device.listPageIds(id);
+    const strokes = (await step.device.listAnnotations(id)).filter(({ pageId }) =>
+      pageIds.includes(pageId),
+    );
+    const stroke = selectElement(strokes, step.choice);
+    if (stroke) await edit(id, stroke, step);
+  });
+}
+
+const moveStroke = withStroke(async (id, stroke, { device, model, choice }) => {
+  await device.moveStroke(id, stroke, MIN_MOVED_X + choice);
+  model.movedIds.add(stroke.id);
+});
+
+function recordErasure(model: Model, strokeId: string): void {
+  model.notebookIdsByStrokeId.delete(strokeId);
+  model.erasedIds.add(strokeId);
+}
+
 function loseConnection(): never {
   throw new Error('Simulated connection loss');
 }
@@ -110,18 +134,24 @@ const ACTIONS: Record<string, [weight: number, run: (step: Step) => unknown]> = 
   drawStroke: [10, drawStroke],
   eraseStroke: [
     3,
-    withNotebook(async (id, { device, model, choice }) => {
-      const rows = await device.database.select().from(annotations);
-      const stroke = selectElement(
-        rows.filter(({ itemId }) => itemId === id),
-        choice,
-      );
-      if (!stroke) return;
+    withStroke(async (id, stroke, { device, model }) => {
       await device.saveAnnotations(id, [], [stroke]);
-      model.notebookIdsByStrokeId.delete(stroke.id);
-      model.erasedIds.add(stroke.id);
+      recordErasure(model, stroke.id);
     }),
   ],
+  eraseStrokePart: [
+    3,
+    withStroke(async (id, stroke, { device, model }) => {
+      const fragmentIds = await device.splitStroke(id, stroke);
+      recordErasure(model, stroke.id);
+      for (const fragmentId of fragmentIds) {
+        model.notebookIdsByStrokeId.set(fragmentId, id);
+        model.pageIdsByStrokeId.set(fragmentId, stroke.pageId);
+      }
+    }),
+  ],
+  moveStroke: [6, moveStroke],
+  moveDuringRequest: [2, syncWithHook('onResponse', moveStroke)],
   createNotebook: [1, ({ device }) => device.createNotebook()],
   insertPage: [
     4,
@@ -271,6 +301,7 @@ async function runScenario(account, steps) {
     pageIdsByStrokeId: new Map(),
     deletedPageStrokeIds: new Set(),
     notebookIdsByPageId: new Map(),
+    movedIds: new Set(),
     restoreServer,
   };
   const devices = await Promise.all([0, 1, 2].map(() => SyncDevice.open(account)));
@@ -294,6 +325,11 @@ async function runScenario(account, steps) {
   expect([...model.notebookIdsByStrokeId.keys()].filter((id) => !strokeIds.has(id))).toEqual([]);
   expect([...model.erasedIds].filter((id) => strokeIds.has(id))).toEqual([]);
   await expectPagesKept(newDevice, model);
+  const strokes = await newDevice.database.select().from(annotations);
+  const movedStrokes = strokes.filter(
+    ({ id }) => model.movedIds.has(id) && model.notebookIdsByStrokeId.has(id),
+  );
+  expect(movedStrokes.filter(({ content }) => content.points[0] < MIN_MOVED_X)).toEqual([]);
 }
 
 test('three devices converge with no lost stroke under random edits and faults', async () => {

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '@deskleaf/api-client';
 
-import { listItemAnnotations, saveAnnotationChange } from '../../apps/mobile/src/database/reader/annotationRepository';
+import {
+  listItemAnnotations,
+  saveAnnotationChange,
+} from '../../apps/mobile/src/database/reader/annotationRepository';
 import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
 import {
   deleteNotebookPage,

@@ -56,7 +56,11 @@ async function applyContents(transaction: Queryable, records: SyncRecord[]): Pro
     .values(newRows)
     .onConflictDoUpdate({
       target: annotations.id,
-      set: { zIndex: sql`excluded.z_index`, content: sql`excluded.content`, revision: sql`excluded.revision` },
+      set: {
+        zIndex: sql`excluded.z_index`,
+        content: sql`excluded.content`,
+        revision: sql`excluded.revision`,
+      },
       setWhere: IS_ROW_OUTDATED,
     })
     .returning({ itemId: annotations.itemId });
@@ -90,7 +94,10 @@ export const annotationAdapter: RecordAdapter = {
   async read(database, ids) {
     const rows = await database.select().from(annotations).where(inArray(annotations.id, ids));
     const dataById = new Map<string, object>(
-      rows.map(({ id, pageId, zIndex, content, revision }) => [id, { pageId, zIndex, content, ...(revision > 0 && { revision }) }]),
+      rows.map(({ id, pageId, zIndex, content, revision }) => [
+        id,
+        { pageId, zIndex, content, ...(revision > 0 && { revision }) },
+      ]),
     );
     for (const id of await listErasedIds(database, ids)) dataById.set(id, ERASED);
     return dataById;

@@ -16,7 +16,9 @@ function isRedundant(change: ValidChange, stored: SyncRecordRow | undefined): bo
 
 /** Whether the change adds or updates an annotation. */
 function isAnnotationWrite(change: ValidChange, stored: SyncRecordRow | undefined): boolean {
-  return change.type === 'annotation' && change.data !== ERASED_DATA && !isRedundant(change, stored);
+  return (
+    change.type === 'annotation' && change.data !== ERASED_DATA && !isRedundant(change, stored)
+  );
 }
 
 /** The last change to arrive wins, unless its collection was deleted or its item purged. */

@@ -37,12 +37,15 @@ function useStoredInk(editor: AnnotationEditor, view: InkView, layer: InkLayer) 
       if (picture) nextPictures[pageIndex] = picture;
       pictures.set(nextPictures);
     };
-    return createInkCache(layer, (pageIndex, picture) => scheduleOnUI(replacePicture, pageIndex, picture));
+    return createInkCache(layer, (pageIndex, picture) =>
+      scheduleOnUI(replacePicture, pageIndex, picture),
+    );
   }, [pictures, layer]);
 
   useEffect(() => {
     const { store, selection } = editor;
-    const updateInk = () => inkCache.update(view, store.getState().pages, selection.store.getState().selected);
+    const updateInk = () =>
+      inkCache.update(view, store.getState().pages, selection.store.getState().selected);
     updateInk();
     const subscriptions = [store.subscribe(updateInk), selection.store.subscribe(updateInk)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

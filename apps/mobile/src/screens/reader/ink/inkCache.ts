@@ -2,7 +2,12 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import { difference, intersection } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 
-import { isStroke, PAGE_WIDTH_UNITS, type Annotation, type Stroke } from '@/database/schema/annotations';
+import {
+  isStroke,
+  PAGE_WIDTH_UNITS,
+  type Annotation,
+  type Stroke,
+} from '@/database/schema/annotations';
 import type { PageAnnotations } from '@/screens/reader/editing/annotationEditor';
 import type { SelectedAnnotations } from '@/screens/reader/selection/selection';
 import {
@@ -64,7 +69,10 @@ function listStrokes(layer: InkLayer, { annotations, selected }: InkSource): Str
 }
 
 /** Keeps a picture of `layer` for each page with such strokes. `onPicture` takes ownership; `null` releases a page. */
-export function createInkCache(layer: InkLayer, onPicture: (pageIndex: number, picture: SkPicture | null) => void) {
+export function createInkCache(
+  layer: InkLayer,
+  onPicture: (pageIndex: number, picture: SkPicture | null) => void,
+) {
   const entries = new Map<number, { ink: PageInk; source?: InkSource }>();
 
   function retainPages(pages: PageLayout[]): void {
@@ -85,10 +93,15 @@ export function createInkCache(layer: InkLayer, onPicture: (pageIndex: number, p
   }
 
   return {
-    update(view: InkView, annotationsByPage: ReadonlyMap<number, PageAnnotations>, selection: SelectedAnnotations | null): void {
+    update(
+      view: InkView,
+      annotationsByPage: ReadonlyMap<number, PageAnnotations>,
+      selection: SelectedAnnotations | null,
+    ): void {
       retainPages(view.pages);
       for (const page of view.pages) {
-        const selected = selection?.pageIndex === page.pageIndex ? selection.annotations : undefined;
+        const selected =
+          selection?.pageIndex === page.pageIndex ? selection.annotations : undefined;
         updatePage(page, view, { annotations: annotationsByPage.get(page.pageIndex), selected });
       }
     },

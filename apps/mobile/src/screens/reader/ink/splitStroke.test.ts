@@ -9,16 +9,27 @@ function createStroke(...points) {
 }
 
 function erasePath(stroke, ...points) {
-  const splitStroke = createStrokeSplitter(points.map(([x, y]) => ({ x, y })), RADIUS);
-  return splitStroke(stroke)?.map((fragment) => decodeSamples(fragment.points).map(({ x, y }) => [x, y]));
+  const splitStroke = createStrokeSplitter(
+    points.map(([x, y]) => ({ x, y })),
+    RADIUS,
+  );
+  return splitStroke(stroke)?.map((fragment) =>
+    decodeSamples(fragment.points).map(({ x, y }) => [x, y]),
+  );
 }
 
 it('cuts a straight line between its only two samples', () => {
   const fragments = erasePath(createStroke([0, 0], [3000, 0]), [1500, -500], [1500, 500]);
 
   expect(fragments).toEqual([
-    [[0, 0], [1365, 0]],
-    [[1635, 0], [3000, 0]],
+    [
+      [0, 0],
+      [1365, 0],
+    ],
+    [
+      [1635, 0],
+      [3000, 0],
+    ],
   ]);
 });
 
@@ -27,11 +38,20 @@ it('keeps the corners of a triangle when one side is touched', () => {
 
   const [, rest] = erasePath(triangle, [1500, 0]);
 
-  expect(rest.slice(1)).toEqual([[3000, 0], [1500, 2000], [0, 0]]);
+  expect(rest.slice(1)).toEqual([
+    [3000, 0],
+    [1500, 2000],
+    [0, 0],
+  ]);
 });
 
 it('shortens a stroke whose end is touched', () => {
-  expect(erasePath(createStroke([0, 0], [3000, 0]), [3000, 0])).toEqual([[[0, 0], [2865, 0]]]);
+  expect(erasePath(createStroke([0, 0], [3000, 0]), [3000, 0])).toEqual([
+    [
+      [0, 0],
+      [2865, 0],
+    ],
+  ]);
 });
 
 it('leaves no fragment of a dot', () => {

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import { isNote, type AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
+import { SelectionFollower } from '@/screens/reader/selection/SelectionFollower';
 import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
 
 import { NoteCard } from './NoteCard';
@@ -48,22 +50,28 @@ export function PageNotes({ editor, page, scale, onOpen, ...props }: PageNotesPr
   return (
     <SupersampledView size={page} factor={scale}>
       {sortedCards.map(({ stored, isReadOnly, x, y, width, height }) => (
-        <NoteCard
+        <SelectionFollower
           key={stored.id}
-          note={stored.content}
-          pageIndex={pageIndex}
-          rect={{ x, y, width, height }}
-          page={{ width: page.width * scale, height: page.height * scale }}
-          isReadOnly={isReadOnly}
-          onMeasure={(size) => setSizesById((sizes) => ({ ...sizes, [stored.id]: size }))}
-          onPress={() => {
-            const note = { ...stored.content, ...clampNotePosition({ x, y }, page) };
-            onOpen({ pageIndex, note, stored, isReadOnly });
-          }}
-          onMove={(position) =>
-            editor.saveNote(pageIndex, stored, { ...stored.content, ...position })
-          }
-        />
+          selection={editor.selection}
+          annotationId={stored.id}
+          pointsPerUnit={(page.width * scale) / PAGE_WIDTH_UNITS}
+        >
+          <NoteCard
+            note={stored.content}
+            pageIndex={pageIndex}
+            rect={{ x, y, width, height }}
+            page={{ width: page.width * scale, height: page.height * scale }}
+            isReadOnly={isReadOnly}
+            onMeasure={(size) => setSizesById((sizes) => ({ ...sizes, [stored.id]: size }))}
+            onPress={() => {
+              const note = { ...stored.content, ...clampNotePosition({ x, y }, page) };
+              onOpen({ pageIndex, note, stored, isReadOnly });
+            }}
+            onMove={(position) =>
+              editor.saveNote(pageIndex, stored, { ...stored.content, ...position })
+            }
+          />
+        </SelectionFollower>
       ))}
     </SupersampledView>
   );

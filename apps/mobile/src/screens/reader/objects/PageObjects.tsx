@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { PAGE_WIDTH_UNITS, type Annotation, type Picture } from '@/database/schema/annotations';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
+import { SelectionFollower } from '@/screens/reader/selection/SelectionFollower';
 import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
 
 import { PictureView } from './PictureView';
@@ -61,7 +62,14 @@ export function PageObjects({ editor, page, scale }: PageObjectsProps) {
   return (
     <SupersampledView size={page} factor={scale}>
       {objects.map(({ id, content }) => (
-        <ObjectFrame key={id} content={content} pointsPerUnit={pointsPerUnit} />
+        <SelectionFollower
+          key={id}
+          selection={editor.selection}
+          annotationId={id}
+          pointsPerUnit={pointsPerUnit}
+        >
+          <ObjectFrame content={content} pointsPerUnit={pointsPerUnit} />
+        </SelectionFollower>
       ))}
     </SupersampledView>
   );

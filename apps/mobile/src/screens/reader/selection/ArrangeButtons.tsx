@@ -65,7 +65,9 @@ export function ArrangeButtons({ editor, bounds, pageHeight }: ArrangeButtonsPro
       label={formatMessage(step.label)}
       onPress={() =>
         applyTransform(
-          'shift' in step ? createMove(bounds, step.shift, pageHeight) : createResize(bounds, step.scale, pageHeight),
+          'shift' in step
+            ? createMove(bounds, step.shift, pageHeight)
+            : createResize(bounds, step.scale, pageHeight),
         )
       }
     />

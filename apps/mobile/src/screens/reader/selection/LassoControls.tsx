@@ -62,7 +62,9 @@ function MenuAnchor(props: LassoControlsProps & { bounds: Rect; children: ReactN
   return (
     <Animated.View
       style={[styles.anchor, { maxWidth: viewport.width - 2 * EDGE_MARGIN }, positionStyle]}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
     >
       {props.children}
     </Animated.View>
@@ -87,7 +89,10 @@ function PageMenu({ editor, page, viewport, camera }: LassoControlsProps) {
     <View style={styles.pageMenu}>
       <MenuPill label={formatMessage({ id: 'reader.tools.lasso', defaultMessage: 'Lasso' })}>
         {contents.length > 0 && (
-          <MenuPillButton label={formatMessage({ id: 'reader.selection.paste', defaultMessage: 'Paste' })} onPress={pasteInView} />
+          <MenuPillButton
+            label={formatMessage({ id: 'reader.selection.paste', defaultMessage: 'Paste' })}
+            onPress={pasteInView}
+          />
         )}
         {annotations.length > 0 && (
           <MenuPillButton
@@ -120,7 +125,8 @@ export function LassoControls(props: LassoControlsProps) {
       formatMessage(
         {
           id: 'reader.selection.count',
-          defaultMessage: '{selectedCount, plural, one {# thing selected} other {# things selected}}',
+          defaultMessage:
+            '{selectedCount, plural, one {# thing selected} other {# things selected}}',
         },
         { selectedCount },
       ),
@@ -130,7 +136,12 @@ export function LassoControls(props: LassoControlsProps) {
   if (!selected) return <PageMenu {...props} />;
   return (
     <MenuAnchor {...props} bounds={selected.bounds}>
-      <SelectionMenu key={selected.annotations[0]?.id} editor={editor} page={page} selected={selected} />
+      <SelectionMenu
+        key={selected.annotations[0]?.id}
+        editor={editor}
+        page={page}
+        selected={selected}
+      />
     </MenuAnchor>
   );
 }

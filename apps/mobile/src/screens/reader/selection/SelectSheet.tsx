@@ -41,19 +41,20 @@ export function SelectSheet({ annotations, onSelect, onClose }: SelectSheetProps
     ),
   );
   const objects = annotations.filter(({ content }) => !isStroke(content));
-  const objectItems = sortBy(objects, [({ content }) => getContentBounds(content).y]).map((annotation) =>
-    createItem(
-      'text' in annotation.content ? 'text-outline' : 'image-outline',
-      formatMessage(
-        {
-          id: 'reader.selection.object',
-          defaultMessage:
-            '{kind, select, note {Note: {excerpt}} text {Text box: {excerpt}} clip {Clip: {excerpt}} other {Picture}}',
-        },
-        { kind: annotation.content.kind, excerpt: getExcerpt(annotation.content) },
+  const objectItems = sortBy(objects, [({ content }) => getContentBounds(content).y]).map(
+    (annotation) =>
+      createItem(
+        'text' in annotation.content ? 'text-outline' : 'image-outline',
+        formatMessage(
+          {
+            id: 'reader.selection.object',
+            defaultMessage:
+              '{kind, select, note {Note: {excerpt}} text {Text box: {excerpt}} clip {Clip: {excerpt}} other {Picture}}',
+          },
+          { kind: annotation.content.kind, excerpt: getExcerpt(annotation.content) },
+        ),
+        [annotation],
       ),
-      [annotation],
-    ),
   );
   const allItem = createItem(
     'tool-lasso',

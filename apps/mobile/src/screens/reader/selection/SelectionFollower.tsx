@@ -27,7 +27,10 @@ export function SelectionFollower(props: SelectionFollowerProps) {
     return { transform: [{ translateX }, { translateY }, { scale }] };
   });
   return (
-    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.frame, transformStyle]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, styles.frame, transformStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -12,7 +12,12 @@ import { showToast } from '@/stores/common/overlayStore';
 import { ArrangeButtons } from './ArrangeButtons';
 import { MenuPill, MenuPillButton } from './MenuPill';
 import type { SelectedAnnotations } from './selection';
-import { deleteSelection, duplicateSelection, getColorTool, recolorSelection } from './selectionEdits';
+import {
+  deleteSelection,
+  duplicateSelection,
+  getColorTool,
+  recolorSelection,
+} from './selectionEdits';
 
 interface SelectionMenuProps {
   editor: AnnotationEditor;
@@ -41,12 +46,18 @@ export function SelectionMenu({ editor, page, selected }: SelectionMenuProps) {
   }
 
   const isCurrentColor = (color: string) =>
-    contents.every((content) => getColorTool(content) !== colorTool || ('color' in content && content.color === color));
+    contents.every(
+      (content) =>
+        getColorTool(content) !== colorTool || ('color' in content && content.color === color),
+    );
   const backButton = (
     <IconButton
       icon="chevron-back"
       color="mutedText"
-      label={formatMessage({ id: 'reader.selection.back', defaultMessage: 'Back to the selection menu' })}
+      label={formatMessage({
+        id: 'reader.selection.back',
+        defaultMessage: 'Back to the selection menu',
+      })}
       onPress={() => setSubmenu(null)}
     />
   );
@@ -55,7 +66,11 @@ export function SelectionMenu({ editor, page, selected }: SelectionMenuProps) {
     return (
       <MenuPill label={label}>
         {backButton}
-        <ArrangeButtons editor={editor} bounds={selected.bounds} pageHeight={getPageHeightUnits(page)} />
+        <ArrangeButtons
+          editor={editor}
+          bounds={selected.bounds}
+          pageHeight={getPageHeightUnits(page)}
+        />
       </MenuPill>
     );
   }
@@ -80,7 +95,10 @@ export function SelectionMenu({ editor, page, selected }: SelectionMenuProps) {
   }
   return (
     <MenuPill label={label}>
-      <MenuPillButton label={formatMessage({ id: 'reader.selection.copy', defaultMessage: 'Copy' })} onPress={copySelection} />
+      <MenuPillButton
+        label={formatMessage({ id: 'reader.selection.copy', defaultMessage: 'Copy' })}
+        onPress={copySelection}
+      />
       <MenuPillButton
         label={formatMessage({ id: 'reader.selection.duplicate', defaultMessage: 'Duplicate' })}
         onPress={() => duplicateSelection(editor, page)}

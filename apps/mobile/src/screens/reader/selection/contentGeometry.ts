@@ -47,7 +47,10 @@ export function getCombinedBounds(contents: AnnotationContent[]): Rect {
 }
 
 /** A note has a fixed size, so only its position follows the scale. */
-export function transformContent(content: AnnotationContent, transform: Transform): AnnotationContent {
+export function transformContent(
+  content: AnnotationContent,
+  transform: Transform,
+): AnnotationContent {
   const mapPoint = (point: Point) => {
     const { x, y } = transformPoint(point, transform);
     return { x: Math.round(x), y: Math.round(y) };
@@ -56,12 +59,19 @@ export function transformContent(content: AnnotationContent, transform: Transfor
     clamp(Math.round(length * transform.scale), 1, maxLength);
 
   if (isStroke(content)) {
-    const samples = decodeSamples(content.points).map((sample) => ({ ...sample, ...mapPoint(sample) }));
+    const samples = decodeSamples(content.points).map((sample) => ({
+      ...sample,
+      ...mapPoint(sample),
+    }));
     const width = scaleLength(content.width, MAX_STROKE_WIDTH);
     return { ...content, width, points: encodeSamples(samples) };
   }
   if (content.kind === 'note') return { ...content, ...mapPoint(content) };
-  const rect = { ...mapPoint(content), width: scaleLength(content.width), height: scaleLength(content.height) };
+  const rect = {
+    ...mapPoint(content),
+    width: scaleLength(content.width),
+    height: scaleLength(content.height),
+  };
   return content.kind === 'text'
     ? { ...content, ...rect, fontSize: scaleLength(content.fontSize, MAX_FONT_SIZE) }
     : { ...content, ...rect };

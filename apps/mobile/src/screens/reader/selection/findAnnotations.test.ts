@@ -30,7 +30,9 @@ describe('listEnclosedAnnotations', () => {
   });
 
   it('includes a stroke that the loop circles twice', () => {
-    expect(listEnclosedAnnotations([createLine(2000, 2000, 500)], [...LOOP, ...LOOP])).toHaveLength(1);
+    expect(listEnclosedAnnotations([createLine(2000, 2000, 500)], [...LOOP, ...LOOP])).toHaveLength(
+      1,
+    );
   });
 });
 

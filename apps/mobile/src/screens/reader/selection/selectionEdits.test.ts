@@ -17,7 +17,16 @@ import { createMove, createResize } from './selectionTransform';
 const PAGE = { pageIndex: 0, width: 500, height: 500 };
 const STROKE = { kind: 'pen', color: '#000000', width: 40, points: [1000, 500, 50, 1000, 0, 0] };
 const HIGHLIGHT = { ...STROKE, kind: 'highlighter', color: '#FFD60A', width: 500 };
-const TEXT_BOX = { kind: 'text', text: 'Rain', x: 100, y: 200, width: 900, height: 300, fontSize: 250, color: '#000000' };
+const TEXT_BOX = {
+  kind: 'text',
+  text: 'Rain',
+  x: 100,
+  y: 200,
+  width: 900,
+  height: 300,
+  fontSize: 250,
+  color: '#000000',
+};
 const MOVE = { scale: 1, offset: { x: 300, y: 400 } };
 
 async function selectContents(...contents) {
@@ -31,7 +40,12 @@ async function selectContents(...contents) {
     await annotationWriter.flush();
     return listItemAnnotations(context.database, 'item');
   }
-  return { editor, added, listStored, getSelected: () => editor.selection.store.getState().selected };
+  return {
+    editor,
+    added,
+    listStored,
+    getSelected: () => editor.selection.store.getState().selected,
+  };
 }
 
 it('stores a moved stroke under its ID', async () => {
@@ -39,7 +53,9 @@ it('stores a moved stroke under its ID', async () => {
 
   transformSelection(editor, MOVE);
 
-  expect(await listStored()).toMatchObject([{ id: added[0].id, content: { points: [1300, 900, 50, 1000, 0, 0] } }]);
+  expect(await listStored()).toMatchObject([
+    { id: added[0].id, content: { points: [1300, 900, 50, 1000, 0, 0] } },
+  ]);
 });
 
 it('undoes a move under the same IDs, in one step', async () => {
@@ -80,7 +96,10 @@ it('keeps an enlarged highlight valid for the server', async () => {
 });
 
 it('stops a move at the edge of the page', () => {
-  expect(createMove(TEXT_BOX, { x: -5000, y: 50_000 }, 10_000).offset).toEqual({ x: -100, y: 9500 });
+  expect(createMove(TEXT_BOX, { x: -5000, y: 50_000 }, 10_000).offset).toEqual({
+    x: -100,
+    y: 9500,
+  });
 });
 
 it('gives a pen colour to strokes and text, and not to highlights', async () => {
@@ -88,7 +107,11 @@ it('gives a pen colour to strokes and text, and not to highlights', async () => 
 
   recolorSelection(editor, 'pen', '#DC2626');
 
-  expect((await listStored()).map(({ content }) => content.color)).toEqual(['#DC2626', '#DC2626', '#FFD60A']);
+  expect((await listStored()).map(({ content }) => content.color)).toEqual([
+    '#DC2626',
+    '#DC2626',
+    '#FFD60A',
+  ]);
 });
 
 it('selects the duplicate in place of the original', async () => {

@@ -1,6 +1,10 @@
 import { PAGE_WIDTH_UNITS, type AnnotationContent } from '@/database/schema/annotations';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
-import { getPageHeightUnits, type PageLayout, type Point } from '@/screens/reader/viewport/geometry';
+import {
+  getPageHeightUnits,
+  type PageLayout,
+  type Point,
+} from '@/screens/reader/viewport/geometry';
 import type { InkTool } from '@/stores/reader/readerToolStore';
 
 import { getCombinedBounds, transformContent } from './contentGeometry';

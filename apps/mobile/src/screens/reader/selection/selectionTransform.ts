@@ -26,11 +26,20 @@ export function transformPoint({ x, y }: Point, { scale, offset }: Transform): P
 
 export function transformRect(rect: Rect, transform: Transform): Rect {
   const { scale } = transform;
-  return { ...transformPoint(rect, transform), width: rect.width * scale, height: rect.height * scale };
+  return {
+    ...transformPoint(rect, transform),
+    width: rect.width * scale,
+    height: rect.height * scale,
+  };
 }
 
 export function padRect({ x, y, width, height }: Rect, padding: number): Rect {
-  return { x: x - padding, y: y - padding, width: width + 2 * padding, height: height + 2 * padding };
+  return {
+    x: x - padding,
+    y: y - padding,
+    width: width + 2 * padding,
+    height: height + 2 * padding,
+  };
 }
 
 export function isPointInRect({ x, y }: Point, rect: Rect): boolean {

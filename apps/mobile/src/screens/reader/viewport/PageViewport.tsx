@@ -184,7 +184,9 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           {markers(currentPage)}
         </PageMarkers>
       )}
-      {tool === 'lasso' && currentPage && <LassoControls {...frameProps} editor={editor} page={currentPage} />}
+      {tool === 'lasso' && currentPage && (
+        <LassoControls {...frameProps} editor={editor} page={currentPage} />
+      )}
       {overlay}
     </TargetRegistryContext>
   );

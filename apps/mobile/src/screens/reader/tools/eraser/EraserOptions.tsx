@@ -13,7 +13,10 @@ export function EraserOptions({ pane }: ToolOptionsProps) {
         {
           value: 'partial',
           icon: 'tool-eraser',
-          label: formatMessage({ id: 'reader.eraser.partial', defaultMessage: 'Only what it touches' }),
+          label: formatMessage({
+            id: 'reader.eraser.partial',
+            defaultMessage: 'Only what it touches',
+          }),
         },
         {
           value: 'stroke',

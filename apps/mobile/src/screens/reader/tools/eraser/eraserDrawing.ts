@@ -28,7 +28,11 @@ export interface Erasure {
  * Clears the canvas under the eraser's path, at a cost that ignores the number of strokes.
  * `baseInk` is somebody else's, so it is drawn there again.
  */
-export function drawErasedArea(canvas: SkCanvas, { path, radius }: Erasure, baseInk?: SkPicture): void {
+export function drawErasedArea(
+  canvas: SkCanvas,
+  { path, radius }: Erasure,
+  baseInk?: SkPicture,
+): void {
   const paint = Skia.Paint();
   paint.setStyle(PaintStyle.Stroke);
   paint.setAntiAlias(true);
@@ -37,11 +41,18 @@ export function drawErasedArea(canvas: SkCanvas, { path, radius }: Erasure, base
   paint.setStrokeJoin(StrokeJoin.Round);
   paint.setBlendMode(BlendMode.Clear);
   const builder = Skia.PathBuilder.Make();
-  path.forEach(({ x, y }, index) => (index === 0 ? builder.moveTo(x, y).lineTo(x, y) : builder.lineTo(x, y)));
+  path.forEach(({ x, y }, index) =>
+    index === 0 ? builder.moveTo(x, y).lineTo(x, y) : builder.lineTo(x, y),
+  );
   const centerLine = builder.detach();
   canvas.drawPath(centerLine, paint);
   const outline =
-    baseInk && Skia.Path.Stroke(centerLine, { width: 2 * radius, cap: StrokeCap.Round, join: StrokeJoin.Round });
+    baseInk &&
+    Skia.Path.Stroke(centerLine, {
+      width: 2 * radius,
+      cap: StrokeCap.Round,
+      join: StrokeJoin.Round,
+    });
   if (baseInk && outline) {
     canvas.save();
     canvas.clipPath(outline, ClipOp.Intersect, true);

@@ -2,7 +2,11 @@ import { defineMessage } from '@formatjs/intl';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import type { ToolContext, ToolDefinition, ToolHandler } from '@/screens/reader/tools/toolDefinition';
+import type {
+  ToolContext,
+  ToolDefinition,
+  ToolHandler,
+} from '@/screens/reader/tools/toolDefinition';
 
 import { drawCursor, drawErasedArea, type Erasure } from './eraserDrawing';
 import { EraserOptions } from './EraserOptions';

@@ -45,7 +45,15 @@ function findTarget({ pageIndex, point, unitsPerPoint }: DragStart, box: Selecti
 export function startLassoDrag(start: DragStart, box: SelectionBox | null): LassoDrag {
   const { pageIndex, pageHeight, unitsPerPoint, point } = start;
   const target = findTarget(start, box);
-  return { pageIndex, pageHeight, unitsPerPoint, target, start: point, path: [point], hasMoved: false };
+  return {
+    pageIndex,
+    pageHeight,
+    unitsPerPoint,
+    target,
+    start: point,
+    path: [point],
+    hasMoved: false,
+  };
 }
 
 export function extendLassoDrag(drag: LassoDrag, points: Point[]): LassoDrag {
@@ -57,7 +65,13 @@ export function extendLassoDrag(drag: LassoDrag, points: Point[]): LassoDrag {
   };
 }
 
-export function getDragTransform({ target, start, path, hasMoved, pageHeight }: LassoDrag): Transform {
+export function getDragTransform({
+  target,
+  start,
+  path,
+  hasMoved,
+  pageHeight,
+}: LassoDrag): Transform {
   const end = path[path.length - 1];
   if (!target || !end || !hasMoved) return IDENTITY_TRANSFORM;
   const shift = { x: end.x - start.x, y: end.y - start.y };

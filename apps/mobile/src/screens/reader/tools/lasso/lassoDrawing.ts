@@ -55,9 +55,16 @@ export function drawLoop(canvas: SkCanvas, loop: Point[], unitsPerPoint: number)
 export function drawSelectionFrame(canvas: SkCanvas, bounds: Rect, unitsPerPoint: number): void {
   const rect = getSelectionFrame(bounds, unitsPerPoint);
   const radius = FRAME_RADIUS * unitsPerPoint;
-  drawDashedShape(unitsPerPoint, (paint) => canvas.drawRRect({ rect, rx: radius, ry: radius }, paint));
+  drawDashedShape(unitsPerPoint, (paint) =>
+    canvas.drawRRect({ rect, rx: radius, ry: radius }, paint),
+  );
   for (const paint of [createPaint(HANDLE_COLOR), createPaint(LINE_COLOR, 2 * unitsPerPoint)]) {
-    canvas.drawCircle(rect.x + rect.width, rect.y + rect.height, HANDLE_RADIUS * unitsPerPoint, paint);
+    canvas.drawCircle(
+      rect.x + rect.width,
+      rect.y + rect.height,
+      HANDLE_RADIUS * unitsPerPoint,
+      paint,
+    );
     paint.dispose();
   }
 }

@@ -4,10 +4,17 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
-import { findAnnotationAt, listEnclosedAnnotations } from '@/screens/reader/selection/findAnnotations';
+import {
+  findAnnotationAt,
+  listEnclosedAnnotations,
+} from '@/screens/reader/selection/findAnnotations';
 import { transformSelection } from '@/screens/reader/selection/selectionEdits';
 import { IDENTITY_TRANSFORM, transformRect } from '@/screens/reader/selection/selectionTransform';
-import type { ToolContext, ToolDefinition, ToolHandler } from '@/screens/reader/tools/toolDefinition';
+import type {
+  ToolContext,
+  ToolDefinition,
+  ToolHandler,
+} from '@/screens/reader/tools/toolDefinition';
 import type { Point } from '@/screens/reader/viewport/geometry';
 
 import { extendLassoDrag, getDragTransform, startLassoDrag, type LassoDrag } from './lassoDrag';
@@ -16,7 +23,12 @@ import { drawLoop, drawSelectionFrame } from './lassoDrawing';
 /** In points on screen. */
 const TAP_RADIUS = 10;
 
-function selectAtPoint(editor: AnnotationEditor, pageIndex: number, point: Point, unitsPerPoint: number) {
+function selectAtPoint(
+  editor: AnnotationEditor,
+  pageIndex: number,
+  point: Point,
+  unitsPerPoint: number,
+) {
   const annotations = editor.getOwnAnnotations(pageIndex);
   const annotation = findAnnotationAt(annotations, point, TAP_RADIUS * unitsPerPoint);
   editor.selection.selectAnnotations(annotation ? [annotation] : []);
@@ -29,7 +41,9 @@ function applyDrag(editor: AnnotationEditor, drag: LassoDrag): void {
   } else if (drag.target) {
     transformSelection(editor, getDragTransform(drag));
   } else {
-    editor.selection.selectAnnotations(listEnclosedAnnotations(editor.getOwnAnnotations(pageIndex), path));
+    editor.selection.selectAnnotations(
+      listEnclosedAnnotations(editor.getOwnAnnotations(pageIndex), path),
+    );
   }
 }
 
@@ -50,7 +64,8 @@ function createLassoHandler({ editor }: ToolContext): ToolHandler {
   };
 
   return {
-    onTap: (page, point) => selectAtPoint(editor, page.pageIndex, point, PAGE_WIDTH_UNITS / page.width),
+    onTap: (page, point) =>
+      selectAtPoint(editor, page.pageIndex, point, PAGE_WIDTH_UNITS / page.width),
     drag: {
       start: (start) => {
         'worklet';
@@ -91,9 +106,14 @@ function createLassoHandler({ editor }: ToolContext): ToolHandler {
           canvas.scale(scale, scale);
           if (selectedInk) canvas.drawPicture(selectedInk);
           canvas.restore();
-          drawSelectionFrame(canvas, transformRect(selectionBox.bounds, transform.get()), unitsPerPoint);
+          drawSelectionFrame(
+            canvas,
+            transformRect(selectionBox.bounds, transform.get()),
+            unitsPerPoint,
+          );
         }
-        if (drag?.pageIndex === pageIndex && !drag.target) drawLoop(canvas, drag.path, unitsPerPoint);
+        if (drag?.pageIndex === pageIndex && !drag.target)
+          drawLoop(canvas, drag.path, unitsPerPoint);
       },
     },
   };

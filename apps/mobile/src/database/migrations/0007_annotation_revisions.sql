@@ -1,0 +1,1 @@
+ALTER TABLE `annotations` ADD `revision` integer DEFAULT 0 NOT NULL;
