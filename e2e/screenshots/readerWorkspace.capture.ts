@@ -15,6 +15,7 @@ test('side by side', async ({ device, page, capture }) => {
   await openBook(device, 'Science 6');
   await jumpToPage(page, '4');
   await page.getByRole('button', { name: 'Open beside' }).click();
+  await expect(page.getByRole('dialog').getByText('Science notebook')).toBeVisible();
   await capture('reader-open-beside');
   await page.getByRole('button', { name: 'Close' }).click();
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useIntl } from '@/hooks/common/useIntl';
-import { MIN_TOUCH_SIZE, radii } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { BEYOND_THE_TEXT } from './extraFormats';
 
@@ -35,5 +35,5 @@ export function BeyondTheTextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.pill },
+  button: { minHeight: MIN_TOUCH_SIZE, marginStart: spacing.xs, borderRadius: radii.pill },
 });
