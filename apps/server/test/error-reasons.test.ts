@@ -28,7 +28,10 @@ describe('an error response', () => {
   });
 
   it('has the reason and parameters of an invalid field', async () => {
-    const response = await server.createClient(room.teacher).patch('/auth/me').send({ displayName: '' });
+    const response = await server
+      .createClient(room.teacher)
+      .patch('/auth/me')
+      .send({ displayName: '' });
 
     expect(response.body).toMatchObject({
       code: 'validation_failed',

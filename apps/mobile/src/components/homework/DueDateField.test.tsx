@@ -7,7 +7,6 @@ import { createTestAccount, renderWithAccount } from '@test/testAccount';
 
 import { DueDateField } from './DueDateField';
 
-
 it.each([
   ['yesterday as past', -1, ', in the past'],
   ['today as not past', 0, ', today'],

@@ -12,7 +12,6 @@ import { createTestAccount, createTestSession, renderWithAccount } from '@test/t
 
 import { ClassroomSyncGate, LibrarySyncGate } from './SyncGate';
 
-
 let server: ReturnType<typeof installFakeClassroomServer>;
 beforeEach(() => void (server = installFakeClassroomServer()));
 

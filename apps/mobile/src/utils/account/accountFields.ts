@@ -21,15 +21,13 @@ export const emailField = z
       }),
   });
 
-export const currentPasswordField = z
-  .string()
-  .min(1, {
-    error: () =>
-      getIntl().formatMessage({
-        id: 'account.field.passwordRequired',
-        defaultMessage: 'Enter your password.',
-      }),
-  });
+export const currentPasswordField = z.string().min(1, {
+  error: () =>
+    getIntl().formatMessage({
+      id: 'account.field.passwordRequired',
+      defaultMessage: 'Enter your password.',
+    }),
+});
 
 export const newPasswordField = z
   .string()
