@@ -5,6 +5,8 @@ import { useTheme, type ColorName } from '@/theme';
 
 // Ionicons has no recognisable drawing tools, so these come from Lucide.
 const TOOL_GLYPHS = {
+  'tool-clip': 'scissors',
+  'tool-ruler': 'ruler',
   'tool-pen': 'pen',
   'tool-highlighter': 'highlighter',
   'tool-eraser': 'eraser',

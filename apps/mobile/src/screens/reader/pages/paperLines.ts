@@ -5,7 +5,7 @@ export const PAPER_LINE_COLOR = '#C9DAEE';
 export const MARGIN_LINE_COLOR = '#F2B8B5';
 
 /** Stored handwriting sits on these lines, so the counts must never change. */
-const SPACES_PER_WIDTH = { ruled: 20, squared: 30 };
+export const SPACES_PER_WIDTH = { ruled: 20, squared: 30 };
 const MARGIN_SPACE_COUNT = 2;
 const THUMBNAIL_SPACES_PER_WIDTH = 6;
 

@@ -1,19 +1,26 @@
 import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
-import { MenuSheet } from '@/components/common/MenuSheet';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useIntl } from '@/hooks/common/useIntl';
 
 import { TOOLS, type Tool } from './tool';
 
 interface MoreToolsButtonProps {
   tools: Tool[];
+  /** Listed after the tools. */
+  extraItem: MenuItem;
   selectedTool: Tool;
   onSelect: (tool: Tool) => void;
 }
 
 /** Lists the tools that the bar has no room for, and shows the icon of a selected one. */
-export function MoreToolsButton({ tools, selectedTool, onSelect }: MoreToolsButtonProps) {
+export function MoreToolsButton({
+  tools,
+  extraItem,
+  selectedTool,
+  onSelect,
+}: MoreToolsButtonProps) {
   const { formatMessage } = useIntl();
   const [isOpen, setIsOpen] = useState(false);
   const hasSelection = tools.includes(selectedTool);
@@ -29,12 +36,15 @@ export function MoreToolsButton({ tools, selectedTool, onSelect }: MoreToolsButt
       {isOpen && (
         <MenuSheet
           title={title}
-          items={tools.map((tool) => ({
-            label: formatMessage(TOOLS[tool].label),
-            icon: TOOLS[tool].icon,
-            isSelected: tool === selectedTool,
-            onPress: () => onSelect(tool),
-          }))}
+          items={[
+            ...tools.map((tool) => ({
+              label: formatMessage(TOOLS[tool].label),
+              icon: TOOLS[tool].icon,
+              isSelected: tool === selectedTool,
+              onPress: () => onSelect(tool),
+            })),
+            extraItem,
+          ]}
           onClose={() => setIsOpen(false)}
         />
       )}

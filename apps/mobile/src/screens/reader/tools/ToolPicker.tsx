@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
+import { useRulerToggle } from '@/screens/reader/ruler/useRulerToggle';
 import { createStyles, spacing } from '@/theme';
 
 import { ColorSwatch } from './ColorSwatch';
@@ -32,6 +33,11 @@ export function ToolPicker({ pane, availableTools, tool, inks, onSelectTool }: T
   const isInBar = (option: Tool) =>
     windowWidth >= ALL_TOOLS_MIN_WIDTH || PRIMARY_TOOLS.includes(option);
   const otherTools = availableTools.filter((option) => !isInBar(option));
+  const { isVisible: isRulerVisible, ...rulerToggle } = useRulerToggle(
+    pane.ruler,
+    tool,
+    onSelectTool,
+  );
   const inkTool = isInkTool(tool) ? tool : 'pen';
   const { Options, label } = TOOLS[tool];
   const hasOwnOptions = !!Options && !isInkTool(tool);
@@ -69,8 +75,15 @@ export function ToolPicker({ pane, availableTools, tool, inks, onSelectTool }: T
           />
         ))}
       </View>
-      {otherTools.length > 0 && (
-        <MoreToolsButton tools={otherTools} selectedTool={tool} onSelect={onSelectTool} />
+      {windowWidth >= ALL_TOOLS_MIN_WIDTH ? (
+        <IconButton {...rulerToggle} variant={isRulerVisible ? 'tinted' : 'plain'} />
+      ) : (
+        <MoreToolsButton
+          extraItem={rulerToggle}
+          tools={otherTools}
+          selectedTool={tool}
+          onSelect={onSelectTool}
+        />
       )}
       <View style={styles.divider} />
       {isWide && (

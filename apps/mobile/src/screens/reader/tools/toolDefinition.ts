@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import type { RulerState } from '@/screens/reader/ruler/rulerState';
 import type { PageLayout, Point, Rect } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
@@ -23,6 +24,8 @@ export interface DragStart {
   pageIndex: number;
   pageHeight: number;
   point: Point;
+  /** `point` in the viewport, in points. */
+  viewportPoint: Point;
   isStylus: boolean;
   /** The size of one point on screen at the current zoom. */
   unitsPerPoint: number;
@@ -69,6 +72,7 @@ export interface PaneContext {
   editor: AnnotationEditor;
   itemType: ReaderItemType;
   itemId: string;
+  ruler: RulerState;
   toolSettings: ToolSettingsStore;
   /** The document is replaced when its pages change. */
   getDocument: () => ReaderDocument;

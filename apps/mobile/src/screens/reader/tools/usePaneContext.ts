@@ -3,6 +3,7 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useAccount } from '@/hooks/common/useAccount';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+import { createRulerState } from '@/screens/reader/ruler/rulerState';
 
 import type { PaneContext } from './toolDefinition';
 
@@ -19,6 +20,7 @@ export function usePaneContext(editor: AnnotationEditor, current: ReaderSlotCont
       editor,
       itemType,
       itemId,
+      ruler: createRulerState(),
       toolSettings,
       getDocument: () => currentRef.current.document,
       getPageIndex: () => currentRef.current.pageIndex,

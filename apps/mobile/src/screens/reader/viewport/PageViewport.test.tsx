@@ -37,7 +37,7 @@ async function openPdf() {
 }
 
 async function sendTouch(handlerName, touch) {
-  const { handlers } = screen.getByTestId('page-viewport').findByType(GestureDetector)
+  const { handlers } = screen.getByTestId('page-viewport').findAllByType(GestureDetector)[0]
     .props.gesture;
   const pointerType = touch.id === STYLUS_ID ? PointerType.STYLUS : PointerType.TOUCH;
   await act(async () => handlers[handlerName]({ pointerType, changedTouches: [touch] }));
@@ -70,6 +70,105 @@ async function dragStylus(...pageXs) {
 
 const turnPage = () => act(async () => fireEvent.press(screen.getByLabelText('Next page')));
 const listPdfViews = () => screen.UNSAFE_getAllByType(FakePdfPageView);
+
+describe('shapes', () => {
+  const PAUSE_MS = 750;
+  const WAVY_LINE = [100, 200, 300, 400].map((x, index) => ({ x, y: 112 + 4 * (index % 2) }));
+  const LETTER_L = [100, 120, 140].map((y, index) => ({ x: 100 + (index % 2), y }));
+
+  async function drawPath([first, ...rest]) {
+    await sendTouch('onTouchesDown', { id: STYLUS_ID, ...first });
+    await moveStylus(rest.map((point) => ({ id: STYLUS_ID, ...point })));
+  }
+  const holdStylus = () => act(() => new Promise((resolve) => setTimeout(resolve, PAUSE_MS)));
+  const liftStylus = () => sendTouch('onTouchesUp', createTouch(STYLUS_ID, 0));
+  const listYs = async (account) => (await readSamples(account)).map(({ y }) => y);
+
+  it('stores a straight line when the stylus rests before it lifts', async () => {
+    const account = await openPdf();
+    await drawPath(WAVY_LINE);
+
+    await holdStylus();
+    await liftStylus();
+
+    expect(new Set(await listYs(account))).toEqual(new Set([1000]));
+  });
+
+  it('stores the samples when the stylus lifts at once', async () => {
+    const account = await openPdf();
+    await drawPath(WAVY_LINE);
+
+    await liftStylus();
+
+    expect(await listYs(account)).toEqual([1000, 1040, 1000, 1040]);
+  });
+
+  it('stores the samples when the stylus moves on after a pause', async () => {
+    const account = await openPdf();
+    await drawPath(WAVY_LINE);
+    await holdStylus();
+
+    await moveStylus([{ id: STYLUS_ID, x: 400, y: 212 }]);
+    await liftStylus();
+
+    expect(await listYs(account)).toEqual([1000, 1040, 1000, 1040, 2000]);
+  });
+
+  it('stores the samples of a letter when the stylus rests before it lifts', async () => {
+    const account = await openPdf();
+    await drawPath(LETTER_L);
+
+    await holdStylus();
+    await liftStylus();
+
+    expect(await listYs(account)).toEqual([880, 1080, 1280]);
+  });
+});
+
+describe('ruler', () => {
+  async function showRuler() {
+    await selectTool('Other tools');
+    await act(async () => fireEvent.press(screen.getByText('Show ruler')));
+  }
+  const runAction = (actionName) =>
+    fireEvent(screen.getByLabelText('Ruler'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+
+  it('guides a stroke along the edge to which a screen reader moved it', async () => {
+    const account = await openPdf();
+    await showRuler();
+    runAction('moveUp');
+
+    // The top edge is at 512 - 20 - 42 points, and the pen is 38 page units wide.
+    await sendTouch('onTouchesDown', { id: STYLUS_ID, x: 312, y: 440 });
+    await moveStylus([{ id: STYLUS_ID, x: 612, y: 400 }]);
+    await sendTouch('onTouchesUp', { id: STYLUS_ID, x: 612, y: 400 });
+
+    expect(await readSamples(account)).toMatchObject([
+      { x: 3000, y: 4361 },
+      { x: 6000, y: 4361 },
+    ]);
+  });
+
+  it('does not guide a stroke that starts away from it', async () => {
+    const account = await openPdf();
+    await showRuler();
+
+    await dragStylus(300, 600);
+
+    expect(await readSamples(account)).toMatchObject([{ y: 1000 }, { y: 1000 }]);
+  });
+
+  it('shows the angle to which a screen reader rotated it', async () => {
+    await openPdf();
+    await showRuler();
+
+    runAction('decrement');
+
+    expect(screen.getByText('175°')).toBeTruthy();
+  });
+});
 
 describe('stroke input', () => {
   it('stores every sample of a move event, each with its pressure', async () => {

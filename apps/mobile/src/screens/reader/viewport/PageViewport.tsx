@@ -14,6 +14,7 @@ import { PageFrame } from '@/screens/reader/pages/PageFrame';
 import { PageMarkers } from '@/screens/reader/pages/PageMarkers';
 import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
+import { Ruler } from '@/screens/reader/ruler/Ruler';
 import { LassoControls } from '@/screens/reader/selection/LassoControls';
 import { showNoteSheet } from '@/screens/reader/tools/noteTool';
 import { createToolHandlers, type Tool } from '@/screens/reader/tools/tool';
@@ -187,6 +188,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
       {tool === 'lasso' && currentPage && (
         <LassoControls {...frameProps} editor={editor} page={currentPage} />
       )}
+      <Ruler ruler={props.pane.ruler} viewport={viewport} />
       {overlay}
     </TargetRegistryContext>
   );

@@ -92,6 +92,7 @@ function startDrag(context: GestureContext, point: Point, isStylus: boolean): vo
     pageIndex: context.page.pageIndex,
     pageHeight: getPageHeightUnits(context.page),
     point: getPagePoint(context, point),
+    viewportPoint: point,
     isStylus,
     unitsPerPoint: PAGE_WIDTH_UNITS / getCurrentPageRect(context).width,
     inks: context.inks,

@@ -2,27 +2,39 @@ import { defineMessage } from '@formatjs/intl';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { drawLiveStroke, type LiveStroke } from '@/screens/reader/ink/strokeDrawing';
 import { encodeSamples } from '@/screens/reader/ink/strokeGeometry';
-import type { ToolDefinition, ToolHandler } from '@/screens/reader/tools/toolDefinition';
+import { findGuide } from '@/screens/reader/ruler/rulerGeometry';
+import { createShapeSamples } from '@/screens/reader/shapes/createShapeSamples';
+import type {
+  ToolContext,
+  ToolDefinition,
+  ToolHandler,
+} from '@/screens/reader/tools/toolDefinition';
 import type { InkTool } from '@/stores/reader/readerToolStore';
 
 import { HighlighterOptions, PenOptions } from './InkOptionsPanel';
 import {
   extendStroke,
   finishStroke,
+  getVisibleStroke,
   setStylusPressure,
+  showShape,
   startStroke,
   type ActiveStroke,
   type StrokeContext,
 } from './strokeActions';
 
-function createStrokeContext(editor: AnnotationEditor): StrokeContext {
+function createStrokeContext({ editor, getDocument }: ToolContext): StrokeContext {
+  const activeStroke = makeMutable<ActiveStroke | null>(null);
   const finishedStrokes = makeMutable<LiveStroke[]>([]);
   return {
-    activeStroke: makeMutable<ActiveStroke | null>(null),
+    activeStroke,
     finishedStrokes,
+    onHoldStroke: (stroke) => {
+      const shapeSamples = createShapeSamples(stroke, stroke.unitsPerPoint, getDocument().source);
+      if (shapeSamples) scheduleOnUI(showShape, activeStroke, stroke.holdPoint, shapeSamples);
+    },
     onFinishStroke: ({ pageIndex, style, samples }) => {
       editor.addStroke(pageIndex, { ...style, points: encodeSamples(samples) });
       // `addStroke` scheduled the page's new picture, and both jobs run in one UI thread batch.
@@ -34,14 +46,18 @@ function createStrokeContext(editor: AnnotationEditor): StrokeContext {
   };
 }
 
-function createInkHandler(kind: InkTool, editor: AnnotationEditor): ToolHandler {
-  const context = createStrokeContext(editor);
+function createInkHandler(kind: InkTool, toolContext: ToolContext): ToolHandler {
+  const rulerPose = toolContext.ruler.pose;
+  const context = createStrokeContext(toolContext);
   const { activeStroke, finishedStrokes } = context;
   return {
     drag: {
-      start: ({ pageIndex, point, isStylus, inks }) => {
+      start: (start) => {
         'worklet';
-        startStroke(context, { pageIndex, style: { kind, ...inks[kind] }, isStylus }, point);
+        const { pageIndex, point, isStylus, unitsPerPoint } = start;
+        const style = { kind, ...start.inks[kind] };
+        const guide = findGuide(rulerPose.get(), start, style.width);
+        startStroke(context, { pageIndex, style, isStylus, unitsPerPoint, guide }, point);
       },
       move: (samples) => {
         'worklet';
@@ -64,7 +80,8 @@ function createInkHandler(kind: InkTool, editor: AnnotationEditor): ToolHandler 
       dependencies: [activeStroke, finishedStrokes],
       draw: (canvas, pageIndex) => {
         'worklet';
-        for (const stroke of [...finishedStrokes.get(), activeStroke.get()]) {
+        const active = activeStroke.get();
+        for (const stroke of [...finishedStrokes.get(), active && getVisibleStroke(active)]) {
           if (stroke?.pageIndex === pageIndex) drawLiveStroke(canvas, stroke);
         }
       },
@@ -76,12 +93,12 @@ export const penTool: ToolDefinition = {
   icon: 'tool-pen',
   label: defineMessage({ id: 'reader.tools.pen', defaultMessage: 'Pen' }),
   Options: PenOptions,
-  createHandler: ({ editor }) => createInkHandler('pen', editor),
+  createHandler: (context) => createInkHandler('pen', context),
 };
 
 export const highlighterTool: ToolDefinition = {
   icon: 'tool-highlighter',
   label: defineMessage({ id: 'reader.tools.highlighter', defaultMessage: 'Highlighter' }),
   Options: HighlighterOptions,
-  createHandler: ({ editor }) => createInkHandler('highlighter', editor),
+  createHandler: (context) => createInkHandler('highlighter', context),
 };
