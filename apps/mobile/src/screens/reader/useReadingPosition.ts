@@ -109,6 +109,7 @@ export function useReadingPosition(item: OpenItem) {
 
   usePulledPosition(itemId, async () => {
     if (restoredIdRef.current === null) return;
+    await editor.pageOrderLock.waitForRelease();
     await item.reloadDocument();
     const lastIndex = await getLastPageIndex(database, itemId);
     const storedIndex = findLastValidIndex(editor.store.getState().pageOrder, lastIndex);

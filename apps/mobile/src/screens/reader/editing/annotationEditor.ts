@@ -1,4 +1,4 @@
-import { intersectionBy } from 'es-toolkit';
+import { intersectionBy, union } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import { addPageIndexes, NUMBERED_PAGE_ORDER, type PageOrder } from '@/database/library/pageOrder';
@@ -25,6 +25,7 @@ import {
   revertChange,
   type History,
 } from './history';
+import { createPageOrderLock } from './pageOrderLock';
 
 export interface PageAnnotations {
   /** Somebody else's annotations, which cannot be edited. */
@@ -146,33 +147,8 @@ export function createAnnotationEditor(
     return added;
   }
 
-  return {
-    store,
-    selection: createSelection(store),
-    getOwnAnnotations,
-    updateAnnotations,
-    loadPage,
-    getPageId,
-
-    /** Keeps the open pages under their new indexes, and drops the history of deleted pages. */
-    setPageOrder(pageOrder: PageOrder): void {
-      const { pages, history } = store.getState();
-      const openPages = [...pages].map(([pageIndex, page]) => ({
-        pageId: getPageId(pageIndex),
-        page,
-      }));
-      const hasPage = ({ pageId }: AnnotationChange) => pageOrder.findPageIndex(pageId) !== null;
-      store.setState({
-        pageOrder,
-        pages: new Map(
-          addPageIndexes(pageOrder, openPages).map(({ pageIndex, page }) => [pageIndex, page]),
-        ),
-        history: filterHistory(history, hasPage),
-      });
-    },
-
     /** Loads these pages and releases all others. */
-    setOpenPages(pageIndexes: number[]): void {
+    function setOpenPages(pageIndexes: number[]): void {
       const previousPages = store.getState().pages;
       const pages = new Map(
         pageIndexes.map((pageIndex) => [
@@ -190,7 +166,38 @@ export function createAnnotationEditor(
       for (const pageIndex of pageIndexes) {
         if (!previousPages.has(pageIndex)) void loadPage(pageIndex);
       }
+    }
+
+  return {
+    store,
+    selection: createSelection(store),
+    getOwnAnnotations,
+    updateAnnotations,
+    setOpenPages,
+    loadPage,
+    getPageId,
+    pageOrderLock: createPageOrderLock(),
+
+    /** Keeps the open pages under their new indexes, and drops the history of deleted pages. */
+    setPageOrder(pageOrder: PageOrder): void {
+      const { pages, history } = store.getState();
+      const openPages = [...pages].map(([pageIndex, page]) => ({
+        pageId: getPageId(pageIndex),
+        page,
+      }));
+      const hasPage = ({ pageId }: AnnotationChange) => pageOrder.findPageIndex(pageId) !== null;
+      store.setState({
+        pageOrder,
+        pages: new Map(
+          addPageIndexes(pageOrder, openPages).map(({ pageIndex, page }) => [pageIndex, page]),
+        ),
+        history: filterHistory(history, hasPage),
+      });
+      // The viewport may go on showing the same indexes, which now have other pages.
+      const shownIndexes = [...pages.keys()].filter((index) => pageOrder.getPageId(index) !== undefined);
+      setOpenPages(union([...store.getState().pages.keys()], shownIndexes));
     },
+
 
     addStroke(pageIndex: number, stroke: Stroke): void {
       commitChange(pageIndex, { added: [createAnnotation(pageIndex, stroke)], removed: [] });

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { findItem } from '@/database/library/libraryRepository';
 import { createPageOrder } from '@/database/library/pageOrder';
 import { notebookPages, notebooks } from '@/database/schema/library';
+import { syncState } from '@/database/schema/sync';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
 import { coalesceRuns } from '@/services/common/coalesceRuns';
@@ -47,10 +48,13 @@ export function useOpenDocument(
     // A pull can have changed the pages since `initialDocument` was read.
     reloadDocument().catch(showErrorToast);
     return account.database.subscribe((tableNames) => {
-      if (PAGE_TABLE_NAMES.some((name) => tableNames.has(name)))
-        reloadDocument().catch(showErrorToast);
+      if (!PAGE_TABLE_NAMES.some((name) => tableNames.has(name))) return;
+      // Only a pull writes its cursor together with pages.
+      const isPulled = tableNames.has(getTableName(syncState));
+      const release = isPulled ? editor.pageOrderLock.waitForRelease() : Promise.resolve();
+      release.then(reloadDocument).catch(showErrorToast);
     });
-  }, [account, itemType, reloadDocument]);
+  }, [account, editor, itemType, reloadDocument]);
 
   return { document, editor, reloadDocument };
 }
