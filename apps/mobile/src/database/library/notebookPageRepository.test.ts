@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { LIMITS } from '@deskleaf/api-client';
 
-import { listAnnotatedPages, listPageAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
+import {
+  listAnnotatedPages,
+  listPageAnnotations,
+  saveAnnotationChange,
+} from '@/database/reader/annotationRepository';
 import { addBookmark, listBookmarkedPages } from '@/database/reader/bookmarkRepository';
 import { getLastPageIndex, saveReadingPosition } from '@/database/reader/readingPositionRepository';
 import { notebookPages } from '@/database/schema/library';
@@ -11,7 +15,15 @@ import { addNotebook } from '@test/libraryFixtures';
 import { createTestContext } from '@test/testAccount';
 
 import { findItem } from './libraryRepository';
-import { deleteNotebookPage, duplicateNotebookPage, insertNotebookPage, listNotebookPages, moveNotebookPage, restoreNotebookPage, setNotebookPagePaper } from './notebookPageRepository';
+import {
+  deleteNotebookPage,
+  duplicateNotebookPage,
+  insertNotebookPage,
+  listNotebookPages,
+  moveNotebookPage,
+  restoreNotebookPage,
+  setNotebookPagePaper,
+} from './notebookPageRepository';
 
 const NOTE = { kind: 'note', x: 0, y: 0, text: 'Pythagoras' };
 
@@ -72,7 +84,10 @@ it('duplicates a page with its paper and annotations', async () => {
 
   const { pageId } = await duplicateNotebookPage(database, 'item', '1', randomUUID);
 
-  expect((await listNotebookPages(database, 'item'))[2]).toMatchObject({ id: pageId, paper: 'squared' });
+  expect((await listNotebookPages(database, 'item'))[2]).toMatchObject({
+    id: pageId,
+    paper: 'squared',
+  });
   expect(await listPageAnnotations(database, 'item', pageId)).toMatchObject([{ content: NOTE }]);
 });
 
@@ -96,7 +111,10 @@ it("hides a deleted page's annotations, bookmark and search hits", async () => {
 it('moves the position on a deleted last page to the page before it', async () => {
   for (const pageId of ['1', '2']) await deleteNotebookPage(database, 'item', pageId);
 
-  expect(await findItem(database, 'notebook', 'item')).toMatchObject({ pageCount: 1, pageIndex: 0 });
+  expect(await findItem(database, 'notebook', 'item')).toMatchObject({
+    pageCount: 1,
+    pageIndex: 0,
+  });
 });
 
 it('restores a page at its index with its annotations', async () => {

@@ -167,6 +167,7 @@ export function createAnnotationEditor(
         if (!previousPages.has(pageIndex)) void loadPage(pageIndex);
       }
     }
+  }
 
   return {
     store,
@@ -194,10 +195,11 @@ export function createAnnotationEditor(
         history: filterHistory(history, hasPage),
       });
       // The viewport may go on showing the same indexes, which now have other pages.
-      const shownIndexes = [...pages.keys()].filter((index) => pageOrder.getPageId(index) !== undefined);
+      const shownIndexes = [...pages.keys()].filter(
+        (index) => pageOrder.getPageId(index) !== undefined,
+      );
       setOpenPages(union([...store.getState().pages.keys()], shownIndexes));
     },
-
 
     addStroke(pageIndex: number, stroke: Stroke): void {
       commitChange(pageIndex, { added: [createAnnotation(pageIndex, stroke)], removed: [] });

@@ -9,5 +9,8 @@ export function usePageOrderLock({ pageOrderLock }: AnnotationEditor, hasOverlay
     return () => pageOrderLock.setHeld('overlay', false);
   }, [pageOrderLock, hasOverlay]);
   useEffect(() => () => pageOrderLock.setHeld('pointer', false), [pageOrderLock]);
-  return useCallback((isDown: boolean) => pageOrderLock.setHeld('pointer', isDown), [pageOrderLock]);
+  return useCallback(
+    (isDown: boolean) => pageOrderLock.setHeld('pointer', isDown),
+    [pageOrderLock],
+  );
 }

@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { getIntl } from '@/i18n/intl';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
+import { usePageOrderLock } from '@/screens/reader/editing/usePageOrderLock';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
 import { PageNotes } from '@/screens/reader/notes/PageNotes';
 import { PageObjects } from '@/screens/reader/objects/PageObjects';
@@ -122,6 +123,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
       highlighter,
       targets,
     ]),
+    usePageOrderLock(editor, !!overlay),
   );
 
   const getScale = (page: PageLayout) => getPageZoom(settledZoom, page.pageIndex).scale;

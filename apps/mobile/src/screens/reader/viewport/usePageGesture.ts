@@ -54,11 +54,13 @@ function createPageGesture(
   tracker: SharedValue<PointerTracker>,
   canFingerDraw: boolean,
   onStylusDown: () => void,
+  onPointerChange: (isDown: boolean) => void,
 ) {
   return Gesture.Pan()
     .minDistance(0)
     .onTouchesDown((event) => {
       'worklet';
+      scheduleOnRN(onPointerChange, true);
       const isStylus = event.pointerType === STYLUS;
       if (isStylus) scheduleOnRN(onStylusDown);
       // A finger beside the page navigates; a stylus may start its stroke there.
@@ -106,16 +108,26 @@ function createPageGesture(
       'worklet';
       const velocity = tracker.get().isPinching ? undefined : { x: velocityX, y: velocityY };
       runPointerActions(context, tracker.get(), endGesture(tracker.get(), Date.now()), velocity);
+      scheduleOnRN(onPointerChange, false);
     });
 }
 
 /** `context` is `null` while the current page's size is unknown. */
-export function usePageGesture(context: GestureContext | null) {
+export function usePageGesture(
+  context: GestureContext | null,
+  onPointerChange: (isDown: boolean) => void,
+) {
   const tracker = useSharedValue(createPointerTracker());
   const { toolSettings } = useAccount();
   const canFingerDraw = useToolSettings(isFingerDrawingOn);
   return useMemo(() => {
     if (!context) return Gesture.Pan();
-    return createPageGesture(context, tracker, canFingerDraw, () => recordStylus(toolSettings));
-  }, [context, tracker, canFingerDraw, toolSettings]);
+    return createPageGesture(
+      context,
+      tracker,
+      canFingerDraw,
+      () => recordStylus(toolSettings),
+      onPointerChange,
+    );
+  }, [context, tracker, canFingerDraw, toolSettings, onPointerChange]);
 }

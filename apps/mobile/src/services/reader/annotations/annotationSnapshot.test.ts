@@ -12,7 +12,13 @@ function createAnnotation(content = STROKE) {
 }
 
 function createSnapshot(changes) {
-  return JSON.stringify({ version: 1, annotations: [createAnnotation({ ...STROKE, ...changes })] });
+  const annotation = {
+    id: randomUUID(),
+    pageIndex: 2,
+    zIndex: 1,
+    content: { ...STROKE, ...changes },
+  };
+  return JSON.stringify({ version: 1, annotations: [annotation] });
 }
 
 it("round-trips the annotations of one item, without another item's", async () => {
@@ -24,6 +30,10 @@ it("round-trips the annotations of one item, without another item's", async () =
   const snapshot = await createAnnotationSnapshot(database, 'sent');
 
   expect(parseAnnotationSnapshot(snapshot).annotations).toEqual(added);
+});
+
+it('reads the pageIndex of a version 1 snapshot as a page ID', () => {
+  expect(parseAnnotationSnapshot(createSnapshot({})).annotations).toMatchObject([{ pageId: '2' }]);
 });
 
 it('returns null for an item without annotations', async () => {
