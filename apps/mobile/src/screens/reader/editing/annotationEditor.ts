@@ -147,25 +147,22 @@ export function createAnnotationEditor(
     return added;
   }
 
-    /** Loads these pages and releases all others. */
-    function setOpenPages(pageIndexes: number[]): void {
-      const previousPages = store.getState().pages;
-      const pages = new Map(
-        pageIndexes.map((pageIndex) => [
-          pageIndex,
-          previousPages.get(pageIndex) ?? {
-            base: baseAnnotations.filter(
-              (annotation) => annotation.pageId === getPageId(pageIndex),
-            ),
-            own: [],
-            hasLoadFailed: false,
-          },
-        ]),
-      );
-      store.setState({ pages });
-      for (const pageIndex of pageIndexes) {
-        if (!previousPages.has(pageIndex)) void loadPage(pageIndex);
-      }
+  /** Loads these pages and releases all others. */
+  function setOpenPages(pageIndexes: number[]): void {
+    const previousPages = store.getState().pages;
+    const pages = new Map(
+      pageIndexes.map((pageIndex) => [
+        pageIndex,
+        previousPages.get(pageIndex) ?? {
+          base: baseAnnotations.filter((annotation) => annotation.pageId === getPageId(pageIndex)),
+          own: [],
+          hasLoadFailed: false,
+        },
+      ]),
+    );
+    store.setState({ pages });
+    for (const pageIndex of pageIndexes) {
+      if (!previousPages.has(pageIndex)) void loadPage(pageIndex);
     }
   }
 
