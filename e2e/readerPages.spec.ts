@@ -8,6 +8,7 @@ import {
   getCurrentPage,
   getPageBox,
   jumpToPage,
+  selectFitMode,
   selectZoom,
   swipeToNextPage,
 } from './support/reader';
@@ -72,6 +73,7 @@ test('a zoomed page shows its zoom-resolution image', async ({ page }) => {
 
 test('the page grows while the toolbars are hidden', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.landscape);
+  await selectFitMode(page, 'Whole page');
 
   await page.getByRole('button', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Hide toolbars' }).click();

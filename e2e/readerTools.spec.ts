@@ -20,6 +20,7 @@ import {
   holdAndDrag,
   readPixels,
   selectInkColor,
+  selectFitMode,
   selectTool,
   selectZoom,
   swipeToNextPage,
@@ -187,6 +188,7 @@ test('ink across a note is drawn over its card', async ({ page }) => {
 
 test('ink beside the page stays visible in a narrower window', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.landscape);
+  await selectFitMode(page, 'Whole page');
   await expect.poll(async () => (await getPageBox(page)).x).toBeGreaterThan(300);
   await drawWithStylus(page, createLine({ x: -0.5, y: 0.5 }, { x: -0.2, y: 0.5 }), 1);
   await expectInk(page, { x: -0.35, y: 0.5 });

@@ -21,6 +21,7 @@ import {
   expectPage,
   jumpToPage,
   openPageStrip,
+  selectFitMode,
   selectInkColor,
   selectTool,
   selectZoom,
@@ -170,6 +171,7 @@ test('ink beside the page and across notes', async ({ device, page, capture }) =
   await device.signIn(await createAccount('student', { books: ['Science 6'] }));
   await openBook(device, 'Science 6');
   await jumpToPage(page, '4');
+  await selectFitMode(page, 'Whole page');
   await addNote(page, { x: 0.5, y: 0.6 }, 'Vapour');
   await addNote(page, { x: 0.4, y: 0.58 }, 'Water → vapour when the sun heats the sea');
   await selectTool(page, 'Pen');

@@ -2,14 +2,15 @@ import { expect, test, VIEWPORTS } from '../support';
 import { getButton } from '../support/classes';
 import { openOwnedBook } from '../support/extras';
 import { importLongNameBook, LONG_BOOK_TITLE, LONG_EXTRA_TITLE } from '../support/longNameBook';
+import { selectFitMode, tapPageTarget } from '../support/reader';
 import { openStudyTab, searchInItem } from '../support/study';
-import { tapPageTarget } from '../support/reader';
 
 test.use({ viewport: VIEWPORTS.landscape });
 
 test('book with long names', async ({ device, page, capture }, testInfo) => {
   await importLongNameBook(testInfo.outputPath('book'));
   await openOwnedBook(device, LONG_BOOK_TITLE);
+  await selectFitMode(page, 'Whole page');
   await openStudyTab(page, 'Contents');
   await expect(page.getByText('No table of contents')).toBeVisible();
   await capture('study-no-contents');

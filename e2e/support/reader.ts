@@ -12,6 +12,9 @@ const PEN_BLUE: Color = [0x1d, 0x4e, 0xd8];
 export const PEN_RED: Color = [0xdc, 0x26, 0x26];
 const COLOR_TOLERANCE = 60;
 const PROBE_SIZE = 12;
+const CONTROLS_HEIGHT = 64;
+const MAX_SCROLL_COUNT = 8;
+const REST_DURATION_MS = 80;
 const HOLD_DURATION_MS = 600;
 
 /** Returns the page that the Reader shows. */
@@ -33,9 +36,36 @@ export function getPageBox(page: Page) {
   return getStableBox(getCurrentPage(page));
 }
 
+/** Pans with two fingers, which draw with no tool, and lifts them at rest. */
+async function scrollPage(page: Page, start: Point, distance: number): Promise<void> {
+  const getTouches = (offset: number) =>
+    [-20, 20].map((x) => ({ x: start.x + x, y: start.y + offset }));
+  await sendTouchEvent(page, 'touchStart', getTouches(0));
+  await sendTouchEvent(page, 'touchMove', getTouches(distance));
+  await setTimeout(REST_DURATION_MS);
+  await sendTouchEvent(page, 'touchMove', getTouches(distance + 1));
+  await sendTouchEvent(page, 'touchEnd', []);
+}
+
+/** First scrolls a page that is taller than the viewport, if `points` are out of sight. */
 export async function convertToWindow(page: Page, points: Point[]): Promise<Point[]> {
-  const box = await getPageBox(page);
-  return points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
+  const viewport = page.getByTestId('page-viewport').filter({ has: getCurrentPage(page) });
+  for (let scrollCount = 0; ; scrollCount += 1) {
+    const box = await getPageBox(page);
+    const result = points.map(({ x, y }) => ({
+      x: box.x + x * box.width,
+      y: box.y + y * box.height,
+    }));
+    const area = await viewport.boundingBox();
+    if (!area || box.height <= area.height || scrollCount === MAX_SCROLL_COUNT) return result;
+    const height = area.height - CONTROLS_HEIGHT;
+    const top = Math.min(...result.map(({ y }) => y));
+    const bottom = Math.max(...result.map(({ y }) => y));
+    if (top >= area.y && bottom <= area.y + height) return result;
+    const center = { x: area.x + area.width / 2, y: area.y + height / 2 };
+    const distance = center.y - (top + bottom) / 2;
+    await scrollPage(page, center, Math.sign(distance) * Math.min(Math.abs(distance), height / 2));
+  }
 }
 
 export async function expectPage(page: Page, label: string): Promise<void> {
@@ -73,6 +103,15 @@ export async function selectInkColor(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Colour and thickness' }).click();
   await page.getByRole('radio', { name, exact: true }).click();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function selectFitMode(
+  page: Page,
+  name: 'Fit width' | 'Whole page' | 'Two pages',
+): Promise<void> {
+  await page.getByRole('button', { name: /^Zoom/ }).click();
+  await page.getByRole('radio', { name }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

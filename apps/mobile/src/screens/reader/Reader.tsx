@@ -10,6 +10,7 @@ import { AddPageButton } from './bars/AddPageButton';
 import { PageControls } from './bars/PageControls';
 import { ReaderMenuButton } from './bars/ReaderMenuButton';
 import { ReaderTopBar } from './bars/ReaderTopBar';
+import { useAddPage } from './bars/useAddPage';
 import { ZoomButton } from './bars/ZoomButton';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useOpenDocument } from './editing/useOpenDocument';
@@ -51,14 +52,15 @@ export function Reader({
 }: ReaderProps) {
   const { formatMessage } = useIntl();
   const { document, editor, reloadDocument } = useOpenDocument(itemType, itemId, initialDocument);
-  const { camera, pageIndex, settledZoom, goToPage, setScale, savePosition } = useReadingPosition({
-    itemId,
-    document,
-    editor,
-    reloadDocument,
-    initialPageIndex,
-    isPageRequested,
-  });
+  const { camera, pageIndex, settledZoom, goToPage, setScale, setMode, savePosition } =
+    useReadingPosition({
+      itemId,
+      document,
+      editor,
+      reloadDocument,
+      initialPageIndex,
+      isPageRequested,
+    });
   const workspace = useWorkspace();
   const { tool: selectedTool } = useCurrentPane();
   const availableTools = listAvailableTools(document);
@@ -71,6 +73,8 @@ export function Reader({
   const slots = useReaderSlots(slotContext);
   const pane = usePaneContext(editor, slotContext);
   usePaneEvents(editor, slotContext);
+  const { addPage, offerPage } = useAddPage(itemId, showAddedPage);
+  const onTurnPastEnd = itemType === 'notebook' ? offerPage : undefined;
 
   async function jumpToPage(targetIndex: number): Promise<void> {
     await savePosition(targetIndex);
@@ -110,9 +114,15 @@ export function Reader({
     </ReaderTopBar>
   );
   const pageControls = (
-    <PageControls {...slotContext}>
-      <ZoomButton scale={settledZoom.scale} setScale={setScale} />
-      {itemType === 'notebook' && <AddPageButton notebookId={itemId} onAdd={showAddedPage} />}
+    <PageControls {...slotContext} mode={camera.mode} onTurnPastEnd={onTurnPastEnd}>
+      <ZoomButton
+        isBook={document.source.kind === 'book'}
+        mode={camera.mode}
+        setMode={setMode}
+        scale={settledZoom.scale}
+        setScale={setScale}
+      />
+      {itemType === 'notebook' && <AddPageButton onPress={addPage} />}
       {slots.pageControl}
     </PageControls>
   );
@@ -132,11 +142,13 @@ export function Reader({
           editor={editor}
           pane={pane}
           camera={camera}
+          pageIndex={pageIndex}
           settledZoom={settledZoom}
           tool={tool}
           inks={inks}
           markers={slots.pageMarkers}
           pageText={slots.pageText}
+          onTurnPastEnd={onTurnPastEnd}
         />
         <View style={styles.banners}>
           <StorageFailureBanner editor={editor} pageIndex={pageIndex} />

@@ -24,8 +24,8 @@ export interface ReaderSlotContext {
 export interface ReaderSlots {
   /** A column as tall as the page, at its right edge. It keeps its size at every zoom. */
   pageMarkers?: (page: PageLayout) => ReactNode;
-  /** Inside the current page, for screen readers. */
-  pageText?: ReactNode;
+  /** Inside each visible page, for screen readers. */
+  pageText?: (pageIndex: number) => ReactNode;
   /** Below the page and its controls, beside `sidePanel`. */
   pageFooter?: ReactNode;
   /** The last of the floating page controls. */

@@ -15,6 +15,7 @@ import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
 import type { AnnotationEditor } from './editing/annotationEditor';
 import { useCamera } from './viewport/useCamera';
+import { usePageView } from './viewport/usePageView';
 
 interface OpenItem {
   itemId: string;
@@ -76,7 +77,7 @@ export function useReadingPosition(item: OpenItem) {
     },
     [database, bookDownloads, editor, itemId, bookId],
   );
-  const cameraState = useCamera(initialPageIndex, savePosition);
+  const cameraState = useCamera(initialPageIndex, savePosition, usePageView(itemId));
 
   const saveInitialPosition = useEffectEvent(() => void savePosition(initialPageIndex));
   useEffect(() => saveInitialPosition(), []);

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PageView } from './pageViews';
+
 export type InkTool = 'pen' | 'highlighter';
 
 export interface InkSettings {
@@ -17,6 +19,7 @@ export interface ToolSettings extends Record<InkTool, InkSettings> {
   hasSeenStylus: boolean;
   /** Applies once `hasSeenStylus` is set; until then fingers always draw. */
   allowsFingerDrawing: boolean;
+  pageViews: PageView[];
 }
 
 // Ink is part of the page, so these colours do not follow the theme.
@@ -54,6 +57,7 @@ const DEFAULT_SETTINGS: ToolSettings = {
   eraserMode: 'partial',
   hasSeenStylus: false,
   allowsFingerDrawing: false,
+  pageViews: [],
 };
 
 export type ToolSettingsStore = StoreApi<ToolSettings>;

@@ -6,7 +6,9 @@ import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
+import { getAdjacentPageIndex } from '@/screens/reader/viewport/spreads';
 import { useIsSideBySide } from '@/screens/reader/workspace/workspaceContext';
+import type { FitMode } from '@/stores/reader/pageViews';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { JumpToPageSheet } from './JumpToPageSheet';
@@ -16,6 +18,9 @@ import { PageStrip } from './PageStrip';
 interface PageControlsProps extends ReaderSlotContext {
   /** The controls after "Next page". */
   children: ReactNode;
+  mode: FitMode;
+  /** Keeps "Next page" enabled on the last page. */
+  onTurnPastEnd?: () => void;
 }
 
 /** Floats over the bottom of the page. Its page number opens the page strip and the jump. */
@@ -33,6 +38,9 @@ export function PageControls(props: PageControlsProps) {
     goToPage(targetIndex);
   }
 
+  const previousIndex = getAdjacentPageIndex(pageIndex, -1, props.mode);
+  const nextIndex = getAdjacentPageIndex(pageIndex, 1, props.mode);
+  const hasNextPage = nextIndex < document.pageCount;
   const progress = `${pageIndex + 1} / ${document.pageCount}`;
   const printedPosition =
     isCompact || isSideBySide
@@ -65,7 +73,7 @@ export function PageControls(props: PageControlsProps) {
             defaultMessage: 'Previous page',
           })}
           disabled={pageIndex === 0}
-          onPress={() => goToPage(pageIndex - 1)}
+          onPress={() => goToPage(previousIndex)}
         />
         <PageControlButton
           label={pageLabel === String(pageIndex + 1) ? progress : printedPosition}
@@ -83,8 +91,8 @@ export function PageControls(props: PageControlsProps) {
         <IconButton
           icon="chevron-forward"
           label={formatMessage({ id: 'reader.pageControls.next', defaultMessage: 'Next page' })}
-          disabled={pageIndex === document.pageCount - 1}
-          onPress={() => goToPage(pageIndex + 1)}
+          disabled={!hasNextPage && !props.onTurnPastEnd}
+          onPress={() => (hasNextPage ? goToPage(nextIndex) : props.onTurnPastEnd?.())}
         />
         {children}
       </View>

@@ -1,4 +1,4 @@
-import { fitPage, getPageRect, getPageZoom } from '@/screens/reader/viewport/geometry';
+import { createZoom, fitPage, getPageRect } from '@/screens/reader/viewport/geometry';
 
 import { getInkBounds } from './inkBounds';
 
@@ -10,7 +10,8 @@ const MARGIN_STROKE = { content: { kind: 'pen', width: 40, points: [-5000, 100, 
 
 function createLayout(viewport) {
   const inkBounds = getInkBounds([MARGIN_STROKE], PAGE_SIZE);
-  return { pageIndex: 0, inkBounds, ...fitPage(PAGE_SIZE, viewport, inkBounds) };
+  const spread = { spreadIndex: 0, inkBounds, ...fitPage(PAGE_SIZE, viewport, inkBounds) };
+  return { ...spread, pageIndex: 0, spread, offsetX: 0 };
 }
 
 it('keeps the page size when the ink beside it is inside the viewport', () => {
@@ -18,13 +19,13 @@ it('keeps the page size when the ink beside it is inside the viewport', () => {
 });
 
 it('shrinks the page until the ink beside it is inside the viewport', () => {
-  const rect = getPageRect(createLayout(PORTRAIT), PORTRAIT, getPageZoom(null, 0), 0);
+  const rect = getPageRect(createLayout(PORTRAIT), PORTRAIT, createZoom(0), 0);
 
   expect(rect).toMatchObject({ x: 100, width: 200 });
 });
 
 it('lets a zoomed page pan to the ink beside it', () => {
-  const zoom = { pageIndex: 0, scale: 4, centerX: -10, centerY: 0.5 };
+  const zoom = { spreadIndex: 0, scale: 4, centerX: -10, centerY: 0.5 };
 
   expect(getPageRect(createLayout(PORTRAIT), PORTRAIT, zoom, 0)).toMatchObject({
     x: 400,

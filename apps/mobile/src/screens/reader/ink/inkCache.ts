@@ -12,7 +12,7 @@ import type { PageAnnotations } from '@/screens/reader/editing/annotationEditor'
 import type { SelectedAnnotations } from '@/screens/reader/selection/selection';
 import {
   convertToPageUnits,
-  getPageRect,
+  getRestingRect,
   MIN_SCALE,
   type PageLayout,
   type Size,
@@ -37,8 +37,8 @@ function getOverviewRegion(page: PageLayout, { pixelRatio }: InkView): InkRegion
 }
 
 function getDetailRegion(page: PageLayout, { viewport, zoom, pixelRatio }: InkView) {
-  if (zoom.pageIndex !== page.pageIndex || zoom.scale === MIN_SCALE) return null;
-  const rect = getPageRect(page, viewport, zoom, page.pageIndex);
+  if (zoom.spreadIndex !== page.spread.spreadIndex || zoom.scale === MIN_SCALE) return null;
+  const rect = getRestingRect(page, viewport, zoom);
   const start = convertToPageUnits({ x: 0, y: 0 }, rect);
   const end = convertToPageUnits({ x: viewport.width, y: viewport.height }, rect);
   return {

@@ -10,10 +10,15 @@ import { PAGE_COLOR } from './PaperBackground';
 export function PaperExtension({ page, viewport }: { page: PageLayout; viewport: Size }) {
   const { x, y, width, height } = getPaperBounds(page);
   const pointsPerUnit = page.width / PAGE_WIDTH_UNITS;
-  // Wider paper would show at the edge of the adjacent page's viewport.
-  const maxOverflow = (viewport.width - page.width) / 2;
-  const left = Math.max(x * pointsPerUnit, -maxOverflow);
-  const right = Math.min((x + width) * pointsPerUnit, page.width + maxOverflow);
+  const { spread, offsetX } = page;
+  // Wider paper would show at the edge of the adjacent spread's viewport, or cover the facing page.
+  const maxOverflow = (viewport.width - spread.width) / 2;
+  const hasPageOnRight = offsetX === 0 && page.width < spread.width;
+  const left = Math.max(x * pointsPerUnit, offsetX > 0 ? 0 : -maxOverflow);
+  const right = Math.min(
+    (x + width) * pointsPerUnit,
+    page.width + (hasPageOnRight ? 0 : maxOverflow),
+  );
   const frame = {
     left,
     top: y * pointsPerUnit,

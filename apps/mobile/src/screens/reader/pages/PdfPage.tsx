@@ -29,7 +29,7 @@ export function PdfPage({ uri, page, scale }: { uri: string; page: PageLayout; s
   }
   const maxFactor = MAX_RENDER_PIXELS / (Math.max(page.width, page.height) * pixelRatio);
   // Whole steps keep small changes of zoom from rendering the page again.
-  const factor = Math.max(1, Math.min(Math.ceil(scale), maxFactor));
+  const factor = Math.min(Math.ceil(scale), maxFactor);
   return (
     // PDFKit would give a screen reader the page's text a second time.
     <SupersampledView aria-hidden size={page} factor={factor}>

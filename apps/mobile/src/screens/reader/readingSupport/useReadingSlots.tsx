@@ -41,7 +41,7 @@ export function useReadingSlots(context: ReaderSlotContext): ReaderSlots {
     onPress: () => setMode('text'),
   };
   return {
-    pageText: <AccessiblePageText source={source} pageIndex={context.pageIndex} />,
+    pageText: (pageIndex) => <AccessiblePageText source={source} pageIndex={pageIndex} />,
     topBarButtons: isWide && <IconButton {...textViewItem} />,
     menuItems: [
       textViewItem,

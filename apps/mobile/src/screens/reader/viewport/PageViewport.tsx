@@ -23,11 +23,12 @@ import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
 import type { Inks } from '@/screens/reader/tools/useInks';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 
-import { getPageZoom, type PageLayout, type Size, type Zoom } from './geometry';
+import { MIN_SCALE, type PageLayout, type Size, type Zoom } from './geometry';
 import { createTargetRegistry, TargetRegistryContext } from './targets/targetRegistry';
 import type { Camera } from './useCamera';
 import { usePageGesture } from './usePageGesture';
-import { usePageLayout } from './usePageLayout';
+import { useSettledSize } from './useSettledSize';
+import { useSpreadLayout } from './useSpreadLayout';
 
 const OPEN_PAGE_COUNT = 3;
 
@@ -36,25 +37,33 @@ interface PageViewportProps {
   editor: AnnotationEditor;
   pane: PaneContext;
   camera: Camera;
-  /** Its `pageIndex` is the current page. */
+  pageIndex: number;
   settledZoom: Zoom;
   tool: Tool;
   inks: Inks;
   markers?: (page: PageLayout) => ReactNode;
-  pageText: ReactNode;
+  pageText?: (pageIndex: number) => ReactNode;
+  /** Called when a swipe would turn past the last page. */
+  onTurnPastEnd?: () => void;
 }
 
-/** Returns the current page and its neighbours, which stay mounted so that a swipe reveals them. */
-function useOpenPages({ document, editor, settledZoom }: PageViewportProps, viewport: Size) {
-  const { pageIndex } = settledZoom;
-  const previous = usePageLayout(document, editor, pageIndex - 1, viewport);
-  const current = usePageLayout(document, editor, pageIndex, viewport);
-  const next = usePageLayout(document, editor, pageIndex + 1, viewport);
-  return useMemo(() => {
-    const openPages = [previous, current, next].filter((openPage) => openPage !== null);
+/** Returns the current spread and its neighbours, which stay mounted so that a swipe reveals them. */
+function useOpenPages(props: PageViewportProps, viewport: Size) {
+  const { document, editor, camera, pageIndex } = props;
+  const { spreadIndex } = props.settledZoom;
+  const context = { document, editor, mode: camera.mode, viewport };
+  const previous = useSpreadLayout(context, spreadIndex - 1);
+  const current = useSpreadLayout(context, spreadIndex);
+  const next = useSpreadLayout(context, spreadIndex + 1);
+  const layout = useMemo(() => {
+    const openPages = [...previous, ...current, ...next];
     const pages = openPages.map(({ page }) => page);
-    return { openPages, pages, currentPage: current?.page };
+    return { openPages, pages, visiblePages: current.map(({ page }) => page) };
   }, [previous, current, next]);
+  return {
+    ...layout,
+    currentPage: layout.visiblePages.find((page) => page.pageIndex === pageIndex),
+  };
 }
 
 /**
@@ -86,14 +95,15 @@ function useToolHandlers(pane: PaneContext) {
 }
 
 function PageLayers(props: PageViewportProps & { viewport: Size }) {
-  const { document, editor, camera, settledZoom, tool, markers, viewport } = props;
+  const { document, editor, camera, settledZoom, tool, markers, viewport, onTurnPastEnd } = props;
   const { pageCount, source } = document;
-  const { openPages, pages, currentPage } = useOpenPages(props, viewport);
+  const { openPages, pages, visiblePages, currentPage } = useOpenPages(props, viewport);
   const { toolContext, handlers, liveLayers, overlay } = useToolHandlers(props.pane);
   useEffect(() => editor.setOpenPages(pages.map((page) => page.pageIndex)), [editor, pages]);
 
   const { pen, highlighter } = props.inks;
   const dragTool = useSharedValue(tool);
+  const dragPageIndex = useSharedValue(props.pageIndex);
   const [targetRegistry] = useState(createTargetRegistry);
   const targets = targetRegistry.shared;
   const gesture = usePageGesture(
@@ -110,6 +120,9 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
         dragTool,
         inks,
         targets,
+        visiblePages,
+        dragPageIndex,
+        onTurnPastEnd,
       };
     }, [
       camera,
@@ -122,11 +135,16 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
       pen,
       highlighter,
       targets,
+      visiblePages,
+      dragPageIndex,
+      onTurnPastEnd,
     ]),
     usePageOrderLock(editor, !!overlay),
   );
 
-  const getScale = (page: PageLayout) => getPageZoom(settledZoom, page.pageIndex).scale;
+  const isVisible = (page: PageLayout) => visiblePages.includes(page);
+  // A neighbour is rendered at 100% until it is shown, which bounds the memory of a zoomed document.
+  const getScale = (page: PageLayout) => (isVisible(page) ? settledZoom.scale : MIN_SCALE);
   const frameProps = { viewport, camera };
   return (
     <TargetRegistryContext value={targetRegistry}>
@@ -144,13 +162,19 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
             },
             { paper: info.paper, pageLabel: info.label },
           )}
-          aria-hidden={page !== currentPage}
+          aria-hidden={!isVisible(page)}
           style={styles.page}
         >
           <PaperExtension page={page} viewport={viewport} />
-          <PageContent source={source} info={info} page={page} scale={getScale(page)} />
+          <PageContent
+            isVisible={isVisible(page)}
+            source={source}
+            info={info}
+            page={page}
+            scale={getScale(page)}
+          />
           <PageObjects editor={editor} page={page} scale={getScale(page)} />
-          {page === currentPage && props.pageText}
+          {isVisible(page) && props.pageText?.(page.pageIndex)}
         </PageFrame>
       ))}
       <GestureDetector gesture={gesture}>
@@ -161,7 +185,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           key={page.pageIndex}
           {...frameProps}
           page={page}
-          aria-hidden={page !== currentPage}
+          aria-hidden={!isVisible(page)}
           pointerEvents="box-none"
         >
           <PageNotes
@@ -182,11 +206,12 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           settledZoom={settledZoom}
         />
       </View>
-      {markers && currentPage && (
-        <PageMarkers {...frameProps} page={currentPage}>
-          {markers(currentPage)}
-        </PageMarkers>
-      )}
+      {markers &&
+        visiblePages.map((page) => (
+          <PageMarkers key={page.pageIndex} {...frameProps} page={page}>
+            {markers(page)}
+          </PageMarkers>
+        ))}
       {tool === 'lasso' && currentPage && (
         <LassoControls {...frameProps} editor={editor} page={currentPage} />
       )}
@@ -196,27 +221,31 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
   );
 }
 
+/** Centres layers that are laid out for `viewport` in `size`, and scales them to its width. */
+function getLayerStyle(viewport: Size, size: Size, { mode }: Camera) {
+  const ratio = size.width / viewport.width;
+  const scale = mode === 'fitWidth' ? ratio : Math.min(1, ratio);
+  return { ...viewport, left: (size.width - viewport.width) / 2, transform: [{ scale }] };
+}
+
 /** From the bottom: page content, the gesture surface, text notes, ink and markers. */
 export function PageViewport(props: PageViewportProps) {
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const { size, settledSize, handleLayout } = useSettledSize();
   return (
-    <View
-      testID="page-viewport"
-      style={styles.viewport}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.height > 0) {
-          setViewport({ width: layout.width, height: layout.height });
-        }
-      }}
-    >
+    <View testID="page-viewport" style={styles.viewport} onLayout={handleLayout}>
       <ToastArea />
-      {viewport && <PageLayers {...props} viewport={viewport} />}
+      {size && settledSize && (
+        <View style={[styles.layers, getLayerStyle(settledSize, size, props.camera)]}>
+          <PageLayers {...props} viewport={settledSize} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  layers: { position: 'absolute', top: 0, overflow: 'hidden', transformOrigin: '50% 0%' },
   page: { backgroundColor: PAGE_COLOR, boxShadow: '0 1px 10px rgba(17, 24, 39, 0.14)' },
   inert: { pointerEvents: 'none' },
 });

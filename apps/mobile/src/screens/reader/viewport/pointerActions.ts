@@ -15,6 +15,7 @@ import {
   getMarkerOrigin,
   getPageHeightUnits,
   getPageRect,
+  type PageLayout,
   type Point,
   type Rect,
 } from './geometry';
@@ -31,6 +32,10 @@ import { findTarget } from './targets/targetHitTest';
 import type { TargetRegistry } from './targets/targetRegistry';
 
 export interface GestureContext extends PageContext {
+  /** The pages of the current spread, of which `page` is one. */
+  visiblePages: PageLayout[];
+  /** The page that got the latest drag. It keeps that drag beyond its edges. */
+  dragPageIndex: SharedValue<number>;
   handlers: ToolHandlers;
   tool: Tool;
   /** The tool that got the latest drag. It keeps that drag when the selection changes. */
@@ -43,6 +48,24 @@ function getCurrentPageRect({ page, viewport, camera }: PageContext): Rect {
   return getPageRect(page, viewport, camera.zoom.get(), camera.position.get());
 }
 
+/** Returns `context` for the visible page that is nearest to `point`. */
+function getContextAt(context: GestureContext, point: Point): GestureContext {
+  const contexts = context.visiblePages.map((page) => ({ ...context, page }));
+  const startedContexts = contexts.filter((other) => getCurrentPageRect(other).x <= point.x);
+  return startedContexts.at(-1) ?? contexts[0] ?? context;
+}
+
+function getDragContext(context: GestureContext): GestureContext {
+  const pageIndex = context.dragPageIndex.get();
+  const page = context.visiblePages.find((other) => other.pageIndex === pageIndex);
+  return !page || page === context.page ? context : { ...context, page };
+}
+
+/** Of two facing pages, the one that was touched last is the current page. */
+function selectTouchedPage({ camera, page }: GestureContext, touchedPage: PageLayout): void {
+  if (touchedPage.pageIndex !== page.pageIndex) camera.touchPage(touchedPage.pageIndex);
+}
+
 function isPointOnPage(context: PageContext, { x, y }: Point): boolean {
   const rect = getCurrentPageRect(context);
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
@@ -53,24 +76,28 @@ function getPagePoint(context: PageContext, point: Point): Point {
 }
 
 /** Unlike `isPointOnPage`, it includes the paper under ink beside the page. */
-export function isPointOnPaper(context: PageContext, point: Point): boolean {
+export function isPointOnPaper(spreadContext: GestureContext, point: Point): boolean {
+  const context = getContextAt(spreadContext, point);
   const { inkBounds } = context.page;
   const pointRect = { ...getPagePoint(context, point), width: 0, height: 0 };
   return isPointOnPage(context, point) || (!!inkBounds && doRectsIntersect(pointRect, inkBounds));
 }
 
 export function findTargetAt(context: GestureContext, point: Point) {
-  const { page, viewport, camera, targets } = context;
-  const placement = {
+  const { visiblePages, viewport, camera, targets } = context;
+  const zoom = camera.zoom.get();
+  const position = camera.position.get();
+  const placements = visiblePages.map((page) => ({
     pageIndex: page.pageIndex,
-    pageRect: getCurrentPageRect(context),
-    markerOrigin: getMarkerOrigin(page, viewport, camera.zoom.get(), camera.position.get()),
-  };
-  return findTarget(targets.areas.get(), [placement], point);
+    pageRect: getPageRect(page, viewport, zoom, position),
+    markerOrigin: getMarkerOrigin(page, viewport, zoom, position),
+  }));
+  return findTarget(targets.areas.get(), placements, point);
 }
 
-function getPageOffset(context: PageContext, from: Point, to: Point): Point {
-  return convertToPageUnits(to, { ...getCurrentPageRect(context), x: from.x, y: from.y });
+function getPageOffset(context: GestureContext, from: Point, to: Point): Point {
+  const pageRect = getCurrentPageRect(getContextAt(context, from));
+  return convertToPageUnits(to, { ...pageRect, x: from.x, y: from.y });
 }
 
 /** Shows the target under the pointer as pressed, or at the position to which it is dragged. */
@@ -88,6 +115,7 @@ export function getDragHandler({ handlers, dragTool }: GestureContext): DragHand
 
 function startDrag(context: GestureContext, point: Point, isStylus: boolean): void {
   context.dragTool.set(context.tool);
+  context.dragPageIndex.set(context.page.pageIndex);
   getDragHandler(context)?.start({
     pageIndex: context.page.pageIndex,
     pageHeight: getPageHeightUnits(context.page),
@@ -120,18 +148,19 @@ function handleTap(context: GestureContext, point: Point, isDoubleTap: boolean):
 function runAction(context: GestureContext, action: PointerAction, velocity: Point): void {
   switch (action.type) {
     case 'startDrag':
-      return startDrag(context, action.point, action.isStylus);
+      return startDrag(getContextAt(context, action.point), action.point, action.isStylus);
     case 'moveDrag':
       return getDragHandler(context)?.move(
-        getPageSamples(context, action.samples),
+        getPageSamples(getDragContext(context), action.samples),
         action.isConfirmed,
       );
     case 'endDrag':
-      return getDragHandler(context)?.end();
+      getDragHandler(context)?.end();
+      return selectTouchedPage(context, getDragContext(context).page);
     case 'cancelDrag':
       return getDragHandler(context)?.cancel();
     case 'pan':
-      return panPage(context, action.from, action.to);
+      return panPage(context, action.from, action.to, action.isVertical);
     case 'pinch':
       return pinchPage(context, action.from, action.to, action.ratio);
     case 'release':
@@ -145,8 +174,11 @@ function runAction(context: GestureContext, action: PointerAction, velocity: Poi
       return scheduleOnRN(context.targets.dropTarget, action.id, offset);
     }
     case 'tap':
-    case 'doubleTap':
-      return handleTap(context, action.point, action.type === 'doubleTap');
+    case 'doubleTap': {
+      const tapContext = getContextAt(context, action.point);
+      selectTouchedPage(context, tapContext.page);
+      return handleTap(tapContext, action.point, action.type === 'doubleTap');
+    }
   }
 }
 

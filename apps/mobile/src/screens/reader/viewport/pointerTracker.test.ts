@@ -135,6 +135,15 @@ it.each([
   expect(listTypes()).toEqual(['tap', expectedType]);
 });
 
+it('keeps a pan vertical when it drifts sideways later', () => {
+  const tracker = createPointerTracker();
+  const toInput = (x, y) => ({ pointers: [{ id: 0, x, y }], timeMs: 0 });
+  trackPointerDown(tracker, { ...toInput(0, 0), ...FINGER });
+  trackPointerMove(tracker, toInput(5, 40));
+
+  expect(trackPointerMove(tracker, toInput(300, 50))).toMatchObject([{ isVertical: true }]);
+});
+
 describe('targets', () => {
   const NOTE = { id: 'note', isControl: false, isDraggable: true };
   const MARKER = { id: 'marker', isControl: true, isDraggable: false };

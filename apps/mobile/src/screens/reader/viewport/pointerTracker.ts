@@ -13,6 +13,8 @@ const HOLD_MIN_DURATION_MS = 400;
 /** The second finger of a pinch lands within this time of the first. */
 const PINCH_MAX_DELAY_MS = 200;
 const PINCH_MIN_SPREAD_CHANGE = 20;
+/** A pan that starts steeper than this is vertical. */
+const AXIS_LOCK_SLOPE = 1;
 
 export interface PointerSample extends Point {
   /** Between 0 and 1. */
@@ -50,7 +52,7 @@ export type PointerAction =
   | { type: 'moveDrag'; samples: PointerSample[]; isConfirmed: boolean }
   | { type: 'endDrag' }
   | { type: 'cancelDrag' }
-  | { type: 'pan'; from: Point; to: Point }
+  | { type: 'pan'; from: Point; to: Point; isVertical: boolean }
   | { type: 'pinch'; from: Point; to: Point; ratio: number }
   | { type: 'release' }
   /** The navigating pointers were a palm, so the page does not turn. */
@@ -70,6 +72,8 @@ export interface PointerTracker {
   startPoint: Point;
   startTimeMs: number;
   hasMoved: boolean;
+  /** Decided once, so that scrolling a page does not also swipe it. */
+  panAxis: 'x' | 'y' | null;
   startSpread: number;
   isPinching: boolean;
   lastTap: (Point & { timeMs: number }) | null;
@@ -83,6 +87,7 @@ export function createPointerTracker(): PointerTracker {
     startPoint: { x: 0, y: 0 },
     startTimeMs: 0,
     hasMoved: false,
+    panAxis: null,
     startSpread: 0,
     isPinching: false,
     lastTap: null,
@@ -124,6 +129,7 @@ function startGesture(
   tracker.startPoint = pointer;
   tracker.startTimeMs = timeMs;
   tracker.hasMoved = false;
+  tracker.panAxis = null;
   tracker.isPinching = false;
   return canDraw ? [{ type: 'startDrag', point: pointer, isStylus }] : [];
 }
@@ -146,12 +152,19 @@ function addPointer(
   tracker.target = undefined;
   tracker.hasMoved = true;
   tracker.pointers.push(pointer);
-  tracker.startSpread = measurePointers(tracker.pointers).spread;
+  const { spread, ...midpoint } = measurePointers(tracker.pointers);
+  tracker.startSpread = spread;
+  tracker.startPoint = midpoint;
   return isDrawing ? [{ type: 'cancelDrag' }] : [];
 }
 
 export function trackPointerDown(tracker: PointerTracker, input: PointerDownInput) {
   return input.pointers.flatMap((pointer) => addPointer(tracker, pointer, input));
+}
+
+function getPanAxis(start: Point, point: Point): PointerTracker['panAxis'] {
+  if (getDistance(start, point) <= TAP_MAX_DISTANCE) return null;
+  return Math.abs(point.y - start.y) > AXIS_LOCK_SLOPE * Math.abs(point.x - start.x) ? 'y' : 'x';
 }
 
 /** Decides, when the pointer first leaves the tap distance, whether it drags its target. */
@@ -188,7 +201,9 @@ export function trackPointerMove(tracker: PointerTracker, input: PointerInput): 
   if (tracker.isPinching) {
     return [{ type: 'pinch', from, to, ratio: from.spread > 0 ? to.spread / from.spread : 1 }];
   }
-  return tracker.hasMoved ? [{ type: 'pan', from, to }] : [];
+  if (!tracker.hasMoved) return [];
+  tracker.panAxis ??= getPanAxis(tracker.startPoint, to);
+  return [{ type: 'pan', from, to, isVertical: tracker.panAxis !== 'x' }];
 }
 
 function trackTap(tracker: PointerTracker, timeMs: number): PointerAction {

@@ -1,61 +1,102 @@
-import { useCallback, useMemo, useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import type { FitMode } from '@/stores/reader/pageViews';
 import { MOTION_DURATION_MS } from '@/theme';
 
-import { getPageZoom, type Zoom } from './geometry';
+import { createZoom, getSpreadZoom, MIN_SCALE, type Zoom } from './geometry';
+import { getSpreadIndex } from './spreads';
+import type { StoredPageView } from './usePageView';
 
 const TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
-export type Camera = ReturnType<typeof useCamera>['camera'];
+export type Camera = ReturnType<typeof useAnimatedCamera>;
+
+/** `position` is a spread index, fractional in a swipe. Every function is a worklet. */
+function useAnimatedCamera(
+  initialZoom: Zoom,
+  mode: FitMode,
+  selectPage: (pageIndex: number) => void,
+  settleZoom: (zoom: Zoom) => void,
+) {
+  const position = useSharedValue(initialZoom.spreadIndex);
+  const zoom = useSharedValue(initialZoom);
+  return useMemo(() => {
+    const animateZoom = (target: Zoom) => {
+      'worklet';
+      zoom.set(getSpreadZoom(zoom.get(), target.spreadIndex));
+      zoom.set(
+        withTiming(target, TIMING, (isFinished) => {
+          if (isFinished) scheduleOnRN(settleZoom, target);
+        }),
+      );
+    };
+    const jumpTo = (target: Zoom) => {
+      'worklet';
+      position.set(target.spreadIndex);
+      zoom.set(target);
+      scheduleOnRN(settleZoom, target);
+    };
+    const showPage = (pageIndex: number) => {
+      'worklet';
+      const spreadIndex = getSpreadIndex(pageIndex, mode);
+      const distance = Math.abs(spreadIndex - position.get());
+      if (distance === 0) return;
+      // Only adjacent spreads are mounted, and a zoomed one would overlap its neighbour.
+      if (distance < 2 && zoom.get().scale === MIN_SCALE) {
+        position.set(withTiming(spreadIndex, TIMING));
+      } else {
+        const shownZoom = getSpreadZoom(zoom.get(), Math.round(position.get()));
+        jumpTo({ ...shownZoom, spreadIndex, centerY: 0 });
+      }
+    };
+    const touchPage = (pageIndex: number) => {
+      'worklet';
+      scheduleOnRN(selectPage, pageIndex);
+    };
+    /** Completes a swipe. */
+    const turnPage = (pageIndex: number) => {
+      'worklet';
+      const spreadIndex = getSpreadIndex(pageIndex, mode);
+      position.set(withTiming(spreadIndex, TIMING));
+      if (spreadIndex !== zoom.get().spreadIndex) scheduleOnRN(settleZoom, zoom.get());
+      scheduleOnRN(selectPage, pageIndex);
+    };
+    return { mode, position, zoom, animateZoom, jumpTo, showPage, touchPage, turnPage };
+  }, [mode, position, zoom, selectPage, settleZoom]);
+}
 
 /**
  * The page and zoom that the viewport shows. `camera` changes on the UI thread in every frame of a
  * gesture; `pageIndex` and `settledZoom` change once at its end. `onSelectPage` runs before the
  * page renders, so its database write is queued ahead of the new page's reads.
  */
-export function useCamera(initialPageIndex: number, onSelectPage: (pageIndex: number) => unknown) {
+export function useCamera(
+  initialPageIndex: number,
+  onSelectPage: (pageIndex: number) => unknown,
+  view: StoredPageView,
+) {
+  const { mode } = view;
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
-  const [lastZoom, setLastZoom] = useState<Zoom | null>(null);
-  const position = useSharedValue(initialPageIndex);
-  const zoom = useSharedValue(getPageZoom(null, initialPageIndex));
+  const spreadIndex = getSpreadIndex(pageIndex, mode);
+  const [lastZoom, setLastZoom] = useState(() => createZoom(spreadIndex, view.initialScale));
+  const settledZoom = useMemo(() => getSpreadZoom(lastZoom, spreadIndex), [lastZoom, spreadIndex]);
+  const { scale } = settledZoom;
 
   const selectPage = useCallback(
     (targetIndex: number) => {
       onSelectPage(targetIndex);
       setPageIndex(targetIndex);
-      setLastZoom((current) => (current?.pageIndex === targetIndex ? current : null));
     },
     [onSelectPage],
   );
-
-  const camera = useMemo(() => {
-    const animateZoom = (target: Zoom) => {
-      'worklet';
-      zoom.set(getPageZoom(zoom.get(), target.pageIndex));
-      zoom.set(
-        withTiming(target, TIMING, (isFinished) => {
-          if (isFinished) scheduleOnRN(setLastZoom, target);
-        }),
-      );
-    };
-    const showPage = (targetIndex: number) => {
-      'worklet';
-      // Only adjacent pages are mounted, so a longer jump has nothing to slide past.
-      const isAdjacent = Math.abs(targetIndex - position.get()) < 2;
-      position.set(isAdjacent ? withTiming(targetIndex, TIMING) : targetIndex);
-      const zoomedIndex = zoom.get().pageIndex;
-      if (zoomedIndex === targetIndex || zoom.get().scale === 1) return;
-      animateZoom(getPageZoom(null, zoomedIndex));
-    };
-    const turnPage = (targetIndex: number) => {
-      'worklet';
-      showPage(targetIndex);
-      scheduleOnRN(selectPage, targetIndex);
-    };
-    return { position, zoom, animateZoom, showPage, turnPage };
-  }, [position, zoom, selectPage]);
+  const settleZoom = useCallback(
+    (zoom: Zoom) => setLastZoom((current) => (isEqual(current, zoom) ? current : zoom)),
+    [],
+  );
+  const camera = useAnimatedCamera(lastZoom, mode, selectPage, settleZoom);
 
   const goToPage = useCallback(
     (targetIndex: number) => {
@@ -65,7 +106,28 @@ export function useCamera(initialPageIndex: number, onSelectPage: (pageIndex: nu
     [camera, selectPage],
   );
 
-  const settledZoom = useMemo(() => getPageZoom(lastZoom, pageIndex), [lastZoom, pageIndex]);
-  const setScale = (scale: number) => scheduleOnUI(camera.animateZoom, { ...settledZoom, scale });
-  return { camera, pageIndex, settledZoom, goToPage, setScale };
+  // A page has another spread index once pages are paired or no longer paired.
+  const isPaired = mode === 'twoPages';
+  const resetCamera = useEffectEvent(() =>
+    scheduleOnUI(camera.jumpTo, createZoom(spreadIndex, scale)),
+  );
+  useLayoutEffect(() => resetCamera(), [isPaired]);
+
+  const saveScale = useEffectEvent(view.saveScale);
+  useEffect(() => saveScale(scale), [scale]);
+
+  function setScale(targetScale: number): void {
+    const isWholePageShown = scale === MIN_SCALE && mode !== 'fitWidth';
+    const center = isWholePageShown && { centerX: 0.5, centerY: 0.5 };
+    scheduleOnUI(camera.animateZoom, { ...settledZoom, ...center, scale: targetScale });
+  }
+
+  function setMode(targetMode: FitMode): void {
+    const zoom = createZoom(getSpreadIndex(pageIndex, targetMode));
+    view.setMode(targetMode);
+    setLastZoom(zoom);
+    scheduleOnUI(camera.jumpTo, zoom);
+  }
+
+  return { camera, pageIndex, settledZoom, goToPage, setScale, setMode };
 }
