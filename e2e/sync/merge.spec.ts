@@ -8,6 +8,8 @@ import {
   insertCollection,
 } from '../../apps/mobile/src/database/library/collectionRepository';
 import { updateItem } from '../../apps/mobile/src/database/library/libraryRepository';
+import { setCoverColor } from '../../apps/mobile/src/database/library/notebookRepository';
+import { listPageIdsAnnotatedSince } from '../../apps/mobile/src/database/reader/pageActivityRepository';
 import { createAccount } from '../support/accounts';
 import { backUpServer, queryServer } from './serverBackup';
 import { createStroke, SyncDevice, synchronizeAll } from './syncDevice';
@@ -40,6 +42,28 @@ test('keeps both edits when two offline devices write on one page', async () => 
     expectedIds,
     expectedIds,
   ]);
+});
+
+test('keeps a cover colour from one device and a title from another', async () => {
+  await setCoverColor(tablet.database, notebookId, '#8B5CF6');
+  await updateItem(phone.database, notebookId, { title: 'Algebra' });
+
+  await synchronizeAll(tablet, phone);
+
+  const expectedItem = { title: 'Algebra', coverColor: '#8B5CF6' };
+  expect([await tablet.findItem(notebookId), await phone.findItem(notebookId)]).toMatchObject([
+    expectedItem,
+    expectedItem,
+  ]);
+});
+
+test('tells a second device when each page was last annotated', async () => {
+  const sinceMs = Date.now();
+  await tablet.drawStroke(notebookId, createStroke(20, 1));
+
+  await synchronizeAll(tablet, phone);
+
+  expect(await listPageIdsAnnotatedSince(phone.database, notebookId, sinceMs)).toEqual(['1']);
 });
 
 for (const hookName of ['onRequest', 'onResponse']) {

@@ -20,7 +20,7 @@ describe('upload limits', () => {
     ['handout', LIMITS.handoutMaxBytes, '50 MB'],
     ['audio', LIMITS.mediaMaxBytes, '500 MB'],
     ['video', LIMITS.mediaMaxBytes, '500 MB'],
-    ['annotationSnapshot', LIMITS.annotationSnapshotMaxBytes, '10 MB'],
+    ['annotationSnapshot', LIMITS.annotationSnapshotMaxBytes, '32 MB'],
   ] as const)('accepts a %s up to %i bytes', async (kind, maxBytes, limitText) => {
     const atLimit = await reserveUpload(server, user, maxBytes, kind);
     const overLimit = await reserveUpload(server, user, maxBytes + 1, kind);

@@ -27,6 +27,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Gives the children a tall, non-scrolling area for a list that scrolls by itself. */
   hasOwnList?: boolean;
+  /** Lets a dialog use most of a tablet's window. */
+  isWide?: boolean;
   testID?: string;
 }
 
@@ -46,6 +48,7 @@ function SheetPanel({
   children,
   footer,
   hasOwnList = false,
+  isWide = false,
   testID,
 }: SheetProps) {
   const styles = useStyles();
@@ -64,6 +67,7 @@ function SheetPanel({
     styles.panel,
     isCompact ? { paddingBottom: insets.bottom } : styles.dialog,
     hasOwnList && (hasLargeText ? styles.fullHeightPanel : styles.tallPanel),
+    isWide && !isCompact && styles.wideDialog,
     { marginTop: insets.top + spacing.md },
     motionStyle,
   ];
@@ -155,6 +159,7 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  wideDialog: { width: '92%', maxWidth: 960, height: 1100 },
   tallPanel: { height: 640 },
   fullHeightPanel: { flexGrow: 1 },
   header: {

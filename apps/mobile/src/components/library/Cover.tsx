@@ -15,7 +15,10 @@ import { BookArt, HandoutArt, NotebookArt } from './CoverArt';
 export const COVER_ASPECT_RATIO = 3 / 4;
 
 type BookSource = Pick<LibraryItem<'book'>, 'type' | 'title' | 'subtitle' | 'coverKey'>;
-type NotebookSource = Pick<LibraryItem<'notebook'>, 'type' | 'id' | 'title' | 'paper'>;
+type NotebookSource = Pick<
+  LibraryItem<'notebook'>,
+  'type' | 'id' | 'title' | 'paper' | 'coverColor'
+>;
 type HandoutSource = Pick<LibraryItem<'handout'>, 'type' | 'fileKey' | 'sizeBytes' | 'openedAt'>;
 
 interface CoverProps<Source = BookSource | NotebookSource | HandoutSource> {

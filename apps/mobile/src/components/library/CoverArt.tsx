@@ -60,18 +60,25 @@ export function BookArt({ title, subtitle, icon = 'book', width }: BookArtProps)
 }
 
 interface NotebookArtProps {
-  /** Selects the colour, which therefore survives a rename. */
   id: string;
+  coverColor?: string | null;
   title: string;
   paper: Paper;
   width: number;
 }
 
-export function NotebookArt({ id, title, paper, width }: NotebookArtProps) {
+export function getCoverColor({
+  id,
+  coverColor,
+}: Pick<NotebookArtProps, 'id' | 'coverColor'>): string {
+  return coverColor ?? selectByHash(coverColors.notebooks, id);
+}
+
+export function NotebookArt({ id, coverColor, title, paper, width }: NotebookArtProps) {
   const scale = width / ART_WIDTH;
   const fontSize = (title.length > 12 ? 15 : 19) * scale;
   return (
-    <View style={[styles.fill, { backgroundColor: selectByHash(coverColors.notebooks, id) }]}>
+    <View style={[styles.fill, { backgroundColor: getCoverColor({ id, coverColor }) }]}>
       <PaperLines paper={paper} color={coverColors.pattern} strokeWidth={0.9} />
       <View style={styles.spine} />
       <View style={[styles.label, { borderRadius: 5 * scale, padding: 4 * scale }]}>

@@ -34,14 +34,20 @@ export function listItemAnnotations(database: Queryable, itemId: string) {
   return selectAnnotations(database, eq(annotations.itemId, itemId));
 }
 
-export async function listAnnotatedPageIndexes(
-  database: Queryable,
-  itemId: string,
-): Promise<number[]> {
+/** Includes deleted pages. */
+export async function listAnnotatedPageIds(database: Queryable, itemId: string): Promise<string[]> {
   const rows = await database
     .selectDistinct({ pageId: annotations.pageId })
     .from(annotations)
     .where(eq(annotations.itemId, itemId));
+  return rows.map(({ pageId }) => pageId);
+}
+
+export async function listAnnotatedPageIndexes(
+  database: Queryable,
+  itemId: string,
+): Promise<number[]> {
+  const rows = (await listAnnotatedPageIds(database, itemId)).map((pageId) => ({ pageId }));
   return addPageIndexes(await getPageOrder(database, itemId), rows).map((row) => row.pageIndex);
 }
 
@@ -55,6 +61,7 @@ async function updateAnnotationRows(transaction: Queryable, updates: Annotation[
   await transaction
     .update(annotations)
     .set({
+      editedAt: Date.now(),
       zIndex: sql`entry.value ->> 'zIndex'`,
       content: sql`entry.value -> 'content'`,
       revision: sql`${annotations.revision} + 1`,
@@ -81,7 +88,7 @@ export async function saveAnnotationChange(
   for (const annotation of differenceBy(added, removed, getId)) {
     await transaction
       .insert(annotations)
-      .values({ ...annotation, itemId })
+      .values({ ...annotation, itemId, editedAt: Date.now() })
       .onConflictDoNothing();
   }
 }

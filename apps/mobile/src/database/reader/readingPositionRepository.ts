@@ -5,13 +5,17 @@ import { getNearestPageIndex, listAllPages } from '@/database/library/pageOrder'
 import { readingPositions } from '@/database/schema/library';
 import { getSyncState, runUntracked } from '@/database/sync/stateRepository';
 
-/** Returns 0 for an item that was never opened. */
-export async function getLastPageIndex(database: Queryable, itemId: string): Promise<number> {
+/** Returns `defaultIndex` for an item that was never opened. */
+export async function getLastPageIndex(
+  database: Queryable,
+  itemId: string,
+  defaultIndex = 0,
+): Promise<number> {
   const [position] = await database
     .select()
     .from(readingPositions)
     .where(eq(readingPositions.itemId, itemId));
-  if (!position) return 0;
+  if (!position) return defaultIndex;
   const allPages = await listAllPages(database, itemId);
   return allPages.length > 0
     ? getNearestPageIndex(allPages, position.pageId)

@@ -39,6 +39,8 @@ export const annotations = sqliteTable(
     content: text({ mode: 'json' }).$type<AnnotationContent>().notNull(),
     /** Counts the row's updates. In a merge the higher revision wins. */
     revision: integer().notNull().default(0),
+    /** From the writing device's clock. `null` when version 1.0 wrote the row. */
+    editedAt: integer(),
   },
   (table) => [index('annotations_page_index').on(table.itemId, table.pageId, table.zIndex)],
 );

@@ -72,6 +72,8 @@ export const notebooks = sqliteTable('notebooks', {
   paper: text().$type<Paper>().notNull(),
   /** In points at the width of A4, or `null` for A4. */
   pageHeight: integer(),
+  /** `null` for the colour that follows from the notebook's ID. */
+  coverColor: text(),
   /** Counts the pages with the IDs "0", "1" and so on, deleted ones included. */
   numberedPageCount: integer('page_count').notNull(),
   updatedAt: integer().notNull(),

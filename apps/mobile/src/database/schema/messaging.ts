@@ -13,7 +13,11 @@ export type AttachmentContent = Omit<
 
 export interface DraftAttachment extends AttachmentContent {
   /** Set while the attachment follows its library item. Without it, the content is frozen. */
-  selection?: { includesAnnotations: boolean };
+  selection?: {
+    includesAnnotations: boolean;
+    /** The pages of a notebook to send. By default, all of them. */
+    pageIds?: string[];
+  };
 }
 
 export interface Draft {

@@ -37,8 +37,8 @@ export async function deleteAnnotations(database: Queryable, ids: string[]): Pro
 /** Whether a pulled record replaces the row. An unsent update yields only to a higher revision. */
 const IS_ROW_OUTDATED = sql`excluded.revision > ${annotations.revision} or (
   ${annotations.revision} > 0
-  and (excluded.revision, excluded.z_index, excluded.content)
-    <> (${annotations.revision}, ${annotations.zIndex}, ${annotations.content})
+  and (excluded.revision, excluded.z_index, excluded.content, excluded.edited_at)
+    is not (${annotations.revision}, ${annotations.zIndex}, ${annotations.content}, ${annotations.editedAt})
   and not exists (
     select 1 from ${syncChanges}
     where ${syncChanges.id} = excluded.id and ${syncChanges.type} = 'annotation'
@@ -60,6 +60,7 @@ async function applyContents(transaction: Queryable, records: SyncRecord[]): Pro
         zIndex: sql`excluded.z_index`,
         content: sql`excluded.content`,
         revision: sql`excluded.revision`,
+        editedAt: sql`excluded.edited_at`,
       },
       setWhere: IS_ROW_OUTDATED,
     })
@@ -94,9 +95,15 @@ export const annotationAdapter: RecordAdapter = {
   async read(database, ids) {
     const rows = await database.select().from(annotations).where(inArray(annotations.id, ids));
     const dataById = new Map<string, object>(
-      rows.map(({ id, pageId, zIndex, content, revision }) => [
+      rows.map(({ id, pageId, zIndex, content, revision, editedAt }) => [
         id,
-        { pageId, zIndex, content, ...(revision > 0 && { revision }) },
+        {
+          pageId,
+          zIndex,
+          content,
+          editedAt: editedAt ?? undefined,
+          ...(revision > 0 && { revision }),
+        },
       ]),
     );
     for (const id of await listErasedIds(database, ids)) dataById.set(id, ERASED);

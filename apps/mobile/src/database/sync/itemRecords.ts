@@ -64,10 +64,10 @@ async function saveItem(transaction: Queryable, pulled: ItemData): Promise<void>
 
   await updateItem(transaction, id, { title, collectionId, deletedAt });
   if (pulled.type === 'notebook') {
-    const { pageCount, pageHeight, updatedAt } = pulled;
+    const { pageCount, pageHeight, coverColor, updatedAt } = pulled;
     await transaction
       .update(notebooks)
-      .set({ numberedPageCount: pageCount, pageHeight, updatedAt })
+      .set({ numberedPageCount: pageCount, pageHeight, coverColor, updatedAt })
       .where(eq(notebooks.id, id));
   }
 }

@@ -37,7 +37,7 @@ export const TRACKED_TABLES: TrackedTable[] = [
     ...ITEM_KEY,
     name: 'notebooks',
     events: [],
-    fieldsByColumn: { page_count: 'pageCount', updated_at: 'updatedAt' },
+    fieldsByColumn: { page_count: 'pageCount', updated_at: 'updatedAt', cover_color: 'coverColor' },
   },
   { ...ITEM_KEY, name: 'handouts', events: [], fieldsByColumn: { upload_state: ALL_FIELDS } },
   { ...ITEM_KEY, name: 'media_items', events: [], fieldsByColumn: { upload_state: ALL_FIELDS } },

@@ -15,7 +15,8 @@ import { ReaderPlaceholder } from './ReaderPlaceholder';
 
 async function openItem(account: Account, { itemType, itemId, pageIndex }: RootRoutes['Reader']) {
   const document = await loadReaderDocument(account, itemType, itemId);
-  const requestedIndex = pageIndex ?? (await getLastPageIndex(account.database, itemId));
+  const requestedIndex =
+    pageIndex ?? (await getLastPageIndex(account.database, itemId, document.defaultPageIndex));
   return { document, initialPageIndex: clamp(requestedIndex, 0, document.pageCount - 1) };
 }
 

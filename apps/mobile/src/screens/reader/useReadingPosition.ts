@@ -112,7 +112,7 @@ export function useReadingPosition(item: OpenItem) {
     if (restoredIdRef.current === null) return;
     await editor.pageOrderLock.waitForRelease();
     await item.reloadDocument();
-    const lastIndex = await getLastPageIndex(database, itemId);
+    const lastIndex = await getLastPageIndex(database, itemId, document.defaultPageIndex);
     const storedIndex = findLastValidIndex(editor.store.getState().pageOrder, lastIndex);
     const storedId = editor.getPageId(storedIndex);
     if (restoredIdRef.current === null || restoredIdRef.current === storedId) return;

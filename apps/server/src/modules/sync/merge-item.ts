@@ -25,6 +25,10 @@ export function mergeItem(stored: ItemData, incoming: ItemData, fields: string[]
   if (merged.type === 'notebook' && incoming.type === 'notebook') {
     merged.pageCount = Math.max(merged.pageCount, incoming.pageCount);
     merged.pageHeight ??= incoming.pageHeight;
+    // A record without a colour comes from a device that has not chosen one.
+    if (incoming.coverColor && (isResent || fields.includes('coverColor'))) {
+      merged.coverColor = incoming.coverColor;
+    }
     if (fields.includes('updatedAt')) merged.updatedAt = incoming.updatedAt;
   }
   return merged;

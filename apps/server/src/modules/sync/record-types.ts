@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { LIMITS } from '../../common/limits.js';
 import { PAPERS } from '../../common/papers.js';
 import type { RecordType } from '../../database/schema/sync.schema.js';
-import { annotationDataSchema, pageIdSchema, pageIndexSchema } from './annotation-schema.js';
+import {
+  annotationDataSchema,
+  colorSchema,
+  pageIdSchema,
+  pageIndexSchema,
+} from './annotation-schema.js';
 import type { SyncChange } from './dto/sync.dto.js';
 
 export const COLLECTION_TABS = ['books', 'notebooks', 'handouts'] as const;
@@ -49,6 +54,7 @@ const itemSchema = z.discriminatedUnion('type', [
     // A notebook that replaces a removed attachment has that attachment's page count and shape.
     pageCount: z.int().min(1).max(LIMITS.handoutMaxPages),
     pageHeight: z.int().min(1).max(LIMITS.notebookMaxPageHeight).nullish(),
+    coverColor: colorSchema.nullish(),
     updatedAt: timestampSchema,
   }),
   fileItemSchema.extend({
@@ -69,7 +75,10 @@ const version1PageSchema = z.object({ pageIndex: pageIndexSchema });
 
 const annotationSchema = z.union([
   z.object({ isErased: z.literal(true) }),
-  annotationDataSchema.extend({ revision: z.int32().min(1).optional() }),
+  annotationDataSchema.extend({
+    revision: z.int32().min(1).optional(),
+    editedAt: timestampSchema.optional(),
+  }),
   version1PageSchema.extend(annotationDataSchema.pick({ zIndex: true, content: true }).shape),
 ]);
 

@@ -10,6 +10,8 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { createStyles, radii, spacing } from '@/theme';
 
+import { NotebookPagesRow } from './NotebookPagesRow';
+
 interface DraftAttachmentCardProps {
   attachment: DraftAttachment;
   onChange: (attachment: DraftAttachment) => void;
@@ -42,6 +44,9 @@ function DraftAttachmentCard({ attachment, onChange, onRemove }: DraftAttachment
           />
         }
       />
+      {type === 'notebook' && selection && (
+        <NotebookPagesRow attachment={attachment} onChange={onChange} />
+      )}
       {type === 'handout' && selection && (isAnnotated || selection.includesAnnotations) && (
         <SwitchRow
           icon="tool-pen"

@@ -46,10 +46,13 @@ export function SubmissionSheet({
   const [submissionId] = useState(createId);
   const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
   const showReview = () => setStep('review');
-  const { rows, blankRows, content, setOwn, status } = useSubmissionSelection(message, {
-    openItem,
-    openAttachmentId,
-  });
+  const { rows, blankRows, content, own, setOwn, status, isLoadingPages } = useSubmissionSelection(
+    message,
+    {
+      openItem,
+      openAttachmentId,
+    },
+  );
   const submit = useGuardedMutation({
     mutationFn: () => submitHomework(account, message, { ...content, id: submissionId }),
     onSuccess: () => {
@@ -62,18 +65,18 @@ export function SubmissionSheet({
   });
 
   if (step === 'pick')
-    return <AttachmentPicker attachments={content.own} onChange={setOwn} onClose={showReview} />;
+    return <AttachmentPicker attachments={own} onChange={setOwn} onClose={showReview} />;
   if (step === 'record') {
     return (
       <RecordAudioSheet
         submitLabel={formatMessage({ id: 'homework.submit.addRecording', defaultMessage: 'Add' })}
-        onRecorded={(item) => setOwn([...content.own, createDraftAttachment(item)])}
+        onRecorded={(item) => setOwn([...own, createDraftAttachment(item)])}
         onClose={showReview}
       />
     );
   }
 
-  const itemCount = content.received.length + content.own.length;
+  const itemCount = content.received.length + own.length;
   const isOverLimit = itemCount > LIMITS.messageMaxAttachments;
   const hasPagedAttachment =
     rows.length > 0
@@ -97,7 +100,7 @@ export function SubmissionSheet({
         label={formatMessage({ id: 'homework.submit.action', defaultMessage: 'Hand in' })}
         icon="paper-plane"
         disabled={itemCount === 0 || isOverLimit}
-        isLoading={submit.isPending || status === 'pending'}
+        isLoading={submit.isPending || status === 'pending' || isLoadingPages}
         onPress={() => submit.mutate()}
       />
     </>

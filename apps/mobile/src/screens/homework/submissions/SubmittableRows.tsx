@@ -1,7 +1,10 @@
+import { View } from 'react-native';
+
 import { CheckMark } from '@/components/common/CheckMark';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { NotebookPagesRow } from '@/components/messages/attachmentPicker/NotebookPagesRow';
 import {
   ATTACHMENT_FORMATS,
   describeAttachment,
@@ -12,21 +15,24 @@ import { useIntl } from '@/hooks/common/useIntl';
 import type { BlankRow, SubmittableRow } from './useSubmissionSelection';
 
 export function SubmittableCheckbox({
-  row: { attachment, caption, isSelected, toggle },
+  row: { attachment, caption, isSelected, toggle, onChangePages },
 }: {
   row: SubmittableRow;
 }) {
   const { icon, tone } = ATTACHMENT_FORMATS[attachment.type];
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      title={attachment.title}
-      subtitle={caption ?? describeAttachment(attachment)}
-      leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<CheckMark isChecked={isSelected} />}
-      onPress={toggle}
-    />
+    <View>
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        title={attachment.title}
+        subtitle={caption ?? describeAttachment(attachment)}
+        leading={<IconTile icon={icon} tone={tone} />}
+        trailing={<CheckMark isChecked={isSelected} />}
+        onPress={toggle}
+      />
+      {onChangePages && <NotebookPagesRow attachment={attachment} onChange={onChangePages} />}
+    </View>
   );
 }
 

@@ -18,6 +18,7 @@ import type { SubmissionContent } from '@/services/homework/submissions/submissi
 import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { useAnnotationRefresh, type RefreshStatus } from './useAnnotationRefresh';
+import { useDefaultPages } from './useDefaultPages';
 
 const NO_ANNOTATION_CAPTIONS = defineMessages({
   pending: {
@@ -40,6 +41,8 @@ export interface SubmittableRow {
   caption?: string;
   isSelected: boolean;
   toggle: () => void;
+  /** Set for the student's own notebook, whose pages can be chosen. */
+  onChangePages?: (attachment: DraftAttachment) => void;
 }
 
 /** Received pages with no annotations to submit. */
@@ -84,8 +87,13 @@ function isSelectedByDefault(
 }
 
 /** Unlike a message's handout, a submission always includes the student's annotations. */
-function includeAnnotations(attachment: DraftAttachment): DraftAttachment {
-  return { ...attachment, selection: { includesAnnotations: true } };
+function completeSelection(
+  attachment: DraftAttachment,
+  defaultPageIds: string[] = [],
+): DraftAttachment {
+  const pageIds = attachment.selection?.pageIds ?? defaultPageIds;
+  const pageSelection = attachment.type === 'notebook' && { pageIds };
+  return { ...attachment, selection: { includesAnnotations: true, ...pageSelection } };
 }
 
 export function useSubmissionSelection(
@@ -109,8 +117,10 @@ export function useSubmissionSelection(
   });
   const { options = [], newlyAnnotatedIds = [] } = data ?? {};
   const preferredIds = newlyAnnotatedIds.concat(openAttachmentId ?? []);
+  const notebookIds = own.filter(({ type }) => type === 'notebook').map(({ itemId }) => itemId);
+  const defaultPages = useDefaultPages(notebookIds, message.sentAt);
   const refreshStatus = useAnnotationRefresh(
-    data?.options.map(({ attachment }) => getAnnotatedItemId(attachment)),
+    data?.options.map(({ attachment }) => getAnnotatedItemId(attachment)).concat(notebookIds),
   );
   // The fetched annotations count only once the options have been read again. The status never
   // returns to `pending`, which disables Hand in and would drop a press that is under way.
@@ -132,16 +142,20 @@ export function useSubmissionSelection(
       const caption = describeOption(option, status);
       return { key: attachment.id, attachment, caption, isSelected, toggle: toggleSelection };
     });
+  const replaceOwn = (changed: DraftAttachment) =>
+    setOwn(own.map((other) => (other.itemId === changed.itemId ? changed : other)));
   const ownRows = own.map((attachment) => ({
     key: attachment.itemId,
-    attachment,
+    attachment: completeSelection(attachment, defaultPages.pageIdsByItemId[attachment.itemId]),
+    onChangePages:
+      attachment.type === 'notebook' && !defaultPages.isLoading ? replaceOwn : undefined,
     isSelected: true,
     toggle: () => setOwn(own.filter((other) => other !== attachment)),
   }));
   const rows: SubmittableRow[] = [...receivedRows, ...ownRows];
   const content: SubmissionContent = {
     received: receivedRows.filter((row) => row.isSelected).map((row) => row.attachment),
-    own: own.map(includeAnnotations),
+    own: ownRows.map(({ attachment }) => attachment),
   };
-  return { rows, blankRows, content, setOwn, status };
+  return { rows, blankRows, content, own, setOwn, status, isLoadingPages: defaultPages.isLoading };
 }

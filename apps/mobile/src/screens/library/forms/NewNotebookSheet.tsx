@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { OptionCards } from '@/components/common/OptionCards';
 import { Sheet } from '@/components/common/Sheet';
 import { Cover, CoverFrame } from '@/components/library/Cover';
-import { PaperArt } from '@/components/library/CoverArt';
+import { getCoverColor, PaperArt } from '@/components/library/CoverArt';
 import { PAPER_LABELS } from '@/components/library/describeItem';
 import { insertNotebook, type NewNotebook } from '@/database/library/notebookRepository';
 import { useAccount } from '@/hooks/common/useAccount';
@@ -25,6 +25,8 @@ import { spacing } from '@/theme';
 import { createId } from '@/utils/common/createId';
 import { pageCountField, titleField } from '@/utils/library/libraryFields';
 
+import { CoverColorField } from './CoverColorField';
+
 const PAPERS = ['ruled', 'squared'] as const;
 const DEFAULT_PAGE_COUNT = '20';
 
@@ -32,6 +34,7 @@ const formSchema = z.object({
   title: titleField,
   paper: z.enum(PAPERS),
   pageCount: pageCountField,
+  coverColor: z.string(),
   collectionId: z.string().nullable(),
 });
 
@@ -62,7 +65,6 @@ export function NewNotebookSheet({
   const { database } = useAccount();
   const { isCompact, hasLargeText } = useLayout();
   const hasCoverPreview = !(isCompact && hasLargeText);
-  // The ID selects the cover's colour, so the preview needs it before the notebook exists.
   const [id] = useState(createId);
   const { control, handleSubmit, formState } = useForm<
     z.input<typeof formSchema>,
@@ -70,9 +72,15 @@ export function NewNotebookSheet({
     z.output<typeof formSchema>
   >({
     resolver: zodResolver(formSchema),
-    defaultValues: { title: '', paper: 'ruled', pageCount: DEFAULT_PAGE_COUNT, collectionId },
+    defaultValues: {
+      title: '',
+      paper: 'ruled',
+      pageCount: DEFAULT_PAGE_COUNT,
+      coverColor: getCoverColor({ id }),
+      collectionId,
+    },
   });
-  const [title, paper] = useWatch({ control, name: ['title', 'paper'] });
+  const [title, paper, coverColor] = useWatch({ control, name: ['title', 'paper', 'coverColor'] });
   const create = useGuardedMutation({
     mutationFn: (notebook: NewNotebook) =>
       database.runTransaction((transaction) => insertNotebook(transaction, notebook)),
@@ -101,7 +109,9 @@ export function NewNotebookSheet({
       onClose={requestClose}
     >
       <View style={styles.summary}>
-        {hasCoverPreview && <Cover item={{ type: 'notebook', id, title, paper }} width={120} />}
+        {hasCoverPreview && (
+          <Cover item={{ type: 'notebook', id, title, paper, coverColor }} width={120} />
+        )}
         <View style={styles.fields}>
           <FormTextField
             control={control}
@@ -125,6 +135,13 @@ export function NewNotebookSheet({
           />
         </View>
       </View>
+      <Controller
+        control={control}
+        name="coverColor"
+        render={({ field: { value, onChange } }) => (
+          <CoverColorField value={value} onChange={onChange} />
+        )}
+      />
       <Controller
         control={control}
         name="paper"

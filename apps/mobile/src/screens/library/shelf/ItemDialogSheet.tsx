@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
 import { useIntl } from '@/hooks/common/useIntl';
 import { MoveToCollectionSheet } from '@/screens/library/collections/MoveToCollectionSheet';
+import { CoverColorSheet } from '@/screens/library/forms/CoverColorSheet';
 import { UploadFailureSheet } from '@/screens/library/imports/UploadFailureSheet';
 import { useUploadAction } from '@/screens/library/imports/useUploadStatus';
 import { useExportMenuItems } from '@/screens/reader/export/useExportMenuItems';
@@ -15,7 +16,10 @@ import { titleField } from '@/utils/library/libraryFields';
 
 import { useDownloadMenuItems } from './useDownloadMenuItems';
 
-export type ItemDialog = { name: 'menu' | 'rename' | 'move' | 'uploadFailure'; item: LibraryItem };
+export type ItemDialog = {
+  name: 'menu' | 'rename' | 'move' | 'coverColor' | 'uploadFailure';
+  item: LibraryItem;
+};
 
 interface ItemDialogProps {
   dialog: ItemDialog;
@@ -42,6 +46,9 @@ export function ItemDialogSheet({ dialog, onChange }: ItemDialogProps) {
   }
   if (name === 'move' && item.type !== 'media') {
     return <MoveToCollectionSheet item={item} onClose={closeDialog} />;
+  }
+  if (name === 'coverColor' && item.type === 'notebook') {
+    return <CoverColorSheet notebook={item} onClose={closeDialog} />;
   }
   if (name === 'uploadFailure' && (item.type === 'handout' || item.type === 'media')) {
     return <UploadFailureSheet item={item} onClose={closeDialog} />;
@@ -101,6 +108,12 @@ function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
     icon: 'albums-outline',
     onPress: () => onChange({ name: 'move', item }),
   };
+  const coverMenuItem: MenuItem = {
+    label: formatMessage({ id: 'library.cover.color', defaultMessage: 'Cover colour' }),
+    icon: 'color-palette-outline',
+    onPress: () => onChange({ name: 'coverColor', item }),
+  };
+  const coverItems = item.type === 'notebook' ? [coverMenuItem] : [];
   const shareMenuItems: MenuItem[] =
     item.type === 'media' && item.uploadState === 'local'
       ? [
@@ -120,7 +133,7 @@ function ItemMenu({ dialog: { item }, onChange }: ItemDialogProps) {
     <MenuSheet
       title={item.title}
       subtitle={describeItem(item)}
-      items={[renameMenuItem, ...typeItems, ...exportItems, deleteMenuItem]}
+      items={[renameMenuItem, ...coverItems, ...typeItems, ...exportItems, deleteMenuItem]}
       onClose={() => onChange(null)}
     />
   );

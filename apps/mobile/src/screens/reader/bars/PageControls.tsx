@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
+import { PageGridButton } from '@/screens/reader/pageGrid/PageGridButton';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { getAdjacentPageIndex } from '@/screens/reader/viewport/spreads';
 import { useIsSideBySide } from '@/screens/reader/workspace/workspaceContext';
@@ -56,7 +57,12 @@ export function PageControls(props: PageControlsProps) {
       </View>
       {isStripOpen && (
         <View style={[styles.floating, styles.stripPanel]}>
-          <PageStrip document={document} pageIndex={pageIndex} goToPage={showPage} />
+          <PageStrip
+            itemId={props.itemId}
+            document={document}
+            pageIndex={pageIndex}
+            goToPage={showPage}
+          />
           <IconButton
             icon="keypad-outline"
             label={formatMessage({ id: 'reader.jump.open', defaultMessage: 'Type a page number' })}
@@ -94,6 +100,7 @@ export function PageControls(props: PageControlsProps) {
           disabled={!hasNextPage && !props.onTurnPastEnd}
           onPress={() => (hasNextPage ? goToPage(nextIndex) : props.onTurnPastEnd?.())}
         />
+        <PageGridButton {...props} />
         {children}
       </View>
       {openPanel === 'jump' && (

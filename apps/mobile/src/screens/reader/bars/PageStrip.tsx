@@ -11,12 +11,14 @@ import { PageThumbnail, THUMBNAIL_CELL_WIDTH } from './PageThumbnail';
 const STRIP_HEIGHT = 74;
 
 interface PageStripProps {
+  itemId: string;
   document: ReaderDocument;
   pageIndex: number;
   goToPage: (pageIndex: number) => void;
 }
 
 function ThumbnailList({
+  itemId,
   document,
   pageIndex,
   goToPage,
@@ -51,6 +53,7 @@ function ThumbnailList({
       keyExtractor={String}
       renderItem={({ item }) => (
         <PageThumbnail
+          itemId={itemId}
           document={document}
           pageIndex={item}
           isCurrent={item === pageIndex}

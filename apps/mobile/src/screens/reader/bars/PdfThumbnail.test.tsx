@@ -8,7 +8,7 @@ import { PdfThumbnail } from './PdfThumbnail';
 function renderThumbnail(adapters, pageIndex) {
   return render(
     <AdaptersContext value={adapters}>
-      <PdfThumbnail uri="file:///handout.pdf" pageIndex={pageIndex} />
+      <PdfThumbnail uri="file:///handout.pdf" pageIndex={pageIndex} longSidePixels={144} />
     </AdaptersContext>,
   );
 }

@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { useAdapters } from '@/hooks/common/useAdapters';
-import { PAPER_LINE_COLOR } from '@/screens/reader/pages/paperLines';
-
-const LONG_SIDE_PIXELS = 144;
+import { coverColors } from '@/theme';
 
 // One render at a time, so that a page which has scrolled out of the strip is skipped.
 const renderMutex = new Mutex();
@@ -15,10 +13,11 @@ const renderMutex = new Mutex();
 interface PdfThumbnailProps {
   uri: string;
   pageIndex: number;
+  longSidePixels: number;
 }
 
 /** Returns the URI of a temporary image that exists while the component is mounted. */
-function useRenderedPage({ uri, pageIndex }: PdfThumbnailProps): string | null {
+function useRenderedPage({ uri, pageIndex, longSidePixels }: PdfThumbnailProps): string | null {
   const { pdfInspector, filePicker } = useAdapters();
   const [imageUri, setImageUri] = useState<string | null>(null);
 
@@ -26,7 +25,7 @@ function useRenderedPage({ uri, pageIndex }: PdfThumbnailProps): string | null {
     let isMounted = true;
     const rendering = renderMutex
       .runExclusive(() =>
-        isMounted ? pdfInspector.renderPage(uri, pageIndex, LONG_SIDE_PIXELS) : null,
+        isMounted ? pdfInspector.renderPage(uri, pageIndex, longSidePixels) : null,
       )
       .catch(() => null);
     void rendering.then((renderedUri) => isMounted && setImageUri(renderedUri));
@@ -36,7 +35,7 @@ function useRenderedPage({ uri, pageIndex }: PdfThumbnailProps): string | null {
         (renderedUri) => renderedUri && filePicker.releaseTemporaryFile(renderedUri),
       );
     };
-  }, [pdfInspector, filePicker, uri, pageIndex]);
+  }, [pdfInspector, filePicker, uri, pageIndex, longSidePixels]);
 
   return imageUri;
 }
@@ -44,7 +43,7 @@ function useRenderedPage({ uri, pageIndex }: PdfThumbnailProps): string | null {
 /** Shows an icon until the page is rendered, and for a page that cannot be rendered. */
 export function PdfThumbnail(props: PdfThumbnailProps) {
   const imageUri = useRenderedPage(props);
-  if (!imageUri) return <Icon name="reorder-four" size={28} fixedColor={PAPER_LINE_COLOR} />;
+  if (!imageUri) return <Icon name="reorder-four" size={28} fixedColor={coverColors.paperLine} />;
 
   return (
     <Image

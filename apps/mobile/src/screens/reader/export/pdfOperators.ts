@@ -1,11 +1,7 @@
 import { colorString, fill, rectangle, setFillingColor, type PDFOperator } from '@cantoo/pdf-lib';
 
 import type { Paper } from '@/database/schema/library';
-import {
-  getPaperLines,
-  MARGIN_LINE_COLOR,
-  PAPER_LINE_COLOR,
-} from '@/screens/reader/pages/paperLines';
+import { getPaperLines } from '@/screens/reader/pages/paperLines';
 import type { Rect, Size } from '@/screens/reader/viewport/geometry';
 
 // Every coordinate in this file is in page units.
@@ -21,11 +17,13 @@ function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFO
 }
 
 export function createPaperLines(paper: Paper, { width, height }: Size): PDFOperator[] {
-  const { rowOffsets, columnOffsets } = getPaperLines(paper, { width, height });
-  const columnColor = paper === 'ruled' ? MARGIN_LINE_COLOR : PAPER_LINE_COLOR;
+  const { rowOffsets, columnOffsets, rowColor, columnColor } = getPaperLines(paper, {
+    width,
+    height,
+  });
   return [
     ...rowOffsets.flatMap((y) =>
-      createFilledRect(PAPER_LINE_COLOR, { x: 0, y, width, height: PAPER_LINE_WIDTH }),
+      createFilledRect(rowColor, { x: 0, y, width, height: PAPER_LINE_WIDTH }),
     ),
     ...columnOffsets.flatMap((x) =>
       createFilledRect(columnColor, { x, y: 0, width: PAPER_LINE_WIDTH, height }),

@@ -1,13 +1,13 @@
 import type { Paper } from '@/database/schema/library';
 import type { Size } from '@/screens/reader/viewport/geometry';
 
-export const PAPER_LINE_COLOR = '#C9DAEE';
-export const MARGIN_LINE_COLOR = '#F2B8B5';
+/** Squared paper has three times as many lines, so they are lighter. */
+const ROW_COLORS = { ruled: '#C9DAEE', squared: '#E4ECF5' };
+const MARGIN_LINE_COLOR = '#F2B8B5';
 
 /** Stored handwriting sits on these lines, so the counts must never change. */
 export const SPACES_PER_WIDTH = { ruled: 20, squared: 30 };
 const MARGIN_SPACE_COUNT = 2;
-const THUMBNAIL_SPACES_PER_WIDTH = 6;
 
 function listOffsets(start: number, spacing: number, length: number): number[] {
   const lineCount = Math.ceil((length - start) / spacing - 0.01);
@@ -15,12 +15,14 @@ function listOffsets(start: number, spacing: number, length: number): number[] {
 }
 
 /** Returns the lines' distances from the top and left edges. Ruled paper's column is its margin. */
-export function getPaperLines(paper: Paper, { width, height }: Size, isThumbnail = false) {
-  const spacing = width / (isThumbnail ? THUMBNAIL_SPACES_PER_WIDTH : SPACES_PER_WIDTH[paper]);
+export function getPaperLines(paper: Paper, { width, height }: Size) {
+  const spacing = width / SPACES_PER_WIDTH[paper];
   const margin = (width / SPACES_PER_WIDTH.ruled) * MARGIN_SPACE_COUNT;
   const isRuled = paper === 'ruled';
   return {
     rowOffsets: listOffsets(isRuled ? spacing * MARGIN_SPACE_COUNT : spacing, spacing, height),
     columnOffsets: isRuled ? [margin] : listOffsets(spacing, spacing, width),
+    rowColor: ROW_COLORS[paper],
+    columnColor: isRuled ? MARGIN_LINE_COLOR : ROW_COLORS[paper],
   };
 }

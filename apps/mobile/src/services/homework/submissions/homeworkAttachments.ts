@@ -71,13 +71,18 @@ export async function listSubmittableAttachments(
 }
 
 /** Reads the snapshots that are on the device. A corrected copy's includes the submission's. */
-async function listSubmittedAnnotationIds(context: AccountContext, homeworkId: string) {
+async function listSubmittedAnnotationIds(
+  context: AccountContext,
+  homeworkId: string,
+  types: Attachment['type'][],
+) {
   const { database } = context;
   const queued = (await listQueuedEntries(database, homeworkId)).filter(({ failure }) => !failure);
   const stored = await listMessages(database, eq(messages.submissionHomeworkId, homeworkId));
   const snapshots = await Promise.all(
     [...queued.map(({ payload }) => payload), ...stored]
       .flatMap(({ attachments }): AttachmentContent[] => attachments)
+      .filter(({ type }) => types.includes(type))
       .map((attachment) => readSnapshot(context, attachment).catch(() => null)),
   );
   return new Set(snapshots.flatMap((snapshot) => snapshot?.annotations ?? []).map(({ id }) => id));
@@ -89,7 +94,9 @@ export async function listNewlyAnnotatedIds(
   homeworkId: string,
   options: SubmittableAttachment[],
 ): Promise<string[]> {
-  const submittedIds = await listSubmittedAnnotationIds(context, homeworkId);
+  // A submitted notebook is slow to read, and says nothing about a worksheet or book pages.
+  const types = options.map(({ attachment }) => attachment.type);
+  const submittedIds = await listSubmittedAnnotationIds(context, homeworkId, types);
   const attachmentIds: string[] = [];
   for (const { attachment } of options) {
     const annotations = await listItemAnnotations(context.database, getAnnotatedItemId(attachment));

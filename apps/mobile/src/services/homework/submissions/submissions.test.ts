@@ -218,7 +218,7 @@ describe('returnSubmission', () => {
     const context = await setUp([createSubmission(2, { attachments: [submittedPages] })]);
     const snapshot = JSON.stringify({
       version: 1,
-      annotations: [{ ...createNote(3, 'Answer'), pageIndex: 3 }],
+      annotations: [{ ...createNote(0, 'Answer'), pageIndex: 0 }],
     });
     await context.adapters.files.write(
       getSnapshotPath(context, submittedPages.snapshotKey),

@@ -69,6 +69,25 @@ export async function writeSnapshot(
   return snapshotKey;
 }
 
+async function listSelectedPages(
+  { database }: SnapshotContext,
+  { id, title }: AttachableItem,
+  pageIds?: string[],
+) {
+  const allPages = await listNotebookPages(database, id);
+  const pages = allPages.filter((page) => pageIds?.includes(page.id) ?? true);
+  if (pages.length > 0) return pages;
+  throw new UserError(
+    getIntl().formatMessage(
+      {
+        id: 'messages.attachment.noPages',
+        defaultMessage: 'Choose at least one page of “{title}”.',
+      },
+      { title },
+    ),
+  );
+}
+
 async function snapshotAttachment(
   context: SnapshotContext,
   { selection, ...content }: DraftAttachment,
@@ -89,7 +108,9 @@ async function snapshotAttachment(
     );
   }
   const pages =
-    item.type === 'notebook' ? await listNotebookPages(context.database, itemId) : undefined;
+    item.type === 'notebook'
+      ? await listSelectedPages(context, item, selection.pageIds)
+      : undefined;
   const snapshotKey = selection.includesAnnotations
     ? await writeSnapshot(context, itemId, { pages })
     : null;

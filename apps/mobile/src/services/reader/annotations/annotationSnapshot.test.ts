@@ -1,4 +1,6 @@
+import { LIMITS } from '@deskleaf/api-client';
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { createTestContext } from '@test/testAccount';
@@ -29,7 +31,59 @@ it("round-trips the annotations of one item, without another item's", async () =
 
   const snapshot = await createAnnotationSnapshot(database, 'sent');
 
-  expect(parseAnnotationSnapshot(snapshot).annotations).toEqual(added);
+  expect((await parseAnnotationSnapshot(snapshot)).annotations).toEqual(added);
+});
+
+describe('a snapshot above the plain size', () => {
+  const longStroke = { ...STROKE, points: Array(60_000).fill(12) };
+
+  async function createLargeSnapshot() {
+    const { database } = await createTestContext();
+    const added = ['0', '1'].map((pageId) => ({ ...createAnnotation(longStroke), pageId }));
+    await saveAnnotationChange(database, 'sent', { added, removed: [] });
+    return { added, snapshot: await createAnnotationSnapshot(database, 'sent') };
+  }
+
+  it('is compressed', async () => {
+    const { added, snapshot } = await createLargeSnapshot();
+
+    expect(snapshot.length).toBeLessThan(JSON.stringify(added).length / 10);
+  });
+
+  it('round-trips every page', async () => {
+    const { added, snapshot } = await createLargeSnapshot();
+
+    expect((await parseAnnotationSnapshot(snapshot)).annotations).toEqual(added);
+  });
+
+  it('is rejected when its parts together exceed the decompressed size limit', async () => {
+    const json = `[${' '.repeat(LIMITS.annotationSnapshotMaxDecompressedBytes / 2)}]`;
+    const part = gzipSync(json, { level: 1 }).toString('base64');
+
+    const parsing = parseAnnotationSnapshot(JSON.stringify({ version: 3, parts: [part, part] }));
+
+    await expect(parsing).rejects.toMatchObject({
+      cause: { message: expect.stringContaining('exceeds maxBytes') },
+    });
+  });
+
+  it('is rejected when a part is truncated', async () => {
+    const parts = [JSON.parse((await createLargeSnapshot()).snapshot).parts[0].slice(0, 200)];
+
+    await expect(parseAnnotationSnapshot(JSON.stringify({ version: 3, parts }))).rejects.toThrow(
+      'damaged',
+    );
+  });
+});
+
+it('opens a snapshot of version 1', async () => {
+  const annotation = { id: randomUUID(), pageIndex: 4, zIndex: 1, content: STROKE };
+
+  const snapshot = await parseAnnotationSnapshot(
+    JSON.stringify({ version: 1, annotations: [annotation] }),
+  );
+
+  expect(snapshot.annotations).toMatchObject([{ pageId: '4', content: STROKE }]);
 });
 
 it('reads the pageIndex of a version 1 snapshot as a page ID', () => {
@@ -47,10 +101,12 @@ it.each([
   ['an incomplete point', createSnapshot({ points: [1, 2, 3, 4] })],
   ['an invalid colour', createSnapshot({ color: 'blue' })],
   ['an oversized width', createSnapshot({ width: 1e9 })],
-])('rejects %s', (_, snapshot) => {
-  expect(() => parseAnnotationSnapshot(snapshot)).toThrow('The writing on this copy is damaged');
+])('rejects %s', async (_, snapshot) => {
+  await expect(parseAnnotationSnapshot(snapshot)).rejects.toThrow(
+    'The writing on this copy is damaged',
+  );
 });
 
-it('asks for an update when the version is newer', () => {
-  expect(() => parseAnnotationSnapshot('{"version":99}')).toThrow('Update Deskleaf');
+it('asks for an update when the version is newer', async () => {
+  await expect(parseAnnotationSnapshot('{"version":99}')).rejects.toThrow('Update Deskleaf');
 });

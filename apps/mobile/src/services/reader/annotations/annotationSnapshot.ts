@@ -1,5 +1,5 @@
 import { LIMITS, pageIndexSchema } from '@deskleaf/api-client';
-import { omit } from 'es-toolkit';
+import { delay, groupBy, omit, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Queryable } from '@/database/database';
@@ -9,24 +9,36 @@ import {
   getPageOrder,
   type NotebookPage,
 } from '@/database/library/pageOrder';
-import { listItemAnnotations } from '@/database/reader/annotationRepository';
+import { listAnnotatedPageIds, listPageAnnotations } from '@/database/reader/annotationRepository';
 import { annotationSchema, type Annotation } from '@/database/schema/annotations';
 import { PAPERS, type Paper } from '@/database/schema/library';
 import { getIntl } from '@/i18n/intl';
 import { UserError } from '@/utils/common/userError';
 import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 
-const SNAPSHOT_VERSION = 2;
+import { compressPart, decompressPart } from './snapshotCompression';
+
+const PLAIN_VERSION = 2;
+const COMPRESSED_VERSION = 3;
+/** About one full page. A smaller snapshot stays plain, so that an older app opens it. */
+const PLAIN_MAX_BYTES = 256 * 1024;
 const VERSION_1_KINDS = ['pen', 'highlighter', 'note'];
 
 const headerSchema = z.object({ version: z.int().min(1) });
 // A sent copy has numbered pages, so a snapshot names each page by its index in the copy.
-const snapshotSchema = z.object({
-  annotations: z.array(
-    annotationSchema.omit({ pageId: true }).extend({ pageIndex: pageIndexSchema }),
-  ),
+const annotationsSchema = z.array(
+  annotationSchema.omit({ pageId: true }).extend({ pageIndex: pageIndexSchema }),
+);
+const papersSchema = z.object({
   papers: z.array(z.enum(PAPERS)).optional(),
 });
+const compressedSchema = papersSchema.extend({
+  /** Each page's annotations, compressed on their own. */
+  parts: z.array(z.string()).max(LIMITS.bookMaxPages),
+});
+const plainSchema = papersSchema.extend({ annotations: annotationsSchema });
+
+type SnapshotAnnotation = z.infer<typeof annotationsSchema>[number];
 
 export interface Snapshot {
   annotations: Annotation[];
@@ -44,56 +56,101 @@ export interface SnapshotOptions {
 }
 
 /** Uses the oldest version that can hold the content, so that an older app opens what it can show. */
-function getSnapshotVersion({ annotations, papers }: Snapshot): number {
+function getPlainVersion(annotations: SnapshotAnnotation[], papers?: Paper[]): number {
   const hasNewerKind = annotations.some(({ content }) => !VERSION_1_KINDS.includes(content.kind));
-  return hasNewerKind || papers ? SNAPSHOT_VERSION : 1;
+  return hasNewerKind || papers ? PLAIN_VERSION : 1;
+}
+
+function assertSendable(sizeBytes: number, maxBytes: number): void {
+  if (sizeBytes <= maxBytes) return;
+  throw new UserError(
+    getIntl().formatMessage({
+      id: 'reader.snapshot.tooLarge',
+      defaultMessage: 'There is too much writing in this to send it.',
+    }),
+  );
+}
+
+/** Reads and compresses a page at a time, so that a long notebook neither fills memory nor blocks. */
+async function encodePages(
+  database: Queryable,
+  itemId: string,
+  { pageRange, pages, base }: SnapshotOptions,
+) {
+  const pageOrder = pages
+    ? createPageOrder(pages.map(({ id }) => id))
+    : await getPageOrder(database, itemId);
+  const baseByPageId = groupBy(base?.annotations ?? [], ({ pageId }) => pageId);
+  const pageIds = union(Object.keys(baseByPageId), await listAnnotatedPageIds(database, itemId));
+  const pageRows = pageIds.map((pageId) => ({ pageId }));
+  const parts: string[] = [];
+  const leadingAnnotations: SnapshotAnnotation[] = [];
+  let sizeBytes = 0;
+  for (const { pageId, pageIndex } of addPageIndexes(pageOrder, pageRows)) {
+    if (pageRange && !isInPageRange(pageRange, pageIndex)) continue;
+    const annotations = (baseByPageId[pageId] ?? [])
+      .concat(await listPageAnnotations(database, itemId, pageId))
+      .map((annotation) => ({ ...omit(annotation, ['pageId']), pageIndex }));
+    const bytes = new TextEncoder().encode(JSON.stringify(annotations));
+    sizeBytes += bytes.length;
+    assertSendable(sizeBytes, LIMITS.annotationSnapshotMaxDecompressedBytes);
+    parts.push(compressPart(bytes));
+    if (sizeBytes <= PLAIN_MAX_BYTES) leadingAnnotations.push(...annotations);
+  }
+  return sizeBytes <= PLAIN_MAX_BYTES ? { annotations: leadingAnnotations } : { parts };
 }
 
 /** Returns the text of the item's snapshot file, or `null` when the file would be empty. */
 export async function createAnnotationSnapshot(
   database: Queryable,
   itemId: string,
-  { pageRange, pages, base }: SnapshotOptions = {},
+  options: SnapshotOptions = {},
 ): Promise<string | null> {
-  const pageOrder = pages
-    ? createPageOrder(pages.map(({ id }) => id))
-    : await getPageOrder(database, itemId);
-  const pagePapers = pages?.map(({ paper }) => paper);
-  const papers = new Set(pagePapers).size > 1 ? pagePapers : base?.papers;
-  const annotations = addPageIndexes(pageOrder, [
-    ...(base?.annotations ?? []),
-    ...(await listItemAnnotations(database, itemId)),
-  ]).filter(({ pageIndex }) => !pageRange || isInPageRange(pageRange, pageIndex));
-  if (annotations.length === 0 && !papers) return null;
-  const snapshot = JSON.stringify({
-    version: getSnapshotVersion({ annotations, papers }),
-    annotations: annotations.map((annotation) => omit(annotation, ['pageId'])),
-    papers,
-  });
-  if (new TextEncoder().encode(snapshot).length > LIMITS.annotationSnapshotMaxBytes) {
-    throw new UserError(
-      getIntl().formatMessage({
-        id: 'reader.snapshot.tooLarge',
-        defaultMessage: 'There is too much writing in this to send it.',
-      }),
-    );
+  const pagePapers = options.pages?.map(({ paper }) => paper);
+  const papers = new Set(pagePapers).size > 1 ? pagePapers : options.base?.papers;
+  const { annotations, parts } = await encodePages(database, itemId, options);
+  if (annotations) {
+    if (annotations.length === 0 && !papers) return null;
+    return JSON.stringify({ version: getPlainVersion(annotations, papers), annotations, papers });
   }
+  const snapshot = JSON.stringify({ version: COMPRESSED_VERSION, parts, papers });
+  // Base64 has one byte for each character.
+  assertSendable(snapshot.length, LIMITS.annotationSnapshotMaxBytes);
   return snapshot;
 }
 
-/** Validates a snapshot from another device. It throws a `UserError` when it is unusable. */
-export function parseAnnotationSnapshot(snapshot: string): Snapshot {
+function addPageIds(annotations: SnapshotAnnotation[]): Annotation[] {
+  return annotations.map(({ pageIndex, ...annotation }) => ({
+    ...annotation,
+    pageId: String(pageIndex),
+  }));
+}
+
+async function decodeParts(parts: string[]): Promise<Annotation[]> {
+  const pages: Annotation[][] = [];
+  let remainingBytes: number = LIMITS.annotationSnapshotMaxDecompressedBytes;
+  for (const part of parts) {
+    const bytes = decompressPart(part, remainingBytes);
+    remainingBytes -= bytes.length;
+    pages.push(addPageIds(annotationsSchema.parse(JSON.parse(new TextDecoder().decode(bytes)))));
+    // Lets touches and rendering run between pages.
+    await delay(0);
+  }
+  return pages.flat();
+}
+
+/** Validates a snapshot from another device. It rejects with a `UserError` when it is unusable. */
+export async function parseAnnotationSnapshot(snapshot: string): Promise<Snapshot> {
   try {
     const json: unknown = JSON.parse(snapshot);
-    if (headerSchema.parse(json).version <= SNAPSHOT_VERSION) {
-      const { annotations, papers } = snapshotSchema.parse(json);
-      return {
-        annotations: annotations.map(({ pageIndex, ...annotation }) => ({
-          ...annotation,
-          pageId: String(pageIndex),
-        })),
-        papers,
-      };
+    const { version } = headerSchema.parse(json);
+    if (version <= PLAIN_VERSION) {
+      const { annotations, papers } = plainSchema.parse(json);
+      return { annotations: addPageIds(annotations), papers };
+    }
+    if (version === COMPRESSED_VERSION) {
+      const { parts, papers } = compressedSchema.parse(json);
+      return { annotations: await decodeParts(parts), papers };
     }
   } catch (cause) {
     throw new UserError(

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+
 import { createNumberedPageIds } from '@/database/library/pageOrder';
 import { listKeptAttachments } from '@/database/messages/annotatedAttachmentRepository';
 import { findAttachmentMessage, type Attachment } from '@/database/messages/attachmentRepository';
@@ -36,6 +38,10 @@ async function isOwnSubmissionOrReturn({ database, session }: Account, attachmen
   return !!message?.submission && message.senderId === session.profile.id;
 }
 
+function getFirstAnnotatedIndex({ annotations }: Snapshot): number {
+  return Number(minBy(annotations, ({ pageId }) => Number(pageId))?.pageId ?? 0);
+}
+
 export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId) => {
   const attachment = await downloadAttachment(account, attachmentId);
   const snapshot = await readSnapshot(account, attachment);
@@ -43,6 +49,7 @@ export const loadAttachment: ReaderDocumentLoader = async (account, attachmentId
   return {
     ...(await loadPages(account, attachment, snapshot)),
     title: attachment.title,
+    defaultPageIndex: attachment.type === 'notebook' ? getFirstAnnotatedIndex(snapshot) : 0,
     baseAnnotations: snapshot.annotations,
     isReadOnly:
       keptAttachments.some(({ id }) => id === attachmentId) ||

@@ -17,6 +17,8 @@ export interface ReaderDocument {
   /** By page index. Only a notebook's can change. */
   pageIds: string[];
   source: PageSource;
+  /** The page that opens while there is no reading position. By default, the first. */
+  defaultPageIndex?: number;
   /** Somebody else's annotations, shown read-only under the user's own. */
   baseAnnotations?: Annotation[];
   /** True when the user's own annotations cannot be changed either. */
