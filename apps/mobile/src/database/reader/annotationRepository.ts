@@ -105,7 +105,7 @@ export async function listAnnotatedPages(
   itemId: string,
 ): Promise<AnnotatedPage[]> {
   const { content, pageId, zIndex } = annotations;
-  const isNote = sql`${content} ->> 'kind' = 'note'`;
+  const isNote = sql`${content} ->> 'kind' in ('note', 'text')`;
   const rows = await database
     .select({
       pageId,

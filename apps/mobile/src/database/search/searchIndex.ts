@@ -18,12 +18,14 @@ export const CREATE_SEARCH_INDEX_SCRIPT = `
   create virtual table if not exists note_search using fts5(
     text, annotation_id unindexed, ${TOKENIZER}
   );
-  create trigger if not exists note_search_insert after insert on annotations
-  when new.content ->> 'kind' = 'note' begin
+  drop trigger if exists note_search_insert;
+  create trigger note_search_insert after insert on annotations
+  when new.content ->> 'kind' in ('note', 'text') begin
     insert into note_search (text, annotation_id) values (new.content ->> 'text', new.id);
   end;
-  create trigger if not exists note_search_delete after delete on annotations
-  when old.content ->> 'kind' = 'note' begin
+  drop trigger if exists note_search_delete;
+  create trigger note_search_delete after delete on annotations
+  when old.content ->> 'kind' in ('note', 'text') begin
     delete from note_search where annotation_id = old.id;
   end;
 `;

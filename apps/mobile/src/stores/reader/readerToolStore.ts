@@ -16,6 +16,8 @@ export interface ToolSettings extends Record<InkTool, InkSettings> {
   correctionPen: InkSettings;
   /** Whether the eraser removes the part of a stroke that it touches, or all of it. */
   eraserMode: 'partial' | 'stroke';
+  /** The style of a new text box. `fontSize` is in page units. */
+  text: { color: string; fontSize: number };
   hasSeenStylus: boolean;
   /** Applies once `hasSeenStylus` is set; until then fingers always draw. */
   allowsFingerDrawing: boolean;
@@ -55,6 +57,7 @@ const DEFAULT_SETTINGS: ToolSettings = {
   highlighter: { color: highlighter.colors.yellow, width: highlighter.widths.medium },
   correctionPen: { color: pen.colors.red, width: pen.widths.medium },
   eraserMode: 'partial',
+  text: { color: pen.colors.blue, fontSize: 235 },
   hasSeenStylus: false,
   allowsFingerDrawing: false,
   pageViews: [],

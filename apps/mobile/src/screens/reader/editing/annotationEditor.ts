@@ -9,6 +9,7 @@ import {
   type AnnotationContent,
   type Note,
   type Stroke,
+  type TextBox,
 } from '@/database/schema/annotations';
 import { createStrokeSplitter } from '@/screens/reader/ink/splitStroke';
 import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
@@ -237,13 +238,13 @@ export function createAnnotationEditor(
       commitChange(pageIndex, { added, removed });
     },
 
-    /** Adds, edits, moves or (with empty text) deletes a note. Returns the row that now holds it. */
-    saveNote(
+    /** Adds, edits, moves or (with empty text) deletes a note or a text box. Returns its new row. */
+    saveNote<Content extends Note | TextBox>(
       pageIndex: number,
-      previous: Annotation<Note> | null,
-      note: Note,
+      previous: Annotation<Content> | null,
+      note: Content,
       groupKey?: string,
-    ): Annotation<Note> | null {
+    ): Annotation<Content> | null {
       const saved = note.text === '' ? null : createAnnotation(pageIndex, note);
       if (saved && previous) {
         const [updated] = updateAnnotations(pageIndex, [{ ...saved, id: previous.id }], groupKey);

@@ -347,6 +347,57 @@ it.each(['Théorème', 'مرحبا 水 🙂'])('keeps the note %j as a comment',
   expect(comment.get(PDFName.of('Contents')).decodeText()).toBe(text);
 });
 
+describe('a text box', () => {
+  const BOX = {
+    kind: 'text',
+    x: 1000,
+    y: 2000,
+    width: 3000,
+    height: 520,
+    fontSize: 400,
+    color: '#000000',
+  };
+
+  it('prints at its position and wraps at its width', async () => {
+    const lines = listTextLines(await renderNotes({ ...BOX, text: 'HHHHHH HHHHHH' }));
+
+    expect(lines.map(({ top }) => top)).toEqual([
+      expect.closeTo(2115, -1.5),
+      expect.closeTo(2635, -1.5),
+    ]);
+    expect(lines[0].right).toBeCloseTo(1000 + 6 * 0.74 * 400, -2);
+  });
+
+  it('prints in its colour and shows the page through it', async () => {
+    const handout = await createFormHandout(rgb(0, 1, 0));
+    const box = { ...BOX, text: '█', color: '#FF0000' };
+
+    const rendering = await renderPdfPage(await exportPdf(handout, [box]));
+
+    expect(getColor(rendering, 1100, 2250)).toEqual(RED);
+    expect(getColor(rendering, 3000, 2250)).toEqual([0, 255, 0]);
+  });
+
+  it('is searchable', async () => {
+    expect((await renderNotes({ ...BOX, text: 'Тест 3/4' })).text).toBe('Тест 3/4');
+  });
+
+  it('is printed in full on an appended page when it runs off its own', async () => {
+    const bytes = await exportPdf(PAPER, [{ ...BOX, y: 13_000, text: 'H\nH\nH\nH' }]);
+
+    expect(listTextLines(await renderPdfPage(bytes, 1))).toHaveLength(1 + 4);
+  });
+});
+
+it('prints the text of a collapsed note on an appended page only', async () => {
+  const bytes = await exportPdf(await createHandout(), [
+    { ...createNote('H\nH\nH'), isCollapsed: true },
+  ]);
+
+  expect(listTextLines(await renderPdfPage(bytes, 0))).toHaveLength(1);
+  expect(listTextLines(await renderPdfPage(bytes, 1))).toHaveLength(1 + 3);
+});
+
 function createProtectedHandout(userPassword) {
   return createHandout((page) => {
     page.drawText('Worksheet');

@@ -11,12 +11,13 @@ import { UserError } from '@/utils/common/userError';
 import { A4_SIZE } from '@/utils/reader/paperSize';
 
 import { flattenPage } from './flattenPage';
-import { createTextLayout } from './noteText';
+import { createParagraphFactory, createTextLayout } from './noteText';
 import { extractPages, type PageRange } from './pageRange';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 import { appendNotePages, drawNotes } from './pdfNotes';
 import { createPaperLines } from './pdfOperators';
 import { drawStrokes } from './pdfStrokes';
+import { drawTextBoxes } from './pdfTextBoxes';
 
 interface PaperSource {
   papers: Paper[];
@@ -80,7 +81,8 @@ export async function createAnnotatedPdf(
     pages,
   );
   const font = await document.embedFont(StandardFonts.Helvetica);
-  const printer = { font, layOutText: createTextLayout(typefaces) };
+  const createParagraph = createParagraphFactory(typefaces);
+  const printer = { font, createParagraph, layOutText: createTextLayout(createParagraph) };
   const appendixTexts: string[] = [];
   for (const [outputIndex, page] of document.getPages().entries()) {
     onProgress?.(outputIndex / document.getPageCount());
@@ -91,9 +93,13 @@ export async function createAnnotatedPdf(
     if (annotations.length === 0) continue;
     const contents = annotations.map(({ content }) => content);
     const notes = contents.filter((content) => content.kind === 'note');
+    const textBoxes = contents.filter((content) => content.kind === 'text');
     const strokes = contents.filter(isStroke);
     if ('bytes' in source) await flattenPage(page);
-    const incompleteTexts = await drawNotes(page, notes, printer);
+    const incompleteTexts = [
+      ...(await drawTextBoxes(page, textBoxes, printer)),
+      ...(await drawNotes(page, notes, printer)),
+    ];
     const heading = getIntl().formatMessage(
       { id: 'reader.export.appendixHeading', defaultMessage: 'Note on page {pageNumber}' },
       { pageNumber: outputIndex + 1 },

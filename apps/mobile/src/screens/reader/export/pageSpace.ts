@@ -69,6 +69,11 @@ export function getPageSpace(page: PDFPage): PageSpace {
   }
 }
 
+export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
+  const determinant = a * d - b * c;
+  return [d, -b, -c, a, c * f - d * e, b * e - a * f].map((value) => value / determinant) as Matrix;
+}
+
 /** Returns the bounding box of the transformed rectangle. */
 export function transformRect([a, b, c, d, e, f]: Matrix, rect: Rect): Rect {
   const corners = [rect.x, rect.x + rect.width].flatMap((x) =>

@@ -31,13 +31,14 @@ import {
 } from '@/screens/reader/notes/noteLayout';
 import { doRectsIntersect, type Rect } from '@/screens/reader/viewport/geometry';
 
-import { getCardHeight, renderCard, type LayOutText } from './noteText';
+import { getCardHeight, renderCard, type CreateParagraph, type LayOutText } from './noteText';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
 
 /** In page units. */
 const APPENDIX_MARGIN = 700;
 
 export interface NotePrinter {
+  createParagraph: CreateParagraph;
   layOutText: LayOutText;
   /** Carries the invisible text that makes a card searchable. */
   font: PDFFont;
@@ -54,8 +55,13 @@ async function drawCard(page: PDFPage, paragraph: SkParagraph, rect: Rect, first
 }
 
 /** `ActualText` has the text in any script. A viewer that ignores it gets what `font` can encode. */
-function drawSearchableText(page: PDFPage, font: PDFFont, text: string, card: Rect): void {
-  const { fontSize, padding } = NOTE_METRICS;
+export function drawSearchableText(
+  page: PDFPage,
+  font: PDFFont,
+  text: string,
+  card: Rect,
+  { fontSize, padding }: { fontSize: number; padding: number } = NOTE_METRICS,
+): void {
   const codePoints = new Set(font.getCharacterSet());
   const line = [...text]
     .map((character) => (codePoints.has(character.codePointAt(0) ?? 0) ? character : ' '))
@@ -92,15 +98,15 @@ function addComment(page: PDFPage, text: string, card: Rect): void {
   page.node.addAnnot(context.register(comment));
 }
 
-/** Returns the texts that `page` does not show in full: too long for it, or under another card. */
+/** Returns the texts that `page` does not show in full: collapsed, too long or under another card. */
 export async function drawNotes(page: PDFPage, notes: Note[], printer: NotePrinter) {
   const { size } = getPageSpace(page);
   const cards = separateCards(
     notes.map((note) => {
       const position = clampNotePosition(note, size);
       const { maxWidth, lineCount } = getNoteLimits(position, size);
-      const layout = printer.layOutText(note.text, maxWidth, lineCount);
-      return { text: note.text, ...position, ...layout, height: getCardHeight(layout.lineCount) };
+      const layout = printer.layOutText(note.isCollapsed ? '…' : note.text, maxWidth, lineCount);
+      return { ...note, ...position, ...layout, height: getCardHeight(layout.lineCount) };
     }),
     size,
   );
@@ -113,7 +119,7 @@ export async function drawNotes(page: PDFPage, notes: Note[], printer: NotePrint
   const isCovered = (card: Rect, index: number) =>
     cards.slice(index + 1).some((laterCard) => doRectsIntersect(card, laterCard));
   return cards
-    .filter((card, index) => card.isTruncated || isCovered(card, index))
+    .filter((card, index) => card.isCollapsed || card.isTruncated || isCovered(card, index))
     .map(({ text }) => text);
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { PAGE_WIDTH_UNITS, type Note } from '@/database/schema/annotations';
 import { useIntl } from '@/hooks/common/useIntl';
@@ -69,13 +70,17 @@ export function NoteCard(props: NoteCardProps) {
       onPress={onPress}
     >
       <View testID="note-card" style={[styles.card, cardStyle]} onLayout={reportSize}>
-        <Text
-          allowFontScaling={false}
-          numberOfLines={Math.min(lineCount, MAX_LINE_COUNT)}
-          style={[styles.text, textStyle]}
-        >
-          {note.text}
-        </Text>
+        {note.isCollapsed ? (
+          <Icon name="tool-note" size={textStyle.lineHeight} fixedColor={palettes.light.text} />
+        ) : (
+          <Text
+            allowFontScaling={false}
+            numberOfLines={Math.min(lineCount, MAX_LINE_COUNT)}
+            style={[styles.text, textStyle]}
+          >
+            {note.text}
+          </Text>
+        )}
       </View>
     </PageTarget>
   );

@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { SettingsGroup } from '@/components/common/SettingsGroup';
 import { Sheet } from '@/components/common/Sheet';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { NOTE_MAX_LENGTH, type Annotation, type Note } from '@/database/schema/annotations';
@@ -28,41 +30,42 @@ interface NoteSheetProps {
 }
 
 /** Saves after a pause in typing, when the app leaves the foreground, and at unmount. */
-function useNoteAutosave(editor: AnnotationEditor, openNote: OpenNote, text: string) {
+function useNoteAutosave(editor: AnnotationEditor, openNote: OpenNote, editedNote: Note) {
   const [groupKey] = useState(createId);
   const storedRef = useRef(openNote.stored);
-  const latestTextRef = useRef(text);
+  const latestNoteRef = useRef(editedNote);
 
-  function saveText(nextText: string): void {
-    latestTextRef.current = nextText;
-    const note = { ...openNote.note, text: nextText.trim() };
-    if (note.text === (storedRef.current?.content.text ?? '')) return;
+  function saveNote(nextNote: Note): void {
+    latestNoteRef.current = nextNote;
+    const note = { ...nextNote, text: nextNote.text.trim() };
+    const { text = '', isCollapsed } = storedRef.current?.content ?? {};
+    if (note.text === text && !note.isCollapsed === !isCollapsed) return;
     storedRef.current = editor.saveNote(openNote.pageIndex, storedRef.current, note, groupKey);
   }
-  const saveLatestText = useEffectEvent(() => saveText(latestTextRef.current));
+  const saveLatestNote = useEffectEvent(() => saveNote(latestNoteRef.current));
 
   useEffect(() => {
-    latestTextRef.current = text;
-    const timer = setTimeout(() => saveLatestText(), AUTOSAVE_DELAY_MS);
+    latestNoteRef.current = editedNote;
+    const timer = setTimeout(() => saveLatestNote(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [editedNote]);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => saveLatestText());
+    const subscription = AppState.addEventListener('change', () => saveLatestNote());
     return () => {
       subscription.remove();
-      saveLatestText();
+      saveLatestNote();
     };
   }, []);
-  return saveText;
+  return saveNote;
 }
 
 function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
   const { formatMessage } = useIntl();
-  const [text, setText] = useState(openNote.note.text);
-  const saveText = useNoteAutosave(editor, openNote, text);
+  const [note, setNote] = useState(openNote.note);
+  const saveNote = useNoteAutosave(editor, openNote, note);
 
   function deleteNote(): void {
-    saveText('');
+    saveNote({ ...note, text: '' });
     onClose();
   }
 
@@ -104,13 +107,24 @@ function NoteEditorSheet({ editor, openNote, onClose }: NoteSheetProps) {
           id: 'reader.note.hint',
           defaultMessage: 'Saved as you type. Drag a note on the page to move it.',
         })}
-        value={text}
+        value={note.text}
         maxLength={NOTE_MAX_LENGTH}
         multiline
         autoFocus
         style={styles.input}
-        onChangeText={setText}
+        onChangeText={(text) => setNote((current) => ({ ...current, text }))}
       />
+      <SettingsGroup>
+        <SwitchRow
+          icon="contract-outline"
+          label={formatMessage({
+            id: 'reader.note.collapse',
+            defaultMessage: 'Collapse to an icon',
+          })}
+          isOn={note.isCollapsed === true}
+          onChange={(isCollapsed) => setNote((current) => ({ ...current, isCollapsed }))}
+        />
+      </SettingsGroup>
     </Sheet>
   );
 }

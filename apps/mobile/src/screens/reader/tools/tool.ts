@@ -6,6 +6,7 @@ import { handTool } from './handTool';
 import { highlighterTool, penTool } from './ink/inkTools';
 import { lassoTool } from './lasso/lassoTool';
 import { noteTool } from './noteTool';
+import { textBoxTool } from './textBoxTool';
 import type { ToolContext, ToolHandler } from './toolDefinition';
 
 /** In the order of the tool picker, which is also the drawing order of the live layers. */
@@ -16,6 +17,7 @@ export const TOOLS = {
   eraser: eraserTool,
   lasso: lassoTool,
   note: noteTool,
+  text: textBoxTool,
 };
 
 export type Tool = keyof typeof TOOLS;

@@ -5,6 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { RulerState } from '@/screens/reader/ruler/rulerState';
+import type { TextBoxSession } from '@/screens/reader/textBoxes/textBoxSession';
 import type { PageLayout, Point, Rect } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
@@ -74,6 +75,7 @@ export interface PaneContext {
   itemId: string;
   ruler: RulerState;
   toolSettings: ToolSettingsStore;
+  textBoxes: TextBoxSession;
   /** The document is replaced when its pages change. */
   getDocument: () => ReaderDocument;
   getPageIndex: () => number;

@@ -4,6 +4,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { createRulerState } from '@/screens/reader/ruler/rulerState';
+import { createTextBoxSession } from '@/screens/reader/textBoxes/textBoxSession';
 
 import type { PaneContext } from './toolDefinition';
 
@@ -22,6 +23,7 @@ export function usePaneContext(editor: AnnotationEditor, current: ReaderSlotCont
       itemId,
       ruler: createRulerState(),
       toolSettings,
+      textBoxes: createTextBoxSession(editor),
       getDocument: () => currentRef.current.document,
       getPageIndex: () => currentRef.current.pageIndex,
     }),

@@ -27,7 +27,12 @@ async function openPdf() {
     title: 'Worksheet',
     pageCount: PAGE_SIZES.length,
     pageIds: PAGE_SIZES.map((_size, index) => String(index)),
-    source: { kind: 'pdf', uri: 'file:///worksheet.pdf', pageSizes: PAGE_SIZES },
+    source: {
+      kind: 'pdf',
+      path: 'worksheet.pdf',
+      uri: 'file:///worksheet.pdf',
+      pageSizes: PAGE_SIZES,
+    },
   });
   const params = { itemType: 'notebook', itemId: 'item' };
   renderWithAccount(account, <ReaderScreen route={{ params }} />);

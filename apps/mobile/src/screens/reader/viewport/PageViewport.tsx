@@ -17,6 +17,8 @@ import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { PaperExtension } from '@/screens/reader/pages/PaperExtension';
 import { Ruler } from '@/screens/reader/ruler/Ruler';
 import { LassoControls } from '@/screens/reader/selection/LassoControls';
+import { PageTextBoxes } from '@/screens/reader/textBoxes/PageTextBoxes';
+import { TextBoxHost } from '@/screens/reader/textBoxes/TextBoxHost';
 import { showNoteSheet } from '@/screens/reader/tools/noteTool';
 import { createToolHandlers, type Tool } from '@/screens/reader/tools/tool';
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
@@ -188,6 +190,13 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
           aria-hidden={!isVisible(page)}
           pointerEvents="box-none"
         >
+          <PageTextBoxes
+            pane={props.pane}
+            document={document}
+            page={page}
+            scale={getScale(page)}
+            isToolSelected={tool === 'text'}
+          />
           <PageNotes
             editor={editor}
             page={page}
@@ -234,11 +243,18 @@ export function PageViewport(props: PageViewportProps) {
   return (
     <View testID="page-viewport" style={styles.viewport} onLayout={handleLayout}>
       <ToastArea />
-      {size && settledSize && (
-        <View style={[styles.layers, getLayerStyle(settledSize, size, props.camera)]}>
-          <PageLayers {...props} viewport={settledSize} />
-        </View>
-      )}
+      <TextBoxHost
+        pane={props.pane}
+        pageIndex={props.settledZoom.pageIndex}
+        tool={props.tool}
+        viewport={settledSize}
+      >
+        {size && settledSize && (
+          <View style={[styles.layers, getLayerStyle(settledSize, size, props.camera)]}>
+            <PageLayers {...props} viewport={settledSize} />
+          </View>
+        )}
+      </TextBoxHost>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { findItem } from '@/database/library/libraryRepository';
 import { listNotebookPages } from '@/database/library/notebookPageRepository';
 import { createNumberedPageIds } from '@/database/library/pageOrder';
 import type { Account } from '@/services/account/account';
-import { ensureHandoutFile } from '@/services/library/itemFiles';
+import { ensureHandoutFile, getHandoutPath } from '@/services/library/itemFiles';
 
 import { loadAttachment } from './loadAttachment';
 import { loadBook } from './loadBook';
@@ -28,7 +28,7 @@ const loadHandout: ReaderDocumentLoader = async (account, itemId) => {
     title,
     pageCount,
     pageIds: createNumberedPageIds(pageCount),
-    source: { kind: 'pdf', uri, pageSizes },
+    source: { kind: 'pdf', path: getHandoutPath(account, fileKey), uri, pageSizes },
   };
 };
 

@@ -23,7 +23,12 @@ async function loadPages(account: Account, attachment: Attachment, snapshot: Sna
   if (type === 'book') return loadBook(account, itemId);
   const pdfFile = getContentFile(account, attachment);
   const source: PageSource = pdfFile
-    ? { kind: 'pdf', uri: account.adapters.files.getUri(pdfFile.path), pageSizes }
+    ? {
+        kind: 'pdf',
+        path: pdfFile.path,
+        uri: account.adapters.files.getUri(pdfFile.path),
+        pageSizes,
+      }
     : {
         kind: 'paper',
         papers: listAttachmentPapers(attachment, snapshot),

@@ -9,7 +9,7 @@ export type ReaderItemType = RootRoutes['Reader']['itemType'];
 export type PageSource =
   | { kind: 'book'; bookId: string }
   | { kind: 'paper'; papers: Paper[]; pageHeight?: number | null }
-  | { kind: 'pdf'; uri: string; pageSizes: PageSize[] | null };
+  | { kind: 'pdf'; path: string; uri: string; pageSizes: PageSize[] | null };
 
 export interface ReaderDocument {
   title: string;
