@@ -33,6 +33,7 @@ test('export in progress', async ({ device, page, capture }) => {
   await drawLineAt(page, { y: 0.4 });
   await device.holdStatements(/from "annotations"/);
   await pressReaderAction(page, 'Export as PDF');
+  await getButton(page, 'Export').click();
   await expect(page.getByText('Preparing the PDF…')).toBeVisible();
   await capture('reader-export-progress');
 });

@@ -4,11 +4,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
-import { MOTION_DURATION_MS } from '@/theme';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, spacing } from '@/theme';
 
 import { getRevealOffset, type VerticalSpan } from './getRevealOffset';
 import type { TextBoxDraft } from './textBoxSession';
 import { FORMAT_BAR_HEIGHT, TextFormatBar } from './TextFormatBar';
+
+/** The page controls float over this much of the viewport's bottom. */
+const PAGE_CONTROLS_CLEARANCE = MIN_TOUCH_SIZE + spacing.md;
 
 export const TextBoxInputRefContext = createContext<RefObject<View | null> | null>(null);
 
@@ -44,7 +47,7 @@ function useRevealOffset(draft: TextBoxDraft | null) {
       if (!host || !pages || !input) return setOffset(0);
       const currentOffset = pages.top - host.top;
       const box = { top: input.top - currentOffset, bottom: input.bottom - currentOffset };
-      const bottom = Math.min(host.bottom, keyboardTop);
+      const bottom = Math.min(host.bottom - PAGE_CONTROLS_CLEARANCE, keyboardTop);
       setOffset(getRevealOffset(box, { top: host.top + FORMAT_BAR_HEIGHT, bottom }));
     }
     // After a rotation, the page takes this long to reach its position.
