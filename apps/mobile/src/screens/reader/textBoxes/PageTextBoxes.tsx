@@ -7,6 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { PAGE_WIDTH_UNITS, type Annotation, type TextBox } from '@/database/schema/annotations';
 import { useIntl } from '@/hooks/common/useIntl';
 import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
+import { SelectionFollower } from '@/screens/reader/selection/SelectionFollower';
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
 import type { PageLayout, Point } from '@/screens/reader/viewport/geometry';
 import { PageTarget } from '@/screens/reader/viewport/targets/PageTarget';
@@ -83,20 +84,26 @@ export function PageTextBoxes({ pane, document, page, scale, isToolSelected }: P
       );
     }
     return (
-      <PageTarget
+      <SelectionFollower
         key={id}
-        pageIndex={pageIndex}
-        rect={content}
-        label={formatMessage(
-          { id: 'reader.textBox.label', defaultMessage: 'Text box: {text}' },
-          { text: content.text },
-        )}
-        style={frameStyle}
-        drag={{ pointsPerUnit, onDrop: (offset) => moveBox(box, offset) }}
-        onPress={() => session.openDraft(pageIndex, content, box)}
+        selection={editor.selection}
+        annotationId={id}
+        pointsPerUnit={pointsPerUnit}
       >
-        {text}
-      </PageTarget>
+        <PageTarget
+          pageIndex={pageIndex}
+          rect={content}
+          label={formatMessage(
+            { id: 'reader.textBox.label', defaultMessage: 'Text box: {text}' },
+            { text: content.text },
+          )}
+          style={frameStyle}
+          drag={{ pointsPerUnit, onDrop: (offset) => moveBox(box, offset) }}
+          onPress={() => session.openDraft(pageIndex, content, box)}
+        >
+          {text}
+        </PageTarget>
+      </SelectionFollower>
     );
   }
 
