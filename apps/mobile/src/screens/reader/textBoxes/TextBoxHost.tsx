@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
+import type { Size } from '@/screens/reader/viewport/geometry';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, spacing } from '@/theme';
 
 import { getRevealOffset, type VerticalSpan } from './getRevealOffset';
@@ -20,6 +21,8 @@ interface TextBoxHostProps {
   /** A change of either one ends the typing. */
   pageIndex: number;
   tool: string;
+  /** The size that the pages are laid out for. */
+  viewport: Size | null;
   children: ReactNode;
 }
 
@@ -31,7 +34,7 @@ function measureSpan({ current: view }: RefObject<View | null>): Promise<Vertica
 }
 
 /** Returns how far the pages move so that the input is between the format bar and the keyboard. */
-function useRevealOffset(draft: TextBoxDraft | null) {
+function useRevealOffset(draft: TextBoxDraft | null, viewport: Size | null) {
   const hostRef = useRef<View>(null);
   const pagesRef = useRef<View>(null);
   const inputRef = useRef<View>(null);
@@ -53,15 +56,15 @@ function useRevealOffset(draft: TextBoxDraft | null) {
     // After a rotation, the page takes this long to reach its position.
     const timer = setTimeout(() => void updateOffset(), MOTION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [key, boxHeight, keyboardTop]);
+  }, [key, boxHeight, keyboardTop, viewport]);
   return { hostRef, pagesRef, inputRef, offset: draft ? offset : 0 };
 }
 
 /** Surrounds a viewport's pages. While a text box is open, it keeps that visible and formats it. */
-export function TextBoxHost({ pane, pageIndex, tool, children }: TextBoxHostProps) {
+export function TextBoxHost({ pane, pageIndex, tool, viewport, children }: TextBoxHostProps) {
   const session = pane.textBoxes;
   const draft = useStore(session.store, (state) => state.draft);
-  const { hostRef, pagesRef, inputRef, offset } = useRevealOffset(draft);
+  const { hostRef, pagesRef, inputRef, offset } = useRevealOffset(draft, viewport);
   useEffect(() => session.closeDraft, [session, pageIndex, tool]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', session.saveDraft);

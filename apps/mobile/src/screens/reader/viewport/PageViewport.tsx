@@ -245,7 +245,7 @@ export function PageViewport(props: PageViewportProps) {
       <ToastArea />
       <TextBoxHost
         pane={props.pane}
-        pageIndex={props.settledZoom.pageIndex}
+        pageIndex={props.pageIndex}
         tool={props.tool}
         viewport={settledSize}
       >
