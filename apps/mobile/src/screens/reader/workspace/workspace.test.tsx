@@ -71,6 +71,15 @@ describe('in a wide window', () => {
 });
 
 describe('on a phone', () => {
+  it('selects a secondary tool under Other tools', async () => {
+    await openReader((await createScenario(PHONE_WIDTH)).account, MATHS);
+
+    fireEvent.press(screen.getByLabelText('Other tools'));
+    fireEvent.press(screen.getByRole('radio', { name: /Lasso/ }));
+
+    expect(screen.getByLabelText('Other tools, Lasso')).toBeOnTheScreen();
+  });
+
   it('offers no switch before a second item was opened', async () => {
     await openReader((await createScenario(PHONE_WIDTH)).account, MATHS);
     await screen.findByText(/^1 \//);
