@@ -89,7 +89,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
   );
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
+      <View style={[styles.row, !isSingleRow && styles.twoRows]}>
         <View style={styles.leading}>
           <IconButton
             icon="chevron-back"
@@ -109,7 +109,7 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
           </View>
           {titleButton}
         </View>
-        {isSingleRow && toolPicker}
+        <View style={!isSingleRow && styles.secondRow}>{toolPicker}</View>
         <HistoryButton editor={editor} direction="undo" goToPage={goToPage} />
         <HistoryButton editor={editor} direction="redo" goToPage={goToPage} />
         <View
@@ -118,7 +118,6 @@ export function ReaderTopBar(props: ReaderTopBarProps) {
           {children}
         </View>
       </View>
-      {!isSingleRow && <View style={styles.toolRow}>{toolPicker}</View>}
     </View>
   );
 }
@@ -131,5 +130,15 @@ const useStyles = createStyles((colors) => ({
   trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   // The width of its buttons on a book, so that the tools stay still from one item to the next.
   balancedTrailing: { flex: 1, minWidth: 6 * MIN_TOUCH_SIZE },
-  toolRow: { alignItems: 'center' },
+  twoRows: { paddingBottom: MIN_TOUCH_SIZE },
+  // The picker keeps its parent in both layouts, so a rotation does not close its sheets.
+  secondRow: {
+    position: 'absolute',
+    bottom: 0,
+    start: 0,
+    end: 0,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

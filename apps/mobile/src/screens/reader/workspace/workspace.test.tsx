@@ -12,9 +12,13 @@ const MATHS = { itemType: 'notebook', itemId: 'maths' };
 const PHONE_WIDTH = 390;
 const WIDE_WIDTH = 1180;
 
-async function createScenario(width) {
+function setWindowWidth(width) {
   const size = { width, height: 820, scale: 1, fontScale: 1 };
   act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+async function createScenario(width) {
+  setWindowWidth(width);
   const scenario = await createAttachmentScenario();
   await addNotebook(scenario.account.database, { id: 'maths', title: 'Maths' });
   await addNotebook(scenario.account.database, { id: 'history', title: 'History' });
@@ -71,6 +75,15 @@ describe('in a wide window', () => {
 });
 
 describe('on a phone', () => {
+  it('keeps the tool options open through a rotation', async () => {
+    await openReader((await createScenario(PHONE_WIDTH)).account, MATHS);
+    fireEvent.press(screen.getByLabelText('Colour and thickness'));
+
+    setWindowWidth(844);
+
+    expect(screen.getByLabelText('Thickness')).toBeOnTheScreen();
+  });
+
   it('selects a secondary tool under Other tools', async () => {
     await openReader((await createScenario(PHONE_WIDTH)).account, MATHS);
 
