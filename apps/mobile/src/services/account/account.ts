@@ -21,10 +21,10 @@ import { DraftService } from '@/services/messages/draftService';
 import { createAnnotationClipboard } from '@/services/reader/annotations/annotationClipboard';
 import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
 import { startHandoutTextDownloads } from '@/services/reader/readingSupport/handoutTexts';
-import { loadToolSettings } from '@/services/reader/toolSettingsStorage';
+import type { ToolSettingsStore } from '@/services/reader/toolSettings/toolSettings';
+import { loadToolSettings } from '@/services/reader/toolSettings/toolSettingsStorage';
 import { LibrarySync } from '@/services/sync/librarySync';
 import { startAccountSendQueue } from '@/services/sync/sendQueue/accountSendQueue';
-import type { ToolSettingsStore } from '@/stores/reader/readerToolStore';
 
 import { removeDataExport } from './dataExport';
 

@@ -9,7 +9,7 @@ import { PageGridButton } from '@/screens/reader/pageGrid/PageGridButton';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { getAdjacentPageIndex } from '@/screens/reader/viewport/spreads';
 import { useIsSideBySide } from '@/screens/reader/workspace/workspaceContext';
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { JumpToPageSheet } from './JumpToPageSheet';

@@ -7,7 +7,7 @@ import { OptionCards } from '@/components/common/OptionCards';
 import { Sheet } from '@/components/common/Sheet';
 import { useIntl } from '@/hooks/common/useIntl';
 import { MAX_SCALE, MIN_SCALE } from '@/screens/reader/viewport/geometry';
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 
 const ZOOM_SCALES = [MIN_SCALE, 1.5, 2, 3, MAX_SCALE];
 const MODE_LABELS = defineMessages({

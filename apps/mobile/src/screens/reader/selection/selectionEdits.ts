@@ -5,7 +5,7 @@ import {
   type PageLayout,
   type Point,
 } from '@/screens/reader/viewport/geometry';
-import type { InkTool } from '@/stores/reader/readerToolStore';
+import type { InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 import { getCombinedBounds, transformContent } from './contentGeometry';
 import { createPlacement, type Transform } from './selectionTransform';

@@ -1,5 +1,5 @@
 import { useIntl } from '@/hooks/common/useIntl';
-import type { InkTool } from '@/stores/reader/readerToolStore';
+import type { InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 import { ColorSwatch } from './ColorSwatch';
 import { listInkColors } from './inkOptions';

@@ -1,6 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 
-import { INK_OPTIONS, type InkTool } from '@/stores/reader/readerToolStore';
+import { INK_OPTIONS, type InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 const OPTION_LABELS = defineMessages({
   blue: { id: 'reader.ink.blue', defaultMessage: 'Blue' },

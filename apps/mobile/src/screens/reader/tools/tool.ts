@@ -1,5 +1,5 @@
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
-import type { InkTool } from '@/stores/reader/readerToolStore';
+import type { InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 import { eraserTool } from './eraser/eraserTool';
 import { handTool } from './handTool';

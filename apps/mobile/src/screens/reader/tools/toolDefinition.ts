@@ -9,7 +9,11 @@ import type { TextBoxSession } from '@/screens/reader/textBoxes/textBoxSession';
 import type { PageLayout, Point, Rect } from '@/screens/reader/viewport/geometry';
 import type { PointerSample } from '@/screens/reader/viewport/pointerTracker';
 import type { ReaderDocument, ReaderItemType } from '@/services/reader/document/readerDocument';
-import type { InkSettings, InkTool, ToolSettingsStore } from '@/stores/reader/readerToolStore';
+import type {
+  InkSettings,
+  InkTool,
+  ToolSettingsStore,
+} from '@/services/reader/toolSettings/toolSettings';
 
 import type { Inks } from './useInks';
 

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { CurrentAccountContext } from '@/hooks/common/useAccount';
-import { createToolSettingsStore, INK_OPTIONS } from '@/stores/reader/readerToolStore';
+import { createToolSettingsStore, INK_OPTIONS } from '@/services/reader/toolSettings/toolSettings';
 
 import { useInks } from './useInks';
 

@@ -1,6 +1,6 @@
 import { useAccount } from '@/hooks/common/useAccount';
 import { useToolSettings } from '@/hooks/reader/useToolSettings';
-import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
+import type { InkSettings, InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 export interface Inks extends Record<InkTool, InkSettings> {
   updateInk: (tool: InkTool, changes: Partial<InkSettings>) => void;

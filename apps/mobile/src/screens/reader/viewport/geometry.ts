@@ -5,7 +5,7 @@
 import { clamp } from 'react-native-reanimated';
 
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 export const MIN_SCALE = 1;

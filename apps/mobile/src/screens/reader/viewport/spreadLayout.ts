@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { PAGE_WIDTH_UNITS } from '@/database/schema/annotations';
 import type { PageInfo } from '@/hooks/reader/usePageInfo';
 import { getSampleBounds } from '@/screens/reader/ink/strokeGeometry';
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 
 import { fitPage, type PageLayout, type Rect, type Size } from './geometry';
 

@@ -3,7 +3,7 @@
 // A spread is what one swipe shows: a page, or two facing pages of a book. The first page of a
 // book has no facing page, as in print.
 
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 
 export function getSpreadIndex(pageIndex: number, mode: FitMode): number {
   return mode === 'twoPages' ? Math.ceil(pageIndex / 2) : pageIndex;

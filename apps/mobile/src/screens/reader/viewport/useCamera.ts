@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useSt
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 import { MOTION_DURATION_MS } from '@/theme';
 
 import { createZoom, getSpreadZoom, MIN_SCALE, type Zoom } from './geometry';

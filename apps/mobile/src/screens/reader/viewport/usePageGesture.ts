@@ -6,8 +6,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useToolSettings } from '@/hooks/reader/useToolSettings';
 import { getIntl } from '@/i18n/intl';
+import {
+  isFingerDrawingOn,
+  type ToolSettingsStore,
+} from '@/services/reader/toolSettings/toolSettings';
 import { showToast } from '@/stores/common/overlayStore';
-import { isFingerDrawingOn, type ToolSettingsStore } from '@/stores/reader/readerToolStore';
 
 import {
   findTargetAt,

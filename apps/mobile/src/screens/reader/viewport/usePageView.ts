@@ -8,7 +8,7 @@ import {
   upsertPageView,
   type FitMode,
   type PageView,
-} from '@/stores/reader/pageViews';
+} from '@/services/reader/toolSettings/pageViews';
 
 export type StoredPageView = ReturnType<typeof usePageView>;
 

@@ -6,7 +6,7 @@ import { usePageInfo } from '@/hooks/reader/usePageInfo';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { getInkBounds } from '@/screens/reader/ink/inkBounds';
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
-import type { FitMode } from '@/stores/reader/pageViews';
+import type { FitMode } from '@/services/reader/toolSettings/pageViews';
 
 import type { Size } from './geometry';
 import { layOutSpread } from './spreadLayout';

@@ -1,4 +1,4 @@
-import { createToolSettingsStore } from '@/stores/reader/readerToolStore';
+import { createToolSettingsStore } from '@/services/reader/toolSettings/toolSettings';
 
 import { createWorkspace } from './workspaceStore';
 

@@ -3,7 +3,10 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RootRoutes } from '@/navigation/routes';
 import type { Tool } from '@/screens/reader/tools/tool';
-import { isFingerDrawingOn, type ToolSettingsStore } from '@/stores/reader/readerToolStore';
+import {
+  isFingerDrawingOn,
+  type ToolSettingsStore,
+} from '@/services/reader/toolSettings/toolSettings';
 
 export type PaneItem = RootRoutes['Reader'];
 

@@ -12,7 +12,7 @@ import { PAGE_COLOR } from '@/screens/reader/pages/PaperBackground';
 import { ColorSwatch } from '@/screens/reader/tools/ColorSwatch';
 import { listInkColors, listInkWidths } from '@/screens/reader/tools/inkOptions';
 import type { ToolOptionsProps } from '@/screens/reader/tools/toolDefinition';
-import type { InkSettings, InkTool } from '@/stores/reader/readerToolStore';
+import type { InkSettings, InkTool } from '@/services/reader/toolSettings/toolSettings';
 import { createStyles, LARGE_FONT_SCALE, radii, spacing } from '@/theme';
 
 /** In page units. */

@@ -11,7 +11,7 @@ import type {
   ToolDefinition,
   ToolHandler,
 } from '@/screens/reader/tools/toolDefinition';
-import type { InkTool } from '@/stores/reader/readerToolStore';
+import type { InkTool } from '@/services/reader/toolSettings/toolSettings';
 
 import { HighlighterOptions, PenOptions } from './InkOptionsPanel';
 import {
