@@ -11,9 +11,15 @@ it('keeps a box that starts in the last corner on the page', () => {
 });
 
 it('reduces the font size to fit a low field', () => {
-  const box = createBoxInField({ x: 1000, y: 2000, width: 3000, height: 130 }, false, STYLE);
+  const box = createBoxInField({ x: 1000, y: 2000, width: 3000, height: 195 }, false, STYLE);
 
-  expect(box).toMatchObject({ fontSize: 100, x: 1030, y: 2000, width: 2940, height: 130 });
+  expect(box).toMatchObject({ fontSize: 150, x: 1030, y: 2000, width: 2940, height: 195 });
+});
+
+it('centres a legible line on a field that is lower than it', () => {
+  const box = createBoxInField({ x: 1000, y: 2000, width: 3000, height: 56 }, false, STYLE);
+
+  expect(box).toMatchObject({ fontSize: 135, y: 1940, height: 176 });
 });
 
 it.each([

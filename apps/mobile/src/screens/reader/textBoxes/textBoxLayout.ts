@@ -13,8 +13,9 @@ import {
 export type TextStyle = Pick<TextBox, 'fontSize' | 'color'>;
 
 export const LINE_HEIGHT_RATIO = 1.3;
+const MIN_FONT_SIZE = 135;
 /** From 8 to 36 points on A4 paper. */
-const FONT_SIZES = [135, 170, 200, 235, 270, 335, 400, 500, 605];
+const FONT_SIZES = [MIN_FONT_SIZE, 170, 200, 235, 270, 335, 400, 500, 605];
 const DEFAULT_WIDTH = 5000;
 const MIN_WIDTH = 600;
 const WIDTH_STEP = 800;
@@ -43,9 +44,13 @@ export function createBoxAtPoint(point: Point, page: Size, style: TextStyle): Te
   return { kind: 'text', text: '', ...style, ...position, width, height };
 }
 
-/** Returns an empty box in a form's field, with smaller text if a line would not fit. */
+/** Returns an empty box in a form's field, with smaller but legible text if a line would not fit. */
 export function createBoxInField(rect: Rect, isMultiline: boolean, style: TextStyle): TextBox {
-  const fontSize = clamp(Math.floor(rect.height / LINE_HEIGHT_RATIO), 1, style.fontSize);
+  const fontSize = clamp(
+    Math.floor(rect.height / LINE_HEIGHT_RATIO),
+    MIN_FONT_SIZE,
+    style.fontSize,
+  );
   const height = getLineHeight(fontSize);
   const centeredOffset = (rect.height - height) / 2;
   return {
