@@ -88,7 +88,6 @@ export function drawTransformed(page: PDFPage, matrix: Matrix, operators: Operat
   const transform = concatTransformationMatrix(...matrix);
   const content = [pushGraphicsState(), transform, ...operators, popGraphicsState()].join('\n');
   const bytes = zlibSync(typedArrayFor(content), { level: COMPRESSION_LEVEL });
-  // eslint-disable-next-line deskleaf/no-bare-text -- A PDF name.
   page.node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
 }
 

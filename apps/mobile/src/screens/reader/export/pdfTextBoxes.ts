@@ -30,7 +30,6 @@ async function drawTextBox(page: PDFPage, box: TextBox, printer: NotePrinter): P
     await image.embed();
     drawInPageUnits(page, [
       concatTransformationMatrix(width, 0, 0, -height, x, y + height),
-      // eslint-disable-next-line deskleaf/no-bare-text -- A PDF resource name.
       drawObject(page.node.newXObject('TextBox', image.ref)),
     ]);
     const lineRect = { ...box, width: paragraph.getLongestLine() };

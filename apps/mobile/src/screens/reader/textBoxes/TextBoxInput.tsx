@@ -6,8 +6,8 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { MIN_TOUCH_SIZE, palettes } from '@/theme';
 
 import { LINE_HEIGHT_RATIO } from './textBoxLayout';
-import { getFrameStyle, getTextStyle, TextBoxText } from './TextBoxText';
 import type { TextBoxSession } from './textBoxSession';
+import { getFrameStyle, getTextStyle, TextBoxText } from './TextBoxText';
 
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200B';
