@@ -84,6 +84,15 @@ describe('page records', () => {
     expect(await pushChanges(CURRENT_APP, createPageChange(pageId, values))).toEqual(['invalid']);
   });
 
+  it("keeps a page with another device's annotation when its deletion is resent", async () => {
+    await pushChanges(RELEASED_APP, createNoteChange({ pageIndex: 1 }));
+    const deletion = createPageChange('1', { isDeleted: true });
+
+    await pushChanges(CURRENT_APP, { ...deletion, fields: ['*'], baseVersion: 2 });
+
+    expect(await getPageCount()).toBe(2);
+  });
+
   it('creates the missing page of an annotation', async () => {
     await pushChanges(CURRENT_APP, createNoteChange({ pageId: randomUUID() }));
 

@@ -125,6 +125,15 @@ it('restores a page at its index with its annotations', async () => {
   expect(await listAnnotatedPages(database, 'item')).toMatchObject([{ pageIndex: 1 }]);
 });
 
+it('restores a deleted page that is annotated', async () => {
+  await deleteNotebookPage(database, 'item', '2');
+  const added = [{ id: 'late', pageId: '2', zIndex: 1, content: NOTE }];
+
+  await saveAnnotationChange(database, 'item', { pageId: '2', added, removed: [] });
+
+  expect(await listPageIds()).toEqual(['0', '1', '2']);
+});
+
 it('does not delete the only page', async () => {
   await addNotebook(database, { id: 'short', pageCount: 1 });
 

@@ -4,6 +4,7 @@ import { differenceBy, intersectionBy } from 'es-toolkit';
 import type { Queryable } from '@/database/database';
 import { addPageIndexes, getPageOrder } from '@/database/library/pageOrder';
 import { annotations, annotationTombstones, type Annotation } from '@/database/schema/annotations';
+import { notebookPages } from '@/database/schema/library';
 
 /** One edit of one page. An ID that is both removed and added is updated in place. */
 export interface AnnotationChange {
@@ -70,12 +71,25 @@ async function updateAnnotationRows(transaction: Queryable, updates: Annotation[
     .where(sql`${annotations.id} = entry.value ->> 'id'`);
 }
 
+/** The Reader can still show a page that a pull has deleted, and writing on it brings it back. */
+async function restoreDeletedPage(transaction: Queryable, itemId: string, pageId: string) {
+  const isDeletedPage = and(
+    eq(notebookPages.itemId, itemId),
+    eq(notebookPages.id, pageId),
+    eq(notebookPages.isDeleted, true),
+  );
+  // Even an update of no rows would notify the table's subscribers, at every stroke.
+  if ((await transaction.$count(notebookPages, isDeletedPage)) === 0) return;
+  await transaction.update(notebookPages).set({ isDeleted: false }).where(isDeletedPage);
+}
+
 /** Writes several statements, so `transaction` must be one. Repeating a change is harmless. */
 export async function saveAnnotationChange(
   transaction: Queryable,
   itemId: string,
   { added, removed }: AnnotationChange,
 ): Promise<void> {
+  if (added[0]) await restoreDeletedPage(transaction, itemId, added[0].pageId);
   const getId = ({ id }: Annotation) => id;
   await updateAnnotationRows(transaction, intersectionBy(added, removed, getId));
   for (const { id } of differenceBy(removed, added, getId)) {

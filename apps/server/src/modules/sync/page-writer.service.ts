@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { type AccountWrite, getRecordBytes } from './account-write.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
-import { isRecordDeleted } from './merge-item.js';
+import { ALL_FIELDS, isRecordDeleted } from './merge-item.js';
 import { countPages, isNumberedPage, mergePage, parsePageData } from './merge-page.js';
 import {
   getAnnotationPageId,
@@ -101,7 +101,9 @@ export class PageWriterService {
 
   /** A notebook keeps its last page, and any page with annotations that the device had not seen. */
   private async canDeletePage(write: AccountWrite, change: ValidChange): Promise<boolean> {
-    const { id, itemId, baseVersion } = change;
+    const { id, itemId, fields } = change;
+    // The `baseVersion` of a resent page is that of the resending, not of the deletion.
+    const baseVersion = fields.includes(ALL_FIELDS) ? 0 : change.baseVersion;
     const { transaction, ownerId, deviceId } = write;
     const notebook = findNotebook(write, itemId);
     const otherRecords = write
