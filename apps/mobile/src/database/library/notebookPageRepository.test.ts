@@ -134,6 +134,14 @@ it('restores a deleted page that is annotated', async () => {
   expect(await listPageIds()).toEqual(['0', '1', '2']);
 });
 
+it('keeps the sort key of the only page when it is moved', async () => {
+  await addNotebook(database, { id: 'short', pageCount: 1 });
+
+  await moveNotebookPage(database, 'short', '0', 0);
+
+  expect(await listNotebookPages(database, 'short')).toMatchObject([{ sortKey: 'd0000' }]);
+});
+
 it('does not delete the only page', async () => {
   await addNotebook(database, { id: 'short', pageCount: 1 });
 

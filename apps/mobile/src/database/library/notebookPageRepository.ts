@@ -111,6 +111,8 @@ export async function moveNotebookPage(
 ): Promise<void> {
   const pages = await listNotebookPages(transaction, notebookId);
   const otherPages = pages.filter(({ id }) => id !== pageId);
+  // Without a neighbour, the new key would be outside the range that the server accepts.
+  if (otherPages.length === 0) return;
   const sortKey = await allocateSortKey(transaction, notebookId, otherPages, pageIndex);
   await updatePage(transaction, notebookId, pageId, { sortKey });
 }
