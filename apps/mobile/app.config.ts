@@ -12,18 +12,18 @@ const variant = isDevelopmentBuild
 
 // Android writes its own permission prompts.
 const ENGLISH_PERMISSIONS = {
-  NSCameraUsageDescription: 'Deskleaf uses the camera only to scan the QR code of your class.',
+  NSCameraUsageDescription: 'Deskleaf uses the camera to photograph your work and to scan the QR code of your class.',
   NSLocalNetworkUsageDescription: "Deskleaf connects to your school's server.",
   NSMicrophoneUsageDescription: 'Deskleaf uses the microphone only while you record audio.',
-  NSPhotoLibraryUsageDescription: 'Deskleaf copies the videos that you choose into your library.',
+  NSPhotoLibraryUsageDescription: 'Deskleaf copies the photos and videos that you choose into your library.',
 };
 
 const ITALIAN_PERMISSIONS: typeof ENGLISH_PERMISSIONS = {
   NSCameraUsageDescription:
-    'Deskleaf usa la fotocamera solo per leggere il codice QR della tua classe.',
+    'Deskleaf usa la fotocamera per fotografare il tuo lavoro e leggere il codice QR della tua classe.',
   NSLocalNetworkUsageDescription: 'Deskleaf si collega al server della tua scuola.',
   NSMicrophoneUsageDescription: 'Deskleaf usa il microfono solo mentre registri un audio.',
-  NSPhotoLibraryUsageDescription: 'Deskleaf copia nella tua libreria i video che scegli.',
+  NSPhotoLibraryUsageDescription: 'Deskleaf copia nella tua libreria le foto e i video che scegli.',
 };
 
 const LOCALES = { en: { ios: ENGLISH_PERMISSIONS }, it: { ios: ITALIAN_PERMISSIONS } };
@@ -42,7 +42,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
   'android.permission.VIBRATE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   // Launcher badges, from the ShortcutBadger library of expo-notifications.
@@ -102,6 +101,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidTablets.ts',
+    './plugins/withLegacyCameraPermission.ts',
     './plugins/withoutAndroidBackup.ts',
     './plugins/withoutPushEntitlement.ts',
     [

@@ -57,8 +57,9 @@ export async function chooseFiles(page: Page, buttonName: string, paths: string[
 }
 
 /** Picks files from the Handouts tab. */
-export function importHandouts(page: Page, ...paths: string[]): Promise<void> {
-  return chooseFiles(page, 'Import', paths);
+export async function importHandouts(page: Page, ...paths: string[]): Promise<void> {
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await chooseFiles(page, 'PDF from files', paths);
 }
 
 /** Picks files from the Media tab. */

@@ -191,7 +191,18 @@ describe('the Android project', () => {
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('requests the storage permission only up to Android 9, whose camera needs it', async () => {
+    const { manifest } = await readManifest(androidDirectory);
+
+    const entries = manifest['uses-permission']!.map(({ $ }) => $).filter((attributes) =>
+      attributes['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
+    );
+
+    expect(entries).toMatchObject([{ 'android:maxSdkVersion': '28' }]);
   });
 
   it('refuses cleartext traffic', async () => {

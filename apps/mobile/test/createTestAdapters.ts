@@ -8,6 +8,7 @@ import {
 } from './adapters/fakeImportAdapters';
 import { createFakeAudioPlayerFactory, FakeVideoView } from './adapters/fakeMediaPlayers';
 import { createFakePdfInspector, FakePdfPageView } from './adapters/fakePdf';
+import { createFakePhotos } from './adapters/fakePhotos';
 import { createFakeSpeech } from './adapters/fakeSpeech';
 import { createMemoryFileStore } from './adapters/memoryFileStore';
 import { createMemoryNotifications } from './adapters/memoryNotifications';
@@ -28,6 +29,7 @@ export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}) {
     GameView: FakeGameView,
     audioRecorder: createFakeAudioRecorder(),
     filePicker: createFakeFilePicker(),
+    photos: createFakePhotos(),
     notifications: createMemoryNotifications(),
     mediaProcessor: createFakeMediaProcessor(),
     QrScannerView: FakeQrScannerView,

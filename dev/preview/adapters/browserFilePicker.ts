@@ -6,15 +6,19 @@ function toPickedFile(file: File): PickedFile {
   return { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size };
 }
 
+export function chooseBrowserFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
+  return new Promise((resolve) => {
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
 export const browserFilePicker: FilePicker = {
-  pickFiles(kind) {
-    const input = document.createElement('input');
-    Object.assign(input, { type: 'file', multiple: true, accept: ACCEPTED_TYPES[kind] });
-    return new Promise((resolve) => {
-      input.onchange = () => resolve(Array.from(input.files ?? [], toPickedFile));
-      input.oncancel = () => resolve([]);
-      input.click();
-    });
+  async pickFiles(kind) {
+    const files = await chooseBrowserFiles({ accept: ACCEPTED_TYPES[kind], multiple: true });
+    return files.map(toPickedFile);
   },
 
   releaseTemporaryFile: (uri) => URL.revokeObjectURL(uri),

@@ -8,6 +8,7 @@ import { browserFileStore } from './browserFileStore';
 import { browserMediaProcessor } from './browserMediaProcessor';
 import { browserPdfInspector, BrowserPdfPageView } from './browserPdf';
 import { BrowserGameView } from './BrowserGameView';
+import { browserPhotos } from './browserPhotos';
 import { createBrowserPrintFontLoader } from './browserPrintFonts';
 import { browserSecureStore } from './browserSecureStore';
 import { shareBrowserFile } from './browserSharing';
@@ -28,6 +29,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     GameView: BrowserGameView,
     audioRecorder: browserAudioRecorder,
     filePicker: browserFilePicker,
+    photos: browserPhotos,
     notifications: createMemoryNotifications(),
     mediaProcessor: browserMediaProcessor,
     QrScannerView: SimulatedQrScannerView,

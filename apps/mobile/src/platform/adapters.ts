@@ -8,6 +8,7 @@ import type { AudioPlayer, AudioPlayerOptions, VideoViewProps } from './mediaPla
 import type { MediaProcessor } from './mediaProcessor';
 import type { LocalNotifications } from './notifications';
 import type { PdfInspector, PdfPageViewProps } from './pdf';
+import type { Photos } from './photos';
 import type { LoadPrintFonts } from './printFonts';
 import type { QrScannerViewProps } from './qrScanner';
 import type { SecureStore } from './secureStore';
@@ -27,6 +28,7 @@ export interface PlatformAdapters {
   GameView: ComponentType<GameViewProps>;
   audioRecorder: AudioRecorder;
   filePicker: FilePicker;
+  photos: Photos;
   notifications: LocalNotifications;
   mediaProcessor: MediaProcessor;
   QrScannerView: ComponentType<QrScannerViewProps>;

@@ -10,6 +10,7 @@ import { NativeGameView } from './NativeGameView';
 import { nativeMediaProcessor } from './nativeMediaProcessor';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePdfInspector, NativePdfPageView } from './nativePdf';
+import { nativePhotos } from './nativePhotos';
 import { loadNativePrintFonts } from './nativePrintFonts';
 import { NativeQrScannerView } from './NativeQrScannerView';
 import { nativeSecureStore } from './nativeSecureStore';
@@ -30,6 +31,7 @@ export function createNativeAdapters(): PlatformAdapters {
     GameView: NativeGameView,
     audioRecorder: nativeAudioRecorder,
     filePicker: nativeFilePicker,
+    photos: nativePhotos,
     notifications: createNativeNotifications(),
     mediaProcessor: nativeMediaProcessor,
     QrScannerView: NativeQrScannerView,

@@ -23,6 +23,9 @@ import { spacing } from '@/theme';
 
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
+import type { PhotoSource } from '@/platform/photos';
 
 const TAB_LABELS = {
   book: defineMessage({ id: 'messages.picker.books', defaultMessage: 'Books' }),
@@ -48,6 +51,7 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
   const tabs = usePermission('message.linkBookPages') ? TABS_WITH_BOOKS : TABS_WITHOUT_BOOKS;
   const [selectedType, setSelectedType] = useState<PickableItem['type']>(tabs[0]);
   const [isRecording, setIsRecording] = useState(false);
+  const [photoSource, setPhotoSource] = useState<PhotoSource | null>(null);
   const [linkedBook, setLinkedBook] = useState<LibraryItem<'book'> | null>(null);
   const [excessFileCount, setExcessFileCount] = useState(0);
   const { batch, startImport, closeBatch } = useImportBatch((_collectionId, items) => {
@@ -76,6 +80,19 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
         submitLabel={formatMessage({ id: 'messages.picker.attach', defaultMessage: 'Attach' })}
         onRecorded={(item) => attachItems([item])}
         onClose={onClose}
+      />
+    );
+  }
+  if (photoSource) {
+    return (
+      <PhotoHandoutSheet
+        source={photoSource}
+        submitLabel={formatMessage({ id: 'messages.picker.attach', defaultMessage: 'Attach' })}
+        onImported={(item) => {
+          setSelectedType('handout');
+          attachItems([item]);
+        }}
+        onClose={() => setPhotoSource(null)}
       />
     );
   }
@@ -123,6 +140,9 @@ export function AttachmentPicker(props: AttachmentPickerProps) {
           })}
           onPress={() => setIsRecording(true)}
         />
+        {listPhotoActions(setPhotoSource).map((action) => (
+          <Button key={action.icon} {...sourceButtonProps} {...action} />
+        ))}
       </View>
     </>
   );
@@ -173,5 +193,5 @@ const styles = StyleSheet.create({
   // Cancels the sheet's padding, so the chips scroll to its edge.
   tabs: { marginHorizontal: -spacing.md },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.gap },
+  button: { flexGrow: 1, minWidth: '44%', paddingHorizontal: spacing.gap },
 });

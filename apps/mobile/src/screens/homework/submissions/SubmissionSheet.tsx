@@ -25,6 +25,9 @@ import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { BlankAttachmentRow, SubmittableCheckbox } from './SubmittableRows';
 import { useSubmissionSelection } from './useSubmissionSelection';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
+import type { PhotoSource } from '@/platform/photos';
 
 interface SubmissionSheetProps {
   message: HomeworkMessage;
@@ -44,7 +47,7 @@ export function SubmissionSheet({
   const { formatMessage } = useIntl();
   const account = useAccount();
   const [submissionId] = useState(createId);
-  const [step, setStep] = useState<'review' | 'pick' | 'record'>('review');
+  const [step, setStep] = useState<PhotoSource | 'review' | 'pick' | 'record'>('review');
   const showReview = () => setStep('review');
   const { rows, blankRows, content, own, setOwn, status, isLoadingPages } = useSubmissionSelection(
     message,
@@ -66,6 +69,17 @@ export function SubmissionSheet({
 
   if (step === 'pick')
     return <AttachmentPicker attachments={own} onChange={setOwn} onClose={showReview} />;
+  if (step === 'camera' || step === 'gallery') {
+    return (
+      <PhotoHandoutSheet
+        source={step}
+        defaultTitle={message.homework.title}
+        submitLabel={formatMessage({ id: 'homework.submit.addRecording', defaultMessage: 'Add' })}
+        onImported={(item) => setOwn([...own, createDraftAttachment(item)])}
+        onClose={showReview}
+      />
+    );
+  }
   if (step === 'record') {
     return (
       <RecordAudioSheet
@@ -130,7 +144,7 @@ export function SubmissionSheet({
         <Text color="mutedText">
           {formatMessage({
             id: 'homework.submit.emptyHint',
-            defaultMessage: 'Add the notebook that you worked in, or record your answer.',
+            defaultMessage: 'Add the notebook that you worked in, photograph your work, or record your answer.',
           })}
         </Text>
       )}
@@ -145,6 +159,9 @@ export function SubmissionSheet({
         </View>
       )}
       <View style={styles.sources}>
+        {listPhotoActions(setStep).map((action) => (
+          <Chip key={action.icon} {...action} />
+        ))}
         <Chip
           icon="journal-outline"
           label={formatMessage({

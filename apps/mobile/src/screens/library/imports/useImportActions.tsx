@@ -5,14 +5,27 @@ import { ImportSheet } from '@/components/library/ImportSheet';
 import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { useIntl } from '@/hooks/common/useIntl';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
+import type { PhotoSource } from '@/platform/photos';
 
 /** The ways to add a handout or media to the library. The caller renders `sheets`. */
 export function useImportActions(onImported: (collectionId: string | null) => void) {
   const { formatMessage } = useIntl();
   const { batch, startImport, closeBatch } = useImportBatch(onImported);
-  const [openSheet, setOpenSheet] = useState<'mediaSources' | 'recorder' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'handoutSources' | 'mediaSources' | 'recorder' | null>(null);
+  const [collectionId, setCollectionId] = useState<string | null>(null);
+  const [photoSource, setPhotoSource] = useState<PhotoSource | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
+  const handoutSources: MenuItem[] = [
+    {
+      label: formatMessage({ id: 'library.import.pdfSource', defaultMessage: 'PDF from files' }),
+      icon: 'document-text-outline',
+      onPress: () => startImport('handout', collectionId),
+    },
+    ...listPhotoActions(setPhotoSource),
+  ];
   const mediaSources: MenuItem[] = [
     {
       label: formatMessage({
@@ -33,11 +46,30 @@ export function useImportActions(onImported: (collectionId: string | null) => vo
   ];
 
   return {
-    importHandouts: (collectionId: string | null) => void startImport('handout', collectionId),
+    importHandouts: (targetCollectionId: string | null) => {
+      setCollectionId(targetCollectionId);
+      setOpenSheet('handoutSources');
+    },
     importMedia: () => setOpenSheet('mediaSources'),
     recordAudio: () => setOpenSheet('recorder'),
     sheets: (
       <>
+        {openSheet === 'handoutSources' && (
+          <MenuSheet
+            title={formatMessage({ id: 'library.import.handouts', defaultMessage: 'Import handouts' })}
+            items={handoutSources}
+            onClose={closeSheet}
+          />
+        )}
+        {photoSource && (
+          <PhotoHandoutSheet
+            source={photoSource}
+            collectionId={collectionId}
+            submitLabel={formatMessage({ id: 'common.save', defaultMessage: 'Save' })}
+            onImported={() => onImported(collectionId)}
+            onClose={() => setPhotoSource(null)}
+          />
+        )}
         {openSheet === 'mediaSources' && (
           <MenuSheet
             title={formatMessage({ id: 'library.import.media', defaultMessage: 'Import media' })}

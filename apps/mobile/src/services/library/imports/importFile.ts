@@ -54,12 +54,16 @@ async function readPageSizes({ adapters }: AccountContext, uri: string) {
   return pageSizes;
 }
 
-function importHandout(context: AccountContext, request: ImportRequest) {
+type HandoutRequest = Pick<ImportRequest, 'collectionId' | 'usedBytes' | 'signal'> & {
+  file: Omit<PickedFile, 'name'>;
+};
+
+export function importHandout(context: AccountContext, request: HandoutRequest, title: string) {
   const { file, collectionId, usedBytes, signal } = request;
   return storeItem<LibraryItem<'handout'>>(context, {
     ...file,
     extension: 'pdf',
-    title: getTitleFromFileName(file.name),
+    title,
     collectionId,
     signal,
     async describe(uri, base) {
@@ -125,7 +129,7 @@ export async function importFile(
     if (kind === 'video') return await importVideo(context, request);
     if (file.sizeBytes) assertSizeAllowed(kind, file.sizeBytes, usedBytes);
     return kind === 'handout'
-      ? await importHandout(context, request)
+      ? await importHandout(context, request, getTitleFromFileName(file.name))
       : await importMedia(context, request, kind, getExtension(file.name) ?? 'm4a');
   } finally {
     context.adapters.filePicker.releaseTemporaryFile(file.uri);
