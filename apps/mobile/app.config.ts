@@ -12,10 +12,12 @@ const variant = isDevelopmentBuild
 
 // Android writes its own permission prompts.
 const ENGLISH_PERMISSIONS = {
-  NSCameraUsageDescription: 'Deskleaf uses the camera to photograph your work and to scan the QR code of your class.',
+  NSCameraUsageDescription:
+    'Deskleaf uses the camera to photograph your work and to scan the QR code of your class.',
   NSLocalNetworkUsageDescription: "Deskleaf connects to your school's server.",
   NSMicrophoneUsageDescription: 'Deskleaf uses the microphone only while you record audio.',
-  NSPhotoLibraryUsageDescription: 'Deskleaf copies the photos and videos that you choose into your library.',
+  NSPhotoLibraryUsageDescription:
+    'Deskleaf copies the photos and videos that you choose into your library.',
 };
 
 const ITALIAN_PERMISSIONS: typeof ENGLISH_PERMISSIONS = {

@@ -22,6 +22,7 @@ test('denied and stopped imports', async ({ device, page, capture }) => {
     };
   });
   await getButton(page, 'Import').click();
+  await getButton(page, 'PDF from files').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await capture('import-denied');
 });

@@ -10,7 +10,9 @@ const ANDROID_9_API_LEVEL = '28';
 const withLegacyCameraPermission: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const { manifest } = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
-    const others = (manifest['uses-permission'] ?? []).filter(({ $ }) => $['android:name'] !== PERMISSION);
+    const others = (manifest['uses-permission'] ?? []).filter(
+      ({ $ }) => $['android:name'] !== PERMISSION,
+    );
     const attributes = {
       'android:name': PERMISSION,
       'android:maxSdkVersion': ANDROID_9_API_LEVEL,

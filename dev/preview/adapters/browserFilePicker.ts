@@ -6,7 +6,10 @@ function toPickedFile(file: File): PickedFile {
   return { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size };
 }
 
-export function chooseBrowserFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
+export function chooseBrowserFiles(options: {
+  accept: string;
+  multiple: boolean;
+}): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
   return new Promise((resolve) => {
     input.onchange = () => resolve(Array.from(input.files ?? []));

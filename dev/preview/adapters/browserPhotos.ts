@@ -18,11 +18,17 @@ async function renderJpeg(uri: string, options: PhotoRenderOptions) {
   Object.assign(context, { fillStyle: 'white', imageSmoothingQuality: 'high' });
   context.fillRect(0, 0, size.width, size.height);
   context.scale(size.width / cropRect.width, size.height / cropRect.height);
-  context.translate(rotatedSize.width / 2 - cropRect.originX, rotatedSize.height / 2 - cropRect.originY);
+  context.translate(
+    rotatedSize.width / 2 - cropRect.originX,
+    rotatedSize.height / 2 - cropRect.originY,
+  );
   context.rotate((options.rotation * Math.PI) / 180);
   context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
   bitmap.close();
-  return { size, blob: await canvas.convertToBlob({ type: 'image/jpeg', quality: options.quality }) };
+  return {
+    size,
+    blob: await canvas.convertToBlob({ type: 'image/jpeg', quality: options.quality }),
+  };
 }
 
 /** The file chooser stands in for the camera, unless the site's camera permission is denied. */
@@ -32,7 +38,10 @@ export const browserPhotos: Photos = {
     if (isCamera && (await navigator.permissions.query({ name: 'camera' })).state === 'denied') {
       throw new PermissionDeniedError('The camera permission is denied');
     }
-    const files = await chooseBrowserFiles({ accept: 'image/*', multiple: !isCamera && maxCount > 1 });
+    const files = await chooseBrowserFiles({
+      accept: 'image/*',
+      multiple: !isCamera && maxCount > 1,
+    });
     return files.map((file) => URL.createObjectURL(file));
   },
 

@@ -1,4 +1,9 @@
-import { getRenderGeometry, rotateSize, type PhotoRenderOptions, type Photos } from '@/platform/photos';
+import {
+  getRenderGeometry,
+  rotateSize,
+  type PhotoRenderOptions,
+  type Photos,
+} from '@/platform/photos';
 
 const PHOTO_SIZE = { width: 3000, height: 4000 };
 

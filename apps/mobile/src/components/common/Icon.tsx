@@ -13,6 +13,7 @@ const TOOL_GLYPHS = {
   'tool-stroke': 'spline',
   'tool-lasso': 'lasso',
   'tool-note': 'sticky-note',
+  'tool-picture': 'image',
   'tool-text': 'type',
   'text-smaller': 'a-arrow-down',
   'text-larger': 'a-arrow-up',

@@ -6,12 +6,13 @@ import { syncChanges } from '@/database/schema/sync';
 
 const imageKey = sql<string>`${annotations.content} ->> 'fileKey'`;
 
+export function selectOwnImageKeys(database: Queryable) {
+  return database.selectDistinct({ imageKey }).from(annotations).where(isNotNull(imageKey));
+}
+
 /** Lists the images that the user's own pictures and clips show. */
 export async function listOwnImageKeys(database: Queryable): Promise<string[]> {
-  const rows = await database
-    .selectDistinct({ imageKey })
-    .from(annotations)
-    .where(isNotNull(imageKey));
+  const rows = await selectOwnImageKeys(database);
   return rows.map((row) => row.imageKey);
 }
 

@@ -1,4 +1,5 @@
 import { annotationDataSchema, LIMITS } from '@deskleaf/api-client';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
@@ -42,7 +43,13 @@ export const annotations = sqliteTable(
     /** From the writing device's clock. `null` when version 1.0 wrote the row. */
     editedAt: integer(),
   },
-  (table) => [index('annotations_page_index').on(table.itemId, table.pageId, table.zIndex)],
+  (table) => [
+    index('annotations_page_index').on(table.itemId, table.pageId, table.zIndex),
+    // Finds the pictures and clips without reading every stroke.
+    index('annotations_image_index')
+      .on(table.itemId)
+      .where(sql`content ->> 'fileKey' is not null`),
+  ],
 );
 
 /** The IDs of removed annotations, so that a merge with another device cannot restore them. */

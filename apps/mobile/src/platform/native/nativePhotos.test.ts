@@ -58,7 +58,12 @@ it('crops within the rendered size of the rotated photo, then scales down', asyn
 
   await nativePhotos.renderToFile('file:///a.heic', OPTIONS);
 
-  expect(context.crop).toHaveBeenCalledWith({ originX: 1499, originY: 0, width: 1500, height: 4000 });
+  expect(context.crop).toHaveBeenCalledWith({
+    originX: 1499,
+    originY: 0,
+    width: 1500,
+    height: 4000,
+  });
   expect(context.resize).toHaveBeenCalledWith({ width: 750, height: 2000 });
 });
 

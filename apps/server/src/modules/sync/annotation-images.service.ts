@@ -6,7 +6,7 @@ import { FilesRepository } from '../files/files.repository.js';
 import { type AccountWrite, getImageKey } from './account-write.js';
 import { AnnotationImagesRepository } from './annotation-images.repository.js';
 import type { SyncOutcome } from './dto/sync.dto.js';
-import type { ValidChange } from './record-types.js';
+import { ERASED_DATA, type ValidChange } from './record-types.js';
 
 /** Ties the files of pictures and clips to the annotation records that show them. */
 @Injectable()
@@ -32,7 +32,8 @@ export class AnnotationImagesService {
     const rejections = new Map<ValidChange, SyncOutcome>();
     for (const change of changes) {
       const key = getImageKey(change);
-      if (!key || key === write.findRecord(change)?.fileKey) continue;
+      const stored = write.findRecord(change);
+      if (!key || key === stored?.fileKey || stored?.data === ERASED_DATA) continue;
       const outcome = outcomesByKey.get(key) ?? (await this.reserveImage(write, key));
       outcomesByKey.set(key, outcome);
       if (outcome !== 'accepted') rejections.set(change, outcome);

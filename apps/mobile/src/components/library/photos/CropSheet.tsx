@@ -10,7 +10,6 @@ import { rotatePhoto, type EditedPhoto } from '@/utils/library/photoEdits';
 import { CropEditor } from './CropEditor';
 
 interface CropSheetProps {
-  title: string;
   initialPhoto: EditedPhoto;
   submitLabel: string;
   isSubmitting?: boolean;
@@ -19,7 +18,7 @@ interface CropSheetProps {
   onClose: () => void;
 }
 
-export function CropSheet({ title, initialPhoto, submitLabel, ...props }: CropSheetProps) {
+export function CropSheet({ initialPhoto, submitLabel, ...props }: CropSheetProps) {
   const { formatMessage } = useIntl();
   const [photo, setPhoto] = useState(initialPhoto);
   const footer = (
@@ -41,7 +40,12 @@ export function CropSheet({ title, initialPhoto, submitLabel, ...props }: CropSh
     </>
   );
   return (
-    <Sheet hasOwnList title={title} footer={footer} onClose={props.onClose}>
+    <Sheet
+      hasOwnList
+      title={formatMessage({ id: 'library.photos.cropTitle', defaultMessage: 'Crop and rotate' })}
+      footer={footer}
+      onClose={props.onClose}
+    >
       <CropEditor
         photo={photo}
         updateCrop={(update) => setPhoto((current) => ({ ...current, crop: update(current.crop) }))}

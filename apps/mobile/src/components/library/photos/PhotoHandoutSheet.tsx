@@ -33,18 +33,27 @@ function confirmDiscard(photoCount: number): Promise<boolean> {
     title: formatMessage(
       {
         id: 'library.photos.discardTitle',
-        defaultMessage: '{photoCount, plural, one {Discard this photo?} other {Discard these photos?}}',
+        defaultMessage:
+          '{photoCount, plural, one {Discard this photo?} other {Discard these photos?}}',
       },
       { photoCount },
     ),
-    message: formatMessage({ id: 'library.photos.discardMessage', defaultMessage: 'Nothing has been saved in Deskleaf yet.' }),
+    message: formatMessage({
+      id: 'library.photos.discardMessage',
+      defaultMessage: 'Nothing has been saved in Deskleaf yet.',
+    }),
     confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
     isDestructive: true,
   });
 }
 
 function swapWithPrevious(photos: EditedPhoto[], index: number): EditedPhoto[] {
-  return [...photos.slice(0, index - 1), photos[index]!, photos[index - 1]!, ...photos.slice(index + 1)];
+  return [
+    ...photos.slice(0, index - 1),
+    photos[index]!,
+    photos[index - 1]!,
+    ...photos.slice(index + 1),
+  ];
 }
 
 interface PhotoHandoutSheetProps {
@@ -63,7 +72,11 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
   const { source, submitLabel, collectionId = null, onImported, onClose } = props;
   const { formatMessage } = useIntl();
   const account = useAccount();
-  const picked = usePickedPhotos({ initialSource: source, maxCount: MAX_PAGE_COUNT, onCancel: onClose });
+  const picked = usePickedPhotos({
+    initialSource: source,
+    maxCount: MAX_PAGE_COUNT,
+    onCancel: onClose,
+  });
   const { photos, setPhotos, replacePhoto, signal } = picked;
   const [croppedPhoto, setCroppedPhoto] = useState<EditedPhoto | null>(null);
   const [typedTitle, setTypedTitle] = useState('');
@@ -76,7 +89,12 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
     );
   const save = useGuardedMutation({
     mutationFn: () =>
-      importPhotos(account, { photos, title: typedTitle.trim() || defaultTitle, collectionId, signal }),
+      importPhotos(account, {
+        photos,
+        title: typedTitle.trim() || defaultTitle,
+        collectionId,
+        signal,
+      }),
     onSuccess: (item) => {
       if (signal.aborted) return;
       onImported(item);
@@ -85,7 +103,8 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
   });
   // The next row takes the place of a removed one, so a double tap would remove both.
   const removePhoto = useGuardedMutation({
-    mutationFn: async (index: number) => setPhotos(photos.filter((photo) => photo !== photos[index])),
+    mutationFn: async (index: number) =>
+      setPhotos(photos.filter((photo) => photo !== photos[index])),
     cooldownMs: DOUBLE_TAP_MS,
   });
 
@@ -97,7 +116,12 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
   const footer = photos.length > 0 && (
     <>
       <ErrorBanner error={save.error} />
-      <Button label={submitLabel} disabled={picked.isPicking} isLoading={save.isPending} onPress={() => save.mutate()} />
+      <Button
+        label={submitLabel}
+        disabled={picked.isPicking}
+        isLoading={save.isPending}
+        onPress={() => save.mutate()}
+      />
     </>
   );
   return (
@@ -105,7 +129,10 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
       <Sheet
         title={formatMessage({ id: 'library.photos.title', defaultMessage: 'Photos' })}
         subtitle={formatMessage(
-          { id: 'library.photos.subtitle', defaultMessage: 'Each photo becomes a page, up to {maxCount, number}.' },
+          {
+            id: 'library.photos.subtitle',
+            defaultMessage: 'Each photo becomes a page, up to {maxCount, number}.',
+          },
           { maxCount: MAX_PAGE_COUNT },
         )}
         footer={footer}
@@ -128,7 +155,10 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
           </View>
         )}
         <PickingStatus picked={picked} />
-        <PhotoSourceButtons disabled={isBusy || photos.length >= MAX_PAGE_COUNT} onSelect={picked.pickPhotos} />
+        <PhotoSourceButtons
+          disabled={isBusy || photos.length >= MAX_PAGE_COUNT}
+          onSelect={picked.pickPhotos}
+        />
         {photos.length > 0 && (
           <TextField
             label={formatMessage({ id: 'library.item.titleLabel', defaultMessage: 'Title' })}
@@ -142,7 +172,6 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
       </Sheet>
       {croppedPhoto && (
         <CropSheet
-          title={formatMessage({ id: 'library.photos.cropTitle', defaultMessage: 'Crop and rotate' })}
           initialPhoto={croppedPhoto}
           submitLabel={formatMessage({ id: 'common.done', defaultMessage: 'Done' })}
           onSubmit={(photo) => {

@@ -31,17 +31,61 @@ export function PhotoPageRow({ photo, pageNumber, disabled, ...actions }: PhotoP
       </View>
       <View style={styles.details}>
         <Text variant="bodyStrong">
-          {formatMessage({ id: 'library.photos.page', defaultMessage: 'Page {pageNumber, number}' }, values)}
+          {formatMessage(
+            { id: 'library.photos.page', defaultMessage: 'Page {pageNumber, number}' },
+            values,
+          )}
         </Text>
         <View style={styles.buttons}>
-          <IconButton icon="crop-outline" variant="tinted" disabled={disabled} onPress={actions.onCrop}
-            label={formatMessage({ id: 'library.photos.cropPage', defaultMessage: 'Crop page {pageNumber, number}' }, values)} />
-          <IconButton icon="refresh-outline" variant="tinted" disabled={disabled} onPress={actions.onRotate}
-            label={formatMessage({ id: 'library.photos.rotatePage', defaultMessage: 'Rotate page {pageNumber, number}' }, values)} />
-          <IconButton icon="arrow-up-outline" variant="tinted" disabled={disabled || pageNumber === 1} onPress={actions.onMoveUp}
-            label={formatMessage({ id: 'library.photos.movePageUp', defaultMessage: 'Move page {pageNumber, number} up' }, values)} />
-          <IconButton icon="trash-outline" color="error" disabled={disabled} onPress={actions.onRemove}
-            label={formatMessage({ id: 'library.photos.removePage', defaultMessage: 'Remove page {pageNumber, number}' }, values)} />
+          <IconButton
+            icon="crop-outline"
+            variant="tinted"
+            disabled={disabled}
+            onPress={actions.onCrop}
+            label={formatMessage(
+              { id: 'library.photos.cropPage', defaultMessage: 'Crop page {pageNumber, number}' },
+              values,
+            )}
+          />
+          <IconButton
+            icon="refresh-outline"
+            variant="tinted"
+            disabled={disabled}
+            onPress={actions.onRotate}
+            label={formatMessage(
+              {
+                id: 'library.photos.rotatePage',
+                defaultMessage: 'Rotate page {pageNumber, number}',
+              },
+              values,
+            )}
+          />
+          <IconButton
+            icon="arrow-up-outline"
+            variant="tinted"
+            disabled={disabled || pageNumber === 1}
+            onPress={actions.onMoveUp}
+            label={formatMessage(
+              {
+                id: 'library.photos.movePageUp',
+                defaultMessage: 'Move page {pageNumber, number} up',
+              },
+              values,
+            )}
+          />
+          <IconButton
+            icon="trash-outline"
+            color="error"
+            disabled={disabled}
+            onPress={actions.onRemove}
+            label={formatMessage(
+              {
+                id: 'library.photos.removePage',
+                defaultMessage: 'Remove page {pageNumber, number}',
+              },
+              values,
+            )}
+          />
         </View>
       </View>
     </View>

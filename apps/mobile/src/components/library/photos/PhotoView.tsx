@@ -35,7 +35,13 @@ export function PhotoView({ photo, bounds }: { photo: EditedPhoto; bounds: Size 
   };
   return (
     <View aria-hidden style={[styles.frame, cropSize]}>
-      <Image source={{ uri }} contentFit="fill" cachePolicy="none" accessibilityLabel="" style={[styles.image, imageLayout]} />
+      <Image
+        source={{ uri }}
+        contentFit="fill"
+        cachePolicy="none"
+        accessibilityLabel=""
+        style={[styles.image, imageLayout]}
+      />
     </View>
   );
 }

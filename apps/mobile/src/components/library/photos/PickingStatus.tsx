@@ -23,7 +23,8 @@ export function PickingStatus({ picked }: { picked: PickedPhotos }) {
       <PermissionBanner
         message={formatMessage({
           id: 'library.photos.permission',
-          defaultMessage: 'Deskleaf needs the camera to take a photo. Allow it in Settings, or choose a photo that you already have.',
+          defaultMessage:
+            'Deskleaf needs the camera to take a photo. Allow it in Settings, or choose a photo that you already have.',
         })}
       />
     );
@@ -36,7 +37,8 @@ export function PickingStatus({ picked }: { picked: PickedPhotos }) {
       message={formatMessage(
         {
           id: 'library.photos.unreadable',
-          defaultMessage: '{unreadableCount, plural, one {# photo} other {# photos}} cannot be opened on this device.',
+          defaultMessage:
+            '{unreadableCount, plural, one {# photo} other {# photos}} cannot be opened on this device.',
         },
         { unreadableCount },
       )}

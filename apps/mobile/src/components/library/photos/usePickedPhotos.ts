@@ -8,10 +8,10 @@ import type { EditedPhoto } from '@/utils/library/photoEdits';
 
 interface PickedPhotosOptions {
   /** Opens at once. */
-  initialSource: PhotoSource;
+  initialSource?: PhotoSource;
   maxCount: number;
   /** Called when the user cancels that first picker. */
-  onCancel: () => void;
+  onCancel?: () => void;
 }
 
 export type PickedPhotos = ReturnType<typeof usePickedPhotos>;
@@ -25,7 +25,8 @@ export function usePickedPhotos({ initialSource, maxCount, onCancel }: PickedPho
   const temporaryUrisRef = useRef<string[]>([]);
 
   function releaseFiles(): void {
-    for (const uri of temporaryUrisRef.current.splice(0)) adapters.filePicker.releaseTemporaryFile(uri);
+    for (const uri of temporaryUrisRef.current.splice(0))
+      adapters.filePicker.releaseTemporaryFile(uri);
   }
 
   async function addPhotos(source: PhotoSource) {
@@ -49,7 +50,10 @@ export function usePickedPhotos({ initialSource, maxCount, onCancel }: PickedPho
 
   const pick = useGuardedMutation({ mutationFn: addPhotos });
   const startPicking = useEffectEvent(() => {
-    pick.mutate(initialSource, { onSuccess: ({ pickedCount }) => pickedCount === 0 && onCancel() });
+    if (!initialSource) return;
+    pick.mutate(initialSource, {
+      onSuccess: ({ pickedCount }) => pickedCount === 0 && onCancel?.(),
+    });
   });
   const endPicking = useEffectEvent(() => {
     lifetime.abort();
@@ -66,7 +70,7 @@ export function usePickedPhotos({ initialSource, maxCount, onCancel }: PickedPho
     replacePhoto: (photo: EditedPhoto) =>
       setPhotos((previous) => previous.map((other) => (other.uri === photo.uri ? photo : other))),
     pickPhotos: (source: PhotoSource) => pick.mutate(source),
-    isPicking: pick.isPending || pick.isIdle,
+    isPicking: pick.isPending,
     error: pick.error,
     unreadableCount: pick.data?.unreadableCount ?? 0,
     /** Aborts at unmount. */

@@ -144,7 +144,8 @@ export function SubmissionSheet({
         <Text color="mutedText">
           {formatMessage({
             id: 'homework.submit.emptyHint',
-            defaultMessage: 'Add the notebook that you worked in, photograph your work, or record your answer.',
+            defaultMessage:
+              'Add the notebook that you worked in, photograph your work, or record your answer.',
           })}
         </Text>
       )}

@@ -20,7 +20,8 @@ function ImportButton() {
 
 async function pressImport(adapters: ReturnType<typeof createTestAdapters>) {
   renderWithAccount(await createTestAccount({ adapters }), <ImportButton />);
-  const button = await screen.findByRole('button', { name: 'Import' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Import' }));
+  const button = await screen.findByRole('button', { name: 'PDF from files' });
   await act(async () => fireEvent.press(button));
 }
 

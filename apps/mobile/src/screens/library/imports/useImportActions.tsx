@@ -13,7 +13,9 @@ import type { PhotoSource } from '@/platform/photos';
 export function useImportActions(onImported: (collectionId: string | null) => void) {
   const { formatMessage } = useIntl();
   const { batch, startImport, closeBatch } = useImportBatch(onImported);
-  const [openSheet, setOpenSheet] = useState<'handoutSources' | 'mediaSources' | 'recorder' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'handoutSources' | 'mediaSources' | 'recorder' | null>(
+    null,
+  );
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const [photoSource, setPhotoSource] = useState<PhotoSource | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -56,7 +58,10 @@ export function useImportActions(onImported: (collectionId: string | null) => vo
       <>
         {openSheet === 'handoutSources' && (
           <MenuSheet
-            title={formatMessage({ id: 'library.import.handouts', defaultMessage: 'Import handouts' })}
+            title={formatMessage({
+              id: 'library.import.handouts',
+              defaultMessage: 'Import handouts',
+            })}
             items={handoutSources}
             onClose={closeSheet}
           />

@@ -14,6 +14,7 @@ import { flattenPage } from './flattenPage';
 import { createParagraphFactory, createTextLayout } from './noteText';
 import { extractPages, type PageRange } from './pageRange';
 import { drawInPageUnits, getPageSpace, transformRect } from './pageSpace';
+import { createImagePrinter, type ImageLoader } from './pdfImages';
 import { appendNotePages, drawNotes } from './pdfNotes';
 import { createPaperLines } from './pdfOperators';
 import { drawStrokes } from './pdfStrokes';
@@ -30,6 +31,7 @@ export interface ExportOptions {
   /** All pages by default. */
   pages?: PageRange;
   signal?: AbortSignal;
+  loadImage?: ImageLoader;
   /** Receives the fraction of the pages that are done, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -74,7 +76,12 @@ export async function createAnnotatedPdf(
   source: PdfSource,
   listAnnotations: (pageIndex: number) => Promise<Annotation[]>,
   typefaces: SkTypeface[],
-  { pages = { startIndex: 0, endIndex: Infinity }, signal, onProgress }: ExportOptions = {},
+  {
+    pages = { startIndex: 0, endIndex: Infinity },
+    signal,
+    loadImage,
+    onProgress,
+  }: ExportOptions = {},
 ): Promise<Uint8Array> {
   const document = await extractPages(
     await ('bytes' in source ? loadDocument(source.bytes) : createPaperDocument(source)),
@@ -83,6 +90,7 @@ export async function createAnnotatedPdf(
   const font = await document.embedFont(StandardFonts.Helvetica);
   const createParagraph = createParagraphFactory(typefaces);
   const printer = { font, createParagraph, layOutText: createTextLayout(createParagraph) };
+  const drawImages = createImagePrinter(document, loadImage);
   const appendixTexts: string[] = [];
   for (const [outputIndex, page] of document.getPages().entries()) {
     onProgress?.(outputIndex / document.getPageCount());
@@ -96,6 +104,7 @@ export async function createAnnotatedPdf(
     const textBoxes = contents.filter((content) => content.kind === 'text');
     const strokes = contents.filter(isStroke);
     if ('bytes' in source) await flattenPage(page);
+    await drawImages(page, contents);
     const incompleteTexts = [
       ...(await drawTextBoxes(page, textBoxes, printer)),
       ...(await drawNotes(page, notes, printer)),

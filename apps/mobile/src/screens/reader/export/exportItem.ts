@@ -15,6 +15,7 @@ import {
   requireAttachment,
 } from '@/services/messages/attachments/attachmentFiles';
 import { waitForAnnotations } from '@/services/messages/attachments/snapshotAttachments';
+import { readImage } from '@/services/reader/annotations/annotationImages';
 import { requireItem } from '@/services/reader/document/requireItem';
 import { UserError } from '@/utils/common/userError';
 import { getPaperHeight } from '@/utils/reader/paperSize';
@@ -89,7 +90,10 @@ export async function exportItem(
     ];
   };
   const typefaces = await account.adapters.loadPrintFonts();
-  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces, options);
+  const bytes = await createAnnotatedPdf(source, listAnnotations, typefaces, {
+    ...options,
+    loadImage: (fileKey) => readImage(account, fileKey),
+  });
   // The teacher can remove it while a long export is prepared.
   if (type === 'attachment') await requireAttachment(account, itemId);
   const uri = await writeExportFile(account, title, bytes);

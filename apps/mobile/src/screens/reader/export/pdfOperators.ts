@@ -12,7 +12,7 @@ function createFillColor(hexColor: string): PDFOperator {
   return setFillingColor(colorString(hexColor).rgb);
 }
 
-function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFOperator[] {
+export function createFilledRect(hexColor: string, { x, y, width, height }: Rect): PDFOperator[] {
   return [createFillColor(hexColor), rectangle(x, y, width, height), fill()];
 }
 

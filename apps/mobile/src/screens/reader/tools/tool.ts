@@ -6,6 +6,7 @@ import { handTool } from './handTool';
 import { highlighterTool, penTool } from './ink/inkTools';
 import { lassoTool } from './lasso/lassoTool';
 import { noteTool } from './noteTool';
+import { pictureTool } from './pictureTool';
 import { textBoxTool } from './textBoxTool';
 import type { ToolContext, ToolHandler } from './toolDefinition';
 
@@ -18,6 +19,7 @@ export const TOOLS = {
   lasso: lassoTool,
   note: noteTool,
   text: textBoxTool,
+  picture: pictureTool,
 };
 
 export type Tool = keyof typeof TOOLS;

@@ -9,13 +9,12 @@ export function getExtension(fileName: string): string | undefined {
   return EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase();
 }
 
-/** Returns a title that the server accepts for any file name. */
-export function getTitleFromFileName(fileName: string): string {
-  const title = fileName
-    .replace(EXTENSION_PATTERN, '')
+/** Returns a title that the server accepts for any text. */
+export function normalizeTitle(text: string): string {
+  const title = text
     // iOS returns names with decomposed accents.
     .normalize('NFC')
-    .replace(/[\p{Cc}\s_]+/gu, ' ')
+    .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim()
     .slice(0, LIMITS.titleMaxLength)
     // The cut can leave the first half of a surrogate pair.
@@ -24,4 +23,8 @@ export function getTitleFromFileName(fileName: string): string {
   return (
     title || getIntl().formatMessage({ id: 'library.import.untitled', defaultMessage: 'Untitled' })
   );
+}
+
+export function getTitleFromFileName(fileName: string): string {
+  return normalizeTitle(fileName.replace(EXTENSION_PATTERN, '').replaceAll('_', ' '));
 }

@@ -6,6 +6,7 @@ import { assertSpaceAvailable } from '@/services/common/downloadFile';
 import { createId } from '@/utils/common/createId';
 import { FULL_CROP, type EditedPhoto } from '@/utils/library/photoEdits';
 
+import { normalizeTitle } from './fileNames';
 import { importHandout } from './importFile';
 import { runJournaledImport } from './importJournal';
 import { getUsedBytes } from './importLimits';
@@ -83,6 +84,6 @@ export async function importPhotos(
     const path = getAccountFilePath(context, temporaryFile.fileKey, temporaryFile.extension);
     await files.write(path, bytes);
     const file = { uri: files.getUri(path), sizeBytes: bytes.length };
-    return importHandout(context, { file, collectionId, usedBytes, signal }, title);
+    return importHandout(context, { file, collectionId, usedBytes, signal }, normalizeTitle(title));
   });
 }

@@ -7,6 +7,10 @@ import { assertSpaceAvailable, downloadFile } from '@/services/common/downloadFi
 import { getBackupKey, getImageFile } from '@/services/common/filePaths';
 import { createId } from '@/utils/common/createId';
 
+function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode === 404;
+}
+
 export function listImageKeys(annotations: Pick<Annotation, 'content'>[]): string[] {
   return uniq(
     annotations.flatMap(({ content }) => ('fileKey' in content && content.fileKey) || []),
@@ -34,8 +38,20 @@ export async function downloadImage(context: AccountContext, key: string): Promi
   try {
     await downloadFile(context, { fileKey: key, path });
   } catch (error) {
-    if (!(error instanceof ApiError && error.statusCode === 404)) throw error;
+    if (!isNotFoundError(error)) throw error;
     await downloadFile(context, { fileKey: getBackupKey(context, key), path });
   }
   return path;
+}
+
+/** Returns the image's bytes, or `null` when neither the device nor the server has it. */
+export async function readImage(context: AccountContext, key: string): Promise<Uint8Array | null> {
+  try {
+    const path = await downloadImage(context, key);
+    const { files } = context.adapters;
+    return await files.readBytes(path, 0, (await files.getSize(path)) ?? 0);
+  } catch (error) {
+    if (isNotFoundError(error)) return null;
+    throw error;
+  }
 }

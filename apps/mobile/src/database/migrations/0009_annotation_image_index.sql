@@ -1,0 +1,1 @@
+CREATE INDEX `annotations_image_index` ON `annotations` (`item_id`) WHERE content ->> 'fileKey' is not null;
