@@ -110,6 +110,8 @@ export async function saveAnnotationChange(
 export interface AnnotatedPage {
   pageIndex: number;
   strokeCount: number;
+  /** Clips included. */
+  pictureCount: number;
   noteTexts: string[];
 }
 
@@ -123,7 +125,8 @@ export async function listAnnotatedPages(
   const rows = await database
     .select({
       pageId,
-      strokeCount: sql<number>`count(*) filter (where not ${isNote})`,
+      strokeCount: sql<number>`count(*) filter (where ${content} ->> 'kind' in ('pen', 'highlighter'))`,
+      pictureCount: sql<number>`count(*) filter (where ${content} ->> 'kind' in ('picture', 'clip'))`,
       noteTexts: sql`json_group_array(${content} ->> 'text' order by ${zIndex})
         filter (where ${isNote})`.mapWith((json: string) => JSON.parse(json) as string[]),
     })

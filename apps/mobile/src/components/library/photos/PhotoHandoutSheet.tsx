@@ -10,14 +10,13 @@ import type { LibraryItem } from '@/database/library/libraryRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { DOUBLE_TAP_MS, useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
-import { getIntl } from '@/i18n/intl';
 import type { PhotoSource } from '@/platform/photos';
 import { importPhotos } from '@/services/library/imports/photoImport';
-import { confirmAction } from '@/stores/common/overlayStore';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/common/dateFormats';
 import { rotatePhoto, type EditedPhoto } from '@/utils/library/photoEdits';
 
+import { confirmPhotoDiscard } from './confirmPhotoDiscard';
 import { CropSheet } from './CropSheet';
 import { PhotoPageRow } from './PhotoPageRow';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
@@ -26,26 +25,6 @@ import { usePickedPhotos } from './usePickedPhotos';
 
 // The PDF is built in memory.
 const MAX_PAGE_COUNT = 30;
-
-function confirmDiscard(photoCount: number): Promise<boolean> {
-  const { formatMessage } = getIntl();
-  return confirmAction({
-    title: formatMessage(
-      {
-        id: 'library.photos.discardTitle',
-        defaultMessage:
-          '{photoCount, plural, one {Discard this photo?} other {Discard these photos?}}',
-      },
-      { photoCount },
-    ),
-    message: formatMessage({
-      id: 'library.photos.discardMessage',
-      defaultMessage: 'Nothing has been saved in Deskleaf yet.',
-    }),
-    confirmLabel: formatMessage({ id: 'common.discard', defaultMessage: 'Discard' }),
-    isDestructive: true,
-  });
-}
 
 function swapWithPrevious(photos: EditedPhoto[], index: number): EditedPhoto[] {
   return [
@@ -109,7 +88,7 @@ export function PhotoHandoutSheet(props: PhotoHandoutSheetProps) {
   });
 
   async function requestClose(): Promise<void> {
-    if (photos.length === 0 || (await confirmDiscard(photos.length))) onClose();
+    if (photos.length === 0 || (await confirmPhotoDiscard(photos.length))) onClose();
   }
 
   const isBusy = picked.isPicking || save.isPending;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Sheet } from '@/components/common/Sheet';
+import { confirmPhotoDiscard } from '@/components/library/photos/confirmPhotoDiscard';
 import { CropSheet } from '@/components/library/photos/CropSheet';
 import { PhotoSourceButtons } from '@/components/library/photos/PhotoSourceButtons';
 import { PickingStatus } from '@/components/library/photos/PickingStatus';
@@ -55,6 +56,10 @@ export function PictureSources({ pane, pageIndex, center, onClose }: AddPictureP
     onClose();
   }
 
+  async function requestClose(): Promise<void> {
+    if (await confirmPhotoDiscard(1)) onClose();
+  }
+
   const add = useGuardedMutation({ mutationFn: addPicture });
   return (
     <>
@@ -67,7 +72,7 @@ export function PictureSources({ pane, pageIndex, center, onClose }: AddPictureP
           isSubmitting={add.isPending}
           error={add.error}
           onSubmit={(editedPhoto) => add.mutate(editedPhoto)}
-          onClose={onClose}
+          onClose={() => void requestClose()}
         />
       )}
     </>

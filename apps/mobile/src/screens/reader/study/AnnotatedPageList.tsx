@@ -12,7 +12,7 @@ import { createStyles, radii, spacing } from '@/theme';
 
 import { PageList, type PageListProps } from './PageList';
 
-function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
+function AnnotationSummary({ strokeCount, pictureCount, noteTexts }: AnnotatedPage) {
   const { formatMessage } = useIntl();
   const styles = useStyles();
   return (
@@ -27,6 +27,20 @@ function AnnotationSummary({ strokeCount, noteTexts }: AnnotatedPage) {
           <Icon name="tool-pen" size={14} color="primary" />
           <Text variant="captionStrong" color="primary">
             {formatMessage({ id: 'reader.study.hasStrokes', defaultMessage: 'Pen or highlighter' })}
+          </Text>
+        </View>
+      )}
+      {pictureCount > 0 && (
+        <View style={styles.ink}>
+          <Icon name="tool-picture" size={14} color="primary" />
+          <Text variant="captionStrong" color="primary">
+            {formatMessage(
+              {
+                id: 'reader.study.pictureCount',
+                defaultMessage: '{pictureCount, plural, one {# picture} other {# pictures}}',
+              },
+              { pictureCount },
+            )}
           </Text>
         </View>
       )}
