@@ -3,11 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
 import type { Account } from '@/services/account/account';
-import {
-  downloadImage,
-  getImageFile,
-  storeImage,
-} from '@/services/reader/annotations/annotationImages';
+import { getImageFile } from '@/services/common/filePaths';
+import { downloadImage, storeImage } from '@/services/reader/annotations/annotationImages';
 import { createId } from '@/utils/common/createId';
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { createAttachment } from '@test/fakeMessageServer';
