@@ -13,16 +13,13 @@ test.use({ viewport: VIEWPORTS.tablet, hasTouch: true });
 test('lasso and eraser', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Science', { paper: 'Squared' });
-  await getShelfItem(page, 'Science').click();
+  await createNotebook(page, 'Drafts', { paper: 'Squared' });
+  await getShelfItem(page, 'Drafts').click();
   await drawWithFinger(page, HANDWRITING);
   await drawWithFinger(page, createLine({ x: 0.2, y: 0.34 }, { x: 0.8, y: 0.34 }));
   await addNote(page, { x: 0.3, y: 0.24 }, 'Evaporation');
   await selectTool(page, 'Eraser');
   await drawWithFinger(page, createLine({ x: 0.5, y: 0.32 }, { x: 0.54, y: 0.36 }));
-  await page.getByRole('button', { name: 'Tool options' }).click();
-  await capture('reader-eraser-options');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await selectTool(page, 'Lasso');
   await page.getByRole('button', { name: 'Select', exact: true }).click();
@@ -34,4 +31,8 @@ test('lasso and eraser', async ({ device, page, capture }) => {
   await capture('reader-lasso');
   await page.getByRole('button', { name: 'Move or resize' }).click();
   await capture('reader-lasso-arrange');
+
+  await selectTool(page, 'Eraser');
+  await page.getByRole('button', { name: 'Tool options' }).click();
+  await capture('reader-eraser-options');
 });

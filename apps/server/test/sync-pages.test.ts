@@ -151,3 +151,28 @@ describe('an app with API version 1', () => {
     expect(await getPageCount()).toBe(2);
   });
 });
+
+describe('annotation updates', () => {
+  function createNoteVersion(id: string, x: number, values: object) {
+    return createChange('annotation', id, { ...values, zIndex: 1, content: { ...CONTENT, x } });
+  }
+
+  it('tells a released app to update instead of letting it miss a move', async () => {
+    const id = randomUUID();
+    await pushChanges(RELEASED_APP, createNoteVersion(id, 0, { pageIndex: 0 }));
+
+    await pushChanges(CURRENT_APP, createNoteVersion(id, 500, { pageId: '0', revision: 1 }));
+
+    expect((await pullRecords(RELEASED_APP, 'annotations')).body.code).toBe('app_update_required');
+  });
+
+  it('keeps a move when a released app sends the annotation again', async () => {
+    const id = randomUUID();
+    await pushChanges(CURRENT_APP, createNoteVersion(id, 500, { pageId: '0', revision: 1 }));
+
+    await pushChanges(RELEASED_APP, createNoteVersion(id, 0, { pageIndex: 0 }));
+
+    const [record] = (await pullRecords(CURRENT_APP, 'annotations')).body.records;
+    expect(JSON.parse(record.data).content.x).toBe(500);
+  });
+});
