@@ -118,7 +118,12 @@ export function LassoControls(props: LassoControlsProps) {
   const { editor, page } = props;
   const { selected } = useStore(editor.selection.store);
   const selectedCount = selected?.annotations.length ?? 0;
-  useEffect(() => editor.selection.clear, [editor, page.pageIndex]);
+  useEffect(() => editor.selection.clear, [editor]);
+  useEffect(() => {
+    // Selecting on a facing page also makes that page the current one.
+    const { store, clear } = editor.selection;
+    if (store.getState().selected?.pageIndex !== page.pageIndex) clear();
+  }, [editor, page.pageIndex]);
   useEffect(() => {
     if (selectedCount === 0) return;
     AccessibilityInfo.announceForAccessibility(
@@ -133,7 +138,7 @@ export function LassoControls(props: LassoControlsProps) {
     );
   }, [formatMessage, selectedCount]);
 
-  if (!selected) return <PageMenu {...props} />;
+  if (selected?.pageIndex !== page.pageIndex) return <PageMenu {...props} />;
   return (
     <MenuAnchor {...props} bounds={selected.bounds}>
       <SelectionMenu

@@ -260,6 +260,28 @@ describe('tool handlers', () => {
     expect(await readSamples(account)).toMatchObject([{ x: 8000 }]);
   });
 
+  async function eraseMiddleOfLine(toolSettings) {
+    const account = await openPdf();
+    await act(async () => account.toolSettings.setState(toolSettings));
+    await dragStylus(100, 900);
+    await readStrokes(account, 1);
+    await selectTool('Eraser');
+    await dragStylus(500);
+    return account;
+  }
+
+  it('erases only the touched part of a stroke by default', async () => {
+    const account = await eraseMiddleOfLine({});
+
+    expect(await readStrokes(account, 2)).toHaveLength(2);
+  });
+
+  it('erases the whole stroke when that option is on', async () => {
+    const account = await eraseMiddleOfLine({ eraserMode: 'stroke' });
+
+    expect(await readStrokes(account, 0)).toEqual([]);
+  });
+
   it('restores the strokes of only the latest eraser drag with one undo', async () => {
     const account = await openPdfWithEraser([200, 400, 800]);
     await dragStylus(800);
@@ -269,6 +291,49 @@ describe('tool handlers', () => {
     await act(async () => fireEvent.press(screen.getByLabelText('Undo')));
 
     expect((await readStrokes(account, 2)).map(({ points }) => points[0])).toEqual([2000, 4000]);
+  });
+});
+
+describe('lasso', () => {
+  async function pressControl(name, role = 'button') {
+    const control = await screen.findByRole(role, { name });
+    await act(async () => fireEvent.press(control));
+  }
+
+  /** Draws a line from x 1000 to x 3000, and selects it without a pointer. */
+  async function selectLine() {
+    const account = await openPdf();
+    await dragStylus(100, 300);
+    await readStrokes(account, 1);
+    await pressControl(/^Other tools/);
+    await pressControl('Lasso', 'radio');
+    await pressControl('Select');
+    await pressControl('Writing, line 1');
+    return account;
+  }
+
+  async function expectLine(account, startX, endX) {
+    await account.annotationWriter.flush();
+    const samples = await readSamples(account);
+    expect(samples[0].x).toBeCloseTo(startX, -2);
+    expect(samples.at(-1).x).toBeCloseTo(endX, -2);
+  }
+
+  it('moves the selection with buttons alone', async () => {
+    const account = await selectLine();
+
+    await pressControl('Move or resize');
+    await pressControl('Move right');
+
+    await expectLine(account, 1250, 3250);
+  });
+
+  it('resizes the selection by its handle', async () => {
+    const account = await selectLine();
+
+    await dragStylus(312, 512);
+
+    await expectLine(account, 1000, 5000);
   });
 });
 
