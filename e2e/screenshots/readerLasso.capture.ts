@@ -13,8 +13,8 @@ test.use({ viewport: VIEWPORTS.tablet, hasTouch: true });
 test('lasso and eraser', async ({ device, page, capture }) => {
   await device.signIn(await createAccount('student'));
   await openLibraryTab(page, 'Notebooks');
-  await createNotebook(page, 'Drafts', { paper: 'Squared' });
-  await getShelfItem(page, 'Drafts').click();
+  await createNotebook(page, 'Water cycle', { paper: 'Squared' });
+  await getShelfItem(page, 'Water cycle').click();
   await drawWithFinger(page, HANDWRITING);
   await drawWithFinger(page, createLine({ x: 0.2, y: 0.34 }, { x: 0.8, y: 0.34 }));
   await addNote(page, { x: 0.3, y: 0.24 }, 'Evaporation');
