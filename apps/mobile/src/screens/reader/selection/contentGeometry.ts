@@ -16,8 +16,10 @@ const CHARACTER_WIDTH_RATIO = 0.56;
 const MAX_NOTE_LINE_COUNT = 10;
 
 /** A note stores no size, so this estimates that of its card from the text's length. */
-function estimateNoteBounds({ x, y, text }: Note): Rect {
+function estimateNoteBounds({ x, y, text, isCollapsed }: Note): Rect {
   const { fontSize, lineHeight, padding, maxWidth } = NOTE_METRICS;
+  const iconCardSize = lineHeight + 2 * padding;
+  if (isCollapsed) return { x, y, width: iconCardSize, height: iconCardSize };
   const maxTextWidth = maxWidth - 2 * padding;
   const widths = text.split('\n').map(({ length }) => length * fontSize * CHARACTER_WIDTH_RATIO);
   const lineCount = sumBy(widths, (width) => Math.max(1, Math.ceil(width / maxTextWidth)));

@@ -42,6 +42,12 @@ it('finds the stroke, not the later picture under it', () => {
   expect(findAnnotationAt([stroke, PICTURE], { x: 2200, y: 2050 }, 100)).toBe(stroke);
 });
 
+it('does not find a collapsed note where its text would be', () => {
+  const note = { content: { kind: 'note', text: 'A long answer', x: 0, y: 0, isCollapsed: true } };
+
+  expect(findAnnotationAt([note], { x: 1500, y: 300 }, 100)).toBeUndefined();
+});
+
 it('groups strokes into lines from the top down', () => {
   const strokes = [createLine(0, 3000, 100), createLine(0, 1000, 100), createLine(500, 1010, 100)];
 
