@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { useLayout } from '@/hooks/common/useLayout';
 import { BeyondTheTextButton } from '@/screens/extras/BeyondTheTextButton';
-import { ExtraMarkers } from '@/screens/extras/ExtraMarkers';
 import { BeyondTheTextPanel } from '@/screens/extras/list/BeyondTheTextPanel';
 import { BeyondTheTextSheet } from '@/screens/extras/list/BeyondTheTextSheet';
 import { useBookExtras } from '@/screens/extras/useBookExtras';
 import { useOpenExtra } from '@/screens/extras/useOpenExtra';
 
+import { ExtraMarkers } from './pages/ExtraMarkers';
 import type { ReaderSlotContext, ReaderSlots } from './readerSlots';
 import { PaneMiniPlayerSlot } from './workspace/PaneMiniPlayerSlot';
 import { useCurrentPane, useIsSideBySide } from './workspace/workspaceContext';

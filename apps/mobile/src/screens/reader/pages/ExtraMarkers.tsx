@@ -4,11 +4,10 @@ import { Icon } from '@/components/common/Icon';
 import { useIntl } from '@/hooks/common/useIntl';
 import { useLayout } from '@/hooks/common/useLayout';
 import { useTrackPlayback } from '@/hooks/media/usePlayback';
+import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from '@/screens/extras/extraFormats';
 import { PageTarget } from '@/screens/reader/viewport/targets/PageTarget';
 import type { BookExtra } from '@/services/extras/extraFiles';
 import { MIN_TOUCH_SIZE, palettes, radii } from '@/theme';
-
-import { EXTRA_FORMATS, EXTRA_KIND_TITLES, getExtraFormat } from './extraFormats';
 
 // More would not fit beside a page on a phone. The list shows them all.
 const MAX_MARKER_COUNT = 6;
