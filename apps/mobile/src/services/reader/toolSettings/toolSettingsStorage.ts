@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '@/services/common/accountContext';
+
 import { createToolSettingsStore, type ToolSettings, type ToolSettingsStore } from './toolSettings';
 
 /** Returns the account's tool settings, and writes each change to the account's directory. */
