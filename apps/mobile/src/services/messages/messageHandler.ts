@@ -11,9 +11,9 @@ import { listOwnImageKeys } from '@/database/reader/annotationImageRepository';
 import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
+import { getImageFile } from '@/services/common/filePaths';
 import { enqueueProgress } from '@/services/homework/homeworkProgress';
 import { enqueueItemUpload } from '@/services/library/itemUpdates';
-import { getImageFile } from '@/services/common/filePaths';
 import type { SendHandler } from '@/services/sync/sendQueue/sendHandler';
 
 import { listAttachmentFiles } from './attachments/attachmentFiles';

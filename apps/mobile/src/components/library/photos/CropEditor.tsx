@@ -5,8 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useIntl } from '@/hooks/common/useIntl';
 import type { Crop } from '@/platform/photos';
+import { FULL_CROP, moveCropEdge, type EditedPhoto } from '@/services/library/imports/photoEdits';
 import { createStyles, MIN_TOUCH_SIZE, radii } from '@/theme';
-import { FULL_CROP, moveCropEdge, type EditedPhoto } from '@/utils/library/photoEdits';
 
 import { fitPhoto, PhotoView, type Size } from './PhotoView';
 

@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Sheet } from '@/components/common/Sheet';
 import { useIntl } from '@/hooks/common/useIntl';
-import { rotatePhoto, type EditedPhoto } from '@/utils/library/photoEdits';
+import { rotatePhoto, type EditedPhoto } from '@/services/library/imports/photoEdits';
 
 import { CropEditor } from './CropEditor';
 

@@ -11,10 +11,10 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { DOUBLE_TAP_MS, useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
 import type { PhotoSource } from '@/platform/photos';
+import { rotatePhoto, type EditedPhoto } from '@/services/library/imports/photoEdits';
 import { importPhotos } from '@/services/library/imports/photoImport';
 import { spacing } from '@/theme';
 import { formatDate } from '@/utils/common/dateFormats';
-import { rotatePhoto, type EditedPhoto } from '@/utils/library/photoEdits';
 
 import { confirmPhotoDiscard } from './confirmPhotoDiscard';
 import { CropSheet } from './CropSheet';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { useIntl } from '@/hooks/common/useIntl';
+import type { EditedPhoto } from '@/services/library/imports/photoEdits';
 import { createStyles, radii, spacing } from '@/theme';
-import type { EditedPhoto } from '@/utils/library/photoEdits';
 
 import { PhotoView } from './PhotoView';
 

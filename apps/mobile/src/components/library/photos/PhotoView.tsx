@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { rotateSize } from '@/platform/photos';
-import type { EditedPhoto } from '@/utils/library/photoEdits';
+import type { EditedPhoto } from '@/services/library/imports/photoEdits';
 
 export interface Size {
   width: number;

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import type { PhotoSource } from '@/platform/photos';
+import type { EditedPhoto } from '@/services/library/imports/photoEdits';
 import { preparePhoto } from '@/services/library/imports/photoImport';
-import type { EditedPhoto } from '@/utils/library/photoEdits';
 
 interface PickedPhotosOptions {
   /** Opens at once. */

@@ -9,12 +9,15 @@ import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { Sheet } from '@/components/common/Sheet';
 import { ImportSheet } from '@/components/library/ImportSheet';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
 import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import type { LibraryItem } from '@/database/library/libraryRepository';
 import type { DraftAttachment } from '@/database/schema/messaging';
 import { usePermission } from '@/hooks/account/usePermission';
 import { useIntl } from '@/hooks/common/useIntl';
+import type { PhotoSource } from '@/platform/photos';
 import {
   createDraftAttachment,
   type AttachableItem,
@@ -23,9 +26,6 @@ import { spacing } from '@/theme';
 
 import { AttachableItemList, type PickableItem } from './AttachableItemList';
 import { BookPagesSheet } from './BookPagesSheet';
-import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
-import { listPhotoActions } from '@/components/library/photos/photoSources';
-import type { PhotoSource } from '@/platform/photos';
 
 const TAB_LABELS = {
   book: defineMessage({ id: 'messages.picker.books', defaultMessage: 'Books' }),

@@ -9,6 +9,8 @@ import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { FieldError } from '@/components/common/FieldError';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { AttachmentPicker } from '@/components/messages/attachmentPicker/AttachmentPicker';
 import { showQueuedToast } from '@/components/messages/showSendingToast';
@@ -16,6 +18,7 @@ import type { DraftAttachment } from '@/database/schema/messaging';
 import { useAccount } from '@/hooks/common/useAccount';
 import { useGuardedMutation } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
+import type { PhotoSource } from '@/platform/photos';
 import { isPagedAttachment } from '@/services/homework/submissions/submissionQueries';
 import { submitHomework } from '@/services/homework/submissions/submissionSends';
 import { createDraftAttachment } from '@/services/messages/attachments/snapshotAttachments';
@@ -25,9 +28,6 @@ import type { HomeworkMessage } from '@/utils/homework/homeworkStatus';
 
 import { BlankAttachmentRow, SubmittableCheckbox } from './SubmittableRows';
 import { useSubmissionSelection } from './useSubmissionSelection';
-import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
-import { listPhotoActions } from '@/components/library/photos/photoSources';
-import type { PhotoSource } from '@/platform/photos';
 
 interface SubmissionSheetProps {
   message: HomeworkMessage;

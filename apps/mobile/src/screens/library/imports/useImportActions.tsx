@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { ImportSheet } from '@/components/library/ImportSheet';
+import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
+import { listPhotoActions } from '@/components/library/photos/photoSources';
 import { useImportBatch } from '@/components/library/useImportBatch';
 import { RecordAudioSheet } from '@/components/media/recording/RecordAudioSheet';
 import { useIntl } from '@/hooks/common/useIntl';
-import { PhotoHandoutSheet } from '@/components/library/photos/PhotoHandoutSheet';
-import { listPhotoActions } from '@/components/library/photos/photoSources';
 import type { PhotoSource } from '@/platform/photos';
 
 /** The ways to add a handout or media to the library. The caller renders `sheets`. */

@@ -40,6 +40,7 @@ export function createImagePrinter(document: PDFDocument, loadImage?: ImageLoade
         pushGraphicsState(),
         // An image fills the unit square with its y axis up, and page units have it down.
         concatTransformationMatrix(width, 0, 0, -height, x, y + height),
+        // eslint-disable-next-line deskleaf/no-bare-text -- the prefix of a PDF resource name
         drawObject(page.node.newXObject('Image', image.ref)),
         popGraphicsState(),
       );

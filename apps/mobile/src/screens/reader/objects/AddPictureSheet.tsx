@@ -12,10 +12,10 @@ import { useIntl } from '@/hooks/common/useIntl';
 import type { PaneContext } from '@/screens/reader/tools/toolDefinition';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import { assertSizeAllowed, getUsedBytes } from '@/services/library/imports/importLimits';
+import type { EditedPhoto } from '@/services/library/imports/photoEdits';
 import { encodePhoto } from '@/services/library/imports/photoImport';
 import { storeImage } from '@/services/reader/annotations/annotationImages';
 import { UserError } from '@/utils/common/userError';
-import type { EditedPhoto } from '@/utils/library/photoEdits';
 import { getPaperSize } from '@/utils/reader/paperSize';
 
 import { getPictureRect } from './pictureLayout';

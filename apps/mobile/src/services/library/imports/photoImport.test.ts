@@ -1,12 +1,12 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { getHandoutPath } from '@/services/library/itemFiles';
-import { FULL_CROP, type EditedPhoto } from '@/utils/library/photoEdits';
 import { createFakePhotos } from '@test/adapters/fakePhotos';
 import { createTestAdapters } from '@test/createTestAdapters';
 import { installFakeUploadServer } from '@test/fakeUploadServer';
 import { createTestAccount } from '@test/testAccount';
 
+import { FULL_CROP, type EditedPhoto } from './photoEdits';
 import { encodePhoto, importPhotos, PHOTO_MAX_BYTES, preparePhoto } from './photoImport';
 
 const PHOTO: EditedPhoto = {

@@ -3,15 +3,15 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { EncodedPhoto } from '@/platform/photos';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertSpaceAvailable } from '@/services/common/downloadFile';
+import { getAccountFilePath } from '@/services/common/filePaths';
 import { createId } from '@/utils/common/createId';
-import { FULL_CROP, type EditedPhoto } from '@/utils/library/photoEdits';
 
 import { normalizeTitle } from './fileNames';
 import { importHandout } from './importFile';
 import { runJournaledImport } from './importJournal';
 import { getUsedBytes } from './importLimits';
+import { FULL_CROP, type EditedPhoto } from './photoEdits';
 import { assertNotAborted } from './storeItem';
-import { getAccountFilePath } from '@/services/common/filePaths';
 
 const A4_LONG_SIDE_POINTS = 842;
 const NO_EDITS = { rotation: 0, crop: FULL_CROP } as const;

@@ -2,8 +2,10 @@ import { waitFor } from '@testing-library/react-native';
 
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
+import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { Account } from '@/services/account/account';
 import { getImageFile } from '@/services/common/filePaths';
+import { enqueueMessage } from '@/services/messages/messageHandler';
 import { downloadImage, storeImage } from '@/services/reader/annotations/annotationImages';
 import { createId } from '@/utils/common/createId';
 import { createAttachmentScenario } from '@test/attachmentScenario';
@@ -76,4 +78,26 @@ it('removes the image of a message that the teacher removed', async () => {
   await account.classroomSync.catchUp();
 
   await waitFor(async () => expect(await isImageStored(account, imageKey)).toBe(false));
+});
+
+it("uploads the user's own images with a submission, and not the teacher's", async () => {
+  const { server, account, imageKey: receivedKey } = await openPictureAttachment();
+  const ownKey = await storeImage(account, Uint8Array.of(1));
+  await savePicture(account, ownKey);
+  server.isOnline = false;
+  const id = createId();
+
+  await account.database.runTransaction((transaction) =>
+    enqueueMessage(transaction, {
+      id,
+      thread: server.state.threads[0]!,
+      text: '',
+      attachments: [{ ...createAttachment({ fileKey: null }), imageKeys: [receivedKey, ownKey] }],
+      homework: null,
+      submission: { id, homeworkId: createId(), homeworkTitle: 'Rain', submittedAt: '' },
+      directoryPath: account.directoryPath,
+    }),
+  );
+
+  expect(await getQueuedFileKeys(account.database)).toEqual(new Set([ownKey]));
 });

@@ -6,8 +6,8 @@ import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/common/connectivity';
 import { createTrigger } from '@/services/common/createTrigger';
-import { downloadImage } from '@/services/reader/annotations/annotationImages';
 import { getImageDirectoryPath } from '@/services/common/filePaths';
+import { downloadImage } from '@/services/reader/annotations/annotationImages';
 
 import { getSnapshotDirectoryPath } from './attachmentFiles';
 import { getImageListDirectoryPath, listSnapshotImageKeys } from './snapshotImages';

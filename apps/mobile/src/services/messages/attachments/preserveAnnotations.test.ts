@@ -10,13 +10,13 @@ import { listItemAnnotations } from '@/database/reader/annotationRepository';
 import { annotatedAttachments } from '@/database/schema/messaging';
 import type { Account } from '@/services/account/account';
 import { writeExportFile } from '@/services/common/exportFiles';
+import { getBackupKey } from '@/services/common/filePaths';
 import { getHandoutPath } from '@/services/library/itemFiles';
 import { createAttachmentScenario, isOnDevice } from '@test/attachmentScenario';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
 import { createTestAccount } from '@test/testAccount';
 
 import { downloadAttachment } from './attachmentFiles';
-import { getBackupKey } from '@/services/common/filePaths';
 
 const WAIT_OPTIONS = { timeout: 4000 };
 
