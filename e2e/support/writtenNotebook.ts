@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
 
+import { annotations } from '../../apps/mobile/src/database/schema/annotations';
 import { SyncDevice } from '../sync/syncDevice';
 
 const POINT_COUNT = 40;
@@ -31,7 +32,8 @@ export async function createWrittenNotebook(
   const itemId = await device.createNotebook({ title, pageCount: strokeCounts.length });
   for (const [pageIndex, strokeCount] of strokeCounts.entries()) {
     const strokes = range(strokeCount).map((index) => createLetter(index, String(pageIndex)));
-    await device.saveAnnotations(itemId, strokes);
+    const rows = strokes.map((stroke) => ({ ...stroke, itemId, editedAt: Date.now() }));
+    if (rows.length > 0) await device.database.insert(annotations).values(rows);
   }
   return itemId;
 }
