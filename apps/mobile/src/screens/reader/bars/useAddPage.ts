@@ -1,4 +1,3 @@
-import { LIMITS } from '@deskleaf/api-client';
 import { useCallback } from 'react';
 
 import { insertNotebookPage } from '@/database/library/notebookPageRepository';
@@ -6,9 +5,9 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
+import { createNotebookFullError } from '@/services/library/notebookFullError';
 import { showToast } from '@/stores/common/overlayStore';
 import { createId } from '@/utils/common/createId';
-import { UserError } from '@/utils/common/userError';
 
 /** `addPage` appends a page to the notebook, and `offerPage` asks whether to. */
 export function useAddPage(notebookId: string, onAdd: (pageIndex: number) => Promise<void>) {
@@ -19,18 +18,7 @@ export function useAddPage(notebookId: string, onAdd: (pageIndex: number) => Pro
       const page = await database.runTransaction((transaction) =>
         insertNotebookPage(transaction, notebookId, { pageId: createId() }),
       );
-      if (!page) {
-        throw new UserError(
-          formatMessage(
-            {
-              id: 'reader.addPage.limit',
-              defaultMessage:
-                'A notebook holds up to {maxPageCount, number} pages. Start a new one in My Library.',
-            },
-            { maxPageCount: LIMITS.notebookMaxPages },
-          ),
-        );
-      }
+      if (!page) throw createNotebookFullError();
       await onAdd(page.pageIndex);
     },
     { cooldownMs: DOUBLE_TAP_MS },

@@ -1,5 +1,3 @@
-import { LIMITS } from '@deskleaf/api-client';
-
 import type { Queryable } from '@/database/database';
 import {
   deleteNotebookPage,
@@ -14,6 +12,7 @@ import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast, useAction } from '@/hooks/common/useAction';
 import { DOUBLE_TAP_MS } from '@/hooks/common/useGuardedMutation';
 import { useIntl } from '@/hooks/common/useIntl';
+import { createNotebookFullError } from '@/services/library/notebookFullError';
 import { waitForAnnotations } from '@/services/messages/attachments/snapshotAttachments';
 import { showToast } from '@/stores/common/overlayStore';
 import { createId } from '@/utils/common/createId';
@@ -31,18 +30,7 @@ export function usePageActions(notebookId: string) {
 
   async function addPage(write: (transaction: Queryable) => Promise<{ pageIndex: number } | null>) {
     const page = await database.runTransaction(write);
-    if (!page) {
-      throw new UserError(
-        formatMessage(
-          {
-            id: 'reader.addPage.limit',
-            defaultMessage:
-              'A notebook holds up to {maxPageCount, number} pages. Start a new one in My Library.',
-          },
-          { maxPageCount: LIMITS.notebookMaxPages },
-        ),
-      );
-    }
+    if (!page) throw createNotebookFullError();
     showToast({
       message: formatMessage(
         { id: 'reader.pageGrid.added', defaultMessage: 'Page {pageNumber, number} added' },
