@@ -11,6 +11,9 @@ const messages = {
   defaultParameter: '`{{name}}` is not yet in scope in the parameters of a worklet.',
 };
 
+/** The UI runtime has its own implementations of these globals. */
+const TIMER_NAMES = ['setTimeout', 'clearTimeout'];
+
 function create(context) {
   const { sourceCode } = context;
   const { esTreeNodeToTSNodeMap, getTypeAtLocation, program } = sourceCode.parserServices;
@@ -36,6 +39,7 @@ function create(context) {
   function checkCall(call) {
     if (findEnclosingWorklet(toTsNode(call))) {
       if (call.callee.name === 'scheduleOnRN') checkScheduledFunction(call.arguments[0]);
+      else if (TIMER_NAMES.includes(call.callee.name)) checkUiFunctions(call.arguments);
       else checkUiFunctions([call.callee, ...call.arguments]);
     } else if (isWorkletConsumerCall(toTsNode(call))) {
       checkUiFunctions(call.arguments);

@@ -12,6 +12,9 @@ import { ReaderMenuButton } from './bars/ReaderMenuButton';
 import { ReaderTopBar } from './bars/ReaderTopBar';
 import { useAddPage } from './bars/useAddPage';
 import { ZoomButton } from './bars/ZoomButton';
+import { ClipSender } from './clips/ClipSender';
+import { useClipRefresh } from './clips/useClipRefresh';
+import { usePendingClip } from './clips/usePendingClip';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useOpenDocument } from './editing/useOpenDocument';
 import { HomeworkBar } from './homeworkBars/HomeworkBar';
@@ -75,6 +78,8 @@ export function Reader({
   usePaneEvents(editor, slotContext);
   const { addPage, offerPage } = useAddPage(itemId, showAddedPage);
   const onTurnPastEnd = itemType === 'notebook' ? offerPage : undefined;
+  useClipRefresh(editor);
+  usePendingClip(pane, camera, showAddedPage);
 
   async function jumpToPage(targetIndex: number): Promise<void> {
     await savePosition(targetIndex);
@@ -160,6 +165,7 @@ export function Reader({
           )}
         </View>
       </ReaderLayout>
+      <ClipSender pane={pane} />
       {slots.overlay}
     </>
   );

@@ -10,6 +10,7 @@ import { getPageHeightUnits } from '@/screens/reader/viewport/geometry';
 import { UserError } from '@/utils/common/userError';
 import { A4_SIZE } from '@/utils/reader/paperSize';
 
+import { listClipLabels } from './clipLabels';
 import { flattenPage } from './flattenPage';
 import { createParagraphFactory, createTextLayout } from './noteText';
 import { extractPages, type PageRange } from './pageRange';
@@ -105,6 +106,7 @@ export async function createAnnotatedPdf(
     const strokes = contents.filter(isStroke);
     if ('bytes' in source) await flattenPage(page);
     await drawImages(page, contents);
+    await drawTextBoxes(page, listClipLabels(contents), printer);
     const incompleteTexts = [
       ...(await drawTextBoxes(page, textBoxes, printer)),
       ...(await drawNotes(page, notes, printer)),

@@ -29,9 +29,9 @@ export function createImagePrinter(document: PDFDocument, loadImage?: ImageLoade
   return async function drawImages(page: PDFPage, contents: AnnotationContent[]): Promise<void> {
     const operators: PDFOperator[] = [];
     for (const content of contents) {
-      if (!('fileKey' in content) || !content.fileKey) continue;
+      if (content.kind !== 'picture' && content.kind !== 'clip') continue;
       const { x, y, width, height } = content;
-      const image = await embedImage(content.fileKey);
+      const image = content.fileKey ? await embedImage(content.fileKey) : null;
       if (!image) {
         operators.push(...createFilledRect(PLACEHOLDER_COLOR, content));
         continue;

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { PAGE_WIDTH_UNITS, type Annotation, type Picture } from '@/database/schema/annotations';
+import {
+  PAGE_WIDTH_UNITS,
+  type Annotation,
+  type Clip,
+  type Picture,
+} from '@/database/schema/annotations';
+import { ClipView } from '@/screens/reader/clips/ClipView';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { SupersampledView } from '@/screens/reader/pages/SupersampledView';
 import { SelectionFollower } from '@/screens/reader/selection/SelectionFollower';
@@ -11,7 +17,7 @@ import type { PageLayout, Size } from '@/screens/reader/viewport/geometry';
 
 import { PictureView } from './PictureView';
 
-type PageObject = Picture;
+type PageObject = Picture | Clip;
 
 /** The component fills its parent, which has the object's rectangle. */
 interface ObjectViewProps<Content> {
@@ -24,6 +30,7 @@ const OBJECT_VIEWS: {
   [Content in PageObject as Content['kind']]: ComponentType<ObjectViewProps<Content>>;
 } = {
   picture: PictureView,
+  clip: ClipView,
 };
 
 function isPageObject(annotation: Annotation): annotation is Annotation<PageObject> {

@@ -1,6 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 import { range } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
@@ -70,9 +70,14 @@ function VisibleRuler({ ruler: { pose }, viewport }: RulerProps) {
   const gestures = useRulerGestures(pose, viewport, (length - MIN_TOUCH_SIZE) / 2 - spacing.sm);
   const [angle, setAngle] = useState(0);
 
+  // The ruler keeps its relative position when the viewport changes size.
+  const previousViewportRef = useRef(viewport);
   useEffect(() => {
-    const current = pose.get() ?? { x: viewport.width / 2, y: viewport.height / 2, angle: 0 };
-    pose.set(movePose({ ...current, length }, { x: 0, y: 0 }, viewport));
+    const { width, height } = previousViewportRef.current;
+    previousViewportRef.current = viewport;
+    const current = pose.get() ?? { x: width / 2, y: height / 2, angle: 0 };
+    const x = (current.x * viewport.width) / width;
+    pose.set({ x, y: (current.y * viewport.height) / height, angle: current.angle, length });
   }, [pose, viewport, length]);
   useEffect(() => () => pose.set(null), [pose]);
   useAnimatedReaction(

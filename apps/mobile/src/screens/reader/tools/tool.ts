@@ -1,6 +1,7 @@
 import type { ReaderDocument } from '@/services/reader/document/readerDocument';
 import type { InkTool } from '@/services/reader/toolSettings/toolSettings';
 
+import { clipTool } from './clipTool';
 import { eraserTool } from './eraser/eraserTool';
 import { handTool } from './handTool';
 import { highlighterTool, penTool } from './ink/inkTools';
@@ -20,6 +21,7 @@ export const TOOLS = {
   note: noteTool,
   text: textBoxTool,
   picture: pictureTool,
+  clip: clipTool,
 };
 
 export type Tool = keyof typeof TOOLS;

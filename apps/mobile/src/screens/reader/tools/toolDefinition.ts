@@ -3,6 +3,7 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import type { ComponentType, ReactNode } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
+import type { ClipSelectionStore } from '@/screens/reader/clips/clipSelection';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { RulerState } from '@/screens/reader/ruler/rulerState';
 import type { TextBoxSession } from '@/screens/reader/textBoxes/textBoxSession';
@@ -78,6 +79,7 @@ export interface PaneContext {
   itemType: ReaderItemType;
   itemId: string;
   ruler: RulerState;
+  clipSelection: ClipSelectionStore;
   toolSettings: ToolSettingsStore;
   textBoxes: TextBoxSession;
   /** The document is replaced when its pages change. */

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 
 import { useAccount } from '@/hooks/common/useAccount';
+import { createClipSelectionStore } from '@/screens/reader/clips/clipSelection';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import type { ReaderSlotContext } from '@/screens/reader/readerSlots';
 import { createRulerState } from '@/screens/reader/ruler/rulerState';
@@ -22,6 +23,7 @@ export function usePaneContext(editor: AnnotationEditor, current: ReaderSlotCont
       itemType,
       itemId,
       ruler: createRulerState(),
+      clipSelection: createClipSelectionStore(),
       toolSettings,
       textBoxes: createTextBoxSession(editor),
       getDocument: () => currentRef.current.document,

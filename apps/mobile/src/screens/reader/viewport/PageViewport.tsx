@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { ToastArea } from '@/components/common/overlay/ToastArea';
 import { getIntl } from '@/i18n/intl';
+import { PageClipLinks } from '@/screens/reader/clips/PageClipLinks';
 import type { AnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { usePageOrderLock } from '@/screens/reader/editing/usePageOrderLock';
 import { InkCanvas } from '@/screens/reader/ink/InkCanvas';
@@ -197,6 +198,7 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
             scale={getScale(page)}
             isToolSelected={tool === 'text'}
           />
+          <PageClipLinks editor={editor} page={page} scale={getScale(page)} />
           <PageNotes
             editor={editor}
             page={page}

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RootRoutes } from '@/navigation/routes';
 import type { Tool } from '@/screens/reader/tools/tool';
+import type { UnplacedClip } from '@/services/reader/clips/createClip';
 import {
   isFingerDrawingOn,
   type ToolSettingsStore,
@@ -16,6 +17,8 @@ export interface Pane {
   tool: Tool;
   /** `null` until the item has opened. */
   title: string | null;
+  /** Sent by the other pane. The notebook adds it once it has opened. */
+  pendingClip?: UnplacedClip;
 }
 
 export interface WorkspaceState {

@@ -9,6 +9,7 @@ import { getDraftsByThreadId } from '@/database/messages/draftRepository';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { removeExportFile } from '@/services/common/exportFiles';
+import { removeAttachmentClipImages } from '@/services/reader/clips/attachmentClips';
 
 import { getSnapshotDirectoryPath, getSnapshotPath, listAttachmentFiles } from './attachmentFiles';
 import { removeUnusedImages } from './imageStorage';
@@ -34,6 +35,7 @@ export async function removeRevokedAttachments(context: AccountContext): Promise
   const { database, adapters } = context;
   const revoked = await listRevokedAttachments(database);
   if (revoked.length === 0) return [];
+  await removeUnusedImages(context, await database.runTransaction(removeAttachmentClipImages));
   const revokedIds = revoked.map(({ id }) => id);
   const referencedKeys = await database.runTransaction((transaction) =>
     getReferencedKeys(transaction, revokedIds),

@@ -13,6 +13,7 @@ import { listAnnotatedPageIds, listPageAnnotations } from '@/database/reader/ann
 import { annotationSchema, type Annotation } from '@/database/schema/annotations';
 import { PAPERS, type Paper } from '@/database/schema/library';
 import { getIntl } from '@/i18n/intl';
+import { omitAttachmentImage } from '@/services/reader/clips/attachmentClips';
 import { UserError } from '@/utils/common/userError';
 import { isInPageRange, type PageRange } from '@/utils/library/bookPages';
 
@@ -90,7 +91,7 @@ async function encodePages(
     if (pageRange && !isInPageRange(pageRange, pageIndex)) continue;
     const annotations = (baseByPageId[pageId] ?? [])
       .concat(await listPageAnnotations(database, itemId, pageId))
-      .map((annotation) => ({ ...omit(annotation, ['pageId']), pageIndex }));
+      .map((annotation) => ({ ...omit(omitAttachmentImage(annotation), ['pageId']), pageIndex }));
     const bytes = new TextEncoder().encode(JSON.stringify(annotations));
     sizeBytes += bytes.length;
     assertSendable(sizeBytes, LIMITS.annotationSnapshotMaxDecompressedBytes);
