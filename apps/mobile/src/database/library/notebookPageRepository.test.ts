@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { LIMITS } from '@deskleaf/api-client';
+import { randomUUID } from 'node:crypto';
 
 import {
   listAnnotatedPages,

@@ -98,7 +98,7 @@ export function useReadingPosition(item: OpenItem) {
     const pageIndex =
       pageOrder.findPageIndex(pageId) ?? findLastValidIndex(pageOrder, previousIndex);
     if (restoredIdRef.current !== null) restoredIdRef.current = editor.getPageId(pageIndex);
-    if (pageIndex !== previousIndex) cameraState.goToPage(pageIndex);
+    if (pageIndex !== previousIndex) cameraState.reindexPage(pageIndex);
   });
   useEffect(
     () =>

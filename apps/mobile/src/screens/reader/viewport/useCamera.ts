@@ -129,5 +129,13 @@ export function useCamera(
     scheduleOnUI(camera.jumpTo, zoom);
   }
 
-  return { camera, pageIndex, settledZoom, goToPage, setScale, setMode };
+  /** Shows the current page under its new index, without a slide and at the same position. */
+  function reindexPage(targetIndex: number): void {
+    const zoom = { ...settledZoom, spreadIndex: getSpreadIndex(targetIndex, mode) };
+    selectPage(targetIndex);
+    setLastZoom(zoom);
+    scheduleOnUI(camera.jumpTo, zoom);
+  }
+
+  return { camera, pageIndex, settledZoom, goToPage, reindexPage, setScale, setMode };
 }
