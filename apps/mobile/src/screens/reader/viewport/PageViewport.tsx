@@ -236,7 +236,10 @@ function PageLayers(props: PageViewportProps & { viewport: Size }) {
 function getLayerStyle(viewport: Size, size: Size, { mode }: Camera) {
   const ratio = size.width / viewport.width;
   const scale = mode === 'fitWidth' ? ratio : Math.min(1, ratio);
-  return { ...viewport, left: (size.width - viewport.width) / 2, transform: [{ scale }] };
+  const left = (size.width - viewport.width) / 2;
+  // Clipping hides the adjacent pages during a resize. At rest it would cut off an open text box.
+  const overflow: 'visible' | 'hidden' = ratio === 1 ? 'visible' : 'hidden';
+  return { ...viewport, left, overflow, transform: [{ scale }] };
 }
 
 /** From the bottom: page content, the gesture surface, text notes, ink and markers. */
@@ -263,7 +266,7 @@ export function PageViewport(props: PageViewportProps) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  layers: { position: 'absolute', top: 0, overflow: 'hidden', transformOrigin: '50% 0%' },
+  layers: { position: 'absolute', top: 0, transformOrigin: '50% 0%' },
   page: { backgroundColor: PAGE_COLOR, boxShadow: '0 1px 10px rgba(17, 24, 39, 0.14)' },
   inert: { pointerEvents: 'none' },
 });
