@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { type Schemas, unwrap } from '@deskleaf/api-client';
+import { LIMITS, type Schemas, unwrap } from '@deskleaf/api-client';
 
 import type { Account } from '../../stack/api';
 import type { SampleFileName } from './sampleClasses';
@@ -20,15 +20,20 @@ export async function uploadBytes(
   bytes: Buffer,
 ): Promise<string> {
   const key = randomUUID();
-  const header = { 'Content-Range': `bytes 0-${bytes.length - 1}/${bytes.length}` };
-  await unwrap(
-    api.PUT('/files/{key}', {
-      params: { path: { key }, query: { kind }, header },
-      headers: { 'Content-Type': 'application/octet-stream' },
-      body: '',
-      bodySerializer: () => bytes,
-    }),
-  );
+  for (let start = 0; start < bytes.length; start += LIMITS.uploadChunkBytes) {
+    const chunk = bytes.subarray(start, start + LIMITS.uploadChunkBytes);
+    const header = {
+      'Content-Range': `bytes ${start}-${start + chunk.length - 1}/${bytes.length}`,
+    };
+    await unwrap(
+      api.PUT('/files/{key}', {
+        params: { path: { key }, query: { kind }, header },
+        headers: { 'Content-Type': 'application/octet-stream' },
+        body: '',
+        bodySerializer: () => chunk,
+      }),
+    );
+  }
   return key;
 }
 
