@@ -17,7 +17,7 @@ import {
 import { createLine, sendStylusEvent } from './support/pointers';
 import { expectPage, jumpToPage } from './support/reader';
 import { drawLineAt } from './support/submissions';
-import { syncWrittenNotebook } from './support/writtenNotebook';
+import { syncWrittenNotebook } from './sync/writtenNotebook';
 
 const HOLD_DURATION_MS = 700;
 

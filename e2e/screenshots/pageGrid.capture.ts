@@ -3,7 +3,7 @@ import { getDateFromToday } from '../support/agenda';
 import { getButton } from '../support/classes';
 import { chooseItemOption, getShelfItem, openLibraryTab } from '../support/library';
 import { createClassWithStudent, postClassMessage } from '../support/messages';
-import { syncWrittenNotebook } from '../support/writtenNotebook';
+import { syncWrittenNotebook } from '../sync/writtenNotebook';
 
 test('page grid and chosen pages', async ({ device, page, capture }) => {
   const { teacher, student, classId } = await createClassWithStudent();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 
 import { annotations } from '../../apps/mobile/src/database/schema/annotations';
-import { SyncDevice } from '../sync/syncDevice';
+import { SyncDevice } from './syncDevice';
 
 const POINT_COUNT = 40;
 const STROKES_PER_ROW = 24;
