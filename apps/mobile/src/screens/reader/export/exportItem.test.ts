@@ -1,11 +1,13 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { randomUUID } from 'node:crypto';
 
+import { insertNotebookPage } from '@/database/library/notebookPageRepository';
 import { upsertMessages } from '@/database/messages/messageRepository';
 import { threads } from '@/database/schema/classroom';
 import { getContentFile, getSnapshotPath } from '@/services/messages/attachments/attachmentFiles';
 import { createMessage, createThread } from '@test/classroomFixtures';
 import { addTextNote, createAttachment } from '@test/fakeMessageServer';
+import { addNotebook } from '@test/libraryFixtures';
 import { renderPdfPage } from '@test/renderPdf';
 import { createTestContext } from '@test/testAccount';
 
@@ -52,6 +54,21 @@ it("exports a received worksheet with the sender's and the user's notes", async 
   const exportPath = `${account.directoryPath}/pdf-export/Fractions.pdf`;
   const rendering = await renderPdfPage(await files.readBytes(exportPath, 0, 100_000));
   expect(rendering.text.split(/\s+/).sort()).toEqual(['Answer', 'Correction', 'Question']);
+});
+
+it('keeps the annotations of a page when a page is inserted before it during the export', async () => {
+  const account = await receiveAttachment(createAttachment());
+  const { database, adapters } = account;
+  await addNotebook(database, { id: 'item', title: 'Maths', pageCount: 1 });
+  await addTextNote(account, 'item', 'Answer');
+  account.librarySync.ensureAnnotations = () =>
+    insertNotebookPage(database, 'item', { pageId: randomUUID(), pageIndex: 0 });
+
+  await exportItem(account, 'notebook', 'item');
+
+  const exportPath = `${account.directoryPath}/pdf-export/Maths.pdf`;
+  const rendering = await renderPdfPage(await adapters.files.readBytes(exportPath, 0, 100_000));
+  expect(rendering.text).toContain('Answer');
 });
 
 it('rejects pages of a book', async () => {

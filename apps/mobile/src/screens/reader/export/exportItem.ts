@@ -79,8 +79,9 @@ export async function exportItem(
   } = await (type === 'attachment'
     ? loadAttachmentContent(account, itemId)
     : loadLibraryContent(account, type, itemId));
-  await waitForAnnotations(account, itemId);
+  // A pull during the wait can change the order, which must match `source` and `options.pages`.
   const pageOrder = await getPageOrder(account.database, itemId);
+  await waitForAnnotations(account, itemId);
   const listAnnotations = async (pageIndex: number) => {
     const pageId = pageOrder.getPageId(pageIndex);
     if (pageId === undefined) return [];
