@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { deleteNotebookPage, moveNotebookPage } from '@/database/library/notebookPageRepository';
 import { listItemAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
@@ -9,6 +10,8 @@ import { createTestAccount, renderWithAccount } from '@test/testAccount';
 import { ReaderScreen } from './ReaderScreen';
 
 const LOCK_TIMEOUT_MS = 5000;
+/** Long enough for a reload that does not wait for the lock. */
+const RELOAD_DURATION_MS = 300;
 
 let account;
 
@@ -29,9 +32,15 @@ async function typeNote(text: string) {
   fireEvent.changeText(screen.getByLabelText('Note text'), text);
 }
 
-async function pullInsertedFirstPage() {
-  const data = JSON.stringify({ sortKey: 'czzz', paper: 'squared', isDeleted: false });
-  const records = [{ type: 'notebookPage', id: 'item:new', itemId: 'item', data }];
+function createPageRecord(pageId: string, sortKey: string, isDeleted: boolean) {
+  const data = JSON.stringify({ sortKey, paper: 'squared', isDeleted });
+  return { type: 'notebookPage', id: `item:${pageId}`, itemId: 'item', data };
+}
+
+const INSERTED_FIRST_PAGE = createPageRecord('new', 'czzz', false);
+const DELETED_OPEN_PAGE = createPageRecord('0', 'd0000', true);
+
+async function pullRecords(...records) {
   const page = { version: 1, cursor: 1, serverTime: 1, hasMore: false, annotatedItems: [] };
   installFakeServer({
     'POST /sync/pull': async (request) => ({
@@ -55,7 +64,7 @@ beforeEach(async () => {
 });
 
 it('stays on its page when another device inserts a page before it', async () => {
-  await pullInsertedFirstPage();
+  await pullRecords(INSERTED_FIRST_PAGE);
 
   expect(await screen.findByText('2 / 6')).toBeTruthy();
   expect(screen.getByLabelText('Note: First draft')).toBeTruthy();
@@ -75,12 +84,27 @@ it('undoes a change on its page after the page has moved', async () => {
 
 it('saves a note to its page when a page arrives while the note is typed', async () => {
   await typeNote('Second draft');
-  await pullInsertedFirstPage();
+  await pullRecords(INSERTED_FIRST_PAGE);
 
   fireEvent.press(screen.getByLabelText('Done'));
 
   await waitFor(() => screen.getByText('2 / 6'), { timeout: LOCK_TIMEOUT_MS });
   expect(await listNotes()).toEqual([['0', 'Second draft']]);
+});
+
+it('keeps a note on its page when its autosave restores that page in a new order', async () => {
+  await typeNote('Second draft');
+  await pullRecords(INSERTED_FIRST_PAGE, DELETED_OPEN_PAGE);
+  await waitFor(async () => expect(await listNotes()).toEqual([['0', 'Second draft']]), {
+    timeout: LOCK_TIMEOUT_MS,
+  });
+  await act(() => delay(RELOAD_DURATION_MS));
+
+  fireEvent.changeText(screen.getByLabelText('Note text'), 'Third draft');
+  fireEvent.press(screen.getByLabelText('Done'));
+
+  await waitFor(() => screen.getByText('2 / 6'), { timeout: LOCK_TIMEOUT_MS });
+  expect(await listNotes()).toEqual([['0', 'Third draft']]);
 });
 
 it('shows the annotations of the page that replaces deleted pages', async () => {

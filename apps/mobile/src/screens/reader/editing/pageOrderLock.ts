@@ -4,11 +4,11 @@ import { delay } from 'es-toolkit';
 const RELEASE_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 100;
 
-type LockHolder = 'pointer' | 'overlay';
+type LockHolder = 'pointer' | 'overlay' | 'textBox';
 
 /**
  * A drag and a tool's overlay address their page by index, so another device's page order must not
- * replace the editor's while either lasts.
+ * replace the editor's while either lasts. An open text box needs its page to save its text.
  */
 export function createPageOrderLock() {
   const holders = new Set<LockHolder>();

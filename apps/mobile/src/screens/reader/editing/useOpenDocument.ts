@@ -51,7 +51,11 @@ export function useOpenDocument(
       if (!PAGE_TABLE_NAMES.some((name) => tableNames.has(name))) return;
       // Only a pull writes its cursor together with pages.
       const isPulled = tableNames.has(getTableName(syncState));
-      const release = isPulled ? editor.pageOrderLock.waitForRelease() : Promise.resolve();
+      // Only an annotation that restores its page leaves `notebooks` unchanged. A pull deleted that
+      // page, so a reload would apply the rest of the pulled order too.
+      const isRestored = !tableNames.has(getTableName(notebooks));
+      const release =
+        isPulled || isRestored ? editor.pageOrderLock.waitForRelease() : Promise.resolve();
       release.then(reloadDocument).catch(showErrorToast);
     });
   }, [account, editor, itemType, reloadDocument]);

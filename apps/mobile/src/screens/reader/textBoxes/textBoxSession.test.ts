@@ -1,7 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { createPageOrder } from '@/database/library/pageOrder';
 import { listAnnotatedPages } from '@/database/reader/annotationRepository';
+import { annotationSchema } from '@/database/schema/annotations';
 import { searchNotes } from '@/database/search/searchRepository';
 import { createAnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { createAnnotationWriter } from '@/services/reader/annotations/annotationWriter';
@@ -101,6 +103,25 @@ it('stays on its page when another device inserts a page before it', async () =>
 
   const { own } = editor.store.getState().pages.get(1);
   expect(own).toMatchObject([{ pageId: '0', content: { text: 'Paris' } }]);
+});
+
+it('defers a pulled page order, which may delete its page, until it closes', async () => {
+  const { editor, session } = await openBox();
+  const release = editor.pageOrderLock.waitForRelease().then(() => 'released');
+
+  expect(await Promise.race([release, delay(200).then(() => 'held')])).toBe('held');
+  session.closeDraft();
+  expect(await release).toBe('released');
+});
+
+it('stores a very tall box with a height that the server and snapshots accept', async () => {
+  const { editor, session, saveText } = await openBox();
+  session.updateDraft({ fontSize: 605, height: 1_500_000 });
+
+  saveText(`${'\n'.repeat(1900)}Paris`);
+
+  const [{ content }] = editor.getOwnAnnotations(0);
+  expect(annotationSchema.shape.content.safeParse(content).success).toBe(true);
 });
 
 it('is found by search under its latest text only', async () => {

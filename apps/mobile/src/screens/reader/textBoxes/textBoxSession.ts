@@ -7,6 +7,8 @@ import { createId } from '@/utils/common/createId';
 
 /** The longest time that a typed character is only in memory. */
 const AUTOSAVE_INTERVAL_MS = 500;
+/** The limit of the annotation schema, which many short lines of large text exceed. */
+const MAX_HEIGHT = 1_000_000;
 
 export interface TextBoxDraft {
   /** Identifies one edit from opening to closing, which is one undo step. */
@@ -35,7 +37,12 @@ export function createTextBoxSession(editor: AnnotationEditor) {
     const { draft } = store.getState();
     const pageIndex = draft && findPageIndex(draft);
     if (draft && pageIndex !== null && saveTimer !== undefined) {
-      const content = { ...draft.content, text: draft.content.text.trimEnd() };
+      const { text, height } = draft.content;
+      const content = {
+        ...draft.content,
+        text: text.trimEnd(),
+        height: Math.min(height, MAX_HEIGHT),
+      };
       if (!isEqual(content, draft.stored?.content)) {
         const stored = editor.saveNote(pageIndex, draft.stored, content, draft.key);
         store.setState({ draft: { ...draft, stored } });
@@ -48,6 +55,7 @@ export function createTextBoxSession(editor: AnnotationEditor) {
   function closeDraft(): void {
     saveDraft();
     unsubscribeFromEditor?.();
+    editor.pageOrderLock.setHeld('textBox', false);
     store.setState({ draft: null });
   }
 
@@ -72,6 +80,7 @@ export function createTextBoxSession(editor: AnnotationEditor) {
       store.setState({
         draft: { key: createId(), pageId: editor.getPageId(pageIndex), content, stored },
       });
+      editor.pageOrderLock.setHeld('textBox', true);
       unsubscribeFromEditor = editor.store.subscribe(closeRemovedDraft);
     },
 
