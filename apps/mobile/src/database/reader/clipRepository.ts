@@ -5,13 +5,17 @@ import { isFileWithdrawn, isRemoved } from '@/database/messages/attachmentCondit
 import { annotations } from '@/database/schema/annotations';
 import { storedAttachments } from '@/database/schema/messaging';
 
-/** Lists the clips that still have an image of an attachment that its sender removed. */
-export function listClipsOfRemovedAttachments(database: Queryable) {
-  const { id, itemId, pageId, zIndex, content } = annotations;
-  const removedIds = database
+export function selectRemovedAttachmentIds(database: Queryable) {
+  return database
     .select({ id: storedAttachments.id })
     .from(storedAttachments)
     .where(or(isRemoved(storedAttachments), isFileWithdrawn(storedAttachments)));
+}
+
+/** Lists the clips that still have an image of an attachment that its sender removed. */
+export function listClipsOfRemovedAttachments(database: Queryable) {
+  const { id, itemId, pageId, zIndex, content } = annotations;
+  const removedIds = selectRemovedAttachmentIds(database);
   return database
     .select({ id, itemId, pageId, zIndex, content })
     .from(annotations)

@@ -29,6 +29,8 @@ export interface AccountContext {
   connectivity: ConnectivityStore;
   /** Says whether the app or the server needs an update, and is `null` while neither does. */
   versionError: StoreApi<ApiError | null>;
+  /** Removed during this session. The undo history and the clipboard can still hold their clips. */
+  removedAttachmentIds: Set<string>;
   /** Aborts at sign-out. Every timer, subscription and request must end with it. */
   signal: AbortSignal;
 }
@@ -79,6 +81,7 @@ export async function createAccountContext(
     transferApi: createApiClient({ ...clientOptions, timeoutMs: TRANSFER_TIMEOUT_MS }),
     connectivity,
     versionError,
+    removedAttachmentIds: new Set(),
     signal,
   };
 }

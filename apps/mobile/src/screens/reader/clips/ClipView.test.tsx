@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { renderWithAccount } from '@test/testAccount';
@@ -39,4 +39,19 @@ it('shows a placeholder for an attachment that the reader does not have', async 
   expect(
     await screen.findByText('This clip is from a handout that is not available.'),
   ).toBeTruthy();
+});
+
+it("deletes the temporary image of the attachment's page when it unmounts", async () => {
+  const { account, receiveAttachment } = await createAttachmentScenario();
+  const { pdfInspector, filePicker } = account.adapters;
+  jest.spyOn(pdfInspector, 'renderPage').mockResolvedValue('file:///page.jpg');
+  const { attachment } = await receiveAttachment();
+  renderClip(account, 'attachment', attachment.id);
+  await screen.findByTestId('clip-page', {}, { timeout: 4000 });
+
+  screen.unmount();
+
+  await waitFor(() =>
+    expect(filePicker.releaseTemporaryFile).toHaveBeenCalledWith('file:///page.jpg'),
+  );
 });

@@ -12,6 +12,7 @@ import { useIntl } from '@/hooks/common/useIntl';
 import { useLocalQuery } from '@/hooks/common/useLocalQuery';
 import { useBookFileUri } from '@/hooks/library/useBookDownloads';
 import { useAttachmentState } from '@/hooks/messages/useAttachmentState';
+import { useRenderedPage } from '@/hooks/reader/useRenderedPage';
 import { AnnotationImage } from '@/screens/reader/objects/AnnotationImage';
 import { getPageHeightUnits, type Size } from '@/screens/reader/viewport/geometry';
 import { CLIP_PAGE_LONG_SIDE_PIXELS } from '@/services/reader/clips/createClip';
@@ -95,6 +96,12 @@ function BookRegion({ page, ...props }: ClipViewProps & { page: BookPage }) {
   );
 }
 
+function PdfRegion({ uri, ...props }: ClipViewProps & { uri: string; pageSize: Size }) {
+  const { pageIndex } = props.content.source;
+  const imageUri = useRenderedPage({ uri, pageIndex, longSidePixels: CLIP_PAGE_LONG_SIDE_PIXELS });
+  return imageUri ? <PageRegion {...props} uri={imageUri} /> : <ClipPlaceholder cause={null} />;
+}
+
 /** Reads from the reader's own copy of the source, which is fetched again until it is there. */
 function useSourcePage<Page>(
   { itemId, pageIndex }: Clip['source'],
@@ -138,18 +145,12 @@ function AttachmentClip(props: ClipViewProps) {
   const loadPage = async () => {
     const pdf = (await loadReaderDocument(account, 'attachment', source.itemId)).source;
     if (pdf.kind !== 'pdf') return null;
-    const { pdfInspector } = account.adapters;
-    const uri = await pdfInspector.renderPage(
-      pdf.uri,
-      source.pageIndex,
-      CLIP_PAGE_LONG_SIDE_PIXELS,
-    );
-    return { uri, pageSize: pdf.pageSizes?.[source.pageIndex] ?? A4_SIZE };
+    return { uri: pdf.uri, pageSize: pdf.pageSizes?.[source.pageIndex] ?? A4_SIZE };
   };
   const { data: page, errorUpdateCount } = useSourcePage(source, loadPage, !!state?.fileKey);
   if (state?.fileKey === null || page === null) return <ClipPlaceholder cause="attachment" />;
   if (!page) return <ClipPlaceholder cause={errorUpdateCount > 0 ? 'download' : null} />;
-  return <PageRegion {...props} {...page} />;
+  return <PdfRegion key={page.uri} {...props} {...page} />;
 }
 
 export function ClipView(props: ClipViewProps) {

@@ -16,6 +16,7 @@ import { createStrokeHitTest } from '@/screens/reader/ink/strokeHitTest';
 import { createSelection } from '@/screens/reader/selection/selection';
 import type { Point } from '@/screens/reader/viewport/geometry';
 import type { Account } from '@/services/account/account';
+import { omitRemovedImage } from '@/services/reader/clips/attachmentClips';
 import { createId } from '@/utils/common/createId';
 
 import {
@@ -53,7 +54,11 @@ function getText({ content }: Annotation): string | null {
 
 /** Holds the annotations of the open pages and the undo history of one open item. */
 export function createAnnotationEditor(
-  { database, annotationWriter }: Pick<Account, 'database' | 'annotationWriter'>,
+  {
+    database,
+    annotationWriter,
+    removedAttachmentIds,
+  }: Pick<Account, 'database' | 'annotationWriter' | 'removedAttachmentIds'>,
   itemId: string,
   baseAnnotations: Annotation[] = [],
   initialPageOrder = NUMBERED_PAGE_ORDER,
@@ -109,7 +114,11 @@ export function createAnnotationEditor(
     }
   }
 
-  function saveChange(change: AnnotationChange, history: History): void {
+  function saveChange(edit: AnnotationChange, history: History): void {
+    const added = edit.added.map((annotation) =>
+      omitRemovedImage(annotation, removedAttachmentIds),
+    );
+    const change = { ...edit, added };
     annotationWriter.saveChange(itemId, change);
     concurrentChangesByPage.get(change.pageId)?.push(change);
     store.setState({ history });

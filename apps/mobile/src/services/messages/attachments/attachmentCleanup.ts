@@ -6,6 +6,7 @@ import {
   listStoredAttachments,
 } from '@/database/messages/attachmentRepository';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
+import { selectRemovedAttachmentIds } from '@/database/reader/clipRepository';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { removeExportFile } from '@/services/common/exportFiles';
@@ -35,6 +36,8 @@ export async function removeRevokedAttachments(context: AccountContext): Promise
   const { database, adapters } = context;
   const revoked = await listRevokedAttachments(database);
   if (revoked.length === 0) return [];
+  for (const { id } of await selectRemovedAttachmentIds(database))
+    context.removedAttachmentIds.add(id);
   await removeUnusedImages(context, await database.runTransaction(removeAttachmentClipImages));
   const revokedIds = revoked.map(({ id }) => id);
   const referencedKeys = await database.runTransaction((transaction) =>

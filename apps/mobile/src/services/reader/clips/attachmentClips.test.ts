@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listStoredAttachments } from '@/database/messages/attachmentRepository';
 import { listItemAnnotations, saveAnnotationChange } from '@/database/reader/annotationRepository';
+import { createAnnotationEditor } from '@/screens/reader/editing/annotationEditor';
 import { getImageFile } from '@/services/common/filePaths';
 import { storeImage } from '@/services/reader/annotations/annotationImages';
 import { createAnnotationSnapshot } from '@/services/reader/annotations/annotationSnapshot';
@@ -32,6 +33,7 @@ async function clipWorksheet(itemType = 'attachment') {
     notebookId,
     fileKey,
     source,
+    clip: added[0],
     readClip: async () => (await listItemAnnotations(account.database, notebookId))[0].content,
     getImageSize: () => account.adapters.files.getSize(getImageFile(account, fileKey).path),
     waitForCleanup: () =>
@@ -51,6 +53,21 @@ it("deletes a clip's image and keeps its reference when the attachment is remove
 
   expect(await scenario.readClip()).toEqual({ kind: 'clip', ...RECT, source: scenario.source });
   expect(await scenario.getImageSize()).toBeNull();
+});
+
+it("does not restore a removed attachment's image when a clip's deletion is undone", async () => {
+  const scenario = await clipWorksheet();
+  const editor = createAnnotationEditor(scenario.account, scenario.notebookId);
+  editor.removeAnnotations(0, [scenario.clip]);
+  await scenario.account.annotationWriter.flush();
+  scenario.removeMessage(scenario.message);
+  await scenario.account.classroomSync.catchUp();
+  await scenario.waitForCleanup();
+
+  editor.revertChange('undo');
+  await scenario.account.annotationWriter.flush();
+
+  expect(await scenario.readClip()).toEqual({ kind: 'clip', ...RECT, source: scenario.source });
 });
 
 it("keeps a clip's image when the student leaves the class", async () => {

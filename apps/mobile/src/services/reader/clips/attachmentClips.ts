@@ -18,6 +18,13 @@ export function omitAttachmentImage<Value extends Annotation>(annotation: Value)
   return { ...annotation, content: omit(content, ['fileKey']) };
 }
 
+/** An undo or a paste can add a clip after the removal of its attachment. */
+export function omitRemovedImage(annotation: Annotation, removedAttachmentIds: Set<string>) {
+  const { content } = annotation;
+  const isRemoved = content.kind === 'clip' && removedAttachmentIds.has(content.source.itemId);
+  return isRemoved ? omitAttachmentImage(annotation) : annotation;
+}
+
 /** Turns the clips of removed attachments into placeholders, and returns their former image keys. */
 export async function removeAttachmentClipImages(transaction: Queryable): Promise<string[]> {
   const clips = await listClipsOfRemovedAttachments(transaction);

@@ -17,7 +17,7 @@ export async function createPdfClip(
   uri: string,
   pageSize: PageSize,
 ): Promise<UnplacedClip> {
-  const { pdfInspector, photos } = context.adapters;
+  const { pdfInspector, photos, filePicker } = context.adapters;
   const { x, y, width, height } = source.region;
   const pageHeight = (PAGE_WIDTH_UNITS * pageSize.height) / pageSize.width;
   const crop = {
@@ -27,6 +27,8 @@ export async function createPdfClip(
     bottom: (y + height) / pageHeight,
   };
   const pageUri = await pdfInspector.renderPage(uri, source.pageIndex, CLIP_PAGE_LONG_SIDE_PIXELS);
-  const { bytes } = await photos.renderToBytes(pageUri, { ...IMAGE_OPTIONS, crop });
+  const { bytes } = await photos
+    .renderToBytes(pageUri, { ...IMAGE_OPTIONS, crop })
+    .finally(() => filePicker.releaseTemporaryFile(pageUri));
   return { source, fileKey: await storeImage(context, bytes) };
 }
