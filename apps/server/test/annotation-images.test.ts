@@ -72,6 +72,11 @@ async function getDownloadStatus(user: TestUser, key: string) {
   return (await server.createClient(user).get(`/files/${key}`)).status;
 }
 
+async function exportAccount(user: TestUser) {
+  const request = server.createClient(user).get('/account/export').responseType('blob');
+  return JSZip.loadAsync((await request.expect(200)).body);
+}
+
 async function countImagesInQuota() {
   return Math.floor((await getUsedBytes(server, room.member)) / IMAGE_BYTES);
 }
@@ -173,8 +178,7 @@ describe("a picture's image", () => {
   it("is in the account's export", async () => {
     const { fileKey } = await createPicture();
 
-    const request = server.createClient(room.member).get('/account/export').responseType('blob');
-    const zip = await JSZip.loadAsync((await request.expect(200)).body);
+    const zip = await exportAccount(room.member);
 
     expect(Object.keys(zip.files)).toContain(`files/image ${fileKey}.jpg`);
   });
@@ -238,6 +242,34 @@ describe("an attachment's image", () => {
     await room.requestSubmission(room.member, homework, corrected).expect(201);
   });
 
+  async function withdrawReturnedHomework() {
+    const homeworkKey = await uploadImage(room.teacher);
+    const correctionKey = await uploadImage(room.teacher);
+    const fields = { attachments: buildAttachments(homeworkKey) };
+    const homework = await room.sendHomework({}, fields);
+    const submission = await room.submitHomework(room.member, homework, fields);
+    const corrected = { attachments: buildAttachments(homeworkKey, correctionKey) };
+    await room.requestReturn(submission, corrected).expect(201);
+    await room.removeMessage(homework);
+    return { homeworkKey, correctionKey };
+  }
+
+  it('is unreadable through a submission or a return after its homework is withdrawn', async () => {
+    const { homeworkKey, correctionKey } = await withdrawReturnedHomework();
+
+    expect(await getDownloadStatus(room.member, homeworkKey)).toBe(404);
+    expect(await getDownloadStatus(room.member, correctionKey)).toBe(200);
+  });
+
+  it("is not in the student's export after its homework is withdrawn", async () => {
+    const { homeworkKey, correctionKey } = await withdrawReturnedHomework();
+
+    const paths = Object.keys((await exportAccount(room.member)).files);
+
+    expect(paths).not.toContain(`files/image ${homeworkKey}.jpg`);
+    expect(paths).toContain(`files/image ${correctionKey}.jpg`);
+  });
+
   it("cannot be taken from a classmate's submission", async () => {
     const homework = await room.sendHomework();
     const fields = { attachments: buildAttachments(await uploadImage(room.member)) };
@@ -260,4 +292,33 @@ describe("an attachment's image", () => {
 
     await expect(server.storage.readObject(fileKey)).rejects.toThrow();
   });
+});
+
+it("exports a notebook's pages, pictures, text boxes and clips", async () => {
+  const { itemId, picture } = await createPicture();
+  const rect = { x: 0, y: 0, width: 100, height: 100 };
+  const source = { itemType: 'book', itemId, pageIndex: 0, region: rect, title: '', pageLabel: '' };
+  const contents = [
+    { kind: 'text', ...rect, text: 'Rain', fontSize: 250, color: '#000000' },
+    { kind: 'clip', ...rect, source },
+  ];
+  const page = { sortKey: 'd0001', paper: 'ruled', isDeleted: false };
+  const pageId = `${itemId}:${randomUUID()}`;
+  for (const content of contents) {
+    const data = { ...picture.data, content };
+    await pushChange(room.member, { ...picture, id: randomUUID(), data });
+  }
+  await pushChange(room.member, { type: 'notebookPage', id: pageId, itemId, data: page });
+
+  const text = await (await exportAccount(room.member)).file('library.jsonl')!.async('string');
+
+  const records = text
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(records.find(({ id }) => id === pageId).data).toMatchObject(page);
+  expect(records.flatMap(({ data }) => data.content ?? [])).toEqual([
+    picture.data.content,
+    ...contents,
+  ]);
 });

@@ -40,6 +40,27 @@ export function isWithdrawnFile(
   return and(not(viewer.isTeacher), ne(message.kind, toLiteral('message')), exists(withdrawals))!;
 }
 
+/** A return's own pictures are also the teacher's, and they stay after a withdrawal. */
+function isHomeworkImage(
+  message: ColumnsOf<typeof messages, 'id'>,
+  file: ColumnsOf<typeof files, 'key'>,
+): SQL {
+  const homeworkAttachment = alias(attachments, 'homework_attachment');
+  return exists(
+    queryBuilder
+      .select({ id: homeworkAttachment.id })
+      .from(submissionMessages)
+      .innerJoin(
+        homeworkAttachment,
+        eq(homeworkAttachment.messageId, submissionMessages.homeworkId),
+      )
+      .innerJoin(attachmentImages, eq(attachmentImages.attachmentId, homeworkAttachment.id))
+      .where(
+        and(eq(submissionMessages.messageId, message.id), eq(attachmentImages.fileKey, file.key)),
+      ),
+  );
+}
+
 function isAnnotatedBy(userId: SQLWrapper, attachment: ColumnsOf<typeof attachments, 'id'>): SQL {
   return exists(
     queryBuilder
@@ -65,11 +86,15 @@ export function isAttachedForUser(
     .select({ id: attachmentImages.attachmentId })
     .from(attachmentImages)
     .where(eq(attachmentImages.fileKey, file.key));
+  const isWithdrawn = isWithdrawnFile(viewer, messages, file);
   const holdsFile = or(
-    and(eq(attachments.fileKey, file.key), not(isWithdrawnFile(viewer, messages, file))),
+    and(eq(attachments.fileKey, file.key), not(isWithdrawn)),
     eq(attachments.snapshotKey, file.key),
     // Unlike `in`, an array lets PostgreSQL use an index for each of the three alternatives.
-    sql`${attachments.id} = any(array${showingAttachmentIds})`,
+    and(
+      sql`${attachments.id} = any(array${showingAttachmentIds})`,
+      not(and(isWithdrawn, isHomeworkImage(messages, file))!),
+    ),
   );
   const hasAccess = or(
     isInAudience(viewer, messages),

@@ -10,6 +10,7 @@ import { libraryItems } from '../../database/schema/library.schema.js';
 import { attachmentImages, attachments, messages } from '../../database/schema/messages.schema.js';
 import { submissionMessages } from '../../database/schema/submissions.schema.js';
 import { threadMembers, threads } from '../../database/schema/threads.schema.js';
+import { isAttachedForUser } from '../access/attachment-access.sql.js';
 import { isProgressOfStudent, isReturnTo, isThreadOfUser } from './user-threads.sql.js';
 
 const attachmentList = sql<object[]>`(
@@ -148,7 +149,10 @@ export class AccountExportRepository {
       .leftJoin(attachmentImages, eq(attachmentImages.attachmentId, attachments.id))
       .innerJoin(messages, eq(messages.id, attachments.messageId))
       .where(isVisibleReturnTo(userId));
-    const isExported = or(eq(files.ownerId, userId), sql`${key} = any(array${returnedKeys})`);
+    // A return still refers to the files of withdrawn homework, which the student cannot read.
+    const isReadable = isAttachedForUser(files, sql`${userId}::uuid`);
+    const isReturned = and(sql`${key} = any(array${returnedKeys})`, isReadable);
+    const isExported = or(eq(files.ownerId, userId), isReturned);
     return this.database
       .select({
         key,
