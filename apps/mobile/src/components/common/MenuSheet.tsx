@@ -17,6 +17,13 @@ interface MenuSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClos
   items: MenuItem[];
 }
 
+/** Items can arrive while the menu is open, and a row that is being pressed must keep its action. */
+function getItemKey(items: MenuItem[], index: number): string {
+  const label = items[index]?.label;
+  const duplicateCount = items.slice(0, index).filter((item) => item.label === label).length;
+  return `${duplicateCount}:${label}`;
+}
+
 /** A list of actions or options. It calls `onClose` and then the chosen item's `onPress`. */
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   return (
@@ -24,7 +31,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
       <SettingsGroup>
         {items.map(({ isSelected, onPress, ...rowProps }, index) => (
           <SettingsRow
-            key={index}
+            key={getItemKey(items, index)}
             role={isSelected === undefined ? 'button' : 'radio'}
             aria-checked={isSelected}
             trailing={isSelected ? <Icon name="checkmark" color="primary" /> : null}
