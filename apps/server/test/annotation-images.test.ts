@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../src/common/limits.js';
 import { files } from '../src/database/schema/files.schema.js';
+import { AttachmentImagesRepository } from '../src/modules/classroom/messages/attachment-images.repository.js';
 import { FileCleanupService } from '../src/modules/files/file-cleanup.service.js';
 import { PASSWORD, setPassword } from './support/accounts.js';
 import { buildAttachment, useTestClassroom } from './support/classroom.js';
@@ -240,6 +241,23 @@ describe("an attachment's image", () => {
     await room.requestReturn(submission, corrected).expect(201);
 
     await room.requestSubmission(room.member, homework, corrected).expect(201);
+  });
+
+  it('passes from a submission to a return that does not list it', async () => {
+    const imageKey = await uploadImage(room.member);
+    const attachments = buildAttachments(imageKey);
+    const homework = await room.sendHomework();
+    const submission = await room.submitHomework(room.member, homework, { attachments });
+    const { key } = await createFile(server, {
+      ownerId: room.teacher.id,
+      kind: 'annotationSnapshot',
+    });
+    const corrected = [{ ...attachments[0]!, snapshotKey: key, imageKeys: [] }];
+
+    const { body } = await room.requestReturn(submission, { attachments: corrected }).expect(201);
+
+    const repository = server.app.get(AttachmentImagesRepository);
+    expect(await repository.findAttachmentKeys([body.attachments[0].id])).toEqual([imageKey]);
   });
 
   async function withdrawReturnedHomework() {

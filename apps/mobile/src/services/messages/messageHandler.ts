@@ -7,7 +7,10 @@ import { findItem } from '@/database/library/libraryRepository';
 import { storeAttachments } from '@/database/messages/attachmentRepository';
 import { listMessages, upsertMessages, type Message } from '@/database/messages/messageRepository';
 import type { Thread } from '@/database/messages/threadRepository';
-import { listOwnImageKeys } from '@/database/reader/annotationImageRepository';
+import {
+  listOwnImageKeys,
+  listOwnImageKeysOnMessage,
+} from '@/database/reader/annotationImageRepository';
 import { messages } from '@/database/schema/classroom';
 import type { AttachmentContent } from '@/database/schema/messaging';
 import { discardQueueEntry, enqueueSend } from '@/database/sync/sendQueueRepository';
@@ -132,10 +135,29 @@ async function listImageFiles(transaction: Queryable, message: OutgoingMessage) 
   return ownKeys.map((key) => getImageFile(message, key));
 }
 
-export async function enqueueMessage(
+/**
+ * A submitted snapshot can name any key, so a return lists only the images of the corrections. The
+ * server adds those that the submission carried.
+ */
+async function restrictReturnImages(
   transaction: Queryable,
   message: OutgoingMessage,
+): Promise<OutgoingMessage> {
+  const { id, submission } = message;
+  if (!submission || submission.id === id) return message;
+  const correctionKeys = await listOwnImageKeysOnMessage(transaction, submission.id);
+  const attachments = message.attachments.map((attachment) => ({
+    ...attachment,
+    imageKeys: attachment.imageKeys && intersection(attachment.imageKeys, correctionKeys),
+  }));
+  return { ...message, attachments };
+}
+
+export async function enqueueMessage(
+  transaction: Queryable,
+  outgoing: OutgoingMessage,
 ): Promise<void> {
+  const message = await restrictReturnImages(transaction, outgoing);
   return enqueueSend(transaction, messageHandler, {
     id: message.id,
     partitionKey: message.thread.id,

@@ -234,6 +234,38 @@ describe('returnSubmission', () => {
     expect(await readQueuedNotes(context)).toEqual(['Answer', 'Correction']);
   });
 
+  it("lists the corrections' images, and no key that only the submitted snapshot names", async () => {
+    const submittedPages = { ...BOOK_PAGES, id: randomUUID(), snapshotKey: randomUUID() };
+    const context = await setUp([createSubmission(2, { attachments: [submittedPages] })]);
+    const [privateKey, unknownKey, correctionKey] = [randomUUID(), randomUUID(), randomUUID()];
+    const createPicture = (fileKey: string) => ({
+      ...createNote(0, ''),
+      content: { kind: 'picture', x: 0, y: 0, width: 10, height: 10, fileKey },
+    });
+    const savePicture = (itemId: string, fileKey: string) =>
+      saveAnnotationChange(context.database, itemId, {
+        added: [createPicture(fileKey)],
+        removed: [],
+      });
+    const annotations = [privateKey, unknownKey].map((key) => ({
+      ...createPicture(key),
+      pageIndex: 0,
+    }));
+    await context.adapters.files.write(
+      getSnapshotPath(context, submittedPages.snapshotKey),
+      JSON.stringify({ version: 2, annotations }),
+    );
+    await savePicture('private-notebook', privateKey);
+    await savePicture(submittedPages.id, correctionKey);
+
+    await returnSubmission(context, (await listSubmissions(context.database, HOMEWORK.id))[0], {
+      text: '',
+    });
+
+    const [{ payload }] = await listQueueEntries(context.database, messageHandler);
+    expect(payload.attachments[0].imageKeys).toEqual([correctionKey]);
+  });
+
   it('removes the submission from the list to correct before the return is sent', async () => {
     const context = await setUp([createSubmission(2)]);
 

@@ -13,6 +13,14 @@ import { threads } from '../../../database/schema/threads.schema.js';
 export class AttachmentImagesRepository {
   constructor(private readonly database: Database) {}
 
+  async findAttachmentKeys(attachmentIds: string[]): Promise<string[]> {
+    const rows = await this.database
+      .selectDistinct({ key: attachmentImages.fileKey })
+      .from(attachmentImages)
+      .where(inArray(attachmentImages.attachmentId, attachmentIds));
+    return rows.map(({ key }) => key);
+  }
+
   /** Lists the images of the message `sourceId` and, for homework, of its returns to the user. */
   async findReceivedKeys(userId: string, sourceId: string): Promise<string[]> {
     const answers = await this.database

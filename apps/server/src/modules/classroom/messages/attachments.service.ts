@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { difference, uniq } from 'es-toolkit';
+import { difference, union, uniq } from 'es-toolkit';
 import { ApiException } from '../../../common/errors/api-exception.js';
 import { BooksRepository } from '../../catalog/books.repository.js';
 import { createRejectionError } from '../../files/file-errors.js';
@@ -32,10 +32,20 @@ export class AttachmentsService {
     const attachments: NewAttachment[] = [];
     for (const [position, request] of requests.entries()) {
       const attachment = await this.verifyAttachment(senderId, request, source);
-      const imageKeys = await this.verifyImages(senderId, request, source);
+      const imageKeys = union(
+        await this.verifyImages(senderId, request, source),
+        await this.findSubmittedImageKeys(request, source),
+      );
       attachments.push({ position, ...attachment, imageKeys });
     }
     return attachments;
+  }
+
+  /** A return inherits these images, because its sender cannot verify the keys in the submitted snapshot. */
+  private async findSubmittedImageKeys(request: AttachmentRequest, source?: Message) {
+    if (source?.kind !== 'submission' || !request.snapshotKey) return [];
+    const submitted = source.attachments.filter(({ itemId }) => itemId === request.itemId);
+    return this.images.findAttachmentKeys(submitted.map(({ id }) => id));
   }
 
   private async verifyImages(senderId: string, request: AttachmentRequest, source?: Message) {
