@@ -15,6 +15,7 @@ import { getAccountFilePath, getBackupKey } from '@/services/common/filePaths';
 import { getHandoutPath } from '@/services/library/itemFiles';
 import {
   parseAnnotationSnapshot,
+  type ParseOptions,
   type Snapshot,
 } from '@/services/reader/annotations/annotationSnapshot';
 import { UserError } from '@/utils/common/userError';
@@ -38,10 +39,12 @@ export function isBookLink({ type, snapshotKey }: AttachmentContent): boolean {
 export async function readSnapshot(
   context: AccountContext,
   { snapshotKey }: Pick<AttachmentContent, 'snapshotKey'>,
+  options?: ParseOptions,
 ): Promise<Snapshot> {
   if (!snapshotKey) return { annotations: [] };
   return parseAnnotationSnapshot(
     await context.adapters.files.readText(getSnapshotPath(context, snapshotKey)),
+    options,
   );
 }
 

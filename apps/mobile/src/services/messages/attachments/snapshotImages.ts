@@ -26,7 +26,8 @@ export async function listSnapshotImageKeys(
   const cachedList = (await files.getSize(listPath)) ? await files.readText(listPath) : '';
   if (isJSON(cachedList)) return JSON.parse(cachedList) as string[];
   try {
-    const imageKeys = listImageKeys((await readSnapshot(context, { snapshotKey })).annotations);
+    const { annotations } = await readSnapshot(context, { snapshotKey }, { isImagesOnly: true });
+    const imageKeys = listImageKeys(annotations);
     await files.write(listPath, JSON.stringify(imageKeys));
     return imageKeys;
   } catch (error) {

@@ -5,7 +5,11 @@ import { gzipSync } from 'node:zlib';
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { createTestContext } from '@test/testAccount';
 
-import { createAnnotationSnapshot, parseAnnotationSnapshot } from './annotationSnapshot';
+import {
+  createAnnotationSnapshot,
+  parseAnnotationSnapshot,
+  PART_MAX_BYTES,
+} from './annotationSnapshot';
 
 const STROKE = { kind: 'pen', color: '#1D4ED8', width: 38, points: [10, 20, 50] };
 
@@ -56,11 +60,45 @@ describe('a snapshot above the plain size', () => {
     expect((await parseAnnotationSnapshot(snapshot)).annotations).toEqual(added);
   });
 
-  it('is rejected when its parts together exceed the decompressed size limit', async () => {
-    const json = `[${' '.repeat(LIMITS.annotationSnapshotMaxDecompressedBytes / 2)}]`;
-    const part = gzipSync(json, { level: 1 }).toString('base64');
+  function compressJson(json: string) {
+    return gzipSync(json, { level: 1 }).toString('base64');
+  }
 
-    const parsing = parseAnnotationSnapshot(JSON.stringify({ version: 3, parts: [part, part] }));
+  it.each([
+    ['size', `[${' '.repeat(PART_MAX_BYTES)}]`, 'exceeds maxBytes'],
+    ['annotation count', JSON.stringify(Array(100_001).fill(0)), 'too_big'],
+  ])('is rejected when one part exceeds the %s limit', async (_limit, json, expectedMessage) => {
+    const parts = [compressJson(json)];
+
+    await expect(
+      parseAnnotationSnapshot(JSON.stringify({ version: 3, parts })),
+    ).rejects.toMatchObject({
+      cause: { message: expect.stringContaining(expectedMessage) },
+    });
+  });
+
+  it('keeps only pictures, and skips the other parts, with isImagesOnly', async () => {
+    const content = { kind: 'picture', x: 0, y: 0, width: 1, height: 1, fileKey: randomUUID() };
+    const entries = [createAnnotation(), createAnnotation(content)].map((entry) => ({
+      ...entry,
+      pageIndex: 2,
+    }));
+    const parts = ['invalid JSON', JSON.stringify(entries)].map(compressJson);
+
+    const snapshot = await parseAnnotationSnapshot(JSON.stringify({ version: 3, parts }), {
+      isImagesOnly: true,
+    });
+
+    expect(snapshot.annotations).toMatchObject([{ content }]);
+  });
+
+  it('is rejected when its parts together exceed the decompressed size limit', async () => {
+    const json = `[${' '.repeat(PART_MAX_BYTES - 2)}]`;
+    const partCount =
+      Math.floor(LIMITS.annotationSnapshotMaxDecompressedBytes / PART_MAX_BYTES) + 1;
+    const parts = Array(partCount).fill(compressJson(json));
+
+    const parsing = parseAnnotationSnapshot(JSON.stringify({ version: 3, parts }));
 
     await expect(parsing).rejects.toMatchObject({
       cause: { message: expect.stringContaining('exceeds maxBytes') },

@@ -23,13 +23,18 @@ const PLAIN_VERSION = 2;
 const COMPRESSED_VERSION = 3;
 /** About one full page. A smaller snapshot stays plain, so that an older app opens it. */
 const PLAIN_MAX_BYTES = 256 * 1024;
+/** The size limit of a whole snapshot in release 1.0.0, so every page from then fits in a part. */
+export const PART_MAX_BYTES = 10 * 1024 ** 2;
+/** More than `PART_MAX_BYTES` of valid annotations can hold. */
+const PART_MAX_ANNOTATIONS = 100_000;
 const VERSION_1_KINDS = ['pen', 'highlighter', 'note'];
 
 const headerSchema = z.object({ version: z.int().min(1) });
 // A sent copy has numbered pages, so a snapshot names each page by its index in the copy.
-const annotationsSchema = z.array(
-  annotationSchema.omit({ pageId: true }).extend({ pageIndex: pageIndexSchema }),
-);
+const snapshotAnnotationSchema = annotationSchema
+  .omit({ pageId: true })
+  .extend({ pageIndex: pageIndexSchema });
+const entriesSchema = z.array(z.unknown()).max(PART_MAX_ANNOTATIONS);
 const papersSchema = z.object({
   papers: z.array(z.enum(PAPERS)).optional(),
 });
@@ -37,14 +42,19 @@ const compressedSchema = papersSchema.extend({
   /** Each page's annotations, compressed on their own. */
   parts: z.array(z.string()).max(LIMITS.bookMaxPages),
 });
-const plainSchema = papersSchema.extend({ annotations: annotationsSchema });
+const plainSchema = papersSchema.extend({ annotations: entriesSchema });
 
-type SnapshotAnnotation = z.infer<typeof annotationsSchema>[number];
+type SnapshotAnnotation = z.infer<typeof snapshotAnnotationSchema>;
 
 export interface Snapshot {
   annotations: Annotation[];
   /** Each page's paper, when the pages of a notebook differ in it. */
   papers?: Paper[];
+}
+
+export interface ParseOptions {
+  /** Keeps only the annotations that show an image, and parses no part that has none. */
+  isImagesOnly?: boolean;
 }
 
 export interface SnapshotOptions {
@@ -93,6 +103,7 @@ async function encodePages(
       .concat(await listPageAnnotations(database, itemId, pageId))
       .map((annotation) => ({ ...omit(omitAttachmentImage(annotation), ['pageId']), pageIndex }));
     const bytes = new TextEncoder().encode(JSON.stringify(annotations));
+    assertSendable(bytes.length, PART_MAX_BYTES);
     sizeBytes += bytes.length;
     assertSendable(sizeBytes, LIMITS.annotationSnapshotMaxDecompressedBytes);
     parts.push(compressPart(bytes));
@@ -120,20 +131,24 @@ export async function createAnnotationSnapshot(
   return snapshot;
 }
 
-function addPageIds(annotations: SnapshotAnnotation[]): Annotation[] {
-  return annotations.map(({ pageIndex, ...annotation }) => ({
-    ...annotation,
-    pageId: String(pageIndex),
-  }));
+/** Throws at the first invalid entry, where an array schema would collect an issue for each. */
+function parseAnnotations(entries: unknown[], { isImagesOnly }: ParseOptions): Annotation[] {
+  return entries.flatMap((entry) => {
+    const { pageIndex, ...annotation } = snapshotAnnotationSchema.parse(entry);
+    if (isImagesOnly && !('fileKey' in annotation.content)) return [];
+    return { ...annotation, pageId: String(pageIndex) };
+  });
 }
 
-async function decodeParts(parts: string[]): Promise<Annotation[]> {
+async function decodeParts(parts: string[], options: ParseOptions): Promise<Annotation[]> {
   const pages: Annotation[][] = [];
   let remainingBytes: number = LIMITS.annotationSnapshotMaxDecompressedBytes;
   for (const part of parts) {
-    const bytes = decompressPart(part, remainingBytes);
+    const bytes = decompressPart(part, Math.min(remainingBytes, PART_MAX_BYTES));
     remainingBytes -= bytes.length;
-    pages.push(addPageIds(annotationsSchema.parse(JSON.parse(new TextDecoder().decode(bytes)))));
+    const json = new TextDecoder().decode(bytes);
+    if (!options.isImagesOnly || json.includes('"fileKey"'))
+      pages.push(parseAnnotations(entriesSchema.parse(JSON.parse(json)), options));
     // Lets touches and rendering run between pages.
     await delay(0);
   }
@@ -141,17 +156,20 @@ async function decodeParts(parts: string[]): Promise<Annotation[]> {
 }
 
 /** Validates a snapshot from another device. It rejects with a `UserError` when it is unusable. */
-export async function parseAnnotationSnapshot(snapshot: string): Promise<Snapshot> {
+export async function parseAnnotationSnapshot(
+  snapshot: string,
+  options: ParseOptions = {},
+): Promise<Snapshot> {
   try {
     const json: unknown = JSON.parse(snapshot);
     const { version } = headerSchema.parse(json);
     if (version <= PLAIN_VERSION) {
       const { annotations, papers } = plainSchema.parse(json);
-      return { annotations: addPageIds(annotations), papers };
+      return { annotations: parseAnnotations(annotations, options), papers };
     }
     if (version === COMPRESSED_VERSION) {
       const { parts, papers } = compressedSchema.parse(json);
-      return { annotations: await decodeParts(parts), papers };
+      return { annotations: await decodeParts(parts, options), papers };
     }
   } catch (cause) {
     throw new UserError(
