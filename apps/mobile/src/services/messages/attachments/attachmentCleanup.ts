@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Queryable } from '@/database/database';
 import {
   deleteStoredAttachment,
@@ -6,7 +8,9 @@ import {
   listStoredAttachments,
 } from '@/database/messages/attachmentRepository';
 import { getDraftsByThreadId } from '@/database/messages/draftRepository';
+import { findMessage, listMessages } from '@/database/messages/messageRepository';
 import { selectRemovedAttachmentIds } from '@/database/reader/clipRepository';
+import { messages } from '@/database/schema/classroom';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
 import type { AccountContext } from '@/services/common/accountContext';
 import { removeExportFile } from '@/services/common/exportFiles';
@@ -31,6 +35,15 @@ async function getReferencedKeys(transaction: Queryable, ignoredIds: string[] = 
   ]);
 }
 
+/** Lists the snapshots of the submissions and returns of `messageId`, if it is withdrawn homework. */
+async function listWithdrawnSnapshotKeys(database: Queryable, messageId: string) {
+  if (!(await findMessage(database, messageId))?.removed) return [];
+  const isAnswer = sql`${messages.data} ->> '$.submission.homeworkId' = ${messageId}`;
+  return (await listMessages(database, isAnswer))
+    .flatMap(({ attachments }) => attachments)
+    .flatMap(({ snapshotKey }) => snapshotKey ?? []);
+}
+
 /** Removes the files of attachments that the user has lost access to, and returns their IDs. */
 export async function removeRevokedAttachments(context: AccountContext): Promise<string[]> {
   const { database, adapters } = context;
@@ -43,14 +56,18 @@ export async function removeRevokedAttachments(context: AccountContext): Promise
   const referencedKeys = await database.runTransaction((transaction) =>
     getReferencedKeys(transaction, revokedIds),
   );
-  for (const { id, data } of revoked) {
+  for (const { id, messageId, data } of revoked) {
     const imageKeys = await listSnapshotImageKeys(context, data.snapshotKey);
     for (const { key, path } of listAttachmentFiles(context, data)) {
       if (referencedKeys.has(key)) continue;
       await adapters.files.remove(path);
       await adapters.files.remove(`${path}.part`);
     }
-    await removeUnusedImages(context, imageKeys);
+    await removeUnusedImages(
+      context,
+      imageKeys,
+      await listWithdrawnSnapshotKeys(database, messageId),
+    );
     await removeExportFile(context, data.title);
     // Last, so that an interrupted removal is repeated.
     await deleteStoredAttachment(database, id);

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { storeAttachments } from '@/database/messages/attachmentRepository';
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import type { Annotation } from '@/database/schema/annotations';
 import { getQueuedFileKeys } from '@/database/sync/sendQueueRepository';
@@ -11,6 +12,7 @@ import { createId } from '@/utils/common/createId';
 import { createAttachmentScenario } from '@test/attachmentScenario';
 import { createAttachment } from '@test/fakeMessageServer';
 
+import { getSnapshotPath } from './attachmentFiles';
 import { removeUnusedImages, startImagePrefetch } from './imageStorage';
 
 function createPicture(fileKey: string): Annotation {
@@ -38,7 +40,7 @@ async function openPictureAttachment() {
   scenario.server.filesByKey.set(snapshotKey, Buffer.from(JSON.stringify(snapshot)));
   scenario.server.filesByKey.set(imageKey, Buffer.from('jpeg'));
   const { message } = await scenario.openAttachment(createAttachment({ snapshotKey }));
-  return { ...scenario, message, imageKey };
+  return { ...scenario, message, imageKey, snapshotKey };
 }
 
 it('removes only the images that no annotation shows', async () => {
@@ -73,6 +75,32 @@ it("fetches a downloaded attachment's images before their page is opened", async
 it('removes the image of a message that the teacher removed', async () => {
   const { server, account, message, imageKey } = await openPictureAttachment();
   await downloadImage(account, imageKey);
+
+  server.saveMessage({ ...message, removed: true, text: '', attachments: [] });
+  await account.classroomSync.catchUp();
+
+  await waitFor(async () => expect(await isImageStored(account, imageKey)).toBe(false));
+});
+
+it('removes the image of withdrawn homework although a submission shows it', async () => {
+  const { server, account, message, imageKey, snapshotKey } = await openPictureAttachment();
+  await downloadImage(account, imageKey);
+  const { files } = account.adapters;
+  const [id, submittedKey] = [createId(), createId()];
+  const submission = {
+    ...message,
+    id,
+    kind: 'submission' as const,
+    attachments: [createAttachment({ type: 'notebook', fileKey: null, snapshotKey: submittedKey })],
+    submission: { id, homeworkId: message.id, homeworkTitle: 'Rain', submittedAt: message.sentAt },
+  };
+  server.saveMessage(submission);
+  await account.classroomSync.catchUp();
+  await storeAttachments(account.database, submission);
+  await files.write(
+    getSnapshotPath(account, submittedKey),
+    await files.readText(getSnapshotPath(account, snapshotKey)),
+  );
 
   server.saveMessage({ ...message, removed: true, text: '', attachments: [] });
   await account.classroomSync.catchUp();

@@ -34,11 +34,13 @@ async function getShownKeys(context: AccountContext, cache: ImageKeysBySnapshot 
 
 /**
  * Removes the images that nothing shows or sends. Without `candidateKeys` it considers them all,
- * which is safe only at start-up: the undo history and the clipboard also refer to images.
+ * which is safe only at start-up: the undo history and the clipboard also refer to images. The
+ * snapshots in `ignoredSnapshotKeys` do not keep an image.
  */
 export async function removeUnusedImages(
   context: AccountContext,
   candidateKeys?: string[],
+  ignoredSnapshotKeys: string[] = [],
 ): Promise<void> {
   const { files } = context.adapters;
   const directoryPath = getImageDirectoryPath(context);
@@ -46,7 +48,10 @@ export async function removeUnusedImages(
     .map((fileName) => ({ fileName, key: fileName.split('.')[0]! }))
     .filter(({ key }) => candidateKeys?.includes(key) ?? true);
   if (candidates.length === 0) return;
-  const shownKeys = await getShownKeys(context);
+  const shownKeys = await getShownKeys(
+    context,
+    new Map(ignoredSnapshotKeys.map((key) => [key, []])),
+  );
   const queuedKeys = await getQueuedFileKeys(context.database);
   for (const { fileName, key } of candidates) {
     if (!shownKeys.has(key) && !queuedKeys.has(key))
