@@ -79,7 +79,7 @@ export function Reader({
   const { addPage, offerPage } = useAddPage(itemId, showAddedPage);
   const onTurnPastEnd = itemType === 'notebook' ? offerPage : undefined;
   useClipRefresh(editor);
-  usePendingClip(pane, camera, showAddedPage);
+  usePendingClip(pane, camera, reloadDocument, goToPage);
 
   async function jumpToPage(targetIndex: number): Promise<void> {
     await savePosition(targetIndex);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { insertNotebookPage } from '@/database/library/notebookPageRepository';
+import { insertNotebookPage, listNotebookPages } from '@/database/library/notebookPageRepository';
 import { listPageAnnotations } from '@/database/reader/annotationRepository';
 import { useAccount } from '@/hooks/common/useAccount';
 import { showErrorToast } from '@/hooks/common/useAction';
@@ -24,29 +24,37 @@ function getPageHeight({ getDocument }: PaneContext): number {
 }
 
 /** Tries the open page and the next one, and then inserts a page. A full notebook uses the open one. */
-async function allocateClipRect(account: Account, pane: PaneContext, region: Size) {
+export async function allocateClipRect(account: Account, pane: PaneContext, region: Size) {
   const { database, annotationWriter } = account;
-  const { pageIds } = pane.getDocument();
-  const openIndex = pane.getPageIndex();
+  const shownIndex = pane.getPageIndex();
+  const shownId = pane.getDocument().pageIds[shownIndex];
   const pageHeight = getPageHeight(pane);
   await annotationWriter.flush();
-  for (const [offset, pageId] of pageIds.slice(openIndex, openIndex + 2).entries()) {
+  // The database can have a pulled order that the pane has not applied yet.
+  const pageIds = (await listNotebookPages(database, pane.itemId)).map(({ id }) => id);
+  const storedIndex = pageIds.findIndex((pageId) => pageId === shownId);
+  const openIndex = storedIndex >= 0 ? storedIndex : Math.min(shownIndex, pageIds.length - 1);
+  for (const pageId of pageIds.slice(openIndex, openIndex + 2)) {
     const annotations = await listPageAnnotations(database, pane.itemId, pageId);
     const contents = annotations.map(({ content }) => content);
     const rect = findClipRect(region, pageHeight, contents);
-    if (rect) return { pageIndex: openIndex + offset, rect };
+    if (rect) return { pageId, rect };
   }
   const page = await database.runTransaction((transaction) =>
     insertNotebookPage(transaction, pane.itemId, { pageId: createId(), pageIndex: openIndex + 1 }),
   );
-  return { pageIndex: page?.pageIndex ?? openIndex, rect: getTopClipRect(region, pageHeight) };
+  return {
+    pageId: page?.pageId ?? pageIds[openIndex] ?? '',
+    rect: getTopClipRect(region, pageHeight),
+  };
 }
 
-/** Adds the clip that another pane sent. `showPage` reloads the document, which may have a new page. */
+/** Adds the clip that another pane sent. `reloadDocument` applies a page that this inserts. */
 export function usePendingClip(
   pane: PaneContext,
   camera: Camera,
-  showPage: (pageIndex: number) => Promise<void>,
+  reloadDocument: () => Promise<void>,
+  goToPage: (pageIndex: number) => void,
 ) {
   const account = useAccount();
   const { updatePane } = useWorkspace();
@@ -54,8 +62,11 @@ export function usePendingClip(
 
   const addClip = useEffectEvent(async (clip: UnplacedClip) => {
     updatePane(paneId, { pendingClip: undefined });
-    const { pageIndex, rect } = await allocateClipRect(account, pane, clip.source.region);
-    await showPage(pageIndex);
+    const { pageId, rect } = await allocateClipRect(account, pane, clip.source.region);
+    await reloadDocument();
+    const pageIndex =
+      pane.editor.store.getState().pageOrder.findPageIndex(pageId) ?? pane.getPageIndex();
+    goToPage(pageIndex);
     pane.editor.addAnnotations(pageIndex, [{ kind: 'clip', ...clip, ...rect }]);
     // A notebook's pages are never paired, so a page's index is that of its spread.
     const centerY = (rect.y + rect.height / 2) / getPageHeight(pane);

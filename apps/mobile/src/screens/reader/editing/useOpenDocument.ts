@@ -47,16 +47,23 @@ export function useOpenDocument(
     if (itemType !== 'notebook') return;
     // A pull can have changed the pages since `initialDocument` was read.
     reloadDocument().catch(showErrorToast);
+    let isReloadDeferred = false;
+    async function deferReload(): Promise<void> {
+      isReloadDeferred = true;
+      await editor.pageOrderLock.waitForRelease();
+      isReloadDeferred = false;
+      await reloadDocument();
+    }
     return account.database.subscribe((tableNames) => {
+      // A reload for a local write, to any notebook, would apply the deferred order too.
+      if (isReloadDeferred) return;
       if (!PAGE_TABLE_NAMES.some((name) => tableNames.has(name))) return;
       // Only a pull writes its cursor together with pages.
       const isPulled = tableNames.has(getTableName(syncState));
       // Only an annotation that restores its page leaves `notebooks` unchanged. A pull deleted that
       // page, so a reload would apply the rest of the pulled order too.
       const isRestored = !tableNames.has(getTableName(notebooks));
-      const release =
-        isPulled || isRestored ? editor.pageOrderLock.waitForRelease() : Promise.resolve();
-      release.then(reloadDocument).catch(showErrorToast);
+      (isPulled || isRestored ? deferReload() : reloadDocument()).catch(showErrorToast);
     });
   }, [account, editor, itemType, reloadDocument]);
 
