@@ -37,6 +37,13 @@ it('lists a page whose annotations have no time', async () => {
   expect(await listPageIdsAnnotatedSince(database, itemId, 1000)).toEqual(['3']);
 });
 
+it('lists a page that has an old annotation and one without a time', async () => {
+  await insertNote('3', 5);
+  await insertNote('3', null);
+
+  expect(await listPageIdsAnnotatedSince(database, itemId, 1000)).toEqual(['3']);
+});
+
 it('leaves out a deleted page', async () => {
   await insertNote('3', 2000);
   await deleteNotebookPage(database, itemId, '3');

@@ -1,4 +1,4 @@
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/database';
 import { addPageIndexes, getPageOrder } from '@/database/library/pageOrder';
@@ -18,20 +18,18 @@ export async function getPageRevision(
 }
 
 /**
- * Lists, in order, the pages that were annotated at or after `sinceMs`. A page whose annotations
- * all lack `editedAt` may have been, so it is included.
+ * Lists, in order, the pages that were annotated at or after `sinceMs`. A page with an annotation
+ * that lacks `editedAt` may have been, so it is included.
  */
 export async function listPageIdsAnnotatedSince(
   database: Queryable,
   itemId: string,
-  sinceMs = -Infinity,
+  sinceMs = 0,
 ): Promise<string[]> {
+  const { editedAt } = annotations;
   const rows = await database
-    .select({ pageId: annotations.pageId, editedAt: max(annotations.editedAt) })
+    .selectDistinct({ pageId: annotations.pageId })
     .from(annotations)
-    .where(eq(annotations.itemId, itemId))
-    .groupBy(annotations.pageId);
-  return addPageIndexes(await getPageOrder(database, itemId), rows)
-    .filter(({ editedAt }) => editedAt === null || editedAt >= sinceMs)
-    .map(({ pageId }) => pageId);
+    .where(and(eq(annotations.itemId, itemId), or(isNull(editedAt), gte(editedAt, sinceMs))));
+  return addPageIndexes(await getPageOrder(database, itemId), rows).map(({ pageId }) => pageId);
 }
