@@ -124,8 +124,10 @@ it('opens a snapshot of version 1', async () => {
   expect(snapshot.annotations).toMatchObject([{ pageId: '4', content: STROKE }]);
 });
 
-it('reads the pageIndex of a version 1 snapshot as a page ID', () => {
-  expect(parseAnnotationSnapshot(createSnapshot({})).annotations).toMatchObject([{ pageId: '2' }]);
+it('reads the pageIndex of a version 1 snapshot as a page ID', async () => {
+  expect((await parseAnnotationSnapshot(createSnapshot({}))).annotations).toMatchObject([
+    { pageId: '2' },
+  ]);
 });
 
 it('returns null for an item without annotations', async () => {
