@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
@@ -22,7 +22,7 @@ export function SettingsGroup({ caption, footnote, children }: SettingsGroupProp
       )}
       <View style={styles.card}>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View style={styles.divider} />}
             {row}
           </Fragment>
