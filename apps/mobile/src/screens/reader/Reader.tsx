@@ -18,6 +18,7 @@ import { usePendingClip } from './clips/usePendingClip';
 import { StorageFailureBanner } from './editing/StorageFailureBanner';
 import { useOpenDocument } from './editing/useOpenDocument';
 import { HomeworkBar } from './homeworkBars/HomeworkBar';
+import { useInsertionSlots } from './insertion/useInsertionSlots';
 import { DownloadFailureBanner } from './pages/DownloadFailureBanner';
 import { UnreadablePageBanner } from './pages/UnreadablePageBanner';
 import { ReaderLayout } from './ReaderLayout';
@@ -75,6 +76,7 @@ export function Reader({
   const slotContext = { itemType, itemId, document, pageIndex, pageLabel, goToPage, jumpToPage };
   const slots = useReaderSlots(slotContext);
   const pane = usePaneContext(editor, slotContext);
+  const insertionSlots = useInsertionSlots({ pane, pageInfo, camera, settledZoom, pen: inks.pen });
   usePaneEvents(editor, slotContext);
   const { addPage, offerPage } = useAddPage(itemId, showAddedPage);
   const onTurnPastEnd = itemType === 'notebook' ? offerPage : undefined;
@@ -113,7 +115,7 @@ export function Reader({
       {slots.topBarButtons}
       <ReaderMenuButton
         title={document.title}
-        items={slots.menuItems ?? []}
+        items={[...(slots.menuItems ?? []), ...(insertionSlots.menuItems ?? [])]}
         onHideBars={() => workspace.store.setState({ areBarsHidden: true })}
       />
     </ReaderTopBar>
@@ -166,6 +168,7 @@ export function Reader({
         </View>
       </ReaderLayout>
       <ClipSender pane={pane} />
+      {insertionSlots.overlay}
       {slots.overlay}
     </>
   );

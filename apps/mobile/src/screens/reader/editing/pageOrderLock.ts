@@ -4,7 +4,7 @@ import { delay } from 'es-toolkit';
 const RELEASE_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 100;
 
-type LockHolder = 'pointer' | 'overlay' | 'textBox';
+type LockHolder = 'pointer' | 'overlay' | 'textBox' | 'menuNote';
 
 /**
  * A drag and a tool's overlay address their page by index, so another device's page order must not

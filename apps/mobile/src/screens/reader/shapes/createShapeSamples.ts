@@ -9,7 +9,7 @@ import type { PageSource } from '@/services/reader/document/readerDocument';
 import { recognizeShape } from './recognizeShape';
 import { sampleShape, snapToGrid } from './shape';
 
-const GRID_SPACING = PAGE_WIDTH_UNITS / SPACES_PER_WIDTH.squared;
+export const GRID_SPACING = PAGE_WIDTH_UNITS / SPACES_PER_WIDTH.squared;
 
 /** Returns the samples of the shape that the stroke resembles, or `null` when there is none. */
 export function createShapeSamples(
