@@ -1,7 +1,9 @@
 import { createAccount, expect, test, VIEWPORTS } from '../support';
+import { getButton } from '../support/classes';
 import { createNotebook, getShelfItem, openLibraryTab } from '../support/library';
 import { jumpToPage } from '../support/reader';
 import { drawAndHold, selectClipRegion, sendClip, showRuler } from '../support/shapes';
+import { pressReaderAction } from '../support/study';
 
 const TRIANGLE = [
   { x: 0.14, y: 0.42 },
@@ -39,4 +41,21 @@ test('clip, shapes and ruler', async ({ device, page, capture }) => {
   await showRuler(page);
   await expect(page.getByText('Stylus found')).toBeHidden();
   await capture('reader-clip-shapes');
+});
+
+test('shapes from the menu', async ({ device, page, capture }) => {
+  await device.signIn(await createAccount('student'));
+  await openLibraryTab(page, 'Notebooks');
+  await createNotebook(page, 'Geometry', { paper: 'Squared' });
+  await getShelfItem(page, 'Geometry').click();
+  for (const shape of ['Triangle', 'Rectangle']) {
+    await pressReaderAction(page, 'Add a shape');
+    await getButton(page, shape).click();
+  }
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('reader-shape-added');
+
+  await pressReaderAction(page, 'Add a shape');
+  await expect(getButton(page, 'Ellipse')).toBeVisible();
+  await capture('reader-shape-list');
 });
