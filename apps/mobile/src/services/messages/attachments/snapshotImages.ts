@@ -2,7 +2,7 @@ import { isJSON } from 'es-toolkit';
 
 import type { AttachmentContent } from '@/database/schema/messaging';
 import type { AccountContext } from '@/services/common/accountContext';
-import { listImageKeys } from '@/services/reader/annotations/annotationImages';
+import { listImageKeys } from '@/services/reader/annotations/imageKeys';
 import { UserError } from '@/utils/common/userError';
 
 import { getSnapshotPath, readSnapshot } from './attachmentFiles';

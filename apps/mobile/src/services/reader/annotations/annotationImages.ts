@@ -1,7 +1,5 @@
 import { ApiError } from '@deskleaf/api-client';
-import { uniq } from 'es-toolkit';
 
-import type { Annotation } from '@/database/schema/annotations';
 import type { AccountContext } from '@/services/common/accountContext';
 import { assertSpaceAvailable, downloadFile } from '@/services/common/downloadFile';
 import { getBackupKey, getImageFile } from '@/services/common/filePaths';
@@ -9,12 +7,6 @@ import { createId } from '@/utils/common/createId';
 
 function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.statusCode === 404;
-}
-
-export function listImageKeys(annotations: Pick<Annotation, 'content'>[]): string[] {
-  return uniq(
-    annotations.flatMap(({ content }) => ('fileKey' in content && content.fileKey) || []),
-  );
 }
 
 /**

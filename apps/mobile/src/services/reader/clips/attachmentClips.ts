@@ -6,7 +6,7 @@ import type { Queryable } from '@/database/database';
 import { saveAnnotationChange } from '@/database/reader/annotationRepository';
 import { listClipsOfRemovedAttachments } from '@/database/reader/clipRepository';
 import type { Annotation } from '@/database/schema/annotations';
-import { listImageKeys } from '@/services/reader/annotations/annotationImages';
+import { listImageKeys } from '@/services/reader/annotations/imageKeys';
 
 /**
  * Reduces an attachment's clip to its reference. A sent copy holds only that, because a removal
